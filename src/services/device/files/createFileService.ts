@@ -1,0 +1,36 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+import { toSafeFileName } from '@/utils/fileNames'
+
+import { pickFile, pickFiles } from './documentPicker'
+import type { FileService, OutgoingFile, ShareOutcome } from './fileService'
+
+/**
+ * The share sheet takes the name from the path, so the content is copied to a file of that name.
+ * The copy stays until the next share, because the receiving app may read it after the sheet closes.
+ */
+async function createNamedCopy({ name, content }: OutgoingFile): Promise<File> {
+  const directory = new Directory(Paths.cache, 'shared')
+  if (directory.exists) directory.delete()
+  directory.create()
+
+  const copy = new File(directory, toSafeFileName(name))
+  if ('uri' in content) {
+    await new File(content.uri).copy(copy)
+  } else {
+    copy.create()
+    copy.write(content.bytes)
+  }
+  return copy
+}
+
+async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
+  const copy = await createNamedCopy(file)
+  await shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name })
+  return 'shared'
+}
+
+export function createFileService(): FileService {
+  return { pickFile, pickFiles, readFileBytes: (file) => new File(file.uri).bytes(), shareFile }
+}

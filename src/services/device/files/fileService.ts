@@ -1,0 +1,29 @@
+export const DEFAULT_MIME_TYPE = 'application/octet-stream'
+
+export type PickedFile = {
+  name: string
+  mimeType: string
+  sizeBytes: number
+  /** A file URL on the phone, an object URL on the desktop. */
+  uri: string
+}
+
+export type PickOptions = { mimeTypes?: string[] }
+
+export type OutgoingFile = {
+  name: string
+  mimeType: string
+  content: { uri: string } | { bytes: Uint8Array }
+}
+
+/** A phone does not report whether its share sheet was dismissed, so it always gives 'shared'. */
+export type ShareOutcome = 'shared' | 'downloaded' | 'cancelled'
+
+export type FileService = {
+  /** Resolves to null when the user cancels. */
+  pickFile(options?: PickOptions): Promise<PickedFile | null>
+  pickFiles(options?: PickOptions): Promise<PickedFile[]>
+  readFileBytes(file: PickedFile): Promise<Uint8Array>
+  /** Opens the share sheet, or downloads the file in a browser that cannot share it. */
+  shareFile(file: OutgoingFile): Promise<ShareOutcome>
+}
