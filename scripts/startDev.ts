@@ -1,0 +1,36 @@
+// Starts the dev API and then Expo, and stops each when the other exits.
+import { type ChildProcess, spawn } from 'node:child_process'
+import path from 'node:path'
+
+import { spawnDevServer, waitUntilListening } from './devServer'
+
+const DEV_API_PORT = 8000
+
+const children: ChildProcess[] = []
+
+function stopChildren(): void {
+  children.forEach((child) => child.kill('SIGTERM'))
+}
+
+function supervise(child: ChildProcess): ChildProcess {
+  children.push(child)
+  return child.on('exit', (exitCode) => {
+    process.exitCode ??= exitCode ?? 0
+    stopChildren()
+  })
+}
+
+async function startDev(): Promise<void> {
+  process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren)
+  const server = supervise(spawnDevServer(DEV_API_PORT, process.argv.slice(2)))
+  // Expo starts second, so that it cannot bury the message of a server that fails to start.
+  if (!(await waitUntilListening(server, DEV_API_PORT))) return
+  supervise(
+    spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev'], {
+      cwd: path.join(__dirname, '..'),
+      stdio: 'inherit',
+    }),
+  )
+}
+
+void startDev()

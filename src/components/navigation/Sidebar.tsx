@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native'
+import Plus from 'lucide-react-native/icons/plus'
+import Search from 'lucide-react-native/icons/search'
+import Settings from 'lucide-react-native/icons/settings'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { SidebarItem } from '@/components/navigation/SidebarItem'
+import { AppText } from '@/components/shared/AppText'
+import { Pill } from '@/components/shared/Pill'
+import { SyncBanner } from '@/components/shared/SyncBanner'
+import { Wordmark } from '@/components/shared/Wordmark'
+import { TABS } from '@/constants/tabs'
+import { layout, spacing } from '@/constants/theme'
+import { useOpenTab } from '@/hooks/useOpenTab'
+import { useTheme } from '@/hooks/useTheme'
+import { useUnreadSignalCount } from '@/hooks/useUnreadSignalCount'
+import { formatBadgeCount } from '@/utils/text'
+
+type SidebarProps = { selectedName: string; onSearch: () => void }
+
+export function Sidebar({ selectedName, onSearch }: SidebarProps) {
+  const navigation = useNavigation()
+  const openTab = useOpenTab()
+  const { colors } = useTheme()
+  const insets = useSafeAreaInsets()
+  const unreadSignalCount = useUnreadSignalCount()
+
+  return (
+    <View
+      role="navigation"
+      style={[
+        styles.sidebar,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+        { paddingTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.lg },
+      ]}
+    >
+      <View style={styles.wordmark}>
+        <Wordmark />
+      </View>
+      {TABS.map(({ name, icon }) => {
+        const badgeCount = name === 'Signals' ? unreadSignalCount : 0
+        return (
+          <SidebarItem
+            key={name}
+            label={name}
+            accessibilityLabel={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
+            icon={icon}
+            isSelected={name === selectedName}
+            trailing={
+              badgeCount > 0 && <Pill label={formatBadgeCount(badgeCount)} color="signal" />
+            }
+            onPress={() => openTab(name)}
+          />
+        )
+      })}
+      <View style={styles.status}>
+        <SyncBanner />
+      </View>
+      <SidebarItem
+        label="Add contact"
+        icon={Plus}
+        isSecondary
+        onPress={() => navigation.navigate('ContactEdit', {})}
+      />
+      <SidebarItem
+        label="Search"
+        icon={Search}
+        isSecondary
+        trailing={<AppText variant="label">Ctrl K</AppText>}
+        onPress={onSearch}
+      />
+      <SidebarItem
+        label="Settings"
+        icon={Settings}
+        isSecondary
+        isSelected={selectedName === 'Settings'}
+        onPress={() => navigation.navigate('Settings', undefined, { pop: true })}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  sidebar: { width: layout.sidebarWidth, gap: 2, paddingHorizontal: 14, borderRightWidth: 1 },
+  wordmark: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
+  status: { flex: 1, justifyContent: 'flex-end', paddingBottom: spacing.sm },
+})

@@ -1,0 +1,21 @@
+import { Text, type TextProps } from 'react-native'
+
+import { type ColorName, type TextVariant, typography } from '@/constants/theme'
+import { useTheme } from '@/hooks/useTheme'
+
+export type AppTextProps = TextProps & { variant?: TextVariant; color?: ColorName }
+
+const MUTED_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label']
+
+export function AppText({ variant = 'body', color, style, ...textProps }: AppTextProps) {
+  const { colors } = useTheme()
+  const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary')
+  return (
+    <Text
+      role={variant === 'title' ? 'heading' : undefined}
+      maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
+      style={[typography[variant], { color: colors[colorName] }, style]}
+      {...textProps}
+    />
+  )
+}

@@ -1,0 +1,68 @@
+import { type ReactNode, useCallback, useState } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
+import { Dialog } from 'react-native-paper'
+
+import { AppText } from '@/components/shared/AppText'
+import { Button } from '@/components/shared/Button'
+import { ButtonRow } from '@/components/shared/ButtonRow'
+import { Overlay } from '@/components/shared/Overlay'
+import { radii, spacing } from '@/constants/theme'
+import { type Confirm, ConfirmContext, type ConfirmOptions } from '@/hooks/useConfirm'
+
+type ConfirmRequest = ConfirmOptions & { resolve: (isConfirmed: boolean) => void }
+
+export function ConfirmProvider({ children }: { children: ReactNode }) {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null)
+
+  const confirm = useCallback<Confirm>((options) => {
+    Keyboard.dismiss()
+    return new Promise((resolve) => setRequest({ ...options, resolve }))
+  }, [])
+
+  function resolveRequest(isConfirmed: boolean) {
+    setRequest(null)
+    request?.resolve(isConfirmed)
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <Overlay label={request.title} onRequestClose={() => resolveRequest(false)}>
+          <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
+            <View style={styles.content}>
+              <AppText variant="heading" role="heading" aria-level={2}>
+                {request.title}
+              </AppText>
+              {request.message ? <AppText color="textSecondary">{request.message}</AppText> : null}
+            </View>
+            <ButtonRow>
+              <Button
+                label={request.cancelLabel ?? 'Cancel'}
+                variant="secondary"
+                onPress={() => resolveRequest(false)}
+              />
+              <Button
+                label={request.confirmLabel}
+                variant={request.isDestructive ? 'destructive' : 'primary'}
+                onPress={() => resolveRequest(true)}
+              />
+            </ButtonRow>
+          </Dialog>
+        </Overlay>
+      )}
+    </ConfirmContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    paddingHorizontal: 20,
+    paddingBottom: 20,
+    borderRadius: radii.sheet,
+  },
+  content: { gap: spacing.sm, marginTop: 20, marginBottom: 20 },
+})

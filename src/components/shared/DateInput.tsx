@@ -1,0 +1,52 @@
+import DateTimePicker from '@react-native-community/datetimepicker'
+import { parseISO } from 'date-fns'
+import Calendar from 'lucide-react-native/icons/calendar'
+import { useState } from 'react'
+import { Keyboard, Platform } from 'react-native'
+
+import type { DateInputProps } from '@/components/shared/dateInputProps'
+import { FieldButton } from '@/components/shared/FieldButton'
+import { useTheme } from '@/hooks/useTheme'
+import { useToday } from '@/hooks/useToday'
+import { formatIsoDate, formatLongDate } from '@/utils/dates'
+
+/** Opens the platform's calendar: below the field on iOS, and as a dialog on Android. */
+export function DateInput({ label, value, onChange, minimumDate, maximumDate }: DateInputProps) {
+  const { colors, isDark } = useTheme()
+  const today = useToday()
+  const [isOpen, setIsOpen] = useState(false)
+
+  function toggleCalendar() {
+    Keyboard.dismiss()
+    setIsOpen(!isOpen)
+  }
+
+  return (
+    <>
+      <FieldButton
+        label={label}
+        text={value ? formatLongDate(value, today) : 'Choose a date'}
+        isPlaceholder={!value}
+        icon={Calendar}
+        onPress={toggleCalendar}
+      />
+      {isOpen && (
+        <DateTimePicker
+          testID={`calendar-${label}`}
+          mode="date"
+          display={Platform.OS === 'ios' ? 'inline' : 'default'}
+          value={parseISO(value ?? today)}
+          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
+          maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+          accentColor={colors.accentText}
+          themeVariant={isDark ? 'dark' : 'light'}
+          onValueChange={(_event, date) => {
+            setIsOpen(false)
+            onChange(formatIsoDate(date))
+          }}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,54 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Icon } from '@/components/shared/Icon'
+import { type ColorName, radii, spacing } from '@/constants/theme'
+import { useTheme } from '@/hooks/useTheme'
+import { resolveTone } from '@/utils/colors'
+
+type NoticeProps = {
+  icon: LucideIcon
+  text: string
+  /** Tints the notice. `error` also announces it to screen readers. */
+  color?: ColorName
+  numberOfLines?: number
+  /** A control at the end of the notice. */
+  action?: ReactNode
+}
+
+/** A tinted line of information with an icon: a signal, a quoted note, a warning or an error. */
+export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps) {
+  const theme = useTheme()
+  const backgroundColor = color ? resolveTone(theme, color).background : theme.colors.surfaceMuted
+  return (
+    <View style={[styles.notice, { backgroundColor }]}>
+      <View style={styles.message}>
+        <Icon icon={icon} size={17} color={color ?? 'textSecondary'} />
+        <AppText
+          variant="secondary"
+          color="textPrimary"
+          role={color === 'error' ? 'alert' : undefined}
+          numberOfLines={numberOfLines}
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+})

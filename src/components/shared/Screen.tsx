@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from 'react'
+import {
+  type ScrollViewProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { layout, spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useScreenPadding } from '@/hooks/useScreenPadding'
+import { useTheme } from '@/hooks/useTheme'
+
+type ScreenProps = {
+  children: ReactNode
+  /** Stays above the scrolling content. */
+  header?: ReactNode
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode
+  /**
+   * Pass false when the content is a list that scrolls by itself. The content then has no
+   * padding: give the list `useScreenPadding()` as its content container style.
+   */
+  isScrollable?: boolean
+  contentStyle?: StyleProp<ViewStyle>
+  refreshControl?: ScrollViewProps['refreshControl']
+}
+
+/** The scaffold of every screen: safe areas, gutters, scrolling and a readable width. */
+export function Screen({ children, header, footer, isScrollable = true, ...props }: ScreenProps) {
+  const { colors } = useTheme()
+  const { isDesktop } = useBreakpoint()
+  const insets = useSafeAreaInsets()
+  const { paddingHorizontal, paddingBottom } = useScreenPadding()
+  const [footerHeight, setFooterHeight] = useState(0)
+  const screenStyle = {
+    backgroundColor: colors.background,
+    paddingTop: insets.top + (isDesktop ? spacing.xl : spacing.sm),
+  }
+
+  return (
+    <View style={[styles.fill, screenStyle]}>
+      {header ? (
+        <View style={[styles.column, styles.header, { paddingHorizontal }]}>{header}</View>
+      ) : null}
+      {isScrollable ? (
+        <KeyboardAwareScrollView
+          bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={props.refreshControl}
+          style={styles.fill}
+          contentContainerStyle={[
+            styles.column,
+            styles.content,
+            { paddingHorizontal, paddingBottom: footer ? spacing.lg : paddingBottom },
+            props.contentStyle,
+          ]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, styles.column, props.contentStyle]}>{children}</View>
+        </KeyboardAvoidingView>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[
+            styles.footer,
+            { backgroundColor: colors.background, borderColor: colors.outline },
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.column, styles.footerContent, { paddingHorizontal }]}
+          >
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: layout.contentMaxWidth, alignSelf: 'center' },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  content: { flexGrow: 1, gap: spacing.md },
+  footer: { borderTopWidth: 1 },
+  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
+})

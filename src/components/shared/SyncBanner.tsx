@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+
+import { Button } from '@/components/shared/Button'
+import { Notice } from '@/components/shared/Notice'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { formatCount } from '@/utils/text'
+
+/** Says that the app is offline, or that some changes need the user's decision. */
+export function SyncBanner() {
+  const navigation = useNavigation()
+  const { isOffline, pendingCount, failedCount } = useSyncStatus()
+
+  if (isOffline) {
+    const detail =
+      pendingCount > 0
+        ? `${formatCount(pendingCount, 'change')} will sync when you're back.`
+        : "Changes will sync when you're back."
+    return <Notice icon={CloudOff} color="tierWarm" text={`You're offline. ${detail}`} />
+  }
+  if (failedCount === 0) return null
+  return (
+    <Notice
+      icon={CircleAlert}
+      color="error"
+      text={`${formatCount(failedCount, 'change')} didn't sync.`}
+      action={
+        <Button
+          label="Review"
+          variant="text"
+          onPress={() => navigation.navigate('UnsentChanges')}
+        />
+      }
+    />
+  )
+}

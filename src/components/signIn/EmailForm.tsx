@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useForm } from 'react-hook-form'
+import { z } from 'zod'
+
+import { Button } from '@/components/shared/Button'
+import { FormTextField } from '@/components/shared/FormTextField'
+import { useServices } from '@/hooks/useServices'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+
+const emailFormSchema = z.object({
+  email: z.string().trim().pipe(z.email('Enter an email address, like jo@example.com')),
+})
+
+type EmailFormProps = { initialEmail: string; onCodeSent: (email: string) => void }
+
+export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
+  const { session } = useServices()
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(emailFormSchema),
+    defaultValues: { email: initialEmail },
+  })
+
+  const requestCode = handleSubmit(async ({ email }) => {
+    try {
+      await session.requestCode(email)
+      onCodeSent(email)
+    } catch (error) {
+      setError('email', { message: getErrorMessage(error) })
+    }
+  })
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="email"
+        label="Email"
+        placeholder="you@company.com"
+        autoFocus
+        autoCapitalize="none"
+        autoComplete="email"
+        autoCorrect={false}
+        inputMode="email"
+        returnKeyType="send"
+        submitBehavior="submit"
+        onSubmitEditing={() => {
+          if (!formState.isSubmitting) void requestCode()
+        }}
+      />
+      <Button label="Send code" hasArrow isLoading={formState.isSubmitting} onPress={requestCode} />
+    </>
+  )
+}

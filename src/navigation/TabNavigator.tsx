@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { Platform } from 'react-native'
+
+import { FloatingTabBar } from '@/components/navigation/FloatingTabBar'
+import type { TabParamList } from '@/navigation/types'
+import { BriefcaseScreen } from '@/screens/BriefcaseScreen'
+import { ContactsScreen } from '@/screens/ContactsScreen'
+import { SignalsScreen } from '@/screens/SignalsScreen'
+import { TodayScreen } from '@/screens/TodayScreen'
+
+const Tab = createBottomTabNavigator<TabParamList>()
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="Signals" component={SignalsScreen} />
+      <Tab.Screen name="Contacts" component={ContactsScreen} />
+      <Tab.Screen name="Briefcase" component={BriefcaseScreen} />
+    </Tab.Navigator>
+  )
+}

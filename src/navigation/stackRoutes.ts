@@ -1,0 +1,22 @@
+import type { RouteDefinition } from '@/navigation/routeDefinition'
+import { billingRoutes } from '@/navigation/routes/billingRoutes'
+import { contactsRoutes } from '@/navigation/routes/contactsRoutes'
+import { draftsRoutes } from '@/navigation/routes/draftsRoutes'
+import { duplicatesRoutes } from '@/navigation/routes/duplicatesRoutes'
+import { importsRoutes } from '@/navigation/routes/importsRoutes'
+import { notesRoutes } from '@/navigation/routes/notesRoutes'
+import { settingsRoutes } from '@/navigation/routes/settingsRoutes'
+import { syncRoutes } from '@/navigation/routes/syncRoutes'
+import type { RootParamList } from '@/navigation/types'
+
+/** The screens that open above the tabs. */
+export const stackRoutes = Object.entries({
+  ...billingRoutes,
+  ...contactsRoutes,
+  ...draftsRoutes,
+  ...duplicatesRoutes,
+  ...importsRoutes,
+  ...notesRoutes,
+  ...settingsRoutes,
+  ...syncRoutes,
+}) as [keyof RootParamList, RouteDefinition][]

@@ -1,0 +1,69 @@
+import Clock from 'lucide-react-native/icons/clock'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Button } from '@/components/shared/Button'
+import { Notice } from '@/components/shared/Notice'
+import { Screen } from '@/components/shared/Screen'
+import { Wordmark } from '@/components/shared/Wordmark'
+import { ShortlistIllustration } from '@/components/signIn/ShortlistIllustration'
+import { SignInSheet } from '@/components/signIn/SignInSheet'
+import { spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useSession } from '@/hooks/useSession'
+
+export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
+  const { hasExpired } = useSession()
+  const { isDesktop, isCompact } = useBreakpoint()
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+
+  return (
+    <Screen contentStyle={[styles.content, isDesktop && styles.desktopContent]}>
+      <View role="main" style={[styles.main, !isDesktop && styles.fill]}>
+        <View style={styles.wordmark}>
+          <Wordmark size={24} />
+        </View>
+        <View style={styles.illustration}>
+          <ShortlistIllustration />
+        </View>
+        <View style={styles.pitch}>
+          <AppText variant="title" style={!isCompact && styles.largeTitle}>
+            Keep the people you know close
+          </AppText>
+          <AppText color="textSecondary">
+            A short list each morning: who to reach, why now, and the words to start with.
+          </AppText>
+        </View>
+        <View style={styles.actions}>
+          {hasExpired && (
+            <Notice
+              icon={Clock}
+              color="tierWarm"
+              text="You've been signed out. Sign in again and your unsent changes will sync."
+            />
+          )}
+          <Button label="Sign in" hasArrow onPress={() => setIsSheetVisible(true)} />
+          {accessory}
+          <AppText variant="caption" style={styles.footnote}>
+            New here? Signing in creates your account.
+          </AppText>
+        </View>
+      </View>
+      <SignInSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.sm },
+  desktopContent: { justifyContent: 'center', maxWidth: 460 },
+  main: { gap: spacing.xl },
+  fill: { flexGrow: 1 },
+  wordmark: { flexDirection: 'row' },
+  illustration: { flexGrow: 1, justifyContent: 'center' },
+  pitch: { gap: spacing.sm },
+  largeTitle: { fontSize: 34, lineHeight: 39, letterSpacing: -1.4 },
+  actions: { gap: spacing.sm },
+  footnote: { marginTop: spacing.xs, textAlign: 'center' },
+})

@@ -1,0 +1,42 @@
+import type {
+  ReminderPermission,
+  ReminderServices,
+  ReminderTime,
+} from '@/services/device/reminders/reminderServices'
+
+export type FakeReminderServices = ReminderServices & {
+  permission: ReminderPermission
+  /** What the user answers to the system's permission prompt. */
+  promptResult: ReminderPermission
+  promptCount: number
+  scheduledTime: ReminderTime | null
+  openReminder: () => void
+}
+
+export function createFakeReminderServices(): FakeReminderServices {
+  const listeners = new Set<() => void>()
+  const fake: FakeReminderServices = {
+    permission: 'undetermined',
+    promptResult: 'granted',
+    promptCount: 0,
+    scheduledTime: null,
+    openReminder: () => listeners.forEach((listener) => listener()),
+    getPermission: async () => fake.permission,
+    requestPermission: async () => {
+      fake.promptCount += 1
+      fake.permission = fake.promptResult
+      return fake.permission
+    },
+    scheduleReminder: async (time) => {
+      fake.scheduledTime = time
+    },
+    cancelReminder: async () => {
+      fake.scheduledTime = null
+    },
+    onReminderOpened: (listener) => {
+      listeners.add(listener)
+      return () => listeners.delete(listener)
+    },
+  }
+  return fake
+}
