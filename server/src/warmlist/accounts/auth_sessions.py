@@ -1,0 +1,58 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from pydantic import SecretStr
+from sqlmodel import Session, col, delete, select
+
+from warmlist.accounts.models import AuthSession, User
+from warmlist.core.clock import get_current_time
+from warmlist.core.errors import UnauthorizedError
+from warmlist.sync.writes import notify_devices
+
+SESSION_LIFETIME = timedelta(days=365)
+TOKEN_ALGORITHM = "HS256"  # noqa: S105
+
+
+@dataclass(frozen=True)
+class Principal:
+    user: User
+    auth_session_id: UUID
+
+
+def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
+    auth_session = AuthSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
+    session.add(auth_session)
+    claims = {"sub": str(user_id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
+    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            secret_key.get_secret_value(),
+            [TOKEN_ALGORITHM],
+            options={"require": ["sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("token is invalid or expired") from error
+    auth_session_id = UUID(claims["sid"])
+    user = session.exec(
+        select(User)
+        .join(AuthSession)
+        .where(AuthSession.id == auth_session_id, col(User.deleted_at).is_(None))
+    ).first()
+    if user is None:
+        raise UnauthorizedError("token is revoked")
+    return Principal(user, auth_session_id)
+
+
+def revoke_auth_session(session: Session, principal: Principal) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.id) == principal.auth_session_id))
+    notify_devices(session, principal.user.id)
+
+
+def delete_expired_auth_sessions(session: Session) -> None:
+    session.exec(delete(AuthSession).where(col(AuthSession.expires_at) <= get_current_time()))

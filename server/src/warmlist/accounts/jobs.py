@@ -1,0 +1,33 @@
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlmodel import col, select
+
+from warmlist.accounts.auth_sessions import delete_expired_auth_sessions
+from warmlist.accounts.models import User
+from warmlist.accounts.service import PURGE_ACCOUNT_TASK, purge_account
+from warmlist.accounts.sign_in_codes import delete_expired_codes
+from warmlist.context import AppContext
+from warmlist.core.rate_limits import delete_expired_counters
+from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
+from warmlist.jobs.models import Task
+from warmlist.sync.edit_log import delete_old_edit_outcomes
+
+
+def run_account_purge(context: AppContext, task: Task) -> None:
+    with context.open_session() as session:
+        purge_account(session, context.storage, task.user_id)
+
+
+def delete_expired_data(context: AppContext) -> None:
+    with context.open_session() as session:
+        delete_expired_codes(session)
+        delete_expired_auth_sessions(session)
+        delete_expired_counters(session)
+        delete_old_edit_outcomes(session)
+        # Covers the accounts whose purge task ran out of attempts.
+        for user_id in session.exec(select(User.id).where(col(User.deleted_at).is_not(None))):
+            purge_account(session, context.storage, user_id)
+    context.storage.delete_abandoned_files()
+
+
+TASKS = [TaskDefinition(PURGE_ACCOUNT_TASK, run_account_purge, timeout_seconds=600)]
+SCHEDULED_JOBS = [ScheduledJob("cleanup", delete_expired_data, IntervalTrigger(hours=1))]

@@ -1,0 +1,39 @@
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, select
+
+from warmlist.accounts.models import SignInCode, User
+from warmlist.core.storage import FileStorage
+from warmlist.jobs.queue import enqueue_task
+from warmlist.shortlists.schedule import schedule_next_shortlist
+from warmlist.sync.writes import WriteContext
+
+PURGE_ACCOUNT_TASK = "purge-account"
+
+
+def find_user(session: Session, email: str) -> User | None:
+    return session.exec(select(User).where(User.email == email.lower())).first()
+
+
+def create_user(session: Session, email: str, timezone: str, phone_region: str) -> User:
+    user = User(
+        email=email, timezone=timezone, phone_region=phone_region, version=1, sync_version=1
+    )
+    schedule_next_shortlist(user, user.created_at)
+    session.add(user)
+    session.flush()
+    return user
+
+
+def delete_account(write: WriteContext) -> None:
+    """Revoke all access at once, and queue the removal of the user's records and files."""
+    write.session.exec(delete(SignInCode).where(col(SignInCode.email) == write.user.email))
+    write.user.email = None
+    write.user.deleted_at = write.now
+    enqueue_task(write.session, PURGE_ACCOUNT_TASK, write.user.id)
+
+
+def purge_account(session: Session, storage: FileStorage, user_id: UUID) -> None:
+    """Delete the user's files, then the user, whose foreign keys cascade to every table."""
+    storage.delete_user_files(user_id)
+    session.exec(delete(User).where(col(User.id) == user_id))

@@ -1,0 +1,68 @@
+"""The routes and their OpenAPI description, independent of settings and services."""
+
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import FastAPI
+from pydantic.json_schema import models_json_schema
+
+from warmlist import health
+from warmlist.accounts import router as accounts
+from warmlist.billing import router as billing
+from warmlist.briefcase import router as briefcase
+from warmlist.connectors import router as connectors
+from warmlist.core.schemas import ErrorResponse
+from warmlist.drafts import router as drafts
+from warmlist.duplicates import router as duplicates
+from warmlist.exports import router as exports
+from warmlist.imports import router as imports
+from warmlist.lifespan import run_background_work
+from warmlist.shortlists import router as shortlists
+from warmlist.signals import router as signals
+from warmlist.sync import router as sync
+from warmlist.sync.registry import COLLECTIONS
+from warmlist.voice_notes import router as voice_notes
+
+ROUTERS = (
+    sync.router,
+    shortlists.router,
+    accounts.router,
+    drafts.router,
+    signals.router,
+    voice_notes.router,
+    imports.router,
+    connectors.router,
+    duplicates.router,
+    briefcase.router,
+    billing.router,
+    exports.router,
+    health.router,
+)
+
+
+class WarmlistApi(FastAPI):
+    def __init__(self) -> None:
+        super().__init__(
+            title="Warmlist",
+            version=version("warmlist"),
+            lifespan=run_background_work,
+            generate_unique_id_function=lambda route: route.name,
+            responses={
+                "4XX": {"model": ErrorResponse, "description": "The request was refused."},
+                "503": {"model": ErrorResponse, "description": "A dependency is unavailable."},
+            },
+            # The documentation page loads scripts from another host.
+            docs=None,
+        )
+        for router in ROUTERS:
+            self.include_router(router)
+
+    def openapi(self) -> dict[str, Any]:
+        """Add each collection's writable fields, which `POST /sync` validates edit by edit."""
+        _, definitions = models_json_schema(
+            [(item.fields_schema, "validation") for item in COLLECTIONS if item.fields_schema],
+            ref_template="#/components/schemas/{model}",
+        )
+        description = super().openapi()
+        description["components"]["schemas"].update(definitions["$defs"])
+        return description

@@ -1,0 +1,94 @@
+"""The `warmlist` command, which is the release entry point."""
+
+import sys
+from contextlib import AbstractContextManager
+from typing import Annotated
+
+import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+from sqlmodel import Session
+
+from warmlist.accounts.models import Plan
+from warmlist.accounts.service import find_user
+from warmlist.app import create_app
+from warmlist.billing.plans import change_plan
+from warmlist.context import AppContext
+from warmlist.core.database import create_database_engine, describe_connection_error, open_session
+from warmlist.core.logging import configure_logging
+from warmlist.core.settings import DatabaseSettings, Settings
+from warmlist.jobs.registry import SCHEDULED_JOBS
+from warmlist.jobs.scheduler import run_scheduled_job
+from warmlist.migrations.runner import migrate_database
+from warmlist.services import create_release_services
+from warmlist.serving import serve_app
+from warmlist.sync.writes import begin_write, reset_all_sync_epochs
+
+JOBS_BY_NAME = {job.name: job for job in SCHEDULED_JOBS}
+
+cli = typer.Typer(
+    help="The Warmlist server. Settings come from environment variables.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@cli.command("migrate")
+def migrate_schema() -> None:
+    """Bring the database schema up to date."""
+    migrate_database(DatabaseSettings().database_url)
+    print("The database is up to date.")
+
+
+@cli.command("serve")
+def serve_api(
+    port: Annotated[int, typer.Option(min=1, max=65535)] = 8000, host: str = "127.0.0.1"
+) -> None:
+    """Serve the API and run the background jobs."""
+    settings = Settings()
+    serve_app(create_app(settings, create_release_services(settings)), host, port)
+
+
+@cli.command("run-job", help=f"Run one scheduled job now: {', '.join(JOBS_BY_NAME)}.")
+def run_job(name: str) -> None:
+    if name not in JOBS_BY_NAME:
+        sys.exit(f"NAME must be one of {', '.join(JOBS_BY_NAME)}, got {name!r}")
+    settings = Settings()
+    context = AppContext.create(settings, create_release_services(settings))
+    if not run_scheduled_job(context, JOBS_BY_NAME[name]):
+        sys.exit(f"{name} is already running in another process")
+
+
+@cli.command("set-plan")
+def set_plan(email: str, plan: Plan) -> None:
+    """Set an account's plan without a store receipt."""
+    with open_database_session() as session:
+        user = find_user(session, email)
+        if user is None:
+            sys.exit(f"no account has the email {email}")
+        change_plan(begin_write(session, user.id), plan)
+    print(f"{email} is on the {plan} plan.")
+
+
+@cli.command("rotate-sync-epoch")
+def rotate_sync_epoch() -> None:
+    """Make every device pull everything again. Run it after restoring a backup."""
+    with open_database_session() as session:
+        user_count = reset_all_sync_epochs(session)
+    print(f"Rotated the sync epoch of {user_count} accounts.")
+
+
+def open_database_session() -> AbstractContextManager[Session]:
+    return open_session(create_database_engine(DatabaseSettings().database_url))
+
+
+def main() -> None:
+    configure_logging()
+    try:
+        cli()
+    except ValidationError as error:
+        problems = (f"{'_'.join(map(str, e['loc'])).upper()}: {e['msg']}" for e in error.errors())
+        sys.exit(f"Invalid settings. {'; '.join(problems)}")
+    except OperationalError as error:
+        sys.exit(describe_connection_error(error.orig))

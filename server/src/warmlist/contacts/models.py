@@ -1,0 +1,100 @@
+from datetime import date, datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import Index, String, Text, text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlmodel import Field
+
+from warmlist.core.models import ContactChildRow, MergeableRow, create_pull_index
+
+Tier = Literal["top", "warm", "other"]
+SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv"]
+TouchChannel = Literal["email", "sms", "call", "meeting", "other"]
+
+# The predicates of the partial indexes. A query must contain one literally to use its index.
+IS_ACTIVE = "contacts.deleted_at IS NULL AND NOT contacts.is_over_plan_limit"
+HAS_TIER_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
+HAS_OWN_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
+HAS_DEFERRED_CADENCE = f"{IS_ACTIVE} AND is_cadence_deferred"
+
+NEVER_LISTED = date(1900, 1, 1)
+
+
+class Contact(MergeableRow, table=True):
+    __tablename__ = "contacts"
+    __table_args__ = (
+        create_pull_index(),
+        Index(
+            "ix_contacts_tier_cadence",
+            *("user_id", "tier", "next_due_at", "last_listed_on", "id"),
+            postgresql_where=text(HAS_TIER_CADENCE),
+        ),
+        Index("ix_contacts_own_cadence", "user_id", postgresql_where=text(HAS_OWN_CADENCE)),
+        Index(
+            "ix_contacts_deferred_cadence",
+            *("user_id", "last_listed_on", "id"),
+            postgresql_where=text(HAS_DEFERRED_CADENCE),
+        ),
+    )
+
+    name: str
+    email: str | None = None
+    phone: str | None = None
+    company: str | None = None
+    title: str | None = None
+    profile_url: str | None = None
+    # `YYYY-MM-DD`, or `--MM-DD` when the year is unknown.
+    birthday: str | None = None
+    connected_on: date | None = None
+
+    tier: Tier = Field(default="other", sa_type=String)
+    cadence_days: int | None = None
+    is_cadence_deferred: bool = False
+    snoozed_until: date | None = None
+    last_touch_at: datetime | None = None
+    next_due_at: date = Field(default=None, nullable=False)
+    last_listed_on: date = Field(
+        default=NEVER_LISTED, sa_column_kwargs={"server_default": NEVER_LISTED.isoformat()}
+    )
+
+    sources: list[SourceKind] = Field(default_factory=list, sa_type=ARRAY(Text))
+    # The ids under which each source knows this contact.
+    external_ids: dict[str, list[str]] = Field(default_factory=dict, sa_type=JSONB)
+    alternate_names: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    alternate_emails: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    alternate_phones: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    # The columns that the user has set, which imports leave alone.
+    edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    sent_mail_count: int = 0
+    # The import that created the contact.
+    import_id: UUID | None = None
+    is_over_plan_limit: bool = False
+
+
+class Touch(ContactChildRow, table=True):
+    __tablename__ = "touches"
+    __table_args__ = (create_pull_index(),)
+
+    at: datetime
+    channel: TouchChannel = Field(sa_type=String)
+    note: str | None = None
+    shared_file_name: str | None = None
+    # `None` when the user logged the touch.
+    source: SourceKind | None = Field(default=None, sa_type=String)
+
+
+class FollowUp(ContactChildRow, table=True):
+    __tablename__ = "follow_ups"
+    __table_args__ = (
+        create_pull_index(),
+        Index(
+            "ix_follow_ups_open",
+            *("user_id", "due_date"),
+            postgresql_where=text("deleted_at IS NULL AND NOT done"),
+        ),
+    )
+
+    text: str
+    due_date: date | None = None
+    done: bool = False

@@ -1,0 +1,92 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from warmlist.contacts.models import SourceKind, Tier, TouchChannel
+from warmlist.core.schemas import WITHOUT_NUL, CalendarDate, LongText, PastInstant, ShortText
+from warmlist.sync.base_schemas import ContactChildRecord, SyncedRecord, WritableFields
+
+LEAP_YEAR = "2000"
+
+
+def validate_birthday(birthday: str) -> str:
+    date.fromisoformat(LEAP_YEAR + birthday[1:] if birthday.startswith("--") else birthday)
+    return birthday
+
+
+Birthday = Annotated[
+    str,
+    StringConstraints(pattern=r"^([0-9]{4}|-)-[0-9]{2}-[0-9]{2}$"),
+    AfterValidator(validate_birthday),
+]
+ProfileUrl = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000), WITHOUT_NUL]
+
+
+class ContactFields(WritableFields):
+    name: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120), WITHOUT_NUL
+    ]
+    email: ShortText | None = None
+    phone: ShortText | None = None
+    company: ShortText | None = None
+    title: ShortText | None = None
+    profile_url: ProfileUrl | None = None
+    birthday: Birthday | None = None
+    tier: Tier = "other"
+    cadence_days: int | None = Field(default=None, ge=7, le=365)
+    snoozed_until: CalendarDate | None = None
+
+
+class ContactRecord(SyncedRecord):
+    name: str
+    email: str | None
+    phone: str | None
+    company: str | None
+    title: str | None
+    profile_url: str | None
+    birthday: str | None
+    connected_on: date | None
+    alternate_emails: list[str]
+    alternate_phones: list[str]
+    tier: Tier
+    cadence_days: int | None
+    is_cadence_deferred: bool
+    snoozed_until: date | None
+    last_touch_at: datetime | None
+    next_due_at: date
+    sources: list[SourceKind]
+    external_ids: dict[str, list[str]]
+    merged_into_id: UUID | None
+
+
+class TouchFields(WritableFields):
+    contact_id: UUID
+    at: PastInstant
+    channel: TouchChannel
+    note: LongText | None = None
+    shared_file_name: ShortText | None = None
+
+
+class TouchRecord(ContactChildRecord):
+    at: datetime
+    channel: TouchChannel
+    note: str | None
+    shared_file_name: str | None
+    source: SourceKind | None
+
+
+class FollowUpFields(WritableFields):
+    contact_id: UUID
+    text: Annotated[
+        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=500), WITHOUT_NUL
+    ]
+    due_date: CalendarDate | None = None
+    done: bool = False
+
+
+class FollowUpRecord(ContactChildRecord):
+    text: str
+    due_date: date | None
+    done: bool

@@ -1,0 +1,40 @@
+from pathlib import Path
+from typing import Annotated
+
+from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The settings of the commands that only need PostgreSQL."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+
+
+class Settings(DatabaseSettings):
+    """Read from environment variables of the same names, in upper case."""
+
+    secret_key: SecretStr = Field(min_length=32)
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ] = Field(repr=False)
+    mail_from: str
+    storage_directory: Path
+
+    web_client_directory: Path | None = None
+    allowed_private_hosts: Annotated[tuple[str, ...], NoDecode] = ()
+
+    transcriber_url: HttpUrl | None = None
+    transcriber_model: str = "default"
+    transcriber_api_key: SecretStr | None = None
+
+    assistant_url: HttpUrl | None = None
+    assistant_model: str = "default"
+    assistant_api_key: SecretStr | None = None
+
+    @field_validator("allowed_private_hosts", mode="before")
+    @classmethod
+    def split_hosts(cls, value: object) -> object:
+        return value.lower().replace(",", " ").split() if isinstance(value, str) else value

@@ -1,0 +1,30 @@
+from typing import Any, Literal
+
+from alembic import context
+from sqlalchemy import func, select
+from sqlmodel import AutoString, SQLModel, UTCDateTime
+
+import warmlist.api
+import warmlist.billing.models
+import warmlist.connectors.models  # noqa: F401
+from warmlist.core.database import create_database_engine
+from warmlist.core.settings import DatabaseSettings
+
+
+def render_column_type(kind: str, item: Any, _context: Any) -> str | Literal[False]:
+    """Write plain SQLAlchemy types, so that migrations do not depend on SQLModel's."""
+    if kind == "type" and isinstance(item, AutoString):
+        return "sa.String()"
+    if kind == "type" and isinstance(item, UTCDateTime):
+        return "sa.DateTime(timezone=True)"
+    return False
+
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+engine = create_database_engine(database_url)
+with engine.begin() as connection:
+    # Servers that are deployed together migrate one after another.
+    connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))
+    context.configure(connection, target_metadata=SQLModel.metadata, render_item=render_column_type)
+    context.run_migrations()
+engine.dispose()

@@ -1,0 +1,19 @@
+import uvicorn
+from fastapi import FastAPI
+
+SHUTDOWN_TIMEOUT_SECONDS = 20
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def serve_app(app: FastAPI, host: str, port: int) -> None:
+    """Serve until SIGINT or SIGTERM, then finish the requests in flight."""
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )

@@ -1,0 +1,69 @@
+from uuid import UUID
+
+import structlog
+from apscheduler.triggers.cron import CronTrigger
+from sqlmodel import Session, col, select, update
+
+from warmlist.accounts.models import User
+from warmlist.context import AppContext
+from warmlist.core.clock import get_current_time
+from warmlist.core.mail import MailUnavailableError
+from warmlist.jobs.definitions import ScheduledJob
+from warmlist.jobs.scheduler import write_for_each_user
+from warmlist.shortlists.models import Shortlist
+from warmlist.shortlists.morning_email import compose_morning_email
+from warmlist.shortlists.service import build_scheduled_shortlist
+
+logger = structlog.get_logger(__name__)
+
+
+def build_due_shortlists(context: AppContext) -> None:
+    with context.open_session() as session:
+        user_ids = session.exec(
+            select(User.id).where(
+                User.next_shortlist_at <= get_current_time(), col(User.deleted_at).is_(None)
+            )
+        ).all()
+    write_for_each_user(context, user_ids, build_scheduled_shortlist)
+
+
+def send_morning_emails(context: AppContext) -> None:
+    with context.open_session() as session:
+        shortlists = session.exec(select(Shortlist).where(col(Shortlist.is_email_pending))).all()
+    for shortlist in shortlists:
+        if context.shutdown_event.is_set():
+            return
+        _send_morning_email(context, shortlist)
+
+
+def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
+    # The flag is cleared before sending, so that a crash cannot cause a second email.
+    with context.open_session() as session:
+        if not _set_email_pending(session, shortlist.id, is_pending=False):
+            return
+        user = session.get_one(User, shortlist.user_id)
+        email = compose_morning_email(session, user, shortlist.date)
+    if email is None:
+        return
+    try:
+        context.services.mailer.send_mail(email.recipient, email.subject, email.body)
+    except MailUnavailableError as error:
+        logger.warning("morning_email_postponed", user_id=str(user.id), message=error.message)
+        with context.open_session() as session:
+            _set_email_pending(session, shortlist.id, is_pending=True)
+
+
+def _set_email_pending(session: Session, shortlist_id: UUID, *, is_pending: bool) -> bool:
+    """Return whether the flag changed."""
+    result = session.exec(
+        update(Shortlist)
+        .where(col(Shortlist.id) == shortlist_id, col(Shortlist.is_email_pending) != is_pending)
+        .values(is_email_pending=is_pending)
+    )
+    return result.rowcount == 1
+
+
+SCHEDULED_JOBS = [
+    ScheduledJob("build-shortlists", build_due_shortlists, CronTrigger(second=0)),
+    ScheduledJob("morning-email", send_morning_emails, CronTrigger(second=30)),
+]

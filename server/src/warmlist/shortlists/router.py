@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from warmlist.accounts.dependencies import CurrentUser
+from warmlist.dependencies import DatabaseSession
+from warmlist.shortlists.schemas import ShortlistResponse
+from warmlist.shortlists.service import open_today
+
+router = APIRouter(tags=["shortlists"])
+
+
+@router.get("/shortlists/today")
+def get_today_shortlist(session: DatabaseSession, user: CurrentUser) -> ShortlistResponse:
+    """Return the list that Today shows, building it if needed."""
+    return ShortlistResponse.model_validate(open_today(session, user))

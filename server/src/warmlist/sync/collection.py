@@ -1,0 +1,51 @@
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+
+from sqlalchemy import Column, Table
+
+from warmlist.core.models import VersionedRow, get_table
+from warmlist.sync.base_schemas import SyncedRecord, WritableFields
+from warmlist.sync.writes import WriteContext
+
+RowT = TypeVar("RowT", bound=VersionedRow)
+
+
+@dataclass(frozen=True)
+class Change(Generic[RowT]):
+    """One edit's effect on `row`, which already holds the new values."""
+
+    row: RowT
+    is_new: bool
+    # The earlier value of each changed field, `deleted_at` included; all `None` for a new row.
+    previous_values: dict[str, Any]
+
+    def has_changed(self, *field_names: str) -> bool:
+        return any(name in self.previous_values for name in field_names)
+
+
+@dataclass(frozen=True)
+class Collection(Generic[RowT]):
+    """Declares how a table syncs. A hook rejects the edit by raising `ApiError`."""
+
+    name: str
+    model: type[RowT]
+    record_schema: type[SyncedRecord]
+    # `None` makes the collection read-only for devices.
+    fields_schema: type[WritableFields] | None = None
+    can_create: bool = False
+    can_delete: bool = False
+    can_undelete: bool = False
+    is_hidden_on_free_plan: bool = False
+    before_save: Callable[[WriteContext, Change[RowT]], None] | None = None
+    after_save: Callable[[WriteContext, Change[RowT]], None] | None = None
+
+    @property
+    def table(self) -> Table:
+        return get_table(self.model)
+
+    @property
+    def owner_column(self) -> Column[Any]:
+        """The column that holds the owner's id, which in `users` is the primary key."""
+        columns = self.table.columns
+        return columns.user_id if "user_id" in columns else columns.id

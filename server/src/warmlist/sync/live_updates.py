@@ -1,0 +1,72 @@
+"""The WebSocket that tells a device when to pull."""
+
+import asyncio
+from contextlib import suppress
+
+from fastapi import WebSocket, WebSocketDisconnect
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
+
+from warmlist.accounts.auth_sessions import authenticate_token
+from warmlist.accounts.models import User
+from warmlist.accounts.schemas import SessionResponse
+from warmlist.context import AppContext
+from warmlist.core.errors import UnauthorizedError
+from warmlist.core.notifications import NotificationListener
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+CLOSE_CODE_UNAUTHORIZED = 4401
+CLOSE_CODE_TRY_AGAIN_LATER = 1013
+
+
+async def serve_live_updates(
+    websocket: WebSocket, context: AppContext, listener: NotificationListener
+) -> None:
+    """Read `{"token"}`, then send `{"version"}` at once and after each change."""
+    await websocket.accept()
+    with suppress(WebSocketDisconnect):
+        try:
+            token = await _receive_token(websocket)
+            await _send_versions(websocket, context, listener, token)
+        except (UnauthorizedError, ValidationError):
+            await websocket.close(CLOSE_CODE_UNAUTHORIZED)
+        except (TimeoutError, OperationalError):
+            await websocket.close(CLOSE_CODE_TRY_AGAIN_LATER)
+
+
+async def _receive_token(websocket: WebSocket) -> str:
+    message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return SessionResponse.model_validate_json(message.get("text") or "").token
+
+
+async def _send_versions(
+    websocket: WebSocket, context: AppContext, listener: NotificationListener, token: str
+) -> None:
+    user = await run_in_threadpool(_load_user, context, token)
+    wake_event = asyncio.Event()
+    disconnection = asyncio.create_task(_wait_for_disconnection(websocket))
+    disconnection.add_done_callback(lambda _: wake_event.set())
+    try:
+        with listener.subscribe(str(user.id), wake_event.set):
+            while not disconnection.done():
+                wake_event.clear()
+                # Authenticating again is what closes the socket of a revoked token.
+                user = await run_in_threadpool(_load_user, context, token)
+                if not disconnection.done():
+                    await websocket.send_json({"version": user.sync_version})
+                await wake_event.wait()
+    finally:
+        disconnection.cancel()
+
+
+async def _wait_for_disconnection(websocket: WebSocket) -> None:
+    while (await websocket.receive())["type"] != "websocket.disconnect":
+        pass
+
+
+def _load_user(context: AppContext, token: str) -> User:
+    with context.open_session() as session:
+        return authenticate_token(session, context.settings.secret_key, token).user

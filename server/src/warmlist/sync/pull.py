@@ -1,0 +1,124 @@
+import json
+from functools import cache
+from typing import Any
+
+from sqlalchemy import (
+    BigInteger,
+    Integer,
+    Select,
+    Uuid,
+    bindparam,
+    case,
+    literal_column,
+    select,
+    tuple_,
+    union_all,
+)
+from sqlmodel import Session
+
+from warmlist.accounts.models import Plan, User
+from warmlist.core.clock import get_current_time
+from warmlist.sync.collection import Collection
+from warmlist.sync.cursor import Cursor
+from warmlist.sync.records import (
+    build_visibility_filter,
+    select_record_columns,
+    select_record_json,
+)
+from warmlist.sync.registry import COLLECTIONS
+
+PAGE_SIZE = 1000
+
+
+def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
+    """Return the page after `cursor` as the JSON text of a `PullResponse`."""
+    latest_cursor = Cursor(user.sync_epoch, user.sync_version)
+    # A cursor ahead of the server was issued before the database was restored.
+    if cursor is None or cursor.epoch != user.sync_epoch or cursor.version > user.sync_version:
+        cursor, is_reset = Cursor(user.sync_epoch, version=0), True
+    else:
+        is_reset = False
+
+    rows = [] if cursor == latest_cursor else _load_page(session, user, cursor)
+    has_more = len(rows) > PAGE_SIZE
+    rows = rows[:PAGE_SIZE]
+
+    if has_more:
+        version, collection_index, record_id, _ = rows[-1]
+        next_cursor = Cursor(user.sync_epoch, version, collection_index, record_id)
+    else:
+        # The page's snapshot can be newer than `user`.
+        next_cursor = Cursor(user.sync_epoch, max(user.sync_version, rows[-1][0] if rows else 0))
+
+    envelope = {
+        "cursor": next_cursor.encode(),
+        "hasMore": has_more,
+        "isReset": is_reset,
+        "serverTime": get_current_time().isoformat(timespec="milliseconds").replace("+00:00", "Z"),
+    }
+    return f'{json.dumps(envelope)[:-1]}, "changes": {_join_records(rows)}}}'
+
+
+def _load_page(session: Session, user: User, cursor: Cursor) -> list[Any]:
+    parameters = {
+        "user_id": user.id,
+        "version": cursor.version,
+        **{f"id_bound_{index}": cursor.get_id_bound(index) for index in range(len(COLLECTIONS))},
+    }
+    return list(session.connection().execute(_build_page_query(user.plan), parameters).all())
+
+
+def _join_records(rows: list[Any]) -> str:
+    """Group the rows' JSON texts by collection, without parsing them."""
+    groups: list[list[str]] = [[] for _ in COLLECTIONS]
+    for _, collection_index, _, record_json in rows:
+        groups[collection_index].append(record_json)
+    members = (
+        f'"{collection.name}":[{",".join(group)}]'
+        for collection, group in zip(COLLECTIONS, groups, strict=True)
+    )
+    return f"{{{','.join(members)}}}"
+
+
+@cache
+def _build_page_query(plan: Plan) -> Select[*tuple[Any, ...]]:
+    """Select (version, collection index, id, JSON) in one statement, and so in one snapshot."""
+    keys = union_all(
+        *(_select_keys(collection, index, plan) for index, collection in enumerate(COLLECTIONS))
+    ).subquery()
+    page = select(keys).order_by(*keys.c).limit(literal_column(str(PAGE_SIZE + 1))).subquery()
+    record_json = case(
+        *(
+            (
+                page.c.collection_index == literal_column(str(index)),
+                select_record_json(
+                    select_record_columns(collection)
+                    .where(collection.table.c.id == page.c.id)
+                    .correlate(page)
+                ).scalar_subquery(),
+            )
+            for index, collection in enumerate(COLLECTIONS)
+        )
+    )
+    return select(page, record_json).order_by(*page.c)
+
+
+def _select_keys(collection: Collection[Any], index: int, plan: Plan) -> Select[*tuple[Any, ...]]:
+    columns = collection.table.c
+    lower_bound = tuple_(
+        bindparam("version", type_=BigInteger), bindparam(f"id_bound_{index}", type_=Uuid)
+    )
+    return (
+        select(
+            columns.version,
+            literal_column(str(index), Integer).label("collection_index"),
+            columns.id,
+        )
+        .where(
+            collection.owner_column == bindparam("user_id"),
+            tuple_(columns.version, columns.id) > lower_bound,
+            build_visibility_filter(collection, plan),
+        )
+        .order_by(columns.version, columns.id)
+        .limit(literal_column(str(PAGE_SIZE + 1)))
+    )

@@ -1,0 +1,76 @@
+"""Rows as the JSON records that devices store. PostgreSQL does the serialization."""
+
+import json
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import (
+    Column,
+    ColumnElement,
+    Select,
+    Text,
+    and_,
+    cast,
+    exists,
+    false,
+    func,
+    literal_column,
+    select,
+    true,
+)
+from sqlmodel import Session, UTCDateTime
+
+from warmlist.accounts.models import Plan, User
+from warmlist.contacts.models import Contact
+from warmlist.core.models import get_table
+from warmlist.sync.collection import Collection
+
+INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
+
+
+def select_record_columns(collection: Collection[Any]) -> Select[*tuple[Any, ...]]:
+    columns = [collection.table.columns[name] for name in collection.record_schema.model_fields]
+    return select(*(_format_column(column).label(to_camel(column.name)) for column in columns))
+
+
+def select_record_json(record_columns: Select[*tuple[Any, ...]]) -> Select[str]:
+    return select(cast(func.row_to_json(record_columns.subquery().table_valued()), Text))
+
+
+def build_visibility_filter(collection: Collection[Any], plan: Plan) -> ColumnElement[bool]:
+    """Return the condition for rows that may reach the devices of a user on `plan`."""
+    if plan == "pro":
+        return true()
+    if collection.is_hidden_on_free_plan:
+        return false()
+    contacts = get_table(Contact)
+    if collection.table is contacts:
+        return ~contacts.c.is_over_plan_limit
+    return and_(
+        true(),
+        *(
+            ~exists().where(contacts.c.id == foreign_key.parent, contacts.c.is_over_plan_limit)
+            for foreign_key in collection.table.foreign_keys
+            if foreign_key.references(contacts)
+        ),
+    )
+
+
+def load_records(
+    session: Session, user: User, collection: Collection[Any], record_ids: Iterable[UUID]
+) -> dict[UUID, dict[str, Any]]:
+    """Return those of `record_ids` that `user` owns and may see, as JSON records by id."""
+    record_columns = select_record_columns(collection).where(
+        collection.table.c.id.in_(record_ids),
+        collection.owner_column == user.id,
+        build_visibility_filter(collection, user.plan),
+    )
+    records = map(json.loads, session.scalars(select_record_json(record_columns)))
+    return {UUID(record["id"]): record for record in records}
+
+
+def _format_column(column: Column[Any]) -> ColumnElement[Any]:
+    """Give instants a fixed width, so that devices can sort them as text."""
+    return func.to_char(column, INSTANT_FORMAT) if isinstance(column.type, UTCDateTime) else column

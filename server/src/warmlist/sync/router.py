@@ -1,0 +1,33 @@
+from fastapi import APIRouter, Response, WebSocket
+
+from warmlist.accounts.dependencies import CurrentUser
+from warmlist.core.clock import get_current_time
+from warmlist.dependencies import Context, DatabaseSession
+from warmlist.sync import pull, push
+from warmlist.sync.cursor import Cursor
+from warmlist.sync.live_updates import serve_live_updates
+from warmlist.sync.schemas import PullResponse, PushRequest, PushResponse
+from warmlist.sync.writes import begin_write
+
+MAX_PUSH_BYTES = 16 * 1024 * 1024
+
+router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync", response_model=PullResponse)
+def pull_changes(session: DatabaseSession, user: CurrentUser, since: str = "") -> Response:
+    """Return up to 1,000 records that changed after the cursor `since`."""
+    cursor = Cursor.decode(since) if since else None
+    return Response(pull.pull_changes(session, user, cursor), media_type="application/json")
+
+
+@router.post("/sync", max_body_size=MAX_PUSH_BYTES)
+def push_edits(body: PushRequest, session: DatabaseSession, user: CurrentUser) -> PushResponse:
+    """Apply up to 1,000 queued edits. The latest `updatedAt` of a record wins."""
+    results = push.push_edits(begin_write(session, user.id), body.edits)
+    return PushResponse(results=results, server_time=get_current_time())
+
+
+@router.websocket("/sync/live")
+async def open_live_updates(websocket: WebSocket, context: Context) -> None:
+    await serve_live_updates(websocket, context, websocket.state.notification_listener)

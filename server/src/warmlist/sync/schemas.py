@@ -1,0 +1,59 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from pydantic import Field, create_model
+from pydantic.alias_generators import to_snake
+
+from warmlist.core.schemas import ApiSchema, ErrorResponse, PastInstant
+from warmlist.sync.models import EditStatus
+from warmlist.sync.registry import COLLECTIONS
+
+MAX_EDITS_PER_PUSH = 1000
+
+
+class Edit(ApiSchema):
+    edit_id: UUID
+    collection: str
+    # Validated edit by edit, so that a bad record does not block the others.
+    record: dict[str, Any]
+
+
+class EditHeader(ApiSchema):
+    """The fields of `Edit.record` that all collections share."""
+
+    id: UUID
+    updated_at: PastInstant
+    created_at: PastInstant | None = None
+    deleted_at: PastInstant | None = None
+
+
+class PushRequest(ApiSchema):
+    edits: list[Edit] = Field(max_length=MAX_EDITS_PER_PUSH)
+
+
+class EditResult(ApiSchema):
+    edit_id: UUID
+    status: EditStatus
+    record: dict[str, Any] | None
+    error: ErrorResponse | None
+
+
+class PushResponse(ApiSchema):
+    results: list[EditResult]
+    server_time: datetime
+
+
+_change_fields: dict[str, Any] = {
+    to_snake(collection.name): list[collection.record_schema]  # type: ignore[name-defined]
+    for collection in COLLECTIONS
+}
+SyncChanges = create_model("SyncChanges", __base__=ApiSchema, **_change_fields)
+
+
+class PullResponse(ApiSchema):
+    cursor: str
+    has_more: bool
+    is_reset: bool
+    server_time: datetime
+    changes: SyncChanges  # type: ignore[valid-type]
