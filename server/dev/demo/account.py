@@ -1,0 +1,105 @@
+"""The demo account: a pro user with an invented network and its history."""
+
+import csv
+import re
+import unicodedata
+from collections.abc import Iterator
+from datetime import timedelta
+from pathlib import Path
+
+from warmlist.accounts.models import User
+from warmlist.accounts.service import create_user, find_user
+from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
+from warmlist.contacts.models import Contact, FollowUp, Touch, TouchChannel
+from warmlist.context import AppContext
+from warmlist.sync.writes import WriteContext, begin_write
+from warmlist.tags.models import ContactTag, Tag
+
+DEMO_EMAIL = "demo@example.com"
+PEOPLE_FILE = Path(__file__).with_name("people.csv")
+
+VOICE_SAMPLE = (
+    "Hey Sam,\n\nGreat to see you last week! I've been thinking about what you said, and I'd "
+    "love to hear how the launch goes. Coffee soon?\n\nCheers,\nJo"
+)
+TAG_COLORS = {
+    "Client": "#0A7355",
+    "Referrer": "#3F668C",
+    "Prospect": "#B23C10",
+    "Past client": "#85600A",
+    "Supplier": "#6A45B8",
+}
+# Contact name: the follow-up's text, and the days until it is due.
+FOLLOW_UPS = {
+    "Maya Okafor": ("Call back about pricing", 3),
+    "Daniel Reyes": ("Send the rebrand case study", 1),
+    "Gabriel Costa": ("Send two references", 6),
+    "Thandi Dlamini": ("Propose dates for the workshop", 9),
+}
+CHANNELS: tuple[TouchChannel, ...] = ("meeting", "email", "call")
+
+
+def get_or_create_demo_user(context: AppContext) -> User:
+    with context.open_session() as session:
+        if user := find_user(session, DEMO_EMAIL):
+            return user
+        user = create_user(session, DEMO_EMAIL, "UTC", "US")
+        user.sqlmodel_update(
+            {"display_name": "Jo Bennett", "voice_sample": VOICE_SAMPLE, "plan": "pro"}
+        )
+        _add_network(begin_write(session, user.id))
+        return user
+
+
+def _add_network(write: WriteContext) -> dict[str, Contact]:
+    with PEOPLE_FILE.open(encoding="utf-8") as people_file:
+        people = list(csv.DictReader(people_file))
+    tags = {
+        name: Tag(user_id=write.user.id, name=name, color=color)
+        for name, color in TAG_COLORS.items()
+    }
+    contacts = [_build_contact(write, person, index) for index, person in enumerate(people)]
+    for row in [*tags.values(), *contacts]:
+        write.save_row(row)
+    write.session.flush()
+    for person, contact in zip(people, contacts, strict=True):
+        for child in _build_history(write, person, contact, tags):
+            write.save_row(child)
+    return {contact.name: contact for contact in contacts}
+
+
+def _build_contact(write: WriteContext, person: dict[str, str], index: int) -> Contact:
+    ascii_name = unicodedata.normalize("NFKD", person["name"]).encode("ascii", "ignore").decode()
+    slug = re.sub(r"\W+", "-", ascii_name.lower())
+    contact = Contact(
+        user_id=write.user.id,
+        name=person["name"],
+        title=person["title"],
+        company=person["company"],
+        email=f"{slug}@example.com" if index % 7 != 6 else None,
+        phone=f"+120255501{index:02d}" if index % 3 != 2 else None,
+        profile_url=f"https://example.com/in/{slug}" if person["source"] == "network" else None,
+        tier=person["tier"],
+        sources=[person["source"]],
+        created_at=write.now - timedelta(days=400),
+    )
+    contact.last_touch_at = write.now - timedelta(days=int(person["days_since_touch"]))
+    contact.next_due_at = compute_next_due_date(
+        contact.last_touch_at, contact.tier, None, write.user.timezone
+    )
+    return contact
+
+
+def _build_history(
+    write: WriteContext, person: dict[str, str], contact: Contact, tags: dict[str, Tag]
+) -> Iterator[Touch | FollowUp | ContactTag]:
+    owner = {"user_id": write.user.id, "contact_id": contact.id}
+    for index, channel in enumerate(CHANNELS):
+        age_days = int(person["days_since_touch"]) + index * (TIER_CADENCE_DAYS[contact.tier] + 4)
+        note = person["note"] if index == 0 else ""
+        yield Touch(**owner, at=write.now - timedelta(age_days), channel=channel, note=note or None)
+    for name in filter(None, person["tags"].split(";")):
+        yield ContactTag(**owner, tag_id=tags[name].id)
+    if contact.name in FOLLOW_UPS:
+        text, days_until_due = FOLLOW_UPS[contact.name]
+        yield FollowUp(**owner, text=text, due_date=write.today + timedelta(days_until_due))

@@ -1,0 +1,16 @@
+from fastapi import APIRouter
+
+from dev.demo.account import get_or_create_demo_user
+from warmlist.accounts.auth_sessions import issue_token
+from warmlist.accounts.schemas import SessionResponse
+from warmlist.dependencies import Context
+
+router = APIRouter()
+
+
+@router.post("/dev/session")
+def create_demo_session(context: Context) -> SessionResponse:
+    """Sign in to the demo account, and to no other, without a code."""
+    user = get_or_create_demo_user(context)
+    with context.open_session() as session:
+        return SessionResponse(token=issue_token(session, context.settings.secret_key, user.id))
