@@ -1,0 +1,69 @@
+import type { AxiosInstance, AxiosProgressEvent, AxiosRequestConfig } from 'axios'
+
+import { ApiError } from './ApiError'
+import { REQUEST_TIMEOUT_MS } from './createApiClient'
+
+export type TransferOptions = {
+  /** Receives the transferred fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void
+  signal?: AbortSignal
+}
+
+type TransferConfig = Pick<
+  AxiosRequestConfig,
+  'signal' | 'timeout' | 'onUploadProgress' | 'onDownloadProgress'
+>
+
+/**
+ * Runs a request that may take any time, but fails after REQUEST_TIMEOUT_MS without progress.
+ * `sendRequest` must spread the given config into its request.
+ */
+export async function runTransfer<Result>(
+  direction: 'upload' | 'download',
+  sendRequest: (config: TransferConfig) => Promise<Result>,
+  { onProgress, signal }: TransferOptions = {},
+): Promise<Result> {
+  const controller = new AbortController()
+  const abort = (): void => controller.abort()
+  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS)
+
+  function handleProgress(event: AxiosProgressEvent): void {
+    // axios throttles progress events, so the last one can arrive after the response.
+    if (controller.signal.aborted) return
+    clearTimeout(timer)
+    timer = setTimeout(abort, REQUEST_TIMEOUT_MS)
+    onProgress?.(event.progress ?? 0)
+  }
+
+  if (signal?.aborted) abort()
+  signal?.addEventListener('abort', abort)
+  try {
+    const progressKey = direction === 'upload' ? 'onUploadProgress' : 'onDownloadProgress'
+    return await sendRequest({
+      signal: controller.signal,
+      timeout: 0,
+      [progressKey]: handleProgress,
+    })
+  } catch (error) {
+    if (!controller.signal.aborted || signal?.aborted) throw error
+    const message = `${direction} made no progress for ${REQUEST_TIMEOUT_MS} ms`
+    throw new ApiError(null, { code: 'network_unreachable', message })
+  } finally {
+    clearTimeout(timer)
+    signal?.removeEventListener('abort', abort)
+    abort()
+  }
+}
+
+export async function downloadBytes(
+  http: AxiosInstance,
+  path: string,
+  options?: TransferOptions,
+): Promise<Uint8Array<ArrayBuffer>> {
+  const response = await runTransfer(
+    'download',
+    (config) => http.get<ArrayBuffer>(path, { ...config, responseType: 'arraybuffer' }),
+    options,
+  )
+  return new Uint8Array(response.data)
+}

@@ -1,0 +1,18 @@
+import type { UploadRequest } from '@/services/database/syncTables'
+
+/**
+ * One account's files on this device. A key is the id of a voice note or briefcase file, with an
+ * optional extension (`<id>.m4a`); a blob whose record no longer exists is removed at start-up.
+ */
+export type BlobStore = {
+  /** Copies a picked or recorded file: a file URI on the phone, an object URL on the desktop. */
+  importFile: (key: string, sourceUri: string) => Promise<void>
+  writeBytes: (key: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>
+  has: (key: string) => Promise<boolean>
+  /** Returns a URI for playing or sharing the blob, or null if it does not exist. */
+  getUri: (key: string) => Promise<string | null>
+  appendToForm: (form: FormData, file: UploadRequest['file']) => Promise<void>
+  listKeys: () => Promise<string[]>
+  remove: (key: string) => Promise<void>
+  clear: () => Promise<void>
+}

@@ -1,0 +1,35 @@
+import { eq } from 'drizzle-orm'
+
+import { insertRows } from './bulk'
+import type { Database, Queries } from './createDatabase'
+import { keyValues } from './syncTables'
+
+/** Strings that belong to one account on one device, and are cleared on sign-out. */
+export type KeyValueStore = {
+  get: (key: string) => Promise<string | null>
+  set: (key: string, value: string) => Promise<void>
+  remove: (key: string) => Promise<void>
+}
+
+export async function readValue(queries: Queries, key: string): Promise<string | null> {
+  const row = await queries.select().from(keyValues).where(eq(keyValues.key, key)).get()
+  return row?.value ?? null
+}
+
+export function writeValue(queries: Queries, key: string, value: string): Promise<void> {
+  return insertRows(queries, keyValues, [{ key, value }])
+}
+
+export function createKeyValueStore(database: Database): KeyValueStore {
+  return {
+    get: (key) => readValue(database, key),
+    async set(key, value) {
+      await writeValue(database, key, value)
+      database.notifyChanged(['keyValues'])
+    },
+    async remove(key) {
+      await database.delete(keyValues).where(eq(keyValues.key, key))
+      database.notifyChanged(['keyValues'])
+    },
+  }
+}

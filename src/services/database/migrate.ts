@@ -1,0 +1,23 @@
+import { runInTransaction, type SqlConnection } from './createDatabase'
+import { createRecordTables } from './migrations/001_createRecordTables'
+import { createSyncTables } from './migrations/002_createSyncTables'
+
+/** Append only: a database's `user_version` is the number of entries that it has run. */
+export const MIGRATIONS: readonly string[] = [createRecordTables, createSyncTables]
+
+export async function migrateDatabase(
+  connection: SqlConnection,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  const [versionRow] = await connection.query('PRAGMA user_version', [])
+  const appliedCount = Number(versionRow?.[0])
+  if (appliedCount > migrations.length) {
+    throw new Error(`user_version must be at most ${migrations.length}, got ${appliedCount}`)
+  }
+  for (const [index, script] of migrations.entries()) {
+    if (index < appliedCount) continue
+    await runInTransaction(connection, () =>
+      connection.execute(`${script}; PRAGMA user_version = ${index + 1}`),
+    )
+  }
+}

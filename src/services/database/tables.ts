@@ -1,0 +1,185 @@
+/** One table per synced collection. They hold live records only: a deleted record has no row. */
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+
+import type { RecordOf } from '@/types/records'
+
+const recordColumns = {
+  id: text().primaryKey(),
+  createdAt: text().notNull(),
+  updatedAt: text().notNull(),
+  deletedAt: text(),
+  version: integer().notNull().default(0),
+}
+
+/** The record's folded text, or null if it has none to search. */
+const searchColumns = { searchText: text() }
+
+const booleanColumn = () => integer({ mode: 'boolean' }).notNull().default(false)
+const enumColumn = <Value extends string>() => text().$type<Value>().notNull()
+const jsonColumn = <Value>() => text({ mode: 'json' }).$type<Value>().notNull()
+
+export const users = sqliteTable('users', {
+  ...recordColumns,
+  email: text().notNull(),
+  displayName: text().notNull(),
+  voiceSample: text().notNull(),
+  shortlistSize: integer().notNull(),
+  shortlistHour: integer().notNull(),
+  timezone: text().notNull(),
+  phoneRegion: text().notNull(),
+  isMorningEmailEnabled: booleanColumn(),
+  plan: enumColumn<RecordOf<'users'>['plan']>(),
+})
+
+export const contacts = sqliteTable('contacts', {
+  ...recordColumns,
+  name: text().notNull(),
+  email: text(),
+  phone: text(),
+  company: text(),
+  title: text(),
+  profileUrl: text(),
+  birthday: text(),
+  tier: enumColumn<RecordOf<'contacts'>['tier']>().default('other'),
+  cadenceDays: integer(),
+  snoozedUntil: text(),
+  connectedOn: text(),
+  alternateEmails: jsonColumn<string[]>().default([]),
+  alternatePhones: jsonColumn<string[]>().default([]),
+  lastTouchAt: text(),
+  nextDueAt: text().notNull(),
+  sources: jsonColumn<RecordOf<'contacts'>['sources']>().default([]),
+  externalIds: jsonColumn<RecordOf<'contacts'>['externalIds']>().default({}),
+  isCadenceDeferred: booleanColumn(),
+  mergedIntoId: text(),
+  /** The folded name. */
+  sortName: text().notNull(),
+  /** The folded name, company, title, emails and phones, one on each line. */
+  searchText: text().notNull(),
+})
+
+export const tags = sqliteTable('tags', {
+  ...recordColumns,
+  name: text().notNull(),
+  color: text().notNull(),
+  mergedIntoId: text(),
+})
+
+export const contactTags = sqliteTable('contactTags', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  tagId: text().notNull(),
+})
+
+export const touches = sqliteTable('touches', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  at: text().notNull(),
+  channel: enumColumn<RecordOf<'touches'>['channel']>(),
+  note: text(),
+  sharedFileName: text(),
+  source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
+  ...searchColumns,
+})
+
+export const followUps = sqliteTable('followUps', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  text: text().notNull(),
+  dueDate: text(),
+  done: booleanColumn(),
+  ...searchColumns,
+})
+
+export const shortlists = sqliteTable('shortlists', {
+  ...recordColumns,
+  date: text().notNull(),
+})
+
+export const shortlistItems = sqliteTable('shortlistItems', {
+  ...recordColumns,
+  shortlistId: text().notNull(),
+  contactId: text().notNull(),
+  date: text().notNull(),
+  rank: integer().notNull(),
+  reason: enumColumn<RecordOf<'shortlistItems'>['reason']>(),
+  state: enumColumn<RecordOf<'shortlistItems'>['state']>(),
+  snoozedUntil: text(),
+})
+
+export const signals = sqliteTable('signals', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  type: enumColumn<RecordOf<'signals'>['type']>(),
+  kind: enumColumn<RecordOf<'signals'>['kind']>(),
+  summary: text().notNull(),
+  opener: text().notNull(),
+  detectedAt: text().notNull(),
+  read: booleanColumn(),
+  dismissed: booleanColumn(),
+})
+
+export const voiceNotes = sqliteTable('voiceNotes', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  recordedAt: text().notNull(),
+  durationSec: integer(),
+  status: enumColumn<RecordOf<'voiceNotes'>['status']>(),
+  transcript: text(),
+  errorCode: text().$type<NonNullable<RecordOf<'voiceNotes'>['errorCode']>>(),
+  isReviewed: booleanColumn(),
+  ...searchColumns,
+})
+
+export const extractions = sqliteTable('extractions', {
+  ...recordColumns,
+  voiceNoteId: text().notNull(),
+  contactId: text().notNull(),
+  kind: enumColumn<RecordOf<'extractions'>['kind']>(),
+  text: text().notNull(),
+  dueDate: text(),
+  accepted: booleanColumn(),
+  rank: integer().notNull().default(0),
+  ...searchColumns,
+})
+
+export const drafts = sqliteTable('drafts', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  signalId: text(),
+  parentDraftId: text(),
+  channel: enumColumn<RecordOf<'drafts'>['channel']>(),
+  subject: text(),
+  body: text().notNull(),
+  sent: booleanColumn(),
+  basedOn: jsonColumn<string[]>().default([]),
+  isGenerated: booleanColumn(),
+})
+
+export const briefcaseFiles = sqliteTable('briefcaseFiles', {
+  ...recordColumns,
+  name: text().notNull(),
+  mime: text().notNull(),
+  sizeBytes: integer().notNull(),
+})
+
+export const sourceConnections = sqliteTable('sourceConnections', {
+  ...recordColumns,
+  kind: enumColumn<RecordOf<'sourceConnections'>['kind']>(),
+  status: enumColumn<RecordOf<'sourceConnections'>['status']>(),
+  lastSyncAt: text(),
+  error: text(),
+  accountLabel: text(),
+  processedCount: integer().notNull(),
+  totalCount: integer().notNull(),
+  createdCount: integer().notNull(),
+  lastImportId: text(),
+})
+
+export const duplicatePairs = sqliteTable('duplicatePairs', {
+  ...recordColumns,
+  contactId: text().notNull(),
+  otherContactId: text().notNull(),
+  reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
+  isDismissed: booleanColumn(),
+})

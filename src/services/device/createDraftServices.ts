@@ -1,0 +1,5 @@
+export type DraftServices = Record<never, never>
+
+export function createDraftServices(): DraftServices {
+  return {}
+}

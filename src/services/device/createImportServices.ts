@@ -1,0 +1,5 @@
+export type ImportServices = Record<never, never>
+
+export function createImportServices(): ImportServices {
+  return {}
+}

@@ -1,0 +1,5 @@
+export type NoteServices = Record<never, never>
+
+export function createNoteServices(): NoteServices {
+  return {}
+}

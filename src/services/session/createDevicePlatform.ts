@@ -1,0 +1,37 @@
+import { randomUUID } from 'expo-crypto'
+import { addNetworkStateListener } from 'expo-network'
+import { deleteDatabaseAsync } from 'expo-sqlite'
+import { AppState } from 'react-native'
+
+import { openBlobStore } from '@/services/blobs/openBlobStore'
+import { openSqliteConnection } from '@/services/database/openSqliteConnection'
+
+import { acquireInstanceLock } from './acquireInstanceLock'
+import type { Platform } from './platform'
+import { secretStorage } from './secretStorage'
+
+function subscribeToResume(listener: () => void): () => void {
+  const networkSubscription = addNetworkStateListener(listener)
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener()
+  })
+  return () => {
+    networkSubscription.remove()
+    appStateSubscription.remove()
+  }
+}
+
+export function createDevicePlatform(apiBaseUrl: string): Platform {
+  return {
+    apiBaseUrl,
+    openSocket: (url) => new WebSocket(url),
+    secretStorage,
+    openConnection: openSqliteConnection,
+    deleteDatabase: deleteDatabaseAsync,
+    openBlobStore,
+    acquireInstanceLock,
+    subscribeToResume,
+    createId: randomUUID,
+    getDeviceTime: Date.now,
+  }
+}

@@ -1,0 +1,99 @@
+import type { AxiosInstance } from 'axios'
+import mitt from 'mitt'
+
+import { createApiClient } from '@/services/api/createApiClient'
+import { parsePlanLimit, type PlanLimit } from '@/services/api/planLimit'
+import type { BlobStore } from '@/services/blobs/blobStore'
+import { removeOrphanedBlobs } from '@/services/blobs/removeOrphanedBlobs'
+import { createDatabase } from '@/services/database/createDatabase'
+import { createKeyValueStore, type KeyValueStore } from '@/services/database/keyValueStore'
+import { migrateDatabase } from '@/services/database/migrate'
+import { loadClock } from '@/services/sync/clock'
+import type { SyncContext } from '@/services/sync/context'
+import { createLiveUpdates } from '@/services/sync/liveUpdates'
+import { createRecordWriter, type RecordWriter } from '@/services/sync/recordWriter'
+import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine'
+import { createUploadQueue, type UploadQueue } from '@/services/uploads/uploadQueue'
+
+import type { Platform } from './platform'
+
+export type Credentials = { token: string; userId: string; email: string }
+
+/** The signed-in user's data and connections. None of it is shared with another user. */
+export type Account = SyncContext & {
+  userId: string
+  email: string
+  http: AxiosInstance
+  records: RecordWriter
+  sync: SyncEngine
+  uploads: UploadQueue
+  blobs: BlobStore
+  keyValues: KeyValueStore
+  subscribeToPlanLimits: (listener: (limit: PlanLimit | undefined) => void) => () => void
+  /** Stops all background work and closes the database. The data stays on the device. */
+  close: () => Promise<void>
+}
+
+export function getDatabaseName(userId: string): string {
+  return `warmlist-${userId}.db`
+}
+
+/** Opens the local data and starts sync behind it, without waiting for the network. */
+export async function openAccount(
+  platform: Platform,
+  { token, userId, email }: Credentials,
+  onUnauthorized: () => void,
+): Promise<Account> {
+  const connection = await platform.openConnection(getDatabaseName(userId))
+  await migrateDatabase(connection)
+  const database = createDatabase(connection)
+  const blobs = platform.openBlobStore(userId)
+  await removeOrphanedBlobs(database, blobs)
+
+  const emitter = mitt<{ planLimit: PlanLimit | undefined }>()
+  const reportPlanLimit = (limit: PlanLimit | undefined): void => emitter.emit('planLimit', limit)
+  const { api, http } = createApiClient({
+    ...platform,
+    token,
+    onError(error) {
+      if (error.status === 401) onUnauthorized()
+      if (error.status === 402) reportPlanLimit(parsePlanLimit(error))
+    },
+  })
+
+  const clock = await loadClock(database, platform.getDeviceTime)
+  const context = { api, database, clock, createId: platform.createId, reportPlanLimit }
+  const sync = await createSyncEngine(context, () => uploads.requestSend())
+  const uploads: UploadQueue = createUploadQueue(context, { http, blobs, sync })
+  const liveUpdates = createLiveUpdates({ ...platform, token, requestSync: sync.requestSync })
+
+  function resume(): void {
+    liveUpdates.reconnect()
+    sync.requestSync()
+  }
+  const unsubscribeFromResume = platform.subscribeToResume(resume)
+  resume()
+
+  return {
+    ...context,
+    userId,
+    email,
+    http,
+    records: createRecordWriter(context, sync.requestSync),
+    sync,
+    uploads,
+    blobs,
+    keyValues: createKeyValueStore(database),
+    subscribeToPlanLimits(listener) {
+      emitter.on('planLimit', listener)
+      return () => emitter.off('planLimit', listener)
+    },
+    async close() {
+      unsubscribeFromResume()
+      liveUpdates.stop()
+      uploads.stop()
+      sync.stop()
+      await database.close()
+    },
+  }
+}

@@ -1,0 +1,28 @@
+import type { AxiosAdapter } from 'axios'
+
+import type { BlobStore } from '@/services/blobs/blobStore'
+import type { SqlConnection } from '@/services/database/createDatabase'
+import type { LiveSocket } from '@/services/sync/liveUpdates'
+
+export type SecretStorage = {
+  read: () => Promise<string | null>
+  write: (value: string) => Promise<void>
+  clear: () => Promise<void>
+}
+
+/** Everything that the session and sync need from the device, so that they also run in Node. */
+export type Platform = {
+  apiBaseUrl: string
+  httpAdapter?: AxiosAdapter
+  openSocket: (url: string) => LiveSocket
+  secretStorage: SecretStorage
+  openConnection: (databaseName: string) => Promise<SqlConnection>
+  deleteDatabase: (databaseName: string) => Promise<void>
+  openBlobStore: (userId: string) => BlobStore
+  /** Resolves when no other instance of the app is running. Calls `onWait` first if one is. */
+  acquireInstanceLock: (onWait: () => void) => Promise<void>
+  /** Calls `listener` when the app returns to the foreground or the network changes. */
+  subscribeToResume: (listener: () => void) => () => void
+  createId: () => string
+  getDeviceTime: () => number
+}

@@ -1,0 +1,75 @@
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
+
+import * as tables from '@/services/database/tables'
+import type { AnyFields, CollectionName, RecordOf } from '@/types/records'
+import { foldSearchText } from '@/utils/foldSearchText'
+
+type RecordTable = SQLiteTable & { id: SQLiteColumn }
+
+export type Collection<Record = AnyFields> = {
+  /** The row type must cover the server's record, so a new server field fails the type check. */
+  table: RecordTable & { $inferSelect: Record }
+  /** Maps each reference field to its collection. Deleting a parent deletes this record. */
+  parents?: { [Field in keyof Record]?: CollectionName }
+  /** Computes the columns that exist only on the device. */
+  computeColumns?(record: Record): AnyFields
+}
+
+function computeSearchColumns(text: string | null): AnyFields {
+  return { searchText: text ? foldSearchText(text) : null }
+}
+
+function computeContactColumns(contact: RecordOf<'contacts'>): AnyFields {
+  const { name, company, title, email, phone, alternateEmails, alternatePhones } = contact
+  const values = [name, company, title, email, ...alternateEmails, phone, ...alternatePhones]
+  return {
+    sortName: foldSearchText(name),
+    searchText: foldSearchText(values.filter(Boolean).join('\n')),
+  }
+}
+
+const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
+  users: { table: tables.users },
+  contacts: { table: tables.contacts, computeColumns: computeContactColumns },
+  tags: { table: tables.tags },
+  contactTags: { table: tables.contactTags, parents: { contactId: 'contacts', tagId: 'tags' } },
+  touches: {
+    table: tables.touches,
+    parents: { contactId: 'contacts' },
+    computeColumns: ({ note }) => computeSearchColumns(note),
+  },
+  followUps: {
+    table: tables.followUps,
+    parents: { contactId: 'contacts' },
+    computeColumns: ({ text }) => computeSearchColumns(text),
+  },
+  shortlists: { table: tables.shortlists },
+  shortlistItems: {
+    table: tables.shortlistItems,
+    parents: { shortlistId: 'shortlists', contactId: 'contacts' },
+  },
+  signals: { table: tables.signals, parents: { contactId: 'contacts' } },
+  voiceNotes: {
+    table: tables.voiceNotes,
+    parents: { contactId: 'contacts' },
+    computeColumns: ({ transcript }) => computeSearchColumns(transcript),
+  },
+  extractions: {
+    table: tables.extractions,
+    parents: { voiceNoteId: 'voiceNotes', contactId: 'contacts' },
+    computeColumns: ({ accepted, text }) => computeSearchColumns(accepted ? text : null),
+  },
+  drafts: { table: tables.drafts, parents: { contactId: 'contacts' } },
+  briefcaseFiles: { table: tables.briefcaseFiles },
+  sourceConnections: { table: tables.sourceConnections },
+  duplicatePairs: {
+    table: tables.duplicatePairs,
+    parents: { contactId: 'contacts', otherContactId: 'contacts' },
+  },
+}
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[]
+
+export function getCollection(name: CollectionName): Collection {
+  return COLLECTIONS[name]
+}

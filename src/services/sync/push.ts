@@ -1,0 +1,107 @@
+import { and, eq, notInArray } from 'drizzle-orm'
+
+import { ApiError } from '@/services/api/ApiError'
+import { parsePlanLimit, PLAN_LIMIT_ERROR_CODE } from '@/services/api/planLimit'
+import { insertRows, isOneOf } from '@/services/database/bulk'
+import { edits, uploads, type Edit } from '@/services/database/syncTables'
+import type { EditResult } from '@/types/generated'
+import type { AnyRecord } from '@/types/records'
+import { groupBy } from '@/utils/groupBy'
+
+import type { SyncContext } from './context'
+import { rebuildRecords, storeServerRecords } from './overlay'
+import { markRecordsFresh } from './staleRecords'
+
+/** Below the server's limit of 1,000, so that a slow connection stays within the timeout. */
+const PUSH_BATCH_SIZE = 250
+const INVALID_REQUEST_STATUSES = [400, 413, 422]
+
+function readSendableEdits({ database }: SyncContext): Promise<Edit[]> {
+  // The server learns of an uploaded record from its upload, so edits of it wait until then.
+  const uploadIds = database.select({ id: uploads.id }).from(uploads)
+  return database
+    .select()
+    .from(edits)
+    .where(and(eq(edits.status, 'pending'), notInArray(edits.recordId, uploadIds)))
+    .orderBy(edits.sequence)
+    .limit(PUSH_BATCH_SIZE)
+}
+
+async function storeResults(
+  { database }: SyncContext,
+  sentEdits: Edit[],
+  results: EditResult[],
+): Promise<void> {
+  const resultsByEditId = new Map(results.map((result) => [result.editId, result]))
+  const outcomes = sentEdits.map((edit) => {
+    const result = resultsByEditId.get(edit.editId)
+    if (!result) throw new Error(`push response has no result for editId ${edit.editId}`)
+    return { edit, result }
+  })
+  const failedEdits = outcomes.flatMap(({ edit, result: { status, error } }) =>
+    status === 'applied' ? [] : [{ ...edit, status, error }],
+  )
+  const outcomesByCollection = groupBy(outcomes, ({ edit }) => edit.collection)
+
+  await database.runTransaction(async (transaction) => {
+    const sequences = sentEdits.map((edit) => edit.sequence)
+    await transaction.delete(edits).where(isOneOf(edits.sequence, sequences))
+    await insertRows(transaction, edits, failedEdits)
+    for (const [name, group] of outcomesByCollection) {
+      const states = new Map(
+        group.map(({ edit, result }) => [edit.recordId, result.record as AnyRecord | null]),
+      )
+      await storeServerRecords(transaction, name, states)
+      await markRecordsFresh(transaction, name, states.keys())
+    }
+  })
+  database.notifyChanged(['edits', ...outcomesByCollection.keys()])
+}
+
+async function rejectEdit({ database }: SyncContext, edit: Edit, error: ApiError): Promise<void> {
+  await database.runTransaction(async (transaction) => {
+    await insertRows(transaction, edits, [{ ...edit, status: 'rejected', error: error.toBody() }])
+    await rebuildRecords(transaction, [edit])
+  })
+  database.notifyChanged(['edits', edit.collection])
+}
+
+async function sendEdits(context: SyncContext, sentEdits: Edit[]): Promise<void> {
+  const body = {
+    edits: sentEdits.map(({ editId, collection, recordId, fields }) => ({
+      editId,
+      collection,
+      record: { ...fields, id: recordId },
+    })),
+  }
+  const { data } = await context.api.pushEdits({ body })
+  await context.clock.calibrate(data.serverTime)
+  await storeResults(context, sentEdits, data.results)
+
+  const limitError = data.results.find(({ error }) => error?.code === PLAN_LIMIT_ERROR_CODE)?.error
+  if (limitError) context.reportPlanLimit(parsePlanLimit(limitError))
+}
+
+/** If the server refuses a request as a whole, bisects it so that only the cause is rejected. */
+async function sendOrBisect(context: SyncContext, batch: Edit[]): Promise<void> {
+  try {
+    await sendEdits(context, batch)
+  } catch (error) {
+    if (!(error instanceof ApiError && INVALID_REQUEST_STATUSES.includes(error.status ?? 0))) {
+      throw error
+    }
+    const [firstEdit] = batch
+    if (firstEdit && batch.length === 1) return rejectEdit(context, firstEdit, error)
+    const middleIndex = Math.floor(batch.length / 2)
+    await sendOrBisect(context, batch.slice(0, middleIndex))
+    await sendOrBisect(context, batch.slice(middleIndex))
+  }
+}
+
+export async function pushPendingEdits(context: SyncContext): Promise<void> {
+  let batch = await readSendableEdits(context)
+  while (batch.length > 0) {
+    await sendOrBisect(context, batch)
+    batch = await readSendableEdits(context)
+  }
+}

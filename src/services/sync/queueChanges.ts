@@ -1,0 +1,91 @@
+import type { Queries } from '@/services/database/createDatabase'
+import type { NewEdit } from '@/services/database/syncTables'
+import type { AnyFields, AnyRecord } from '@/types/records'
+
+import type { Change } from './changes'
+import { COLLECTION_NAMES, getCollection } from './collections'
+import { addEdits, applyEdit, groupIdsByCollection } from './overlay'
+import { buildDefaultRecord, readRecords } from './recordRows'
+
+export type Batch = { batchId: string; now: string; createId: () => string }
+
+/** Returns local deletions for the stored children of the records that `changes` delete. */
+async function listCascadedChanges(
+  transaction: Queries,
+  changes: readonly Change[],
+): Promise<Change[]> {
+  const deletions = changes.filter((change) => change.action === 'delete')
+  const children = new Map<string, Change>()
+  for (const [parentName, parentIds] of groupIdsByCollection(deletions)) {
+    for (const collection of COLLECTION_NAMES) {
+      for (const [field, name] of Object.entries(getCollection(collection).parents ?? {})) {
+        if (name !== parentName) continue
+        for (const { id } of await readRecords(transaction, collection, parentIds, field)) {
+          children.set(id, {
+            action: 'delete',
+            collection,
+            recordId: id,
+            fields: {},
+            isLocal: true,
+          })
+        }
+      }
+    }
+  }
+  if (children.size === 0) return []
+  const childChanges = [...children.values()]
+  return [...childChanges, ...(await listCascadedChanges(transaction, childChanges))]
+}
+
+function buildSnapshot(change: Change, row: AnyRecord | null, now: string): AnyRecord | null {
+  if (row || !change.initialFields) return row
+  const defaultRecord = buildDefaultRecord(change.collection, change.recordId, now)
+  return { ...defaultRecord, ...change.initialFields }
+}
+
+function buildEdit(change: Change, row: AnyRecord | null, batch: Batch): NewEdit {
+  const { action, collection, recordId, isLocal } = change
+  const snapshot = buildSnapshot(change, row, batch.now)
+  // An edit of the record as the user saw it must win, even if this device's clock is behind.
+  const updatedAt = snapshot && snapshot.updatedAt > batch.now ? snapshot.updatedAt : batch.now
+  const fields: AnyFields = Object.fromEntries(
+    Object.entries(change.fields).filter(([, value]) => value !== undefined),
+  )
+  if (!isLocal) fields.updatedAt = updatedAt
+  if (action === 'create' && !isLocal) fields.createdAt = snapshot?.createdAt
+  if (action === 'delete') fields.deletedAt = updatedAt
+  if (action === 'undelete') fields.deletedAt = null
+  return {
+    editId: batch.createId(),
+    batchId: batch.batchId,
+    collection,
+    recordId,
+    action,
+    fields,
+    snapshot,
+    status: isLocal ? 'local' : 'pending',
+    createdAt: batch.now,
+  }
+}
+
+/** Queues `changes` and updates their rows. Returns their edits, followed by the cascaded ones. */
+export async function queueChanges(
+  transaction: Queries,
+  changes: readonly Change[],
+  batch: Batch,
+): Promise<NewEdit[]> {
+  const allChanges = [...changes, ...(await listCascadedChanges(transaction, changes))]
+  const rows = new Map<string, AnyRecord | null>()
+  for (const [name, ids] of groupIdsByCollection(allChanges)) {
+    for (const row of await readRecords(transaction, name, ids)) rows.set(`${name}/${row.id}`, row)
+  }
+  const newEdits = allChanges.map((change) => {
+    const key = `${change.collection}/${change.recordId}`
+    const row = rows.get(key) ?? null
+    const edit = buildEdit(change, row, batch)
+    rows.set(key, applyEdit(row, edit))
+    return edit
+  })
+  await addEdits(transaction, newEdits)
+  return newEdits
+}

@@ -1,0 +1,55 @@
+/** Reads and writes the rows of any collection's table. */
+import { getTableColumns } from 'drizzle-orm'
+
+import { insertRows, isOneOf } from '@/services/database/bulk'
+import type { Queries } from '@/services/database/createDatabase'
+import type { AnyFields, AnyRecord, CollectionName, RecordOf } from '@/types/records'
+
+import { getCollection } from './collections'
+
+/** Records by id. Null, like a record with `deletedAt`, means that the record does not exist. */
+export type RecordStates = Map<string, AnyRecord | null>
+
+export async function readRecords(
+  queries: Queries,
+  name: CollectionName,
+  values: Iterable<string>,
+  field = 'id',
+): Promise<AnyRecord[]> {
+  const { table } = getCollection(name)
+  const column = getTableColumns(table)[field]
+  if (!column) throw new Error(`collection ${name} has no field ${field}`)
+  return (await queries.select().from(table).where(isOneOf(column, values))) as AnyRecord[]
+}
+
+export async function readRecord<Name extends CollectionName>(
+  queries: Queries,
+  name: Name,
+  id: string,
+): Promise<RecordOf<Name> | null> {
+  const [record] = await readRecords(queries, name, [id])
+  return (record as RecordOf<Name> | undefined) ?? null
+}
+
+export async function writeRecords(
+  queries: Queries,
+  name: CollectionName,
+  states: RecordStates,
+): Promise<void> {
+  const { table, computeColumns } = getCollection(name)
+  const rows: AnyFields[] = []
+  const deletedIds: string[] = []
+  for (const [id, record] of states) {
+    if (record && !record.deletedAt) rows.push({ ...record, ...computeColumns?.(record) })
+    else deletedIds.push(id)
+  }
+  await insertRows(queries, table, rows)
+  if (deletedIds.length > 0) await queries.delete(table).where(isOneOf(table.id, deletedIds))
+}
+
+/** Returns a record that has each column's default value. */
+export function buildDefaultRecord(name: CollectionName, id: string, now: string): AnyRecord {
+  const columns = Object.entries(getTableColumns(getCollection(name).table))
+  const defaults = Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]))
+  return { ...defaults, id, createdAt: now, updatedAt: now, deletedAt: null }
+}

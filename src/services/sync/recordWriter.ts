@@ -1,0 +1,50 @@
+import type { NewEdit } from '@/services/database/syncTables'
+
+import type { Change } from './changes'
+import { startBatch, type SyncContext } from './context'
+import { queueChanges } from './queueChanges'
+
+export type WriteResult = {
+  /** Queues the inverse changes. Records removed by a cascade are not restored. */
+  undo: () => Promise<void>
+}
+
+export type RecordWriter = {
+  /** Applies and queues all of `changes` or none. Resolves without waiting for the network. */
+  write: (changes: readonly Change[]) => Promise<WriteResult>
+}
+
+function invertEdit(edit: NewEdit): Change[] {
+  const { action, collection, recordId, fields, snapshot } = edit
+  if (!snapshot) return []
+  const target = { collection, recordId, isLocal: edit.status === 'local' }
+  if (action === 'update') {
+    const changedKeys = Object.keys(fields).filter((key) => key !== 'updatedAt')
+    const previousFields = Object.fromEntries(changedKeys.map((key) => [key, snapshot[key]]))
+    return [{ ...target, action: 'update', fields: previousFields }]
+  }
+  if (action === 'delete') {
+    const initialFields = { ...snapshot, updatedAt: fields.deletedAt }
+    return [{ ...target, action: 'undelete', fields: {}, initialFields }]
+  }
+  return [{ ...target, action: 'delete', fields: {} }]
+}
+
+export function createRecordWriter(context: SyncContext, requestSync: () => void): RecordWriter {
+  const { database } = context
+
+  async function write(changes: readonly Change[]): Promise<WriteResult> {
+    const newEdits = await database.runTransaction((transaction) =>
+      queueChanges(transaction, changes, startBatch(context)),
+    )
+    database.notifyChanged(['edits', ...newEdits.map((edit) => edit.collection)])
+    requestSync()
+    return {
+      async undo() {
+        await write(newEdits.slice(0, changes.length).reverse().flatMap(invertEdit))
+      },
+    }
+  }
+
+  return { write }
+}

@@ -1,0 +1,65 @@
+import { ApiError } from '@/services/api/ApiError'
+import { createSyncStatusStore, type SyncStatusStore } from '@/stores/syncStatusStore'
+
+import type { SyncContext } from './context'
+import { hasCompletedFirstSync, pullChanges } from './pull'
+import { pushPendingEdits } from './push'
+import { createRetryingRunner } from './retryingRunner'
+import { countUnsentChanges } from './unsentCounts'
+
+export type SyncEngine = {
+  status: SyncStatusStore
+  /** Pushes and pulls now. Rejects if that fails; a retry is scheduled in any case. */
+  synchronize: () => Promise<void>
+  /** Like `synchronize`, without waiting. */
+  requestSync: () => void
+  stop: () => void
+}
+
+export async function createSyncEngine(
+  context: SyncContext,
+  onSynchronized: () => void,
+): Promise<SyncEngine> {
+  const { database } = context
+  const status = createSyncStatusStore({
+    hasCompletedFirstSync: await hasCompletedFirstSync(database),
+    ...(await countUnsentChanges(database)),
+  })
+
+  const unsubscribe = database.subscribe((tableNames) => {
+    if (!tableNames.has('edits') && !tableNames.has('uploads')) return
+    countUnsentChanges(database).then(
+      (counts) => status.setState(counts),
+      (error: unknown) => status.setState({ error }),
+    )
+  })
+
+  const runner = createRetryingRunner(async () => {
+    status.setState({ isSyncing: true })
+    try {
+      await pushPendingEdits(context)
+      await pullChanges(context)
+    } catch (error) {
+      const isOffline = error instanceof ApiError && error.isUnavailable
+      status.setState({ isSyncing: false, isOffline, error })
+      throw error
+    }
+    status.setState({
+      isSyncing: false,
+      isOffline: false,
+      hasCompletedFirstSync: true,
+      error: null,
+    })
+    onSynchronized()
+  })
+
+  return {
+    status,
+    synchronize: runner.run,
+    requestSync: runner.requestRun,
+    stop() {
+      runner.stop()
+      unsubscribe()
+    },
+  }
+}

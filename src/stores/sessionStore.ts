@@ -1,0 +1,31 @@
+import { createStore, type StoreApi } from 'zustand/vanilla'
+
+import type { Account } from '@/services/session/openAccount'
+
+export type SessionStatus = 'loading' | 'signedOut' | 'signedIn' | 'openInAnotherTab' | 'failed'
+
+export type SessionState = {
+  status: SessionStatus
+  /** Set exactly when `status` is `signedIn`. */
+  account: Account | null
+  /** The account had no contacts on the server at sign-in. */
+  needsOnboarding: boolean
+  /** The server ended the last session with a 401. */
+  hasExpired: boolean
+  /** The cause when `status` is `failed`. */
+  error: unknown
+}
+
+export type SessionStore = StoreApi<SessionState>
+
+export const INITIAL_SESSION_STATE: SessionState = {
+  status: 'loading',
+  account: null,
+  needsOnboarding: false,
+  hasExpired: false,
+  error: null,
+}
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>(() => INITIAL_SESSION_STATE)
+}

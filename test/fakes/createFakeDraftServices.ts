@@ -1,0 +1,5 @@
+import type { DraftServices } from '@/services/device/createDraftServices'
+
+export function createFakeDraftServices(): DraftServices {
+  return {}
+}

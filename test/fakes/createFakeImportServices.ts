@@ -1,0 +1,5 @@
+import type { ImportServices } from '@/services/device/createImportServices'
+
+export function createFakeImportServices(): ImportServices {
+  return {}
+}

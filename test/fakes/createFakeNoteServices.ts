@@ -1,0 +1,5 @@
+import type { NoteServices } from '@/services/device/createNoteServices'
+
+export function createFakeNoteServices(): NoteServices {
+  return {}
+}

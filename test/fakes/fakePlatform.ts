@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto'
+
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js'
+
+import type { BlobStore } from '@/services/blobs/blobStore'
+import type { SqlConnection } from '@/services/database/createDatabase'
+import type { Platform } from '@/services/session/platform'
+
+export type Network = Pick<Platform, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
+
+/** A device in memory. Its storage outlives a session, so a new session acts as a restart. */
+export type FakePlatform = Platform & {
+  databases: Map<string, SqlJsDatabase>
+  /** Acts as a return to the foreground or a change of network. */
+  resume: () => void
+}
+
+function connectTo(database: SqlJsDatabase): SqlConnection {
+  return {
+    query: async (statement, parameters) => database.exec(statement, parameters)[0]?.values ?? [],
+    execute: async (script) => void database.exec(script),
+    close: async () => undefined,
+  }
+}
+
+export async function openMemoryConnection(): Promise<SqlConnection> {
+  return connectTo(new (await initSqlJs()).Database())
+}
+
+function createFakeBlobStore(): BlobStore {
+  const blobs = new Map<string, Uint8Array<ArrayBuffer>>()
+  return {
+    // The stored content is the source URI itself.
+    importFile: async (key, uri) => void blobs.set(key, new TextEncoder().encode(uri)),
+    writeBytes: async (key, bytes) => void blobs.set(key, bytes),
+    has: async (key) => blobs.has(key),
+    getUri: async (key) => (blobs.has(key) ? `file:///blobs/${key}` : null),
+    appendToForm: async (form, { fieldName, blobKey }) => form.append(fieldName, blobKey),
+    listKeys: async () => [...blobs.keys()],
+    remove: async (key) => void blobs.delete(key),
+    clear: async () => blobs.clear(),
+  }
+}
+
+export function createFakePlatform(network: Network, getDeviceTime: () => number): FakePlatform {
+  const databases = new Map<string, SqlJsDatabase>()
+  const blobStores = new Map<string, BlobStore>()
+  const resumeListeners = new Set<() => void>()
+  let secret: string | null = null
+
+  return {
+    apiBaseUrl: network.apiBaseUrl,
+    httpAdapter: network.httpAdapter,
+    openSocket: network.openSocket,
+    databases,
+    secretStorage: {
+      read: async () => secret,
+      write: async (value) => void (secret = value),
+      clear: async () => void (secret = null),
+    },
+    async openConnection(databaseName) {
+      const database = databases.get(databaseName) ?? new (await initSqlJs()).Database()
+      databases.set(databaseName, database)
+      return connectTo(database)
+    },
+    async deleteDatabase(databaseName) {
+      databases.get(databaseName)?.close()
+      databases.delete(databaseName)
+    },
+    openBlobStore(userId) {
+      const blobStore = blobStores.get(userId) ?? createFakeBlobStore()
+      blobStores.set(userId, blobStore)
+      return blobStore
+    },
+    acquireInstanceLock: async () => undefined,
+    subscribeToResume(listener) {
+      resumeListeners.add(listener)
+      return () => resumeListeners.delete(listener)
+    },
+    resume: () => resumeListeners.forEach((listener) => listener()),
+    createId: randomUUID,
+    getDeviceTime,
+  }
+}
