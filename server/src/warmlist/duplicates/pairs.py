@@ -1,0 +1,49 @@
+from collections.abc import Mapping
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from warmlist.duplicates.models import DuplicateReason
+from warmlist.sync.bulk import execute_with_records
+from warmlist.sync.writes import WriteContext
+
+_INSERT_PAIRS = text("""
+    INSERT INTO duplicate_pairs (
+        contact_id, other_contact_id, reason, is_dismissed,
+        id, user_id, version, created_at, updated_at
+    )
+    SELECT least(first_id, second_id), greatest(first_id, second_id), reason, :is_dismissed,
+           gen_random_uuid(), :user_id, :version, :now, :now
+    FROM json_to_recordset(CAST(:records AS json))
+         AS record (first_id uuid, second_id uuid, reason text)
+    ON CONFLICT DO NOTHING
+""")
+
+_COUNT_OPEN_PAIRS = text("""
+    SELECT count(*) FROM duplicate_pairs AS pair
+    WHERE user_id = :user_id AND deleted_at IS NULL AND NOT is_dismissed AND NOT (
+        SELECT bool_or(is_over_plan_limit) FROM contacts
+        WHERE id IN (pair.contact_id, pair.other_contact_id)
+    )
+""")
+
+
+def add_duplicate_pairs(
+    write: WriteContext,
+    reasons: Mapping[tuple[UUID, UUID], DuplicateReason],
+    *,
+    is_dismissed: bool = False,
+) -> int:
+    """Store the pairs that were never stored before, and return how many those are."""
+    records = [
+        {"first_id": first_id, "second_id": second_id, "reason": reason}
+        for (first_id, second_id), reason in reasons.items()
+    ]
+    return execute_with_records(write, _INSERT_PAIRS, records, {"is_dismissed": is_dismissed})
+
+
+def count_open_pairs(session: Session, user_id: UUID) -> int:
+    """Count the pairs that the review shows."""
+    count: int = session.connection().execute(_COUNT_OPEN_PAIRS, {"user_id": user_id}).scalar_one()
+    return count

@@ -1,0 +1,54 @@
+"""The contacts of an export, with the values that other tables hold."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import text
+from sqlmodel import Session
+
+from warmlist.accounts.models import User
+from warmlist.core.clock import get_local_date
+
+FETCH_SIZE = 2000
+
+_SELECT_CONTACTS = text("""
+    SELECT id, name, email, alternate_emails, phone, alternate_phones, company, title, profile_url,
+           birthday, connected_on, tier, cadence_days, last_touch_at,
+           ARRAY(
+               SELECT tags.name FROM contact_tags AS link JOIN tags ON tags.id = link.tag_id
+               WHERE link.contact_id = contacts.id AND link.deleted_at IS NULL
+               ORDER BY tags.name
+           ) AS tags
+    FROM contacts WHERE user_id = :user_id AND deleted_at IS NULL
+    ORDER BY name, id
+""").execution_options(yield_per=FETCH_SIZE)
+
+
+@dataclass(frozen=True, slots=True)
+class ExportedContact:
+    id: UUID
+    name: str
+    email: str | None
+    alternate_emails: list[str]
+    phone: str | None
+    alternate_phones: list[str]
+    company: str | None
+    title: str | None
+    profile_url: str | None
+    birthday: str | None
+    connected_on: date | None
+    tier: str
+    cadence_days: int | None
+    last_contacted_on: date | None
+    tags: list[str]
+
+
+def load_exported_contacts(session: Session, user: User) -> Iterator[ExportedContact]:
+    """Yield every live contact, those over the plan limit included."""
+    for row in session.connection().execute(_SELECT_CONTACTS, {"user_id": user.id}):
+        values = row._asdict()
+        last_touch_at = values.pop("last_touch_at")
+        last_contacted_on = last_touch_at and get_local_date(last_touch_at, user.timezone)
+        yield ExportedContact(**values, last_contacted_on=last_contacted_on)

@@ -1,0 +1,39 @@
+"""Keeps a large import from making all of its contacts fall due on one day."""
+
+from sqlmodel import col, exists, update
+
+from warmlist.contacts.models import Contact, Touch
+from warmlist.core.errors import ConflictError
+from warmlist.imports.models import Import
+from warmlist.sync.writes import WriteContext
+
+MAX_UNDEFERRED_CONTACT_COUNT = 100
+
+
+def is_deferral_due(current_import: Import) -> bool:
+    return current_import.other_tier_count > MAX_UNDEFERRED_CONTACT_COUNT
+
+
+def set_cadence_deferred(write: WriteContext, current_import: Import, is_deferred: bool) -> None:
+    """Flag or unflag the import's contacts. Those that the user has worked on are never flagged."""
+    if is_deferred and not is_deferral_due(current_import):
+        raise ConflictError(
+            f"import {current_import.id} created at most {MAX_UNDEFERRED_CONTACT_COUNT} "
+            "contacts of tier other",
+            code="import_not_deferrable",
+        )
+    statement = update(Contact).where(
+        col(Contact.user_id) == write.user.id,
+        col(Contact.import_id) == current_import.id,
+        col(Contact.deleted_at).is_(None),
+        col(Contact.is_cadence_deferred) != is_deferred,
+    )
+    if is_deferred:
+        statement = statement.where(
+            col(Contact.tier) == "other",
+            col(Contact.cadence_days).is_(None),
+            ~col(Contact.edited_fields).op("&&", is_comparison=True)(["tier", "cadence_days"]),
+            ~exists().where(col(Touch.contact_id) == Contact.id, col(Touch.source).is_(None)),
+        )
+    write.session.exec(statement.values(is_cadence_deferred=is_deferred, version=write.version))
+    current_import.is_cadence_deferred = is_deferred

@@ -1,0 +1,87 @@
+"""Checks and parses the body of an import request."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import date
+from functools import partial
+
+from warmlist.contacts.models import SourceKind
+from warmlist.core.errors import InvalidInputError
+from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
+from warmlist.imports.parsing.table import TableOptions, parse_table
+from warmlist.imports.parsing.table_layout import find_table_layout
+from warmlist.imports.parsing.table_mapping import require_usable_mapping, suggest_table_mapping
+from warmlist.imports.parsing.vcard import count_cards, parse_vcard_text
+from warmlist.imports.phone_contacts import parse_phone_contacts
+from warmlist.imports.rows import ParsedImport
+from warmlist.imports.schemas import ImportRequest
+
+_INPUT_NAMES_BY_KIND: dict[SourceKind, list[str]] = {
+    "network": ["rows"],
+    "crm_csv": ["rows"],
+    "addressbook": ["vcardText", "account"],
+    "phone": ["contacts"],
+    "mail": ["account"],
+}
+
+
+@dataclass(frozen=True)
+class ImportInput:
+    """An input of the right shape. `parse` does the slow work."""
+
+    row_count: int
+    parse: Callable[[], ParsedImport]
+
+
+def require_input_of_kind(kind: SourceKind, request: ImportRequest) -> None:
+    inputs = {
+        "rows": request.rows,
+        "vcardText": request.vcard_text,
+        "contacts": request.contacts,
+        "account": request.account,
+    }
+    given_names = [name for name, value in inputs.items() if value is not None]
+    accepted_names = _INPUT_NAMES_BY_KIND[kind]
+    if len(given_names) != 1 or given_names[0] not in accepted_names:
+        raise InvalidInputError(
+            f"kind {kind} takes {' or '.join(accepted_names)}, got {given_names or 'nothing'}"
+        )
+
+
+def open_input(
+    kind: SourceKind, request: ImportRequest, phone_region: str, today: date
+) -> ImportInput:
+    """Raise `ImportInputError` for the wrong file, an empty one, or one past the row limit."""
+    if request.rows is not None:
+        options = TableOptions(kind == "network", phone_region, today, request.date_order)
+        import_input = _open_table(request, options)
+    elif request.vcard_text is not None:
+        import_input = _open_vcard_text(request.vcard_text, phone_region, today)
+    else:
+        contacts = request.contacts or []
+        parse = partial(parse_phone_contacts, contacts, phone_region, today)
+        import_input = ImportInput(len(contacts), parse)
+    require_row_count_within_limit(import_input.row_count)
+    return import_input
+
+
+def require_contacts(parsed_import: ParsedImport) -> None:
+    if not parsed_import.rows:
+        raise ImportInputError("no_contacts_found", "no row has a name, an email or a phone")
+
+
+def _open_table(request: ImportRequest, options: TableOptions) -> ImportInput:
+    layout = find_table_layout(request.rows or [])
+    if request.column_mapping is None:
+        mapping = suggest_table_mapping(layout, is_network_export=options.is_network_export)
+    else:
+        mapping = {column.index: column.field for column in request.column_mapping}
+    require_usable_mapping(layout, mapping)
+    return ImportInput(len(layout.data_rows), partial(parse_table, layout, mapping, options))
+
+
+def _open_vcard_text(text: str, phone_region: str, today: date) -> ImportInput:
+    card_count = count_cards(text)
+    if card_count == 0:
+        raise ImportInputError("not_vcard", "vcardText has no BEGIN:VCARD line")
+    return ImportInput(card_count, partial(parse_vcard_text, text, phone_region, today))

@@ -1,0 +1,167 @@
+"""Suggests a contact field for each column of a table."""
+
+import re
+from collections.abc import Sequence
+from enum import StrEnum
+from functools import lru_cache
+
+from warmlist.imports.parsing.text import fold_text, split_folded_words
+
+
+class ContactField(StrEnum):
+    NAME = "name"
+    FIRST_NAME = "firstName"
+    MIDDLE_NAME = "middleName"
+    LAST_NAME = "lastName"
+    EMAIL = "email"
+    PHONE = "phone"
+    COMPANY = "company"
+    TITLE = "title"
+    PROFILE_URL = "profileUrl"
+    WEBSITE = "website"
+    BIRTHDAY = "birthday"
+    CONNECTED_ON = "connectedOn"
+    LAST_CONTACTED = "lastContacted"
+    TAGS = "tags"
+    TIER = "tier"
+    CADENCE_DAYS = "cadenceDays"
+    EXTERNAL_ID = "externalId"
+
+
+ColumnMapping = dict[int, ContactField]
+
+IDENTITY_FIELDS = frozenset(
+    {
+        ContactField.NAME,
+        ContactField.FIRST_NAME,
+        ContactField.LAST_NAME,
+        ContactField.EMAIL,
+        ContactField.PHONE,
+    }
+)
+DATE_FIELDS = frozenset(
+    {ContactField.BIRTHDAY, ContactField.CONNECTED_ON, ContactField.LAST_CONTACTED}
+)
+MULTI_COLUMN_FIELDS = frozenset(
+    {ContactField.EMAIL, ContactField.PHONE, ContactField.WEBSITE, ContactField.TAGS}
+)
+WARMLIST_ID_HEADER_KEY = "warmlistid"
+_MAX_HEADER_LENGTH = 60
+
+# Header keys of each field, best first: a field that takes one column takes the best one present.
+_HEADER_KEYS = {
+    ContactField.NAME: "fullname name displayname contact person clientname customername "
+    "client customer leadname nomcomplet nombrecompleto nom nombre naam nome",
+    ContactField.FIRST_NAME: "firstname givenname forename first fname vorname prenom voornaam",
+    ContactField.MIDDLE_NAME: "middlename additionalname weiterevornamen deuxiemeprenom",
+    ContactField.LAST_NAME: "lastname familyname surname last lname nachname familienname "
+    "nomdefamille apellidos apellido achternaam cognome sobrenome",
+    ContactField.COMPANY: "company companyname organizationname organization1name organization "
+    "organisationname organisation accountname associatedcompany associatedcompanyprimary "
+    "primaryassociatedcompany employer businessname firma unternehmen societe entreprise "
+    "empresa organizacion bedrijf azienda",
+    ContactField.TITLE: "jobtitle position organizationtitle organization1title title "
+    "designation role jobrole fonction poste cargo puesto functie",
+    ContactField.PROFILE_URL: "profileurl linkedinurl linkedinprofileurl linkedinprofile "
+    "linkedin url profile",
+    ContactField.BIRTHDAY: "birthday birthdate dateofbirth dob geburtstag geburtsdatum "
+    "datedenaissance anniversaire cumpleanos fechadenacimiento",
+    ContactField.CONNECTED_ON: "connectedon connected connecteddate dateconnected",
+    ContactField.LAST_CONTACTED: "lastcontacted lastcontacteddate lastcontactedon lastcontact "
+    "lastcontactdate lasttouch lastactivitydate lastactivity lastactivitytime letzterkontakt",
+    ContactField.TAGS: "tags tag labels label categories category groups groupmembership "
+    "kategorien etiquetas",
+    ContactField.TIER: "tier",
+    ContactField.CADENCE_DAYS: "cadencedays",
+    # A bare "ID" is left out: two unrelated spreadsheets both count from 1.
+    ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid contactid personid leadid",
+}
+_FIELD_AND_RANK_BY_KEY = {
+    key: (field, rank)
+    for field, keys in _HEADER_KEYS.items()
+    for rank, key in enumerate(keys.split())
+}
+
+_QUALIFIER = (
+    "primary|preferred|secondary|alternate|alternative|additional|other|work|business|office|home|"
+    "personal|private|direct|main|car|value|geschaftlich|privat|weiteres|bureau|domicile|"
+    r"professionnel|trabajo|particular|\d"
+)
+_EMAIL_WORD = "e?mails?|courriel|adressedemessagerie|(?:direccionde)?correo(?:electronico)?"
+_PHONE_WORD = (
+    "(?:tele)?phones?|tel|mobile?|cell(?:ular)?|telefono?|telefoon|handy|portable|movil|whatsapp"
+)
+_PATTERN_BY_FIELD = {
+    ContactField.EMAIL: re.compile(
+        rf"(?:{_QUALIFIER}|adresse)*(?:{_EMAIL_WORD})(?:{_QUALIFIER}|address(?:es)?|adresse?|id)*"
+    ),
+    ContactField.PHONE: re.compile(
+        rf"(?:{_QUALIFIER}|companymain)*(?:{_PHONE_WORD})+(?:{_QUALIFIER}|numbers?|nummer|no)*"
+        "|contactnumber"
+    ),
+    ContactField.WEBSITE: re.compile(r"(?:websites?|webpage|webseite|homepage)\d*(?:value|url)?"),
+}
+_RECORD_PREFIX_PATTERN = re.compile(r"^(?:person|contact|lead|client|customer)")
+_SALUTATIONS = frozenset({"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir"})
+
+
+def build_header_key(header: str) -> str:
+    return "".join(split_folded_words(header[:_MAX_HEADER_LENGTH]))
+
+
+@lru_cache(maxsize=1024)
+def _classify_header_key(key: str) -> tuple[ContactField, int] | None:
+    for candidate_key in (key, _RECORD_PREFIX_PATTERN.sub("", key)):
+        if candidate_key in _FIELD_AND_RANK_BY_KEY:
+            return _FIELD_AND_RANK_BY_KEY[candidate_key]
+        for field, pattern in _PATTERN_BY_FIELD.items():
+            if pattern.fullmatch(candidate_key):
+                return field, 0
+    return None
+
+
+def map_headers(headers: Sequence[str]) -> ColumnMapping:
+    """Return the mapping that the header texts alone suggest."""
+    mapping: ColumnMapping = {}
+    best_columns: dict[ContactField, tuple[int, int]] = {}
+    for index, header in enumerate(headers):
+        classification = _classify_header_key(build_header_key(header)) if header else None
+        if classification is None:
+            continue
+        field, rank = classification
+        if field in MULTI_COLUMN_FIELDS:
+            mapping[index] = field
+        else:
+            best_columns[field] = min((rank, index), best_columns.get(field, (rank, index)))
+    mapping.update({index: field for field, (_, index) in best_columns.items()})
+    return dict(sorted(mapping.items()))
+
+
+def suggest_column_mapping(
+    headers: Sequence[str], sample_rows: Sequence[Sequence[str]]
+) -> ColumnMapping:
+    """Return the header mapping, corrected where `sample_rows` show another meaning."""
+    mapping = map_headers(headers)
+    indexes = {field: index for index, field in mapping.items()}
+    samples = {
+        field: [fold_text(row[index]) if index < len(row) else "" for row in sample_rows]
+        for field, index in indexes.items()
+    }
+    titles = set(filter(None, samples.get(ContactField.TITLE, [])))
+    if titles and titles <= _SALUTATIONS:
+        del mapping[indexes[ContactField.TITLE]]
+    if name_part := _find_name_column_part(samples):
+        mapping[indexes[ContactField.NAME]] = name_part
+    return mapping
+
+
+def _find_name_column_part(samples: dict[ContactField, list[str]]) -> ContactField | None:
+    """Detect a "Name" column that holds half of the name, as beside "Vorname" or "Apellidos"."""
+    name_parts = {ContactField.FIRST_NAME, ContactField.LAST_NAME}
+    present_parts = name_parts & samples.keys()
+    if ContactField.NAME not in samples or len(present_parts) != 1:
+        return None
+    pairs = zip(samples[ContactField.NAME], samples[next(iter(present_parts))], strict=True)
+    if any(part and part in name.split() for name, part in pairs):
+        return None
+    return (name_parts - present_parts).pop()

@@ -1,0 +1,150 @@
+"""Turns the rows of a network or CRM export into import rows."""
+
+import re
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date
+
+from warmlist.imports.parsing import dates
+from warmlist.imports.parsing.columns import (
+    DATE_FIELDS,
+    WARMLIST_ID_HEADER_KEY,
+    ColumnMapping,
+    ContactField,
+    build_header_key,
+)
+from warmlist.imports.parsing.dates import DateOrder
+from warmlist.imports.parsing.normalize_rows import RowCollector
+from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
+from warmlist.imports.parsing.table_cells import (
+    LIST_SEPARATOR,
+    build_value_column,
+    is_formula_error,
+    read_cell,
+    read_ranked_values,
+    restore_digits,
+    split_list,
+)
+from warmlist.imports.parsing.table_layout import TableLayout
+from warmlist.imports.parsing.text import fold_text
+from warmlist.imports.rows import ImportRow, ImportTouch, ParsedImport, RawContact
+
+_NAME_PART_FIELDS = (ContactField.FIRST_NAME, ContactField.MIDDLE_NAME, ContactField.LAST_NAME)
+# An id with no digit is a placeholder, and one in scientific notation has lost digits.
+_USABLE_ID_PATTERN = re.compile(r"(?=.*[1-9])[\w:-]+")
+
+
+@dataclass(frozen=True)
+class TableOptions:
+    is_network_export: bool
+    phone_region: str
+    today: date
+    date_order: DateOrder | None = None
+
+
+class NetworkRowCollector(RowCollector):
+    def derive_external_id(self, row: ImportRow) -> str:
+        if row.profile_url:
+            return row.profile_url.lower()
+        if row.connected_on:
+            return f"{fold_text(row.name)}|{row.connected_on}"
+        return super().derive_external_id(row)
+
+
+def parse_table(layout: TableLayout, mapping: ColumnMapping, options: TableOptions) -> ParsedImport:
+    collector_class = NetworkRowCollector if options.is_network_export else RowCollector
+    collector = collector_class(options.phone_region)
+    reader = _RowReader(layout, mapping, options, collector)
+    for collector.row_number, cells in layout.data_rows:
+        collector.add_contact(reader.read_contact(cells))
+    return collector.parsed_import
+
+
+def collect_column_values(layout: TableLayout, index: int) -> set[str]:
+    return {read_cell(row.cells, index) for row in layout.data_rows}
+
+
+class _RowReader:
+    def __init__(
+        self,
+        layout: TableLayout,
+        mapping: ColumnMapping,
+        options: TableOptions,
+        collector: RowCollector,
+    ) -> None:
+        self._collector = collector
+        self._today = options.today
+        self._indexes: defaultdict[ContactField, list[int]] = defaultdict(list)
+        for index, field in sorted(mapping.items()):
+            self._indexes[field].append(index)
+        self._email_columns, self._phone_columns = (
+            [build_value_column(layout.headers, index) for index in self._indexes[field]]
+            for field in (ContactField.EMAIL, ContactField.PHONE)
+        )
+        self._text_columns = [
+            (index, field)
+            for index, field in sorted(mapping.items(), reverse=True)
+            if field not in (ContactField.EMAIL, ContactField.PHONE)
+        ]
+        self._date_orders = {
+            field: dates.detect_date_order(collect_column_values(layout, index))
+            or options.date_order
+            for index, field in mapping.items()
+            if field in DATE_FIELDS
+        }
+        id_indexes = self._indexes[ContactField.EXTERNAL_ID]
+        self._id_namespace = build_header_key(layout.headers[id_indexes[0]]) if id_indexes else ""
+        is_own_export = self._id_namespace == WARMLIST_ID_HEADER_KEY
+        self._tag_separators = [LIST_SEPARATOR, *([] if is_own_export else ";,")]
+
+    def read_contact(self, cells: Sequence[str]) -> RawContact:
+        texts = {
+            field: text
+            for index, field in self._text_columns
+            if (text := read_cell(cells, index)) and not is_formula_error(text)
+        }
+        last_contacted = self._read_date(texts, ContactField.LAST_CONTACTED)
+        return RawContact(
+            name=texts.get(ContactField.NAME)
+            or " ".join([texts.get(field, "") for field in _NAME_PART_FIELDS]),
+            emails=read_ranked_values(cells, self._email_columns),
+            phones=read_ranked_values(cells, self._phone_columns),
+            company=texts.get(ContactField.COMPANY, ""),
+            title=texts.get(ContactField.TITLE, ""),
+            profile_url=texts.get(ContactField.PROFILE_URL, ""),
+            website_urls=self._read_list(cells, ContactField.WEBSITE, [LIST_SEPARATOR]),
+            birthday=self._read_birthday(texts.get(ContactField.BIRTHDAY, "")),
+            connected_on=self._read_date(texts, ContactField.CONNECTED_ON),
+            external_id=self._build_external_id(texts.get(ContactField.EXTERNAL_ID, "")),
+            tags=self._read_list(cells, ContactField.TAGS, self._tag_separators),
+            tier=parse_tier(texts.get(ContactField.TIER, "")),
+            cadence_days=parse_cadence_days(texts.get(ContactField.CADENCE_DAYS, "")),
+            touches=[ImportTouch(last_contacted)] if last_contacted else (),
+        )
+
+    def _read_list(
+        self, cells: Sequence[str], field: ContactField, separators: Sequence[str]
+    ) -> list[str]:
+        values: list[str] = []
+        for index in self._indexes[field]:
+            if text := read_cell(cells, index):
+                values += split_list(text, separators)
+        return values
+
+    def _read_date(self, texts: dict[ContactField, str], field: ContactField) -> date | None:
+        if field not in texts:
+            return None
+        order = self._date_orders[field]
+        return self._collector.read_date(dates.parse_past_date, texts[field], order, self._today)
+
+    def _read_birthday(self, text: str) -> str | None:
+        order = self._date_orders.get(ContactField.BIRTHDAY)
+        return self._collector.read_date(dates.parse_birthday, text, order, self._today)
+
+    def _build_external_id(self, text: str) -> str:
+        if not text:
+            return ""
+        record_id = restore_digits(text)
+        is_usable = len(record_id) < 100 and _USABLE_ID_PATTERN.fullmatch(record_id)
+        return f"{self._id_namespace}:{record_id}" if is_usable else ""

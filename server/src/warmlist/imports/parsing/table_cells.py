@@ -1,0 +1,89 @@
+"""Reads cell values, undoing what spreadsheets do to them."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from warmlist.imports.parsing.columns import build_header_key
+
+LIST_SEPARATOR = ":::"
+
+_FORMULA_ERRORS = frozenset({"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"})
+_TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'\d+$")
+_TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
+_VALUE_SEPARATOR_PATTERN = re.compile(
+    rf"{LIST_SEPARATOR}|[\n|]| / | or |[;,](?! ?(?:ext|x\d|\d{{1,5}}(?:\D|$)(?!\W*\d)))"
+)
+_FLOAT_PATTERN = re.compile(r"(\d{7,})[.,]0+|\d[.,]\d+[eE]\+?\d+|\d{1,3}(?:,\d{3}){2,}")
+
+
+def read_cell(cells: Sequence[str], index: int) -> str:
+    """Return the trimmed cell without a spreadsheet's "keep as text" marker."""
+    text = cells[index].strip() if index < len(cells) else ""
+    if text.startswith("'") and _TEXT_PREFIX_PATTERN.match(text):
+        return text[1:]
+    if text.startswith("=") and (match := _TEXT_FORMULA_PATTERN.fullmatch(text)):
+        return match[1]
+    return text
+
+
+def is_formula_error(text: str) -> bool:
+    return text in _FORMULA_ERRORS
+
+
+def restore_digits(text: str) -> str:
+    """Undo the number formatting of a phone number or an id, where no digit was lost."""
+    match = _FLOAT_PATTERN.fullmatch(text)
+    if match is None:
+        return text
+    mantissa, _, exponent = text.lower().partition("e")
+    digits = match[1] or re.sub(r"\D", "", mantissa)
+    return digits if not exponent or exponent.lstrip("+0") == str(len(digits) - 1) else text
+
+
+def split_list(text: str, separators: Sequence[str]) -> list[str]:
+    """Split at the first of `separators` that occurs in `text`."""
+    separator = next((separator for separator in separators if separator in text), None)
+    return text.split(separator) if separator else [text]
+
+
+@dataclass(frozen=True)
+class ValueColumn:
+    """An email or phone column, with the "Label" or "Type" column that Google puts before it."""
+
+    index: int
+    label_index: int | None
+    rank: int
+
+
+def build_value_column(headers: Sequence[str], index: int) -> ValueColumn:
+    key = build_header_key(headers[index])
+    label_keys = {key.removesuffix("value") + suffix for suffix in ("label", "type")}
+    neighbors = [i for i in (index - 1, index + 1) if 0 <= i < len(headers)]
+    label_index = next((i for i in neighbors if build_header_key(headers[i]) in label_keys), None)
+    if "primary" in key or "preferred" in key:
+        return ValueColumn(index, label_index, rank=1)
+    return ValueColumn(index, label_index, rank=3 if "company" in key else 2)
+
+
+def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> list[str]:
+    """Return the values of `columns`, starred and primary ones first, without fax numbers."""
+    ranked_values: list[tuple[int, str]] = []
+    for column in columns:
+        text = read_cell(cells, column.index)
+        if not text:
+            continue
+        label = "" if column.label_index is None else read_cell(cells, column.label_index)
+        if "fax" in label.lower():
+            continue
+        rank = 0 if label.startswith("*") else column.rank
+        ranked_values.extend((rank, value) for value in _split_values(restore_digits(text)))
+    ranked_values.sort(key=lambda ranked_value: ranked_value[0])
+    return [value for _, value in ranked_values]
+
+
+def _split_values(text: str) -> list[str]:
+    if _FLOAT_PATTERN.fullmatch(text):
+        return [text]
+    values = _VALUE_SEPARATOR_PATTERN.split(text)
+    return [value for value in values if "@" in value or "fax" not in value.lower()]

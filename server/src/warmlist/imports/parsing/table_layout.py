@@ -1,0 +1,94 @@
+"""Finds the header row and the data rows of a table."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import NamedTuple
+
+from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
+from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
+
+MAX_HEADER_SEARCH_ROW_COUNT = 30
+
+_FOOTER_PATTERN = re.compile(
+    r"(?:grand |sub)?totals?\b|sum$|count\b:?\s*\d*$|copyright\b|©|confidential\b|end of\b|#|"
+    r"(?:generated|exported|printed|created)\b|(?:notes?|source):|page \d|\(?\d+ (?:rows|records)",
+    re.IGNORECASE,
+)
+_EMAIL_OR_PHONE_PATTERN = re.compile(r"\w@\w|\d{3}[ .)-]*\d{4}")
+
+
+class DataRow(NamedTuple):
+    row_number: int
+    cells: Sequence[str]
+
+
+@dataclass(frozen=True)
+class TableLayout:
+    header_row_index: int | None
+    headers: Sequence[str]
+    data_rows: Sequence[DataRow]
+
+
+def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
+    """Split `rows` into header and data, leaving out titles, empty rows and footers."""
+    filled_rows = [
+        DataRow(index + 1, row) for index, row in enumerate(rows) if "".join(row).strip()
+    ]
+    if not filled_rows:
+        raise ImportInputError("empty_file", "rows contains no text")
+    if filled_rows[0].cells[0].strip().upper().startswith("BEGIN:VCARD"):
+        raise ImportInputError("unexpected_vcard", "rows holds a vCard file, not a table")
+    header = _find_header_row(filled_rows[:MAX_HEADER_SEARCH_ROW_COUNT])
+    if header is None:
+        column_count = max(len(row.cells) for row in filled_rows)
+        layout = TableLayout(None, [""] * column_count, filled_rows)
+    else:
+        body_rows = filled_rows[filled_rows.index(header) + 1 :]
+        data_rows = _remove_footer([row for row in body_rows if row.cells != header.cells], header)
+        layout = TableLayout(header.row_number - 1, header.cells, data_rows)
+    require_row_count_within_limit(len(layout.data_rows))
+    return layout
+
+
+def _find_header_row(rows: Sequence[DataRow]) -> DataRow | None:
+    best_row = max(rows, key=_count_recognized_fields)
+    if _count_recognized_fields(best_row) > 0:
+        return best_row
+    # With unknown headers, the header is the first row that is as full as the fullest one.
+    fullest_row = max(rows, key=_count_filled_cells)
+    return None if _has_email_or_phone(fullest_row) else fullest_row
+
+
+def _count_recognized_fields(row: DataRow) -> int:
+    fields = set(map_headers(row.cells).values())
+    return len(fields) if fields & IDENTITY_FIELDS else 0
+
+
+def _count_filled_cells(row: DataRow) -> int:
+    return sum(1 for cell in row.cells if cell.strip())
+
+
+def _has_email_or_phone(row: DataRow) -> bool:
+    return any(_EMAIL_OR_PHONE_PATTERN.search(cell) for cell in row.cells)
+
+
+def _remove_footer(rows: list[DataRow], header: DataRow) -> list[DataRow]:
+    """Cut the trailing block of total and copyright lines that reports end with."""
+    footer_index = len(rows)
+    has_footer_text = False
+    for index in range(len(rows) - 1, -1, -1):
+        row = rows[index]
+        first_text = next(cell.strip() for cell in row.cells if cell.strip())
+        if _FOOTER_PATTERN.match(first_text) and _is_footer_shaped(row):
+            footer_index, has_footer_text = index, True
+        elif _count_filled_cells(row) > 1:
+            break
+        elif has_footer_text and len(row.cells) < len(header.cells):
+            footer_index = index
+    return rows[:footer_index]
+
+
+def _is_footer_shaped(row: DataRow) -> bool:
+    text_cells = [cell for cell in row.cells if any(map(str.isalpha, cell))]
+    return len(text_cells) == 1 and not _has_email_or_phone(row)

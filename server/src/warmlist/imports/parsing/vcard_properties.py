@@ -1,0 +1,127 @@
+"""Splits vCard 2.1, 3.0 and 4.0 text into cards and properties. It never raises."""
+
+import codecs
+import re
+from collections.abc import Collection, Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+
+_LINE_PATTERN = re.compile(r"([^\r\n]*)(?:\r*\n|\r|$)")
+_PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
+_PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
+_ENCODED_BYTES_PATTERN = re.compile(r"(?:=[0-9A-Fa-f]{2}|[ -<>-~])+")
+_ESCAPE_PATTERN = re.compile(r"\\([\\,;:nN])")
+_UNRANKED = 1000
+
+
+@dataclass(frozen=True, slots=True)
+class Parameters:
+    """`types` holds TYPE values and the bare parameters of vCard 2.1, in lower case."""
+
+    types: frozenset[str]
+    values: dict[str, str]
+    preference_rank: int
+
+
+@dataclass(frozen=True, slots=True)
+class Property:
+    group: str
+    parameters: Parameters
+    escaped_value: str
+
+    @property
+    def text(self) -> str:
+        return _unescape(self.escaped_value)
+
+    def split_components(self, separator: str) -> list[str]:
+        pattern = rf"{separator}((?:\\.?|[^\\{separator}])*)"
+        return [_unescape(part) for part in re.findall(pattern, separator + self.escaped_value)]
+
+
+Card = dict[str, list[Property]]
+
+
+def read_cards(text: str, property_names: Collection[str]) -> Iterator[Card]:
+    """Yield each card's properties by upper-case name, keeping only `property_names`."""
+    card: Card | None = None
+    agent_depth = 0
+    previous_line = ""
+    for line in _unfold_lines(text):
+        marker = line[:16].strip().lstrip("\ufeff").upper()
+        if marker == "BEGIN:VCARD" and previous_line.upper() == "AGENT:":
+            agent_depth += 1
+        elif marker == "END:VCARD" and agent_depth:
+            agent_depth -= 1
+        elif marker in ("BEGIN:VCARD", "END:VCARD"):
+            if card is not None:
+                yield card
+            card, agent_depth = ({} if marker == "BEGIN:VCARD" else None), 0
+        elif card is not None and not agent_depth:
+            _add_property(card, line, property_names)
+        previous_line = line[:7]
+    if card is not None:
+        yield card
+
+
+def _unfold_lines(text: str) -> Iterator[str]:
+    parts: list[str] = []
+    is_quoted_printable = False
+    for match in _LINE_PATTERN.finditer(text):
+        line = match[1]
+        if is_quoted_printable and parts[-1].endswith("=") and line.upper() != "END:VCARD":
+            parts[-1] = parts[-1][:-1]
+            parts.append(line.lstrip() if line.lstrip().startswith("=") else line)
+        elif line.startswith((" ", "\t")) and parts:
+            parts.append(line[1:])
+        elif line:
+            yield "".join(parts)
+            parts = [line]
+            is_quoted_printable = "QUOTED-PRINTABLE" in line.partition(":")[0].upper()
+    yield "".join(parts)
+
+
+def _add_property(card: Card, line: str, property_names: Collection[str]) -> None:
+    match = _PROPERTY_PATTERN.match(line)
+    if match is None or (name := match[1].upper()) not in property_names:
+        return
+    parameters = _parse_parameters(match[2] or "")
+    value = line[match.end() :]
+    if "quoted-printable" in (parameters.values.get("encoding"), *parameters.types):
+        value = _decode_quoted_printable(value, parameters.values.get("charset", "utf-8"))
+    group = line[: match.start(1)].lower()
+    card.setdefault(name, []).append(Property(group, parameters, value))
+
+
+@lru_cache(maxsize=256)
+def _parse_parameters(text: str) -> Parameters:
+    types: set[str] = set()
+    values: dict[str, str] = {}
+    for name, quoted_value in _PARAMETER_PATTERN.findall(text.lower()):
+        value = quoted_value.replace('"', "").strip()
+        if name in ("", "type"):
+            types.update(value.split(","))
+        else:
+            values[name] = value
+    rank_text = values.get("pref", "1" if "pref" in types else "")
+    rank = int(rank_text) if re.fullmatch(r"[0-9]{1,3}", rank_text) else _UNRANKED
+    return Parameters(frozenset(types), values, rank)
+
+
+def _decode_quoted_printable(value: str, charset: str) -> str:
+    """Decode the ASCII runs of `value`. Other characters were decoded with the file."""
+
+    def decode_run(match: re.Match[str]) -> str:
+        encoded_bytes = codecs.decode(match[0].encode("ascii"), "quoted-printable")
+        try:
+            return encoded_bytes.decode(charset)
+        except (LookupError, ValueError):
+            # Outlook omits CHARSET when it writes its default code page.
+            return encoded_bytes.decode("windows-1252", errors="replace")
+
+    return _ENCODED_BYTES_PATTERN.sub(decode_run, value)
+
+
+def _unescape(value: str) -> str:
+    if "\\" not in value:
+        return value
+    return _ESCAPE_PATTERN.sub(lambda match: "\n" if match[1] in "nN" else match[1], value)

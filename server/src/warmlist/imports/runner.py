@@ -1,0 +1,98 @@
+"""Runs a parsed import in committed batches. A second run resumes where the first stopped."""
+
+import hashlib
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, func, select
+
+from warmlist.accounts.models import User
+from warmlist.billing.contact_slots import activate_held_contacts
+from warmlist.contacts.models import Contact
+from warmlist.context import AppContext
+from warmlist.duplicates.detection import detect_duplicates
+from warmlist.duplicates.pairs import count_open_pairs
+from warmlist.imports.merging.batch import BatchMerger
+from warmlist.imports.models import Import
+from warmlist.imports.rows import ImportRow, ParsedImport
+from warmlist.imports.service import end_import, find_running_import, update_source_connection
+from warmlist.imports.summary import store_report
+from warmlist.signals.check import check_user_signals
+from warmlist.sync.writes import WriteContext, begin_write
+
+# Bounds the time for which a batch holds the user's write lock.
+BATCH_SIZE = 2000
+MAX_BATCH_TOUCH_COUNT = 5000
+
+
+def run_import(context: AppContext, import_id: UUID, parsed_import: ParsedImport) -> None:
+    """Merge `parsed_import` and end the import. Stops early if the import was ended elsewhere."""
+    with context.open_session() as session:
+        started_import = session.get_one(Import, import_id)
+        merger = BatchMerger(started_import.user_id, started_import.kind)
+        if parsed_import.rows:
+            # The slow first load runs without the lock; each batch catches up on later changes.
+            user = session.get_one(User, started_import.user_id)
+            merger.refresh_index(session, user.sync_version)
+
+    rows_digest = _compute_digest(parsed_import.rows)
+    while True:
+        with context.open_session() as session:
+            write = begin_write(session, started_import.user_id)
+            current_import = find_running_import(write, import_id)
+            if current_import is None:
+                return
+            if current_import.rows_digest != rows_digest:
+                _restart_import(current_import, parsed_import, rows_digest)
+            batch = _slice_batch(parsed_import.rows, current_import.processed_count)
+            if not batch:
+                _finish_import(context, write, current_import)
+                return
+            merger.merge_batch(write, current_import, batch)
+            current_import.progressed_at = write.now
+            update_source_connection(write, current_import)
+
+
+def _compute_digest(rows: Sequence[ImportRow]) -> str:
+    return hashlib.sha256("\n".join([row.external_id for row in rows]).encode()).hexdigest()
+
+
+def _restart_import(current_import: Import, parsed_import: ParsedImport, rows_digest: str) -> None:
+    """Begin at the first row. An account that is fetched again can give other rows."""
+    current_import.rows_digest = rows_digest
+    current_import.total_count = len(parsed_import.rows)
+    current_import.processed_count = 0
+    # The contacts that an interrupted run created will match again, and must not count twice.
+    current_import.merged_count = -current_import.created_count
+    store_report(current_import, parsed_import.report)
+
+
+def _slice_batch(rows: Sequence[ImportRow], start_index: int) -> Sequence[ImportRow]:
+    batch = rows[start_index : start_index + BATCH_SIZE]
+    touch_count = 0
+    for index, row in enumerate(batch):
+        touch_count += len(row.touches)
+        if touch_count >= MAX_BATCH_TOUCH_COUNT:
+            return batch[: index + 1]
+    return batch
+
+
+def _finish_import(context: AppContext, write: WriteContext, current_import: Import) -> None:
+    if current_import.total_count > 0:
+        if write.user.plan == "free":
+            activate_held_contacts(write)
+            current_import.over_limit_contact_count = _count_held_contacts(write, current_import)
+        check_user_signals(write, context.services.signal_detector)
+        detect_duplicates(write)
+        current_import.duplicate_pair_count = count_open_pairs(write.session, write.user.id)
+    end_import(write, current_import)
+
+
+def _count_held_contacts(write: WriteContext, current_import: Import) -> int:
+    return write.session.exec(
+        select(func.count()).where(
+            Contact.user_id == write.user.id,
+            Contact.import_id == current_import.id,
+            col(Contact.is_over_plan_limit),
+        )
+    ).one()

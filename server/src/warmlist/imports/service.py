@@ -1,0 +1,115 @@
+"""The life cycle of an import and of its source connection."""
+
+import json
+import zlib
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, select
+
+from warmlist.billing.contact_slots import activate_held_contacts
+from warmlist.contacts.models import SourceKind, Tier
+from warmlist.core.errors import NotFoundError
+from warmlist.imports.models import Import, ImportPayload, SourceConnection
+from warmlist.imports.schemas import ImportRequest
+from warmlist.jobs.queue import enqueue_task
+from warmlist.sync.writes import WriteContext
+
+IMPORT_TASK = "import"
+
+
+def create_import(
+    write: WriteContext,
+    kind: SourceKind,
+    tier: Tier,
+    account_label: str | None = None,
+    is_refresh: bool = False,
+) -> Import:
+    """Record an import. The caller queues a task with its id under the payload key `import_id`."""
+    new_import = Import(user_id=write.user.id, kind=kind, tier=tier, is_refresh=is_refresh)
+    write.session.add(new_import)
+    if not is_refresh:
+        connection = find_source_connection(write, kind) or SourceConnection(
+            user_id=write.user.id, kind=kind, status="importing"
+        )
+        connection.deleted_at = None
+        connection.account_label = account_label or connection.account_label
+        connection.last_import_id = new_import.id
+        write.save_row(connection)
+        update_source_connection(write, new_import)
+    write.session.flush()
+    return new_import
+
+
+def serialize_request(request: ImportRequest) -> bytes:
+    # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
+    return zlib.compress(json.dumps(request.model_dump(exclude_none=True)).encode(), level=1)
+
+
+def start_payload_import(
+    write: WriteContext, kind: SourceKind, tier: Tier, serialized_request: bytes
+) -> Import:
+    new_import = create_import(write, kind, tier)
+    write.session.add(ImportPayload(import_id=new_import.id, content=serialized_request))
+    enqueue_task(write.session, IMPORT_TASK, write.user.id, {"import_id": str(new_import.id)})
+    return new_import
+
+
+def load_request(session: Session, import_id: UUID) -> ImportRequest | None:
+    """Return the stored request, or None when the import has ended."""
+    payload = session.get(ImportPayload, import_id)
+    if payload is None:
+        return None
+    return ImportRequest.model_validate(json.loads(zlib.decompress(payload.content)))
+
+
+def get_owned_import(session: Session, import_id: UUID, user_id: UUID) -> Import:
+    found_import = session.get(Import, import_id)
+    if found_import is None or found_import.user_id != user_id:
+        raise NotFoundError(f"Import {import_id} does not exist")
+    return found_import
+
+
+def find_running_import(write: WriteContext, import_id: UUID) -> Import | None:
+    found_import = write.session.get(Import, import_id, populate_existing=True)
+    return found_import if found_import and found_import.status == "importing" else None
+
+
+def fail_import(write: WriteContext, import_id: UUID, error_code: str) -> None:
+    """End a running import as failed. The batches that it has committed stay."""
+    if running_import := find_running_import(write, import_id):
+        activate_held_contacts(write)
+        end_import(write, running_import, error_code)
+
+
+def end_import(write: WriteContext, ended_import: Import, error_code: str | None = None) -> None:
+    ended_import.status = "failed" if error_code else "done"
+    ended_import.error = error_code
+    ended_import.progressed_at = write.now
+    write.session.exec(delete(ImportPayload).where(col(ImportPayload.import_id) == ended_import.id))
+    update_source_connection(write, ended_import)
+
+
+def find_source_connection(write: WriteContext, kind: SourceKind) -> SourceConnection | None:
+    return write.session.exec(
+        select(SourceConnection).where(
+            SourceConnection.user_id == write.user.id, SourceConnection.kind == kind
+        )
+    ).first()
+
+
+def update_source_connection(write: WriteContext, current_import: Import) -> None:
+    """Show `current_import` on its connection, unless the user has started a later import."""
+    connection = find_source_connection(write, current_import.kind)
+    if connection is None or connection.deleted_at is not None:
+        return
+    if connection.last_import_id == current_import.id:
+        connection.processed_count = current_import.processed_count
+        connection.total_count = current_import.total_count
+        connection.created_count = current_import.created_count
+    elif not current_import.is_refresh or "importing" in (current_import.status, connection.status):
+        return
+    connection.status = current_import.status
+    connection.error = current_import.error
+    if current_import.status == "done":
+        connection.last_sync_at = write.now
+    write.save_row(connection)

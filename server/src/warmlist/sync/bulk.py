@@ -1,0 +1,31 @@
+"""Set-based writes of many rows in one statement."""
+
+from collections.abc import Mapping, Sequence
+
+from pydantic_core import to_json
+from sqlalchemy import TextClause
+
+from warmlist.sync.writes import WriteContext
+
+
+def execute_with_records(
+    write: WriteContext,
+    statement: TextClause,
+    records: Sequence[Mapping[str, object]],
+    parameters: Mapping[str, object] | None = None,
+) -> int:
+    """Run `statement` with `:records` as a JSON array, and return the affected row count.
+
+    `:user_id`, `:version` and `:now` come from `write`. Unlike COPY, such a statement can update,
+    join and skip conflicts, and its values are serialized in one native call.
+    """
+    if not records:
+        return 0
+    all_parameters = {
+        "records": to_json(records).decode(),
+        "user_id": write.user.id,
+        "version": write.version,
+        "now": write.now,
+        **(parameters or {}),
+    }
+    return write.session.connection().execute(statement, all_parameters).rowcount

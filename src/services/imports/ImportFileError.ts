@@ -1,0 +1,18 @@
+export type ImportFileErrorCode =
+  | 'empty_file'
+  | 'file_too_large'
+  | 'too_many_rows'
+  | 'spreadsheet_file'
+  | 'connections_file_missing'
+  | 'unreadable_archive'
+  | 'not_text_file'
+
+export class ImportFileError extends Error {
+  readonly code: ImportFileErrorCode
+
+  constructor(code: ImportFileErrorCode, message: string) {
+    super(message)
+    this.name = 'ImportFileError'
+    this.code = code
+  }
+}
