@@ -1,0 +1,163 @@
+"""The patterns that tell where a clause starts, and where it cannot end."""
+
+from warmlist.voice_notes.extraction.cues import OBLIGATION, REMINDER, SUGGESTION
+from warmlist.voice_notes.extraction.verbs import (
+    ACTION,
+    AUXILIARY,
+    CONTACTING,
+    FINITE,
+    PAST,
+    PLAIN_ACTION,
+    THIRD_PERSON,
+)
+from warmlist.voice_notes.extraction.vocabulary import (
+    ADVERB,
+    ADVERBS,
+    CONNECTOR,
+    DELIVERABLE,
+    DETERMINER,
+    OBJECT_PRONOUN,
+    POSSESSIVE,
+    PREPOSITION,
+    REPORTING_VERB,
+    SUBJECT_PRONOUN,
+    SUBORDINATOR,
+    TOPIC_NOUN,
+)
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
+
+FREQUENCY = any_of("never, always, usually, often, sometimes, rarely, mostly")
+FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
+CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
+NAME = r"(?-i:[A-Z]\w+)"
+# A participle after a noun is often an adjective ("the revised quote"), so it needs an adverb.
+MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAST}|got|went|left)"
+NOUN_SUBJECT = (
+    rf"(?:(?:{POSSESSIVE}|the)(?: {CONTENT_WORD}){{1,3}}|{TOPIC_NOUN}|it|there|that|{NAME})"
+)
+VERB_WITHOUT_SUBJECT = any_of(
+    """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
+    promised, said (?:he|she|they|i), told (?:her|him|them)"""
+)
+VERB_OBJECT = any_of("the, an?, his, their, our, my, some, back, over, out, up, if, whether, next")
+# Before "the" or a date these are usually nouns: "the demo next week".
+USUALLY_NOUN = any_of(
+    "do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice"
+)
+NOUN_MODIFIER = any_of(
+    """quick, short, phone, video, zoom, sales, intro, follow[ -]up, calendar, good, great, first,
+    second, next, last, kickoff, discovery"""
+)
+RELATIVE_VERB = any_of(
+    """mentioned, discussed, (?:talked|spoke|asked) about, asked for, promised(?: her| him| them)?,
+    wanted, wants, needs, needed, requested, recommended, liked, did, wrote, made, saw, met, use,
+    built, sent(?: me| over)?, showed(?: her| him| them| me)?, told (?:her|him|them|me) about,
+    agreed(?: on)?, (?:was|were) (?:talking|telling [a-z]+|asking) about, know, worked (?:on|with),
+    went over, used"""
+)
+
+# Matched at the start of the text after a possible boundary.
+
+CONNECTOR_START = compile_phrase(CONNECTOR)
+PRONOUN_START = compile_pattern(rf"{SUBJECT_PRONOUN} ")
+CONDITION_START = compile_pattern(r"if (?:i|we) (?:don't|do not|haven't|have not) hear")
+# "she ...", "their budget is ...", "loves sailing", "need to call"
+CLAUSE_START = compile_pattern(
+    rf"(?:{SUBJECT_PRONOUN}|{NOUN_SUBJECT} {MAIN_VERB}"
+    rf"|{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION}))(?![\w'])"
+)
+# These start an instruction even after words that the recogniser garbled.
+CERTAIN_START = compile_phrase(
+    SUGGESTION
+    + "|"
+    + any_of(
+        """remind me, note to self, (?:don't|do not) (?:forget|need|bother|call|email|send),
+        remember to, (?:make|be) sure, no (?:need|rush), action items?, next steps?, reach out,
+        (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
+        (?:follow up|check in|touch base) (?:with|on|about|in|next)"""
+    )
+)
+# "invite ...", "call maya about ...", "book the ..."
+IMPERATIVE_START = compile_phrase(
+    rf"(?!thank you){PLAIN_ACTION}"
+    rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
+    rf"|{ACTION} (?:{OBJECT_PRONOUN}|an?|if)"
+    rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
+)
+# After "and", these continue a list of things unless an object follows.
+NOUN_OR_VERB = compile_phrase(
+    rf"{DELIVERABLE}|{USUALLY_NOUN}|schedule|email|brief|review|phone|text|contact|design|research"
+    r"|sign|book|mail|print|offer|pitch|scope"
+)
+# After a comma: "runs a bakery", "moving to Leeds", "two kids", "budget approved"
+TOPIC_FRAGMENT = compile_phrase(
+    rf"{ADVERBS}(?:{FINITE} (?!{DELIVERABLE})\w+|\w+ing (?:to|for|an?|in))"
+    rf"|(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
+    rf"(?:(?!{DELIVERABLE}|price){TOPIC_NOUN}|{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed))"
+)
+
+# Searched in the text before a possible boundary.
+
+HAS_VERB = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN} \w+")
+EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|{REPORTING_VERB})(?= |$)")
+CUE_ONLY = compile_pattern(
+    rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$"
+)
+# No clause ends on these words.
+OPEN_ENDING = compile_phrase(
+    rf"(?:{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?"
+    rf"|the|an?|their|my|our|of|and|or|very|not|am|is|are|(?!that){SUBORDINATOR}"
+    r"|(?:need|have|got|going|want|me) to),?$"
+)
+# A subject after these words starts an embedded clause: "tell her | I am late".
+EMBEDDING_ENDING = compile_phrase(
+    rf"(?:{REPORTING_VERB}|(?<!about )(?<!on )that|before|after|until|till|as|than|like|time"
+    r"|everything|anything|something|suggested|asked)$"
+)
+# A verb after these words is an infinitive or a noun: "they want to | call", "a quick | call".
+IMPERATIVE_BLOCKER = compile_phrase(
+    rf"(?:to|{AUXILIARY}|{ADVERB}|{FREQUENCY}|(?!her|that){DETERMINER}|{OBLIGATION}|{SUGGESTION}"
+    r"|help(?: \w+)?|let \w+|may|cannot|you|who|people|for|per|double|prefers|likes|hates|by|via"
+    rf"|(?:an?|the|our|their|next) {NOUN_MODIFIER})$"
+)
+# A noun after these words is an object: "ask about | the budget".
+OBJECT_EXPECTED = compile_phrase(
+    rf"(?:{PREPOSITION}|{ACTION}|{AUXILIARY}|{THIRD_PERSON}|{ADVERB}|{FREQUENCY}|{REPORTING_VERB}"
+    rf"|{OBLIGATION}|that|his|(?:{PREPOSITION}|and) her"
+    rf"|(?:send|give|get|show|email|owe) {OBJECT_PRONOUN})$"
+)
+# "They want to hire | and build a team": the second verb is theirs too.
+THIRD_PARTY_PLAN = compile_pattern(
+    r"(?!(?:i|we)\b|.*\b(?:me|us) to\b|.*\b(?:i|we) (?:would|could|should)\b"
+    rf"|{REMINDER}|{OBLIGATION}|{ACTION}\b)"
+    r"(?:they\b|.*\b(?:to|will|would|can|could|might|should)\b)"
+)
+
+# Matched against "<text before>|<text after>".
+
+INSIDE_OPENER = compile_pattern(
+    r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean))"
+)
+# "Maya | and her husband are ..."
+COMPOUND_SUBJECT = compile_pattern(r"(?:her |his )?[^ ,]+\|and (?:i|her|his|she|he) ")
+# "get their accounts | set up"
+PARTICIPLE_AFTER_OBJECT = compile_pattern(
+    r"\b(?:get|have) [^|]+\|(?:set up|put together)(?! (?:an?|the)\b)"
+)
+# "the deck | we discussed": the verb has no object of its own.
+REDUCED_RELATIVE = compile_pattern(
+    rf"\b{DETERMINER}(?: [^ |]+){{1,3}}\|{SUBJECT_PRONOUN} (?:had |have |has )?{RELATIVE_VERB}"
+    rf"(?:$|,| (?:(?!to\b){PREPOSITION}|to {OBJECT_PRONOUN}|{CONNECTOR}"
+    r"|he|she|they|last|earlier|yesterday)\b)"
+)
+# "Call her | and ask about pricing" and "finish the quote | and send it" are one action each.
+DEPENDENT_ACTION = compile_phrase(
+    rf"(?:{CONTACTING}|give \w+ a)\b.*\|and (?:ask|see|tell|thank|let|check|find out|say|confirm)"
+    rf"|.+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR})"
+)
+# "They are hiring | and want to expand": the omitted subject is not the speaker.
+OMITTED_SUBJECT = compile_phrase(
+    rf"(?P<plural>they)\b.*\|(?:and|but) {ADVERBS}(?:{OBLIGATION}|are)"
+    rf"|(?P<singular>he|she)\b.*\|(?:and|but) {ADVERBS}(?:will|would|should|might|promised|offered)"
+)

@@ -1,0 +1,113 @@
+"""Chooses which of a clause's date mentions dates its item."""
+
+from datetime import date, timedelta
+from itertools import pairwise
+
+from warmlist.voice_notes.extraction.facts import is_past_tense
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.day_rules import UNIT_LENGTHS
+from warmlist.voice_notes.spoken_dates.grammar import DateMention
+from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, parse_number
+
+DEADLINE_PREPOSITIONS = {"by", "before", "no later than", "on or before", "ahead of"}
+# "They moved it to Friday" is past tense about a future day.
+RESCHEDULING_PREPOSITIONS = {"for", "to", "until", "till"}
+PLANNING = compile_phrase("invited|booked|scheduled|arranged|agreed on|settled on|pencill?ed")
+SOURCE_PREPOSITIONS = {"from", "since", "about"}
+
+CORRECTION_WORD = any_of(
+    "no, wait, sorry, actually, i mean, make that, make it, rather, or, scratch that"
+)
+CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
+DENIAL = compile_pattern(r"[, ]*\b(?:but )?not $")
+NOT_AN_EVENT = compile_phrase(
+    "usually|always|normally|typically|every|often|never|can't|cannot|won't|isn't|cancell?ed"
+)
+# In "tell him that we can start in May", the date is part of the message.
+MESSAGE_CONTENT = compile_phrase(
+    r"(?<!asked )(?<!asking )(?:know|tell \w+|if|whether|that)(?: that)? "
+    r"(?:i|we|he|she|they) (?:can|could|will|am|is|are)"
+)
+PAST_RELATIVE = compile_phrase(
+    r"(?:i|we|he|she|they) (?:\w+ed|sent|met|spoke|had|saw|gave)(?: \w+)? $"
+)
+RELATIVE_OFFSET = compile_phrase(
+    rf"(?:the|(?P<count>{COUNT})) (?P<unit>day|week|month)s? "
+    r"(?:(?P<before>before|ahead|earlier|prior)|after|later)(?: that| then)?(?=$| to\b| and\b)"
+)
+BACK_REFERENCE_OFFSETS = [
+    (compile_phrase(pattern), day_offset)
+    for pattern, day_offset in [
+        (r"the night before|before (?:that|then)$|beforehand|(?<!day )before$", -1),
+        (r"the next day|after (?:that|then)$|afterwards?|(?<!day )after$", 1),
+        (r"then$|that (?:day|week|morning)|on the day|when (?:he|she|they) \w+ back", 0),
+    ]
+]
+
+
+def remove_retracted_dates(text: str, mentions: list[DateMention]) -> str:
+    """Turn "Tuesday, no wait, Wednesday" and "Wednesday, not Tuesday" into "Wednesday"."""
+    spans = [
+        (mention.start, following.start)
+        for mention, following in pairwise(mentions)
+        if CORRECTION.fullmatch(text, mention.end, following.start)
+        and text[mention.end : following.start].strip(", ") != "or"
+    ]
+    for previous, mention in pairwise(mentions):
+        if DENIAL.fullmatch(text, previous.end, mention.start):
+            spans.append((previous.end, mention.end))
+    for start, end in sorted(spans, reverse=True):
+        text = text[:start] + text[end:]
+    return text
+
+
+def select_due_mention(clause: str, mentions: list[DateMention]) -> DateMention | None:
+    """Return the mention that says when to act: a deadline if there is one, else the first."""
+    candidates = [mention for mention in mentions if _can_be_due_date(clause, mention)]
+    candidates.sort(
+        key=lambda item: (item.is_modifier, item.preposition not in DEADLINE_PREPOSITIONS)
+    )
+    return candidates[0] if candidates else None
+
+
+def _can_be_due_date(clause: str, mention: DateMention) -> bool:
+    if mention.is_modifier:
+        return mention.preposition in DEADLINE_PREPOSITIONS | {"for", "at", "after"}
+    if mention.preposition in DEADLINE_PREPOSITIONS:
+        return True
+    if MESSAGE_CONTENT.search(clause, 1, mention.start):
+        return False
+    if mention.has_future_marker:
+        return True
+    is_about_past = mention.preposition == "on" and PAST_RELATIVE.search(clause[: mention.start])
+    return mention.preposition not in SOURCE_PREPOSITIONS and not is_about_past
+
+
+def select_event_mention(
+    clause: str, mentions: list[DateMention], today: date
+) -> DateMention | None:
+    """Return the mention that dates an upcoming event, if `clause` describes one."""
+    if NOT_AN_EVENT.search(clause):
+        return None
+    for mention in mentions:
+        if mention.is_vague or mention.is_modifier or mention.value == today:
+            continue
+        is_planned = mention.preposition in RESCHEDULING_PREPOSITIONS or PLANNING.search(clause)
+        if mention.has_future_marker or is_planned or not is_past_tense(clause):
+            return mention
+    return None
+
+
+def compute_due_date(mention: DateMention) -> date:
+    return mention.value + timedelta(days=1 if mention.preposition == "after" else 0)
+
+
+def resolve_back_reference(action: str, event_date: date, today: date) -> date | None:
+    """Date "call her the day before" or "follow up after that" from the event just mentioned."""
+    if offset := RELATIVE_OFFSET.search(action.lower()):
+        length = UNIT_LENGTHS[offset["unit"]] * parse_number(offset["count"] or "one")
+        return max(today, event_date - length if offset["before"] else event_date + length)
+    for pattern, day_offset in BACK_REFERENCE_OFFSETS:
+        if pattern.search(action):
+            return max(today, event_date + timedelta(days=day_offset))
+    return None

@@ -1,0 +1,83 @@
+"""Classifies the clauses that hold no commitment: interest, context or small talk."""
+
+from warmlist.voice_notes.extraction.protocol import ExtractionKind
+from warmlist.voice_notes.extraction.verbs import AUXILIARY, FINITE, PAST, THIRD_PERSON
+from warmlist.voice_notes.extraction.vocabulary import (
+    ADVERBS,
+    DELIVERABLE,
+    HOBBY,
+    SUBJECT_PRONOUN,
+    TOPIC_NOUN,
+)
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+
+INTEREST_CUE = any_of(
+    r"""(?:loves?|likes|enjoys?|adores?)(?! (?:the|our|my|it|that|us|me|what|how)\b), fan, buff,
+    (?:is|are|really|big|very|getting|gotten|got|super) into, passionate about, obsessed with,
+    keen on, interested in, curious about, crazy about, mad about, training for, hobby, hobbies,
+    (?:is|are|been|started) learning, collects, plays, coaches, volunteers,
+    (?:took|taken|taking) up, avid, enthusiast, (?:free|spare) time, favou?rite, season tickets?,
+    nerd, spends (?:\w+ )?weekends, read(?:s|ing) a lot"""
+)
+INTEREST = compile_phrase(rf"(?<!would ){INTEREST_CUE}|{HOBBY}")
+DISLIKE = compile_phrase(r"not|never|hates?|\w+n't|no longer")
+ENCOUNTER = any_of(
+    """coffee, lunch, dinner, breakfast, drinks?, chat, call, meeting, conversation, catch[ -]?up,
+    talk, visit, session, demo, time, one, zoom, note, notes, update, debrief, recap"""
+)
+PRAISE = any_of(
+    "good, great, nice, lovely, quick, productive, short, long, fun, brief, useful, fine"
+)
+FINISHED = any_of(
+    "had, finished, did, left, wrapped up, got out of, got back from, back from, out of"
+)
+MET = any_of(
+    """met, saw, spoke, talked, chatted, caught up, ran into, bumped into, sat down, left, leaving,
+    (?:got )?off the phone"""
+)
+ASIDE = any_of(
+    """that is (?:it|all|about it|everything), thanks, bye, nothing, all good, will see, testing,
+    give me a, will be honest, no need, (?:don't|do not) need, no rush"""
+)
+SMALL_TALK_FORMS = [
+    # "Had a good coffee with Maya", unless it says what about
+    rf"(?:{FINISHED} )?(?:an? |the |my |our )?(?:really |very |pretty )?(?:{PRAISE} )*"
+    rf"(?:voice |phone )?{ENCOUNTER}"
+    r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)?$",
+    # "Met Maya", unless it says where or what about
+    rf"{MET}\b(?!.* about )(?!.* (?:at|through|via) (?:the|a)\b)",
+    rf"{PRAISE} (?:to (?:see|meet|catch)|seeing|meeting|catching|guy|day|stuff)\b",
+    # "The call went well", "It is overdue", "I think so"
+    rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
+    r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
+    rf"{ASIDE}\b",
+]
+SMALL_TALK = compile_pattern(
+    rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}(?:{'|'.join(SMALL_TALK_FORMS)})"
+)
+PERFECT_TENSE = compile_phrase(rf"(?:has|have) {ADVERBS}(?!got\b)(?:been|{PAST})")
+STATEMENT = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN}|{TOPIC_NOUN}|{DELIVERABLE}|\w+ing")
+FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
+MIN_CONTEXT_WORD_COUNT = 2
+
+
+def is_small_talk(clause: str) -> bool:
+    return bool(SMALL_TALK.match(clause))
+
+
+def is_past_tense(clause: str) -> bool:
+    if PERFECT_TENSE.search(clause):
+        return True
+    first_verb = FIRST_VERB.search(clause)
+    return bool(first_verb and first_verb["past"])
+
+
+def classify_fact(clause: str) -> ExtractionKind | None:
+    """Return INTEREST or CONTEXT, or None if `clause` is not worth keeping."""
+    if INTEREST.search(clause) and not DISLIKE.search(clause) and not is_small_talk(clause):
+        return ExtractionKind.INTEREST
+    if is_small_talk(clause) or len(clause.split()) < MIN_CONTEXT_WORD_COUNT:
+        return None
+    # A typed fragment ("Insurance broker") is deliberate; a recognised one is usually noise.
+    is_typed = clause[0].isupper()
+    return ExtractionKind.CONTEXT if is_typed or STATEMENT.search(clause) else None

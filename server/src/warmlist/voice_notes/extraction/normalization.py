@@ -1,0 +1,84 @@
+"""Rewrites a note so that the later stages see one spelling of each construction."""
+
+import re
+import unicodedata
+
+from warmlist.voice_notes.extraction.verbs import ACTION, PAST, PLAIN_ACTION
+from warmlist.voice_notes.extraction.vocabulary import ADVERBS, OBJECT_PRONOUN
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
+
+FILLER = any_of("u+m+, u+h+m*, er+m*, ah+, hm+, mm+, (?<!let )(?<!do )you know(?! (?:if|who))")
+ADJECTIVE = any_of("interested, excited, worried, based, married, supposed, concerned, obsessed")
+PARTICIPLE = rf"(?:been|done|gone|taken|seen|(?!{ADJECTIVE}\b){PAST})"
+# After one of these, "Maya's" means "Maya is" and is not a possessive.
+PREDICATE = any_of(
+    r"""a, an, the, not, on, in, into, off, out, up, away, back, due, gone, really, very, still,
+    also, interested, keen, happy, next, tomorrow, going, leaving, moving, getting, having, looking,
+    \w+ing (?:for|to|a|an|the|me|his|her|their|about)"""
+)
+
+PUNCTUATION_REWRITES = [
+    (r"[\u2018\u2019]", "'"),
+    (r"[\u201c\u201d\"]", ""),
+    (r"(?m)^[ \t]*(?:[-*\u2022]|\d+[.)]|\[ ?\])[ \t]+", ""),
+    (r"[\r\n]+|[\u2013\u2014\u2026]| -+ |\.{2,}", ". "),
+    (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc)\.|\b({MONTH})\.(?= \d)", r"\1\2"),
+    (r"\b([ap])\. ?m\b\.?", r"\1m"),
+    (r"\bw/ ?", "with "),
+    (r"\bre: ?", "re "),
+    (r"\s+", " "),
+    (rf",? ?(?<![\w'-]){FILLER}(?![\w'-]),?", " "),
+]
+WORD_REWRITES = [
+    ("gonna", "going to"),
+    ("wanna", "want to"),
+    ("gotta", "got to"),
+    ("f/u", "follow up"),
+    ("e[- ]mail", "email"),
+    ("(?:set|put|add|make) (?:in )?a reminder(?: in)?(?: for)?", "remind me"),
+    ("pls|plz", "please"),
+    ("dont", "don't"),
+    ("lets(?= (?:meet|talk|catch|set|do|get|say))", "let's"),
+    (r"(follow|check|double)-?(up|in|check)(?= (?:with|on|re|about|in|next|the)\b)", r"\1 \2"),
+    (r"(i|we|he|she|they|it)'ll", r"\1 will"),
+    (r"(i|we|he|she|they|it)'d", r"\1 would"),
+    (r"(i|we|they)'ve", r"\1 have"),
+    (r"(we|they)'re", r"\1 are"),
+    (r"i'?m", "I am"),
+    (rf"(he|she|it)'s(?= {ADVERBS}{PARTICIPLE}\b)", r"\1 has"),
+    (r"(he|she|it|that|there)'s", r"\1 is"),
+    (rf"(?!let)(\w+)'s(?= (?:{PREDICATE}|{MONTH}|{WEEKDAY})\b)", r"\1 is"),
+    (r"(?!let)(\w+)'ll", r"\1 will"),
+    (r"i(?!\.e)", "I"),
+    # A repeated word or pair of words is a stutter.
+    (r"(?!in in\b)([a-z']+(?: [a-z']+){0,2})(?:,? \1)+", r"\1"),
+]
+# Homophones that a speech recogniser writes for the words of a commitment.
+RECOGNITION_REWRITES = [
+    (r"(remind me|need|forget|remember|promised) (?:two|too)", r"\1 to"),
+    (rf"(?:reminds|reminded|remain|we mind) me to(?= {ACTION}\b)", "remind me to"),
+    (rf"(?:aisle|isle|ill)(?= {ACTION}\b)", "I will"),
+    (rf"I (?:oh|o)(?= {OBJECT_PRONOUN}\b)", "I owe"),
+    (rf"said (?:I|eyed|id)(?= {PLAIN_ACTION}\b)", "said I would"),
+    (r"(to|will|would|should|must) (?:sent|cent|scent|sand)", r"\1 send"),
+    (r"(?:heal|heel|hill)(?= get back)", "he will"),
+    (r"shell(?= get back| send)", "she will"),
+    (r"(?:call|cold|coal) (?:black|bag|bad|pack)", "call back"),
+    (r"to (?:a|e) male", "to email"),
+    (rf"({MONTH}) (?:heard|herd)", r"\1 third"),
+    (r"next weak", "next week"),
+    (rf"(?:buy|bye)(?= (?:{WEEKDAY}|tomorrow|the end of)\b)", "by"),
+]
+
+REWRITES = [
+    *((compile_pattern(pattern), text) for pattern, text in PUNCTUATION_REWRITES),
+    *((compile_phrase(pattern), text) for pattern, text in WORD_REWRITES + RECOGNITION_REWRITES),
+]
+
+
+def normalize_note(text: str) -> str:
+    text = unicodedata.normalize("NFC", text)
+    for pattern, replacement in REWRITES:
+        text = re.sub(" {2,}", " ", pattern.sub(replacement, text))
+    return text.strip()

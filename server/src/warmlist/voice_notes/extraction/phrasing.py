@@ -1,0 +1,78 @@
+"""Trims a clause to the way a person would write it down."""
+
+import re
+import textwrap
+from collections.abc import Iterable
+
+from warmlist.voice_notes.extraction.protocol import MAX_ITEM_TEXT_LENGTH
+from warmlist.voice_notes.extraction.verbs import FINITE
+from warmlist.voice_notes.extraction.vocabulary import (
+    ADVERBS,
+    CONNECTOR,
+    DETERMINER,
+    OPENER,
+)
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.grammar import DateMention
+from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
+
+LEADING_FILLER = compile_pattern(rf"^(?:(?:{CONNECTOR}|{OPENER})(?:[,:]? |[,:]?$)|[,: ]+)+")
+TRAILING_WORD = any_of(
+    """and, but, so, also, oh, okay, yeah, anyway, as well, too, though, i think, i guess,
+    or something, or whatever, please, actually, maybe, probably, at some point, by the way"""
+)
+TRAILING_FILLER = compile_pattern(rf"(?:[,: ]|(?<=[,: ]){TRAILING_WORD})+$")
+REPORTING_PREFIX = compile_pattern(
+    rf"^(?!(?:i|we) )(?:[^ ]+ )?{ADVERBS}(?:said|says|mentioned|told me|tells me|confirmed)"
+    rf"(?: that)? (?=(?:he|she|they|it|there|{DETERMINER}) |(?!i |we )[^ ]+ {FINITE}\b)"
+)
+DANGLING_VERB = compile_pattern(r"(?: (?:is|are|will be|is set|is scheduled|is happening|falls))+$")
+EVENT_LEAD = compile_pattern(r"^(?:her|his|it is|there is(?: an?)?|(?:has|have)(?: got)? an?) ")
+# After these words, a first name such as Will or Mark is rarely a verb or a noun.
+NAME_LEAD = any_of("with, for, from, call, email, send, ask, tell, introduce, text, ping, thank")
+PROPER_DATE_WORD = compile_phrase(
+    rf"{WEEKDAY}|january|february|april|june|july|august|september|october|november|december"
+)
+
+
+def strip_filler(clause: str) -> str:
+    return TRAILING_FILLER.sub("", LEADING_FILLER.sub("", clause))
+
+
+def strip_reporting_prefix(clause: str) -> str:
+    """Turn "she said the board meets soon" into "the board meets soon"."""
+    return strip_filler(REPORTING_PREFIX.sub("", clause))
+
+
+def remove_mentions(clause: str, mentions: Iterable[DateMention]) -> str:
+    for mention in sorted(mentions, key=lambda mention: -mention.start):
+        clause = f"{clause[: mention.start].rstrip(', ')} {clause[mention.end :].lstrip(', ')}"
+    return strip_filler(clause.strip())
+
+
+def strip_subject(clause: str, contact_name: str) -> str:
+    """Drop the subject where the contact's page makes it obvious: "she is into jazz"."""
+    names = [re.escape(name) for name in (contact_name, *contact_name.split()[:1]) if name]
+    subject = "|".join(
+        ["he", "she", "they(?= are)", "(?:i|we)(?= (?:met|talked|discussed))", *names]
+    )
+    pattern = (
+        rf"^(?:(?:{subject}) (?!(?:and|was|will|would|should|must|might|may|can|could)\b)(?:also )?"
+        r"(?:(?:is|are) (?:also |an? )?)?|(?:their|the) )"
+    )
+    return compile_pattern(pattern).sub("", clause)
+
+
+def phrase_event(clause: str, contact_name: str) -> str:
+    event = EVENT_LEAD.sub("", strip_subject(clause, contact_name))
+    return DANGLING_VERB.sub("", event)
+
+
+def finish_text(text: str, contact_name: str) -> str:
+    """Restore the capitals that a recogniser omits, and fit the text to an item."""
+    first_name = contact_name.partition(" ")[0]
+    name_pattern = compile_phrase(rf"(?P<lead>{NAME_LEAD}) {re.escape(first_name)}")
+    text = name_pattern.sub(lambda match: f"{match['lead']} {first_name}", text)
+    text = PROPER_DATE_WORD.sub(lambda match: match.group().capitalize(), text)
+    text = textwrap.shorten(text, MAX_ITEM_TEXT_LENGTH, placeholder="…")
+    return text[:1].upper() + text[1:]

@@ -1,0 +1,72 @@
+"""Function words and topic nouns. Each name is a regular expression group."""
+
+from warmlist.voice_notes.patterns import any_of
+
+SUBJECT_PRONOUN = any_of("i, we, he, she, they")
+OBJECT_PRONOUN = any_of("him, her, them")
+POSSESSIVE = any_of("her, his, their, our, my")
+DETERMINER = rf"(?:{POSSESSIVE}|the|a|an|some|that|this|those|these|another)"
+PREPOSITION = any_of(
+    """about, after, around, at, before, between, by, for, from, in, into, like, of, on, over, re,
+    regarding, through, to, until, with, without"""
+)
+ADVERB = any_of(
+    """also, really, still, just, definitely, probably, actually, absolutely, maybe, then, totally,
+    quickly, certainly, basically, urgently, already, currently, apparently, recently, finally,
+    both, all, now, perhaps, only, first, possibly, go ahead and, try and"""
+)
+ADVERBS = rf"(?:{ADVERB} )*"
+# Words that join clauses or fill the gap between them, and carry no content.
+CONNECTOR = any_of(
+    """and, but, so, also, then, plus, oh, okay, ok, anyway, anyways, alright, all right, yeah, yes,
+    by the way, btw, fyi, finally, lastly, otherwise, meanwhile, in the meantime, apparently,
+    one (?:more |other |last )?thing, another thing, other than that, besides that, last thing,
+    what else, after that, before i forget, turns out, it turns out, basically, honestly, actually,
+    maybe, please"""
+)
+# Also content words, so they are dropped only at the start of a clause.
+OPENER = any_of(
+    """well, right, now, like, hey, firstly, secondly, first of all, first, second, third, probably,
+    definitely, just, fun fact, for context, for the record, good news, bad news, i think,
+    i am thinking, i guess, i mean, i suppose, i reckon, i believe, looks like, sounds like,
+    it sounds like, it looks like, (?:two|three|a few|a couple of|couple of) things,
+    let me (?:see|think), i (?:have to|must|should) (?:say|admit), to be honest,
+    (?:note|remember|don't forget) that, (?:i )?(?:found out|learned|learnt)(?: that)?,
+    keep in mind(?: that)?, side note"""
+)
+# A clause after one of these belongs to the clause before it.
+SUBORDINATOR = any_of(
+    """that, if, whether, when, whenever, once, while, unless, because, since, what, how, how much,
+    how many, how long, where, who, which, why, as soon as, in case"""
+)
+REPORTING_VERB = any_of(
+    r"""said, says, say, thinks?, thought, mentioned, knows?, heard, hopes?, hoping, guess,
+    reckons?, sure, worried, confirmed, promised, agreed, forget, remember, decided, feels?,
+    (?:tell|told|remind|promised|assured) (?:\w+)"""
+)
+DELIVERABLE = any_of(
+    """proposals?, quotes?, quotation, estimates?, deck, slides, pricing, prices, price list, demo,
+    rate card, rates, contract, agreement, nda, sow, statement of work, invoice, samples?, brochure,
+    case stud(?:y|ies), references?, portfolio, one pager, one-pager, details, numbers, figures,
+    info, information, link, copy, draft, summary, recap, notes, timeline, breakdown, intro, answer,
+    introduction, mock-?ups?, report, specs?, paperwork, feedback, update, catalog(?:ue)?, bid,
+    examples?, testimonials?, recommendations?, agenda, call back, callback, walkthrough, resume"""
+)
+TOPIC_NOUN = any_of(
+    """budget, deadline, decision, contract, renewal, launch, rollout, board, team, company,
+    business, deal, project, timeline, price, pricing, funding, procurement, legal, boss, ceo, cfo,
+    cto, competitor, vendor, supplier, office, lease, pilot, kickoff, conference, birthday,
+    anniversary, wedding, wife, husband, partner, son, daughter, kids?, twins, baby, family, mom,
+    mum, dad, mother, father, dog, cat, puppy, vegan, vegetarian, allergic, allergy, originally,
+    decision maker, employees, revenue, hiring, next meeting, next call, concern"""
+)
+HOBBY = any_of(
+    """marathons?, triathlons?, ironman, golf, golfer, golfing, tennis, pickleball, padel, squash,
+    soccer, football, baseball, basketball, hockey, rugby, cricket, cycling, cyclist, biking,
+    runner, hiking, hiker, climbing, climber, skiing, skier, snowboarding, surfing, surfer, sailing,
+    sailor, fishing, boat, kayaking, camping, scuba, swimming, swimmer, yoga, pilates, crossfit,
+    chess, poker, guitar, piano, violin, drums, choir, jazz, opera, theatre, theater, pottery,
+    woodworking, knitting, gardening, gardener, baking, sourdough, cooking, photography,
+    birdwatching, bees, beekeeping, whisky, whiskey, vinyl, sci-fi, science fiction, board games,
+    formula one, foodie"""
+)

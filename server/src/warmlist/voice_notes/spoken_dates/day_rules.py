@@ -1,0 +1,223 @@
+"""Expressions that name one day: "Friday", "March third", "in two weeks", "Easter"."""
+
+from calendar import monthrange
+from datetime import date, timedelta
+
+from dateutil.easter import easter
+from dateutil.relativedelta import TH, relativedelta
+from dateutil.rrule import DAILY, rrule
+
+from warmlist.voice_notes.patterns import any_of, compile_phrase, join_alternatives
+from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups
+from warmlist.voice_notes.spoken_dates.vocabulary import (
+    CARDINAL,
+    COUNT,
+    MONTH,
+    MONTHS,
+    ORDINAL,
+    SHORT_WEEKDAYS,
+    WEEKDAY,
+    WEEKDAYS,
+    parse_number,
+)
+
+DAY_OFFSETS = {
+    "today": 0,
+    "tonight": 0,
+    "this afternoon": 0,
+    "this evening": 0,
+    "end of day": 0,
+    "end of the day": 0,
+    "close of business": 0,
+    "eod": 0,
+    "tomorrow": 1,
+    "tmrw": 1,
+    "first thing in the morning": 1,
+    "day after tomorrow": 2,
+}
+UNIT_LENGTHS = {
+    "hour": relativedelta(hours=1),
+    "day": relativedelta(days=1),
+    "week": relativedelta(days=7),
+    "wk": relativedelta(days=7),
+    "fortnight": relativedelta(days=14),
+    "month": relativedelta(months=1),
+    "year": relativedelta(months=12),
+}
+HOLIDAYS = {
+    "christmas": relativedelta(month=12, day=25),
+    "new year's": relativedelta(month=1, day=1),
+    "valentine's day": relativedelta(month=2, day=14),
+    "halloween": relativedelta(month=10, day=31),
+    "thanksgiving": relativedelta(month=11, day=1, weekday=TH(4)),
+}
+
+
+def resolve_named_day(groups: Groups, today: date) -> date:
+    return today + timedelta(days=DAY_OFFSETS[groups["name"]])
+
+
+def resolve_weekday(groups: Groups, today: date) -> date:
+    weekday = (WEEKDAYS | SHORT_WEEKDAYS)[groups["weekday"]]
+    return today + relativedelta(days=1, weekday=weekday)
+
+
+def resolve_weekday_after_next(groups: Groups, today: date) -> date:
+    return resolve_weekday(groups, today) + timedelta(weeks=1)
+
+
+def resolve_weekday_of_next_week(groups: Groups, today: date) -> date:
+    return today + timedelta(days=7 - today.weekday() + WEEKDAYS[groups["weekday"]])
+
+
+def resolve_duration(groups: Groups, today: date) -> date:
+    origin = today + timedelta(days=DAY_OFFSETS.get(groups.get("origin", ""), 0))
+    if groups.get("weekday"):
+        origin = resolve_weekday(groups, today)
+    count = parse_number(groups["count"])
+    if groups["business"] and groups["unit"] == "day":
+        business_days = rrule(DAILY, dtstart=origin + timedelta(days=1), byweekday=range(5))
+        return business_days[max(count - 1, 0)].date()
+    length = UNIT_LENGTHS[groups["unit"]]
+    if groups["unit"] == "hour":
+        return origin + timedelta(days=count // 24)
+    half_length = ((origin + length) - origin) // 2 if groups["half"] else timedelta()
+    return origin + length * count + half_length
+
+
+def resolve_calendar_date(groups: Groups, today: date) -> date | None:
+    month = MONTHS.get(groups["month"]) or int(groups["month"])
+    day = parse_number(groups["day"])
+    # Eight years always hold a 29 February.
+    years = [int(groups["year"])] if groups["year"] else range(today.year - 1, today.year + 9)
+    dates = [date(year, month, day) for year in years if 1 <= day <= monthrange(year, month)[1]]
+    earliest_date = today - timedelta(days=RECENT_PAST_DAYS)
+    return next((value for value in dates if groups["year"] or value >= earliest_date), None)
+
+
+def resolve_day_of_month(groups: Groups, today: date) -> date | None:
+    day = parse_number(groups["day"])
+    first_offset = 1 if groups["next"] else 0
+    dates = (today + relativedelta(months=offset, day=day) for offset in range(first_offset, 4))
+    return next((value for value in dates if value.day == day and value >= today), None)
+
+
+def resolve_numbered_weekday(groups: Groups, today: date) -> date:
+    weekday = WEEKDAYS[groups["weekday"]]
+    if groups["number"] == "last":
+        offset = relativedelta(day=31, days=-6, weekday=weekday)
+    else:
+        offset = relativedelta(weeks=parse_number(groups["number"]) - 1, weekday=weekday)
+    month = MONTHS[groups["month"]]
+    dates = (date(year, month, 1) + offset for year in (today.year, today.year + 1))
+    return next(value for value in dates if value >= today)
+
+
+def resolve_holiday(groups: Groups, today: date) -> date:
+    years = (today.year, today.year + 1)
+    if groups["name"] == "easter":
+        dates = [easter(year) for year in years]
+    else:
+        dates = [date(year, 1, 1) + HOLIDAYS[groups["name"]] for year in years]
+    return next(value for value in dates if value >= today)
+
+
+DAY_PART = r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing)?"
+NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
+LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
+UNIT = join_alternatives(UNIT_LENGTHS)
+DURATION = (
+    r"(?:about |around |roughly |like |maybe |say )?"
+    rf"(?P<count>{COUNT})(?:(?: or | to |-){CARDINAL})?"
+    rf" (?:more )?(?P<business>business |working )?(?P<unit>{UNIT})s?(?P<half> and a half)?"
+    r"(?: or (?:so|two))?"
+)
+YEAR = r"(?:,? (?P<year>20\d\d))?"
+NOT_A_QUANTITY = rf"(?! (?:{UNIT}s?|percent|hundred|thousand|million|people|o'clock|[ap]m)\b|[%:])"
+NOT_MODAL_MAY = r"(?<!\bi )(?<!\bwe )(?<!\bhe )(?<!\bshe )(?<!\bthey )(?<!\bit )(?<!\byou )"
+# "The second" is a date only if no noun follows; "the fifteenth" is unless a ranked noun does.
+LOW_ORDINAL = any_of("first, second, third, fourth, forth, fifth")
+AFTER_DATE_WORD = any_of(
+    """and, but, so, or, at, to, about, for, with, in, if, when, because, then, also, i, we, he,
+    she, they, it, the, her, his, their, is, which, that, oh, remind, need, send, call, ask, stop,
+    get, make, don't, should, must, please"""
+)
+RANKED_NOUN = any_of(
+    """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
+    place, hire, employee, person, one, annual, hour, version, round, of (?!th|next)"""
+)
+DAY_OF_MONTH = (
+    rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next) month))(?P<day>{ORDINAL})"
+    rf"(?! {RANKED_NOUN}\b)(?: of (?:the|this|(?P<next>next)) month)?"
+)
+NUMERIC_DATE_LEAD = r"(?:(?<=\bon )|(?<=\bby )|(?<=\bdue )|(?<=\bis )|(?<=\bbefore )|(?<=\bfor ))"
+NUMERIC_MONTH = r"(?P<month>0?[1-9]|1[0-2])"
+# 3/4 is 3 April or March 4 depending on the country, so only days above 12 are read.
+UNAMBIGUOUS_DAY = r"(?P<day>1[3-9]|2\d|3[01])"
+NUMERIC_YEAR = r"(?:/(?P<year>20\d\d))?(?!/)"
+
+DAY_RULES = [
+    DateRule(compile_phrase(pattern), resolve)
+    for pattern, resolve in [
+        (
+            rf"(?:the |later )?(?P<name>{join_alternatives(DAY_OFFSETS)}){DAY_PART}",
+            resolve_named_day,
+        ),
+        (rf"(?:the )?end of (?:the )?(?:day|play) (?:on )?{NAMED_WEEKDAY}", resolve_weekday),
+        (r"(?:the )?end of (?:the )?(?:day|play) (?P<name>today|tomorrow)", resolve_named_day),
+        (
+            rf"(?:(?:this coming|this|next|the coming) )?{NAMED_WEEKDAY}(?: this week)?{DAY_PART}"
+            rf"(?: or {WEEKDAY})?",
+            resolve_weekday,
+        ),
+        (rf"(?:later )?this week,? (?:on |by )?{NAMED_WEEKDAY}{DAY_PART}", resolve_weekday),
+        (r"(?:(?<=\bon )|(?<=\bby )|(?<=\bnext ))(?P<weekday>mon|wed|sat)", resolve_weekday),
+        (rf"(?:the )?{NAMED_WEEKDAY} (?:after next|week)", resolve_weekday_after_next),
+        (rf"the following {NAMED_WEEKDAY}", resolve_weekday_after_next),
+        (
+            rf"{NAMED_WEEKDAY}(?: or {WEEKDAY})?{DAY_PART} (?:of )?next week",
+            resolve_weekday_of_next_week,
+        ),
+        (
+            rf"next week,? (?:on |by |maybe |probably |say )?{NAMED_WEEKDAY}{DAY_PART}",
+            resolve_weekday_of_next_week,
+        ),
+        (
+            rf"(?:in|within|(?:in|within|over) the next) {DURATION}(?:'?s? time| from now)?",
+            resolve_duration,
+        ),
+        (rf"(?:give (?:it|her|him|them)|wait) {DURATION}", resolve_duration),
+        (
+            rf"(?:in )?{DURATION} (?:out|away|(?:from|on) (?:now|(?P<origin>today|tomorrow)"
+            rf"|(?:this |next )?{NAMED_WEEKDAY}))",
+            resolve_duration,
+        ),
+        (
+            rf"{NOT_MODAL_MAY}{LEADING_WEEKDAY}(?P<month>{MONTH}) (?:the )?"
+            rf"(?P<day>{ORDINAL}|{CARDINAL}){NOT_A_QUANTITY}{YEAR}",
+            resolve_calendar_date,
+        ),
+        (
+            rf"{LEADING_WEEKDAY}(?:the )?(?P<day>{ORDINAL}|\d\d?) (?:of )?(?P<month>{MONTH})"
+            rf"(?! (?:be|have|not)\b){YEAR}",
+            resolve_calendar_date,
+        ),
+        (
+            rf"the (?P<number>first|second|third|fourth|last) {NAMED_WEEKDAY} (?:in|of) "
+            rf"(?P<month>{MONTH})",
+            resolve_numbered_weekday,
+        ),
+        (r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)", resolve_calendar_date),
+        (rf"{NUMERIC_MONTH}/{UNAMBIGUOUS_DAY}{NUMERIC_YEAR}", resolve_calendar_date),
+        (
+            rf"{NUMERIC_DATE_LEAD}(?!24/7\b){UNAMBIGUOUS_DAY}/{NUMERIC_MONTH}{NUMERIC_YEAR}",
+            resolve_calendar_date,
+        ),
+        (rf"(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
+        (
+            r"(?:(?<=\bbefore )|(?<=\bafter )|(?<=\bby )|(?<=\buntil ))"
+            rf"(?P<name>easter|{join_alternatives(HOLIDAYS)})",
+            resolve_holiday,
+        ),
+    ]
+]

@@ -1,0 +1,109 @@
+"""Finds the date expressions of a text and resolves them from the day of the recording."""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from datetime import date
+from re import Match
+
+from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
+from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES
+from warmlist.voice_notes.spoken_dates.rule import DateRule
+
+RULES = DAY_RULES + PERIOD_RULES
+MAX_LEAD_LENGTH = 60
+
+HEDGE = any_of(
+    """sometime, some time, probably, maybe, ideally, hopefully, definitely, like, say, first thing,
+    just, right, early, later, at some point"""
+)
+PREPOSITION = any_of(
+    """on, by, before, after, in, at, around, about, for, to, until, till, through, from, since,
+    during, towards?, come, no later than, on or before, ahead of, as of"""
+)
+# The words that introduce a date, such as "sometime before" or "the week of".
+LEAD = compile_pattern(
+    rf"(?<![\w'])(?:{HEDGE} )*(?:(?!(?<=check )in )(?P<preposition>{PREPOSITION}) )?"
+    rf"(?:{HEDGE} |around )*"
+    r"(?:the week of )?$"
+)
+TRAIL = compile_pattern(r"(?: (?:at the (?:very )?latest|or so|sometime|if possible)\b)?")
+PAST_OR_RECURRING_LEAD = compile_pattern(
+    rf"\b{any_of('last, past, every, each, every other, since, earlier, black')} $"
+)
+# "The Monday after" counts from some other day, which the grammar does not know.
+PAST_OR_RELATIVE_TRAIL = compile_pattern(
+    r" (?:ago|(?:of )?last (?:week|month|year)|(?<=day )(?:after|before)(?=$|[,.]| and\b))\b"
+)
+# "The Friday meeting" and "Friday's meeting" use the date as a modifier of a noun.
+MODIFIER_LEAD = compile_pattern(
+    rf"(?<![\w'])(?:(?P<preposition>{PREPOSITION}) )?(?:the|their|our|my|his|a) $"
+)
+FUTURE_MARKER = compile_phrase("next|tomorrow|coming|from now")
+
+
+@dataclass(frozen=True)
+class DateMention:
+    """A date expression. The span from `start` to `end` includes its preposition."""
+
+    start: int
+    end: int
+    value: date
+    preposition: str
+    is_vague: bool
+    is_modifier: bool
+    has_future_marker: bool
+
+
+def find_date_mentions(text: str, today: date) -> list[DateMention]:
+    """Return the mentions of `today` or a later day, in text order, without overlaps."""
+    mentions: list[DateMention] = []
+    previous_end = 0
+    for rule, match in _find_longest_matches(text):
+        mention = _build_mention(rule, match, previous_end, today)
+        previous_end = mention.end if mention else match.end()
+        if mention:
+            mentions.append(mention)
+    return mentions
+
+
+def _find_longest_matches(text: str) -> list[tuple[DateRule, Match[str]]]:
+    candidates = [(rule, match) for rule in RULES for match in rule.pattern.finditer(text)]
+    candidates.sort(key=lambda candidate: -len(candidate[1].group()))
+    selected: list[tuple[DateRule, Match[str]]] = []
+    for rule, match in candidates:
+        if all(
+            match.end() <= other.start() or other.end() <= match.start() for _, other in selected
+        ):
+            selected.append((rule, match))
+    return sorted(selected, key=lambda candidate: candidate[1].start())
+
+
+def _build_mention(
+    rule: DateRule, match: Match[str], previous_end: int, today: date
+) -> DateMention | None:
+    text = match.string
+    lead_range = (max(previous_end, match.start() - MAX_LEAD_LENGTH), match.start())
+    if PAST_OR_RELATIVE_TRAIL.match(text, match.end()) or _has_past_lead(text, *lead_range):
+        return None
+    groups = {name: (value or "").casefold() for name, value in match.groupdict().items()}
+    value = rule.resolve(defaultdict(str, groups), today)
+    if value is None or value < today:
+        return None
+
+    modifier_lead = MODIFIER_LEAD.search(text, *lead_range)
+    lead = modifier_lead or LEAD.search(text, *lead_range)
+    trail = TRAIL.match(text, match.end())
+    return DateMention(
+        start=lead.start() if lead else match.start(),
+        end=trail.end() if trail else match.end(),
+        value=value,
+        preposition=(lead["preposition"] or "").lower() if lead else "",
+        is_vague=rule.is_vague,
+        is_modifier=bool(modifier_lead) or text.startswith("'s", match.end()),
+        has_future_marker=bool(FUTURE_MARKER.search(match.group())),
+    )
+
+
+def _has_past_lead(text: str, start: int, end: int) -> bool:
+    return bool(PAST_OR_RECURRING_LEAD.search(text, start, end))

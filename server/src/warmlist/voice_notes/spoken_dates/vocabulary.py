@@ -1,0 +1,70 @@
+"""Number, weekday and month words, with their values and patterns."""
+
+from warmlist.voice_notes.patterns import join_alternatives, split_phrases
+
+
+def _number_words(comma_separated_words: str, start: int) -> dict[str, int]:
+    """Map each word to its index from `start`. A slash separates spellings of one value."""
+    entries = enumerate(split_phrases(comma_separated_words), start)
+    return {word: value for value, spellings in entries for word in spellings.split("/")}
+
+
+def _add_compounds(numbers: dict[str, int]) -> dict[str, int]:
+    units = {word: value for word, value in numbers.items() if value < 10}
+    return numbers | {
+        f"{tens_word} {unit_word}": tens + unit
+        for tens_word, tens in (("twenty", 20), ("thirty", 30), ("forty", 40))
+        for unit_word, unit in units.items()
+    }
+
+
+CARDINALS = _add_compounds(
+    _number_words(
+        """one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
+        fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty""",
+        start=1,
+    )
+) | {"thirty": 30, "forty": 40, "sixty": 60, "ninety": 90}
+ORDINALS = _add_compounds(
+    _number_words(
+        """first, second, third, fourth/forth, fifth, sixth, seventh, eighth, ninth, tenth,
+        eleventh, twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth,
+        nineteenth, twentieth""",
+        start=1,
+    )
+) | {"thirtieth": 30}
+# "to", "too" and "for" are what a recogniser often writes for "two" and "four".
+APPROXIMATE_COUNTS = _number_words(
+    "a/an/another, a couple/a couple of/couple/couple of/to/too, a few/few/several, for", start=1
+)
+WEEKDAYS = _number_words(
+    """monday, tuesday/tues/tue, wednesday/weds, thursday/thurs/thur/thu, friday/fri, saturday,
+    sunday""",
+    start=0,
+)
+# These abbreviations are also ordinary words, so they count only after a preposition.
+SHORT_WEEKDAYS = {"mon": 0, "wed": 2, "sat": 5}
+MONTHS = _number_words(
+    """january/jan, february/feb, march/mar, april/apr, may, june/jun, july/jul, august/aug,
+    september/sept/sep, october/oct, november/nov, december/dec""",
+    start=1,
+)
+NUMBERS = CARDINALS | ORDINALS | APPROXIMATE_COUNTS
+
+
+def _join_numbers(numbers: dict[str, int]) -> str:
+    return join_alternatives(word.replace(" ", "[ -]") for word in numbers)
+
+
+CARDINAL = rf"(?:{_join_numbers(CARDINALS)}|\d{{1,3}})"
+ORDINAL = rf"(?:{_join_numbers(ORDINALS)}|\d{{1,2}}(?:st|nd|rd|th))"
+COUNT = rf"(?:{_join_numbers(APPROXIMATE_COUNTS)}|{CARDINAL})"
+WEEKDAY = join_alternatives(WEEKDAYS)
+MONTH = join_alternatives(MONTHS)
+
+
+def parse_number(text: str) -> int:
+    """Return the value of a match of CARDINAL, ORDINAL or COUNT."""
+    if text[0].isdigit():
+        return int(text.rstrip("stndrh"))
+    return NUMBERS[text.replace("-", " ")]

@@ -1,0 +1,21 @@
+"""The default transcriber: pocketsphinx with the US English model from its wheel."""
+
+from pathlib import Path
+
+from pocketsphinx import Decoder
+
+from warmlist.voice_notes.transcription.audio import MAX_DURATION_SECONDS, decode_audio
+
+
+class SphinxTranscriber:
+    """Holds the GIL while it decodes, so it must run in a worker process."""
+
+    def transcribe_audio(self, audio_path: Path, mime: str) -> str:
+        samples = decode_audio(audio_path, MAX_DURATION_SECONDS).samples
+        decoder = Decoder(loglevel="FATAL")
+        decoder.start_utt()
+        # With full_utt, the cepstral mean is taken over the whole note, which also levels it.
+        decoder.process_raw(samples.tobytes(), full_utt=True)
+        decoder.end_utt()
+        hypothesis = decoder.hyp()
+        return str(hypothesis.hypstr) if hypothesis else ""

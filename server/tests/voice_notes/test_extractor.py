@@ -1,0 +1,108 @@
+from datetime import date
+
+import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
+
+from warmlist.voice_notes.extraction.extractor import RuleBasedExtractor
+
+WEDNESDAY = date(2027, 1, 13)
+
+
+def extract_items(text, contact_name="Maya Okafor"):
+    items = RuleBasedExtractor().extract_items(text, WEDNESDAY, contact_name)
+    return [(item.kind, item.text, item.due_date and item.due_date.isoformat()) for item in items]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Good coffee with Maya. Call back Friday about pricing. Their spring rollout starts "
+        "March third, budget is approved, and she's training for her first marathon.",
+        "good coffee with maya call back friday about pricing their spring rollout starts "
+        "march third budget is approved and she's training for her first marathon",
+    ],
+)
+def test_note_gives_all_four_kinds_with_or_without_punctuation(text):
+    assert extract_items(text) == [
+        ("followup", "Call back about pricing", "2027-01-15"),
+        ("date", "Spring rollout starts", "2027-03-03"),
+        ("context", "Budget is approved", None),
+        ("interest", "Training for her first marathon", None),
+    ]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text", "expected_date"),
+    [
+        ("remind me to send maya the deck tomorrow", "Send Maya the deck", "2027-01-14"),
+        ("Remind me on Friday to chase the deposit", "Chase the deposit", "2027-01-15"),
+        ("I owe her the case study", "Send her the case study", None),
+        ("I owe him a call about the warranty", "Call him about the warranty", None),
+        ("I said I'd introduce him to Lee next week", "Introduce him to Lee", "2027-01-18"),
+        ("he'll get back to me in two weeks", "Hear back from him", "2027-01-27"),
+        ("She's going to send the brief", "Waiting for her to send the brief", None),
+        ("She asked me to recommend a realtor", "Recommend a realtor", None),
+        ("Maya wants a quote by Monday", "Send a quote", "2027-01-18"),
+        ("Um, so, I need to, uh, recalculate the fee", "Recalculate the fee", None),
+        ("Check in early next week", "Check in", "2027-01-18"),
+        ("Send the NDA. She needs it by Friday.", "Send the NDA", "2027-01-15"),
+        ("Call him Tuesday, no wait, Monday", "Call him", "2027-01-18"),
+        ("If I don't hear by Friday, call her", "Call her if I don't hear", "2027-01-15"),
+        ("send the deck we discussed", "Send the deck we discussed", None),
+        ("Send the deck, pricing and quote", "Send the deck, pricing and quote", None),
+        ("Send the notes from Tuesday's call", "Send the notes from Tuesday's call", None),
+        ("call black friday about pricing", "Call back about pricing", "2027-01-15"),
+    ],
+)
+def test_commitment_becomes_one_follow_up(text, expected_text, expected_date):
+    assert extract_items(text) == [("followup", expected_text, expected_date)]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "No need to call her on Friday",
+        "She doesn't want a proposal yet",
+        "I called her on Monday and sent the deck",
+        "I should have called sooner",
+        "Call with Maya went well",
+        "They want to hire two people and build a data team",
+        "I have to say he was impressive",
+        "We may go with the second option",
+        "He usually works from home on Friday",
+        "Send the deck. Actually, scratch that.",
+    ],
+)
+def test_text_gives_no_follow_up_and_no_date(text):
+    assert [item for item in extract_items(text) if item[0] in ("followup", "date")] == []
+
+
+def test_leading_date_applies_to_each_action_of_its_sentence():
+    assert extract_items("Tomorrow I have to send the contract and call her accountant") == [
+        ("followup", "Send the contract", "2027-01-14"),
+        ("followup", "Call her accountant", "2027-01-14"),
+    ]
+
+
+def test_back_reference_counts_from_the_previous_event():
+    assert extract_items("Her talk is on February 23rd. Wish her luck the day before.") == [
+        ("date", "Talk", "2027-02-23"),
+        ("followup", "Wish her luck the day before", "2027-02-22"),
+    ]
+
+
+def test_repeated_sentence_gives_one_item():
+    assert extract_items("Send the deck. Send the deck.") == [("followup", "Send the deck", None)]
+
+
+def test_contact_name_is_not_read_as_a_pattern():
+    assert extract_items("She loves sailing", "(\\1[") == [("interest", "Loves sailing", None)]
+
+
+@settings(deadline=None)
+@given(st.text(max_size=200), st.text(min_size=1, max_size=20))
+def test_any_text_gives_items_that_fit_a_record(text, contact_name):
+    items = extract_items(f"remind me to call {text}", contact_name)
+
+    assert all(1 <= len(item_text) <= 500 for _, item_text, _ in items)
