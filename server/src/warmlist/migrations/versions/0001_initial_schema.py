@@ -414,9 +414,12 @@ def upgrade() -> None:
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("signal_id", sa.Uuid(), nullable=True),
         sa.Column("parent_draft_id", sa.Uuid(), nullable=True),
+        sa.Column("root_draft_id", sa.Uuid(), nullable=True),
         sa.Column("channel", sa.String(), nullable=False),
         sa.Column("subject", sa.String(), nullable=True),
         sa.Column("body", sa.String(), nullable=False),
+        sa.Column("based_on", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_generated", sa.Boolean(), nullable=False),
         sa.Column("sent", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["contact_id"], ["contacts.id"], name=op.f("fk_drafts_contact_id"), ondelete="CASCADE"
@@ -529,6 +532,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("import_id", name=op.f("pk_import_payloads")),
     )
     op.create_table(
+        "profile_observations",
+        sa.Column("contact_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("source", sa.String(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.String(), nullable=True),
+        sa.Column("company", sa.String(), nullable=True),
+        sa.Column("previous_title", sa.String(), nullable=True),
+        sa.Column("previous_company", sa.String(), nullable=True),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["contact_id"],
+            ["contacts.id"],
+            name=op.f("fk_profile_observations_contact_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("contact_id", "id", name=op.f("pk_profile_observations")),
+    )
+    op.create_index(
+        "ix_profile_observations_pending",
+        "profile_observations",
+        ["contact_id"],
+        unique=False,
+        postgresql_where=sa.text("is_pending"),
+    )
+    op.create_table(
         "shortlist_items",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -582,8 +611,11 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("type", sa.String(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
         sa.Column("summary", sa.String(), nullable=False),
         sa.Column("opener", sa.String(), nullable=False),
+        sa.Column("event", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("source_key", sa.String(), nullable=False),
         sa.Column("detected_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read", sa.Boolean(), nullable=False),
         sa.Column("dismissed", sa.Boolean(), nullable=False),
@@ -594,8 +626,16 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_signals_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_signals")),
+        sa.UniqueConstraint("source_key", name=op.f("uq_signals_source_key")),
     )
     op.create_index(op.f("ix_signals_contact_id"), "signals", ["contact_id"], unique=False)
+    op.create_index(
+        "ix_signals_unread",
+        "signals",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL AND NOT read AND NOT dismissed"),
+    )
     op.create_index(
         op.f("ix_signals_user_id_version_id"), "signals", ["user_id", "version", "id"], unique=False
     )
