@@ -24,7 +24,7 @@ export function useTimezone(): string {
 }
 
 /** Derives a value from the current time in the user's time zone, and re-renders when it changes. */
-export function useClockValue<Value extends string | number>(
+export function useClockValue<Value extends string | number | boolean>(
   derive: (instant: Date, timezone: string) => Value,
 ): Value {
   const { clock } = useAccount()

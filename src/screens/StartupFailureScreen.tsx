@@ -7,28 +7,26 @@ import { Screen } from '@/components/shared/Screen'
 import { Wordmark } from '@/components/shared/Wordmark'
 import { useServices } from '@/hooks/useServices'
 
-const OPEN_IN_ANOTHER_TAB = {
-  icon: AppWindow,
-  title: 'Warmlist is open in another tab',
-  message: 'It works in one tab at a time. Switch to that tab, or close it and continue here.',
-}
-
-const STORAGE_FAILURE = {
-  icon: CircleAlert,
-  title: "Couldn't open your data",
-  message: 'Nothing is lost. Check that this device has free storage, then try again.',
-}
-
 export function StartupFailureScreen({ isOpenInAnotherTab }: { isOpenInAnotherTab: boolean }) {
   const { session } = useServices()
   return (
     <Screen header={<Wordmark />}>
-      <EmptyState {...(isOpenInAnotherTab ? OPEN_IN_ANOTHER_TAB : STORAGE_FAILURE)}>
-        <Button
-          label={isOpenInAnotherTab ? 'Continue here' : 'Retry'}
-          onPress={() => void session.start()}
+      {isOpenInAnotherTab ? (
+        <EmptyState
+          icon={AppWindow}
+          title="Warmlist is open in another tab"
+          message="It works in one tab at a time. Close the other one and this tab carries on by itself."
         />
-      </EmptyState>
+      ) : (
+        <EmptyState
+          icon={CircleAlert}
+          color="error"
+          title="Couldn't open your data"
+          message="Check that this device has free storage, then try again."
+        >
+          <Button label="Retry" onPress={session.start} />
+        </EmptyState>
+      )}
     </Screen>
   )
 }

@@ -1,11 +1,91 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
+import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
+import { ErrorState } from '@/components/shared/ErrorState'
 import { Screen } from '@/components/shared/Screen'
-import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SplitView } from '@/components/shared/SplitView'
 import { TabHeader } from '@/components/shared/TabHeader'
+import { FinishedCard } from '@/components/today/FinishedCard'
+import { FollowUpStrip } from '@/components/today/FollowUpStrip'
+import { HandledEntries } from '@/components/today/HandledEntries'
+import { NoShortlist } from '@/components/today/NoShortlist'
+import { OpenCards } from '@/components/today/OpenCards'
+import { ShortcutHints } from '@/components/today/ShortcutHints'
+import { ShortlistSheets } from '@/components/today/ShortlistSheets'
+import { TodayHeading } from '@/components/today/TodayHeading'
+import { TodaySkeleton } from '@/components/today/TodaySkeleton'
+import { useShortlist, useShortlistRefresh } from '@/hooks/useShortlist'
+import { useShortlistActions } from '@/hooks/useShortlistActions'
+import { useShortlistShortcuts } from '@/hooks/useShortlistShortcuts'
+import { useToday } from '@/hooks/useToday'
+import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
 
 export function TodayScreen() {
+  const navigation = useNavigation()
+  const today = useToday()
+  const shortlist = useShortlist()
+  const refresh = useShortlistRefresh()
+  const actions = useShortlistActions()
+  const [selectedItem, setSelectedItem] = useState<ShortlistItem | null>(null)
+
+  const { date = today, entries = [] } = shortlist.data ?? {}
+  const filterEntries = (state: ShortlistItem['state']) =>
+    entries.filter(({ item }) => item.state === state)
+  const openEntries = filterEntries('open')
+  const doneEntries = filterEntries('done')
+  // Once the selected card is handled, the next open one takes its place.
+  const firstRank = selectedItem?.date === date ? selectedItem.rank : 0
+  const expandedEntry = openEntries.find(({ item }) => item.rank >= firstRank) ?? openEntries[0]
+
+  const expandEntry = ({ item }: ShortlistEntry) => setSelectedItem(item)
+  const openContact = (contactId: string) => navigation.navigate('ContactDetail', { contactId })
+  useShortlistShortcuts({ openEntries, expandedEntry, onExpand: expandEntry, actions })
+
+  function renderCards() {
+    if (shortlist.isPending) return <TodaySkeleton />
+    if (shortlist.isError) return <ErrorState error={shortlist.error} onRetry={shortlist.refetch} />
+    if (entries.length === 0) return <NoShortlist refresh={refresh} />
+    if (!expandedEntry) return <FinishedCard date={date} doneCount={doneEntries.length} />
+    return (
+      <OpenCards
+        entries={openEntries}
+        expandedEntry={expandedEntry}
+        actions={actions}
+        onExpand={expandEntry}
+        onOpenContact={openContact}
+      />
+    )
+  }
+
   return (
-    <Screen header={<TabHeader />}>
-      <ScreenTitle title="Today" />
-    </Screen>
+    <SplitView
+      list={
+        <Screen header={<TabHeader />}>
+          <TodayHeading
+            date={entries.length > 0 ? date : today}
+            openCount={openEntries.length}
+            doneCount={doneEntries.length}
+          />
+          {renderCards()}
+          <FollowUpStrip onOpenContact={openContact} />
+          {entries.length > 0 && <ReminderPrompt />}
+          <HandledEntries
+            doneEntries={doneEntries}
+            snoozedEntries={filterEntries('snoozed')}
+            onOpenContact={openContact}
+            onReopen={actions.reopenEntry}
+          />
+          {expandedEntry && <ShortcutHints />}
+          <ShortlistSheets actions={actions} />
+        </Screen>
+      }
+      detail={
+        expandedEntry && (
+          <ContactDetailPane key={expandedEntry.contact.id} contactId={expandedEntry.contact.id} />
+        )
+      }
+    />
   )
 }

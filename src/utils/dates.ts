@@ -2,25 +2,35 @@ import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns'
 
 // A calendar date is a `YYYY-MM-DD` string with no time zone; an instant is an ISO 8601 timestamp.
 
-const dateFormatsByTimezone = new Map<string, Intl.DateTimeFormat>()
+const formatsByTimezone = new Map<string, Intl.DateTimeFormat>()
 
-function getDateFormat(timezone: string): Intl.DateTimeFormat {
-  const dateFormat =
-    dateFormatsByTimezone.get(timezone) ??
+/** Returns the month, day, year, hour and minute of `instant` in `timezone`. */
+function getWallClockParts(instant: string | number | Date, timezone: string): string[] {
+  const wallClockFormat =
+    formatsByTimezone.get(timezone) ??
     new Intl.DateTimeFormat('en-US', {
       timeZone: timezone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
     })
-  dateFormatsByTimezone.set(timezone, dateFormat)
-  return dateFormat
+  formatsByTimezone.set(timezone, wallClockFormat)
+  return wallClockFormat.format(new Date(instant)).split(/\D+/)
 }
 
 /** Returns the calendar date on which `instant` falls in `timezone`. */
 export function toCalendarDate(instant: string | number | Date, timezone: string): string {
-  const [month, day, year] = getDateFormat(timezone).format(new Date(instant)).split('/')
+  const [month, day, year] = getWallClockParts(instant, timezone)
   return `${year}-${month}-${day}`
+}
+
+/** Returns the minutes since midnight that a clock in `timezone` shows at `instant`. */
+export function getMinuteOfDay(instant: Date, timezone: string): number {
+  const [hour, minute] = getWallClockParts(instant, timezone).slice(3)
+  return Number(hour) * 60 + Number(minute)
 }
 
 /** Returns the calendar date of `date` in the device's time zone, as date pickers report it. */

@@ -3,12 +3,16 @@ import {
   type NavigationState,
   useNavigation,
 } from '@react-navigation/native'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { SearchDialog } from '@/components/navigation/SearchDialog'
 import { Sidebar } from '@/components/navigation/Sidebar'
+import { useWatchPurchases } from '@/hooks/useBillingService'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts'
 import { usePlanLimitListener } from '@/hooks/usePlanLimitListener'
+import { useReminderSchedule } from '@/hooks/useReminderSchedule'
 
 type AppFrameProps = { state: NavigationState; children: ReactNode }
 
@@ -16,6 +20,12 @@ type AppFrameProps = { state: NavigationState; children: ReactNode }
 export function AppFrame({ state, children }: AppFrameProps) {
   const navigation = useNavigation()
   const { isDesktop } = useBreakpoint()
+  const [isSearchVisible, setIsSearchVisible] = useState(false)
+  const openSearch = () => setIsSearchVisible(true)
+
+  useKeyboardShortcuts({ 'mod+k': openSearch })
+  useReminderSchedule()
+  useWatchPurchases()
   usePlanLimitListener((limit) => navigation.navigate('Paywall', { limit }))
 
   // Onboarding is the only flow that does not start from the tabs.
@@ -29,12 +39,13 @@ export function AppFrame({ state, children }: AppFrameProps) {
           selectedName={
             isInSettings ? 'Settings' : (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Today')
           }
-          onSearch={() => undefined}
+          onSearch={openSearch}
         />
       )}
       <View role="main" style={styles.content}>
         {children}
       </View>
+      <SearchDialog isVisible={isSearchVisible} onClose={() => setIsSearchVisible(false)} />
     </View>
   )
 }

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import type { TextInputKeyPressEvent } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Avatar } from '@/components/shared/Avatar'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { SearchField } from '@/components/shared/SearchField'
+import { Sheet } from '@/components/shared/Sheet'
+import { useContactSearch } from '@/hooks/useContactSearch'
+import { useToday } from '@/hooks/useToday'
+import { formatShortDueLabel } from '@/utils/dueLabels'
+import { joinPresent } from '@/utils/text'
+
+const MAX_RESULT_COUNT = 6
+const SELECTION_OFFSETS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
+
+function SearchResults({ onSelect }: { onSelect: (contactId: string) => void }) {
+  const today = useToday()
+  const [searchText, setSearchText] = useState('')
+  const [selectedIndex, setSelectedIndex] = useState(0)
+  const { data: results } = useContactSearch({ searchText }, MAX_RESULT_COUNT)
+
+  function moveSelection(event: TextInputKeyPressEvent) {
+    const offset = SELECTION_OFFSETS[event.nativeEvent.key]
+    if (!offset || !results?.length) return
+    event.preventDefault()
+    setSelectedIndex((selectedIndex + offset + results.length) % results.length)
+  }
+
+  return (
+    <>
+      <SearchField
+        label="Search names, companies, notes"
+        autoFocus
+        submitBehavior="submit"
+        value={searchText}
+        onChangeText={(text) => {
+          setSearchText(text)
+          setSelectedIndex(0)
+        }}
+        onKeyPress={moveSelection}
+        onSubmitEditing={() => {
+          const contact = results?.[selectedIndex]
+          if (contact) onSelect(contact.id)
+        }}
+      />
+      {results?.length === 0 && (
+        <AppText color="textSecondary" role="status">
+          {searchText ? `Nobody matches "${searchText}".` : 'No contacts yet.'}
+        </AppText>
+      )}
+      {results && results.length > 0 && (
+        <RowGroup>
+          {results.map((contact, index) => (
+            <ListRow
+              key={contact.id}
+              title={contact.name}
+              subtitle={joinPresent([contact.title, contact.company], ', ')}
+              numberOfLines={1}
+              leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
+              trailing={formatShortDueLabel(contact, today)}
+              isSelected={index === selectedIndex}
+              onPress={() => onSelect(contact.id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  )
+}
+
+/** Finds a contact from anywhere, with the keyboard alone. */
+export function SearchDialog({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
+  const navigation = useNavigation()
+
+  function openContact(contactId: string) {
+    onClose()
+    navigation.navigate('ContactDetail', { contactId })
+  }
+
+  return (
+    <Sheet isVisible={isVisible} title="Find someone" isScrollable={false} onClose={onClose}>
+      <SearchResults onSelect={openContact} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Avatar } from '@/components/shared/Avatar'
+import { Card } from '@/components/shared/Card'
+import { Notice } from '@/components/shared/Notice'
+import { Pill } from '@/components/shared/Pill'
+import { Touchable } from '@/components/shared/Touchable'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
+import { spacing, tierColors } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import type { ShortlistEntry } from '@/services/today/readShortlist'
+import { TIER_LABELS } from '@/utils/cadence'
+import { formatDueLabel } from '@/utils/dueLabels'
+import { joinPresent } from '@/utils/text'
+
+type CompactCardProps = { entry: ShortlistEntry; today: string; onExpand: () => void }
+
+export function CompactCard({ entry, today, onExpand }: CompactCardProps) {
+  const { contact, signal, lastNote } = entry
+  const { isCompact } = useBreakpoint()
+  const duePill = <Pill label={formatDueLabel(contact, today)} color={tierColors[contact.tier]} />
+
+  return (
+    <Card isPadded={false} testID="shortlist-card">
+      <Touchable aria-expanded={false} onPress={onExpand} style={styles.content}>
+        <View style={styles.identity}>
+          <Avatar name={contact.name} tier={contact.tier} />
+          <View style={styles.names}>
+            <AppText variant="row" numberOfLines={isCompact ? 2 : 1}>
+              {contact.name}
+            </AppText>
+            <AppText variant="secondary" numberOfLines={1}>
+              {joinPresent([TIER_LABELS[contact.tier], contact.company], ' · ')}
+            </AppText>
+            {isCompact && <View style={styles.stackedPill}>{duePill}</View>}
+          </View>
+          {!isCompact && duePill}
+        </View>
+        {signal && <Notice icon={TrendingUp} color="signal" text={signal.summary} />}
+        {lastNote ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {lastNote}
+          </AppText>
+        ) : null}
+      </Touchable>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  names: { flex: 1, gap: 1 },
+  stackedPill: { flexDirection: 'row', marginTop: spacing.xs },
+})

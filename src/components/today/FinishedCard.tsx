@@ -1,0 +1,31 @@
+import PartyPopper from 'lucide-react-native/icons/party-popper'
+import Sunset from 'lucide-react-native/icons/sunset'
+
+import { Card } from '@/components/shared/Card'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { useToday } from '@/hooks/useToday'
+import { useUser } from '@/hooks/useUser'
+import { formatHour } from '@/utils/dates'
+import { formatCount } from '@/utils/text'
+
+/** Shown when no card of the list of `date` is open any more. */
+export function FinishedCard({ date, doneCount }: { date: string; doneCount: number }) {
+  const user = useUser()
+  const nextDay = date < useToday() ? 'today' : 'tomorrow'
+  const nextList = `Your next list comes ${nextDay}${user ? ` at ${formatHour(user.shortlistHour)}` : ''}.`
+
+  return (
+    <Card>
+      {doneCount > 0 ? (
+        <EmptyState
+          icon={PartyPopper}
+          color="success"
+          title="That's everyone"
+          message={`You reached ${formatCount(doneCount, 'person', 'people')}. ${nextList}`}
+        />
+      ) : (
+        <EmptyState icon={Sunset} title="Nobody left on this list" message={nextList} />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react'
+
+import { FollowUpRow } from '@/components/contacts/FollowUpRow'
+import { Button } from '@/components/shared/Button'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { useDueFollowUps } from '@/hooks/useShortlist'
+
+const COLLAPSED_ROW_COUNT = 3
+
+export function FollowUpStrip({ onOpenContact }: { onOpenContact: (contactId: string) => void }) {
+  const dueFollowUps = useDueFollowUps()
+  const [isExpanded, setIsExpanded] = useState(false)
+  if (dueFollowUps.length === 0) return null
+
+  const visibleFollowUps = isExpanded ? dueFollowUps : dueFollowUps.slice(0, COLLAPSED_ROW_COUNT)
+  return (
+    <Section label="Follow-ups due">
+      <RowGroup>
+        {visibleFollowUps.map(({ followUp, contactName }) => (
+          <FollowUpRow
+            key={followUp.id}
+            followUp={followUp}
+            contactName={contactName}
+            onPress={() => onOpenContact(followUp.contactId)}
+          />
+        ))}
+        {dueFollowUps.length > COLLAPSED_ROW_COUNT && (
+          <Button
+            label={isExpanded ? 'Show fewer' : `Show all ${dueFollowUps.length}`}
+            variant="quiet"
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  )
+}

@@ -1,0 +1,112 @@
+import Check from 'lucide-react-native/icons/check'
+import Clock from 'lucide-react-native/icons/clock'
+import Quote from 'lucide-react-native/icons/quote'
+import X from 'lucide-react-native/icons/x'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Avatar } from '@/components/shared/Avatar'
+import { Button } from '@/components/shared/Button'
+import { ButtonRow } from '@/components/shared/ButtonRow'
+import { Card } from '@/components/shared/Card'
+import { Notice } from '@/components/shared/Notice'
+import { Pill } from '@/components/shared/Pill'
+import { Touchable } from '@/components/shared/Touchable'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
+import { radii, spacing, tierColors } from '@/constants/theme'
+import type { ShortlistActions } from '@/hooks/useShortlistActions'
+import { useTheme } from '@/hooks/useTheme'
+import type { ShortlistEntry } from '@/services/today/readShortlist'
+import { formatTierWithCadence } from '@/utils/cadence'
+import { formatDueLabel } from '@/utils/dueLabels'
+import { joinPresent } from '@/utils/text'
+
+type LeadCardProps = {
+  entry: ShortlistEntry
+  today: string
+  actions: ShortlistActions
+  onOpenContact: () => void
+}
+
+/** The expanded card of the shortlist, with everything needed to act on the contact. */
+export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps) {
+  const { contact, signal, lastNote } = entry
+  const { colors } = useTheme()
+  const tierColor = tierColors[contact.tier]
+  const role = joinPresent([contact.title, contact.company], ', ')
+
+  return (
+    <Card testID="shortlist-card">
+      <View style={styles.status}>
+        <View style={styles.tier}>
+          <View style={[styles.tierDot, { backgroundColor: colors[tierColor] }]} />
+          <AppText variant="secondary">{formatTierWithCadence(contact)}</AppText>
+        </View>
+        <Pill label={formatDueLabel(contact, today)} color={tierColor} />
+      </View>
+      <Touchable
+        accessibilityHint="Opens the contact"
+        onPress={onOpenContact}
+        style={styles.identity}
+      >
+        <Avatar name={contact.name} tier={contact.tier} size={52} />
+        <View style={styles.names}>
+          <AppText variant="heading" numberOfLines={3}>
+            {contact.name}
+          </AppText>
+          {role ? (
+            <AppText variant="secondary" numberOfLines={2}>
+              {role}
+            </AppText>
+          ) : null}
+        </View>
+      </Touchable>
+      {signal && <Notice icon={TrendingUp} color="signal" text={signal.summary} />}
+      {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
+      <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
+      <ButtonRow>
+        <Button
+          label="Mark contacted"
+          variant="secondary"
+          icon={Check}
+          style={styles.action}
+          onPress={() => actions.openLogSheet(entry)}
+        />
+        <Button
+          label="Snooze"
+          variant="secondary"
+          icon={Clock}
+          style={styles.action}
+          onPress={() => actions.openSnoozeSheet(entry)}
+        />
+        <Button
+          label="Skip"
+          variant="secondary"
+          icon={X}
+          style={styles.action}
+          onPress={() => actions.skipEntry(entry)}
+        />
+      </ButtonRow>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  tier: { flexDirection: 'row', alignItems: 'center', gap: 7 },
+  tierDot: { width: 8, height: 8, borderRadius: radii.pill },
+  identity: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    borderRadius: radii.control,
+  },
+  names: { flex: 1, gap: 1 },
+  action: { gap: spacing.xs, paddingHorizontal: 5 },
+})

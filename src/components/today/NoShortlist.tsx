@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native'
+import type { UseQueryResult } from '@tanstack/react-query'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Download from 'lucide-react-native/icons/download'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import Plus from 'lucide-react-native/icons/plus'
+import Sun from 'lucide-react-native/icons/sun'
+
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { TodaySkeleton } from '@/components/today/TodaySkeleton'
+import { useShortlistSupply } from '@/hooks/useShortlist'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+
+/** Says why Today has no cards: the list is loading, unreachable, waiting on an import, or empty. */
+export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
+  const navigation = useNavigation()
+  const supply = useShortlistSupply()
+  const { isOffline, hasCompletedFirstSync, error: syncError } = useSyncStatus()
+  const isAccountEmpty = hasCompletedFirstSync && supply?.contactCount === 0
+
+  if (supply?.isImporting) {
+    return (
+      <EmptyState
+        icon={Hourglass}
+        title="Bringing your people in"
+        message="Your list appears here as soon as the import finishes."
+      />
+    )
+  }
+  if (!isAccountEmpty && !refresh.isSuccess) {
+    if (isOffline) {
+      return (
+        <EmptyState
+          icon={CloudOff}
+          color="tierWarm"
+          title="Your list needs a connection"
+          message="It will load by itself when you're back online."
+        />
+      )
+    }
+    const error = refresh.error ?? syncError
+    if (!error) return <TodaySkeleton />
+    return <ErrorState title="Couldn't load your list" error={error} onRetry={refresh.refetch} />
+  }
+
+  return (
+    <EmptyState
+      icon={Sun}
+      title="Nobody due today"
+      message="Add the people you want to stay close to, and we'll tell you when to reach out."
+    >
+      <Button
+        label="Import"
+        size="large"
+        icon={Download}
+        onPress={() => navigation.navigate('Sources')}
+      />
+      <Button
+        label="Add contact"
+        variant="secondary"
+        size="large"
+        icon={Plus}
+        onPress={() => navigation.navigate('ContactEdit', {})}
+      />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { useAccount } from '@/hooks/useAccount'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { useToday } from '@/hooks/useToday'
+import { useUndoableWrite } from '@/hooks/useUndoableWrite'
+import type { ShortlistEntry } from '@/services/today/readShortlist'
+import { setItemSnooze, skipItem } from '@/services/today/shortlistActions'
+import { formatWeekdayDate } from '@/utils/dates'
+import { getFirstName } from '@/utils/text'
+
+type EntryAction = (entry: ShortlistEntry) => void
+
+export type ShortlistActions = {
+  openDraft: EntryAction
+  openLogSheet: EntryAction
+  openSnoozeSheet: EntryAction
+  skipEntry: EntryAction
+  snoozeEntry: (entry: ShortlistEntry, snoozedUntil: string) => void
+  reopenEntry: EntryAction
+  /** Keeps its entry after it closes, so that the text stays during the closing animation. */
+  sheet: { entry: ShortlistEntry; visibleKind: 'log' | 'snooze' | null } | null
+  closeSheet: () => void
+}
+
+export function useShortlistActions(): ShortlistActions {
+  const account = useAccount()
+  const navigation = useNavigation()
+  const today = useToday()
+  const { showError } = useSnackbar()
+  const offerUndo = useUndoableWrite()
+  const [sheet, setSheet] = useState<ShortlistActions['sheet']>(null)
+
+  return {
+    openDraft: ({ contact, signal }) => {
+      // A signal that the last touch already answered is no longer a reason to write.
+      const isUnanswered = signal !== null && signal.detectedAt > (contact.lastTouchAt ?? '')
+      navigation.navigate('Draft', {
+        contactId: contact.id,
+        signalId: isUnanswered ? signal.id : undefined,
+      })
+    },
+    openLogSheet: (entry) => setSheet({ entry, visibleKind: 'log' }),
+    openSnoozeSheet: (entry) => setSheet({ entry, visibleKind: 'snooze' }),
+    skipEntry: ({ item, contact }) =>
+      offerUndo(skipItem(account, item), `Skipped ${getFirstName(contact.name)} for today`),
+    snoozeEntry: ({ item, contact }, snoozedUntil) =>
+      offerUndo(
+        setItemSnooze(account, item, snoozedUntil),
+        `Snoozed ${getFirstName(contact.name)} until ${formatWeekdayDate(snoozedUntil, today)}`,
+      ),
+    reopenEntry: ({ item }) => void setItemSnooze(account, item, null).catch(showError),
+    sheet,
+    closeSheet: () => setSheet((current) => current && { ...current, visibleKind: null }),
+  }
+}
