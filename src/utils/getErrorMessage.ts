@@ -24,6 +24,15 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   // Plans and briefcase
   plan_limit_reached: "You've reached a limit of the free plan.",
+  plan_has_no_limit: "You're on Pro, so everyone is already active.",
+  invalid_receipt: "We couldn't verify that purchase with the store.",
+  purchase_expired: 'That subscription has ended.',
+  purchase_refunded: 'That subscription was refunded.',
+  purchase_pending: 'Your payment is still waiting for approval.',
+  purchase_of_other_account: 'That subscription belongs to another Warmlist account.',
+  store_not_configured: "Purchases aren't available right now.",
+  store_unavailable: "The store isn't answering. Try again in a few minutes.",
+  briefcase_full: 'Your briefcase is full at 2 GB. Delete a file to make room.',
 
   // Imports
 

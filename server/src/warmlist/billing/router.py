@@ -1,0 +1,82 @@
+from datetime import timedelta
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query
+
+from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.billing import contact_slots, receipts
+from warmlist.billing.schemas import (
+    AppStoreNotification,
+    ContactSwap,
+    PlanUsage,
+    ReceiptSubmission,
+    SlotContact,
+    SlotContactPage,
+)
+from warmlist.billing.usage import build_plan_usage
+from warmlist.billing.verification import Store
+from warmlist.core.rate_limits import RateLimit
+from warmlist.core.schemas import ShortText
+from warmlist.dependencies import Context, DatabaseSession
+from warmlist.sync.writes import begin_write
+
+CONTACT_PAGE_SIZE = 100
+MAX_CONTACT_OFFSET = 1_000_000
+# Each Play receipt costs a call from the project's daily Play API quota.
+RECEIPT_RATE_LIMIT = RateLimit("receipts", max_requests=60, window=timedelta(hours=1))
+
+router = APIRouter(prefix="/billing", tags=["billing"])
+
+
+@router.get("/usage")
+def get_plan_usage(session: DatabaseSession, user: CurrentUser) -> PlanUsage:
+    """Return the plan and how much of each free allowance is used."""
+    return build_plan_usage(session, user)
+
+
+@router.post("/receipts", dependencies=[Depends(limit_user_requests(RECEIPT_RATE_LIMIT))])
+def submit_receipt(
+    body: ReceiptSubmission, context: Context, session: DatabaseSession, user: CurrentUser
+) -> PlanUsage:
+    """Verify a store receipt and upgrade the account that made the purchase."""
+    verifier = receipts.get_verifier(context.services.receipt_verifiers, body.store)
+    receipts.redeem_receipt(session, verifier, user.id, body.receipt)
+    return build_plan_usage(session, user)
+
+
+@router.post("/app-store-notifications", status_code=HTTPStatus.NO_CONTENT)
+def receive_app_store_notification(
+    body: AppStoreNotification, context: Context, session: DatabaseSession
+) -> None:
+    """Apply an App Store Server Notification V2. Its signature is its authentication."""
+    verifier = receipts.get_verifier(context.services.receipt_verifiers, Store.APP_STORE)
+    receipts.process_notification(session, verifier, body.signed_payload)
+
+
+@router.get("/contacts")
+def list_slot_contacts(
+    session: DatabaseSession,
+    user: CurrentUser,
+    is_held: Annotated[bool, Query(alias="isHeld")],
+    query: ShortText = "",
+    offset: Annotated[int, Query(ge=0, le=MAX_CONTACT_OFFSET)] = 0,
+) -> SlotContactPage:
+    """Search the active contacts, or those held over the free limit, most recent first."""
+    contacts = contact_slots.search_contacts(
+        session, user.id, is_held=is_held, query=query, offset=offset, limit=CONTACT_PAGE_SIZE + 1
+    )
+    return SlotContactPage(
+        contacts=[SlotContact.model_validate(contact) for contact in contacts[:CONTACT_PAGE_SIZE]],
+        next_offset=offset + CONTACT_PAGE_SIZE if len(contacts) > CONTACT_PAGE_SIZE else None,
+    )
+
+
+@router.post("/contact-swaps")
+def swap_active_contacts(
+    body: ContactSwap, session: DatabaseSession, user: CurrentUser
+) -> PlanUsage:
+    """Activate some held contacts and hold some active ones, within the free limit."""
+    write = begin_write(session, user.id)
+    contact_slots.swap_active_contacts(write, body.activated_ids, body.held_ids)
+    return build_plan_usage(session, write.user)

@@ -1,0 +1,76 @@
+from datetime import date, datetime
+from typing import Annotated, Self
+from uuid import UUID
+
+from pydantic import Field, StringConstraints, model_validator
+
+from warmlist.accounts.models import Plan
+from warmlist.billing.verification import Store
+from warmlist.core.schemas import ApiSchema
+
+MAX_SWAPPED_CONTACT_COUNT = 1000
+
+SignedText = Annotated[str, StringConstraints(min_length=1, max_length=60_000)]
+SwappedContactIds = Annotated[set[UUID], Field(max_length=MAX_SWAPPED_CONTACT_COUNT)]
+
+
+class ContactAllowance(ApiSchema):
+    used: int
+    limit: int | None
+    held_count: int
+
+
+class PeriodAllowance(ApiSchema):
+    used: int
+    limit: int | None
+    resets_at: datetime
+
+
+class Subscription(ApiSchema):
+    store: Store
+    product_id: str
+    expires_at: datetime
+
+
+class PlanUsage(ApiSchema):
+    """A `limit` is null on the pro plan, which does not count drafts or voice extractions."""
+
+    plan: Plan
+    contacts: ContactAllowance
+    drafts: PeriodAllowance
+    voice_extractions: PeriodAllowance
+    subscription: Subscription | None
+
+
+class ReceiptSubmission(ApiSchema):
+    store: Store
+    receipt: SignedText
+
+
+class AppStoreNotification(ApiSchema):
+    signed_payload: SignedText
+
+
+class SlotContact(ApiSchema):
+    id: UUID
+    name: str
+    company: str | None
+    title: str | None
+    last_touch_at: datetime | None
+    connected_on: date | None
+
+
+class SlotContactPage(ApiSchema):
+    contacts: list[SlotContact]
+    next_offset: int | None
+
+
+class ContactSwap(ApiSchema):
+    activated_ids: SwappedContactIds
+    held_ids: SwappedContactIds
+
+    @model_validator(mode="after")
+    def require_disjoint_ids(self) -> Self:
+        if not self.activated_ids.isdisjoint(self.held_ids):
+            raise ValueError("activatedIds and heldIds must not share an id")
+        return self

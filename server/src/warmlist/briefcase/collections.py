@@ -1,0 +1,23 @@
+from warmlist.briefcase.models import BriefcaseFile
+from warmlist.briefcase.schemas import BriefcaseFileFields, BriefcaseFileRecord
+from warmlist.briefcase.service import DELETE_CONTENT_TASK
+from warmlist.jobs.queue import enqueue_task
+from warmlist.sync.collection import Change, Collection
+from warmlist.sync.writes import WriteContext
+
+
+def queue_content_deletion(write: WriteContext, change: Change[BriefcaseFile]) -> None:
+    """Leave the bytes to a task, which starts only if the record's deletion commits."""
+    if change.row.deleted_at is not None:
+        payload = {"storage_path": change.row.storage_path}
+        enqueue_task(write.session, DELETE_CONTENT_TASK, write.user.id, payload)
+
+
+BRIEFCASE_FILES = Collection(
+    name="briefcaseFiles",
+    model=BriefcaseFile,
+    record_schema=BriefcaseFileRecord,
+    fields_schema=BriefcaseFileFields,
+    can_delete=True,
+    after_save=queue_content_deletion,
+)

@@ -1,0 +1,59 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import Session, col, func, select
+
+from warmlist.briefcase.file_metadata import normalize_file_name, normalize_mime
+from warmlist.briefcase.models import BriefcaseFile
+from warmlist.briefcase.schemas import BriefcaseUpload
+from warmlist.core.errors import ConflictError, NotFoundError
+from warmlist.core.storage import StoredFile
+from warmlist.sync.writes import WriteContext
+
+MAX_FILE_BYTES = 25 * 1024 * 1024
+MAX_BRIEFCASE_BYTES = 2 * 1024 * 1024 * 1024
+DELETE_CONTENT_TASK = "delete-briefcase-content"
+
+
+def list_files(session: Session, user_id: UUID) -> Sequence[BriefcaseFile]:
+    return session.exec(
+        select(BriefcaseFile)
+        .where(BriefcaseFile.user_id == user_id, col(BriefcaseFile.deleted_at).is_(None))
+        .order_by(col(BriefcaseFile.created_at).desc(), col(BriefcaseFile.id))
+    ).all()
+
+
+def add_file(write: WriteContext, upload: BriefcaseUpload, stored: StoredFile) -> BriefcaseFile:
+    """Create the record for `stored`. A repeated `upload.id` returns the earlier record instead."""
+    earlier_file = write.session.get(BriefcaseFile, upload.id)
+    if earlier_file is not None:
+        if earlier_file.user_id != write.user.id:
+            raise NotFoundError(f"BriefcaseFile {upload.id} does not exist")
+        return earlier_file
+
+    _require_free_space(write, stored.size_bytes)
+    name = normalize_file_name(upload.name or upload.file.filename)
+    file = BriefcaseFile(
+        id=upload.id,
+        user_id=write.user.id,
+        name=name,
+        mime=normalize_mime(upload.file.content_type, name),
+        size_bytes=stored.size_bytes,
+        storage_path=stored.key,
+    )
+    write.save_row(file)
+    return file
+
+
+def _require_free_space(write: WriteContext, size_bytes: int) -> None:
+    used_bytes = write.session.exec(
+        select(func.coalesce(func.sum(BriefcaseFile.size_bytes), 0)).where(
+            BriefcaseFile.user_id == write.user.id, col(BriefcaseFile.deleted_at).is_(None)
+        )
+    ).one()
+    if used_bytes + size_bytes > MAX_BRIEFCASE_BYTES:
+        raise ConflictError(
+            f"a briefcase holds at most {MAX_BRIEFCASE_BYTES} bytes, and {used_bytes} are used",
+            code="briefcase_full",
+            details={"maxBytes": MAX_BRIEFCASE_BYTES},
+        )

@@ -1,0 +1,129 @@
+"""A loopback HTTP server with Google's OAuth token endpoint and two Play Developer API calls."""
+
+import json
+import re
+from datetime import UTC, datetime, timedelta
+from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
+from urllib.parse import parse_qs
+
+import jwt
+from cryptography.hazmat.primitives import serialization
+
+from warmlist.billing.stores.play import PlayVerifier
+from warmlist.billing.stores.play_api import PlayApiClient, ServiceAccount
+
+PACKAGE_NAME = "app.warmlist.test"
+ACCESS_TOKEN = "mock-access-token"
+PURCHASES_PATH = f"/androidpublisher/v3/applications/{PACKAGE_NAME}/purchases"
+GET_PATTERN = re.compile(rf"{PURCHASES_PATH}/subscriptionsv2/tokens/([^/]+)")
+ACKNOWLEDGE_PATTERN = re.compile(
+    rf"{PURCHASES_PATH}/subscriptions/[^/]+/tokens/([^/]+):acknowledge"
+)
+
+
+class PlayApiMock(ThreadingHTTPServer):
+    def __init__(self, service_account_key):
+        super().__init__(("127.0.0.1", 0), PlayApiHandler)
+        self.service_account_key = service_account_key
+        self.base_url = f"http://127.0.0.1:{self.server_port}"
+        self.subscriptions = {}
+        self.issued_token_count = 0
+        self.get_error_status = None
+        self.acknowledge_error_status = None
+
+    def build_verifier(self, package_name=PACKAGE_NAME, key=None, accepts_test_purchases=False):
+        private_key = (key or self.service_account_key).private_bytes(
+            serialization.Encoding.PEM,
+            serialization.PrivateFormat.PKCS8,
+            serialization.NoEncryption(),
+        )
+        account = ServiceAccount(
+            client_email="verifier@example.com",
+            private_key=private_key.decode(),
+            token_uri=f"{self.base_url}/token",
+        )
+        api = PlayApiClient(package_name, account, self.base_url)
+        return PlayVerifier(api, accepts_test_purchases)
+
+    def set_subscription(
+        self,
+        purchase_token,
+        user_id,
+        state="ACTIVE",
+        expires_at=None,
+        product_id="warmlist.pro.monthly",
+        **fields,
+    ):
+        line_item = {"productId": product_id}
+        if state != "PENDING":
+            expiry_time = expires_at or datetime.now(UTC) + timedelta(days=30)
+            line_item["expiryTime"] = expiry_time.strftime("%Y-%m-%dT%H:%M:%S.%f000Z")
+        self.subscriptions[purchase_token] = {
+            "kind": "androidpublisher#subscriptionPurchaseV2",
+            "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
+            "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
+            "externalAccountIdentifiers": {"obfuscatedExternalAccountId": str(user_id)},
+            "lineItems": [line_item],
+            **fields,
+        }
+
+    def is_acknowledged(self, purchase_token):
+        state = self.subscriptions[purchase_token]["acknowledgementState"]
+        return state == "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+
+
+class PlayApiHandler(BaseHTTPRequestHandler):
+    def do_GET(self):
+        subscription = self.find_subscription(GET_PATTERN, self.server.get_error_status)
+        if subscription is not None:
+            self.send_json(200, subscription)
+
+    def do_POST(self):
+        if self.path == "/token":
+            self.issue_access_token()
+            return
+        error_status = self.server.acknowledge_error_status
+        subscription = self.find_subscription(ACKNOWLEDGE_PATTERN, error_status)
+        if subscription is not None:
+            subscription["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+            self.send_json(200, {})
+
+    def find_subscription(self, path_pattern, error_status):
+        """Return the addressed subscription, or send the error response and return None."""
+        match = path_pattern.fullmatch(self.path)
+        if self.headers["Authorization"] != f"Bearer {ACCESS_TOKEN}":
+            error_status = 401
+        elif match is None or match[1] not in self.server.subscriptions:
+            error_status = 400
+        if error_status is not None:
+            self.send_json(error_status, {"error": {"code": error_status}})
+            return None
+        return self.server.subscriptions[match[1]]
+
+    def issue_access_token(self):
+        form = parse_qs(self.rfile.read(int(self.headers["Content-Length"])).decode())
+        try:
+            claims = jwt.decode(
+                form["assertion"][0],
+                jwt.Key.load(self.server.service_account_key.public_key(), "RS256"),
+                algorithms=["RS256"],
+                audience=f"{self.server.base_url}/token",
+            )
+        except jwt.PyJWTError:
+            self.send_json(400, {"error": "invalid_grant"})
+            return
+        assert form["grant_type"] == ["urn:ietf:params:oauth:grant-type:jwt-bearer"]
+        assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
+        self.server.issued_token_count += 1
+        self.send_json(200, {"access_token": ACCESS_TOKEN, "expires_in": 3599})
+
+    def send_json(self, status, body):
+        content = json.dumps(body).encode()
+        self.send_response(status)
+        self.send_header("Content-Type", "application/json")
+        self.send_header("Content-Length", str(len(content)))
+        self.end_headers()
+        self.wfile.write(content)
+
+    def log_message(self, *arguments):
+        """Keep the request log out of the test output."""

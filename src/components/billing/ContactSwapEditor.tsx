@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native'
+import { useDeferredValue, useState } from 'react'
+
+import { SlotContactList } from '@/components/billing/SlotContactList'
+import { UsageMeter } from '@/components/billing/UsageMeter'
+import { AppText } from '@/components/shared/AppText'
+import { Button } from '@/components/shared/Button'
+import { Screen } from '@/components/shared/Screen'
+import { SearchField } from '@/components/shared/SearchField'
+import { SegmentedControl } from '@/components/shared/SegmentedControl'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { useContactSwap } from '@/hooks/useActiveContacts'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useGoBack } from '@/hooks/useGoBack'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { formatCount } from '@/utils/text'
+
+const MAX_QUERY_LENGTH = 100
+
+type ContactSwapEditorProps = { activeCount: number; heldCount: number; planLimit: number }
+
+export function ContactSwapEditor({ activeCount, heldCount, planLimit }: ContactSwapEditorProps) {
+  const navigation = useNavigation()
+  const goBack = useGoBack()
+  const { showError, showSnackbar } = useSnackbar()
+  const { hasChanges, activeCountChange, isChosen, toggleContact, saveSwap } = useContactSwap()
+  const { allowLeaving } = useDiscardGuard(hasChanges)
+  const [list, setList] = useState<'held' | 'active'>('held')
+  const [query, setQuery] = useState('')
+  const deferredQuery = useDeferredValue(query.trim())
+
+  const isHeld = list === 'held'
+  // After a downgrade, more contacts than the plan allows stay active.
+  const slotCount = Math.max(planLimit, activeCount)
+  const chosenCount = activeCount + (saveSwap.isSuccess ? 0 : activeCountChange)
+  const excessCount = chosenCount - slotCount
+
+  function selectList(nextList: typeof list) {
+    setList(nextList)
+    setQuery('')
+  }
+
+  function save() {
+    saveSwap.mutate(undefined, {
+      onError: showError,
+      onSuccess() {
+        allowLeaving()
+        showSnackbar('Active contacts updated')
+        goBack()
+      },
+    })
+  }
+
+  const header = (
+    <>
+      <StackHeader
+        title="Active contacts"
+        actions={
+          <Button
+            label="Get Pro"
+            variant="text"
+            onPress={() => navigation.navigate('Paywall', {})}
+          />
+        }
+      />
+      <SegmentedControl
+        label="List"
+        options={[
+          { value: 'held', label: `Waiting · ${heldCount.toLocaleString('en-US')}` },
+          { value: 'active', label: `Active · ${activeCount.toLocaleString('en-US')}` },
+        ]}
+        value={list}
+        onChange={selectList}
+      />
+      <SearchField
+        label="Search names, companies"
+        value={query}
+        maxLength={MAX_QUERY_LENGTH}
+        onChangeText={setQuery}
+      />
+    </>
+  )
+
+  const footer = (
+    <>
+      <UsageMeter
+        label={excessCount > 0 ? `Untick ${excessCount} to make room` : 'Ticked to be active'}
+        usedCount={chosenCount}
+        limit={slotCount}
+      />
+      {!hasChanges ? (
+        <AppText variant="secondary">
+          Tick who to bring in, then untick who can wait. Nobody is deleted.
+        </AppText>
+      ) : excessCount > 0 && isHeld ? (
+        <Button
+          label={`Choose ${formatCount(excessCount, 'person', 'people')} to swap out`}
+          hasArrow
+          onPress={() => selectList('active')}
+        />
+      ) : (
+        <Button
+          label="Save"
+          hasArrow
+          isDisabled={excessCount > 0}
+          isLoading={saveSwap.isPending}
+          onPress={save}
+        />
+      )}
+    </>
+  )
+
+  return (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      <SlotContactList
+        key={list}
+        isHeld={isHeld}
+        query={deferredQuery}
+        isChosen={(contactId) => isChosen(contactId, isHeld)}
+        onToggle={(contactId) => toggleContact(contactId, isHeld)}
+      />
+    </Screen>
+  )
+}

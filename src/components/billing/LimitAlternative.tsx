@@ -1,0 +1,26 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+
+import { Button } from '@/components/shared/Button'
+import { useGoBack } from '@/hooks/useGoBack'
+import type { PlanLimit } from '@/services/api/planLimit'
+
+type LimitAlternativeProps = { limit: PlanLimit | undefined; heldCount: number }
+
+/** The way to carry on without paying, where the limit has one. */
+export function LimitAlternative({ limit, heldCount }: LimitAlternativeProps) {
+  const navigation = useNavigation()
+  const goBack = useGoBack()
+  if (limit === 'drafts') {
+    return <Button label="Write it myself" variant="secondary" onPress={goBack} />
+  }
+  if (limit === 'contacts' && heldCount > 0) {
+    return (
+      <Button
+        label="Choose who's active"
+        variant="secondary"
+        onPress={() => navigation.dispatch(StackActions.replace('ActiveContacts'))}
+      />
+    )
+  }
+  return <Button label="Not now" variant="quiet" onPress={goBack} />
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { ProgressBar } from '@/components/shared/ProgressBar'
+import { spacing } from '@/constants/theme'
+
+type UsageMeterProps = { label: string; usedCount: number; limit: number }
+
+export function UsageMeter({ label, usedCount, limit }: UsageMeterProps) {
+  const isExhausted = usedCount >= limit
+  return (
+    <View style={styles.meter}>
+      <View style={styles.labels}>
+        <AppText style={styles.label}>{label}</AppText>
+        <AppText variant="control" color={isExhausted ? 'accentText' : 'textSecondary'}>
+          {`${usedCount.toLocaleString('en-US')} of ${limit.toLocaleString('en-US')}`}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={label}
+        progress={usedCount / limit}
+        color={isExhausted ? 'primary' : 'success'}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: 6 },
+  labels: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  label: { flex: 1 },
+})

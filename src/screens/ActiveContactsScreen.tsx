@@ -1,0 +1,37 @@
+import Users from 'lucide-react-native/icons/users'
+
+import { ContactSwapEditor } from '@/components/billing/ContactSwapEditor'
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Screen } from '@/components/shared/Screen'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { useGoBack } from '@/hooks/useGoBack'
+import { usePlanUsage } from '@/hooks/usePlanUsage'
+
+export function ActiveContactsScreen() {
+  const goBack = useGoBack()
+  const { data: usage, error, refetch } = usePlanUsage()
+
+  if (usage && usage.contacts.limit !== null && usage.contacts.heldCount > 0) {
+    const { used, heldCount, limit } = usage.contacts
+    return <ContactSwapEditor activeCount={used} heldCount={heldCount} planLimit={limit} />
+  }
+
+  function renderContent() {
+    if (!usage) return error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />
+    return (
+      <EmptyState
+        icon={Users}
+        color="success"
+        title="Everyone is active"
+        message="All your contacts can appear on your daily list."
+      >
+        <Button label="Done" variant="secondary" onPress={goBack} />
+      </EmptyState>
+    )
+  }
+
+  return <Screen header={<StackHeader title="Active contacts" />}>{renderContent()}</Screen>
+}
