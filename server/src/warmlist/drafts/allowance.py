@@ -1,0 +1,46 @@
+"""Decides whether a request is covered by an earlier draft or uses the daily quota."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from warmlist.billing.quotas import QuotaKind, reserve_quota
+from warmlist.drafts.generator import DraftChannel
+from warmlist.drafts.models import Draft
+from warmlist.drafts.schemas import DraftCreation
+from warmlist.sync.writes import WriteContext
+
+INCLUDED_REGENERATION_COUNT = 3
+
+
+@dataclass(frozen=True)
+class DraftFamily:
+    """A draft that used quota, with its regenerations and its forms for other channels."""
+
+    root_draft_id: UUID | None
+    channels: list[DraftChannel]
+
+    def covers(self, channel: DraftChannel) -> bool:
+        regeneration_count = len(self.channels) - len(set(self.channels))
+        return channel not in self.channels or regeneration_count < INCLUDED_REGENERATION_COUNT
+
+
+def load_family(session: Session, parent: Draft | None) -> DraftFamily:
+    if parent is None or parent.root_draft_id is None:
+        return DraftFamily(None, [])
+    channels = session.exec(
+        select(Draft.channel).where(
+            Draft.contact_id == parent.contact_id, Draft.root_draft_id == parent.root_draft_id
+        )
+    )
+    return DraftFamily(parent.root_draft_id, [DraftChannel(channel) for channel in channels])
+
+
+def charge_draft(write: WriteContext, creation: DraftCreation, parent: Draft | None) -> UUID:
+    """Return the new draft's `root_draft_id`, or raise `PlanLimitError`."""
+    family = load_family(write.session, parent)
+    if family.root_draft_id and (write.user.plan == "pro" or family.covers(creation.channel)):
+        return family.root_draft_id
+    reserve_quota(write, QuotaKind.DRAFTS, creation.id)
+    return creation.id

@@ -1,0 +1,140 @@
+"""Recognises work and family news in a clause whose subject has been removed."""
+
+import re
+
+from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.noun_phrases import make_indefinite, parse_noun_phrase
+from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_event_remark
+
+_CHILD = (
+    r"(?:(?:her|his|their) )?(?:oldest |eldest |youngest )?(?P<child>son|daughter)(?: (?!not)\w+)??"
+)
+_CHILD_SCHOOL = re.compile(
+    rf"{_CHILD}(?: is|'s)? (?:just )?(?:start(?:s|ed|ing)|(?:going|heading|off|went)(?: off)? to) "
+    r"(?P<school>college|university|uni|(?:high |middle |secondary )?school|kindergarten)"
+)
+_CHILD_ACTIVITY = re.compile(rf"{_CHILD} (?:plays|does|loves|is into) (?:the )?(?P<activity>.+)")
+_CHILDREN = re.compile(r"(?:has |have )?(?:two|three|four|[2-4]) (?:young )?(?:kids|children)")
+_NEW_ARRIVAL = re.compile(
+    r"(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new |rescue )"
+    r"(?P<new>baby|dog|cat)"
+    r"(?: boy| girl)?(?: (?:called|named) \w+)?"
+    r"|(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new )?(?P<pet>puppy|kitten)"
+    r"(?: (?:called|named) \w+)?"
+    r"|had (?:an?|her|their) (?:first |second )?(?P<born>baby)(?: boy| girl)?"
+)
+_PET = re.compile(
+    r"(?:has an?|loves (?:her|his|their)|her|his|their) (?P<pet>dog|cat)(?: (?:called|named) \w+)?"
+)
+_WEDDING = re.compile(r"getting married|planning (?:an?|the|her|his|their) wedding")
+_NEW_PLACE = re.compile(
+    r"(?:(?P<move>moving|moved|relocating|relocated)|expanding) (?:to|into|in) (?:the )?"
+    r"(?P<place>.+)"
+)
+_PLAN = re.compile(
+    r"(?:plans|planning|about|hoping|going) to (?P<verb>open|launch|build|start|write) "
+    r"(?P<object>.+)"
+)
+_MOVE = re.compile(
+    r"(?:moving|moved|relocating|bought)(?: (?:to|into))?(?: (?:an?|the|their))?(?: new| bigger)? "
+    r"(?P<premises>office|house|home|premises|studio)s?"
+)
+_UNDERTAKING = re.compile(
+    r"(?P<verb>working on|building|renovating|remodell?ing|restoring|redesigning|opening|launching"
+    r"|writing|planning|organi[sz]ing|preparing for|rolling out|starting) (?P<object>.+)"
+)
+_HIRING = re.compile(
+    r"hiring(?: (?:an?|two|three|more|new|\d) [\w ]+)?|growing (?:the|her|his|their) team"
+)
+_SPEAKING = re.compile(r"(?:speaking|presenting|exhibiting) at (?P<event>.+)")
+_SCHEDULE_VERB = re.compile(
+    r" (?:starts|begins|launches|opens|kicks off|goes live|is|is planned|(?:is )?coming up"
+    r"|is under ?way)$"
+)
+_CURIOSITY = re.compile(
+    r"(?:interested in|asked (?:me )?(?:about|for)|curious about|wants(?: help with| to see)?"
+    r"|needs help with|looking (?:at|into|for)|considering) (?P<subject>.+)"
+)
+_DISCUSSION = re.compile(
+    r"(?:(?:talked|spoke|chatted|caught up|met|(?:good |great |quick )?(?:chat|call|meeting))"
+    r" about|discussed|went (?:over|through)|reviewed|walked (?:her |him |them )?through) "
+    r"(?P<subject>.+)"
+)
+
+
+def match_family_news(clause: str) -> Remark | None:
+    if match := _CHILD_SCHOOL.fullmatch(clause):
+        label = f"{match['child'].title()} starting {match['school']}"
+        return Remark(("child_school",), label, match.groupdict(), news=f"your {label.lower()}")
+    if match := _CHILD_ACTIVITY.fullmatch(clause):
+        term = match["activity"]
+        activity = vocabulary.ACTIVITIES.get(term) or vocabulary.INSTRUMENTS.get(term)
+        if activity is None:
+            return None
+        label = f"{match['child'].title()}'s {activity.removeprefix('the ')}"
+        return Remark(("child_activity",), label, {"child": match["child"], "activity": activity})
+    if match := _NEW_ARRIVAL.fullmatch(clause):
+        arrival = match["new"] or match["pet"] or match["born"]
+        return Remark(
+            ("new_arrival",), f"New {arrival}", {"arrival": arrival}, news=f"the new {arrival}"
+        )
+    if match := _PET.fullmatch(clause):
+        return Remark(("pet",), match["pet"].title(), {"pet": match["pet"]})
+    if _WEDDING.fullmatch(clause):
+        return create_event_remark("wedding")
+    return Remark(("children",), "Family") if _CHILDREN.fullmatch(clause) else None
+
+
+def match_project(clause: str) -> Remark | None:
+    if match := _MOVE.fullmatch(clause):
+        is_home = match["premises"] in ("house", "home")
+        return _create_project_remark("house move" if is_home else "office move")
+    if (match := _NEW_PLACE.fullmatch(clause)) and match["place"] in vocabulary.PLACES:
+        change = "move to" if match["move"] else "expansion into"
+        return _create_project_remark(f"{change} {vocabulary.PLACES[match['place']]}")
+    if _HIRING.fullmatch(clause):
+        return Remark(
+            ("undertaking",), "Hiring", {"undertaking": "hiring"}, news="your hiring plans"
+        )
+    if match := _SPEAKING.fullmatch(clause):
+        event = parse_noun_phrase(match["event"], vocabulary.EVENTS)
+        return create_event_remark(event.words) if event else None
+    if match := _UNDERTAKING.fullmatch(clause) or _PLAN.fullmatch(clause):
+        heads = vocabulary.VENTURES | vocabulary.PROJECTS | vocabulary.EVENTS
+        phrase = parse_noun_phrase(match["object"], heads)
+        if phrase is None or phrase.is_users_own:
+            return None
+        verb = f"planning to {match['verb']}" if match.re is _PLAN else match["verb"]
+        slots = {"undertaking": f"{verb} {phrase.text}"}
+        label = capitalize_first(phrase.words)
+        return Remark(("undertaking",), label, slots, news=f"the {phrase.words}")
+    return _match_scheduled(clause)
+
+
+def match_conversation(clause: str) -> Remark | None:
+    match = _CURIOSITY.fullmatch(clause) or _DISCUSSION.fullmatch(clause)
+    phrase = parse_noun_phrase(match["subject"], vocabulary.WORK_SUBJECTS) if match else None
+    # "Her escape plan" must not shrink to "your plan".
+    if match is None or phrase is None or (phrase.is_shortened and " " not in phrase.words):
+        return None
+    if match.re is _CURIOSITY and not re.match(r"(?:the|that)\b", match["subject"]):
+        phrase = make_indefinite(phrase)
+    phrase_key = "curiosity" if match.re is _CURIOSITY else "discussion"
+    return Remark((phrase_key,), capitalize_first(phrase.words), {"subject": phrase.text})
+
+
+def _match_scheduled(clause: str) -> Remark | None:
+    subject = _SCHEDULE_VERB.sub("", clause)
+    # Without a verb, a bare event such as "Conference" is probably where the two of them met.
+    heads = vocabulary.PROJECTS if subject == clause else vocabulary.PROJECTS | vocabulary.EVENTS
+    phrase = parse_noun_phrase(subject, heads)
+    # No verb vouches for this clause, so a dropped word may have been its point: "botched launch".
+    if phrase is None or phrase.is_shortened or phrase.is_plural or phrase.is_users_own:
+        return None
+    is_project = phrase.words.split()[-1] in vocabulary.PROJECTS
+    return _create_project_remark(phrase.words) if is_project else create_event_remark(phrase.words)
+
+
+def _create_project_remark(name: str) -> Remark:
+    project = f"the {name}"
+    return Remark(("project",), capitalize_first(name), {"project": project}, news=project)

@@ -1,0 +1,98 @@
+"""Prepares private notes and follow-ups for matching, and withholds what is delicate."""
+
+import re
+from collections.abc import Iterator, Sequence
+from datetime import date
+
+from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.generator import NoteFact
+
+HARDSHIP_DAY_COUNT = 60
+MAX_TEXT_LENGTH = 1000
+
+_WEEKDAY = r"(?:mon|tues|wednes|thurs|fri|satur|sun)day"
+_MONTH = (
+    r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?"
+    r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
+)
+_PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
+_DAY = r"(?:the )?(?:\d{1,2}(?:st|nd|rd|th)?|(?:twenty[ -])?(?:first|second|third|\w+th))"
+_TIME_EXPRESSION = re.compile(
+    r"\s+(?:(?:on|by|before|in|at|for|until|around|over) )?(?:the )?(?:(?:early|late|mid|end of) )?"
+    rf"(?:the )?(?:(?:(?:this|next|last) )?{_WEEKDAY}(?: morning| afternoon)?"
+    rf"|(?:this|next|last|every) (?:{_PERIOD}|{_MONTH})|(?<=of )(?:the )?{_PERIOD}"
+    rf"|{_MONTH} {_DAY}|{_DAY} (?:of )?{_MONTH}|{_MONTH}|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])"
+    rf"|(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?|(?<=on )"
+    r"(?:the )?weekends"
+    r"|at weekends|today|tomorrow|tonight|asap|soon|eod|recently|lately|again|at the moment"
+    r"|right now"
+    r"|these days"
+    r"|\d{1,2}(?::\d\d)? ?[ap]m)(?=$| (?:about|re|regarding|to|with|and|on|for|at|in)\b)",
+    re.I,
+)
+_SENTENCE_BREAK = re.compile(r"[.!?;\n]+(?:\s+|$)|\n")
+_CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and | [-\u2013\u2014] ")
+_HEDGE = re.compile(r"\b(?:but|though|although|not|never|maybe|might|if|unless|think)\b|n't\b")
+
+
+def normalize_text(text: str, contact_name: str) -> str:
+    """Replace the contact's name with a pronoun, so that patterns need not know it."""
+    plain = re.sub(r"[ \t]+", " ", text[:MAX_TEXT_LENGTH].replace("\u2019", "'")).strip()
+    names = [name for name in (contact_name, *contact_name.split()[:1]) if name[:1].isupper()]
+    for name in names:
+        plain = re.sub(rf"(?<!\w){re.escape(name)}'s\b", "their", plain)
+        plain = re.sub(rf"(?<=\w ){re.escape(name)}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "them", plain)
+        plain = re.sub(rf"(?:^|(?<=[.,] )){re.escape(name)}(?= [a-z])", "they", plain)
+    return plain
+
+
+def remove_time_expressions(text: str) -> str:
+    return _TIME_EXPRESSION.sub("", text)
+
+
+def is_delicate(text: str) -> bool:
+    lowercase = text.lower()
+    return bool(vocabulary.SENSITIVE.search(lowercase) or vocabulary.SECRECY.search(lowercase))
+
+
+def has_recent_hardship(notes: Sequence[NoteFact], today: date) -> bool:
+    return any(
+        (today - note.noted_on).days <= HARDSHIP_DAY_COUNT
+        and vocabulary.HARDSHIP.search(note.text.lower())
+        for note in notes
+    )
+
+
+def select_shareable_notes(notes: Sequence[NoteFact]) -> list[NoteFact]:
+    """Drop the notes of any day with a request for secrecy, and facts that no longer hold."""
+    texts = [note.text.replace("\u2019", "'").lower() for note in notes]
+    pairs = list(zip(notes, texts, strict=True))
+    secret_dates = {note.noted_on for note, text in pairs if vocabulary.SECRECY.search(text)}
+    return [
+        note
+        for note, text in pairs
+        if note.noted_on not in secret_dates and not vocabulary.REVERSAL.search(text)
+    ]
+
+
+def split_sentences(text: str) -> list[str]:
+    return [sentence.strip() for sentence in _SENTENCE_BREAK.split(text) if sentence.strip()]
+
+
+def split_clauses(sentence: str) -> list[str]:
+    return [clause for clause in _CLAUSE_BREAK.split(sentence) if clause]
+
+
+def iterate_shareable_clauses(text: str) -> Iterator[str]:
+    """Yield the clauses of a note that are plainly stated and certainly about the contact."""
+    for sentence in split_sentences(text):
+        is_shareable = not is_delicate(sentence) and not _HEDGE.search(sentence.lower())
+        for clause in split_clauses(sentence):
+            if is_shareable:
+                yield remove_time_expressions(clause)
+            if vocabulary.THIRD_PARTY.search(clause.lower()) or _names_a_person(clause):
+                return
+
+
+def _names_a_person(clause: str) -> bool:
+    return bool(re.search(r"\b(?:[Ww]ith|[Mm]et) [A-Z]", clause))

@@ -1,0 +1,123 @@
+"""Learns a writing style from the user's voice sample."""
+
+import re
+from dataclasses import dataclass
+from enum import StrEnum
+from functools import lru_cache
+
+from warmlist.drafts.assistant.salutations import Greeting, SignOff, split_greeting, split_sign_off
+
+MAX_BRIEF_WORD_COUNT = 20
+MIN_LONG_WORD_COUNT = 65
+
+_FORMAL_MARKER = re.compile(
+    r"\b(dear|sincerely|faithfully|respectfully|cordially|(?:kind|kindest|best|warm) regards"
+    r"|i trust|finds you well|i am writing|convenien\w+|please (?:do not|find|advise)|further to"
+    r"|pleasure|pleased|grateful|delighted|regarding|would welcome|should you|look forward"
+    r"|mrs?|ms|(?<!not )(?<!too )(?<!never )formal)\b",
+    re.I,
+)
+_CASUAL_MARKER = re.compile(
+    r"\b(he+y+a?|hiya|yo|howdy|cheers|gonna|wanna|gotta|lol|haha\w*|btw|tbh|lmk|thx|ya|u|ur|mate"
+    r"|dude|awesome|super|stoked|cool|grab|no worries|ages|omg|xo+|casual|informal|chatty)\b|!!",
+    re.I,
+)
+_CONTRACTION = re.compile(
+    r"\w(?:n't|'(?:m|re|ve|ll|d))\b|\b(?:it|that|how|what|let|there|here)'s\b|\b(?:im|dont|ive)\b",
+    re.I,
+)
+_UNCONTRACTED_FORM = re.compile(
+    r"\b(?:i am|i will|i would|i have (?:been|not|\w+ed)|(?:you|we) are|it is|it has|cannot"
+    r"|(?:do|did|does|have|is|will) not)\b",
+    re.I,
+)
+_EMOJI = re.compile(r"[\U0001f300-\U0001faff\u2600-\u27bf]|(?<!\S)[:;]-?[)D]")
+_ADDED_TO_SAMPLE = re.compile(r"^subject:.*\n+|^[\"\u201c]|[\"\u201d]$", re.I)
+
+
+class Register(StrEnum):
+    CASUAL = "casual"
+    NEUTRAL = "neutral"
+    FORMAL = "formal"
+
+
+class Length(StrEnum):
+    BRIEF = "brief"
+    REGULAR = "regular"
+    LONG = "long"
+
+
+_DEFAULT_GREETING_WORDS = {Register.CASUAL: "Hey", Register.NEUTRAL: "Hi", Register.FORMAL: "Dear"}
+_DEFAULT_CLOSINGS = {
+    Register.CASUAL: None,
+    Register.NEUTRAL: "Best,",
+    Register.FORMAL: "Kind regards,",
+}
+
+
+@dataclass(frozen=True)
+class Style:
+    greeting: Greeting
+    sign_off: SignOff
+    register: Register
+    length: Length
+    uses_contractions: bool
+    max_exclamation_count: int
+    emoji: tuple[str, ...]
+    is_lowercase: bool
+
+
+@lru_cache(maxsize=256)
+def learn_style(voice_sample: str) -> Style:
+    """An empty `voice_sample` gives a plain, friendly style."""
+    lines = (line.strip() for line in voice_sample.replace("\u2019", "'").strip().splitlines())
+    sample = _ADDED_TO_SAMPLE.sub("", "\n".join(lines))
+    greeting, remainder = split_greeting(sample)
+    body, sign_off = split_sign_off(remainder)
+    register = _detect_register(sample)
+    is_lowercase = _is_lowercase(sample)
+    default_word = _DEFAULT_GREETING_WORDS[register]
+    # Someone who greets and never signs off would not add a closing.
+    default_closing = (
+        None if greeting and register != Register.FORMAL else _DEFAULT_CLOSINGS[register]
+    )
+    return Style(
+        greeting=greeting or Greeting(default_word.lower() if is_lowercase else default_word, ","),
+        sign_off=sign_off or SignOff(default_closing, None),
+        register=register,
+        length=_detect_length(body) if sample else Length.REGULAR,
+        uses_contractions=_uses_contractions(sample, register),
+        max_exclamation_count=min(len(re.findall("!+", sample)), 2) if sample else 1,
+        emoji=tuple(dict.fromkeys(_EMOJI.findall(sample))),
+        is_lowercase=is_lowercase,
+    )
+
+
+def _detect_register(sample: str) -> Register:
+    formal_count = len(_FORMAL_MARKER.findall(sample))
+    casual_count = len(_CASUAL_MARKER.findall(sample))
+    formal_count += bool(_UNCONTRACTED_FORM.search(sample)) and not _CONTRACTION.search(sample)
+    casual_count += bool(_EMOJI.search(sample)) + _is_lowercase(sample) + (sample.count("!") > 1)
+    if formal_count - casual_count >= 2:
+        return Register.FORMAL
+    return Register.CASUAL if casual_count - formal_count >= 2 else Register.NEUTRAL
+
+
+def _detect_length(body: str) -> Length:
+    word_count = len(body.split())
+    if word_count <= MAX_BRIEF_WORD_COUNT:
+        return Length.BRIEF
+    return Length.LONG if word_count >= MIN_LONG_WORD_COUNT else Length.REGULAR
+
+
+def _uses_contractions(sample: str, register: Register) -> bool:
+    contracted_count = len(_CONTRACTION.findall(sample))
+    uncontracted_count = len(_UNCONTRACTED_FORM.findall(sample))
+    # A lone "hope you are well" does not make a casual writer stiff.
+    bias = {Register.CASUAL: 2, Register.NEUTRAL: 1, Register.FORMAL: 0}[register]
+    return contracted_count + bias > uncontracted_count
+
+
+def _is_lowercase(sample: str) -> bool:
+    initials = re.findall(r"(?:^|[.!?\n]\s*)([^\W\d_])", sample)
+    return bool(initials) and all(initial.islower() for initial in initials)

@@ -1,0 +1,59 @@
+"""Finds the things in a contact's notes that are safe and natural to ask them about."""
+
+import re
+from collections.abc import Sequence
+from datetime import date
+
+from warmlist.drafts.assistant import interests, news, note_text
+from warmlist.drafts.assistant.remarks import Remark
+from warmlist.drafts.generator import NoteFact
+
+MAX_NEWS_AGE_DAYS = 180
+
+_SUBJECT = re.compile(
+    r"^(?:(?:also|and|oh|said|says|mentioned|told me|that) )*"
+    r"(?:(?:she|he|they|we)(?:'s|'re|'ve)? )?(?:(?:said|mentioned) (?:that )?(?:she|he|they)"
+    r"(?:'s|'re)? )?"
+    r"(?:(?:is|are|has been|have been|has just|been|also|really|currently|just|still|now|busy"
+    r"|very|recently) )*"
+)
+
+
+def find_topics(notes: Sequence[NoteFact], contact_name: str, today: date) -> list[Remark]:
+    """Return one remark per distinct topic, in the order of `notes`."""
+    shareable_notes = note_text.select_shareable_notes(notes)
+    doubtful_text = " ".join(
+        sentence.lower()
+        for note in notes
+        for sentence in note_text.split_sentences(note.text)
+        if note not in shareable_notes or note_text.is_delicate(sentence)
+    )
+    topics_by_label: dict[str | None, Remark] = {}
+    for note in shareable_notes:
+        text = note_text.normalize_text(note.text, contact_name)
+        for clause in note_text.iterate_shareable_clauses(text):
+            topic = match_topic(clause, (today - note.noted_on).days, is_interest=note.is_interest)
+            if topic and not _is_mentioned(topic, doubtful_text):
+                topics_by_label.setdefault(topic.label, topic)
+    return list(topics_by_label.values())
+
+
+def match_topic(clause: str, age_days: int, *, is_interest: bool) -> Remark | None:
+    predicate = _SUBJECT.sub("", clause.lower())
+    lasting_interest = interests.match_lasting_interest(predicate, is_interest=is_interest)
+    if lasting_interest or age_days > MAX_NEWS_AGE_DAYS:
+        return lasting_interest
+    return (
+        interests.match_race(predicate)
+        or interests.match_learning(predicate)
+        or interests.match_trip(predicate, age_days)
+        or news.match_family_news(predicate)
+        or news.match_project(predicate)
+        or news.match_conversation(predicate)
+    )
+
+
+def _is_mentioned(topic: Remark, doubtful_text: str) -> bool:
+    """Detect a topic that another note makes unwelcome: "pulled out of the marathon"."""
+    keywords = re.findall(r"\w{4,}", (topic.label or "").lower())
+    return any(keyword in doubtful_text for keyword in keywords)

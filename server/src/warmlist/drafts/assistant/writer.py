@@ -1,0 +1,133 @@
+"""Chooses a phrase for each remark and renders it in the user's style."""
+
+import random
+import re
+from collections.abc import Mapping, Sequence
+
+from warmlist.drafts.assistant.remarks import Remark, capitalize_first
+from warmlist.drafts.assistant.style import Register, Style
+from warmlist.drafts.assistant.vocabulary import load_data_file
+from warmlist.drafts.generator import GeneratedDraft
+
+MAX_SHORT_PHRASE_LENGTH = 65
+
+PHRASE_SETS = {
+    key: phrase_set
+    for file_name in ("opening", "topic", "follow_up", "closing")
+    for key, phrase_set in load_data_file(f"{file_name}_phrases.toml").items()
+}
+_DEFAULT_SUBJECTS = PHRASE_SETS["hello"]["subjects"]
+
+_EXPANSIONS = {
+    "can't": "cannot",
+    "n't": " not",
+    "'s been": " has been",
+    "'s": " is",
+    "'m": " am",
+    "'re": " are",
+    "'ve": " have",
+    "'ll": " will",
+    "'d": " would",
+}
+_CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
+
+# An emoji from the sample is reused only if it suits any friendly sentence.
+_FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)", ":D")
+_CELEBRATORY_EMOJI = ("🎉", "🥳", "👏", "🙌", "🚀", *_FRIENDLY_EMOJI)
+
+
+class Writer:
+    """Writes the sentences of one draft, avoiding earlier drafts' wording and its own."""
+
+    def __init__(
+        self,
+        style: Style,
+        seed: int,
+        recent_drafts: Sequence[GeneratedDraft] = (),
+        *,
+        prefers_short: bool = False,
+    ) -> None:
+        self._style = style
+        self._random = random.Random(seed)  # noqa: S311
+        self._recent_bodies = [_simplify(draft.body) for draft in recent_drafts]
+        self._recent_subjects = [_simplify(draft.subject or "") for draft in recent_drafts]
+        self._prefers_short = prefers_short
+        self._used_words: set[str] = set()
+        self._remaining_exclamation_count = style.max_exclamation_count
+        self._has_emoji = False
+
+    def write_remark(self, remark: Remark, preferred_text: str | None = None) -> str:
+        """`preferred_text` wins if it is one of the renderings and was not used recently."""
+        return " ".join(
+            self._write_phrase(key, remark.slots, preferred_text) for key in remark.phrase_keys
+        )
+
+    def write_subject(self, reason: Remark) -> str:
+        templates = PHRASE_SETS[reason.phrase_keys[0]].get("subjects", _DEFAULT_SUBJECTS)
+        subjects = [self._render_subject(template, reason.slots) for template in templates]
+        return min(subjects, key=lambda subject: _get_recency(subject, self._recent_subjects))
+
+    def _render_subject(self, template: str, slots: Mapping[str, str]) -> str:
+        if not self._style.max_exclamation_count:
+            template = template.replace("!", "")
+        if self._style.is_lowercase:
+            return template.lower().format_map(slots)
+        return capitalize_first(template.format_map(slots))
+
+    def _write_phrase(self, key: str, slots: Mapping[str, str], preferred_text: str | None) -> str:
+        templates = self._get_templates(key)
+        self._random.shuffle(templates)
+        mood = PHRASE_SETS[key].get("mood")
+        text = min(
+            (self._render(template, slots, mood) for template in templates),
+            key=lambda text: (
+                _get_recency(text, self._recent_bodies),
+                text != preferred_text,
+                len(self._used_words & _get_content_words(text)),
+                self._prefers_short and len(text) > MAX_SHORT_PHRASE_LENGTH,
+            ),
+        )
+        self._used_words |= _get_content_words(text)
+        self._remaining_exclamation_count -= text.count("!")
+        self._has_emoji = self._has_emoji or mood is not None
+        return text
+
+    def _get_templates(self, key: str) -> list[str]:
+        phrase_set = PHRASE_SETS[key]
+        register = self._style.register
+        informal = phrase_set.get("informal", []) if register is not Register.FORMAL else []
+        polite = phrase_set.get("polite", []) if register is not Register.CASUAL else []
+        return [*phrase_set.get(register, []), *informal, *polite, *phrase_set.get("any", [])]
+
+    def _render(self, template: str, slots: Mapping[str, str], mood: str | None) -> str:
+        if not self._style.uses_contractions:
+            template = _CONTRACTION.sub(lambda match: _EXPANSIONS[match.group()], template)
+        if self._style.is_lowercase:
+            template = template.lower()
+        surplus_count = template.count("!") - self._remaining_exclamation_count
+        template = template[::-1].replace("!", ".", max(surplus_count, 0))[::-1]
+        if mood and self._style.emoji and not self._has_emoji:
+            template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}"
+        return template.format_map(slots)
+
+    def _choose_emoji(self, mood: str) -> str:
+        suitable = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
+        return next((emoji for emoji in suitable if emoji in self._style.emoji), suitable[0])
+
+
+def _get_recency(text: str, recent_texts: Sequence[str]) -> int:
+    """Return 0 for unused wording, otherwise a number that is highest for the latest use."""
+    sentences = [_simplify(sentence) for sentence in re.split(r"(?<=[.!?]) (?=\w)", text)]
+    for index, recent_text in enumerate(recent_texts):
+        if any(sentence in recent_text for sentence in sentences):
+            return len(recent_texts) - index
+    return 0
+
+
+def _simplify(text: str) -> str:
+    return " ".join(re.findall(r"[^\W_]{2,}", text.lower()))
+
+
+def _get_content_words(text: str) -> set[str]:
+    words = set(re.findall(r"\b(?:\w{4,}|how)\b", text.lower()))
+    return words - {"your", "that", "with", "have", "about"}

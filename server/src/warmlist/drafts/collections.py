@@ -1,0 +1,21 @@
+from warmlist.core.errors import InvalidInputError
+from warmlist.drafts.models import Draft
+from warmlist.drafts.schemas import DraftFields, DraftRecord
+from warmlist.sync.collection import Change, Collection
+from warmlist.sync.writes import WriteContext
+
+
+def validate_channel(write: WriteContext, change: Change[Draft]) -> None:
+    # The allowance of regenerations is counted by channel.
+    if change.row.is_generated and change.has_changed("channel"):
+        raise InvalidInputError("channel of a generated draft cannot change")
+
+
+DRAFTS = Collection(
+    name="drafts",
+    model=Draft,
+    record_schema=DraftRecord,
+    fields_schema=DraftFields,
+    can_create=True,
+    before_save=validate_channel,
+)

@@ -1,0 +1,95 @@
+"""The interface between the drafts service and whatever writes the text."""
+
+from dataclasses import dataclass
+from datetime import date, datetime
+from enum import StrEnum
+from typing import Protocol
+
+from warmlist.signals.events import SignalEvent
+
+MAX_SUBJECT_LENGTH = 200
+MAX_BODY_LENGTH = 5000
+
+
+class DraftChannel(StrEnum):
+    EMAIL = "email"
+    SMS = "sms"
+    COPY = "copy"
+
+
+@dataclass(frozen=True)
+class ContactFact:
+    name: str
+    title: str | None = None
+    company: str | None = None
+
+
+@dataclass(frozen=True)
+class SignalFact:
+    event: SignalEvent
+    opener: str
+
+
+@dataclass(frozen=True)
+class FollowUpFact:
+    text: str
+    due_date: date | None = None
+
+
+@dataclass(frozen=True)
+class NoteFact:
+    """An accepted extraction or a touch note. It is private and written in the third person."""
+
+    text: str
+    noted_on: date
+    is_interest: bool = False
+
+
+@dataclass(frozen=True)
+class TouchFact:
+    channel: str
+    occurred_on: date
+
+
+@dataclass(frozen=True)
+class GeneratedDraft:
+    subject: str | None
+    body: str
+    based_on: tuple[str, ...] = ()
+    """Short labels of the facts that `body` uses."""
+
+
+@dataclass(frozen=True)
+class DraftRequest:
+    """Everything that a draft may be based on. Dates are in the user's time zone."""
+
+    channel: DraftChannel
+    local_time: datetime
+    contact: ContactFact
+    sender_name: str = ""
+    voice_sample: str = ""
+    signal: SignalFact | None = None
+    last_touch: TouchFact | None = None
+    follow_ups: tuple[FollowUpFact, ...] = ()
+    """Open follow-ups, earliest due date first."""
+    notes: tuple[NoteFact, ...] = ()
+    """Newest first."""
+    recent_drafts: tuple[GeneratedDraft, ...] = ()
+    """Earlier drafts to this contact, newest first, whose wording must not be repeated."""
+    last_sent_labels: tuple[str, ...] = ()
+    """`based_on` of the last sent draft, so that a topic is not raised twice running."""
+    regeneration_index: int = 0
+    seed: int = 0
+
+    @property
+    def today(self) -> date:
+        return self.local_time.date()
+
+
+class DraftGenerationError(Exception):
+    """The generator could not produce a draft. The message holds no contact data."""
+
+
+class DraftGenerator(Protocol):
+    def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
+        """Write one draft, or raise `DraftGenerationError`."""

@@ -1,0 +1,49 @@
+"""The signal check of one user."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import text
+
+from warmlist.drafts.assistant.built_in import write_opener
+from warmlist.signals.detector import SignalDetector
+from warmlist.signals.events import DetectedSignal
+from warmlist.signals.milestones import mark_expired_milestones_read
+from warmlist.signals.summaries import format_summary
+from warmlist.sync.bulk import execute_with_records
+from warmlist.sync.writes import WriteContext
+
+INSERT_SIGNALS = text("""
+    INSERT INTO signals (
+        id, user_id, version, created_at, updated_at, detected_at, read, dismissed,
+        contact_id, source_key, type, kind, summary, opener, event
+    )
+    SELECT gen_random_uuid(), :user_id, :version, :now, :now, :now, false, false, signal.*
+    FROM json_to_recordset(CAST(:records AS json)) AS signal (
+        contact_id uuid, source_key text, type text, kind text, summary text, opener text,
+        event jsonb
+    )
+    ON CONFLICT (source_key) DO NOTHING
+""")
+
+
+def check_user_signals(write: WriteContext, detector: SignalDetector) -> int:
+    """Store what `detector` finds, and return the number of new signals."""
+    mark_expired_milestones_read(write)
+    return store_signals(write, detector.detect_signals(write))
+
+
+def store_signals(write: WriteContext, signals: Sequence[DetectedSignal]) -> int:
+    voice_sample = write.user.voice_sample
+    records = [
+        {
+            "contact_id": signal.contact_id,
+            "source_key": f"{signal.contact_id}:{signal.key}",
+            "type": signal.event.kind.signal_type,
+            "kind": signal.event.kind,
+            "summary": format_summary(signal.event),
+            "opener": write_opener(signal.event, voice_sample, seed=signal.contact_id.int),
+            "event": signal.event,
+        }
+        for signal in signals
+    ]
+    return execute_with_records(write, INSERT_SIGNALS, records)

@@ -1,0 +1,76 @@
+"""Orders job titles by seniority: the rank of the role word, adjusted by its modifiers."""
+
+import re
+
+from warmlist.signals.classification.titles import normalize_title
+
+_CONTRIBUTOR_RANK = 20
+_MANAGER_RANK = 36
+_TOP_RANK = 90
+
+# Matched against the normalised title. The first match wins, so exceptions come first.
+_ROLE_RANKS = [
+    (r"\b(intern|trainee|apprentice|student)\b", 0),
+    (r"\bassistant( to\b|$)", 10),
+    (r"\bchief staff\b", 50),
+    (r"\b(product|process|service) owner\b|\b(business|people|talent) partner\b", 26),
+    (r"\bvice president\b", 62),
+    (r"\b(founder|owner|proprietor|chair|chief executive)\b", _TOP_RANK),
+    (r"\b(president|managing partner)\b", 84),
+    (r"\bchief\b", 78),
+    (r"\b(managing director|general counsel)\b", 72),
+    (r"\bpartner$|^(senior |equity )?partner\b(?!.*\b(manager|director|lead|engineer)\b)", 72),
+    (r"\b(general manager|dean)\b", 56),
+    (r"\b(director|professor|superintendent)\b|\bprincipal$", 52),
+    (r"\b(head|controller|executive chef|managing editor)\b", 46),
+    (r"\b(manager|managing)\b", _MANAGER_RANK),
+    (r"\bprincipal\b", 34),
+    (r"\bstaff\b.*\b(engineer|developer|scientist|designer|researcher)\b", 30),
+    (r"\b(lead(?! generation)|supervisor|foreman|sous|charge nurse)\b", 29),
+    (r"\b(counsel|nurse practitioner)\b", 27),
+    (r"\b(consultant|architect|account executive)\b", 22),
+    (r"\b(clerk|receptionist|teller|cashier|secretary|paralegal|bookkeeper)\b", 12),
+    (r"\b(coordinator|representative|administrator)\b", 15),
+    (r"\banalyst\b", 19),
+]
+
+_MODIFIER_OFFSETS = [
+    (r"\bsenior\b", 5),
+    (r"\bexecutive (vice|director)\b", 7),
+    (r"\b(principal|lead|staff|group)\b.*\b(manager|director)\b", 7),
+    (r"\b(regional|area|district)\b.*\b(manager|director)\b", 2),
+    (r"\b(national|global)\b.*\b(manager|director|head)\b", 3),
+    (r"\b(junior|graduate)\b", -5),
+    (r"\bassistant\b(?! to\b|$)", -6),
+    (r"^(senior )?associate\b(?!$)|\bassociate (director|vice|partner|principal)\b", -4),
+    (r"\bdeputy\b|\bvice (?!president)", -3),
+    (r"\b(interim|acting)\b", -1),
+]
+
+# These managers run a piece of work, not a team, so arriving from another field is a lateral move.
+_WORK_MANAGER = re.compile(r"^(product|project|program|account|customer success) manager$")
+_GRADE = re.compile(r"\b[1-6]\b")
+
+
+def compare_seniority(previous_title: str, title: str) -> int:
+    """Return a positive number if `title` is more senior, a negative one if less, otherwise 0."""
+    previous_tokens, tokens = normalize_title(previous_title), normalize_title(title)
+    previous_rank, rank = _compute_rank(previous_tokens), _compute_rank(tokens)
+    is_new_field = not set(previous_tokens) & set(tokens)
+    is_contributor = _CONTRIBUTOR_RANK <= previous_rank < _MANAGER_RANK
+    if is_new_field and is_contributor and _WORK_MANAGER.match(" ".join(tokens)):
+        return 0
+    # A point or two between contributors in unrelated fields says nothing about seniority.
+    if is_new_field and abs(rank - previous_rank) <= 1:
+        return 0
+    return rank - previous_rank
+
+
+def _compute_rank(tokens: list[str]) -> int:
+    title = " ".join(tokens)
+    role_rank = next(
+        (rank for pattern, rank in _ROLE_RANKS if re.search(pattern, title)), _CONTRIBUTOR_RANK
+    )
+    offset = sum(offset for pattern, offset in _MODIFIER_OFFSETS if re.search(pattern, title))
+    grade = _GRADE.search(title)
+    return role_rank + offset + (int(grade.group()) - 1 if grade else 0)

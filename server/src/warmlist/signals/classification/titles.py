@@ -1,0 +1,132 @@
+"""Normalises job titles, so that two spellings of one title compare equal."""
+
+import re
+
+from warmlist.signals.classification.tokens import has_same_tokens, split_tokens
+
+_EXPANSIONS_BY_ABBREVIATIONS = {
+    "sr snr sen": "senior",
+    "jr jnr": "junior",
+    "mgr mngr": "manager",
+    "mgmt mgt": "management",
+    "dir": "director",
+    "asst": "assistant",
+    "assoc": "associate",
+    "exec": "executive",
+    "dep": "deputy",
+    "pres": "president",
+    "prof": "professor",
+    "coord": "coordinator",
+    "admin administrative administration": "administrator",
+    "supv supvr": "supervisor",
+    "spec": "specialist",
+    "rep": "representative",
+    "eng engr engineering": "engineer",
+    "dev development": "developer",
+    "tech technical technician": "technology",
+    "ops operating operational": "operations",
+    "mktg mkt": "marketing",
+    "fin financial": "finance",
+    "acct": "account",
+    "biz bus": "business",
+    "comms": "communications",
+    "svc svcs": "services",
+    "intl": "international",
+    "natl": "national",
+    "gen": "general",
+    "atty": "attorney",
+    "sw": "software",
+    "info": "information",
+    "prod": "product",
+    "proj": "project",
+    "cust": "customer",
+    "leader": "lead",
+    "programme": "program",
+    "centre": "center",
+    "chairman chairwoman chairperson": "chair",
+    "founder cofounder": "founder",
+    "vp": "vice president",
+    "svp": "senior vice president",
+    "evp": "executive vice president",
+    "avp": "assistant vice president",
+    "rvp": "regional vice president",
+    "md": "managing director",
+    "gm": "general manager",
+    "ceo": "chief executive officer",
+    "cfo": "chief finance officer",
+    "coo": "chief operations officer",
+    "cto": "chief technology officer",
+    "cmo": "chief marketing officer",
+    "cio": "chief information officer",
+    "cro": "chief revenue officer",
+    "cpo": "chief product officer",
+    "cco": "chief commercial officer",
+    "cso": "chief strategy officer",
+    "cdo": "chief data officer",
+    "ciso": "chief information security officer",
+    "chro": "chief human resources officer",
+    "hr": "human resources",
+    "hrbp": "human resources business partner",
+    "it": "information technology",
+    "pr": "public relations",
+    "qa": "quality assurance",
+    "ux": "user experience",
+    "ui": "user interface",
+    "ml": "machine learning",
+    "ai": "artificial intelligence",
+    "bd bizdev": "business developer",
+    "bdm": "business developer manager",
+    "bdr": "business developer representative",
+    "sdr": "sales developer representative",
+    "ae": "account executive",
+    "csm": "customer success manager",
+    "pm": "product manager",
+    "swe": "software engineer",
+    "sre": "site reliability engineer",
+    "ea": "executive assistant",
+    "pa": "personal assistant",
+    "rn": "registered nurse",
+    "np": "nurse practitioner",
+    "gp": "general practitioner",
+    "cpa": "certified public accountant",
+    "i": "1",
+    "ii": "2",
+    "iii": "3",
+    "iv": "4",
+    "v": "5",
+    "of the and for in a an co level": "",
+}
+_EXPANSIONS = {
+    abbreviation: expansion.split()
+    for abbreviations, expansion in _EXPANSIONS_BY_ABBREVIATIONS.items()
+    for abbreviation in abbreviations.split()
+}
+
+# Profile headlines append slogans, employers and credentials to the title.
+_HEADLINE_SUFFIX = re.compile(r"\s*[|•·]|\s+(?:at\s|@)|\s[-\u2013\u2014]\s+(?:we|hiring)", re.I)
+_PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]")
+_CREDENTIALS = re.compile(r"(?:,\s*(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|PE|MSc|ACA|ACCA)\b)+\s*$")
+_DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
+
+
+def clean_title(title: str) -> str:
+    """Return `title` as it would be written in a sentence."""
+    first_segment = _HEADLINE_SUFFIX.split(title, maxsplit=1)[0]
+    plain = _DECORATION.sub(" ", _CREDENTIALS.sub("", _PARENTHETICAL.sub("", first_segment)))
+    return " ".join(plain.split()).strip(" ,.-")
+
+
+def normalize_title(title: str) -> list[str]:
+    tokens = split_tokens(clean_title(title))
+    expanded = [word for token in tokens for word in _EXPANSIONS.get(token, [token])]
+    if "chief" in expanded:
+        return [word for word in expanded if word != "officer"]
+    return expanded
+
+
+def is_same_title(first: str, second: str) -> bool:
+    return has_same_tokens(_unify_spelling(first), _unify_spelling(second))
+
+
+def _unify_spelling(title: str) -> list[str]:
+    return [token.replace("isation", "ization") for token in normalize_title(title)]

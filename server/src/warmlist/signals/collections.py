@@ -1,0 +1,19 @@
+from warmlist.signals.models import Signal
+from warmlist.signals.schemas import SignalFields, SignalRecord
+from warmlist.sync.collection import Change, Collection
+from warmlist.sync.writes import WriteContext
+
+
+def mark_dismissed_signal_read(write: WriteContext, change: Change[Signal]) -> None:
+    if change.row.dismissed:
+        change.row.read = True
+
+
+SIGNALS = Collection(
+    name="signals",
+    model=Signal,
+    record_schema=SignalRecord,
+    fields_schema=SignalFields,
+    is_hidden_on_free_plan=True,
+    before_save=mark_dismissed_signal_read,
+)

@@ -1,0 +1,132 @@
+"""Compares pending observations with their previous values, in a fixed number of statements."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from itertools import groupby
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import text
+
+from warmlist.signals.classification.changes import (
+    Profile,
+    classify_change,
+    has_company_changed,
+    has_value,
+    is_known_change,
+)
+from warmlist.signals.events import DetectedSignal, SignalEvent, SignalKind
+from warmlist.signals.observations import USER_SOURCE
+from warmlist.sync.bulk import execute_with_records
+from warmlist.sync.writes import WriteContext
+
+# The outer SELECT reads the snapshot from before the UPDATE, so it still sees `is_pending`.
+CLAIM_PENDING_HISTORIES = text("""
+    WITH claimed AS (
+        UPDATE profile_observations SET is_pending = false
+        FROM contacts
+        WHERE is_pending AND contacts.id = contact_id AND contacts.user_id = :user_id
+        RETURNING contact_id, contacts.deleted_at IS NULL AS is_live,
+                  profile_url IS NOT NULL AND NOT is_over_plan_limit AS is_watched
+    )
+    SELECT contact_id, is_watched, id, source, is_pending,
+           title, company, previous_title, previous_company
+    FROM (SELECT DISTINCT contact_id, is_watched FROM claimed WHERE is_live) AS contact
+    JOIN profile_observations USING (contact_id)
+    ORDER BY contact_id, id
+""")
+
+FOLLOW_CHANGES = text("""
+    UPDATE contacts SET
+        title = CASE WHEN 'title' = ANY(edited_fields) THEN contacts.title
+                     ELSE coalesce(change.title, contacts.title) END,
+        company = CASE WHEN 'company' = ANY(edited_fields) THEN contacts.company
+                       ELSE coalesce(change.company, contacts.company) END,
+        version = :version
+    FROM json_to_recordset(CAST(:records AS json)) AS change (id uuid, title text, company text)
+    WHERE contacts.id = change.id
+""")
+
+
+class Observation(NamedTuple):
+    contact_id: UUID
+    is_watched: bool
+    id: int
+    source: str
+    is_pending: bool
+    title: str | None
+    company: str | None
+    previous_title: str | None
+    previous_company: str | None
+
+    @property
+    def current(self) -> Profile:
+        return Profile(self.title, self.company)
+
+    @property
+    def previous(self) -> Profile:
+        return Profile(self.previous_title, self.previous_company)
+
+
+@dataclass(frozen=True)
+class ProfileChange:
+    observation: Observation
+    previous: Profile
+    kind: SignalKind
+
+
+def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
+    """Move contacts to their imported titles and companies, and return the changes to announce."""
+    write.session.flush()
+    rows = write.session.connection().execute(CLAIM_PENDING_HISTORIES, {"user_id": write.user.id})
+    histories = groupby(map(Observation._make, rows), key=lambda row: row.contact_id)
+    changes = [change for _, history in histories for change in _find_changes(list(history))]
+    _follow_changes(write, changes)
+    return [_create_signal(write, change) for change in changes if change.observation.is_watched]
+
+
+def _find_changes(history: Sequence[Observation]) -> Iterator[ProfileChange]:
+    """Yield at most one change per source, so that a corrected typo is not news."""
+    for source in dict.fromkeys(row.source for row in history if row.is_pending):
+        pending = [row for row in history if row.is_pending and row.source == source]
+        previous = Profile(
+            next((row.previous_title for row in pending if row.previous_title), None),
+            next((row.previous_company for row in pending if row.previous_company), None),
+        )
+        latest = pending[-1]
+        kind = classify_change(previous, latest.current)
+        earlier = [row for row in history if row.id < pending[0].id]
+        if kind and not is_known_change(previous, latest.current, _list_known(earlier, source)):
+            yield ProfileChange(latest, previous, kind)
+
+
+def _list_known(earlier: Sequence[Observation], source: str) -> list[Profile]:
+    """Another source's baseline is left out: it was never announced, so it can still be news."""
+    reported = [row.current for row in earlier if row.source == source or any(row.previous)]
+    return [*reported, *(row.previous for row in earlier)]
+
+
+def _follow_changes(write: WriteContext, changes: Sequence[ProfileChange]) -> None:
+    records_by_contact_id = {
+        row.contact_id: {
+            "id": row.contact_id,
+            "title": row.title if has_value(row.title) else None,
+            "company": row.company if has_company_changed(change.previous, row.current) else None,
+        }
+        for change in changes
+        if (row := change.observation).source != USER_SOURCE
+    }
+    execute_with_records(write, FOLLOW_CHANGES, list(records_by_contact_id.values()))
+
+
+def _create_signal(write: WriteContext, change: ProfileChange) -> DetectedSignal:
+    observation = change.observation
+    event = SignalEvent(
+        kind=change.kind,
+        occurred_on=write.today,
+        previous_title=change.previous.title,
+        previous_company=change.previous.company,
+        title=observation.title,
+        company=observation.company,
+    )
+    return DetectedSignal(observation.contact_id, f"observation:{observation.id}", event)
