@@ -83,6 +83,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "connector_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(), nullable=False),
+        sa.Column("tier", sa.String(), nullable=False),
+        sa.Column("encrypted_credentials", sa.LargeBinary(), nullable=False),
+        sa.Column("cursor", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("next_refresh_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_connector_accounts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connector_accounts")),
+        sa.UniqueConstraint("user_id", "kind", name=op.f("uq_connector_accounts_user_id_kind")),
+    )
+    op.create_index(
+        op.f("ix_connector_accounts_next_refresh_at"),
+        "connector_accounts",
+        ["next_refresh_at"],
+        unique=False,
+    )
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
