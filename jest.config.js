@@ -7,7 +7,6 @@ const TRANSFORMED_PACKAGES = [
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
-  '@exodus/bytes',
 ]
 
 function createProject(platform) {

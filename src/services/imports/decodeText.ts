@@ -1,11 +1,15 @@
-// Hermes has only Expo's UTF-8 TextDecoder, so the decoder must bring its own tables.
-import { legacyHookDecode } from '@exodus/bytes/encoding.js'
+import { Buffer } from 'buffer'
 import { detect } from 'chardet'
+// Version 0.7 decodes in JavaScript, with the `buffer` and `string_decoder` packages. Version 1
+// needs a UTF-16 TextDecoder, and Expo's decodes only UTF-8.
+import iconv from 'iconv-lite'
 
 const SAMPLE_RADIUS_BYTE_COUNT = 4096
 
 export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(sliceDetectionSample(bytes)) ?? undefined)
+  const encoding = detect(sliceDetectionSample(bytes)) ?? 'UTF-8'
+  // Past the sample, an ISO-8859-1 file can use the characters that Windows adds to it.
+  return iconv.decode(Buffer.from(bytes), encoding === 'ISO-8859-1' ? 'windows-1252' : encoding)
 }
 
 // Without a JIT, chardet needs many seconds a megabyte, and ASCII tells it nothing.

@@ -1,0 +1,40 @@
+import { strToU8, zipSync } from 'fflate'
+
+import { MAX_IMPORT_BYTE_COUNT } from './importLimits'
+import { readTableFile } from './readTableFile'
+
+const CONNECTIONS = strToU8('First Name,Last Name\nAnn,Lee\n')
+
+it.each(['Connections.csv', 'Basic_LinkedInDataExport/Connections.csv'])(
+  'reads %s from a ZIP archive',
+  (entryName) => {
+    const archive = zipSync({ 'messages.csv': strToU8('FROM,TO\n'), [entryName]: CONNECTIONS })
+
+    expect(readTableFile(archive)).toEqual([
+      ['First Name', 'Last Name'],
+      ['Ann', 'Lee'],
+    ])
+  },
+)
+
+it.each([
+  ['empty_file', () => strToU8(' \r\n')],
+  ['not_text_file', () => strToU8('%PDF-1.7\n')],
+  ['not_text_file', () => new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0x00, 0x10, 0x4a, 0x46])],
+  ['spreadsheet_file', () => zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
+  ['spreadsheet_file', () => new Uint8Array([0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1])],
+  ['connections_file_missing', () => zipSync({ 'messages.csv': CONNECTIONS })],
+  ['unreadable_archive', () => zipSync({ 'Connections.csv': CONNECTIONS }).slice(0, 40)],
+  ['file_too_large', () => new Uint8Array(MAX_IMPORT_BYTE_COUNT + 1)],
+  ['too_many_rows', () => strToU8('Ann\n'.repeat(50_100))],
+])('refuses a file with the code %s (case %#)', (code, buildBytes) => {
+  expect(() => readTableFile(buildBytes())).toThrow(expect.objectContaining({ code }))
+})
+
+it('refuses an archive entry past the size limit by its declared size', () => {
+  const archive = zipSync({ 'Connections.csv': CONNECTIONS })
+  const directoryOffset = Buffer.from(archive).indexOf('PK\x01\x02')
+  new DataView(archive.buffer).setUint32(directoryOffset + 24, MAX_IMPORT_BYTE_COUNT + 1, true)
+
+  expect(() => readTableFile(archive)).toThrow(expect.objectContaining({ code: 'file_too_large' }))
+})
