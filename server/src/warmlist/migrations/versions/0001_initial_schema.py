@@ -700,6 +700,9 @@ def upgrade() -> None:
         sa.Column("contact_id", sa.Uuid(), nullable=False),
         sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("audio_path", sa.String(), nullable=True),
+        sa.Column("audio_mime", sa.String(), nullable=True),
+        sa.Column("waveform", sa.ARRAY(sa.SmallInteger()), nullable=True),
         sa.Column("status", sa.String(), nullable=False),
         sa.Column("transcript", sa.String(), nullable=True),
         sa.Column("error_code", sa.String(), nullable=True),
@@ -716,6 +719,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_voice_notes")),
     )
     op.create_index(op.f("ix_voice_notes_contact_id"), "voice_notes", ["contact_id"], unique=False)
+    op.create_index(
+        "ix_voice_notes_deleted_audio",
+        "voice_notes",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL AND audio_path IS NOT NULL"),
+    )
     op.create_index(
         op.f("ix_voice_notes_user_id_version_id"),
         "voice_notes",
