@@ -6,7 +6,10 @@ import unicodedata
 from collections.abc import Iterator
 from datetime import timedelta
 from pathlib import Path
+from typing import Any
 
+from dev.demo.signals import add_demo_signals
+from dev.demo.voice_notes import add_demo_voice_notes
 from warmlist.accounts.models import User
 from warmlist.accounts.service import create_user, find_user
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
@@ -47,7 +50,10 @@ def get_or_create_demo_user(context: AppContext) -> User:
         user.sqlmodel_update(
             {"display_name": "Jo Bennett", "voice_sample": VOICE_SAMPLE, "plan": "pro"}
         )
-        _add_network(begin_write(session, user.id))
+        write = begin_write(session, user.id)
+        contacts = _add_network(write)
+        add_demo_signals(context, write, contacts)
+        add_demo_voice_notes(context, write, contacts)
         return user
 
 
@@ -68,7 +74,7 @@ def _add_network(write: WriteContext) -> dict[str, Contact]:
     return {contact.name: contact for contact in contacts}
 
 
-def _build_contact(write: WriteContext, person: dict[str, str], index: int) -> Contact:
+def _build_contact(write: WriteContext, person: dict[str, Any], index: int) -> Contact:
     ascii_name = unicodedata.normalize("NFKD", person["name"]).encode("ascii", "ignore").decode()
     slug = re.sub(r"\W+", "-", ascii_name.lower())
     contact = Contact(
@@ -93,7 +99,7 @@ def _build_contact(write: WriteContext, person: dict[str, str], index: int) -> C
 def _build_history(
     write: WriteContext, person: dict[str, str], contact: Contact, tags: dict[str, Tag]
 ) -> Iterator[Touch | FollowUp | ContactTag]:
-    owner = {"user_id": write.user.id, "contact_id": contact.id}
+    owner: dict[str, Any] = {"user_id": write.user.id, "contact_id": contact.id}
     for index, channel in enumerate(CHANNELS):
         age_days = int(person["days_since_touch"]) + index * (TIER_CADENCE_DAYS[contact.tier] + 4)
         note = person["note"] if index == 0 else ""

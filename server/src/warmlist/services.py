@@ -6,8 +6,13 @@ from warmlist.billing.verification import ReceiptVerifier, Store
 from warmlist.connectors.address_guard import Resolver, resolve_host
 from warmlist.core.mail import Mailer, SmtpMailer
 from warmlist.core.settings import Settings
+from warmlist.drafts.factory import create_draft_generator
+from warmlist.drafts.generator import DraftGenerator
+from warmlist.signals.detector import ProfileSignalDetector, SignalDetector
 from warmlist.voice_notes.extraction.extractor import RuleBasedExtractor
 from warmlist.voice_notes.extraction.protocol import Extractor
+from warmlist.voice_notes.transcription.factory import create_transcriber
+from warmlist.voice_notes.transcription.protocol import Transcriber
 
 
 @dataclass(frozen=True)
@@ -17,7 +22,10 @@ class Services:
     mailer: Mailer
     resolver: Resolver
     receipt_verifiers: Mapping[Store, ReceiptVerifier]
+    transcriber: Transcriber
     extractor: Extractor
+    draft_generator: DraftGenerator
+    signal_detector: SignalDetector
 
 
 def create_release_services(settings: Settings) -> Services:
@@ -25,5 +33,8 @@ def create_release_services(settings: Settings) -> Services:
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
         resolver=resolve_host,
         receipt_verifiers=build_receipt_verifiers(),
+        transcriber=create_transcriber(settings),
         extractor=RuleBasedExtractor(),
+        draft_generator=create_draft_generator(settings),
+        signal_detector=ProfileSignalDetector(),
     )

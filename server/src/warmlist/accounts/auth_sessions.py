@@ -25,14 +25,14 @@ def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
     auth_session = AuthSession(user_id=user_id, expires_at=get_current_time() + SESSION_LIFETIME)
     session.add(auth_session)
     claims = {"sub": str(user_id), "sid": str(auth_session.id), "exp": auth_session.expires_at}
-    return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
 def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> Principal:
     try:
         claims = jwt.decode(
             token,
-            secret_key.get_secret_value(),
+            _load_signing_key(secret_key),
             [TOKEN_ALGORITHM],
             options={"require": ["sid", "exp"]},
         )
@@ -56,3 +56,7 @@ def revoke_auth_session(session: Session, principal: Principal) -> None:
 
 def delete_expired_auth_sessions(session: Session) -> None:
     session.exec(delete(AuthSession).where(col(AuthSession.expires_at) <= get_current_time()))
+
+
+def _load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -1,7 +1,6 @@
 from collections.abc import Callable
 from functools import partial
 
-from pydantic.alias_generators import to_camel
 from sqlmodel import col, update
 
 from warmlist.billing.quotas import require_contact_slot
@@ -60,7 +59,7 @@ def _normalize_changed_fields(change: Change[Contact], phone_region: str) -> Non
             value = getattr(change.row, name)
             normalized_value = normalize(value) if value else None
             if value and normalized_value is None:
-                raise build_validation_error([{"loc": [to_camel(name)], "msg": "is not valid"}])
+                raise build_validation_error([{"loc": [name], "msg": "is not valid"}])
             setattr(change.row, name, normalized_value)
 
 

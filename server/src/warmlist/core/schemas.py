@@ -35,7 +35,10 @@ class ErrorResponse(ApiSchema):
 
 def build_validation_error(errors: Sequence[Mapping[str, Any]]) -> InvalidInputError:
     """Summarize Pydantic `errors` by field, without echoing the rejected values."""
-    messages = {".".join(map(str, error["loc"])): error["msg"] for error in errors[:10]}
+    messages = {
+        ".".join(to_camel(str(part)) for part in error["loc"]): error["msg"]
+        for error in errors[:10]
+    }
     summary = "; ".join(f"{field}: {message}" for field, message in messages.items())
     return InvalidInputError(summary, details={"fields": messages})
 

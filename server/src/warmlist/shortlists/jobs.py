@@ -8,6 +8,7 @@ from warmlist.accounts.models import User
 from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
 from warmlist.core.mail import MailUnavailableError
+from warmlist.core.models import get_table
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.jobs.scheduler import write_for_each_user
 from warmlist.shortlists.models import Shortlist
@@ -29,7 +30,9 @@ def build_due_shortlists(context: AppContext) -> None:
 
 def send_morning_emails(context: AppContext) -> None:
     with context.open_session() as session:
-        shortlists = session.exec(select(Shortlist).where(col(Shortlist.is_email_pending))).all()
+        shortlists = session.exec(
+            select(Shortlist).where(get_table(Shortlist).c.is_email_pending)
+        ).all()
     for shortlist in shortlists:
         if context.shutdown_event.is_set():
             return

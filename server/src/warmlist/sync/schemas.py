@@ -56,4 +56,4 @@ class PullResponse(ApiSchema):
     has_more: bool
     is_reset: bool
     server_time: datetime
-    changes: SyncChanges  # type: ignore[valid-type]
+    changes: SyncChanges

@@ -1,0 +1,102 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import inspect, text
+
+from dev.demo.account import DEMO_EMAIL, get_or_create_demo_user
+from tests.support.accounts import Account
+from tests.support.jobs import run_job, run_queued_tasks
+from warmlist.accounts.auth_sessions import issue_token
+from warmlist.accounts.service import create_user
+
+# Rows of these tables belong to an email address or to a store, not to a user.
+TABLES_WITHOUT_OWNER = {"alembic_version", "sign_in_codes", "store_notifications", "users"}
+
+
+@pytest.fixture
+def demo_account(client, context):
+    user = get_or_create_demo_user(context)
+    with context.open_session() as session:
+        token = issue_token(session, context.settings.secret_key, user.id)
+    client.headers["Authorization"] = f"Bearer {token}"
+    account = Account(client, user, token)
+    account.open_today()
+    account.create_contact()
+    client.post("/briefcase", data={"id": str(uuid4())}, files={"file": ("deck.pdf", b"%PDF")})
+    return account
+
+
+def list_tables_with_rows(context):
+    with context.engine.connect() as connection:
+        return {
+            table
+            for table in inspect(connection).get_table_names()
+            if table != "alembic_version"
+            and connection.scalar(text(f"SELECT EXISTS (SELECT FROM {table})"))
+        }
+
+
+def list_stored_files(context):
+    return [path for path in context.storage.directory.rglob("*") if path.is_file()]
+
+
+def test_deletion_revokes_the_token_at_once(account):
+    assert account.client.delete("/account").status_code == 204
+
+    assert account.client.get("/sync").status_code == 401
+
+
+def test_purge_leaves_no_row_in_any_table(context, demo_account):
+    assert {"contacts", "briefcase_files", "shortlist_items"} <= list_tables_with_rows(context)
+
+    demo_account.client.delete("/account")
+    run_queued_tasks(context)
+
+    assert list_tables_with_rows(context) == set()
+
+
+def test_purge_leaves_no_file(context, demo_account):
+    assert list_stored_files(context) != []
+
+    demo_account.client.delete("/account")
+    run_queued_tasks(context)
+
+    assert list_stored_files(context) == []
+
+
+def test_every_table_cascades_from_its_owner(context):
+    inspector = inspect(context.engine)
+
+    tables_without_cascade = {
+        table
+        for table in inspector.get_table_names()
+        if not any(
+            key["options"].get("ondelete") == "CASCADE" for key in inspector.get_foreign_keys(table)
+        )
+    }
+
+    assert tables_without_cascade <= TABLES_WITHOUT_OWNER
+
+
+def test_cleanup_purges_an_account_whose_task_never_ran(context, demo_account):
+    demo_account.client.delete("/account")
+
+    run_job(context, "cleanup")
+
+    assert list_tables_with_rows(context) == set()
+
+
+def test_purge_keeps_other_accounts(context, account, other_account):
+    contact = other_account.create_contact()
+
+    account.client.delete("/account")
+    run_queued_tasks(context)
+
+    assert other_account.list_records("contacts") == [contact]
+
+
+def test_email_is_free_for_a_new_account_before_the_purge(context, demo_account):
+    demo_account.client.delete("/account")
+
+    with context.open_session() as session:
+        assert create_user(session, DEMO_EMAIL, "UTC", "US").id != demo_account.id

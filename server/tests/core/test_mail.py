@@ -1,0 +1,48 @@
+from email import message_from_bytes
+
+import pytest
+from aiosmtpd.controller import Controller
+from pydantic import AnyUrl
+
+from dev.server_process import find_free_port
+from warmlist.core.mail import MailUnavailableError, SmtpMailer
+
+
+class Inbox:
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802
+        self.messages.append(message_from_bytes(envelope.content))
+        return "250 OK"
+
+
+@pytest.fixture
+def smtp_server():
+    controller = Controller(Inbox(), "127.0.0.1", find_free_port(), ready_timeout=30)
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+def send_mail(smtp_url):
+    SmtpMailer(AnyUrl(smtp_url), "Warmlist <hi@example.com>").send_mail("jo@example.com", "Hi", "x")
+
+
+def test_message_reaches_the_smtp_server(smtp_server):
+    send_mail(f"smtp://127.0.0.1:{smtp_server.port}")
+
+    [message] = smtp_server.handler.messages
+    assert (message["To"], message["Subject"]) == ("jo@example.com", "Hi")
+
+
+def test_credentials_are_not_sent_without_tls(smtp_server):
+    with pytest.raises(MailUnavailableError) as failure:
+        send_mail(f"smtp://user:password@127.0.0.1:{smtp_server.port}")
+
+    assert "STARTTLS" in str(failure.value.__cause__)
+
+
+def test_stopped_smtp_server_is_reported():
+    with pytest.raises(MailUnavailableError):
+        send_mail(f"smtp://127.0.0.1:{find_free_port()}")

@@ -1,0 +1,92 @@
+import os
+import time
+from contextlib import contextmanager
+
+from sqlmodel import select
+
+from dev.server_process import wait_until
+from warmlist.jobs.definitions import TaskDefinition
+from warmlist.jobs.dispatcher import TaskDispatcher
+from warmlist.jobs.models import Task
+from warmlist.jobs.queue import enqueue_task
+
+
+def append_event(context, event):
+    context.storage.directory.mkdir(exist_ok=True)
+    with (context.storage.directory / "events").open("a") as events_file:
+        print(event, file=events_file)
+
+
+def read_events(context):
+    path = context.storage.directory / "events"
+    return path.read_text().split() if path.exists() else []
+
+
+def record_process_id(context, task):
+    append_event(context, os.getpid())
+
+
+def crash_on_first_attempt(context, task):
+    append_event(context, task.attempt_count)
+    if task.attempt_count == 1:
+        os._exit(9)
+
+
+def sleep_forever(context, task):
+    append_event(context, "started")
+    time.sleep(3600)
+
+
+def record_failure(context, task):
+    append_event(context, "failed")
+
+
+def list_tasks(context):
+    with context.open_session() as session:
+        return session.exec(select(Task)).all()
+
+
+@contextmanager
+def dispatch_task(context, account, run, timeout_seconds=90, **options):
+    with context.open_session() as session:
+        enqueue_task(session, "example", account.id)
+    definition = TaskDefinition("example", run, timeout_seconds, record_failure, **options)
+    dispatcher = TaskDispatcher(context, [definition])
+    dispatcher.start()
+    try:
+        yield
+    finally:
+        dispatcher.stop()
+
+
+def run_to_completion(context, account, run, **options):
+    with dispatch_task(context, account, run, **options):
+        wait_until(lambda: not list_tasks(context))
+    return read_events(context)
+
+
+def test_task_runs_once_in_another_process(context, account):
+    [process_id] = run_to_completion(context, account, record_process_id)
+
+    assert int(process_id) != os.getpid()
+
+
+def test_crashed_task_is_retried(context, account):
+    assert run_to_completion(context, account, crash_on_first_attempt) == ["1", "2"]
+
+
+def test_task_fails_after_its_last_attempt(context, account):
+    events = run_to_completion(context, account, crash_on_first_attempt, max_attempts=1)
+
+    assert events == ["1", "failed"]
+
+
+def test_task_fails_at_its_timeout(context, account):
+    assert run_to_completion(context, account, sleep_forever, timeout_seconds=0.5)[-1] == "failed"
+
+
+def test_shutdown_returns_a_running_task_without_counting_the_attempt(context, account):
+    with dispatch_task(context, account, sleep_forever):
+        wait_until(lambda: read_events(context))
+
+    assert [task.attempt_count for task in list_tasks(context)] == [0]

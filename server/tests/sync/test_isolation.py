@@ -1,0 +1,70 @@
+import pytest
+from sqlalchemy import select
+
+from dev.demo.account import get_or_create_demo_user
+from tests.support.accounts import format_days_ago
+from warmlist.shortlists.service import open_today
+from warmlist.sync.registry import COLLECTIONS
+
+
+@pytest.fixture
+def demo_user(context):
+    user = get_or_create_demo_user(context)
+    with context.open_session() as session:
+        open_today(session, user)
+    return user
+
+
+def load_rows(context, user):
+    with context.engine.connect() as connection:
+        return {
+            collection.name: connection.execute(
+                select(collection.table).where(collection.owner_column == user.id).order_by("id")
+            ).all()
+            for collection in COLLECTIONS
+        }
+
+
+def test_pull_holds_only_the_users_records(account, demo_user):
+    changes, _ = account.pull()
+
+    assert [record["id"] for records in changes.values() for record in records] == [str(account.id)]
+
+
+def test_push_can_neither_read_nor_change_another_users_records(context, account, demo_user):
+    rows = load_rows(context, demo_user)
+
+    results = [
+        account.edit(name, id=str(collection_rows[0].id), **fields)
+        for name, collection_rows in rows.items()
+        if collection_rows
+        for fields in ({"name": "Taken"}, {"deletedAt": format_days_ago(0)})
+    ]
+
+    assert {(result["status"], result["record"]) for result in results} == {("rejected", None)}
+    assert load_rows(context, demo_user) == rows
+
+
+def test_child_cannot_attach_to_another_users_contact(account, other_account):
+    result = account.edit("followUps", contactId=other_account.create_contact()["id"], text="Hi")
+
+    assert result["error"]["code"] == "parent_not_found"
+
+
+def test_user_id_is_never_taken_from_a_device(account, other_account):
+    account.create_contact(userId=str(other_account.id))
+
+    assert other_account.list_records("contacts") == []
+
+
+def test_another_users_cursor_starts_a_full_pull_of_ones_own_records(account, other_account):
+    _, cursor = other_account.pull()
+    other_account.create_contact()
+
+    page = account.client.get("/sync", params={"since": cursor}).json()
+
+    assert (page["isReset"], page["changes"]["contacts"]) == (True, [])
+
+
+def test_today_lists_only_the_users_contacts(account, demo_user):
+    assert account.open_today()["items"] == []
