@@ -1,0 +1,107 @@
+import Copy from 'lucide-react-native/icons/copy'
+import Mail from 'lucide-react-native/icons/mail'
+import MessageSquare from 'lucide-react-native/icons/message-square'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import { StyleSheet, View } from 'react-native'
+
+import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
+import { Button } from '@/components/shared/Button'
+import { Screen } from '@/components/shared/Screen'
+import { SegmentedControl } from '@/components/shared/SegmentedControl'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { spacing } from '@/constants/theme'
+import { useConfirm } from '@/hooks/useConfirm'
+import { type DraftEditorOptions, useDraftEditor } from '@/hooks/useDraftEditor'
+import { useDraftSending } from '@/hooks/useDraftSending'
+import { getFirstName } from '@/utils/text'
+
+import { DraftEditorCard, DraftEditorSkeleton } from './DraftEditorCard'
+import { BasedOnSection, DraftLinks } from './DraftExtras'
+import { GenerationErrorNotice, HandOffErrorNotice, MissingAddressNotice } from './DraftNotices'
+import { SentConfirmationSheet } from './SentConfirmationSheet'
+
+const CHANNEL_OPTIONS = [
+  { value: 'email', label: 'Email', icon: Mail },
+  { value: 'sms', label: 'SMS', icon: MessageSquare },
+  { value: 'copy', label: 'Copy', icon: Copy },
+] as const
+
+const REPLACE_CONFIRMATION = {
+  title: 'Replace your edits?',
+  message: "A new draft takes the place of what you've written.",
+  confirmLabel: 'Replace',
+  cancelLabel: 'Keep mine',
+}
+
+export function DraftComposer(props: DraftEditorOptions) {
+  const { contact } = props
+  const confirm = useConfirm()
+  const editor = useDraftEditor(props)
+  const { draft, isGenerating } = editor
+  const sending = useDraftSending(contact, draft)
+  const hasText = draft.body.trim() !== ''
+
+  async function regenerate() {
+    if (!draft.isEdited || !hasText || (await confirm(REPLACE_CONFIRMATION))) editor.regenerate()
+  }
+
+  function send() {
+    void sending.handOff(draft.channel)
+    editor.flushSave()
+  }
+
+  const footer = (
+    <>
+      {sending.failedChannel === draft.channel && (
+        <HandOffErrorNotice channel={draft.channel} onCopy={() => sending.handOff('copy')} />
+      )}
+      <View style={styles.actions}>
+        <Button
+          label="Regenerate"
+          variant="secondary"
+          size="large"
+          icon={RefreshCw}
+          isLoading={isGenerating}
+          onPress={regenerate}
+        />
+        <Button
+          label={draft.channel === 'copy' ? 'Copy to send' : 'Send'}
+          hasArrow
+          isDisabled={isGenerating || !hasText}
+          onPress={send}
+          style={styles.sendButton}
+        />
+      </View>
+    </>
+  )
+
+  return (
+    <Screen
+      header={<StackHeader title={`Draft to ${getFirstName(contact.name)}`} />}
+      footer={footer}
+    >
+      <SegmentedControl
+        label="Send by"
+        options={CHANNEL_OPTIONS}
+        value={draft.channel}
+        onChange={editor.selectChannel}
+      />
+      {editor.hasFailed && <GenerationErrorNotice onRetry={regenerate} />}
+      <MissingAddressNotice contact={contact} channel={draft.channel} />
+      {isGenerating ? (
+        <DraftEditorSkeleton />
+      ) : (
+        <DraftEditorCard key={draft.id} draft={draft} onChange={editor.editText} />
+      )}
+      <BasedOnSection labels={draft.basedOn} />
+      <AllowanceNotice limit="drafts" />
+      <DraftLinks contact={contact} draft={draft} />
+      <SentConfirmationSheet contact={contact} sending={sending} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  sendButton: { flexGrow: 1 },
+})

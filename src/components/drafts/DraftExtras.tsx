@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native'
+import Briefcase from 'lucide-react-native/icons/briefcase'
+import Check from 'lucide-react-native/icons/check'
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import PenLine from 'lucide-react-native/icons/pen-line'
+import { useState } from 'react'
+
+import { ShareFileSheet } from '@/components/briefcase/ShareFileSheet'
+import { Chip, ChipRow } from '@/components/shared/Chip'
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { useServices } from '@/hooks/useServices'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { useUser } from '@/hooks/useUser'
+import type { Contact } from '@/types/contacts'
+import type { EditableDraft } from '@/types/drafts'
+import { getFirstName } from '@/utils/text'
+
+export function BasedOnSection({ labels }: { labels: readonly string[] }) {
+  if (labels.length === 0) return null
+  return (
+    <Section label="Based on">
+      <ChipRow>
+        {[...new Set(labels)].map((label) => (
+          <Chip key={label} label={label} icon={Check} iconColor="success" />
+        ))}
+      </ChipRow>
+    </Section>
+  )
+}
+
+export function DraftLinks({ contact, draft }: { contact: Contact; draft: EditableDraft }) {
+  const navigation = useNavigation()
+  const { openWebPage } = useServices()
+  const { showError } = useSnackbar()
+  const needsVoiceSample = useUser()?.voiceSample === ''
+  const [isSharing, setIsSharing] = useState(false)
+  const { profileUrl } = contact
+
+  return (
+    <>
+      <RowGroup>
+        {draft.channel === 'copy' && profileUrl ? (
+          <ListRow
+            title={`Open ${getFirstName(contact.name)}'s profile`}
+            subtitle="Paste your message there"
+            leading={<IconTile icon={ExternalLink} color="signal" />}
+            hasChevron
+            onPress={() => openWebPage(profileUrl).catch(showError)}
+          />
+        ) : null}
+        <ListRow
+          title="Share a file"
+          subtitle="From your briefcase"
+          leading={<IconTile icon={Briefcase} />}
+          hasChevron
+          onPress={() => setIsSharing(true)}
+        />
+        {needsVoiceSample && draft.isGenerated && (
+          <ListRow
+            title="Make it sound like you"
+            subtitle="Add a message you wrote as a tone sample"
+            leading={<IconTile icon={PenLine} color="accentText" />}
+            hasChevron
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </RowGroup>
+      <ShareFileSheet
+        contactId={contact.id}
+        isVisible={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
+    </>
+  )
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Info from 'lucide-react-native/icons/info'
+
+import { Button } from '@/components/shared/Button'
+import { Notice } from '@/components/shared/Notice'
+import type { Contact } from '@/types/contacts'
+import type { DraftChannel } from '@/types/drafts'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+import { getFirstName } from '@/utils/text'
+
+export function GenerationErrorNotice({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Notice
+      icon={CircleAlert}
+      color="error"
+      text={getErrorMessage('assistant_unavailable')}
+      action={<Button label="Retry" variant="text" onPress={onRetry} />}
+    />
+  )
+}
+
+const HAND_OFF_ERRORS: Record<DraftChannel, string> = {
+  email: "Couldn't open a mail app",
+  sms: "Couldn't open a messaging app",
+  copy: "Couldn't copy. Select the text and copy it yourself.",
+}
+
+type HandOffErrorNoticeProps = { channel: DraftChannel; onCopy: () => void }
+
+export function HandOffErrorNotice({ channel, onCopy }: HandOffErrorNoticeProps) {
+  return (
+    <Notice
+      icon={CircleAlert}
+      color="error"
+      text={HAND_OFF_ERRORS[channel]}
+      action={channel !== 'copy' && <Button label="Copy instead" variant="text" onPress={onCopy} />}
+    />
+  )
+}
+
+type MissingAddressNoticeProps = { contact: Contact; channel: DraftChannel }
+
+export function MissingAddressNotice({ contact, channel }: MissingAddressNoticeProps) {
+  const navigation = useNavigation()
+  if (channel === 'copy' || (channel === 'email' ? contact.email : contact.phone)) return null
+  const address = channel === 'email' ? 'email address' : 'phone number'
+  return (
+    <Notice
+      icon={Info}
+      color="tierWarm"
+      text={`No ${address} for ${getFirstName(contact.name)} yet`}
+      action={
+        <Button
+          label="Add"
+          accessibilityLabel={`Add ${address}`}
+          variant="text"
+          onPress={() => navigation.navigate('ContactEdit', { contactId: contact.id })}
+        />
+      }
+    />
+  )
+}

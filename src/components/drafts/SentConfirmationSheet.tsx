@@ -1,0 +1,50 @@
+import Check from 'lucide-react-native/icons/check'
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+
+import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
+import { Button } from '@/components/shared/Button'
+import { Notice } from '@/components/shared/Notice'
+import { Sheet } from '@/components/shared/Sheet'
+import type { DraftSending } from '@/hooks/useDraftSending'
+import { useServices } from '@/hooks/useServices'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import type { Contact } from '@/types/contacts'
+import { getFirstName } from '@/utils/text'
+
+type SentConfirmationSheetProps = { contact: Contact; sending: DraftSending }
+
+/** Opens as the composer does, so that it is waiting when the user comes back. */
+export function SentConfirmationSheet({ contact, sending }: SentConfirmationSheetProps) {
+  const { openWebPage } = useServices()
+  const { showError } = useSnackbar()
+  const { profileUrl } = contact
+  const profileButton = profileUrl && (
+    <Button
+      label="Open profile"
+      variant="text"
+      onPress={() => openWebPage(profileUrl).catch(showError)}
+    />
+  )
+
+  return (
+    <Sheet
+      isVisible={sending.isAsking}
+      title="Did you send it?"
+      subtitle={`We'll mark ${getFirstName(contact.name)} as contacted today.`}
+      onClose={sending.denySent}
+    >
+      {sending.isCopied && (
+        <Notice icon={ClipboardCheck} color="success" text="Copied" action={profileButton} />
+      )}
+      <SaveErrorNotice error={sending.confirmationError} />
+      <Button
+        label="Yes, I sent it"
+        size="large"
+        icon={Check}
+        isLoading={sending.isConfirming}
+        onPress={sending.confirmSent}
+      />
+      <Button label="Not yet" variant="secondary" size="large" onPress={sending.denySent} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef } from 'react'
+
+import { useOpenTab } from '@/hooks/useOpenTab'
+import { useSignals } from '@/hooks/useSignals'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+import type { SignalWithContact } from '@/types/signals'
+
+const MAX_COUNTED_SIGNALS = 100
+
+function describeSignals([first, ...others]: SignalWithContact[]): string | null {
+  if (!first) return null
+  if (others.length === 0) return `${first.contactName}: ${first.summary}`
+  return others.length + 1 < MAX_COUNTED_SIGNALS
+    ? `${others.length + 1} new signals`
+    : 'Lots of new signals'
+}
+
+function SignalWatcher() {
+  const { data: signals } = useSignals(MAX_COUNTED_SIGNALS)
+  const { showSnackbar } = useSnackbar()
+  const openTab = useOpenTab()
+  // Null until the signals that were already on the device have been read.
+  const latestDetectedAt = useRef<string | null>(null)
+
+  useEffect(() => {
+    if (!signals) return
+    const cutoff = latestDetectedAt.current
+    latestDetectedAt.current = signals.reduce(
+      (latest, { detectedAt }) => (detectedAt > latest ? detectedAt : latest),
+      cutoff ?? '',
+    )
+    if (cutoff === null) return
+    const text = describeSignals(signals.filter((each) => !each.read && each.detectedAt > cutoff))
+    if (text) showSnackbar(text, { label: 'View', onPress: () => openTab('Signals') })
+  }, [signals, showSnackbar, openTab])
+
+  return null
+}
+
+/** Announces signals that arrive while the app is open. The first sync announces nothing. */
+export function SignalAlerts() {
+  return useSyncStatus((status) => status.hasCompletedFirstSync) ? <SignalWatcher /> : null
+}

@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/shared/Button'
+import { SectionLabel } from '@/components/shared/SectionLabel'
+import { layout, spacing } from '@/constants/theme'
+import { useScreenPadding } from '@/hooks/useScreenPadding'
+import { useSignalActions } from '@/hooks/useSignalActions'
+import type { SignalWithContact } from '@/types/signals'
+
+import { SignalCard } from './SignalCard'
+
+type FeedItem = SignalWithContact | 'New' | 'Earlier'
+
+type SignalFeedProps = {
+  signals: readonly SignalWithContact[]
+  header: ReactElement
+  selectedId?: string
+  /** Without it, pressing a card opens its draft. */
+  onSelect?: (signal: SignalWithContact) => void
+  onEndReached: () => void
+}
+
+function buildFeedItems(signals: readonly SignalWithContact[]): FeedItem[] {
+  const unreadSignals = signals.filter((signal) => !signal.read)
+  const readSignals = signals.filter((signal) => signal.read)
+  return [
+    ...(unreadSignals.length > 0 ? ['New' as const, ...unreadSignals] : []),
+    ...(readSignals.length > 0 ? ['Earlier' as const, ...readSignals] : []),
+  ]
+}
+
+export function SignalFeed({
+  signals,
+  header,
+  selectedId,
+  onSelect,
+  onEndReached,
+}: SignalFeedProps) {
+  const { openDraft, dismiss, markAllRead } = useSignalActions()
+  const padding = useScreenPadding()
+
+  function renderItem({ item }: { item: FeedItem }) {
+    if (typeof item === 'string') {
+      return (
+        <View style={styles.section}>
+          <SectionLabel>{item}</SectionLabel>
+          {item === 'New' && <Button label="Mark all read" variant="quiet" onPress={markAllRead} />}
+        </View>
+      )
+    }
+    return (
+      <View style={styles.card}>
+        <SignalCard
+          signal={item}
+          isSelected={item.id === selectedId}
+          onPress={() => (onSelect ?? openDraft)(item)}
+          onDraft={() => openDraft(item)}
+          onDismiss={() => dismiss(item)}
+        />
+      </View>
+    )
+  }
+
+  return (
+    <FlashList
+      data={buildFeedItems(signals)}
+      renderItem={renderItem}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+      getItemType={(item) => typeof item}
+      // A card that moves to Earlier must not take the scroll position with it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      onEndReached={onEndReached}
+      contentContainerStyle={padding}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  section: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: layout.touchTarget,
+  },
+  card: { paddingBottom: spacing.sm },
+})

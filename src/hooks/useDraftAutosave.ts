@@ -1,0 +1,42 @@
+import { useCallback, useEffect, useRef } from 'react'
+import { AppState } from 'react-native'
+
+import { saveDraft } from '@/services/drafts/drafts'
+import type { EditableDraft } from '@/types/drafts'
+
+import { useAccount } from './useAccount'
+import { useSnackbar } from './useSnackbar'
+
+const SAVE_DELAY_MS = 600
+
+type DraftAutosave = { scheduleSave: (draft: EditableDraft) => void; flushSave: () => void }
+
+/** Saves after a pause in typing, on leaving the screen, and when the app leaves the foreground. */
+export function useDraftAutosave(): DraftAutosave {
+  const account = useAccount()
+  const { showError } = useSnackbar()
+  const pendingSave = useRef<{ draft: EditableDraft; timer: ReturnType<typeof setTimeout> }>(null)
+
+  const flushSave = useCallback(() => {
+    if (!pendingSave.current) return
+    const { draft, timer } = pendingSave.current
+    pendingSave.current = null
+    clearTimeout(timer)
+    saveDraft(account, draft).catch(showError)
+  }, [account, showError])
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', flushSave)
+    return () => {
+      subscription.remove()
+      flushSave()
+    }
+  }, [flushSave])
+
+  function scheduleSave(draft: EditableDraft) {
+    clearTimeout(pendingSave.current?.timer)
+    pendingSave.current = { draft, timer: setTimeout(flushSave, SAVE_DELAY_MS) }
+  }
+
+  return { scheduleSave, flushSave }
+}

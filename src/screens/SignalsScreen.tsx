@@ -1,0 +1,86 @@
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Screen } from '@/components/shared/Screen'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SplitView } from '@/components/shared/SplitView'
+import { TabHeader } from '@/components/shared/TabHeader'
+import { LockedSignals } from '@/components/signals/LockedSignals'
+import { NetworkDataNotice } from '@/components/signals/NetworkDataNotice'
+import { NoSignals } from '@/components/signals/NoSignals'
+import { SignalFeed } from '@/components/signals/SignalFeed'
+import { spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useNetworkDataAge } from '@/hooks/useNetworkDataAge'
+import { useSignals } from '@/hooks/useSignals'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { useUnreadSignalCount } from '@/hooks/useUnreadSignalCount'
+import { useUser } from '@/hooks/useUser'
+
+const PAGE_SIZE = 100
+
+export function SignalsScreen() {
+  const { isSplit } = useBreakpoint()
+  const isLocked = useUser()?.plan === 'free'
+  const hasSynced = useSyncStatus((status) => status.hasCompletedFirstSync)
+  const unreadCount = useUnreadSignalCount()
+  const dataAgeDays = useNetworkDataAge()
+  const [limit, setLimit] = useState(PAGE_SIZE)
+  const [selectedId, setSelectedId] = useState<string>()
+  const { data: signals, error, refetch } = useSignals(limit)
+
+  function renderState() {
+    if (isLocked) return <LockedSignals />
+    if (error) return <ErrorState error={error} onRetry={refetch} />
+    if (!signals || !hasSynced || dataAgeDays === undefined) return <SkeletonRows rowCount={4} />
+    return (
+      <>
+        {dataAgeDays !== null && <NetworkDataNotice ageDays={dataAgeDays} />}
+        <NoSignals hasNetworkData={dataAgeDays !== null} />
+      </>
+    )
+  }
+
+  if (isLocked || !signals?.length) {
+    return (
+      <Screen header={<TabHeader />}>
+        <ScreenTitle title="Signals" />
+        {renderState()}
+      </Screen>
+    )
+  }
+
+  const selected = isSplit ? (signals.find(({ id }) => id === selectedId) ?? signals[0]) : undefined
+  const header = (
+    <View style={styles.header}>
+      <ScreenTitle title="Signals" detail={unreadCount > 0 ? `${unreadCount} new` : 'All read'} />
+      {dataAgeDays !== undefined && <NetworkDataNotice ageDays={dataAgeDays} />}
+    </View>
+  )
+
+  return (
+    <SplitView
+      list={
+        <Screen header={<TabHeader />} isScrollable={false}>
+          <SignalFeed
+            signals={signals}
+            header={header}
+            selectedId={selected?.id}
+            onSelect={isSplit ? ({ id }) => setSelectedId(id) : undefined}
+            onEndReached={() => setLimit(Math.max(limit, signals.length + PAGE_SIZE))}
+          />
+        </Screen>
+      }
+      detail={
+        selected && <ContactDetailPane key={selected.contactId} contactId={selected.contactId} />
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+})

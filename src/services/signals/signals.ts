@@ -1,0 +1,45 @@
+import { and, count, desc, eq, getTableColumns } from 'drizzle-orm'
+
+import type { Queries, TableName } from '@/services/database/createDatabase'
+import { contacts, signals } from '@/services/database/tables'
+import type { Account } from '@/services/session/openAccount'
+import { updateRecord } from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import type { SignalWithContact } from '@/types/signals'
+
+export const SIGNAL_TABLES: TableName[] = ['signals', 'contacts']
+
+/** The signals that are not dismissed: unread first, then newest first. */
+export function listSignals(database: Queries, limit: number): Promise<SignalWithContact[]> {
+  return database
+    .select({ ...getTableColumns(signals), contactName: contacts.name, contactTier: contacts.tier })
+    .from(signals)
+    .innerJoin(contacts, eq(contacts.id, signals.contactId))
+    .where(eq(signals.dismissed, false))
+    .orderBy(signals.read, desc(signals.detectedAt), contacts.sortName)
+    .limit(limit)
+}
+
+const isUnread = and(eq(signals.dismissed, false), eq(signals.read, false))
+
+export async function countUnreadSignals(database: Queries): Promise<number> {
+  const [row] = await database
+    .select({ signalCount: count() })
+    .from(signals)
+    .innerJoin(contacts, eq(contacts.id, signals.contactId))
+    .where(isUnread)
+  return row?.signalCount ?? 0
+}
+
+export function markSignalRead(account: Account, signalId: string): Promise<WriteResult> {
+  return account.records.write([updateRecord('signals', signalId, { read: true })])
+}
+
+export async function markAllSignalsRead(account: Account): Promise<WriteResult> {
+  const rows = await account.database.select({ id: signals.id }).from(signals).where(isUnread)
+  return account.records.write(rows.map(({ id }) => updateRecord('signals', id, { read: true })))
+}
+
+export function dismissSignal(account: Account, signalId: string): Promise<WriteResult> {
+  return account.records.write([updateRecord('signals', signalId, { dismissed: true, read: true })])
+}
