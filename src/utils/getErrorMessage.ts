@@ -35,6 +35,37 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   briefcase_full: 'Your briefcase is full at 2 GB. Delete a file to make room.',
 
   // Imports
+  empty_file: 'That file has no contacts in it. Export it again and choose the new one.',
+  file_too_large: 'That file is over the 50 MB limit. Export it in smaller parts.',
+  too_many_rows: 'One import takes up to 50,000 contacts. Split them into smaller parts.',
+  spreadsheet_file: "That's a spreadsheet workbook. Save it as CSV, then choose that file.",
+  connections_file_missing: 'That ZIP has no Connections.csv. Request an export with Connections.',
+  unreadable_archive: "That ZIP won't open. Download it again.",
+  not_text_file: "That isn't a contacts file. Choose a CSV or .vcf export.",
+  not_connections_export: "That isn't a LinkedIn connections file. Look for Connections.csv.",
+  no_contact_columns: 'That file has no column with names or emails.',
+  no_contacts_found: 'We found nobody with a name or an email to import.',
+  not_vcard: "That isn't a vCard. Choose a .vcf file, or import a CSV as a CRM spreadsheet.",
+  unexpected_vcard: "That's a vCard file. Import it under Address book.",
+  invalid_column_mapping: "Those columns don't fit this file. Check them and try again.",
+  contact_limit_reached: 'Your account is at its limit of 100,000 contacts.',
+  import_interrupted: 'The import was interrupted. Retrying adds nobody twice.',
+  import_failed: 'The import stopped because of a fault on our side. Retrying adds nobody twice.',
+
+  // Connected accounts
+  authentication_failed: "The username or password wasn't accepted. Use an app password.",
+  host_unreachable: "We couldn't reach that server. Check its address, or try again later.",
+  connection_timeout: 'The server took too long to answer. Try again in a moment.',
+  host_not_allowed: 'That server is on a private network. Use its public address.',
+  tls_failed: "We couldn't make a secure connection. Check the server's address and certificate.",
+  unsafe_redirect: 'The server pointed to another address, so we stopped. Enter that one instead.',
+  unexpected_response: "The server's answer didn't make sense. Check its address, or try later.",
+  account_too_large: 'That account is over the limit of 50,000 contacts or 50 MB of details.',
+  address_book_not_found: "We found no address book there. Check the server's address.",
+  sent_mailbox_not_found: "We couldn't find a Sent folder in that account.",
+  credentials_unreadable: 'Enter your app password again to reconnect.',
+  account_empty: 'We signed in, but found nobody to import yet.',
+  account_disconnected: 'The account was disconnected before the import finished.',
 
   // Voice notes
 

@@ -11,6 +11,8 @@ export type Collection<Record = AnyFields> = {
   table: RecordTable & { $inferSelect: Record }
   /** Maps each reference field to its collection. Deleting a parent deletes this record. */
   parents?: { [Field in keyof Record]?: CollectionName }
+  /** The server accepts `deletedAt: null` for a deleted record. */
+  canUndelete?: boolean
   /** Computes the columns that exist only on the device. */
   computeColumns?(record: Record): AnyFields
 }
@@ -32,14 +34,20 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
   users: { table: tables.users },
   contacts: { table: tables.contacts, computeColumns: computeContactColumns },
   tags: { table: tables.tags },
-  contactTags: { table: tables.contactTags, parents: { contactId: 'contacts', tagId: 'tags' } },
+  contactTags: {
+    table: tables.contactTags,
+    canUndelete: true,
+    parents: { contactId: 'contacts', tagId: 'tags' },
+  },
   touches: {
     table: tables.touches,
+    canUndelete: true,
     parents: { contactId: 'contacts' },
     computeColumns: ({ note }) => computeSearchColumns(note),
   },
   followUps: {
     table: tables.followUps,
+    canUndelete: true,
     parents: { contactId: 'contacts' },
     computeColumns: ({ text }) => computeSearchColumns(text),
   },
@@ -56,6 +64,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
   },
   extractions: {
     table: tables.extractions,
+    canUndelete: true,
     parents: { voiceNoteId: 'voiceNotes', contactId: 'contacts' },
     computeColumns: ({ accepted, text }) => computeSearchColumns(accepted ? text : null),
   },

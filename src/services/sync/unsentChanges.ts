@@ -90,7 +90,7 @@ export async function listUnsentChanges(queries: Queries): Promise<UnsentChanges
 
 /** False when the server is sure to refuse again, such as for an edit of a deleted contact. */
 export function canRestore({ collection, error }: Edit | Upload): boolean {
-  if (error?.code === 'record_deleted') return collection !== 'contacts'
+  if (error?.code === 'record_deleted') return getCollection(collection).canUndelete ?? false
   return !PERMANENT_ERROR_CODES.includes(error?.code ?? '')
 }
 

@@ -1,0 +1,43 @@
+import CloudCheck from 'lucide-react-native/icons/cloud-check'
+
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Screen } from '@/components/shared/Screen'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { FailedChangesSection } from '@/components/sync/FailedChangesSection'
+import { PendingChangesSection } from '@/components/sync/PendingChangesSection'
+import { useUnsentChanges } from '@/hooks/useUnsentChanges'
+
+function UnsentChangeList() {
+  const { data: changes, error, refetch } = useUnsentChanges()
+  if (error) return <ErrorState error={error} onRetry={refetch} />
+  if (!changes) return <SkeletonRows rowCount={3} />
+
+  const hasFailed = changes.failedEdits.length + changes.failedUploads.length > 0
+  const hasPending = changes.pendingEdits.length + changes.pendingUploads.length > 0
+  if (!hasFailed && !hasPending) {
+    return (
+      <EmptyState
+        icon={CloudCheck}
+        color="success"
+        title="Everything is sent"
+        message="All your changes have reached your account."
+      />
+    )
+  }
+  return (
+    <>
+      {hasFailed && <FailedChangesSection changes={changes} />}
+      {hasPending && <PendingChangesSection changes={changes} />}
+    </>
+  )
+}
+
+export function UnsentChangesScreen() {
+  return (
+    <Screen header={<StackHeader title="Unsent changes" />}>
+      <UnsentChangeList />
+    </Screen>
+  )
+}
