@@ -154,6 +154,13 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        "ix_contacts_live",
+        "contacts",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
         "ix_contacts_own_cadence",
         "contacts",
         ["user_id"],
