@@ -5,6 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.connectors.service import connect_account
 from warmlist.contacts.models import SourceKind
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.rate_limits import RateLimit
@@ -67,6 +68,11 @@ def start_import(
 ) -> ImportAccepted:
     """Queue an import. The wrong file is refused with a code that names the cause."""
     require_input_of_kind(kind, body)
+    if body.account is not None and (kind == "addressbook" or kind == "mail"):
+        account_import = connect_account(
+            session, context.settings, user.id, kind=kind, credentials=body.account, tier=body.tier
+        )
+        return ImportAccepted(id=account_import.id)
     today = get_local_date(get_current_time(), user.timezone)
     import_input = open_input(kind, body, user.phone_region, today)
     if import_input.row_count <= MAX_PRECHECKED_ROW_COUNT:

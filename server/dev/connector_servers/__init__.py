@@ -1,0 +1,1 @@
+"""Real CardDAV and IMAP servers on loopback, for tests and benchmarks."""

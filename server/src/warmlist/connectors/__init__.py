@@ -1,0 +1,1 @@
+"""Connectors that read a CardDAV address book or the sent mail of an IMAP account."""

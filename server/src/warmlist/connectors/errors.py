@@ -1,0 +1,25 @@
+from enum import StrEnum
+
+
+class ConnectorErrorCode(StrEnum):
+    AUTHENTICATION_FAILED = "authentication_failed"
+    HOST_UNREACHABLE = "host_unreachable"
+    CONNECTION_TIMEOUT = "connection_timeout"
+    HOST_NOT_ALLOWED = "host_not_allowed"
+    TLS_FAILED = "tls_failed"
+    UNSAFE_REDIRECT = "unsafe_redirect"
+    UNEXPECTED_RESPONSE = "unexpected_response"
+    ACCOUNT_TOO_LARGE = "account_too_large"
+    ADDRESS_BOOK_NOT_FOUND = "address_book_not_found"
+    SENT_MAILBOX_NOT_FOUND = "sent_mailbox_not_found"
+    CREDENTIALS_UNREADABLE = "credentials_unreadable"
+    ACCOUNT_EMPTY = "account_empty"
+    ACCOUNT_DISCONNECTED = "account_disconnected"
+
+
+class ConnectorError(Exception):
+    """A failure to read a remote account. The message never contains credentials."""
+
+    def __init__(self, code: ConnectorErrorCode, message: str) -> None:
+        super().__init__(message)
+        self.code = code

@@ -1,0 +1,125 @@
+"""Redirects and malformed responses. Every host name resolves to one loopback stub server."""
+
+from contextlib import closing
+
+import httpx
+import pytest
+
+from tests.connectors.builders import build_policy
+from tests.connectors.stub_https import run_stub_https_server
+from warmlist.connectors import carddav, webdav
+from warmlist.connectors.errors import ConnectorError
+
+HOST = "example.test"
+SUBDOMAIN = "dav.example.test"
+UNLISTED_SUBDOMAIN = "internal.example.test"
+UNCERTIFIED_SUBDOMAIN = "uncertified.example.test"
+UNRELATED_HOST = "unrelated.test"
+
+
+@pytest.fixture
+def server(certificate_authority):
+    hosts = (HOST, SUBDOMAIN, UNLISTED_SUBDOMAIN, UNRELATED_HOST)
+    with run_stub_https_server(certificate_authority.issue_cert(*hosts)) as stub_server:
+        yield stub_server
+
+
+@pytest.fixture
+def client():
+    policy = build_policy([HOST, SUBDOMAIN, UNCERTIFIED_SUBDOMAIN, UNRELATED_HOST])
+    with closing(webdav.WebDavClient(policy, HOST, "jo", "app-password")) as webdav_client:
+        yield webdav_client
+
+
+def build_multistatus(*hrefs):
+    responses = "".join(f"<response><href>{href}</href></response>" for href in hrefs)
+    return f'<multistatus xmlns="DAV:">{responses}</multistatus>'
+
+
+def query_root(client, server):
+    return client.query_resources("PROPFIND", httpx.URL(server.build_url(HOST)), "<a/>", depth=0)
+
+
+def get_error_code(client, server):
+    with pytest.raises(ConnectorError) as raised:
+        query_root(client, server)
+    return raised.value.code
+
+
+def test_href_resolves_against_redirect_target(client, server):
+    server.add_redirect(HOST, "/", server.build_url(SUBDOMAIN, "/dav/"))
+    server.add_response(SUBDOMAIN, "/dav/", 207, build_multistatus("/dav/jo/"))
+
+    [resource] = query_root(client, server)
+
+    assert resource.url == server.build_url(SUBDOMAIN, "/dav/jo/")
+
+
+@pytest.mark.parametrize(
+    ("target_host", "expected_code"),
+    [
+        (UNRELATED_HOST, "unsafe_redirect"),
+        (UNLISTED_SUBDOMAIN, "host_not_allowed"),
+        (UNCERTIFIED_SUBDOMAIN, "tls_failed"),
+    ],
+)
+def test_refused_redirect_target_receives_no_request(client, server, target_host, expected_code):
+    server.add_redirect(HOST, "/", server.build_url(target_host))
+
+    assert (get_error_code(client, server), server.requested_hosts) == (expected_code, [HOST])
+
+
+def test_redirect_to_http_is_refused(client, server):
+    server.add_redirect(HOST, "/", f"http://{HOST}:{server.server_port}/")
+
+    assert get_error_code(client, server) == "unsafe_redirect"
+
+
+def test_redirect_loop_is_refused(client, server):
+    server.add_redirect(HOST, "/", "/")
+
+    assert get_error_code(client, server) == "unexpected_response"
+
+
+@pytest.mark.parametrize(
+    ("status", "body"),
+    [
+        (207, "<multistatus"),
+        (207, '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>'),
+        (207, build_multistatus("https://example.test:port/")),
+        (503, ""),
+    ],
+)
+def test_malformed_response_raises_unexpected_response(client, server, status, body):
+    server.add_response(HOST, "/", status, body)
+
+    assert get_error_code(client, server) == "unexpected_response"
+
+
+def test_response_over_size_limit_is_refused(client, server, monkeypatch):
+    monkeypatch.setattr(webdav, "MAX_RESPONSE_BYTES", 50)
+    server.add_response(HOST, "/", 207, build_multistatus("/a.vcf", "/b.vcf"))
+
+    assert get_error_code(client, server) == "account_too_large"
+
+
+def test_book_listed_among_its_members_is_not_a_card(client, server):
+    server.add_response(HOST, "/card/", 207, build_multistatus("/card", "/card/a.vcf"))
+    address_book = carddav.AddressBook(httpx.URL(server.build_url(HOST, "/card/")), None)
+
+    assert carddav.list_card_paths(client, address_book) == ["/card/a.vcf"]
+
+
+@pytest.mark.parametrize(
+    ("host", "account_host", "expected_result"),
+    [
+        ("p42-contacts.icloud.com", "contacts.icloud.com", True),
+        ("dav.example.test", "example.test", True),
+        ("other.example.test", "dav.example.test", False),
+        ("notexample.test", "example.test", False),
+        ("contacts.icloud.com.example.test", "contacts.icloud.com", False),
+        ("contacts.icloud.com", "example.test", False),
+    ],
+)
+def test_is_related_host(host, account_host, expected_result):
+    assert webdav.is_related_host(host, account_host) is expected_result
