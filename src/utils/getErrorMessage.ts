@@ -68,6 +68,13 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   account_disconnected: 'The account was disconnected before the import finished.',
 
   // Voice notes
+  no_speech: "We couldn't hear anything. Hold the microphone closer and record it again.",
+  transcription_failed: "We couldn't make out this note. Your recording is safe.",
+  extraction_failed: "We couldn't pick out the items. Your note is safe.",
+  audio_empty: 'The recording is empty. Please record it again.',
+  audio_unreadable: "The recording is damaged and can't be played. Please record it again.",
+  audio_too_short: 'Too short. Talk for at least 2 seconds.',
+  audio_too_long: 'That recording is longer than a minute.',
 
   // Drafts
   assistant_unavailable: "Couldn't draft, try again",

@@ -1,5 +1,7 @@
 import type { ImportServices } from '@/services/device/createImportServices'
 
+import { createFakePhoneContactsService } from './fakePhoneContactsService'
+
 export function createFakeImportServices(): ImportServices {
-  return {}
+  return { phoneContacts: createFakePhoneContactsService() }
 }

@@ -1,5 +1,8 @@
-export type ImportServices = Record<never, never>
+import { createPhoneContactsService } from './phoneContacts/createPhoneContactsService'
+import type { PhoneContactsService } from './phoneContacts/phoneContactsService'
+
+export type ImportServices = { phoneContacts: PhoneContactsService }
 
 export function createImportServices(): ImportServices {
-  return {}
+  return { phoneContacts: createPhoneContactsService() }
 }

@@ -1,0 +1,124 @@
+import Check from 'lucide-react-native/icons/check'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import { useState } from 'react'
+
+import { Button } from '@/components/shared/Button'
+import { Chip } from '@/components/shared/Chip'
+import { Icon } from '@/components/shared/Icon'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { Sheet } from '@/components/shared/Sheet'
+import type { ColumnPreview, ContactField } from '@/types/generated'
+import { formatCount } from '@/utils/text'
+
+const FIELD_LABELS: Record<ContactField, string> = {
+  name: 'Full name',
+  firstName: 'First name',
+  middleName: 'Middle name',
+  lastName: 'Last name',
+  email: 'Email',
+  phone: 'Phone',
+  company: 'Company',
+  title: 'Title',
+  lastContacted: 'Last contacted',
+  birthday: 'Birthday',
+  tags: 'Tags',
+  profileUrl: 'Profile link',
+  website: 'Website',
+  connectedOn: 'Connected on',
+  tier: 'Tier',
+  cadenceDays: 'Cadence',
+  externalId: 'Record ID',
+}
+const FIELD_OPTIONS = [null, ...(Object.keys(FIELD_LABELS) as ContactField[])]
+
+function getFieldLabel(field: ContactField | null): string {
+  return field ? FIELD_LABELS[field] : 'Leave out'
+}
+
+function getColumnName({ header, index }: ColumnPreview): string {
+  return header || `Column ${index + 1}`
+}
+
+function formatSamples(column: ColumnPreview): string {
+  return column.sampleValues.join(' · ') || 'Empty'
+}
+
+type ColumnMappingListProps = {
+  columns: ColumnPreview[]
+  onAssign: (columnIndex: number, field: ContactField | null) => void
+}
+
+export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps) {
+  // Exports have up to hundreds of columns, so those that were not recognised start collapsed.
+  const [suggestedIndexes] = useState(() =>
+    columns.filter(({ field }) => field).map(({ index }) => index),
+  )
+  const [isExpanded, setIsExpanded] = useState(suggestedIndexes.length === 0)
+  const [editedColumn, setEditedColumn] = useState<ColumnPreview>()
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+
+  const filledColumns = columns.filter((column) => column.sampleValues.length > 0)
+  const suggestedColumns = filledColumns.filter(({ index }) => suggestedIndexes.includes(index))
+  const otherColumns = filledColumns.filter(({ index }) => !suggestedIndexes.includes(index))
+
+  function openSheet(column: ColumnPreview) {
+    setEditedColumn(column)
+    setIsSheetVisible(true)
+  }
+
+  return (
+    <Section label="Columns">
+      <RowGroup>
+        {[...suggestedColumns, ...(isExpanded ? otherColumns : [])].map((column) => (
+          <ListRow
+            key={column.index}
+            title={getColumnName(column)}
+            subtitle={formatSamples(column)}
+            numberOfLines={1}
+            actions={
+              <Chip
+                label={getFieldLabel(column.field)}
+                accessibilityLabel={`${getColumnName(column)}: ${getFieldLabel(column.field)}`}
+                isSelected={column.field !== null}
+                trailingIcon={ChevronDown}
+                onPress={() => openSheet(column)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+      {!isExpanded && otherColumns.length > 0 && (
+        <Button
+          label={`Show ${formatCount(otherColumns.length, 'column')} left out`}
+          variant="text"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {editedColumn && (
+        <Sheet
+          isVisible={isSheetVisible}
+          title={getColumnName(editedColumn)}
+          subtitle={formatSamples(editedColumn)}
+          onClose={() => setIsSheetVisible(false)}
+        >
+          <RowGroup>
+            {FIELD_OPTIONS.map((field) => (
+              <ListRow
+                key={field ?? 'none'}
+                title={getFieldLabel(field)}
+                isSelected={field === editedColumn.field}
+                trailing={field === editedColumn.field && <Icon icon={Check} color="accentText" />}
+                onPress={() => {
+                  onAssign(editedColumn.index, field)
+                  setIsSheetVisible(false)
+                }}
+              />
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
+    </Section>
+  )
+}

@@ -1,0 +1,74 @@
+import { Platform, StyleSheet, View } from 'react-native'
+
+import { LinkButton } from '@/components/imports/LinkButton'
+import { WizardStep } from '@/components/imports/WizardStep'
+import { AppText } from '@/components/shared/AppText'
+import { Button } from '@/components/shared/Button'
+import { Card } from '@/components/shared/Card'
+import { FileDropZone } from '@/components/shared/FileDropZone'
+import { Pill } from '@/components/shared/Pill'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import type { FileGuide } from '@/constants/fileGuides'
+import { spacing } from '@/constants/theme'
+import { useServices } from '@/hooks/useServices'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import type { PickedFile } from '@/services/device/files/fileService'
+import { ApiError } from '@/services/api/ApiError'
+
+type FilePickStepProps = {
+  guide: FileGuide
+  isReading: boolean
+  error: unknown
+  onFile: (file: PickedFile) => void
+  onRetry: () => void
+}
+
+export function FilePickStep({ guide, isReading, error, onFile, onRetry }: FilePickStepProps) {
+  const { files } = useServices()
+  const { showError } = useSnackbar()
+  const isRetryable = error instanceof ApiError && !error.isRefusal
+
+  // No MIME filter: Android labels CSV and vCard files inconsistently and would disable them.
+  async function pickFile() {
+    const file = await files.pickFile()
+    if (file) onFile(file)
+  }
+
+  const pickLabel = error ? 'Choose another file' : 'Choose file'
+  const footer = isRetryable ? (
+    <Button label="Retry" hasArrow onPress={onRetry} />
+  ) : (
+    <Button
+      label={isReading ? 'Reading your file' : pickLabel}
+      hasArrow
+      isLoading={isReading}
+      onPress={() => void pickFile().catch(showError)}
+    />
+  )
+
+  return (
+    <FileDropZone label="Drop to import contacts" onDrop={([file]) => file && onFile(file)}>
+      <WizardStep sourceName={guide.name} stepNumber={1} error={error} footer={footer}>
+        <ScreenTitle title={guide.title} description={guide.description} />
+        <Card style={styles.steps}>
+          {guide.steps.map((step, index) => (
+            <View key={step} style={styles.step}>
+              <Pill label={String(index + 1)} color="accentText" />
+              <AppText style={styles.stepText}>{step}</AppText>
+            </View>
+          ))}
+          {guide.link && <LinkButton {...guide.link} />}
+        </Card>
+        {Platform.OS === 'web' && (
+          <AppText variant="secondary">You can also drop the file on this page.</AppText>
+        )}
+      </WizardStep>
+    </FileDropZone>
+  )
+}
+
+const styles = StyleSheet.create({
+  steps: { gap: spacing.lg },
+  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  stepText: { flex: 1 },
+})

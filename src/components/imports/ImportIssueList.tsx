@@ -1,0 +1,46 @@
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import type { ImportIssue, IssueCode } from '@/types/generated'
+import { formatNumber, joinPresent } from '@/utils/text'
+
+const ISSUE_LABELS: Record<IssueCode, string> = {
+  no_contact_data: 'No name or email',
+  group_card: 'A group, not a person',
+  deleted_contact: 'You deleted them earlier',
+  contact_limit_reached: 'Past the limit of 100,000 contacts',
+  invalid_email: "Email that isn't valid",
+  invalid_phone: "Phone number that isn't valid",
+  invalid_profile_url: "Profile link that isn't valid",
+  invalid_date: "Date we couldn't read",
+  ambiguous_date: 'Date that could be read two ways',
+  future_date: 'Date in the future',
+  too_many_tags: 'Tag past the limit',
+}
+
+function formatExamples({ examples }: ImportIssue): string {
+  return examples
+    .map(({ rowNumber, value }) =>
+      joinPresent([rowNumber ? `Row ${rowNumber}` : null, value], ': '),
+    )
+    .filter(Boolean)
+    .join(' · ')
+}
+
+export function ImportIssueList({ label, issues }: { label: string; issues: ImportIssue[] }) {
+  if (issues.length === 0) return null
+  return (
+    <Section label={label}>
+      <RowGroup>
+        {issues.map((issue) => (
+          <ListRow
+            key={issue.code}
+            title={ISSUE_LABELS[issue.code]}
+            subtitle={formatExamples(issue)}
+            trailing={formatNumber(issue.count)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  )
+}

@@ -1,0 +1,128 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { useEffect } from 'react'
+import { ActivityIndicator } from 'react-native'
+
+import { ImportSummaryView } from '@/components/imports/ImportSummaryView'
+import { WizardStep } from '@/components/imports/WizardStep'
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Notice } from '@/components/shared/Notice'
+import { ProgressBar } from '@/components/shared/ProgressBar'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SOURCES } from '@/constants/sources'
+import { useGoBack } from '@/hooks/useGoBack'
+import { useImportSummary } from '@/hooks/useImportSummary'
+import type { StartImportMutation } from '@/hooks/useStartImport'
+import { useTheme } from '@/hooks/useTheme'
+import { formatImportProgress, getImportProgress } from '@/services/sources/sourceStatus'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+
+type ImportResultStepProps = {
+  importId: string
+  /** The mutation that started the import. It is absent when an earlier import is opened. */
+  startImport?: StartImportMutation
+}
+
+export function ImportResultStep({ importId, startImport }: ImportResultStepProps) {
+  const navigation = useNavigation()
+  const goBack = useGoBack()
+  const { colors } = useTheme()
+  const { data: summary, error, refetch } = useImportSummary(importId)
+
+  const opensPaywall =
+    startImport !== undefined && summary?.status === 'done' && summary.overLimitContactCount > 0
+  useEffect(() => {
+    if (opensPaywall) navigation.navigate('Paywall', { limit: 'contacts' })
+  }, [opensPaywall, navigation])
+
+  const stepProps = {
+    sourceName: summary ? SOURCES[summary.kind].label : 'Import',
+    stepNumber: startImport && (3 as const),
+  }
+
+  if (!summary) {
+    return (
+      <WizardStep {...stepProps}>
+        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonRows />}
+      </WizardStep>
+    )
+  }
+
+  if (summary.status === 'importing') {
+    const { icon, color } = SOURCES[summary.kind]
+    return (
+      <WizardStep
+        {...stepProps}
+        footer={
+          <Button
+            label="Finish in the background"
+            variant="secondary"
+            size="large"
+            onPress={goBack}
+          />
+        }
+      >
+        {error && (
+          <Notice icon={CloudOff} color="tierWarm" text="You're offline. The import carries on." />
+        )}
+        <EmptyState
+          icon={icon}
+          color={color}
+          title={formatImportProgress(summary)}
+          message="You can leave this screen. We'll keep going."
+        >
+          {summary.totalCount > 0 ? (
+            <ProgressBar label="Import" progress={getImportProgress(summary)} />
+          ) : (
+            <ActivityIndicator aria-label="Importing" color={colors.accentText} />
+          )}
+        </EmptyState>
+      </WizardStep>
+    )
+  }
+
+  if (summary.status === 'failed') {
+    return (
+      <WizardStep {...stepProps} footer={<FailureActions startImport={startImport} />}>
+        <EmptyState
+          icon={CircleAlert}
+          color="error"
+          title="That didn't work"
+          message={getErrorMessage(summary.error)}
+        />
+      </WizardStep>
+    )
+  }
+
+  return (
+    <WizardStep
+      {...stepProps}
+      footer={
+        <>
+          <Button
+            label="Pick your key people"
+            hasArrow
+            onPress={() => navigation.dispatch(StackActions.replace('TierPicker'))}
+          />
+          <Button label="Done" variant="quiet" onPress={goBack} />
+        </>
+      }
+    >
+      <ImportSummaryView summary={summary} />
+    </WizardStep>
+  )
+}
+
+function FailureActions({ startImport }: Pick<ImportResultStepProps, 'startImport'>) {
+  const goBack = useGoBack()
+  if (!startImport?.isSuccess) return <Button label="Back to sources" hasArrow onPress={goBack} />
+  return (
+    <>
+      <Button label="Retry" hasArrow onPress={() => startImport.mutate(startImport.variables)} />
+      <Button label="Change details" variant="quiet" onPress={startImport.reset} />
+    </>
+  )
+}

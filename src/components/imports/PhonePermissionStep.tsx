@@ -1,0 +1,46 @@
+import { Linking } from 'react-native'
+
+import { WizardStep } from '@/components/imports/WizardStep'
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SOURCES } from '@/constants/sources'
+
+type PhonePermissionStepProps = {
+  permission: 'undetermined' | 'denied' | 'unavailable' | undefined
+  onRequest: () => void
+}
+
+export function PhonePermissionStep({ permission, onRequest }: PhonePermissionStepProps) {
+  const { label, icon } = SOURCES.phone
+  return (
+    <WizardStep sourceName={label}>
+      {permission === undefined && <SkeletonRows />}
+      {permission === 'unavailable' && (
+        <EmptyState
+          icon={icon}
+          title="This one is done on your phone"
+          message="Open Warmlist there and connect Phone contacts. They'll show up here too."
+        />
+      )}
+      {permission === 'undetermined' && (
+        <EmptyState
+          icon={icon}
+          title="Bring in your phone contacts"
+          message="Your phone will ask whether Warmlist may read them."
+        >
+          <Button label="Continue" onPress={onRequest} />
+        </EmptyState>
+      )}
+      {permission === 'denied' && (
+        <EmptyState
+          icon={icon}
+          title="Permission needed"
+          message="Allow Warmlist to read your contacts in Settings, then come back."
+        >
+          <Button label="Open Settings" onPress={() => void Linking.openSettings()} />
+        </EmptyState>
+      )}
+    </WizardStep>
+  )
+}

@@ -1,0 +1,106 @@
+import { useQuery } from '@tanstack/react-query'
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+
+import { ImportButton } from '@/components/imports/ImportButton'
+import { WizardStep } from '@/components/imports/WizardStep'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
+import { SOURCES } from '@/constants/sources'
+import { useServices } from '@/hooks/useServices'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import type { StartImportMutation } from '@/hooks/useStartImport'
+import { readPhoneContacts } from '@/services/sources/readPhoneContacts'
+import { formatCount } from '@/utils/text'
+
+type PhoneReviewStepProps = { isLimited: boolean; startImport: StartImportMutation }
+
+export function PhoneReviewStep({ isLimited, startImport }: PhoneReviewStepProps) {
+  const { label, icon, color } = SOURCES.phone
+  const { phoneContacts } = useServices()
+  const { showError } = useSnackbar()
+  const {
+    data: contacts,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['phoneContacts', isLimited],
+    queryFn: () => readPhoneContacts(phoneContacts),
+    structuralSharing: false,
+    gcTime: 0,
+  })
+
+  async function selectMoreContacts() {
+    await phoneContacts.selectMoreContacts()
+    await refetch()
+  }
+
+  const limitedAccessRow = isLimited && (
+    <RowGroup>
+      <ListRow
+        title="Choose more contacts"
+        subtitle="Warmlist sees only the people you selected."
+        leading={<IconTile icon={UserRoundPlus} color="tierWarm" />}
+        hasChevron
+        onPress={() => void selectMoreContacts().catch(showError)}
+      />
+    </RowGroup>
+  )
+
+  if (!contacts?.length) {
+    return (
+      <WizardStep sourceName={label} stepNumber={2}>
+        {limitedAccessRow}
+        {error ? (
+          <ErrorState
+            title="Couldn't read your contacts"
+            error={error}
+            onRetry={() => void refetch()}
+          />
+        ) : contacts ? (
+          <EmptyState
+            icon={icon}
+            title="No contacts found"
+            message="There is nobody to import yet."
+          />
+        ) : (
+          <SkeletonRows />
+        )}
+      </WizardStep>
+    )
+  }
+
+  return (
+    <WizardStep
+      sourceName={label}
+      stepNumber={2}
+      error={startImport.error}
+      footer={
+        <ImportButton
+          startImport={startImport}
+          content={{ contacts }}
+          contactCount={contacts.length}
+        />
+      }
+    >
+      <ScreenTitle
+        title="Ready to import"
+        description="Names, emails, phone numbers, companies, titles, links and birthdays are saved to your Warmlist account. Nothing on your phone changes."
+      />
+      <RowGroup>
+        <ListRow
+          title="On this phone"
+          subtitle={formatCount(contacts.length, 'contact')}
+          leading={<IconTile icon={icon} color={color} />}
+        />
+      </RowGroup>
+      {limitedAccessRow}
+      <DefaultTierSection />
+    </WizardStep>
+  )
+}

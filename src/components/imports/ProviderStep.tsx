@@ -1,0 +1,72 @@
+import Eye from 'lucide-react-native/icons/eye'
+import EyeOff from 'lucide-react-native/icons/eye-off'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+
+import { WizardStep } from '@/components/imports/WizardStep'
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { Section } from '@/components/shared/Section'
+import { ACCOUNT_GUIDES, type AccountProvider } from '@/constants/accountProviders'
+import { FILE_GUIDES } from '@/constants/fileGuides'
+import { SOURCES } from '@/constants/sources'
+import type { AccountKind, FileOrigin } from '@/types/sources'
+
+type ProviderStepProps = {
+  kind: AccountKind
+  onSelectProvider: (provider: AccountProvider) => void
+  onSelectFile: (origin: FileOrigin) => void
+}
+
+/** States what the connector reads, before the user enters a password. */
+export function ProviderStep({ kind, onSelectProvider, onSelectFile }: ProviderStepProps) {
+  const { title, consent, providers, fileOrigins } = ACCOUNT_GUIDES[kind]
+  return (
+    <WizardStep sourceName={SOURCES[kind].label} stepNumber={1}>
+      <ScreenTitle title={title} />
+      <RowGroup>
+        <ListRow
+          title="What we use"
+          subtitle={consent.read}
+          leading={<IconTile icon={Eye} color="success" />}
+        />
+        <ListRow
+          title="What we leave alone"
+          subtitle={consent.neverRead}
+          leading={<IconTile icon={EyeOff} color="accentText" />}
+        />
+        <ListRow
+          title="Kept up to date"
+          subtitle={consent.refresh}
+          leading={<IconTile icon={RefreshCw} color="tierOther" />}
+        />
+      </RowGroup>
+      <Section label="Choose your provider">
+        <RowGroup>
+          {providers.map((provider) => (
+            <ListRow
+              key={provider.name}
+              title={provider.name}
+              hasChevron
+              onPress={() => onSelectProvider(provider)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section label="Or import a file">
+        <RowGroup>
+          {fileOrigins.map((origin) => (
+            <ListRow
+              key={origin}
+              title={FILE_GUIDES[origin].name}
+              trailing={FILE_GUIDES[origin].kind === 'addressbook' ? '.vcf' : '.csv'}
+              hasChevron
+              onPress={() => onSelectFile(origin)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </WizardStep>
+  )
+}

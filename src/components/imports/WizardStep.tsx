@@ -1,0 +1,43 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import type { ReactNode } from 'react'
+
+import { AppText } from '@/components/shared/AppText'
+import { Notice } from '@/components/shared/Notice'
+import { Screen } from '@/components/shared/Screen'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+
+const STEP_COUNT = 3
+
+type WizardStepProps = {
+  sourceName: string
+  stepNumber?: 1 | 2 | 3
+  /** Shown above the footer, so that it is visible beside the button that caused it. */
+  error?: unknown
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** The scaffold of the pick, review and result steps of an import. */
+export function WizardStep({ sourceName, stepNumber, error, footer, children }: WizardStepProps) {
+  const stepLabel = stepNumber && (
+    <AppText variant="label">{`Step ${stepNumber} of ${STEP_COUNT}`}</AppText>
+  )
+  return (
+    <Screen
+      header={<StackHeader title={sourceName} actions={stepLabel} />}
+      footer={
+        footer && (
+          <>
+            {error ? (
+              <Notice icon={CircleAlert} color="error" text={getErrorMessage(error)} />
+            ) : null}
+            {footer}
+          </>
+        )
+      }
+    >
+      {children}
+    </Screen>
+  )
+}

@@ -1,0 +1,10 @@
+import { Section } from '@/components/shared/Section'
+import { SourceList } from '@/components/sources/SourceList'
+
+export function ConnectedSourcesSection() {
+  return (
+    <Section label="Connected sources">
+      <SourceList />
+    </Section>
+  )
+}

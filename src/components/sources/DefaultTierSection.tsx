@@ -1,0 +1,23 @@
+import { Section } from '@/components/shared/Section'
+import { SegmentedControl } from '@/components/shared/SegmentedControl'
+import { useDefaultTier } from '@/hooks/useDefaultTier'
+
+const LABEL = 'Keep in touch by default'
+const OPTIONS = [
+  { value: 'top', label: 'Weekly' },
+  { value: 'warm', label: 'Monthly' },
+  { value: 'other', label: 'Quarterly' },
+] as const
+
+export function DefaultTierSection() {
+  const [tier, setTier] = useDefaultTier()
+  const footnote =
+    tier === 'top'
+      ? 'Weekly suits a short list. For a whole network, choose Quarterly.'
+      : 'You can move your best clients to weekly next.'
+  return (
+    <Section label={LABEL} footnote={footnote}>
+      <SegmentedControl label={LABEL} options={OPTIONS} value={tier} onChange={setTier} />
+    </Section>
+  )
+}

@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native'
+import Merge from 'lucide-react-native/icons/merge'
+
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import { formatCount } from '@/utils/text'
+
+export function DuplicateReviewLink({ pairCount }: { pairCount: number }) {
+  const navigation = useNavigation()
+  return (
+    <ListRow
+      title={formatCount(pairCount, 'possible duplicate')}
+      subtitle="Merge them or keep both"
+      leading={<IconTile icon={Merge} color="signal" />}
+      hasChevron
+      onPress={() => navigation.navigate('DuplicateReview')}
+    />
+  )
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react'
+
+import { ErrorState } from '@/components/shared/ErrorState'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SourceMenu } from '@/components/sources/SourceMenu'
+import { SourceRow } from '@/components/sources/SourceRow'
+import { SOURCE_KINDS } from '@/constants/sources'
+import { useContactsPermission } from '@/hooks/useContactsPermission'
+import { useSourceActions } from '@/hooks/useSourceActions'
+import { useSourceConnections } from '@/hooks/useSourceConnections'
+import type { SourceKind } from '@/types/contacts'
+
+/** The five sources with their live status. */
+export function SourceList() {
+  const { data: connections, error, refetch } = useSourceConnections()
+  const { permission } = useContactsPermission()
+  const actions = useSourceActions()
+  const [menuKind, setMenuKind] = useState<SourceKind | null>(null)
+
+  if (error) return <ErrorState error={error} onRetry={() => void refetch()} />
+  if (!connections) return <SkeletonRows rowCount={SOURCE_KINDS.length} />
+  return (
+    <>
+      <RowGroup>
+        {SOURCE_KINDS.map((kind) => (
+          <SourceRow
+            key={kind}
+            kind={kind}
+            connection={connections.find((connection) => connection.kind === kind)}
+            permission={kind === 'phone' ? permission : undefined}
+            actions={actions}
+            onOpenMenu={() => setMenuKind(kind)}
+          />
+        ))}
+      </RowGroup>
+      {connections.map((connection) => (
+        <SourceMenu
+          key={connection.id}
+          connection={connection}
+          actions={actions}
+          isVisible={connection.kind === menuKind}
+          onClose={() => setMenuKind(null)}
+        />
+      ))}
+    </>
+  )
+}

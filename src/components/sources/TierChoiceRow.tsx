@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native'
+
+import { Avatar } from '@/components/shared/Avatar'
+import { Chip } from '@/components/shared/Chip'
+import { ListRow } from '@/components/shared/ListRow'
+import { spacing } from '@/constants/theme'
+import { useAccount } from '@/hooks/useAccount'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { setContactTier } from '@/services/contacts/bulkEdits'
+import type { Contact, Tier } from '@/types/contacts'
+import { TIER_LABELS } from '@/utils/cadence'
+
+const CHOICES = ['top', 'warm'] as const
+
+type TierChoiceRowProps = { contact: Pick<Contact, 'id' | 'name' | 'tier'>; subtitle: string }
+
+/** Pressing the selected tier again returns the contact to the `other` tier. */
+export function TierChoiceRow({ contact, subtitle }: TierChoiceRowProps) {
+  const account = useAccount()
+  const { showError } = useSnackbar()
+  const { isCompact } = useBreakpoint()
+
+  function toggleTier(tier: Tier) {
+    setContactTier(account, [contact.id], contact.tier === tier ? 'other' : tier).catch(showError)
+  }
+
+  return (
+    <ListRow
+      title={contact.name}
+      subtitle={subtitle}
+      numberOfLines={2}
+      leading={!isCompact && <Avatar name={contact.name} tier={contact.tier} size={36} />}
+      actions={
+        <View style={styles.choices}>
+          {CHOICES.map((tier) => (
+            <Chip
+              key={tier}
+              role="checkbox"
+              label={TIER_LABELS[tier]}
+              accessibilityLabel={`${TIER_LABELS[tier]}: ${contact.name}`}
+              isSelected={contact.tier === tier}
+              onPress={() => toggleTier(tier)}
+            />
+          ))}
+        </View>
+      }
+    />
+  )
+}
+
+const styles = StyleSheet.create({ choices: { flexDirection: 'row', gap: spacing.sm } })

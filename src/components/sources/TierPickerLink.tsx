@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native'
+import Star from 'lucide-react-native/icons/star'
+
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+
+export function TierPickerLink() {
+  const navigation = useNavigation()
+  return (
+    <ListRow
+      title="Pick your key people"
+      subtitle="Choose who you reach weekly and monthly"
+      leading={<IconTile icon={Star} color="accentText" />}
+      hasChevron
+      onPress={() => navigation.navigate('TierPicker')}
+    />
+  )
+}

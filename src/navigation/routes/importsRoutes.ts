@@ -1,0 +1,33 @@
+import type { RouteDefinitions } from '@/navigation/routeDefinition'
+import { ConnectAccountScreen } from '@/screens/ConnectAccountScreen'
+import { ImportFileScreen } from '@/screens/ImportFileScreen'
+import { ImportPhoneScreen } from '@/screens/ImportPhoneScreen'
+import { ImportResultScreen } from '@/screens/ImportResultScreen'
+import { OnboardingScreen } from '@/screens/OnboardingScreen'
+import { SourcesScreen } from '@/screens/SourcesScreen'
+import { TierPickerScreen } from '@/screens/TierPickerScreen'
+import type { AccountKind, FileOrigin } from '@/types/sources'
+
+export type ImportsParamList = {
+  Onboarding: undefined
+  Sources: undefined
+  ImportFile: { origin: FileOrigin }
+  ImportPhone: undefined
+  ConnectAccount: { kind: AccountKind }
+  ImportResult: { importId: string }
+  TierPicker: undefined
+}
+
+export const importsRoutes: RouteDefinitions<ImportsParamList> = {
+  Onboarding: { component: OnboardingScreen, path: 'welcome', title: 'Welcome' },
+  Sources: { component: SourcesScreen, path: 'sources', title: 'Sources' },
+  ImportFile: { component: ImportFileScreen, path: 'sources/file/:origin', title: 'Import a file' },
+  ImportPhone: { component: ImportPhoneScreen, path: 'sources/phone', title: 'Phone contacts' },
+  ConnectAccount: {
+    component: ConnectAccountScreen,
+    path: 'sources/account/:kind',
+    title: 'Connect an account',
+  },
+  ImportResult: { component: ImportResultScreen, path: 'imports/:importId', title: 'Import' },
+  TierPicker: { component: TierPickerScreen, path: 'key-people', title: 'Pick your key people' },
+}

@@ -1,0 +1,6 @@
+import { ImportResultStep } from '@/components/imports/ImportResultStep'
+import type { RootScreenProps } from '@/navigation/types'
+
+export function ImportResultScreen({ route }: RootScreenProps<'ImportResult'>) {
+  return <ImportResultStep importId={route.params.importId} />
+}

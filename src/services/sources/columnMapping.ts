@@ -1,0 +1,31 @@
+import type { ColumnPreview, ContactField, MappedColumn } from '@/types/generated'
+
+const MULTI_COLUMN_FIELDS: ContactField[] = ['email', 'phone', 'website', 'tags']
+const IDENTIFYING_FIELDS: ContactField[] = ['name', 'firstName', 'lastName', 'email']
+
+/** Maps a column to `field`. A single-valued field is removed from its previous column. */
+export function assignField(
+  columns: ColumnPreview[],
+  columnIndex: number,
+  field: ContactField | null,
+): ColumnPreview[] {
+  const isExclusive = field !== null && !MULTI_COLUMN_FIELDS.includes(field)
+  return columns.map((column) => {
+    if (column.index === columnIndex) return { ...column, field }
+    return isExclusive && column.field === field ? { ...column, field: null } : column
+  })
+}
+
+export function toColumnMapping(columns: ColumnPreview[]): MappedColumn[] {
+  return columns.flatMap(({ index, field }) => (field ? { index, field } : []))
+}
+
+export function hasIdentifyingColumn(columns: ColumnPreview[]): boolean {
+  return columns.some(({ field }) => field !== null && IDENTIFYING_FIELDS.includes(field))
+}
+
+/** Returns a mapped date column whose values read as both day-first and month-first. */
+export function findAmbiguousDateColumn(columns: ColumnPreview[]): ColumnPreview | undefined {
+  const dateFields: (ContactField | null)[] = ['birthday', 'connectedOn', 'lastContacted']
+  return columns.find((column) => column.isDateOrderAmbiguous && dateFields.includes(column.field))
+}

@@ -1,0 +1,16 @@
+import type { SourceKind } from '@/types/contacts'
+import type { ImportRequestWritable } from '@/types/generated'
+import type { RecordOf } from '@/types/records'
+
+export type SourceConnection = RecordOf<'sourceConnections'>
+
+/** The sources that the server reads from an account and refreshes. */
+export type AccountKind = Extract<SourceKind, 'mail' | 'addressbook'>
+
+/** The sources that take a file. */
+export type FileKind = Extract<SourceKind, 'network' | 'crm_csv' | 'addressbook'>
+
+/** The origin of an exported file, which selects the instructions and the source kind. */
+export type FileOrigin = 'linkedin' | 'crm' | 'vcard' | 'google' | 'outlook'
+
+export type ImportContent = Omit<ImportRequestWritable, 'tier'>
