@@ -29,6 +29,9 @@ module.exports = ({ projectRoot }) => {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,

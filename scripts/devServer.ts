@@ -20,7 +20,7 @@ export function spawnDevServer(port: number, extraArguments: string[] = []): Chi
   })
 }
 
-function isListening(port: number): Promise<boolean> {
+export function isListening(port: number): Promise<boolean> {
   return new Promise((resolve) => {
     const socket = connect(port, '127.0.0.1')
     socket.on('error', () => resolve(false))

@@ -2,7 +2,7 @@
 import { type ChildProcess, spawn } from 'node:child_process'
 import path from 'node:path'
 
-import { spawnDevServer, waitUntilListening } from './devServer'
+import { isListening, spawnDevServer, waitUntilListening } from './devServer'
 
 const DEV_API_PORT = 8000
 
@@ -21,6 +21,10 @@ function supervise(child: ChildProcess): ChildProcess {
 }
 
 async function startDev(): Promise<void> {
+  if (await isListening(DEV_API_PORT)) {
+    console.error(`Port ${DEV_API_PORT}, which the dev API needs, is already in use.`)
+    process.exit(1)
+  }
   process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren)
   const server = supervise(spawnDevServer(DEV_API_PORT, process.argv.slice(2)))
   // Expo starts second, so that it cannot bury the message of a server that fails to start.

@@ -5,14 +5,15 @@ import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
 import { ErrorState } from '@/components/shared/ErrorState'
 import { Screen } from '@/components/shared/Screen'
+import { Section } from '@/components/shared/Section'
 import { SplitView } from '@/components/shared/SplitView'
 import { TabHeader } from '@/components/shared/TabHeader'
 import { FinishedCard } from '@/components/today/FinishedCard'
 import { FollowUpStrip } from '@/components/today/FollowUpStrip'
 import { HandledEntries } from '@/components/today/HandledEntries'
 import { NoShortlist } from '@/components/today/NoShortlist'
-import { OpenCards } from '@/components/today/OpenCards'
 import { ShortcutHints } from '@/components/today/ShortcutHints'
+import { ShortlistCard } from '@/components/today/ShortlistCard'
 import { ShortlistSheets } from '@/components/today/ShortlistSheets'
 import { TodayHeading } from '@/components/today/TodayHeading'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
@@ -43,20 +44,25 @@ export function TodayScreen() {
   const openContact = (contactId: string) => navigation.navigate('ContactDetail', { contactId })
   useShortlistShortcuts({ openEntries, expandedEntry, onExpand: expandEntry, actions })
 
-  function renderCards() {
+  function renderCards(cardEntries: ShortlistEntry[]) {
+    return cardEntries.map((entry) => (
+      <ShortlistCard
+        key={entry.item.id}
+        entry={entry}
+        isExpanded={entry === expandedEntry}
+        actions={actions}
+        onExpand={() => expandEntry(entry)}
+        onOpenContact={() => openContact(entry.contact.id)}
+      />
+    ))
+  }
+
+  function renderLead() {
     if (shortlist.isPending) return <TodaySkeleton />
     if (shortlist.isError) return <ErrorState error={shortlist.error} onRetry={shortlist.refetch} />
     if (entries.length === 0) return <NoShortlist refresh={refresh} />
     if (!expandedEntry) return <FinishedCard date={date} doneCount={doneEntries.length} />
-    return (
-      <OpenCards
-        entries={openEntries}
-        expandedEntry={expandedEntry}
-        actions={actions}
-        onExpand={expandEntry}
-        onOpenContact={openContact}
-      />
-    )
+    return renderCards(openEntries.slice(0, 1))
   }
 
   return (
@@ -68,8 +74,11 @@ export function TodayScreen() {
             openCount={openEntries.length}
             doneCount={doneEntries.length}
           />
-          {renderCards()}
+          {renderLead()}
           <FollowUpStrip onOpenContact={openContact} />
+          {openEntries.length > 1 && (
+            <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
+          )}
           {entries.length > 0 && <ReminderPrompt />}
           <HandledEntries
             doneEntries={doneEntries}

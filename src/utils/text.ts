@@ -1,6 +1,11 @@
+/** "2,500". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-US')
+}
+
 /** "1 day", "1,284 people". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`
 }
 
 /** The first letters of the first and last word, ignoring credentials after a comma. */

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { SearchDialog } from '@/components/navigation/SearchDialog'
 import { Sidebar } from '@/components/navigation/Sidebar'
+import { SignalAlerts } from '@/components/signals/SignalAlerts'
 import { useWatchPurchases } from '@/hooks/useBillingService'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts'
@@ -45,6 +46,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
       <View role="main" style={styles.content}>
         {children}
       </View>
+      <SignalAlerts />
       <SearchDialog isVisible={isSearchVisible} onClose={() => setIsSearchVisible(false)} />
     </View>
   )

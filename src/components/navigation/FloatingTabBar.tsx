@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { StyleSheet, View } from 'react-native'
 
+import { BottomFade } from '@/components/navigation/BottomFade'
 import { AppText } from '@/components/shared/AppText'
 import { Icon } from '@/components/shared/Icon'
 import { Touchable } from '@/components/shared/Touchable'
@@ -20,40 +21,43 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   if (isDesktop) return null
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom, backgroundColor: colors.tabBar }]}>
-      {TABS.map(({ name, icon }, index) => {
-        const isSelected = index === state.index
-        const color = isSelected ? 'onPrimary' : 'onTabBar'
-        const badgeCount = name === 'Signals' ? unreadSignalCount : 0
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
-            aria-selected={isSelected}
-            onPress={() => {
-              // Lets the tab's list scroll to the top when its tab is pressed again.
-              const target = state.routes[index]?.key
-              navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
-              if (!isSelected) navigation.navigate(name)
-            }}
-            style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
-          >
-            <Icon icon={icon} color={color} />
-            <AppText color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
-              {name}
-            </AppText>
-            {badgeCount > 0 && !isSelected && (
-              <View style={[styles.badge, { backgroundColor: colors.primary }]}>
-                <AppText color="onPrimary" allowFontScaling={false} style={styles.badgeText}>
-                  {formatBadgeCount(badgeCount)}
-                </AppText>
-              </View>
-            )}
-          </Touchable>
-        )
-      })}
-    </View>
+    <>
+      <BottomFade height={bottom + layout.tabBarHeight} />
+      <View role="tablist" style={[styles.bar, { bottom, backgroundColor: colors.tabBar }]}>
+        {TABS.map(({ name, icon }, index) => {
+          const isSelected = index === state.index
+          const color = isSelected ? 'onPrimary' : 'onTabBar'
+          const badgeCount = name === 'Signals' ? unreadSignalCount : 0
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-label={badgeCount > 0 ? `${name}, ${badgeCount} unread` : name}
+              aria-selected={isSelected}
+              onPress={() => {
+                // Lets the tab's list scroll to the top when its tab is pressed again.
+                const target = state.routes[index]?.key
+                navigation.emit({ type: 'tabPress', target, canPreventDefault: true })
+                if (!isSelected) navigation.navigate(name)
+              }}
+              style={[styles.tab, isSelected && { backgroundColor: colors.primary }]}
+            >
+              <Icon icon={icon} color={color} />
+              <AppText color={color} maxFontSizeMultiplier={1.2} style={styles.label}>
+                {name}
+              </AppText>
+              {badgeCount > 0 && !isSelected && (
+                <View style={[styles.badge, { backgroundColor: colors.primary }]}>
+                  <AppText color="onPrimary" allowFontScaling={false} style={styles.badgeText}>
+                    {formatBadgeCount(badgeCount)}
+                  </AppText>
+                </View>
+              )}
+            </Touchable>
+          )
+        })}
+      </View>
+    </>
   )
 }
 

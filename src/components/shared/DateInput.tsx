@@ -18,6 +18,8 @@ export function DateInput({ label, value, onChange, minimumDate, maximumDate }: 
 
   function toggleCalendar() {
     Keyboard.dismiss()
+    // The iOS calendar opens with today selected, and reports no tap on the selected day.
+    if (Platform.OS === 'ios' && value === null) onChange(today)
     setIsOpen(!isOpen)
   }
 

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
 import { Card } from '@/components/shared/Card'
-import { Notice } from '@/components/shared/Notice'
 import { Pill } from '@/components/shared/Pill'
 import { Touchable } from '@/components/shared/Touchable'
-import TrendingUp from 'lucide-react-native/icons/trending-up'
+import { SignalBanner } from '@/components/signals/SignalBanner'
 import { spacing, tierColors } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
@@ -37,7 +36,7 @@ export function CompactCard({ entry, today, onExpand }: CompactCardProps) {
           </View>
           {!isCompact && duePill}
         </View>
-        {signal && <Notice icon={TrendingUp} color="signal" text={signal.summary} />}
+        {signal && <SignalBanner signal={signal} numberOfLines={1} />}
         {lastNote ? (
           <AppText variant="secondary" numberOfLines={1}>
             {lastNote}

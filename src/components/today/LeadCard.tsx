@@ -12,8 +12,9 @@ import { Card } from '@/components/shared/Card'
 import { Notice } from '@/components/shared/Notice'
 import { Pill } from '@/components/shared/Pill'
 import { Touchable } from '@/components/shared/Touchable'
-import TrendingUp from 'lucide-react-native/icons/trending-up'
+import { SignalBanner } from '@/components/signals/SignalBanner'
 import { radii, spacing, tierColors } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import type { ShortlistActions } from '@/hooks/useShortlistActions'
 import { useTheme } from '@/hooks/useTheme'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
@@ -28,10 +29,17 @@ type LeadCardProps = {
   onOpenContact: () => void
 }
 
+const SECONDARY_ACTIONS = [
+  { label: 'Mark contacted', icon: Check, action: 'openLogSheet' },
+  { label: 'Snooze', icon: Clock, action: 'openSnoozeSheet' },
+  { label: 'Skip', icon: X, action: 'skipEntry' },
+] as const
+
 /** The expanded card of the shortlist, with everything needed to act on the contact. */
 export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps) {
   const { contact, signal, lastNote } = entry
   const { colors } = useTheme()
+  const { isCompact } = useBreakpoint()
   const tierColor = tierColors[contact.tier]
   const role = joinPresent([contact.title, contact.company], ', ')
 
@@ -61,31 +69,20 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
           ) : null}
         </View>
       </Touchable>
-      {signal && <Notice icon={TrendingUp} color="signal" text={signal.summary} />}
+      {signal && <SignalBanner signal={signal} />}
       {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
       <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
       <ButtonRow>
-        <Button
-          label="Mark contacted"
-          variant="secondary"
-          icon={Check}
-          style={styles.action}
-          onPress={() => actions.openLogSheet(entry)}
-        />
-        <Button
-          label="Snooze"
-          variant="secondary"
-          icon={Clock}
-          style={styles.action}
-          onPress={() => actions.openSnoozeSheet(entry)}
-        />
-        <Button
-          label="Skip"
-          variant="secondary"
-          icon={X}
-          style={styles.action}
-          onPress={() => actions.skipEntry(entry)}
-        />
+        {SECONDARY_ACTIONS.map(({ label, icon, action }) => (
+          <Button
+            key={label}
+            label={label}
+            variant="secondary"
+            icon={isCompact ? undefined : icon}
+            style={styles.action}
+            onPress={() => actions[action](entry)}
+          />
+        ))}
       </ButtonRow>
     </Card>
   )

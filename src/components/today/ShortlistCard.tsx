@@ -1,0 +1,31 @@
+import { CompactCard } from '@/components/today/CompactCard'
+import { LeadCard } from '@/components/today/LeadCard'
+import { SwipeableCard } from '@/components/today/SwipeableCard'
+import type { ShortlistActions } from '@/hooks/useShortlistActions'
+import { useToday } from '@/hooks/useToday'
+import type { ShortlistEntry } from '@/services/today/readShortlist'
+
+type ShortlistCardProps = {
+  entry: ShortlistEntry
+  isExpanded: boolean
+  actions: ShortlistActions
+  onExpand: () => void
+  onOpenContact: () => void
+}
+
+export function ShortlistCard(props: ShortlistCardProps) {
+  const { entry, isExpanded, actions, onExpand, onOpenContact } = props
+  const today = useToday()
+  return (
+    <SwipeableCard
+      onMarkContacted={() => actions.openLogSheet(entry)}
+      onSnooze={() => actions.openSnoozeSheet(entry)}
+    >
+      {isExpanded ? (
+        <LeadCard entry={entry} today={today} actions={actions} onOpenContact={onOpenContact} />
+      ) : (
+        <CompactCard entry={entry} today={today} onExpand={onExpand} />
+      )}
+    </SwipeableCard>
+  )
+}

@@ -1,0 +1,92 @@
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import { renderSignedOutApp } from '@test/renderApp'
+import { buildShortlistRecords, serveShortlist } from '@test/today/renderToday'
+import { fireEvent, screen } from '@testing-library/react-native'
+
+import { getErrorMessage } from '@/utils/getErrorMessage'
+
+async function submitEmail(email: string) {
+  fireEvent.press(await screen.findByRole('button', { name: 'Sign in' }))
+  fireEvent.changeText(screen.getByLabelText('Email'), email)
+  fireEvent.press(screen.getByRole('button', { name: 'Send code' }))
+}
+
+async function signIn(code = '123456') {
+  await submitEmail('sam@example.com')
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), code)
+}
+
+it('opens Today for an account that has contacts', async () => {
+  await renderSignedOutApp({ records: buildShortlistRecords([{}]), setUpServer: serveShortlist })
+
+  await signIn()
+
+  expect(await screen.findByText('1 person to go')).toBeOnTheScreen()
+})
+
+it('opens Onboarding for an account without contacts', async () => {
+  await renderSignedOutApp()
+
+  await signIn()
+
+  expect(await screen.findByText('Bring in the people you already know')).toBeOnTheScreen()
+})
+
+it("sends a pasted code's digits with the device's time zone and phone region", async () => {
+  const { server } = await renderSignedOutApp({
+    records: buildShortlistRecords([{}]),
+    setUpServer: serveShortlist,
+  })
+
+  await signIn('123 456')
+
+  await screen.findByText('1 person to go')
+  expect(server.getRequests('POST /auth/session').map(({ body }) => body)).toEqual([
+    { email: 'sam@example.com', code: '123456', timezone: 'Europe/London', phoneRegion: 'GB' },
+  ])
+})
+
+it('rejects a malformed email address without a request', async () => {
+  const { server } = await renderSignedOutApp()
+
+  await submitEmail('sam@example')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Enter an email address, like jo@example.com',
+  )
+  expect(server.getRequests('POST /auth/codes')).toEqual([])
+})
+
+it('keeps the address and shows the cause when the server is unreachable', async () => {
+  const { server } = await renderSignedOutApp()
+  server.isReachable = false
+
+  await submitEmail('sam@example.com')
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/connection/)
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com')
+})
+
+it('shows a wrong code beside the field', async () => {
+  await renderSignedOutApp({
+    setUpServer: (server) =>
+      server.on('POST /auth/session', () => buildErrorResponse(400, 'invalid_code')),
+  })
+
+  await signIn()
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(getErrorMessage('invalid_code'))
+})
+
+it('requests another code for the same address', async () => {
+  const { server } = await renderSignedOutApp()
+  await submitEmail(' sam@example.com ')
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }))
+
+  await screen.findByText('A new code is on its way.')
+  expect(server.getRequests('POST /auth/codes').map(({ body }) => body.email)).toEqual([
+    'sam@example.com',
+    'sam@example.com',
+  ])
+})

@@ -1,0 +1,158 @@
+import { buildShortlistRecords, getCardTexts, renderToday } from '@test/today/renderToday'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { readRecord } from '@/services/sync/recordRows'
+
+const buildRecords = () =>
+  buildShortlistRecords([{ name: 'Maya Okafor', tier: 'warm' }, { name: 'Ben Carter' }])
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }))
+}
+
+async function markContacted() {
+  await pressButton('Mark contacted')
+  await pressButton('Save touch')
+  await screen.findByText(/^Contacted · /)
+}
+
+function swipeFirstCard(direction: 'left' | 'right') {
+  fireEvent(screen.getAllByTestId('shortlist-card')[0]!, 'swipeableWillOpen', direction)
+}
+
+describe('Mark contacted', () => {
+  it('logs a touch, moves the due date 30 days on and ticks the card (acceptance check 4)', async () => {
+    const { account } = await renderToday({ records: buildRecords(), isOffline: true })
+
+    await markContacted()
+
+    expect(screen.getByText('Contacted · next on 11 Feb')).toBeOnTheScreen()
+    expect(screen.getByText('1 of 2 done')).toBeOnTheScreen()
+    expect(await readRecord(account.database, 'contacts', 'contact-1')).toMatchObject({
+      lastTouchAt: '2027-01-12T15:00:00.000Z',
+      nextDueAt: '2027-02-11',
+    })
+  })
+
+  it('sends a touch logged offline after reconnecting', async () => {
+    const { account, server } = await renderToday({ records: buildRecords(), isOffline: true })
+    await markContacted()
+
+    server.isReachable = true
+    await act(() => account.sync.synchronize())
+
+    expect(server.getRecords('touches')).toMatchObject([
+      { contactId: 'contact-1', channel: 'email' },
+    ])
+  })
+
+  it('plays haptic feedback', async () => {
+    const { services } = await renderToday({ records: buildRecords() })
+
+    await markContacted()
+
+    expect(services.playSuccessHaptic).toHaveBeenCalledTimes(1)
+  })
+
+  it('reopens the card on Undo', async () => {
+    await renderToday({ records: buildRecords(), isOffline: true })
+    await markContacted()
+
+    await pressButton('Undo')
+
+    expect(await screen.findByText('0 of 2 done')).toBeOnTheScreen()
+  })
+
+  it('finishes the list with its last card', async () => {
+    await renderToday({ records: buildShortlistRecords([{}]) })
+
+    await markContacted()
+
+    expect(
+      screen.getByText('You reached 1 person. Your next list comes tomorrow at 8 am.'),
+    ).toBeOnTheScreen()
+  })
+
+  it('opens on a swipe to the right', async () => {
+    await renderToday({ records: buildRecords() })
+    await screen.findByText('Maya Okafor')
+
+    swipeFirstCard('right')
+
+    expect(await screen.findByRole('button', { name: 'Save touch' })).toBeOnTheScreen()
+  })
+})
+
+describe('Snooze', () => {
+  it.each([
+    [1, 0, '2027-01-13'],
+    [3, 1, '2027-01-15'],
+    [7, 2, '2027-01-19'],
+  ])('edits only the item when snoozing for %i days', async (dayCount, index, snoozedUntil) => {
+    const { server } = await renderToday({ records: buildRecords() })
+    await pressButton('Snooze')
+
+    fireEvent(screen.getByTestId('picker-Snooze for'), 'valueChange', dayCount, index)
+    await pressButton(/^Snooze until/)
+
+    await waitFor(() =>
+      expect(server.receivedEdits).toMatchObject([
+        { collection: 'shortlistItems', record: { id: 'item-1', state: 'snoozed', snoozedUntil } },
+      ]),
+    )
+  })
+
+  it('puts a snoozed contact back on the list', async () => {
+    await renderToday({ records: buildRecords() })
+    await pressButton('Snooze')
+    await pressButton(/^Snooze until/)
+
+    await pressButton('Put Maya Okafor back on the list')
+
+    expect(await screen.findByText('2 people to go')).toBeOnTheScreen()
+  })
+
+  it('opens on a swipe to the left', async () => {
+    await renderToday({ records: buildRecords() })
+    await screen.findByText('Maya Okafor')
+
+    swipeFirstCard('left')
+
+    expect(await screen.findByText('Snooze Maya')).toBeOnTheScreen()
+  })
+})
+
+describe('Skip', () => {
+  it('removes the card', async () => {
+    await renderToday({ records: buildRecords() })
+
+    await pressButton('Skip')
+
+    await screen.findByText('1 person to go')
+    expect(screen.queryByText('Maya Okafor')).toBeNull()
+  })
+
+  it('restores the card to its rank on Undo', async () => {
+    await renderToday({ records: buildRecords() })
+    await pressButton('Skip')
+    await screen.findByText('1 person to go')
+
+    await pressButton('Undo')
+
+    await screen.findByText('2 people to go')
+    expect(getCardTexts(/Okafor|Carter/)).toEqual(['Maya Okafor', 'Ben Carter'])
+  })
+
+  it('expands the card after the skipped one', async () => {
+    const { getCurrentRoute } = await renderToday({
+      records: buildShortlistRecords([{}, { name: 'Ben Carter' }, {}]),
+    })
+    fireEvent.press(await screen.findByText('Ben Carter'))
+    await pressButton('Skip')
+    await screen.findByText('2 people to go')
+
+    await pressButton('Draft a message')
+
+    expect(getCurrentRoute()?.params).toMatchObject({ contactId: 'contact-3' })
+  })
+})
