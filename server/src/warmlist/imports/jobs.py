@@ -1,4 +1,89 @@
-from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
+from datetime import timedelta
+from uuid import UUID
 
-TASKS: list[TaskDefinition] = []
-SCHEDULED_JOBS: list[ScheduledJob] = []
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlalchemy import Text, cast
+from sqlmodel import col, delete, exists, select
+
+from warmlist.accounts.models import User
+from warmlist.context import AppContext
+from warmlist.core.clock import get_current_time, get_local_date
+from warmlist.imports.errors import ImportInputError
+from warmlist.imports.inputs import open_input, require_contacts
+from warmlist.imports.models import Import
+from warmlist.imports.rows import ParsedImport
+from warmlist.imports.runner import run_import
+from warmlist.imports.service import IMPORT_TASK, fail_import, load_request
+from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
+from warmlist.jobs.models import Task
+from warmlist.sync.writes import begin_write
+
+IMPORT_TIMEOUT_SECONDS = 900
+REFRESH_RETENTION = timedelta(days=1)
+
+
+def run_import_task(context: AppContext, task: Task) -> None:
+    import_id = UUID(task.payload["import_id"])
+    try:
+        parsed_import = _parse_stored_request(context, import_id)
+    except ImportInputError as error:
+        _record_failure(context, task.user_id, import_id, error.code)
+        return
+    if parsed_import is not None:
+        run_import(context, import_id, parsed_import)
+
+
+def fail_import_task(context: AppContext, task: Task) -> None:
+    _record_failure(context, task.user_id, UUID(task.payload["import_id"]), "import_failed")
+
+
+def sweep_imports(context: AppContext) -> None:
+    """Fail the running imports that no task will continue, and delete old refresh records."""
+    has_task = exists().where(
+        col(Task.user_id) == Import.user_id,
+        col(Task.payload)["import_id"].astext == cast(Import.id, Text),
+    )
+    with context.open_session() as session:
+        abandoned_imports = session.exec(
+            select(Import.user_id, Import.id)
+            .join(User)
+            .where(Import.status == "importing", ~has_task, col(User.deleted_at).is_(None))
+        ).all()
+        session.exec(
+            delete(Import).where(
+                col(Import.is_refresh),
+                col(Import.status) != "importing",
+                col(Import.progressed_at) < get_current_time() - REFRESH_RETENTION,
+            )
+        )
+    for user_id, import_id in abandoned_imports:
+        _record_failure(context, user_id, import_id, "import_interrupted")
+
+
+def _parse_stored_request(context: AppContext, import_id: UUID) -> ParsedImport | None:
+    with context.open_session() as session:
+        request = load_request(session, import_id)
+        if request is None:
+            return None
+        stored_import = session.get_one(Import, import_id)
+        user = session.get_one(User, stored_import.user_id)
+    today = get_local_date(get_current_time(), user.timezone)
+    parsed_import = open_input(stored_import.kind, request, user.phone_region, today).parse()
+    require_contacts(parsed_import)
+    return parsed_import
+
+
+def _record_failure(context: AppContext, user_id: UUID, import_id: UUID, error_code: str) -> None:
+    with context.open_session() as session:
+        fail_import(begin_write(session, user_id), import_id, error_code)
+
+
+TASKS = [
+    TaskDefinition(
+        IMPORT_TASK,
+        run_import_task,
+        timeout_seconds=IMPORT_TIMEOUT_SECONDS,
+        on_failure=fail_import_task,
+    )
+]
+SCHEDULED_JOBS = [ScheduledJob("import-sweep", sweep_imports, IntervalTrigger(minutes=1))]

@@ -62,6 +62,18 @@ class ContactIndex:
         contacts = map(self._follow_merges, filter(None, self._find_ids(row)))
         return list({contact.id: contact for contact in contacts}.values())
 
+    def find_phone_matches(self, contact: KnownContact) -> list[KnownContact]:
+        """Return the other contacts that any of its phones matches under any of its names."""
+        phones = tuple(filter(None, (contact.phone, *contact.alternate_phones)))
+        names = (contact.name, *contact.alternate_names) if phones else ()
+        return [
+            match
+            for name in names
+            if not is_placeholder_name(name)
+            for match in self.find_matches(ImportRow(name, external_id="", phones=phones))
+            if match.id != contact.id
+        ]
+
     def _find_ids(self, row: ImportRow) -> Iterator[UUID | None]:
         yield self._ids_by_external_id.get(row.external_id)
         # Warmlist's exports carry each contact's id.

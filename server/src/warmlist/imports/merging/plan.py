@@ -57,6 +57,7 @@ def _join_contact(
     )
     if not merge_row(contact, row, index.source):
         return
+    other_matches += index.find_phone_matches(contact)
     index.add_contact(contact)
     if contact.id not in plan.created:
         plan.updated[contact.id] = contact

@@ -8,13 +8,21 @@ from warmlist.imports.parsing.columns import build_header_key
 
 LIST_SEPARATOR = ":::"
 
+# The lowest rank gives the primary email or phone. Equal ranks keep the order of the columns.
+_STARRED_RANK = 0
+_DEFAULT_RANK = 2
+_RANK_BY_HEADER_WORD = {
+    **dict.fromkeys(("primary", "preferred"), 1),
+    **dict.fromkeys(("secondary", "alternat", "additional", "company"), 3),
+}
+
 _FORMULA_ERRORS = frozenset({"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"})
 _TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'\d+$")
 _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 _VALUE_SEPARATOR_PATTERN = re.compile(
     rf"{LIST_SEPARATOR}|[\n|]| / | or |[;,](?! ?(?:ext|x\d|\d{{1,5}}(?:\D|$)(?!\W*\d)))"
 )
-_FLOAT_PATTERN = re.compile(r"(\d{7,})[.,]0+|\d[.,]\d+[eE]\+?\d+|\d{1,3}(?:,\d{3}){2,}")
+_FLOAT_PATTERN = re.compile(r"(\d+)[.,]0{1,2}|\d[.,]\d+[eE]\+?\d+|\d{1,3}(?:,\d{3}){2,}")
 
 
 def read_cell(cells: Sequence[str], index: int) -> str:
@@ -61,9 +69,8 @@ def build_value_column(headers: Sequence[str], index: int) -> ValueColumn:
     label_keys = {key.removesuffix("value") + suffix for suffix in ("label", "type")}
     neighbors = [i for i in (index - 1, index + 1) if 0 <= i < len(headers)]
     label_index = next((i for i in neighbors if build_header_key(headers[i]) in label_keys), None)
-    if "primary" in key or "preferred" in key:
-        return ValueColumn(index, label_index, rank=1)
-    return ValueColumn(index, label_index, rank=3 if "company" in key else 2)
+    rank = next((rank for word, rank in _RANK_BY_HEADER_WORD.items() if word in key), _DEFAULT_RANK)
+    return ValueColumn(index, label_index, rank)
 
 
 def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> list[str]:
@@ -76,7 +83,7 @@ def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> 
         label = "" if column.label_index is None else read_cell(cells, column.label_index)
         if "fax" in label.lower():
             continue
-        rank = 0 if label.startswith("*") else column.rank
+        rank = _STARRED_RANK if label.startswith("*") else column.rank
         ranked_values.extend((rank, value) for value in _split_values(restore_digits(text)))
     ranked_values.sort(key=lambda ranked_value: ranked_value[0])
     return [value for _, value in ranked_values]

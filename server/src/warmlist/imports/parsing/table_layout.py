@@ -1,6 +1,7 @@
 """Finds the header row and the data rows of a table."""
 
 import re
+import string
 from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
@@ -11,10 +12,12 @@ from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 MAX_HEADER_SEARCH_ROW_COUNT = 30
 
 _FOOTER_PATTERN = re.compile(
-    r"(?:grand |sub)?totals?\b|sum$|count\b:?\s*\d*$|copyright\b|©|confidential\b|end of\b|#|"
+    r"(?:(?:grand |sub)?totals?|sum|count)[\W\d]*(?:(?:rows|records|contacts)[\W\d]*)?$|"
+    r"copyright\b|©|confidential\b|end of\b|# |"
     r"(?:generated|exported|printed|created)\b|(?:notes?|source):|page \d|\(?\d+ (?:rows|records)",
     re.IGNORECASE,
 )
+_CONTENT_PATTERN = re.compile(rf"[^\s{re.escape(string.punctuation)}]")
 _EMAIL_OR_PHONE_PATTERN = re.compile(r"\w@\w|\d{3}[ .)-]*\d{4}")
 
 
@@ -32,9 +35,7 @@ class TableLayout:
 
 def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
     """Split `rows` into header and data, leaving out titles, empty rows and footers."""
-    filled_rows = [
-        DataRow(index + 1, row) for index, row in enumerate(rows) if "".join(row).strip()
-    ]
+    filled_rows = [DataRow(index + 1, row) for index, row in enumerate(rows) if _has_content(row)]
     if not filled_rows:
         raise ImportInputError("empty_file", "rows contains no text")
     if filled_rows[0].cells[0].strip().upper().startswith("BEGIN:VCARD"):
@@ -49,6 +50,11 @@ def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
         layout = TableLayout(header.row_number - 1, header.cells, data_rows)
     require_row_count_within_limit(len(layout.data_rows))
     return layout
+
+
+def _has_content(cells: Sequence[str]) -> bool:
+    """Return False for an empty row and for a rule of dashes or other punctuation."""
+    return _CONTENT_PATTERN.search("".join(cells)) is not None
 
 
 def _find_header_row(rows: Sequence[DataRow]) -> DataRow | None:

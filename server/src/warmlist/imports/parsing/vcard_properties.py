@@ -67,7 +67,7 @@ def _unfold_lines(text: str) -> Iterator[str]:
     parts: list[str] = []
     is_quoted_printable = False
     for match in _LINE_PATTERN.finditer(text):
-        line = match[1]
+        line = match[1].rstrip() if match[1].rstrip().endswith("=") else match[1]
         if is_quoted_printable and parts[-1].endswith("=") and line.upper() != "END:VCARD":
             parts[-1] = parts[-1][:-1]
             parts.append(line.lstrip() if line.lstrip().startswith("=") else line)

@@ -1,0 +1,131 @@
+import csv
+import io
+
+import pytest
+
+from tests.support.imports import (
+    build_network_rows,
+    complete_import,
+    import_crm,
+    list_contacts,
+)
+
+EXPORT_PATHS = ["/exports/contacts.csv", "/exports/contacts.vcf", "/exports/records.json"]
+COMPARED_FIELDS = (
+    *("name", "email", "phone", "company", "title", "profileUrl", "birthday", "connectedOn"),
+    *("alternateEmails", "alternatePhones", "tier", "cadenceDays", "nextDueAt"),
+)
+
+
+def export_csv_rows(account):
+    text = account.client.get("/exports/contacts.csv").content.decode("utf-8-sig")
+    return list(csv.reader(io.StringIO(text)))
+
+
+def copy_by_csv(exporting_account, importing_account):
+    complete_import(importing_account, "crm_csv", rows=export_csv_rows(exporting_account))
+
+
+def copy_by_vcard(exporting_account, importing_account):
+    text = exporting_account.client.get("/exports/contacts.vcf").text
+    complete_import(importing_account, "addressbook", vcardText=text)
+
+
+def describe_contacts(account):
+    contacts = [[contact[name] for name in COMPARED_FIELDS] for contact in list_contacts(account)]
+    tag_names = sorted(tag["name"] for tag in account.list_records("tags"))
+    return contacts, tag_names, len(account.list_records("contactTags"))
+
+
+@pytest.fixture
+def filled_account(set_time, create_account):
+    account = create_account(timezone="Pacific/Auckland")
+    import_crm(
+        account,
+        "Name,Email,Email 2,Phone,Mobile,Connected On",
+        "Ann Lee,ann@example.com,a@example.com,202-555-0101,+44 20 7946 0100,2020-03-04",
+    )
+    contact = account.create_contact(
+        '=HYPERLINK("x"); Ветлугина, \\n',
+        company="'+1 Studio; Ltd",
+        title="Директор " * 12 + "-",
+        profileUrl="https://example.com/a,b;c",
+        birthday="--02-29",
+        tier="top",
+        cadenceDays=14,
+    )
+    account.log_touch(contact["id"], days_ago=3)
+    tag = account.save("tags", name="@Clients, UK; new", color="#112233")
+    account.save("contactTags", contactId=contact["id"], tagId=tag["id"])
+    account.create_contact("Twin")
+    account.create_contact("Twin")
+    return account
+
+
+@pytest.mark.parametrize("copy_contacts", [copy_by_csv, copy_by_vcard])
+def test_export_imports_into_a_new_account_equal(filled_account, create_account, copy_contacts):
+    new_account = create_account(timezone="Pacific/Auckland")
+
+    copy_contacts(filled_account, new_account)
+
+    assert describe_contacts(new_account) == describe_contacts(filled_account)
+
+
+@pytest.mark.parametrize("copy_contacts", [copy_by_csv, copy_by_vcard])
+def test_export_imported_into_its_own_account_adds_no_record(filled_account, copy_contacts):
+    expected_contacts = describe_contacts(filled_account)
+
+    copy_contacts(filled_account, filled_account)
+
+    assert describe_contacts(filled_account) == expected_contacts
+    assert len(filled_account.list_records("touches")) == 1
+
+
+@pytest.mark.parametrize("name", ["=1+1", "+1", "-1", "@SUM(A1)"])
+def test_csv_keeps_a_formula_as_text(account, name):
+    account.create_contact(name)
+
+    assert export_csv_rows(account)[1][0] == f"'{name}"
+
+
+def test_line_break_in_a_field_starts_no_vcard_property(account):
+    account.create_contact("Ann\r\nEMAIL:bo@example.com")
+
+    assert "\r\nFN:Ann\\nEMAIL:bo@example.com\r\n" in account.client.get(EXPORT_PATHS[1]).text
+
+
+def test_vcard_lines_have_at_most_75_bytes(filled_account):
+    lines = filled_account.client.get("/exports/contacts.vcf").content.split(b"\r\n")
+
+    assert max(map(len, lines)) <= 75
+
+
+def test_export_includes_contacts_over_the_plan_limit(create_account):
+    account = create_account(plan="free")
+    complete_import(account, "network", rows=build_network_rows(60))
+
+    assert len(export_csv_rows(account)) == 61
+
+
+def test_records_export_holds_the_records_of_a_pull(filled_account):
+    records = filled_account.client.get("/exports/records.json").json()
+
+    assert records["touches"] == filled_account.list_records("touches")
+    assert len(records["contacts"]) == 4
+
+
+@pytest.mark.parametrize("path", EXPORT_PATHS)
+def test_export_leaves_out_deleted_contacts(account, path):
+    account.delete("contacts", account.create_contact("Bo Park")["id"])
+
+    assert "Bo Park" not in account.client.get(path).text
+
+
+@pytest.mark.parametrize("path", EXPORT_PATHS)
+def test_export_leaves_out_another_users_contacts(account, other_account, path):
+    account.create_contact("Ann Lee")
+    other_account.create_contact("Bo Park")
+
+    text = account.client.get(path).text
+
+    assert ("Ann Lee" in text, "Bo Park" in text) == (True, False)
