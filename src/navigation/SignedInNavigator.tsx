@@ -8,10 +8,9 @@ import { TabNavigator } from '@/navigation/TabNavigator'
 
 export function SignedInNavigator() {
   const { needsOnboarding } = useSession()
-  const hasOnboarding = stackRoutes.some(([name]) => name === 'Onboarding')
   return (
     <Stack.Navigator
-      initialRouteName={needsOnboarding && hasOnboarding ? 'Onboarding' : 'Tabs'}
+      initialRouteName={needsOnboarding ? 'Onboarding' : 'Tabs'}
       screenOptions={{ headerShown: false }}
       layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
     >

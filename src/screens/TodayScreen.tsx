@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
@@ -17,6 +18,8 @@ import { ShortlistCard } from '@/components/today/ShortlistCard'
 import { ShortlistSheets } from '@/components/today/ShortlistSheets'
 import { TodayHeading } from '@/components/today/TodayHeading'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
+import { spacing } from '@/constants/theme'
+import { useScrollToView } from '@/hooks/useScrollToView'
 import { useShortlist, useShortlistRefresh } from '@/hooks/useShortlist'
 import { useShortlistActions } from '@/hooks/useShortlistActions'
 import { useShortlistShortcuts } from '@/hooks/useShortlistShortcuts'
@@ -29,6 +32,7 @@ export function TodayScreen() {
   const shortlist = useShortlist()
   const refresh = useShortlistRefresh()
   const actions = useShortlistActions()
+  const { scrollRef, contentRef, scrollToView } = useScrollToView()
   const [selectedItem, setSelectedItem] = useState<ShortlistItem | null>(null)
 
   const { date = today, entries = [] } = shortlist.data ?? {}
@@ -51,6 +55,7 @@ export function TodayScreen() {
         entry={entry}
         isExpanded={entry === expandedEntry}
         actions={actions}
+        expandedRef={selectedItem ? scrollToView : undefined}
         onExpand={() => expandEntry(entry)}
         onOpenContact={() => openContact(entry.contact.id)}
       />
@@ -68,25 +73,27 @@ export function TodayScreen() {
   return (
     <SplitView
       list={
-        <Screen header={<TabHeader />}>
-          <TodayHeading
-            date={entries.length > 0 ? date : today}
-            openCount={openEntries.length}
-            doneCount={doneEntries.length}
-          />
-          {renderLead()}
-          <FollowUpStrip onOpenContact={openContact} />
-          {openEntries.length > 1 && (
-            <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
-          )}
-          {entries.length > 0 && <ReminderPrompt />}
-          <HandledEntries
-            doneEntries={doneEntries}
-            snoozedEntries={filterEntries('snoozed')}
-            onOpenContact={openContact}
-            onReopen={actions.reopenEntry}
-          />
-          {expandedEntry && <ShortcutHints />}
+        <Screen header={<TabHeader />} scrollRef={scrollRef}>
+          <View ref={contentRef} collapsable={false} style={styles.content}>
+            <TodayHeading
+              date={entries.length > 0 ? date : today}
+              openCount={openEntries.length}
+              doneCount={doneEntries.length}
+            />
+            {renderLead()}
+            <FollowUpStrip onOpenContact={openContact} />
+            {openEntries.length > 1 && (
+              <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
+            )}
+            {entries.length > 0 && <ReminderPrompt />}
+            <HandledEntries
+              doneEntries={doneEntries}
+              snoozedEntries={filterEntries('snoozed')}
+              onOpenContact={openContact}
+              onReopen={actions.reopenEntry}
+            />
+            {expandedEntry && <ShortcutHints />}
+          </View>
           <ShortlistSheets actions={actions} />
         </Screen>
       }
@@ -98,3 +105,7 @@ export function TodayScreen() {
     />
   )
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md },
+})

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, type Ref, useState } from 'react'
 import {
   type ScrollViewProps,
   type StyleProp,
@@ -9,6 +9,7 @@ import {
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -30,16 +31,25 @@ type ScreenProps = {
    */
   isScrollable?: boolean
   contentStyle?: StyleProp<ViewStyle>
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>
   refreshControl?: ScrollViewProps['refreshControl']
 }
 
 /** The scaffold of every screen: safe areas, gutters, scrolling and a readable width. */
-export function Screen({ children, header, footer, isScrollable = true, ...props }: ScreenProps) {
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  ...props
+}: ScreenProps) {
   const { colors } = useTheme()
   const { isDesktop } = useBreakpoint()
   const insets = useSafeAreaInsets()
   const { paddingHorizontal, paddingBottom } = useScreenPadding()
   const [footerHeight, setFooterHeight] = useState(0)
+  const footerOffset = footer ? footerHeight : 0
   const screenStyle = {
     backgroundColor: colors.background,
     paddingTop: insets.top + (isDesktop ? spacing.xl : spacing.sm),
@@ -52,7 +62,8 @@ export function Screen({ children, header, footer, isScrollable = true, ...props
       ) : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
+          ref={scrollRef}
+          bottomOffset={footerOffset + spacing.xxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={props.refreshControl}
           style={styles.fill}
@@ -66,7 +77,11 @@ export function Screen({ children, header, footer, isScrollable = true, ...props
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={footerOffset}
+          style={styles.fill}
+        >
           <View style={[styles.fill, styles.column, props.contentStyle]}>{children}</View>
         </KeyboardAvoidingView>
       )}

@@ -1,7 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react'
 import {
+  type GestureResponderEvent,
+  Platform,
   Pressable,
   type PressableProps,
+  type Role,
   type StyleProp,
   StyleSheet,
   View,
@@ -14,6 +17,20 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   children: ReactNode
   style?: StyleProp<ViewStyle>
   ref?: Ref<View>
+}
+
+const SPACE_ACTIVATED_ROLES: (Role | undefined)[] = ['checkbox', 'radio', 'switch', 'tab']
+
+/** react-native-web presses only buttons with the space bar; WAI-ARIA expects these roles too. */
+function getSpaceKeyProps({ role, onPress }: Pick<PressableProps, 'role' | 'onPress'>) {
+  if (Platform.OS !== 'web' || !SPACE_ACTIVATED_ROLES.includes(role)) return {}
+  return {
+    onKeyDown: (event: GestureResponderEvent & { key: string }) => {
+      if (event.key !== ' ') return
+      event.preventDefault()
+      onPress?.(event)
+    },
+  }
 }
 
 /** The base of every control: a Pressable with pressed, hover, focus and disabled states. */
@@ -35,6 +52,7 @@ export function Touchable({ children, style, disabled, ...pressableProps }: Touc
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(!disabled && getSpaceKeyProps(pressableProps))}
       {...pressableProps}
     >
       {({ pressed }) => (

@@ -1,3 +1,5 @@
+import { View } from 'react-native'
+
 import { CompactCard } from '@/components/today/CompactCard'
 import { LeadCard } from '@/components/today/LeadCard'
 import { SwipeableCard } from '@/components/today/SwipeableCard'
@@ -10,11 +12,13 @@ type ShortlistCardProps = {
   isExpanded: boolean
   actions: ShortlistActions
   onExpand: () => void
+  /** A ref callback for the expanded card. */
+  expandedRef?: (view: View | null) => void
   onOpenContact: () => void
 }
 
 export function ShortlistCard(props: ShortlistCardProps) {
-  const { entry, isExpanded, actions, onExpand, onOpenContact } = props
+  const { entry, isExpanded, actions, expandedRef, onExpand, onOpenContact } = props
   const today = useToday()
   return (
     <SwipeableCard
@@ -22,7 +26,9 @@ export function ShortlistCard(props: ShortlistCardProps) {
       onSnooze={() => actions.openSnoozeSheet(entry)}
     >
       {isExpanded ? (
-        <LeadCard entry={entry} today={today} actions={actions} onOpenContact={onOpenContact} />
+        <View ref={expandedRef} collapsable={false}>
+          <LeadCard entry={entry} today={today} actions={actions} onOpenContact={onOpenContact} />
+        </View>
       ) : (
         <CompactCard entry={entry} today={today} onExpand={onExpand} />
       )}
