@@ -1,20 +1,44 @@
-from warmlist.sync.collection import Collection
-from warmlist.voice_notes import models, schemas
+from warmlist.core.errors import InvalidInputError
+from warmlist.sync.collection import Change, Collection
+from warmlist.sync.writes import WriteContext
+from warmlist.voice_notes import schemas, service
+from warmlist.voice_notes.models import Extraction, VoiceNote
+
+
+def queue_changed_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
+    if change.has_changed("transcript"):
+        service.queue_note(write, change.row)
+
+
+def validate_extraction(write: WriteContext, change: Change[Extraction]) -> None:
+    note = write.session.get_one(VoiceNote, change.row.voice_note_id)
+    if change.is_new and change.row.contact_id != note.contact_id:
+        raise InvalidInputError("contact_id must equal the contact_id of the voice note")
+
+
+def apply_acceptance(write: WriteContext, change: Change[Extraction]) -> None:
+    if change.row.accepted and change.row.deleted_at is None:
+        service.create_follow_up(write, change.row)
+
 
 VOICE_NOTES = Collection(
     name="voiceNotes",
-    model=models.VoiceNote,
+    model=VoiceNote,
     record_schema=schemas.VoiceNoteRecord,
     fields_schema=schemas.VoiceNoteFields,
+    can_create=True,
     can_delete=True,
+    after_save=queue_changed_transcript,
 )
-
 
 EXTRACTIONS = Collection(
     name="extractions",
-    model=models.Extraction,
+    model=Extraction,
     record_schema=schemas.ExtractionRecord,
     fields_schema=schemas.ExtractionFields,
     can_create=True,
     can_delete=True,
+    can_undelete=True,
+    before_save=validate_extraction,
+    after_save=apply_acceptance,
 )

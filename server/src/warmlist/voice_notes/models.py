@@ -2,19 +2,35 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import String
+from sqlalchemy import ARRAY, Index, SmallInteger, String, text
 from sqlmodel import Field
 
 from warmlist.core.models import ContactChildRow, create_pull_index
 
+# "recorded" and "uploading" exist only on the device that holds an unsent recording.
+VoiceNoteStatus = Literal["recorded", "uploading", "extracting", "done", "failed"]
+ExtractionKindName = Literal["followup", "date", "interest", "context"]
+
 
 class VoiceNote(ContactChildRow, table=True):
+    """A recorded note, or a typed one, which has a transcript and no audio."""
+
     __tablename__ = "voice_notes"
-    __table_args__ = (create_pull_index(),)
+    __table_args__ = (
+        create_pull_index(),
+        Index(
+            "ix_voice_notes_deleted_audio",
+            "id",
+            postgresql_where=text("deleted_at IS NOT NULL AND audio_path IS NOT NULL"),
+        ),
+    )
 
     recorded_at: datetime
     duration_sec: int | None = None
-    status: Literal["recorded", "uploading", "extracting", "done", "failed"] = Field(sa_type=String)
+    audio_path: str | None = None
+    audio_mime: str | None = None
+    waveform: list[int] | None = Field(default=None, sa_type=ARRAY(SmallInteger))
+    status: VoiceNoteStatus = Field(default="extracting", sa_type=String)
     transcript: str | None = None
     error_code: str | None = None
     is_reviewed: bool = False
@@ -25,7 +41,7 @@ class Extraction(ContactChildRow, table=True):
     __table_args__ = (create_pull_index(),)
 
     voice_note_id: UUID = Field(foreign_key="voice_notes.id", ondelete="CASCADE", index=True)
-    kind: Literal["followup", "date", "interest", "context"] = Field(sa_type=String)
+    kind: ExtractionKindName = Field(sa_type=String)
     text: str
     due_date: date | None = None
     accepted: bool = False

@@ -1,19 +1,43 @@
 from datetime import date, datetime
-from typing import Literal
-from uuid import UUID
+from typing import Annotated
+from uuid import UUID, uuid4
 
-from warmlist.core.schemas import CalendarDate, ShortText
+from fastapi import UploadFile
+from pydantic import Field, StringConstraints
+
+from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, PastInstant
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
+from warmlist.voice_notes.extraction.protocol import MAX_ITEM_TEXT_LENGTH
+from warmlist.voice_notes.models import ExtractionKindName, VoiceNoteStatus
+
+MAX_TRANSCRIPT_LENGTH = 4000
+
+NoteText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TRANSCRIPT_LENGTH),
+    WITHOUT_NUL,
+]
+ItemText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_ITEM_TEXT_LENGTH),
+    WITHOUT_NUL,
+]
 
 
 class VoiceNoteFields(WritableFields):
-    is_reviewed: bool
+    """Creating a record makes a typed note. A new `transcript` is extracted again."""
+
+    contact_id: UUID
+    recorded_at: PastInstant
+    transcript: NoteText
+    is_reviewed: bool = False
 
 
 class VoiceNoteRecord(ContactChildRecord):
     recorded_at: datetime
     duration_sec: int | None
-    status: Literal["recorded", "uploading", "extracting", "done", "failed"]
+    waveform: list[int] | None
+    status: VoiceNoteStatus
     transcript: str | None
     error_code: str | None
     is_reviewed: bool
@@ -22,17 +46,35 @@ class VoiceNoteRecord(ContactChildRecord):
 class ExtractionFields(WritableFields):
     voice_note_id: UUID
     contact_id: UUID
-    kind: Literal["followup", "date", "interest", "context"]
-    text: ShortText
+    kind: ExtractionKindName
+    text: ItemText
     due_date: CalendarDate | None = None
     accepted: bool = False
-    rank: int = 0
+    rank: Annotated[int, Field(ge=0, le=10_000)] = 0
 
 
 class ExtractionRecord(ContactChildRecord):
     voice_note_id: UUID
-    kind: Literal["followup", "date", "interest", "context"]
+    kind: ExtractionKindName
     text: str
     due_date: date | None
     accepted: bool
     rank: int
+
+
+class VoiceNoteDetail(VoiceNoteRecord):
+    extractions: list[ExtractionRecord]
+
+
+class VoiceNoteUpload(ApiSchema):
+    id: UUID
+    contact_id: UUID
+    recorded_at: PastInstant
+    audio: UploadFile
+
+
+class TypedNoteRequest(ApiSchema):
+    id: UUID = Field(default_factory=uuid4)
+    contact_id: UUID
+    text: NoteText
+    recorded_at: PastInstant
