@@ -1,5 +1,5 @@
-import type { NoteServices } from '@/services/device/createNoteServices'
+import { createFakeAudioService, type FakeAudioService } from './fakeAudioService'
 
-export function createFakeNoteServices(): NoteServices {
-  return {}
+export function createFakeNoteServices(): { audio: FakeAudioService } {
+  return { audio: createFakeAudioService() }
 }

@@ -124,6 +124,7 @@ export const voiceNotes = sqliteTable('voiceNotes', {
   contactId: text().notNull(),
   recordedAt: text().notNull(),
   durationSec: integer(),
+  waveform: text({ mode: 'json' }).$type<number[]>(),
   status: enumColumn<RecordOf<'voiceNotes'>['status']>(),
   transcript: text(),
   errorCode: text().$type<NonNullable<RecordOf<'voiceNotes'>['errorCode']>>(),

@@ -1,5 +1,8 @@
-export type NoteServices = Record<never, never>
+import type { AudioService } from './audio/audioService'
+import { createAudioService } from './audio/createAudioService'
+
+export type NoteServices = { audio: AudioService }
 
 export function createNoteServices(): NoteServices {
-  return {}
+  return { audio: createAudioService() }
 }

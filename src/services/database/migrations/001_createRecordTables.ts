@@ -52,7 +52,7 @@ CREATE INDEX signalsByState ON signals (dismissed, read, detectedAt);
 
 CREATE TABLE voiceNotes (${RECORD_COLUMNS},
   contactId TEXT, recordedAt TEXT, durationSec INTEGER, status TEXT, transcript TEXT,
-  errorCode TEXT, isReviewed INTEGER, searchText TEXT);
+  waveform TEXT, errorCode TEXT, isReviewed INTEGER, searchText TEXT);
 CREATE INDEX voiceNotesBySearchText ON voiceNotes (contactId, searchText)
   WHERE searchText IS NOT NULL;
 CREATE INDEX voiceNotesByContact ON voiceNotes (contactId, recordedAt);

@@ -1,0 +1,95 @@
+import Plus from 'lucide-react-native/icons/plus'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import { useState } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Button } from '@/components/shared/Button'
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { useAccount } from '@/hooks/useAccount'
+import { useOpenCount } from '@/hooks/useOpenCount'
+import { useUndoableWrite } from '@/hooks/useUndoableWrite'
+import { deleteItem } from '@/services/notes/extractions'
+import type { Extraction, VoiceNote } from '@/types/notes'
+import { formatCount } from '@/utils/text'
+
+import { ItemFormSheet } from './ItemFormSheet'
+import { ItemRow } from './ItemRow'
+
+type ItemListProps = {
+  note: VoiceNote
+  items: Extraction[]
+  uncheckedIds: readonly string[]
+  onToggle: (itemId: string) => void
+}
+
+export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps) {
+  const account = useAccount()
+  const runUndoableWrite = useUndoableWrite()
+  const [editedItem, setEditedItem] = useState<Extraction | null>(null)
+  const [isSheetVisible, setIsSheetVisible] = useState(false)
+  const sheetKey = useOpenCount(isSheetVisible)
+  const pendingItems = items.filter((item) => !item.accepted)
+  const savedItems = items.filter((item) => item.accepted)
+
+  function openSheet(item: Extraction | null) {
+    setEditedItem(item)
+    setIsSheetVisible(true)
+  }
+
+  function renderSection(label: string, sectionItems: Extraction[]) {
+    if (sectionItems.length === 0) return null
+    return (
+      <Section label={label}>
+        <RowGroup>
+          {sectionItems.map((item) => (
+            <ItemRow
+              key={item.id}
+              item={item}
+              isChecked={!uncheckedIds.includes(item.id)}
+              onToggle={() => onToggle(item.id)}
+              onEdit={() => openSheet(item)}
+              onDelete={() => runUndoableWrite(deleteItem(account, item.id), 'Item deleted')}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    )
+  }
+
+  return (
+    <>
+      {items.length === 0 && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon={ListChecks} />}
+            title="No items in this note"
+            subtitle="It stays on the timeline. If we missed something, add it or edit the text."
+          />
+        </RowGroup>
+      )}
+      {renderSection(formatCount(pendingItems.length, 'item'), pendingItems)}
+      {renderSection('Saved to the contact', savedItems)}
+      <Button
+        label="Add an item"
+        variant="text"
+        icon={Plus}
+        onPress={() => openSheet(null)}
+        style={styles.addButton}
+      />
+      <ItemFormSheet
+        key={sheetKey}
+        note={note}
+        item={editedItem}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  addButton: { alignSelf: 'flex-start' },
+})

@@ -1,0 +1,91 @@
+import Check from 'lucide-react-native/icons/check'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Trash from 'lucide-react-native/icons/trash'
+import { StyleSheet, View } from 'react-native'
+
+import { CheckMark } from '@/components/contacts/CheckMark'
+import { AppText } from '@/components/shared/AppText'
+import { Icon } from '@/components/shared/Icon'
+import { IconButton } from '@/components/shared/IconButton'
+import { Touchable } from '@/components/shared/Touchable'
+import { EXTRACTION_KINDS } from '@/constants/notes'
+import { spacing } from '@/constants/theme'
+import { useToday } from '@/hooks/useToday'
+import { isFollowUpKind } from '@/services/notes/extractions'
+import type { Extraction } from '@/types/notes'
+import { formatLongDate } from '@/utils/dates'
+
+type ItemRowProps = {
+  item: Extraction
+  isChecked: boolean
+  onToggle: () => void
+  onEdit: () => void
+  onDelete: () => void
+}
+
+export function ItemRow({ item, isChecked, onToggle, onEdit, onDelete }: ItemRowProps) {
+  const today = useToday()
+  const { label, color } = EXTRACTION_KINDS[item.kind]
+  const dateText = item.dueDate && formatLongDate(item.dueDate, today)
+  // An accepted follow-up is its own record, which is changed on the contact.
+  const isEditable = !(item.accepted && isFollowUpKind(item.kind))
+
+  const details = (
+    <View style={styles.text}>
+      <AppText variant="label" color={isChecked ? color : 'textSecondary'}>
+        {label}
+      </AppText>
+      <AppText variant="row" color={isChecked ? 'textPrimary' : 'textSecondary'}>
+        {item.text}
+      </AppText>
+      {isFollowUpKind(item.kind) && <AppText variant="secondary">{dateText ?? 'No date'}</AppText>}
+    </View>
+  )
+
+  return (
+    <View style={styles.row}>
+      {item.accepted ? (
+        <View style={styles.content}>
+          <Icon icon={Check} size={22} color="success" />
+          {details}
+        </View>
+      ) : (
+        <Touchable
+          role="checkbox"
+          aria-checked={isChecked}
+          aria-label={[`${label}: ${item.text}`, dateText].filter(Boolean).join(', ')}
+          onPress={() => onToggle()}
+          style={styles.content}
+        >
+          <CheckMark isChecked={isChecked} />
+          {details}
+        </Touchable>
+      )}
+      {isEditable && (
+        <>
+          <IconButton icon={Pencil} label={`Edit: ${item.text}`} variant="plain" onPress={onEdit} />
+          <IconButton
+            icon={Trash}
+            label={`Delete: ${item.text}`}
+            variant="plain"
+            onPress={onDelete}
+          />
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 14,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1, gap: 1 },
+})

@@ -1,0 +1,70 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Lock from 'lucide-react-native/icons/lock'
+
+import { Button } from '@/components/shared/Button'
+import { Notice } from '@/components/shared/Notice'
+import { useAccount } from '@/hooks/useAccount'
+import { usePlan } from '@/hooks/usePlan'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { deleteNote, retryNote } from '@/services/notes/voiceNotes'
+import type { VoiceNote } from '@/types/notes'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+
+/** Sending the same audio again cannot help with these. */
+const UNUSABLE_AUDIO_CODES = [
+  'no_speech',
+  'audio_empty',
+  'audio_unreadable',
+  'audio_too_short',
+  'local_file_missing',
+]
+
+type NoteFailureProps = { note: VoiceNote; errorCode: string | null; onTypeText: () => void }
+
+export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
+  const account = useAccount()
+  const navigation = useNavigation()
+  const isFree = usePlan() === 'free'
+  const { showError } = useSnackbar()
+  const retry = useMutation({
+    mutationFn: () => retryNote(account, note.id),
+    onError: (error) => showError(error),
+  })
+  const isOverQuota = errorCode === 'plan_limit_reached'
+  const isAudioUnusable = UNUSABLE_AUDIO_CODES.includes(errorCode ?? '')
+  // A note that the server has refused has no record there to hold a transcript.
+  const canType = note.transcript === null && note.status === 'failed'
+
+  function recordAgain() {
+    navigation.dispatch(StackActions.replace('RecordNote', { contactId: note.contactId }))
+    deleteNote(account, note.id).catch(showError)
+  }
+
+  function renderNotice() {
+    if (!isOverQuota) {
+      return <Notice icon={CircleAlert} color="error" text={getErrorMessage(errorCode)} />
+    }
+    const text = isFree
+      ? "You'd used the month's free voice notes. Retry next month or with Pro, or type it for free."
+      : "You're on Pro now, so we can go through this recording."
+    return <Notice icon={Lock} color="tierWarm" text={text} />
+  }
+
+  return (
+    <>
+      {renderNotice()}
+      {isAudioUnusable && <Button label="Record again" hasArrow onPress={recordAgain} />}
+      <Button
+        label="Retry"
+        size="large"
+        variant={isAudioUnusable ? 'secondary' : 'primary'}
+        hasArrow={!isAudioUnusable}
+        isLoading={retry.isPending}
+        onPress={retry.mutate}
+      />
+      {canType && <Button label="Type what you said" variant="text" onPress={onTypeText} />}
+    </>
+  )
+}

@@ -1,0 +1,163 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+
+import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
+import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
+import { Button } from '@/components/shared/Button'
+import { Card } from '@/components/shared/Card'
+import { Notice } from '@/components/shared/Notice'
+import { Screen } from '@/components/shared/Screen'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
+import { useAccount } from '@/hooks/useAccount'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { useRecorder } from '@/hooks/useRecorder'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { saveRecordedNote } from '@/services/notes/voiceNotes'
+import type { Recording } from '@/types/notes'
+import { getErrorMessage } from '@/utils/getErrorMessage'
+import { formatCount } from '@/utils/text'
+
+import { AudioPlayer } from './AudioPlayer'
+import { MicrophoneDenied } from './MicrophoneDenied'
+import { NoteExamples } from './NoteExamples'
+import { NoteHeader } from './NoteHeader'
+import { RecordButton } from './RecordButton'
+import { RecordingMeter } from './RecordingMeter'
+
+const COUNTDOWN_MS = 10_000
+const PROBLEM_TEXTS = {
+  tooShort: getErrorMessage('audio_too_short'),
+  unavailable: "Couldn't use the microphone. Another app may have it, so try again in a moment.",
+}
+
+function getRecordingCaption(durationMs: number): string {
+  const remainingMs = MAX_RECORDING_MS - durationMs
+  if (remainingMs <= COUNTDOWN_MS)
+    return `${formatCount(Math.ceil(remainingMs / 1000), 'second')} left`
+  return durationMs < TARGET_RECORDING_MS ? 'Tap to finish' : "That's plenty. Tap to finish"
+}
+
+export function NoteRecorder({ contactId }: { contactId: string }) {
+  const account = useAccount()
+  const navigation = useNavigation()
+  const { showSnackbar } = useSnackbar()
+  const save = useMutation({
+    mutationFn: (recording: Recording) => saveRecordedNote(account, contactId, recording),
+    onSuccess(voiceNoteId): void {
+      allowLeaving()
+      navigation.dispatch(StackActions.replace('NoteReview', { voiceNoteId }))
+    },
+  })
+  // Saved at once, because the system may end a backgrounded app before the user returns.
+  const { state, start, stop } = useRecorder((recording) => {
+    save.mutate(recording)
+    showSnackbar('Recording was interrupted. We kept what you said.')
+  })
+  const { allowLeaving } = useDiscardGuard(state.phase !== 'idle', {
+    title: 'Discard this recording?',
+    message: "It hasn't been saved.",
+    cancelLabel: 'Keep it',
+  })
+
+  function openTypeNote() {
+    navigation.dispatch(StackActions.replace('TypeNote', { contactId }))
+  }
+
+  if (state.phase === 'finished') {
+    const { recording } = state
+    const footer = (
+      <>
+        <Button
+          label="Record again"
+          variant="quiet"
+          icon={RotateCcw}
+          isDisabled={save.isPending}
+          onPress={start}
+        />
+        <Button
+          label="Save note"
+          hasArrow
+          isLoading={save.isPending || save.isSuccess}
+          onPress={() => save.mutate(recording)}
+        />
+      </>
+    )
+    return (
+      <Screen header={<NoteHeader contactId={contactId} />} footer={footer}>
+        <ScreenTitle
+          title={recording.durationMs < MAX_RECORDING_MS ? 'Sound good?' : "That's a minute"}
+          description="Save it and we'll pick out the follow-ups, dates and interests for you to check."
+        />
+        <Card>
+          <AudioPlayer
+            loadUri={async () => recording.uri}
+            durationSec={Math.round(recording.durationMs / 1000)}
+            waveform={recording.waveform}
+          />
+        </Card>
+        <SaveErrorNotice error={save.error} />
+      </Screen>
+    )
+  }
+
+  if (state.phase === 'recording') {
+    return (
+      <Screen
+        header={<NoteHeader contactId={contactId} />}
+        footer={
+          <RecordButton
+            isRecording
+            caption={getRecordingCaption(state.durationMs)}
+            onPress={stop}
+          />
+        }
+      >
+        <ScreenTitle title="Listening…" />
+        <RecordingMeter durationMs={state.durationMs} levels={state.levels} />
+        <NoteExamples />
+      </Screen>
+    )
+  }
+
+  if (state.problem === 'denied') {
+    return (
+      <Screen header={<NoteHeader contactId={contactId} />}>
+        <MicrophoneDenied onRetry={start} onType={openTypeNote} />
+      </Screen>
+    )
+  }
+
+  const typeButton = (
+    <Button
+      label="Type"
+      accessibilityLabel="Type a note instead"
+      variant="secondary"
+      icon={Keyboard}
+      onPress={openTypeNote}
+    />
+  )
+  return (
+    <Screen
+      header={<NoteHeader contactId={contactId} actions={typeButton} />}
+      footer={
+        <RecordButton
+          isRecording={false}
+          caption="Tap and talk for about 30 seconds"
+          onPress={start}
+        />
+      }
+    >
+      <ScreenTitle title="How did it go?" />
+      {state.problem && (
+        <Notice icon={CircleAlert} color="error" text={PROBLEM_TEXTS[state.problem]} />
+      )}
+      <RecordingMeter durationMs={0} levels={[]} />
+      <AllowanceNotice limit="voice_extractions" />
+      <NoteExamples />
+    </Screen>
+  )
+}

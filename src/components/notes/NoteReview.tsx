@@ -1,0 +1,110 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+
+import { Button } from '@/components/shared/Button'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { IconButton } from '@/components/shared/IconButton'
+import { Notice } from '@/components/shared/Notice'
+import { Screen } from '@/components/shared/Screen'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { useNoteProgress } from '@/hooks/useNoteProgress'
+import { useNoteReview } from '@/hooks/useNoteReview'
+import { useOpenCount } from '@/hooks/useOpenCount'
+import { useGoBack } from '@/hooks/useGoBack'
+import type { VoiceNote } from '@/types/notes'
+import { formatCount } from '@/utils/text'
+
+import { ItemList } from './ItemList'
+import { NoteCard } from './NoteCard'
+import { NoteFailure } from './NoteFailure'
+import { NoteHeader } from './NoteHeader'
+import { getProgressLabel } from './progressLabels'
+import { TranscriptSheet } from './TranscriptSheet'
+
+export function NoteReview({ note }: { note: VoiceNote }) {
+  const goBack = useGoBack()
+  const progress = useNoteProgress(note)
+  const review = useNoteReview(note)
+  const [isEditingText, setIsEditingText] = useState(false)
+  const sheetKey = useOpenCount(isEditingText)
+  const doneTitle = note.durationSec === null ? "Here's what we found" : "Here's what we heard"
+
+  function renderProgress() {
+    switch (progress.stage) {
+      case 'offline':
+        return (
+          <Notice
+            icon={CloudOff}
+            color="tierOther"
+            text="We'll pick out the items as soon as you're back online."
+          />
+        )
+      case 'uploading':
+      case 'extracting':
+        return <SkeletonRows rowCount={3} />
+      case 'failed':
+        return (
+          <NoteFailure
+            note={note}
+            errorCode={progress.errorCode}
+            onTypeText={() => setIsEditingText(true)}
+          />
+        )
+      case 'done': {
+        const { data: items, error, refetch } = review.itemsQuery
+        if (error) return <ErrorState error={error} onRetry={refetch} />
+        if (!items) return <SkeletonRows rowCount={3} />
+        return (
+          <ItemList
+            note={note}
+            items={items}
+            uncheckedIds={review.uncheckedIds}
+            onToggle={review.toggleItem}
+          />
+        )
+      }
+    }
+  }
+
+  function renderFooter() {
+    if (progress.stage === 'failed') return null
+    if (progress.stage !== 'done') {
+      return <Button label="Review later" variant="secondary" size="large" onPress={goBack} />
+    }
+    if (!review.canConfirm) return null
+    return (
+      <Button
+        label={
+          review.checkedCount > 0
+            ? `Save ${formatCount(review.checkedCount, 'item')}`
+            : 'Keep just the note'
+        }
+        hasArrow
+        isLoading={review.isConfirming}
+        onPress={review.confirm}
+      />
+    )
+  }
+
+  const deleteButton = (
+    <IconButton icon={Trash} label="Delete note" onPress={review.requestDeletion} />
+  )
+  return (
+    <Screen
+      header={<NoteHeader contactId={note.contactId} actions={deleteButton} />}
+      footer={renderFooter()}
+    >
+      <ScreenTitle title={progress.stage === 'done' ? doneTitle : getProgressLabel(progress)} />
+      <NoteCard note={note} onEditText={() => setIsEditingText(true)} />
+      {renderProgress()}
+      <TranscriptSheet
+        key={sheetKey}
+        note={note}
+        isVisible={isEditingText}
+        onClose={() => setIsEditingText(false)}
+      />
+    </Screen>
+  )
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import Mic from 'lucide-react-native/icons/mic'
+import NotebookPen from 'lucide-react-native/icons/notebook-pen'
+
+import { AppText } from '@/components/shared/AppText'
+import { IconTile } from '@/components/shared/IconTile'
+import { ListRow } from '@/components/shared/ListRow'
+import type { ColorName } from '@/constants/theme'
+import { useAccount } from '@/hooks/useAccount'
+import { type NoteProgress, useNoteProgress } from '@/hooks/useNoteProgress'
+import { usePlayback } from '@/hooks/usePlayback'
+import { useTimezone, useToday } from '@/hooks/useToday'
+import { loadAudioUri } from '@/services/notes/voiceNotes'
+import type { VoiceNote } from '@/types/notes'
+import { formatRelativeDate, toCalendarDate } from '@/utils/dates'
+import { joinPresent } from '@/utils/text'
+import { formatDuration } from '@/utils/waveform'
+
+import { PlayButton } from './PlayButton'
+import { getProgressLabel } from './progressLabels'
+
+const STAGE_COLORS: Partial<Record<NoteProgress['stage'], ColorName>> = {
+  done: 'accentText',
+  failed: 'error',
+}
+
+export function VoiceNoteTimelineRow({ voiceNote }: { voiceNote: VoiceNote }) {
+  const { id, durationSec, transcript } = voiceNote
+  const account = useAccount()
+  const navigation = useNavigation()
+  const progress = useNoteProgress(voiceNote)
+  const playback = usePlayback(() => loadAudioUri(account, id))
+  const date = formatRelativeDate(toCalendarDate(voiceNote.recordedAt, useTimezone()), useToday())
+  const isSettled = progress.stage === 'done' && voiceNote.isReviewed
+
+  return (
+    <ListRow
+      leading={<IconTile icon={durationSec === null ? NotebookPen : Mic} color="accentText" />}
+      title={
+        durationSec === null
+          ? 'Note'
+          : `Voice note · ${formatDuration(playback.positionSec || durationSec)}`
+      }
+      subtitle={joinPresent([date, transcript], ' · ')}
+      numberOfLines={2}
+      actions={durationSec !== null && <PlayButton playback={playback} />}
+      onPress={() => navigation.navigate('NoteReview', { voiceNoteId: id })}
+    >
+      {!isSettled && (
+        <AppText variant="control" color={STAGE_COLORS[progress.stage] ?? 'textSecondary'}>
+          {getProgressLabel(progress)}
+        </AppText>
+      )}
+    </ListRow>
+  )
+}

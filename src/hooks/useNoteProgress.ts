@@ -1,0 +1,28 @@
+import { readUpload } from '@/services/notes/voiceNotes'
+import type { VoiceNote } from '@/types/notes'
+
+import { useLocalQuery } from './useLocalQuery'
+import { useSyncStatus } from './useSyncStatus'
+
+export type NoteProgress =
+  | { stage: 'offline' | 'uploading' | 'extracting' | 'done' }
+  | { stage: 'failed'; errorCode: string | null }
+
+/** Combines a note's status with its queued upload and the connection. */
+export function useNoteProgress(note: VoiceNote): NoteProgress {
+  const isOffline = useSyncStatus((status) => status.isOffline)
+  const { data: upload } = useLocalQuery({
+    queryKey: ['noteUpload', note.id],
+    tables: ['uploads'],
+    read: (database) => readUpload(database, note.id),
+    enabled: note.status !== 'done',
+  })
+
+  if (note.status === 'done') return { stage: 'done' }
+  if (upload?.status === 'pending') return { stage: isOffline ? 'offline' : 'uploading' }
+  if (note.status === 'failed') return { stage: 'failed', errorCode: note.errorCode }
+  if (note.status === 'recorded' && upload?.status === 'rejected') {
+    return { stage: 'failed', errorCode: upload.error?.code ?? null }
+  }
+  return { stage: isOffline ? 'offline' : 'extracting' }
+}

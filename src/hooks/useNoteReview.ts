@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { confirmReview, isFollowUpKind, listItems } from '@/services/notes/extractions'
+import { deleteNote } from '@/services/notes/voiceNotes'
+import type { VoiceNote } from '@/types/notes'
+import { formatCount } from '@/utils/text'
+import { toggleValue } from '@/utils/toggleValue'
+
+import { useAccount } from './useAccount'
+import { useConfirm } from './useConfirm'
+import { useGoBack } from './useGoBack'
+import { useLocalQuery } from './useLocalQuery'
+import { useServices } from './useServices'
+import { useSnackbar } from './useSnackbar'
+
+/** A note's items, which of them are checked, and the actions that end the review. */
+export function useNoteReview(note: VoiceNote) {
+  const account = useAccount()
+  const goBack = useGoBack()
+  const askToConfirm = useConfirm()
+  const { playSuccessHaptic } = useServices()
+  const { showSnackbar, showError } = useSnackbar()
+  const [uncheckedIds, setUncheckedIds] = useState<string[]>([])
+  const itemsQuery = useLocalQuery({
+    queryKey: ['noteItems', note.id],
+    tables: ['extractions'],
+    read: (database) => listItems(database, note.id),
+  })
+  const pendingItems = itemsQuery.data?.filter((item) => !item.accepted) ?? []
+  const checkedItems = pendingItems.filter((item) => !uncheckedIds.includes(item.id))
+  const uncheckedItems = pendingItems.filter((item) => uncheckedIds.includes(item.id))
+
+  const confirmation = useMutation({
+    async mutationFn() {
+      await confirmReview(account, note.id, checkedItems, uncheckedItems)
+      return checkedItems.filter((item) => isFollowUpKind(item.kind)).length
+    },
+    onSuccess(followUpCount) {
+      playSuccessHaptic()
+      showSnackbar(
+        followUpCount > 0
+          ? `Note saved with ${formatCount(followUpCount, 'follow-up')}`
+          : 'Note saved',
+      )
+      goBack()
+    },
+    onError: (error) => showError(error),
+  })
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await askToConfirm({
+      title: 'Delete this note?',
+      message: 'Its interests and context go with it. Follow-ups you saved stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    })
+    if (isConfirmed) await deleteNote(account, note.id).then(goBack, showError)
+  }
+
+  return {
+    itemsQuery,
+    uncheckedIds,
+    checkedCount: checkedItems.length,
+    canConfirm: itemsQuery.isSuccess && (!note.isReviewed || pendingItems.length > 0),
+    isConfirming: confirmation.isPending || confirmation.isSuccess,
+    toggleItem: (itemId: string) => setUncheckedIds(toggleValue(uncheckedIds, itemId)),
+    confirm: () => confirmation.mutate(),
+    requestDeletion,
+  }
+}

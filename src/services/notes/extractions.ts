@@ -1,0 +1,88 @@
+import { eq } from 'drizzle-orm'
+import { z } from 'zod'
+
+import { followUpFormSchema } from '@/services/contacts/followUps'
+import type { Queries } from '@/services/database/createDatabase'
+import { extractions } from '@/services/database/tables'
+import type { Account } from '@/services/session/openAccount'
+import {
+  type Change,
+  createRecord,
+  createRecordLocally,
+  deleteRecord,
+  updateRecord,
+} from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import { zExtractionRecord } from '@/types/generated/zod.gen'
+import type { Extraction, ExtractionKind, VoiceNote } from '@/types/notes'
+
+export function isFollowUpKind(kind: ExtractionKind): boolean {
+  return kind === 'followup' || kind === 'date'
+}
+
+export const itemFormSchema = followUpFormSchema
+  .extend({
+    kind: zExtractionRecord.shape.kind,
+    text: z.string().trim().min(1, 'Write a few words first').pipe(followUpFormSchema.shape.text),
+  })
+  .refine(({ kind, dueDate }) => kind !== 'date' || dueDate !== null, {
+    path: ['dueDate'],
+    message: 'Choose a date',
+  })
+  .transform((values) => (isFollowUpKind(values.kind) ? values : { ...values, dueDate: null }))
+
+export type ItemValues = z.output<typeof itemFormSchema>
+
+export async function listItems(database: Queries, voiceNoteId: string): Promise<Extraction[]> {
+  return database
+    .select()
+    .from(extractions)
+    .where(eq(extractions.voiceNoteId, voiceNoteId))
+    .orderBy(extractions.rank, extractions.createdAt)
+}
+
+export async function addItem(
+  { records, database, createId }: Account,
+  note: VoiceNote,
+  values: ItemValues,
+): Promise<WriteResult> {
+  const lastItem = (await listItems(database, note.id)).at(-1)
+  const fields = {
+    voiceNoteId: note.id,
+    contactId: note.contactId,
+    rank: (lastItem?.rank ?? -1) + 1,
+  }
+  return records.write([createRecord('extractions', createId(), { ...fields, ...values })])
+}
+
+export function updateItem(
+  { records }: Account,
+  itemId: string,
+  values: ItemValues,
+): Promise<WriteResult> {
+  return records.write([updateRecord('extractions', itemId, values)])
+}
+
+export function deleteItem({ records }: Account, itemId: string): Promise<WriteResult> {
+  return records.write([deleteRecord('extractions', itemId)])
+}
+
+/** The server creates the follow-up under the item's id; the local one shows it until then. */
+function listAcceptanceChanges({ id, kind, contactId, text, dueDate }: Extraction): Change[] {
+  const acceptance = updateRecord('extractions', id, { accepted: true })
+  if (!isFollowUpKind(kind)) return [acceptance]
+  return [acceptance, createRecordLocally('followUps', id, { contactId, text, dueDate })]
+}
+
+export async function confirmReview(
+  { records }: Account,
+  voiceNoteId: string,
+  acceptedItems: Extraction[],
+  declinedItems: Extraction[],
+): Promise<void> {
+  await records.write([
+    ...acceptedItems.flatMap(listAcceptanceChanges),
+    ...declinedItems.map((item) => deleteRecord('extractions', item.id)),
+    updateRecord('voiceNotes', voiceNoteId, { isReviewed: true }),
+  ])
+}

@@ -1,0 +1,106 @@
+import { eq } from 'drizzle-orm'
+import { z } from 'zod'
+
+import { downloadBytes } from '@/services/api/transfers'
+import type { Queries } from '@/services/database/createDatabase'
+import { type Upload, uploads } from '@/services/database/syncTables'
+import type { Account } from '@/services/session/openAccount'
+import {
+  createRecord,
+  deleteRecord,
+  updateRecord,
+  updateRecordLocally,
+} from '@/services/sync/changes'
+import { readRecord } from '@/services/sync/recordRows'
+import type { Recording } from '@/types/notes'
+
+export const MAX_NOTE_LENGTH = 4000
+
+export const noteFormSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Write a few words first')
+    .max(MAX_NOTE_LENGTH, 'Keep it under 4,000 characters'),
+})
+
+export type NoteValues = z.infer<typeof noteFormSchema>
+
+/** iOS picks its decoder by the extension. Browsers and the server read the bytes instead. */
+function getBlobKey(voiceNoteId: string): string {
+  return `${voiceNoteId}.m4a`
+}
+
+export async function readUpload(database: Queries, voiceNoteId: string): Promise<Upload | null> {
+  return (await database.select().from(uploads).where(eq(uploads.id, voiceNoteId)).get()) ?? null
+}
+
+/** Stores the audio on the device and queues its upload. Returns the note's id. */
+export async function saveRecordedNote(
+  account: Account,
+  contactId: string,
+  { uri, durationMs, waveform, recordedAt }: Recording,
+): Promise<string> {
+  const id = account.createId()
+  const blobKey = getBlobKey(id)
+  const durationSec = Math.round(durationMs / 1000)
+  await account.blobs.importFile(blobKey, uri)
+  await account.uploads.enqueue({
+    collection: 'voiceNotes',
+    record: { id, contactId, recordedAt, durationSec, waveform, status: 'recorded' },
+    path: '/voice-notes',
+    formFields: { id, contactId, recordedAt },
+    file: { fieldName: 'audio', blobKey, name: 'note', mimeType: 'application/octet-stream' },
+  })
+  return id
+}
+
+/** Returns the note's id. */
+export async function saveTypedNote(
+  { records, clock, createId }: Account,
+  contactId: string,
+  transcript: string,
+): Promise<string> {
+  const id = createId()
+  const fields = { contactId, recordedAt: clock.now().toISOString(), transcript }
+  await records.write([createRecord('voiceNotes', id, fields, { status: 'extracting' })])
+  return id
+}
+
+export async function correctTranscript(
+  account: Account,
+  voiceNoteId: string,
+  transcript: string,
+): Promise<void> {
+  await account.records.write([
+    updateRecord('voiceNotes', voiceNoteId, { transcript }),
+    updateRecordLocally('voiceNotes', voiceNoteId, { status: 'extracting', errorCode: null }),
+  ])
+  // An upload that the quota refused is accepted once the note has a transcript.
+  await account.uploads.retry(voiceNoteId)
+}
+
+export async function retryNote(account: Account, voiceNoteId: string): Promise<void> {
+  if (await readUpload(account.database, voiceNoteId)) return account.uploads.retry(voiceNoteId)
+  await account.api.retryVoiceNote({ path: { voice_note_id: voiceNoteId } })
+  await account.sync.synchronize()
+}
+
+export async function deleteNote(account: Account, voiceNoteId: string): Promise<void> {
+  await account.uploads.discard(voiceNoteId)
+  if (await readRecord(account.database, 'voiceNotes', voiceNoteId)) {
+    await account.records.write([deleteRecord('voiceNotes', voiceNoteId)])
+  }
+  await account.blobs.remove(getBlobKey(voiceNoteId))
+}
+
+/** Downloads the audio first if another device recorded it. */
+export async function loadAudioUri({ blobs, http }: Account, voiceNoteId: string): Promise<string> {
+  const blobKey = getBlobKey(voiceNoteId)
+  if (!(await blobs.has(blobKey))) {
+    await blobs.writeBytes(blobKey, await downloadBytes(http, `/voice-notes/${voiceNoteId}/audio`))
+  }
+  const uri = await blobs.getUri(blobKey)
+  if (uri === null) throw new Error(`blob ${blobKey} does not exist`)
+  return uri
+}
