@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react'
 
 import type { BillingService } from '@/services/billing/billingService'
+import { restorePlanLimitedEdits } from '@/services/billing/restorePlanLimitedEdits'
 
 import { useAccount } from './useAccount'
 import { useServices } from './useServices'
@@ -11,8 +12,22 @@ export function useBillingService(): BillingService {
   return useMemo(() => createBillingService(account), [createBillingService, account])
 }
 
-/** Completes purchases that finish outside the paywall. Call it once while a user is signed in. */
+/**
+ * Completes purchases that finish outside the paywall, and resends what the free limits rejected.
+ * Call it once while a user is signed in.
+ */
 export function useWatchPurchases(): void {
+  const account = useAccount()
   const billing = useBillingService()
+
   useEffect(() => billing.watchPurchases(), [billing])
+
+  useEffect(
+    () =>
+      billing.onPlanChange((plan) => {
+        // After a failure the edits remain under Unsent changes, where the user can restore them.
+        if (plan === 'pro') restorePlanLimitedEdits(account).catch(() => undefined)
+      }),
+    [account, billing],
+  )
 }

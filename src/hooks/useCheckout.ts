@@ -13,6 +13,8 @@ export type Checkout = {
   products: UseQueryResult<StoreProduct[]>
   /** How the last purchase or restore ended. */
   result: CheckoutResult | null
+  /** The user has paid, so they are offered a confirmation and never a second purchase. */
+  isAwaitingConfirmation: boolean
   isPurchasing: boolean
   isRestoring: boolean
   purchase: (productId: string) => void
@@ -53,6 +55,7 @@ export function useCheckout(): Checkout {
   return {
     products,
     result,
+    isAwaitingConfirmation: purchase.data === 'unconfirmed',
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
     purchase: (productId) => purchase.mutate(productId),

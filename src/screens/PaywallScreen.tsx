@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
-import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useState } from 'react'
 
 import { CheckoutNotice } from '@/components/billing/CheckoutNotice'
@@ -9,6 +8,7 @@ import { ProBenefits } from '@/components/billing/ProBenefits'
 import { formatRecurringPrice, ProductPicker } from '@/components/billing/ProductPicker'
 import { ProWelcome } from '@/components/billing/ProWelcome'
 import { SubscriptionTerms } from '@/components/billing/SubscriptionTerms'
+import { UpgradeOnPhoneCard } from '@/components/billing/UpgradeOnPhoneCard'
 import { Button } from '@/components/shared/Button'
 import { Notice } from '@/components/shared/Notice'
 import { Screen } from '@/components/shared/Screen'
@@ -23,15 +23,13 @@ import { usePlan } from '@/hooks/usePlan'
 import { usePlanUsage } from '@/hooks/usePlanUsage'
 import type { RootScreenProps } from '@/navigation/types'
 
-const UPGRADE_ON_PHONE_TEXT =
-  'To upgrade, open Warmlist from the App Store or Google Play on your phone, then Settings and Upgrade. Pro switches on here too.'
-
 export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   const limit = route.params?.limit
   const plan = usePlan()
   const { store } = useBillingService()
   const { data: usage } = usePlanUsage()
-  const { products, result, isPurchasing, isRestoring, purchase, restore } = useCheckout()
+  const checkout = useCheckout()
+  const { products, result, isPurchasing, isRestoring, purchase, restore } = checkout
   const [selectedId, setSelectedId] = useState<string>(PRO_PRODUCT_IDS.yearly)
 
   if (plan === 'pro' || result?.status === 'purchased') return <ProWelcome />
@@ -39,9 +37,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   const product = products.data?.find(({ id }) => id === selectedId) ?? products.data?.[0]
 
   function renderPrices() {
-    if (store === null) {
-      return <Notice icon={Smartphone} color="primary" text={UPGRADE_ON_PHONE_TEXT} />
-    }
+    if (store === null) return <UpgradeOnPhoneCard />
     if (products.data && product) {
       return (
         <ProductPicker products={products.data} selectedId={product.id} onSelect={setSelectedId} />
@@ -59,8 +55,10 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
   }
 
   function renderMainButton() {
-    if (result?.status === 'unconfirmed') {
-      return <Button label="Confirm my purchase" hasArrow onPress={restore} />
+    if (checkout.isAwaitingConfirmation) {
+      return (
+        <Button label="Confirm my purchase" hasArrow isLoading={isRestoring} onPress={restore} />
+      )
     }
     return (
       <Button

@@ -13,7 +13,6 @@ import { useContactSwap } from '@/hooks/useActiveContacts'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useSnackbar } from '@/hooks/useSnackbar'
-import { formatCount } from '@/utils/text'
 
 const MAX_QUERY_LENGTH = 100
 
@@ -94,7 +93,7 @@ export function ContactSwapEditor({ activeCount, heldCount, planLimit }: Contact
         </AppText>
       ) : excessCount > 0 && isHeld ? (
         <Button
-          label={`Choose ${formatCount(excessCount, 'person', 'people')} to swap out`}
+          label={`Choose ${excessCount} to swap out`}
           hasArrow
           onPress={() => selectList('active')}
         />

@@ -44,7 +44,9 @@ def get_quota_usage(session: Session, user: User, kind: QuotaKind, now: datetime
 def reserve_quota(write: WriteContext, kind: QuotaKind, resource_id: UUID) -> None:
     """Use one unit for `resource_id` unless it already holds one, or raise `PlanLimitError`."""
     session, user = write.session, write.user
-    if user.plan == "pro" or session.get(QuotaReservation, (user.id, kind, resource_id)):
+    if user.plan == "pro":
+        return
+    if session.get(QuotaReservation, (user.id, kind, resource_id)) is not None:
         return
     usage = get_quota_usage(session, user, kind, write.now)
     max_count = FREE_QUOTA_LIMITS[kind]

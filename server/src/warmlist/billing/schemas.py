@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -56,8 +56,6 @@ class SlotContact(ApiSchema):
     name: str
     company: str | None
     title: str | None
-    last_touch_at: datetime | None
-    connected_on: date | None
 
 
 class SlotContactPage(ApiSchema):

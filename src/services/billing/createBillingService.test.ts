@@ -1,0 +1,104 @@
+import { waitFor } from '@testing-library/react-native'
+
+import { buildUser } from '@test/builders'
+import { addCleanup } from '@test/cleanups'
+import { createTestDevice } from '@test/createTestDevice'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import { setUpBillingRoutes } from '@test/setUpBillingRoutes'
+
+import { createFakeBilling } from '../../../dev/fakeBilling'
+
+const PRODUCT_ID = 'warmlist.pro.monthly'
+
+async function createBillingDevice() {
+  const device = await createTestDevice({ user: { plan: 'free' }, setUpServer: setUpBillingRoutes })
+  const store = createFakeBilling()
+  return { ...device, store, billing: store.createBillingService(device.account) }
+}
+
+it('finishes a purchase after the server has recorded it', async () => {
+  const { account, billing, store } = await createBillingDevice()
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('purchased')
+  expect(store.finishedReceipts).toEqual([`fake:${account.userId}:warmlist.pro.monthly`])
+})
+
+it('leaves a purchase unfinished while the server cannot verify it', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  server.on('POST /billing/receipts', () => buildErrorResponse(503, 'store_unavailable'))
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('unconfirmed')
+  expect(store.finishedReceipts).toEqual([])
+})
+
+it('finishes a purchase that the server reports as refunded', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  store.receipts.push('refunded-receipt')
+  server.on('POST /billing/receipts', () => buildErrorResponse(422, 'purchase_refunded'))
+
+  await expect(billing.restore()).rejects.toMatchObject({ code: 'purchase_refunded' })
+  expect(store.finishedReceipts).toEqual(['refunded-receipt'])
+})
+
+it('starts no purchase while the server is unreachable', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  server.isReachable = false
+
+  await expect(billing.purchase(PRODUCT_ID)).rejects.toMatchObject({ code: 'network_unreachable' })
+  expect(store.receipts).toEqual([])
+})
+
+it('starts no purchase for an account that is already pro', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  server.putRecords({ users: [buildUser({ plan: 'pro' })] })
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('purchased')
+  expect(store.receipts).toEqual([])
+})
+
+it('reports a plan change and no other change of the user', async () => {
+  const { account, billing, server } = await createBillingDevice()
+  const listener = jest.fn()
+  addCleanup(billing.onPlanChange(listener))
+
+  server.putRecords({ users: [buildUser({ plan: 'free', displayName: 'Renamed' })] })
+  await account.sync.synchronize()
+  server.putRecords({ users: [buildUser({ plan: 'pro' })] })
+
+  await waitFor(() => expect(listener.mock.calls).toEqual([['pro']]))
+})
+
+describe('watchPurchases', () => {
+  it('upgrades when a pending purchase is approved', async () => {
+    const { billing, store } = await createBillingDevice()
+    addCleanup(billing.watchPurchases())
+    store.outcome = 'pending'
+    await billing.purchase(PRODUCT_ID)
+
+    store.approvePendingPurchase()
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+
+  it('submits a purchase that an earlier launch left unconfirmed', async () => {
+    const { billing, store } = await createBillingDevice()
+    store.receipts.push('interrupted-receipt')
+
+    addCleanup(billing.watchPurchases())
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+
+  it('submits again after reconnecting', async () => {
+    const { account, billing, server, store } = await createBillingDevice()
+    store.receipts.push('interrupted-receipt')
+    server.isReachable = false
+    addCleanup(billing.watchPurchases())
+    await expect(account.sync.synchronize()).rejects.toThrow()
+
+    server.isReachable = true
+    await account.sync.synchronize()
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+})
