@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native'
+
+import { Screen } from '@/components/shared/Screen'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { spacing } from '@/constants/theme'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+import { CONTACT_BRIEF_TABLES, readContactBrief } from '@/services/contacts/readContactBrief'
+
+import { ContactActions } from './detail/ContactActions'
+import { ContactIdentity } from './detail/ContactIdentity'
+import { ContactSchedule } from './detail/ContactSchedule'
+import { ContactToolbar } from './detail/ContactToolbar'
+import { DetailsSection } from './detail/DetailsSection'
+import { FactsSection } from './detail/FactsSection'
+import { FollowUpsSection } from './detail/FollowUpsSection'
+import { LastConversationSection } from './detail/LastConversationSection'
+import { TimelineSection } from './detail/TimelineSection'
+import { MissingContactState } from './MissingContactState'
+
+type ContactDetailPaneProps = {
+  contactId: string
+  /** Adds the header with Back. Without it the pane is meant to sit beside a list. */
+  isFullScreen?: boolean
+  onDeleted?: () => void
+}
+
+/** The pre-meeting brief of one contact. */
+export function ContactDetailPane(props: ContactDetailPaneProps) {
+  const { contactId, isFullScreen = false, onDeleted } = props
+  const query = useLocalQuery({
+    queryKey: ['contactBrief', contactId],
+    tables: CONTACT_BRIEF_TABLES,
+    read: (database) => readContactBrief(database, contactId),
+  })
+
+  if (!query.data) {
+    return (
+      <Screen header={isFullScreen && <StackHeader />}>
+        <MissingContactState query={query} />
+      </Screen>
+    )
+  }
+
+  const { contact, tags, lastConversation, followUps, facts, timeline } = query.data
+  const toolbar = (
+    <ContactToolbar contact={contact} hasShortcuts={isFullScreen} onDeleted={onDeleted} />
+  )
+
+  return (
+    <Screen key={contactId} header={isFullScreen && <StackHeader actions={toolbar} />}>
+      <View style={styles.heading}>
+        <View style={styles.identity}>
+          <ContactIdentity contact={contact} tags={tags} />
+        </View>
+        {!isFullScreen && toolbar}
+      </View>
+      <ContactSchedule contact={contact} />
+      <ContactActions contactId={contactId} />
+      <LastConversationSection lastConversation={lastConversation} />
+      <FollowUpsSection contactId={contactId} followUps={followUps} />
+      <FactsSection facts={facts} />
+      <TimelineSection entries={timeline} />
+      <DetailsSection contact={contact} />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  identity: { flex: 1 },
+})

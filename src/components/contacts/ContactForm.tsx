@@ -1,0 +1,67 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { useMutation } from '@tanstack/react-query'
+import { useForm } from 'react-hook-form'
+
+import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
+import { Button } from '@/components/shared/Button'
+import { Screen } from '@/components/shared/Screen'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { useAccount } from '@/hooks/useAccount'
+import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import {
+  buildContactFormValues,
+  type ContactFormOutput,
+  createContactFormSchema,
+} from '@/services/contacts/contactForm'
+import { type ContactSnapshot, createContact, updateContact } from '@/services/contacts/saveContact'
+
+import { ContactFormFields } from './ContactFormFields'
+import { SaveErrorNotice } from './SaveErrorNotice'
+
+type ContactFormProps = {
+  /** Null for a new contact. */
+  snapshot: ContactSnapshot | null
+  phoneRegion: string
+  onSaved: (contactId: string) => void
+}
+
+export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps) {
+  const account = useAccount()
+  const tagIds = snapshot?.tagLinks.map((link) => link.tagId) ?? []
+  const form = useForm({
+    resolver: zodResolver(createContactFormSchema(phoneRegion)),
+    defaultValues: buildContactFormValues(snapshot?.contact ?? null, tagIds, phoneRegion),
+  })
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty)
+  const save = useMutation({
+    async mutationFn(values: ContactFormOutput) {
+      if (!snapshot) return createContact(account, values)
+      await updateContact(account, snapshot, values)
+      return snapshot.contact.id
+    },
+    onSuccess(contactId) {
+      allowLeaving()
+      onSaved(contactId)
+    },
+  })
+
+  return (
+    <Screen
+      header={<StackHeader title={snapshot ? 'Edit contact' : 'New contact'} isDismissible />}
+      footer={
+        <>
+          <SaveErrorNotice error={save.error} />
+          <Button
+            label="Save contact"
+            hasArrow
+            isLoading={save.isPending || save.isSuccess}
+            onPress={form.handleSubmit((values) => save.mutate(values))}
+          />
+        </>
+      }
+    >
+      {!snapshot && <AllowanceNotice limit="contacts" />}
+      <ContactFormFields form={form} isNew={!snapshot} />
+    </Screen>
+  )
+}

@@ -1,0 +1,100 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { DateSheet } from '@/components/shared/DateSheet'
+import { Icon } from '@/components/shared/Icon'
+import { Pill } from '@/components/shared/Pill'
+import { Touchable } from '@/components/shared/Touchable'
+import { layout, spacing } from '@/constants/theme'
+import { useAccount } from '@/hooks/useAccount'
+import { useToday } from '@/hooks/useToday'
+import { useUndoableWrite } from '@/hooks/useUndoableWrite'
+import { updateFollowUp } from '@/services/contacts/followUps'
+import type { FollowUp } from '@/types/contacts'
+import { formatWeekdayDate } from '@/utils/dates'
+
+import { CheckMark } from './CheckMark'
+
+type FollowUpRowProps = {
+  followUp: FollowUp
+  /** Shown below the text where the contact is not obvious. */
+  contactName?: string
+  /** Called when the text is pressed. */
+  onPress: () => void
+}
+
+/** A follow-up whose checkbox completes it and whose date reschedules it, both with Undo. */
+export function FollowUpRow({ followUp, contactName, onPress }: FollowUpRowProps) {
+  const { id, text, dueDate, done } = followUp
+  const account = useAccount()
+  const today = useToday()
+  const writeWithUndo = useUndoableWrite()
+  const [isRescheduling, setIsRescheduling] = useState(false)
+  const dateLabel = dueDate && (dueDate === today ? 'Today' : formatWeekdayDate(dueDate, today))
+  const isOverdue = dueDate !== null && dueDate < today
+
+  function toggleDone() {
+    const message = done ? 'Follow-up reopened' : 'Follow-up done'
+    void writeWithUndo(updateFollowUp(account, id, { done: !done }), message)
+  }
+
+  function rescheduleFollowUp(date: string) {
+    const message = `Moved to ${formatWeekdayDate(date, today)}`
+    void writeWithUndo(updateFollowUp(account, id, { dueDate: date }), message)
+  }
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={`Done: ${text}`}
+        aria-checked={done}
+        onPress={toggleDone}
+        style={styles.checkbox}
+      >
+        <CheckMark isChecked={done} />
+      </Touchable>
+      <Touchable onPress={onPress} style={styles.text}>
+        <AppText color={done ? 'textSecondary' : 'textPrimary'} style={done && styles.doneText}>
+          {text}
+        </AppText>
+        {contactName ? <AppText variant="secondary">{contactName}</AppText> : null}
+      </Touchable>
+      {!done && (
+        <Touchable
+          aria-label={`Reschedule: ${text}, ${dateLabel ?? 'no date'}${isOverdue ? ', overdue' : ''}`}
+          onPress={() => setIsRescheduling(true)}
+          style={styles.date}
+        >
+          {dateLabel ? (
+            <Pill label={dateLabel} color={isOverdue ? 'error' : 'accentText'} />
+          ) : (
+            <Icon icon={CalendarPlus} color="textSecondary" />
+          )}
+        </Touchable>
+      )}
+      <DateSheet
+        isVisible={isRescheduling}
+        title="Reschedule"
+        subtitle={text}
+        onSelect={rescheduleFollowUp}
+        onClose={() => setIsRescheduling(false)}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', minHeight: 48 },
+  checkbox: { width: 48, alignItems: 'center', justifyContent: 'center' },
+  text: { flex: 1, justifyContent: 'center', paddingVertical: spacing.md },
+  doneText: { textDecorationLine: 'line-through' },
+  date: {
+    justifyContent: 'center',
+    minWidth: layout.touchTarget,
+    maxWidth: '45%',
+    paddingHorizontal: 14,
+  },
+})

@@ -1,0 +1,66 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactNode, useState } from 'react'
+
+import { Button } from '@/components/shared/Button'
+import { DateField } from '@/components/shared/DateField'
+import { Sheet, type SheetProps } from '@/components/shared/Sheet'
+import { TextField } from '@/components/shared/TextField'
+import { useToday } from '@/hooks/useToday'
+import { MAX_TOUCH_NOTE_LENGTH, type TouchDetails } from '@/services/contacts/touches'
+
+import { ChannelPicker } from './ChannelPicker'
+import { SaveErrorNotice } from './SaveErrorNotice'
+
+type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
+  initialDetails: TouchDetails
+  submitLabel: string
+  onSubmit: (details: TouchDetails) => Promise<void>
+  /** Shown below the fields. */
+  children?: ReactNode
+}
+
+export function TouchFormSheet(props: TouchFormSheetProps) {
+  const { initialDetails, submitLabel, onSubmit, children, ...sheetProps } = props
+  const today = useToday()
+  const initialNote = initialDetails.note ?? ''
+  const [channel, setChannel] = useState(initialDetails.channel)
+  const [date, setDate] = useState(initialDetails.date ?? today)
+  const [note, setNote] = useState(initialNote)
+  const save = useMutation({ mutationFn: onSubmit, onSuccess: () => sheetProps.onClose() })
+  const dateError = date > today ? 'Choose today or an earlier date' : undefined
+
+  return (
+    <Sheet
+      {...sheetProps}
+      hasChanges={note !== initialNote}
+      footer={
+        <Button
+          label={submitLabel}
+          hasArrow
+          isLoading={save.isPending}
+          isDisabled={Boolean(dateError)}
+          onPress={() => save.mutate({ channel, date, note })}
+        />
+      }
+    >
+      <ChannelPicker value={channel} onChange={setChannel} />
+      <TextField
+        label="Note"
+        placeholder="What did you talk about?"
+        multiline
+        maxLength={MAX_TOUCH_NOTE_LENGTH}
+        value={note}
+        onChangeText={setNote}
+      />
+      <DateField
+        label="When"
+        value={date}
+        maximumDate={today}
+        error={dateError}
+        onChange={setDate}
+      />
+      {children}
+      <SaveErrorNotice error={save.error} />
+    </Sheet>
+  )
+}

@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native'
+
+import { AppText } from '@/components/shared/AppText'
+import { Avatar } from '@/components/shared/Avatar'
+import { Pill } from '@/components/shared/Pill'
+import { spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import type { Contact, Tag } from '@/types/contacts'
+import type { ToneColor } from '@/utils/colors'
+import { joinPresent } from '@/utils/text'
+
+export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag[] }) {
+  const { isCompact } = useBreakpoint()
+  const position = joinPresent([contact.title, contact.company], ', ')
+  return (
+    <View style={styles.row}>
+      <Avatar name={contact.name} tier={contact.tier} size={isCompact ? 52 : 64} />
+      <View style={styles.text}>
+        <AppText variant="title" selectable style={styles.name}>
+          {contact.name}
+        </AppText>
+        {position ? <AppText variant="secondary">{position}</AppText> : null}
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <Pill key={tag.id} label={tag.name} color={tag.color as ToneColor} />
+            ))}
+          </View>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  text: { flex: 1, gap: 2 },
+  name: { fontSize: 24, lineHeight: 30 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
+})

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native'
+import Briefcase from 'lucide-react-native/icons/briefcase'
+import Keyboard from 'lucide-react-native/icons/keyboard'
+import Mail from 'lucide-react-native/icons/mail'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Phone from 'lucide-react-native/icons/phone'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { ShareFileSheet } from '@/components/briefcase/ShareFileSheet'
+import { ActionMenu } from '@/components/shared/ActionMenu'
+import { IconButton } from '@/components/shared/IconButton'
+import { spacing } from '@/constants/theme'
+import { useAccount } from '@/hooks/useAccount'
+import { useConfirmContactDeletion } from '@/hooks/useConfirmContactDeletion'
+import { useContactLinks } from '@/hooks/useContactLinks'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { deleteContacts } from '@/services/contacts/bulkEdits'
+import type { Contact } from '@/types/contacts'
+
+type ContactToolbarProps = {
+  contact: Contact
+  /** Adds the Call and Email shortcuts. */
+  hasShortcuts: boolean
+  onDeleted?: () => void
+}
+
+export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactToolbarProps) {
+  const { id: contactId, name, phone, email } = contact
+  const account = useAccount()
+  const navigation = useNavigation()
+  const confirmDeletion = useConfirmContactDeletion()
+  const { showSnackbar, showError } = useSnackbar()
+  const { callPhone, writeEmail } = useContactLinks()
+  const [isSharing, setIsSharing] = useState(false)
+
+  async function deleteContact() {
+    if (!(await confirmDeletion(name))) return
+    await deleteContacts(account, [contactId])
+    showSnackbar(`${name} deleted`)
+    onDeleted?.()
+  }
+
+  const menuActions = [
+    {
+      label: 'Type a note',
+      icon: Keyboard,
+      onPress: () => navigation.navigate('TypeNote', { contactId }),
+    },
+    { label: 'Share a file', icon: Briefcase, onPress: () => setIsSharing(true) },
+    {
+      label: 'Delete contact',
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => void deleteContact().catch(showError),
+    },
+  ]
+
+  return (
+    <View style={styles.toolbar}>
+      {hasShortcuts && phone ? (
+        <IconButton icon={Phone} label="Call" onPress={() => callPhone(phone)} />
+      ) : null}
+      {hasShortcuts && email ? (
+        <IconButton icon={Mail} label="Send an email" onPress={() => writeEmail(email)} />
+      ) : null}
+      <IconButton
+        icon={Pencil}
+        label="Edit"
+        onPress={() => navigation.navigate('ContactEdit', { contactId })}
+      />
+      <ActionMenu title={name} actions={menuActions} />
+      <ShareFileSheet
+        contactId={contactId}
+        isVisible={isSharing}
+        onClose={() => setIsSharing(false)}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', gap: spacing.sm },
+})

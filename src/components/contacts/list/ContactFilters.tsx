@@ -1,0 +1,82 @@
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
+import CalendarClock from 'lucide-react-native/icons/calendar-clock'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { Chip } from '@/components/shared/Chip'
+import { IconButton } from '@/components/shared/IconButton'
+import { SOURCE_KINDS, SOURCES } from '@/constants/sources'
+import { spacing } from '@/constants/theme'
+import { useTags } from '@/hooks/useTags'
+import {
+  type ContactCriteria,
+  hasFilters,
+  type SourceFilter,
+} from '@/services/contacts/listContacts'
+import { TIER_LABELS, TIERS } from '@/utils/cadence'
+
+import { FilterChip } from './FilterChip'
+
+type ContactFiltersProps = {
+  criteria: ContactCriteria
+  onChange: (changes: Partial<ContactCriteria>) => void
+}
+
+const TIER_FILTERS = TIERS.map((tier) => ({ value: tier, label: TIER_LABELS[tier] }))
+
+const SOURCE_FILTERS: { value: SourceFilter; label: string }[] = [
+  ...SOURCE_KINDS.map((kind) => ({ value: kind, label: SOURCES[kind].label })),
+  { value: 'manual', label: 'Added by you' },
+]
+
+export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
+  const tags = useTags().data ?? []
+  const isSortedByName = criteria.sortKey === 'name'
+  return (
+    <View style={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        <Chip
+          label="All"
+          accessibilityLabel="Show all contacts"
+          isSelected={!hasFilters(criteria)}
+          onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
+        />
+        <FilterChip
+          label="Tier"
+          options={TIER_FILTERS}
+          values={criteria.tiers}
+          onChange={(tiers) => onChange({ tiers })}
+        />
+        <FilterChip
+          label="Tag"
+          options={tags.map((tag) => ({ value: tag.id, label: tag.name }))}
+          values={criteria.tagIds}
+          emptyText="No tags yet. Add one when you edit a contact."
+          onChange={(tagIds) => onChange({ tagIds })}
+        />
+        <FilterChip
+          label="Source"
+          options={SOURCE_FILTERS}
+          values={criteria.sources}
+          onChange={(sources) => onChange({ sources })}
+        />
+      </ScrollView>
+      <IconButton
+        icon={isSortedByName ? CalendarClock : ArrowDownAZ}
+        label={isSortedByName ? 'Sort by due date' : 'Sort by name'}
+        variant="plain"
+        color="textPrimary"
+        onPress={() => onChange({ sortKey: isSortedByName ? 'dueDate' : 'name' })}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.xs },
+  chips: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+})

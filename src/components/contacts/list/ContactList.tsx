@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { RowGroupItem } from '@/components/shared/RowGroup'
+import { SectionLabel } from '@/components/shared/SectionLabel'
+import { spacing } from '@/constants/theme'
+import type { ContactListState } from '@/hooks/useContactList'
+import type { ContactSelection } from '@/hooks/useContactSelection'
+import { useScreenPadding } from '@/hooks/useScreenPadding'
+import { useToday } from '@/hooks/useToday'
+import { type ContactListItem, groupContacts } from '@/services/contacts/groupContacts'
+
+import { ContactRow } from './ContactRow'
+
+type ContactListProps = {
+  list: ContactListState
+  selection: ContactSelection
+  /** The contact that is shown beside the list. */
+  openContactId?: string
+  onOpenContact: (contactId: string) => void
+  header: ReactElement
+  emptyState: ReactElement
+}
+
+export function ContactList({ list, selection, ...props }: ContactListProps) {
+  const { contacts, criteria } = list
+  const { selectedIds, toggleContact } = selection
+  const today = useToday()
+  const padding = useScreenPadding()
+  const items = useMemo(
+    () => groupContacts(contacts ?? [], criteria, today),
+    [contacts, criteria, today],
+  )
+
+  function renderItem({ item }: { item: ContactListItem }) {
+    if (item.kind === 'heading') {
+      return (
+        <View style={styles.heading}>
+          <SectionLabel>{item.label}</SectionLabel>
+        </View>
+      )
+    }
+    const { id } = item.contact
+    return (
+      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+        <ContactRow
+          contact={item.contact}
+          today={today}
+          isSelecting={selectedIds !== null}
+          isSelected={selectedIds ? selectedIds.has(id) : id === props.openContactId}
+          onPress={selectedIds ? toggleContact : props.onOpenContact}
+          onLongPress={toggleContact}
+        />
+      </RowGroupItem>
+    )
+  }
+
+  return (
+    <FlashList
+      testID="contact-list"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.kind}
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={<View style={styles.empty}>{props.emptyState}</View>}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={2}
+      // Anchoring on a row would scroll the search field away when the results change.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={padding}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.lg, paddingBottom: 10 },
+  empty: { paddingTop: spacing.lg },
+})

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native'
+import Download from 'lucide-react-native/icons/download'
+import ListChecks from 'lucide-react-native/icons/list-checks'
+import Tags from 'lucide-react-native/icons/tags'
+import { StyleSheet, View } from 'react-native'
+
+import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
+import { ActionMenu } from '@/components/shared/ActionMenu'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SearchField } from '@/components/shared/SearchField'
+import { spacing } from '@/constants/theme'
+import type { ContactListState } from '@/hooks/useContactList'
+import { formatCount } from '@/utils/text'
+
+import { ContactFilters } from './ContactFilters'
+import { DuplicatesNotice } from './DuplicatesNotice'
+
+type ContactListHeaderProps = {
+  list: ContactListState
+  isSelecting: boolean
+  onStartSelection: () => void
+}
+
+function formatResultCount(list: ContactListState): string | undefined {
+  const { criteria, contacts, filteredCount, hasMore } = list
+  if (!contacts || filteredCount === undefined) return undefined
+  if (!criteria.searchText.trim()) return formatCount(filteredCount, 'person', 'people')
+  return hasMore ? `${contacts.length}+ matches` : formatCount(contacts.length, 'match', 'matches')
+}
+
+export function ContactListHeader({ list, isSelecting, onStartSelection }: ContactListHeaderProps) {
+  const navigation = useNavigation()
+  const { criteria, updateCriteria } = list
+  const menuActions = [
+    { label: 'Select contacts', icon: ListChecks, onPress: onStartSelection },
+    { label: 'Manage tags', icon: Tags, onPress: () => navigation.navigate('Tags') },
+    { label: 'Import contacts', icon: Download, onPress: () => navigation.navigate('Sources') },
+  ]
+
+  return (
+    <View style={styles.header}>
+      {!isSelecting && (
+        <ScreenTitle
+          title="Contacts"
+          detail={formatResultCount(list)}
+          actions={
+            <View style={styles.menu}>
+              <ActionMenu
+                title="Contacts"
+                label="Contact list actions"
+                variant="plain"
+                actions={menuActions}
+              />
+            </View>
+          }
+        />
+      )}
+      <SearchField
+        label="Search names, companies, notes"
+        value={criteria.searchText}
+        onChangeText={(searchText) => updateCriteria({ searchText })}
+      />
+      <ContactFilters criteria={criteria} onChange={updateCriteria} />
+      {!isSelecting && !criteria.searchText && (
+        <>
+          <DuplicatesNotice />
+          <AllowanceNotice limit="contacts" />
+        </>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  menu: { marginLeft: -spacing.md, marginVertical: -spacing.xs },
+})

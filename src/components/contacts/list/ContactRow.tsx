@@ -1,0 +1,88 @@
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { CheckMark } from '@/components/contacts/CheckMark'
+import { AppText } from '@/components/shared/AppText'
+import { Avatar } from '@/components/shared/Avatar'
+import { Pill } from '@/components/shared/Pill'
+import { Touchable } from '@/components/shared/Touchable'
+import { spacing, tierColors } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useTheme } from '@/hooks/useTheme'
+import type { ContactSummary } from '@/services/contacts/listContacts'
+import { TIER_LABELS } from '@/utils/cadence'
+import { resolveTone } from '@/utils/colors'
+import { formatDueLabel, formatShortDueLabel, isContactDue } from '@/utils/dueLabels'
+import { joinPresent } from '@/utils/text'
+
+type ContactRowProps = {
+  contact: ContactSummary
+  today: string
+  /** In selection mode the row is a checkbox. */
+  isSelecting: boolean
+  /** Checked in selection mode, and otherwise shown beside the list. */
+  isSelected: boolean
+  onPress: (contactId: string) => void
+  onLongPress: (contactId: string) => void
+}
+
+export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
+  const { contact, today, isSelecting, isSelected } = props
+  const theme = useTheme()
+  const { isCompact } = useBreakpoint()
+  const subtitle = joinPresent([contact.title, contact.company], ', ') || contact.email
+  const noteMatchText = contact.isNoteMatch ? 'Found in a note' : null
+  const tierText = `${TIER_LABELS[contact.tier]} tier`
+  const dueLabel = formatShortDueLabel(contact, today)
+  const isDue = isContactDue(contact, today)
+  const duePill = <Pill label={dueLabel} color={tierColors[contact.tier]} />
+  const trailing = isDue ? !isCompact && duePill : <AppText variant="secondary">{dueLabel}</AppText>
+
+  return (
+    <Touchable
+      role={isSelecting ? 'checkbox' : 'button'}
+      aria-checked={isSelecting ? isSelected : undefined}
+      aria-label={joinPresent(
+        [contact.name, subtitle, tierText, formatDueLabel(contact, today), noteMatchText],
+        ', ',
+      )}
+      onPress={() => props.onPress(contact.id)}
+      onLongPress={() => props.onLongPress(contact.id)}
+      style={[
+        styles.row,
+        isSelected && { backgroundColor: resolveTone(theme, 'primary').background },
+      ]}
+    >
+      <Avatar name={contact.name} tier={contact.tier} />
+      <View style={styles.text}>
+        <AppText variant="row" numberOfLines={1}>
+          {contact.name}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+        {noteMatchText ? (
+          <AppText variant="caption" color="accentText">
+            {noteMatchText}
+          </AppText>
+        ) : null}
+        {isDue && isCompact && <View style={styles.stackedPill}>{duePill}</View>}
+      </View>
+      <View>{isSelecting ? <CheckMark isChecked={isSelected} /> : trailing}</View>
+    </Touchable>
+  )
+})
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  text: { flex: 1, gap: 1 },
+  stackedPill: { flexDirection: 'row', marginTop: spacing.xs },
+})

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import Users from 'lucide-react-native/icons/users'
+
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { useAccount } from '@/hooks/useAccount'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+
+/** The device holds no contacts: either the account has none, or they have not arrived yet. */
+export function NoContactsState() {
+  const navigation = useNavigation()
+  const { sync } = useAccount()
+  const { hasCompletedFirstSync, error } = useSyncStatus()
+
+  if (hasCompletedFirstSync) {
+    return (
+      <EmptyState
+        icon={Users}
+        title="No contacts yet"
+        message="Bring in the people you already know. Nobody is messaged."
+      >
+        <Button label="Import" hasArrow onPress={() => navigation.navigate('Sources')} />
+        <Button
+          label="Add someone by hand"
+          variant="text"
+          onPress={() => navigation.navigate('ContactEdit', {})}
+        />
+      </EmptyState>
+    )
+  }
+  if (!error) return <SkeletonRows />
+  return (
+    <EmptyState
+      icon={CloudOff}
+      color="tierWarm"
+      title="Can't load your contacts"
+      message="They'll appear as soon as Warmlist can be reached."
+    >
+      <Button label="Retry" variant="secondary" onPress={sync.requestSync} />
+    </EmptyState>
+  )
+}

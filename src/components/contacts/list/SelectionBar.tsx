@@ -1,0 +1,123 @@
+import { useMutation } from '@tanstack/react-query'
+import Layers from 'lucide-react-native/icons/layers'
+import TagIcon from 'lucide-react-native/icons/tag'
+import Trash from 'lucide-react-native/icons/trash'
+import { useState } from 'react'
+
+import { Button } from '@/components/shared/Button'
+import { ButtonRow } from '@/components/shared/ButtonRow'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { useAccount } from '@/hooks/useAccount'
+import { useConfirmContactDeletion } from '@/hooks/useConfirmContactDeletion'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import {
+  addTagToContacts,
+  deleteContacts,
+  removeTagFromContacts,
+  setContactTier,
+} from '@/services/contacts/bulkEdits'
+import { type ContactCriteria, listContactIds } from '@/services/contacts/listContacts'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import { TIER_LABELS } from '@/utils/cadence'
+import { formatCount } from '@/utils/text'
+
+import { BulkTagSheet } from './BulkTagSheet'
+import { TierSheet } from './TierSheet'
+
+type SelectionBarProps = {
+  selectedIds: ReadonlySet<string>
+  criteria: ContactCriteria
+  /** Null leaves selection mode. */
+  onChange: (ids: ReadonlySet<string> | null) => void
+}
+
+type BulkEdit = { write: () => Promise<WriteResult | void>; message: string }
+
+export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarProps) {
+  const account = useAccount()
+  const confirmDeletion = useConfirmContactDeletion()
+  const { showSnackbar, showUndo, showError } = useSnackbar()
+  const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | null>(null)
+  const contactIds = [...selectedIds]
+  const countText = formatCount(contactIds.length, 'contact')
+  const edit = useMutation({
+    mutationFn: ({ write }: BulkEdit) => write(),
+    onMutate: () => setOpenSheet(null),
+    onError: showError,
+    onSuccess(result, { message }) {
+      if (result) showUndo(message, result.undo)
+      else showSnackbar(message)
+      onChange(null)
+    },
+  })
+  const buttonProps = {
+    variant: 'secondary',
+    isDisabled: contactIds.length === 0 || edit.isPending,
+  } as const
+
+  function selectAll() {
+    listContactIds(account.database, criteria).then((ids) => onChange(new Set(ids)), showError)
+  }
+
+  async function deleteSelection() {
+    if (!(await confirmDeletion(countText))) return
+    edit.mutate({
+      write: () => deleteContacts(account, contactIds),
+      message: `${countText} deleted`,
+    })
+  }
+
+  return (
+    <>
+      <StackHeader
+        title={edit.isPending ? 'Saving…' : formatCount(contactIds.length, 'selected', 'selected')}
+        isDismissible
+        onBack={() => onChange(null)}
+        actions={<Button label="Select all" variant="text" onPress={selectAll} />}
+      />
+      <ButtonRow>
+        <Button
+          {...buttonProps}
+          label="Set tier"
+          icon={Layers}
+          onPress={() => setOpenSheet('tier')}
+        />
+        <Button
+          {...buttonProps}
+          label="Set tag"
+          icon={TagIcon}
+          onPress={() => setOpenSheet('tag')}
+        />
+        <Button {...buttonProps} label="Delete" icon={Trash} onPress={deleteSelection} />
+      </ButtonRow>
+      <TierSheet
+        isVisible={openSheet === 'tier'}
+        subtitle={countText}
+        onClose={() => setOpenSheet(null)}
+        onSelect={(tier) =>
+          edit.mutate({
+            write: () => setContactTier(account, contactIds, tier),
+            message: `${countText} moved to ${TIER_LABELS[tier]}`,
+          })
+        }
+      />
+      <BulkTagSheet
+        isVisible={openSheet === 'tag'}
+        subtitle={countText}
+        onClose={() => setOpenSheet(null)}
+        onAdd={({ id, name }) =>
+          edit.mutate({
+            write: () => addTagToContacts(account, contactIds, id),
+            message: `${name} added to ${countText}`,
+          })
+        }
+        onRemove={({ id, name }) =>
+          edit.mutate({
+            write: () => removeTagFromContacts(account, contactIds, id),
+            message: `${name} removed from ${countText}`,
+          })
+        }
+      />
+    </>
+  )
+}

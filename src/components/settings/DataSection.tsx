@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+
+import { ListRow } from '@/components/shared/ListRow'
+import { Pill } from '@/components/shared/Pill'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { useSyncStatus } from '@/hooks/useSyncStatus'
+
+import { ExportSheet } from './ExportSheet'
+
+export function DataSection() {
+  const navigation = useNavigation()
+  const { pendingCount, failedCount } = useSyncStatus()
+  const [isExporting, setIsExporting] = useState(false)
+  const pendingText = pendingCount > 0 ? `${pendingCount} waiting` : 'None'
+
+  return (
+    <Section label="Your data">
+      <RowGroup>
+        <ListRow title="Tags" hasChevron onPress={() => navigation.navigate('Tags')} />
+        <ListRow
+          title="Find duplicates"
+          hasChevron
+          onPress={() => navigation.navigate('DuplicateReview')}
+        />
+        <ListRow
+          title="Unsent changes"
+          trailing={
+            failedCount > 0 ? (
+              <Pill label={`${failedCount} to review`} color="error" />
+            ) : (
+              pendingText
+            )
+          }
+          hasChevron
+          onPress={() => navigation.navigate('UnsentChanges')}
+        />
+        <ListRow title="Export" hasChevron onPress={() => setIsExporting(true)} />
+      </RowGroup>
+      <ExportSheet isVisible={isExporting} onClose={() => setIsExporting(false)} />
+    </Section>
+  )
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react'
+
+import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow'
+import { Button } from '@/components/shared/Button'
+import { ListRow } from '@/components/shared/ListRow'
+import { OptionPicker } from '@/components/shared/OptionPicker'
+import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
+import { SegmentedControl } from '@/components/shared/SegmentedControl'
+import { Sheet } from '@/components/shared/Sheet'
+import { SwitchRow } from '@/components/shared/SwitchRow'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+import { useUpdateUser } from '@/hooks/useUpdateUser'
+import { computeDailyTouchRate, formatDailyTouchRate } from '@/services/settings/dailyTouchRate'
+import type { RecordOf } from '@/types/records'
+import { formatHour } from '@/utils/dates'
+
+import { SettingControl } from './SettingControl'
+
+const SIZE_OPTIONS = [5, 6, 7, 8].map((size) => ({ value: size, label: String(size) }))
+const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
+  value: hour,
+  label: formatHour(hour),
+}))
+
+export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
+  const { mutate: updateUser } = useUpdateUser()
+  const [hourSheet, setHourSheet] = useState({ isVisible: false, hour: user.shortlistHour })
+  const closeHourSheet = () => setHourSheet({ ...hourSheet, isVisible: false })
+  const { data: touchRate } = useLocalQuery({
+    queryKey: ['dailyTouchRate'],
+    tables: ['contacts'],
+    read: computeDailyTouchRate,
+  })
+
+  function saveHour() {
+    updateUser({ shortlistHour: hourSheet.hour })
+    closeHourSheet()
+  }
+
+  return (
+    <Section label="Daily shortlist" footnote="A new size or time applies from your next list.">
+      <RowGroup>
+        <SettingControl
+          title="People a day"
+          description={touchRate ? formatDailyTouchRate(touchRate, user.shortlistSize) : undefined}
+        >
+          <SegmentedControl
+            label="People a day"
+            options={SIZE_OPTIONS}
+            value={user.shortlistSize}
+            onChange={(shortlistSize) => updateUser({ shortlistSize })}
+          />
+        </SettingControl>
+        <ListRow
+          title="Shortlist time"
+          trailing={formatHour(user.shortlistHour)}
+          hasChevron
+          onPress={() => setHourSheet({ isVisible: true, hour: user.shortlistHour })}
+        />
+        <ReminderSettingsRow />
+        <SwitchRow
+          title="Morning email"
+          subtitle="Your list, sent to your inbox"
+          value={user.isMorningEmailEnabled}
+          onChange={(isMorningEmailEnabled) => updateUser({ isMorningEmailEnabled })}
+        />
+      </RowGroup>
+      <Sheet
+        isVisible={hourSheet.isVisible}
+        title="Shortlist time"
+        subtitle="When each day's list is ready."
+        onClose={closeHourSheet}
+        footer={<Button label="Save" hasArrow onPress={saveHour} />}
+      >
+        <OptionPicker
+          label="Hour"
+          options={HOUR_OPTIONS}
+          value={hourSheet.hour}
+          onChange={(hour) => setHourSheet({ isVisible: true, hour })}
+        />
+      </Sheet>
+    </Section>
+  )
+}

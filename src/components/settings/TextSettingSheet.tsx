@@ -1,0 +1,61 @@
+import { useState } from 'react'
+
+import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
+import { Button } from '@/components/shared/Button'
+import { Sheet, type SheetProps } from '@/components/shared/Sheet'
+import { TextField, type TextFieldProps } from '@/components/shared/TextField'
+import { useOpenCount } from '@/hooks/useOpenCount'
+import { useUpdateUser } from '@/hooks/useUpdateUser'
+
+type TextSettingSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
+  fieldName: 'displayName' | 'voiceSample'
+  initialText: string
+  maxLength: number
+  inputProps: TextFieldProps
+}
+
+function TextSettingForm(props: TextSettingSheetProps) {
+  const { fieldName, initialText, maxLength, inputProps, ...sheetProps } = props
+  const [text, setText] = useState(initialText)
+  const update = useUpdateUser()
+  const excessLength = text.trim().length - maxLength
+
+  function saveText() {
+    if (excessLength > 0) return
+    update.mutate({ [fieldName]: text.trim() }, { onSuccess: () => sheetProps.onClose() })
+  }
+
+  return (
+    <Sheet
+      {...sheetProps}
+      hasChanges={text !== initialText}
+      footer={
+        <Button
+          label="Save"
+          hasArrow
+          isLoading={update.isPending}
+          isDisabled={excessLength > 0}
+          onPress={saveText}
+        />
+      }
+    >
+      <TextField
+        {...inputProps}
+        autoFocus
+        value={text}
+        error={
+          excessLength > 0
+            ? `Use at most ${maxLength.toLocaleString('en-US')} characters (${excessLength} over)`
+            : undefined
+        }
+        onChangeText={setText}
+        onSubmitEditing={inputProps.multiline ? undefined : saveText}
+      />
+      <SaveErrorNotice error={update.error} />
+    </Sheet>
+  )
+}
+
+export function TextSettingSheet(props: TextSettingSheetProps) {
+  return <TextSettingForm key={useOpenCount(props.isVisible)} {...props} />
+}

@@ -1,0 +1,52 @@
+import Check from 'lucide-react-native/icons/check'
+import { StyleSheet, View } from 'react-native'
+
+import { Field } from '@/components/shared/Field'
+import { Touchable } from '@/components/shared/Touchable'
+import { TAG_COLORS } from '@/constants/tagColors'
+import { layout, lightTheme, radii } from '@/constants/theme'
+import { useTheme } from '@/hooks/useTheme'
+
+type TagColorPickerProps = { value: string; onChange: (color: string) => void }
+
+export function TagColorPicker({ value, onChange }: TagColorPickerProps) {
+  const { colors } = useTheme()
+  return (
+    <Field label="Colour">
+      <View role="radiogroup" aria-label="Colour" style={styles.row}>
+        {TAG_COLORS.map((color) => {
+          const isSelected = color.value === value
+          return (
+            <Touchable
+              key={color.value}
+              role="radio"
+              aria-label={color.name}
+              aria-checked={isSelected}
+              onPress={() => onChange(color.value)}
+              style={[
+                styles.ring,
+                { borderColor: isSelected ? colors.textPrimary : 'transparent' },
+              ]}
+            >
+              <View aria-hidden style={[styles.swatch, { backgroundColor: color.value }]}>
+                {isSelected && <Check size={18} color={lightTheme.colors.surface} />}
+              </View>
+            </Touchable>
+          )
+        })}
+      </View>
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  ring: {
+    width: layout.touchTarget,
+    height: layout.touchTarget,
+    padding: 3,
+    borderWidth: 2,
+    borderRadius: radii.pill,
+  },
+  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+})

@@ -1,0 +1,24 @@
+import { buildMailUrl } from '@/services/drafts/composerUrls'
+
+import { useServices } from './useServices'
+import { useSnackbar } from './useSnackbar'
+
+type ContactLinks = {
+  callPhone: (phone: string) => void
+  writeEmail: (email: string) => void
+  openProfile: (url: string) => void
+}
+
+export function useContactLinks(): ContactLinks {
+  const { openUrl, openWebPage } = useServices()
+  const { showSnackbar } = useSnackbar()
+  const reportFailure = (opening: Promise<unknown>, message: string): void =>
+    void opening.catch(() => showSnackbar(message))
+
+  return {
+    callPhone: (phone) => reportFailure(openUrl(`tel:${phone}`), "This device can't make calls."),
+    writeEmail: (email) =>
+      reportFailure(openUrl(buildMailUrl(email)), 'No mail app is set up on this device.'),
+    openProfile: (url) => reportFailure(openWebPage(url), "Couldn't open the profile."),
+  }
+}

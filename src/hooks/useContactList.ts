@@ -1,0 +1,64 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import {
+  type ContactCriteria,
+  type ContactSummary,
+  countContacts,
+  DEFAULT_CRITERIA,
+} from '@/services/contacts/listContacts'
+
+import { useContactSearch } from './useContactSearch'
+import { useLocalQuery } from './useLocalQuery'
+
+const INITIAL_LIMIT = 50
+
+export type ContactListState = {
+  criteria: ContactCriteria
+  updateCriteria: (changes: Partial<ContactCriteria>) => void
+  /** Undefined while the first page loads. */
+  contacts: ContactSummary[] | undefined
+  totalCount: number | undefined
+  /** The number of contacts that pass the filters, whatever the search text. */
+  filteredCount: number | undefined
+  hasMore: boolean
+  loadMore: () => void
+  error: Error | null
+  reload: () => void
+}
+
+function useContactCount(criteria: ContactCriteria): number | undefined {
+  return useLocalQuery({
+    queryKey: ['contactCount', criteria.tiers, criteria.tagIds, criteria.sources],
+    tables: ['contacts', 'contactTags'],
+    read: (database) => countContacts(database, criteria),
+    placeholderData: keepPreviousData,
+  }).data
+}
+
+export function useContactList(): ContactListState {
+  const [{ criteria, limit }, setState] = useState({
+    criteria: DEFAULT_CRITERIA,
+    limit: INITIAL_LIMIT,
+  })
+  const search = useContactSearch(criteria, limit)
+  const totalCount = useContactCount(DEFAULT_CRITERIA)
+  const filteredCount = useContactCount(criteria)
+  const hasMore = search.data?.length === limit
+
+  return {
+    criteria,
+    updateCriteria: (changes) =>
+      setState((state) => ({ criteria: { ...state.criteria, ...changes }, limit: INITIAL_LIMIT })),
+    contacts: search.data,
+    totalCount,
+    filteredCount,
+    hasMore,
+    // Doubling keeps the rows read in total proportional to the distance scrolled.
+    loadMore: () => {
+      if (hasMore) setState({ criteria, limit: limit * 2 })
+    },
+    error: search.error,
+    reload: () => void search.refetch(),
+  }
+}

@@ -1,0 +1,10 @@
+import { useState } from 'react'
+
+/** Counts the openings of a sheet. As a `key`, it gives each opening a fresh form. */
+export function useOpenCount(isVisible: boolean): number {
+  const [state, setState] = useState({ isVisible, openCount: 0 })
+  if (state.isVisible !== isVisible) {
+    setState({ isVisible, openCount: state.openCount + Number(isVisible) })
+  }
+  return state.openCount
+}

@@ -1,0 +1,158 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import {
+  buildContact,
+  buildContactTag,
+  buildDuplicatePair,
+  buildTag,
+  buildTouch,
+} from '@test/builders'
+import { buildPlanUsage } from '@test/buildPlanUsage'
+import { pressButton } from '@test/pressButton'
+import { type RenderOptions, renderScreen } from '@test/render'
+
+import { ContactsScreen } from './ContactsScreen'
+
+const records = {
+  contacts: [
+    buildContact({ id: 'aisha', name: 'Aisha Rahman', tier: 'top', nextDueAt: '2027-01-21' }),
+    buildContact({ id: 'ben', name: 'Ben Carter', company: 'Tidewater', nextDueAt: '2027-01-08' }),
+  ],
+  tags: [buildTag({ id: 'client', name: 'Client' })],
+  contactTags: [buildContactTag({ contactId: 'ben', tagId: 'client' })],
+  touches: [buildTouch({ contactId: 'aisha', note: 'Asked about pricing' })],
+}
+
+function renderContacts(options: RenderOptions = {}) {
+  return renderScreen(ContactsScreen, { name: 'Contacts', records, ...options })
+}
+
+function searchFor(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), text)
+}
+
+function listVisibleNames() {
+  return screen.queryAllByText(/^(Aisha Rahman|Ben Carter)$/).map((text) => text.props.children)
+}
+
+async function selectEveryone() {
+  fireEvent(await screen.findByRole('button', { name: /^Ben Carter/ }), 'longPress')
+  await pressButton('Select all')
+  await screen.findByText('2 selected')
+}
+
+describe('without contacts', () => {
+  it('offers Import', async () => {
+    const { getCurrentRoute } = await renderContacts({ records: {} })
+    expect(await screen.findByText('No contacts yet')).toBeOnTheScreen()
+    await pressButton('Import')
+    expect(getCurrentRoute()?.name).toBe('Sources')
+  })
+})
+
+describe('the list', () => {
+  it('shows when each contact is due', async () => {
+    await renderContacts()
+    expect(await screen.findByText('4 days overdue')).toBeOnTheScreen()
+    expect(screen.getByText('in 9 days')).toBeOnTheScreen()
+  })
+
+  it('counts the contacts', async () => {
+    await renderContacts()
+    expect(await screen.findByText('2 people')).toBeOnTheScreen()
+  })
+
+  it('opens a contact', async () => {
+    const { getCurrentRoute } = await renderContacts()
+    await pressButton(/^Ben Carter/)
+    expect(getCurrentRoute()).toMatchObject({ name: 'ContactDetail', params: { contactId: 'ben' } })
+  })
+
+  it('shows a contact that another device adds', async () => {
+    const { server } = await renderContacts()
+    server.putRecords({ contacts: [buildContact({ name: 'Cleo Marsh' })] })
+    expect(await screen.findByText('Cleo Marsh')).toBeOnTheScreen()
+  })
+
+  it('groups by due period when sorted by due date', async () => {
+    await renderContacts()
+    await pressButton('Sort by due date')
+    expect(await screen.findByRole('heading', { name: 'Overdue' })).toBeOnTheScreen()
+  })
+
+  it('links to the duplicate review while pairs wait', async () => {
+    const duplicatePairs = [buildDuplicatePair({ contactId: 'aisha', otherContactId: 'ben' })]
+    const { getCurrentRoute } = await renderContacts({ records: { ...records, duplicatePairs } })
+    await pressButton('Review duplicates')
+    expect(getCurrentRoute()?.name).toBe('DuplicateReview')
+  })
+
+  it('links to the contacts that the free plan holds', async () => {
+    const usage = buildPlanUsage({ contactCount: 50, heldCount: 12 })
+    const { getCurrentRoute } = await renderContacts({
+      user: { plan: 'free' },
+      setUpServer: (server) => server.on('GET /billing/usage', () => usage),
+    })
+    await pressButton("Choose who's active")
+    expect(getCurrentRoute()?.name).toBe('ActiveContacts')
+  })
+})
+
+describe('search and filters', () => {
+  it('finds a note while offline', async () => {
+    await renderContacts({ isOffline: true })
+    searchFor('pricing')
+    expect(await screen.findByText('Found in a note')).toBeOnTheScreen()
+    expect(listVisibleNames()).toEqual(['Aisha Rahman'])
+  })
+
+  it('filters by tag', async () => {
+    await renderContacts()
+    await pressButton('Filter by tag')
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Client' }))
+    await waitFor(() => expect(listVisibleNames()).toEqual(['Ben Carter']))
+  })
+
+  it('returns from no matches to everyone', async () => {
+    await renderContacts()
+    searchFor('nobody')
+    await pressButton('Show everyone')
+    await waitFor(() => expect(listVisibleNames()).toHaveLength(2))
+  })
+})
+
+describe('selection', () => {
+  it('sets the tier', async () => {
+    const { server } = await renderContacts()
+    await selectEveryone()
+    await pressButton('Set tier')
+    fireEvent(await screen.findByTestId('picker-Tier'), 'valueChange', 'other', 2)
+    await pressButton('Save tier')
+    await waitFor(() =>
+      expect(server.getRecords('contacts').map(({ tier }) => tier)).toEqual(['other', 'other']),
+    )
+  })
+
+  it('adds a tag', async () => {
+    const { server } = await renderContacts()
+    await selectEveryone()
+    await pressButton('Set tag')
+    await pressButton(/^Client/)
+    await waitFor(() => expect(server.getRecords('contactTags')).toHaveLength(2))
+  })
+
+  it('deletes after confirmation', async () => {
+    await renderContacts()
+    await selectEveryone()
+    await pressButton('Delete')
+    await pressButton('Yes, delete')
+    expect(await screen.findByText('No contacts yet')).toBeOnTheScreen()
+  })
+
+  it('confirms a deletion that empties the list', async () => {
+    await renderContacts()
+    await selectEveryone()
+    await pressButton('Delete')
+    await pressButton('Yes, delete')
+    expect(await screen.findByText('2 contacts deleted')).toBeOnTheScreen()
+  })
+})

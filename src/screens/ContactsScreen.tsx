@@ -1,0 +1,114 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
+import { useNavigation } from '@react-navigation/native'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useCallback } from 'react'
+
+import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
+import { ContactList } from '@/components/contacts/list/ContactList'
+import { ContactListHeader } from '@/components/contacts/list/ContactListHeader'
+import { NoContactsState } from '@/components/contacts/list/NoContactsState'
+import { SelectionBar } from '@/components/contacts/list/SelectionBar'
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Screen } from '@/components/shared/Screen'
+import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SplitView } from '@/components/shared/SplitView'
+import { TabHeader } from '@/components/shared/TabHeader'
+import { ImportDropZone } from '@/components/sources/ImportDropZone'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useContactList } from '@/hooks/useContactList'
+import { useContactSelection } from '@/hooks/useContactSelection'
+import type { TabParamList } from '@/navigation/types'
+import { DEFAULT_CRITERIA } from '@/services/contacts/listContacts'
+
+type ContactsScreenProps = BottomTabScreenProps<TabParamList, 'Contacts'>
+
+function ContactsContent({ route, navigation }: ContactsScreenProps) {
+  const rootNavigation = useNavigation()
+  const { isDesktop, isSplit } = useBreakpoint()
+  const list = useContactList()
+  const selection = useContactSelection()
+  const { criteria, contacts } = list
+  const { selectedIds, setSelectedIds } = selection
+  const openContactId = isSplit ? (route.params?.contactId ?? contacts?.[0]?.id) : undefined
+
+  const openContact = useCallback(
+    (contactId: string) => {
+      if (isSplit) navigation.setParams({ contactId })
+      else rootNavigation.navigate('ContactDetail', { contactId })
+    },
+    [isSplit, navigation, rootNavigation],
+  )
+
+  function renderEmptyState() {
+    if (list.error) return <ErrorState error={list.error} onRetry={list.reload} />
+    if (!contacts) return <SkeletonRows />
+    return (
+      <EmptyState icon={SearchX} title="Nobody matches" message="Try fewer words or filters.">
+        <Button
+          label="Show everyone"
+          variant="secondary"
+          onPress={() => list.updateCriteria({ ...DEFAULT_CRITERIA, sortKey: criteria.sortKey })}
+        />
+      </EmptyState>
+    )
+  }
+
+  const tabHeader = !isDesktop && <TabHeader />
+
+  if (list.totalCount === 0) {
+    return (
+      <Screen header={tabHeader}>
+        <ScreenTitle title="Contacts" />
+        <NoContactsState />
+      </Screen>
+    )
+  }
+
+  const selectionBar = selectedIds && (
+    <SelectionBar selectedIds={selectedIds} criteria={criteria} onChange={setSelectedIds} />
+  )
+
+  return (
+    <SplitView
+      list={
+        <Screen header={selectionBar ?? tabHeader} isScrollable={false}>
+          <ContactList
+            list={list}
+            selection={selection}
+            openContactId={openContactId}
+            onOpenContact={openContact}
+            emptyState={renderEmptyState()}
+            header={
+              <ContactListHeader
+                list={list}
+                isSelecting={selectedIds !== null}
+                onStartSelection={() => setSelectedIds(new Set())}
+              />
+            }
+          />
+        </Screen>
+      }
+      detail={
+        openContactId ? (
+          <ContactDetailPane
+            contactId={openContactId}
+            onDeleted={() => navigation.setParams({ contactId: undefined })}
+          />
+        ) : (
+          <Screen>{null}</Screen>
+        )
+      }
+    />
+  )
+}
+
+export function ContactsScreen(props: ContactsScreenProps) {
+  return (
+    <ImportDropZone>
+      <ContactsContent {...props} />
+    </ImportDropZone>
+  )
+}

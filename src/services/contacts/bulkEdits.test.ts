@@ -1,0 +1,62 @@
+import { buildContact, buildContactTag, buildTag } from '@test/builders'
+import { createTestDevice } from '@test/createTestDevice'
+
+import { readRecord } from '@/services/sync/recordRows'
+
+import { addTagToContacts, removeTagFromContacts, setContactTier } from './bulkEdits'
+import { countContacts, DEFAULT_CRITERIA } from './listContacts'
+
+const taggedRecords = {
+  contacts: [buildContact({ id: 'contact-1' }), buildContact({ id: 'contact-2' })],
+  tags: [buildTag({ id: 'tag-1' })],
+  contactTags: [buildContactTag()],
+}
+
+it('predicts the due date of the new tier and ends a deferred cadence', async () => {
+  const contacts = [buildContact({ id: 'contact-1', tier: 'other', isCadenceDeferred: true })]
+  const { account } = await createTestDevice({ records: { contacts }, isOffline: true })
+  await setContactTier(account, ['contact-1'], 'top')
+  expect(await readRecord(account.database, 'contacts', 'contact-1')).toMatchObject({
+    tier: 'top',
+    nextDueAt: '2026-12-08',
+    isCadenceDeferred: false,
+  })
+})
+
+it('queues no edit for a contact that has the tier', async () => {
+  const { account, server } = await createTestDevice({ records: taggedRecords })
+  await setContactTier(account, ['contact-1'], 'warm')
+  await account.sync.synchronize()
+  expect(server.receivedEdits).toEqual([])
+})
+
+it('changes and restores more contacts than one batch holds', async () => {
+  const contacts = Array.from({ length: 501 }, () => buildContact())
+  const { account } = await createTestDevice({ records: { contacts }, isOffline: true })
+  const countTop = () => countContacts(account.database, { ...DEFAULT_CRITERIA, tiers: ['top'] })
+
+  const { undo } = await setContactTier(
+    account,
+    contacts.map(({ id }) => id),
+    'top',
+  )
+  expect(await countTop()).toBe(501)
+  await undo()
+  expect(await countTop()).toBe(0)
+})
+
+it('adds a tag only to the contacts that lack it', async () => {
+  const { account, server } = await createTestDevice({ records: taggedRecords })
+  await addTagToContacts(account, ['contact-1', 'contact-2'], 'tag-1')
+  await account.sync.synchronize()
+  expect(server.receivedEdits).toMatchObject([
+    { record: { contactId: 'contact-2', tagId: 'tag-1' } },
+  ])
+})
+
+it('removes a tag from the given contacts', async () => {
+  const { account, server } = await createTestDevice({ records: taggedRecords })
+  await removeTagFromContacts(account, ['contact-1', 'contact-2'], 'tag-1')
+  await account.sync.synchronize()
+  expect(server.getRecords('contactTags')).toEqual([])
+})

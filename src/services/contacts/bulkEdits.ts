@@ -1,0 +1,88 @@
+import { and, eq } from 'drizzle-orm'
+
+import { isOneOf } from '@/services/database/bulk'
+import { contacts, contactTags } from '@/services/database/tables'
+import type { Account } from '@/services/session/openAccount'
+import { type Change, createRecord, deleteRecord } from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import type { Tier } from '@/types/contacts'
+
+import { listContactUpdates } from './contactUpdates'
+import { readTimezone } from './readTimezone'
+
+/** Bounds the memory of one write, and lets the interface respond between writes. */
+const BATCH_SIZE = 500
+
+async function writeInBatches(
+  account: Account,
+  contactIds: readonly string[],
+  listChanges: (batchIds: string[]) => Promise<Change[]> | Change[],
+): Promise<WriteResult> {
+  const results: WriteResult[] = []
+  for (let index = 0; index < contactIds.length; index += BATCH_SIZE) {
+    const changes = await listChanges(contactIds.slice(index, index + BATCH_SIZE))
+    results.push(await account.records.write(changes))
+  }
+  return {
+    async undo() {
+      for (const result of results) await result.undo()
+    },
+  }
+}
+
+export async function setContactTier(
+  account: Account,
+  contactIds: readonly string[],
+  tier: Tier,
+): Promise<WriteResult> {
+  const timezone = await readTimezone(account)
+  return writeInBatches(account, contactIds, async (batchIds) => {
+    const rows = await account.database
+      .select()
+      .from(contacts)
+      .where(isOneOf(contacts.id, batchIds))
+    return rows.flatMap((contact) => listContactUpdates(contact, { tier }, timezone))
+  })
+}
+
+function selectTagLinks({ database }: Account, contactIds: string[], tagId: string) {
+  return database
+    .select()
+    .from(contactTags)
+    .where(and(eq(contactTags.tagId, tagId), isOneOf(contactTags.contactId, contactIds)))
+}
+
+export function addTagToContacts(
+  account: Account,
+  contactIds: readonly string[],
+  tagId: string,
+): Promise<WriteResult> {
+  return writeInBatches(account, contactIds, async (batchIds) => {
+    const links = await selectTagLinks(account, batchIds, tagId)
+    const taggedIds = new Set(links.map((link) => link.contactId))
+    return batchIds
+      .filter((contactId) => !taggedIds.has(contactId))
+      .map((contactId) => createRecord('contactTags', account.createId(), { contactId, tagId }))
+  })
+}
+
+export function removeTagFromContacts(
+  account: Account,
+  contactIds: readonly string[],
+  tagId: string,
+): Promise<WriteResult> {
+  return writeInBatches(account, contactIds, async (batchIds) => {
+    const links = await selectTagLinks(account, batchIds, tagId)
+    return links.map((link) => deleteRecord('contactTags', link.id))
+  })
+}
+
+/** Cannot be undone: the server deletes each contact's history with it. */
+export async function deleteContacts(
+  account: Account,
+  contactIds: readonly string[],
+): Promise<void> {
+  await writeInBatches(account, contactIds, (batchIds) =>
+    batchIds.map((id) => deleteRecord('contacts', id)),
+  )
+}

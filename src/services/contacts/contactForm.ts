@@ -1,0 +1,96 @@
+import { z } from 'zod'
+
+import type { Contact } from '@/types/contacts'
+import { formatBirthday, parseBirthday } from '@/utils/birthdays'
+import { TIERS } from '@/utils/cadence'
+import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phoneNumbers'
+
+const MAX_NAME_LENGTH = 120
+const MAX_TEXT_LENGTH = 254
+const MAX_URL_LENGTH = 500
+const MIN_CADENCE_DAYS = 7
+const MAX_CADENCE_DAYS = 365
+
+const HOST_NAME = String.raw`(?:[^\s!-,./:-@[-^]+\.)+[^\s!-,./0-9:-@[-^][^\s!-,./:-@[-^]+`
+const EMAIL_ATOM = String.raw`[^\s"(),.:;<>@[\\\]]+`
+const EMAIL = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST_NAME}$`)
+const WEB_URL = new RegExp(String.raw`^https?://${HOST_NAME}(?::\d+)?(?:[/?#]\S*)?$`, 'i')
+
+function parseEmail(text: string): string | null {
+  return EMAIL.test(text) ? text.toLowerCase() : null
+}
+
+function parseProfileUrl(text: string): string | null {
+  const url = /^https?:\/\//i.test(text) ? text : `https://${text}`
+  return WEB_URL.test(url) ? url : null
+}
+
+function parseCadenceDays(text: string): number | null {
+  const dayCount = /^\d+$/.test(text) ? Number(text) : 0
+  return dayCount >= MIN_CADENCE_DAYS && dayCount <= MAX_CADENCE_DAYS ? dayCount : null
+}
+
+function createTextSchema(maxLength = MAX_TEXT_LENGTH) {
+  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`)
+}
+
+/** Blank text gives null. Other text that `parseValue` refuses gives `message`. */
+function createOptionalSchema<Value>(
+  parseValue: (text: string) => Value | null,
+  message: string,
+  maxLength?: number,
+) {
+  return createTextSchema(maxLength).transform((text, context) => {
+    if (text === '') return null
+    const value = parseValue(text)
+    if (value === null) context.addIssue({ code: 'custom', message })
+    return value
+  })
+}
+
+export function createContactFormSchema(phoneRegion: string) {
+  return z.object({
+    name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name'),
+    company: createTextSchema().transform((text) => text || null),
+    title: createTextSchema().transform((text) => text || null),
+    email: createOptionalSchema(parseEmail, 'Enter an email like maya@example.com'),
+    phone: createOptionalSchema(
+      (text) => normalizePhoneNumber(text, phoneRegion),
+      'Enter the full number. For another country, start with + and its code.',
+    ),
+    profileUrl: createOptionalSchema(
+      parseProfileUrl,
+      'Enter a link like linkedin.com/in/maya',
+      MAX_URL_LENGTH,
+    ),
+    birthday: createOptionalSchema(parseBirthday, 'Enter a date like 3 March or 3 March 1985'),
+    tier: z.enum(TIERS),
+    cadenceDays: createOptionalSchema(
+      parseCadenceDays,
+      `Choose between ${MIN_CADENCE_DAYS} and ${MAX_CADENCE_DAYS} days`,
+    ),
+    tagIds: z.array(z.string()),
+  })
+}
+
+export type ContactFormValues = z.input<ReturnType<typeof createContactFormSchema>>
+export type ContactFormOutput = z.output<ReturnType<typeof createContactFormSchema>>
+
+export function buildContactFormValues(
+  contact: Contact | null,
+  tagIds: string[],
+  phoneRegion: string,
+): ContactFormValues {
+  return {
+    name: contact?.name ?? '',
+    company: contact?.company ?? '',
+    title: contact?.title ?? '',
+    email: contact?.email ?? '',
+    phone: contact?.phone ? formatPhoneNumber(contact.phone, phoneRegion) : '',
+    profileUrl: contact?.profileUrl ?? '',
+    birthday: contact?.birthday ? formatBirthday(contact.birthday) : '',
+    tier: contact?.tier ?? 'warm',
+    cadenceDays: contact?.cadenceDays?.toString() ?? '',
+    tagIds,
+  }
+}

@@ -1,0 +1,39 @@
+import { z } from 'zod'
+
+import type { Account } from '@/services/session/openAccount'
+import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import type { FollowUp } from '@/types/contacts'
+
+const MAX_TEXT_LENGTH = 500
+
+export const followUpFormSchema = z.object({
+  text: z
+    .string()
+    .trim()
+    .min(1, 'Say what you need to do')
+    .max(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`),
+  dueDate: z.iso.date('Choose a date').nullable(),
+})
+
+export type FollowUpValues = z.infer<typeof followUpFormSchema>
+
+export function createFollowUp(
+  { records, createId }: Account,
+  contactId: string,
+  values: FollowUpValues,
+): Promise<WriteResult> {
+  return records.write([createRecord('followUps', createId(), { contactId, ...values })])
+}
+
+export function updateFollowUp(
+  { records }: Account,
+  followUpId: string,
+  fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'done'>>,
+): Promise<WriteResult> {
+  return records.write([updateRecord('followUps', followUpId, fields)])
+}
+
+export function deleteFollowUp({ records }: Account, followUpId: string): Promise<WriteResult> {
+  return records.write([deleteRecord('followUps', followUpId)])
+}

@@ -1,0 +1,124 @@
+import { and, eq, inArray, not, or, type SQL, sql } from 'drizzle-orm'
+
+import { isOneOf } from '@/services/database/bulk'
+import type { Queries, TableName } from '@/services/database/createDatabase'
+import { contacts, contactTags } from '@/services/database/tables'
+import type { SourceKind, Tier } from '@/types/contacts'
+
+import { buildSearchConditions } from './searchConditions'
+
+/** `manual` selects the contacts that no import has touched. */
+export type SourceFilter = SourceKind | 'manual'
+
+/** A contact matches any value of each non-empty list, and all of the lists. */
+export type ContactCriteria = {
+  searchText: string
+  tiers: Tier[]
+  tagIds: string[]
+  sources: SourceFilter[]
+  sortKey: 'name' | 'dueDate'
+}
+
+export const DEFAULT_CRITERIA: ContactCriteria = {
+  searchText: '',
+  tiers: [],
+  tagIds: [],
+  sources: [],
+  sortKey: 'name',
+}
+
+export const CONTACT_LIST_TABLES: TableName[] = [
+  'contacts',
+  'contactTags',
+  'touches',
+  'extractions',
+  'followUps',
+  'voiceNotes',
+]
+
+const SUMMARY_COLUMNS = {
+  id: contacts.id,
+  name: contacts.name,
+  sortName: contacts.sortName,
+  company: contacts.company,
+  title: contacts.title,
+  email: contacts.email,
+  tier: contacts.tier,
+  nextDueAt: contacts.nextDueAt,
+  isCadenceDeferred: contacts.isCadenceDeferred,
+}
+
+export type ContactSummary = Pick<typeof contacts.$inferSelect, keyof typeof SUMMARY_COLUMNS> & {
+  /** The search text occurs in a note, and not in the contact's own fields. */
+  isNoteMatch: boolean
+}
+
+const SORT_COLUMNS = {
+  name: [contacts.sortName, contacts.id],
+  dueDate: [contacts.isCadenceDeferred, contacts.nextDueAt, contacts.sortName, contacts.id],
+}
+
+function hasSource(source: SourceFilter): SQL {
+  if (source === 'manual') return eq(contacts.sources, [])
+  return sql`instr(${contacts.sources}, ${JSON.stringify(source)}) > 0`
+}
+
+function hasTag(tagIds: string[]): SQL {
+  return sql`${contacts.id} IN (
+    SELECT ${contactTags.contactId} FROM ${contactTags} WHERE ${isOneOf(contactTags.tagId, tagIds)})`
+}
+
+function buildFilterCondition({ tiers, tagIds, sources }: ContactCriteria): SQL | undefined {
+  return and(
+    tiers.length > 0 ? inArray(contacts.tier, tiers) : undefined,
+    tagIds.length > 0 ? hasTag(tagIds) : undefined,
+    or(...sources.map(hasSource)),
+  )
+}
+
+export function hasFilters({ tiers, tagIds, sources }: ContactCriteria): boolean {
+  return tiers.length + tagIds.length + sources.length > 0
+}
+
+/** Returns the first `limit` matches. In a search sorted by name, matching names come first. */
+export async function listContacts(
+  database: Queries,
+  criteria: ContactCriteria,
+  limit: number,
+): Promise<ContactSummary[]> {
+  const search = buildSearchConditions(criteria.searchText)
+  const isNoteMatch = (search ? not(search.matchesFields) : sql`0`).mapWith(Boolean)
+  const selectContacts = (condition: SQL | undefined, rowCount: number) =>
+    database
+      .select({ ...SUMMARY_COLUMNS, isNoteMatch })
+      .from(contacts)
+      .where(and(buildFilterCondition(criteria), condition))
+      .orderBy(...SORT_COLUMNS[criteria.sortKey])
+      .limit(rowCount)
+
+  if (!search || criteria.sortKey === 'dueDate')
+    return selectContacts(search?.matchesContact, limit)
+
+  // Both queries follow an index and stop at their limit; ranking in one would read every match.
+  const nameMatches = await selectContacts(search.matchesName, limit)
+  if (nameMatches.length === limit) return nameMatches
+  const otherCondition = and(search.matchesContact, not(search.matchesName))
+  return [...nameMatches, ...(await selectContacts(otherCondition, limit - nameMatches.length))]
+}
+
+export async function listContactIds(
+  database: Queries,
+  criteria: ContactCriteria,
+): Promise<string[]> {
+  const search = buildSearchConditions(criteria.searchText)
+  const rows = await database
+    .select({ id: contacts.id })
+    .from(contacts)
+    .where(and(buildFilterCondition(criteria), search?.matchesContact))
+  return rows.map(({ id }) => id)
+}
+
+/** Counts the contacts that pass the filters. It ignores the search text. */
+export function countContacts(database: Queries, criteria = DEFAULT_CRITERIA): Promise<number> {
+  return database.$count(contacts, buildFilterCondition(criteria))
+}

@@ -1,0 +1,67 @@
+import {
+  buildContact,
+  buildExtraction,
+  buildFollowUp,
+  buildSignal,
+  buildTouch,
+  buildVoiceNote,
+} from '@test/builders'
+import { createTestDevice } from '@test/createTestDevice'
+import type { RecordLists } from '@test/fakes/fakeServer'
+
+import { readContactBrief } from './readContactBrief'
+
+async function readBrief(records: RecordLists) {
+  const contacts = [buildContact({ id: 'contact-1' })]
+  const { account } = await createTestDevice({ records: { contacts, ...records } })
+  return readContactBrief(account.database, 'contact-1')
+}
+
+it('merges touches, notes and signals into one timeline, newest first', async () => {
+  const brief = await readBrief({
+    touches: [buildTouch({ at: '2027-01-05T09:00:00.000Z' })],
+    voiceNotes: [buildVoiceNote({ recordedAt: '2027-01-02T09:00:00.000Z' })],
+    signals: [buildSignal({ detectedAt: '2027-01-11T09:00:00.000Z' })],
+  })
+  expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['signal', 'touch', 'voiceNote'])
+})
+
+it('takes the last conversation from the newest touch that has a note', async () => {
+  const brief = await readBrief({
+    touches: [
+      buildTouch({ at: '2027-01-02T09:00:00.000Z', note: 'Wants pricing' }),
+      buildTouch({ at: '2027-01-05T09:00:00.000Z' }),
+    ],
+  })
+  expect(brief?.lastConversation).toEqual({ at: '2027-01-02T09:00:00.000Z', text: 'Wants pricing' })
+})
+
+it('sums up a recording by its accepted items', async () => {
+  const brief = await readBrief({
+    voiceNotes: [buildVoiceNote({ id: 'voice-note-1', transcript: 'call bag fry day' })],
+    extractions: [
+      buildExtraction({ text: 'Call back', accepted: true }),
+      buildExtraction({ text: 'Misheard item' }),
+    ],
+  })
+  expect(brief?.lastConversation?.text).toBe('Call back')
+})
+
+it('lists each accepted interest or context once', async () => {
+  const brief = await readBrief({
+    extractions: [
+      buildExtraction({ kind: 'interest', text: 'Sailing', accepted: true }),
+      buildExtraction({ kind: 'interest', text: 'Sailing', accepted: true }),
+      buildExtraction({ kind: 'context', text: 'Not accepted' }),
+      buildExtraction({ kind: 'followup', text: 'Call back', accepted: true }),
+    ],
+  })
+  expect(brief?.facts.map(({ text }) => text)).toEqual(['Sailing'])
+})
+
+it('orders follow-ups by due date, with undated ones last', async () => {
+  const brief = await readBrief({
+    followUps: [null, '2027-02-01', '2027-01-15'].map((dueDate) => buildFollowUp({ dueDate })),
+  })
+  expect(brief?.followUps.map(({ dueDate }) => dueDate)).toEqual(['2027-01-15', '2027-02-01', null])
+})

@@ -1,0 +1,116 @@
+import { and, desc, eq, isNull } from 'drizzle-orm'
+
+import type { Queries, TableName } from '@/services/database/createDatabase'
+import { extractions, followUps, signals, touches, voiceNotes } from '@/services/database/tables'
+import { readRecord } from '@/services/sync/recordRows'
+import type { Contact, FollowUp, Tag, Touch } from '@/types/contacts'
+import type { RecordOf } from '@/types/records'
+
+import { listContactTags } from './tags'
+
+type Extraction = RecordOf<'extractions'>
+
+export type TimelineEntry = { id: string; at: string } & (
+  | { kind: 'touch'; touch: Touch }
+  | { kind: 'voiceNote'; voiceNote: RecordOf<'voiceNotes'> }
+  | { kind: 'signal'; signal: RecordOf<'signals'> }
+)
+
+export type ContactBrief = {
+  contact: Contact
+  tags: Tag[]
+  lastConversation: { at: string; text: string } | null
+  /** By due date, with the undated ones last. */
+  followUps: FollowUp[]
+  /** Accepted interests and context, newest first and without repeats. */
+  facts: Extraction[]
+  /** Newest first. */
+  timeline: TimelineEntry[]
+}
+
+export const CONTACT_BRIEF_TABLES: TableName[] = [
+  'contacts',
+  'tags',
+  'contactTags',
+  'touches',
+  'followUps',
+  'voiceNotes',
+  'extractions',
+  'signals',
+]
+
+async function listTimelineEntries(database: Queries, contactId: string): Promise<TimelineEntry[]> {
+  const [touchRows, noteRows, signalRows] = await Promise.all([
+    database.select().from(touches).where(eq(touches.contactId, contactId)),
+    database.select().from(voiceNotes).where(eq(voiceNotes.contactId, contactId)),
+    database.select().from(signals).where(eq(signals.contactId, contactId)),
+  ])
+  const entries: TimelineEntry[] = [
+    ...touchRows.map((touch) => ({ kind: 'touch' as const, id: touch.id, at: touch.at, touch })),
+    ...noteRows.map((voiceNote) => ({
+      kind: 'voiceNote' as const,
+      id: voiceNote.id,
+      at: voiceNote.recordedAt,
+      voiceNote,
+    })),
+    ...signalRows.map((signal) => ({
+      kind: 'signal' as const,
+      id: signal.id,
+      at: signal.detectedAt,
+      signal,
+    })),
+  ]
+  return entries.sort((first, second) => Date.parse(second.at) - Date.parse(first.at))
+}
+
+/** A recording is summed up by its accepted items, since its transcript may be misheard. */
+function getConversationText(entry: TimelineEntry, acceptedItems: Extraction[]): string | null {
+  if (entry.kind === 'signal') return null
+  if (entry.kind === 'touch') return entry.touch.note
+  if (entry.voiceNote.durationSec === null) return entry.voiceNote.transcript
+  const items = acceptedItems.filter((item) => item.voiceNoteId === entry.id)
+  return items.map((item) => item.text).join(' · ')
+}
+
+function findLastConversation(
+  timeline: TimelineEntry[],
+  acceptedItems: Extraction[],
+): ContactBrief['lastConversation'] {
+  for (const entry of timeline) {
+    const text = getConversationText(entry, acceptedItems)
+    if (text) return { at: entry.at, text }
+  }
+  return null
+}
+
+function listFacts(acceptedItems: Extraction[]): Extraction[] {
+  const facts = acceptedItems.filter(({ kind }) => kind === 'interest' || kind === 'context')
+  return [...new Map(facts.map((fact) => [fact.text.toLowerCase(), fact])).values()]
+}
+
+/** Everything that Contact detail shows, or null if the contact does not exist. */
+export async function readContactBrief(
+  database: Queries,
+  contactId: string,
+): Promise<ContactBrief | null> {
+  const contact = await readRecord(database, 'contacts', contactId)
+  if (!contact) return null
+  const timeline = await listTimelineEntries(database, contactId)
+  const acceptedItems = await database
+    .select()
+    .from(extractions)
+    .where(and(eq(extractions.contactId, contactId), eq(extractions.accepted, true)))
+    .orderBy(desc(extractions.createdAt), extractions.rank)
+  return {
+    contact,
+    tags: await listContactTags(database, contactId),
+    lastConversation: findLastConversation(timeline, acceptedItems),
+    followUps: await database
+      .select()
+      .from(followUps)
+      .where(eq(followUps.contactId, contactId))
+      .orderBy(isNull(followUps.dueDate), followUps.dueDate, followUps.createdAt),
+    facts: listFacts(acceptedItems),
+    timeline,
+  }
+}

@@ -1,0 +1,63 @@
+import { countDistinct, eq, getTableColumns, sql } from 'drizzle-orm'
+import { z } from 'zod'
+
+import type { Queries } from '@/services/database/createDatabase'
+import { contactTags, tags } from '@/services/database/tables'
+import type { Account } from '@/services/session/openAccount'
+import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
+import type { Tag } from '@/types/contacts'
+
+const MAX_NAME_LENGTH = 40
+
+export type TagWithCount = Tag & { contactCount: number }
+export type TagValues = Pick<Tag, 'name' | 'color'>
+
+/** As on the server, two tag names that differ only in case are equal. */
+export function createTagFormSchema(otherTags: readonly Tag[]) {
+  const usedNames = new Set(otherTags.map((tag) => tag.name.toLowerCase()))
+  return z.object({
+    name: z
+      .string()
+      .trim()
+      .min(1, 'Enter a name')
+      .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
+      .refine(
+        (name) => !usedNames.has(name.toLowerCase()),
+        'You already have a tag with this name',
+      ),
+    color: z.string(),
+  })
+}
+
+export async function listTags(database: Queries): Promise<TagWithCount[]> {
+  return database
+    .select({ ...getTableColumns(tags), contactCount: countDistinct(contactTags.contactId) })
+    .from(tags)
+    .leftJoin(contactTags, eq(contactTags.tagId, tags.id))
+    .groupBy(tags.id)
+    .orderBy(sql`${tags.name} COLLATE NOCASE`)
+}
+
+export async function listContactTags(database: Queries, contactId: string): Promise<Tag[]> {
+  return database
+    .selectDistinct(getTableColumns(tags))
+    .from(contactTags)
+    .innerJoin(tags, eq(tags.id, contactTags.tagId))
+    .where(eq(contactTags.contactId, contactId))
+    .orderBy(sql`${tags.name} COLLATE NOCASE`)
+}
+
+/** Returns the id of the new tag. */
+export async function createTag(account: Account, values: TagValues): Promise<string> {
+  const id = account.createId()
+  await account.records.write([createRecord('tags', id, values)])
+  return id
+}
+
+export async function updateTag(account: Account, tagId: string, values: TagValues): Promise<void> {
+  await account.records.write([updateRecord('tags', tagId, values)])
+}
+
+export async function deleteTag(account: Account, tagId: string): Promise<void> {
+  await account.records.write([deleteRecord('tags', tagId)])
+}

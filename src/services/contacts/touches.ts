@@ -1,0 +1,69 @@
+import { min } from 'date-fns'
+
+import type { Account } from '@/services/session/openAccount'
+import {
+  type Change,
+  createRecord,
+  deleteRecord,
+  updateRecord,
+  updateRecordLocally,
+} from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import type { Touch, TouchChannel } from '@/types/contacts'
+import { moveToCalendarDate } from '@/utils/moveToCalendarDate'
+
+import { readTimezone } from './readTimezone'
+import { listTouchEffects } from './touchEffects'
+
+export const MAX_TOUCH_NOTE_LENGTH = 10_000
+
+export type TouchDetails = {
+  channel: TouchChannel
+  /** A calendar date in the user's time zone. Without it the touch's time is left as it is. */
+  date?: string
+  note?: string | null
+}
+
+export type NewTouch = TouchDetails & { contactId: string; sharedFileName?: string }
+
+async function computeTouchTime(account: Account, time: string, date?: string): Promise<string> {
+  if (!date) return time
+  const movedTime = moveToCalendarDate(time, date, await readTimezone(account))
+  return min([movedTime, account.clock.now()]).toISOString()
+}
+
+/** Logs a touch. `otherChanges` are written, and undone, together with it. */
+export async function logTouch(
+  account: Account,
+  { contactId, channel, date, note, sharedFileName }: NewTouch,
+  otherChanges: readonly Change[] = [],
+): Promise<WriteResult> {
+  const id = account.createId()
+  const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
+  const fields = { contactId, at, channel, note: note?.trim() || null, sharedFileName }
+  return account.records.write([
+    ...(await listTouchEffects(account, { id, contactId, at })),
+    updateRecordLocally('contacts', contactId, { isCadenceDeferred: false }),
+    createRecord('touches', id, fields),
+    ...otherChanges,
+  ])
+}
+
+export async function updateTouch(
+  account: Account,
+  touch: Touch,
+  { channel, date, note }: TouchDetails,
+): Promise<WriteResult> {
+  const at = await computeTouchTime(account, touch.at, date)
+  return account.records.write([
+    ...(await listTouchEffects(account, { ...touch, at })),
+    updateRecord('touches', touch.id, { at, channel, note: note?.trim() || null }),
+  ])
+}
+
+export async function deleteTouch(account: Account, touch: Touch): Promise<WriteResult> {
+  return account.records.write([
+    ...(await listTouchEffects(account, { ...touch, at: null })),
+    deleteRecord('touches', touch.id),
+  ])
+}

@@ -1,0 +1,24 @@
+import { count, eq } from 'drizzle-orm'
+
+import type { Queries } from '@/services/database/createDatabase'
+import { contacts } from '@/services/database/tables'
+import { getCadenceDays } from '@/utils/cadence'
+import { formatCount } from '@/utils/text'
+
+/** The touches a day that keep every cadence. Deferred contacts ask for none. */
+export async function computeDailyTouchRate(database: Queries): Promise<number> {
+  const groups = await database
+    .select({ tier: contacts.tier, cadenceDays: contacts.cadenceDays, contactCount: count() })
+    .from(contacts)
+    .where(eq(contacts.isCadenceDeferred, false))
+    .groupBy(contacts.tier, contacts.cadenceDays)
+  return groups.reduce((rate, group) => rate + group.contactCount / getCadenceDays(group), 0)
+}
+
+export function formatDailyTouchRate(rate: number, shortlistSize: number): string {
+  if (rate < 1) return 'Your cadences ask for less than 1 touch a day.'
+  const touchCount = Math.round(rate)
+  const summary = `Your cadences ask for about ${formatCount(touchCount, 'touch', 'touches')} a day.`
+  if (touchCount <= shortlistSize) return summary
+  return `${summary} That's more than your list holds, so some people will wait longer.`
+}

@@ -1,0 +1,67 @@
+// Hermes has neither Intl.supportedValuesOf nor Intl.DisplayNames, so the names are bundled.
+import { rawTimeZones } from '@vvo/tzdb'
+import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js'
+
+import { foldSearchText } from '@/utils/foldSearchText'
+
+export type Choice = {
+  value: string
+  label: string
+  description: string
+  /** Other names that find this choice. */
+  keywords: string[]
+}
+
+function sortChoices(choices: Choice[]): Choice[] {
+  const getSortKey = (choice: Choice): string => foldSearchText(choice.label)
+  return choices.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+}
+
+/** "Los Angeles" for America/Los_Angeles. */
+export function formatTimezone(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ')
+}
+
+/** False for a time zone that is newer than this device's time zone data. */
+export function isTimezoneSupported(timezone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: timezone })
+    return true
+  } catch {
+    return false
+  }
+}
+
+export const TIMEZONE_CHOICES = sortChoices([
+  { value: 'UTC', label: 'UTC', description: 'Coordinated Universal Time', keywords: [] },
+  ...rawTimeZones.map((zone) => ({
+    value: zone.name,
+    label: formatTimezone(zone.name),
+    description: `${zone.countryName} · ${zone.alternativeName}`,
+    keywords: [...zone.mainCities, ...zone.group.map(formatTimezone), zone.name, zone.abbreviation],
+  })),
+])
+
+const COUNTRY_NAMES = new Map(rawTimeZones.map((zone) => [zone.countryCode, zone.countryName]))
+
+export function formatPhoneRegion(region: string): string {
+  return COUNTRY_NAMES.get(region) ?? region
+}
+
+export const PHONE_REGION_CHOICES = sortChoices(
+  [...COUNTRY_NAMES.keys()]
+    .filter((region) => isSupportedCountry(region))
+    .map((region) => ({
+      value: region,
+      label: formatPhoneRegion(region),
+      description: `+${getCountryCallingCode(region)}`,
+      keywords: [region],
+    })),
+)
+
+export function searchChoices(choices: Choice[], searchText: string): Choice[] {
+  const term = foldSearchText(searchText.trim())
+  return choices.filter(({ label, description, keywords }) =>
+    foldSearchText([label, description, ...keywords].join('\n')).includes(term),
+  )
+}

@@ -1,0 +1,9 @@
+import type { RecordOf } from './records'
+
+export type Contact = RecordOf<'contacts'>
+export type Tier = Contact['tier']
+export type SourceKind = Contact['sources'][number]
+export type Touch = RecordOf<'touches'>
+export type TouchChannel = Touch['channel']
+export type FollowUp = RecordOf<'followUps'>
+export type Tag = RecordOf<'tags'>
