@@ -1,14 +1,12 @@
-import { eq } from 'drizzle-orm'
-
 import { useLocalQuery } from '@/hooks/useLocalQuery'
-import { duplicatePairs } from '@/services/database/tables'
+import { countOpenPairs } from '@/services/duplicates/duplicatePairs'
 
 /** The number of pairs that wait for a decision in the duplicate review. */
 export function useDuplicatePairCount(): number {
   const { data } = useLocalQuery({
     queryKey: ['duplicatePairCount'],
     tables: ['duplicatePairs'],
-    read: (database) => database.$count(duplicatePairs, eq(duplicatePairs.isDismissed, false)),
+    read: countOpenPairs,
   })
   return data ?? 0
 }

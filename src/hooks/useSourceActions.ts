@@ -40,7 +40,7 @@ export function useSourceActions(): SourceActions {
     const isConfirmed = await confirm({
       title: `Disconnect your ${SOURCES[kind].label.toLowerCase()}?`,
       message: 'We erase the password and stop checking. Your contacts and touches stay.',
-      confirmLabel: 'Disconnect',
+      confirmLabel: 'Disconnect and erase',
       isDestructive: true,
     })
     if (!isConfirmed) return

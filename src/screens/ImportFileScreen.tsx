@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 
 import { FilePickStep } from '@/components/imports/FilePickStep'
-import { FileReviewStep } from '@/components/imports/FileReviewStep'
+import { FileReviewStep, type ReviewChoices } from '@/components/imports/FileReviewStep'
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
 import { FILE_GUIDES } from '@/constants/fileGuides'
 import { useAccount } from '@/hooks/useAccount'
@@ -23,6 +23,7 @@ export function ImportFileScreen({ route }: RootScreenProps<'ImportFile'>) {
   const preview = useMutation({
     mutationFn: (file: PickedFile) => previewFile(account, files, guide.kind, file),
   })
+  const [choices, setChoices] = useState<ReviewChoices>({})
   const readFile = preview.mutate
 
   useEffect(() => {
@@ -31,6 +32,7 @@ export function ImportFileScreen({ route }: RootScreenProps<'ImportFile'>) {
   }, [readFile])
 
   useStepBack(preview.isSuccess && !startImport.isSuccess, () => {
+    setChoices({})
     preview.reset()
     startImport.reset()
   })
@@ -39,7 +41,15 @@ export function ImportFileScreen({ route }: RootScreenProps<'ImportFile'>) {
     return <ImportResultStep importId={startImport.data} startImport={startImport} />
   }
   if (preview.isSuccess) {
-    return <FileReviewStep guide={guide} preview={preview.data} startImport={startImport} />
+    return (
+      <FileReviewStep
+        guide={guide}
+        preview={preview.data}
+        choices={choices}
+        onChange={setChoices}
+        startImport={startImport}
+      />
+    )
   }
   return (
     <FilePickStep

@@ -9,28 +9,10 @@ import { ListRow } from '@/components/shared/ListRow'
 import { RowGroup } from '@/components/shared/RowGroup'
 import { Section } from '@/components/shared/Section'
 import { Sheet } from '@/components/shared/Sheet'
+import { FIELD_LABELS } from '@/constants/importFields'
 import type { ColumnPreview, ContactField } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 
-const FIELD_LABELS: Record<ContactField, string> = {
-  name: 'Full name',
-  firstName: 'First name',
-  middleName: 'Middle name',
-  lastName: 'Last name',
-  email: 'Email',
-  phone: 'Phone',
-  company: 'Company',
-  title: 'Title',
-  lastContacted: 'Last contacted',
-  birthday: 'Birthday',
-  tags: 'Tags',
-  profileUrl: 'Profile link',
-  website: 'Website',
-  connectedOn: 'Connected on',
-  tier: 'Tier',
-  cadenceDays: 'Cadence',
-  externalId: 'Record ID',
-}
 const FIELD_OPTIONS = [null, ...(Object.keys(FIELD_LABELS) as ContactField[])]
 
 function getFieldLabel(field: ContactField | null): string {

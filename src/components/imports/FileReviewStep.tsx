@@ -1,10 +1,11 @@
+import Check from 'lucide-react-native/icons/check'
 import FileText from 'lucide-react-native/icons/file-text'
 import Info from 'lucide-react-native/icons/info'
-import { useState } from 'react'
 
 import { ColumnMappingList } from '@/components/imports/ColumnMappingList'
 import { ImportButton } from '@/components/imports/ImportButton'
 import { WizardStep } from '@/components/imports/WizardStep'
+import { Chip, ChipRow } from '@/components/shared/Chip'
 import { IconTile } from '@/components/shared/IconTile'
 import { ListRow } from '@/components/shared/ListRow'
 import { Notice } from '@/components/shared/Notice'
@@ -14,6 +15,7 @@ import { Section } from '@/components/shared/Section'
 import { SegmentedControl } from '@/components/shared/SegmentedControl'
 import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
 import type { FileGuide } from '@/constants/fileGuides'
+import { FIELD_LABELS } from '@/constants/importFields'
 import { SOURCES } from '@/constants/sources'
 import type { StartImportMutation } from '@/hooks/useStartImport'
 import { useUser } from '@/hooks/useUser'
@@ -24,7 +26,7 @@ import {
   toColumnMapping,
 } from '@/services/sources/columnMapping'
 import type { FilePreview } from '@/services/sources/previewFile'
-import type { DateOrder } from '@/types/generated'
+import type { ColumnPreview, DateOrder } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 
 const DATE_ORDER_OPTIONS = [
@@ -32,25 +34,29 @@ const DATE_ORDER_OPTIONS = [
   { value: 'monthFirst', label: 'Month first' },
 ] as const
 
+/** What the user changed in the review. It outlives the step, in case the import fails. */
+export type ReviewChoices = { columns?: ColumnPreview[]; dateOrder?: DateOrder }
+
 type FileReviewStepProps = {
   guide: FileGuide
   preview: FilePreview
+  choices: ReviewChoices
+  onChange: (choices: ReviewChoices) => void
   startImport: StartImportMutation
 }
 
-export function FileReviewStep({ guide, preview, startImport }: FileReviewStepProps) {
+export function FileReviewStep(props: FileReviewStepProps) {
+  const { guide, preview, choices, onChange, startImport } = props
   const regionalDateOrder = useUser()?.phoneRegion === 'US' ? 'monthFirst' : 'dayFirst'
-  const [chosenDateOrder, setChosenDateOrder] = useState<DateOrder>()
-  const [columns, setColumns] = useState(preview.columns)
-
+  const columns = choices.columns ?? preview.columns
   const isMappable = guide.kind === 'crm_csv'
   const isMappingIncomplete = isMappable && !hasIdentifyingColumn(columns)
   const ambiguousColumn = findAmbiguousDateColumn(columns)
-  const dateOrder = chosenDateOrder ?? regionalDateOrder
+  const dateOrder = choices.dateOrder ?? regionalDateOrder
   const content = {
     ...preview.content,
     // Without a mapping the server applies its own suggestion, which also ranks the columns.
-    columnMapping: columns === preview.columns ? undefined : toColumnMapping(columns),
+    columnMapping: choices.columns && toColumnMapping(choices.columns),
     dateOrder: ambiguousColumn && dateOrder,
   }
 
@@ -75,7 +81,7 @@ export function FileReviewStep({ guide, preview, startImport }: FileReviewStepPr
     >
       <ScreenTitle
         title={isMappable ? 'Check the columns' : 'Ready to import'}
-        description="Anyone who is already here is merged, not added twice."
+        description="Nobody is added twice."
       />
       <RowGroup>
         <ListRow
@@ -94,15 +100,30 @@ export function FileReviewStep({ guide, preview, startImport }: FileReviewStepPr
             label="Date order"
             options={DATE_ORDER_OPTIONS}
             value={dateOrder}
-            onChange={setChosenDateOrder}
+            onChange={(value) => onChange({ ...choices, dateOrder: value })}
           />
         </Section>
       )}
       {isMappable && (
         <ColumnMappingList
           columns={columns}
-          onAssign={(columnIndex, field) => setColumns(assignField(columns, columnIndex, field))}
+          onAssign={(columnIndex, field) =>
+            onChange({ ...choices, columns: assignField(columns, columnIndex, field) })
+          }
         />
+      )}
+      {guide.kind === 'network' && (
+        <Section label="What we found" footnote="LinkedIn leaves out most email addresses.">
+          <ChipRow>
+            {columns.map(
+              ({ index, field, sampleValues }) =>
+                field &&
+                sampleValues.length > 0 && (
+                  <Chip key={index} label={FIELD_LABELS[field]} icon={Check} iconColor="success" />
+                ),
+            )}
+          </ChipRow>
+        </Section>
       )}
       <DefaultTierSection />
     </WizardStep>

@@ -24,7 +24,7 @@ function formatExamples({ examples }: ImportIssue): string {
       joinPresent([rowNumber ? `Row ${rowNumber}` : null, value], ': '),
     )
     .filter(Boolean)
-    .join(' · ')
+    .join('\n')
 }
 
 export function ImportIssueList({ label, issues }: { label: string; issues: ImportIssue[] }) {

@@ -72,7 +72,7 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
           icon={icon}
           color={color}
           title={formatImportProgress(summary)}
-          message="You can leave this screen. We'll keep going."
+          message="It carries on if you leave this screen."
         >
           {summary.totalCount > 0 ? (
             <ProgressBar label="Import" progress={getImportProgress(summary)} />

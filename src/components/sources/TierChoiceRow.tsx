@@ -1,3 +1,4 @@
+import { useRecyclingState } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
 import { Avatar } from '@/components/shared/Avatar'
@@ -20,17 +21,24 @@ export function TierChoiceRow({ contact, subtitle }: TierChoiceRowProps) {
   const account = useAccount()
   const { showError } = useSnackbar()
   const { isCompact } = useBreakpoint()
+  // The press shows at once, although the write can wait behind the sync of a large import.
+  const [shownTier, setShownTier] = useRecyclingState(contact.tier, [contact.id, contact.tier])
 
   function toggleTier(tier: Tier) {
-    setContactTier(account, [contact.id], contact.tier === tier ? 'other' : tier).catch(showError)
+    const nextTier = shownTier === tier ? 'other' : tier
+    setShownTier(nextTier)
+    setContactTier(account, [contact.id], nextTier).catch((error: unknown) => {
+      setShownTier(contact.tier)
+      showError(error)
+    })
   }
 
   return (
     <ListRow
       title={contact.name}
       subtitle={subtitle}
-      numberOfLines={2}
-      leading={!isCompact && <Avatar name={contact.name} tier={contact.tier} size={36} />}
+      numberOfLines={1}
+      leading={!isCompact && <Avatar name={contact.name} tier={shownTier} size={36} />}
       actions={
         <View style={styles.choices}>
           {CHOICES.map((tier) => (
@@ -39,7 +47,7 @@ export function TierChoiceRow({ contact, subtitle }: TierChoiceRowProps) {
               role="checkbox"
               label={TIER_LABELS[tier]}
               accessibilityLabel={`${TIER_LABELS[tier]}: ${contact.name}`}
-              isSelected={contact.tier === tier}
+              isSelected={shownTier === tier}
               onPress={() => toggleTier(tier)}
             />
           ))}

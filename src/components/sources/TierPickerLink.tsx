@@ -9,7 +9,7 @@ export function TierPickerLink() {
   return (
     <ListRow
       title="Pick your key people"
-      subtitle="Choose who you reach weekly and monthly"
+      subtitle="Who you reach weekly or monthly"
       leading={<IconTile icon={Star} color="accentText" />}
       hasChevron
       onPress={() => navigation.navigate('TierPicker')}

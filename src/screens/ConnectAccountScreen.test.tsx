@@ -1,0 +1,106 @@
+import { serveImport } from '@test/buildImports'
+import { pressButton } from '@test/pressButton'
+import { renderScreen } from '@test/render'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import type { ImportSummary } from '@/types/generated'
+import type { AccountKind } from '@/types/sources'
+
+import { ConnectAccountScreen } from './ConnectAccountScreen'
+
+function renderWizard(kind: AccountKind, summary: Partial<ImportSummary> = {}) {
+  return renderScreen(ConnectAccountScreen, {
+    params: { kind },
+    setUpServer: (server) => serveImport(server, { kind, ...summary }),
+  })
+}
+
+async function fillGmailForm() {
+  await pressButton('Gmail')
+  fireEvent.changeText(screen.getByLabelText('Email'), ' jo@example.com ')
+  fireEvent.changeText(screen.getByLabelText('App password'), 'abcd efgh')
+}
+
+it('states what is read before it asks for a password', async () => {
+  await renderWizard('mail')
+
+  expect(screen.getByText(/last two years of sent mail/)).toBeOnTheScreen()
+  expect(screen.queryByLabelText('App password')).toBeNull()
+})
+
+it("sends the credentials with the preset's server", async () => {
+  const { server } = await renderWizard('mail')
+  await fillGmailForm()
+
+  await pressButton('Agree and connect')
+
+  await screen.findByText('2 people added')
+  expect(server.getRequests('POST /imports/mail')[0]?.body).toEqual({
+    tier: 'other',
+    account: { server: 'imap.gmail.com', username: 'jo@example.com', password: 'abcd efgh' },
+  })
+})
+
+it.each([
+  ['', "Enter the server's address"],
+  ['http://cloud.example.com', 'Use the secure https:// address'],
+  ['jo@example.com', 'Enter an address like example.com'],
+])('rejects the server "%s"', async (server, expectedMessage) => {
+  await renderWizard('addressbook')
+  await pressButton('Nextcloud')
+  fireEvent.changeText(screen.getByLabelText('Server'), server)
+
+  await pressButton('Agree and connect')
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
+})
+
+it('keeps the form values after a wrong password', async () => {
+  await renderWizard('mail', { status: 'failed', error: 'authentication_failed' })
+  await fillGmailForm()
+  await pressButton('Agree and connect')
+  await screen.findByText(/password wasn't accepted/)
+
+  await pressButton('Change details')
+
+  expect(await screen.findByLabelText('App password')).toHaveDisplayValue('abcd efgh')
+})
+
+it('repeats the request on Retry after a timeout', async () => {
+  const { server } = await renderWizard('mail', { status: 'failed', error: 'connection_timeout' })
+  await fillGmailForm()
+  await pressButton('Agree and connect')
+
+  await pressButton('Retry')
+
+  await waitFor(() => expect(server.getRequests('POST /imports/mail')).toHaveLength(2))
+})
+
+it('clears the password when another provider is chosen', async () => {
+  await renderWizard('mail')
+  await fillGmailForm()
+  await pressButton('Back')
+
+  await pressButton('Fastmail')
+
+  expect(screen.getByLabelText('App password')).toHaveDisplayValue('')
+})
+
+it('asks before typed credentials are discarded', async () => {
+  await renderWizard('mail')
+  await fillGmailForm()
+  await pressButton('Back')
+  await screen.findByText('Choose your provider')
+
+  await pressButton('Back')
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+})
+
+it('opens the file route for Google Contacts', async () => {
+  const { getCurrentRoute } = await renderWizard('addressbook')
+
+  await pressButton(/Google Contacts/)
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ImportFile', params: { origin: 'google' } })
+})

@@ -1,0 +1,118 @@
+import { buildSourceConnection } from '@test/builders'
+import { createFakePhoneContactsService } from '@test/fakes/fakePhoneContactsService'
+import { pressButton } from '@test/pressButton'
+import { renderScreen, type RenderOptions } from '@test/render'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import { AppState, Linking } from 'react-native'
+
+import { OnboardingScreen } from './OnboardingScreen'
+
+function renderOnboarding(options: RenderOptions = {}) {
+  return renderScreen(OnboardingScreen, { name: 'Onboarding', ...options })
+}
+
+it('lists five sources that are not connected', async () => {
+  await renderOnboarding()
+
+  expect(await screen.findAllByText('Not connected')).toHaveLength(5)
+})
+
+it.each(['Skip', 'Continue'])('opens the tabs on %s', async (buttonName) => {
+  const { getCurrentRoute } = await renderOnboarding()
+
+  await pressButton(buttonName)
+
+  expect(getCurrentRoute()?.name).toBe('Tabs')
+})
+
+it('preselects the quarterly tier', async () => {
+  await renderOnboarding()
+
+  expect(await screen.findByRole('radio', { name: 'Quarterly' })).toBeChecked()
+})
+
+it.each([
+  ['LinkedIn export', { name: 'ImportFile', params: { origin: 'linkedin' } }],
+  ['CRM spreadsheet', { name: 'ImportFile', params: { origin: 'crm' } }],
+  ['Mail account', { name: 'ConnectAccount', params: { kind: 'mail' } }],
+  ['Address book', { name: 'ConnectAccount', params: { kind: 'addressbook' } }],
+  ['Phone contacts', { name: 'ImportPhone' }],
+])('opens the wizard of %s', async (label, expectedRoute) => {
+  const { getCurrentRoute } = await renderOnboarding()
+
+  await pressButton(`Connect: ${label}`)
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute))
+})
+
+it('updates a source from importing to done as the server reports it', async () => {
+  const connection = buildSourceConnection({
+    status: 'importing',
+    processedCount: 18,
+    totalCount: 42,
+  })
+  const { server, account } = await renderOnboarding({
+    records: { sourceConnections: [connection] },
+  })
+  expect(await screen.findByText('Importing 18 of 42')).toBeOnTheScreen()
+
+  server.putRecords({ sourceConnections: [{ ...connection, status: 'done', createdCount: 42 }] })
+  await act(account.sync.synchronize)
+
+  expect(await screen.findByText('Done · 42 added')).toBeOnTheScreen()
+})
+
+it('refers to the phone app where contacts are unavailable', async () => {
+  const phoneContacts = createFakePhoneContactsService({ permission: 'unavailable' })
+
+  await renderOnboarding({ services: { phoneContacts } })
+
+  expect(await screen.findByText('Connect these in Warmlist on your phone')).toBeOnTheScreen()
+})
+
+describe('acceptance check 12: phone contacts refused', () => {
+  async function refusePermission() {
+    const phoneContacts = createFakePhoneContactsService({ promptResult: 'denied' })
+    const device = await renderOnboarding({
+      services: { phoneContacts },
+      records: { sourceConnections: [buildSourceConnection({ createdCount: 42 })] },
+    })
+    await pressButton('Connect: Phone contacts')
+    await screen.findByText('Permission needed')
+    return { ...device, phoneContacts }
+  }
+
+  it('shows "Permission needed" with a link to the system settings', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue()
+    await refusePermission()
+
+    await pressButton('Settings: Phone contacts')
+
+    expect(openSettings).toHaveBeenCalledTimes(1)
+  })
+
+  it('leaves the status of the other sources unchanged', async () => {
+    await refusePermission()
+
+    expect(screen.getByText('Done · 42 added')).toBeOnTheScreen()
+    expect(screen.getAllByText('Not connected')).toHaveLength(3)
+  })
+
+  it('still connects another source', async () => {
+    const { getCurrentRoute } = await refusePermission()
+
+    await pressButton('Connect: CRM spreadsheet')
+
+    expect(getCurrentRoute()?.name).toBe('ImportFile')
+  })
+
+  it('offers Connect again after the permission is granted in the system settings', async () => {
+    const addEventListener = jest.spyOn(AppState, 'addEventListener')
+    const { phoneContacts } = await refusePermission()
+
+    phoneContacts.permission = 'granted'
+    await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener('active')))
+
+    expect(await screen.findByRole('button', { name: 'Connect: Phone contacts' })).toBeOnTheScreen()
+  })
+})

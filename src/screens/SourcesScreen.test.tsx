@@ -1,0 +1,96 @@
+import { buildContact, buildDuplicatePair, buildSourceConnection } from '@test/builders'
+import { HttpResponse } from '@test/fakes/fakeHttp'
+import { pressButton } from '@test/pressButton'
+import { renderScreen } from '@test/render'
+import { screen, waitFor } from '@testing-library/react-native'
+
+import type { SourceConnection } from '@/types/sources'
+
+import { SourcesScreen } from './SourcesScreen'
+
+function renderMailSource(overrides: Partial<SourceConnection> = {}) {
+  const connection = { kind: 'mail', accountLabel: 'jo@example.com', ...overrides } as const
+  return renderScreen(SourcesScreen, {
+    records: { sourceConnections: [buildSourceConnection(connection)] },
+    setUpServer(server) {
+      server.on('POST /sources/mail/retry', () => new HttpResponse(202, { id: 'import-1' }))
+      server.on('DELETE /sources/mail', () => new HttpResponse(204))
+    },
+  })
+}
+
+it.each([
+  ['authentication_failed', /password wasn't accepted/],
+  ['host_unreachable', /couldn't reach that server/],
+  ['connection_timeout', /took too long/],
+])('names the cause of %s', async (error, expectedText) => {
+  await renderMailSource({ status: 'failed', error })
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it('retries a timeout with the stored credentials', async () => {
+  const { server } = await renderMailSource({ status: 'failed', error: 'connection_timeout' })
+
+  await pressButton('Retry: Mail account')
+
+  await waitFor(() => expect(server.getRequests('POST /sources/mail/retry')).toHaveLength(1))
+})
+
+it('asks for new credentials when a wrong password is retried', async () => {
+  const { getCurrentRoute } = await renderMailSource({
+    status: 'failed',
+    error: 'authentication_failed',
+  })
+
+  await pressButton('Retry: Mail account')
+
+  expect(getCurrentRoute()?.name).toBe('ConnectAccount')
+})
+
+it('disconnects an account after confirmation', async () => {
+  const { server } = await renderMailSource()
+  await pressButton(/Mail account/)
+  await pressButton('Disconnect')
+  await screen.findByText('Disconnect your mail account?')
+  expect(server.getRequests('DELETE /sources/mail')).toHaveLength(0)
+
+  await pressButton('Disconnect and erase')
+
+  await waitFor(() => expect(server.getRequests('DELETE /sources/mail')).toHaveLength(1))
+})
+
+it('shows the error when a refresh cannot be sent', async () => {
+  const { server } = await renderMailSource()
+  await pressButton(/Mail account/)
+  server.isReachable = false
+
+  await pressButton('Refresh now')
+
+  expect(await screen.findByText(/Can't reach Warmlist/)).toBeOnTheScreen()
+})
+
+it('opens the last import of a source', async () => {
+  const { getCurrentRoute } = await renderMailSource({ lastImportId: 'import-7' })
+  await pressButton(/Mail account/)
+
+  await pressButton('See last import')
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: 'ImportResult',
+    params: { importId: 'import-7' },
+  })
+})
+
+it('links to the duplicate review', async () => {
+  const { getCurrentRoute } = await renderScreen(SourcesScreen, {
+    records: {
+      contacts: [buildContact({ id: 'contact-1' }), buildContact({ id: 'contact-2' })],
+      duplicatePairs: [buildDuplicatePair()],
+    },
+  })
+
+  await pressButton(/1 possible duplicate/)
+
+  expect(getCurrentRoute()?.name).toBe('DuplicateReview')
+})

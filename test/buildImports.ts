@@ -1,0 +1,41 @@
+import type { ColumnPreview, ImportSummary } from '@/types/generated'
+
+import { HttpResponse } from './fakes/fakeHttp'
+import type { FakeServer } from './fakes/fakeServer'
+
+export function buildImportSummary(overrides: Partial<ImportSummary> = {}): ImportSummary {
+  return {
+    id: 'import-1',
+    kind: 'network',
+    status: 'done',
+    error: null,
+    processedCount: 2,
+    totalCount: 2,
+    createdCount: 2,
+    mergedCount: 0,
+    skippedRowCount: 0,
+    overLimitContactCount: 0,
+    deferredContactCount: 0,
+    isCadenceDeferred: false,
+    duplicatePairCount: 0,
+    issues: [],
+    ...overrides,
+  }
+}
+
+export function buildColumnPreview(overrides: Partial<ColumnPreview> = {}): ColumnPreview {
+  return {
+    index: 0,
+    header: 'Name',
+    sampleValues: ['Maya Chen', 'Omar Haddad'],
+    field: 'name',
+    isDateOrderAmbiguous: false,
+    ...overrides,
+  }
+}
+
+/** Accepts every import and reports it with the given summary. */
+export function serveImport(server: FakeServer, overrides: Partial<ImportSummary> = {}): void {
+  server.on('POST /imports/{kind}', () => new HttpResponse(202, { id: 'import-1' }))
+  server.on('GET /imports/{id}', () => buildImportSummary(overrides))
+}
