@@ -82,7 +82,7 @@ class _RowReader:
             [build_value_column(layout.headers, index) for index in self._indexes[field]]
             for field in (ContactField.EMAIL, ContactField.PHONE)
         )
-        self._text_columns = [
+        self._text_columns: list[tuple[int, ContactField]] = [
             (index, field)
             for index, field in sorted(mapping.items(), reverse=True)
             if field not in (ContactField.EMAIL, ContactField.PHONE)

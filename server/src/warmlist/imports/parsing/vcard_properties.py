@@ -1,6 +1,6 @@
 """Splits vCard 2.1, 3.0 and 4.0 text into cards and properties. It never raises."""
 
-import codecs
+import binascii
 import re
 from collections.abc import Collection, Iterator
 from dataclasses import dataclass
@@ -111,7 +111,7 @@ def _decode_quoted_printable(value: str, charset: str) -> str:
     """Decode the ASCII runs of `value`. Other characters were decoded with the file."""
 
     def decode_run(match: re.Match[str]) -> str:
-        encoded_bytes = codecs.decode(match[0].encode("ascii"), "quoted-printable")
+        encoded_bytes = binascii.a2b_qp(match[0])
         try:
             return encoded_bytes.decode(charset)
         except (LookupError, ValueError):

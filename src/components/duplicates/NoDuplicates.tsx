@@ -1,0 +1,38 @@
+import { useMutation } from '@tanstack/react-query'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import UserCheck from 'lucide-react-native/icons/user-check'
+
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { useAccount } from '@/hooks/useAccount'
+import { useSnackbar } from '@/hooks/useSnackbar'
+import { scanForDuplicates } from '@/services/duplicates/duplicatePairs'
+
+export function NoDuplicates() {
+  const account = useAccount()
+  const { showSnackbar, showError } = useSnackbar()
+  const scan = useMutation({
+    mutationFn: () => scanForDuplicates(account),
+    onSuccess: (newPairCount) => {
+      if (newPairCount === 0) showSnackbar('No new duplicates found')
+    },
+    onError: showError,
+  })
+
+  return (
+    <EmptyState
+      icon={UserCheck}
+      color="success"
+      title="No duplicates to review"
+      message="We look for likely duplicates after every import."
+    >
+      <Button
+        label="Check now"
+        variant="secondary"
+        icon={RefreshCw}
+        isLoading={scan.isPending}
+        onPress={() => scan.mutate()}
+      />
+    </EmptyState>
+  )
+}

@@ -1,0 +1,34 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { NoDuplicates } from '@/components/duplicates/NoDuplicates'
+import { PairReview } from '@/components/duplicates/PairReview'
+import { ErrorState } from '@/components/shared/ErrorState'
+import { Screen } from '@/components/shared/Screen'
+import { SkeletonRows } from '@/components/shared/Skeleton'
+import { StackHeader } from '@/components/shared/StackHeader'
+import { useLocalQuery } from '@/hooks/useLocalQuery'
+import { readComparison } from '@/services/duplicates/duplicatePairs'
+
+export function DuplicateReviewScreen() {
+  const [offset, setOffset] = useState(0)
+  const { data: comparison, ...query } = useLocalQuery({
+    queryKey: ['duplicateComparison', offset],
+    tables: ['duplicatePairs', 'contacts', 'touches'],
+    read: (database) => readComparison(database, offset),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  })
+
+  if (comparison) {
+    const skipPair = () => setOffset((comparison.index + 1) % comparison.pairCount)
+    return <PairReview key={comparison.pair.id} comparison={comparison} onSkip={skipPair} />
+  }
+  return (
+    <Screen header={<StackHeader title="Duplicates" />}>
+      {query.isPending && <SkeletonRows rowCount={4} />}
+      {query.isError && <ErrorState error={query.error} onRetry={() => void query.refetch()} />}
+      {query.isSuccess && <NoDuplicates />}
+    </Screen>
+  )
+}
