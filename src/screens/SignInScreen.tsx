@@ -56,7 +56,7 @@ export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.sm },
+  content: { paddingTop: spacing.lg },
   desktopContent: { justifyContent: 'center', maxWidth: 460 },
   main: { gap: spacing.xl },
   fill: { flexGrow: 1 },

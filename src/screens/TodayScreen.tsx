@@ -19,6 +19,7 @@ import { ShortlistSheets } from '@/components/today/ShortlistSheets'
 import { TodayHeading } from '@/components/today/TodayHeading'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
 import { spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useScrollToView } from '@/hooks/useScrollToView'
 import { useShortlist, useShortlistRefresh } from '@/hooks/useShortlist'
 import { useShortlistActions } from '@/hooks/useShortlistActions'
@@ -28,6 +29,7 @@ import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortli
 
 export function TodayScreen() {
   const navigation = useNavigation()
+  const { isDesktop } = useBreakpoint()
   const today = useToday()
   const shortlist = useShortlist()
   const refresh = useShortlistRefresh()
@@ -73,7 +75,7 @@ export function TodayScreen() {
   return (
     <SplitView
       list={
-        <Screen header={<TabHeader />} scrollRef={scrollRef}>
+        <Screen header={!isDesktop && <TabHeader />} scrollRef={scrollRef}>
           <View ref={contentRef} collapsable={false} style={styles.content}>
             <TodayHeading
               date={entries.length > 0 ? date : today}

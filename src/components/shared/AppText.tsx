@@ -12,7 +12,7 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
   const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary')
   return (
     <Text
-      role={variant === 'title' ? 'heading' : undefined}
+      {...(variant === 'title' && { role: 'heading', 'aria-level': 1 })}
       maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
       style={[typography[variant], { color: colors[colorName] }, style]}
       {...textProps}

@@ -50,15 +50,14 @@ export function Screen({
   const { paddingHorizontal, paddingBottom } = useScreenPadding()
   const [footerHeight, setFooterHeight] = useState(0)
   const footerOffset = footer ? footerHeight : 0
-  const screenStyle = {
-    backgroundColor: colors.background,
-    paddingTop: insets.top + (isDesktop ? spacing.xl : spacing.sm),
-  }
+  const topPadding = { paddingTop: isDesktop ? spacing.xl : spacing.sm }
 
   return (
-    <View style={[styles.fill, screenStyle]}>
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
       {header ? (
-        <View style={[styles.column, styles.header, { paddingHorizontal }]}>{header}</View>
+        <View style={[styles.column, styles.header, topPadding, { paddingHorizontal }]}>
+          {header}
+        </View>
       ) : null}
       {isScrollable ? (
         <KeyboardAwareScrollView
@@ -70,6 +69,7 @@ export function Screen({
           contentContainerStyle={[
             styles.column,
             styles.content,
+            !header && topPadding,
             { paddingHorizontal, paddingBottom: footer ? spacing.lg : paddingBottom },
             props.contentStyle,
           ]}
@@ -82,7 +82,9 @@ export function Screen({
           keyboardVerticalOffset={footerOffset}
           style={styles.fill}
         >
-          <View style={[styles.fill, styles.column, props.contentStyle]}>{children}</View>
+          <View style={[styles.fill, styles.column, !header && topPadding, props.contentStyle]}>
+            {children}
+          </View>
         </KeyboardAvoidingView>
       )}
       {footer ? (

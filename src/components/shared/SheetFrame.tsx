@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react'
-import { Pressable, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, {
@@ -72,7 +72,12 @@ export function SheetFrame(props: SheetFrameProps) {
   return (
     <View style={[styles.fill, !isOpen && styles.inert]}>
       <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, fadeStyle]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onRequestClose} style={styles.fill} />
+        {/* Not a Pressable, which would take the dialog's initial focus in a browser. */}
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onRequestClose}
+          style={styles.fill}
+        />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -29,7 +29,7 @@ export function StackHeader({ title, actions, isDismissible, onBack }: StackHead
       />
       <View style={styles.title}>
         {title ? (
-          <AppText variant="row" role="heading" numberOfLines={1}>
+          <AppText variant="row" role="heading" aria-level={1} numberOfLines={1}>
             {title}
           </AppText>
         ) : null}
