@@ -189,9 +189,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("edit_id", sa.Uuid(), nullable=False),
         sa.Column("status", sa.String(), nullable=False),
-        sa.Column(
-            "error", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
-        ),
+        sa.Column("error", sa.JSON(none_as_null=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_edit_outcomes_user_id"), ondelete="CASCADE"
