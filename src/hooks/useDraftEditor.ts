@@ -10,7 +10,7 @@ import type { Signal } from '@/types/signals'
 
 import { useAccount } from './useAccount'
 import { useDraftAutosave } from './useDraftAutosave'
-import { usePlan } from './usePlan'
+import { useUser } from './useUser'
 
 export type DraftEditorOptions = {
   contact: Contact
@@ -31,7 +31,7 @@ export type DraftEditor = {
 
 export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOptions): DraftEditor {
   const account = useAccount()
-  const plan = usePlan()
+  const plan = useUser()?.plan
   const { scheduleSave, flushSave } = useDraftAutosave()
   const [draft, setDraft] = useState(
     () => unsentDraft ?? createBlankDraft(account.createId(), contact, signal?.opener ?? ''),
@@ -65,7 +65,9 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOpti
     if (isBlank && !generation.isPending) generate(draft.channel)
   })
   // Runs on opening, and again when the user upgrades from the paywall.
-  useEffect(() => fillBlankDraft(), [plan])
+  useEffect(() => {
+    if (plan) fillBlankDraft()
+  }, [plan])
 
   function editText(text: Partial<DraftText>) {
     const editedDraft = { ...draft, ...text, isEdited: true }

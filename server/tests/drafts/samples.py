@@ -2,6 +2,7 @@
 
 from datetime import date, datetime
 
+from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
 from warmlist.drafts.generator import (
     ContactFact,
     DraftChannel,
@@ -51,6 +52,14 @@ def build_request(**overrides):
         "sender_name": "Jo Reyes",
     }
     return DraftRequest(**{**defaults, **overrides})
+
+
+def generate_draft(**overrides):
+    return BuiltInDraftGenerator().generate_draft(build_request(**overrides))
+
+
+def generate_body(**overrides):
+    return generate_draft(**overrides).body
 
 
 def build_note(text, *, is_interest=False, noted_on=date(2027, 1, 2)):

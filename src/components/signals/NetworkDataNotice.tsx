@@ -32,7 +32,7 @@ export function NetworkDataNotice({ ageDays }: { ageDays: number | null }) {
         <Button
           label={ageDays === null ? 'Import' : 'Update'}
           variant="text"
-          onPress={() => navigation.navigate('Sources')}
+          onPress={() => navigation.navigate('ImportFile', { origin: 'linkedin' })}
         />
       }
     />

@@ -20,7 +20,7 @@ export function NoSignals({ hasNetworkData }: { hasNetworkData: boolean }) {
       <Button
         label={hasNetworkData ? 'Import a newer export' : 'Import connections'}
         variant={hasNetworkData ? 'secondary' : 'primary'}
-        onPress={() => navigation.navigate('Sources')}
+        onPress={() => navigation.navigate('ImportFile', { origin: 'linkedin' })}
       />
     </EmptyState>
   )

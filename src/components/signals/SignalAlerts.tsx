@@ -1,9 +1,10 @@
 import { useEffect, useRef } from 'react'
 
+import { useLocalQuery } from '@/hooks/useLocalQuery'
 import { useOpenTab } from '@/hooks/useOpenTab'
-import { useSignals } from '@/hooks/useSignals'
 import { useSnackbar } from '@/hooks/useSnackbar'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { listSignals, SIGNAL_TABLES } from '@/services/signals/signals'
 import type { SignalWithContact } from '@/types/signals'
 
 const MAX_COUNTED_SIGNALS = 100
@@ -17,7 +18,12 @@ function describeSignals([first, ...others]: SignalWithContact[]): string | null
 }
 
 function SignalWatcher() {
-  const { data: signals } = useSignals(MAX_COUNTED_SIGNALS)
+  // Not shared with the Signals screen, whose cached result may predate the first sync.
+  const { data: signals } = useLocalQuery({
+    queryKey: ['signalAlerts'],
+    tables: SIGNAL_TABLES,
+    read: (database) => listSignals(database, MAX_COUNTED_SIGNALS),
+  })
   const { showSnackbar } = useSnackbar()
   const openTab = useOpenTab()
   // Null until the signals that were already on the device have been read.

@@ -7,9 +7,6 @@ from typing import Protocol
 
 from warmlist.signals.events import SignalEvent
 
-MAX_SUBJECT_LENGTH = 200
-MAX_BODY_LENGTH = 5000
-
 
 class DraftChannel(StrEnum):
     EMAIL = "email"

@@ -2,14 +2,14 @@
 
 import json
 from dataclasses import dataclass, field
+from typing import Annotated
 
 import httpx
 from pydantic import BaseModel, Field, ValidationError
 
+from warmlist.core.schemas import WITHOUT_NUL, ShortText
 from warmlist.drafts.assistant import note_text
 from warmlist.drafts.generator import (
-    MAX_BODY_LENGTH,
-    MAX_SUBJECT_LENGTH,
     DraftChannel,
     DraftGenerationError,
     DraftRequest,
@@ -18,6 +18,7 @@ from warmlist.drafts.generator import (
 
 # Below the app's 15 s request timeout, so that the app receives the error.
 TIMEOUT_SECONDS = 12.0
+MAX_BODY_LENGTH = 5000
 
 SYSTEM_PROMPT = """\
 You write one short outreach message from the sender to the contact. The user message is a JSON \
@@ -45,9 +46,9 @@ class _Completion(BaseModel):
 
 
 class _Reply(BaseModel):
-    subject: str | None = Field(default=None, max_length=MAX_SUBJECT_LENGTH)
-    body: str = Field(pattern=r"\S", max_length=MAX_BODY_LENGTH)
-    based_on: tuple[str, ...] = Field(default=(), alias="basedOn", max_length=8)
+    subject: ShortText | None = None
+    body: Annotated[str, Field(pattern=r"\S", max_length=MAX_BODY_LENGTH), WITHOUT_NUL]
+    based_on: tuple[ShortText, ...] = Field(default=(), alias="basedOn", max_length=8)
 
 
 @dataclass(frozen=True)

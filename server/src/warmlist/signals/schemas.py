@@ -1,6 +1,4 @@
-from datetime import datetime
-
-from warmlist.core.schemas import ApiSchema
+from warmlist.core.schemas import ApiSchema, Instant
 from warmlist.signals.events import SignalKind, SignalType
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 
@@ -15,7 +13,7 @@ class SignalRecord(ContactChildRecord):
     kind: SignalKind
     summary: str
     opener: str
-    detected_at: datetime
+    detected_at: Instant
     read: bool
     dismissed: bool
 

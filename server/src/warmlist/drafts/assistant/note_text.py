@@ -19,7 +19,7 @@ _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|win
 _DAY = r"(?:the )?(?:\d{1,2}(?:st|nd|rd|th)?|(?:twenty[ -])?(?:first|second|third|\w+th))"
 _TIME_EXPRESSION = re.compile(
     r"\s+(?:(?:on|by|before|in|at|for|until|around|over) )?(?:the )?(?:(?:early|late|mid|end of) )?"
-    rf"(?:the )?(?:(?:(?:this|next|last) )?{_WEEKDAY}(?: morning| afternoon)?"
+    rf"(?:the )?(?:(?:(?:this|next|last|every) )?{_WEEKDAY}(?: morning| afternoon)?"
     rf"|(?:this|next|last|every) (?:{_PERIOD}|{_MONTH})|(?<=of )(?:the )?{_PERIOD}"
     rf"|{_MONTH} {_DAY}|{_DAY} (?:of )?{_MONTH}|{_MONTH}|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])"
     rf"|(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?|(?<=on )"

@@ -16,6 +16,11 @@ PHRASE_SETS = {
     for file_name in ("opening", "topic", "follow_up", "closing")
     for key, phrase_set in load_data_file(f"{file_name}_phrases.toml").items()
 }
+_GROUPS = {
+    Register.CASUAL: ("casual", "informal", "any"),
+    Register.NEUTRAL: ("neutral", "informal", "polite", "any"),
+    Register.FORMAL: ("formal", "polite", "any"),
+}
 _DEFAULT_SUBJECTS = PHRASE_SETS["hello"]["subjects"]
 
 _EXPANSIONS = {
@@ -49,8 +54,8 @@ class Writer:
     ) -> None:
         self._style = style
         self._random = random.Random(seed)  # noqa: S311
-        self._recent_bodies = [_simplify(draft.body) for draft in recent_drafts]
-        self._recent_subjects = [_simplify(draft.subject or "") for draft in recent_drafts]
+        self._recent_bodies = [_split_segments(draft.body) for draft in recent_drafts]
+        self._recent_subjects = [_split_segments(draft.subject or "") for draft in recent_drafts]
         self._prefers_short = prefers_short
         self._used_words: set[str] = set()
         self._remaining_exclamation_count = style.max_exclamation_count
@@ -75,7 +80,7 @@ class Writer:
         return capitalize_first(template.format_map(slots))
 
     def _write_phrase(self, key: str, slots: Mapping[str, str], preferred_text: str | None) -> str:
-        templates = self._get_templates(key)
+        templates = list_templates(key, self._style.register)
         self._random.shuffle(templates)
         mood = PHRASE_SETS[key].get("mood")
         text = min(
@@ -91,13 +96,6 @@ class Writer:
         self._remaining_exclamation_count -= text.count("!")
         self._has_emoji = self._has_emoji or mood is not None
         return text
-
-    def _get_templates(self, key: str) -> list[str]:
-        phrase_set = PHRASE_SETS[key]
-        register = self._style.register
-        informal = phrase_set.get("informal", []) if register is not Register.FORMAL else []
-        polite = phrase_set.get("polite", []) if register is not Register.CASUAL else []
-        return [*phrase_set.get(register, []), *informal, *polite, *phrase_set.get("any", [])]
 
     def _render(self, template: str, slots: Mapping[str, str], mood: str | None) -> str:
         if not self._style.uses_contractions:
@@ -115,17 +113,22 @@ class Writer:
         return next((emoji for emoji in suitable if emoji in self._style.emoji), suitable[0])
 
 
-def _get_recency(text: str, recent_texts: Sequence[str]) -> int:
+def list_templates(key: str, register: Register) -> list[str]:
+    return [phrase for group in _GROUPS[register] for phrase in PHRASE_SETS[key].get(group, [])]
+
+
+def _get_recency(text: str, recent_texts: Sequence[set[str]]) -> int:
     """Return 0 for unused wording, otherwise a number that is highest for the latest use."""
-    sentences = [_simplify(sentence) for sentence in re.split(r"(?<=[.!?]) (?=\w)", text)]
-    for index, recent_text in enumerate(recent_texts):
-        if any(sentence in recent_text for sentence in sentences):
+    segments = _split_segments(text)
+    for index, recent_segments in enumerate(recent_texts):
+        if segments <= recent_segments:
             return len(recent_texts) - index
     return 0
 
 
-def _simplify(text: str) -> str:
-    return " ".join(re.findall(r"[^\W_]{2,}", text.lower()))
+def _split_segments(text: str) -> set[str]:
+    """Split at punctuation, so that neither case, an emoji nor an inline greeting hides a repeat."""
+    return {segment.strip() for segment in re.split(r"[^\w' ]", text.lower())} - {""}
 
 
 def _get_content_words(text: str) -> set[str]:

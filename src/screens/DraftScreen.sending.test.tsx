@@ -1,0 +1,126 @@
+import {
+  buildContact,
+  buildShortlist,
+  buildShortlistItem,
+  buildUser,
+  TEST_DATE,
+} from '@test/builders'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import type { FakeServer } from '@test/fakes/fakeServer'
+import { renderApp } from '@test/renderApp'
+import { renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+
+async function press(name: string) {
+  const button = await screen.findByRole('button', { name })
+  await act(async () => fireEvent.press(button))
+}
+
+const TODAY_RECORDS = {
+  contacts: [buildContact({ id: 'contact-1', email: 'maya@example.com' })],
+  shortlists: [buildShortlist({ id: 'shortlist-1', date: TEST_DATE })],
+  shortlistItems: [buildShortlistItem({ shortlistId: 'shortlist-1' })],
+}
+
+function refuseDrafts(server: FakeServer) {
+  server.on('POST /drafts', () =>
+    buildErrorResponse(402, 'plan_limit_reached', { limit: 'drafts' }),
+  )
+}
+
+it('opens the mail composer with the draft', async () => {
+  const { services } = await renderDraftScreen()
+  await screen.findByDisplayValue('email draft 1')
+
+  await press('Send')
+
+  await screen.findByText('Did you send it?')
+  expect(services.openUrl).toHaveBeenCalledWith(
+    'mailto:maya@example.com?subject=Hello&body=email%20draft%201',
+  )
+})
+
+it("opens the SMS composer in the platform's format", async () => {
+  const { services } = await renderDraftScreen({ contact: { email: null } })
+  await screen.findByDisplayValue('sms draft 1')
+
+  await press('Send')
+
+  await screen.findByText('Did you send it?')
+  expect(services.openUrl).toHaveBeenCalledWith(
+    Platform.select({
+      ios: 'sms:+12025550100&body=sms%20draft%201',
+      android: 'sms:+12025550100?body=sms%20draft%201',
+    }),
+  )
+})
+
+it('offers to copy when the device has no mail app', async () => {
+  const openUrl = () => Promise.reject(new Error('no handler for mailto'))
+  const { services } = await renderDraftScreen({ services: { openUrl } })
+  await screen.findByDisplayValue('email draft 1')
+
+  await press('Send')
+  await press('Copy instead')
+
+  expect(await screen.findByText('Copied')).toBeOnTheScreen()
+  expect(services.copyText).toHaveBeenCalledWith('email draft 1')
+})
+
+it('logs nothing when the answer is Not yet', async () => {
+  const { server, account, getCurrentRoute } = await renderDraftScreen()
+  await screen.findByDisplayValue('email draft 1')
+
+  await press('Send')
+  await press('Not yet')
+
+  await act(account.sync.synchronize)
+  expect(server.getRecords('touches')).toEqual([])
+  expect(getCurrentRoute()?.name).toBe('Draft')
+})
+
+it('takes a card from Today to sent in three taps', async () => {
+  const { server } = await renderApp({ records: TODAY_RECORDS, setUpServer: serveDrafts })
+
+  await press('Draft a message')
+  await screen.findByDisplayValue('email draft 1')
+  await press('Send')
+  await press('Yes, I sent it')
+
+  await waitFor(() => expect(server.getRecords('drafts')).toMatchObject([{ sent: true }]))
+  expect(server.getRecords('touches')).toMatchObject([{ contactId: 'contact-1', channel: 'email' }])
+  expect(server.getRecords('shortlistItems')).toMatchObject([{ state: 'done' }])
+})
+
+it('acceptance 10: opens the paywall at the draft limit, then lets the user write', async () => {
+  await renderApp({ records: TODAY_RECORDS, user: { plan: 'free' }, setUpServer: refuseDrafts })
+
+  await press('Draft a message')
+  await press('Write it myself')
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('')
+  expect(screen.queryByText("Couldn't draft, try again")).toBeNull()
+})
+
+it('writes the draft once the user has upgraded', async () => {
+  const { server } = await renderDraftScreen({ user: { plan: 'free' }, setUpServer: refuseDrafts })
+  await screen.findByLabelText('Message')
+  serveDrafts(server)
+
+  await act(async () => server.putRecords({ users: [buildUser({ plan: 'pro' })] }))
+
+  expect(await screen.findByDisplayValue('email draft 2')).toBeOnTheScreen()
+})
+
+it('stores a draft that the user wrote when it is sent', async () => {
+  const { server } = await renderDraftScreen({ user: { plan: 'free' }, setUpServer: refuseDrafts })
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'My own words')
+
+  await press('Send')
+  await press('Yes, I sent it')
+
+  await waitFor(() =>
+    expect(server.getRecords('drafts')).toMatchObject([{ body: 'My own words', sent: true }]),
+  )
+})

@@ -1,0 +1,179 @@
+import { buildDraft, buildSignal } from '@test/builders'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import { listDraftRequests, renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }))
+const selectChannel = (name: string) => fireEvent.press(screen.getByRole('radio', { name }))
+const typeMessage = (text: string) => fireEvent.changeText(screen.getByLabelText('Message'), text)
+
+describe('generating', () => {
+  it('shows the subject, the body and the facts used', async () => {
+    await renderDraftScreen()
+
+    expect(await screen.findByDisplayValue('email draft 1')).toBeOnTheScreen()
+    expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Hello')
+    expect(screen.getByText('Marathon training')).toBeOnTheScreen()
+  })
+
+  it('disables Send while the draft is being written', async () => {
+    await renderDraftScreen({
+      setUpServer: (server) => server.on('POST /drafts', () => new Promise(() => {})),
+    })
+
+    expect(await screen.findByRole('button', { name: 'Send' })).toBeDisabled()
+    expect(screen.getByLabelText('Writing your draft')).toBeOnTheScreen()
+  })
+
+  it('asks for the signal that it was opened with', async () => {
+    const { server } = await renderDraftScreen({
+      signalId: 'signal-1',
+      records: { signals: [buildSignal({ id: 'signal-1' })] },
+    })
+
+    await screen.findByDisplayValue('email draft 1')
+    expect(listDraftRequests(server)).toMatchObject([{ signalId: 'signal-1' }])
+  })
+
+  it('regenerates with the current draft as the parent', async () => {
+    const { server } = await renderDraftScreen()
+    await screen.findByDisplayValue('email draft 1')
+
+    press('Regenerate')
+
+    await screen.findByDisplayValue('email draft 2')
+    const [first, second] = listDraftRequests(server)
+    expect(second?.parentDraftId).toBe(first?.id)
+  })
+
+  it('asks before regenerating over edits', async () => {
+    const { server } = await renderDraftScreen()
+    await screen.findByDisplayValue('email draft 1')
+    typeMessage('My own words')
+
+    press('Regenerate')
+    fireEvent.press(await screen.findByRole('button', { name: 'Keep mine' }))
+
+    expect(await screen.findByDisplayValue('My own words')).toBeOnTheScreen()
+    expect(listDraftRequests(server)).toHaveLength(1)
+  })
+
+  it('says so when the contact does not exist', async () => {
+    await renderDraftScreen({ records: { contacts: [] } })
+
+    expect(await screen.findByText('Contact not found')).toBeOnTheScreen()
+  })
+})
+
+describe('channels', () => {
+  it('fetches the SMS form once and switches back without a request', async () => {
+    const { server } = await renderDraftScreen()
+    await screen.findByDisplayValue('email draft 1')
+
+    selectChannel('SMS')
+    await screen.findByDisplayValue('sms draft 2')
+    selectChannel('Email')
+
+    expect(screen.getByDisplayValue('email draft 1')).toBeOnTheScreen()
+    expect(listDraftRequests(server)).toHaveLength(2)
+  })
+
+  it('keeps edited text when the channel changes', async () => {
+    await renderDraftScreen()
+    await screen.findByDisplayValue('email draft 1')
+    typeMessage('My own words')
+
+    selectChannel('SMS')
+
+    expect(screen.getByDisplayValue('My own words')).toBeOnTheScreen()
+    expect(screen.queryByLabelText('Subject')).toBeNull()
+  })
+
+  it('defaults to Copy with a profile link for a contact with no address', async () => {
+    const contact = { email: null, phone: null, profileUrl: 'https://example.com/in/maya' }
+    const { services } = await renderDraftScreen({ contact })
+    await screen.findByDisplayValue('copy draft 1')
+
+    fireEvent.press(screen.getByText("Open Maya's profile"))
+
+    expect(services.openWebPage).toHaveBeenCalledWith('https://example.com/in/maya')
+  })
+
+  it('points out a missing phone number', async () => {
+    await renderDraftScreen({ contact: { phone: null } })
+    await screen.findByDisplayValue('email draft 1')
+
+    selectChannel('SMS')
+
+    await screen.findByDisplayValue('sms draft 2')
+    expect(screen.getByText('No phone number for Maya yet')).toBeOnTheScreen()
+  })
+})
+
+describe('reopening', () => {
+  it('restores edits made just before leaving, without another request', async () => {
+    const { server, navigation } = await renderDraftScreen()
+    await screen.findByDisplayValue('email draft 1')
+    typeMessage('My own words')
+
+    await act(async () => navigation.goBack())
+    await waitFor(() => expect(server.getRecords('drafts')[0]?.body).toBe('My own words'))
+    await act(async () => navigation.navigate('Draft', { contactId: 'contact-1' }))
+
+    expect(await screen.findByDisplayValue('My own words')).toBeOnTheScreen()
+    expect(listDraftRequests(server)).toHaveLength(1)
+  })
+
+  it('starts afresh after a touch that is newer than the draft', async () => {
+    await renderDraftScreen({
+      contact: { lastTouchAt: '2027-01-05T10:00:00.000Z' },
+      records: { drafts: [buildDraft({ isGenerated: true })] },
+    })
+
+    expect(await screen.findByDisplayValue('email draft 1')).toBeOnTheScreen()
+  })
+
+  it('starts afresh for a signal that is newer than the draft', async () => {
+    await renderDraftScreen({
+      signalId: 'signal-1',
+      records: { signals: [buildSignal({ id: 'signal-1' })], drafts: [buildDraft()] },
+    })
+
+    expect(await screen.findByDisplayValue('email draft 1')).toBeOnTheScreen()
+  })
+})
+
+describe('without the assistant', () => {
+  it('shows the error and a blank editor that can send', async () => {
+    await renderDraftScreen({ isOffline: true })
+
+    expect(await screen.findByText("Couldn't draft, try again")).toBeOnTheScreen()
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
+    typeMessage('My own words')
+    expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled()
+  })
+
+  it("falls back on the signal's opener", async () => {
+    await renderDraftScreen({
+      isOffline: true,
+      signalId: 'signal-1',
+      records: { signals: [buildSignal({ id: 'signal-1', opener: 'Congratulations!' })] },
+    })
+
+    expect(await screen.findByDisplayValue('Congratulations!')).toBeOnTheScreen()
+  })
+
+  it('retries with the same id', async () => {
+    const { server } = await renderDraftScreen({
+      setUpServer: (server) =>
+        server.on('POST /drafts', () => buildErrorResponse(503, 'assistant_unavailable')),
+    })
+    await screen.findByText("Couldn't draft, try again")
+    serveDrafts(server)
+
+    press('Retry')
+
+    await screen.findByDisplayValue('email draft 2')
+    expect(new Set(listDraftRequests(server).map(({ id }) => id)).size).toBe(1)
+  })
+})
