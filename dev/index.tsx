@@ -18,10 +18,14 @@ function getApiBaseUrl(): string {
   return `http://${new URL(`http://${bundleHost}`).hostname}:${DEV_API_PORT}`
 }
 
+const fakeBilling = createFakeBilling()
+// Lets the debugger console choose the result of the next purchase.
+Object.assign(globalThis, { fakeBilling })
+
 const apiBaseUrl = getApiBaseUrl()
 const services = {
   ...createReleaseServices({ apiBaseUrl }),
-  createBillingService: createFakeBilling().createBillingService,
+  createBillingService: fakeBilling.createBillingService,
 }
 
 registerRootComponent(() => (

@@ -11,4 +11,4 @@ export type RouteDefinition = {
   options?: NativeStackNavigationOptions
 }
 
-export type RouteDefinitions<ParamList> = { [Name in keyof ParamList]?: RouteDefinition }
+export type RouteDefinitions<ParamList> = { [Name in keyof ParamList]: RouteDefinition }

@@ -3,10 +3,17 @@ import type { ColorName, Theme } from '@/constants/theme'
 /** A theme token, or a `#RRGGBB` value that the user chose. */
 export type ToneColor = ColorName | `#${string}`
 
-export type Tone = { foreground: string; background: string }
+export type Tone = {
+  foreground: string
+  /** Opaque, so the contrast of `foreground` holds wherever it is drawn. */
+  background: string
+  /** The same tint with transparency, which shows on a card and on the page alike. */
+  overlay: string
+}
 
 const MIN_TEXT_CONTRAST = 4.5
 const TINT_RATIO = 0.12
+const TINT_ALPHA = Math.round(TINT_RATIO * 255).toString(16)
 const DARKENING_RATIOS = [0, 0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9]
 
 function readChannel(color: string, index: number): number {
@@ -48,5 +55,9 @@ export function resolveTone({ colors }: Theme, color: ToneColor): Tone {
       computeContrast(mixColors(value, colors.textPrimary, candidate), background) >=
       MIN_TEXT_CONTRAST,
   )
-  return { foreground: mixColors(value, colors.textPrimary, ratio ?? 1), background }
+  return {
+    foreground: mixColors(value, colors.textPrimary, ratio ?? 1),
+    background,
+    overlay: `${value}${TINT_ALPHA}`,
+  }
 }

@@ -1,4 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { useState } from 'react'
+import { Platform } from 'react-native'
 
 import { Icon } from '@/components/shared/Icon'
 import { ListRow } from '@/components/shared/ListRow'
@@ -19,8 +21,19 @@ type ActionSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'o
 
 /** A short list of actions. Choosing one closes the sheet. */
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+  // A new key removes the sheet without its closing animation, as the action may open another.
+  const [selectionCount, setSelectionCount] = useState(0)
+
+  function selectAction(onPress: () => void) {
+    sheetProps.onClose()
+    setSelectionCount(selectionCount + 1)
+    // A browser dialog restores focus as it unmounts, which would take it from the next dialog.
+    if (Platform.OS === 'web') setTimeout(onPress)
+    else onPress()
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet key={selectionCount} {...sheetProps}>
       <RowGroup>
         {actions.map(({ label, icon, description, isDestructive, onPress }) => {
           const color = isDestructive ? 'error' : 'textPrimary'
@@ -31,10 +44,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
               titleColor={color}
               subtitle={description}
               leading={<Icon icon={icon} size={20} color={color} />}
-              onPress={() => {
-                sheetProps.onClose()
-                onPress()
-              }}
+              onPress={() => selectAction(onPress)}
             />
           )
         })}

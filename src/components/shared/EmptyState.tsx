@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  text: { gap: 6, maxWidth: 300 },
+  text: { gap: 6, maxWidth: 360 },
   centered: { textAlign: 'center' },
   actions: { width: '100%', maxWidth: 280, gap: spacing.sm, marginTop: spacing.xs },
 })

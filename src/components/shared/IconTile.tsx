@@ -10,7 +10,7 @@ export function IconTile({ icon: Glyph, color = 'tierOther', size = 38 }: IconTi
   const tone = resolveTone(useTheme(), color)
   const shape = { width: size, height: size, borderRadius: Math.round(size * 0.27) }
   return (
-    <View aria-hidden style={[styles.tile, shape, { backgroundColor: tone.background }]}>
+    <View aria-hidden style={[styles.tile, shape, { backgroundColor: tone.overlay }]}>
       <Glyph size={Math.round(size * 0.46)} color={tone.foreground} />
     </View>
   )

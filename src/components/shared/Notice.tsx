@@ -21,7 +21,7 @@ type NoticeProps = {
 /** A tinted line of information with an icon: a signal, a quoted note, a warning or an error. */
 export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps) {
   const theme = useTheme()
-  const backgroundColor = color ? resolveTone(theme, color).background : theme.colors.surfaceMuted
+  const backgroundColor = color ? resolveTone(theme, color).overlay : theme.colors.surfaceMuted
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <View style={styles.message}>

@@ -1,11 +1,5 @@
 import { type ReactNode, type Ref, useState } from 'react'
-import {
-  type ScrollViewProps,
-  type StyleProp,
-  StyleSheet,
-  View,
-  type ViewStyle,
-} from 'react-native'
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -32,7 +26,6 @@ type ScreenProps = {
   isScrollable?: boolean
   contentStyle?: StyleProp<ViewStyle>
   scrollRef?: Ref<KeyboardAwareScrollViewRef>
-  refreshControl?: ScrollViewProps['refreshControl']
 }
 
 /** The scaffold of every screen: safe areas, gutters, scrolling and a readable width. */
@@ -64,7 +57,6 @@ export function Screen({
           ref={scrollRef}
           bottomOffset={footerOffset + spacing.xxl}
           keyboardShouldPersistTaps="handled"
-          refreshControl={props.refreshControl}
           style={styles.fill}
           contentContainerStyle={[
             styles.column,

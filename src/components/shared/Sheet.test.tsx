@@ -1,5 +1,5 @@
 import { renderComponent } from '@test/render'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { useState } from 'react'
 
 import { AppText } from './AppText'
@@ -21,7 +21,7 @@ function OpenSheet({ hasChanges }: { hasChanges: boolean }) {
 
 async function pressClose(hasChanges: boolean) {
   await renderComponent(<OpenSheet hasChanges={hasChanges} />)
-  fireEvent.press(screen.getByRole('button', { name: 'Close' }))
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Close' })))
 }
 
 it('unmounts its content after closing', async () => {

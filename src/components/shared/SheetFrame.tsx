@@ -71,19 +71,22 @@ export function SheetFrame(props: SheetFrameProps) {
 
   return (
     <View style={[styles.fill, !isOpen && styles.inert]}>
-      <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, fadeStyle]}>
+      <Animated.View style={[styles.scrim, { backgroundColor: colors.scrim }, fadeStyle]} />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.positioner,
+          isDesktop && styles.centered,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
+      >
         {/* Not a Pressable, which would take the dialog's initial focus in a browser. */}
         <View
           onStartShouldSetResponder={() => true}
           onResponderRelease={onRequestClose}
-          style={styles.fill}
+          style={styles.scrim}
         />
-      </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.positioner, isDesktop && styles.centered, { paddingTop: insets.top + 24 }]}
-      >
         <Animated.View
           style={[
             styles.panel,
@@ -110,7 +113,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
   scrim: { position: 'absolute', inset: 0 },
-  positioner: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  positioner: { flex: 1, justifyContent: 'flex-end' },
   centered: { justifyContent: 'center', alignItems: 'center' },
   panel: {
     flexShrink: 1,

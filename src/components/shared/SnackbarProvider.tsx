@@ -4,7 +4,6 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 
 import { layout, radii, spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useTabBarOffset } from '@/hooks/useScreenPadding'
 import { SnackbarContext, type SnackbarControls, type SnackbarMessage } from '@/hooks/useSnackbar'
 import { getErrorMessage } from '@/utils/getErrorMessage'
@@ -14,7 +13,6 @@ const DURATION_WITH_ACTION_MS = 7000
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<(SnackbarMessage & { id: number }) | null>(null)
-  const { isDesktop } = useBreakpoint()
   // Clears the tab bar and a screen's footer alike.
   const bottom = useTabBarOffset() + layout.tabBarHeight
 
@@ -47,7 +45,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
             action={message.action}
             duration={message.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
             onDismiss={() => setMessage((current) => (current === message ? null : current))}
-            wrapperStyle={[styles.wrapper, isDesktop && styles.desktopWrapper]}
+            wrapperStyle={styles.wrapper}
             style={styles.snackbar}
           >
             {message.text}
@@ -59,8 +57,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  host: { position: 'absolute', alignSelf: 'center', width: '100%', maxWidth: 480 },
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: spacing.sm },
-  desktopWrapper: { alignSelf: 'center', maxWidth: 480 },
   snackbar: { borderRadius: radii.card },
 })

@@ -15,8 +15,8 @@ export function SyncBanner() {
   if (isOffline) {
     const detail =
       pendingCount > 0
-        ? `${formatCount(pendingCount, 'change')} will sync when you're back.`
-        : "Changes will sync when you're back."
+        ? `${formatCount(pendingCount, 'change')} will sync later.`
+        : 'Changes will sync later.'
     return <Notice icon={CloudOff} color="tierWarm" text={`You're offline. ${detail}`} />
   }
   if (failedCount === 0) return null
