@@ -19,7 +19,9 @@ export function useNoteProgress(note: VoiceNote): NoteProgress {
   })
 
   if (note.status === 'done') return { stage: 'done' }
-  if (upload?.status === 'pending') return { stage: isOffline ? 'offline' : 'uploading' }
+  const isUploadUnread = note.status === 'recorded' && upload === undefined
+  if (isUploadUnread || upload?.status === 'pending')
+    return { stage: isOffline ? 'offline' : 'uploading' }
   if (note.status === 'failed') return { stage: 'failed', errorCode: note.errorCode }
   if (note.status === 'recorded' && upload?.status === 'rejected') {
     return { stage: 'failed', errorCode: upload.error?.code ?? null }

@@ -12,9 +12,11 @@ const POLL_INTERVAL_MS = 100
 
 export type RecorderProblem = 'tooShort' | 'denied' | 'unavailable'
 
+type RecordingProgress = { durationMs: number; levels: number[]; recordedAt: string }
+
 export type RecorderState =
   | { phase: 'idle'; problem?: RecorderProblem }
-  | { phase: 'recording'; durationMs: number; levels: number[]; recordedAt: string }
+  | ({ phase: 'recording' } & RecordingProgress)
   | { phase: 'finished'; recording: Recording }
 
 type Recorder = { state: RecorderState; start: () => Promise<void>; stop: () => Promise<void> }
@@ -25,53 +27,57 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
   const { clock } = useAccount()
   const microphone = audio.useMicrophone()
   const [state, setState] = useState<RecorderState>({ phase: 'idle' })
-  // True while the microphone starts or stops, when a second request must be ignored.
-  const isBusy = useRef(false)
+  // Refs, because a timer tick or a second press can arrive before the next render.
+  const progress = useRef<RecordingProgress | null>(null)
+  const isStarting = useRef(false)
   const isRecording = state.phase === 'recording'
   const finishedUri = state.phase === 'finished' ? state.recording.uri : null
 
-  async function runTransition(getNextState: () => Promise<RecorderState>): Promise<void> {
-    if (isBusy.current) return
-    isBusy.current = true
-    setState(await getNextState().catch(() => ({ phase: 'idle', problem: 'unavailable' }) as const))
-    isBusy.current = false
+  function setProgress(nextProgress: RecordingProgress): void {
+    progress.current = nextProgress
+    setState({ phase: 'recording', ...nextProgress })
   }
 
-  function start(): Promise<void> {
-    return runTransition(async () => {
-      if ((await microphone.start()) === 'denied') return { phase: 'idle', problem: 'denied' }
-      const recordedAt = clock.now().toISOString()
-      return { phase: 'recording', durationMs: 0, levels: [], recordedAt }
-    })
+  async function start(): Promise<void> {
+    if (isStarting.current || progress.current) return
+    isStarting.current = true
+    const result = await microphone.start().catch(() => 'unavailable' as const)
+    isStarting.current = false
+    if (result !== 'started') return setState({ phase: 'idle', problem: result })
+    setProgress({ durationMs: 0, levels: [], recordedAt: clock.now().toISOString() })
   }
 
   async function stop(isInterrupted = false): Promise<void> {
-    if (state.phase !== 'recording') return
-    await runTransition(async () => {
-      // A recorder that the system has stopped reports 0.
-      const durationMs = Math.max(state.durationMs, microphone.getStatus().durationMs)
-      const uri = await microphone.stop()
-      if (durationMs < MIN_RECORDING_MS) {
-        audio.deleteRecordedFile(uri)
-        return { phase: 'idle', problem: 'tooShort' }
-      }
-      const recording = {
-        uri,
-        durationMs: Math.min(durationMs, MAX_RECORDING_MS),
-        waveform: resampleLevels(state.levels, WAVEFORM_BAR_COUNT),
-        recordedAt: state.recordedAt,
-      }
-      if (isInterrupted) onInterrupted(recording)
-      return { phase: 'finished', recording }
-    })
+    if (!progress.current) return
+    const { levels, recordedAt, durationMs: polledDurationMs } = progress.current
+    progress.current = null
+    // A recorder that the system has stopped reports 0.
+    const durationMs = Math.max(polledDurationMs, microphone.getStatus().durationMs)
+    const uri = await microphone.stop().catch(() => null)
+    if (durationMs < MIN_RECORDING_MS) {
+      if (uri) audio.deleteRecordedFile(uri)
+      return setState({ phase: 'idle', problem: 'tooShort' })
+    }
+    if (!uri) return setState({ phase: 'idle', problem: 'unavailable' })
+
+    const waveform = resampleLevels(levels, WAVEFORM_BAR_COUNT)
+    const recording = {
+      uri,
+      durationMs: Math.min(durationMs, MAX_RECORDING_MS),
+      waveform,
+      recordedAt,
+    }
+    setState({ phase: 'finished', recording })
+    if (isInterrupted) onInterrupted(recording)
   }
 
   const pollMicrophone = useEffectEvent(() => {
-    if (isBusy.current || state.phase !== 'recording') return
+    if (!progress.current) return
     const { durationMs, level, ...status } = microphone.getStatus()
     if (durationMs >= MAX_RECORDING_MS) void stop()
     else if (!status.isRecording) void stop(true)
-    else setState({ ...state, durationMs, levels: [...state.levels, level] })
+    else
+      setProgress({ ...progress.current, durationMs, levels: [...progress.current.levels, level] })
   })
 
   const handleAppStateChange = useEffectEvent((appState: string) => {

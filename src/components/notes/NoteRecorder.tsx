@@ -7,6 +7,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
 import { Button } from '@/components/shared/Button'
+import { ButtonRow } from '@/components/shared/ButtonRow'
 import { Card } from '@/components/shared/Card'
 import { Notice } from '@/components/shared/Notice'
 import { Screen } from '@/components/shared/Screen'
@@ -70,10 +71,11 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
   if (state.phase === 'finished') {
     const { recording } = state
     const footer = (
-      <>
+      <ButtonRow>
         <Button
           label="Record again"
-          variant="quiet"
+          variant="secondary"
+          size="large"
           icon={RotateCcw}
           isDisabled={save.isPending}
           onPress={start}
@@ -84,7 +86,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
           isLoading={save.isPending || save.isSuccess}
           onPress={() => save.mutate(recording)}
         />
-      </>
+      </ButtonRow>
     )
     return (
       <Screen header={<NoteHeader contactId={contactId} />} footer={footer}>

@@ -36,7 +36,7 @@ export function RecordingMeter({ durationMs, levels }: RecordingMeterProps) {
       >
         {formatDuration(durationMs / 1000)}
       </AppText>
-      <Waveform levels={latestLevels} progress={isLive ? 1 : 0} height={isCompact ? 32 : 64} />
+      <Waveform levels={latestLevels} progress={isLive ? 1 : 0} height={isCompact ? 32 : 88} />
       <View aria-hidden style={styles.scale}>
         <View style={[styles.track, { backgroundColor: colors.outline }]}>
           <View style={[styles.track, fillStyle]} />
@@ -55,7 +55,13 @@ export function RecordingMeter({ durationMs, levels }: RecordingMeterProps) {
 }
 
 const styles = StyleSheet.create({
-  spaciousCard: { paddingVertical: spacing.xl, gap: spacing.xl },
+  spaciousCard: {
+    flexGrow: 1,
+    maxHeight: 400,
+    justifyContent: 'space-between',
+    paddingTop: spacing.xxl,
+    gap: spacing.xl,
+  },
   timer: { fontFamily: fonts.mono, fontSize: 48, lineHeight: 56, textAlign: 'center' },
   scale: { gap: spacing.sm },
   track: { height: 4, borderRadius: 2 },

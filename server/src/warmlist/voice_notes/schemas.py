@@ -1,11 +1,11 @@
-from datetime import date, datetime
+from datetime import date
 from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
-from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, PastInstant
+from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, Instant, PastInstant
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 from warmlist.voice_notes.extraction.protocol import MAX_ITEM_TEXT_LENGTH
 from warmlist.voice_notes.models import ExtractionKindName, VoiceNoteStatus
@@ -34,7 +34,7 @@ class VoiceNoteFields(WritableFields):
 
 
 class VoiceNoteRecord(ContactChildRecord):
-    recorded_at: datetime
+    recorded_at: Instant
     duration_sec: int | None
     waveform: list[int] | None
     status: VoiceNoteStatus

@@ -1,0 +1,50 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+
+import { buildContact, TEST_TIME } from '@test/builders'
+import { renderScreen } from '@test/render'
+
+import { TypeNoteScreen } from './TypeNoteScreen'
+
+async function renderWithText(text: string) {
+  const view = await renderScreen(TypeNoteScreen, {
+    name: 'TypeNote',
+    params: { contactId: 'contact-1' },
+    records: { contacts: [buildContact({ id: 'contact-1' })] },
+  })
+  fireEvent.changeText(await screen.findByLabelText('Note'), text)
+  return view
+}
+
+describe('TypeNoteScreen', () => {
+  it('syncs the note and opens its review', async () => {
+    const { server, getCurrentRoute } = await renderWithText(' Call back Friday ')
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save note' }))
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('NoteReview'))
+    await waitFor(() =>
+      expect(server.getRecords('voiceNotes')).toMatchObject([
+        { contactId: 'contact-1', recordedAt: TEST_TIME, transcript: 'Call back Friday' },
+      ]),
+    )
+  })
+
+  it.each([
+    ['blank', '  ', 'Write a few words first'],
+    ['overlong', 'a'.repeat(4001), 'Keep it under 4,000 characters'],
+  ])('refuses a %s note', async (_name, text, expectedError) => {
+    await renderWithText(text)
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save note' }))
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen()
+  })
+
+  it('asks before discarding typed text', async () => {
+    await renderWithText('Call back')
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }))
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
+  })
+})
