@@ -1,9 +1,11 @@
+import logging
 from dataclasses import replace
 from datetime import datetime
 
 import psycopg
 import pytest
 import time_machine
+from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
@@ -11,17 +13,26 @@ from sqlmodel import SQLModel
 
 from dev.accounts import create_signed_in_user
 from dev.databases import create_temporary_database
-from dev.server_process import ServerProcess
+from dev.demo.account import get_or_create_demo_user
+from dev.server_process import ServerProcess, find_free_port
 from dev.services import create_dev_services
 from dev.settings import create_dev_settings
 from tests.support.accounts import Account
 from tests.support.fake_mailer import FakeMailer
+from tests.support.smtp_inbox import SmtpInbox
+from warmlist.accounts.auth_sessions import issue_token
 from warmlist.app import create_app
+from warmlist.core.logging import configure_logging
 
 hypothesis_settings.register_profile(
     "repeatable", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )
 hypothesis_settings.load_profile("repeatable")
+
+
+@pytest.fixture(autouse=True)
+def log_warnings():
+    configure_logging(logging.WARNING)
 
 
 @pytest.fixture(scope="session")
@@ -75,8 +86,7 @@ def client(app):
 @pytest.fixture
 def create_account(app, context):
     def create(**user_options):
-        user, token = create_signed_in_user(context, **user_options)
-        return Account(TestClient(app, headers={"Authorization": f"Bearer {token}"}), user, token)
+        return Account(app, *create_signed_in_user(context, **user_options))
 
     return create
 
@@ -89,6 +99,25 @@ def account(create_account):
 @pytest.fixture
 def other_account(create_account):
     return create_account()
+
+
+@pytest.fixture
+def demo_account(app, context):
+    """An account that has records of most collections, and files."""
+    user = get_or_create_demo_user(context)
+    with context.open_session() as session:
+        account = Account(app, user, issue_token(session, context.settings.secret_key, user.id))
+    contact_id = account.open_today()["items"][0]["contactId"]
+    account.save("drafts", contactId=contact_id, channel="email", body="Hello")
+    return account
+
+
+@pytest.fixture
+def smtp_server():
+    controller = Controller(SmtpInbox(), "127.0.0.1", find_free_port(), ready_timeout=30)
+    controller.start()
+    yield controller
+    controller.stop()
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from datetime import timedelta
 from pathlib import Path
 from typing import Any
 
+from dev.demo.briefcase import add_demo_briefcase
 from dev.demo.signals import add_demo_signals
 from dev.demo.voice_notes import add_demo_voice_notes
 from warmlist.accounts.models import User
@@ -54,6 +55,7 @@ def get_or_create_demo_user(context: AppContext) -> User:
         contacts = _add_network(write)
         add_demo_signals(context, write, contacts)
         add_demo_voice_notes(context, write, contacts)
+        add_demo_briefcase(context, write, contacts)
         return user
 
 

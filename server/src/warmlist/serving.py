@@ -1,12 +1,15 @@
 import uvicorn
 from fastapi import FastAPI
 
+from warmlist.core.garbage_collection import tune_garbage_collector
+
 SHUTDOWN_TIMEOUT_SECONDS = 20
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 
 def serve_app(app: FastAPI, host: str, port: int) -> None:
     """Serve until SIGINT or SIGTERM, then finish the requests in flight."""
+    tune_garbage_collector()
     uvicorn.run(
         app,
         host=host,

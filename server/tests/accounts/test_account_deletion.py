@@ -1,29 +1,11 @@
-from uuid import uuid4
-
-import pytest
 from sqlalchemy import inspect, text
 
-from dev.demo.account import DEMO_EMAIL, get_or_create_demo_user
-from tests.support.accounts import Account
+from dev.demo.account import DEMO_EMAIL
 from tests.support.jobs import run_job, run_queued_tasks
-from warmlist.accounts.auth_sessions import issue_token
 from warmlist.accounts.service import create_user
 
 # Rows of these tables belong to an email address or to a store, not to a user.
 TABLES_WITHOUT_OWNER = {"alembic_version", "sign_in_codes", "store_notifications", "users"}
-
-
-@pytest.fixture
-def demo_account(client, context):
-    user = get_or_create_demo_user(context)
-    with context.open_session() as session:
-        token = issue_token(session, context.settings.secret_key, user.id)
-    client.headers["Authorization"] = f"Bearer {token}"
-    account = Account(client, user, token)
-    account.open_today()
-    account.create_contact()
-    client.post("/briefcase", data={"id": str(uuid4())}, files={"file": ("deck.pdf", b"%PDF")})
-    return account
 
 
 def list_tables_with_rows(context):
@@ -47,7 +29,12 @@ def test_deletion_revokes_the_token_at_once(account):
 
 
 def test_purge_leaves_no_row_in_any_table(context, demo_account):
-    assert {"contacts", "briefcase_files", "shortlist_items"} <= list_tables_with_rows(context)
+    assert {
+        "contacts",
+        "briefcase_files",
+        "shortlist_items",
+        "voice_notes",
+    } <= list_tables_with_rows(context)
 
     demo_account.client.delete("/account")
     run_queued_tasks(context)

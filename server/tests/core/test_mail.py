@@ -1,28 +1,8 @@
-from email import message_from_bytes
-
 import pytest
-from aiosmtpd.controller import Controller
 from pydantic import AnyUrl
 
 from dev.server_process import find_free_port
 from warmlist.core.mail import MailUnavailableError, SmtpMailer
-
-
-class Inbox:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content))
-        return "250 OK"
-
-
-@pytest.fixture
-def smtp_server():
-    controller = Controller(Inbox(), "127.0.0.1", find_free_port(), ready_timeout=30)
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 def send_mail(smtp_url):

@@ -2,11 +2,9 @@ from collections import defaultdict
 from datetime import timedelta
 from uuid import uuid4
 
-from warmlist.core.clock import get_current_time
+from fastapi.testclient import TestClient
 
-
-def format_instant(instant):
-    return instant.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+from warmlist.core.clock import format_instant, get_current_time
 
 
 def format_days_ago(day_count):
@@ -22,8 +20,8 @@ def build_edit(collection, **fields):
 class Account:
     """A signed-in device. Records and their fields are in the API's camelCase."""
 
-    def __init__(self, client, user, token):
-        self.client = client
+    def __init__(self, app, user, token):
+        self.client = TestClient(app, headers={"Authorization": f"Bearer {token}"})
         self.id = user.id
         self.email = user.email
         self.token = token

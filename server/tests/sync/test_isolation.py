@@ -1,38 +1,27 @@
-import pytest
 from sqlalchemy import select
 
-from dev.demo.account import get_or_create_demo_user
 from tests.support.accounts import format_days_ago
-from warmlist.shortlists.service import open_today
 from warmlist.sync.registry import COLLECTIONS
 
 
-@pytest.fixture
-def demo_user(context):
-    user = get_or_create_demo_user(context)
-    with context.open_session() as session:
-        open_today(session, user)
-    return user
-
-
-def load_rows(context, user):
+def load_rows(context, account):
     with context.engine.connect() as connection:
         return {
             collection.name: connection.execute(
-                select(collection.table).where(collection.owner_column == user.id).order_by("id")
+                select(collection.table).where(collection.owner_column == account.id).order_by("id")
             ).all()
             for collection in COLLECTIONS
         }
 
 
-def test_pull_holds_only_the_users_records(account, demo_user):
+def test_pull_holds_only_the_users_records(account, demo_account):
     changes, _ = account.pull()
 
     assert [record["id"] for records in changes.values() for record in records] == [str(account.id)]
 
 
-def test_push_can_neither_read_nor_change_another_users_records(context, account, demo_user):
-    rows = load_rows(context, demo_user)
+def test_push_can_neither_read_nor_change_another_users_records(context, account, demo_account):
+    rows = load_rows(context, demo_account)
 
     results = [
         account.edit(name, id=str(collection_rows[0].id), **fields)
@@ -42,7 +31,7 @@ def test_push_can_neither_read_nor_change_another_users_records(context, account
     ]
 
     assert {(result["status"], result["record"]) for result in results} == {("rejected", None)}
-    assert load_rows(context, demo_user) == rows
+    assert load_rows(context, demo_account) == rows
 
 
 def test_child_cannot_attach_to_another_users_contact(account, other_account):
@@ -66,5 +55,5 @@ def test_another_users_cursor_starts_a_full_pull_of_ones_own_records(account, ot
     assert (page["isReset"], page["changes"]["contacts"]) == (True, [])
 
 
-def test_today_lists_only_the_users_contacts(account, demo_user):
+def test_today_lists_only_the_users_contacts(account, demo_account):
     assert account.open_today()["items"] == []

@@ -1,40 +1,23 @@
-import json
-from contextlib import contextmanager
-
 import pytest
 from websockets.exceptions import ConnectionClosedError
-from websockets.sync.client import connect
 
-TIMEOUT_SECONDS = 30
-
-
-@contextmanager
-def open_socket(server, token):
-    with connect(f"ws://127.0.0.1:{server.port}/sync/live") as socket:
-        socket.send(json.dumps({"token": token}))
-        yield socket
-
-
-def receive_version(socket):
-    return json.loads(socket.recv(TIMEOUT_SECONDS))["version"]
+from dev.server_process import wait_until
+from tests.sync.sockets import open_socket, receive_version
 
 
 def receive_close_code(socket):
-    with pytest.raises(ConnectionClosedError) as closure:  # noqa: PT012
-        while True:
-            socket.recv(TIMEOUT_SECONDS)
+    with pytest.raises(ConnectionClosedError) as closure:
+        wait_until(lambda: not receive_version(socket))
     return closure.value.rcvd.code
 
 
 def test_socket_announces_a_change_made_through_another_process(server, account):
     with open_socket(server, account.token) as socket:
-        first_version = receive_version(socket)
+        receive_version(socket)
 
         contact = account.create_contact()
 
-        while (version := receive_version(socket)) == first_version:
-            pass
-        assert version == contact["version"]
+        assert wait_until(lambda: receive_version(socket) == contact["version"])
 
 
 def test_socket_with_a_bad_token_is_closed(server):

@@ -30,6 +30,7 @@ class Contact(MergeableRow, table=True):
             *("user_id", "tier", "next_due_at", "last_listed_on", "id"),
             postgresql_where=text(HAS_TIER_CADENCE),
         ),
+        Index("ix_contacts_live", "user_id", postgresql_where=text("deleted_at IS NULL")),
         Index("ix_contacts_own_cadence", "user_id", postgresql_where=text(HAS_OWN_CADENCE)),
         Index(
             "ix_contacts_deferred_cadence",

@@ -1,11 +1,18 @@
-from datetime import date, datetime
+from datetime import date
 from typing import Annotated
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
 from warmlist.contacts.models import SourceKind, Tier, TouchChannel
-from warmlist.core.schemas import WITHOUT_NUL, CalendarDate, LongText, PastInstant, ShortText
+from warmlist.core.schemas import (
+    WITHOUT_NUL,
+    CalendarDate,
+    Instant,
+    LongText,
+    PastInstant,
+    ShortText,
+)
 from warmlist.sync.base_schemas import ContactChildRecord, SyncedRecord, WritableFields
 
 LEAP_YEAR = "2000"
@@ -54,7 +61,7 @@ class ContactRecord(SyncedRecord):
     cadence_days: int | None
     is_cadence_deferred: bool
     snoozed_until: date | None
-    last_touch_at: datetime | None
+    last_touch_at: Instant | None
     next_due_at: date
     sources: list[SourceKind]
     external_ids: dict[str, list[str]]
@@ -70,7 +77,7 @@ class TouchFields(WritableFields):
 
 
 class TouchRecord(ContactChildRecord):
-    at: datetime
+    at: Instant
     channel: TouchChannel
     note: str | None
     shared_file_name: str | None

@@ -11,6 +11,11 @@ def get_current_time() -> datetime:
     return truncate_to_milliseconds(datetime.now(UTC))
 
 
+def format_instant(instant: datetime) -> str:
+    """Format like JavaScript's `toISOString`, whose fixed width lets devices compare as text."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
 def get_local_date(instant: datetime, timezone: str) -> date:
     return instant.astimezone(ZoneInfo(timezone)).date()
 

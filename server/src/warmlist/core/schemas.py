@@ -4,10 +4,18 @@ from collections.abc import Mapping, Sequence
 from datetime import UTC, date, datetime
 from typing import Annotated, Any, Self
 
-from pydantic import AfterValidator, AwareDatetime, BaseModel, ConfigDict, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    PlainSerializer,
+    StringConstraints,
+    WithJsonSchema,
+)
 from pydantic.alias_generators import to_camel
 
-from warmlist.core.clock import get_current_time, truncate_to_milliseconds
+from warmlist.core.clock import format_instant, get_current_time, truncate_to_milliseconds
 from warmlist.core.errors import ApiError, InvalidInputError
 
 MIN_YEAR = 1900
@@ -67,4 +75,9 @@ WITHOUT_NUL = AfterValidator(reject_nul_characters)
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=255), WITHOUT_NUL]
 LongText = Annotated[str, StringConstraints(max_length=10_000), WITHOUT_NUL]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
+Instant = Annotated[
+    datetime,
+    PlainSerializer(format_instant, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
 PastInstant = Annotated[AwareDatetime, AfterValidator(clamp_to_current_time)]

@@ -34,7 +34,8 @@ class SecurityHeadersMiddleware:
         async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
                 headers = MutableHeaders(scope=message)
-                headers.update(SECURITY_HEADERS)
+                for name, value in SECURITY_HEADERS.items():
+                    headers.setdefault(name, value)
                 is_immutable = message["status"] == 200 and HASHED_ASSET_PATH.match(scope["path"])
                 headers["Cache-Control"] = (
                     "public, max-age=31536000, immutable" if is_immutable else "no-store"

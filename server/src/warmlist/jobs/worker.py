@@ -10,6 +10,7 @@ from contextlib import suppress
 import structlog
 
 from warmlist.context import AppContext
+from warmlist.core.garbage_collection import tune_garbage_collector
 from warmlist.core.logging import configure_logging
 from warmlist.core.settings import Settings
 from warmlist.jobs.definitions import TaskDefinition
@@ -27,6 +28,7 @@ def run_worker(
     settings: Settings, services: Services, definition: TaskDefinition, task: Task
 ) -> None:
     configure_logging()
+    tune_garbage_collector()
     os.nice(WORKER_NICENESS)
     # Ctrl-C reaches the whole process group, but the server stops its workers itself.
     signal.signal(signal.SIGINT, signal.SIG_IGN)

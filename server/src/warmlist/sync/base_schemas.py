@@ -1,20 +1,19 @@
 """The base classes of a collection's schemas."""
 
-from datetime import datetime
 from uuid import UUID
 
 from pydantic import ConfigDict
 
-from warmlist.core.schemas import ApiSchema
+from warmlist.core.schemas import ApiSchema, Instant
 
 
 class SyncedRecord(ApiSchema):
     """What devices receive. Each field names a column of the collection's table."""
 
     id: UUID
-    created_at: datetime
-    updated_at: datetime
-    deleted_at: datetime | None
+    created_at: Instant
+    updated_at: Instant
+    deleted_at: Instant | None
     version: int
 
 

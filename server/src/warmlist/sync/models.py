@@ -2,8 +2,7 @@ from datetime import datetime
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import String
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import JSON, String
 from sqlmodel import Field, SQLModel
 
 EditStatus = Literal["applied", "superseded", "rejected"]
@@ -17,5 +16,6 @@ class EditOutcome(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     edit_id: UUID = Field(primary_key=True)
     status: EditStatus = Field(sa_type=String)
-    error: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
+    # Not JSONB, which refuses the NUL character that a validation message can quote.
+    error: dict[str, Any] | None = Field(default=None, sa_type=JSON(none_as_null=True))
     created_at: datetime = Field(index=True)

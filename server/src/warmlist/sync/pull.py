@@ -17,7 +17,7 @@ from sqlalchemy import (
 from sqlmodel import Session
 
 from warmlist.accounts.models import Plan, User
-from warmlist.core.clock import get_current_time
+from warmlist.core.clock import format_instant, get_current_time
 from warmlist.sync.collection import Collection
 from warmlist.sync.cursor import Cursor
 from warmlist.sync.records import (
@@ -54,7 +54,7 @@ def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
         "cursor": next_cursor.encode(),
         "hasMore": has_more,
         "isReset": is_reset,
-        "serverTime": get_current_time().isoformat(timespec="milliseconds").replace("+00:00", "Z"),
+        "serverTime": format_instant(get_current_time()),
     }
     return f'{json.dumps(envelope)[:-1]}, "changes": {_join_records(rows)}}}'
 

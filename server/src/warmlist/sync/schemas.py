@@ -1,11 +1,10 @@
-from datetime import datetime
 from typing import Any
 from uuid import UUID
 
 from pydantic import Field, create_model
 from pydantic.alias_generators import to_snake
 
-from warmlist.core.schemas import ApiSchema, ErrorResponse, PastInstant
+from warmlist.core.schemas import ApiSchema, ErrorResponse, Instant, PastInstant
 from warmlist.sync.models import EditStatus
 from warmlist.sync.registry import COLLECTIONS
 
@@ -41,7 +40,7 @@ class EditResult(ApiSchema):
 
 class PushResponse(ApiSchema):
     results: list[EditResult]
-    server_time: datetime
+    server_time: Instant
 
 
 _change_fields: dict[str, Any] = {
@@ -55,5 +54,5 @@ class PullResponse(ApiSchema):
     cursor: str
     has_more: bool
     is_reset: bool
-    server_time: datetime
+    server_time: Instant
     changes: SyncChanges
