@@ -1,4 +1,4 @@
-from apscheduler.triggers.interval import IntervalTrigger
+from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import col, select
 
 from warmlist.accounts.auth_sessions import delete_expired_auth_sessions
@@ -30,4 +30,4 @@ def delete_expired_data(context: AppContext) -> None:
 
 
 TASKS = [TaskDefinition(PURGE_ACCOUNT_TASK, run_account_purge, timeout_seconds=600)]
-SCHEDULED_JOBS = [ScheduledJob("cleanup", delete_expired_data, IntervalTrigger(hours=1))]
+SCHEDULED_JOBS = [ScheduledJob("cleanup", delete_expired_data, CronTrigger(minute=40))]
