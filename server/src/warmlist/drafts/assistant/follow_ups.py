@@ -24,9 +24,10 @@ _MATCHERS = (
     actions.match_question,
     actions.match_check_in,
     actions.match_introduction,
-    actions.match_meeting,
     actions.match_invitation,
+    actions.match_meeting,
     actions.match_thanks,
+    actions.match_congratulation,
 )
 
 

@@ -7,40 +7,50 @@ from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_e
 
 MAX_RETURN_DAY_COUNT = 30
 
+# "training for her first marathon", "marathon training"
 _TRAINING = re.compile(
     r"(?:started |been )?(?:training|preparing) for (?:(?:an?|the|her|his|their|another) )?"
     r"(?:first |second |third |next )?(?:(?P<place>.+?) )??(?P<race>(?:half[ -]|bike )?\w+)"
     r"|(?P<bare_race>.+) training"
 )
+# "running the boston marathon"
 _ENTERED_RACE = re.compile(
-    r"(?:running|doing|signed up for|ran|finished|completed) (?:an?|the|her|his|their) "
+    r"(?:running|doing|signed up for) (?:an?|the|her|his|their) "
     r"(?:first )?(?:(?P<place>.+?) )??(?P<race>(?:half[ -]|bike )?\w+)"
 )
+# "learning to play the piano", "taking tennis lessons"
 _LEARNING = re.compile(
-    r"(?:started )?(?:learning|studying) (?:(?:how )?to (?:play |speak )?)?(?:the )?(?P<skill>.+)"
+    r"(?:started )?(?:learning|studying) (?:(?:how )?to (?:play |speak )?)?(?:the )?(?P<skill>.+?)"
+    r"(?: for .+)?"
     r"|(?:taking|started) (?P<lesson>.+) (?:lessons|classes)"
 )
+# "big arsenal fan", "follows the nba"
 _FAN = re.compile(
     r"(?:an? )?(?:(?:big|huge|massive|lifelong|die-hard|avid|keen) )?"
     r"(?:fan of (?:the )?(?P<object>.+)|(?P<attribute>.+) (?:fan|supporter))"
     r"|(?:supports|follows|watches) (?:the )?(?P<followed>.+)"
 )
+# "loves sailing", "an avid cyclist", "a wine lover"
 _LIKING = re.compile(
     r"(?:(?:loves|likes|enjoys|(?:big |getting |got )?into|keen on|big on|passionate about"
-    r"|obsessed with|mad about|crazy about|interested in|plays|does|goes|took up|taken up"
-    r"|(?:talked|chatted) about)(?: to| playing| going| doing| a lot of)?"
+    r"|obsessed with|mad about|crazy about|interested in|plays|does|go(?:es)?"
+    r"|collects|took up|taken up)"
+    r"(?: to| playing| going| doing| a lot of)?"
     r"|(?:an? )?(?:avid|keen|big|serious|passionate|amateur)) (?:the |good |her |his )?"
     r"(?P<interest>.+)"
     r"|(?:an? )?(?P<attribute>.+) (?:lover|enthusiast|nut|buff|player)"
 )
-_CIRCUMSTANCE = re.compile(r" (?:in an?|on the|at the|with (?:her|his|their|the)|every|most) .+")
-_ORIGIN = re.compile(r"^(?:italian|french|spanish|japanese|scotch|fine|specialty|old) ")
+# "in a band", after "plays guitar"
+_CIRCUMSTANCE = re.compile(r" (?:in|on the|at the|with (?:her|his|their|the)|every|most) .+")
+_ORIGIN = re.compile(r"^(?:italian|french|spanish|japanese|scotch|fine|specialty|old) | records$")
 _HOLIDAY = r"(?:trip|holiday|vacation|honeymoon)"
+# "got back from two weeks in portugal"
 _RETURN = re.compile(
     rf"(?:got |came |come )?(?:back|returned) from (?:(?:an? )?(?:\w+ )?(?:{_HOLIDAY}|weeks?) "
     r"(?:to|in) )?"
     r"(?:the )?(?P<place>.+)"
 )
+# "going to japan with the kids", "her italy trip"
 _TRIP = re.compile(
     r"(?:(?:going|heading|off|travell?ing|flying)(?: \w+ing| on (?:holiday|vacation))? "
     r"(?:to|in)|visiting"
@@ -102,7 +112,7 @@ def match_lasting_interest(clause: str, *, is_interest: bool) -> Remark | None:
 
 
 def _match_term(text: str) -> Remark | None:
-    term = _CIRCUMSTANCE.sub("", text)
+    term = _CIRCUMSTANCE.sub("", text).removesuffix(" guy")
     if activity := _find_activity(term) or vocabulary.INSTRUMENTS.get(term):
         return _create_remark("activity", activity)
     if taste := vocabulary.TASTES.get(term) or vocabulary.TASTES.get(_ORIGIN.sub("", term)):

@@ -9,12 +9,15 @@ from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_e
 _CHILD = (
     r"(?:(?:her|his|their) )?(?:oldest |eldest |youngest )?(?P<child>son|daughter)(?: (?!not)\w+)??"
 )
+# "daughter emma is starting college"
 _CHILD_SCHOOL = re.compile(
     rf"{_CHILD}(?: is|'s)? (?:just )?(?:start(?:s|ed|ing)|(?:going|heading|off|went)(?: off)? to) "
     r"(?P<school>college|university|uni|(?:high |middle |secondary )?school|kindergarten)"
 )
 _CHILD_ACTIVITY = re.compile(rf"{_CHILD} (?:plays|does|loves|is into) (?:the )?(?P<activity>.+)")
+_CHILD_TEAM = re.compile(rf"coach(?:es|ing) {_CHILD}'s (?P<activity>.+) team")
 _CHILDREN = re.compile(r"(?:has |have )?(?:two|three|four|[2-4]) (?:young )?(?:kids|children)")
+# "got a puppy named max", "had a baby girl"
 _NEW_ARRIVAL = re.compile(
     r"(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new |rescue )"
     r"(?P<new>baby|dog|cat)"
@@ -27,18 +30,22 @@ _PET = re.compile(
     r"(?:has an?|loves (?:her|his|their)|her|his|their) (?P<pet>dog|cat)(?: (?:called|named) \w+)?"
 )
 _WEDDING = re.compile(r"getting married|planning (?:an?|the|her|his|their) wedding")
+# "moving to denver", "expanding into germany"
 _NEW_PLACE = re.compile(
     r"(?:(?P<move>moving|moved|relocating|relocated)|expanding) (?:to|into|in) (?:the )?"
     r"(?P<place>.+)"
 )
+# "plans to open a second shop"
 _PLAN = re.compile(
     r"(?:plans|planning|about|hoping|going) to (?P<verb>open|launch|build|start|write) "
     r"(?P<object>.+)"
 )
+# "moving offices", "bought a house"
 _MOVE = re.compile(
     r"(?:moving|moved|relocating|bought)(?: (?:to|into))?(?: (?:an?|the|their))?(?: new| bigger)? "
     r"(?P<premises>office|house|home|premises|studio)s?"
 )
+# "renovating his kitchen"
 _UNDERTAKING = re.compile(
     r"(?P<verb>working on|building|renovating|remodell?ing|restoring|redesigning|opening|launching"
     r"|writing|planning|organi[sz]ing|preparing for|rolling out|starting) (?P<object>.+)"
@@ -47,16 +54,20 @@ _HIRING = re.compile(
     r"hiring(?: (?:an?|two|three|more|new|\d) [\w ]+)?|growing (?:the|her|his|their) team"
 )
 _SPEAKING = re.compile(r"(?:speaking|presenting|exhibiting) at (?P<event>.+)")
+# "starts", after "spring rollout"
 _SCHEDULE_VERB = re.compile(
-    r" (?:starts|begins|launches|opens|kicks off|goes live|is|is planned|(?:is )?coming up"
+    r" (?:starts|begins|launches|opens|kicks off|goes live|is|(?:is )?planned|(?:is )?coming up"
     r"|is under ?way)$"
 )
+# "asked about pricing"
 _CURIOSITY = re.compile(
-    r"(?:interested in|asked (?:me )?(?:about|for)|curious about|wants(?: help with| to see)?"
+    r"(?:interested in|(?:asked|was asking) (?:me )?(?:about|for)|curious about"
+    r"|wants(?: help with| to see)?"
     r"|needs help with|looking (?:at|into|for)|considering) (?P<subject>.+)"
 )
+# "we talked about the new website"
 _DISCUSSION = re.compile(
-    r"(?:(?:talked|spoke|chatted|caught up|met|(?:good |great |quick )?(?:chat|call|meeting))"
+    r"(?:we )?(?:(?:talked|spoke|chatted|caught up|met|(?:good |great |quick )?(?:chat|call))"
     r" about|discussed|went (?:over|through)|reviewed|walked (?:her |him |them )?through) "
     r"(?P<subject>.+)"
 )
@@ -66,7 +77,7 @@ def match_family_news(clause: str) -> Remark | None:
     if match := _CHILD_SCHOOL.fullmatch(clause):
         label = f"{match['child'].title()} starting {match['school']}"
         return Remark(("child_school",), label, match.groupdict(), news=f"your {label.lower()}")
-    if match := _CHILD_ACTIVITY.fullmatch(clause):
+    if match := _CHILD_ACTIVITY.fullmatch(clause) or _CHILD_TEAM.fullmatch(clause):
         term = match["activity"]
         activity = vocabulary.ACTIVITIES.get(term) or vocabulary.INSTRUMENTS.get(term)
         if activity is None:
@@ -127,11 +138,13 @@ def _match_scheduled(clause: str) -> Remark | None:
     subject = _SCHEDULE_VERB.sub("", clause)
     # Without a verb, a bare event such as "Conference" is probably where the two of them met.
     heads = vocabulary.PROJECTS if subject == clause else vocabulary.PROJECTS | vocabulary.EVENTS
+    if clause.endswith((" opens", " launches")):
+        heads |= vocabulary.VENTURES
     phrase = parse_noun_phrase(subject, heads)
     # No verb vouches for this clause, so a dropped word may have been its point: "botched launch".
     if phrase is None or phrase.is_shortened or phrase.is_plural or phrase.is_users_own:
         return None
-    is_project = phrase.words.split()[-1] in vocabulary.PROJECTS
+    is_project = phrase.words.split()[-1] not in vocabulary.EVENTS
     return _create_project_remark(phrase.words) if is_project else create_event_remark(phrase.words)
 
 

@@ -2,12 +2,12 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from datetime import date
+from datetime import timedelta
 
 from warmlist.drafts.assistant import vocabulary
-from warmlist.drafts.generator import NoteFact
+from warmlist.drafts.generator import DraftRequest, NoteFact
 
-HARDSHIP_DAY_COUNT = 60
+HARDSHIP_DURATION = timedelta(days=60)
 MAX_TEXT_LENGTH = 1000
 
 _WEEKDAY = r"(?:mon|tues|wednes|thurs|fri|satur|sun)day"
@@ -17,6 +17,7 @@ _MONTH = (
 )
 _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
 _DAY = r"(?:the )?(?:\d{1,2}(?:st|nd|rd|th)?|(?:twenty[ -])?(?:first|second|third|\w+th))"
+# "by Friday", "next month", "on 3 March", "in two weeks"
 _TIME_EXPRESSION = re.compile(
     r"\s+(?:(?:on|by|before|in|at|for|until|around|over) )?(?:the )?(?:(?:early|late|mid|end of) )?"
     rf"(?:the )?(?:(?:(?:this|next|last|every) )?{_WEEKDAY}(?: morning| afternoon)?"
@@ -27,7 +28,9 @@ _TIME_EXPRESSION = re.compile(
     r"|at weekends|today|tomorrow|tonight|asap|soon|eod|recently|lately|again|at the moment"
     r"|right now"
     r"|these days"
-    r"|\d{1,2}(?::\d\d)? ?[ap]m)(?=$| (?:about|re|regarding|to|with|and|on|for|at|in)\b)",
+    r"|\d{1,2}(?::\d\d)? ?[ap]m"
+    r"|(?<=at )(?:\d\d?|noon|two|three|four|five|nine|ten|eleven))"
+    r"(?=$| (?:about|re|regarding|to|with|and|on|for|at|in)\b)",
     re.I,
 )
 _SENTENCE_BREAK = re.compile(r"[.!?;\n]+(?:\s+|$)|\n")
@@ -55,12 +58,11 @@ def is_delicate(text: str) -> bool:
     return bool(vocabulary.SENSITIVE.search(lowercase) or vocabulary.SECRECY.search(lowercase))
 
 
-def has_recent_hardship(notes: Sequence[NoteFact], today: date) -> bool:
-    return any(
-        (today - note.noted_on).days <= HARDSHIP_DAY_COUNT
-        and vocabulary.HARDSHIP.search(note.text.lower())
-        for note in notes
-    )
+def has_recent_hardship(request: DraftRequest) -> bool:
+    cutoff = request.today - HARDSHIP_DURATION
+    texts = [note.text for note in request.notes if note.noted_on >= cutoff]
+    texts += [follow_up.text for follow_up in request.follow_ups]
+    return any(vocabulary.HARDSHIP.search(text.lower()) for text in texts)
 
 
 def select_shareable_notes(notes: Sequence[NoteFact]) -> list[NoteFact]:

@@ -40,7 +40,7 @@ class NounPhrase:
 
     @property
     def definite_text(self) -> str:
-        is_definite = self.determiner not in ("", "a", "an")
+        is_definite = self.determiner not in ("", "a", "an") or self.words == "feedback"
         return self.text if is_definite else replace(self, determiner="the").text
 
 
@@ -63,7 +63,9 @@ def parse_noun_phrase(
     is_for_third_party = preposition == "for" and (
         complement_text[0].isupper() or vocabulary.THIRD_PARTY.search(complement_text)
     )
-    return None if is_for_third_party or preposition == "of" else replace(phrase, is_shortened=True)
+    return (
+        None if is_for_third_party or phrase.words == "copy" else replace(phrase, is_shortened=True)
+    )
 
 
 def _parse_coordination(text: str, heads: Set[str], keeps_names: bool) -> NounPhrase | None:

@@ -34,7 +34,7 @@ def build_outline(request: DraftRequest, length: Length) -> Outline:
     signal = occasions.describe_signal(request.signal.event, today) if request.signal else None
     follow_up = find_follow_up(request.follow_ups, contact.name, today)
     is_between_roles = _get_signal_kind(request) is SignalKind.BETWEEN_ROLES
-    if is_between_roles or note_text.has_recent_hardship(request.notes, today):
+    if is_between_roles or note_text.has_recent_hardship(request):
         opening = signal or Remark(("thinking_of_you",))
         paragraphs = [[opening], [follow_up or Remark(("support",))]]
         return Outline(paragraphs, opening, is_subdued=True)

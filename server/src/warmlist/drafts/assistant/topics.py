@@ -10,13 +10,12 @@ from warmlist.drafts.generator import NoteFact
 
 MAX_NEWS_AGE_DAYS = 180
 
+# "Said she's really", in front of "into pottery".
 _SUBJECT = re.compile(
-    r"^(?:(?:also|and|oh|said|says|mentioned|told me|that) )*"
-    r"(?:(?:she|he|they|we)(?:'s|'re|'ve)? )?(?:(?:said|mentioned) (?:that )?(?:she|he|they)"
-    r"(?:'s|'re)? )?"
-    r"(?:(?:is|are|has been|have been|has just|been|also|really|currently|just|still|now|busy"
-    r"|very|recently) )*"
+    r"^(?:(?:also|and|oh|said|says|mentioned|told me|that|s?he|they|is|are|(?:has|have) been|been"
+    r"|has just|really|currently|just|still|now|busy|very|recently)(?:'s|'re|'ve)? )*"
 )
+_SMALL_TALK = re.compile(r"^(?:we )?(?:talked|chatted) about ")
 
 
 def find_topics(notes: Sequence[NoteFact], contact_name: str, today: date) -> list[Remark]:
@@ -40,14 +39,17 @@ def find_topics(notes: Sequence[NoteFact], contact_name: str, today: date) -> li
 
 def match_topic(clause: str, age_days: int, *, is_interest: bool) -> Remark | None:
     predicate = _SUBJECT.sub("", clause.lower())
-    lasting_interest = interests.match_lasting_interest(predicate, is_interest=is_interest)
+    # What follows "talked about" can be a bare interest: "talked about sailing".
+    personal, is_small_talk = _SMALL_TALK.subn("", predicate)
+    may_be_bare = is_interest or bool(is_small_talk)
+    lasting_interest = interests.match_lasting_interest(personal, is_interest=may_be_bare)
     if lasting_interest or age_days > MAX_NEWS_AGE_DAYS:
         return lasting_interest
     return (
-        interests.match_race(predicate)
-        or interests.match_learning(predicate)
-        or interests.match_trip(predicate, age_days)
-        or news.match_family_news(predicate)
+        interests.match_race(personal)
+        or interests.match_learning(personal)
+        or interests.match_trip(personal, age_days)
+        or news.match_family_news(personal)
         or news.match_project(predicate)
         or news.match_conversation(predicate)
     )

@@ -25,6 +25,7 @@ _DEFAULT_SUBJECTS = PHRASE_SETS["hello"]["subjects"]
 
 _EXPANSIONS = {
     "can't": "cannot",
+    "won't": "will not",
     "n't": " not",
     "'s been": " has been",
     "'s": " is",
@@ -127,7 +128,7 @@ def _get_recency(text: str, recent_texts: Sequence[set[str]]) -> int:
 
 
 def _split_segments(text: str) -> set[str]:
-    """Split at punctuation, so that neither case, an emoji nor an inline greeting hides a repeat."""
+    """Split at punctuation, so that an emoji or an inline greeting does not hide a repeat."""
     return {segment.strip() for segment in re.split(r"[^\w' ]", text.lower())} - {""}
 
 

@@ -44,7 +44,7 @@ _EXPANSIONS_BY_ABBREVIATIONS = {
     "programme": "program",
     "centre": "center",
     "chairman chairwoman chairperson": "chair",
-    "founder cofounder": "founder",
+    "cofounder": "founder",
     "vp": "vice president",
     "svp": "senior vice president",
     "evp": "executive vice president",
@@ -104,7 +104,8 @@ _EXPANSIONS = {
 
 # Profile headlines append slogans, employers and credentials to the title.
 _HEADLINE_SUFFIX = re.compile(r"\s*[|•·]|\s+(?:at\s|@)|\s[-\u2013\u2014]\s+(?:we|hiring)", re.I)
-_PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]")
+# A grade such as "(Level 2)" is part of the title.
+_PARENTHETICAL = re.compile(r"\s*[(\[](?!(?:level |l)?(?:\d|i{1,3}|iv)[)\]])[^)\]]*[)\]]", re.I)
 _CREDENTIALS = re.compile(r"(?:,\s*(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|PE|MSc|ACA|ACCA)\b)+\s*$")
 _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
 
@@ -117,7 +118,7 @@ def clean_title(title: str) -> str:
 
 
 def normalize_title(title: str) -> list[str]:
-    tokens = split_tokens(clean_title(title))
+    tokens = split_tokens(clean_title(title).replace("R&D", "research development"))
     expanded = [word for token in tokens for word in _EXPANSIONS.get(token, [token])]
     if "chief" in expanded:
         return [word for word in expanded if word != "officer"]
@@ -125,8 +126,6 @@ def normalize_title(title: str) -> list[str]:
 
 
 def is_same_title(first: str, second: str) -> bool:
-    return has_same_tokens(_unify_spelling(first), _unify_spelling(second))
-
-
-def _unify_spelling(title: str) -> list[str]:
-    return [token.replace("isation", "ization") for token in normalize_title(title)]
+    if has_same_tokens(split_tokens(first), split_tokens(second)):
+        return True
+    return has_same_tokens(normalize_title(first), normalize_title(second))
