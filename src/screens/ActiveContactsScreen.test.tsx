@@ -8,7 +8,7 @@ import { ActiveContactsScreen } from './ActiveContactsScreen'
 
 function buildSlotContact(idSuffix: number, name: string) {
   const id = `00000000-0000-4000-8000-00000000000${idSuffix}`
-  return { id, name, company: null, title: null }
+  return { id, name, company: null, title: null, tier: 'other' }
 }
 
 const MAYA = buildSlotContact(1, 'Maya Okafor')

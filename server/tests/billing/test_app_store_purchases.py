@@ -53,7 +53,7 @@ def test_valid_receipt_upgrades_the_account(free_account, signer):
     assert usage["subscription"] == {
         "store": "app_store",
         "productId": "warmlist.pro.monthly",
-        "expiresAt": "2027-02-11T09:00:00Z",
+        "expiresAt": "2027-02-11T09:00:00.000Z",
     }
 
 

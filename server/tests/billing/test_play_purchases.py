@@ -110,7 +110,7 @@ def test_recheck_records_a_renewal(subscriber, play_api, run_check_at):
 
     run_check_at("2027-02-11T09:00Z")
 
-    assert get_usage(subscriber)["subscription"]["expiresAt"] == "2027-03-11T00:00:00Z"
+    assert get_usage(subscriber)["subscription"]["expiresAt"] == "2027-03-11T00:00:00.000Z"
 
 
 def test_recheck_upgrades_after_a_payment_recovers(subscriber, play_api, run_check_at):

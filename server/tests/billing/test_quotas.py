@@ -110,8 +110,8 @@ def test_usage_reports_each_allowance(set_time, context, free_account, try_reser
     assert get_usage(free_account) == {
         "plan": "free",
         "contacts": {"used": 4, "limit": 50, "heldCount": 2},
-        "drafts": {"used": 1, "limit": 3, "resetsAt": "2027-01-13T00:00:00Z"},
-        "voiceExtractions": {"used": 0, "limit": 5, "resetsAt": "2027-02-01T00:00:00Z"},
+        "drafts": {"used": 1, "limit": 3, "resetsAt": "2027-01-13T00:00:00.000Z"},
+        "voiceExtractions": {"used": 0, "limit": 5, "resetsAt": "2027-02-01T00:00:00.000Z"},
         "subscription": None,
     }
 

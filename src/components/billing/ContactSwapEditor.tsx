@@ -89,7 +89,7 @@ export function ContactSwapEditor({ activeCount, heldCount, planLimit }: Contact
       />
       {!hasChanges ? (
         <AppText variant="secondary">
-          Tick who to bring in, then untick who can wait. Nobody is deleted.
+          Ticked people can appear on your daily list. The rest stay saved.
         </AppText>
       ) : excessCount > 0 && isHeld ? (
         <Button

@@ -65,7 +65,7 @@ function FreePlanCard() {
     <RowGroup>
       <ListRow
         title="Free plan"
-        subtitle="Pro removes the limits and adds Signals"
+        subtitle="Signals are locked"
         actions={<Button label="Upgrade" onPress={() => navigation.navigate('Paywall', {})} />}
       />
       {!usage && isError ? (

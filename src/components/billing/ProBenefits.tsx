@@ -6,6 +6,7 @@ import Users from 'lucide-react-native/icons/users'
 import { IconTile } from '@/components/shared/IconTile'
 import { ListRow } from '@/components/shared/ListRow'
 import { RowGroup } from '@/components/shared/RowGroup'
+import { Section } from '@/components/shared/Section'
 import { FREE_LIMITS } from '@/constants/plans'
 import type { PlanLimit } from '@/services/api/planLimit'
 
@@ -47,15 +48,17 @@ export function ProBenefits({ firstLimit }: { firstLimit?: PlanLimit }) {
     ...BENEFITS.filter(({ limit }) => limit !== firstLimit),
   ]
   return (
-    <RowGroup>
-      {benefits.map(({ limit, title, subtitle, icon, color }) => (
-        <ListRow
-          key={limit}
-          title={title}
-          subtitle={subtitle}
-          leading={<IconTile icon={icon} color={color} />}
-        />
-      ))}
-    </RowGroup>
+    <Section label="What you get">
+      <RowGroup>
+        {benefits.map(({ limit, title, subtitle, icon, color }) => (
+          <ListRow
+            key={limit}
+            title={title}
+            subtitle={subtitle}
+            leading={<IconTile icon={icon} color={color} />}
+          />
+        ))}
+      </RowGroup>
+    </Section>
   )
 }

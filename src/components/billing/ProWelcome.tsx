@@ -1,5 +1,6 @@
 import Sparkles from 'lucide-react-native/icons/sparkles'
 
+import { ProBenefits } from '@/components/billing/ProBenefits'
 import { Button } from '@/components/shared/Button'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { Screen } from '@/components/shared/Screen'
@@ -11,10 +12,10 @@ export function ProWelcome() {
     <Screen footer={<Button label="Continue" hasArrow onPress={goBack} />}>
       <EmptyState
         icon={Sparkles}
-        color="success"
         title="You're on Pro"
-        message="All your contacts are active, Signals are on, and drafts and voice notes never run out."
+        message="Thank you. It's on for all your devices."
       />
+      <ProBenefits />
     </Screen>
   )
 }

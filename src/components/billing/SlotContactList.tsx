@@ -67,7 +67,7 @@ export function SlotContactList({ isHeld, query, isChosen, onToggle }: SlotConta
               title={contact.name}
               subtitle={joinPresent([contact.title, contact.company], ', ')}
               numberOfLines={1}
-              leading={<Avatar name={contact.name} />}
+              leading={<Avatar name={contact.name} tier={contact.tier} />}
               trailing={
                 isChosen(contact.id) ? (
                   <Icon icon={CircleCheck} size={22} color="success" />

@@ -7,7 +7,7 @@ export type PaywallCopy = { title: string; description: string }
 
 const GENERAL_COPY: PaywallCopy = {
   title: 'Keep everyone warm',
-  description: 'Pro takes off the limits and tells you when someone has news.',
+  description: 'Pro removes the limits and tells you when someone has news.',
 }
 
 function isAvailable({ used, limit }: { used: number; limit: number | null }): boolean {
@@ -30,9 +30,10 @@ function getContactsCopy(heldCount: number): PaywallCopy {
 /** Names the limit, and says that it is used up unless `usage` shows that some is left. */
 export function getPaywallCopy(limit: PlanLimit | undefined, usage?: PlanUsage): PaywallCopy {
   const { draftsPerDay, voiceExtractionsPerMonth } = FREE_LIMITS
+  const heldCount = usage?.contacts.heldCount ?? 0
   switch (limit) {
     case 'contacts':
-      return getContactsCopy(usage?.contacts.heldCount ?? 0)
+      return getContactsCopy(heldCount)
     case 'drafts':
       return usage && isAvailable(usage.drafts)
         ? {
@@ -59,6 +60,6 @@ export function getPaywallCopy(limit: PlanLimit | undefined, usage?: PlanUsage):
         description: 'Hear about new jobs, promotions and milestones, with an opener ready.',
       }
     default:
-      return GENERAL_COPY
+      return heldCount > 0 ? getContactsCopy(heldCount) : GENERAL_COPY
   }
 }

@@ -17,11 +17,13 @@ from warmlist.contacts.models import Contact
 from warmlist.core.errors import ConflictError, NotFoundError
 from warmlist.sync.writes import WriteContext, reset_sync_epoch
 
+LAST_CONTACTED_AT = func.greatest(Contact.last_touch_at, Contact.connected_on)
 MOST_RECENT_FIRST: tuple[Any, ...] = (
-    func.greatest(Contact.last_touch_at, Contact.connected_on).desc().nulls_last(),
+    LAST_CONTACTED_AT.desc().nulls_last(),
     Contact.name,
     Contact.id,
 )
+LEAST_RECENT_FIRST: tuple[Any, ...] = (LAST_CONTACTED_AT.nulls_first(), Contact.name, Contact.id)
 
 
 def activate_held_contacts(write: WriteContext) -> int:
@@ -54,7 +56,10 @@ def swap_active_contacts(
 def search_contacts(
     session: Session, user_id: UUID, *, is_held: bool, query: str, offset: int, limit: int
 ) -> Sequence[Contact]:
-    """Return contacts that have each word of `query` in their name, company, title or email."""
+    """Return contacts that have each word of `query` in their name, company, title or email.
+
+    The likeliest to be swapped come first: recent held contacts, and neglected active ones.
+    """
     searched_columns = (Contact.name, Contact.company, Contact.title, Contact.email)
     word_filters = (
         or_(*(col(column).icontains(word, autoescape=True) for column in searched_columns))
@@ -63,7 +68,7 @@ def search_contacts(
     return session.exec(
         select(Contact)
         .where(*_build_live_filters(user_id), Contact.is_over_plan_limit == is_held, *word_filters)
-        .order_by(*MOST_RECENT_FIRST)
+        .order_by(*(MOST_RECENT_FIRST if is_held else LEAST_RECENT_FIRST))
         .offset(offset)
         .limit(limit)
     ).all()

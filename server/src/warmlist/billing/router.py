@@ -62,7 +62,7 @@ def list_slot_contacts(
     query: ShortText = "",
     offset: Annotated[int, Query(ge=0, le=MAX_CONTACT_OFFSET)] = 0,
 ) -> SlotContactPage:
-    """Search the active contacts, or those held over the free limit, most recent first."""
+    """Search the active contacts, or those held over the free limit."""
     contacts = contact_slots.search_contacts(
         session, user.id, is_held=is_held, query=query, offset=offset, limit=CONTACT_PAGE_SIZE + 1
     )

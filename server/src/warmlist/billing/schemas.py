@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
@@ -6,7 +5,8 @@ from pydantic import Field, StringConstraints, model_validator
 
 from warmlist.accounts.models import Plan
 from warmlist.billing.verification import Store
-from warmlist.core.schemas import ApiSchema
+from warmlist.contacts.models import Tier
+from warmlist.core.schemas import ApiSchema, Instant
 
 MAX_SWAPPED_CONTACT_COUNT = 1000
 
@@ -23,13 +23,13 @@ class ContactAllowance(ApiSchema):
 class PeriodAllowance(ApiSchema):
     used: int
     limit: int | None
-    resets_at: datetime
+    resets_at: Instant
 
 
 class Subscription(ApiSchema):
     store: Store
     product_id: str
-    expires_at: datetime
+    expires_at: Instant
 
 
 class PlanUsage(ApiSchema):
@@ -56,6 +56,7 @@ class SlotContact(ApiSchema):
     name: str
     company: str | None
     title: str | None
+    tier: Tier
 
 
 class SlotContactPage(ApiSchema):

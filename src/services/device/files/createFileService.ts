@@ -6,6 +6,11 @@ import { toSafeFileName } from '@/utils/fileNames'
 import { pickFile, pickFiles } from './documentPicker'
 import type { FileService, OutgoingFile, ShareOutcome } from './fileService'
 
+/** expo-file-system leaves these unescaped in a file URI, which Android then fails to parse. */
+function replaceUriDelimiters(name: string): string {
+  return name.replaceAll('[', '(').replaceAll(']', ')').replaceAll('^', '-')
+}
+
 /**
  * The share sheet takes the name from the path, so the content is copied to a file of that name.
  * The copy stays until the next share, because the receiving app may read it after the sheet closes.
@@ -15,7 +20,7 @@ async function createNamedCopy({ name, content }: OutgoingFile): Promise<File> {
   if (directory.exists) directory.delete()
   directory.create()
 
-  const copy = new File(directory, toSafeFileName(name))
+  const copy = new File(directory, replaceUriDelimiters(toSafeFileName(name)))
   if ('uri' in content) {
     await new File(content.uri).copy(copy)
   } else {

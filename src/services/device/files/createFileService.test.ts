@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+
+import { createFileService } from './createFileService'
+
+jest.mock('expo-document-picker', () => ({}))
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+
+function shareText(name: string, text: string) {
+  const content = { bytes: new TextEncoder().encode(text) }
+  return createFileService().shareFile({ name, mimeType: 'text/plain', content })
+}
+
+function getSharedFile(): File {
+  return new File(jest.mocked(shareAsync).mock.lastCall![0])
+}
+
+it('shares a cached file as a copy under its real name', async () => {
+  const blob = new File(Paths.document, 'blob-key')
+  blob.write('deck content')
+
+  await createFileService().shareFile({
+    name: 'Deck.pdf',
+    mimeType: 'application/pdf',
+    content: { uri: blob.uri },
+  })
+
+  expect(getSharedFile().name).toBe('Deck.pdf')
+  expect(await getSharedFile().text()).toBe('deck content')
+})
+
+it('replaces the brackets that Android cannot parse in a file URI', async () => {
+  await shareText('Notes[final].txt', 'notes')
+
+  expect(getSharedFile().name).toBe('Notes(final).txt')
+})
+
+it('keeps only the copy of the latest share', async () => {
+  await shareText('First.txt', 'first')
+  await shareText('Second.txt', 'second')
+
+  const copies = new Directory(Paths.cache, 'shared').list()
+  expect(copies.map((copy) => copy.name)).toEqual(['Second.txt'])
+})
