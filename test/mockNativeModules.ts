@@ -10,6 +10,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 
 // FlashList renders only the rows that fit, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

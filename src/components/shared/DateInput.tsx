@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { parseISO } from 'date-fns'
 import Calendar from 'lucide-react-native/icons/calendar'
-import { useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
 import type { DateInputProps } from '@/components/shared/dateInputProps'
@@ -15,6 +15,17 @@ export function DateInput({ label, value, onChange, minimumDate, maximumDate }: 
   const { colors, isDark } = useTheme()
   const today = useToday()
   const [isOpen, setIsOpen] = useState(false)
+
+  // Android resets its open dialog whenever a callback prop changes, so these two are stable.
+  const latestOnChange = useRef(onChange)
+  useEffect(() => {
+    latestOnChange.current = onChange
+  })
+  const closeCalendar = useCallback(() => setIsOpen(false), [])
+  const selectDate = useCallback((_event: unknown, date: Date) => {
+    setIsOpen(false)
+    latestOnChange.current(formatIsoDate(date))
+  }, [])
 
   function toggleCalendar() {
     Keyboard.dismiss()
@@ -42,11 +53,8 @@ export function DateInput({ label, value, onChange, minimumDate, maximumDate }: 
           maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
           accentColor={colors.accentText}
           themeVariant={isDark ? 'dark' : 'light'}
-          onValueChange={(_event, date) => {
-            setIsOpen(false)
-            onChange(formatIsoDate(date))
-          }}
-          onDismiss={() => setIsOpen(false)}
+          onValueChange={selectDate}
+          onDismiss={closeCalendar}
         />
       )}
     </>

@@ -29,7 +29,7 @@ it('selects the date chosen in the calendar', async () => {
 
   fireEvent.press(screen.getByRole('button', { name: /^Another date/ }))
   fireEvent(
-    screen.UNSAFE_getByProps({ testID: 'calendar-Another date' }),
+    screen.getByTestId('calendar-Another date'),
     'valueChange',
     {},
     new Date(2027, 2, 3),

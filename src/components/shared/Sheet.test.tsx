@@ -21,7 +21,9 @@ function OpenSheet({ hasChanges }: { hasChanges: boolean }) {
 
 async function pressClose(hasChanges: boolean) {
   await renderComponent(<OpenSheet hasChanges={hasChanges} />)
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Close' })))
+  await act(async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Close' }))
+  })
 }
 
 it('unmounts its content after closing', async () => {

@@ -15,6 +15,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       actions={
         <Switch
+          accessible
+          aria-checked={value}
           aria-label={rowProps.title}
           color={colors.success}
           disabled={isDisabled}
