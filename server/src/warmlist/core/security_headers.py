@@ -3,11 +3,12 @@ import re
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-# SQLite runs as WebAssembly in a worker, React Native Web writes inline styles, and recordings
-# and picked files are read through object URLs.
+# SQLite runs as WebAssembly in a worker, React Native Web writes inline styles, and that worker,
+# recordings and picked files are loaded through object URLs.
 CONTENT_SECURITY_POLICY = (
     "default-src 'self'; script-src 'self' 'wasm-unsafe-eval'; style-src 'self' 'unsafe-inline'; "
     "img-src 'self' data: blob:; media-src 'self' blob:; connect-src 'self' blob:; "
+    "worker-src 'self' blob:; "
     "object-src 'none'; base-uri 'none'; form-action 'self'; frame-ancestors 'none'"
 )
 
