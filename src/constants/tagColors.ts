@@ -1,10 +1,10 @@
 export const TAG_COLORS = [
-  { name: 'Blue', value: '#3F668C' },
-  { name: 'Green', value: '#0A7355' },
-  { name: 'Gold', value: '#B8860B' },
-  { name: 'Orange', value: '#D9541E' },
-  { name: 'Pink', value: '#B3204F' },
-  { name: 'Purple', value: '#6A45B8' },
-  { name: 'Teal', value: '#12869B' },
-  { name: 'Grey', value: '#5A6963' },
+  { name: 'Blue', hex: '#3F668C' },
+  { name: 'Green', hex: '#0A7355' },
+  { name: 'Gold', hex: '#B8860B' },
+  { name: 'Orange', hex: '#D9541E' },
+  { name: 'Pink', hex: '#B3204F' },
+  { name: 'Purple', hex: '#6A45B8' },
+  { name: 'Teal', hex: '#12869B' },
+  { name: 'Grey', hex: '#5A6963' },
 ] as const

@@ -44,7 +44,9 @@ export function useContactList(): ContactListState {
   const search = useContactSearch(criteria, limit)
   const totalCount = useContactCount(DEFAULT_CRITERIA)
   const filteredCount = useContactCount(criteria)
-  const hasMore = search.data?.length === limit
+  const rowCount = search.data?.length ?? 0
+  // Placeholder rows were read with an earlier limit.
+  const hasMore = rowCount >= (search.isPlaceholderData ? INITIAL_LIMIT : limit)
 
   return {
     criteria,
@@ -56,7 +58,7 @@ export function useContactList(): ContactListState {
     hasMore,
     // Doubling keeps the rows read in total proportional to the distance scrolled.
     loadMore: () => {
-      if (hasMore) setState({ criteria, limit: limit * 2 })
+      if (hasMore && !search.isPlaceholderData) setState({ criteria, limit: limit * 2 })
     },
     error: search.error,
     reload: () => void search.refetch(),

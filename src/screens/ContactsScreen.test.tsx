@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import {
   buildContact,
   buildContactTag,
@@ -7,8 +7,10 @@ import {
   buildTouch,
 } from '@test/builders'
 import { buildPlanUsage } from '@test/buildPlanUsage'
+import { addCleanup } from '@test/cleanups'
 import { pressButton } from '@test/pressButton'
 import { type RenderOptions, renderScreen } from '@test/render'
+import { BackHandler, Dimensions, Platform } from 'react-native'
 
 import { ContactsScreen } from './ContactsScreen'
 
@@ -47,6 +49,19 @@ describe('without contacts', () => {
     await pressButton('Import')
     expect(getCurrentRoute()?.name).toBe('Sources')
   })
+
+  it('shows a skeleton during the first sync', async () => {
+    const { account } = await renderContacts({ records: {} })
+    await screen.findByText('No contacts yet')
+    act(() => account.sync.status.setState({ hasCompletedFirstSync: false }))
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+  })
+
+  it('explains a first sync that cannot reach the server', async () => {
+    const { account } = await renderContacts({ records: {}, isOffline: true })
+    act(() => account.sync.status.setState({ hasCompletedFirstSync: false }))
+    expect(await screen.findByText("Can't load your contacts")).toBeOnTheScreen()
+  })
 })
 
 describe('the list', () => {
@@ -71,6 +86,33 @@ describe('the list', () => {
     const { server } = await renderContacts()
     server.putRecords({ contacts: [buildContact({ name: 'Cleo Marsh' })] })
     expect(await screen.findByText('Cleo Marsh')).toBeOnTheScreen()
+  })
+
+  it('reads beyond the first 50 contacts when the end of the list is near', async () => {
+    const contacts = Array.from({ length: 70 }, () => buildContact())
+    await renderContacts({ records: { contacts } })
+    searchFor('maya')
+    expect(await screen.findByText('70 matches')).toBeOnTheScreen()
+  })
+
+  it('recovers from a failed read with Retry', async () => {
+    const { account } = await renderContacts()
+    await screen.findByText('2 people')
+    jest.spyOn(account.database, 'select').mockImplementationOnce(() => {
+      throw new Error('database is locked')
+    })
+    searchFor('ben')
+    await pressButton('Retry')
+    expect(await screen.findByText('1 match')).toBeOnTheScreen()
+  })
+
+  it('shows the chosen contact beside the list in a wide window', async () => {
+    const window = Dimensions.get('window')
+    Dimensions.set({ window: { ...window, width: 1280 } })
+    addCleanup(() => act(() => Dimensions.set({ window })))
+    await renderContacts()
+    await pressButton(/^Ben Carter/)
+    expect(await screen.findByRole('heading', { name: 'Ben Carter' })).toBeOnTheScreen()
   })
 
   it('groups by due period when sorted by due date', async () => {
@@ -147,6 +189,16 @@ describe('selection', () => {
     await pressButton('Yes, delete')
     expect(await screen.findByText('No contacts yet')).toBeOnTheScreen()
   })
+
+  if (Platform.OS === 'android') {
+    it('ends on the back button', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener')
+      await renderContacts()
+      await selectEveryone()
+      act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }))
+      expect(screen.queryByText('2 selected')).toBeNull()
+    })
+  }
 
   it('confirms a deletion that empties the list', async () => {
     await renderContacts()

@@ -5,6 +5,7 @@ import { Icon } from '@/components/shared/Icon'
 import { Touchable } from '@/components/shared/Touchable'
 import { fonts, radii, spacing } from '@/constants/theme'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useTheme } from '@/hooks/useTheme'
 import type { TouchChannel } from '@/types/contacts'
 
@@ -14,6 +15,7 @@ const CHANNELS = Object.keys(TOUCH_CHANNELS) as TouchChannel[]
 
 export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
   const { colors } = useTheme()
+  const { isCompact } = useBreakpoint()
   return (
     <View role="radiogroup" aria-label="How you were in touch" style={styles.row}>
       {CHANNELS.map((channel) => {
@@ -29,6 +31,7 @@ export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
             onPress={() => onChange(channel)}
             style={[
               styles.option,
+              !isCompact && styles.equalWidth,
               isSelected
                 ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
                 : { backgroundColor: colors.surface, borderColor: colors.outline },
@@ -52,10 +55,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minWidth: 48,
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  equalWidth: { flexBasis: 0 },
   label: { fontFamily: fonts.medium },
 })

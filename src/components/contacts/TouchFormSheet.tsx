@@ -5,8 +5,9 @@ import { Button } from '@/components/shared/Button'
 import { DateField } from '@/components/shared/DateField'
 import { Sheet, type SheetProps } from '@/components/shared/Sheet'
 import { TextField } from '@/components/shared/TextField'
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { useToday } from '@/hooks/useToday'
-import { MAX_TOUCH_NOTE_LENGTH, type TouchDetails } from '@/services/contacts/touches'
+import type { TouchDetails } from '@/services/contacts/touches'
 
 import { ChannelPicker } from './ChannelPicker'
 import { SaveErrorNotice } from './SaveErrorNotice'
@@ -48,7 +49,7 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
         label="Note"
         placeholder="What did you talk about?"
         multiline
-        maxLength={MAX_TOUCH_NOTE_LENGTH}
+        maxLength={MAX_LENGTHS.touchNote}
         value={note}
         onChangeText={setNote}
       />

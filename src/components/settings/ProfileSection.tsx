@@ -7,9 +7,6 @@ import type { RecordOf } from '@/types/records'
 
 import { TextSettingSheet } from './TextSettingSheet'
 
-const MAX_DISPLAY_NAME_LENGTH = 120
-const MAX_VOICE_SAMPLE_LENGTH = 2000
-
 export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
   const [openSheet, setOpenSheet] = useState<'name' | 'tone' | null>(null)
   const closeSheet = () => setOpenSheet(null)
@@ -41,7 +38,6 @@ export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
         subtitle="Your drafts are signed with it."
         fieldName="displayName"
         initialText={user.displayName}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
         inputProps={{ label: 'Name', autoCapitalize: 'words', autoComplete: 'name' }}
         onClose={closeSheet}
       />
@@ -51,7 +47,6 @@ export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
         subtitle="Drafts borrow its greeting, style and sign-off."
         fieldName="voiceSample"
         initialText={user.voiceSample}
-        maxLength={MAX_VOICE_SAMPLE_LENGTH}
         inputProps={{
           label: 'A message you wrote',
           placeholder: 'Paste an email or two that sound like you',

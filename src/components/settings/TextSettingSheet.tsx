@@ -4,20 +4,21 @@ import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
 import { Button } from '@/components/shared/Button'
 import { Sheet, type SheetProps } from '@/components/shared/Sheet'
 import { TextField, type TextFieldProps } from '@/components/shared/TextField'
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { useOpenCount } from '@/hooks/useOpenCount'
 import { useUpdateUser } from '@/hooks/useUpdateUser'
 
 type TextSettingSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
   fieldName: 'displayName' | 'voiceSample'
   initialText: string
-  maxLength: number
   inputProps: TextFieldProps
 }
 
 function TextSettingForm(props: TextSettingSheetProps) {
-  const { fieldName, initialText, maxLength, inputProps, ...sheetProps } = props
+  const { fieldName, initialText, inputProps, ...sheetProps } = props
   const [text, setText] = useState(initialText)
   const update = useUpdateUser()
+  const maxLength = MAX_LENGTHS[fieldName]
   const excessLength = text.trim().length - maxLength
 
   function saveText() {

@@ -15,20 +15,20 @@ export function TagColorPicker({ value, onChange }: TagColorPickerProps) {
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.row}>
         {TAG_COLORS.map((color) => {
-          const isSelected = color.value === value
+          const isSelected = color.hex === value
           return (
             <Touchable
-              key={color.value}
+              key={color.hex}
               role="radio"
               aria-label={color.name}
               aria-checked={isSelected}
-              onPress={() => onChange(color.value)}
+              onPress={() => onChange(color.hex)}
               style={[
                 styles.ring,
                 { borderColor: isSelected ? colors.textPrimary : 'transparent' },
               ]}
             >
-              <View aria-hidden style={[styles.swatch, { backgroundColor: color.value }]}>
+              <View aria-hidden style={[styles.swatch, { backgroundColor: color.hex }]}>
                 {isSelected && <Check size={18} color={lightTheme.colors.surface} />}
               </View>
             </Touchable>

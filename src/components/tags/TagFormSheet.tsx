@@ -27,10 +27,10 @@ function TagForm({ isVisible, tag, onCreated, onClose }: TagFormSheetProps) {
   const account = useAccount()
   const otherTags = (useTags().data ?? []).filter(({ id }) => id !== tag?.id)
   const unusedColor =
-    TAG_COLORS.find(({ value }) => otherTags.every(({ color }) => color !== value)) ?? TAG_COLORS[0]
+    TAG_COLORS.find(({ hex }) => otherTags.every(({ color }) => color !== hex)) ?? TAG_COLORS[0]
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createTagFormSchema(otherTags)),
-    defaultValues: { name: tag?.name ?? '', color: tag?.color ?? unusedColor.value },
+    defaultValues: { name: tag?.name ?? '', color: tag?.color ?? unusedColor.hex },
   })
   const save = useMutation({
     async mutationFn(values: TagValues) {

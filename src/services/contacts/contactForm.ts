@@ -1,17 +1,15 @@
 import { z } from 'zod'
 
+import { MAX_CADENCE_DAYS, MAX_LENGTHS, MIN_CADENCE_DAYS } from '@/constants/fieldLimits'
 import type { Contact } from '@/types/contacts'
 import { formatBirthday, parseBirthday } from '@/utils/birthdays'
 import { TIERS } from '@/utils/cadence'
 import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phoneNumbers'
 
-const MAX_NAME_LENGTH = 120
-const MAX_TEXT_LENGTH = 254
+/** The server's limit for a normalized URL, which its API schema does not state. */
 const MAX_URL_LENGTH = 500
-const MIN_CADENCE_DAYS = 7
-const MAX_CADENCE_DAYS = 365
 
-const HOST_NAME = String.raw`(?:[^\s!-,./:-@[-^]+\.)+[^\s!-,./0-9:-@[-^][^\s!-,./:-@[-^]+`
+const HOST_NAME = String.raw`(?:[\w\u00a1-\uffff-]+\.)+[a-zA-Z\u00a1-\uffff][\w\u00a1-\uffff-]+`
 const EMAIL_ATOM = String.raw`[^\s"(),.:;<>@[\\\]]+`
 const EMAIL = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST_NAME}$`)
 const WEB_URL = new RegExp(String.raw`^https?://${HOST_NAME}(?::\d+)?(?:[/?#]\S*)?$`, 'i')
@@ -30,7 +28,7 @@ function parseCadenceDays(text: string): number | null {
   return dayCount >= MIN_CADENCE_DAYS && dayCount <= MAX_CADENCE_DAYS ? dayCount : null
 }
 
-function createTextSchema(maxLength = MAX_TEXT_LENGTH) {
+function createTextSchema(maxLength = MAX_LENGTHS.contactText) {
   return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`)
 }
 
@@ -50,7 +48,7 @@ function createOptionalSchema<Value>(
 
 export function createContactFormSchema(phoneRegion: string) {
   return z.object({
-    name: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a name'),
+    name: createTextSchema(MAX_LENGTHS.contactName).min(1, 'Enter a name'),
     company: createTextSchema().transform((text) => text || null),
     title: createTextSchema().transform((text) => text || null),
     email: createOptionalSchema(parseEmail, 'Enter an email like maya@example.com'),

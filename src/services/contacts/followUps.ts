@@ -1,18 +1,17 @@
 import { z } from 'zod'
 
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { FollowUp } from '@/types/contacts'
-
-const MAX_TEXT_LENGTH = 500
 
 export const followUpFormSchema = z.object({
   text: z
     .string()
     .trim()
     .min(1, 'Say what you need to do')
-    .max(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`),
+    .max(MAX_LENGTHS.followUpText, `Use at most ${MAX_LENGTHS.followUpText} characters`),
   dueDate: z.iso.date('Choose a date').nullable(),
 })
 

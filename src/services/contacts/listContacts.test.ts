@@ -9,6 +9,8 @@ import {
 import { createTestDevice } from '@test/createTestDevice'
 import type { RecordLists } from '@test/fakes/fakeServer'
 
+import { deleteRecord, updateRecord } from '@/services/sync/changes'
+
 import {
   type ContactCriteria,
   countContacts,
@@ -50,7 +52,9 @@ const records = {
     buildContactTag({ contactId: 'zoe', tagId: 'client' }),
     buildContactTag({ contactId: 'ben', tagId: 'client' }),
   ],
-  touches: [buildTouch({ contactId: 'ben', note: 'Café chat about pricing in 東京' })],
+  touches: [
+    buildTouch({ id: 'touch-1', contactId: 'ben', note: 'Café chat about pricing in 東京' }),
+  ],
   followUps: [buildFollowUp({ contactId: 'emile', text: 'Send the proposal' })],
   voiceNotes: [buildVoiceNote({ contactId: 'zoe', transcript: 'she keeps bees' })],
   extractions: [buildExtraction({ contactId: 'zoe', text: 'Marathon training', accepted: true })],
@@ -92,6 +96,7 @@ describe('search', () => {
     ['a follow-up', 'proposal', 'emile'],
     ['a transcript', 'bees', 'zoe'],
     ['an accepted extraction', 'marathon', 'zoe'],
+    ['words from two notes', 'marathon bees', 'zoe'],
     ['a bracket', '[uk', 'emile'],
   ])('finds %s', async (_, searchText, expectedId) => {
     expect(await listIds({ searchText })).toEqual([expectedId])
@@ -99,6 +104,20 @@ describe('search', () => {
 
   it.each(['*', '?', '%', "' OR 1=1 --"])('takes %s as literal text', async (searchText) => {
     expect(await listIds({ searchText })).toEqual([])
+  })
+
+  it('no longer finds a note that was cleared', async () => {
+    const { account } = await createTestDevice({ records })
+    await account.records.write([updateRecord('touches', 'touch-1', { note: null })])
+    const criteria = { ...DEFAULT_CRITERIA, searchText: 'pricing' }
+    expect(await listContactIds(account.database, criteria)).toEqual([])
+  })
+
+  it('no longer finds a note that was deleted', async () => {
+    const { account } = await createTestDevice({ records })
+    await account.records.write([deleteRecord('touches', 'touch-1')])
+    const criteria = { ...DEFAULT_CRITERIA, searchText: 'pricing' }
+    expect(await listContactIds(account.database, criteria)).toEqual([])
   })
 
   it('flags a contact that matches only in a note', async () => {

@@ -1,10 +1,12 @@
 import { and, or, type SQL, sql } from 'drizzle-orm'
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
+import { type SQLiteColumn, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
-import { contacts, extractions, followUps, touches, voiceNotes } from '@/services/database/tables'
+import { contacts } from '@/services/database/tables'
 import { foldSearchText } from '@/utils/foldSearchText'
 
-const NOTE_TABLES = [touches, extractions, followUps, voiceNotes]
+/** The folded text of all of a contact's notes. Triggers keep it current. */
+const contactNotes = sqliteTable('contactNotes', { contactId: text(), searchText: text() })
+
 const MAX_SEARCH_TEXT_LENGTH = 200
 /** One or two ASCII characters occur in nearly every note; two CJK characters are a word. */
 const SHORT_TERM = /^[!-~]{1,2}$/
@@ -15,7 +17,7 @@ export type SearchConditions = {
   matchesName: SQL
   /** Every term occurs in the name, company, title, emails or phones. */
   matchesFields: SQL
-  /** The fields match, or every term occurs in one of the contact's notes. */
+  /** The fields match, or every term occurs in the contact's notes. */
   matchesContact: SQL
 }
 
@@ -48,14 +50,11 @@ function containsPhoneNumber(searchText: string): SQL | undefined {
   return containsAll(contacts.searchText, [digits])
 }
 
-function hasNoteWith(terms: string[]): SQL | undefined {
+function hasNotesWith(terms: string[]): SQL | undefined {
   if (terms.every((term) => SHORT_TERM.test(term))) return undefined
-  const selections = NOTE_TABLES.map(
-    (table) => sql`
-      SELECT DISTINCT ${table.contactId} FROM ${table}
-      WHERE ${table.searchText} IS NOT NULL AND ${containsAll(table.searchText, terms)}`,
-  )
-  return sql`${contacts.id} IN (${sql.join(selections, sql` UNION ALL `)})`
+  return sql`${contacts.id} IN (
+    SELECT ${contactNotes.contactId} FROM ${contactNotes}
+    WHERE ${containsAll(contactNotes.searchText, terms)})`
 }
 
 /** Returns null when `searchText` has no terms. */
@@ -64,8 +63,9 @@ export function buildSearchConditions(searchText: string): SearchConditions | nu
   if (terms.length === 0) return null
   const matchesFields = or(containsAll(contacts.searchText, terms), containsPhoneNumber(searchText))
   return {
-    matchesName: sql`(${and(...terms.map(startsNameWord))})`,
+    // The substring test is redundant, but rejects most names faster than the word test.
+    matchesName: sql`(${and(containsAll(contacts.sortName, terms), ...terms.map(startsNameWord))})`,
     matchesFields: sql`(${matchesFields})`,
-    matchesContact: sql`(${or(matchesFields, hasNoteWith(terms))})`,
+    matchesContact: sql`(${or(matchesFields, hasNotesWith(terms))})`,
   }
 }

@@ -1,13 +1,12 @@
 import { countDistinct, eq, getTableColumns, sql } from 'drizzle-orm'
 import { z } from 'zod'
 
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
 import { contactTags, tags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { Tag } from '@/types/contacts'
-
-const MAX_NAME_LENGTH = 40
 
 export type TagWithCount = Tag & { contactCount: number }
 export type TagValues = Pick<Tag, 'name' | 'color'>
@@ -20,7 +19,7 @@ export function createTagFormSchema(otherTags: readonly Tag[]) {
       .string()
       .trim()
       .min(1, 'Enter a name')
-      .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`)
+      .max(MAX_LENGTHS.tagName, `Use at most ${MAX_LENGTHS.tagName} characters`)
       .refine(
         (name) => !usedNames.has(name.toLowerCase()),
         'You already have a tag with this name',

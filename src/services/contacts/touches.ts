@@ -15,8 +15,6 @@ import { moveToCalendarDate } from '@/utils/moveToCalendarDate'
 import { readTimezone } from './readTimezone'
 import { listTouchEffects } from './touchEffects'
 
-export const MAX_TOUCH_NOTE_LENGTH = 10_000
-
 export type TouchDetails = {
   channel: TouchChannel
   /** A calendar date in the user's time zone. Without it the touch's time is left as it is. */

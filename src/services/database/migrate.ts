@@ -1,9 +1,14 @@
 import { runInTransaction, type SqlConnection } from './createDatabase'
 import { createRecordTables } from './migrations/001_createRecordTables'
 import { createSyncTables } from './migrations/002_createSyncTables'
+import { createContactNotes } from './migrations/003_createContactNotes'
 
 /** Append only: a database's `user_version` is the number of entries that it has run. */
-export const MIGRATIONS: readonly string[] = [createRecordTables, createSyncTables]
+export const MIGRATIONS: readonly string[] = [
+  createRecordTables,
+  createSyncTables,
+  createContactNotes,
+]
 
 export async function migrateDatabase(
   connection: SqlConnection,

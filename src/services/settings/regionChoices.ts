@@ -42,7 +42,11 @@ export const TIMEZONE_CHOICES = sortChoices([
   })),
 ])
 
-const COUNTRY_NAMES = new Map(rawTimeZones.map((zone) => [zone.countryCode, zone.countryName]))
+const COUNTRY_NAMES = new Map([
+  ...rawTimeZones.map((zone) => [zone.countryCode, zone.countryName] as const),
+  // It has a calling code, but no entry in the time zone database.
+  ['XK', 'Kosovo'],
+])
 
 export function formatPhoneRegion(region: string): string {
   return COUNTRY_NAMES.get(region) ?? region

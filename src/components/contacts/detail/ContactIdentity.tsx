@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
+import { Card } from '@/components/shared/Card'
 import { Pill } from '@/components/shared/Pill'
-import { spacing } from '@/constants/theme'
+import { radii, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import type { Contact, Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
@@ -14,7 +15,9 @@ export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag
   const position = joinPresent([contact.title, contact.company], ', ')
   return (
     <View style={styles.row}>
-      <Avatar name={contact.name} tier={contact.tier} size={isCompact ? 52 : 64} />
+      <Card isPadded={false} style={styles.avatarRing}>
+        <Avatar name={contact.name} tier={contact.tier} size={isCompact ? 48 : 58} />
+      </Card>
       <View style={styles.text}>
         <AppText variant="title" selectable style={styles.name}>
           {contact.name}
@@ -34,6 +37,7 @@ export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  avatarRing: { padding: 3, borderRadius: radii.pill },
   text: { flex: 1, gap: 2 },
   name: { fontSize: 24, lineHeight: 30 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },

@@ -1,8 +1,8 @@
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
-import { Chip } from '@/components/shared/Chip'
+import { Chip, ChipRow } from '@/components/shared/Chip'
 import { IconButton } from '@/components/shared/IconButton'
 import { SOURCE_KINDS, SOURCES } from '@/constants/sources'
 import { spacing } from '@/constants/theme'
@@ -33,38 +33,35 @@ export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
   const isSortedByName = criteria.sortKey === 'name'
   return (
     <View style={styles.row}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          label="All"
-          accessibilityLabel="Show all contacts"
-          isSelected={!hasFilters(criteria)}
-          onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
-        />
-        <FilterChip
-          label="Tier"
-          options={TIER_FILTERS}
-          values={criteria.tiers}
-          onChange={(tiers) => onChange({ tiers })}
-        />
-        <FilterChip
-          label="Tag"
-          options={tags.map((tag) => ({ value: tag.id, label: tag.name }))}
-          values={criteria.tagIds}
-          emptyText="No tags yet. Add one when you edit a contact."
-          onChange={(tagIds) => onChange({ tagIds })}
-        />
-        <FilterChip
-          label="Source"
-          options={SOURCE_FILTERS}
-          values={criteria.sources}
-          onChange={(sources) => onChange({ sources })}
-        />
-      </ScrollView>
+      <View style={styles.chips}>
+        <ChipRow>
+          <Chip
+            label="All"
+            accessibilityLabel="Show all contacts"
+            isSelected={!hasFilters(criteria)}
+            onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
+          />
+          <FilterChip
+            label="Tier"
+            options={TIER_FILTERS}
+            values={criteria.tiers}
+            onChange={(tiers) => onChange({ tiers })}
+          />
+          <FilterChip
+            label="Tag"
+            options={tags.map((tag) => ({ value: tag.id, label: tag.name }))}
+            values={criteria.tagIds}
+            emptyText="No tags yet. Add one when you edit a contact."
+            onChange={(tagIds) => onChange({ tagIds })}
+          />
+          <FilterChip
+            label="Source"
+            options={SOURCE_FILTERS}
+            values={criteria.sources}
+            onChange={(sources) => onChange({ sources })}
+          />
+        </ChipRow>
+      </View>
       <IconButton
         icon={isSortedByName ? CalendarClock : ArrowDownAZ}
         label={isSortedByName ? 'Sort by due date' : 'Sort by name'}
@@ -77,6 +74,6 @@ export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginVertical: -spacing.xs },
-  chips: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'flex-start', marginVertical: -spacing.xs },
+  chips: { flex: 1, paddingVertical: spacing.xs },
 })

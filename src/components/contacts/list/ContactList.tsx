@@ -58,7 +58,6 @@ export function ContactList({ list, selection, ...props }: ContactListProps) {
 
   return (
     <FlashList
-      testID="contact-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -8,6 +8,7 @@ import { Button } from '@/components/shared/Button'
 import { ButtonRow } from '@/components/shared/ButtonRow'
 import { StackHeader } from '@/components/shared/StackHeader'
 import { useAccount } from '@/hooks/useAccount'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useConfirmContactDeletion } from '@/hooks/useConfirmContactDeletion'
 import { useSnackbar } from '@/hooks/useSnackbar'
 import {
@@ -35,6 +36,7 @@ type BulkEdit = { write: () => Promise<WriteResult | void>; message: string }
 
 export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarProps) {
   const account = useAccount()
+  const { isCompact } = useBreakpoint()
   const confirmDeletion = useConfirmContactDeletion()
   const { showSnackbar, showUndo, showError } = useSnackbar()
   const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | null>(null)
@@ -79,16 +81,21 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
         <Button
           {...buttonProps}
           label="Set tier"
-          icon={Layers}
+          icon={isCompact ? undefined : Layers}
           onPress={() => setOpenSheet('tier')}
         />
         <Button
           {...buttonProps}
           label="Set tag"
-          icon={TagIcon}
+          icon={isCompact ? undefined : TagIcon}
           onPress={() => setOpenSheet('tag')}
         />
-        <Button {...buttonProps} label="Delete" icon={Trash} onPress={deleteSelection} />
+        <Button
+          {...buttonProps}
+          label="Delete"
+          icon={isCompact ? undefined : Trash}
+          onPress={deleteSelection}
+        />
       </ButtonRow>
       <TierSheet
         isVisible={openSheet === 'tier'}

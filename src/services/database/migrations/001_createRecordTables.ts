@@ -13,7 +13,7 @@ CREATE TABLE contacts (${RECORD_COLUMNS},
   alternatePhones TEXT, lastTouchAt TEXT, nextDueAt TEXT, sources TEXT, externalIds TEXT,
   isCadenceDeferred INTEGER, mergedIntoId TEXT, sortName TEXT, searchText TEXT);
 CREATE INDEX contactsBySortName ON contacts (sortName, id, tier, sources, searchText);
-CREATE INDEX contactsByDueDate ON contacts (isCadenceDeferred, nextDueAt, sortName, id);
+CREATE INDEX contactsByDueDate ON contacts (isCadenceDeferred, nextDueAt, sortName, id, searchText);
 
 CREATE TABLE tags (${RECORD_COLUMNS}, name TEXT, color TEXT, mergedIntoId TEXT);
 
@@ -25,12 +25,9 @@ CREATE TABLE touches (${RECORD_COLUMNS},
   contactId TEXT, at TEXT, channel TEXT, note TEXT, sharedFileName TEXT, source TEXT,
   searchText TEXT);
 CREATE INDEX touchesByContact ON touches (contactId, at);
-CREATE INDEX touchesBySearchText ON touches (contactId, searchText) WHERE searchText IS NOT NULL;
 
 CREATE TABLE followUps (${RECORD_COLUMNS},
   contactId TEXT, text TEXT, dueDate TEXT, done INTEGER, searchText TEXT);
-CREATE INDEX followUpsBySearchText ON followUps (contactId, searchText)
-  WHERE searchText IS NOT NULL;
 CREATE INDEX followUpsByContact ON followUps (contactId);
 CREATE INDEX followUpsByDueDate ON followUps (done, dueDate);
 
@@ -53,16 +50,12 @@ CREATE INDEX signalsByState ON signals (dismissed, read, detectedAt);
 CREATE TABLE voiceNotes (${RECORD_COLUMNS},
   contactId TEXT, recordedAt TEXT, durationSec INTEGER, status TEXT, transcript TEXT,
   waveform TEXT, errorCode TEXT, isReviewed INTEGER, searchText TEXT);
-CREATE INDEX voiceNotesBySearchText ON voiceNotes (contactId, searchText)
-  WHERE searchText IS NOT NULL;
 CREATE INDEX voiceNotesByContact ON voiceNotes (contactId, recordedAt);
 
 CREATE TABLE extractions (${RECORD_COLUMNS},
   voiceNoteId TEXT, contactId TEXT, kind TEXT, text TEXT, dueDate TEXT, accepted INTEGER,
   rank INTEGER, searchText TEXT);
 CREATE INDEX extractionsByVoiceNote ON extractions (voiceNoteId, rank);
-CREATE INDEX extractionsBySearchText ON extractions (contactId, searchText)
-  WHERE searchText IS NOT NULL;
 CREATE INDEX extractionsByContact ON extractions (contactId);
 
 CREATE TABLE drafts (${RECORD_COLUMNS},
