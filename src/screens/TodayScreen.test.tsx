@@ -116,12 +116,13 @@ describe('without cards', () => {
   })
 
   it('shows a skeleton while the server builds the list', async () => {
-    await renderToday({
+    const { server } = await renderToday({
       records: { contacts: [buildContact()] },
       setUpServer: (server) => server.on('GET /shortlists/today', () => new Promise(() => {})),
     })
 
-    expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
+    await waitFor(() => expect(server.getRequests('GET /shortlists/today')).toHaveLength(1))
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen()
     expect(screen.queryByText('Nobody due today')).toBeNull()
   })
 

@@ -28,12 +28,7 @@ it('selects the date chosen in the calendar', async () => {
   const onSelect = await renderSheet()
 
   fireEvent.press(screen.getByRole('button', { name: /^Another date/ }))
-  fireEvent(
-    screen.getByTestId('calendar-Another date'),
-    'valueChange',
-    {},
-    new Date(2027, 2, 3),
-  )
+  fireEvent(screen.getByTestId('calendar-Another date'), 'valueChange', {}, new Date(2027, 2, 3))
   fireEvent.press(screen.getByRole('button', { name: 'Set date' }))
 
   expect(onSelect).toHaveBeenCalledWith('2027-03-03')

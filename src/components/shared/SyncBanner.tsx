@@ -10,7 +10,9 @@ import { formatCount } from '@/utils/text'
 /** Says that the app is offline, or that some changes need the user's decision. */
 export function SyncBanner() {
   const navigation = useNavigation()
-  const { isOffline, pendingCount, failedCount } = useSyncStatus()
+  const isOffline = useSyncStatus((status) => status.isOffline)
+  const pendingCount = useSyncStatus((status) => (status.isOffline ? status.pendingCount : 0))
+  const failedCount = useSyncStatus((status) => status.failedCount)
 
   if (isOffline) {
     const detail =

@@ -17,7 +17,9 @@ import { useSyncStatus } from '@/hooks/useSyncStatus'
 export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
   const navigation = useNavigation()
   const supply = useShortlistSupply()
-  const { isOffline, hasCompletedFirstSync, error: syncError } = useSyncStatus()
+  const isOffline = useSyncStatus((status) => status.isOffline)
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync)
+  const syncError = useSyncStatus((status) => status.error)
   const isAccountEmpty = hasCompletedFirstSync && supply?.contactCount === 0
 
   if (supply?.isImporting) {
@@ -42,7 +44,13 @@ export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
     }
     const error = refresh.error ?? syncError
     if (!error) return <TodaySkeleton />
-    return <ErrorState title="Couldn't load your list" error={error} onRetry={refresh.refetch} />
+    return (
+      <ErrorState
+        title="Couldn't load your list"
+        error={error}
+        onRetry={() => void refresh.refetch()}
+      />
+    )
   }
 
   return (
