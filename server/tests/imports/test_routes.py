@@ -71,6 +71,12 @@ def test_more_than_50_megabytes_are_refused_with_the_limit(account):
     assert (response.status_code, response.json()["details"]) == (413, {"maxBytes": 52_428_800})
 
 
+def test_short_rows_under_a_very_wide_header_are_refused(account):
+    rows = [["Email"] * 2000] + [["Ann"]] * 10_001
+
+    assert account.client.post("/imports/crm_csv", json={"rows": rows}).status_code == 413
+
+
 def test_large_file_without_contacts_fails_in_the_job(account):
     summary = import_crm(account, "Name,Company", *[",Acme"] * 201)
 

@@ -41,9 +41,11 @@ def test_title_column_of_salutations_is_not_a_job_title():
         {"Vorname": "Ann", "Name": "Lee"},
         {"Nombre": "Ann", "Apellidos": "Lee"},
         {"Name": "Ann Lee", "First Name": "Ann"},
+        {"Name": "Lee, Ann", "First Name": "Ann", "Last Name": "Lee"},
+        {"Name": "Ann Lee", "First Name": "Ann", "Last Name": "-"},
     ],
 )
-def test_name_column_beside_one_name_part_gives_the_full_name(cells):
+def test_name_column_beside_name_parts_gives_the_full_name(cells):
     assert parse_row(cells).name == "Ann Lee"
 
 
@@ -69,6 +71,13 @@ def test_reads_a_decorated_email(cell):
 )
 def test_reads_a_damaged_or_annotated_phone(cell):
     assert parse_row({"Name": "Ann", "Phone": cell}).phones == ("+12025550101",)
+
+
+@pytest.mark.parametrize("separator", [" ", ",", "; ", "\n", " ::: "])
+def test_reads_several_emails_from_one_cell(separator):
+    row = parse_row({"Email": f"ann@example.com{separator}1a@example.com"})
+
+    assert row.emails == ("ann@example.com", "1a@example.com")
 
 
 def test_company_website_is_not_a_profile_url():

@@ -24,7 +24,7 @@ export function NoDuplicates() {
       icon={UserCheck}
       color="success"
       title="No duplicates to review"
-      message="We look for likely duplicates after every import."
+      message="We check again after every import."
     >
       <Button
         label="Check now"

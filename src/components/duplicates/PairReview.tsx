@@ -48,6 +48,8 @@ export function PairReview({ comparison, onSkip }: PairReviewProps) {
     onSuccess: () => showSnackbar(`Merged into ${target.name}`),
     onError: showError,
   })
+  // A merged pair stays on screen until the local query has reloaded.
+  const isMerging = merge.isPending || merge.isSuccess
 
   async function confirmMerge() {
     const isConfirmed = await confirm({
@@ -65,13 +67,13 @@ export function PairReview({ comparison, onSkip }: PairReviewProps) {
         label="Keep both"
         variant="secondary"
         size="large"
-        isDisabled={merge.isPending}
+        isDisabled={isMerging}
         onPress={() => void writeWithUndo(keepBothContacts(account, pair.id), 'Kept both')}
       />
       <Button
         label="Merge"
         hasArrow
-        isLoading={merge.isPending}
+        isLoading={isMerging}
         isDisabled={isOffline}
         onPress={() => void confirmMerge()}
       />

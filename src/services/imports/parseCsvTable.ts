@@ -6,7 +6,7 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*\n/i
 
 /** Returns the rows as they stand in the file. Only empty rows at the end are dropped. */
 export function parseCsvTable(text: string): string[][] {
-  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r*\n|\r/g, '\n')
+  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r{0,2}\n|\r/g, '\n')
   const separatorLine = SEPARATOR_LINE_PATTERN.exec(normalizedText)
   const body = normalizedText.slice(separatorLine?.[0].length ?? 0)
   const rows = parseRows(body, separatorLine?.[1] ?? chooseDelimiter(body))

@@ -6,7 +6,7 @@ const MEDIA_PROPERTY_PATTERN = /^(?:[\w-]+\.)?(?:PHOTO|LOGO|SOUND|KEY)[;:]/i
 export function readVcardFile(bytes: Uint8Array): string {
   let isInMediaProperty = false
   return readTextFile(bytes)
-    .split(/\r*\n|\r/)
+    .split(/\r{0,2}\n|\r/)
     .filter((line) => {
       if (!/^[ \t]/.test(line)) isInMediaProperty = MEDIA_PROPERTY_PATTERN.test(line)
       return !isInMediaProperty

@@ -64,7 +64,8 @@ def _load_candidates(write: WriteContext) -> list[Candidate]:
     connection = write.session.connection()
     first_ids: dict[str, str] = {}
     candidate_ids: set[str] = set()
-    for contact_id, name, email in connection.execute(_SELECT_NAMES, {"user_id": write.user.id}):
+    name_rows = connection.execute(_SELECT_NAMES, {"user_id": write.user.id}).all()
+    for contact_id, name, email in name_rows:
         for key in filter(None, (_build_name_key(name), email)):
             if (first_id := first_ids.setdefault(key, contact_id)) != contact_id:
                 candidate_ids.update((first_id, contact_id))

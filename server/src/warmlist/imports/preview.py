@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from itertools import islice
 
 from warmlist.imports.errors import ImportInputError
-from warmlist.imports.parsing.columns import ContactField
+from warmlist.imports.parsing.columns import DATE_FIELDS, ContactField
 from warmlist.imports.parsing.dates import detect_date_order, is_ambiguous_date
 from warmlist.imports.parsing.table import collect_column_values
 from warmlist.imports.parsing.table_cells import read_cell
@@ -35,12 +35,13 @@ def build_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> ImportPrevi
 def _describe_column(layout: TableLayout, index: int, field: ContactField | None) -> ColumnPreview:
     values = (read_cell(row.cells, index) for row in layout.data_rows[:SAMPLE_ROW_COUNT])
     distinct_values = dict.fromkeys(filter(None, values))
+    may_hold_dates = field in DATE_FIELDS or any(map(is_ambiguous_date, distinct_values))
     return ColumnPreview(
         index=index,
         header=_shorten_text(layout.headers[index]),
         sample_values=[_shorten_text(text) for text in islice(distinct_values, SAMPLE_VALUE_COUNT)],
         field=field,
-        is_date_order_ambiguous=_is_date_order_ambiguous(layout, index),
+        is_date_order_ambiguous=may_hold_dates and _is_date_order_ambiguous(layout, index),
     )
 
 

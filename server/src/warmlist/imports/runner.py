@@ -46,6 +46,8 @@ def run_import(context: AppContext, import_id: UUID, parsed_import: ParsedImport
                 _restart_import(current_import, parsed_import, rows_digest)
             batch = _slice_batch(parsed_import.rows, current_import.processed_count)
             if not batch:
+                if current_import.created_count > 0 or merger.has_updated_contacts:
+                    detect_duplicates(write)
                 _finish_import(context, write, current_import)
                 return
             merger.merge_batch(write, current_import, batch)
@@ -83,7 +85,6 @@ def _finish_import(context: AppContext, write: WriteContext, current_import: Imp
             activate_held_contacts(write)
             current_import.over_limit_contact_count = _count_held_contacts(write, current_import)
         check_user_signals(write, context.services.signal_detector)
-        detect_duplicates(write)
         current_import.duplicate_pair_count = count_open_pairs(write.session, write.user.id)
     end_import(write, current_import)
 

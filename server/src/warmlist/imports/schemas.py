@@ -1,4 +1,3 @@
-from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -6,7 +5,7 @@ from pydantic import Field
 
 from warmlist.connectors.schemas import AccountCredentials
 from warmlist.contacts.models import SourceKind, Tier
-from warmlist.core.schemas import ApiSchema
+from warmlist.core.schemas import ApiSchema, Instant
 from warmlist.imports.models import ImportStatus, SourceStatus
 from warmlist.imports.parsing.columns import ContactField
 from warmlist.imports.parsing.dates import DateOrder
@@ -128,7 +127,7 @@ class TierSuggestion(ApiSchema):
     tier: Literal["top", "warm"]
     reason: Literal["frequent_mail", "recent_touch"]
     sent_mail_count: int
-    last_touch_at: datetime
+    last_touch_at: Instant
 
 
 class TierSuggestions(ApiSchema):
@@ -138,7 +137,7 @@ class TierSuggestions(ApiSchema):
 class SourceConnectionRecord(SyncedRecord):
     kind: SourceKind
     status: SourceStatus
-    last_sync_at: datetime | None
+    last_sync_at: Instant | None
     error: str | None
     account_label: str | None
     processed_count: int

@@ -29,6 +29,7 @@ class BatchMerger:
         self._user_id = user_id
         self._index = ContactIndex(source)
         self._indexed_version = -1
+        self.has_updated_contacts = False
 
     def refresh_index(self, session: Session, version: int) -> None:
         """Index the contacts that changed up to `version`, the user's current one."""
@@ -43,6 +44,7 @@ class BatchMerger:
         report = load_report(current_import)
         free_capacity = MAX_CONTACTS_PER_USER - self._index.live_contact_count
         plan = plan_merge(rows, self._index, report, free_capacity)
+        self.has_updated_contacts |= bool(plan.updated)
         _count_plan(write, current_import, plan)
         _store_plan(write, current_import, plan)
         tags.link_tags(write, plan, report)

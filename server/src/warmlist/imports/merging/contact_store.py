@@ -69,7 +69,7 @@ _UPDATE_CONTACTS = text(f"""
 
 def load_contacts(session: Session, user_id: UUID, after_version: int) -> Iterator[KnownContact]:
     parameters = {"user_id": user_id, "version": after_version}
-    for row in session.connection().execute(_SELECT_CONTACTS, parameters):
+    for row in session.connection().execute(_SELECT_CONTACTS, parameters).all():
         yield KnownContact(*row)
 
 

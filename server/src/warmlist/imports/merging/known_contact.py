@@ -62,10 +62,12 @@ def merge_row(contact: KnownContact, row: ImportRow, source: str) -> bool:
     is_known_row = row.external_id in contact.external_ids.get(source, ())
     # When a contact comes from one record alone, that record's corrections replace its values.
     is_only_origin = contact.external_ids == {source: [row.external_id]}
+    alternate_lists = (contact.alternate_names, contact.alternate_emails, contact.alternate_phones)
+    can_replace = is_only_origin and max(map(len, alternate_lists)) < MAX_ALTERNATE_COUNT
     changes = [
-        _merge_name(contact, row.name, is_known_row, is_only_origin),
-        _merge_keys(contact, "email", row.emails, is_known_row, is_only_origin),
-        _merge_keys(contact, "phone", row.phones, is_known_row, is_only_origin),
+        _merge_name(contact, row.name, is_known_row, can_replace),
+        _merge_keys(contact, "email", row.emails, is_known_row, can_replace),
+        _merge_keys(contact, "phone", row.phones, is_known_row, can_replace),
         _fill_empty_fields(contact, row),
         _add_value(contact.sources, source),
         _add_value(contact.external_ids.setdefault(source, []), row.external_id),

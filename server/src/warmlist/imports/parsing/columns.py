@@ -58,8 +58,8 @@ _HEADER_KEYS = {
     "nomdefamille apellidos apellido achternaam cognome sobrenome",
     ContactField.COMPANY: "company companyname organizationname organization1name organization "
     "organisationname organisation accountname associatedcompany associatedcompanyprimary "
-    "primaryassociatedcompany employer businessname firma unternehmen societe entreprise "
-    "empresa organizacion bedrijf azienda",
+    "primaryassociatedcompany companyaccount employer businessname firma unternehmen "
+    "societe entreprise empresa organizacion bedrijf azienda",
     ContactField.TITLE: "jobtitle position organizationtitle organization1title title "
     "designation role jobrole fonction poste cargo puesto functie",
     ContactField.PROFILE_URL: "profileurl linkedinurl linkedinprofileurl linkedinprofile "
@@ -74,7 +74,8 @@ _HEADER_KEYS = {
     ContactField.TIER: "tier",
     ContactField.CADENCE_DAYS: "cadencedays",
     # A bare "ID" is left out: two unrelated spreadsheets both count from 1.
-    ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid contactid personid leadid",
+    ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid recordidcontact contactid "
+    "personid leadid",
 }
 _FIELD_AND_RANK_BY_KEY = {
     key: (field, rank)

@@ -20,7 +20,7 @@ from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
 from warmlist.imports.parsing.table_cells import (
     LIST_SEPARATOR,
     build_value_column,
-    is_formula_error,
+    is_placeholder,
     read_cell,
     read_ranked_values,
     restore_digits,
@@ -65,6 +65,14 @@ def collect_column_values(layout: TableLayout, index: int) -> set[str]:
     return {read_cell(row.cells, index) for row in layout.data_rows}
 
 
+def _build_name(texts: dict[ContactField, str]) -> str:
+    """Prefer a first and a last name to a name column, which can read "Lee, Ann"."""
+    has_both_parts = ContactField.FIRST_NAME in texts and ContactField.LAST_NAME in texts
+    if ContactField.NAME in texts and not has_both_parts:
+        return texts[ContactField.NAME]
+    return " ".join([texts.get(field, "") for field in _NAME_PART_FIELDS])
+
+
 class _RowReader:
     def __init__(
         self,
@@ -102,12 +110,11 @@ class _RowReader:
         texts = {
             field: text
             for index, field in self._text_columns
-            if (text := read_cell(cells, index)) and not is_formula_error(text)
+            if (text := read_cell(cells, index)) and not is_placeholder(text)
         }
         last_contacted = self._read_date(texts, ContactField.LAST_CONTACTED)
         return RawContact(
-            name=texts.get(ContactField.NAME)
-            or " ".join([texts.get(field, "") for field in _NAME_PART_FIELDS]),
+            name=_build_name(texts),
             emails=read_ranked_values(cells, self._email_columns),
             phones=read_ranked_values(cells, self._phone_columns),
             company=texts.get(ContactField.COMPANY, ""),

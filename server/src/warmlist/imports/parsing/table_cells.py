@@ -16,12 +16,17 @@ _RANK_BY_HEADER_WORD = {
     **dict.fromkeys(("secondary", "alternat", "additional", "company"), 3),
 }
 
-_FORMULA_ERRORS = frozenset({"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"})
+# Formula errors, and what people and HubSpot put in a cell that has no value.
+_PLACEHOLDERS = frozenset(
+    {"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"}
+    | {"-", "--", ".", "?", "(No value)"}
+)
 _TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'\d+$")
 _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 _VALUE_SEPARATOR_PATTERN = re.compile(
     rf"{LIST_SEPARATOR}|[\n|]| / | or |[;,](?! ?(?:ext|x\d|\d{{1,5}}(?:\D|$)(?!\W*\d)))"
 )
+_EMAIL_SEPARATOR_PATTERN = re.compile(rf"{LIST_SEPARATOR}|[\s,;|]")
 _FLOAT_PATTERN = re.compile(r"(\d+)[.,]0{1,2}|\d[.,]\d+[eE]\+?\d+|\d{1,3}(?:,\d{3}){2,}")
 
 
@@ -35,8 +40,8 @@ def read_cell(cells: Sequence[str], index: int) -> str:
     return text
 
 
-def is_formula_error(text: str) -> bool:
-    return text in _FORMULA_ERRORS
+def is_placeholder(text: str) -> bool:
+    return text in _PLACEHOLDERS
 
 
 def restore_digits(text: str) -> str:
@@ -92,5 +97,7 @@ def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> 
 def _split_values(text: str) -> list[str]:
     if _FLOAT_PATTERN.fullmatch(text):
         return [text]
+    if text.count("@") > 1:
+        return [word for word in _EMAIL_SEPARATOR_PATTERN.split(text) if "@" in word]
     values = _VALUE_SEPARATOR_PATTERN.split(text)
     return [value for value in values if "@" in value or "fax" not in value.lower()]

@@ -6,10 +6,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from warmlist.core.errors import PayloadTooLargeError
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 
 MAX_HEADER_SEARCH_ROW_COUNT = 30
+# More than 50 MB can hold. Only short rows under a wide header reach it, and they cost as much.
+MAX_CELL_COUNT = 20_000_000
 
 _FOOTER_PATTERN = re.compile(
     r"(?:(?:grand |sub)?totals?|sum|count)[\W\d]*(?:(?:rows|records|contacts)[\W\d]*)?$|"
@@ -49,6 +52,11 @@ def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
         data_rows = _remove_footer([row for row in body_rows if row.cells != header.cells], header)
         layout = TableLayout(header.row_number - 1, header.cells, data_rows)
     require_row_count_within_limit(len(layout.data_rows))
+    if (cell_count := len(layout.headers) * len(layout.data_rows)) > MAX_CELL_COUNT:
+        raise PayloadTooLargeError(
+            f"rows must span at most {MAX_CELL_COUNT} cells, got {cell_count}",
+            details={"limit": MAX_CELL_COUNT},
+        )
     return layout
 
 

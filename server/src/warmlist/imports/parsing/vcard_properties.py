@@ -6,12 +6,13 @@ from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from functools import lru_cache
 
-_LINE_PATTERN = re.compile(r"([^\r\n]*)(?:\r*\n|\r|$)")
+_LINE_PATTERN = re.compile(r"([^\r\n]*)(?:\r{0,2}\n|\r|$)")
 _PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
 _ENCODED_BYTES_PATTERN = re.compile(r"(?:=[0-9A-Fa-f]{2}|[ -<>-~])+")
 _ESCAPE_PATTERN = re.compile(r"\\([\\,;:nN])")
 _UNRANKED = 1000
+_MAX_VALUE_LENGTH = 5000
 
 
 @dataclass(frozen=True, slots=True)
@@ -85,7 +86,7 @@ def _add_property(card: Card, line: str, property_names: Collection[str]) -> Non
     if match is None or (name := match[1].upper()) not in property_names:
         return
     parameters = _parse_parameters(match[2] or "")
-    value = line[match.end() :]
+    value = line[match.end() : match.end() + _MAX_VALUE_LENGTH]
     if "quoted-printable" in (parameters.values.get("encoding"), *parameters.types):
         value = _decode_quoted_printable(value, parameters.values.get("charset", "utf-8"))
     group = line[: match.start(1)].lower()
