@@ -7,7 +7,7 @@ import structlog
 from warmlist.context import AppContext
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.queue import claim_task
-from warmlist.jobs.supervisor import supervise_task
+from warmlist.jobs.supervisor import start_fork_server, supervise_task
 
 # Retries and expired leases send no notification.
 POLL_INTERVAL_SECONDS = 1
@@ -39,6 +39,7 @@ class TaskDispatcher:
         self._thread.join()
 
     def _dispatch_until_stopped(self) -> None:
+        start_fork_server()
         slot_count = sum(definition.concurrency for definition in self._definitions.values())
         with ThreadPoolExecutor(slot_count) as executor:
             while not self._stop_event.is_set():

@@ -24,10 +24,17 @@ RETRY_BASE_DELAY = timedelta(seconds=1)
 Outcome = Literal["succeeded", "crashed", "timed_out", "interrupted", "lease_lost", "exhausted"]
 
 process_context = multiprocessing.get_context("forkserver")
-# Workers fork from a process that has imported the package, so they start in milliseconds.
-process_context.set_forkserver_preload(["warmlist.jobs.registry", "warmlist.jobs.worker"])
+# Workers fork from a process that has imported the whole package, so they start in milliseconds.
+process_context.set_forkserver_preload(["warmlist.cli"])
 
 logger = structlog.get_logger(__name__)
+
+
+def start_fork_server() -> None:
+    """Return once workers can start, so that no task spends its lease waiting for imports."""
+    process = process_context.Process()
+    process.start()
+    process.join()
 
 
 def supervise_task(
