@@ -42,7 +42,7 @@ export function getPaywallCopy(limit: PlanLimit | undefined, usage?: PlanUsage):
           }
         : {
             title: `You've used today's ${draftsPerDay} free drafts`,
-            description: 'You get more tomorrow. With Pro, they never run out.',
+            description: 'You get more tomorrow, or right now with Pro.',
           }
     case 'voice_extractions':
       return usage && isAvailable(usage.voiceExtractions)
