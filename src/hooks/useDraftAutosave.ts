@@ -7,7 +7,7 @@ import type { EditableDraft } from '@/types/drafts'
 import { useAccount } from './useAccount'
 import { useSnackbar } from './useSnackbar'
 
-const SAVE_DELAY_MS = 600
+const SAVE_DELAY_MS = 400
 
 type DraftAutosave = { scheduleSave: (draft: EditableDraft) => void; flushSave: () => void }
 

@@ -15,7 +15,7 @@ from tests.drafts.samples import (
 )
 from warmlist.drafts.assistant.style import Register
 from warmlist.drafts.assistant.writer import PHRASE_SETS, list_templates
-from warmlist.drafts.generator import ContactFact, DraftChannel, FollowUpFact
+from warmlist.drafts.generator import ContactFact, DraftChannel, FollowUpFact, TouchFact
 from warmlist.signals.events import SignalKind
 
 each_situation = pytest.mark.parametrize("situation", SITUATIONS.values(), ids=SITUATIONS)
@@ -72,6 +72,12 @@ def test_subject_and_labels_name_the_facts_used(situation, expected_subject, exp
     draft = generate_draft(**SITUATIONS[situation])
 
     assert (draft.subject, draft.based_on) == (expected_subject, expected_labels)
+
+
+def test_weeks_since_the_last_touch_are_a_reason_to_write():
+    draft = generate_draft(last_touch=TouchFact("email", date(2026, 12, 15)))
+
+    assert draft.based_on == ("Last in touch 4 weeks ago", "Works at Northwind")
 
 
 def test_sms_labels_omit_the_topic_that_it_has_no_room_for():

@@ -26,6 +26,13 @@ def list_slots(*notes):
         ("We talked about her trip to Japan last month", {"place": "Japan"}),
         ("New warehouse opens in the spring", {"project": "the new warehouse"}),
         ("Coaches his daughter's soccer team", {"child": "daughter", "activity": "soccer"}),
+        ("Seems unhappy with his boss. Loves fly fishing.", {"interest": "fly fishing"}),
+        ("Talked about expanding to Denver", {"subject": "expanding to Denver"}),
+        ("Discussed opening her second shop", {"subject": "opening your second shop"}),
+        (
+            "Her son is a chef. Asked about our retainer pricing",
+            {"subject": "our retainer pricing"},
+        ),
         ("Avid cyclist", {"interest": "cycling"}),
         ("Plays guitar in a band", {"interest": "the guitar"}),
         ("Plays golf every Saturday", {"interest": "golf"}),

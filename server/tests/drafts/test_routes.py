@@ -62,7 +62,11 @@ def test_open_follow_up_and_touch_note_are_used(set_time, account):
     account.save("followUps", contactId=contact_id, text="Send the deck", done=True)
     account.save("followUps", contactId=contact_id, text="Call about pricing", dueDate="2027-01-15")
 
-    assert create_draft(account, contact_id)["basedOn"] == ["Sailing", "Pricing follow-up"]
+    assert create_draft(account, contact_id)["basedOn"] == [
+        "Last in touch 3 weeks ago",
+        "Sailing",
+        "Pricing follow-up",
+    ]
 
 
 def test_extraction_is_used_only_once_accepted(account):

@@ -21,7 +21,7 @@ each_situation = pytest.mark.parametrize("situation", SITUATIONS.values(), ids=S
         ("", "Hi Maya,\n\n"),
         (CASUAL_SAMPLE, "Hey Maya,\n\n"),
         (FORMAL_SAMPLE, "Dear Maya,\n\n"),
-        (TERSE_SAMPLE, "hey Maya - "),
+        (TERSE_SAMPLE, "hey maya - "),
         ("Hiya Tom! Lovely to see you.", "Hiya Maya!\n\n"),
         ("Sam,\n\nGot it. Will do.", "Maya,\n\n"),
         ("Hello [Name], good to meet you.", "Hello Maya,\n\n"),
@@ -71,10 +71,11 @@ def test_emoji_that_may_not_suit_is_replaced():
     assert re.findall(r"[^\x00-\x7f]", body) == ["😊"]
 
 
-def test_lowercase_sample_keeps_only_names_capitalized():
+def test_lowercase_sample_gives_a_lowercase_draft():
     body = generate_body(voice_sample=TERSE_SAMPLE, **SITUATIONS["new_company"])
 
-    assert re.findall(r"[A-Z]\w*", body) == ["Maya", "Globex"]
+    assert "globex" in body
+    assert body.islower()
 
 
 def test_length_follows_the_sample():

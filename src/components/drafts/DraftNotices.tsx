@@ -48,7 +48,6 @@ export function MissingAddressNotice({ contact, channel }: MissingAddressNoticeP
   return (
     <Notice
       icon={Info}
-      color="tierWarm"
       text={`No ${address} for ${getFirstName(contact.name)} yet`}
       action={
         <Button

@@ -22,7 +22,6 @@ export function NetworkDataNotice({ ageDays }: { ageDays: number | null }) {
   return (
     <Notice
       icon={Clock}
-      color="tierWarm"
       text={
         ageDays === null
           ? 'Import your LinkedIn connections to hear about job changes.'

@@ -33,7 +33,7 @@ class BuiltInDraftGenerator:
         labels = [remark.label for paragraph in outline.paragraphs for remark in paragraph]
         return GeneratedDraft(
             subject=subject if request.channel is DraftChannel.EMAIL else None,
-            body=format_body(paragraphs, style, request),
+            body=style.apply_case(format_body(paragraphs, style, request)),
             based_on=tuple(label for label in labels if label),
         )
 

@@ -124,14 +124,29 @@ def match_project(clause: str) -> Remark | None:
 
 def match_conversation(clause: str) -> Remark | None:
     match = _CURIOSITY.fullmatch(clause) or _DISCUSSION.fullmatch(clause)
-    phrase = parse_noun_phrase(match["subject"], vocabulary.WORK_SUBJECTS) if match else None
+    if match is None:
+        return None
+    phrase_key = "curiosity" if match.re is _CURIOSITY else "discussion"
+    if plan := _phrase_plan(match["subject"]):
+        return Remark((phrase_key,), capitalize_first(plan), {"subject": plan})
+    phrase = parse_noun_phrase(match["subject"], vocabulary.WORK_SUBJECTS)
     # "Her escape plan" must not shrink to "your plan".
-    if match is None or phrase is None or (phrase.is_shortened and " " not in phrase.words):
+    if phrase is None or (phrase.is_shortened and " " not in phrase.words):
         return None
     if match.re is _CURIOSITY and not re.match(r"(?:the|that)\b", match["subject"]):
         phrase = make_indefinite(phrase)
-    phrase_key = "curiosity" if match.re is _CURIOSITY else "discussion"
     return Remark((phrase_key,), capitalize_first(phrase.words), {"subject": phrase.text})
+
+
+def _phrase_plan(text: str) -> str | None:
+    """Rephrase a subject of conversation such as "expanding to denver" or "opening her shop"."""
+    if (match := _NEW_PLACE.fullmatch(text)) and match["place"] in vocabulary.PLACES:
+        return (
+            f"{'moving' if match['move'] else 'expanding'} to {vocabulary.PLACES[match['place']]}"
+        )
+    match = _UNDERTAKING.fullmatch(text)
+    phrase = parse_noun_phrase(match["object"], vocabulary.VENTURES) if match else None
+    return f"{match['verb']} {phrase.text}" if match and phrase else None
 
 
 def _match_scheduled(clause: str) -> Remark | None:

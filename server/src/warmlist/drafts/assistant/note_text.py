@@ -17,24 +17,29 @@ _MONTH = (
 )
 _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
 _DAY = r"(?:the )?(?:\d{1,2}(?:st|nd|rd|th)?|(?:twenty[ -])?(?:first|second|third|\w+th))"
-# "by Friday", "next month", "on 3 March", "in two weeks"
+_TIME_FORMS = (
+    rf"(?:(?:this|next|last|every) )?{_WEEKDAY}(?: morning| afternoon)?",
+    rf"(?:this|next|last|every) (?:{_PERIOD}|{_MONTH})",
+    rf"{_MONTH} {_DAY}|{_DAY} (?:of )?{_MONTH}|{_MONTH}",
+    rf"(?<=of )(?:the )?{_PERIOD}",
+    rf"(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
+    rf"(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?",
+    r"(?<=on )(?:the )?weekends|at weekends",
+    r"\d{1,2}(?::\d\d)? ?[ap]m|(?<=at )(?:\d\d?|noon|two|three|four|five|nine|ten|eleven)",
+    r"today|tomorrow|tonight|asap|soon|eod|again",
+    r"recently|lately|at the moment|right now|these days",
+)
+# "by the end of next month", when it ends the clause or comes before a preposition.
 _TIME_EXPRESSION = re.compile(
     r"\s+(?:(?:on|by|before|in|at|for|until|around|over) )?(?:the )?(?:(?:early|late|mid|end of) )?"
-    rf"(?:the )?(?:(?:(?:this|next|last|every) )?{_WEEKDAY}(?: morning| afternoon)?"
-    rf"|(?:this|next|last|every) (?:{_PERIOD}|{_MONTH})|(?<=of )(?:the )?{_PERIOD}"
-    rf"|{_MONTH} {_DAY}|{_DAY} (?:of )?{_MONTH}|{_MONTH}|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])"
-    rf"|(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?|(?<=on )"
-    r"(?:the )?weekends"
-    r"|at weekends|today|tomorrow|tonight|asap|soon|eod|recently|lately|again|at the moment"
-    r"|right now"
-    r"|these days"
-    r"|\d{1,2}(?::\d\d)? ?[ap]m"
-    r"|(?<=at )(?:\d\d?|noon|two|three|four|five|nine|ten|eleven))"
+    rf"(?:the )?(?:{'|'.join(_TIME_FORMS)})"
     r"(?=$| (?:about|re|regarding|to|with|and|on|for|at|in)\b)",
     re.I,
 )
 _SENTENCE_BREAK = re.compile(r"[.!?;\n]+(?:\s+|$)|\n")
 _CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and | [-\u2013\u2014] ")
+_PRONOUN_SUBJECT = re.compile(r"\b(?:s?he|they)\b", re.I)
+_NAMED_PERSON = re.compile(r"\b(?:[Ww]ith|[Mm]et) [A-Z]")
 _HEDGE = re.compile(r"\b(?:but|though|although|not|never|maybe|might|if|unless|think)\b|n't\b")
 
 
@@ -86,15 +91,19 @@ def split_clauses(sentence: str) -> list[str]:
 
 
 def iterate_shareable_clauses(text: str) -> Iterator[str]:
-    """Yield the clauses of a note that are plainly stated and certainly about the contact."""
+    """Yield the clauses of a note that are plainly stated and about the contact.
+
+    Once someone else is named, the rest of that sentence and any later "he" or "she" may be
+    about them. A later sentence with no subject, such as "Loves golf", is about the contact.
+    """
+    has_third_party = False
     for sentence in split_sentences(text):
         is_shareable = not is_delicate(sentence) and not _HEDGE.search(sentence.lower())
+        if has_third_party and _PRONOUN_SUBJECT.search(sentence):
+            continue
         for clause in split_clauses(sentence):
             if is_shareable:
                 yield remove_time_expressions(clause)
-            if vocabulary.THIRD_PARTY.search(clause.lower()) or _names_a_person(clause):
-                return
-
-
-def _names_a_person(clause: str) -> bool:
-    return bool(re.search(r"\b(?:[Ww]ith|[Mm]et) [A-Z]", clause))
+            if vocabulary.THIRD_PARTY.search(clause.lower()) or _NAMED_PERSON.search(clause):
+                has_third_party = True
+                break

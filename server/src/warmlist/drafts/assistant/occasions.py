@@ -11,6 +11,7 @@ from warmlist.signals.events import SignalEvent, SignalKind
 
 MAX_NAME_LENGTH = 45
 MAX_WEEKDAY_AGE_DAYS = 6
+MIN_SHORT_GAP_DAYS = 18
 MIN_LONG_GAP_DAYS = 60
 MAX_MONTH_NAME_AGE_DAYS = 300
 
@@ -44,7 +45,7 @@ def describe_signal(event: SignalEvent, today: date) -> Remark:
 
 
 def describe_last_touch(touch: TouchFact | None, today: date) -> Remark | None:
-    """Return None when the last touch is not worth a mention: neither recent nor long ago."""
+    """Return None when the last touch is not worth a mention: a recent message, say."""
     if touch is None:
         return None
     age_days = (today - touch.occurred_on).days
@@ -52,6 +53,8 @@ def describe_last_touch(touch: TouchFact | None, today: date) -> Remark | None:
         is_this_year = age_days <= MAX_MONTH_NAME_AGE_DAYS
         month = f"{touch.occurred_on:%B}" if is_this_year else f"{touch.occurred_on:%B %Y}"
         return Remark(("long_gap",), f"Last in touch in {month}")
+    if age_days >= MIN_SHORT_GAP_DAYS:
+        return Remark(("short_gap",), f"Last in touch {round(age_days / 7)} weeks ago")
     when = _format_recent_day(touch.occurred_on, today)
     if when and touch.channel in _SPOKEN_CHANNELS:
         return Remark(

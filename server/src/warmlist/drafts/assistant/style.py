@@ -66,6 +66,9 @@ class Style:
     emoji: tuple[str, ...]
     is_lowercase: bool
 
+    def apply_case(self, text: str) -> str:
+        return text.lower() if self.is_lowercase else text
+
 
 @lru_cache(maxsize=256)
 def learn_style(voice_sample: str) -> Style:
@@ -75,21 +78,19 @@ def learn_style(voice_sample: str) -> Style:
     greeting, remainder = split_greeting(sample)
     body, sign_off = split_sign_off(remainder)
     register = _detect_register(sample)
-    is_lowercase = _is_lowercase(sample)
-    default_word = _DEFAULT_GREETING_WORDS[register]
     # Someone who greets and never signs off would not add a closing.
     default_closing = (
         None if greeting and register != Register.FORMAL else _DEFAULT_CLOSINGS[register]
     )
     return Style(
-        greeting=greeting or Greeting(default_word.lower() if is_lowercase else default_word, ","),
+        greeting=greeting or Greeting(_DEFAULT_GREETING_WORDS[register], ","),
         sign_off=sign_off or SignOff(default_closing, None),
         register=register,
         length=_detect_length(body) if sample else Length.REGULAR,
         uses_contractions=_uses_contractions(sample, register),
         max_exclamation_count=min(len(re.findall("!+", sample)), 2) if sample else 1,
         emoji=tuple(dict.fromkeys(_EMOJI.findall(sample))),
-        is_lowercase=is_lowercase,
+        is_lowercase=_is_lowercase(sample),
     )
 
 

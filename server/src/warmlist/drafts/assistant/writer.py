@@ -38,7 +38,7 @@ _EXPANSIONS = {
 _CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
 
 # An emoji from the sample is reused only if it suits any friendly sentence.
-_FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)", ":D")
+_FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)")
 _CELEBRATORY_EMOJI = ("🎉", "🥳", "👏", "🙌", "🚀", *_FRIENDLY_EMOJI)
 
 
@@ -76,9 +76,7 @@ class Writer:
     def _render_subject(self, template: str, slots: Mapping[str, str]) -> str:
         if not self._style.max_exclamation_count:
             template = template.replace("!", "")
-        if self._style.is_lowercase:
-            return template.lower().format_map(slots)
-        return capitalize_first(template.format_map(slots))
+        return self._style.apply_case(capitalize_first(template.format_map(slots)))
 
     def _write_phrase(self, key: str, slots: Mapping[str, str], preferred_text: str | None) -> str:
         templates = list_templates(key, self._style.register)
@@ -101,13 +99,11 @@ class Writer:
     def _render(self, template: str, slots: Mapping[str, str], mood: str | None) -> str:
         if not self._style.uses_contractions:
             template = _CONTRACTION.sub(lambda match: _EXPANSIONS[match.group()], template)
-        if self._style.is_lowercase:
-            template = template.lower()
         surplus_count = template.count("!") - self._remaining_exclamation_count
         template = template[::-1].replace("!", ".", max(surplus_count, 0))[::-1]
         if mood and self._style.emoji and not self._has_emoji:
             template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}"
-        return template.format_map(slots)
+        return self._style.apply_case(template.format_map(slots))
 
     def _choose_emoji(self, mood: str) -> str:
         suitable = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
