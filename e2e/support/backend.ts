@@ -45,7 +45,7 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.kill('SIGTERM')) await once(child, 'exit')
 }
 
-export async function startBackend(settings: Record<string, string> = {}): Promise<Backend> {
+export async function startBackend(): Promise<Backend> {
   const databaseName = `warmlist_e2e_${randomBytes(6).toString('hex')}`
   const databaseUrl = await runCommand(PYTHON, ['-m', 'dev.databases', 'create', databaseName])
   const directory = mkdtempSync(path.join(tmpdir(), 'warmlist-e2e-'))
@@ -54,6 +54,8 @@ export async function startBackend(settings: Record<string, string> = {}): Promi
   const readLog = (): string => readFileSync(logPath, 'utf8')
   const smtpServer = await startSmtpServer()
   const children: ChildProcess[] = []
+  // Covers a run that ends without calling `stop`.
+  process.once('exit', () => children.forEach((child) => child.kill()))
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,
@@ -61,7 +63,6 @@ export async function startBackend(settings: Record<string, string> = {}): Promi
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'warmlist@example.com',
     STORAGE_DIRECTORY: path.join(directory, 'storage'),
-    ...settings,
   }
 
   return {

@@ -109,6 +109,17 @@ it('rejects an upload whose blob is missing', async () => {
   ])
 })
 
+it('treats a refusal as delivered when the server stored the file', async () => {
+  const { account, server } = await createTestDevice()
+  const response = buildErrorResponse(402, 'plan_limit_reached', { isStored: true })
+  server.on('POST /voice-notes', () => response)
+
+  await enqueueVoiceNote(account)
+  await sendEverything(account)
+
+  expect(await account.database.select().from(uploads)).toEqual([])
+})
+
 describe('a refused upload', () => {
   it('keeps its error, record and blob', async () => {
     const { account } = await createDeviceWithRejectedUpload()

@@ -33,6 +33,11 @@ export type UploadQueue = {
 
 type UploadDependencies = { http: AxiosInstance; blobs: BlobStore; sync: SyncEngine }
 
+/** The server stores a voice note over the quota, and then still answers 402. */
+function rethrowUnlessStored(error: unknown): void {
+  if (!(error instanceof ApiError && error.details.isStored === true)) throw error
+}
+
 export function createUploadQueue(
   context: SyncContext,
   { http, blobs, sync }: UploadDependencies,
@@ -76,7 +81,7 @@ export function createUploadQueue(
     activeTransfer = { id: upload.id, controller }
     sync.status.setState({ activeUpload: { id: upload.id, progress: 0 } })
     try {
-      await postForm(upload, controller.signal)
+      await postForm(upload, controller.signal).catch(rethrowUnlessStored)
       await database.delete(uploads).where(isThisUpload)
       sync.requestSync()
     } catch (error) {

@@ -1,0 +1,64 @@
+import { AxeBuilder } from '@axe-core/playwright'
+
+import type { AppPage } from '../support/appPage'
+import { expect, test } from '../support/fixtures'
+
+/** Each screen's path, and a text that shows when it has loaded. */
+const SCREENS: Record<string, string | RegExp> = {
+  '/today': 'Maya Chen',
+  '/signals': 'Get Pro',
+  '/contacts': 'Zoë Müller',
+  '/briefcase': 'No files yet',
+  '/contacts/:contactId': 'Timeline',
+  '/edit-contact/:contactId': 'Save contact',
+  '/contacts/:contactId/draft': 'Regenerate',
+  '/contacts/:contactId/record': 'How did it go?',
+  '/contacts/:contactId/note': 'Save note',
+  '/tags': 'Tags',
+  '/sources': 'LinkedIn export',
+  '/sources/file/linkedin': 'Choose file',
+  '/settings': 'Time zone',
+  '/unsent-changes': 'Everything is sent',
+  '/upgrade': 'Upgrade on your phone',
+}
+
+async function expectNoSeriousViolations({ page }: AppPage, screenName: string) {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' })
+    // Contrast is wrong while a colour is in transition, so the check repeats until it settles.
+    await expect.soft
+      .poll(
+        async () =>
+          (await new AxeBuilder({ page }).analyze()).violations
+            .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+            .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`)),
+        { message: `${screenName}, ${colorScheme}`, timeout: 15_000 },
+      )
+      .toEqual([])
+  }
+}
+
+test('sign-in has no serious axe violation in either theme @phone', async ({ openDevice }) => {
+  const app = await openDevice()
+  await app.openPath('/')
+  await expect(app.getButton('Sign in')).toBeVisible()
+
+  await expectNoSeriousViolations(app, 'sign-in')
+})
+
+test('no screen has a serious axe violation in either theme @phone', async ({ app, user }) => {
+  test.slow()
+  for (const [path, loadedText] of Object.entries(SCREENS)) {
+    await app.openPath(path.replace(':contactId', user.contactId))
+    await expect(app.getText(loadedText)).toBeVisible()
+
+    await expectNoSeriousViolations(app, path)
+  }
+})
+
+test('a sheet has no serious axe violation in either theme @phone', async ({ app }) => {
+  await app.pressButton('Mark contacted')
+  await expect(app.getButton('Save touch')).toBeVisible()
+
+  await expectNoSeriousViolations(app, 'Mark contacted')
+})

@@ -1,0 +1,78 @@
+import { createEmailAddress } from '../support/accounts'
+import { expect, test } from '../support/fixtures'
+
+test('a new account signs in with a mailed code and skips to an empty Today @phone', async ({
+  openDevice,
+}) => {
+  const app = await openDevice()
+
+  await app.signIn(createEmailAddress())
+  await app.pressButton('Skip')
+
+  await expect(app.getText('Nobody due today')).toBeVisible()
+})
+
+test('a wrong code shows an error', async ({ openDevice, expectedErrors }) => {
+  expectedErrors.push(/auth\/session/)
+  const app = await openDevice()
+  await app.openPath('/')
+  const code = await app.requestCode(createEmailAddress())
+
+  await app.getField('6-digit code').fill(code === '000000' ? '111111' : '000000')
+
+  await expect(app.getText(/That code isn't right/)).toBeVisible()
+})
+
+test('a reload keeps the session and the screen', async ({ app }) => {
+  await app.openTab('Contacts')
+  await app.pressButton(/^Zoë Müller/)
+
+  await app.page.reload()
+
+  await expect(app.page.getByRole('heading', { name: 'Zoë Müller' })).toBeVisible()
+})
+
+test('sign-out leaves no record in browser storage', async ({ app }) => {
+  const isNameStored = () =>
+    app.page.evaluate(async () => {
+      async function readFiles(directory: FileSystemDirectoryHandle): Promise<string> {
+        let content = ''
+        for await (const entry of directory.values()) {
+          content +=
+            entry.kind === 'file' ? await (await entry.getFile()).text() : await readFiles(entry)
+        }
+        return content
+      }
+      return (await readFiles(await navigator.storage.getDirectory())).includes('Maya Chen')
+    })
+  await expect.poll(isNameStored).toBe(true)
+
+  await app.pressButton('Settings')
+  await app.pressButton(/^Sign out/)
+  await app.pressButton('Yes, sign out')
+
+  await expect(app.getButton('Sign in')).toBeVisible()
+  await expect.poll(isNameStored).toBe(false)
+})
+
+test('a second tab waits, and takes over when the first closes', async ({ app }) => {
+  const secondTab = await app.page.context().newPage()
+  await secondTab.goto(app.page.url())
+  await expect(secondTab.getByText('Warmlist is open in another tab')).toBeVisible()
+
+  await app.page.close()
+
+  await expect(secondTab.getByTestId('shortlist-card')).toHaveCount(5)
+})
+
+test('deleting the account on another device signs this one out', async ({
+  app,
+  user,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 401/)
+
+  await user.api.deleteAccount()
+
+  await expect(app.getButton('Sign in')).toBeVisible()
+})

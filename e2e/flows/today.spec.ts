@@ -1,0 +1,43 @@
+import { expect, test } from '../support/fixtures'
+
+test('Today lists the most overdue contact first @phone', async ({ app }) => {
+  await expect(app.cards).toContainText([
+    'Maya Chen',
+    'Daniel Okafor',
+    'Zoë Müller',
+    'Anita Rao',
+    'Luis Ortega',
+  ])
+  await expect(app.cards.first()).toContainText('13 days overdue')
+})
+
+test('Mark contacted logs a touch and moves to the next card @phone', async ({ app, user }) => {
+  await app.pressButton('Mark contacted')
+  await app.getField('Note').fill('Wants a quote')
+  await app.pressButton('Save touch')
+
+  await expect(app.cards.first()).toContainText('Daniel Okafor')
+  await expect
+    .poll(() => user.fetchRecords('touches'))
+    .toMatchObject([{ contactId: user.contactId, note: 'Wants a quote' }])
+})
+
+test('Snooze sets the contact aside on the server', async ({ app, user }) => {
+  await app.pressButton('Snooze')
+  await app.pressButton(/^Snooze until/)
+
+  await expect
+    .poll(() => user.fetchRecords('contacts'))
+    .toContainEqual(
+      expect.objectContaining({ name: 'Maya Chen', snoozedUntil: expect.any(String) }),
+    )
+})
+
+test('Undo brings a skipped card back', async ({ app }) => {
+  await app.pressButton('Skip')
+  await expect(app.cards).toHaveCount(4)
+
+  await app.pressButton('Undo')
+
+  await expect(app.cards).toHaveCount(5)
+})

@@ -1,0 +1,70 @@
+import { expect, type Locator, type Page } from '@playwright/test'
+
+import type { Backend } from './backend'
+
+export type PickedFile = { name: string; mimeType: string; buffer: Buffer }
+
+/** Drives the client as a user does: by roles, labels and visible text. */
+export class AppPage {
+  constructor(
+    readonly page: Page,
+    private readonly backend: Backend,
+    private readonly serverUrl: string,
+  ) {}
+
+  get cards(): Locator {
+    return this.page.getByTestId('shortlist-card')
+  }
+
+  /** Screens below the current one stay in the DOM, and a dialog comes after its screen. */
+  private static getTopmost(locator: Locator): Locator {
+    return locator.filter({ visible: true }).last()
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return AppPage.getTopmost(this.page.getByRole('button', { name, exact: true }))
+  }
+
+  getField(label: string): Locator {
+    return AppPage.getTopmost(this.page.getByLabel(label, { exact: true }))
+  }
+
+  getText(text: string | RegExp): Locator {
+    return AppPage.getTopmost(this.page.getByText(text, { exact: true }))
+  }
+
+  pressButton(name: string | RegExp): Promise<void> {
+    return this.getButton(name).click()
+  }
+
+  async openPath(path: string): Promise<void> {
+    await this.page.goto(`${this.serverUrl}/app${path}`)
+  }
+
+  /** Uses the tab bar on a phone and the sidebar on a desktop. */
+  async openTab(name: string): Promise<void> {
+    const tabBarItem = this.page.getByRole('tab', { name })
+    await tabBarItem.or(this.page.getByRole('navigation').getByLabel(name)).click()
+  }
+
+  async pickFile(buttonName: string, file: PickedFile): Promise<void> {
+    const fileChooser = this.page.waitForEvent('filechooser')
+    await this.pressButton(buttonName)
+    await (await fileChooser).setFiles(file)
+  }
+
+  /** Returns the mailed code. */
+  async requestCode(email: string): Promise<string> {
+    await this.pressButton('Sign in')
+    await this.getField('Email').fill(email)
+    await this.pressButton('Send code')
+    return this.backend.takeSignInCode(email)
+  }
+
+  async signIn(email: string): Promise<void> {
+    await this.openPath('/')
+    const code = await this.requestCode(email)
+    await this.getField('6-digit code').fill(code)
+    await expect(this.getField('6-digit code')).toBeHidden()
+  }
+}
