@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SidebarItem } from '@/components/navigation/SidebarItem'
@@ -18,6 +18,10 @@ import { useUnreadSignalCount } from '@/hooks/useUnreadSignalCount'
 import { formatBadgeCount } from '@/utils/text'
 
 type SidebarProps = { selectedName: string; onSearch: () => void }
+
+function getModifierName(): string {
+  return navigator.userAgent.includes('Macintosh') ? 'Cmd' : 'Ctrl'
+}
 
 export function Sidebar({ selectedName, onSearch }: SidebarProps) {
   const navigation = useNavigation()
@@ -67,7 +71,7 @@ export function Sidebar({ selectedName, onSearch }: SidebarProps) {
         label="Search"
         icon={Search}
         isSecondary
-        trailing={<AppText variant="label">Ctrl K</AppText>}
+        trailing={Platform.OS === 'web' && <AppText variant="label">{getModifierName()} K</AppText>}
         onPress={onSearch}
       />
       <SidebarItem

@@ -21,9 +21,12 @@ type NoticeProps = {
 /** A tinted line of information with an icon: a signal, a quoted note, a warning or an error. */
 export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps) {
   const theme = useTheme()
-  const backgroundColor = color ? resolveTone(theme, color).overlay : theme.colors.surfaceMuted
+  const tone = color && resolveTone(theme, color)
+  const backgroundColor = tone?.background ?? theme.colors.surfaceMuted
+  // The tint alone is too close to the page's colour to show on it.
+  const borderColor = tone?.overlay ?? backgroundColor
   return (
-    <View style={[styles.notice, { backgroundColor }]}>
+    <View style={[styles.notice, { backgroundColor, borderColor }]}>
       <View style={styles.message}>
         <Icon icon={icon} size={17} color={color ?? 'textSecondary'} />
         <AppText
@@ -42,13 +45,18 @@ export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.control },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
   message: {
     flex: 1,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    paddingVertical: 9,
   },
   text: { flex: 1 },
 })

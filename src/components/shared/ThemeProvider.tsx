@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar'
+import { setBackgroundColorAsync } from 'expo-system-ui'
 import { type ReactNode, useEffect, useMemo } from 'react'
 import { Appearance, Platform, useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
@@ -17,9 +18,9 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
   // Pickers, scroll bars and the keyboard are drawn by the platform, which must be told as well.
   useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background)
     if (Platform.OS === 'web') {
       document.documentElement.style.colorScheme = theme.isDark ? 'dark' : 'light'
-      document.body.style.backgroundColor = theme.colors.background
     } else {
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance)
     }
