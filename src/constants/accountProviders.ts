@@ -63,7 +63,7 @@ export const ACCOUNT_GUIDES: Record<AccountKind, AccountGuide> = {
     title: 'Connect your address book',
     consent: {
       read: 'Names, emails, phone numbers, companies, titles, links and birthdays.',
-      neverRead: 'Photos, notes and postal addresses. Your address book is never changed.',
+      neverRead: 'Photos, notes and addresses are not kept. Your address book is never changed.',
       refresh: 'Once a day, new people are added to your list.',
     },
     providers: [

@@ -6,13 +6,17 @@ import { useAccount } from '@/hooks/useAccount'
 import { useConfirm } from '@/hooks/useConfirm'
 import { useContactsPermission } from '@/hooks/useContactsPermission'
 import { useSnackbar } from '@/hooks/useSnackbar'
+import { getAccountKind, needsNewAccountDetails } from '@/services/sources/sourceStatus'
 import type { SourceKind } from '@/types/contacts'
-import type { AccountKind } from '@/types/sources'
+import type { AccountKind, SourceConnection } from '@/types/sources'
 
 export type SourceActions = {
   openWizard: (kind: SourceKind) => void
   openResult: (importId: string) => void
-  retryAccount: (kind: AccountKind) => void
+  openVcardWizard: () => void
+  refreshAccount: (kind: AccountKind) => void
+  /** Repeats a failed import with the stored account, or else asks for its input again. */
+  retrySource: (connection: SourceConnection) => void
   disconnectAccount: (kind: AccountKind) => void
 }
 
@@ -30,11 +34,17 @@ export function useSourceActions(): SourceActions {
     else if ((await requestPermission()) !== 'denied') navigation.navigate('ImportPhone')
   }
 
-  const retry = useMutation({
+  const { mutate: refreshAccount } = useMutation({
     mutationFn: (kind: AccountKind) => api.retrySource({ path: { kind } }),
     onSuccess: () => sync.requestSync(),
     onError: showError,
   })
+
+  function retrySource(connection: SourceConnection) {
+    const accountKind = getAccountKind(connection)
+    if (accountKind && !needsNewAccountDetails(connection.error)) refreshAccount(accountKind)
+    else openWizard(connection.kind).catch(showError)
+  }
 
   async function disconnectAccount(kind: AccountKind) {
     const isConfirmed = await confirm({
@@ -52,7 +62,9 @@ export function useSourceActions(): SourceActions {
   return {
     openWizard: (kind) => void openWizard(kind).catch(showError),
     openResult: (importId) => navigation.navigate('ImportResult', { importId }),
-    retryAccount: retry.mutate,
+    openVcardWizard: () => navigation.navigate('ImportFile', { origin: 'vcard' }),
+    refreshAccount,
+    retrySource,
     disconnectAccount: (kind) => void disconnectAccount(kind).catch(showError),
   }
 }

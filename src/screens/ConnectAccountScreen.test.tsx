@@ -55,13 +55,13 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen()
 })
 
-it('keeps the form values after a wrong password', async () => {
+it('returns to the filled form on Retry after a wrong password', async () => {
   await renderWizard('mail', { status: 'failed', error: 'authentication_failed' })
   await fillGmailForm()
   await pressButton('Agree and connect')
   await screen.findByText(/password wasn't accepted/)
 
-  await pressButton('Change details')
+  await pressButton('Retry')
 
   expect(await screen.findByLabelText('App password')).toHaveDisplayValue('abcd efgh')
 })

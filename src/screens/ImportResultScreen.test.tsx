@@ -79,6 +79,14 @@ it('names the cause of a failed import', async () => {
   expect(await screen.findByText(/The import was interrupted/)).toBeOnTheScreen()
 })
 
+it('opens the wizard when a failed file import is retried', async () => {
+  const { getCurrentRoute } = await renderResult({ status: 'failed', error: 'import_interrupted' })
+
+  await pressButton('Retry')
+
+  expect(getCurrentRoute()).toMatchObject({ name: 'ImportFile', params: { origin: 'linkedin' } })
+})
+
 it('loads the summary on Retry after reconnecting', async () => {
   const { server } = await renderResult({}, true)
   await screen.findByText(/Can't reach Warmlist/)

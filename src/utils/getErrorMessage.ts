@@ -58,7 +58,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   connection_timeout: 'The server took too long to answer. Try again in a moment.',
   host_not_allowed: 'That server is on a private network. Use its public address.',
   tls_failed: "We couldn't make a secure connection. Check the server's address and certificate.",
-  unsafe_redirect: 'The server pointed to another address, so we stopped. Enter that one instead.',
+  unsafe_redirect: 'The server sent us elsewhere, so we stopped. Enter its full CardDAV address.',
   unexpected_response: "The server's answer didn't make sense. Check its address, or try later.",
   account_too_large: 'That account is over the limit of 50,000 contacts or 50 MB of details.',
   address_book_not_found: "We found no address book there. Check the server's address.",

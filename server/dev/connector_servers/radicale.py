@@ -1,6 +1,7 @@
 """A real CardDAV server. Every account has the password PASSWORD."""
 
 import json
+import subprocess
 import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -75,5 +76,5 @@ def run_radicale(certificate_authority: trustme.CA) -> Iterator[RadicaleServer]:
             f"--storage-filesystem-folder={directory / 'storage'}",
             "--logging-level=critical",
         ]
-        with run_server_process(command, port):
+        with run_server_process(command, port, stderr=subprocess.DEVNULL):
             yield RadicaleServer(port, directory)

@@ -36,7 +36,7 @@ def test_refused_connection_raises_host_unreachable(connector, closed_port):
 
 
 def test_unresponsive_server_raises_connection_timeout(connector, unresponsive_port):
-    policy = build_policy(timeout_seconds=0.1)
+    policy = build_policy(connect_timeout_seconds=0.1)
     server = f"{connector.host}:{unresponsive_port}"
 
     assert connector.get_error_code(policy, server=server) == "connection_timeout"

@@ -63,7 +63,8 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
               <Chip
                 label={getFieldLabel(column.field)}
                 accessibilityLabel={`${getColumnName(column)}: ${getFieldLabel(column.field)}`}
-                isSelected={column.field !== null}
+                icon={column.field ? Check : undefined}
+                iconColor="success"
                 trailingIcon={ChevronDown}
                 onPress={() => openSheet(column)}
               />

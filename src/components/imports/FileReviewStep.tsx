@@ -68,7 +68,11 @@ export function FileReviewStep(props: FileReviewStepProps) {
       footer={
         <>
           {isMappingIncomplete && (
-            <Notice icon={Info} color="tierWarm" text="Choose the column with names or emails." />
+            <Notice
+              icon={Info}
+              color="tierWarm"
+              text="No column has names or emails. Choose one above, or go back for another file."
+            />
           )}
           <ImportButton
             startImport={startImport}
@@ -81,12 +85,12 @@ export function FileReviewStep(props: FileReviewStepProps) {
     >
       <ScreenTitle
         title={isMappable ? 'Check the columns' : 'Ready to import'}
-        description="Nobody is added twice."
+        description={isMappable ? 'Change any that we got wrong.' : 'Nobody is added twice.'}
       />
       <RowGroup>
         <ListRow
           title={preview.fileName}
-          subtitle={formatCount(preview.rowCount, 'contact')}
+          subtitle={formatCount(preview.rowCount, isMappable ? 'row' : 'contact')}
           numberOfLines={2}
           leading={<IconTile icon={FileText} color={SOURCES[guide.kind].color} />}
         />

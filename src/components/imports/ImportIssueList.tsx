@@ -18,16 +18,18 @@ const ISSUE_LABELS: Record<IssueCode, string> = {
   too_many_tags: 'Tag past the limit',
 }
 
-function formatExamples({ examples }: ImportIssue): string {
+function formatExamples({ examples }: ImportIssue, hasRowNumbers: boolean): string {
   return examples
     .map(({ rowNumber, value }) =>
-      joinPresent([rowNumber ? `Row ${rowNumber}` : null, value], ': '),
+      joinPresent([hasRowNumbers && rowNumber ? `Row ${rowNumber}` : null, value], ': '),
     )
     .filter(Boolean)
     .join('\n')
 }
 
-export function ImportIssueList({ label, issues }: { label: string; issues: ImportIssue[] }) {
+type ImportIssueListProps = { label: string; issues: ImportIssue[]; hasRowNumbers: boolean }
+
+export function ImportIssueList({ label, issues, hasRowNumbers }: ImportIssueListProps) {
   if (issues.length === 0) return null
   return (
     <Section label={label}>
@@ -36,7 +38,7 @@ export function ImportIssueList({ label, issues }: { label: string; issues: Impo
           <ListRow
             key={issue.code}
             title={ISSUE_LABELS[issue.code]}
-            subtitle={formatExamples(issue)}
+            subtitle={formatExamples(issue, hasRowNumbers)}
             trailing={formatNumber(issue.count)}
           />
         ))}

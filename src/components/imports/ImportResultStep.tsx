@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { useEffect } from 'react'
 import { ActivityIndicator } from 'react-native'
 
+import { ImportFailureActions } from '@/components/imports/ImportFailureActions'
 import { ImportSummaryView } from '@/components/imports/ImportSummaryView'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Button } from '@/components/shared/Button'
@@ -86,7 +87,10 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
 
   if (summary.status === 'failed') {
     return (
-      <WizardStep {...stepProps} footer={<FailureActions startImport={startImport} />}>
+      <WizardStep
+        {...stepProps}
+        footer={<ImportFailureActions summary={summary} startImport={startImport} />}
+      >
         <EmptyState
           icon={CircleAlert}
           color="error"
@@ -113,16 +117,5 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
     >
       <ImportSummaryView summary={summary} />
     </WizardStep>
-  )
-}
-
-function FailureActions({ startImport }: Pick<ImportResultStepProps, 'startImport'>) {
-  const goBack = useGoBack()
-  if (!startImport?.isSuccess) return <Button label="Back to sources" hasArrow onPress={goBack} />
-  return (
-    <>
-      <Button label="Retry" hasArrow onPress={() => startImport.mutate(startImport.variables)} />
-      <Button label="Change details" variant="quiet" onPress={startImport.reset} />
-    </>
   )
 }

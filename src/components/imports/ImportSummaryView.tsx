@@ -24,7 +24,7 @@ function DeferredCadenceRow({ summary }: { summary: ImportSummary }) {
       title="We'll introduce these people a few at a time"
       subtitle={
         isDeferred
-          ? `${peopleText} will fill spare places on Today, so your top clients come first.`
+          ? 'They fill spare places on Today, so your top clients come first.'
           : `Off: ${peopleText} will fall due together.`
       }
       value={isDeferred}
@@ -36,6 +36,7 @@ function DeferredCadenceRow({ summary }: { summary: ImportSummary }) {
 
 export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
   const { createdCount, issues } = summary
+  const isTable = summary.kind === 'network' || summary.kind === 'crm_csv'
   const counts = [
     { label: 'Added', count: createdCount },
     { label: 'Merged', count: summary.mergedCount },
@@ -74,9 +75,14 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
           <DuplicateReviewLink pairCount={summary.duplicatePairCount} />
         </RowGroup>
       )}
-      <ImportIssueList label="Skipped" issues={issues.filter((issue) => issue.isRowSkipped)} />
+      <ImportIssueList
+        label="Skipped"
+        hasRowNumbers={isTable}
+        issues={issues.filter((issue) => issue.isRowSkipped)}
+      />
       <ImportIssueList
         label="Imported without a detail"
+        hasRowNumbers={isTable}
         issues={issues.filter((issue) => !issue.isRowSkipped)}
       />
     </>

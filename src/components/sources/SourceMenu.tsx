@@ -42,8 +42,11 @@ function listMenuActions(connection: SourceConnection, actions: SourceActions): 
   }
   return [
     ...resultActions,
-    { label: 'Refresh now', icon: RefreshCw, onPress: () => actions.retryAccount(accountKind) },
+    { label: 'Refresh now', icon: RefreshCw, onPress: () => actions.refreshAccount(accountKind) },
     { label: 'Change account or password', icon: KeyRound, onPress: openWizard },
+    ...(accountKind === 'addressbook'
+      ? [{ label: 'Import a .vcf file', icon: Download, onPress: actions.openVcardWizard }]
+      : []),
     {
       label: 'Disconnect',
       icon: Unplug,

@@ -11,12 +11,7 @@ import { SOURCES } from '@/constants/sources'
 import { spacing } from '@/constants/theme'
 import type { SourceActions } from '@/hooks/useSourceActions'
 import type { ContactsPermission } from '@/services/device/phoneContacts/phoneContactsService'
-import {
-  describeSourceStatus,
-  getAccountKind,
-  getImportProgress,
-  needsNewAccountDetails,
-} from '@/services/sources/sourceStatus'
+import { describeSourceStatus, getImportProgress } from '@/services/sources/sourceStatus'
 import type { SourceKind } from '@/types/contacts'
 import type { SourceConnection } from '@/types/sources'
 import { getErrorMessage } from '@/utils/getErrorMessage'
@@ -84,11 +79,7 @@ export function SourceRow({ kind, connection, permission, actions, onOpenMenu }:
     )
   }
   if (connection.status === 'failed') {
-    const accountKind = getAccountKind(connection)
-    const retry = () =>
-      accountKind && !needsNewAccountDetails(connection.error)
-        ? actions.retryAccount(accountKind)
-        : actions.openWizard(kind)
+    const retry = () => actions.retrySource(connection)
     return (
       <>
         <ListRow {...rowProps} onPress={onOpenMenu} actions={renderButton('Retry', retry)} />

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from typing import Any
 
-from imapclient import SENT, IMAPClient
+from imapclient import SENT, IMAPClient, SocketTimeout
 from imapclient.exceptions import IMAPClientAbortError, IMAPClientError, LoginError
 
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
@@ -61,12 +61,11 @@ def open_imap_session(
     """Yield an authenticated client and convert its failures to `ConnectorError`."""
     ssl_context = create_ssl_context(host)
     ssl_context.sslsocket_class = _SizeLimitedSocket
+    timeout = SocketTimeout(policy.connect_timeout_seconds, policy.read_timeout_seconds)
 
     def connect_to_address(address: str) -> IMAPClient:
         with _convert_errors(host):
-            return IMAPClient(
-                address, port, ssl_context=ssl_context, timeout=policy.timeout_seconds
-            )
+            return IMAPClient(address, port, ssl_context=ssl_context, timeout=timeout)
 
     client = connect_to_host(policy, host, connect_to_address)
     client.normalise_times = False

@@ -15,8 +15,9 @@ Connection = TypeVar("Connection")
 @dataclass(frozen=True)
 class NetworkPolicy:
     address_guard: AddressGuard
-    # Applies to each connect, read and write; the worker task limits the total duration.
-    timeout_seconds: float = 20
+    connect_timeout_seconds: float = 15
+    # Listing a large account is slow on some servers. The worker task limits the total duration.
+    read_timeout_seconds: float = 60
 
 
 class HostSSLContext(ssl.SSLContext):

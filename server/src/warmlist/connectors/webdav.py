@@ -110,7 +110,9 @@ class WebDavClient:
             client = httpx.Client(
                 auth=self._auth,
                 verify=create_ssl_context(host),
-                timeout=self._policy.timeout_seconds,
+                timeout=httpx.Timeout(
+                    self._policy.read_timeout_seconds, connect=self._policy.connect_timeout_seconds
+                ),
                 trust_env=False,
             )
             self._clients_by_host[host] = self._exit_stack.enter_context(client)
