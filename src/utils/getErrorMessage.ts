@@ -9,6 +9,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
   payload_too_large: "That's too large to send.",
   validation_failed: "Some details weren't accepted. Check them and try again.",
+  service_unavailable: 'Warmlist is having trouble. Try again in a minute.',
+  storage_unavailable: "We can't store files just now. Try again in a few minutes.",
   not_found: "This isn't in your account any more.",
 
   // Sync
@@ -20,7 +22,9 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   local_file_missing: 'The file is no longer on this device.',
 
   // Account
-  invalid_code: "That code isn't right, or it has expired.",
+  code_invalid: "That code isn't right. Check it and try again.",
+  code_expired: 'That code no longer works. Send a new one.',
+  mail_unavailable: "We couldn't send the email. Try again in a minute.",
 
   // Plans and briefcase
   plan_limit_reached: "You've reached a limit of the free plan.",

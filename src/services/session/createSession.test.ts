@@ -40,10 +40,10 @@ describe('sign-in', () => {
 
   it('stays signed out after a wrong code', async () => {
     const { session, server } = await createSignedOutDevice()
-    server.on('POST /auth/session', () => buildErrorResponse(401, 'invalid_code'))
+    server.on('POST /auth/session', () => buildErrorResponse(401, 'code_invalid'))
 
     await expect(session.signInWithCode(signInRequest)).rejects.toMatchObject({
-      code: 'invalid_code',
+      code: 'code_invalid',
     })
 
     expect(session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: false })
