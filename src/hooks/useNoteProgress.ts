@@ -23,7 +23,7 @@ export function useNoteProgress(note: VoiceNote): NoteProgress {
   if (isUploadUnread || upload?.status === 'pending')
     return { stage: isOffline ? 'offline' : 'uploading' }
   if (note.status === 'failed') return { stage: 'failed', errorCode: note.errorCode }
-  if (note.status === 'recorded' && upload?.status === 'rejected') {
+  if (upload?.status === 'rejected') {
     return { stage: 'failed', errorCode: upload.error?.code ?? null }
   }
   return { stage: isOffline ? 'offline' : 'extracting' }

@@ -41,6 +41,10 @@ def test_note_over_the_quota_keeps_its_audio(account, over_quota_note_id):
     assert account.client.get(f"/voice-notes/{over_quota_note_id}/audio").content == TONE
 
 
+def test_refusal_says_that_the_note_is_stored(account, contact_id, over_quota_note_id):
+    assert upload_note(account, contact_id).json()["details"]["isStored"] is True
+
+
 def test_retry_over_the_quota_names_the_limit(account, over_quota_note_id):
     response = account.client.post(f"/voice-notes/{over_quota_note_id}/retry")
 

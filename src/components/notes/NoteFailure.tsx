@@ -47,7 +47,7 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
       return <Notice icon={CircleAlert} color="error" text={getErrorMessage(errorCode)} />
     }
     const text = isFree
-      ? "You'd used the month's free voice notes. Retry next month or with Pro, or type it for free."
+      ? 'This one is past your free voice notes. Retry with Pro or next month, or type it for free.'
       : "You're on Pro now, so we can go through this recording."
     return <Notice icon={Lock} color="tierWarm" text={text} />
   }

@@ -76,8 +76,6 @@ export async function correctTranscript(
     updateRecord('voiceNotes', voiceNoteId, { transcript }),
     updateRecordLocally('voiceNotes', voiceNoteId, { status: 'extracting', errorCode: null }),
   ])
-  // An upload that the quota refused is accepted once the note has a transcript.
-  await account.uploads.retry(voiceNoteId)
 }
 
 export async function retryNote(account: Account, voiceNoteId: string): Promise<void> {

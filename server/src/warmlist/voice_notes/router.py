@@ -47,7 +47,7 @@ async def upload_voice_note(
 ) -> VoiceNoteRecord:
     """Store a recording of 2 to 60 s and queue its transcription. A repeated `id` adds nothing.
 
-    Over the quota the response is 402, and the note is still stored, as failed.
+    Over the quota the note is stored as failed, and the 402 has `details.isStored`.
     """
     stored = await context.storage.save_file(user.id, upload.audio, MAX_AUDIO_BYTES)
     note = await run_in_threadpool(_commit_upload, context, user.id, upload, stored.key)
@@ -129,7 +129,8 @@ def _commit_upload(
         if note.error_code == service.NoteError.OVER_QUOTA and note.deleted_at is None:
             try:
                 service.queue_note(write, note)
-            except PlanLimitError:
+            except PlanLimitError as error:
+                error.details["isStored"] = True
                 session.commit()
                 raise
     return note

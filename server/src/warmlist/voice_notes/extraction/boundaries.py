@@ -40,7 +40,7 @@ VERB_WITHOUT_SUBJECT = any_of(
     """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
     promised, said (?:he|she|they|i), told (?:her|him|them)"""
 )
-VERB_OBJECT = any_of("the, an?, his, their, our, my, some, back, over, out, up, if, whether, next")
+VERB_OBJECT = any_of("the, her, his, their, our, my, some, back, over, out, up, if, whether, next")
 # Before "the" or a date these are usually nouns: "the demo next week".
 USUALLY_NOUN = any_of(
     "do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice"
@@ -72,8 +72,9 @@ CERTAIN_START = compile_phrase(
     SUGGESTION
     + "|"
     + any_of(
-        """remind me, note to self, (?:don't|do not) (?:forget|need|bother|call|email|send),
-        remember to, (?:make|be) sure, no (?:need|rush), action items?, next steps?, reach out,
+        """(?:might be )?worth [a-z]+ing, remind me, note to self,
+        (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
+        no (?:need|rush), action items?, next steps?, reach out,
         (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
         (?:follow up|check in|touch base) (?:with|on|about|in|next)"""
     )
@@ -82,7 +83,7 @@ CERTAIN_START = compile_phrase(
 IMPERATIVE_START = compile_phrase(
     rf"(?!thank you){PLAIN_ACTION}"
     rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
-    rf"|{ACTION} (?:{OBJECT_PRONOUN}|an?|if)"
+    rf"|{ACTION} (?:him|them|an?|if)"
     rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
 )
 # After "and", these continue a list of things unless an object follows.
@@ -107,7 +108,8 @@ CUE_ONLY = compile_pattern(
 # No clause ends on these words.
 OPEN_ENDING = compile_phrase(
     rf"(?:{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?"
-    rf"|the|an?|their|my|our|of|and|or|very|not|am|is|are|(?!that){SUBORDINATOR}"
+    rf"|(?:i|we) (?:have|will|would)(?: {ADVERB})*"
+    rf"|the|an?|their|my|our|of|and|or|very|no|not|am|is|are|(?!that){SUBORDINATOR}"
     r"|(?:need|have|got|going|want|me) to),?$"
 )
 # A subject after these words starts an embedded clause: "tell her | I am late".

@@ -11,11 +11,12 @@ REMINDER = any_of(
     (?:what|all|one thing|the (?:only |one )?thing) i (?:need|have|want) to do"""
 )
 OBLIGATION = any_of(
-    r"""need to, have to, (?:have )?got to, must, should, ought to, (?:had |would )?better, will,
-    (?:am |are )?(?:going|supposed|meant|planning) to, want to, plan to, intend to, shall,
+    r"""(?:do )?(?:need|have) to, (?:have (?:also |still |really |just )?)?got to, must, should,
+    ought to, (?:had |would )?better, will, (?:am |are )?(?:going|supposed|meant|planning) to,
+    want to, plan to, intend to, shall,
     (?:promised|agreed|offered|committed|volunteered|decided)(?: \w+)? to, would (?:like|love) to,
     (?:forgot|keep forgetting|keep meaning|(?:have )?been meaning) to, might want to, try to,
-    remember to, aim to"""
+    remember to, aim to, be able to"""
 )
 PROMISE = any_of("said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered")
 SUGGESTION = any_of(

@@ -12,7 +12,9 @@ from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, parse_number
 DEADLINE_PREPOSITIONS = {"by", "before", "no later than", "on or before", "ahead of"}
 # "They moved it to Friday" is past tense about a future day.
 RESCHEDULING_PREPOSITIONS = {"for", "to", "until", "till"}
-PLANNING = compile_phrase("invited|booked|scheduled|arranged|agreed on|settled on|pencill?ed")
+PLANNING = compile_phrase(
+    "invited|expected|planned|booked|scheduled|arranged|agreed on|settled on|pencill?ed"
+)
 SOURCE_PREPOSITIONS = {"from", "since", "about"}
 
 CORRECTION_WORD = any_of(
@@ -21,6 +23,7 @@ CORRECTION_WORD = any_of(
 CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
 DENIAL = compile_pattern(r"[, ]*\b(?:but )?not $")
 NOT_AN_EVENT = compile_phrase(
+    "^(?:good|great|nice|lovely)|"
     "usually|always|normally|typically|every|often|never|can't|cannot|won't|isn't|cancell?ed"
 )
 # In "tell him that we can start in May", the date is part of the message.
@@ -87,9 +90,10 @@ def select_event_mention(
     clause: str, mentions: list[DateMention], today: date
 ) -> DateMention | None:
     """Return the mention that dates an upcoming event, if `clause` describes one."""
-    if NOT_AN_EVENT.search(clause):
-        return None
     for mention in mentions:
+        # "It won't be approved until March" does name an event.
+        if NOT_AN_EVENT.search(clause) and mention.preposition != "until":
+            continue
         if mention.is_vague or mention.is_modifier or mention.value == today:
             continue
         is_planned = mention.preposition in RESCHEDULING_PREPOSITIONS or PLANNING.search(clause)

@@ -38,13 +38,21 @@ DEADLINE_REMARK = compile_pattern(
         (?:i |we )?(?:will |should |need to |can |must )?(?:do|get) (?:it|that)(?: done| out)?,
         (?:it |that )?(?:has|needs) to (?:be|go)(?: \w+)?, let's say, (?:i|we|he|she) said, aim,
         (?:i|we) (?:will|should|am going to)(?: give \w+)?, remind me, ideally, preferably,
-        (?:it|that) (?:would be|is) (?:best|good|ideal), works(?: best)?"""
+        (?:it|that) (?:would be|is) (?:best|good|ideal), works(?: best)?,
+        (?:i |we )?(?:should|will|expect to) have (?:it|them|that|those)(?: back)?"""
     )
     + "?"
 )
 STATED_DEADLINE = compile_pattern(r"\b(?:due|deadline|needs?|wants?|expect)")
 RETRACTION = compile_pattern(
-    r"(?:no,? )?(?:wait,? )?(?:scratch|cancel|forget|ignore) that|never ?mind(?: that)?$"
+    r"(?:no,? )?(?:wait,? )?(?:scratch|cancel|forget|ignore) that"
+    r"|(?:never ?mind|(?:i )?(?:already )?did|already done)(?: that| it)?(?: already)?$"
+)
+# "She wants a demo. I'll set that up tomorrow." is one follow-up.
+DELIVERY = compile_pattern("(?:send|set up) ")
+PRONOUN_DELIVERY = compile_pattern(
+    r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|put|take care of)"
+    r"(?: it| that| them| those)?(?: up| out| over| together| done)?(?: to (?:her|him|them))?"
 )
 
 
@@ -93,6 +101,10 @@ class _NoteReader:
             self._add_fact(text, mentions)
 
     def _add_follow_up(self, action: str, due_date: date | None) -> None:
+        is_after_delivery = self._has_open_follow_up() and DELIVERY.match(self.items[-1].text)
+        if is_after_delivery and PRONOUN_DELIVERY.fullmatch(action):
+            self.items[-1] = replace(self.items[-1], due_date=due_date or self.items[-1].due_date)
+            return
         condition = self.condition[:1].lower() + self.condition[1:]
         self.items.append(ExtractedItem(ExtractionKind.FOLLOWUP, f"{action} {condition}", due_date))
         self.condition = ""

@@ -37,7 +37,7 @@ MET = any_of(
 )
 ASIDE = any_of(
     """that is (?:it|all|about it|everything), thanks, bye, nothing, all good, will see, testing,
-    give me a, will be honest, no need, (?:don't|do not) need, no rush"""
+    give me a, will be honest, (?:there is )?no need, (?:don't|do not) need, no rush"""
 )
 SMALL_TALK_FORMS = [
     # "Had a good coffee with Maya", unless it says what about

@@ -46,8 +46,10 @@ OTHER = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
 CUES = rf"(?:{ADVERBS}{OBLIGATION} )*{ADVERBS}"
 REMINDER_LEAD = rf"{REMINDER}(?: is)?(?: for me)?[:,]?(?: is| are)?"
 NOT_A_VERB = rf"(?:{ADVERBS}{NON_ACTION}|{DETERMINER}|{PREPOSITION}|{SUBJECT_PRONOUN}|{OBLIGATION})"
+# Not "going to Chicago": a verb is in lower case and has an object.
+PLAUSIBLE_VERB = r"(?-i:[a-z])[\w-]* \w"
 # After an unambiguous cue any word is taken for the verb, so the lexicon is not a limit.
-ANY_ACTION = rf"(?P<action>(?!(?:{NOT_A_VERB}|it)(?!\w))\w.*)"
+ANY_ACTION = rf"(?P<action>(?!(?:{NOT_A_VERB}|it)(?!\w))(?:{ACTION}\b|{PLAUSIBLE_VERB}).*)"
 KNOWN_ACTION = rf"(?P<action>(?!{NON_ACTION}(?!\w))(?:{ACTION}|{MEETING})\b.*)"
 GERUND_ACTION = r"(?P<action>\w+ing\b.*)"
 PLANNED_GERUND = any_of(
@@ -63,7 +65,8 @@ NEGATION = compile_phrase(
     + any_of(
         """no (?:need|rush|point|reason|follow[ -]?up|action|next steps?), nothing, not,
         (?:don't|do not)(?! (?:let me )?forget), (?:shouldn't|should not|won't|will not), never,
-        (?:am|are) not, no longer, needn't, (?:decided|agreed|said|asked me|told me) not to"""
+        (?:am|are) not, no longer, (?:would|had) better not, needn't,
+        (?:decided|agreed|said|asked me|told me) not to"""
     )
 )
 
@@ -95,6 +98,7 @@ RULES: list[tuple[str, Describer]] = [
     (rf"{OTHER}(?:asked|wants?|needs?) me to {ANY_ACTION}", get_action),
     (rf"{OTHER}(?:wants?|would like|would love|asked) to (?P<action>{MEETING}\b.*)", get_action),
     (rf"{OTHER}(?:has )?{WISH} {DELIVERABLE_OBJECT}", describe_delivery),
+    (rf"{OTHER}(?:is |are )?waiting to hear from me (?P<object>.+)", prefix_object("get back")),
     # "He will get back to me", "She owes me the brief", "I am waiting for the brief"
     (
         rf"{OTHER}(?:{PROMISE}(?: that)? (?:he|she|they) )?{FUTURE} {ADVERBS}"

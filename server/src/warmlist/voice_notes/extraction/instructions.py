@@ -30,7 +30,9 @@ NOT_AN_INSTRUCTION = compile_phrase(
 )
 LEADING_DETERMINER = compile_pattern(rf"^{DETERMINER} ")
 CONTACT_NOUN = compile_phrase(r"(?:an? )?(?:quick |phone )*(call|email|reply|text|visit)(?: back)?")
-NOT_SENDABLE = compile_phrase(r"lunch|dinner|coffee|drinks?|beer|favou?r|apology|dollars|\$\d+")
+NOT_SENDABLE = compile_phrase(
+    r"lunch|dinner|coffee|drinks?|beer|favou?r|apology|dollars|bucks|\$\d+"
+)
 APPOINTMENT = compile_phrase("demo|walkthrough|call ?back")
 REPLY = compile_phrase("(?:get|come) back(?: to (?:me|us))?")
 

@@ -37,6 +37,8 @@ WORD_REWRITES = [
     ("f/u", "follow up"),
     ("e[- ]mail", "email"),
     ("(?:set|put|add|make) (?:in )?a reminder(?: in)?(?: for)?", "remind me"),
+    (r"(to|will|should|must) follow-?up", r"\1 follow up"),
+    ("should i", "I should"),
     ("pls|plz", "please"),
     ("dont", "don't"),
     ("lets(?= (?:meet|talk|catch|set|do|get|say))", "let's"),

@@ -28,8 +28,10 @@ REPORTING_PREFIX = compile_pattern(
 )
 DANGLING_VERB = compile_pattern(r"(?: (?:is|are|will be|is set|is scheduled|is happening|falls))+$")
 EVENT_LEAD = compile_pattern(r"^(?:her|his|it is|there is(?: an?)?|(?:has|have)(?: got)? an?) ")
-# After these words, a first name such as Will or Mark is rarely a verb or a noun.
-NAME_LEAD = any_of("with, for, from, call, email, send, ask, tell, introduce, text, ping, thank")
+NAME_THAT_IS_A_WORD = compile_pattern(
+    "will|mark|bill|may|grant|pat|sue|rob|art|chase|hope|page|drew|max|rose|dawn|frank|jack|an?|the"
+)
+ACRONYM = compile_phrase("c[efmot]o|vp|hr|nda|sow|rfp|rsvp|crm|roi|pdf|q[1-4]")
 PROPER_DATE_WORD = compile_phrase(
     rf"{WEEKDAY}|january|february|april|june|july|august|september|october|november|december"
 )
@@ -46,7 +48,8 @@ def strip_reporting_prefix(clause: str) -> str:
 
 def remove_mentions(clause: str, mentions: Iterable[DateMention]) -> str:
     for mention in sorted(mentions, key=lambda mention: -mention.start):
-        clause = f"{clause[: mention.start].rstrip(', ')} {clause[mention.end :].lstrip(', ')}"
+        before, after = clause[: mention.start].rstrip(), clause[mention.end :]
+        clause = before.rstrip(",") + (after.removeprefix(",") if before.endswith(",") else after)
     return strip_filler(clause.strip())
 
 
@@ -71,8 +74,10 @@ def phrase_event(clause: str, contact_name: str) -> str:
 def finish_text(text: str, contact_name: str) -> str:
     """Restore the capitals that a recogniser omits, and fit the text to an item."""
     first_name = contact_name.partition(" ")[0]
-    name_pattern = compile_phrase(rf"(?P<lead>{NAME_LEAD}) {re.escape(first_name)}")
-    text = name_pattern.sub(lambda match: f"{match['lead']} {first_name}", text)
+    if not NAME_THAT_IS_A_WORD.fullmatch(first_name):
+        name_pattern = compile_pattern(rf"(?<!\S){re.escape(first_name)}(?=[ ,']|$)")
+        text = name_pattern.sub(lambda _match: first_name, text)
+    text = ACRONYM.sub(lambda match: match.group().upper(), text)
     text = PROPER_DATE_WORD.sub(lambda match: match.group().capitalize(), text)
     text = textwrap.shorten(text, MAX_ITEM_TEXT_LENGTH, placeholder="…")
     return text[:1].upper() + text[1:]

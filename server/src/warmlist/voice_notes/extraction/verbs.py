@@ -34,8 +34,8 @@ CONTACTING = any_of(
     "call, ring, phone, email, text, message, ping, reach out, follow up, check in, write, get back"
 )
 MEETING = any_of(
-    """meet, talk, speak, chat, catch up, reconnect, regroup, sync, touch base, check in, revisit,
-    circle back, follow up, get together, pick (?:this|it|things) (?:back )?up,
+    """be in touch, meet, talk, speak, chat, catch up, reconnect, regroup, sync, touch base,
+    check in, revisit, circle back, follow up, get together, pick (?:this|it|things) (?:back )?up,
     (?:grab|get|do|have) (?:a )?(?:coffee|lunch|dinner|breakfast|drinks?|call|chat),
     (?:set up|schedule|book|arrange) (?:a|an|another)"""
 )
@@ -43,7 +43,7 @@ MEETING = any_of(
 AWAITED_ACTION = any_of(
     r"""get back, come back to, send, email, call, ring, text, forward, share, confirm, sign,
     review, let (?:me|us) know, introduce, intro, connect (?:me|us), put (?:me|us), refer, reply,
-    respond, follow up, circle back, reach out, be in touch, check, look (?:at|over|into),
+    respond, follow up, loop in, circle back, reach out, be in touch, check, look (?:at|over|into),
     take a look, pay, (?:get|give|tell|update|ping|shoot|drop|loop) (?:me|us),
     run (?:it|this|that|the), pass, (?:talk|speak) (?:to|with), ask, think (?:about it|it over),
     make an intro(?:duction)?, have an answer, find out, drop (?:it |them )?(?:off|by), deliver,
@@ -53,11 +53,12 @@ AWAITED_ACTION = any_of(
 )
 # After "I have to" or "I will", these describe a state or fill a pause.
 NON_ACTION = any_of(
-    r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, be, not, never,
+    r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, get better,
+    get the (?:feeling|sense|impression), look forward, be(?! in touch), not, never,
     have (?:been|known|\w+ed|sent|done|gone|told|thought|brought), miss, bet, guess, like, love,
     hate, know, feel, hope, believe, understand, imagine, mention(?= (?:that|he|she|they)\b),
     tell you, see(?= how\b|$), (?:go|run|stop|dash)$, give (?:her|him|them) (?:that|credit)$,
-    think(?! (?:about|of|through)\b), hand it to, wait, win, lose"""
+    think(?! (?:about|of|it|through)\b), hand it to, wait, win, lose"""
 )
 
 AUXILIARY = any_of(

@@ -32,7 +32,9 @@ OPENER = any_of(
     it sounds like, it looks like, (?:two|three|a few|a couple of|couple of) things,
     let me (?:see|think), i (?:have to|must|should) (?:say|admit), to be honest,
     (?:note|remember|don't forget) that, (?:i )?(?:found out|learned|learnt)(?: that)?,
-    keep in mind(?: that)?, side note"""
+    keep in mind(?: that)?, side note,
+    (?:(?:i )?(?:need to|must|should) )?remember(?: that)?(?= (?:he|she|they|his|her|their) ),
+    don't forget(?= (?:he|she|they|his|her|their) )"""
 )
 # A clause after one of these belongs to the clause before it.
 SUBORDINATOR = any_of(

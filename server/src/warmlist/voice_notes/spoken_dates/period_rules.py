@@ -117,7 +117,7 @@ PERIOD_LEAD = join_alternatives(
     rf"(?<=\b{word} )"
     for word in ("in", "by", "until", "till", "before", "after", "around", "during", "come")
 )
-RESCHEDULED_LEAD = r"(?:(?<=ed to )|(?<=ed for )|(?<=back to )|(?<=\bset for )|(?<=\bdue ))"
+RESCHEDULED_LEAD = r"(?:(?<=[^e]ed to )|(?<=ed for )|(?<=back to )|(?<=\bset for )|(?<=\bdue ))"
 YEAR = r"(?: (?:of )?(?P<year>20\d\d|next year))?"
 NAMED_MONTH = rf"(?P<month>{MONTH})(?!'s| (?:be|have|not)\b){YEAR}"
 QUARTER = rf"(?:q|q\.|queue|cue) ?(?P<quarter>[1-4]|one|two|to|too|three|four|for){YEAR}"

@@ -78,16 +78,16 @@ def _resample_stream(container: InputContainer, max_duration_seconds: float) -> 
 
 def is_silent(samples: Samples) -> bool:
     window_count = max(1, len(samples) * 10 // SAMPLE_RATE)
-    return bool(_compute_amplitudes(samples, window_count).max() < SILENCE_AMPLITUDE)
+    return bool(compute_amplitudes(samples, window_count).max() < SILENCE_AMPLITUDE)
 
 
 def compute_waveform(samples: Samples) -> list[int]:
     """Return WAVEFORM_BAR_COUNT levels from 0 to MAX_WAVEFORM_LEVEL, relative to the loudest."""
-    amplitudes = _compute_amplitudes(samples, WAVEFORM_BAR_COUNT)
+    amplitudes = compute_amplitudes(samples, WAVEFORM_BAR_COUNT)
     peak_amplitude = max(float(amplitudes.max()), SILENCE_AMPLITUDE)
     return [round(MAX_WAVEFORM_LEVEL * amplitude / peak_amplitude) for amplitude in amplitudes]
 
 
-def _compute_amplitudes(samples: Samples, window_count: int) -> NDArray[np.float64]:
+def compute_amplitudes(samples: Samples, window_count: int) -> NDArray[np.float64]:
     windows = np.array_split(samples.astype(np.float64), window_count)
     return np.array([np.sqrt(np.mean(window**2)) for window in windows])
