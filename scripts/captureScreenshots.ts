@@ -27,6 +27,8 @@ async function pressControl(
 }
 
 async function captureScreens(page: Page): Promise<void> {
+  // Fast Refresh would draw its badge over a screenshot whenever a file is saved.
+  await page.routeWebSocket(/\/hot$/, () => undefined)
   await page.goto(DEV_CLIENT_URL, { timeout: FIRST_BUNDLE_TIMEOUT_MS })
   await pressControl(page, 'button', 'Try the demo account')
   const leadCard = page.getByTestId('shortlist-card').first()

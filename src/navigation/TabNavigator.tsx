@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Platform } from 'react-native'
 
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar'
+import { TabScene } from '@/components/navigation/TabScene'
 import type { TabParamList } from '@/navigation/types'
 import { BriefcaseScreen } from '@/screens/BriefcaseScreen'
 import { ContactsScreen } from '@/screens/ContactsScreen'
@@ -15,6 +16,7 @@ export function TabNavigator() {
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
