@@ -88,28 +88,41 @@ function listFacts(acceptedItems: Extraction[]): Extraction[] {
   return [...new Map(facts.map((fact) => [fact.text.toLowerCase(), fact])).values()]
 }
 
+function listAcceptedItems(database: Queries, contactId: string): Promise<Extraction[]> {
+  return database
+    .select()
+    .from(extractions)
+    .where(and(eq(extractions.contactId, contactId), eq(extractions.accepted, true)))
+    .orderBy(desc(extractions.createdAt), extractions.rank)
+}
+
+function listFollowUps(database: Queries, contactId: string): Promise<FollowUp[]> {
+  return database
+    .select()
+    .from(followUps)
+    .where(eq(followUps.contactId, contactId))
+    .orderBy(isNull(followUps.dueDate), followUps.dueDate, followUps.createdAt)
+}
+
 /** Everything that Contact detail shows, or null if the contact does not exist. */
 export async function readContactBrief(
   database: Queries,
   contactId: string,
 ): Promise<ContactBrief | null> {
-  const contact = await readRecord(database, 'contacts', contactId)
+  // Queued together, the statements do not each wait behind a sync transaction.
+  const [contact, tags, followUpRows, timeline, acceptedItems] = await Promise.all([
+    readRecord(database, 'contacts', contactId),
+    listContactTags(database, contactId),
+    listFollowUps(database, contactId),
+    listTimelineEntries(database, contactId),
+    listAcceptedItems(database, contactId),
+  ])
   if (!contact) return null
-  const timeline = await listTimelineEntries(database, contactId)
-  const acceptedItems = await database
-    .select()
-    .from(extractions)
-    .where(and(eq(extractions.contactId, contactId), eq(extractions.accepted, true)))
-    .orderBy(desc(extractions.createdAt), extractions.rank)
   return {
     contact,
-    tags: await listContactTags(database, contactId),
+    tags,
     lastConversation: findLastConversation(timeline, acceptedItems),
-    followUps: await database
-      .select()
-      .from(followUps)
-      .where(eq(followUps.contactId, contactId))
-      .orderBy(isNull(followUps.dueDate), followUps.dueDate, followUps.createdAt),
+    followUps: followUpRows,
     facts: listFacts(acceptedItems),
     timeline,
   }

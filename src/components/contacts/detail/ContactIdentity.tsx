@@ -10,8 +10,11 @@ import type { Contact, Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
 import { joinPresent } from '@/utils/text'
 
+const LONG_NAME_LENGTH = 24
+
 export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag[] }) {
   const { isCompact } = useBreakpoint()
+  const isLongName = contact.name.length > LONG_NAME_LENGTH
   const position = joinPresent([contact.title, contact.company], ', ')
   return (
     <View style={styles.row}>
@@ -19,7 +22,7 @@ export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag
         <Avatar name={contact.name} tier={contact.tier} size={isCompact ? 48 : 58} />
       </Card>
       <View style={styles.text}>
-        <AppText variant="title" selectable style={styles.name}>
+        <AppText variant="title" selectable style={isLongName ? styles.longName : styles.name}>
           {contact.name}
         </AppText>
         {position ? <AppText variant="secondary">{position}</AppText> : null}
@@ -40,5 +43,6 @@ const styles = StyleSheet.create({
   avatarRing: { padding: 3, borderRadius: radii.pill },
   text: { flex: 1, gap: 2 },
   name: { fontSize: 24, lineHeight: 30 },
+  longName: { fontSize: 19, lineHeight: 24, letterSpacing: -0.5 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
 })

@@ -6,6 +6,7 @@ import { Chip, ChipRow } from '@/components/shared/Chip'
 import { IconButton } from '@/components/shared/IconButton'
 import { SOURCE_KINDS, SOURCES } from '@/constants/sources'
 import { spacing } from '@/constants/theme'
+import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useTags } from '@/hooks/useTags'
 import {
   type ContactCriteria,
@@ -30,17 +31,21 @@ const SOURCE_FILTERS: { value: SourceFilter; label: string }[] = [
 
 export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
   const tags = useTags().data ?? []
+  const { isCompact } = useBreakpoint()
+  const isFiltered = hasFilters(criteria)
   const isSortedByName = criteria.sortKey === 'name'
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
         <ChipRow>
-          <Chip
-            label="All"
-            accessibilityLabel="Show all contacts"
-            isSelected={!hasFilters(criteria)}
-            onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
-          />
+          {(isFiltered || !isCompact) && (
+            <Chip
+              label="All"
+              accessibilityLabel="Show all contacts"
+              isSelected={!isFiltered}
+              onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
+            />
+          )}
           <FilterChip
             label="Tier"
             options={TIER_FILTERS}
@@ -74,6 +79,11 @@ export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginVertical: -spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginVertical: -spacing.xs,
+    marginRight: -spacing.sm,
+  },
   chips: { flex: 1, paddingVertical: spacing.xs },
 })

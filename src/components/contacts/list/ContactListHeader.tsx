@@ -73,5 +73,5 @@ export function ContactListHeader({ list, isSelecting, onStartSelection }: Conta
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  menu: { marginLeft: -spacing.md, marginBottom: -10 },
+  menu: { marginLeft: -spacing.md, marginRight: -spacing.sm, marginBottom: -10 },
 })
