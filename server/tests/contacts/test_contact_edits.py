@@ -59,3 +59,11 @@ def test_contact_past_the_account_limit_is_rejected(account, monkeypatch):
     account.create_contact()
 
     assert account.edit("contacts", name="Sam")["error"]["code"] == "contact_limit_reached"
+
+
+def test_replaced_email_stays_as_an_alternate(account):
+    contact = account.create_contact(email="old@example.com")
+
+    edited = account.save("contacts", id=contact["id"], email="new@example.com")
+
+    assert edited["alternateEmails"] == ["old@example.com"]

@@ -126,3 +126,19 @@ def test_todays_list_is_built_early_if_yesterday_has_none(set_time, account, ite
 )
 def test_list_has_the_users_local_date(create_account, timezone, expected_date):
     assert create_account(timezone=timezone).open_today()["date"] == expected_date
+
+
+def test_backdated_touch_does_not_reopen_a_done_item(account, item):
+    account.save("shortlistItems", id=item["id"], state="done")
+
+    account.log_touch(item["contactId"], days_ago=3)
+
+    assert list_today(account, "state") == [("Overdue 1", "done")]
+
+
+def test_item_stays_done_while_another_touch_of_today_remains(account, item):
+    account.log_touch(item["contactId"])
+
+    account.delete("touches", account.log_touch(item["contactId"])["id"])
+
+    assert list_today(account, "state") == [("Overdue 1", "done")]

@@ -52,3 +52,11 @@ def test_touch_of_a_deleted_contact_cannot_be_undeleted(account, contact):
     result = account.edit("touches", id=touch["id"], deletedAt=None)
 
     assert result["error"]["code"] == "parent_deleted"
+
+
+def test_deleting_a_contact_erases_its_notes(account, contact):
+    touch = account.log_touch(contact["id"], note="A private note")
+
+    account.delete("contacts", contact["id"])
+
+    assert account.get_record("touches", touch["id"])["note"] is None

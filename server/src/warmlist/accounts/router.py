@@ -41,7 +41,10 @@ def request_sign_in_code(
 def create_session(
     body: SessionRequest, context: Context, session: DatabaseSession
 ) -> SessionResponse:
-    """Exchange a code for a token. `timezone` and `phoneRegion` apply to a new account only."""
+    """Exchange a code for a token.
+
+    `timezone` and `phoneRegion` apply to a new account only; unknown values become UTC and US.
+    """
     redeem_sign_in_code(session, body.email, body.code)
     user = service.find_user(session, body.email) or service.create_user(
         session, body.email, body.timezone, body.phone_region

@@ -7,7 +7,7 @@ import phonenumbers
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
 from warmlist.accounts.models import Plan
-from warmlist.core.schemas import WITHOUT_NUL, ApiSchema
+from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, ShortText
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
 
 get_timezone_names = cache(available_timezones)
@@ -25,6 +25,14 @@ def validate_phone_region(phone_region: str) -> str:
     return phone_region
 
 
+def replace_unknown_timezone(timezone: str) -> str:
+    return timezone if timezone in get_timezone_names() else "UTC"
+
+
+def replace_unknown_phone_region(phone_region: str) -> str:
+    return phone_region.upper() if phone_region.upper() in phonenumbers.SUPPORTED_REGIONS else "US"
+
+
 AccountEmail = Annotated[EmailStr, AfterValidator(str.lower)]
 Timezone = Annotated[str, StringConstraints(max_length=64), AfterValidator(validate_timezone)]
 PhoneRegion = Annotated[
@@ -39,8 +47,9 @@ class SignInCodeRequest(ApiSchema):
 class SessionRequest(ApiSchema):
     email: AccountEmail
     code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
-    timezone: Timezone
-    phone_region: PhoneRegion
+    # A device can report a value such as "GMT+01:00" or "419", which must not block sign-in.
+    timezone: Annotated[ShortText, AfterValidator(replace_unknown_timezone)]
+    phone_region: Annotated[ShortText, AfterValidator(replace_unknown_phone_region)]
 
 
 class SessionResponse(ApiSchema):

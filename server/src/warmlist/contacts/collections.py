@@ -20,7 +20,8 @@ from warmlist.contacts.schemas import (
     TouchRecord,
 )
 from warmlist.contacts.service import require_contact_capacity
-from warmlist.contacts.touch_effects import apply_touch_effects
+from warmlist.contacts.touch_effects import apply_touch_effects, reopen_todays_item
+from warmlist.core.clock import get_local_date
 from warmlist.core.schemas import build_validation_error
 from warmlist.signals.observations import record_user_profile
 from warmlist.sync.collection import Change, Collection
@@ -33,6 +34,8 @@ def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
         require_contact_slot(write)
         require_contact_capacity(write)
     _normalize_changed_fields(change, write.user.phone_region)
+    contact.alternate_emails = _keep_replaced_value(change, "email", contact.alternate_emails)
+    contact.alternate_phones = _keep_replaced_value(change, "phone", contact.alternate_phones)
     edited_fields = change.previous_values.keys() & ContactFields.model_fields
     contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
     if change.has_changed("tier", "cadence_days"):
@@ -63,6 +66,14 @@ def _normalize_changed_fields(change: Change[Contact], phone_region: str) -> Non
             setattr(change.row, name, normalized_value)
 
 
+def _keep_replaced_value(change: Change[Contact], name: str, alternates: list[str]) -> list[str]:
+    """Return `alternates` with the value that the edit replaced, so that imports still match it."""
+    value, previous_value = getattr(change.row, name), change.previous_values.get(name)
+    if value is None or previous_value is None:
+        return alternates
+    return [item for item in dict.fromkeys([*alternates, previous_value]) if item != value]
+
+
 def record_contact_profile(write: WriteContext, change: Change[Contact]) -> None:
     record_user_profile(write, change.row, change.previous_values)
 
@@ -76,6 +87,10 @@ def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
             .values(is_cadence_deferred=False, version=write.version)
         )
     if change.has_changed("at", "deleted_at"):
+        previous_time = change.previous_values.get("at", change.row.at)
+        if previous_time and get_local_date(previous_time, write.user.timezone) == write.today:
+            # If another touch remains today, the item is marked done again below.
+            reopen_todays_item(write, contact_id)
         apply_touch_effects(write, [contact_id])
 
 
@@ -98,6 +113,7 @@ TOUCHES = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    erased_values={"note": None, "shared_file_name": None},
     after_save=apply_touch,
 )
 
@@ -109,4 +125,5 @@ FOLLOW_UPS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    erased_values={"text": ""},
 )

@@ -2,9 +2,11 @@ from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy import text
+from sqlmodel import col, update
 
 from warmlist.contacts.due_dates import recompute_due_dates
 from warmlist.core.clock import get_utc_instant
+from warmlist.shortlists.models import ShortlistItem
 from warmlist.sync.writes import WriteContext
 
 MARK_SIGNALS_READ = text("""
@@ -14,14 +16,11 @@ MARK_SIGNALS_READ = text("""
       AND NOT signals.read AND signals.detected_at <= contacts.last_touch_at
 """)
 
-# Marks the items of contacts with a touch today done, and reopens those whose touch is gone.
-UPDATE_ITEM_STATES = text("""
-    UPDATE shortlist_items AS item
-    SET state = CASE WHEN item.state = 'done' THEN 'open' ELSE 'done' END, version = :version
+MARK_ITEMS_DONE = text("""
+    UPDATE shortlist_items AS item SET state = 'done', version = :version
     FROM contacts
-    WHERE item.contact_id = ANY(:contact_ids) AND item.date = :today
-      AND contacts.id = item.contact_id
-      AND (item.state = 'done') <> coalesce(contacts.last_touch_at >= :day_start, false)
+    WHERE item.contact_id = ANY(:contact_ids) AND item.date = :today AND item.state <> 'done'
+      AND contacts.id = item.contact_id AND contacts.last_touch_at >= :day_start
 """)
 
 
@@ -36,4 +35,16 @@ def apply_touch_effects(write: WriteContext, contact_ids: Collection[UUID]) -> N
     }
     connection = write.session.connection()
     connection.execute(MARK_SIGNALS_READ, parameters)
-    connection.execute(UPDATE_ITEM_STATES, parameters)
+    connection.execute(MARK_ITEMS_DONE, parameters)
+
+
+def reopen_todays_item(write: WriteContext, contact_id: UUID) -> None:
+    write.session.exec(
+        update(ShortlistItem)
+        .where(
+            col(ShortlistItem.contact_id) == contact_id,
+            col(ShortlistItem.date) == write.today,
+            col(ShortlistItem.state) == "done",
+        )
+        .values(state="open", version=write.version)
+    )

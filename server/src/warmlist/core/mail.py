@@ -8,18 +8,23 @@ from urllib.parse import unquote
 import aiosmtplib
 from pydantic import AnyUrl
 
-from warmlist.core.errors import UnavailableError
+from warmlist.core.errors import InvalidInputError, UnavailableError
 
 SMTP_TIMEOUT_SECONDS = 10
+FIRST_PERMANENT_FAILURE_CODE = 500
 
 
 class MailUnavailableError(UnavailableError):
     code = "mail_unavailable"
 
 
+class RecipientRefusedError(InvalidInputError):
+    pass
+
+
 class Mailer(Protocol):
     def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        """Send a plain-text message, or raise `MailUnavailableError`."""
+        """Send a plain-text message, or raise `MailUnavailableError` or `RecipientRefusedError`."""
 
 
 @dataclass(frozen=True)
@@ -37,6 +42,10 @@ class SmtpMailer:
         message.set_content(body)
         try:
             asyncio.run(self._submit_message(message))
+        except aiosmtplib.SMTPRecipientsRefused as error:
+            if error.recipients[0].code >= FIRST_PERMANENT_FAILURE_CODE:
+                raise RecipientRefusedError("the mail server refuses this email") from error
+            raise MailUnavailableError("the mail server deferred the recipient") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailUnavailableError(f"SMTP delivery failed: {type(error).__name__}") from error
 

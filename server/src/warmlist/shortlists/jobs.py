@@ -2,12 +2,12 @@ from uuid import UUID
 
 import structlog
 from apscheduler.triggers.cron import CronTrigger
-from sqlmodel import Session, col, select, update
+from sqlmodel import Session, col, func, select, update
 
 from warmlist.accounts.models import User
 from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
-from warmlist.core.mail import MailUnavailableError
+from warmlist.core.mail import MailUnavailableError, RecipientRefusedError
 from warmlist.core.models import get_table
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.jobs.scheduler import write_for_each_user
@@ -31,12 +31,19 @@ def build_due_shortlists(context: AppContext) -> None:
 def send_morning_emails(context: AppContext) -> None:
     with context.open_session() as session:
         shortlists = session.exec(
-            select(Shortlist).where(get_table(Shortlist).c.is_email_pending)
+            select(Shortlist)
+            .where(get_table(Shortlist).c.is_email_pending)
+            # A run stops at the first failure, which must not be the same recipient every time.
+            .order_by(func.random())
         ).all()
     for shortlist in shortlists:
         if context.shutdown_event.is_set():
             return
-        _send_morning_email(context, shortlist)
+        try:
+            _send_morning_email(context, shortlist)
+        except MailUnavailableError as error:
+            logger.warning("morning_emails_postponed", message=error.message)
+            return
 
 
 def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
@@ -50,10 +57,12 @@ def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
         return
     try:
         context.services.mailer.send_mail(email.recipient, email.subject, email.body)
-    except MailUnavailableError as error:
-        logger.warning("morning_email_postponed", user_id=str(user.id), message=error.message)
+    except RecipientRefusedError:
+        logger.warning("morning_email_refused", user_id=str(user.id))
+    except MailUnavailableError:
         with context.open_session() as session:
             _set_email_pending(session, shortlist.id, is_pending=True)
+        raise
 
 
 def _set_email_pending(session: Session, shortlist_id: UUID, *, is_pending: bool) -> bool:

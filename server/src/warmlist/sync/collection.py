@@ -1,5 +1,5 @@
-from collections.abc import Callable
-from dataclasses import dataclass
+from collections.abc import Callable, Mapping
+from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
 
 from sqlalchemy import Column, Table
@@ -24,7 +24,7 @@ class Change(Generic[RowT]):
         return any(name in self.previous_values for name in field_names)
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class Collection(Generic[RowT]):
     """Declares how a table syncs. A hook rejects the edit by raising `ApiError`."""
 
@@ -37,6 +37,8 @@ class Collection(Generic[RowT]):
     can_delete: bool = False
     can_undelete: bool = False
     is_hidden_on_free_plan: bool = False
+    # Replaces the user's text in a row whose parent is deleted, since tombstones are kept.
+    erased_values: Mapping[str, Any] = field(default_factory=dict)
     before_save: Callable[[WriteContext, Change[RowT]], None] | None = None
     after_save: Callable[[WriteContext, Change[RowT]], None] | None = None
 

@@ -1,5 +1,6 @@
 """Foreign keys between synced tables: checking parents and cascading deletions."""
 
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +14,7 @@ from warmlist.sync.registry import COLLECTIONS
 from warmlist.sync.writes import WriteContext
 
 
+@cache
 def get_parent_collections(collection: Collection[Any]) -> dict[str, Collection[Any]]:
     """Map each cascading foreign key column, except the owner, to the collection it references."""
     return {
@@ -52,8 +54,8 @@ def delete_children(write: WriteContext, collection: Collection[Any], row_id: UU
                 columns = child.table.c
                 write.session.exec(
                     update(child.model)
-                    .where(columns[column_name] == row_id, columns.deleted_at.is_(None))
-                    .values(deleted_at=write.now, version=write.version)
+                    .where(columns[column_name] == row_id)
+                    .values(deleted_at=write.now, version=write.version, **child.erased_values)
                 )
 
 
