@@ -68,13 +68,13 @@ it('keeps the address and shows the cause when the server is unreachable', async
 it('shows a wrong code beside the field', async () => {
   await renderSignedOutApp({
     setUpServer: (server) =>
-      server.on('POST /auth/session', () => buildErrorResponse(400, 'invalid_code')),
+      server.on('POST /auth/session', () => buildErrorResponse(401, 'code_invalid')),
   })
 
   await signIn()
 
   expect(await screen.findByRole('alert')).toHaveTextContent(
-    "That code isn't right, or it has expired.",
+    "That code isn't right. Check it and try again.",
   )
 })
 
