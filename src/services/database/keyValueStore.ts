@@ -1,6 +1,5 @@
-import { eq } from 'drizzle-orm'
+import { eq, ne } from 'drizzle-orm'
 
-import { insertRows } from './bulk'
 import type { Database, Queries } from './createDatabase'
 import { keyValues } from './syncTables'
 
@@ -16,8 +15,16 @@ export async function readValue(queries: Queries, key: string): Promise<string |
   return row?.value ?? null
 }
 
-export function writeValue(queries: Queries, key: string, value: string): Promise<void> {
-  return insertRows(queries, keyValues, [{ key, value }])
+/** Leaves an equal value alone, so that a pull without changes does not write to disk. */
+export async function writeValue(queries: Queries, key: string, value: string): Promise<void> {
+  await queries
+    .insert(keyValues)
+    .values({ key, value })
+    .onConflictDoUpdate({
+      target: keyValues.key,
+      set: { value },
+      setWhere: ne(keyValues.value, value),
+    })
 }
 
 export function createKeyValueStore(database: Database): KeyValueStore {

@@ -1,21 +1,38 @@
 import { openDatabaseAsync } from 'expo-sqlite'
+import { Platform } from 'react-native'
 
 import type { SqlConnection } from './createDatabase'
+import { createStatementCache } from './statementCache'
+
+/** Holds the search indexes of a large network in memory. */
+const PAGE_CACHE_KIB = 32_000
 
 export async function openSqliteConnection(databaseName: string): Promise<SqlConnection> {
   const database = await openDatabaseAsync(databaseName)
-  await database.execAsync('PRAGMA journal_mode = WAL')
-  return {
-    async query(source, parameters) {
-      const statement = await database.prepareAsync(source)
-      try {
+  // The browser's file system has no shared memory, so WAL works there only with an exclusive lock.
+  if (Platform.OS === 'web') await database.execAsync('PRAGMA locking_mode = EXCLUSIVE')
+  await database.execAsync(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA temp_store = MEMORY;
+    PRAGMA cache_size = -${PAGE_CACHE_KIB}`)
+
+  const statements = createStatementCache(async (source) => {
+    const statement = await database.prepareAsync(source)
+    return {
+      async query(parameters) {
         const result = await statement.executeForRawResultAsync<Record<string, unknown>>(parameters)
-        return await result.getAllAsync()
-      } finally {
-        await statement.finalizeAsync()
-      }
-    },
+        return result.getAllAsync()
+      },
+      finalize: () => statement.finalizeAsync(),
+    }
+  })
+
+  return {
+    query: statements.query,
     execute: (script) => database.execAsync(script),
-    close: () => database.closeAsync(),
+    async close() {
+      await statements.clear()
+      await database.closeAsync()
+    },
   }
 }
