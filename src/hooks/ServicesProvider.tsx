@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import type { Account } from '@/services/session/openAccount'
 import type { Services } from '@/services/types'
 
-import { createQueryClient, reloadQueries } from './queryClient'
+import { createQueryClient, subscribeQueries } from './queryClient'
 import { AccountContext } from './useAccount'
 import { ServicesContext } from './useServices'
 
@@ -15,7 +15,7 @@ function AccountProvider({ account, children }: AccountProviderProps): ReactElem
   const [queryClient] = useState(createQueryClient)
 
   useEffect(() => {
-    const unsubscribe = account?.database.subscribe((tables) => reloadQueries(queryClient, tables))
+    const unsubscribe = account && subscribeQueries(queryClient, account)
     return () => {
       unsubscribe?.()
       queryClient.clear()

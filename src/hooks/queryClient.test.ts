@@ -1,6 +1,7 @@
+import { createTestDevice } from '@test/createTestDevice'
 import { QueryObserver } from '@tanstack/react-query'
 
-import { createQueryClient, reloadQueries } from './queryClient'
+import { createQueryClient, reloadQueries, subscribeQueries } from './queryClient'
 
 function observeContactsQuery(queryFn: () => Promise<string>) {
   const queryClient = createQueryClient()
@@ -26,3 +27,21 @@ it('leaves a query on another table alone', async () => {
 
   expect(queryFn).toHaveBeenCalledTimes(1)
 })
+
+it.each([
+  { hasCompletedFirstSync: false, expected: undefined },
+  { hasCompletedFirstSync: true, expected: 'old' },
+])(
+  'shows $expected during a reload when hasCompletedFirstSync is $hasCompletedFirstSync',
+  async ({ hasCompletedFirstSync, expected }) => {
+    const { account } = await createTestDevice()
+    account.sync.status.setState({ hasCompletedFirstSync })
+    const queryClient = observeContactsQuery(() => new Promise(() => {}))
+    queryClient.setQueryData(['contacts'], 'old')
+    subscribeQueries(queryClient, account)
+
+    account.database.notifyChanged(['contacts'])
+
+    expect(queryClient.getQueryData(['contacts'])).toBe(expected)
+  },
+)

@@ -1,7 +1,8 @@
-import { QueryClient, type Query } from '@tanstack/react-query'
+import { QueryClient, type QueryFilters } from '@tanstack/react-query'
 
 import { ApiError } from '@/services/api/ApiError'
 import type { TableName } from '@/services/database/createDatabase'
+import type { Account } from '@/services/session/openAccount'
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -25,13 +26,31 @@ export function createQueryClient(): QueryClient {
   })
 }
 
+function matchTables(changedTables: ReadonlySet<TableName>): QueryFilters {
+  return {
+    predicate: (query) => query.meta?.tables?.some((table) => changedTables.has(table)) ?? false,
+  }
+}
+
 export async function reloadQueries(
   queryClient: QueryClient,
   changedTables: ReadonlySet<TableName>,
 ): Promise<void> {
-  const predicate = (query: Query): boolean =>
-    query.meta?.tables?.some((table) => changedTables.has(table)) ?? false
   // Invalidation does not restart a query's first fetch, which may have read the old rows.
-  await queryClient.cancelQueries({ predicate })
-  await queryClient.invalidateQueries({ predicate })
+  await queryClient.cancelQueries(matchTables(changedTables))
+  await queryClient.invalidateQueries(matchTables(changedTables))
+}
+
+/** Keeps the queries current with the account's database. Returns the function that stops it. */
+export function subscribeQueries(
+  queryClient: QueryClient,
+  { database, sync }: Account,
+): () => void {
+  let isDatabaseNew = !sync.status.getState().hasCompletedFirstSync
+  return database.subscribe((changedTables) => {
+    // Results from before the first records would show empty states while the queries reload.
+    if (isDatabaseNew) void queryClient.resetQueries(matchTables(changedTables))
+    else void reloadQueries(queryClient, changedTables)
+    isDatabaseNew = false
+  })
 }

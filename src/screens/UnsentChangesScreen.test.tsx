@@ -70,6 +70,15 @@ it('shows the text of a rejected edit and the reason', async () => {
   expect(screen.getByText('It belongs to something that was deleted.')).toBeOnTheScreen()
 })
 
+it('still names the contact after another device deleted it', async () => {
+  const { account, server } = await renderWithRejected([logTouch], 'parent_deleted')
+
+  server.putRecords({ contacts: [{ ...contact, deletedAt: TEST_TIME }] })
+  await act(account.sync.synchronize)
+
+  expect(await screen.findByText('Maya Chen')).toBeOnTheScreen()
+})
+
 it('offers no Restore for an edit that cannot succeed', async () => {
   await renderWithRejected([logTouch], 'parent_deleted')
 

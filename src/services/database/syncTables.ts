@@ -25,6 +25,8 @@ export const edits = sqliteTable('edits', {
   snapshot: text({ mode: 'json' }).$type<AnyRecord>(),
   status: text().$type<EditStatus>().notNull(),
   error: text({ mode: 'json' }).$type<ErrorBody>(),
+  /** Set when the edit fails, because the cause may be that its contact is about to disappear. */
+  contactName: text(),
   createdAt: text().notNull(),
 })
 

@@ -3,7 +3,7 @@ import type { CollectionName } from '@/types/records'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 import { joinPresent } from '@/utils/text'
 
-import { getEditedValue } from './unsentChanges'
+import { getEditedValue } from './editSubjects'
 
 export type ChangeDescription = {
   title: string
@@ -74,7 +74,7 @@ function listEnteredValues({ action, fields }: Edit): string[] {
 
 export function describeEdit(edit: Edit, contactNames: Record<string, string>): ChangeDescription {
   const name = edit.snapshot?.name ?? edit.fields.name
-  const contactName = contactNames[String(getEditedValue(edit, 'contactId'))]
+  const contactName = edit.contactName ?? contactNames[String(getEditedValue(edit, 'contactId'))]
   const rejectionReason = edit.error && getErrorMessage(edit.error)
   return {
     title: joinPresent([VERBS[edit.action], NOUNS[edit.collection]], ' '),

@@ -9,6 +9,7 @@ import type { AnyRecord } from '@/types/records'
 import { groupBy } from '@/utils/groupBy'
 
 import type { SyncContext } from './context'
+import { addContactNames } from './editSubjects'
 import { rebuildRecords, storeServerRecords } from './overlay'
 import { markRecordsFresh } from './staleRecords'
 
@@ -46,7 +47,7 @@ async function storeResults(
   await database.runTransaction(async (transaction) => {
     const sequences = sentEdits.map((edit) => edit.sequence)
     await transaction.delete(edits).where(isOneOf(edits.sequence, sequences))
-    await insertRows(transaction, edits, failedEdits)
+    await insertRows(transaction, edits, await addContactNames(transaction, failedEdits))
     for (const [name, group] of outcomesByCollection) {
       const states = new Map(
         group.map(({ edit, result }) => [edit.recordId, result.record as AnyRecord | null]),
@@ -60,7 +61,8 @@ async function storeResults(
 
 async function rejectEdit({ database }: SyncContext, edit: Edit, error: ApiError): Promise<void> {
   await database.runTransaction(async (transaction) => {
-    await insertRows(transaction, edits, [{ ...edit, status: 'rejected', error: error.toBody() }])
+    const rejectedEdit: Edit = { ...edit, status: 'rejected', error: error.toBody() }
+    await insertRows(transaction, edits, await addContactNames(transaction, [rejectedEdit]))
     await rebuildRecords(transaction, [edit])
   })
   database.notifyChanged(['edits', edit.collection])

@@ -3,12 +3,12 @@ import { eq, inArray } from 'drizzle-orm'
 import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
 import { edits, uploads, type Edit, type Upload } from '@/services/database/syncTables'
-import { contacts } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 
 import type { Change } from './changes'
 import { getCollection } from './collections'
 import { startBatch } from './context'
+import { getEditedValue, readContactNames } from './editSubjects'
 import { queueChanges } from './queueChanges'
 
 const LISTED_PENDING_EDIT_COUNT = 50
@@ -24,11 +24,6 @@ export type UnsentChanges = {
   pendingEdits: Edit[]
   pendingUploads: Upload[]
   contactNames: Record<string, string>
-}
-
-/** Returns a field as the edit leaves it. */
-export function getEditedValue(edit: Edit, field: string): unknown {
-  return field in edit.fields ? edit.fields[field] : edit.snapshot?.[field]
 }
 
 function listReferencedIds(edit: Edit): unknown[] {
@@ -71,20 +66,16 @@ export async function listUnsentChanges(queries: Queries): Promise<UnsentChanges
   const allUploads = await queries.select().from(uploads).orderBy(uploads.createdAt)
 
   const contactIds = [
-    ...[...failedEdits, ...pendingEdits].map((edit) => getEditedValue(edit, 'contactId')),
+    ...pendingEdits.map((edit) => getEditedValue(edit, 'contactId')),
     ...allUploads.map((upload) => upload.contactId),
-  ].filter((id) => typeof id === 'string')
-  const namedContacts = await queries
-    .select({ id: contacts.id, name: contacts.name })
-    .from(contacts)
-    .where(isOneOf(contacts.id, contactIds))
+  ]
 
   const failedUploads = allUploads.filter((upload) => upload.status === 'rejected')
   return {
     ...groupFailures(failedEdits, failedUploads),
     pendingEdits,
     pendingUploads: allUploads.filter((upload) => upload.status === 'pending'),
-    contactNames: Object.fromEntries(namedContacts.map(({ id, name }) => [id, name])),
+    contactNames: await readContactNames(queries, contactIds),
   }
 }
 

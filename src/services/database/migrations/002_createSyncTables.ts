@@ -2,7 +2,7 @@ export const createSyncTables = `
 CREATE TABLE edits (
   sequence INTEGER PRIMARY KEY, editId TEXT NOT NULL, batchId TEXT NOT NULL,
   collection TEXT NOT NULL, recordId TEXT NOT NULL, action TEXT NOT NULL, fields TEXT NOT NULL,
-  snapshot TEXT, status TEXT NOT NULL, error TEXT, createdAt TEXT NOT NULL);
+  snapshot TEXT, status TEXT NOT NULL, error TEXT, contactName TEXT, createdAt TEXT NOT NULL);
 CREATE INDEX editsByStatus ON edits (status, sequence);
 CREATE INDEX editsByRecord ON edits (recordId, sequence);
 
