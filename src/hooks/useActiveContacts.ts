@@ -6,6 +6,8 @@ import {
 } from '@tanstack/react-query'
 import { useState } from 'react'
 
+import { toggleValue } from '@/utils/toggleValue'
+
 import { useAccount } from './useAccount'
 import { PLAN_USAGE_QUERY_KEY } from './usePlanUsage'
 
@@ -25,10 +27,6 @@ export function useSlotContacts(isHeld: boolean, query: string) {
       previousQuery?.queryKey[1] === isHeld ? keepPreviousData(previousData) : undefined,
     gcTime: 0,
   })
-}
-
-function toggleId(ids: string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id]
 }
 
 /** Collects the user's choices, which are then saved together. */
@@ -52,7 +50,7 @@ export function useContactSwap() {
     isChosen: (id: string, isHeld: boolean) =>
       isHeld ? activatedIds.includes(id) : !heldIds.includes(id),
     toggleContact: (id: string, isHeld: boolean) =>
-      (isHeld ? setActivatedIds : setHeldIds)((ids) => toggleId(ids, id)),
+      (isHeld ? setActivatedIds : setHeldIds)((ids) => toggleValue(ids, id)),
     saveSwap,
   }
 }

@@ -25,7 +25,7 @@ export type DraftEditor = {
   hasFailed: boolean
   editText: (text: Partial<DraftText>) => void
   selectChannel: (channel: DraftChannel) => void
-  regenerate: () => void
+  regenerateDraft: () => void
   flushSave: () => void
 }
 
@@ -47,7 +47,7 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOpti
     },
   })
 
-  function generate(channel: DraftChannel) {
+  function requestDraft(channel: DraftChannel) {
     flushSave()
     // A request that timed out may have succeeded, so its retry keeps the id and uses no quota.
     const failedRequest = generation.isError ? generation.variables : undefined
@@ -62,7 +62,7 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOpti
 
   const isBlank = !draft.isGenerated && !draft.isEdited
   const fillBlankDraft = useEffectEvent(() => {
-    if (isBlank && !generation.isPending) generate(draft.channel)
+    if (isBlank && !generation.isPending) requestDraft(draft.channel)
   })
   // Runs on opening, and again when the user upgrades from the paywall.
   useEffect(() => {
@@ -81,7 +81,7 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOpti
     const keepsText = draft.isEdited || !draft.isGenerated || channel === 'copy'
     const knownDraft = keepsText ? undefined : draftsByChannel.current.get(channel)
     setDraft(knownDraft ?? { ...draft, channel })
-    if (!keepsText && !knownDraft) generate(channel)
+    if (!keepsText && !knownDraft) requestDraft(channel)
   }
 
   return {
@@ -90,7 +90,7 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftEditorOpti
     hasFailed: generation.isError && !hasErrorCode(generation.error, 'plan_limit_reached'),
     editText,
     selectChannel,
-    regenerate: () => generate(draft.channel),
+    regenerateDraft: () => requestDraft(draft.channel),
     flushSave,
   }
 }

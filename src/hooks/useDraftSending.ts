@@ -16,12 +16,12 @@ import { useSnackbar } from './useSnackbar'
 export type DraftSending = {
   /** The channel whose composer or clipboard refused the draft. */
   failedChannel: DraftChannel | null
-  /** True from the hand-off until the user answers "Did you send it?". */
+  /** True from `startSending` until the user answers "Did you send it?". */
   isAsking: boolean
   isCopied: boolean
   isConfirming: boolean
   confirmationError: Error | null
-  handOff: (channel: DraftChannel) => Promise<void>
+  startSending: (channel: DraftChannel) => Promise<void>
   confirmSent: () => void
   denySent: () => void
 }
@@ -34,17 +34,17 @@ export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSe
   const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
   const [isAsking, setIsAsking] = useState(false)
 
-  function deliver(channel: DraftChannel): Promise<void> {
+  function openChannel(channel: DraftChannel): Promise<void> {
     if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))
     if (channel === 'sms') return openUrl(buildSmsUrl(contact.phone, draft.body, Platform.OS))
     return copyText(draft.body)
   }
 
   // Not a mutation: browsers allow the clipboard and new windows only directly inside the click.
-  async function handOff(channel: DraftChannel) {
+  async function startSending(channel: DraftChannel) {
     Keyboard.dismiss()
     try {
-      await deliver(channel)
+      await openChannel(channel)
       setAttempt({ channel, hasFailed: false })
       setIsAsking(true)
     } catch {
@@ -56,7 +56,7 @@ export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSe
     mutationFn: () => markDraftSent(account, draft),
     onSuccess({ undo }) {
       setIsAsking(false)
-      void playSuccessHaptic()
+      playSuccessHaptic()
       showUndo(`${getFirstName(contact.name)} marked as contacted`, undo)
       goBack()
     },
@@ -68,7 +68,7 @@ export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSe
     isCopied: attempt?.channel === 'copy',
     isConfirming: confirmation.isPending || confirmation.isSuccess,
     confirmationError: confirmation.error,
-    handOff,
+    startSending,
     confirmSent: () => confirmation.mutate(),
     denySent: () => setIsAsking(false),
   }

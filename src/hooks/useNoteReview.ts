@@ -18,7 +18,7 @@ import { useSnackbar } from './useSnackbar'
 export function useNoteReview(note: VoiceNote) {
   const account = useAccount()
   const goBack = useGoBack()
-  const askToConfirm = useConfirm()
+  const confirm = useConfirm()
   const { playSuccessHaptic } = useServices()
   const { showSnackbar, showError } = useSnackbar()
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([])
@@ -49,7 +49,7 @@ export function useNoteReview(note: VoiceNote) {
   })
 
   async function requestDeletion(): Promise<void> {
-    const isConfirmed = await askToConfirm({
+    const isConfirmed = await confirm({
       title: 'Delete this note?',
       message: 'Its interests and context go with it. Follow-ups you saved stay.',
       confirmLabel: 'Delete',
@@ -65,7 +65,7 @@ export function useNoteReview(note: VoiceNote) {
     canConfirm: itemsQuery.isSuccess && (!note.isReviewed || pendingItems.length > 0),
     isConfirming: confirmation.isPending || confirmation.isSuccess,
     toggleItem: (itemId: string) => setUncheckedIds(toggleValue(uncheckedIds, itemId)),
-    confirm: () => confirmation.mutate(),
+    saveReview: () => confirmation.mutate(),
     requestDeletion,
   }
 }

@@ -19,7 +19,11 @@ export type RecorderState =
   | ({ phase: 'recording' } & RecordingProgress)
   | { phase: 'finished'; recording: Recording }
 
-type Recorder = { state: RecorderState; start: () => Promise<void>; stop: () => Promise<void> }
+type Recorder = {
+  state: RecorderState
+  startRecording: () => Promise<void>
+  stopRecording: () => Promise<void>
+}
 
 /** `onInterrupted` receives what was recorded before a call or a switch to another app. */
 export function useRecorder(onInterrupted: (recording: Recording) => void): Recorder {
@@ -38,7 +42,7 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
     setState({ phase: 'recording', ...nextProgress })
   }
 
-  async function start(): Promise<void> {
+  async function startRecording(): Promise<void> {
     if (isStarting.current || progress.current) return
     isStarting.current = true
     const result = await microphone.start().catch(() => 'unavailable' as const)
@@ -47,7 +51,7 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
     setProgress({ durationMs: 0, levels: [], recordedAt: clock.now().toISOString() })
   }
 
-  async function stop(isInterrupted = false): Promise<void> {
+  async function stopRecording(isInterrupted = false): Promise<void> {
     if (!progress.current) return
     const { levels, recordedAt, durationMs: polledDurationMs } = progress.current
     progress.current = null
@@ -74,14 +78,14 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
   const pollMicrophone = useEffectEvent(() => {
     if (!progress.current) return
     const { durationMs, level, ...status } = microphone.getStatus()
-    if (durationMs >= MAX_RECORDING_MS) void stop()
-    else if (!status.isRecording) void stop(true)
+    if (durationMs >= MAX_RECORDING_MS) void stopRecording()
+    else if (!status.isRecording) void stopRecording(true)
     else
       setProgress({ ...progress.current, durationMs, levels: [...progress.current.levels, level] })
   })
 
   const handleAppStateChange = useEffectEvent((appState: string) => {
-    if (appState === 'background' && !audio.canRecordInBackground) void stop(true)
+    if (appState === 'background' && !audio.canRecordInBackground) void stopRecording(true)
   })
 
   useEffect(() => {
@@ -99,5 +103,5 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
     if (finishedUri) return () => audio.deleteRecordedFile(finishedUri)
   }, [audio, finishedUri])
 
-  return { state, start, stop: () => stop() }
+  return { state, startRecording, stopRecording: () => stopRecording() }
 }

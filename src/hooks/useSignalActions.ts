@@ -9,7 +9,7 @@ import { useUndoableWrite } from './useUndoableWrite'
 
 type SignalActions = {
   openDraft: (signal: Signal) => void
-  dismiss: (signal: Signal) => void
+  dismissSignal: (signal: Signal) => void
   markAllRead: () => void
 }
 
@@ -24,7 +24,8 @@ export function useSignalActions(): SignalActions {
       navigation.navigate('Draft', { contactId: signal.contactId, signalId: signal.id })
       if (!signal.read) markSignalRead(account, signal.id).catch(showError)
     },
-    dismiss: (signal) => void writeWithUndo(dismissSignal(account, signal.id), 'Signal dismissed'),
+    dismissSignal: (signal) =>
+      void writeWithUndo(dismissSignal(account, signal.id), 'Signal dismissed'),
     markAllRead: () => void writeWithUndo(markAllSignalsRead(account), 'All marked as read'),
   }
 }

@@ -23,7 +23,8 @@ import { useScreenPadding } from '@/hooks/useScreenPadding'
 import { useSyncStatus } from '@/hooks/useSyncStatus'
 import { useTierCounts } from '@/hooks/useTierCounts'
 import { useTierSuggestions } from '@/hooks/useTierSuggestions'
-import { formatNumber, joinPresent } from '@/utils/text'
+import { formatPosition } from '@/utils/contactLabels'
+import { formatNumber } from '@/utils/text'
 
 const PAGE_SIZE = 100
 
@@ -84,10 +85,7 @@ export function TierPickerScreen() {
         keyExtractor={(contact) => contact.id}
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index + 1 === contacts?.length}>
-            <TierChoiceRow
-              contact={item}
-              subtitle={joinPresent([item.title, item.company], ', ')}
-            />
+            <TierChoiceRow contact={item} subtitle={formatPosition(item)} />
           </RowGroupItem>
         )}
         ListHeaderComponent={listHeader}

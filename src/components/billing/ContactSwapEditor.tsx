@@ -13,6 +13,7 @@ import { useContactSwap } from '@/hooks/useActiveContacts'
 import { useDiscardGuard } from '@/hooks/useDiscardGuard'
 import { useGoBack } from '@/hooks/useGoBack'
 import { useSnackbar } from '@/hooks/useSnackbar'
+import { formatNumber } from '@/utils/text'
 
 const MAX_QUERY_LENGTH = 100
 
@@ -39,7 +40,7 @@ export function ContactSwapEditor({ activeCount, heldCount, planLimit }: Contact
     setQuery('')
   }
 
-  function save() {
+  function submitSwap() {
     saveSwap.mutate(undefined, {
       onError: showError,
       onSuccess() {
@@ -65,8 +66,8 @@ export function ContactSwapEditor({ activeCount, heldCount, planLimit }: Contact
       <SegmentedControl
         label="List"
         options={[
-          { value: 'held', label: `Waiting · ${heldCount.toLocaleString('en-US')}` },
-          { value: 'active', label: `Active · ${activeCount.toLocaleString('en-US')}` },
+          { value: 'held', label: `Waiting · ${formatNumber(heldCount)}` },
+          { value: 'active', label: `Active · ${formatNumber(activeCount)}` },
         ]}
         value={list}
         onChange={selectList}
@@ -103,7 +104,7 @@ export function ContactSwapEditor({ activeCount, heldCount, planLimit }: Contact
           hasArrow
           isDisabled={excessCount > 0}
           isLoading={saveSwap.isPending}
-          onPress={save}
+          onPress={submitSwap}
         />
       )}
     </>

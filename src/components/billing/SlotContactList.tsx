@@ -1,15 +1,13 @@
 import { FlashList } from '@shopify/flash-list'
-import Circle from 'lucide-react-native/icons/circle'
-import CircleCheck from 'lucide-react-native/icons/circle-check'
 import SearchX from 'lucide-react-native/icons/search-x'
 import Users from 'lucide-react-native/icons/users'
 import { StyleSheet } from 'react-native'
 
 import { Avatar } from '@/components/shared/Avatar'
 import { Button } from '@/components/shared/Button'
+import { CheckMark } from '@/components/shared/CheckMark'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { ErrorState } from '@/components/shared/ErrorState'
-import { Icon } from '@/components/shared/Icon'
 import { ListRow } from '@/components/shared/ListRow'
 import { RowGroupItem } from '@/components/shared/RowGroup'
 import { SkeletonRows } from '@/components/shared/Skeleton'
@@ -17,6 +15,7 @@ import { Touchable } from '@/components/shared/Touchable'
 import { spacing } from '@/constants/theme'
 import { useSlotContacts } from '@/hooks/useActiveContacts'
 import { useScreenPadding } from '@/hooks/useScreenPadding'
+import { formatPosition } from '@/utils/contactLabels'
 import { joinPresent } from '@/utils/text'
 
 type SlotContactListProps = {
@@ -65,16 +64,10 @@ export function SlotContactList({ isHeld, query, isChosen, onToggle }: SlotConta
           >
             <ListRow
               title={contact.name}
-              subtitle={joinPresent([contact.title, contact.company], ', ')}
+              subtitle={formatPosition(contact)}
               numberOfLines={1}
               leading={<Avatar name={contact.name} tier={contact.tier} />}
-              trailing={
-                isChosen(contact.id) ? (
-                  <Icon icon={CircleCheck} size={22} color="success" />
-                ) : (
-                  <Icon icon={Circle} size={22} color="textSecondary" />
-                )
-              }
+              trailing={<CheckMark isChecked={isChosen(contact.id)} />}
             />
           </Touchable>
         </RowGroupItem>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { ProgressBar } from '@/components/shared/ProgressBar'
 import { spacing } from '@/constants/theme'
+import { formatNumber } from '@/utils/text'
 
 type UsageMeterProps = { label: string; usedCount: number; limit: number }
 
@@ -13,7 +14,7 @@ export function UsageMeter({ label, usedCount, limit }: UsageMeterProps) {
       <View style={styles.labels}>
         <AppText style={styles.label}>{label}</AppText>
         <AppText variant="control" color={isExhausted ? 'accentText' : 'textSecondary'}>
-          {`${usedCount.toLocaleString('en-US')} of ${limit.toLocaleString('en-US')}`}
+          {`${formatNumber(usedCount)} of ${formatNumber(limit)}`}
         </AppText>
       </View>
       <ProgressBar

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { Button } from '@/components/shared/Button'
+import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
 import { Screen } from '@/components/shared/Screen'
 import { StackHeader } from '@/components/shared/StackHeader'
 import { useAccount } from '@/hooks/useAccount'
@@ -16,7 +17,6 @@ import {
 import { type ContactSnapshot, createContact, updateContact } from '@/services/contacts/saveContact'
 
 import { ContactFormFields } from './ContactFormFields'
-import { SaveErrorNotice } from './SaveErrorNotice'
 
 type ContactFormProps = {
   /** Null for a new contact. */

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/shared/AppText'
+import { CheckMark } from '@/components/shared/CheckMark'
 import { DateSheet } from '@/components/shared/DateSheet'
 import { Icon } from '@/components/shared/Icon'
 import { Pill } from '@/components/shared/Pill'
@@ -14,8 +15,6 @@ import { useUndoableWrite } from '@/hooks/useUndoableWrite'
 import { updateFollowUp } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
 import { formatWeekdayDate } from '@/utils/dates'
-
-import { CheckMark } from './CheckMark'
 
 type FollowUpRowProps = {
   followUp: FollowUp

@@ -4,7 +4,6 @@ import { useRecord } from '@/hooks/useRecord'
 import { useServices } from '@/hooks/useServices'
 import { useSnackbar } from '@/hooks/useSnackbar'
 import { logTouch, type TouchDetails } from '@/services/contacts/touches'
-import type { TouchChannel } from '@/types/contacts'
 import { getFirstName } from '@/utils/text'
 
 import { TouchFormSheet } from './TouchFormSheet'
@@ -14,13 +13,11 @@ type LogTouchSheetProps = {
   isVisible: boolean
   onClose: () => void
   title?: string
-  initialChannel?: TouchChannel
-  onLogged?: () => void
 }
 
 /** Logs a touch, with haptic feedback and a snackbar that offers Undo. */
 export function LogTouchSheet(props: LogTouchSheetProps) {
-  const { contactId, isVisible, onClose, title = 'Log touch', initialChannel = 'email' } = props
+  const { contactId, isVisible, onClose, title = 'Log touch' } = props
   const account = useAccount()
   const { playSuccessHaptic } = useServices()
   const { showUndo } = useSnackbar()
@@ -31,7 +28,6 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
     const { undo } = await logTouch(account, { contactId, ...details })
     playSuccessHaptic()
     showUndo(name ? `Touch with ${getFirstName(name)} logged` : 'Touch logged', undo)
-    props.onLogged?.()
   }
 
   return (
@@ -40,7 +36,7 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
       isVisible={isVisible}
       title={title}
       subtitle={name}
-      initialDetails={{ channel: initialChannel }}
+      initialDetails={{ channel: 'email' }}
       submitLabel="Save touch"
       onSubmit={saveTouch}
       onClose={onClose}

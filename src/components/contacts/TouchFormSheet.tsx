@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react'
 
 import { Button } from '@/components/shared/Button'
 import { DateField } from '@/components/shared/DateField'
+import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
 import { Sheet, type SheetProps } from '@/components/shared/Sheet'
 import { TextField } from '@/components/shared/TextField'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
@@ -10,7 +11,6 @@ import { useToday } from '@/hooks/useToday'
 import type { TouchDetails } from '@/services/contacts/touches'
 
 import { ChannelPicker } from './ChannelPicker'
-import { SaveErrorNotice } from './SaveErrorNotice'
 
 type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
   initialDetails: TouchDetails

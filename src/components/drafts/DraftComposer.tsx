@@ -17,7 +17,7 @@ import { getFirstName } from '@/utils/text'
 
 import { DraftEditorCard, DraftEditorSkeleton } from './DraftEditorCard'
 import { BasedOnSection, DraftLinks } from './DraftExtras'
-import { GenerationErrorNotice, HandOffErrorNotice, MissingAddressNotice } from './DraftNotices'
+import { GenerationErrorNotice, SendErrorNotice, MissingAddressNotice } from './DraftNotices'
 import { SentConfirmationSheet } from './SentConfirmationSheet'
 
 const CHANNEL_OPTIONS = [
@@ -41,19 +41,20 @@ export function DraftComposer(props: DraftEditorOptions) {
   const sending = useDraftSending(contact, draft)
   const hasText = draft.body.trim() !== ''
 
-  async function regenerate() {
-    if (!draft.isEdited || !hasText || (await confirm(REPLACE_CONFIRMATION))) editor.regenerate()
+  async function confirmRegeneration() {
+    if (!draft.isEdited || !hasText || (await confirm(REPLACE_CONFIRMATION)))
+      editor.regenerateDraft()
   }
 
-  function send() {
-    void sending.handOff(draft.channel)
+  function sendDraft() {
+    void sending.startSending(draft.channel)
     editor.flushSave()
   }
 
   const footer = (
     <>
       {sending.failedChannel === draft.channel && (
-        <HandOffErrorNotice channel={draft.channel} onCopy={() => sending.handOff('copy')} />
+        <SendErrorNotice channel={draft.channel} onCopy={() => sending.startSending('copy')} />
       )}
       <View style={styles.actions}>
         <Button
@@ -62,13 +63,13 @@ export function DraftComposer(props: DraftEditorOptions) {
           size="large"
           icon={RefreshCw}
           isLoading={isGenerating}
-          onPress={regenerate}
+          onPress={confirmRegeneration}
         />
         <Button
           label={draft.channel === 'copy' ? 'Copy to send' : 'Send'}
           hasArrow
           isDisabled={isGenerating || !hasText}
-          onPress={send}
+          onPress={sendDraft}
           style={styles.sendButton}
         />
       </View>
@@ -86,7 +87,7 @@ export function DraftComposer(props: DraftEditorOptions) {
         value={draft.channel}
         onChange={editor.selectChannel}
       />
-      {editor.hasFailed && <GenerationErrorNotice onRetry={regenerate} />}
+      {editor.hasFailed && <GenerationErrorNotice onRetry={confirmRegeneration} />}
       <MissingAddressNotice contact={contact} channel={draft.channel} />
       {isGenerating ? (
         <DraftEditorSkeleton />

@@ -20,20 +20,20 @@ export function GenerationErrorNotice({ onRetry }: { onRetry: () => void }) {
   )
 }
 
-const HAND_OFF_ERRORS: Record<DraftChannel, string> = {
+const SEND_ERRORS: Record<DraftChannel, string> = {
   email: "Couldn't open a mail app",
   sms: "Couldn't open a messaging app",
   copy: "Couldn't copy. Select the text and copy it yourself.",
 }
 
-type HandOffErrorNoticeProps = { channel: DraftChannel; onCopy: () => void }
+type SendErrorNoticeProps = { channel: DraftChannel; onCopy: () => void }
 
-export function HandOffErrorNotice({ channel, onCopy }: HandOffErrorNoticeProps) {
+export function SendErrorNotice({ channel, onCopy }: SendErrorNoticeProps) {
   return (
     <Notice
       icon={CircleAlert}
       color="error"
-      text={HAND_OFF_ERRORS[channel]}
+      text={SEND_ERRORS[channel]}
       action={channel !== 'copy' && <Button label="Copy instead" variant="text" onPress={onCopy} />}
     />
   )

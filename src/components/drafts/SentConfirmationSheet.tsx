@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 
-import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
 import { Button } from '@/components/shared/Button'
 import { Notice } from '@/components/shared/Notice'
+import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
 import { Sheet } from '@/components/shared/Sheet'
 import type { DraftSending } from '@/hooks/useDraftSending'
 import { useServices } from '@/hooks/useServices'

@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { RowGroup } from '@/components/shared/RowGroup'
 import { spacing } from '@/constants/theme'
-import { useUser } from '@/hooks/useUser'
+import { usePhoneRegion } from '@/hooks/usePhoneRegion'
 import type { ComparedContact } from '@/services/duplicates/duplicatePairs'
 import { formatBirthday } from '@/utils/birthdays'
 import { TIER_LABELS } from '@/utils/cadence'
+import { formatProfileUrl } from '@/utils/contactLabels'
 import { formatPhoneNumber } from '@/utils/phoneNumbers'
 import { formatCount } from '@/utils/text'
 
@@ -24,7 +25,7 @@ const FIELDS: ComparedField[] = [
   { label: 'Phone', format: ({ phone }, region) => phone && formatPhoneNumber(phone, region) },
   {
     label: 'Profile',
-    format: ({ profileUrl }) => profileUrl && profileUrl.replace(/^https?:\/\/(www\.)?/, ''),
+    format: ({ profileUrl }) => profileUrl && formatProfileUrl(profileUrl),
     isSingleValued: true,
   },
   {
@@ -43,7 +44,7 @@ type ComparisonTableProps = { contacts: ComparedContact[]; targetId: string }
 
 /** Lists the fields that either contact has, and strikes out the values that a merge drops. */
 export function ComparisonTable({ contacts, targetId }: ComparisonTableProps) {
-  const phoneRegion = useUser()?.phoneRegion ?? ''
+  const phoneRegion = usePhoneRegion()
   const targetIndex = contacts.findIndex(({ id }) => id === targetId)
   const rows = FIELDS.map((field) => ({
     ...field,

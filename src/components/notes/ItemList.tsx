@@ -27,7 +27,7 @@ type ItemListProps = {
 
 export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps) {
   const account = useAccount()
-  const runUndoableWrite = useUndoableWrite()
+  const writeWithUndo = useUndoableWrite()
   const [editedItem, setEditedItem] = useState<Extraction | null>(null)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const sheetKey = useOpenCount(isSheetVisible)
@@ -51,7 +51,7 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
               isChecked={!uncheckedIds.includes(item.id)}
               onToggle={() => onToggle(item.id)}
               onEdit={() => openSheet(item)}
-              onDelete={() => runUndoableWrite(deleteItem(account, item.id), 'Item deleted')}
+              onDelete={() => writeWithUndo(deleteItem(account, item.id), 'Item deleted')}
             />
           ))}
         </RowGroup>

@@ -5,11 +5,11 @@ import Keyboard from 'lucide-react-native/icons/keyboard'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
-import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
 import { Button } from '@/components/shared/Button'
 import { ButtonRow } from '@/components/shared/ButtonRow'
 import { Card } from '@/components/shared/Card'
 import { Notice } from '@/components/shared/Notice'
+import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
 import { Screen } from '@/components/shared/Screen'
 import { ScreenTitle } from '@/components/shared/ScreenTitle'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
@@ -54,7 +54,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
     },
   })
   // Saved at once, because the system may end a backgrounded app before the user returns.
-  const { state, start, stop } = useRecorder((recording) => {
+  const { state, startRecording, stopRecording } = useRecorder((recording) => {
     save.mutate(recording)
     showSnackbar('Recording was interrupted. We kept what you said.')
   })
@@ -78,7 +78,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
           size="large"
           icon={RotateCcw}
           isDisabled={save.isPending}
-          onPress={start}
+          onPress={startRecording}
         />
         <Button
           label="Save note"
@@ -114,7 +114,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
           <RecordButton
             isRecording
             caption={getRecordingCaption(state.durationMs)}
-            onPress={stop}
+            onPress={stopRecording}
           />
         }
       >
@@ -128,7 +128,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
   if (state.problem === 'denied') {
     return (
       <Screen header={<NoteHeader contactId={contactId} />}>
-        <MicrophoneDenied onRetry={start} onType={openTypeNote} />
+        <MicrophoneDenied onRetry={startRecording} onType={openTypeNote} />
       </Screen>
     )
   }
@@ -149,7 +149,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
         <RecordButton
           isRecording={false}
           caption="Tap and talk for about 30 seconds"
-          onPress={start}
+          onPress={startRecording}
         />
       }
     >

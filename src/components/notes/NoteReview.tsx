@@ -83,7 +83,7 @@ export function NoteReview({ note }: { note: VoiceNote }) {
         }
         hasArrow
         isLoading={review.isConfirming}
-        onPress={review.confirm}
+        onPress={review.saveReview}
       />
     )
   }

@@ -31,7 +31,7 @@ export function VoiceNoteTimelineRow({ voiceNote }: { voiceNote: VoiceNote }) {
   const progress = useNoteProgress(voiceNote)
   const playback = usePlayback(() => loadAudioUri(account, id))
   const date = formatRelativeDate(toCalendarDate(voiceNote.recordedAt, useTimezone()), useToday())
-  const isSettled = progress.stage === 'done' && voiceNote.isReviewed
+  const isComplete = progress.stage === 'done' && voiceNote.isReviewed
 
   return (
     <ListRow
@@ -46,7 +46,7 @@ export function VoiceNoteTimelineRow({ voiceNote }: { voiceNote: VoiceNote }) {
       actions={durationSec !== null && <PlayButton playback={playback} />}
       onPress={() => navigation.navigate('NoteReview', { voiceNoteId: id })}
     >
-      {!isSettled && (
+      {!isComplete && (
         <AppText variant="control" color={STAGE_COLORS[progress.stage] ?? 'textSecondary'}>
           {getProgressLabel(progress)}
         </AppText>

@@ -1,12 +1,13 @@
 import { useState } from 'react'
 
-import { SaveErrorNotice } from '@/components/contacts/SaveErrorNotice'
 import { Button } from '@/components/shared/Button'
+import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
 import { Sheet, type SheetProps } from '@/components/shared/Sheet'
 import { TextField, type TextFieldProps } from '@/components/shared/TextField'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { useOpenCount } from '@/hooks/useOpenCount'
 import { useUpdateUser } from '@/hooks/useUpdateUser'
+import { formatNumber } from '@/utils/text'
 
 type TextSettingSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
   fieldName: 'displayName' | 'voiceSample'
@@ -46,7 +47,7 @@ function TextSettingForm(props: TextSettingSheetProps) {
         value={text}
         error={
           excessLength > 0
-            ? `Use at most ${maxLength.toLocaleString('en-US')} characters (${excessLength} over)`
+            ? `Use at most ${formatNumber(maxLength)} characters (${excessLength} over)`
             : undefined
         }
         onChangeText={setText}

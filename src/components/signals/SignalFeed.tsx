@@ -38,7 +38,7 @@ export function SignalFeed({
   onSelect,
   onEndReached,
 }: SignalFeedProps) {
-  const { openDraft, dismiss, markAllRead } = useSignalActions()
+  const { openDraft, dismissSignal, markAllRead } = useSignalActions()
   const padding = useScreenPadding()
 
   function renderItem({ item }: { item: FeedItem }) {
@@ -57,7 +57,7 @@ export function SignalFeed({
           isSelected={item.id === selectedId}
           onPress={() => (onSelect ?? openDraft)(item)}
           onDraft={() => openDraft(item)}
-          onDismiss={() => dismiss(item)}
+          onDismiss={() => dismissSignal(item)}
         />
       </View>
     )

@@ -12,7 +12,7 @@ import type { Draft, DraftChannel, EditableDraft } from '@/types/drafts'
 import type { DraftCreation } from '@/types/generated'
 import type { Signal } from '@/types/signals'
 
-export function getDefaultChannel(contact: Pick<Contact, 'email' | 'phone'>): DraftChannel {
+function getDefaultChannel(contact: Pick<Contact, 'email' | 'phone'>): DraftChannel {
   if (contact.email) return 'email'
   return contact.phone ? 'sms' : 'copy'
 }

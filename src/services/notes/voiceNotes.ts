@@ -14,7 +14,7 @@ import {
 import { readRecord } from '@/services/sync/recordRows'
 import type { Recording } from '@/types/notes'
 
-export const MAX_NOTE_LENGTH = 4000
+const MAX_NOTE_LENGTH = 4000
 
 export const noteFormSchema = z.object({
   text: z

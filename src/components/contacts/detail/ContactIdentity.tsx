@@ -8,14 +8,14 @@ import { radii, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import type { Contact, Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
-import { joinPresent } from '@/utils/text'
+import { formatPosition } from '@/utils/contactLabels'
 
 const LONG_NAME_LENGTH = 24
 
 export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag[] }) {
   const { isCompact } = useBreakpoint()
   const isLongName = contact.name.length > LONG_NAME_LENGTH
-  const position = joinPresent([contact.title, contact.company], ', ')
+  const position = formatPosition(contact)
   return (
     <View style={styles.row}>
       <Card isPadded={false} style={styles.avatarRing}>

@@ -20,6 +20,7 @@ import { useToday } from '@/hooks/useToday'
 import type { Contact } from '@/types/contacts'
 import { formatBirthday } from '@/utils/birthdays'
 import { formatCadence } from '@/utils/cadence'
+import { formatProfileUrl } from '@/utils/contactLabels'
 import { formatShortDate } from '@/utils/dates'
 import { formatPhoneNumber } from '@/utils/phoneNumbers'
 
@@ -81,7 +82,7 @@ export function DetailsSection({ contact }: { contact: Contact }) {
           <DetailRow
             icon={Link}
             label="Profile"
-            value={profileUrl.replace(/^https?:\/\/(www\.)?/, '')}
+            value={formatProfileUrl(profileUrl)}
             onPress={() => openProfile(profileUrl)}
           />
         ) : null}

@@ -1,9 +1,9 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { CheckMark } from '@/components/contacts/CheckMark'
 import { AppText } from '@/components/shared/AppText'
 import { Avatar } from '@/components/shared/Avatar'
+import { CheckMark } from '@/components/shared/CheckMark'
 import { Pill } from '@/components/shared/Pill'
 import { Touchable } from '@/components/shared/Touchable'
 import { spacing, tierColors } from '@/constants/theme'
@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme'
 import type { ContactSummary } from '@/services/contacts/listContacts'
 import { TIER_LABELS } from '@/utils/cadence'
 import { resolveTone } from '@/utils/colors'
+import { formatPosition } from '@/utils/contactLabels'
 import { formatDueLabel, formatShortDueLabel, isContactDue } from '@/utils/dueLabels'
 import { joinPresent } from '@/utils/text'
 
@@ -30,7 +31,7 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const { contact, today, isSelecting, isSelected } = props
   const theme = useTheme()
   const { isCompact } = useBreakpoint()
-  const subtitle = joinPresent([contact.title, contact.company], ', ') || contact.email
+  const subtitle = formatPosition(contact) || contact.email
   const noteMatchText = contact.isNoteMatch ? 'Found in a note' : null
   const tierText = `${TIER_LABELS[contact.tier]} tier`
   const dueLabel = formatShortDueLabel(contact, today)
