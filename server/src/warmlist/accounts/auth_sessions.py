@@ -4,6 +4,7 @@ from uuid import UUID
 
 import jwt
 from pydantic import SecretStr
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
 from warmlist.accounts.models import AuthSession, User
@@ -13,6 +14,13 @@ from warmlist.sync.writes import notify_devices
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105
+
+# Built once, because every request runs it.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(AuthSession)
+    .where(AuthSession.id == bindparam("auth_session_id"), col(User.deleted_at).is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -39,11 +47,7 @@ def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> P
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("token is invalid or expired") from error
     auth_session_id = UUID(claims["sid"])
-    user = session.exec(
-        select(User)
-        .join(AuthSession)
-        .where(AuthSession.id == auth_session_id, col(User.deleted_at).is_(None))
-    ).first()
+    user = session.exec(SELECT_SESSION_USER, params={"auth_session_id": auth_session_id}).first()
     if user is None:
         raise UnauthorizedError("token is revoked")
     return Principal(user, auth_session_id)

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, exists, select, update
 
 from warmlist.accounts.models import User
@@ -12,6 +13,19 @@ from warmlist.shortlists.models import Shortlist, ShortlistItem
 from warmlist.shortlists.ranking import MIN_SHORTLIST_SIZE, choose_contacts
 from warmlist.shortlists.schedule import is_before_shortlist_hour, schedule_next_shortlist
 from warmlist.sync.writes import WriteContext, begin_write
+
+SELECT_ITEMS = (
+    select(ShortlistItem)
+    .join(Shortlist)
+    .join(Contact)
+    .where(
+        Shortlist.user_id == bindparam("user_id"),
+        Shortlist.date == bindparam("date"),
+        col(ShortlistItem.deleted_at).is_(None),
+        ~col(Contact.is_over_plan_limit),
+    )
+    .order_by(col(ShortlistItem.rank))
+)
 
 
 @dataclass
@@ -49,18 +63,7 @@ def build_scheduled_shortlist(write: WriteContext) -> None:
 
 
 def load_daily_list(session: Session, user: User, list_date: date) -> DailyList:
-    items = session.exec(
-        select(ShortlistItem)
-        .join(Shortlist)
-        .join(Contact)
-        .where(
-            Shortlist.user_id == user.id,
-            Shortlist.date == list_date,
-            col(ShortlistItem.deleted_at).is_(None),
-            ~col(Contact.is_over_plan_limit),
-        )
-        .order_by(col(ShortlistItem.rank))
-    )
+    items = session.exec(SELECT_ITEMS, params={"user_id": user.id, "date": list_date})
     return DailyList(list_date, list(items))
 
 

@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Iterable
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -12,6 +13,7 @@ from sqlalchemy import (
     Select,
     Text,
     and_,
+    bindparam,
     cast,
     exists,
     false,
@@ -62,13 +64,21 @@ def load_records(
     session: Session, user: User, collection: Collection[Any], record_ids: Iterable[UUID]
 ) -> dict[UUID, dict[str, Any]]:
     """Return those of `record_ids` that `user` owns and may see, as JSON records by id."""
-    record_columns = select_record_columns(collection).where(
-        collection.table.c.id.in_(record_ids),
-        collection.owner_column == user.id,
-        build_visibility_filter(collection, user.plan),
-    )
-    records = map(json.loads, session.scalars(select_record_json(record_columns)))
+    statement = _build_record_query(collection, user.plan)
+    parameters = {"record_ids": list(record_ids), "user_id": user.id}
+    records = map(json.loads, session.scalars(statement, parameters))
     return {UUID(record["id"]): record for record in records}
+
+
+@cache
+def _build_record_query(collection: Collection[Any], plan: Plan) -> Select[str]:
+    return select_record_json(
+        select_record_columns(collection).where(
+            collection.table.c.id.in_(bindparam("record_ids", expanding=True)),
+            collection.owner_column == bindparam("user_id"),
+            build_visibility_filter(collection, plan),
+        )
+    )
 
 
 def _format_column(column: Column[Any]) -> ColumnElement[Any]:

@@ -2,6 +2,7 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam
 from sqlmodel import Session, col, func, update
 
 from warmlist.accounts.models import User
@@ -9,6 +10,14 @@ from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.errors import UnauthorizedError
 from warmlist.core.models import VersionedRow
 from warmlist.core.notifications import notify_topic
+
+INCREMENT_VERSION = (
+    update(User)
+    .where(col(User.id) == bindparam("user_id"), col(User.deleted_at).is_(None))
+    .values(sync_version=User.sync_version + 1)
+    .returning(User)
+    .execution_options(populate_existing=True, synchronize_session=False)
+)
 
 
 class AccountDeletedError(UnauthorizedError):
@@ -40,13 +49,7 @@ def begin_write(session: Session, user_id: UUID) -> WriteContext:
     The lock makes versions commit in order, so a pull can never skip a slower transaction.
     Read the rows to change after this call, and make no network call before the commit.
     """
-    user = session.scalars(
-        update(User)
-        .where(col(User.id) == user_id, col(User.deleted_at).is_(None))
-        .values(sync_version=User.sync_version + 1)
-        .returning(User),
-        execution_options={"populate_existing": True, "synchronize_session": False},
-    ).first()
+    user = session.scalars(INCREMENT_VERSION, {"user_id": user_id}).first()
     if user is None:
         raise AccountDeletedError(f"user {user_id} is deleted")
     notify_devices(session, user_id)
