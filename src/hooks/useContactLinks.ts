@@ -16,7 +16,8 @@ export function useContactLinks(): ContactLinks {
     void opening.catch(() => showSnackbar(message))
 
   return {
-    callPhone: (phone) => reportFailure(openUrl(`tel:${phone}`), "This device can't make calls."),
+    // iOS also rejects when the user cancels its call prompt.
+    callPhone: (phone) => reportFailure(openUrl(`tel:${phone}`), "The call didn't start."),
     writeEmail: (email) =>
       reportFailure(openUrl(buildMailUrl(email)), 'No mail app is set up on this device.'),
     openProfile: (url) => reportFailure(openWebPage(url), "Couldn't open the profile."),

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
 
 import { type ConfirmOptions, useConfirm } from '@/hooks/useConfirm'
+import { useUnloadGuard } from '@/hooks/useUnloadGuard'
 
 export const DISCARD_CONFIRMATION: ConfirmOptions = {
   title: 'Discard changes?',
@@ -23,6 +24,7 @@ export function useDiscardGuard(
   const confirm = useConfirm()
   const isLeavingAllowed = useRef(false)
 
+  useUnloadGuard(() => hasChanges && !isLeavingAllowed.current)
   usePreventRemove(hasChanges, async ({ data }) => {
     if (isLeavingAllowed.current || (await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) {
       navigation.dispatch(data.action)

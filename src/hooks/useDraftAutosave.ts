@@ -6,6 +6,7 @@ import type { EditableDraft } from '@/types/drafts'
 
 import { useAccount } from './useAccount'
 import { useSnackbar } from './useSnackbar'
+import { useUnloadGuard } from './useUnloadGuard'
 
 const SAVE_DELAY_MS = 400
 
@@ -16,13 +17,20 @@ export function useDraftAutosave(): DraftAutosave {
   const account = useAccount()
   const { showError } = useSnackbar()
   const pendingSave = useRef<{ draft: EditableDraft; timer: ReturnType<typeof setTimeout> }>(null)
+  const runningSaveCount = useRef(0)
+  useUnloadGuard(() => pendingSave.current !== null || runningSaveCount.current > 0)
 
   const flushSave = useCallback(() => {
     if (!pendingSave.current) return
     const { draft, timer } = pendingSave.current
     pendingSave.current = null
     clearTimeout(timer)
-    saveDraft(account, draft).catch(showError)
+    runningSaveCount.current += 1
+    saveDraft(account, draft)
+      .catch(showError)
+      .finally(() => {
+        runningSaveCount.current -= 1
+      })
   }, [account, showError])
 
   useEffect(() => {

@@ -29,7 +29,7 @@ export function useShortlistActions(): ShortlistActions {
   const navigation = useNavigation()
   const today = useToday()
   const { showError } = useSnackbar()
-  const offerUndo = useUndoableWrite()
+  const writeWithUndo = useUndoableWrite()
   const [sheet, setSheet] = useState<ShortlistActions['sheet']>(null)
 
   return {
@@ -44,9 +44,9 @@ export function useShortlistActions(): ShortlistActions {
     openLogSheet: (entry) => setSheet({ entry, visibleKind: 'log' }),
     openSnoozeSheet: (entry) => setSheet({ entry, visibleKind: 'snooze' }),
     skipEntry: ({ item, contact }) =>
-      offerUndo(skipItem(account, item), `Skipped ${getFirstName(contact.name)} for today`),
+      writeWithUndo(skipItem(account, item), `Skipped ${getFirstName(contact.name)} for today`),
     snoozeEntry: ({ item, contact }, snoozedUntil) =>
-      offerUndo(
+      writeWithUndo(
         setItemSnooze(account, item, snoozedUntil),
         `Snoozed ${getFirstName(contact.name)} until ${formatWeekdayDate(snoozedUntil, today)}`,
       ),

@@ -110,7 +110,7 @@ describe('actions', () => {
   it('says when the device cannot call', async () => {
     await renderDetail({}, { services: { openUrl: () => Promise.reject(new Error('no handler')) } })
     await pressButton('Call')
-    expect(await screen.findByText("This device can't make calls.")).toBeOnTheScreen()
+    expect(await screen.findByText("The call didn't start.")).toBeOnTheScreen()
   })
 
   it('deletes the contact after confirmation', async () => {

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
+import { useNavigation, useScrollToTop } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -35,6 +35,7 @@ export function TodayScreen() {
   const refresh = useShortlistRefresh()
   const actions = useShortlistActions()
   const { scrollRef, contentRef, scrollToView } = useScrollToView()
+  useScrollToTop(scrollRef)
   const [selectedItem, setSelectedItem] = useState<ShortlistItem | null>(null)
 
   const { date = today, entries = [] } = shortlist.data ?? {}

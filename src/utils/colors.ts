@@ -21,7 +21,7 @@ function readChannel(color: string, index: number): number {
 }
 
 /** Returns `base` moved towards `overlay` by `ratio`, from 0 to 1. */
-export function mixColors(base: string, overlay: string, ratio: number): string {
+function mixColors(base: string, overlay: string, ratio: number): string {
   const channels = [0, 1, 2].map((index) => {
     const value = readChannel(base, index) * (1 - ratio) + readChannel(overlay, index) * ratio
     return Math.round(value).toString(16).padStart(2, '0')

@@ -51,3 +51,7 @@ it.each([
 ])('formats hour %i as "%s"', (hour, expectedText) => {
   expect(formatHour(hour)).toBe(expectedText)
 })
+
+it("uses the device's time zone in place of one that the device lacks", () => {
+  expect(toCalendarDate(new Date(2027, 0, 12, 23, 30), 'Mars/Olympus_Mons')).toBe('2027-01-12')
+})

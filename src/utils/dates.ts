@@ -4,12 +4,23 @@ import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns'
 
 const formatsByTimezone = new Map<string, Intl.DateTimeFormat>()
 
+/** False for a time zone that is newer than this device's time zone data. */
+export function isTimezoneSupported(timezone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: timezone })
+    return true
+  } catch {
+    return false
+  }
+}
+
 /** Returns the month, day, year, hour and minute of `instant` in `timezone`. */
 function getWallClockParts(instant: string | number | Date, timezone: string): string[] {
   const wallClockFormat =
     formatsByTimezone.get(timezone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone: timezone,
+      // Another device can choose a zone that this one lacks, which would fail every screen.
+      timeZone: isTimezoneSupported(timezone) ? timezone : undefined,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

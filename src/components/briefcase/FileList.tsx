@@ -13,6 +13,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useBriefcaseTransfers } from '@/hooks/useBriefcaseTransfers'
 import { useScreenPadding } from '@/hooks/useScreenPadding'
 import { useSnackbar } from '@/hooks/useSnackbar'
+import { useTabListRef } from '@/hooks/useTabListRef'
 import type { BriefcaseItem } from '@/services/briefcase/briefcaseFiles'
 import { foldSearchText } from '@/utils/foldSearchText'
 
@@ -20,6 +21,7 @@ type FileListProps = { items: BriefcaseItem[]; query: string }
 
 export function FileList({ items, query }: FileListProps) {
   const padding = useScreenPadding()
+  const listRef = useTabListRef<BriefcaseItem>()
   const { isDesktop } = useBreakpoint()
   const { showError, showSnackbar } = useSnackbar()
   const transfers = useBriefcaseTransfers()
@@ -41,6 +43,7 @@ export function FileList({ items, query }: FileListProps) {
   return (
     <>
       <FlashList
+        ref={listRef}
         data={matches}
         extraData={transfers.downloadProgress}
         keyExtractor={(item) => item.id}

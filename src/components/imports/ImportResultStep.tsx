@@ -78,7 +78,11 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
           {summary.totalCount > 0 ? (
             <ProgressBar label="Import" progress={getImportProgress(summary)} />
           ) : (
-            <ActivityIndicator aria-label="Importing" color={colors.accentText} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Importing"
+              color={colors.accentText}
+            />
           )}
         </EmptyState>
       </WizardStep>

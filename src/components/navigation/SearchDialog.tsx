@@ -10,8 +10,8 @@ import { SearchField } from '@/components/shared/SearchField'
 import { Sheet } from '@/components/shared/Sheet'
 import { useContactSearch } from '@/hooks/useContactSearch'
 import { useToday } from '@/hooks/useToday'
+import { formatPosition } from '@/utils/contactLabels'
 import { formatShortDueLabel } from '@/utils/dueLabels'
-import { joinPresent } from '@/utils/text'
 
 const MAX_RESULT_COUNT = 6
 const SELECTION_OFFSETS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
@@ -57,7 +57,7 @@ function SearchResults({ onSelect }: { onSelect: (contactId: string) => void }) 
             <ListRow
               key={contact.id}
               title={contact.name}
-              subtitle={joinPresent([contact.title, contact.company], ', ')}
+              subtitle={formatPosition(contact)}
               numberOfLines={1}
               leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
               trailing={formatShortDueLabel(contact, today)}

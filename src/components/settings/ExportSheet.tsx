@@ -40,7 +40,9 @@ function ExportFormatList({ onClose }: Pick<SheetProps, 'onClose'>) {
       if (outcome !== 'cancelled') onClose()
     },
   })
-  const spinner = <ActivityIndicator aria-label="Preparing export" color={colors.accentText} />
+  const spinner = (
+    <ActivityIndicator accessible accessibilityLabel="Preparing export" color={colors.accentText} />
+  )
 
   return (
     <>

@@ -10,11 +10,11 @@ import { useUpdateUser } from '@/hooks/useUpdateUser'
 import {
   formatPhoneRegion,
   formatTimezone,
-  isTimezoneSupported,
   PHONE_REGION_CHOICES,
   TIMEZONE_CHOICES,
 } from '@/services/settings/regionChoices'
 import type { RecordOf } from '@/types/records'
+import { isTimezoneSupported } from '@/utils/dates'
 
 import { ChoiceSheet } from './ChoiceSheet'
 import { SettingControl } from './SettingControl'

@@ -1,5 +1,5 @@
 import { type ReactNode, useCallback, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { Dialog } from 'react-native-paper'
 
 import { AppText } from '@/components/shared/AppText'
@@ -30,12 +30,12 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       {request && (
         <Overlay label={request.title} onRequestClose={() => resolveRequest(false)}>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
-            <View style={styles.content}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               <AppText variant="heading" role="heading" aria-level={2}>
                 {request.title}
               </AppText>
               {request.message ? <AppText color="textSecondary">{request.message}</AppText> : null}
-            </View>
+            </ScrollView>
             <ButtonRow>
               <Button
                 label={request.cancelLabel ?? 'Cancel'}
@@ -60,9 +60,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '88%',
     maxWidth: 400,
+    // At large font sizes the text scrolls, and the buttons stay on screen.
+    maxHeight: '90%',
     paddingHorizontal: 20,
     paddingBottom: 20,
     borderRadius: radii.sheet,
   },
-  content: { gap: spacing.sm, marginTop: 20, marginBottom: 20 },
+  content: { gap: spacing.sm, paddingVertical: 20 },
 })

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/shared/AppText'
 import { spacing } from '@/constants/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 
 export type FieldProps = { label: string; hint?: string; error?: string }
 
 /** The label above an input and the hint or error below it. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  useAnnouncement(error)
   return (
     <View style={styles.field}>
       <AppText variant="control" color="textSecondary" style={styles.text}>

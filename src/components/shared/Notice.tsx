@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/shared/AppText'
 import { Icon } from '@/components/shared/Icon'
 import { type ColorName, radii, spacing } from '@/constants/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTheme } from '@/hooks/useTheme'
 import { resolveTone } from '@/utils/colors'
 
@@ -21,6 +22,7 @@ type NoticeProps = {
 /** A tinted line of information with an icon: a signal, a quoted note, a warning or an error. */
 export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps) {
   const theme = useTheme()
+  useAnnouncement(color === 'error' ? text : undefined)
   const tone = color && resolveTone(theme, color)
   const backgroundColor = tone?.background ?? theme.colors.surfaceMuted
   // The tint alone is too close to the page's colour to show on it.

@@ -30,7 +30,8 @@ export function OptionPicker<Value extends string | number>({
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <Picker
-        aria-label={label}
+        // The native pickers do not forward aria-label.
+        accessibilityLabel={label}
         testID={`picker-${label}`}
         mode="dropdown"
         selectedValue={value}

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react'
-import { Modal, Platform, StyleSheet } from 'react-native'
+import { type ReactNode, useLayoutEffect } from 'react'
+import { Keyboard, Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FullWindowOverlay } from 'react-native-screens'
+
+import { useNativeModalStore } from '@/stores/nativeModalStore'
 
 type OverlayProps = {
   label: string
@@ -10,17 +12,32 @@ type OverlayProps = {
   children: ReactNode
 }
 
-/** Draws its children over the whole window, and keeps focus inside them. */
-export function Overlay({ label, onRequestClose, children }: OverlayProps) {
-  const content = (
-    <GestureHandlerRootView style={styles.content} onAccessibilityEscape={onRequestClose}>
-      {children}
-    </GestureHandlerRootView>
-  )
+/**
+ * On iOS a Modal is a presented view controller, and UIKit refuses to present a second one while
+ * the first is being dismissed. A FullWindowOverlay has no such limit.
+ */
+function WindowOverlay({ onRequestClose, children }: OverlayProps) {
+  // react-native-screens keeps the overlay in front of every presented view controller, so it
+  // would cover the share sheet and take its touches.
+  const isHidden = useNativeModalStore((state) => state.openCount > 0)
 
-  // On iOS a Modal is a presented view controller, and UIKit refuses to present a second one
-  // (a dialog, the share sheet, the document picker) while the first is being dismissed.
-  if (Platform.OS === 'ios') return <FullWindowOverlay>{content}</FullWindowOverlay>
+  // Unlike a Modal, the overlay leaves the focus in the field behind it.
+  useLayoutEffect(() => Keyboard.dismiss(), [])
+
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!isHidden}>
+      <GestureHandlerRootView
+        aria-hidden={isHidden}
+        style={[styles.content, isHidden && styles.hidden]}
+        onAccessibilityEscape={onRequestClose}
+      >
+        {children}
+      </GestureHandlerRootView>
+    </FullWindowOverlay>
+  )
+}
+
+function ModalOverlay({ label, onRequestClose, children }: OverlayProps) {
   return (
     <Modal
       transparent
@@ -29,11 +46,15 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onRequestClose}
     >
-      {content}
+      <GestureHandlerRootView style={styles.content}>{children}</GestureHandlerRootView>
     </Modal>
   )
 }
 
+/** Draws its children over the whole window, and keeps focus inside them. */
+export const Overlay = Platform.OS === 'ios' ? WindowOverlay : ModalOverlay
+
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 })

@@ -9,6 +9,7 @@ import { SheetFrame } from '@/components/shared/SheetFrame'
 import { spacing } from '@/constants/theme'
 import { useConfirm } from '@/hooks/useConfirm'
 import { DISCARD_CONFIRMATION } from '@/hooks/useDiscardGuard'
+import { useUnloadGuard } from '@/hooks/useUnloadGuard'
 
 export type SheetProps = {
   isVisible: boolean
@@ -28,6 +29,7 @@ export type SheetProps = {
 export function Sheet(props: SheetProps) {
   const { isVisible, title, subtitle, onClose, children, footer, isScrollable = true } = props
   const confirm = useConfirm()
+  useUnloadGuard(() => isVisible && props.hasChanges === true)
   // Stays true until the closing animation ends.
   const [isMounted, setIsMounted] = useState(isVisible)
   if (isVisible && !isMounted) setIsMounted(true)

@@ -17,7 +17,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
         <Switch
           accessible
           aria-checked={value}
-          aria-label={rowProps.title}
+          // The native Switch does not translate aria-label.
+          accessibilityLabel={rowProps.title}
           color={colors.success}
           disabled={isDisabled}
           value={value}

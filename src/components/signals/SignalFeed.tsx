@@ -7,6 +7,7 @@ import { SectionLabel } from '@/components/shared/SectionLabel'
 import { layout, spacing } from '@/constants/theme'
 import { useScreenPadding } from '@/hooks/useScreenPadding'
 import { useSignalActions } from '@/hooks/useSignalActions'
+import { useTabListRef } from '@/hooks/useTabListRef'
 import type { SignalWithContact } from '@/types/signals'
 
 import { SignalCard } from './SignalCard'
@@ -40,6 +41,7 @@ export function SignalFeed({
 }: SignalFeedProps) {
   const { openDraft, dismissSignal, markAllRead } = useSignalActions()
   const padding = useScreenPadding()
+  const listRef = useTabListRef<FeedItem>()
 
   function renderItem({ item }: { item: FeedItem }) {
     if (typeof item === 'string') {
@@ -65,6 +67,7 @@ export function SignalFeed({
 
   return (
     <FlashList
+      ref={listRef}
       data={buildFeedItems(signals)}
       renderItem={renderItem}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}

@@ -19,8 +19,8 @@ import type { ShortlistActions } from '@/hooks/useShortlistActions'
 import { useTheme } from '@/hooks/useTheme'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 import { formatTierWithCadence } from '@/utils/cadence'
+import { formatPosition } from '@/utils/contactLabels'
 import { formatDueLabel } from '@/utils/dueLabels'
-import { joinPresent } from '@/utils/text'
 
 type LeadCardProps = {
   entry: ShortlistEntry
@@ -41,7 +41,7 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
   const { colors } = useTheme()
   const { isCompact } = useBreakpoint()
   const tierColor = tierColors[contact.tier]
-  const role = joinPresent([contact.title, contact.company], ', ')
+  const position = formatPosition(contact)
 
   return (
     <Card testID="shortlist-card">
@@ -62,9 +62,9 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
           <AppText variant="heading" numberOfLines={3}>
             {contact.name}
           </AppText>
-          {role ? (
+          {position ? (
             <AppText variant="secondary" numberOfLines={2}>
-              {role}
+              {position}
             </AppText>
           ) : null}
         </View>

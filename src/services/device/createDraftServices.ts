@@ -2,6 +2,8 @@ import { setStringAsync } from 'expo-clipboard'
 import { openBrowserAsync } from 'expo-web-browser'
 import { Linking } from 'react-native'
 
+import { presentNativeModal } from '@/stores/nativeModalStore'
+
 export type DraftServices = {
   /** Hands a `mailto:`, `sms:` or `tel:` URL to its app. Rejects if the device has none. */
   openUrl: (url: string) => Promise<void>
@@ -17,7 +19,7 @@ export function createDraftServices(): DraftServices {
     },
     async openWebPage(url) {
       if (!/^https?:\/\//i.test(url)) throw new Error('url must use the http or https scheme')
-      await openBrowserAsync(url)
+      await presentNativeModal(() => openBrowserAsync(url))
     },
     async copyText(text) {
       if (!(await setStringAsync(text))) throw new Error('the clipboard refused the text')

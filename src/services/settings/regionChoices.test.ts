@@ -1,9 +1,6 @@
-import {
-  isTimezoneSupported,
-  PHONE_REGION_CHOICES,
-  searchChoices,
-  TIMEZONE_CHOICES,
-} from './regionChoices'
+import { isTimezoneSupported } from '@/utils/dates'
+
+import { PHONE_REGION_CHOICES, searchChoices, TIMEZONE_CHOICES } from './regionChoices'
 
 it.each([
   ['sao paulo', 'America/Sao_Paulo'],

@@ -13,23 +13,15 @@ export type Choice = {
 }
 
 function sortChoices(choices: Choice[]): Choice[] {
-  const getSortKey = (choice: Choice): string => foldSearchText(choice.label)
-  return choices.sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+  return choices
+    .map((choice) => ({ choice, sortKey: foldSearchText(choice.label) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ choice }) => choice)
 }
 
 /** "Los Angeles" for America/Los_Angeles. */
 export function formatTimezone(timezone: string): string {
   return timezone.slice(timezone.lastIndexOf('/') + 1).replaceAll('_', ' ')
-}
-
-/** False for a time zone that is newer than this device's time zone data. */
-export function isTimezoneSupported(timezone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone: timezone })
-    return true
-  } catch {
-    return false
-  }
 }
 
 export const TIMEZONE_CHOICES = sortChoices([

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme'
 import type { ContactListState } from '@/hooks/useContactList'
 import type { ContactSelection } from '@/hooks/useContactSelection'
 import { useScreenPadding } from '@/hooks/useScreenPadding'
+import { useTabListRef } from '@/hooks/useTabListRef'
 import { useToday } from '@/hooks/useToday'
 import { type ContactListItem, groupContacts } from '@/services/contacts/groupContacts'
 
@@ -28,6 +29,7 @@ export function ContactList({ list, selection, ...props }: ContactListProps) {
   const { selectedIds, toggleContact } = selection
   const today = useToday()
   const padding = useScreenPadding()
+  const listRef = useTabListRef<ContactListItem>()
   const items = useMemo(
     () => groupContacts(contacts ?? [], criteria, today),
     [contacts, criteria, today],
@@ -58,6 +60,7 @@ export function ContactList({ list, selection, ...props }: ContactListProps) {
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

@@ -1,6 +1,8 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
+import { useNativeModalStore } from '@/stores/nativeModalStore'
+
 import { createFileService } from './createFileService'
 
 jest.mock('expo-document-picker', () => ({}))
@@ -41,4 +43,15 @@ it('keeps only the copy of the latest share', async () => {
 
   const copies = new Directory(Paths.cache, 'shared').list()
   expect(copies.map((copy) => copy.name)).toEqual(['Second.txt'])
+})
+
+it('reports a native modal while the share sheet is open', async () => {
+  let openCount = 0
+  jest.mocked(shareAsync).mockImplementationOnce(async () => {
+    openCount = useNativeModalStore.getState().openCount
+  })
+
+  await shareText('Notes.txt', 'notes')
+
+  expect(openCount).toBe(1)
 })

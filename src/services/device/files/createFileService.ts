@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
+import { presentNativeModal } from '@/stores/nativeModalStore'
 import { toSafeFileName } from '@/utils/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
@@ -32,7 +33,9 @@ async function createNamedCopy({ name, content }: OutgoingFile): Promise<File> {
 
 async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
   const copy = await createNamedCopy(file)
-  await shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name })
+  await presentNativeModal(() =>
+    shareAsync(copy.uri, { mimeType: file.mimeType, dialogTitle: file.name }),
+  )
   return 'shared'
 }
 

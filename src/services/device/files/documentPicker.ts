@@ -1,13 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker'
 
+import { presentNativeModal } from '@/stores/nativeModalStore'
+
 import { DEFAULT_MIME_TYPE, type PickedFile, type PickOptions } from './fileService'
 
 async function openDocumentPicker(options: PickOptions, multiple: boolean): Promise<PickedFile[]> {
-  const result = await getDocumentAsync({
-    type: options.mimeTypes ?? '*/*',
-    multiple,
-    base64: false,
-  })
+  const result = await presentNativeModal(() =>
+    getDocumentAsync({
+      type: options.mimeTypes ?? '*/*',
+      multiple,
+      base64: false,
+    }),
+  )
   return (result.assets ?? []).map((asset) => ({
     name: asset.name,
     mimeType: asset.mimeType || DEFAULT_MIME_TYPE,
