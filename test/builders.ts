@@ -6,7 +6,7 @@ import type { CollectionName, RecordOf } from '@/types/records'
 /** A Tuesday. The test user's time zone is UTC. */
 export const TEST_DATE = '2027-01-12'
 export const TEST_TIME = `${TEST_DATE}T15:00:00.000Z`
-export const TEST_USER_ID = 'user-1'
+const TEST_USER_ID = 'user-1'
 
 const CREATION_TIME = '2026-12-01T09:00:00.000Z'
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { pressByRole } from './pressByRole'
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }))
+export function pressButton(name: string | RegExp): Promise<void> {
+  return pressByRole('button', name)
 }

@@ -8,6 +8,10 @@ configure({ asyncUtilTimeout: 10_000 })
 // Queries finish outside the test's own calls, so their updates need an `act` of their own.
 notifyManager.setNotifyFunction((notify) => act(notify))
 
+// So do the updates of animation frames, such as FlashList's layout.
+const scheduleFrame = globalThis.requestAnimationFrame
+globalThis.requestAnimationFrame = (callback) => scheduleFrame((time) => act(() => callback(time)))
+
 // React Query's cache timers run for minutes, and would keep the test process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

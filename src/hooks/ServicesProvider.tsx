@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import type { Account } from '@/services/session/openAccount'
 import type { Services } from '@/services/types'
 
-import { createQueryClient, subscribeQueries } from './queryClient'
+import { createQueryClient, refetchOnForeground, subscribeQueries } from './queryClient'
 import { AccountContext } from './useAccount'
 import { ServicesContext } from './useServices'
 
@@ -38,6 +38,8 @@ export function ServicesProvider({ services, children }: ServicesProviderProps):
   useEffect(() => {
     void services.session.start()
   }, [services.session])
+
+  useEffect(() => refetchOnForeground(), [])
 
   return (
     <ServicesContext value={services}>

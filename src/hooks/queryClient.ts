@@ -1,4 +1,5 @@
-import { QueryClient, type QueryFilters } from '@tanstack/react-query'
+import { focusManager, QueryClient, type QueryFilters } from '@tanstack/react-query'
+import { AppState } from 'react-native'
 
 import { ApiError } from '@/services/api/ApiError'
 import type { TableName } from '@/services/database/createDatabase'
@@ -53,4 +54,12 @@ export function subscribeQueries(
     else void reloadQueries(queryClient, changedTables)
     isDatabaseNew = false
   })
+}
+
+/** Refetches stale queries on a return to the foreground, as React Query does in a browser. */
+export function refetchOnForeground(): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') focusManager.onFocus()
+  })
+  return () => subscription.remove()
 }

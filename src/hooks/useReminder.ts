@@ -1,6 +1,4 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
-import { useEffect } from 'react'
-import { AppState } from 'react-native'
 
 import { useAccount } from '@/hooks/useAccount'
 import { usePreference } from '@/hooks/usePreference'
@@ -26,18 +24,10 @@ export function useReminder(): Reminder {
   const queryClient = useQueryClient()
   const { showError } = useSnackbar()
   const [choice, setChoice] = usePreference(`reminder.${useAccount().userId}`)
-  const { data: permission, refetch } = useQuery({
+  const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: reminders.getPermission,
   })
-
-  // The user may have changed the permission in the system settings.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void refetch()
-    })
-    return () => subscription.remove()
-  }, [refetch])
 
   return {
     permission: choice === undefined ? undefined : permission,

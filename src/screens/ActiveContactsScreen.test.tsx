@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildPlanUsage } from '@test/buildPlanUsage'
@@ -34,10 +35,6 @@ function renderActiveContacts({ contactCount = 50, heldCount = 2, isOffline = fa
 
 async function toggleContact(name: string) {
   fireEvent.press(await screen.findByRole('checkbox', { name }))
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 it('swaps a held contact for an active one', async () => {

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildBriefcaseFile } from '@test/builders'
@@ -27,10 +28,6 @@ function renderBriefcase(options: RenderOptions = {}) {
     setUpServer,
     ...options,
   })
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 async function chooseAction(fileName: string, action: string) {

@@ -7,15 +7,11 @@ import {
 } from '@test/builders'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import type { FakeServer } from '@test/fakes/fakeServer'
+import { pressButton } from '@test/pressButton'
 import { renderApp } from '@test/renderApp'
 import { renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
-
-async function press(name: string) {
-  const button = await screen.findByRole('button', { name })
-  await act(async () => fireEvent.press(button))
-}
 
 const TODAY_RECORDS = {
   contacts: [buildContact({ id: 'contact-1', email: 'maya@example.com' })],
@@ -33,7 +29,7 @@ it('opens the mail composer with the draft', async () => {
   const { services } = await renderDraftScreen()
   await screen.findByDisplayValue('email draft 1')
 
-  await press('Send')
+  await pressButton('Send')
 
   await screen.findByText('Did you send it?')
   expect(services.openUrl).toHaveBeenCalledWith(
@@ -45,7 +41,7 @@ it("opens the SMS composer in the platform's format", async () => {
   const { services } = await renderDraftScreen({ contact: { email: null } })
   await screen.findByDisplayValue('sms draft 1')
 
-  await press('Send')
+  await pressButton('Send')
 
   await screen.findByText('Did you send it?')
   expect(services.openUrl).toHaveBeenCalledWith(
@@ -61,8 +57,8 @@ it('offers to copy when the device has no mail app', async () => {
   const { services } = await renderDraftScreen({ services: { openUrl } })
   await screen.findByDisplayValue('email draft 1')
 
-  await press('Send')
-  await press('Copy instead')
+  await pressButton('Send')
+  await pressButton('Copy instead')
 
   expect(await screen.findByText('Copied')).toBeOnTheScreen()
   expect(services.copyText).toHaveBeenCalledWith('email draft 1')
@@ -72,8 +68,8 @@ it('logs nothing when the answer is Not yet', async () => {
   const { server, account, getCurrentRoute } = await renderDraftScreen()
   await screen.findByDisplayValue('email draft 1')
 
-  await press('Send')
-  await press('Not yet')
+  await pressButton('Send')
+  await pressButton('Not yet')
 
   await act(account.sync.synchronize)
   expect(server.getRecords('touches')).toEqual([])
@@ -83,10 +79,10 @@ it('logs nothing when the answer is Not yet', async () => {
 it('takes a card from Today to sent in three taps', async () => {
   const { server } = await renderApp({ records: TODAY_RECORDS, setUpServer: serveDrafts })
 
-  await press('Draft a message')
+  await pressButton('Draft a message')
   await screen.findByDisplayValue('email draft 1')
-  await press('Send')
-  await press('Yes, I sent it')
+  await pressButton('Send')
+  await pressButton('Yes, I sent it')
 
   await waitFor(() => expect(server.getRecords('drafts')).toMatchObject([{ sent: true }]))
   expect(server.getRecords('touches')).toMatchObject([{ contactId: 'contact-1', channel: 'email' }])
@@ -96,8 +92,8 @@ it('takes a card from Today to sent in three taps', async () => {
 it('acceptance 10: opens the paywall at the draft limit, then lets the user write', async () => {
   await renderApp({ records: TODAY_RECORDS, user: { plan: 'free' }, setUpServer: refuseDrafts })
 
-  await press('Draft a message')
-  await press('Write it myself')
+  await pressButton('Draft a message')
+  await pressButton('Write it myself')
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('')
   expect(screen.queryByText("Couldn't draft, try again")).toBeNull()
@@ -117,8 +113,8 @@ it('stores a draft that the user wrote when it is sent', async () => {
   const { server } = await renderDraftScreen({ user: { plan: 'free' }, setUpServer: refuseDrafts })
   fireEvent.changeText(await screen.findByLabelText('Message'), 'My own words')
 
-  await press('Send')
-  await press('Yes, I sent it')
+  await pressButton('Send')
+  await pressButton('Yes, I sent it')
 
   await waitFor(() =>
     expect(server.getRecords('drafts')).toMatchObject([{ body: 'My own words', sent: true }]),

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildContact, buildDuplicatePair, buildTouch, TEST_TIME } from '@test/builders'
@@ -20,10 +21,6 @@ const records = {
 
 function renderReview(options: Partial<Parameters<typeof renderScreen>[1]> = {}) {
   return renderScreen(DuplicateReviewScreen, { name: 'DuplicateReview', records, ...options })
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 it('says why the pair is listed and selects the contact with more history', async () => {

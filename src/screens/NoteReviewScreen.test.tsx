@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { followUps } from '@/services/database/tables'
@@ -28,10 +29,6 @@ function renderReview(note = buildNote(), extractions = ITEMS, options: RenderOp
 
 function renderFailedNote(errorCode: string, options?: RenderOptions) {
   return renderReview(buildNote({ status: 'failed', errorCode, transcript: null }), [], options)
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('NoteReviewScreen', () => {

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createBillingService } from '@/services/billing/createBillingService'
@@ -21,10 +22,6 @@ function renderPaywall(limit?: string, usage = EXHAUSTED_USAGE, options: RenderO
     setUpServer: (server) => setUpBillingRoutes(server, usage),
     ...options,
   })
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('the offer', () => {

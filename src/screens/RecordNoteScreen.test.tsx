@@ -1,4 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { pressButton } from '@test/pressButton'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 
 import { voiceNotes } from '@/services/database/tables'
@@ -31,10 +32,6 @@ async function renderRecordNote(options: RenderOptions = {}) {
     recordFor,
     listNotes: () => view.account.database.select().from(voiceNotes),
   }
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 describe('RecordNoteScreen', () => {

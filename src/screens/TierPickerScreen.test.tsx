@@ -1,5 +1,6 @@
 import { buildContact, TEST_TIME } from '@test/builders'
 import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import { type RenderOptions, renderScreen } from '@test/render'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
@@ -31,14 +32,10 @@ async function renderPicker(suggestions: TierSuggestion[] = [], options: RenderO
   return { getSavedTier }
 }
 
-async function pressCheckbox(name: string) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }))
-}
-
 it('saves the tier that is pressed', async () => {
   const { getSavedTier } = await renderPicker()
 
-  await pressCheckbox('Top: Maya Chen')
+  await pressByRole('checkbox', 'Top: Maya Chen')
 
   await waitFor(() => expect(getSavedTier('contact-1')).toBe('top'))
 })
@@ -46,7 +43,7 @@ it('saves the tier that is pressed', async () => {
 it('returns a contact to the other tier when its tier is pressed again', async () => {
   const { getSavedTier } = await renderPicker()
 
-  await pressCheckbox('Warm: Omar Haddad')
+  await pressByRole('checkbox', 'Warm: Omar Haddad')
 
   await waitFor(() => expect(getSavedTier('contact-2')).toBe('other'))
 })
@@ -69,7 +66,7 @@ it('picks tiers offline, without suggestions', async () => {
   await renderPicker([], { isOffline: true })
   await screen.findByText(/Couldn't load suggestions/)
 
-  await pressCheckbox('Top: Maya Chen')
+  await pressByRole('checkbox', 'Top: Maya Chen')
 
   expect(await screen.findByRole('button', { name: 'Done · 1 top, 1 warm' })).toBeOnTheScreen()
 })

@@ -1,3 +1,4 @@
+import { pressButton } from '@test/pressButton'
 import { buildShortlistRecords, getCardTexts, renderToday } from '@test/today/renderToday'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
@@ -5,10 +6,6 @@ import { readRecord } from '@/services/sync/recordRows'
 
 const buildRecords = () =>
   buildShortlistRecords([{ name: 'Maya Okafor', tier: 'warm' }, { name: 'Ben Carter' }])
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }))
-}
 
 async function markContacted() {
   await pressButton('Mark contacted')

@@ -1,8 +1,15 @@
-import { createBillingServices } from './device/createBillingServices'
-import { createDraftServices } from './device/createDraftServices'
-import { createImportServices } from './device/createImportServices'
-import { createNoteServices } from './device/createNoteServices'
-import { createShellServices } from './device/createShellServices'
+import AsyncStorage from '@react-native-async-storage/async-storage'
+
+import { storeBillingModule } from '../../modules/store-billing'
+import { createBillingService } from './billing/createBillingService'
+import { createAudioService } from './device/audio/createAudioService'
+import { copyText } from './device/copyText'
+import { createFileService } from './device/files/createFileService'
+import { getDeviceLocale } from './device/getDeviceLocale'
+import { openUrl, openWebPage } from './device/links'
+import { createPhoneContactsService } from './device/phoneContacts/createPhoneContactsService'
+import { playSuccessHaptic } from './device/playSuccessHaptic'
+import { createReminderServices } from './device/reminders/createReminderServices'
 import { createDevicePlatform } from './session/createDevicePlatform'
 import { createSession } from './session/createSession'
 import type { Services } from './types'
@@ -10,10 +17,16 @@ import type { Services } from './types'
 export function createReleaseServices({ apiBaseUrl }: { apiBaseUrl: string }): Services {
   return {
     session: createSession(createDevicePlatform(apiBaseUrl)),
-    ...createShellServices(),
-    ...createImportServices(),
-    ...createNoteServices(),
-    ...createDraftServices(),
-    ...createBillingServices(),
+    audio: createAudioService(),
+    files: createFileService(),
+    phoneContacts: createPhoneContactsService(),
+    reminders: createReminderServices(),
+    preferences: AsyncStorage,
+    createBillingService: (account) => createBillingService(storeBillingModule, account),
+    openUrl,
+    openWebPage,
+    copyText,
+    playSuccessHaptic,
+    getDeviceLocale,
   }
 }

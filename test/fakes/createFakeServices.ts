@@ -1,21 +1,32 @@
 import type { Session } from '@/services/session/createSession'
+import type { Services } from '@/services/types'
 
-import { createFakeBillingServices } from './createFakeBillingServices'
-import { createFakeDraftServices } from './createFakeDraftServices'
-import { createFakeImportServices } from './createFakeImportServices'
-import { createFakeNoteServices } from './createFakeNoteServices'
-import { createFakeShellServices } from './createFakeShellServices'
+import { createFakeBilling } from '../../dev/fakeBilling'
+import { createFakeAudioService } from './fakeAudioService'
+import { createFakeFileService } from './fakeFileService'
+import { createFakePhoneContactsService } from './fakePhoneContactsService'
+import { createFakeReminderServices } from './fakeReminderServices'
 
 /** The inferred type keeps each fake's own switches visible to tests. */
 export function createFakeServices(session: Session) {
-  return {
+  const fakeBilling = createFakeBilling()
+  const preferences = new Map<string, string>()
+  const services = {
     session,
-    ...createFakeShellServices(),
-    ...createFakeImportServices(),
-    ...createFakeNoteServices(),
-    ...createFakeDraftServices(),
-    ...createFakeBillingServices(),
-  }
+    audio: createFakeAudioService(),
+    files: createFakeFileService(),
+    phoneContacts: createFakePhoneContactsService(),
+    reminders: createFakeReminderServices(),
+    preferences: {
+      getItem: async (key) => preferences.get(key) ?? null,
+      setItem: async (key, value) => void preferences.set(key, value),
+    },
+    createBillingService: fakeBilling.createBillingService,
+    openUrl: jest.fn(async (_url: string) => {}),
+    openWebPage: jest.fn(async (_url: string) => {}),
+    copyText: jest.fn(async (_text: string) => {}),
+    playSuccessHaptic: jest.fn(),
+    getDeviceLocale: () => ({ timezone: 'Europe/London', phoneRegion: 'GB' }),
+  } satisfies Services
+  return { ...services, fakeBilling }
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>

@@ -72,6 +72,7 @@ export function createFakePlatform(network: Network, getDeviceTime: () => number
       blobStores.set(userId, blobStore)
       return blobStore
     },
+    deleteTemporaryFiles: () => undefined,
     acquireInstanceLock: async () => undefined,
     subscribeToResume(listener) {
       resumeListeners.add(listener)

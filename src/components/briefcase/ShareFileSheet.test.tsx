@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { pressButton } from '@test/pressButton'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import { buildBriefcaseFile, buildContact } from '@test/builders'
 import { renderComponent } from '@test/render'
@@ -18,10 +19,6 @@ async function renderSheet(briefcaseFiles = [buildBriefcaseFile({ name: 'Deck.pd
     },
   )
   return { ...device, onClose }
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }))
 }
 
 it('offers to add a file when the briefcase is empty', async () => {

@@ -49,12 +49,17 @@ export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     borderWidth: 1,
     borderRadius: radii.control,
   },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    // With less room than this, the action moves below the text.
+    flexBasis: 160,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,

@@ -5,6 +5,7 @@ import { AppState } from 'react-native'
 
 import { openBlobStore } from '@/services/blobs/openBlobStore'
 import { openSqliteConnection } from '@/services/database/openSqliteConnection'
+import { deleteTemporaryFiles } from '@/services/device/files/temporaryFiles'
 
 import { acquireInstanceLock } from './acquireInstanceLock'
 import type { Platform } from './platform'
@@ -29,6 +30,7 @@ export function createDevicePlatform(apiBaseUrl: string): Platform {
     openConnection: openSqliteConnection,
     deleteDatabase: deleteDatabaseAsync,
     openBlobStore,
+    deleteTemporaryFiles,
     acquireInstanceLock,
     subscribeToResume,
     createId: randomUUID,

@@ -183,3 +183,12 @@ describe('account deletion', () => {
     expect(session.store.getState().status).toBe('signedIn')
   })
 })
+
+it('deletes the temporary files on sign-out', async () => {
+  const { session, platform } = await createTestDevice()
+  const deleteTemporaryFiles = jest.spyOn(platform, 'deleteTemporaryFiles')
+
+  await session.signOut()
+
+  expect(deleteTemporaryFiles).toHaveBeenCalledTimes(1)
+})

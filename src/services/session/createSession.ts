@@ -51,6 +51,7 @@ export function createSession(platform: Platform): Session {
     await closeAccount(account, false)
     await platform.deleteDatabase(getDatabaseName(account.userId))
     await account.blobs.clear()
+    platform.deleteTemporaryFiles()
   }
 
   async function activateAccount(

@@ -67,12 +67,12 @@ export async function openAccount(
   const uploads: UploadQueue = createUploadQueue(context, { http, blobs, sync })
   const liveUpdates = createLiveUpdates({ ...platform, token, requestSync: sync.requestSync })
 
-  function resume(): void {
+  function resumeSync(): void {
     liveUpdates.reconnect()
     sync.requestSync()
   }
-  const unsubscribeFromResume = platform.subscribeToResume(resume)
-  resume()
+  const unsubscribeFromResume = platform.subscribeToResume(resumeSync)
+  resumeSync()
 
   return {
     ...context,

@@ -19,6 +19,7 @@ export type Platform = {
   openConnection: (databaseName: string) => Promise<SqlConnection>
   deleteDatabase: (databaseName: string) => Promise<void>
   openBlobStore: (userId: string) => BlobStore
+  deleteTemporaryFiles: () => void
   /** Resolves when no other instance of the app is running. Calls `onWait` first if one is. */
   acquireInstanceLock: (onWait: () => void) => Promise<void>
   /** Calls `listener` when the app returns to the foreground or the network changes. */

@@ -27,6 +27,9 @@ const RECORDING_OPTIONS: RecordingOptions = {
   web: { mimeType: 'audio/webm', bitsPerSecond: BIT_RATE },
 }
 
+// While recording is allowed, iOS plays through the earpiece or a headset's call profile.
+const PLAYBACK_MODE = { allowsRecording: false, playsInSilentMode: true }
+
 let activePlayer: AudioPlayer | null = null
 
 /** A browser may refuse the wake lock, and recording works without it. */
@@ -58,6 +61,8 @@ function createMicrophone(recorder: AudioRecorder): Microphone {
     async stop() {
       deactivateKeepAwake(KEEP_AWAKE_TAG).catch(ignoreWakeLockError)
       await recorder.stop()
+      // The recording is complete even if the mode cannot change.
+      await setAudioModeAsync(PLAYBACK_MODE).catch(() => undefined)
       if (!recorder.uri) throw new Error('recorder.uri is empty after stop')
       return recorder.uri
     },
@@ -93,8 +98,7 @@ function createPlayer(uri: string, onStatus: (status: PlayerStatus) => void): Pl
     async play() {
       if (activePlayer !== player) activePlayer?.pause()
       activePlayer = player
-      // While recording is allowed, iOS plays through the earpiece.
-      await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true })
+      await setAudioModeAsync(PLAYBACK_MODE)
       if (hasFinished) await player.seekTo(0)
       hasFinished = false
       player.play()

@@ -6,6 +6,7 @@ import { toSafeFileName } from '@/utils/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
 import type { FileService, OutgoingFile, ShareOutcome } from './fileService'
+import { SHARED_DIRECTORY_NAME } from './temporaryFiles'
 
 /** expo-file-system leaves these unescaped in a file URI, which Android then fails to parse. */
 function replaceUriDelimiters(name: string): string {
@@ -17,7 +18,7 @@ function replaceUriDelimiters(name: string): string {
  * The copy stays until the next share, because the receiving app may read it after the sheet closes.
  */
 async function createNamedCopy({ name, content }: OutgoingFile): Promise<File> {
-  const directory = new Directory(Paths.cache, 'shared')
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME)
   if (directory.exists) directory.delete()
   directory.create()
 

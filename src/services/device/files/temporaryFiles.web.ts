@@ -1,0 +1,2 @@
+/** A browser keeps no copy of a shared or picked file. */
+export function deleteTemporaryFiles(): void {}

@@ -1,0 +1,6 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics'
+
+export function playSuccessHaptic(): void {
+  // A device without a vibration motor rejects; the action itself has already succeeded.
+  notificationAsync(NotificationFeedbackType.Success).catch(() => undefined)
+}
