@@ -1,5 +1,7 @@
 import { notifyManager, timeoutManager } from '@tanstack/react-query'
 import { act, configure } from '@testing-library/react-native'
+// Its mock replaces requestAnimationFrame on loading, so it must load before that is wrapped.
+import 'react-native-worklets'
 
 import { runCleanups } from './cleanups'
 
