@@ -6,7 +6,7 @@ import { expect, test } from '../support/fixtures'
 /** Each screen's path, and a text that shows when it has loaded. */
 const SCREENS: Record<string, string | RegExp> = {
   '/today': 'Maya Chen',
-  '/signals': 'Get Pro',
+  '/signals': 'Unlock signals',
   '/contacts': 'Zoë Müller',
   '/briefcase': 'No files yet',
   '/contacts/:contactId': 'Timeline',
@@ -14,7 +14,11 @@ const SCREENS: Record<string, string | RegExp> = {
   '/contacts/:contactId/draft': 'Regenerate',
   '/contacts/:contactId/record': 'How did it go?',
   '/contacts/:contactId/note': 'Save note',
-  '/tags': 'Tags',
+  '/tags': 'No tags yet',
+  '/duplicates': 'Duplicates',
+  '/key-people': 'Pick your key people',
+  '/active-contacts': 'Everyone is active',
+  '/welcome': 'Bring in the people you already know',
   '/sources': 'LinkedIn export',
   '/sources/file/linkedin': 'Choose file',
   '/settings': 'Time zone',
