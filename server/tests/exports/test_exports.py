@@ -129,3 +129,11 @@ def test_export_leaves_out_another_users_contacts(account, other_account, path):
     text = account.client.get(path).text
 
     assert ("Ann Lee" in text, "Bo Park" in text) == (True, False)
+
+
+def test_typed_text_that_reads_like_a_placeholder_imports_back(account, other_account):
+    account.create_contact("?", company="N/A")
+
+    copy_by_csv(account, other_account)
+
+    assert describe_contacts(other_account) == describe_contacts(account)

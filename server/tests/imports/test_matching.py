@@ -9,6 +9,7 @@ from tests.support.imports import (
 )
 
 ANN_URL = "https://www.linkedin.com/in/ann-lee"
+ID_HEADER = "Contact ID,Name,Email"
 
 
 def test_phone_contact_and_network_row_with_equal_email_give_one_contact_with_two_sources(account):
@@ -108,6 +109,32 @@ def test_equal_numeric_ids_from_two_phones_do_not_merge(account):
     complete_import(account, "phone", contacts=[{"id": "1", "name": "Bo Park"}])
 
     assert len(list_contacts(account)) == 2
+
+
+def test_equal_record_ids_from_two_crms_do_not_merge(account):
+    import_crm(account, ID_HEADER, "1,Ann Lee,ann@example.com")
+
+    import_crm(account, ID_HEADER, "1,Bo Park,bo@example.com")
+
+    assert [contact["name"] for contact in list_contacts(account)] == ["Ann Lee", "Bo Park"]
+
+
+def test_people_who_share_a_record_id_are_imported_once_each(account):
+    lines = (ID_HEADER, "1,Ann Lee,", "1,Bo Park,", "1,Cy Diaz,")
+    import_crm(account, *lines)
+
+    summary = import_crm(account, *lines)
+
+    assert (summary["createdCount"], len(list_contacts(account))) == (0, 3)
+
+
+@pytest.mark.parametrize("line", ["1,Ann Park,park@example.com", "1,Nan Li,ann@example.com"])
+def test_record_id_matches_while_part_of_the_name_or_a_key_remains(account, line):
+    import_crm(account, ID_HEADER, "1,Ann Lee,ann@example.com")
+
+    import_crm(account, ID_HEADER, line)
+
+    assert get_only_contact(account)["externalIds"] == {"crm_csv": ["contactid:1"]}
 
 
 def test_contact_of_another_user_does_not_match(account, other_account):

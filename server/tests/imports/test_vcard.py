@@ -4,17 +4,12 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.imports.parsers import parse_card, parse_cards
 from tests.support.imports import build_vcard
-from warmlist.imports.parsing.vcard import parse_vcard_text
 
 
 def parse_names(text):
-    return [row.name for row in parse_vcard_text(text, "US").rows]
-
-
-def parse_card(*lines):
-    (row,) = parse_vcard_text(build_vcard("FN:Ann Lee", *lines), "US").rows
-    return row
+    return [row.name for row in parse_cards(text).rows]
 
 
 @pytest.mark.parametrize(
@@ -60,7 +55,7 @@ def test_categories_become_tags():
 
 
 def test_group_card_is_skipped():
-    parsed = parse_vcard_text(build_vcard("KIND:group", "FN:Clients", version="4.0"), "US")
+    parsed = parse_cards(build_vcard("KIND:group", "FN:Clients", version="4.0"))
 
     assert (parsed.rows, parsed.report.counts) == ([], {"group_card": 1})
 
@@ -78,3 +73,15 @@ PROPERTY_PREFIXES = ["", "N:", "TEL:", "BDAY:", "ORG:", "URL:", "EMAIL;", "FN;QU
 @given(st.lists(st.tuples(st.sampled_from(PROPERTY_PREFIXES), st.text()).map("".join)))
 def test_no_card_content_costs_the_next_card(lines):
     assert parse_names(build_vcard(*lines) + build_vcard("FN:Bo"))[-1] == "Bo"
+
+
+def test_empty_property_does_not_hide_a_later_one():
+    (row,) = parse_cards(build_vcard("N:;;;;", "N:Lee;Ann;;;", "ORG:", "ORG:Acme")).rows
+
+    assert (row.name, row.company) == ("Ann Lee", "Acme")
+
+
+def test_files_joined_without_a_line_break_keep_their_cards_apart():
+    text = build_vcard("FN:Ann Lee").rstrip() + build_vcard("FN:Bo Park")
+
+    assert parse_names(text) == ["Ann Lee", "Bo Park"]

@@ -65,8 +65,9 @@ def read_address_book(policy: NetworkPolicy, request: ReadRequest) -> ReadResult
                 cards.append(PHOTO_PATTERN.sub("", card))
                 text_length += len(cards[-1])
                 _require_within_limit("vCard text length", text_length, MAX_IMPORT_BYTE_COUNT)
+    today = request.now.astimezone(request.timezone).date()
     return ReadResult(
-        parse_vcard_text("\n".join(cards), request.phone_region),
+        parse_vcard_text("\n".join(cards), request.phone_region, today),
         cursor={book.url.path: book.change_tag for book in address_books},
     )
 

@@ -6,7 +6,7 @@ from collections.abc import Callable, Iterable
 from typing import TextIO
 
 from warmlist.exports.contacts import ExportedContact
-from warmlist.imports.parsing.table_cells import LIST_SEPARATOR
+from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR
 
 # Excel reads a CSV file as UTF-8 only when it starts with one.
 BYTE_ORDER_MARK = "\ufeff"

@@ -2,12 +2,13 @@
 
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 from datetime import date
 from typing import TypeVar
 from uuid import UUID
 
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX
-from warmlist.imports.merging.known_contact import KnownContact
+from warmlist.imports.merging.known_contact import KnownContact, could_be_same_person
 from warmlist.imports.merging.names import are_names_compatible, is_placeholder_name
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
 from warmlist.imports.parsing.text import fold_text
@@ -42,12 +43,15 @@ class ContactIndex:
         was_live = previous_state is not None and not previous_state.is_deleted
         self.live_contact_count += (not contact.is_deleted) - was_live
         self._contacts[contact.id] = contact
+        personal_url, shared_url = _classify_url(contact.profile_url)
+        if personal_url:
+            self._set_holder(self._ids_by_personal_key, personal_url, contact)
+        # A merge gives the target every other key.
         if contact.merged_into_id is not None:
             return
         for external_id in contact.external_ids.get(self.source, ()):
             self._set_holder(self._ids_by_external_id, external_id, contact)
-        personal_url, shared_url = _classify_url(contact.profile_url)
-        for key in filter(None, (personal_url, contact.email, *contact.alternate_emails)):
+        for key in filter(None, (contact.email, *contact.alternate_emails)):
             self._set_holder(self._ids_by_personal_key, key, contact)
         for key in filter(None, (shared_url, contact.phone, *contact.alternate_phones)):
             holders = self._ids_by_shared_key.setdefault(key, {})
@@ -57,13 +61,19 @@ class ContactIndex:
             connection = (fold_text(contact.name), contact.connected_on)
             self._set_holder(self._ids_by_connection, connection, contact)
 
-    def find_matches(self, row: ImportRow) -> list[KnownContact]:
-        """Return the distinct contacts that `row` matches, highest priority first."""
-        contacts = map(self._follow_merges, filter(None, self._find_ids(row)))
-        return list({contact.id: contact for contact in contacts}.values())
+    def disambiguate_external_id(self, row: ImportRow) -> ImportRow:
+        """Extend the row's id by its name if another person has that id, as in a second CRM."""
+        holder_id = self._ids_by_external_id.get(row.external_id)
+        if holder_id is None or could_be_same_person(self._follow_merges(holder_id), row):
+            return row
+        return replace(row, external_id=f"{row.external_id}|{fold_text(row.name)}")
+
+    def find_matches(self, row: ImportRow) -> Iterator[KnownContact]:
+        """Yield the contact of each key that `row` matches, highest priority first."""
+        return map(self._follow_merges, filter(None, self._find_ids(row)))
 
     def find_phone_matches(self, contact: KnownContact) -> list[KnownContact]:
-        """Return the other contacts that any of its phones matches under any of its names."""
+        """Return the contacts that any phone of `contact` matches under any of its names."""
         phones = tuple(filter(None, (contact.phone, *contact.alternate_phones)))
         names = (contact.name, *contact.alternate_names) if phones else ()
         return [
@@ -71,16 +81,14 @@ class ContactIndex:
             for name in names
             if not is_placeholder_name(name)
             for match in self.find_matches(ImportRow(name, external_id="", phones=phones))
-            if match.id != contact.id
         ]
 
     def _find_ids(self, row: ImportRow) -> Iterator[UUID | None]:
         yield self._ids_by_external_id.get(row.external_id)
         # Warmlist's exports carry each contact's id.
-        if (match := _OWN_ID_PATTERN.fullmatch(row.external_id)) and UUID(
-            match[1]
-        ) in self._contacts:
-            yield UUID(match[1])
+        own_id_match = _OWN_ID_PATTERN.fullmatch(row.external_id)
+        if own_id_match and (own_id := UUID(own_id_match[1])) in self._contacts:
+            yield own_id
         personal_url, shared_url = _classify_url(row.profile_url)
         if personal_url:
             yield self._ids_by_personal_key.get(personal_url)

@@ -5,6 +5,7 @@ from datetime import date
 from uuid import UUID
 
 from warmlist.imports.merging.names import is_placeholder_name
+from warmlist.imports.parsing.text import split_folded_words
 from warmlist.imports.rows import ImportRow
 
 # Bounds a contact's row when many import rows share one key.
@@ -51,6 +52,22 @@ def build_contact(contact_id: UUID, row: ImportRow, source: str) -> KnownContact
         sources=[source],
         external_ids={source: [row.external_id]},
         sent_mail_count=row.sent_mail_count,
+    )
+
+
+def could_be_same_person(contact: KnownContact, row: ImportRow) -> bool:
+    """Return False if both have a name from a source, and they share no word of it and no key."""
+    if row.name == contact.name or "name" in contact.edited_fields:
+        return True
+    if is_placeholder_name(row.name) or is_placeholder_name(contact.name):
+        return True
+    row_values = {*split_folded_words(row.name), *row.emails, *row.phones, row.profile_url} - {None}
+    return not row_values.isdisjoint(
+        [
+            *split_folded_words(" ".join([contact.name, *contact.alternate_names])),
+            *(contact.email, *contact.alternate_emails, contact.phone, *contact.alternate_phones),
+            contact.profile_url,
+        ]
     )
 
 

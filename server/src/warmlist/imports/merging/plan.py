@@ -26,12 +26,12 @@ def plan_merge(
 ) -> MergePlan:
     """Apply `rows` to `index` in order, and return the changes to store."""
     plan = MergePlan()
-    for row in rows:
-        matches = index.find_matches(row)
-        if matches and matches[0].is_deleted:
+    for row in map(index.disambiguate_external_id, rows):
+        contact = next(index.find_matches(row), None)
+        if contact and contact.is_deleted:
             report.add_issue(IssueCode.DELETED_CONTACT, None, row.name)
-        elif matches:
-            _join_contact(plan, index, row, matches)
+        elif contact:
+            _join_contact(plan, index, row, contact)
         elif len(plan.created) < max_created_count:
             _create_contact(plan, index, row)
         else:
@@ -48,19 +48,17 @@ def _create_contact(plan: MergePlan, index: ContactIndex, row: ImportRow) -> Non
 
 
 def _join_contact(
-    plan: MergePlan, index: ContactIndex, row: ImportRow, matches: list[KnownContact]
+    plan: MergePlan, index: ContactIndex, row: ImportRow, contact: KnownContact
 ) -> None:
-    contact, *other_matches = matches
     plan.applied_rows.append((contact.id, row))
     plan.profiles.append(
         ImportedProfile(contact.id, row.title, row.company, contact.title, contact.company)
     )
     if not merge_row(contact, row, index.source):
         return
-    other_matches += index.find_phone_matches(contact)
+    matches = [*index.find_matches(row), *index.find_phone_matches(contact)]
     index.add_contact(contact)
     if contact.id not in plan.created:
         plan.updated[contact.id] = contact
-    plan.duplicate_pairs += [
-        (contact.id, other.id) for other in other_matches if not other.is_deleted
-    ]
+    other_ids = [match.id for match in matches if match.id != contact.id and not match.is_deleted]
+    plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]

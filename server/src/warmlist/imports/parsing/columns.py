@@ -86,7 +86,7 @@ _FIELD_AND_RANK_BY_KEY = {
 _QUALIFIER = (
     "primary|preferred|secondary|alternate|alternative|additional|other|work|business|office|home|"
     "personal|private|direct|main|car|value|geschaftlich|privat|weiteres|bureau|domicile|"
-    r"professionnel|trabajo|particular|\d"
+    r"haupt|auto|professionnel|trabajo|particular|\d"
 )
 _EMAIL_WORD = "e?mails?|courriel|adressedemessagerie|(?:direccionde)?correo(?:electronico)?"
 _PHONE_WORD = (
@@ -97,13 +97,16 @@ _PATTERN_BY_FIELD = {
         rf"(?:{_QUALIFIER}|adresse)*(?:{_EMAIL_WORD})(?:{_QUALIFIER}|address(?:es)?|adresse?|id)*"
     ),
     ContactField.PHONE: re.compile(
-        rf"(?:{_QUALIFIER}|companymain)*(?:{_PHONE_WORD})+(?:{_QUALIFIER}|numbers?|nummer|no)*"
-        "|contactnumber"
+        rf"(?:{_QUALIFIER}|companymain)*(?:{_PHONE_WORD})+"
+        rf"(?:{_QUALIFIER}|numbers?|nummer|no|firma)*|contactnumber"
     ),
     ContactField.WEBSITE: re.compile(r"(?:websites?|webpage|webseite|homepage)\d*(?:value|url)?"),
 }
 _RECORD_PREFIX_PATTERN = re.compile(r"^(?:person|contact|lead|client|customer)")
-_SALUTATIONS = frozenset({"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir"})
+_SALUTATIONS = frozenset(
+    {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir", "dame"}
+    | {"herr", "frau", "m", "mme", "mlle", "sr", "sra"}
+)
 
 
 def build_header_key(header: str) -> str:
@@ -148,8 +151,8 @@ def suggest_column_mapping(
         field: [fold_text(row[index]) if index < len(row) else "" for row in sample_rows]
         for field, index in indexes.items()
     }
-    titles = set(filter(None, samples.get(ContactField.TITLE, [])))
-    if titles and titles <= _SALUTATIONS:
+    title_words = {word for title in samples.get(ContactField.TITLE, []) for word in title.split()}
+    if title_words and title_words <= _SALUTATIONS:
         del mapping[indexes[ContactField.TITLE]]
     if name_part := _find_name_column_part(samples):
         mapping[indexes[ContactField.NAME]] = name_part

@@ -7,13 +7,9 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import TypeVar
 
-from warmlist.contacts.normalization import (
-    LINKEDIN_PROFILE_URL_PREFIX,
-    normalize_email,
-    normalize_phone_number,
-    normalize_profile_url,
-)
+from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX, normalize_profile_url
 from warmlist.imports.parsing.dates import DateError, DateOrder
+from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone
 from warmlist.imports.parsing.text import clean_text, fold_text
 from warmlist.imports.rows import ImportRow, IssueCode, ParsedImport, RawContact
 
@@ -29,8 +25,6 @@ _ParsedDate = TypeVar("_ParsedDate")
 _SYSTEM_TAG_PATTERN = re.compile(
     r"(?:\* ?)?(?:my ?contacts|starred(?: in android)?|imported on \d.*)", re.IGNORECASE
 )
-_DECORATED_EMAIL_PATTERN = re.compile(r"[^\s<>()\[\]\",;:']+(?:'[^\s<>()@',;]+)?@[\w.-]*\w")
-_PHONE_LABEL_PATTERN = re.compile(r"(?<=\d)[ -]*\(?[^\W\d]+\.?\)?$")
 
 
 @dataclass
@@ -59,7 +53,7 @@ class RowCollector:
             return None
 
     def add_contact(self, contact: RawContact) -> None:
-        emails = self._normalize_values(contact.emails, _extract_email, IssueCode.INVALID_EMAIL)
+        emails = self._normalize_values(contact.emails, extract_email, IssueCode.INVALID_EMAIL)
         phones = self._normalize_values(
             contact.phones, self._extract_phone, IssueCode.INVALID_PHONE
         )
@@ -107,7 +101,7 @@ class RowCollector:
         return tuple(normalized_values)
 
     def _extract_phone(self, value: str) -> str | None:
-        return normalize_phone_number(_PHONE_LABEL_PATTERN.sub("", value[:200]), self.phone_region)
+        return extract_phone(value, self.phone_region)
 
     def _choose_profile_url(self, contact: RawContact) -> str | None:
         if text := clean_text(contact.profile_url):
@@ -126,16 +120,6 @@ def normalize_contacts(contacts: Iterable[RawContact], phone_region: str) -> Par
     for contact in contacts:
         collector.add_contact(contact)
     return collector.parsed_import
-
-
-def _extract_email(value: str) -> str | None:
-    """Accept a bare address, `mailto:` and `Name <address>`."""
-    if "'" not in (value[0], value[-1]) and (email := normalize_email(value)):
-        return email
-    if not re.search(r"[<(:']|\.$", value):
-        return None
-    match = _DECORATED_EMAIL_PATTERN.search(value[:400])
-    return normalize_email(match[0]) if match else None
 
 
 def _clean_field(value: str, max_length: int) -> str | None:

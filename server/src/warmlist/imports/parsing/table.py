@@ -15,15 +15,14 @@ from warmlist.imports.parsing.columns import (
     build_header_key,
 )
 from warmlist.imports.parsing.dates import DateOrder
+from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR, restore_digits
 from warmlist.imports.parsing.normalize_rows import RowCollector
 from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
 from warmlist.imports.parsing.table_cells import (
-    LIST_SEPARATOR,
     build_value_column,
     is_placeholder,
     read_cell,
     read_ranked_values,
-    restore_digits,
     split_list,
 )
 from warmlist.imports.parsing.table_layout import TableLayout
@@ -65,6 +64,20 @@ def collect_column_values(layout: TableLayout, index: int) -> set[str]:
     return {read_cell(row.cells, index) for row in layout.data_rows}
 
 
+def _choose_date_orders(
+    layout: TableLayout, mapping: ColumnMapping, requested_order: DateOrder | None
+) -> dict[ContactField, DateOrder | None]:
+    """Prefer a column's own evidence, then `requested_order`, then the other date columns."""
+    proven_orders = {
+        field: dates.detect_date_order(collect_column_values(layout, index))
+        for index, field in mapping.items()
+        if field in DATE_FIELDS
+    }
+    distinct_orders = set(proven_orders.values()) - {None}
+    file_order = distinct_orders.pop() if len(distinct_orders) == 1 else None
+    return {field: order or requested_order or file_order for field, order in proven_orders.items()}
+
+
 def _build_name(texts: dict[ContactField, str]) -> str:
     """Prefer a first and a last name to a name column, which can read "Lee, Ann"."""
     has_both_parts = ContactField.FIRST_NAME in texts and ContactField.LAST_NAME in texts
@@ -95,22 +108,17 @@ class _RowReader:
             for index, field in sorted(mapping.items(), reverse=True)
             if field not in (ContactField.EMAIL, ContactField.PHONE)
         ]
-        self._date_orders = {
-            field: dates.detect_date_order(collect_column_values(layout, index))
-            or options.date_order
-            for index, field in mapping.items()
-            if field in DATE_FIELDS
-        }
+        self._date_orders = _choose_date_orders(layout, mapping, options.date_order)
         id_indexes = self._indexes[ContactField.EXTERNAL_ID]
         self._id_namespace = build_header_key(layout.headers[id_indexes[0]]) if id_indexes else ""
-        is_own_export = self._id_namespace == WARMLIST_ID_HEADER_KEY
-        self._tag_separators = [LIST_SEPARATOR, *([] if is_own_export else ";,")]
+        self._is_own_export = self._id_namespace == WARMLIST_ID_HEADER_KEY
+        self._tag_separators = [LIST_SEPARATOR, *([] if self._is_own_export else ";,")]
 
     def read_contact(self, cells: Sequence[str]) -> RawContact:
         texts = {
             field: text
             for index, field in self._text_columns
-            if (text := read_cell(cells, index)) and not is_placeholder(text)
+            if (text := self._read_text(cells, index))
         }
         last_contacted = self._read_date(texts, ContactField.LAST_CONTACTED)
         return RawContact(
@@ -130,12 +138,17 @@ class _RowReader:
             touches=[ImportTouch(last_contacted)] if last_contacted else (),
         )
 
+    def _read_text(self, cells: Sequence[str], index: int) -> str:
+        """Drop a placeholder, unless the user typed it in Warmlist."""
+        text = read_cell(cells, index)
+        return "" if is_placeholder(text) and not self._is_own_export else text
+
     def _read_list(
         self, cells: Sequence[str], field: ContactField, separators: Sequence[str]
     ) -> list[str]:
         values: list[str] = []
         for index in self._indexes[field]:
-            if text := read_cell(cells, index):
+            if text := self._read_text(cells, index):
                 values += split_list(text, separators)
         return values
 

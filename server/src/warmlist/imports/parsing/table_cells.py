@@ -5,29 +5,23 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from warmlist.imports.parsing.columns import build_header_key
-
-LIST_SEPARATOR = ":::"
+from warmlist.imports.parsing.emails_and_phones import split_values
 
 # The lowest rank gives the primary email or phone. Equal ranks keep the order of the columns.
 _STARRED_RANK = 0
 _DEFAULT_RANK = 2
 _RANK_BY_HEADER_WORD = {
     **dict.fromkeys(("primary", "preferred"), 1),
-    **dict.fromkeys(("secondary", "alternat", "additional", "company"), 3),
+    **dict.fromkeys(("secondary", "alternat", "additional", "company", "firma"), 3),
 }
 
-# Formula errors, and what people and HubSpot put in a cell that has no value.
+# Formula errors, and what people, HubSpot and Salesforce put in a cell that has no value.
 _PLACEHOLDERS = frozenset(
-    {"#N/A", "#NAME?", "#REF!", "#VALUE!", "#DIV/0!", "#NUM!", "#ERROR!"}
-    | {"-", "--", ".", "?", "(No value)"}
+    {"#n/a", "#name?", "#ref!", "#value!", "#div/0!", "#num!", "#error!"}
+    | {"-", "--", ".", "?", "n/a", "(no value)", "[not provided]"}
 )
 _TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'\d+$")
 _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
-_VALUE_SEPARATOR_PATTERN = re.compile(
-    rf"{LIST_SEPARATOR}|[\n|]| / | or |[;,](?! ?(?:ext|x\d|\d{{1,5}}(?:\D|$)(?!\W*\d)))"
-)
-_EMAIL_SEPARATOR_PATTERN = re.compile(rf"{LIST_SEPARATOR}|[\s,;|]")
-_FLOAT_PATTERN = re.compile(r"(\d+)[.,]0{1,2}|\d[.,]\d+[eE]\+?\d+|\d{1,3}(?:,\d{3}){2,}")
 
 
 def read_cell(cells: Sequence[str], index: int) -> str:
@@ -41,17 +35,7 @@ def read_cell(cells: Sequence[str], index: int) -> str:
 
 
 def is_placeholder(text: str) -> bool:
-    return text in _PLACEHOLDERS
-
-
-def restore_digits(text: str) -> str:
-    """Undo the number formatting of a phone number or an id, where no digit was lost."""
-    match = _FLOAT_PATTERN.fullmatch(text)
-    if match is None:
-        return text
-    mantissa, _, exponent = text.lower().partition("e")
-    digits = match[1] or re.sub(r"\D", "", mantissa)
-    return digits if not exponent or exponent.lstrip("+0") == str(len(digits) - 1) else text
+    return text.lower() in _PLACEHOLDERS
 
 
 def split_list(text: str, separators: Sequence[str]) -> list[str]:
@@ -89,15 +73,6 @@ def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> 
         if "fax" in label.lower():
             continue
         rank = _STARRED_RANK if label.startswith("*") else column.rank
-        ranked_values.extend((rank, value) for value in _split_values(restore_digits(text)))
+        ranked_values.extend((rank, value) for value in split_values(text))
     ranked_values.sort(key=lambda ranked_value: ranked_value[0])
     return [value for _, value in ranked_values]
-
-
-def _split_values(text: str) -> list[str]:
-    if _FLOAT_PATTERN.fullmatch(text):
-        return [text]
-    if text.count("@") > 1:
-        return [word for word in _EMAIL_SEPARATOR_PATTERN.split(text) if "@" in word]
-    values = _VALUE_SEPARATOR_PATTERN.split(text)
-    return [value for value in values if "@" in value or "fax" not in value.lower()]

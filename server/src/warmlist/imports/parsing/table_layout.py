@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from warmlist.contacts.normalization import normalize_email
 from warmlist.core.errors import PayloadTooLargeError
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
@@ -71,38 +72,51 @@ def _find_header_row(rows: Sequence[DataRow]) -> DataRow | None:
         return best_row
     # With unknown headers, the header is the first row that is as full as the fullest one.
     fullest_row = max(rows, key=_count_filled_cells)
-    return None if _has_email_or_phone(fullest_row) else fullest_row
+    return None if _has_email_or_phone(fullest_row.cells) else fullest_row
 
 
 def _count_recognized_fields(row: DataRow) -> int:
     fields = set(map_headers(row.cells).values())
-    return len(fields) if fields & IDENTITY_FIELDS else 0
+    # A data row can hold one header word, such as the label "Mobile" beside a number.
+    is_data_row = len(fields) == 1 and _has_email_or_phone(row.cells)
+    return len(fields) if fields & IDENTITY_FIELDS and not is_data_row else 0
 
 
 def _count_filled_cells(row: DataRow) -> int:
     return sum(1 for cell in row.cells if cell.strip())
 
 
-def _has_email_or_phone(row: DataRow) -> bool:
-    return any(_EMAIL_OR_PHONE_PATTERN.search(cell) for cell in row.cells)
+def _has_email_or_phone(cells: Sequence[str]) -> bool:
+    return any(_EMAIL_OR_PHONE_PATTERN.search(cell) for cell in cells)
 
 
 def _remove_footer(rows: list[DataRow], header: DataRow) -> list[DataRow]:
     """Cut the trailing block of total and copyright lines that reports end with."""
     footer_index = len(rows)
-    has_footer_text = False
     for index in range(len(rows) - 1, -1, -1):
         row = rows[index]
-        first_text = next(cell.strip() for cell in row.cells if cell.strip())
-        if _FOOTER_PATTERN.match(first_text) and _is_footer_shaped(row):
-            footer_index, has_footer_text = index, True
+        if _is_footer_text(row):
+            footer_index = index
         elif _count_filled_cells(row) > 1:
             break
-        elif has_footer_text and len(row.cells) < len(header.cells):
+        elif footer_index < len(rows) and (
+            len(row.cells) < len(header.cells) or _is_report_name(rows, index)
+        ):
             footer_index = index
     return rows[:footer_index]
 
 
-def _is_footer_shaped(row: DataRow) -> bool:
-    text_cells = [cell for cell in row.cells if any(map(str.isalpha, cell))]
-    return len(text_cells) == 1 and not _has_email_or_phone(row)
+def _is_report_name(rows: Sequence[DataRow], index: int) -> bool:
+    """Detect Salesforce's line between an empty row and the copyright, even if it is padded."""
+    follows_empty_row = index > 0 and rows[index].row_number > rows[index - 1].row_number + 1
+    return follows_empty_row and rows[index + 1].cells[0].lower().startswith("copyright")
+
+
+def _is_footer_text(row: DataRow) -> bool:
+    first_text, *other_texts = (cell.strip() for cell in row.cells if cell.strip())
+    return (
+        _FOOTER_PATTERN.match(first_text) is not None
+        and normalize_email(first_text) is None
+        and not any(character.isalpha() for text in other_texts for character in text)
+        and not _has_email_or_phone(other_texts)
+    )

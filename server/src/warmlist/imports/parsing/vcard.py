@@ -3,8 +3,8 @@
 import re
 from datetime import date
 
-from warmlist.core.clock import get_current_time
 from warmlist.imports.parsing import dates
+from warmlist.imports.parsing.emails_and_phones import split_values
 from warmlist.imports.parsing.normalize_rows import RowCollector
 from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
 from warmlist.imports.parsing.vcard_properties import Card, read_cards
@@ -25,10 +25,9 @@ def count_cards(text: str) -> int:
     return len(_CARD_START_PATTERN.findall(text))
 
 
-def parse_vcard_text(text: str, phone_region: str, today: date | None = None) -> ParsedImport:
+def parse_vcard_text(text: str, phone_region: str, today: date) -> ParsedImport:
     """Parse every card of `text`. Issues carry the card's position as their row number."""
     collector = RowCollector(phone_region)
-    today = today or get_current_time().date()
     for collector.row_number, card in enumerate(read_cards(text, _PROPERTY_NAMES), start=1):
         kind = _get_text(card, "KIND") or _get_text(card, "X-ADDRESSBOOKSERVER-KIND")
         if kind.lower() == "group":
@@ -47,7 +46,7 @@ def _read_contact(card: Card, collector: RowCollector, today: date) -> RawContac
         name=_get_text(card, "FN") or _join_name_components(card) or _get_text(card, "NICKNAME"),
         emails=_get_ranked_texts(card, "EMAIL"),
         phones=[text.removeprefix("tel:") for text in _get_ranked_texts(card, "TEL")],
-        company=card["ORG"][0].split_components(";")[0] if "ORG" in card else "",
+        company=next(iter(_get_components(card, "ORG")), ""),
         title=_get_text(card, "TITLE"),
         profile_url=_get_text(card, "X-WARMLIST-PROFILE-URL"),
         website_urls=[
@@ -72,9 +71,15 @@ def _get_text(card: Card, name: str) -> str:
     return ""
 
 
+def _get_components(card: Card, name: str) -> list[str]:
+    for entry in card.get(name, ()):
+        if any(components := entry.split_components(";")):
+            return components
+    return []
+
+
 def _join_name_components(card: Card) -> str:
-    components = card["N"][0].split_components(";") if "N" in card else []
-    family_name, given_name, middle_name = [*components, "", "", ""][:3]
+    family_name, given_name, middle_name = [*_get_components(card, "N"), "", "", ""][:3]
     return f"{given_name} {middle_name} {family_name}".strip()
 
 
@@ -89,7 +94,7 @@ def _get_ranked_texts(card: Card, name: str) -> list[str]:
         if "fax" not in entry.parameters.types and entry.group not in fax_groups
     ]
     entries.sort(key=lambda entry: entry.parameters.preference_rank)
-    return [entry.text for entry in entries]
+    return [value for entry in entries for value in split_values(entry.text)]
 
 
 def _get_birthday_text(card: Card) -> str:

@@ -7,6 +7,10 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 _LINE_PATTERN = re.compile(r"([^\r\n]*)(?:\r{0,2}\n|\r|$)")
+# Files that are joined without a line break give "END:VCARDBEGIN:VCARD".
+_MARKER_PATTERN = re.compile(
+    r"\s*(?:END:VCARD|(?:END:VCARD)?\ufeff?(?P<start>BEGIN:VCARD))[\s\x00\x1a]*", re.IGNORECASE
+)
 _PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
 _ENCODED_BYTES_PATTERN = re.compile(r"(?:=[0-9A-Fa-f]{2}|[ -<>-~])+")
@@ -24,7 +28,7 @@ class Parameters:
     preference_rank: int
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Property:
     group: str
     parameters: Parameters
@@ -35,6 +39,8 @@ class Property:
         return _unescape(self.escaped_value)
 
     def split_components(self, separator: str) -> list[str]:
+        if "\\" not in self.escaped_value:
+            return self.escaped_value.split(separator)
         pattern = rf"{separator}((?:\\.?|[^\\{separator}])*)"
         return [_unescape(part) for part in re.findall(pattern, separator + self.escaped_value)]
 
@@ -48,15 +54,16 @@ def read_cards(text: str, property_names: Collection[str]) -> Iterator[Card]:
     agent_depth = 0
     previous_line = ""
     for line in _unfold_lines(text):
-        marker = line[:16].strip().lstrip("\ufeff").upper()
-        if marker == "BEGIN:VCARD" and previous_line.upper() == "AGENT:":
+        marker = _MARKER_PATTERN.fullmatch(line)
+        is_start = marker is not None and marker["start"] is not None
+        if is_start and previous_line.upper() == "AGENT:":
             agent_depth += 1
-        elif marker == "END:VCARD" and agent_depth:
+        elif marker and not is_start and agent_depth:
             agent_depth -= 1
-        elif marker in ("BEGIN:VCARD", "END:VCARD"):
+        elif marker:
             if card is not None:
                 yield card
-            card, agent_depth = ({} if marker == "BEGIN:VCARD" else None), 0
+            card, agent_depth = ({} if is_start else None), 0
         elif card is not None and not agent_depth:
             _add_property(card, line, property_names)
         previous_line = line[:7]
@@ -68,9 +75,10 @@ def _unfold_lines(text: str) -> Iterator[str]:
     parts: list[str] = []
     is_quoted_printable = False
     for match in _LINE_PATTERN.finditer(text):
-        line = match[1].rstrip() if match[1].rstrip().endswith("=") else match[1]
-        if is_quoted_printable and parts[-1].endswith("=") and line.upper() != "END:VCARD":
-            parts[-1] = parts[-1][:-1]
+        line = match[1]
+        has_soft_break = is_quoted_printable and parts[-1].rstrip().endswith("=")
+        if has_soft_break and not _MARKER_PATTERN.fullmatch(line):
+            parts[-1] = parts[-1].rstrip().removesuffix("=")
             parts.append(line.lstrip() if line.lstrip().startswith("=") else line)
         elif line.startswith((" ", "\t")) and parts:
             parts.append(line[1:])
