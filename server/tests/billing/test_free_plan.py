@@ -4,7 +4,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.support import get_usage, run_concurrently
+from tests.billing.support import get_usage, run_concurrently, set_plan
+from tests.signals.helpers import promote_maya
 from tests.support.jobs import run_queued_tasks
 
 
@@ -61,3 +62,12 @@ def test_contacts_of_a_large_import_stay_deferred_after_an_upgrade(context, free
 
     contacts = free_account.list_records("contacts")
     assert [contact["isCadenceDeferred"] for contact in contacts] == [True] * 150
+
+
+def test_downgrade_leaves_no_shortlist_item_that_cites_a_signal(context, account):
+    promote_maya(account)
+    account.open_today()
+
+    set_plan(context, account, "free")
+
+    assert [item["reason"] for item in account.open_today()["items"]] == ["upcoming"]

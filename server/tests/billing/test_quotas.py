@@ -3,7 +3,8 @@ from uuid import uuid4
 import pytest
 
 from tests.billing.support import get_usage, insert_contacts, run_concurrently, set_plan
-from warmlist.billing.quotas import QuotaKind, release_quota, reserve_quota
+from warmlist.billing.models import QuotaKind
+from warmlist.billing.quotas import release_quota, reserve_quota
 from warmlist.core.errors import PlanLimitError
 from warmlist.sync.writes import begin_write
 

@@ -12,7 +12,7 @@ def download_file(account, file_id):
 
 
 def list_names(account):
-    return [file["name"] for file in account.client.get("/briefcase").json()["files"]]
+    return [file["name"] for file in account.client.get("/briefcase").json()]
 
 
 @pytest.fixture

@@ -141,3 +141,13 @@ def test_other_users_records_are_not_found(account, other_account):
     ]
 
     assert [response.status_code for response in responses] == [404, 404, 404, 404]
+
+
+def test_deleting_a_contact_erases_its_drafts(account):
+    contact_id = account.create_contact()["id"]
+    draft = account.save("drafts", contactId=contact_id, channel="email", subject="Hi", body="Hi")
+
+    account.delete("contacts", contact_id)
+
+    tombstone = account.get_record("drafts", draft["id"])
+    assert (tombstone["subject"], tombstone["body"]) == (None, "")

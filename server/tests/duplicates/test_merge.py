@@ -1,5 +1,6 @@
 import pytest
 
+from tests.billing.support import set_plan
 from tests.support.accounts import build_edit
 from tests.support.imports import get_only_contact, import_crm, list_contacts
 
@@ -119,6 +120,29 @@ def test_reimport_does_not_split_a_merged_contact(account):
     summary = import_crm(account, *lines)
 
     assert (summary["createdCount"], summary["mergedCount"]) == (0, 2)
+
+
+def test_profile_url_of_the_source_matches_the_target(account, source, target):
+    account.save("contacts", id=source["id"], profileUrl="linkedin.com/in/ann-old")
+    account.save("contacts", id=target["id"], profileUrl="linkedin.com/in/ann-new")
+    merge_into(account, target)
+
+    import_crm(account, "Name,LinkedIn", "Ann Lee,linkedin.com/in/ann-old")
+
+    assert get_only_contact(account)["sources"] == ["crm_csv"]
+
+
+def test_merge_that_activates_the_target_delivers_its_touches(context, account, source, target):
+    touch = account.log_touch(target["id"])
+    pair_id = find_pair_id(account, target["id"])
+    set_plan(context, account, "free")
+    swap = {"activatedIds": [], "heldIds": [target["id"]]}
+    account.client.post("/billing/contact-swaps", json=swap)
+    _, cursor = account.pull()
+
+    request_merge(account, pair_id, target["id"])
+
+    assert [record["id"] for record in account.pull(cursor)[0]["touches"]] == [touch["id"]]
 
 
 def test_other_pairs_of_the_source_move_to_the_target(account, target, source):

@@ -1,5 +1,6 @@
 import pytest
 
+from tests.billing.support import set_plan
 from tests.support.imports import build_network_rows, complete_import, import_crm, list_contacts
 from warmlist.imports import runner
 from warmlist.imports.merging import batch
@@ -90,6 +91,28 @@ def test_free_plan_activates_the_50_most_recent_and_keeps_the_rest(create_accoun
     names = [contact["name"] for contact in list_contacts(account)]
     assert (summary["createdCount"], summary["overLimitContactCount"]) == (60, 10)
     assert (len(names), names[-1]) == (50, "Ann Zed")
+
+
+@pytest.mark.parametrize(("row_count", "expected_count"), [(150, 0), (151, 101)])
+def test_upgrade_that_activates_more_than_100_contacts_defers_them(
+    context, create_account, row_count, expected_count
+):
+    account = create_account(plan="free")
+    import_network_of(account, 80)
+    import_network_of(account, row_count)
+
+    set_plan(context, account, "pro")
+
+    assert count_deferred(account) == expected_count
+
+
+def test_upgrade_respects_a_cleared_switch(context, create_account):
+    account = create_account(plan="free")
+    set_deferred(account, import_network_of(account, 160)["id"], False)
+
+    set_plan(context, account, "pro")
+
+    assert count_deferred(account) == 0
 
 
 def test_contacts_over_the_plan_limit_merge_like_any_other(create_account):

@@ -113,6 +113,14 @@ def test_title_that_was_or_becomes_empty_raises_nothing(account):
     assert list_summaries(account) == []
 
 
+def test_contact_follows_a_new_job_after_an_export_without_one(account):
+    for title, company in [("Manager", "Northwind"), ("", ""), ("Director", "Globex")]:
+        import_maya(account, title, company)
+
+    (contact,) = account.list_records("contacts")
+    assert (contact["title"], contact["company"]) == ("Director", "Globex")
+
+
 def test_edit_that_is_corrected_before_the_check_raises_nothing(account):
     contact_id = create_maya(account)
     account.save("contacts", id=contact_id, title="Director")

@@ -61,3 +61,12 @@ def test_fixed_detector_gives_one_signal_of_each_type(account, context):
 
     signal_types = sorted(signal["type"] for signal in list_signals(account))
     assert signal_types == ["job_change", "milestone", "promotion"]
+
+
+def test_deleting_a_contact_erases_its_signals(account):
+    signal = promote_maya(account)
+
+    account.delete("contacts", signal["contactId"])
+
+    tombstone = account.get_record("signals", signal["id"])
+    assert (tombstone["summary"], tombstone["opener"]) == ("", "")

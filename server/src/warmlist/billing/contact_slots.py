@@ -7,15 +7,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, func, or_, select, update
 
-from warmlist.billing.quotas import (
-    FREE_CONTACT_LIMIT,
-    build_contact_limit_error,
-    count_free_contact_slots,
-    count_live_contacts,
-)
 from warmlist.contacts.models import Contact
-from warmlist.core.errors import ConflictError, NotFoundError
+from warmlist.core.errors import ConflictError, NotFoundError, PlanLimitError
 from warmlist.sync.writes import WriteContext, reset_sync_epoch
+
+FREE_CONTACT_LIMIT = 50
 
 LAST_CONTACTED_AT = func.greatest(Contact.last_touch_at, Contact.connected_on)
 MOST_RECENT_FIRST: tuple[Any, ...] = (
@@ -26,7 +22,33 @@ MOST_RECENT_FIRST: tuple[Any, ...] = (
 LEAST_RECENT_FIRST: tuple[Any, ...] = (LAST_CONTACTED_AT.nulls_first(), Contact.name, Contact.id)
 
 
-def activate_held_contacts(write: WriteContext) -> int:
+def count_live_contacts(session: Session, user_id: UUID, *, is_held: bool) -> int:
+    """Count the live contacts that are held over the plan limit, or those that are active."""
+    filters = (*_build_live_filters(user_id), Contact.is_over_plan_limit == is_held)
+    return session.exec(select(func.count()).where(*filters)).one()
+
+
+def count_free_contact_slots(write: WriteContext) -> int | None:
+    """Return how many more contacts may be active, or None if the plan has no limit."""
+    if write.user.plan == "pro":
+        return None
+    return max(
+        0, FREE_CONTACT_LIMIT - count_live_contacts(write.session, write.user.id, is_held=False)
+    )
+
+
+def require_contact_slot(write: WriteContext) -> None:
+    if count_free_contact_slots(write) == 0:
+        raise build_contact_limit_error()
+
+
+def build_contact_limit_error() -> PlanLimitError:
+    return PlanLimitError(
+        f"the free plan allows {FREE_CONTACT_LIMIT} active contacts", details={"limit": "contacts"}
+    )
+
+
+def activate_held_contacts(write: WriteContext) -> None:
     """Fill the free slots with the most recently touched or connected contacts; all on pro."""
     held_ids = (
         select(Contact.id)
@@ -34,7 +56,7 @@ def activate_held_contacts(write: WriteContext) -> int:
         .order_by(*MOST_RECENT_FIRST)
         .limit(count_free_contact_slots(write))
     )
-    return _set_held(write, col(Contact.id).in_(held_ids), is_held=False)
+    _set_held(write, col(Contact.id).in_(held_ids), is_held=False)
 
 
 def swap_active_contacts(
@@ -89,7 +111,7 @@ def _require_live_contacts(write: WriteContext, contact_ids: set[UUID]) -> None:
         raise NotFoundError(f"Contact {min(missing_ids)} does not exist")
 
 
-def _set_held(write: WriteContext, condition: ColumnElement[bool], *, is_held: bool) -> int:
+def _set_held(write: WriteContext, condition: ColumnElement[bool], *, is_held: bool) -> None:
     changed_count = write.session.exec(
         update(Contact)
         .where(
@@ -102,4 +124,3 @@ def _set_held(write: WriteContext, condition: ColumnElement[bool], *, is_held: b
     if changed_count > 0:
         # A contact's children change visibility with it, which only a full pull conveys.
         reset_sync_epoch(write)
-    return changed_count

@@ -1,4 +1,4 @@
-"""The free plan's limits. The user lock of `WriteContext` serializes each check with its write."""
+"""The free plan's draft and voice quotas. The user lock serializes each check with its write."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,14 +7,11 @@ from uuid import UUID
 from sqlmodel import Session, col, delete, func, select
 
 from warmlist.accounts.models import User
-from warmlist.billing.models import QuotaKind as QuotaKind
-from warmlist.billing.models import QuotaReservation
+from warmlist.billing.models import QuotaKind, QuotaReservation
 from warmlist.billing.quota_periods import QuotaPeriod, compute_current_period
-from warmlist.contacts.models import Contact
 from warmlist.core.errors import PlanLimitError
 from warmlist.sync.writes import WriteContext
 
-FREE_CONTACT_LIMIT = 50
 FREE_QUOTA_LIMITS = {QuotaKind.DRAFTS: 3, QuotaKind.VOICE_EXTRACTIONS: 5}
 
 
@@ -75,37 +72,6 @@ def release_quota(write: WriteContext, kind: QuotaKind, resource_id: UUID) -> No
             col(QuotaReservation.kind) == kind,
             col(QuotaReservation.resource_id) == resource_id,
         )
-    )
-
-
-def count_live_contacts(session: Session, user_id: UUID, *, is_held: bool) -> int:
-    """Count the live contacts that are held over the plan limit, or those that are active."""
-    return session.exec(
-        select(func.count()).where(
-            Contact.user_id == user_id,
-            col(Contact.deleted_at).is_(None),
-            Contact.is_over_plan_limit == is_held,
-        )
-    ).one()
-
-
-def count_free_contact_slots(write: WriteContext) -> int | None:
-    """Return how many more contacts may be active, or None if the plan has no limit."""
-    if write.user.plan == "pro":
-        return None
-    return max(
-        0, FREE_CONTACT_LIMIT - count_live_contacts(write.session, write.user.id, is_held=False)
-    )
-
-
-def require_contact_slot(write: WriteContext) -> None:
-    if count_free_contact_slots(write) == 0:
-        raise build_contact_limit_error()
-
-
-def build_contact_limit_error() -> PlanLimitError:
-    return PlanLimitError(
-        f"the free plan allows {FREE_CONTACT_LIMIT} active contacts", details={"limit": "contacts"}
     )
 
 

@@ -1,14 +1,10 @@
 from sqlmodel import Session
 
 from warmlist.accounts.models import User
+from warmlist.billing.contact_slots import FREE_CONTACT_LIMIT, count_live_contacts
 from warmlist.billing.models import QuotaKind
 from warmlist.billing.purchases import find_active_purchase
-from warmlist.billing.quotas import (
-    FREE_CONTACT_LIMIT,
-    FREE_QUOTA_LIMITS,
-    count_live_contacts,
-    get_quota_usage,
-)
+from warmlist.billing.quotas import FREE_QUOTA_LIMITS, get_quota_usage
 from warmlist.billing.schemas import ContactAllowance, PeriodAllowance, PlanUsage, Subscription
 from warmlist.core.clock import get_current_time
 

@@ -8,30 +8,25 @@ from fastapi.responses import FileResponse
 from warmlist.accounts.dependencies import CurrentUser
 from warmlist.briefcase import service
 from warmlist.briefcase.models import BriefcaseFile
-from warmlist.briefcase.schemas import BriefcaseFileList, BriefcaseFileRecord, BriefcaseUpload
+from warmlist.briefcase.schemas import BriefcaseFileRecord, BriefcaseUpload
 from warmlist.context import AppContext
 from warmlist.core.errors import NotFoundError
-from warmlist.core.storage import StoredFile
+from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES, StoredFile
 from warmlist.dependencies import Context, DatabaseSession
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import begin_write
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 # The desktop client has the same origin, so uploaded HTML or SVG must never run as a page.
-DOWNLOAD_HEADERS = {
-    "Cache-Control": "private, no-store",
-    "Content-Security-Policy": "default-src 'none'; sandbox",
-    "X-Content-Type-Options": "nosniff",
-}
+DOWNLOAD_HEADERS = {"Content-Security-Policy": "default-src 'none'; sandbox"}
 
 router = APIRouter(prefix="/briefcase", tags=["briefcase"])
 
 
 @router.get("")
-def list_briefcase_files(session: DatabaseSession, user: CurrentUser) -> BriefcaseFileList:
+def list_briefcase_files(session: DatabaseSession, user: CurrentUser) -> list[BriefcaseFileRecord]:
     """Return the user's files, newest first."""
     files = service.list_files(session, user.id)
-    return BriefcaseFileList(files=[BriefcaseFileRecord.model_validate(file) for file in files])
+    return [BriefcaseFileRecord.model_validate(file) for file in files]
 
 
 @router.post("", max_body_size=service.MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)

@@ -34,7 +34,3 @@ class BriefcaseUpload(ApiSchema):
     file: UploadFile
     # Overrides the part's filename, which React Native percent-encodes.
     name: str | None = None
-
-
-class BriefcaseFileList(ApiSchema):
-    files: list[BriefcaseFileRecord]

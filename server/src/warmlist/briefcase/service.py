@@ -6,8 +6,9 @@ from sqlmodel import Session, col, func, select
 from warmlist.briefcase.file_metadata import normalize_file_name, normalize_mime
 from warmlist.briefcase.models import BriefcaseFile
 from warmlist.briefcase.schemas import BriefcaseUpload
-from warmlist.core.errors import ConflictError, NotFoundError
+from warmlist.core.errors import ConflictError
 from warmlist.core.storage import StoredFile
+from warmlist.sync.ownership import find_repeated_row
 from warmlist.sync.writes import WriteContext
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
@@ -25,10 +26,7 @@ def list_files(session: Session, user_id: UUID) -> Sequence[BriefcaseFile]:
 
 def add_file(write: WriteContext, upload: BriefcaseUpload, stored: StoredFile) -> BriefcaseFile:
     """Create the record for `stored`. A repeated `upload.id` returns the earlier record instead."""
-    earlier_file = write.session.get(BriefcaseFile, upload.id)
-    if earlier_file is not None:
-        if earlier_file.user_id != write.user.id:
-            raise NotFoundError(f"BriefcaseFile {upload.id} does not exist")
+    if earlier_file := find_repeated_row(write.session, BriefcaseFile, upload.id, write.user.id):
         return earlier_file
 
     _require_free_space(write, stored.size_bytes)

@@ -3,7 +3,7 @@ from functools import partial
 
 from sqlmodel import col, update
 
-from warmlist.billing.quotas import require_contact_slot
+from warmlist.billing.contact_slots import require_contact_slot
 from warmlist.contacts.due_dates import compute_next_due_date
 from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.contacts.normalization import (

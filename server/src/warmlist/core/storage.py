@@ -14,6 +14,8 @@ from aiofiles.base import wrap
 from warmlist.core.errors import PayloadTooLargeError, UnavailableError
 
 CHUNK_SIZE_BYTES = 1024 * 1024
+# What an upload's body may hold beside the file: boundaries, headers and other fields.
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
 STAGED_FILE_LIFETIME_SECONDS = 3600
 
 sync_file = wrap(os.fsync)

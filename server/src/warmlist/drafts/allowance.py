@@ -5,7 +5,8 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
-from warmlist.billing.quotas import QuotaKind, reserve_quota
+from warmlist.billing.models import QuotaKind
+from warmlist.billing.quotas import reserve_quota
 from warmlist.drafts.generator import DraftChannel
 from warmlist.drafts.models import Draft
 from warmlist.drafts.schemas import DraftCreation
@@ -21,7 +22,7 @@ class DraftFamily:
     root_draft_id: UUID | None
     channels: list[DraftChannel]
 
-    def covers(self, channel: DraftChannel) -> bool:
+    def covers_channel(self, channel: DraftChannel) -> bool:
         regeneration_count = len(self.channels) - len(set(self.channels))
         return channel not in self.channels or regeneration_count < INCLUDED_REGENERATION_COUNT
 
@@ -40,7 +41,8 @@ def load_family(session: Session, parent: Draft | None) -> DraftFamily:
 def charge_draft(write: WriteContext, creation: DraftCreation, parent: Draft | None) -> UUID:
     """Return the new draft's `root_draft_id`, or raise `PlanLimitError`."""
     family = load_family(write.session, parent)
-    if family.root_draft_id and (write.user.plan == "pro" or family.covers(creation.channel)):
+    is_included = write.user.plan == "pro" or family.covers_channel(creation.channel)
+    if family.root_draft_id and is_included:
         return family.root_draft_id
     reserve_quota(write, QuotaKind.DRAFTS, creation.id)
     return creation.id

@@ -17,5 +17,6 @@ DRAFTS = Collection(
     record_schema=DraftRecord,
     fields_schema=DraftFields,
     can_create=True,
+    erased_values={"subject": None, "body": "", "based_on": []},
     before_save=validate_channel,
 )

@@ -4,7 +4,8 @@ import structlog
 from sqlmodel import Session
 
 from warmlist.accounts.models import User
-from warmlist.billing.quotas import build_contact_limit_error, require_pro_plan
+from warmlist.billing.contact_slots import build_contact_limit_error
+from warmlist.billing.quotas import require_pro_plan
 from warmlist.contacts.models import Contact
 from warmlist.core.clock import get_current_time
 from warmlist.core.errors import NotFoundError, UnavailableError

@@ -16,7 +16,7 @@ from warmlist.duplicates.models import DuplicatePair
 from warmlist.duplicates.pairs import add_duplicate_pairs
 from warmlist.imports.merging.names import is_placeholder_name
 from warmlist.sync.ownership import get_owned_row
-from warmlist.sync.writes import WriteContext
+from warmlist.sync.writes import WriteContext, reset_sync_epoch
 
 _FILLED_FIELDS = (
     *("email", "phone", "company", "title", "profile_url", "birthday"),
@@ -50,6 +50,10 @@ def merge_pair(write: WriteContext, pair_id: UUID, target_id: UUID) -> None:
         get_owned_row(write.session, Contact, contact_id, write.user.id)
         for contact_id in (source_id, target_id)
     )
+    if target.is_over_plan_limit and not source.is_over_plan_limit:
+        # The target takes the source's slot, and only a full pull delivers its earlier records.
+        target.is_over_plan_limit = False
+        reset_sync_epoch(write)
     _merge_fields(source, target)
     _merge_keys(source, target)
     source.deleted_at, source.merged_into_id = write.now, target.id
@@ -77,7 +81,6 @@ def _merge_fields(source: Contact, target: Contact) -> None:
         {*target.edited_fields, *set(source.edited_fields) & {*taken_fields}}
     )
     target.is_cadence_deferred &= source.is_cadence_deferred
-    target.is_over_plan_limit &= source.is_over_plan_limit
     target.sent_mail_count += source.sent_mail_count
 
 

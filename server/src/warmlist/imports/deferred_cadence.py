@@ -1,6 +1,7 @@
 """Keeps a large import from making all of its contacts fall due on one day."""
 
-from sqlmodel import col, exists, update
+from sqlalchemy import and_
+from sqlmodel import col, exists, func, select, update
 
 from warmlist.contacts.models import Contact, Touch
 from warmlist.core.errors import ConflictError
@@ -9,13 +10,21 @@ from warmlist.sync.writes import WriteContext
 
 MAX_UNDEFERRED_CONTACT_COUNT = 100
 
+# A contact that the user has touched or scheduled is never deferred.
+_IS_DEFERRABLE = and_(
+    col(Contact.tier) == "other",
+    col(Contact.cadence_days).is_(None),
+    ~col(Contact.edited_fields).op("&&", is_comparison=True)(["tier", "cadence_days"]),
+    ~exists().where(col(Touch.contact_id) == Contact.id, col(Touch.source).is_(None)),
+)
+
 
 def is_deferral_due(current_import: Import) -> bool:
     return current_import.other_tier_count > MAX_UNDEFERRED_CONTACT_COUNT
 
 
 def set_cadence_deferred(write: WriteContext, current_import: Import, is_deferred: bool) -> None:
-    """Flag or unflag the import's contacts. Those that the user has worked on are never flagged."""
+    """Flag or unflag the contacts that the import created."""
     if is_deferred and not is_deferral_due(current_import):
         raise ConflictError(
             f"import {current_import.id} created at most {MAX_UNDEFERRED_CONTACT_COUNT} "
@@ -29,11 +38,31 @@ def set_cadence_deferred(write: WriteContext, current_import: Import, is_deferre
         col(Contact.is_cadence_deferred) != is_deferred,
     )
     if is_deferred:
-        statement = statement.where(
-            col(Contact.tier) == "other",
-            col(Contact.cadence_days).is_(None),
-            ~col(Contact.edited_fields).op("&&", is_comparison=True)(["tier", "cadence_days"]),
-            ~exists().where(col(Touch.contact_id) == Contact.id, col(Touch.source).is_(None)),
-        )
+        statement = statement.where(_IS_DEFERRABLE)
     write.session.exec(statement.values(is_cadence_deferred=is_deferred, version=write.version))
     current_import.is_cadence_deferred = is_deferred
+
+
+def defer_held_contacts(write: WriteContext) -> None:
+    """Treat the contacts that an upgrade is about to activate as one import.
+
+    The contacts of an import that was itself large keep the flags that its switch set.
+    """
+    held_filters = (
+        col(Contact.user_id) == write.user.id,
+        col(Contact.deleted_at).is_(None),
+        col(Contact.is_over_plan_limit),
+        _IS_DEFERRABLE,
+    )
+    held_count = write.session.exec(select(func.count(col(Contact.id))).where(*held_filters)).one()
+    if held_count <= MAX_UNDEFERRED_CONTACT_COUNT:
+        return
+    has_switch = exists().where(
+        col(Import.id) == Contact.import_id,
+        col(Import.other_tier_count) > MAX_UNDEFERRED_CONTACT_COUNT,
+    )
+    write.session.exec(
+        update(Contact)
+        .where(*held_filters, ~has_switch)
+        .values(is_cadence_deferred=True, version=write.version)
+    )

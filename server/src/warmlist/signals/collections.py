@@ -15,5 +15,6 @@ SIGNALS = Collection(
     record_schema=SignalRecord,
     fields_schema=SignalFields,
     is_hidden_on_free_plan=True,
+    erased_values={"summary": "", "opener": ""},
     before_save=mark_dismissed_signal_read,
 )

@@ -22,7 +22,9 @@ INSERT_IMPORTED_OBSERVATIONS = text("""
         contact_id, source, import_id, title, company, previous_title, previous_company, is_pending
     )
     SELECT incoming.contact_id, :source, :import_id, incoming.title, incoming.company,
-           previous.title, previous.company, coalesce(previous.title, previous.company) IS NOT NULL
+           previous.title, previous.company,
+           coalesce(latest.import_id <> :import_id, false)
+               OR coalesce(previous.title, previous.company) IS NOT NULL
     FROM json_to_recordset(CAST(:records AS json)) AS incoming (
         contact_id uuid, title text, company text, contact_title text, contact_company text
     )

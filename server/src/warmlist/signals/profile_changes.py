@@ -73,6 +73,7 @@ class ProfileChange:
     observation: Observation
     previous: Profile
     kind: SignalKind
+    is_announced: bool
 
 
 def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
@@ -82,22 +83,35 @@ def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
     histories = groupby(map(Observation._make, rows), key=lambda row: row.contact_id)
     changes = [change for _, history in histories for change in _find_changes(list(history))]
     _follow_changes(write, changes)
-    return [_create_signal(write, change) for change in changes if change.observation.is_watched]
+    return [_create_signal(write, change) for change in changes if change.is_announced]
 
 
 def _find_changes(history: Sequence[Observation]) -> Iterator[ProfileChange]:
     """Yield at most one change per source, so that a corrected typo is not news."""
     for source in dict.fromkeys(row.source for row in history if row.is_pending):
         pending = [row for row in history if row.is_pending and row.source == source]
-        previous = Profile(
-            next((row.previous_title for row in pending if row.previous_title), None),
-            next((row.previous_company for row in pending if row.previous_company), None),
-        )
+        previous = _find_first_values([row.previous for row in pending])
         latest = pending[-1]
-        kind = classify_change(previous, latest.current)
         earlier = [row for row in history if row.id < pending[0].id]
+        is_announced = latest.is_watched
+        kind = classify_change(previous, latest.current)
+        if kind is None and not all(previous):
+            # A field that was empty raises no signal, but the contact must not keep the old job.
+            previous, is_announced = _find_last_filled_values(earlier, source), False
+            kind = classify_change(previous, latest.current)
         if kind and not is_known_change(previous, latest.current, _list_known(earlier, source)):
-            yield ProfileChange(latest, previous, kind)
+            yield ProfileChange(latest, previous, kind, is_announced)
+
+
+def _find_last_filled_values(earlier: Sequence[Observation], source: str) -> Profile:
+    return _find_first_values([row.current for row in reversed(earlier) if row.source == source])
+
+
+def _find_first_values(profiles: Sequence[Profile]) -> Profile:
+    return Profile(
+        next((profile.title for profile in profiles if profile.title), None),
+        next((profile.company for profile in profiles if profile.company), None),
+    )
 
 
 def _list_known(earlier: Sequence[Observation], source: str) -> list[Profile]:

@@ -28,3 +28,13 @@ def get_owned_row(session: Session, model: type[RowT], row_id: UUID, user_id: UU
         if row.deleted_at is None:
             return row
     raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+
+
+def find_repeated_row(
+    session: Session, model: type[RowT], row_id: UUID, user_id: UUID
+) -> RowT | None:
+    """Return the row that an earlier request with `row_id` created, even if it is deleted."""
+    row = session.get(model, row_id)
+    if row is not None and not is_owned_by(row, user_id):
+        raise NotFoundError(f"{model.__name__} {row_id} does not exist")
+    return row

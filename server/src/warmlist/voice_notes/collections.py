@@ -5,8 +5,13 @@ from warmlist.voice_notes import schemas, service
 from warmlist.voice_notes.models import Extraction, VoiceNote
 
 
+def erase_deleted_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
+    if change.row.deleted_at is not None:
+        change.row.transcript = None
+
+
 def queue_changed_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
-    if change.has_changed("transcript"):
+    if change.has_changed("transcript") and change.row.deleted_at is None:
         service.queue_note(write, change.row)
 
 
@@ -28,6 +33,8 @@ VOICE_NOTES = Collection(
     fields_schema=schemas.VoiceNoteFields,
     can_create=True,
     can_delete=True,
+    erased_values={"transcript": None},
+    before_save=erase_deleted_transcript,
     after_save=queue_changed_transcript,
 )
 
@@ -39,6 +46,7 @@ EXTRACTIONS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    erased_values={"text": ""},
     before_save=validate_extraction,
     after_save=apply_acceptance,
 )

@@ -10,8 +10,9 @@ from warmlist.contacts.models import Contact
 from warmlist.context import AppContext
 from warmlist.core.errors import NotFoundError, PlanLimitError
 from warmlist.core.rate_limits import RateLimit
+from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES
 from warmlist.dependencies import Context, DatabaseSession
-from warmlist.sync.ownership import get_owned_row
+from warmlist.sync.ownership import find_repeated_row, get_owned_row
 from warmlist.sync.writes import begin_write
 from warmlist.voice_notes import service
 from warmlist.voice_notes.models import VoiceNote
@@ -28,7 +29,6 @@ from warmlist.voice_notes.schemas import (
     VoiceNoteUpload,
 )
 
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 TRANSCRIPTION_LIMIT = RateLimit("voice note transcription", 120, timedelta(hours=1))
 EXTRACTION_LIMIT = RateLimit("typed note extraction", 600, timedelta(minutes=1))
 DOWNLOAD_LIMIT = RateLimit("voice note download", 60, timedelta(minutes=1))
@@ -76,7 +76,6 @@ def download_voice_note_audio(
         raise NotFoundError(f"VoiceNote {voice_note_id} has no audio in storage")
     return Response(
         read_playable_audio(context.storage.get_path(note.audio_path), note.audio_mime),
-        headers={"Cache-Control": "private, no-store"},
         media_type=PLAYBACK_MIME,
     )
 
@@ -107,7 +106,7 @@ def extract_typed_note(
         context.services.extractor, request.text, request.recorded_at, user, contact
     )
     write = begin_write(session, user.id)
-    note = service.find_earlier_note(write, request.id)
+    note = find_repeated_row(session, VoiceNote, request.id, user.id)
     return service.build_note_detail(session, note or service.add_typed_note(write, request, items))
 
 
@@ -119,7 +118,7 @@ def _commit_upload(
         try:
             recording = inspect_recording(context.storage.get_path(audio_path))
             write = begin_write(session, user_id)
-            earlier_note = service.find_earlier_note(write, upload.id)
+            earlier_note = find_repeated_row(session, VoiceNote, upload.id, user_id)
             note = earlier_note or service.add_recorded_note(write, upload, audio_path, recording)
         except Exception:
             context.storage.delete_file(audio_path)

@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlmodel import Session, col, select
 
 from warmlist.accounts.models import User
-from warmlist.billing.quotas import QuotaKind, release_quota, reserve_quota
+from warmlist.billing.models import QuotaKind
+from warmlist.billing.quotas import release_quota, reserve_quota
 from warmlist.contacts.models import Contact, FollowUp
 from warmlist.core.clock import get_local_date
-from warmlist.core.errors import NotFoundError
 from warmlist.jobs.queue import enqueue_task
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
@@ -34,14 +34,6 @@ class NoteError(StrEnum):
     TRANSCRIPTION_FAILED = "transcription_failed"
     EXTRACTION_FAILED = "extraction_failed"
     OVER_QUOTA = "plan_limit_reached"
-
-
-def find_earlier_note(write: WriteContext, note_id: UUID) -> VoiceNote | None:
-    """Return the note that an earlier request with `note_id` created, even if it is deleted."""
-    note = write.session.get(VoiceNote, note_id)
-    if note is not None and note.user_id != write.user.id:
-        raise NotFoundError(f"VoiceNote {note_id} does not exist")
-    return note
 
 
 def add_recorded_note(
