@@ -1,6 +1,7 @@
 import pytest
 
 from tests.billing.support import set_plan
+from tests.signals.helpers import list_summaries, run_check
 from tests.support.accounts import build_edit
 from tests.support.imports import get_only_contact, import_crm, list_contacts
 
@@ -143,6 +144,18 @@ def test_merge_that_activates_the_target_delivers_its_touches(context, account, 
     request_merge(account, pair_id, target["id"])
 
     assert [record["id"] for record in account.pull(cursor)[0]["touches"]] == [touch["id"]]
+
+
+@pytest.mark.parametrize("target_birthday", [None, "--01-12"])
+def test_merge_on_a_birthday_leaves_one_signal(set_time, account, source, target, target_birthday):
+    account.save("contacts", id=source["id"], birthday="--01-12")
+    account.save("contacts", id=target["id"], birthday=target_birthday)
+    run_check(account)
+    merge_into(account, target)
+
+    run_check(account)
+
+    assert list_summaries(account) == ["Birthday on 12 January"]
 
 
 def test_other_pairs_of_the_source_move_to_the_target(account, target, source):

@@ -38,6 +38,21 @@ _DELETE_SHARED_SHORTLIST_ITEMS = text("""
       AND kept.shortlist_id = item.shortlist_id
 """)
 
+# A signal's key starts with its contact's id. An event that both contacts have stays once.
+_REKEY_SIGNALS = text("""
+    UPDATE signals AS signal
+    SET source_key = CASE WHEN kept.id IS NULL THEN moved.new_key ELSE signal.source_key END,
+        deleted_at = CASE WHEN kept.id IS NULL THEN signal.deleted_at ELSE :now END
+    FROM (
+        SELECT id,
+               replace(source_key, CAST(contact_id AS text), CAST(:target_id AS text))
+                   AS new_key
+        FROM signals WHERE contact_id = :source_id
+    ) AS moved
+    LEFT JOIN signals AS kept ON kept.source_key = moved.new_key AND kept.id <> moved.id
+    WHERE signal.id = moved.id
+""")
+
 
 def merge_pair(write: WriteContext, pair_id: UUID, target_id: UUID) -> None:
     """Merge the pair's other contact into `target_id`, whose non-empty fields win."""
@@ -125,6 +140,7 @@ def _move_children(write: WriteContext, source_id: UUID, target_id: UUID) -> Non
     parameters = {"source_id": source_id, "target_id": target_id, "now": write.now}
     connection.execute(_MERGE_SHARED_TAG_LINKS, parameters)
     connection.execute(_DELETE_SHARED_SHORTLIST_ITEMS, parameters)
+    connection.execute(_REKEY_SIGNALS, parameters)
     for table in SQLModel.metadata.tables.values():
         if "contact_id" in table.c and table is not get_table(DuplicatePair):
             stamp = {"version": write.version} if "version" in table.c else {}
