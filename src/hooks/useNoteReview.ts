@@ -11,6 +11,7 @@ import { useAccount } from './useAccount'
 import { useConfirm } from './useConfirm'
 import { useGoBack } from './useGoBack'
 import { useLocalQuery } from './useLocalQuery'
+import { useNoteMeeting } from './useNoteMeeting'
 import { useServices } from './useServices'
 import { useSnackbar } from './useSnackbar'
 
@@ -21,6 +22,7 @@ export function useNoteReview(note: VoiceNote) {
   const confirm = useConfirm()
   const { playSuccessHaptic } = useServices()
   const { showSnackbar, showError } = useSnackbar()
+  const meeting = useNoteMeeting(note)
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([])
   const itemsQuery = useLocalQuery({
     queryKey: ['noteItems', note.id],
@@ -33,7 +35,7 @@ export function useNoteReview(note: VoiceNote) {
 
   const confirmation = useMutation({
     async mutationFn() {
-      await confirmReview(account, note.id, checkedItems, uncheckedItems)
+      await confirmReview(account, note.id, checkedItems, uncheckedItems, meeting.touch)
       return checkedItems.filter((item) => isFollowUpKind(item.kind)).length
     },
     onSuccess(followUpCount) {
@@ -60,6 +62,7 @@ export function useNoteReview(note: VoiceNote) {
 
   return {
     itemsQuery,
+    meeting,
     uncheckedIds,
     checkedCount: checkedItems.length,
     canConfirm: itemsQuery.isSuccess && (!note.isReviewed || pendingItems.length > 0),

@@ -9,14 +9,22 @@ import { SkeletonRows } from '@/components/shared/Skeleton'
 import { StackHeader } from '@/components/shared/StackHeader'
 import { useGoBack } from '@/hooks/useGoBack'
 import { usePlanUsage } from '@/hooks/usePlanUsage'
+import type { RootScreenProps } from '@/navigation/types'
 
-export function ActiveContactsScreen() {
+export function ActiveContactsScreen({ route }: RootScreenProps<'ActiveContacts'>) {
   const goBack = useGoBack()
   const { data: usage, error, refetch } = usePlanUsage()
 
   if (usage && usage.contacts.limit !== null && usage.contacts.heldCount > 0) {
     const { used, heldCount, limit } = usage.contacts
-    return <ContactSwapEditor activeCount={used} heldCount={heldCount} planLimit={limit} />
+    return (
+      <ContactSwapEditor
+        activeCount={used}
+        heldCount={heldCount}
+        planLimit={limit}
+        initialQuery={route.params?.query}
+      />
+    )
   }
 
   function renderContent() {

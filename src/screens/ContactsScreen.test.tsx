@@ -140,6 +140,17 @@ describe('the list', () => {
 })
 
 describe('search and filters', () => {
+  it('continues a search without matches among the held contacts', async () => {
+    const usage = buildPlanUsage({ contactCount: 50, heldCount: 12 })
+    const { getCurrentRoute } = await renderContacts({
+      user: { plan: 'free' },
+      setUpServer: (server) => server.on('GET /billing/usage', () => usage),
+    })
+    fireEvent.changeText(await screen.findByLabelText('Search names, companies, notes'), 'Nina')
+    await pressButton("Search who's waiting")
+    expect(getCurrentRoute()).toMatchObject({ name: 'ActiveContacts', params: { query: 'Nina' } })
+  })
+
   it('finds a note while offline', async () => {
     await renderContacts({ isOffline: true })
     searchFor('pricing')

@@ -1,15 +1,13 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
-import SearchX from 'lucide-react-native/icons/search-x'
 import { useCallback } from 'react'
 
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
 import { ContactList } from '@/components/contacts/list/ContactList'
 import { ContactListHeader } from '@/components/contacts/list/ContactListHeader'
 import { NoContactsState } from '@/components/contacts/list/NoContactsState'
+import { NoMatchesState } from '@/components/contacts/list/NoMatchesState'
 import { SelectionBar } from '@/components/contacts/list/SelectionBar'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
 import { ErrorState } from '@/components/shared/ErrorState'
 import { Screen } from '@/components/shared/Screen'
 import { ScreenTitle } from '@/components/shared/ScreenTitle'
@@ -46,13 +44,10 @@ function ContactsContent({ route, navigation }: ContactsScreenProps) {
     if (list.error) return <ErrorState error={list.error} onRetry={list.reload} />
     if (!contacts) return <SkeletonRows />
     return (
-      <EmptyState icon={SearchX} title="Nobody matches" message="Try fewer words or filters.">
-        <Button
-          label="Show everyone"
-          variant="secondary"
-          onPress={() => list.updateCriteria({ ...DEFAULT_CRITERIA, sortKey: criteria.sortKey })}
-        />
-      </EmptyState>
+      <NoMatchesState
+        searchText={criteria.searchText}
+        onClear={() => list.updateCriteria({ ...DEFAULT_CRITERIA, sortKey: criteria.sortKey })}
+      />
     )
   }
 

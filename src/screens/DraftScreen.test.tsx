@@ -177,3 +177,16 @@ describe('without the assistant', () => {
     expect(new Set(listDraftRequests(server).map(({ id }) => id)).size).toBe(1)
   })
 })
+
+it.each([
+  ['Add your name', 'Name', 'displayName'],
+  ['Make it sound like you', 'A message you wrote', 'voiceSample'],
+])('saves the setting of "%s" without leaving the draft', async (title, label, fieldName) => {
+  const { server } = await renderDraftScreen({ user: { [fieldName]: '' } })
+  fireEvent.press(await screen.findByText(title))
+  fireEvent.changeText(await screen.findByLabelText(label), 'Jo')
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }))
+
+  await waitFor(() => expect(server.getRecords('users')).toMatchObject([{ [fieldName]: 'Jo' }]))
+})

@@ -70,6 +70,40 @@ describe('NoteReviewScreen', () => {
     expect(server.getRecords('voiceNotes')).toMatchObject([{ isReviewed: true }])
   })
 
+  it('logs a recording as a meeting', async () => {
+    const { server } = await renderReview()
+
+    await pressButton('Save 2 items')
+
+    await waitFor(() =>
+      expect(server.getRecords('touches')).toMatchObject([
+        { contactId: 'contact-1', channel: 'meeting' },
+      ]),
+    )
+  })
+
+  it('logs no meeting when the switch is off', async () => {
+    const { server } = await renderReview()
+    fireEvent(await screen.findByLabelText('Log it as a meeting'), 'valueChange', false)
+
+    await pressButton('Save 2 items')
+
+    await waitFor(() =>
+      expect(server.getRecords('voiceNotes')).toMatchObject([{ isReviewed: true }]),
+    )
+    expect(server.getRecords('touches')).toEqual([])
+  })
+
+  it("offers no meeting for a contact touched on the note's day", async () => {
+    const contacts = [buildContact({ id: 'contact-1', lastTouchAt: '2027-01-12T09:00:00.000Z' })]
+    await renderReview(buildNote(), ITEMS, {
+      records: { contacts, voiceNotes: [buildNote()], extractions: ITEMS },
+    })
+
+    await screen.findByText('Loves sailing')
+    expect(screen.queryByText('Log it as a meeting')).toBeNull()
+  })
+
   it('edits an item', async () => {
     await renderReview()
     await pressButton('Edit: Loves sailing')

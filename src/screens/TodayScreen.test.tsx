@@ -29,6 +29,15 @@ describe('a shortlist', () => {
     expect(screen.getByText('Top · weekly')).toBeOnTheScreen()
   })
 
+  it.each([
+    [{ lastTouchAt: '2027-01-04T10:00:00.000Z' }, 'Last in touch on 4 Jan'],
+    [{ connectedOn: '2019-03-05' }, 'Connected on 5 Mar 2019'],
+  ])('describes %j on a card without a signal or note', async (contact, expectedText) => {
+    await renderToday({ records: buildShortlistRecords([contact]) })
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  })
+
   it('shows the 6 ranked cards of 12 due contacts, in order (acceptance check 3)', async () => {
     const names = Array.from({ length: 12 }, (_, index) => ({ name: `Person ${12 - index}` }))
     const { contacts, shortlists, shortlistItems } = buildShortlistRecords(names)

@@ -17,16 +17,22 @@ import { formatNumber } from '@/utils/text'
 
 const MAX_QUERY_LENGTH = 100
 
-type ContactSwapEditorProps = { activeCount: number; heldCount: number; planLimit: number }
+type ContactSwapEditorProps = {
+  activeCount: number
+  heldCount: number
+  planLimit: number
+  initialQuery?: string
+}
 
-export function ContactSwapEditor({ activeCount, heldCount, planLimit }: ContactSwapEditorProps) {
+export function ContactSwapEditor(props: ContactSwapEditorProps) {
+  const { activeCount, heldCount, planLimit, initialQuery = '' } = props
   const navigation = useNavigation()
   const goBack = useGoBack()
   const { showError, showSnackbar } = useSnackbar()
   const { hasChanges, activeCountChange, isChosen, toggleContact, saveSwap } = useContactSwap()
   const { allowLeaving } = useDiscardGuard(hasChanges)
   const [list, setList] = useState<'held' | 'active'>('held')
-  const [query, setQuery] = useState('')
+  const [query, setQuery] = useState(initialQuery.slice(0, MAX_QUERY_LENGTH))
   const deferredQuery = useDeferredValue(query.trim())
 
   const isHeld = list === 'held'

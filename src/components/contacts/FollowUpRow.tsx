@@ -8,13 +8,13 @@ import { DateSheet } from '@/components/shared/DateSheet'
 import { Icon } from '@/components/shared/Icon'
 import { Pill } from '@/components/shared/Pill'
 import { Touchable } from '@/components/shared/Touchable'
-import { layout, spacing } from '@/constants/theme'
+import { type ColorName, layout, spacing } from '@/constants/theme'
 import { useAccount } from '@/hooks/useAccount'
 import { useToday } from '@/hooks/useToday'
 import { useUndoableWrite } from '@/hooks/useUndoableWrite'
 import { updateFollowUp } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
-import { formatWeekdayDate } from '@/utils/dates'
+import { countDaysBetween, formatWeekdayDate } from '@/utils/dates'
 
 type FollowUpRowProps = {
   followUp: FollowUp
@@ -22,6 +22,13 @@ type FollowUpRowProps = {
   contactName?: string
   /** Called when the text is pressed. */
   onPress: () => void
+}
+
+const HIGHLIGHTED_DAY_COUNT = 7
+
+function getDueDateColor(dueDate: string, today: string): ColorName {
+  if (dueDate < today) return 'error'
+  return countDaysBetween(today, dueDate) <= HIGHLIGHTED_DAY_COUNT ? 'accentText' : 'textSecondary'
 }
 
 /** A follow-up whose checkbox completes it and whose date reschedules it, both with Undo. */
@@ -67,8 +74,8 @@ export function FollowUpRow({ followUp, contactName, onPress }: FollowUpRowProps
           onPress={() => setIsRescheduling(true)}
           style={styles.date}
         >
-          {dateLabel ? (
-            <Pill label={dateLabel} color={isOverdue ? 'error' : 'accentText'} />
+          {dueDate && dateLabel ? (
+            <Pill label={dateLabel} color={getDueDateColor(dueDate, today)} />
           ) : (
             <Icon icon={CalendarPlus} color="textSecondary" />
           )}

@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native'
 import Briefcase from 'lucide-react-native/icons/briefcase'
 import Check from 'lucide-react-native/icons/check'
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import PenLine from 'lucide-react-native/icons/pen-line'
+import Signature from 'lucide-react-native/icons/signature'
 import { useState } from 'react'
 
 import { ShareFileSheet } from '@/components/briefcase/ShareFileSheet'
+import { type ProfileSheetName, ProfileSheets } from '@/components/settings/ProfileSheets'
 import { Chip, ChipRow } from '@/components/shared/Chip'
 import { IconTile } from '@/components/shared/IconTile'
 import { ListRow } from '@/components/shared/ListRow'
@@ -32,10 +33,10 @@ export function BasedOnSection({ labels }: { labels: readonly string[] }) {
 }
 
 export function DraftLinks({ contact, draft }: { contact: Contact; draft: EditableDraft }) {
-  const navigation = useNavigation()
   const { openWebPage } = useServices()
   const { showError } = useSnackbar()
-  const needsVoiceSample = useUser()?.voiceSample === ''
+  const user = useUser()
+  const [openSheet, setOpenSheet] = useState<ProfileSheetName | null>(null)
   const [isSharing, setIsSharing] = useState(false)
   const { profileUrl } = contact
 
@@ -58,16 +59,28 @@ export function DraftLinks({ contact, draft }: { contact: Contact; draft: Editab
           hasChevron
           onPress={() => setIsSharing(true)}
         />
-        {needsVoiceSample && draft.isGenerated && (
+        {user?.displayName === '' && draft.isGenerated && (
+          <ListRow
+            title="Add your name"
+            subtitle="It signs your next drafts"
+            leading={<IconTile icon={Signature} color="success" />}
+            hasChevron
+            onPress={() => setOpenSheet('name')}
+          />
+        )}
+        {user?.voiceSample === '' && draft.isGenerated && (
           <ListRow
             title="Make it sound like you"
-            subtitle="Add a message you wrote as a tone sample"
+            subtitle="Paste a message you wrote"
             leading={<IconTile icon={PenLine} color="accentText" />}
             hasChevron
-            onPress={() => navigation.navigate('Settings')}
+            onPress={() => setOpenSheet('tone')}
           />
         )}
       </RowGroup>
+      {user && (
+        <ProfileSheets user={user} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
+      )}
       <ShareFileSheet
         contactId={contact.id}
         isVisible={isSharing}

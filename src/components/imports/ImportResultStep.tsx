@@ -8,6 +8,7 @@ import { ImportFailureActions } from '@/components/imports/ImportFailureActions'
 import { ImportSummaryView } from '@/components/imports/ImportSummaryView'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Button } from '@/components/shared/Button'
+import { ButtonRow } from '@/components/shared/ButtonRow'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { ErrorState } from '@/components/shared/ErrorState'
 import { Notice } from '@/components/shared/Notice'
@@ -109,14 +110,14 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
     <WizardStep
       {...stepProps}
       footer={
-        <>
+        <ButtonRow>
+          <Button label="Done" variant="secondary" size="large" onPress={goBack} />
           <Button
             label="Pick your key people"
             hasArrow
             onPress={() => navigation.dispatch(StackActions.replace('TierPicker'))}
           />
-          <Button label="Done" variant="quiet" onPress={goBack} />
-        </>
+        </ButtonRow>
       }
     >
       <ImportSummaryView summary={summary} />

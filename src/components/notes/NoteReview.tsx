@@ -6,9 +6,11 @@ import { Button } from '@/components/shared/Button'
 import { ErrorState } from '@/components/shared/ErrorState'
 import { IconButton } from '@/components/shared/IconButton'
 import { Notice } from '@/components/shared/Notice'
+import { RowGroup } from '@/components/shared/RowGroup'
 import { Screen } from '@/components/shared/Screen'
 import { ScreenTitle } from '@/components/shared/ScreenTitle'
 import { SkeletonRows } from '@/components/shared/Skeleton'
+import { SwitchRow } from '@/components/shared/SwitchRow'
 import { useNoteProgress } from '@/hooks/useNoteProgress'
 import { useNoteReview } from '@/hooks/useNoteReview'
 import { useOpenCount } from '@/hooks/useOpenCount'
@@ -99,6 +101,16 @@ export function NoteReview({ note }: { note: VoiceNote }) {
       <ScreenTitle title={progress.stage === 'done' ? doneTitle : getProgressLabel(progress)} />
       <NoteCard note={note} onEditText={() => setIsEditingText(true)} />
       {renderProgress()}
+      {progress.stage === 'done' && review.meeting.isOffered && (
+        <RowGroup>
+          <SwitchRow
+            title="Log it as a meeting"
+            subtitle="Marks them as contacted"
+            value={review.meeting.isSelected}
+            onChange={review.meeting.setIsSelected}
+          />
+        </RowGroup>
+      )}
       <TranscriptSheet
         key={sheetKey}
         note={note}

@@ -5,11 +5,10 @@ import { ListRow } from '@/components/shared/ListRow'
 import { RowGroup } from '@/components/shared/RowGroup'
 import type { RecordOf } from '@/types/records'
 
-import { TextSettingSheet } from './TextSettingSheet'
+import { type ProfileSheetName, ProfileSheets } from './ProfileSheets'
 
 export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
-  const [openSheet, setOpenSheet] = useState<'name' | 'tone' | null>(null)
-  const closeSheet = () => setOpenSheet(null)
+  const [openSheet, setOpenSheet] = useState<ProfileSheetName | null>(null)
   return (
     <>
       <RowGroup>
@@ -32,29 +31,7 @@ export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
           onPress={() => setOpenSheet('tone')}
         />
       </RowGroup>
-      <TextSettingSheet
-        isVisible={openSheet === 'name'}
-        title="Your name"
-        subtitle="Your drafts are signed with it."
-        fieldName="displayName"
-        initialText={user.displayName}
-        inputProps={{ label: 'Name', autoCapitalize: 'words', autoComplete: 'name' }}
-        onClose={closeSheet}
-      />
-      <TextSettingSheet
-        isVisible={openSheet === 'tone'}
-        title="Tone sample"
-        subtitle="Drafts borrow its greeting, style and sign-off."
-        fieldName="voiceSample"
-        initialText={user.voiceSample}
-        inputProps={{
-          label: 'A message you wrote',
-          placeholder: 'Paste an email or two that sound like you',
-          multiline: true,
-          numberOfLines: 7,
-        }}
-        onClose={closeSheet}
-      />
+      <ProfileSheets user={user} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </>
   )
 }

@@ -13,6 +13,7 @@ import { Notice } from '@/components/shared/Notice'
 import { Pill } from '@/components/shared/Pill'
 import { Touchable } from '@/components/shared/Touchable'
 import { SignalBanner } from '@/components/signals/SignalBanner'
+import { ContactHistory } from '@/components/today/ContactHistory'
 import { radii, spacing, tierColors } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import type { ShortlistActions } from '@/hooks/useShortlistActions'
@@ -71,6 +72,7 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
       </Touchable>
       {signal && <SignalBanner signal={signal} />}
       {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
+      {!signal && !lastNote && <ContactHistory contact={contact} />}
       <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
       <ButtonRow>
         {SECONDARY_ACTIONS.map(({ label, icon, action }) => (

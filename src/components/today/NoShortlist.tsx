@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native'
 import type { UseQueryResult } from '@tanstack/react-query'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import Download from 'lucide-react-native/icons/download'
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import Plus from 'lucide-react-native/icons/plus'
 import Sun from 'lucide-react-native/icons/sun'
 
-import { Button } from '@/components/shared/Button'
+import { FirstContactButtons } from '@/components/contacts/FirstContactButtons'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { ErrorState } from '@/components/shared/ErrorState'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
@@ -15,7 +12,6 @@ import { useSyncStatus } from '@/hooks/useSyncStatus'
 
 /** Says why Today has no cards: the list is loading, unreachable, waiting on an import, or empty. */
 export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
-  const navigation = useNavigation()
   const supply = useShortlistSupply()
   const isOffline = useSyncStatus((status) => status.isOffline)
   const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync)
@@ -59,19 +55,7 @@ export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
       title="Nobody due today"
       message="Add the people you want to stay close to, and we'll tell you when to reach out."
     >
-      <Button
-        label="Import"
-        size="large"
-        icon={Download}
-        onPress={() => navigation.navigate('Sources')}
-      />
-      <Button
-        label="Add contact"
-        variant="secondary"
-        size="large"
-        icon={Plus}
-        onPress={() => navigation.navigate('ContactEdit', {})}
-      />
+      <FirstContactButtons />
     </EmptyState>
   )
 }

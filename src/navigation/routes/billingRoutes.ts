@@ -5,7 +5,7 @@ import type { PlanLimit } from '@/services/api/planLimit'
 
 export type BillingParamList = {
   Paywall: { limit?: PlanLimit } | undefined
-  ActiveContacts: undefined
+  ActiveContacts: { query?: string } | undefined
 }
 
 export const billingRoutes: RouteDefinitions<BillingParamList> = {

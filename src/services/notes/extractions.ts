@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { followUpFormSchema } from '@/services/contacts/followUps'
+import { logTouch, type NewTouch } from '@/services/contacts/touches'
 import type { Queries } from '@/services/database/createDatabase'
 import { extractions } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
@@ -74,15 +75,18 @@ function listAcceptanceChanges({ id, kind, contactId, text, dueDate }: Extractio
   return [acceptance, createRecordLocally('followUps', id, { contactId, text, dueDate })]
 }
 
+/** Ends the review, and logs `touch` in the same write unless it is null. */
 export async function confirmReview(
-  { records }: Account,
+  account: Account,
   voiceNoteId: string,
   acceptedItems: Extraction[],
   declinedItems: Extraction[],
+  touch: NewTouch | null,
 ): Promise<void> {
-  await records.write([
+  const changes = [
     ...acceptedItems.flatMap(listAcceptanceChanges),
     ...declinedItems.map((item) => deleteRecord('extractions', item.id)),
     updateRecord('voiceNotes', voiceNoteId, { isReviewed: true }),
-  ])
+  ]
+  await (touch ? logTouch(account, touch, changes) : account.records.write(changes))
 }

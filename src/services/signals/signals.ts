@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns } from 'drizzle-orm'
+import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 
 import type { Queries, TableName } from '@/services/database/createDatabase'
 import { contacts, signals } from '@/services/database/tables'
@@ -9,14 +9,16 @@ import type { SignalWithContact } from '@/types/signals'
 
 export const SIGNAL_TABLES: TableName[] = ['signals', 'contacts']
 
-/** The signals that are not dismissed: unread first, then newest first. */
+const TIER_RANK = sql`CASE ${contacts.tier} WHEN 'top' THEN 0 WHEN 'warm' THEN 1 ELSE 2 END`
+
+/** The signals that are not dismissed: unread first, then newest first, then by tier. */
 export function listSignals(database: Queries, limit: number): Promise<SignalWithContact[]> {
   return database
     .select({ ...getTableColumns(signals), contactName: contacts.name, contactTier: contacts.tier })
     .from(signals)
     .innerJoin(contacts, eq(contacts.id, signals.contactId))
     .where(eq(signals.dismissed, false))
-    .orderBy(signals.read, desc(signals.detectedAt), contacts.sortName)
+    .orderBy(signals.read, desc(signals.detectedAt), TIER_RANK, contacts.sortName)
     .limit(limit)
 }
 

@@ -39,9 +39,9 @@ export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
   avatarRing: { padding: 3, borderRadius: radii.pill },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignSelf: 'center', gap: 2 },
   name: { fontSize: 24, lineHeight: 30 },
   longName: { fontSize: 19, lineHeight: 24, letterSpacing: -0.5 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },

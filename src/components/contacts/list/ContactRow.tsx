@@ -37,7 +37,9 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const dueLabel = formatShortDueLabel(contact, today)
   const isDue = isContactDue(contact, today)
   const duePill = <Pill label={dueLabel} color={tierColors[contact.tier]} />
-  const trailing = isDue ? !isCompact && duePill : <AppText variant="secondary">{dueLabel}</AppText>
+  // After a large import nearly every contact is deferred, and the label would fill the list.
+  const dueText = !contact.isCadenceDeferred && <AppText variant="secondary">{dueLabel}</AppText>
+  const trailing = isDue ? !isCompact && duePill : dueText
 
   return (
     <Touchable

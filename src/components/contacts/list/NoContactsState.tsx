@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Users from 'lucide-react-native/icons/users'
 
+import { FirstContactButtons } from '@/components/contacts/FirstContactButtons'
 import { Button } from '@/components/shared/Button'
 import { EmptyState } from '@/components/shared/EmptyState'
 import { SkeletonRows } from '@/components/shared/Skeleton'
@@ -10,7 +10,6 @@ import { useSyncStatus } from '@/hooks/useSyncStatus'
 
 /** The device holds no contacts: either the account has none, or they have not arrived yet. */
 export function NoContactsState() {
-  const navigation = useNavigation()
   const { sync } = useAccount()
   const { hasCompletedFirstSync, error } = useSyncStatus()
 
@@ -21,12 +20,7 @@ export function NoContactsState() {
         title="No contacts yet"
         message="Bring in the people you already know. Nobody is messaged."
       >
-        <Button label="Import" hasArrow onPress={() => navigation.navigate('Sources')} />
-        <Button
-          label="Add someone by hand"
-          variant="text"
-          onPress={() => navigation.navigate('ContactEdit', {})}
-        />
+        <FirstContactButtons />
       </EmptyState>
     )
   }

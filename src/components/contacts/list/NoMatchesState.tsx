@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native'
+import SearchX from 'lucide-react-native/icons/search-x'
+
+import { Button } from '@/components/shared/Button'
+import { EmptyState } from '@/components/shared/EmptyState'
+import { usePlanUsage } from '@/hooks/usePlanUsage'
+import { useUser } from '@/hooks/useUser'
+import { formatCount } from '@/utils/text'
+
+type NoMatchesStateProps = { searchText: string; onClear: () => void }
+
+/** Contacts that the free plan holds are not on the device, so the search can continue there. */
+export function NoMatchesState({ searchText, onClear }: NoMatchesStateProps) {
+  const navigation = useNavigation()
+  const isFree = useUser()?.plan === 'free'
+  const heldCount = usePlanUsage({ enabled: isFree }).data?.contacts.heldCount ?? 0
+  const canSearchHeldContacts = isFree && heldCount > 0 && searchText.trim() !== ''
+  const message = canSearchHeldContacts
+    ? `They may be among the ${formatCount(heldCount, 'person', 'people')} waiting.`
+    : 'Try fewer words or filters.'
+
+  return (
+    <EmptyState icon={SearchX} title="Nobody matches" message={message}>
+      {canSearchHeldContacts && (
+        <Button
+          label="Search who's waiting"
+          hasArrow
+          onPress={() => navigation.navigate('ActiveContacts', { query: searchText })}
+        />
+      )}
+      <Button label="Show everyone" variant="secondary" onPress={onClear} />
+    </EmptyState>
+  )
+}
