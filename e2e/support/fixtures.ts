@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern. */
 import { test as baseTest, expect, type BrowserContext } from '@playwright/test'
 
 import type { CollectionName } from '@/types/records'
