@@ -1,6 +1,7 @@
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from warmlist.accounts.upload_guard import UploadGuardMiddleware
 from warmlist.api import WarmlistApi
 from warmlist.context import AppContext
 from warmlist.core.error_handlers import add_error_handlers
@@ -19,6 +20,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.context = AppContext.create(settings, services)
     add_error_handlers(app)
     # Each middleware wraps the ones added before it.
+    app.add_middleware(UploadGuardMiddleware, settings.secret_key, DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)

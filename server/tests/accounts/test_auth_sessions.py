@@ -63,3 +63,11 @@ def test_account_counts_only_its_own_live_contacts(account, other_account):
     other_account.create_contact()
 
     assert account.client.get("/account").json()["contactCount"] == 1
+
+
+def test_import_without_a_token_is_refused_before_its_body_is_parsed(client):
+    response = client.post(
+        "/imports/network", content=b"{ not JSON", headers={"Content-Type": "application/json"}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (401, "unauthorized")

@@ -36,7 +36,8 @@ def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
     return jwt.encode(claims, _load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> Principal:
+def decode_token(secret_key: SecretStr, token: str) -> UUID:
+    """Return the id of the token's auth session, which may since have been revoked."""
     try:
         claims = jwt.decode(
             token,
@@ -46,7 +47,11 @@ def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> P
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("token is invalid or expired") from error
-    auth_session_id = UUID(claims["sid"])
+    return UUID(claims["sid"])
+
+
+def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> Principal:
+    auth_session_id = decode_token(secret_key, token)
     user = session.exec(SELECT_SESSION_USER, params={"auth_session_id": auth_session_id}).first()
     if user is None:
         raise UnauthorizedError("token is revoked")
