@@ -60,6 +60,28 @@ def test_note_gives_all_four_kinds_with_or_without_punctuation(text):
         ("She owes me the data, should have it by Friday", "Waiting for the data", "2027-01-15"),
         ("good chat worth checking in with the cto in q2", "Check in with the CTO", "2027-04-01"),
         ("call black friday about pricing", "Call back about pricing", "2027-01-15"),
+        ("they call back friday about pricing", "Call back about pricing", "2027-01-15"),
+        ("Badger him about the deposit on Monday", "Badger him about the deposit", "2027-01-18"),
+        (
+            "Maya to confirm headcount by Friday",
+            "Waiting for Maya to confirm headcount",
+            "2027-01-15",
+        ),
+        ("The permit has to be filed by Friday", "Permit has to be filed", "2027-01-15"),
+        ("I haven't sent the receipts yet", "Send the receipts", None),
+        ("Told Maya she'd have the draft by the 30th", "Send Maya the draft", "2027-01-30"),
+        (
+            "The insurance certificate, she needs that by Monday",
+            "Insurance certificate",
+            "2027-01-18",
+        ),
+        ("She's resending it tomorrow", "Waiting for her to resend it", "2027-01-14"),
+        (
+            "Next step with Maya is a site visit. Aiming for Friday.",
+            "Set up a site visit",
+            "2027-01-15",
+        ),
+        ("Call her in the morning", "Call her", "2027-01-14"),
     ],
 )
 def test_commitment_becomes_one_follow_up(text, expected_text, expected_date):
@@ -85,6 +107,12 @@ def test_commitment_becomes_one_follow_up(text, expected_text, expected_date):
         "I need to remember that she's allergic to peanuts",
         "Great chat on Monday",
         "Look forward to working with her",
+        "Do I need to send her anything?",
+        "I'll leave her alone for now",
+        "You have to let her talk",
+        "Works Monday to Thursday",
+        "She runs in the morning",
+        "Good to talk with Maya",
         "Send the deck. Actually, scratch that.",
     ],
 )
@@ -96,6 +124,13 @@ def test_leading_date_applies_to_each_action_of_its_sentence():
     assert extract_items("Tomorrow I have to send the contract and call her accountant") == [
         ("followup", "Send the contract", "2027-01-14"),
         ("followup", "Call her accountant", "2027-01-14"),
+    ]
+
+
+def test_each_action_of_run_on_speech_keeps_its_own_date():
+    assert extract_items("email the deck by thursday update the forecast by monday") == [
+        ("followup", "Email the deck", "2027-01-14"),
+        ("followup", "Update the forecast", "2027-01-18"),
     ]
 
 

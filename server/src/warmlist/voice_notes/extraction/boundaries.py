@@ -38,12 +38,14 @@ NOUN_SUBJECT = (
 )
 VERB_WITHOUT_SUBJECT = any_of(
     """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
-    promised, said (?:he|she|they|i), told (?:her|him|them)"""
+    promised, said (?:he|she|they|i), told (?:her|him|them|me)"""
 )
 VERB_OBJECT = any_of("the, her, his, their, our, my, some, back, over, out, up, if, whether, next")
 # Before "the" or a date these are usually nouns: "the demo next week".
 USUALLY_NOUN = any_of(
-    "do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice"
+    """do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice,
+    show, set, test, scan, release, deposit, charge, credit, help, record, transfer, repair,
+    install, feature, process, source, hit, log, bug, sketch"""
 )
 NOUN_MODIFIER = any_of(
     """quick, short, phone, video, zoom, sales, intro, follow[ -]up, calendar, good, great, first,
@@ -72,18 +74,20 @@ CERTAIN_START = compile_phrase(
     SUGGESTION
     + "|"
     + any_of(
-        """(?:might be )?worth [a-z]+ing, remind me, note to self,
+        """(?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
         (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
         no (?:need|rush), action items?, next steps?, reach out,
         (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
-        (?:follow up|check in|touch base) (?:with|on|about|in|next)"""
+        send (?:an?|the|over), pass (?:along|on the), look (?:it|that) up,
+        run (?:it|that) (?:by|past), (?:follow up|check in|touch base) (?:with|on|about|in|next),
+        (?:talk|speak|try|meet) again, go back (?:this|next|on|in)"""
     )
 )
 # "invite ...", "call maya about ...", "book the ..."
 IMPERATIVE_START = compile_phrase(
     rf"(?!thank you){PLAIN_ACTION}"
     rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
-    rf"|{ACTION} (?:him|them|an?|if)"
+    rf"|{ACTION} (?:him|them|an?|if|her (?:about|for|on))"
     rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
 )
 # After "and", these continue a list of things unless an object follows.
@@ -97,6 +101,8 @@ TOPIC_FRAGMENT = compile_phrase(
     rf"|(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
     rf"(?:(?!{DELIVERABLE}|price){TOPIC_NOUN}|{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed))"
 )
+# After a date, these words go on with the same clause.
+CONTINUATION = compile_phrase(rf"{FUNCTION_WORD}|{FINITE}|not|or|instead|(?!{DELIVERABLE})\w+ing")
 
 # Searched in the text before a possible boundary.
 
@@ -104,18 +110,19 @@ HAS_VERB = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN} \w+")
 EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|{REPORTING_VERB})(?= |$)")
 CUE_ONLY = compile_pattern(
     rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$"
+    r"|^(?:i |we )?owe \w+:$"
 )
 # No clause ends on these words.
 OPEN_ENDING = compile_phrase(
     rf"(?:{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?"
     rf"|(?:i|we) (?:have|will|would)(?: {ADVERB})*"
     rf"|the|an?|their|my|our|of|and|or|very|no|not|am|is|are|(?!that){SUBORDINATOR}"
-    r"|(?:need|have|got|going|want|me) to),?$"
+    r"|(?<!thank )you|might be|(?:need|have|got|going|want|me) to),?$"
 )
 # A subject after these words starts an embedded clause: "tell her | I am late".
 EMBEDDING_ENDING = compile_phrase(
     rf"(?:{REPORTING_VERB}|(?<!about )(?<!on )that|before|after|until|till|as|than|like|time"
-    r"|everything|anything|something|suggested|asked)$"
+    r"|everything|(?<!hear )anything|something|suggested|asked)$"
 )
 # A verb after these words is an infinitive or a noun: "they want to | call", "a quick | call".
 IMPERATIVE_BLOCKER = compile_phrase(
@@ -127,7 +134,7 @@ IMPERATIVE_BLOCKER = compile_phrase(
 OBJECT_EXPECTED = compile_phrase(
     rf"(?:{PREPOSITION}|{ACTION}|{AUXILIARY}|{THIRD_PERSON}|{ADVERB}|{FREQUENCY}|{REPORTING_VERB}"
     rf"|{OBLIGATION}|that|his|(?:{PREPOSITION}|and) her"
-    rf"|(?:send|give|get|show|email|owe) {OBJECT_PRONOUN})$"
+    rf"|(?:send|sent|give|get|show|email|owe) (?:{OBJECT_PRONOUN}|(?!it|th|over|out)\w+))$"
 )
 # "They want to hire | and build a team": the second verb is theirs too.
 THIRD_PARTY_PLAN = compile_pattern(
@@ -139,7 +146,7 @@ THIRD_PARTY_PLAN = compile_pattern(
 # Matched against "<text before>|<text after>".
 
 INSIDE_OPENER = compile_pattern(
-    r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean))"
+    r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean)|do\|(?:i|we) )"
 )
 # "Maya | and her husband are ..."
 COMPOUND_SUBJECT = compile_pattern(r"(?:her |his )?[^ ,]+\|and (?:i|her|his|she|he) ")

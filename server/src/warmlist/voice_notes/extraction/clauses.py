@@ -17,7 +17,7 @@ from warmlist.voice_notes.extraction.phrasing import (
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
 
 SENTENCE_END = re.compile(r"[.!?;]+(?: |$)|[()]")
-LOOKAHEAD_WORD_COUNT = 12
+LOOKAHEAD_WORD_COUNT = 16
 MAX_CLAUSE_WORD_COUNT = 40
 
 
@@ -80,6 +80,8 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
     if boundaries.CLAUSE_START.match(undated_right) or is_negated(undated_right):
         return not boundaries.COMPOUND_SUBJECT.match(f"{left}|{after}")
     if describe_follow_up(undated_right):
+        if describe_follow_up(left) and _has_date_on_both_sides(left, right, today):
+            return True
         return _starts_new_action(_remove_dates(left, today), after, undated_right)
     fragment = right.split(",")[0]
     if left.endswith(",") and all(_is_dated_statement(text, today) for text in (left, fragment)):
@@ -90,6 +92,10 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
 
 
 def _starts_new_action(left: str, after: str, right: str) -> bool:
+    # "Fix and resend", "Prep: pull the statements"
+    is_bare_verb = " " not in left and describe_follow_up(left.rstrip(",:"))
+    if is_bare_verb and not left.endswith(","):
+        return False
     if boundaries.DEPENDENT_ACTION.match(f"{describe_follow_up(left) or ''}|{after}"):
         return False
     if not after.lower().startswith("and ") or boundaries.CONNECTOR_START.match(after[4:]):
@@ -102,8 +108,8 @@ def _starts_new_action(left: str, after: str, right: str) -> bool:
 
 def _is_unmarked_boundary(left: str, after: str, today: date) -> bool:
     """Decide in run-on speech, where only the words on both sides tell."""
-    if boundaries.CONDITION_START.match(after) and _is_complete(left, today):
-        return True
+    if boundaries.CONDITION_START.match(after):
+        return _is_complete(left, today) or _ends_with_date(left, after, today)
     if boundaries.OPEN_ENDING.search(left):
         return False
     if boundaries.PRONOUN_START.match(after):
@@ -121,7 +127,24 @@ def _is_unmarked_boundary(left: str, after: str, today: date) -> bool:
         return not is_noun_or_infinitive and _is_complete(left, today)
     if boundaries.CLAUSE_START.match(after):
         return not boundaries.OBJECT_EXPECTED.search(left) and _is_complete(left, today)
-    return False
+    return _ends_with_date(left, after, today) and _starts_dated_thought(left, after, today)
+
+
+def _ends_with_date(left: str, after: str, today: date) -> bool:
+    mentions = find_date_mentions(f"{left} {after}", today)
+    return any(mention.end == len(left) and not mention.is_modifier for mention in mentions)
+
+
+def _starts_dated_thought(left: str, after: str, today: date) -> bool:
+    """Detect "deck to Abby by Thursday | pricing to her boss by Monday"."""
+    if boundaries.CONTINUATION.match(after):
+        return False
+    return bool(describe_follow_up(after)) or _has_date_on_both_sides(left, after, today)
+
+
+def _has_date_on_both_sides(left: str, right: str, today: date) -> bool:
+    mentions = find_date_mentions(right, today)
+    return bool(mentions) and mentions[0].start > 0 and _is_dated_statement(left, today)
 
 
 def _is_complete(left: str, today: date) -> bool:

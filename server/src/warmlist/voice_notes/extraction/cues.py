@@ -3,11 +3,14 @@
 from warmlist.voice_notes.patterns import any_of
 
 REMINDER = any_of(
-    """(?:can you )?remind (?:me|myself)(?: that)?, reminder, follow[ -]?ups?(?=:), note to self,
+    """(?:can you )?remind (?:me|myself)(?: that)?,
+    (?:an? )?(?:reminder|note) (?:to|for) (?:my)?self, (?:an? )?reminder, follow[ -]?ups?(?=:),
     make a note, (?:don't|do not|mustn't|can't|must not) (?:let me )?forget, remember,
-    (?:make|be) sure, to-?dos?, (?:my )?action items?, action, (?:the |my |our )?next steps?,
-    (?:my )?homework, (?:the )?plan(?= is),
-    (?:the )?(?:main|only|first|next) thing(?: to do)?(?= is), task,
+    (?:make|be) sure, action, task, (?:my )?homework,
+    (?:to-?dos?|things to do|(?:my )?action items?)(?: (?:for|from) [a-z]+)?,
+    (?:the |my |our )?next steps?(?: (?:for|with) [a-z]+)?,
+    (?:the |my |our )?(?:plan|idea|job|goal|ask|priority)(?= is),
+    (?:the )?(?:main|only|first|next|best) (?:thing|bet|move)(?: to do)?(?= is),
     (?:what|all|one thing|the (?:only |one )?thing) i (?:need|have|want) to do"""
 )
 OBLIGATION = any_of(
@@ -16,12 +19,16 @@ OBLIGATION = any_of(
     want to, plan to, intend to, shall,
     (?:promised|agreed|offered|committed|volunteered|decided)(?: \w+)? to, would (?:like|love) to,
     (?:forgot|keep forgetting|keep meaning|(?:have )?been meaning) to, might want to, try to,
-    remember to, aim to, be able to"""
+    remember to, aim to, be able to, (?:am|are) to, (?:am |are )?(?:fixing|hoping|due) to, hope to,
+    (?:may|might) (?:as well|need to|have to), meant to"""
 )
 PROMISE = any_of("said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered")
 SUGGESTION = any_of(
-    """let's, let me, (?:it )?(?:would|might) be (?:good|nice|great|smart|a good idea) to,
-    (?:it is )?time to, (?:it is )?important to"""
+    """let's, let me, (?:it is )?(?:time|important|best|better) to,
+    (?:it )?(?:would|might|could) be (?:good|nice|great|smart|wise|best|an? \\w+ (?:idea|touch)) to,
+    (?:it )?(?:wouldn't|can't|won't) hurt to, (?:it )?makes sense to,
+    it is (?:on|up to|down to) (?:me|us) to,
+    (?:somebody|someone|one of us) (?:has to|needs to|should|must)"""
 )
 # The contact asks the user to act.
 REQUEST = any_of(
@@ -35,7 +42,8 @@ REQUEST = any_of(
 # The contact asks for a thing.
 WISH = any_of(
     """asked(?: me)? for, (?:is |are )?asking for, requested, (?:wants?|would like) to see, wants?,
-    needs?, would like, would love, (?:is |are )?(?:expecting|waiting (?:for|on)), expects?"""
+    needs?, would like, would love, would appreciate, would (?:like|love) to (?:see|get|have),
+    (?:is |are )?(?:expecting|after|hoping for|waiting (?:for|on)), expects?"""
 )
 # The contact will act.
 FUTURE = any_of(

@@ -24,12 +24,18 @@ CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
 DENIAL = compile_pattern(r"[, ]*\b(?:but )?not $")
 NOT_AN_EVENT = compile_phrase(
     "^(?:good|great|nice|lovely)|"
+    "^(?:i|we|he|she|they) (?:am|is|are) the [a-z]+$|"
+    "^(?:he |she )?works|you|may [a-z]+ (?:us|me)|"
     "usually|always|normally|typically|every|often|never|can't|cannot|won't|isn't|cancell?ed"
 )
 # In "tell him that we can start in May", the date is part of the message.
 MESSAGE_CONTENT = compile_phrase(
-    r"(?<!asked )(?<!asking )(?:know|tell \w+|if|whether|that)(?: that)? "
+    r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)(?: that)? "
     r"(?:i|we|he|she|they) (?:can|could|will|am|is|are)"
+)
+# "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
+TOPIC_LEAD = compile_pattern(
+    r"\b(?:up|in|back|notes|feedback|update(?: \w+)?|based|comments?|thoughts|report|work) $"
 )
 PAST_RELATIVE = compile_phrase(
     r"(?:i|we|he|she|they) (?:\w+ed|sent|met|spoke|had|saw|gave)(?: \w+)? $"
@@ -75,6 +81,8 @@ def select_due_mention(clause: str, mentions: list[DateMention]) -> DateMention 
 
 def _can_be_due_date(clause: str, mention: DateMention) -> bool:
     if mention.is_modifier:
+        if mention.preposition == "on":
+            return not TOPIC_LEAD.search(clause[: mention.start])
         return mention.preposition in DEADLINE_PREPOSITIONS | {"for", "at", "after"}
     if mention.preposition in DEADLINE_PREPOSITIONS:
         return True

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field, replace
 from datetime import date
 
+from warmlist.voice_notes.extraction import references
 from warmlist.voice_notes.extraction.clauses import Clause, split_clauses
 from warmlist.voice_notes.extraction.due_dates import (
     compute_due_date,
@@ -15,6 +16,7 @@ from warmlist.voice_notes.extraction.facts import classify_fact
 from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_negated
 from warmlist.voice_notes.extraction.normalization import normalize_note
 from warmlist.voice_notes.extraction.phrasing import (
+    expand_assignment,
     finish_text,
     phrase_event,
     remove_mentions,
@@ -22,7 +24,7 @@ from warmlist.voice_notes.extraction.phrasing import (
     strip_subject,
 )
 from warmlist.voice_notes.extraction.protocol import ExtractedItem, ExtractionKind
-from warmlist.voice_notes.patterns import any_of, compile_pattern
+from warmlist.voice_notes.patterns import compile_pattern
 from warmlist.voice_notes.spoken_dates.grammar import DateMention, find_date_mentions
 
 MAX_ITEM_COUNT = 30
@@ -30,30 +32,6 @@ MAX_ITEM_COUNT = 30
 RANGE_PREPOSITIONS = {"until", "till", "through", "from", "to", "for", "after"}
 
 CONDITION = compile_pattern(r"(?:if|when|once|after|before|as soon as|unless|next time) ")
-# With its date removed, a clause that only says when the previous follow-up is due.
-DEADLINE_REMARK = compile_pattern(
-    any_of(
-        r"""(?:\w+ )?(?:needs?|wants?|would like|expects?) (?:it|that|them|those|this)(?: \w+)?,
-        (?:it|that|this|which) (?:is|are) due, due, (?:the )?deadline(?: is| for that is)?,
-        (?:i |we )?(?:will |should |need to |can |must )?(?:do|get) (?:it|that)(?: done| out)?,
-        (?:it |that )?(?:has|needs) to (?:be|go)(?: \w+)?, let's say, (?:i|we|he|she) said, aim,
-        (?:i|we) (?:will|should|am going to)(?: give \w+)?, remind me, ideally, preferably,
-        (?:it|that) (?:would be|is) (?:best|good|ideal), works(?: best)?,
-        (?:i |we )?(?:should|will|expect to) have (?:it|them|that|those)(?: back)?"""
-    )
-    + "?"
-)
-STATED_DEADLINE = compile_pattern(r"\b(?:due|deadline|needs?|wants?|expect)")
-RETRACTION = compile_pattern(
-    r"(?:no,? )?(?:wait,? )?(?:scratch|cancel|forget|ignore) that"
-    r"|(?:never ?mind|(?:i )?(?:already )?did|already done)(?: that| it)?(?: already)?$"
-)
-# "She wants a demo. I'll set that up tomorrow." is one follow-up.
-DELIVERY = compile_pattern("(?:send|set up) ")
-PRONOUN_DELIVERY = compile_pattern(
-    r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|put|take care of)"
-    r"(?: it| that| them| those)?(?: up| out| over| together| done)?(?: to (?:her|him|them))?"
-)
 
 
 class RuleBasedExtractor:
@@ -80,17 +58,19 @@ class _NoteReader:
     def read_clause(self, clause: Clause) -> None:
         if clause.is_sentence_start and self.items:
             self.leading_date, self.condition = None, ""
-        text = strip_reporting_prefix(clause.text)
+        text = expand_assignment(strip_reporting_prefix(clause.text), self.contact_name)
+        text = references.LEADING_BACK_REFERENCE.sub(r"\2 \1", text)
         mentions = find_date_mentions(text, self.today)
         mention = select_due_mention(text, mentions)
         due_date = compute_due_date(mention) if mention else None
         is_removable = mention and not mention.is_modifier and mention.preposition != "for"
         undated_text = remove_mentions(text, [mention] if mention and is_removable else [])
+        remark = remove_mentions(text, mentions)
 
-        if RETRACTION.match(text):
+        if references.RETRACTION.match(text):
             self._retract_follow_up()
-        elif due_date and DEADLINE_REMARK.fullmatch(undated_text):
-            self._apply_deadline(due_date, undated_text)
+        elif due_date and references.DEADLINE_REMARK.fullmatch(remark):
+            self._apply_deadline(due_date, remark)
         elif CONDITION.match(undated_text):
             self.leading_date, self.condition = due_date, undated_text
         elif action := describe_follow_up(undated_text):
@@ -101,8 +81,9 @@ class _NoteReader:
             self._add_fact(text, mentions)
 
     def _add_follow_up(self, action: str, due_date: date | None) -> None:
-        is_after_delivery = self._has_open_follow_up() and DELIVERY.match(self.items[-1].text)
-        if is_after_delivery and PRONOUN_DELIVERY.fullmatch(action):
+        previous_action = self.items[-1].text if self._has_open_follow_up() else ""
+        is_after_delivery = references.DELIVERY.match(previous_action)
+        if is_after_delivery and references.PRONOUN_DELIVERY.fullmatch(action):
             self.items[-1] = replace(self.items[-1], due_date=due_date or self.items[-1].due_date)
             return
         condition = self.condition[:1].lower() + self.condition[1:]
@@ -110,21 +91,39 @@ class _NoteReader:
         self.condition = ""
 
     def _infer_date(self, action: str) -> date | None:
-        events = [item for item in self.items[-2:] if item.kind is ExtractionKind.DATE]
-        event_date = events[-1].due_date if events else None
-        return resolve_back_reference(action, event_date, self.today) if event_date else None
+        # An event's date takes precedence over another follow-up's.
+        recent_items = sorted(self.items[-2:], key=lambda item: item.kind is ExtractionKind.DATE)
+        dates = [item.due_date for item in recent_items if item.due_date]
+        return resolve_back_reference(action, dates[-1], self.today) if dates else None
 
     def _has_open_follow_up(self) -> bool:
-        return bool(self.items) and self.items[-1].kind is ExtractionKind.FOLLOWUP
+        return self._get_last_kind() is ExtractionKind.FOLLOWUP
+
+    def _find_undated_follow_up(self) -> int | None:
+        """Return the index of the last item, or of the one that the last item comments on."""
+        index = len(self.items) - 1
+        is_context = self._get_last_kind() is ExtractionKind.CONTEXT
+        if is_context and references.MENTIONS_PREVIOUS_ITEM.search(self.items[index].text):
+            index -= 1
+        is_follow_up = index >= 0 and self.items[index].kind is ExtractionKind.FOLLOWUP
+        return index if is_follow_up and self.items[index].due_date is None else None
+
+    def _get_last_kind(self) -> ExtractionKind | None:
+        return self.items[-1].kind if self.items else None
 
     def _retract_follow_up(self) -> None:
         if self._has_open_follow_up():
             self.items.pop()
 
     def _apply_deadline(self, due_date: date, remark: str) -> None:
-        if self._has_open_follow_up() and self.items[-1].due_date is None:
-            self.items[-1] = replace(self.items[-1], due_date=due_date)
-        elif STATED_DEADLINE.search(remark):
+        if (index := self._find_undated_follow_up()) is not None:
+            self.items[index] = replace(self.items[index], due_date=due_date)
+        elif self._get_last_kind() is ExtractionKind.CONTEXT and references.DEMAND.fullmatch(
+            remark
+        ):
+            # "The insurance certificate, he needs that by Monday."
+            self.items[-1] = ExtractedItem(ExtractionKind.FOLLOWUP, self.items[-1].text, due_date)
+        elif references.STATED_DEADLINE.search(remark):
             self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", due_date))
         else:
             self.leading_date = due_date
@@ -134,7 +133,7 @@ class _NoteReader:
         self.leading_date, self.condition = None, ""
         kind = classify_fact(text)
         if mention:
-            is_range = mention.preposition in RANGE_PREPOSITIONS
+            is_range = any(item.preposition in RANGE_PREPOSITIONS for item in mentions)
             event = text if is_range else remove_mentions(text, [mention])
             self.items.append(
                 ExtractedItem(
@@ -143,6 +142,6 @@ class _NoteReader:
             )
             if kind is not ExtractionKind.INTEREST:
                 return
-            text = event
+            text = phrase_event(event, self.contact_name)
         if kind:
             self.items.append(ExtractedItem(kind, strip_subject(text, self.contact_name)))

@@ -37,7 +37,10 @@ MET = any_of(
 )
 ASIDE = any_of(
     """that is (?:it|all|about it|everything), thanks, bye, nothing, all good, will see, testing,
-    give me a, will be honest, (?:there is )?no need, (?:don't|do not) need, no rush"""
+    no action, no follow[ -]?up, not much, done and dusted, fingers crossed, don't think,
+    wouldn't hold, (?:he |she |they )?(?:said|says) (?:thanks|hi|hello), was like, should$,
+    (?:that|this) (?:was|is)(?! (?:the|a|an|his|her|their|why|because|when)\\b), give me a,
+    will be honest, (?:there is )?no need, (?:don't|do not) need, no rush"""
 )
 SMALL_TALK_FORMS = [
     # "Had a good coffee with Maya", unless it says what about
@@ -50,6 +53,7 @@ SMALL_TALK_FORMS = [
     # "The call went well", "It is overdue", "I think so"
     rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
     r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
+    rf"{FINISHED} (?:the|my|our) \w+ {ENCOUNTER}$|(?:went|ran) (?:long|over|well|fine|great)$",
     rf"{ASIDE}\b",
 ]
 SMALL_TALK = compile_pattern(

@@ -12,6 +12,15 @@ Describer = Callable[[Match[str]], str | None]
 
 OBJECT_BY_SUBJECT = {"he": "him", "she": "her", "they": "them"}
 
+VERB_BY_PARTICIPLE = {
+    "sent": "send",
+    "emailed": "email",
+    "replied": "reply",
+    "answered": "answer",
+    "invoiced": "invoice",
+    "thanked": "thank",
+}
+
 NAME_WORD = rf"(?!(?:{SUBORDINATOR}|{SUBJECT_PRONOUN}|{DETERMINER})\b)[^ ]+"
 PARTICIPLE_BEFORE_NOUN = r"\w+ed (?!by\b|to\b|\w+ly\b)[a-z]"
 # A first word that is followed by its own verb is a noun: "call with Maya went well".
@@ -28,13 +37,22 @@ NOT_AN_INSTRUCTION = compile_phrase(
         work(?! (?:on|out|up|with|through) )"""
     )
 )
+# These open a compound noun ("test results") unless an object or a particle follows.
+COMPOUND_NOUN = compile_phrase(
+    any_of(
+        """test, scan, set, record, source, credit, charge, process, release, help, hit, pop, slack,
+        sort, log, bug, feature, export"""
+    )
+    + rf" (?!(?:{DETERMINER}|him|them|it|up|out|over|round|in|by|(?-i:[A-Z]\w+))\b)\w+"
+)
 LEADING_DETERMINER = compile_pattern(rf"^{DETERMINER} ")
 CONTACT_NOUN = compile_phrase(r"(?:an? )?(?:quick |phone )*(call|email|reply|text|visit)(?: back)?")
 NOT_SENDABLE = compile_phrase(
     r"lunch|dinner|coffee|drinks?|beer|favou?r|apology|dollars|bucks|\$\d+"
 )
+FROM_USER = compile_pattern(r" from (?:me|us)\b")
 APPOINTMENT = compile_phrase("demo|walkthrough|call ?back")
-REPLY = compile_phrase("(?:get|come) back(?: to (?:me|us))?")
+REPLY = compile_phrase("(?:get|come) back(?: to (?:me|us))?|revert")
 
 
 def get_action(match: Match[str]) -> str:
@@ -43,7 +61,8 @@ def get_action(match: Match[str]) -> str:
 
 def get_imperative(match: Match[str]) -> str | None:
     action = match["action"]
-    return None if NOUN_WITH_VERB.match(action) or NOT_AN_INSTRUCTION.match(action) else action
+    exclusions = (NOUN_WITH_VERB, COMPOUND_NOUN, NOT_AN_INSTRUCTION)
+    return None if any(pattern.match(action) for pattern in exclusions) else action
 
 
 def prefix_object(prefix: str) -> Describer:
@@ -51,7 +70,7 @@ def prefix_object(prefix: str) -> Describer:
 
 
 def describe_debt(match: Match[str]) -> str:
-    recipient, owed = match["recipient"], match["object"]
+    recipient, owed = match["recipient"].rstrip(":"), match["object"]
     if contact_noun := CONTACT_NOUN.match(owed):
         verb = contact_noun[1].replace("reply", "reply to")
         return f"{verb} {recipient}{owed[contact_noun.end() :]}"
@@ -59,12 +78,33 @@ def describe_debt(match: Match[str]) -> str:
 
 
 def describe_delivery(match: Match[str]) -> str:
-    deliverable = match["object"].replace(" from me", "").replace(" from us", "")
+    deliverable = FROM_USER.sub("", match["object"])
+    if contact_noun := CONTACT_NOUN.match(deliverable):
+        return deliverable[contact_noun.start(1) :]
     return f"{'set up' if APPOINTMENT.search(deliverable) else 'send'} {deliverable}"
 
 
+def describe_omission(match: Match[str]) -> str | None:
+    """Turn "I haven't sent the receipts yet" into "send the receipts"."""
+    verb = VERB_BY_PARTICIPLE.get(match["verb"].lower())
+    return f"{verb} {match['object'].removesuffix(' yet')}" if verb else None
+
+
+def reverse_request(match: Match[str]) -> str:
+    """Turn the contact's own words, "send me the article", into "send the article"."""
+    return match["action"].replace(" me ", " ", 1)
+
+
 def describe_awaited_action(match: Match[str]) -> str:
-    action, subject = match["action"], match["subject"] or "they"
+    return _phrase_awaited_action(match["action"], match["subject"] or "they")
+
+
+def convert_awaited_gerund(match: Match[str]) -> str | None:
+    action = convert_gerund(match)
+    return _phrase_awaited_action(action, match["subject"] or "they") if action else None
+
+
+def _phrase_awaited_action(action: str, subject: str) -> str:
     subject = OBJECT_BY_SUBJECT.get(subject.lower(), subject)
     subject = LEADING_DETERMINER.sub(lambda determiner: determiner.group().lower(), subject)
     if reply := REPLY.match(action):

@@ -17,6 +17,12 @@ PREDICATE = any_of(
     also, interested, keen, happy, next, tomorrow, going, leaving, moving, getting, having, looking,
     \w+ing (?:for|to|a|an|the|me|his|her|their|about)"""
 )
+OBJECT_START = any_of("me, us, to, a, an, the, his, her, their")
+SCHEDULED_NOUN = any_of("slot, session, meeting, call, appointment, class, lesson, shift, order")
+OPENING_INSTRUCTION = any_of(
+    f"""call back (?:on |by )?(?:{WEEKDAY}|tomorrow|next|about|in), remind me to,
+    (?:send|email|ask|introduce) (?:him|her), follow up (?:with|on) (?:him|her|them)"""
+)
 
 PUNCTUATION_REWRITES = [
     (r"[\u2018\u2019]", "'"),
@@ -34,6 +40,16 @@ WORD_REWRITES = [
     ("gonna", "going to"),
     ("wanna", "want to"),
     ("gotta", "got to"),
+    ("hafta", "have to"),
+    ("lemme", "let me"),
+    ("imma|i'?mma", "I will"),
+    (r"(fix|go)in'?(?= to\b)", r"\1ing"),
+    ("arvo", "afternoon"),
+    ("tmw|tmr|tmrrw|tomoz|2moro", "tomorrow"),
+    ("(next|this) wk", r"\1 week"),
+    ("nxt", "next"),
+    ("w/c|(?:the )?week (?:commencing|beginning|starting)(?: on)?", "the week of"),
+    ("(?:cob|close of (?:play|business))", "end of day"),
     ("f/u", "follow up"),
     ("e[- ]mail", "email"),
     ("(?:set|put|add|make) (?:in )?a reminder(?: in)?(?: for)?", "remind me"),
@@ -48,9 +64,11 @@ WORD_REWRITES = [
     (r"(i|we|they)'ve", r"\1 have"),
     (r"(we|they)'re", r"\1 are"),
     (r"i'?m", "I am"),
-    (rf"(he|she|it)'s(?= {ADVERBS}{PARTICIPLE}\b)", r"\1 has"),
+    (rf"(he|she)'s(?= {ADVERBS}{PARTICIPLE}\b)", r"\1 has"),
+    (rf"it's(?= {ADVERBS}(?:been|got|had|gone|taken)\b)", "it has"),
     (r"(he|she|it|that|there)'s", r"\1 is"),
-    (rf"(?!let)(\w+)'s(?= (?:{PREDICATE}|{MONTH}|{WEEKDAY})\b)", r"\1 is"),
+    (rf"(?!let)(\w+)'s(?= {ADVERBS}(?:got|been|had|asked|{PAST} {OBJECT_START})\b)", r"\1 has"),
+    (rf"(?!let)(\w+)'s(?= (?:{PREDICATE}|{MONTH}|{WEEKDAY}(?! {SCHEDULED_NOUN}))\b)", r"\1 is"),
     (r"(?!let)(\w+)'ll", r"\1 will"),
     (r"i(?!\.e)", "I"),
     # A repeated word or pair of words is a stutter.
@@ -67,6 +85,13 @@ RECOGNITION_REWRITES = [
     (r"(?:heal|heel|hill)(?= get back)", "he will"),
     (r"shell(?= get back| send)", "she will"),
     (r"(?:call|cold|coal) (?:black|bag|bad|pack)", "call back"),
+    # The recogniser often hears a short word in the breath before the first one.
+    (rf"^(?:they|the|a|that|it) ({OPENING_INSTRUCTION})", r"\1"),
+    (r"^(?:paul|all|cole|col|cold)(?= back (?!in\b|from\b|yesterday\b|last\b|and\b))", "call"),
+    (r"(by|next|until) money", r"\1 Monday"),
+    (r"(by|on|next|until) (?:thirsty|first day)", r"\1 Thursday"),
+    (r"(?:fry|fried|freight) day", "Friday"),
+    (r"(?:two|to) morrow", "tomorrow"),
     (r"to (?:a|e) male", "to email"),
     (rf"({MONTH}) (?:heard|herd)", r"\1 third"),
     (r"next weak", "next week"),

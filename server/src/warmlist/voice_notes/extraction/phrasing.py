@@ -5,7 +5,7 @@ import textwrap
 from collections.abc import Iterable
 
 from warmlist.voice_notes.extraction.protocol import MAX_ITEM_TEXT_LENGTH
-from warmlist.voice_notes.extraction.verbs import FINITE
+from warmlist.voice_notes.extraction.verbs import ACTION, FINITE
 from warmlist.voice_notes.extraction.vocabulary import (
     ADVERBS,
     CONNECTOR,
@@ -53,6 +53,12 @@ def remove_mentions(clause: str, mentions: Iterable[DateMention]) -> str:
     return strip_filler(clause.strip())
 
 
+def expand_assignment(clause: str, contact_name: str) -> str:
+    """Turn "Sam to send the deck", as minutes put it, into "Sam will send the deck"."""
+    first_name = re.escape(contact_name.partition(" ")[0])
+    return compile_pattern(rf"^({first_name}) to (?={ACTION}\b)").sub(r"\1 will ", clause)
+
+
 def strip_subject(clause: str, contact_name: str) -> str:
     """Drop the subject where the contact's page makes it obvious: "she is into jazz"."""
     names = [re.escape(name) for name in (contact_name, *contact_name.split()[:1]) if name]
@@ -63,7 +69,7 @@ def strip_subject(clause: str, contact_name: str) -> str:
         rf"^(?:(?:{subject}) (?!(?:and|was|will|would|should|must|might|may|can|could)\b)(?:also )?"
         r"(?:(?:is|are) (?:also |an? )?)?|(?:their|the) )"
     )
-    return compile_pattern(pattern).sub("", clause)
+    return compile_pattern(pattern).sub("", clause).replace("has got ", "has ", 1)
 
 
 def phrase_event(clause: str, contact_name: str) -> str:

@@ -4,27 +4,36 @@ from warmlist.voice_notes.patterns import any_of, join_alternatives, split_phras
 
 # Verbs that are rarely anything else, so they mark an instruction wherever they stand.
 _PLAIN_ACTIONS = split_phrases(
-    """add, apologise, apologize, arrange, ask, attach, bring, buy, cancel, catch up, chase,
-    check back, check in, circle back, clarify, come back, compile, confirm, congratulate, create,
-    deliver, dig out, dig up, discuss, double check, draw up, drop by, drop off, explain,
-    figure out, fill in, fill out, finalise, finalize, find, find out, finish, fire off, follow up,
-    get back, get in touch, give, grab, inform, introduce, investigate, invite, lend, line up,
-    look into, look up, loop back, loop in, nominate, notify, nudge, organise, organize, pass along,
-    pass on, pencil in, pick up, ping, prepare, propose, pull together, put together,
-    reach back out, reach out, reconnect, recommend, refer, remind, renew, reply, reschedule,
-    resend, reserve, respond, revise, revisit, rework, rsvp, send, set up, sign up, sort out,
-    stop by, submit, suggest, swing by, tell, thank, touch base, verify, wish, write, write up"""
+    """add, amend, apologise, apologize, approach, arrange, ask, assign, attach, bring, buy,
+    calculate, cancel, catch up, chase, chase up, check back, check in, circle back, circulate,
+    clarify, collate, come back, compare, compile, confirm, congratulate, coordinate, create,
+    deliver, dig out, dig up, discuss, double check, draw up, drop by, drop in, drop off,
+    enquire, enrol, enroll, escalate, expedite, explain, fetch, figure out, fill in, fill out,
+    finalise, finalize, find, find out, finish, fire off, flesh out, follow up, generate,
+    get back, get in touch, give, grab, hand over, inform, inquire, introduce, investigate,
+    invite, knock up, lend, line up, look into, look over, look up, loop back, loop in,
+    negotiate, nominate, notify, nudge, onboard, organise, organize, pass along, pass on,
+    pencil in, pick up, ping, pop in, pop round, prepare, prioritize, proofread, propose,
+    publish, pull together, put together, reach, reach back out, reach out, read over, rearrange,
+    rebook, recalculate, recommend, reconcile, reconnect, refer, reimburse, reissue, remind,
+    renew, reorder, replace, reply, reschedule, resend, reserve, resolve, respond, resubmit,
+    revise, revisit, rework, rewrite, rsvp, send, send over, set up, sign up, sort out, stop by,
+    submit, suggest, summarise, summarize, swing by, tell, thank, touch base, track down,
+    translate, type up, verify, wish, work out, work up, write, write back, write up"""
 )
 # Verbs that are also nouns or describe facts, so they need an object or a cue.
 _AMBIGUOUS_ACTIONS = split_phrases(
-    """answer, approve, bill, block, book, brief, build, call, cc, change, check, collect, complete,
-    connect, contact, copy, correct, demo, dm, do, draft, drop, edit, email, fix, flag, forward,
-    gather, get, go, hook, host, include, intro, invoice, issue, join, keep, leave, let, lock in,
-    look, mail, make, meet, mention, message, mock up, move, offer, order, pay, phone, pitch, plan,
-    post, prep, present, price, print, provide, pull, push, put, quote, raise, read, redo, refund,
-    register, request, research, return, review, ring, run, say, schedule, scope, see, share, ship,
-    shoot, show, sign, speak, start, sync, take, talk, text, try, tweak, update, upload, visit,
-    walk, whatsapp, work"""
+    """adjust, answer, apply, approve, bill, block, book, brief, bug, build, buzz, call, cc,
+    change, charge, check, collect, complete, connect, contact, copy, correct, courier, credit,
+    demo, deposit, dm, do, download, draft, drop, edit, email, export, extend, fax, feature,
+    file, fix, flag, flick, forward, gather, get, go, hassle, help, hit, hook, host, include,
+    install, intro, invoice, issue, join, keep, leave, let, lock in, log, look, mail, make,
+    measure, meet, mention, message, mock up, move, offer, order, pay, pester, phone, pitch,
+    plan, poke, pop, post, prep, present, price, print, process, prod, provide, pull, push, put,
+    quote, raise, read, record, redo, refund, register, release, remove, repair, request,
+    research, return, review, ring, run, say, scan, schedule, scope, see, set, settle, share,
+    ship, shoot, show, sign, sketch, slack, sort, source, speak, start, swap, sync, take, talk,
+    test, text, transfer, treat, try, tweak, update, upload, visit, walk, whatsapp, wire, work"""
 )
 ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
@@ -41,10 +50,11 @@ MEETING = any_of(
 )
 # What a contact can promise to do for the user.
 AWAITED_ACTION = any_of(
-    r"""get back, come back to, send, email, call, ring, text, forward, share, confirm, sign,
-    review, let (?:me|us) know, introduce, intro, connect (?:me|us), put (?:me|us), refer, reply,
-    respond, follow up, loop in, circle back, reach out, be in touch, check, look (?:at|over|into),
-    take a look, pay, (?:get|give|tell|update|ping|shoot|drop|loop) (?:me|us),
+    r"""get back, come back (?:to|with), (?:re)?send, revert, have a (?:think|look), email, call,
+    ring, text, forward, share, confirm, sign, review, let (?:me|us) know, introduce, intro,
+    connect (?:me|us), put (?:me|us), refer, reply, respond, follow up, loop in, circle back,
+    reach out, be in touch, check, look (?:at|over|into), take a look, pay,
+    (?:get|give|tell|update|ping|shoot|drop|loop|flick|message|invoice|contact|phone) (?:me|us),
     run (?:it|this|that|the), pass, (?:talk|speak) (?:to|with), ask, think (?:about it|it over),
     make an intro(?:duction)?, have an answer, find out, drop (?:it |them )?(?:off|by), deliver,
     bring, set up, schedule, make a decision, submit, wire, mail, return, approve, provide,
@@ -54,11 +64,12 @@ AWAITED_ACTION = any_of(
 # After "I have to" or "I will", these describe a state or fill a pause.
 NON_ACTION = any_of(
     r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, get better,
-    get the (?:feeling|sense|impression), look forward, be(?! in touch), not, never,
+    get ahead of, get the (?:feeling|sense|impression), look forward, be(?! in touch), not, never,
     have (?:been|known|\w+ed|sent|done|gone|told|thought|brought), miss, bet, guess, like, love,
     hate, know, feel, hope, believe, understand, imagine, mention(?= (?:that|he|she|they)\b),
     tell you, see(?= how\b|$), (?:go|run|stop|dash)$, give (?:her|him|them) (?:that|credit)$,
-    think(?! (?:about|of|it|through)\b), hand it to, wait, win, lose"""
+    think(?! (?:about|of|it|through)\b), hand it to, wait, win, lose,
+    leave (?:\w+ (?:alone|be)|it(?! with)), (?:drop it|try|shoot)$, do the needful, let it go"""
 )
 
 AUXILIARY = any_of(
@@ -72,13 +83,13 @@ THIRD_PERSON = any_of(
     helps, includes, keeps, kicks, knows, lands, launches, leaves, likes, lives, looks, loves,
     makes, manages, matters, meets, moves, needs, opens, owes, owns, plays, prefers, renews, resets,
     retires, runs, says, seems, sits, sounds, speaks, spends, starts, supports, takes, teaches,
-    thinks, turns, uses, wants, works, wraps"""
+    swears, thinks, turns, uses, wants, works, wraps"""
 )
 IRREGULAR_PAST = any_of(
     """ate, became, began, bought, broke, brought, built, came, caught, chose, did, drove, fell,
     felt, flew, forgot, found, gave, got, grew, had, heard, held, kept, knew, left, lost, made, met,
-    paid, ran, rang, said, sat, saw, sent, sold, spent, spoke, thought, told, took, was, wasn't,
-    went, were, weren't, didn't, won, wrote"""
+    paid, ran, rang, said, sat, saw, sent, sold, spent, spoke, swore, thought, told, took, was,
+    wasn't, went, were, weren't, didn't, won, wrote"""
 )
 PAST = rf"(?:{IRREGULAR_PAST}|(?!(?:\w*eed|hundred|\w?\w?ed)\b)\w+ed)"
 FINITE = rf"(?:{AUXILIARY}|{THIRD_PERSON}|{PAST})"

@@ -13,7 +13,7 @@ PREPOSITION = any_of(
 ADVERB = any_of(
     """also, really, still, just, definitely, probably, actually, absolutely, maybe, then, totally,
     quickly, certainly, basically, urgently, already, currently, apparently, recently, finally,
-    both, all, now, perhaps, only, first, possibly, go ahead and, try and"""
+    both, all, now, perhaps, only, first, possibly, go ahead and, try and, kindly"""
 )
 ADVERBS = rf"(?:{ADVERB} )*"
 # Words that join clauses or fill the gap between them, and carry no content.
@@ -22,17 +22,18 @@ CONNECTOR = any_of(
     by the way, btw, fyi, finally, lastly, otherwise, meanwhile, in the meantime, apparently,
     one (?:more |other |last )?thing, another thing, other than that, besides that, last thing,
     what else, after that, before i forget, turns out, it turns out, basically, honestly, actually,
-    maybe, please"""
+    maybe, please, kindly"""
 )
 # Also content words, so they are dropped only at the start of a clause.
 OPENER = any_of(
-    """well, right, now, like, hey, firstly, secondly, first of all, first, second, third, probably,
-    definitely, just, fun fact, for context, for the record, good news, bad news, i think,
-    i am thinking, i guess, i mean, i suppose, i reckon, i believe, looks like, sounds like,
-    it sounds like, it looks like, (?:two|three|a few|a couple of|couple of) things,
-    let me (?:see|think), i (?:have to|must|should) (?:say|admit), to be honest,
-    (?:note|remember|don't forget) that, (?:i )?(?:found out|learned|learnt)(?: that)?,
-    keep in mind(?: that)?, side note,
+    """well, welp, shoot, oops, right, now, like, hey, quick one, note to self(?! to), try and,
+    (?:number )?(?:one|two|three|four)(?=[, :]), firstly, secondly, first of all,
+    (?:first|second|third)(?! (?:impression|floor|time)), probably, definitely, just, fun fact,
+    for context, for the record, good news, bad news, i think, i am thinking, i would say, i guess,
+    i mean, i suppose, i reckon, i believe, looks like, sounds like, it sounds like, it looks like,
+    (?:two|three|a few|a couple of|couple of) things, let me (?:see|think),
+    i (?:have to|must|should) (?:say|admit), to be honest, (?:note|remember|don't forget) that,
+    (?:i )?(?:found out|learned|learnt)(?: that)?, keep in mind(?: that)?, side note,
     (?:(?:i )?(?:need to|must|should) )?remember(?: that)?(?= (?:he|she|they|his|her|their) ),
     don't forget(?= (?:he|she|they|his|her|their) )"""
 )
@@ -43,8 +44,8 @@ SUBORDINATOR = any_of(
 )
 REPORTING_VERB = any_of(
     r"""said, says, say, thinks?, thought, mentioned, knows?, heard, hopes?, hoping, guess,
-    reckons?, sure, worried, confirmed, promised, agreed, forget, remember, decided, feels?,
-    (?:tell|told|remind|promised|assured) (?:\w+)"""
+    reckons?, saying, swore, sure, worried, confirmed, promised, agreed, forget, remember, decided,
+    feels?, (?:tell|told|remind|promised|assured) (?:\w+)"""
 )
 DELIVERABLE = any_of(
     """proposals?, quotes?, quotation, estimates?, deck, slides, pricing, prices, price list, demo,
@@ -52,7 +53,14 @@ DELIVERABLE = any_of(
     case stud(?:y|ies), references?, portfolio, one pager, one-pager, details, numbers, figures,
     info, information, link, copy, draft, summary, recap, notes, timeline, breakdown, intro, answer,
     introduction, mock-?ups?, report, specs?, paperwork, feedback, update, catalog(?:ue)?, bid,
-    examples?, testimonials?, recommendations?, agenda, call back, callback, walkthrough, resume"""
+    examples?, testimonials?, recommendations?, agenda, call back, callback, walkthrough, resume,
+    cv, drawings?, plans, designs?, photos, pictures, files?, forms?, documents?, docs, certificate,
+    letter, manual, receipts?, statements?, list, options, comps, listings, schedule, itinerary,
+    menu, article, presentation, results, measurements, price, costs, costings?, forecast, outline,
+    brief, write-?up, spreadsheet, recording, instructions, refund, replacement, valuation,
+    comparison, diagram, analysis, audit, chart, checklist, data, guide, logo, overview, prototype,
+    questionnaire, roadmap, scope, video, template, terms, translation, white paper, address,
+    directions, proofs?, artwork, reply"""
 )
 TOPIC_NOUN = any_of(
     """budget, deadline, decision, contract, renewal, launch, rollout, board, team, company,

@@ -1,10 +1,11 @@
 """Expressions that name one day: "Friday", "March third", "in two weeks", "Easter"."""
 
 from calendar import monthrange
+from collections.abc import Sequence
 from datetime import date, timedelta
 
 from dateutil.easter import easter
-from dateutil.relativedelta import TH, relativedelta
+from dateutil.relativedelta import MO, TH, relativedelta
 from dateutil.rrule import DAILY, rrule
 
 from warmlist.voice_notes.patterns import any_of, compile_phrase, join_alternatives
@@ -48,6 +49,8 @@ HOLIDAYS = {
     "christmas": relativedelta(month=12, day=25),
     "new year's": relativedelta(month=1, day=1),
     "valentine's day": relativedelta(month=2, day=14),
+    "labor day": relativedelta(month=9, day=1, weekday=MO(1)),
+    "memorial day": relativedelta(month=5, day=31, weekday=MO(-1)),
     "halloween": relativedelta(month=10, day=31),
     "thanksgiving": relativedelta(month=11, day=1, weekday=TH(4)),
 }
@@ -55,6 +58,10 @@ HOLIDAYS = {
 
 def resolve_named_day(groups: Groups, today: date) -> date:
     return today + timedelta(days=DAY_OFFSETS[groups["name"]])
+
+
+def resolve_next_morning(_groups: Groups, today: date) -> date:
+    return today + timedelta(days=1)
 
 
 def resolve_weekday(groups: Groups, today: date) -> date:
@@ -89,7 +96,9 @@ def resolve_calendar_date(groups: Groups, today: date) -> date | None:
     month = MONTHS.get(groups["month"]) or int(groups["month"])
     day = parse_number(groups["day"])
     # Eight years always hold a 29 February.
-    years = [int(groups["year"])] if groups["year"] else range(today.year - 1, today.year + 9)
+    years: Sequence[int] = range(today.year - 1, today.year + 9)
+    if groups["year"]:
+        years = [today.year + 1 if groups["year"] == "next year" else int(groups["year"])]
     dates = [date(year, month, day) for year in years if 1 <= day <= monthrange(year, month)[1]]
     earliest_date = today - timedelta(days=RECENT_PAST_DAYS)
     return next((value for value in dates if groups["year"] or value >= earliest_date), None)
@@ -122,7 +131,7 @@ def resolve_holiday(groups: Groups, today: date) -> date:
     return next(value for value in dates if value >= today)
 
 
-DAY_PART = r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing)?"
+DAY_PART = r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing| eod)?"
 NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
 LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
 UNIT = join_alternatives(UNIT_LENGTHS)
@@ -132,7 +141,7 @@ DURATION = (
     rf" (?:more )?(?P<business>business |working )?(?P<unit>{UNIT})s?(?P<half> and a half)?"
     r"(?: or (?:so|two))?"
 )
-YEAR = r"(?:,? (?P<year>20\d\d))?"
+YEAR = r"(?:,? (?P<year>20\d\d|next year))?"
 NOT_A_QUANTITY = rf"(?! (?:{UNIT}s?|percent|hundred|thousand|million|people|o'clock|[ap]m)\b|[%:])"
 NOT_MODAL_MAY = r"(?<!\bi )(?<!\bwe )(?<!\bhe )(?<!\bshe )(?<!\bthey )(?<!\bit )(?<!\byou )"
 # "The second" is a date only if no noun follows; "the fifteenth" is unless a ranked noun does.
@@ -140,7 +149,7 @@ LOW_ORDINAL = any_of("first, second, third, fourth, forth, fifth")
 AFTER_DATE_WORD = any_of(
     """and, but, so, or, at, to, about, for, with, in, if, when, because, then, also, i, we, he,
     she, they, it, the, her, his, their, is, which, that, oh, remind, need, send, call, ask, stop,
-    get, make, don't, should, must, please"""
+    get, make, don't, should, must, please, email, book, bring, wish, check"""
 )
 RANKED_NOUN = any_of(
     """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
@@ -186,7 +195,7 @@ DAY_RULES = [
             rf"(?:in|within|(?:in|within|over) the next) {DURATION}(?:'?s? time| from now)?",
             resolve_duration,
         ),
-        (rf"(?:give (?:it|her|him|them)|wait) {DURATION}", resolve_duration),
+        (rf"(?:(?:give|leave) (?:it|her|him|them)|wait) {DURATION}", resolve_duration),
         (
             rf"(?:in )?{DURATION} (?:out|away|(?:from|on) (?:now|(?P<origin>today|tomorrow)"
             rf"|(?:this |next )?{NAMED_WEEKDAY}))",
@@ -221,3 +230,9 @@ DAY_RULES = [
         ),
     ]
 ]
+# "Call him in the morning" has a due date, and "she runs in the morning" is no event.
+DAY_RULES.append(
+    DateRule(
+        compile_phrase(r"(?<!\d )(?<!early )in the morning"), resolve_next_morning, is_vague=True
+    )
+)

@@ -14,7 +14,8 @@ RULES = DAY_RULES + PERIOD_RULES
 MAX_LEAD_LENGTH = 60
 
 HEDGE = any_of(
-    """sometime, some time, probably, maybe, ideally, hopefully, definitely, like, say, first thing,
+    """sometime, some time, probably, maybe, ideally, hopefully, realistically, definitely,
+    like, say, first thing,
     just, right, early, later, at some point"""
 )
 PREPOSITION = any_of(
@@ -33,11 +34,12 @@ PAST_OR_RECURRING_LEAD = compile_pattern(
 )
 # "The Monday after" counts from some other day, which the grammar does not know.
 PAST_OR_RELATIVE_TRAIL = compile_pattern(
-    r" (?:ago|(?:of )?last (?:week|month|year)|(?<=day )(?:after|before)(?=$|[,.]| and\b))\b"
+    r" (?:ago|(?:morning|afternoon|evening|night)s|(?:of )?last (?:week|month|year)"
+    r"|(?<=day )(?:after|before)(?=$|[,.]| and\b))\b"
 )
 # "The Friday meeting" and "Friday's meeting" use the date as a modifier of a noun.
 MODIFIER_LEAD = compile_pattern(
-    rf"(?<![\w'])(?:(?P<preposition>{PREPOSITION}) )?(?:the|their|our|my|his|a) $"
+    rf"(?<![\w'])(?:(?P<preposition>{PREPOSITION}) )?(?:the|their|our|my|his|a|\w+'s) $"
 )
 FUTURE_MARKER = compile_phrase("next|tomorrow|coming|from now")
 

@@ -1,0 +1,49 @@
+"""Clauses that mean something only together with the item before them."""
+
+from warmlist.voice_notes.extraction.vocabulary import ADVERBS
+from warmlist.voice_notes.patterns import any_of, compile_pattern
+
+_IT = any_of("it, that, them, those, this, one")
+_SPEAKER = rf"(?:i |we )?{ADVERBS}(?:will |should |need to |have to |got to |can |must )?"
+
+# With its date removed, the clause says that the thing just mentioned has to be done by then.
+_DEMAND = any_of(
+    rf"""(?:\w+ )?(?:needs?|wants?|would like|expects?|is expecting) {_IT}(?: \w+)?(?: \w+)?,
+    (?:(?:it|that|this|which) (?:is|are) )?due(?: to (?:him|her|them))?,
+    (?:the |[^ ]+'s )?deadline(?: for \w+)?(?: is)?(?: noon)?,
+    all, both, (?:all|both) (?:due|done|needed),
+    {_SPEAKER}(?:do|get|sort|have|fix) {_IT}(?: done| out| sorted| ready)?,
+    (?:it |that |this )?(?:has|needs) (?:to (?:be|go|happen)(?: \w+)?|\w+ing),
+    (?:that|it|this) is (?:on me|mine|my job)"""
+)
+# With its date removed, the clause only says when the previous follow-up is due.
+_TIMING = any_of(
+    rf"""let's say, (?:i |we |he |she |they )?(?:said|says), (?:i am |we are )?aim(?:ing)?(?: for)?,
+    (?:i|we) (?:will|should|am going to)(?: give \w+)?, remind me, ideally, preferably,
+    realistically, target, (?:it|that) (?:would be|is) (?:best|good|ideal), works(?: best)?,
+    (?:i |we )?(?:have )?(?:pencill?ed|agreed|settled)(?: on| in| {_IT} in)?(?: at \w+)?,
+    (?:(?:\w+ )?(?:said|says|swore|promised) )?(?:i |we )?(?:should|will|would|expect to) have
+    {_IT}(?: back)?,
+    (?:i |we )?told (?:him|her|them)(?: yes| sure)?, (?:i will |best to )?leave it,
+    best to, (?:\w+ )?(?:said to )?give (?:him|her|them)"""
+)
+DEMAND = compile_pattern(_DEMAND)
+DEADLINE_REMARK = compile_pattern(rf"(?:{_DEMAND}|{_TIMING})?")
+STATED_DEADLINE = compile_pattern(r"\b(?:due|deadline|needs?|wants?|expect)")
+# "Before that, read her proposal" counts from the previous item's date.
+LEADING_BACK_REFERENCE = compile_pattern(
+    r"^(before (?:that|then)|beforehand),? (?!an?\b|the\b)(.+)"
+)
+MENTIONS_PREVIOUS_ITEM = compile_pattern(r"\b(?:it|that)\b")
+
+RETRACTION = compile_pattern(
+    r"(?:no,? )?(?:wait,? )?(?:scratch|scrap|cancel|forget|ignore) that"
+    r"|(?:never ?mind|(?:i )?(?:already )?did|already done)(?: that| it)?(?: already)?$"
+)
+# "She wants a demo. I'll set that up tomorrow." is one follow-up.
+DELIVERY = compile_pattern("(?:send|set up) ")
+PRONOUN_DELIVERY = compile_pattern(
+    r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|put|take care of"
+    r"|have something(?: ready| for (?:her|him|them))?)"
+    r"(?: it| that| them| those)?(?: up| out| over| together| done)?(?: to (?:her|him|them))?"
+)

@@ -1,0 +1,65 @@
+"""The pattern fragments that the follow-up rules are assembled from."""
+
+from warmlist.voice_notes.extraction.cues import (
+    OBLIGATION,
+    REMINDER,
+)
+from warmlist.voice_notes.extraction.verbs import (
+    ACTION,
+    AUXILIARY,
+    FINITE,
+    MEETING,
+    NON_ACTION,
+)
+from warmlist.voice_notes.extraction.vocabulary import (
+    ADVERBS,
+    DELIVERABLE,
+    DETERMINER,
+    POSSESSIVE,
+    PREPOSITION,
+    SUBJECT_PRONOUN,
+)
+from warmlist.voice_notes.patterns import any_of
+
+NAME_WORD = rf"(?!(?:{SUBJECT_PRONOUN}|{AUXILIARY}|it|that|this|nobody|no|not|never)\b)[^ ]+"
+THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME_WORD})??)"
+# A subject is optional, because people leave it out: "Need to call", "Wants a quote".
+SELF = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
+OTHER = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
+# Any number of cues can stack: "I said I would try to remember to call".
+CUES = rf"(?:{ADVERBS}{OBLIGATION} )*{ADVERBS}"
+REMINDER_LEAD = rf"{REMINDER}(?: is)?(?: for me)?[:,]?(?: is| are)?"
+NOT_A_VERB = rf"(?:{ADVERBS}{NON_ACTION}|{DETERMINER}|{PREPOSITION}|{SUBJECT_PRONOUN}|{OBLIGATION})"
+# Not "going to Chicago": a verb is in lower case and has an object.
+PLAUSIBLE_VERB = r"(?-i:[a-z])[\w-]* \w"
+# After an unambiguous cue any word is taken for the verb, so the lexicon is not a limit.
+ANY_ACTION = rf"(?P<action>(?!(?:{NOT_A_VERB}|it)(?!\w))(?:{ACTION}\b|{PLAUSIBLE_VERB}).*)"
+KNOWN_ACTION = rf"(?P<action>(?!{NON_ACTION}(?!\w))(?:{ACTION}|{MEETING})\b.*)"
+GERUND_ACTION = r"(?P<action>\w+ing\b.*)"
+PLANNED_GERUND = any_of(
+    """sending, calling, emailing, following, introducing, getting back, dropping, putting,
+    drafting, ringing, texting, writing, preparing, bringing, mailing, posting, chasing, quoting"""
+)
+AWAITED_GERUND = any_of("(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing")
+ENCOUNTER = any_of("call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try")
+# "Has to be filed", "needs to be with him", "needs chasing"
+PASSIVE_OBLIGATION = (
+    r"(?:still )?(?:(?:needs?|has|have|(?:has |have )?got) to "
+    r"(?:go (?:out|in|to|off|back)|go$|be (?:\w+ed|sent|done|paid|in$|ready|with|out$))"
+    r"|needs? (?:chas|sort|send|sign|updat|do|book|fix|check|remind|call|finish|pay|order)ing)"
+)
+NAMED_DELIVERABLE = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}{DELIVERABLE}\b"
+DELIVERABLE_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}.*)"
+RECIPIENT = r"(?P<recipient>(?!to\b)[^ ]+)"
+IT_IS = rf"(?:it )?(?:is |(?:might|would|may) be )?{ADVERBS}"
+NOT_AN_IMPERATIVE = any_of(
+    r"""\w+(?:ing|s|ly|en|wise), both, all, either, neither, poor, lucky, bless, trust, only, even,
+    beat, taught, shown, understood, surprise, reali[sz]e, reckon, remember, regret, respect"""
+)
+# The form of an unknown first word, or its object, shows that it is a verb:
+# "diarise a call", "reset it", "badger him about it".
+UNKNOWN_IMPERATIVE = rf"(?!(?:{NOT_A_VERB}|{FINITE}|{NOT_AN_IMPERATIVE})\b)" + any_of(
+    r"""\w+(?:i[sz]e|ify) (?:an?|the|his|her), re\w+ it, [a-z]+ (?:him|them)(?= ),
+    [a-z]+ her (?:about|on|for|an?|the|re|up)"""
+)
+AFFIRMATIVE_WORD = r"(?!not|never|\w+n't|if)[^ ]+"
