@@ -2,9 +2,10 @@ from datetime import date
 
 import pytest
 
-from tests.drafts.samples import TODAY
+from tests.drafts.samples import TODAY, build_note, build_signal, generate_draft
 from warmlist.drafts.assistant.follow_ups import find_follow_up
-from warmlist.drafts.generator import FollowUpFact
+from warmlist.drafts.generator import FollowUpFact, TouchFact
+from warmlist.signals.events import SignalKind
 
 
 def find_remark(text, due_date=None):
@@ -40,6 +41,27 @@ def find_remark(text, due_date=None):
         ("Coffee next week", "meeting", "coffee"),
         ("Invite to the spring workshop", "event", "the spring workshop"),
         ("Thank her for the referral", "favor", "the referral"),
+        ("Thank her for her time", "favor", "your time"),
+        ("Dig out the starter plan and get it over to her", "item", "the starter plan"),
+        ("Send three quotes", "item", "the quotes"),
+        ("Text her Gary's number", "item", "Gary's number"),
+        ("Forward the article on sneaky onboarding", "item", "the article"),
+        ("Drop off samples", "item", "the samples"),
+        ("Return her ladder", "item", "your ladder"),
+        ("Let her know about the start date", "subject", "the start date"),
+        ("Look into the reporting issue", "subject", "the reporting issue"),
+        ("Waiting for Maya to sign the contract", "task", "sign the contract"),
+        ("Waiting on her bank statements", "subject", "your bank statements"),
+        ("Hear back from her about the proposal", "subject", "the proposal"),
+        ("Ask her for a headshot", "task", "send me a headshot"),
+        ("Get her feedback on the prototype", "task", "send me your feedback on the prototype"),
+        ("Ask if she needs help with the migration", "subject", "the migration"),
+        ("Check whether she got the samples", "item", "the samples"),
+        ("Meet to go over the plans", "meeting", "a meeting to go over the plans"),
+        ("Walk her through the new dashboard", "subject", "the new dashboard"),
+        ("Reschedule lunch", "meeting", "our lunch"),
+        ("Play golf with her", "meeting", "a round of golf"),
+        ("Wish her luck for the marathon", "event", "the marathon"),
     ],
 )
 def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
@@ -63,6 +85,13 @@ def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
         "Raise our rates next time",
         "Board meeting",
         "She will send the contract",
+        "Forward her resume",
+        "Get her number",
+        "Find a replacement for her",
+        "Ask for a better price",
+        "Waiting for Tom to send the deck",
+        "Reschedule the dentist",
+        "Send the fake numbers",
         "...",
     ],
 )
@@ -92,3 +121,42 @@ def test_deadline_is_named_only_within_the_coming_week(due_date, expected_key, e
 
 def test_follow_up_due_in_months_is_not_a_reason_to_write():
     assert find_remark("Send the deck", date(2027, 4, 1)) is None
+
+
+def test_contact_is_not_chased_on_the_day_that_they_named():
+    assert find_remark("Waiting for her to send the brief", TODAY) is None
+
+
+def test_contact_is_chased_after_the_day_that_they_named():
+    remark = find_remark("Waiting for her to send the brief", date(2027, 1, 11))
+
+    assert remark.phrase_keys == ("awaited_task",)
+
+
+def test_contact_is_not_chased_just_after_a_meeting():
+    draft = generate_draft(
+        follow_ups=(FollowUpFact("Waiting for her to send the brief"),),
+        last_touch=TouchFact("meeting", TODAY),
+    )
+
+    assert draft.based_on == ("Meeting today",)
+
+
+def test_contact_is_not_chased_in_a_birthday_message():
+    draft = generate_draft(
+        follow_ups=(FollowUpFact("Chase the invoice"),), signal=build_signal(SignalKind.BIRTHDAY)
+    )
+
+    assert draft.based_on == ("Birthday",)
+
+
+def test_contact_is_not_chased_after_a_bereavement():
+    draft = generate_draft(
+        follow_ups=(FollowUpFact("Chase the invoice"),), notes=(build_note("Her father died"),)
+    )
+
+    assert draft.based_on == ()
+
+
+def test_good_luck_is_not_wished_after_its_due_date():
+    assert find_remark("Wish her luck for the marathon", date(2027, 1, 11)) is None

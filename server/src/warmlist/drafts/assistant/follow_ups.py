@@ -5,7 +5,8 @@ from collections.abc import Sequence
 from dataclasses import replace
 from datetime import date
 
-from warmlist.drafts.assistant import actions, note_text
+from warmlist.drafts.assistant import note_text
+from warmlist.drafts.assistant.follow_up_actions import courtesies, plans, promises, questions
 from warmlist.drafts.assistant.remarks import Remark
 from warmlist.drafts.generator import FollowUpFact
 
@@ -17,30 +18,64 @@ _PREAMBLE = re.compile(
     r"|don't forget to|promised(?: (?:her|him|them))?(?: to| i'd)|said i'd|said i would|please) )?",
     re.I,
 )
-_CONDITION = re.compile(r"\b(?:if|unless|once|when|only|after|until|not|maybe)\b|n't\b", re.I)
-_MATCHERS = (
-    actions.match_delivery,
-    actions.match_call,
-    actions.match_question,
-    actions.match_check_in,
-    actions.match_introduction,
-    actions.match_invitation,
-    actions.match_meeting,
-    actions.match_thanks,
-    actions.match_congratulation,
+# "Ask if she needs help" is a question and not a condition.
+_CONDITION = re.compile(
+    r"\b(?:(?<!ask )(?<!see )(?<!check )(?<!ask her )(?<!ask him )if"
+    r"|unless|once|when|only|after|until|not|maybe)\b|n't\b",
+    re.I,
 )
+# The first match wins, so the matchers that accept a bare noun or any verb come last.
+_MATCHERS = (
+    promises.match_reply,
+    promises.match_investigation,
+    questions.match_task,
+    questions.match_request,
+    promises.match_delivery,
+    promises.match_drop_off,
+    promises.match_return,
+    plans.match_call,
+    plans.match_walk_through,
+    plans.match_rescheduling,
+    plans.match_invitation,
+    plans.match_get_together,
+    questions.match_awaited_news,
+    questions.match_receipt,
+    questions.match_help_offer,
+    questions.match_question,
+    courtesies.match_introduction,
+    courtesies.match_thanks,
+    courtesies.match_congratulation,
+    courtesies.match_good_luck,
+    questions.match_check_in,
+    plans.match_meeting,
+)
+# The contact is not chased until the day that they named has passed.
+AWAITED_KEYS = ("awaited_task", "awaited_news", "awaited_reply")
 
 
 def find_follow_up(
-    follow_ups: Sequence[FollowUpFact], contact_name: str, today: date
+    follow_ups: Sequence[FollowUpFact],
+    contact_name: str,
+    today: date,
+    *,
+    has_just_spoken: bool = False,
 ) -> Remark | None:
     """Return the remark for the first follow-up that is due soon and can be phrased safely."""
     for follow_up in follow_ups:
         if follow_up.due_date and (follow_up.due_date - today).days > MAX_DAYS_AHEAD:
             continue
-        if remark := _match_action(note_text.normalize_text(follow_up.text, contact_name)):
+        remark = _match_action(note_text.normalize_text(follow_up.text, contact_name))
+        if remark and _is_timely(remark, follow_up.due_date, today, has_just_spoken):
             return _add_timing(remark, follow_up.due_date, today)
     return None
+
+
+def _is_timely(remark: Remark, due_date: date | None, today: date, has_just_spoken: bool) -> bool:
+    if remark.phrase_keys[0] == "good_luck":
+        return due_date is None or due_date >= today
+    if remark.phrase_keys[0] in AWAITED_KEYS:
+        return due_date < today if due_date else not has_just_spoken
+    return True
 
 
 def _match_action(text: str) -> Remark | None:
@@ -70,7 +105,7 @@ def _add_timing(remark: Remark, due_date: date | None, today: date) -> Remark:
                 "proposed_day",
                 {"day": day, "on_day": f"on {day}" if day.istitle() else day},
             )
-        case "call" | "meeting":
+        case "call" | "meeting" | "walk_through" | "rescheduling" | "visit" | "drop_off":
             key, slots = "open_time", {}
         case _:
             return remark

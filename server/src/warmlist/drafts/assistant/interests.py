@@ -28,7 +28,7 @@ _LEARNING = re.compile(
 _FAN = re.compile(
     r"(?:an? )?(?:(?:big|huge|massive|lifelong|die-hard|avid|keen) )?"
     r"(?:fan of (?:the )?(?P<object>.+)|(?P<attribute>.+) (?:fan|supporter))"
-    r"|(?:supports|follows|watches) (?:the )?(?P<followed>.+)"
+    r"|(?:supports|follows|watches|has season tickets (?:for|to)) (?:the )?(?P<followed>.+)"
 )
 # "loves sailing", "an avid cyclist", "a wine lover"
 _LIKING = re.compile(
@@ -40,8 +40,31 @@ _LIKING = re.compile(
     r"(?P<interest>.+)"
     r"|(?:an? )?(?P<attribute>.+) (?:lover|enthusiast|nut|buff|player)"
 )
+# Each habit, and the activity that a draft names for it.
+_HABITS = [
+    (re.compile(pattern), activity)
+    for pattern, activity in [
+        (r"sings in (?:a|the) (?:\w+ )?choir", "the choir"),
+        (r"(?:plays|sings) in a (?:\w+ )?band|in a band", "the band"),
+        (r"(?:cycles|bikes) to work", "cycling"),
+        (r"runs(?: every \w+| most \w+)", "running"),
+        (r"teaches yoga", "yoga"),
+        (r"keeps bees", "beekeeping"),
+        (r"restores (?:old|classic|vintage) cars", "restoring cars"),
+        (r"brews (?:her|his|their) own beer|home ?brews", "brewing"),
+        (r"grows (?:(?:her|his|their) own )?(?:tomatoes|veg\w*|roses|orchids)", "gardening"),
+        (r"has an allotment", "the allotment"),
+        (r"rides horses", "riding"),
+        (r"reads a lot(?: of \w+)?", "reading"),
+        (r"volunteers (?:at|with|for) (?:a|the) (?:\w+ )?(?:shelter|food bank)", "volunteering"),
+        (r"coaches (?:youth |kids' )?(?:little league|soccer|football|rugby|\w+ball)", "coaching"),
+        (r"(?:ran|finished) (?:an?|the|her|his) (?:\w+ ){0,2}marathon", "running"),
+    ]
+]
 # "in a band", after "plays guitar"
-_CIRCUMSTANCE = re.compile(r" (?:in|on the|at the|with (?:her|his|their|the)|every|most) .+")
+_CIRCUMSTANCE = re.compile(
+    r" (?:in|on the|at the|with (?:her|his|their|the)|every|most|once a|twice a) .+"
+)
 _ORIGIN = re.compile(r"^(?:italian|french|spanish|japanese|scotch|fine|specialty|old) | records$")
 _HOLIDAY = r"(?:trip|holiday|vacation|honeymoon)"
 # "got back from two weeks in portugal"
@@ -50,14 +73,25 @@ _RETURN = re.compile(
     r"(?:to|in) )?"
     r"(?:the )?(?P<place>.+)"
 )
+# "spent two weeks in greece"
+_STAY = re.compile(
+    rf"(?:spent (?:a|\w+) (?:weeks?|days|month)|(?:was|were|went) on {_HOLIDAY}|went) (?:in|to) "
+    r"(?:the )?(?P<place>.+)"
+)
+# "going on a cruise", "going skiing"
+_UNNAMED_TRIP = re.compile(
+    r"(?:going|heading|off) (?:on (?:an? |her |his |their )?"
+    rf"(?P<kind>cruise|safari|road trip|{_HOLIDAY})(?: (?:to|in) .+)?"
+    r"|(?P<sport>skiing|camping|diving|fishing))"
+)
 # "going to japan with the kids", "her italy trip"
 _TRIP = re.compile(
     r"(?:(?:going|heading|off|travell?ing|flying)(?: \w+ing| on (?:holiday|vacation))? "
-    r"(?:to|in)|visiting"
+    r"(?:to|in)|visiting|taking (?:the|her|his|their) (?:family|kids) to"
     r"|(?:(?:planning|booked|taking|going on) )?(?:(?:an?|the|her|his|their) )?"
     rf"(?:\w+ )?{_HOLIDAY} (?:to|in))"
     r" (?:the )?(?P<place>.+?)(?: with (?:the|her|his|their) (?:family|kids))?"
-    rf"(?: (?:for|on) (?:an? )?(?:\w+ weeks?|week|{_HOLIDAY}))?"
+    rf"(?: (?:for|on) (?:an? |her |his )?(?:\w+ weeks?|week|birthday|conference|{_HOLIDAY}))?"
     rf"|(?:(?:the|her|his|their) )?(?P<attribute>.+) {_HOLIDAY}"
 )
 
@@ -95,9 +129,15 @@ def match_trip(clause: str, age_days: int) -> Remark | None:
         if place is None or age_days > MAX_RETURN_DAY_COUNT:
             return None
         return _create_trip_remark("past_trip", place)
+    if stay_match := _STAY.fullmatch(clause):
+        place = vocabulary.PLACES.get(stay_match["place"])
+        return _create_trip_remark("earlier_trip", place) if place else None
     match = _TRIP.fullmatch(clause)
     place = vocabulary.PLACES.get(match["place"] or match["attribute"]) if match else None
-    return _create_trip_remark("trip", place) if place else None
+    if place:
+        return _create_trip_remark("trip", place)
+    match = _UNNAMED_TRIP.fullmatch(clause)
+    return create_event_remark(match["kind"] or f"{match['sport']} trip", "your") if match else None
 
 
 def match_lasting_interest(clause: str, *, is_interest: bool) -> Remark | None:
@@ -106,6 +146,11 @@ def match_lasting_interest(clause: str, *, is_interest: bool) -> Remark | None:
         term = fan_match["object"] or fan_match["attribute"] or fan_match["followed"]
         followed = vocabulary.TEAMS.get(term) or vocabulary.SPECTATOR_SPORTS.get(term)
         return _create_remark("following", followed) if followed else _match_term(term)
+    for pattern, activity in _HABITS:
+        if pattern.fullmatch(clause):
+            return _create_remark("activity", activity)
+    if re.fullmatch(r"(?:an? )?(?:big |real )?foodie", clause):
+        return _create_remark("taste", "restaurants")
     if match := _LIKING.fullmatch(clause):
         return _match_term(match["interest"] or match["attribute"])
     return _match_term(clause) if is_interest else None

@@ -1,4 +1,4 @@
-"""Recognises work and family news in a clause whose subject has been removed."""
+"""Recognises work news in a clause whose subject has been removed."""
 
 import re
 
@@ -6,30 +6,8 @@ from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.assistant.noun_phrases import make_indefinite, parse_noun_phrase
 from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_event_remark
 
-_CHILD = (
-    r"(?:(?:her|his|their) )?(?:oldest |eldest |youngest )?(?P<child>son|daughter)(?: (?!not)\w+)??"
-)
-# "daughter emma is starting college"
-_CHILD_SCHOOL = re.compile(
-    rf"{_CHILD}(?: is|'s)? (?:just )?(?:start(?:s|ed|ing)|(?:going|heading|off|went)(?: off)? to) "
-    r"(?P<school>college|university|uni|(?:high |middle |secondary )?school|kindergarten)"
-)
-_CHILD_ACTIVITY = re.compile(rf"{_CHILD} (?:plays|does|loves|is into) (?:the )?(?P<activity>.+)")
-_CHILD_TEAM = re.compile(rf"coach(?:es|ing) {_CHILD}'s (?P<activity>.+) team")
-_CHILDREN = re.compile(r"(?:has |have )?(?:two|three|four|[2-4]) (?:young )?(?:kids|children)")
-# "got a puppy named max", "had a baby girl"
-_NEW_ARRIVAL = re.compile(
-    r"(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new |rescue )"
-    r"(?P<new>baby|dog|cat)"
-    r"(?: boy| girl)?(?: (?:called|named) \w+)?"
-    r"|(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new )?(?P<pet>puppy|kitten)"
-    r"(?: (?:called|named) \w+)?"
-    r"|had (?:an?|her|their) (?:first |second )?(?P<born>baby)(?: boy| girl)?"
-)
-_PET = re.compile(
-    r"(?:has an?|loves (?:her|his|their)|her|his|their) (?P<pet>dog|cat)(?: (?:called|named) \w+)?"
-)
-_WEDDING = re.compile(r"getting married|planning (?:an?|the|her|his|their) wedding")
+MAX_APPROVAL_AGE_DAYS = 30
+
 # "moving to denver", "expanding into germany"
 _NEW_PLACE = re.compile(
     r"(?:(?P<move>moving|moved|relocating|relocated)|expanding) (?:to|into|in) (?:the )?"
@@ -48,12 +26,31 @@ _MOVE = re.compile(
 # "renovating his kitchen"
 _UNDERTAKING = re.compile(
     r"(?P<verb>working on|building|renovating|remodell?ing|restoring|redesigning|opening|launching"
-    r"|writing|planning|organi[sz]ing|preparing for|rolling out|starting) (?P<object>.+)"
+    r"|writing|planning|organi[sz]ing|preparing for|rolling out|starting|redoing|rebuilding"
+    r"|revamping|refurbishing|upgrading|developing|designing|expanding|setting up) (?P<object>.+)"
 )
+# "opened a new showroom"
+_STARTED = re.compile(r"(?:opened|launched|started) (?P<object>(?:an?|the|her|his|their) .+)")
+_SEARCH = re.compile(r"(?:looking for|looking to hire|recruiting) (?P<object>an? .+)")
+# Each pattern, and the name of its project.
+_NAMED_PROJECTS = [
+    (re.compile(pattern), name)
+    for pattern, name in [
+        (r"rebranding", "rebrand"),
+        (r"house[ -]hunting|looking for a (?:new )?house", "house hunt"),
+        (r"(?:switching|moving|migrating) to a new crm", "new CRM"),
+        (r"(?:switching|moving|migrating) to a new (?:\w+ )?(?:system|platform)", "new system"),
+        (r"(?:doing|finishing|starting|getting|studying for) (?:an|her|his) mba", "MBA"),
+        (r"(?:doing|finishing|starting|getting|working on) (?:a|her|his) phd", "PhD"),
+        (r"studying for (?:an?|the|her|his) (?:\w+ )?exams?", "exam preparation"),
+        (r"bought a (?:new )?(?:sail)?boat", "new boat"),
+    ]
+]
 _HIRING = re.compile(
-    r"hiring(?: (?:an?|two|three|more|new|\d) [\w ]+)?|growing (?:the|her|his|their) team"
+    r"hiring(?: (?:an?|two|three|more|new|\d) [\w ]+)?"
+    r"|(?:grow|expand)ing (?:the|her|his|their) team"
 )
-_SPEAKING = re.compile(r"(?:speaking|presenting|exhibiting) at (?P<event>.+)")
+_SPEAKING = re.compile(r"(?:speaking|presenting|exhibiting|giving a talk) at (?P<event>.+)")
 # "starts", after "spring rollout"
 _SCHEDULE_VERB = re.compile(
     r" (?:starts|begins|launches|opens|kicks off|goes live|is|(?:is )?planned|(?:is )?coming up"
@@ -68,35 +65,21 @@ _CURIOSITY = re.compile(
 # "we talked about the new website"
 _DISCUSSION = re.compile(
     r"(?:we )?(?:(?:talked|spoke|chatted|caught up|met|(?:good |great |quick )?(?:chat|call))"
-    r" about|discussed|went (?:over|through)|reviewed|walked (?:her |him |them )?through) "
-    r"(?P<subject>.+)"
+    r" (?:about|re:?)|discussed|went (?:over|through)|reviewed|showed (?:her|him|them)"
+    r"|walked (?:her |him |them )?through) (?P<subject>.+)"
+)
+_APPROVAL = re.compile(
+    r"(?:loved|liked|(?:was )?(?:happy|pleased) with) (?P<object>(?:the|our) .+)"
 )
 
 
-def match_family_news(clause: str) -> Remark | None:
-    if match := _CHILD_SCHOOL.fullmatch(clause):
-        label = f"{match['child'].title()} starting {match['school']}"
-        return Remark(("child_school",), label, match.groupdict(), news=f"your {label.lower()}")
-    if match := _CHILD_ACTIVITY.fullmatch(clause) or _CHILD_TEAM.fullmatch(clause):
-        term = match["activity"]
-        activity = vocabulary.ACTIVITIES.get(term) or vocabulary.INSTRUMENTS.get(term)
-        if activity is None:
-            return None
-        label = f"{match['child'].title()}'s {activity.removeprefix('the ')}"
-        return Remark(("child_activity",), label, {"child": match["child"], "activity": activity})
-    if match := _NEW_ARRIVAL.fullmatch(clause):
-        arrival = match["new"] or match["pet"] or match["born"]
-        return Remark(
-            ("new_arrival",), f"New {arrival}", {"arrival": arrival}, news=f"the new {arrival}"
-        )
-    if match := _PET.fullmatch(clause):
-        return Remark(("pet",), match["pet"].title(), {"pet": match["pet"]})
-    if _WEDDING.fullmatch(clause):
-        return create_event_remark("wedding")
-    return Remark(("children",), "Family") if _CHILDREN.fullmatch(clause) else None
-
-
 def match_project(clause: str) -> Remark | None:
+    for pattern, name in _NAMED_PROJECTS:
+        if pattern.fullmatch(clause):
+            return _create_project_remark(name)
+    if match := _STARTED.fullmatch(clause):
+        venture = parse_noun_phrase(match["object"], vocabulary.VENTURES)
+        return _create_project_remark(venture.words) if venture else None
     if match := _MOVE.fullmatch(clause):
         is_home = match["premises"] in ("house", "home")
         return _create_project_remark("house move" if is_home else "office move")
@@ -112,7 +95,10 @@ def match_project(clause: str) -> Remark | None:
         return create_event_remark(event.words) if event else None
     if match := _UNDERTAKING.fullmatch(clause) or _PLAN.fullmatch(clause):
         heads = vocabulary.VENTURES | vocabulary.PROJECTS | vocabulary.EVENTS
-        phrase = parse_noun_phrase(match["object"], heads)
+        subject, _, place = match["object"].partition(" in ")
+        phrase = parse_noun_phrase(
+            subject if place in vocabulary.PLACES else match["object"], heads
+        )
         if phrase is None or phrase.is_users_own:
             return None
         verb = f"planning to {match['verb']}" if match.re is _PLAN else match["verb"]
@@ -120,6 +106,24 @@ def match_project(clause: str) -> Remark | None:
         label = capitalize_first(phrase.words)
         return Remark(("undertaking",), label, slots, news=f"the {phrase.words}")
     return _match_scheduled(clause)
+
+
+def match_search(clause: str) -> Remark | None:
+    match = _SEARCH.fullmatch(clause)
+    phrase = parse_noun_phrase(match["object"], vocabulary.PROFESSIONS) if match else None
+    # "A new accountant" may be the user's replacement.
+    if phrase is None or phrase.is_shortened or re.search("new|supplier", phrase.words):
+        return None
+    slots = {"undertaking": f"looking for {phrase.text}"}
+    return Remark(("undertaking",), f"Search for {phrase.text}", slots)
+
+
+def match_approval(clause: str, age_days: int) -> Remark | None:
+    match = _APPROVAL.fullmatch(clause)
+    phrase = parse_noun_phrase(match["object"], vocabulary.DELIVERABLES) if match else None
+    if phrase is None or phrase.is_shortened or age_days > MAX_APPROVAL_AGE_DAYS:
+        return None
+    return Remark(("approval",), capitalize_first(phrase.words), {"subject": phrase.text})
 
 
 def match_conversation(clause: str) -> Remark | None:

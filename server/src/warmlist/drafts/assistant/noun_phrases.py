@@ -16,8 +16,12 @@ _DETERMINERS = {
 _FUNCTION_WORD = re.compile(
     r"an?|the|her|his|their|my|our|him|them|s?he|they|i|we|it|to|from|with|without|by|at|in|of|if"
     r"|or|but|not?|is|are|was|were|has|have|had|will|when|that|how|why|what|whether|before|after"
-    r"|\w+ing|\w+'\w+"
+    r"|\w+'\w+"
 )
+_QUANTITY = re.compile(r"^(?:two|three|four|five|[2-9]|a few|a couple of) ", re.I)
+_UNCOUNTED = ("feedback", "comments")
+# These say nothing without their complement: "a copy of", "the name of".
+_RELATIONAL_NOUNS = ("copy", "name")
 _COMPLEMENT = re.compile(r" (for|on|about|of|(?<=link )to) ", re.I)
 _NAME = re.compile(r"[A-Z][a-zA-Z]+|20\d\d")
 
@@ -39,8 +43,13 @@ class NounPhrase:
         return " ".join(part for part in (self.determiner, self.words, self.complement) if part)
 
     @property
+    def subject_text(self) -> str:
+        """The phrase as a subject of conversation: "pricing", but "the quote" for "a quote"."""
+        return self.definite_text if self.determiner else self.text
+
+    @property
     def definite_text(self) -> str:
-        is_definite = self.determiner not in ("", "a", "an") or self.words == "feedback"
+        is_definite = self.determiner not in ("", "a", "an") or self.words in _UNCOUNTED
         return self.text if is_definite else replace(self, determiner="the").text
 
 
@@ -57,15 +66,20 @@ def parse_noun_phrase(
         return phrase
     preposition, complement_text = complement_parts
     complement = parse_noun_phrase(complement_text, vocabulary.MODIFIERS)
-    if complement:
+    # "On remote onboarding" must not become "on the onboarding".
+    if complement and (not complement.is_shortened or _has_determiner(complement_text)):
         return replace(phrase, complement=f"{preposition.lower()} {complement.text}")
     # "The deck for Sam" and "the deck for her manager" may not be meant for the contact.
     is_for_third_party = preposition == "for" and (
         complement_text[0].isupper() or vocabulary.THIRD_PARTY.search(complement_text)
     )
-    return (
-        None if is_for_third_party or phrase.words == "copy" else replace(phrase, is_shortened=True)
-    )
+    if is_for_third_party or phrase.words in _RELATIONAL_NOUNS:
+        return None
+    return replace(phrase, is_shortened=True)
+
+
+def _has_determiner(text: str) -> bool:
+    return text.partition(" ")[0].lower() in _DETERMINERS
 
 
 def _parse_coordination(text: str, heads: Set[str], keeps_names: bool) -> NounPhrase | None:
@@ -81,7 +95,7 @@ def _parse_coordination(text: str, heads: Set[str], keeps_names: bool) -> NounPh
 
 
 def _parse_simple_phrase(text: str, heads: Set[str], keeps_names: bool) -> NounPhrase | None:
-    words = text.split()
+    words = _QUANTITY.sub("the ", text).split()
     determiner = _DETERMINERS.get(words[0].lower(), "") if words else ""
     words = words[1:] if determiner else words
     head = _find_singular(words[-1], heads) if 0 < len(words) <= MAX_WORD_COUNT else None
@@ -89,14 +103,21 @@ def _parse_simple_phrase(text: str, heads: Set[str], keeps_names: bool) -> NounP
         return None
     kept_words: list[str] = []
     for word in reversed(words):
-        if _find_singular(word, vocabulary.MODIFIERS) or word.lower() in vocabulary.ACRONYMS:
+        if (
+            not kept_words
+            or _find_singular(word, vocabulary.MODIFIERS)
+            or word.lower() in vocabulary.ACRONYMS
+        ):
             kept_words.insert(0, vocabulary.ACRONYMS.get(word.lower(), word.lower()))
         elif keeps_names and determiner and _NAME.fullmatch(word):
             kept_words.insert(0, word)
         else:
             break
     dropped_words = words[: len(words) - len(kept_words)]
-    if any(_FUNCTION_WORD.fullmatch(word.lower()) for word in dropped_words):
+    # An "-ing" word is a verb, unless it follows "the" or "a": "the dosing cards".
+    has_article = determiner in ("the", "a", "an")
+    is_verb = any(word.endswith("ing") for word in dropped_words[has_article:])
+    if is_verb or any(_FUNCTION_WORD.fullmatch(word.lower()) for word in dropped_words):
         return None
     is_plural = head != words[-1].lower()
     needs_article = not (is_plural or head in vocabulary.MASS_NOUNS)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, replace
 
 from warmlist.drafts.assistant import note_text, occasions
-from warmlist.drafts.assistant.follow_ups import find_follow_up
+from warmlist.drafts.assistant.follow_ups import AWAITED_KEYS, find_follow_up
 from warmlist.drafts.assistant.remarks import Remark
 from warmlist.drafts.assistant.style import Length
 from warmlist.drafts.assistant.topics import find_topics
@@ -11,6 +11,11 @@ from warmlist.drafts.generator import DraftRequest
 from warmlist.signals.events import SignalKind
 
 MAX_RECENT_TOUCH_AGE_DAYS = 14
+
+# In a hard time the user keeps a promise, but does not chase, invite or celebrate.
+_PROMISE_KEYS = ("delivery", "review", "reply", "late_reply", "investigation", "call")
+# Congratulations that go on to ask for something read as a pretext.
+_CHASING_KEYS = (*AWAITED_KEYS, "request", "check_in")
 
 _NEW_JOB_KINDS = (
     SignalKind.PROMOTION,
@@ -32,11 +37,17 @@ def build_outline(request: DraftRequest, length: Length) -> Outline:
     """Rank the reasons to write: signal, follow-up, remembered topic, last touch."""
     today, contact = request.today, request.contact
     signal = occasions.describe_signal(request.signal.event, today) if request.signal else None
-    follow_up = find_follow_up(request.follow_ups, contact.name, today)
+    has_just_spoken = occasions.has_just_spoken(request.last_touch, today)
+    follow_up = find_follow_up(
+        request.follow_ups, contact.name, today, has_just_spoken=has_just_spoken
+    )
+    if signal and follow_up and follow_up.phrase_keys[0] in _CHASING_KEYS:
+        follow_up = None
     is_between_roles = _get_signal_kind(request) is SignalKind.BETWEEN_ROLES
     if is_between_roles or note_text.has_recent_hardship(request):
         opening = signal or Remark(("thinking_of_you",))
-        paragraphs = [[opening], [follow_up or Remark(("support",))]]
+        promise = follow_up if follow_up and follow_up.phrase_keys[0] in _PROMISE_KEYS else None
+        paragraphs = [[opening], [promise or Remark(("support",))]]
         return Outline(paragraphs, opening, is_subdued=True)
 
     opening = signal or _choose_opening(request, follow_up)
@@ -50,7 +61,7 @@ def build_outline(request: DraftRequest, length: Length) -> Outline:
     else:
         paragraphs = [[opening, question] if question else [opening], [closing]]
     if length is Length.LONG and _get_signal_kind(request) is not SignalKind.BIRTHDAY:
-        paragraphs.append([Remark(("parting",))])
+        paragraphs.append([Remark(("parting_after_business" if follow_up else "parting",))])
     reason = signal or follow_up or (topic if topic and topic.is_work_related else opening)
     return Outline(paragraphs, reason, is_subdued=False)
 
@@ -74,6 +85,9 @@ def _choose_topic(request: DraftRequest, follow_up: Remark | None) -> Remark | N
     if _get_signal_kind(request) not in (None, SignalKind.PROMOTION, SignalKind.ANNIVERSARY):
         # Shop talk is out of date after a job change, and out of place on a birthday.
         topics = [topic for topic in topics if not topic.is_work_related]
+    if request.signal:
+        # The signal is the draft's one piece of good news, and may be the same one.
+        topics = [topic for topic in topics if topic.phrase_keys != ("good_news",)]
     if not topics:
         return None
     topic = topics[request.regeneration_index % len(topics)]

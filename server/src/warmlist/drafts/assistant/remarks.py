@@ -3,6 +3,8 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 
+_WORK_PHRASE_KEYS = ("project", "undertaking", "curiosity", "discussion", "approval")
+
 
 @dataclass(frozen=True)
 class Remark:
@@ -17,13 +19,13 @@ class Remark:
 
     @property
     def is_work_related(self) -> bool:
-        return self.phrase_keys[0] in ("project", "undertaking", "curiosity", "discussion")
+        return self.phrase_keys[0] in _WORK_PHRASE_KEYS
 
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
-def create_event_remark(name: str) -> Remark:
-    event = f"the {name}"
+def create_event_remark(name: str, determiner: str = "the") -> Remark:
+    event = f"{determiner} {name}"
     return Remark(("mentioned_event",), capitalize_first(name), {"event": event}, news=event)

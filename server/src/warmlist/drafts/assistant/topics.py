@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from datetime import date
 
-from warmlist.drafts.assistant import interests, news, note_text
+from warmlist.drafts.assistant import family, good_news, interests, news, note_text
 from warmlist.drafts.assistant.remarks import Remark
 from warmlist.drafts.generator import NoteFact
 
@@ -13,7 +13,9 @@ MAX_NEWS_AGE_DAYS = 180
 # "Said she's really", in front of "into pottery".
 _SUBJECT = re.compile(
     r"^(?:(?:also|and|oh|said|says|mentioned|told me|that|s?he|they|is|are|(?:has|have) been|been"
-    r"|has just|really|currently|just|still|now|busy|very|recently)(?:'s|'re|'ve)? )*"
+    r"|has(?= (?:just|recently|taken|won|started|opened|launched|moved|bought))"
+    r"|really|currently|just|still|now|busy|very"
+    r"|recently)(?:'s|'re|'ve)? )*"
 )
 _SMALL_TALK = re.compile(r"^(?:we )?(?:talked|chatted) about ")
 
@@ -49,8 +51,11 @@ def match_topic(clause: str, age_days: int, *, is_interest: bool) -> Remark | No
         interests.match_race(personal)
         or interests.match_learning(personal)
         or interests.match_trip(personal, age_days)
-        or news.match_family_news(personal)
+        or family.match_family_news(personal)
+        or good_news.match_good_news(predicate, age_days)
         or news.match_project(predicate)
+        or news.match_search(predicate)
+        or news.match_approval(predicate, age_days)
         or news.match_conversation(predicate)
     )
 

@@ -37,7 +37,11 @@ WORK_SUBJECTS = DELIVERABLES | PROJECTS | EVENTS | MASS_NOUNS | frozenset(_WORK[
 FOLLOW_UP_SUBJECTS = WORK_SUBJECTS | MEETINGS | frozenset(_WORK["follow_up_subjects"])
 VENTURES = frozenset(_WORK["ventures"])
 PROFESSIONS = frozenset(_WORK["professions"])
-MODIFIERS = FOLLOW_UP_SUBJECTS | VENTURES | PROFESSIONS | frozenset(_WORK["modifiers"])
+LENDABLES = frozenset(_WORK["lendables"])
+OCCASIONS = frozenset(_WORK["occasions"])
+MODIFIERS = (FOLLOW_UP_SUBJECTS | VENTURES | PROFESSIONS | LENDABLES | OCCASIONS).union(
+    _WORK["modifiers"]
+)
 ACRONYMS = _index_by_lowercase(_WORK["acronyms"])
 
 _PERSONAL = _load_term_lists("personal_terms.toml")

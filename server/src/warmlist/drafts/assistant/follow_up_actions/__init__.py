@@ -1,0 +1,1 @@
+"""Matchers for the action in a follow-up. Each returns None for one that it cannot phrase."""

@@ -1,0 +1,33 @@
+"""Recognises an achievement or a happy event in a clause whose subject has been removed."""
+
+import re
+
+from warmlist.drafts.assistant.remarks import Remark, capitalize_first
+
+MAX_AGE_DAYS = 45
+
+_THEIR = r"(?:an?|the|her|his|their)"
+# Each pattern, and the noun phrase that a draft uses for it.
+_EVENTS = [
+    (re.compile(pattern), news)
+    for pattern, news in [
+        (r"(?:got |newly )engaged", "your engagement"),
+        (r"(?:got |newly )married", "your wedding"),
+        (r"became a grand(?:mother|father|ma|pa|parent)", "your new grandchild"),
+        (rf"(?:won|received|got) {_THEIR} (?:\w+ )?award(?: for .+)?", "the award"),
+        (rf"(?:won|landed) {_THEIR} (?:big |major |new )+(?:contract|client|account)", "the win"),
+        (rf"(?:closed|raised) {_THEIR} (?:series [a-d]|seed|funding)(?: round)?", "the funding"),
+        (r"(?:got |was )?promoted|made partner", "your promotion"),
+        (rf"(?:finished|completed) {_THEIR} (?:phd|mba|masters|master's|degree)", "your degree"),
+        (rf"passed {_THEIR} (?:\w+ )?exams?", "your exam result"),
+        (rf"published {_THEIR} (?:first |new )?(?:book|novel)", "the book"),
+        (r"celebrat(?:ing|ed) \w+ years in business", "the business anniversary"),
+    ]
+]
+
+
+def match_good_news(clause: str, age_days: int) -> Remark | None:
+    news = next((news for pattern, news in _EVENTS if pattern.fullmatch(clause)), None)
+    if news is None or age_days > MAX_AGE_DAYS:
+        return None
+    return Remark(("good_news",), capitalize_first(news.partition(" ")[2]), {"news": news})
