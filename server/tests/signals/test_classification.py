@@ -16,6 +16,11 @@ def classify_company_change(previous_company, company):
     [
         ("Sr. Manager", "Senior Manager"),
         ("manager", "MANAGER"),
+        ("TPM", "Technical Program Manager"),
+        ("Project Manager", "PM"),
+        ("L&D Specialist", "Learning and Development Specialist"),
+        ("Financial Planner", "Financial Planner, CFP®"),
+        ("Founder", "Founder - helping coaches scale"),
         ("Product  Manager ", "Product Manager"),
         ("VP, Sales", "Vice President of Sales"),
         ("V.P. Marketing", "VP Marketing"),
@@ -94,6 +99,12 @@ def test_equivalent_titles_are_no_change(previous_title, title):
         ("Assistant Professor", "Associate Professor"),
         ("Sous Chef", "Head Chef"),
         ("Art Director", "Executive Director"),
+        ("Resident Physician", "Attending Physician"),
+        ("Police Officer", "Sergeant"),
+        ("Teacher", "Headteacher"),
+        ("Engineer L4", "Engineer L5"),
+        ("Principal Engineer", "Distinguished Engineer"),
+        ("Chief Accountant", "CFO"),
     ],
 )
 def test_more_senior_title_is_a_promotion(previous_title, title):
@@ -157,6 +168,8 @@ def test_less_senior_title_is_a_role_change(previous_title, title):
         ("Halden (acquired by Globex)", "Halden"),
         ("Northwnd Traders", "Northwind Traders"),
         ("Self-employed", "Freelance"),
+        ("Facebook", "Meta"),
+        ("Keller Williams", "Keller Williams Realty"),
         ("Acme", None),
     ],
 )
@@ -201,6 +214,10 @@ def test_more_senior_title_at_another_company_is_a_move():
 )
 def test_leaving_work_is_not_a_new_job(profile, expected_kind):
     assert classify_change(Profile("Manager", "Acme"), profile) == expected_kind
+
+
+def test_joining_the_office_of_the_ceo_is_not_a_promotion():
+    assert classify_title_change("Analyst", "Analyst, Office of the CEO") == "new_role"
 
 
 def test_title_held_at_another_company_is_not_a_known_change():

@@ -44,8 +44,17 @@ _DESCRIPTOR = re.compile(
     "group|holdings|international|global|worldwide|technology|software|systems|solutions|services"
     "|labs|platforms|consulting|partners|associates|digital|industries|enterprises|studios?|agency"
     "|bank|financial|communications|motors?|ai|hq|uk|usa?|americas?|north|europe|emea|apac|canada"
-    "|australia|india|ireland|germany|deutschland|france|singapore"
+    "|australia|india|ireland|germany|deutschland|france|singapore|schweiz|switzerland|nederland"
+    "|japan|realty|hotels|resorts|firm|insurance|pharmaceuticals|automotive|stores|brands"
 )
+
+# Former and short names, by their tokens without spaces.
+_ALIASES = {
+    "facebook": ["meta"],
+    "twitter": ["x"],
+    "jpmorgan": ["jpmorgan", "chase"],
+    "waltdisney": ["disney"],
+}
 
 _SELF_EMPLOYMENT = re.compile(
     r"^(self ?employed|self|freelancer?|freelancing|independent( consultant| contractor)?"
@@ -65,7 +74,8 @@ def clean_company(company: str) -> str:
 
 def normalize_company(company: str) -> list[str]:
     tokens = [_EXPANSIONS.get(token, token) for token in split_tokens(clean_company(company))]
-    return [token for token in tokens if token not in _IGNORED_TOKENS] or tokens
+    name = [token for token in tokens if token not in _IGNORED_TOKENS] or tokens
+    return _ALIASES.get("".join(name), name)
 
 
 def is_named_employer(company: str) -> bool:

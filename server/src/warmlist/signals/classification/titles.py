@@ -65,6 +65,8 @@ _EXPANSIONS_BY_ABBREVIATIONS = {
     "cdo": "chief data officer",
     "ciso": "chief information security officer",
     "chro": "chief human resources officer",
+    "cx": "customer experience",
+    "salesman saleswoman": "salesperson",
     "hr": "human resources",
     "hrbp": "human resources business partner",
     "it": "information technology",
@@ -103,10 +105,16 @@ _EXPANSIONS = {
 }
 
 # Profile headlines append slogans, employers and credentials to the title.
-_HEADLINE_SUFFIX = re.compile(r"\s*[|•·]|\s+(?:at\s|@)|\s[-\u2013\u2014]\s+(?:we|hiring)", re.I)
+_HEADLINE_SUFFIX = re.compile(
+    r"\s*[|•·]|\s+(?:at\s|@)|\s[-\u2013\u2014]\s+(?:we|hiring|helping|i help|open to)", re.I
+)
 # A grade such as "(Level 2)" is part of the title.
 _PARENTHETICAL = re.compile(r"\s*[(\[](?!(?:level |l)?(?:\d|i{1,3}|iv)[)\]])[^)\]]*[)\]]", re.I)
-_CREDENTIALS = re.compile(r"(?:,\s*(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|PE|MSc|ACA|ACCA)\b)+\s*$")
+_CREDENTIALS = re.compile(
+    r"(?:,\s*(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|CFP|PE|MSc|ACA|ACCA|DPT|LCSW|AIA|CISSP|SHRM-S?CP|JD|MPH"
+    r"|BSN|MRICS|Esq\.?)(?!\w)[®™]?)+\s*$"
+)
+_ACRONYM = re.compile(r"\b[A-Z](?:&?[A-Z]){1,3}\b")
 _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
 
 
@@ -128,4 +136,20 @@ def normalize_title(title: str) -> list[str]:
 def is_same_title(first: str, second: str) -> bool:
     if has_same_tokens(split_tokens(first), split_tokens(second)):
         return True
-    return has_same_tokens(normalize_title(first), normalize_title(second))
+    spellings = [
+        (first, second),
+        (_spell_out_acronyms(first, second), second),
+        (first, _spell_out_acronyms(second, first)),
+    ]
+    return any(has_same_tokens(*map(normalize_title, pair)) for pair in dict.fromkeys(spellings))
+
+
+def _spell_out_acronyms(title: str, other_title: str) -> str:
+    """Replace each acronym in `title` with the words of `other_title` that have its initials."""
+
+    def find_words(acronym: re.Match[str]) -> str:
+        words = (rf"{letter}[a-z]+" for letter in acronym.group().replace("&", ""))
+        match = re.search(r"\b" + " (?:and |& )?".join(words), other_title, re.I)
+        return match.group() if match else acronym.group()
+
+    return _ACRONYM.sub(find_words, title)
