@@ -22,7 +22,7 @@ const SCREENS: Record<string, string | RegExp> = {
   '/sources': 'LinkedIn export',
   '/sources/file/linkedin': 'Choose file',
   '/settings': 'Time zone',
-  '/unsent-changes': 'Everything is sent',
+  '/unsent-changes': 'Everything is synced',
   '/upgrade': 'Upgrade on your phone',
 }
 

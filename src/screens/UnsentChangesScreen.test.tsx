@@ -37,7 +37,7 @@ async function renderWithRejected(changes: Change[], errorCode: string) {
 it('says so when nothing is unsent', async () => {
   await renderScreen(UnsentChangesScreen)
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen()
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen()
 })
 
 it('lists a pending edit with its contact', async () => {
@@ -98,7 +98,7 @@ it('restores a superseded edit', async () => {
 
   await pressButton('Restore: Changed contact, Maya Chen')
 
-  await screen.findByText('Everything is sent')
+  await screen.findByText('Everything is synced')
   expect(server.getRecords('contacts')).toMatchObject([{ company: 'Acme' }])
 })
 
@@ -108,7 +108,7 @@ it('restores all failed edits at once', async () => {
 
   await pressButton('Restore all')
 
-  await screen.findByText('Everything is sent')
+  await screen.findByText('Everything is synced')
   expect(server.getRecords('contacts').map(({ name }) => name)).toEqual([
     'Maya Chen',
     'Ada',
@@ -122,7 +122,7 @@ it('discards an edit after confirmation', async () => {
   await pressButton('Discard: New touch, Maya Chen')
   fireEvent.press(await screen.findByLabelText('Discard'))
 
-  await screen.findByText('Everything is sent')
+  await screen.findByText('Everything is synced')
   expect(server.getRecords('touches')).toEqual([])
 })
 
@@ -144,5 +144,5 @@ it('retries a rejected upload', async () => {
 
   await pressButton('Retry: New file, Deck.pdf')
 
-  await waitFor(() => expect(screen.getByText('Everything is sent')).toBeOnTheScreen())
+  await waitFor(() => expect(screen.getByText('Everything is synced')).toBeOnTheScreen())
 })

@@ -21,7 +21,7 @@ function UnsentChangeList() {
       <EmptyState
         icon={CloudCheck}
         color="success"
-        title="Everything is sent"
+        title="Everything is synced"
         message="All your changes have reached your account."
       />
     )

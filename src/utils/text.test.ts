@@ -1,4 +1,4 @@
-import { formatBadgeCount, formatCount, getInitials } from './text'
+import { formatBadgeCount, formatCount, getFirstName, getInitials } from './text'
 
 it.each([
   ['Maya Okafor', 'MO'],
@@ -6,11 +6,21 @@ it.each([
   ['Ludwig van Beethoven', 'LB'],
   ['Priya Nair, MBA', 'PN'],
   ['Priya Nair (she/her) 🚀', 'PN'],
+  ['Dr. Sam Lee', 'SL'],
   ['Élodie Østergaard', 'ÉØ'],
   ['山田太郎', '山'],
   ['🚀', '?'],
 ])('abbreviates "%s" as "%s"', (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials)
+})
+
+it.each([
+  ['Maya Okafor, MBA', 'Maya'],
+  ['🚀 Dr. Sam Lee', 'Sam'],
+  ['Drew Barry', 'Drew'],
+  ['🚀', '🚀'],
+])('takes the first name of "%s" as "%s"', (name, expectedFirstName) => {
+  expect(getFirstName(name)).toBe(expectedFirstName)
 })
 
 it.each([

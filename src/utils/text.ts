@@ -8,18 +8,25 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`
 }
 
-/** The first letters of the first and last word, ignoring credentials after a comma. */
-export function getInitials(name: string): string {
+const HONORIFIC_PATTERN = /^(dr|prof|mr|mrs|ms|mx)\.?$/i
+
+/** The words of a name, without honorifics, emoji, or credentials after a comma. */
+function listNameWords(name: string): string[] {
   const [nameWithoutCredentials = ''] = name.split(/,\s*(?=\p{Lu}\S*\p{Lu})/u)
-  const letters = nameWithoutCredentials
+  return nameWithoutCredentials
     .split(/\s+/)
-    .flatMap((word) => word.match(/^[\p{L}\p{N}]/u) ?? [])
+    .filter((word) => /^[\p{L}\p{N}]/u.test(word) && !HONORIFIC_PATTERN.test(word))
+}
+
+/** The first letters of the first and last word. */
+export function getInitials(name: string): string {
+  const letters = listNameWords(name).map(([firstLetter]) => firstLetter)
   const initials = letters.length > 1 ? [letters[0], letters.at(-1)] : letters
   return initials.join('').toUpperCase() || '?'
 }
 
 export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name
+  return listNameWords(name)[0] ?? name
 }
 
 /** Joins the parts that are present: "Director, Northwind". */

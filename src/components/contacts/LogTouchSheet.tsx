@@ -27,7 +27,7 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
   async function saveTouch(details: TouchDetails) {
     const { undo } = await logTouch(account, { contactId, ...details })
     playSuccessHaptic()
-    showUndo(name ? `Touch with ${getFirstName(name)} logged` : 'Touch logged', undo)
+    showUndo(name ? `${getFirstName(name)} marked as contacted` : 'Marked as contacted', undo)
   }
 
   return (

@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native'
+import { StyleSheet, Text, type TextProps } from 'react-native'
 
 import { type ColorName, type TextVariant, typography } from '@/constants/theme'
 import { useTheme } from '@/hooks/useTheme'
@@ -14,8 +14,13 @@ export function AppText({ variant = 'body', color, style, ...textProps }: AppTex
     <Text
       {...(variant === 'title' && { role: 'heading', 'aria-level': 1 })}
       maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
-      style={[typography[variant], { color: colors[colorName] }, style]}
+      style={[styles.text, typography[variant], { color: colors[colorName] }, style]}
       {...textProps}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  // Otherwise an Arabic or Hebrew name aligns right, away from its avatar.
+  text: { textAlign: 'left' },
+})

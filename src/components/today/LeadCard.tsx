@@ -70,7 +70,7 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
           ) : null}
         </View>
       </Touchable>
-      {signal && <SignalBanner signal={signal} />}
+      {signal && <SignalBanner signal={signal} numberOfLines={3} />}
       {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
       {!signal && !lastNote && <ContactHistory contact={contact} />}
       <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
