@@ -91,6 +91,8 @@ def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
         "Ask for a better price",
         "Waiting for Tom to send the deck",
         "Reschedule the dentist",
+        "Drop off the eviction letter",
+        "Let her know about the reshuffle",
         "Send the fake numbers",
         "...",
     ],

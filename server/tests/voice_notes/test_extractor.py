@@ -61,6 +61,11 @@ def test_note_gives_all_four_kinds_with_or_without_punctuation(text):
         ("good chat worth checking in with the cto in q2", "Check in with the CTO", "2027-04-01"),
         ("call black friday about pricing", "Call back about pricing", "2027-01-15"),
         ("they call back friday about pricing", "Call back about pricing", "2027-01-15"),
+        (
+            "good coffee with my call back friday about pricing",
+            "Call back about pricing",
+            "2027-01-15",
+        ),
         ("Badger him about the deposit on Monday", "Badger him about the deposit", "2027-01-18"),
         (
             "Maya to confirm headcount by Friday",

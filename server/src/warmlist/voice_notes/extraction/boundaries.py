@@ -74,7 +74,8 @@ CERTAIN_START = compile_phrase(
     SUGGESTION
     + "|"
     + any_of(
-        """(?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
+        """(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
+        (?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
         (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
         no (?:need|rush), action items?, next steps?, reach out,
         (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
@@ -87,6 +88,8 @@ CERTAIN_START = compile_phrase(
 IMPERATIVE_START = compile_phrase(
     rf"(?!thank you){PLAIN_ACTION}"
     rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
+    r"|(?:talk|speak) to \w+ about"
+    rf"|(?!{USUALLY_NOUN}\b){ACTION} it"
     rf"|{ACTION} (?:him|them|an?|if|her (?:about|for|on))"
     rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
 )

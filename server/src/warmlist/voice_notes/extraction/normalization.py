@@ -88,6 +88,8 @@ RECOGNITION_REWRITES = [
     # The recogniser often hears a short word in the breath before the first one.
     (rf"^(?:they|the|a|that|it) ({OPENING_INSTRUCTION})", r"\1"),
     (r"^(?:paul|all|cole|col|cold)(?= back (?!in\b|from\b|yesterday\b|last\b|and\b))", "call"),
+    # "With Maya. Call back" is heard as "with my call back".
+    (r"(with (?:my|our|the|a)) (call back)", r"\1. \2"),
     (r"(by|next|until) money", r"\1 Monday"),
     (r"(by|on|next|until) (?:thirsty|first day)", r"\1 Thursday"),
     (r"(?:fry|fried|freight) day", "Friday"),

@@ -102,7 +102,9 @@ def match_reply(action: str) -> Remark | None:
     match = _REPLY.fullmatch(action)
     if phrase := parse_object(match, vocabulary.FOLLOW_UP_SUBJECTS):
         return create_remark("reply", phrase.words, subject=phrase.subject_text)
-    return create_remark("late_reply", "reply") if match else None
+    # "Let her know about X" may be news of the user's own, which the contact has not asked for.
+    is_announcement = match and match["object"] and action.lower().startswith(("let", "update"))
+    return create_remark("late_reply", "reply") if match and not is_announcement else None
 
 
 def match_investigation(action: str) -> Remark | None:
