@@ -45,8 +45,8 @@ def test_acceptance_9_reimport_raises_one_promotion_with_an_opener(account):
 @pytest.mark.parametrize(
     ("title", "company", "expected_summary"),
     [
-        ("Director", "Globex", "Moved from Northwind to Globex as Director"),
-        ("", "Globex", "Moved from Northwind to Globex"),
+        ("Director", "Globex", "Joined Globex as Director, from Northwind"),
+        ("", "Globex", "Joined Globex, from Northwind"),
         ("Assistant Manager", "Northwind", "Changed role from Manager to Assistant Manager"),
         ("Retired", "Retired", "Changed from Manager, Northwind to Retired"),
     ],
@@ -138,7 +138,7 @@ def test_separate_edits_of_title_and_company_are_one_move(account):
 
     run_check(account)
 
-    assert list_summaries(account) == ["Moved from Northwind to Globex as Director"]
+    assert list_summaries(account) == ["Joined Globex as Director, from Northwind"]
 
 
 def test_contact_follows_an_imported_change(account):

@@ -15,8 +15,8 @@ def format_summary(event: SignalEvent) -> str:
         case SignalKind.PROMOTION:
             return f"Promoted from {event.previous_title} to {event.title}"
         case SignalKind.NEW_COMPANY:
-            move = f"Moved from {event.previous_company} to {event.company}"
-            return f"{move} as {event.title}" if has_value(event.title) else move
+            role = f" as {event.title}" if has_value(event.title) else ""
+            return f"Joined {event.company}{role}, from {event.previous_company}"
         case _:
             return _format_role_change(event)
 
