@@ -5,7 +5,9 @@ import { useAccount } from '@/hooks/useAccount'
 import { useSnackbar } from '@/hooks/useSnackbar'
 import { useToday } from '@/hooks/useToday'
 import { useUndoableWrite } from '@/hooks/useUndoableWrite'
-import type { ShortlistEntry } from '@/services/today/readShortlist'
+import { readRecord } from '@/services/sync/recordRows'
+import type { WriteResult } from '@/services/sync/recordWriter'
+import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
 import { setItemSnooze, skipItem } from '@/services/today/shortlistActions'
 import { formatWeekdayDate } from '@/utils/dates'
 import { getFirstName } from '@/utils/text'
@@ -32,6 +34,14 @@ export function useShortlistActions(): ShortlistActions {
   const writeWithUndo = useUndoableWrite()
   const [sheet, setSheet] = useState<ShortlistActions['sheet']>(null)
 
+  /** A handled card stays on screen until the list reloads, and a tap on it must not undo that. */
+  async function writeIfOpen(item: ShortlistItem, write: () => Promise<WriteResult>, text: string) {
+    const storedItem = await readRecord(account.database, 'shortlistItems', item.id).catch(
+      showError,
+    )
+    if (storedItem?.state === 'open') await writeWithUndo(write(), text)
+  }
+
   return {
     openDraft: ({ contact, signal }) => {
       // A signal that the last touch already answered is no longer a reason to write.
@@ -44,10 +54,15 @@ export function useShortlistActions(): ShortlistActions {
     openLogSheet: (entry) => setSheet({ entry, visibleKind: 'log' }),
     openSnoozeSheet: (entry) => setSheet({ entry, visibleKind: 'snooze' }),
     skipEntry: ({ item, contact }) =>
-      writeWithUndo(skipItem(account, item), `Skipped ${getFirstName(contact.name)} for today`),
+      writeIfOpen(
+        item,
+        () => skipItem(account, item),
+        `Skipped ${getFirstName(contact.name)} for today`,
+      ),
     snoozeEntry: ({ item, contact }, snoozedUntil) =>
-      writeWithUndo(
-        setItemSnooze(account, item, snoozedUntil),
+      writeIfOpen(
+        item,
+        () => setItemSnooze(account, item, snoozedUntil),
         `Snoozed ${getFirstName(contact.name)} until ${formatWeekdayDate(snoozedUntil, today)}`,
       ),
     reopenEntry: ({ item }) => void setItemSnooze(account, item, null).catch(showError),

@@ -2,6 +2,7 @@ import { pressButton } from '@test/pressButton'
 import { buildShortlistRecords, getCardTexts, renderToday } from '@test/today/renderToday'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { shortlistItems } from '@/services/database/tables'
 import { readRecord } from '@/services/sync/recordRows'
 
 const buildRecords = () =>
@@ -127,6 +128,20 @@ describe('Skip', () => {
 
     await screen.findByText('1 person to go')
     expect(screen.queryByText('Maya Okafor')).toBeNull()
+  })
+
+  it('leaves an item done when its card has not reloaded yet', async () => {
+    const { account } = await renderToday({ records: buildRecords(), isOffline: true })
+    await screen.findByText('2 people to go')
+    await account.database.update(shortlistItems).set({ state: 'done' })
+
+    await pressButton('Skip')
+
+    // Writes run in order, so an empty one waits for any that the press started.
+    await act(() => account.records.write([]))
+    expect(await readRecord(account.database, 'shortlistItems', 'item-1')).toMatchObject({
+      state: 'done',
+    })
   })
 
   it('restores the card to its rank on Undo', async () => {
