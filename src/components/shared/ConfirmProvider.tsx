@@ -30,7 +30,11 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
       {request && (
         <Overlay label={request.title} onRequestClose={() => resolveRequest(false)}>
           <Dialog visible onDismiss={() => resolveRequest(false)} style={styles.dialog}>
-            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={styles.content}
+            >
               <AppText variant="heading" role="heading" aria-level={2}>
                 {request.title}
               </AppText>
@@ -66,5 +70,7 @@ const styles = StyleSheet.create({
     paddingBottom: 20,
     borderRadius: radii.sheet,
   },
+  // Paper gives a dialog's first child a top margin.
+  scrollView: { marginTop: 0 },
   content: { gap: spacing.sm, paddingVertical: 20 },
 })

@@ -4,10 +4,10 @@ import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
-  KeyboardStickyView,
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { ScreenFooter } from '@/components/shared/ScreenFooter'
 import { layout, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/useBreakpoint'
 import { useScreenPadding } from '@/hooks/useScreenPadding'
@@ -80,21 +80,9 @@ export function Screen({
         </KeyboardAvoidingView>
       )}
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={[
-            styles.footer,
-            { backgroundColor: colors.background, borderColor: colors.outline },
-            { paddingBottom: insets.bottom },
-          ]}
-        >
-          <View
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[styles.column, styles.footerContent, { paddingHorizontal }]}
-          >
-            {footer}
-          </View>
-        </KeyboardStickyView>
+        <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
+          {footer}
+        </ScreenFooter>
       ) : null}
     </View>
   )
@@ -105,6 +93,4 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: layout.contentMaxWidth, alignSelf: 'center' },
   header: { gap: spacing.md, paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.md },
-  footer: { borderTopWidth: 1 },
-  footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
 })

@@ -6,6 +6,7 @@ import { Snackbar } from 'react-native-paper'
 import { layout, radii, spacing } from '@/constants/theme'
 import { useTabBarOffset } from '@/hooks/useScreenPadding'
 import { SnackbarContext, type SnackbarControls, type SnackbarMessage } from '@/hooks/useSnackbar'
+import { useFooterStore } from '@/stores/footerStore'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const DURATION_MS = 4000
@@ -13,8 +14,8 @@ const DURATION_WITH_ACTION_MS = 7000
 
 export function SnackbarProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<(SnackbarMessage & { id: number }) | null>(null)
-  // Clears the tab bar and a screen's footer alike.
-  const bottom = useTabBarOffset() + layout.tabBarHeight
+  const footerHeight = useFooterStore((state) => state.height)
+  const bottom = useTabBarOffset() + Math.max(layout.tabBarHeight, footerHeight)
 
   const controls = useMemo<SnackbarControls>(() => {
     function showSnackbar(text: string, action?: SnackbarMessage['action']) {

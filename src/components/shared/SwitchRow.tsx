@@ -16,8 +16,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       actions={
         <Switch
           accessible
-          aria-checked={value}
-          // The native Switch does not translate aria-label.
+          // Not aria-* props: a phone ignores them here, and a browser puts them on a wrapper.
+          accessibilityState={{ checked: value }}
           accessibilityLabel={rowProps.title}
           color={colors.success}
           disabled={isDisabled}
