@@ -213,7 +213,7 @@ describe('deleting', () => {
 
   it('removes the record and the cached content', async () => {
     const { account, server } = await renderBriefcase()
-    await account.blobs.writeBytes('file-1', new Uint8Array(1))
+    await account.blobs.importFile('file-1', 'file:///Deck.pdf')
 
     await chooseAction('Deck.pdf', 'Delete')
     await confirmDeletion()

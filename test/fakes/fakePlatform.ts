@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js'
 
+import { downloadBytes } from '@/services/api/transfers'
 import type { BlobStore } from '@/services/blobs/blobStore'
 import type { SqlConnection } from '@/services/database/createDatabase'
 import type { Platform } from '@/services/session/platform'
@@ -32,7 +33,8 @@ function createFakeBlobStore(): BlobStore {
   return {
     // The stored content is the source URI itself.
     importFile: async (key, uri) => void blobs.set(key, new TextEncoder().encode(uri)),
-    writeBytes: async (key, bytes) => void blobs.set(key, bytes),
+    download: async (key, http, path, options) =>
+      void blobs.set(key, await downloadBytes(http, path, options)),
     has: async (key) => blobs.has(key),
     getUri: async (key) => (blobs.has(key) ? `file:///blobs/${key}` : null),
     appendToForm: async (form, { fieldName, blobKey }) => form.append(fieldName, blobKey),

@@ -1,4 +1,4 @@
-import type { AxiosInstance, AxiosProgressEvent, AxiosRequestConfig } from 'axios'
+import type { AxiosInstance, AxiosProgressEvent } from 'axios'
 
 import { ApiError } from './ApiError'
 import { REQUEST_TIMEOUT_MS } from './createApiClient'
@@ -9,10 +9,14 @@ export type TransferOptions = {
   signal?: AbortSignal
 }
 
-type TransferConfig = Pick<
-  AxiosRequestConfig,
-  'signal' | 'timeout' | 'onUploadProgress' | 'onDownloadProgress'
->
+type ProgressHandler = (event: Pick<AxiosProgressEvent, 'progress'>) => void
+
+type TransferConfig = {
+  signal: AbortSignal
+  timeout: number
+  onUploadProgress?: ProgressHandler
+  onDownloadProgress?: ProgressHandler
+}
 
 /**
  * Runs a request that may take any time, but fails after REQUEST_TIMEOUT_MS without progress.
@@ -27,7 +31,7 @@ export async function runTransfer<Result>(
   const abort = (): void => controller.abort()
   let timer = setTimeout(abort, REQUEST_TIMEOUT_MS)
 
-  function handleProgress(event: AxiosProgressEvent): void {
+  function handleProgress(event: Pick<AxiosProgressEvent, 'progress'>): void {
     // axios throttles progress events, so the last one can arrive after the response.
     if (controller.signal.aborted) return
     clearTimeout(timer)

@@ -1,3 +1,6 @@
+import type { AxiosInstance } from 'axios'
+
+import type { TransferOptions } from '@/services/api/transfers'
 import type { UploadRequest } from '@/services/database/syncTables'
 
 /**
@@ -7,7 +10,13 @@ import type { UploadRequest } from '@/services/database/syncTables'
 export type BlobStore = {
   /** Copies a picked or recorded file: a file URI on the phone, an object URL on the desktop. */
   importFile: (key: string, sourceUri: string) => Promise<void>
-  writeBytes: (key: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>
+  /** Stores the response to a GET of the API `path`. Fails with an ApiError. */
+  download: (
+    key: string,
+    http: AxiosInstance,
+    path: string,
+    options?: TransferOptions,
+  ) => Promise<void>
   has: (key: string) => Promise<boolean>
   /** Returns a URI for playing or sharing the blob, or null if it does not exist. */
   getUri: (key: string) => Promise<string | null>

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 
 import type { BlobStore } from './blobStore'
+import { downloadToFile } from './downloadToFile'
 
 export function openBlobStore(userId: string): BlobStore {
   const directory = new Directory(Paths.document, 'blobs', userId)
@@ -17,7 +18,8 @@ export function openBlobStore(userId: string): BlobStore {
   return {
     importFile: (key, sourceUri) =>
       writeAtomically(key, (file) => new File(sourceUri).copy(file, { overwrite: true })),
-    writeBytes: (key, bytes) => writeAtomically(key, async (file) => file.write(bytes)),
+    download: (key, http, path, options) =>
+      writeAtomically(key, (file) => downloadToFile(http, path, file, options)),
     has: async (key) => getFile(key).exists,
     getUri: async (key) => (getFile(key).exists ? getFile(key).uri : null),
     async appendToForm(form, { fieldName, blobKey, name, mimeType }) {

@@ -1,3 +1,5 @@
+import { downloadBytes } from '@/services/api/transfers'
+
 import type { BlobStore } from './blobStore'
 
 const PATH_PREFIX = '/blobs/'
@@ -24,7 +26,8 @@ export function openBlobStore(userId: string): BlobStore {
 
   return {
     importFile: async (key, sourceUri) => writeBlob(key, await (await fetch(sourceUri)).blob()),
-    writeBytes: (key, bytes) => writeBlob(key, new Blob([bytes])),
+    download: async (key, http, path, options) =>
+      writeBlob(key, new Blob([await downloadBytes(http, path, options)])),
     has: async (key) => (await readResponse(key)) !== undefined,
     async getUri(key) {
       const response = await readResponse(key)

@@ -1,7 +1,7 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm'
 
 import type { ErrorBody } from '@/services/api/ApiError'
-import { downloadBytes, type TransferOptions } from '@/services/api/transfers'
+import { type TransferOptions } from '@/services/api/transfers'
 import { uploads } from '@/services/database/syncTables'
 import { briefcaseFiles } from '@/services/database/tables'
 import type { OutgoingFile, PickedFile } from '@/services/device/files/fileService'
@@ -74,7 +74,7 @@ export async function downloadBriefcaseFile(
   id: string,
   options?: TransferOptions,
 ): Promise<void> {
-  await blobs.writeBytes(id, await downloadBytes(http, `/briefcase/${id}/content`, options))
+  await blobs.download(id, http, `/briefcase/${id}/content`, options)
   database.notifyChanged(['briefcaseFiles'])
 }
 

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm'
 import { z } from 'zod'
 
-import { downloadBytes } from '@/services/api/transfers'
 import type { Queries } from '@/services/database/createDatabase'
 import { type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
@@ -96,7 +95,7 @@ export async function deleteNote(account: Account, voiceNoteId: string): Promise
 export async function loadAudioUri({ blobs, http }: Account, voiceNoteId: string): Promise<string> {
   const blobKey = getBlobKey(voiceNoteId)
   if (!(await blobs.has(blobKey))) {
-    await blobs.writeBytes(blobKey, await downloadBytes(http, `/voice-notes/${voiceNoteId}/audio`))
+    await blobs.download(blobKey, http, `/voice-notes/${voiceNoteId}/audio`)
   }
   const uri = await blobs.getUri(blobKey)
   if (uri === null) throw new Error(`blob ${blobKey} does not exist`)
