@@ -24,8 +24,7 @@ RETRY_BASE_DELAY = timedelta(seconds=1)
 Outcome = Literal["succeeded", "crashed", "timed_out", "interrupted", "lease_lost", "exhausted"]
 
 process_context = multiprocessing.get_context("forkserver")
-# Workers fork from a process that has imported the whole package, so they start in milliseconds.
-process_context.set_forkserver_preload(["warmlist.cli"])
+process_context.set_forkserver_preload(["warmlist.jobs.preload"])
 
 logger = structlog.get_logger(__name__)
 
