@@ -12,7 +12,7 @@ export function MissingContactState({ query }: { query: RecordQuery }) {
       <EmptyState
         icon={UserX}
         title="This contact is gone"
-        message="They were deleted, merged with someone else or put on hold."
+        message="They were deleted or merged with someone else, or are waiting for a free slot."
       >
         <Button label="See all contacts" variant="secondary" onPress={() => openTab('Contacts')} />
       </EmptyState>

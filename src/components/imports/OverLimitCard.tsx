@@ -13,7 +13,7 @@ export function OverLimitCard({ contactCount }: { contactCount: number }) {
   return (
     <Card style={styles.card}>
       <AppText variant="row">
-        {`${formatCount(contactCount, 'contact is', 'contacts are')} saved for later`}
+        {`${formatCount(contactCount, 'contact is', 'contacts are')} waiting`}
       </AppText>
       <AppText variant="secondary">
         Your free plan is full, so we started with the most recent people. Nothing is lost.

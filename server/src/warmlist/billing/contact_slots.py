@@ -24,8 +24,10 @@ LEAST_RECENT_FIRST: tuple[Any, ...] = (LAST_CONTACTED_AT.nulls_first(), Contact.
 
 def count_live_contacts(session: Session, user_id: UUID, *, is_held: bool) -> int:
     """Count the live contacts that are held over the plan limit, or those that are active."""
-    filters = (*_build_live_filters(user_id), Contact.is_over_plan_limit == is_held)
-    return session.exec(select(func.count()).where(*filters)).one()
+    statement = select(func.count()).where(
+        *_build_live_filters(user_id), Contact.is_over_plan_limit == is_held
+    )
+    return session.exec(statement).one()
 
 
 def count_free_contact_slots(write: WriteContext) -> int | None:
