@@ -70,6 +70,7 @@ export async function startBackend(): Promise<Backend> {
       const port = String(await findFreePort())
       const url = `http://127.0.0.1:${port}`
       const child = spawn(WARMLIST, ['serve', '--port', port], {
+        cwd: SERVER_DIRECTORY,
         env,
         stdio: ['ignore', logFile, logFile],
       })
