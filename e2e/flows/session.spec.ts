@@ -45,14 +45,15 @@ test('sign-out leaves no record in browser storage', async ({ app }) => {
       }
       return (await readFiles(await navigator.storage.getDirectory())).includes('Maya Chen')
     })
-  await expect.poll(isNameStored).toBe(true)
+  // `toPass` also retries the error of reading a file while SQLite writes it.
+  await expect(async () => expect(await isNameStored()).toBe(true)).toPass()
 
   await app.pressButton('Settings')
   await app.pressButton(/^Sign out/)
   await app.pressButton('Yes, sign out')
 
   await expect(app.getButton('Sign in')).toBeVisible()
-  await expect.poll(isNameStored).toBe(false)
+  await expect(async () => expect(await isNameStored()).toBe(false)).toPass()
 })
 
 test('a second tab waits, and takes over when the first closes', async ({ app }) => {
