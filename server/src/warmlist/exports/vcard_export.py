@@ -1,6 +1,5 @@
 """Writes contacts as vCard 3.0, the version that iOS, Android, Google and Outlook all read."""
 
-import re
 from collections.abc import Iterable, Iterator
 from typing import TextIO
 
@@ -10,8 +9,9 @@ MAX_LINE_BYTE_COUNT = 75
 # vCard 3.0 has no date without a year; this is Apple's convention for one.
 OMITTED_YEAR = "1604"
 
-_LINE_BREAK_PATTERN = re.compile(r"\r\n|[\n\r\x85\u2028\u2029]")
-_SPECIAL_CHARACTER_PATTERN = re.compile(r"[\\,;]")
+_ESCAPES = str.maketrans(
+    {"\\": r"\\", ",": r"\,", ";": r"\;", **dict.fromkeys("\n\r\x85\u2028\u2029", r"\n")}
+)
 
 
 def write_contacts_vcard(output: TextIO, contacts: Iterable[ExportedContact]) -> None:
@@ -55,16 +55,14 @@ def _format_birthday(birthday: str) -> str:
 
 
 def _escape_text(value: str) -> str:
-    return _LINE_BREAK_PATTERN.sub(r"\\n", _SPECIAL_CHARACTER_PATTERN.sub(r"\\\g<0>", value))
+    return value.replace("\r\n", "\n").translate(_ESCAPES)
 
 
 def _fold_line(line: str) -> str:
     """Break `line` at the byte limit, never inside a character."""
-    if len(line.encode()) <= MAX_LINE_BYTE_COUNT:
-        return line
-    segments = [""]
-    for character in line:
-        if len((segments[-1] + character).encode()) > MAX_LINE_BYTE_COUNT:
-            segments.append(" ")
-        segments[-1] += character
-    return "\r\n".join(segments)
+    segments = []
+    while len(encoded_line := line.encode()) > MAX_LINE_BYTE_COUNT:
+        segment = encoded_line[:MAX_LINE_BYTE_COUNT].decode(errors="ignore")
+        segments.append(segment)
+        line = " " + line[len(segment) :]
+    return "\r\n".join([*segments, line])
