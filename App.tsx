@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 
-import { AppProviders } from '@/components/shared/AppProviders'
-import { ErrorBoundary } from '@/components/shared/ErrorBoundary'
-import { SplashGate } from '@/components/shared/SplashGate'
-import { ServicesProvider } from '@/hooks/ServicesProvider'
+import { ErrorBoundary } from '@/components/shared/feedback/ErrorBoundary'
+import { AppProviders } from '@/components/shared/providers/AppProviders'
+import { SplashGate } from '@/components/shared/providers/SplashGate'
+import { ServicesProvider } from '@/hooks/session/ServicesProvider'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import type { Services } from '@/services/types'
 

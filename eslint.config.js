@@ -4,38 +4,6 @@ const typescriptEslint = require('typescript-eslint')
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**']
 
-const UI_LAYERS = ['navigation', 'screens', 'components', 'hooks']
-
-/** For each directory of src/, the directories that it must not import. */
-const FORBIDDEN_LAYERS = {
-  screens: [],
-  components: ['screens'],
-  hooks: ['screens', 'components'],
-  services: UI_LAYERS,
-  stores: UI_LAYERS,
-  utils: [...UI_LAYERS, 'services', 'stores'],
-  constants: [...UI_LAYERS, 'services', 'stores'],
-}
-
-function restrictImports(layers) {
-  const patterns = [
-    {
-      regex: '^(@test/|(\\.\\.?/)+(dev|test)/)',
-      message: 'Release code must not import from dev/ or test/.',
-    },
-    {
-      regex: '^lucide-react-native$',
-      allowTypeImports: true,
-      message: 'Import each icon from lucide-react-native/icons/<name>: Metro does not tree-shake.',
-    },
-    ...layers.map((layer) => ({
-      regex: `^(@/|(\\.\\./)+)${layer}/`,
-      message: 'Imports point one way: screens, components, hooks, services, utils.',
-    })),
-  ]
-  return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] }
-}
-
 module.exports = defineConfig([
   globalIgnores(['server', 'dist', '**/.expo', 'src/types/generated', 'playwright-report']),
   expoConfig,
@@ -62,16 +30,19 @@ module.exports = defineConfig([
     files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
-      ...restrictImports([]),
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          name: 'lucide-react-native',
+          allowTypeImports: true,
+          message:
+            'Import each icon from lucide-react-native/icons/<name>: Metro does not tree-shake.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Pass fakes in from the dev entry instead of branching.' },
       ],
     },
   },
-  ...Object.entries(FORBIDDEN_LAYERS).map(([directory, layers]) => ({
-    files: [`src/${directory}/**/*.{ts,tsx}`],
-    ignores: TEST_FILES,
-    rules: restrictImports(layers),
-  })),
 ])

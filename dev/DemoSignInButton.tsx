@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import axios from 'axios'
 
-import { Button } from '@/components/shared/Button'
-import { useServices } from '@/hooks/useServices'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { Button } from '@/components/shared/buttons/Button'
+import { useServices } from '@/hooks/session/useServices'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 
 /** Signs in to the demo account through a route that only the dev server has. */
 export function DemoSignInButton({ apiBaseUrl }: { apiBaseUrl: string }) {

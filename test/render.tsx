@@ -7,9 +7,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, render } from '@testing-library/react-native'
 import type { ComponentType, ReactElement } from 'react'
 
-import { AppProviders } from '@/components/shared/AppProviders'
-import { ServicesProvider } from '@/hooks/ServicesProvider'
-import { useSession } from '@/hooks/useSession'
+import { AppProviders } from '@/components/shared/providers/AppProviders'
+import { ServicesProvider } from '@/hooks/session/ServicesProvider'
+import { useSession } from '@/hooks/session/useSession'
 import type { Services } from '@/services/types'
 
 import { addCleanup } from './cleanups'

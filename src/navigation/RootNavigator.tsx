@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import { useSession } from '@/hooks/useSession'
-import { useTheme } from '@/hooks/useTheme'
+import { useSession } from '@/hooks/session/useSession'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { signedInLinking, signedOutLinking } from '@/navigation/linking'
 import { Stack } from '@/navigation/rootStack'
 import { SignedInNavigator } from '@/navigation/SignedInNavigator'

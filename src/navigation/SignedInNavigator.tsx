@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react'
 
 import { AppFrame } from '@/components/navigation/AppFrame'
-import { useSession } from '@/hooks/useSession'
+import { useSession } from '@/hooks/session/useSession'
 import { Stack } from '@/navigation/rootStack'
 import { stackRoutes } from '@/navigation/stackRoutes'
 import { TabNavigator } from '@/navigation/TabNavigator'

@@ -3,11 +3,11 @@ import { Platform } from 'react-native'
 
 import { FloatingTabBar } from '@/components/navigation/FloatingTabBar'
 import { TabScene } from '@/components/navigation/TabScene'
-import type { TabParamList } from '@/navigation/types'
 import { BriefcaseScreen } from '@/screens/BriefcaseScreen'
 import { ContactsScreen } from '@/screens/ContactsScreen'
 import { SignalsScreen } from '@/screens/SignalsScreen'
 import { TodayScreen } from '@/screens/TodayScreen'
+import type { TabParamList } from '@/types/navigation'
 
 const Tab = createBottomTabNavigator<TabParamList>()
 

@@ -4,7 +4,7 @@ import { Platform } from 'react-native'
 
 import { TABS } from '@/constants/tabs'
 import { stackRoutes } from '@/navigation/stackRoutes'
-import type { RootParamList } from '@/navigation/types'
+import type { RootParamList } from '@/types/navigation'
 
 const prefixes = ['warmlist://']
 

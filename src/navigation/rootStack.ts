@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
-import type { RootParamList } from '@/navigation/types'
+import type { RootParamList } from '@/types/navigation'
 
 export const Stack = createNativeStackNavigator<RootParamList>()
 

@@ -7,7 +7,7 @@ import { importsRoutes } from '@/navigation/routes/importsRoutes'
 import { notesRoutes } from '@/navigation/routes/notesRoutes'
 import { settingsRoutes } from '@/navigation/routes/settingsRoutes'
 import { syncRoutes } from '@/navigation/routes/syncRoutes'
-import type { RootParamList } from '@/navigation/types'
+import type { RootParamList } from '@/types/navigation'
 
 /** The screens that open above the tabs. */
 export const stackRoutes = Object.entries({

@@ -1,15 +1,15 @@
 import Users from 'lucide-react-native/icons/users'
 
 import { ContactSwapEditor } from '@/components/billing/ContactSwapEditor'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { ErrorState } from '@/components/shared/ErrorState'
-import { Screen } from '@/components/shared/Screen'
-import { SkeletonRows } from '@/components/shared/Skeleton'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useGoBack } from '@/hooks/useGoBack'
-import { usePlanUsage } from '@/hooks/usePlanUsage'
-import type { RootScreenProps } from '@/navigation/types'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function ActiveContactsScreen({ route }: RootScreenProps<'ActiveContacts'>) {
   const goBack = useGoBack()

@@ -6,11 +6,11 @@ import { AccountFormStep } from '@/components/imports/AccountFormStep'
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
 import { ProviderStep } from '@/components/imports/ProviderStep'
 import type { AccountProvider } from '@/constants/accountProviders'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
-import { useStartImport } from '@/hooks/useStartImport'
-import { useStepBack } from '@/hooks/useStepBack'
-import type { RootScreenProps } from '@/navigation/types'
+import { useStartImport } from '@/hooks/imports/useStartImport'
+import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
+import { useStepBack } from '@/hooks/navigation/useStepBack'
 import { accountFormSchema } from '@/services/sources/accountForm'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function ConnectAccountScreen({ navigation, route }: RootScreenProps<'ConnectAccount'>) {
   // A URL can hold any kind.

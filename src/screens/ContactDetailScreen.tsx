@@ -1,6 +1,6 @@
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
-import { useGoBack } from '@/hooks/useGoBack'
-import type { RootScreenProps } from '@/navigation/types'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function ContactDetailScreen({ route }: RootScreenProps<'ContactDetail'>) {
   const goBack = useGoBack()

@@ -2,11 +2,11 @@ import { useEffect } from 'react'
 
 import { ContactForm } from '@/components/contacts/ContactForm'
 import { MissingContactState } from '@/components/contacts/MissingContactState'
-import { Screen } from '@/components/shared/Screen'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useContactEditState } from '@/hooks/useContactEditState'
-import { useGoBack } from '@/hooks/useGoBack'
-import type { RootScreenProps } from '@/navigation/types'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useContactEditState } from '@/hooks/contacts/useContactEditState'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function ContactEditScreen({ route, navigation }: RootScreenProps<'ContactEdit'>) {
   const goBack = useGoBack()

@@ -2,14 +2,14 @@ import UserX from 'lucide-react-native/icons/user-x'
 
 import { DraftComposer } from '@/components/drafts/DraftComposer'
 import { DraftEditorSkeleton } from '@/components/drafts/DraftEditorCard'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { MissingRecordState } from '@/components/shared/MissingRecordState'
-import { Screen } from '@/components/shared/Screen'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useDraftSources } from '@/hooks/useDraftSources'
-import { useGoBack } from '@/hooks/useGoBack'
-import type { RootScreenProps } from '@/navigation/types'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { MissingRecordState } from '@/components/shared/feedback/MissingRecordState'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useDraftSources } from '@/hooks/drafts/useDraftSources'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function DraftScreen({ route }: RootScreenProps<'Draft'>) {
   const { contactId, signalId } = route.params

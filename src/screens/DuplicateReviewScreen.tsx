@@ -3,19 +3,16 @@ import { useState } from 'react'
 
 import { NoDuplicates } from '@/components/duplicates/NoDuplicates'
 import { PairReview } from '@/components/duplicates/PairReview'
-import { ErrorState } from '@/components/shared/ErrorState'
-import { Screen } from '@/components/shared/Screen'
-import { SkeletonRows } from '@/components/shared/Skeleton'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useLocalQuery } from '@/hooks/useLocalQuery'
-import { readComparison } from '@/services/duplicates/duplicatePairs'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { buildComparisonQuery } from '@/services/duplicates/duplicatePairs'
 
 export function DuplicateReviewScreen() {
   const [offset, setOffset] = useState(0)
-  const { data: comparison, ...query } = useLocalQuery({
-    queryKey: ['duplicateComparison', offset],
-    tables: ['duplicatePairs', 'contacts', 'touches'],
-    read: (database) => readComparison(database, offset),
+  const { data: comparison, ...query } = useLocalQuery(buildComparisonQuery(offset), {
     placeholderData: keepPreviousData,
     gcTime: 0,
   })

@@ -1,8 +1,8 @@
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
 import { PhonePermissionStep } from '@/components/imports/PhonePermissionStep'
 import { PhoneReviewStep } from '@/components/imports/PhoneReviewStep'
-import { useContactsPermission } from '@/hooks/useContactsPermission'
-import { useStartImport } from '@/hooks/useStartImport'
+import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
+import { useStartImport } from '@/hooks/imports/useStartImport'
 
 export function ImportPhoneScreen() {
   const { permission, requestPermission } = useContactsPermission()

@@ -1,5 +1,5 @@
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
-import type { RootScreenProps } from '@/navigation/types'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function ImportResultScreen({ route }: RootScreenProps<'ImportResult'>) {
   return <ImportResultStep importId={route.params.importId} />

@@ -1,7 +1,7 @@
 import { MissingRecordScreen } from '@/components/notes/MissingRecordScreen'
 import { NoteReview } from '@/components/notes/NoteReview'
-import { useRecord } from '@/hooks/useRecord'
-import type { RootScreenProps } from '@/navigation/types'
+import { useRecord } from '@/hooks/data/useRecord'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function NoteReviewScreen({ route }: RootScreenProps<'NoteReview'>) {
   const note = useRecord('voiceNotes', route.params.voiceNoteId)

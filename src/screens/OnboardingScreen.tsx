@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/shared/Button'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Screen } from '@/components/shared/Screen'
-import { ScreenTitle } from '@/components/shared/ScreenTitle'
-import { SyncBanner } from '@/components/shared/SyncBanner'
-import { Wordmark } from '@/components/shared/Wordmark'
+import { Button } from '@/components/shared/buttons/Button'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Wordmark } from '@/components/shared/content/Wordmark'
+import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
+import { Screen } from '@/components/shared/layout/Screen'
+import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
 import { SourceList } from '@/components/sources/SourceList'
 import { TierPickerLink } from '@/components/sources/TierPickerLink'
-import { useServices } from '@/hooks/useServices'
-import { useSourceConnections } from '@/hooks/useSourceConnections'
-import type { RootScreenProps } from '@/navigation/types'
+import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
+import { useServices } from '@/hooks/session/useServices'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) {
   const { session } = useServices()

@@ -1,7 +1,7 @@
 import { MissingRecordScreen } from '@/components/notes/MissingRecordScreen'
 import { NoteRecorder } from '@/components/notes/NoteRecorder'
-import { useRecord } from '@/hooks/useRecord'
-import type { RootScreenProps } from '@/navigation/types'
+import { useRecord } from '@/hooks/data/useRecord'
+import type { RootScreenProps } from '@/types/navigation'
 
 export function RecordNoteScreen({ route }: RootScreenProps<'RecordNote'>) {
   const contact = useRecord('contacts', route.params.contactId)

@@ -2,16 +2,16 @@ import Clock from 'lucide-react-native/icons/clock'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { Notice } from '@/components/shared/Notice'
-import { Screen } from '@/components/shared/Screen'
-import { Wordmark } from '@/components/shared/Wordmark'
+import { Button } from '@/components/shared/buttons/Button'
+import { AppText } from '@/components/shared/content/AppText'
+import { Wordmark } from '@/components/shared/content/Wordmark'
+import { Notice } from '@/components/shared/feedback/Notice'
+import { Screen } from '@/components/shared/layout/Screen'
 import { ShortlistIllustration } from '@/components/signIn/ShortlistIllustration'
 import { SignInSheet } from '@/components/signIn/SignInSheet'
 import { spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useSession } from '@/hooks/useSession'
+import { useSession } from '@/hooks/session/useSession'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 
 export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
   const { hasExpired } = useSession()

@@ -1,14 +1,14 @@
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Screen } from '@/components/shared/Screen'
-import { ScreenTitle } from '@/components/shared/ScreenTitle'
-import { Section } from '@/components/shared/Section'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { SyncBanner } from '@/components/shared/SyncBanner'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
+import { Screen } from '@/components/shared/layout/Screen'
+import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
 import { SourceList } from '@/components/sources/SourceList'
 import { TierPickerLink } from '@/components/sources/TierPickerLink'
-import { useDuplicatePairCount } from '@/hooks/useDuplicatePairCount'
+import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
 
 export function SourcesScreen() {
   const duplicatePairCount = useDuplicatePairCount()

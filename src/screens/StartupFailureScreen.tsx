@@ -1,11 +1,11 @@
 import AppWindow from 'lucide-react-native/icons/app-window'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { Screen } from '@/components/shared/Screen'
-import { Wordmark } from '@/components/shared/Wordmark'
-import { useServices } from '@/hooks/useServices'
+import { Button } from '@/components/shared/buttons/Button'
+import { Wordmark } from '@/components/shared/content/Wordmark'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { Screen } from '@/components/shared/layout/Screen'
+import { useServices } from '@/hooks/session/useServices'
 
 export function StartupFailureScreen({ isOpenInAnotherTab }: { isOpenInAnotherTab: boolean }) {
   const { session } = useServices()

@@ -1,13 +1,13 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check'
 
-import { EmptyState } from '@/components/shared/EmptyState'
-import { ErrorState } from '@/components/shared/ErrorState'
-import { Screen } from '@/components/shared/Screen'
-import { SkeletonRows } from '@/components/shared/Skeleton'
-import { StackHeader } from '@/components/shared/StackHeader'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { FailedChangesSection } from '@/components/sync/FailedChangesSection'
 import { PendingChangesSection } from '@/components/sync/PendingChangesSection'
-import { useUnsentChanges } from '@/hooks/useUnsentChanges'
+import { useUnsentChanges } from '@/hooks/sync/useUnsentChanges'
 
 function UnsentChangeList() {
   const { data: changes, error, refetch } = useUnsentChanges()

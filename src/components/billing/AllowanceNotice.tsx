@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import Gauge from 'lucide-react-native/icons/gauge'
 
-import { Button } from '@/components/shared/Button'
-import { Notice } from '@/components/shared/Notice'
-import { usePlanUsage } from '@/hooks/usePlanUsage'
-import { useUser } from '@/hooks/useUser'
-import type { PlanLimit } from '@/services/api/planLimit'
+import { Button } from '@/components/shared/buttons/Button'
+import { Notice } from '@/components/shared/feedback/Notice'
+import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useUser } from '@/hooks/settings/useUser'
+import type { PlanLimit } from '@/types/billing'
 import type { PlanUsage } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 

@@ -3,8 +3,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import Info from 'lucide-react-native/icons/info'
 import { View } from 'react-native'
 
-import { Notice } from '@/components/shared/Notice'
-import type { CheckoutResult } from '@/hooks/useCheckout'
+import { Notice } from '@/components/shared/feedback/Notice'
+import type { CheckoutResult } from '@/hooks/billing/useCheckout'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 function renderNotice(result: CheckoutResult) {

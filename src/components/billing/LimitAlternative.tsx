@@ -1,8 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 
-import { Button } from '@/components/shared/Button'
-import { useGoBack } from '@/hooks/useGoBack'
-import type { PlanLimit } from '@/services/api/planLimit'
+import { Button } from '@/components/shared/buttons/Button'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import type { PlanLimit } from '@/types/billing'
 
 type LimitAlternativeProps = { limit: PlanLimit | undefined; heldCount: number }
 

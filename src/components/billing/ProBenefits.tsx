@@ -3,12 +3,12 @@ import PenLine from 'lucide-react-native/icons/pen-line'
 import Radio from 'lucide-react-native/icons/radio'
 import Users from 'lucide-react-native/icons/users'
 
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
 import { FREE_LIMITS } from '@/constants/plans'
-import type { PlanLimit } from '@/services/api/planLimit'
+import type { PlanLimit } from '@/types/billing'
 
 const BENEFITS = [
   {

@@ -1,10 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles'
 
 import { ProBenefits } from '@/components/billing/ProBenefits'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { Screen } from '@/components/shared/Screen'
-import { useGoBack } from '@/hooks/useGoBack'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { Screen } from '@/components/shared/layout/Screen'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
 
 export function ProWelcome() {
   const goBack = useGoBack()

@@ -2,12 +2,12 @@ import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Icon } from '@/components/shared/Icon'
-import { Touchable } from '@/components/shared/Touchable'
+import { Touchable } from '@/components/shared/buttons/Touchable'
+import { AppText } from '@/components/shared/content/AppText'
+import { Icon } from '@/components/shared/content/Icon'
 import { PRO_PRODUCT_IDS } from '@/constants/plans'
 import { radii, spacing } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import type { StoreProduct } from '@/services/billing/billingService'
 
 const MONTHS_PER_YEAR = 12

@@ -1,10 +1,10 @@
 import { Linking, StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
+import { Button } from '@/components/shared/buttons/Button'
+import { AppText } from '@/components/shared/content/AppText'
 import { LEGAL_LINKS, STORE_NAMES } from '@/constants/plans'
 import { spacing } from '@/constants/theme'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 
 export function SubscriptionTerms({ store }: { store: keyof typeof STORE_NAMES }) {
   const { showError } = useSnackbar()

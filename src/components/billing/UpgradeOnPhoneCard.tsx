@@ -1,9 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone'
 
-import { Card } from '@/components/shared/Card'
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
-import { useTheme } from '@/hooks/useTheme'
+import { Card } from '@/components/shared/content/Card'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { useTheme } from '@/hooks/shared/useTheme'
 
 /** Takes the place of the prices where no store is available. */
 export function UpgradeOnPhoneCard() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { ProgressBar } from '@/components/shared/ProgressBar'
+import { AppText } from '@/components/shared/content/AppText'
+import { ProgressBar } from '@/components/shared/feedback/ProgressBar'
 import { spacing } from '@/constants/theme'
 import { formatNumber } from '@/utils/text'
 

@@ -1,5 +1,5 @@
 import { FREE_LIMITS } from '@/constants/plans'
-import type { PlanLimit } from '@/services/api/planLimit'
+import type { PlanLimit } from '@/types/billing'
 import type { PlanUsage } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 

@@ -1,10 +1,10 @@
 import Briefcase from 'lucide-react-native/icons/briefcase'
 import Plus from 'lucide-react-native/icons/plus'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { SkeletonRows } from '@/components/shared/Skeleton'
-import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
 export function EmptyBriefcase({ onAdd }: { onAdd: () => void }) {
   const isAwaitingFirstSync = useSyncStatus(

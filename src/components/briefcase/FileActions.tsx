@@ -7,11 +7,11 @@ import { useState } from 'react'
 
 import { formatTypeAndSize } from '@/components/briefcase/fileTypes'
 import { RenameFileSheet } from '@/components/briefcase/RenameFileSheet'
-import { ActionSheet, type MenuAction } from '@/components/shared/ActionSheet'
-import { useAccount } from '@/hooks/useAccount'
-import type { BriefcaseTransfers } from '@/hooks/useBriefcaseTransfers'
-import { useConfirm } from '@/hooks/useConfirm'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { ActionSheet, type MenuAction } from '@/components/shared/overlays/ActionSheet'
+import type { BriefcaseTransfers } from '@/hooks/briefcase/useBriefcaseTransfers'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import {
   type BriefcaseItem,
   deleteBriefcaseFile,

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import X from 'lucide-react-native/icons/x'
 
-import { IconButton } from '@/components/shared/IconButton'
-import { Notice } from '@/components/shared/Notice'
+import { IconButton } from '@/components/shared/buttons/IconButton'
+import { Notice } from '@/components/shared/feedback/Notice'
 
 type FileErrorNoticeProps = { message: string | null; onDismiss: () => void }
 

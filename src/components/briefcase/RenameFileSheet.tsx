@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 
-import { Button } from '@/components/shared/Button'
-import { FormTextField } from '@/components/shared/FormTextField'
-import { Sheet } from '@/components/shared/Sheet'
-import { useAccount } from '@/hooks/useAccount'
+import { Button } from '@/components/shared/buttons/Button'
+import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useAccount } from '@/hooks/session/useAccount'
 import { type BriefcaseItem, renameBriefcaseFile } from '@/services/briefcase/briefcaseFiles'
-import { splitFileName } from '@/utils/fileNames'
+import { splitFileName } from '@/utils/files/fileNames'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 // With the longest extension, this stays within the server's 255 characters.

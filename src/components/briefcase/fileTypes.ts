@@ -8,8 +8,8 @@ import FileText from 'lucide-react-native/icons/file-text'
 import Presentation from 'lucide-react-native/icons/presentation'
 
 import type { ColorName } from '@/constants/theme'
-import { splitFileName } from '@/utils/fileNames'
-import { formatFileSize } from '@/utils/formatFileSize'
+import { splitFileName } from '@/utils/files/fileNames'
+import { formatFileSize } from '@/utils/files/formatFileSize'
 
 type FileType = { label: string; icon: LucideIcon; color: ColorName }
 

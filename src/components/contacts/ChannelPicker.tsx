@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Icon } from '@/components/shared/Icon'
-import { Touchable } from '@/components/shared/Touchable'
+import { Touchable } from '@/components/shared/buttons/Touchable'
+import { AppText } from '@/components/shared/content/AppText'
+import { Icon } from '@/components/shared/content/Icon'
 import { fonts, radii, spacing } from '@/constants/theme'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useTheme } from '@/hooks/useTheme'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useTheme } from '@/hooks/shared/useTheme'
 import type { TouchChannel } from '@/types/contacts'
 
 type ChannelPickerProps = { value: TouchChannel; onChange: (channel: TouchChannel) => void }

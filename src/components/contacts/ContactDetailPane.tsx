@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Screen } from '@/components/shared/Screen'
-import { StackHeader } from '@/components/shared/StackHeader'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { spacing } from '@/constants/theme'
-import { useLocalQuery } from '@/hooks/useLocalQuery'
-import { CONTACT_BRIEF_TABLES, readContactBrief } from '@/services/contacts/readContactBrief'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { buildContactBriefQuery } from '@/services/contacts/readContactBrief'
 
 import { ContactActions } from './detail/ContactActions'
 import { ContactIdentity } from './detail/ContactIdentity'
@@ -27,11 +27,7 @@ type ContactDetailPaneProps = {
 /** The pre-meeting brief of one contact. */
 export function ContactDetailPane(props: ContactDetailPaneProps) {
   const { contactId, isFullScreen = false, onDeleted } = props
-  const query = useLocalQuery({
-    queryKey: ['contactBrief', contactId],
-    tables: CONTACT_BRIEF_TABLES,
-    read: (database) => readContactBrief(database, contactId),
-  })
+  const query = useLocalQuery(buildContactBriefQuery(contactId))
 
   if (!query.data) {
     return (

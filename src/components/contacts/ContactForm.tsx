@@ -3,12 +3,12 @@ import { useMutation } from '@tanstack/react-query'
 import { useForm } from 'react-hook-form'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
-import { Button } from '@/components/shared/Button'
-import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
-import { Screen } from '@/components/shared/Screen'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useAccount } from '@/hooks/useAccount'
-import { useDiscardGuard } from '@/hooks/useDiscardGuard'
+import { Button } from '@/components/shared/buttons/Button'
+import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
+import { useAccount } from '@/hooks/session/useAccount'
 import {
   buildContactFormValues,
   type ContactFormOutput,

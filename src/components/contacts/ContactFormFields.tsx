@@ -1,12 +1,12 @@
 import { Controller, type UseFormReturn, useWatch } from 'react-hook-form'
 
-import { Card } from '@/components/shared/Card'
-import { FormTextField } from '@/components/shared/FormTextField'
-import { PickerField } from '@/components/shared/PickerField'
-import { Section } from '@/components/shared/Section'
+import { Card } from '@/components/shared/content/Card'
+import { Section } from '@/components/shared/content/Section'
+import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { PickerField } from '@/components/shared/fields/PickerField'
 import { TagsField } from '@/components/tags/TagsField'
 import type { ContactFormOutput, ContactFormValues } from '@/services/contacts/contactForm'
-import { TIER_CADENCE_DAYS, TIER_OPTIONS } from '@/utils/cadence'
+import { TIER_CADENCE_DAYS, TIER_OPTIONS } from '@/utils/contacts/cadence'
 
 type ContactFormFieldsProps = {
   form: UseFormReturn<ContactFormValues, unknown, ContactFormOutput>

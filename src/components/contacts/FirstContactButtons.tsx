@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Download from 'lucide-react-native/icons/download'
 import Plus from 'lucide-react-native/icons/plus'
 
-import { Button } from '@/components/shared/Button'
+import { Button } from '@/components/shared/buttons/Button'
 
 /** The actions of an empty state that only new contacts can fill. */
 export function FirstContactButtons() {

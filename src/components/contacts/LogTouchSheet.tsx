@@ -1,8 +1,8 @@
-import { useAccount } from '@/hooks/useAccount'
-import { useOpenCount } from '@/hooks/useOpenCount'
-import { useRecord } from '@/hooks/useRecord'
-import { useServices } from '@/hooks/useServices'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { useRecord } from '@/hooks/data/useRecord'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useServices } from '@/hooks/session/useServices'
+import { useOpenCount } from '@/hooks/shared/useOpenCount'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { logTouch, type TouchDetails } from '@/services/contacts/touches'
 import { getFirstName } from '@/utils/text'
 

@@ -1,9 +1,12 @@
 import UserX from 'lucide-react-native/icons/user-x'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { MissingRecordState, type RecordQuery } from '@/components/shared/MissingRecordState'
-import { useOpenTab } from '@/hooks/useOpenTab'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import {
+  MissingRecordState,
+  type RecordQuery,
+} from '@/components/shared/feedback/MissingRecordState'
+import { useOpenTab } from '@/hooks/navigation/useOpenTab'
 
 export function MissingContactState({ query }: { query: RecordQuery }) {
   const openTab = useOpenTab()

@@ -5,19 +5,20 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { StyleSheet, View } from 'react-native'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
-import { Button } from '@/components/shared/Button'
-import { Screen } from '@/components/shared/Screen'
-import { SegmentedControl } from '@/components/shared/SegmentedControl'
-import { StackHeader } from '@/components/shared/StackHeader'
+import { Button } from '@/components/shared/buttons/Button'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { spacing } from '@/constants/theme'
-import { useConfirm } from '@/hooks/useConfirm'
-import { type DraftEditorOptions, useDraftEditor } from '@/hooks/useDraftEditor'
-import { useDraftSending } from '@/hooks/useDraftSending'
+import { useDraftEditor } from '@/hooks/drafts/useDraftEditor'
+import { useDraftSending } from '@/hooks/drafts/useDraftSending'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import type { DraftSources } from '@/services/drafts/readDraftSources'
 import { getFirstName } from '@/utils/text'
 
 import { DraftEditorCard, DraftEditorSkeleton } from './DraftEditorCard'
 import { BasedOnSection, DraftLinks } from './DraftExtras'
-import { GenerationErrorNotice, SendErrorNotice, MissingAddressNotice } from './DraftNotices'
+import { GenerationErrorNotice, MissingAddressNotice, SendErrorNotice } from './DraftNotices'
 import { SentConfirmationSheet } from './SentConfirmationSheet'
 
 const CHANNEL_OPTIONS = [
@@ -33,7 +34,7 @@ const REPLACE_CONFIRMATION = {
   cancelLabel: 'Keep mine',
 }
 
-export function DraftComposer(props: DraftEditorOptions) {
+export function DraftComposer(props: DraftSources) {
   const { contact } = props
   const confirm = useConfirm()
   const editor = useDraftEditor(props)

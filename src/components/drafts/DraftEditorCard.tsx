@@ -1,11 +1,11 @@
 import { useRef, useState } from 'react'
 import { StyleSheet, TextInput, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Card } from '@/components/shared/Card'
-import { Skeleton } from '@/components/shared/Skeleton'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
+import { Skeleton } from '@/components/shared/feedback/Skeleton'
 import { fonts, layout, spacing, typography } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import type { DraftText, EditableDraft } from '@/types/drafts'
 import { zDraftFields } from '@/types/generated/zod.gen'
 

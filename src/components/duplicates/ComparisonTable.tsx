@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { RowGroup } from '@/components/shared/RowGroup'
+import { AppText } from '@/components/shared/content/AppText'
+import { RowGroup } from '@/components/shared/content/RowGroup'
 import { spacing } from '@/constants/theme'
-import { usePhoneRegion } from '@/hooks/usePhoneRegion'
+import { usePhoneRegion } from '@/hooks/settings/usePhoneRegion'
 import type { ComparedContact } from '@/services/duplicates/duplicatePairs'
-import { formatBirthday } from '@/utils/birthdays'
-import { TIER_LABELS } from '@/utils/cadence'
-import { formatProfileUrl } from '@/utils/contactLabels'
-import { formatPhoneNumber } from '@/utils/phoneNumbers'
+import { formatBirthday } from '@/utils/contacts/birthdays'
+import { TIER_LABELS } from '@/utils/contacts/cadence'
+import { formatProfileUrl } from '@/utils/contacts/contactLabels'
+import { formatPhoneNumber } from '@/utils/contacts/phoneNumbers'
 import { formatCount } from '@/utils/text'
 
 type ComparedField = {

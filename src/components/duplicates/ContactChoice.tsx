@@ -2,13 +2,13 @@ import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Avatar } from '@/components/shared/Avatar'
-import { Icon } from '@/components/shared/Icon'
-import { Touchable } from '@/components/shared/Touchable'
+import { Touchable } from '@/components/shared/buttons/Touchable'
+import { AppText } from '@/components/shared/content/AppText'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { Icon } from '@/components/shared/content/Icon'
 import { SOURCES } from '@/constants/sources'
 import { radii, spacing } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import type { Contact } from '@/types/contacts'
 
 type ContactChoiceProps = { contact: Contact; isSelected: boolean; onSelect: () => void }

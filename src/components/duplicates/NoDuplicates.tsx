@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import UserCheck from 'lucide-react-native/icons/user-check'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { useAccount } from '@/hooks/useAccount'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { scanForDuplicates } from '@/services/duplicates/duplicatePairs'
 
 export function NoDuplicates() {

@@ -1,5 +1,5 @@
-import { Button } from '@/components/shared/Button'
-import type { StartImportMutation } from '@/hooks/useStartImport'
+import { Button } from '@/components/shared/buttons/Button'
+import type { StartImportMutation } from '@/hooks/imports/useStartImport'
 import type { ImportContent } from '@/types/sources'
 import { formatCount } from '@/utils/text'
 

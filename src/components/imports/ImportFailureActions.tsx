@@ -1,8 +1,8 @@
-import { Button } from '@/components/shared/Button'
-import { useGoBack } from '@/hooks/useGoBack'
-import { useSourceActions } from '@/hooks/useSourceActions'
-import { useSourceConnections } from '@/hooks/useSourceConnections'
-import type { StartImportMutation } from '@/hooks/useStartImport'
+import { Button } from '@/components/shared/buttons/Button'
+import { useSourceActions } from '@/hooks/imports/useSourceActions'
+import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
+import type { StartImportMutation } from '@/hooks/imports/useStartImport'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { needsNewAccountDetails } from '@/services/sources/sourceStatus'
 import type { ImportSummary } from '@/types/generated'
 

@@ -1,6 +1,6 @@
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
 import type { ImportIssue, IssueCode } from '@/types/generated'
 import { formatNumber, joinPresent } from '@/utils/text'
 

@@ -1,8 +1,8 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import { Linking } from 'react-native'
 
-import { Button } from '@/components/shared/Button'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { Button } from '@/components/shared/buttons/Button'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 
 /** Opens the system browser, where the user is already signed in and can download files. */
 export function LinkButton({ label, url }: { label: string; url: string }) {

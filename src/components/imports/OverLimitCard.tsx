@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import { StyleSheet } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { Card } from '@/components/shared/Card'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
 import { spacing } from '@/constants/theme'
 import { formatCount } from '@/utils/text'
 

@@ -1,9 +1,9 @@
 import { Linking } from 'react-native'
 
 import { WizardStep } from '@/components/imports/WizardStep'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { SkeletonRows } from '@/components/shared/Skeleton'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { SOURCES } from '@/constants/sources'
 
 type PhonePermissionStepProps = {

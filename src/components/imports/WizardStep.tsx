@@ -1,10 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactNode } from 'react'
 
-import { AppText } from '@/components/shared/AppText'
-import { Notice } from '@/components/shared/Notice'
-import { Screen } from '@/components/shared/Screen'
-import { StackHeader } from '@/components/shared/StackHeader'
+import { AppText } from '@/components/shared/content/AppText'
+import { Notice } from '@/components/shared/feedback/Notice'
+import { Screen } from '@/components/shared/layout/Screen'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const STEP_COUNT = 3

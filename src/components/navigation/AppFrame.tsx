@@ -9,11 +9,11 @@ import { StyleSheet, View } from 'react-native'
 import { SearchDialog } from '@/components/navigation/SearchDialog'
 import { Sidebar } from '@/components/navigation/Sidebar'
 import { SignalAlerts } from '@/components/signals/SignalAlerts'
-import { useWatchPurchases } from '@/hooks/useBillingService'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useKeyboardShortcuts } from '@/hooks/useKeyboardShortcuts'
-import { usePlanLimitListener } from '@/hooks/usePlanLimitListener'
-import { useReminderSchedule } from '@/hooks/useReminderSchedule'
+import { useWatchPurchases } from '@/hooks/billing/useBillingService'
+import { usePlanLimitListener } from '@/hooks/billing/usePlanLimitListener'
+import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useKeyboardShortcuts } from '@/hooks/shared/useKeyboardShortcuts'
 
 type AppFrameProps = { state: NavigationState; children: ReactNode }
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 
 /** Fades scrolling content out behind the floating tab bar. */
 export function BottomFade({ height }: { height: number }) {

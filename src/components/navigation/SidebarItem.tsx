@@ -2,11 +2,11 @@ import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Icon } from '@/components/shared/Icon'
-import { Touchable } from '@/components/shared/Touchable'
+import { Touchable } from '@/components/shared/buttons/Touchable'
+import { AppText } from '@/components/shared/content/AppText'
+import { Icon } from '@/components/shared/content/Icon'
 import { fonts, layout, radii, spacing } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { resolveTone } from '@/utils/colors'
 
 type SidebarItemProps = {

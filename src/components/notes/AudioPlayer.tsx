@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
+import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
-import { usePlayback } from '@/hooks/usePlayback'
+import { usePlayback } from '@/hooks/notes/usePlayback'
 import { formatDuration } from '@/utils/waveform'
 
 import { PlayButton } from './PlayButton'

@@ -2,15 +2,15 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useMutation } from '@tanstack/react-query'
 import { useController, useForm } from 'react-hook-form'
 
-import { Button } from '@/components/shared/Button'
-import { Chip, ChipRow } from '@/components/shared/Chip'
-import { DateField } from '@/components/shared/DateField'
-import { FormTextField } from '@/components/shared/FormTextField'
-import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
-import { Sheet } from '@/components/shared/Sheet'
+import { Button } from '@/components/shared/buttons/Button'
+import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
+import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
+import { DateField } from '@/components/shared/fields/DateField'
+import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { Sheet } from '@/components/shared/overlays/Sheet'
 import { EXTRACTION_KINDS } from '@/constants/notes'
-import { useAccount } from '@/hooks/useAccount'
-import { useToday } from '@/hooks/useToday'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useToday } from '@/hooks/shared/useToday'
 import {
   addItem,
   isFollowUpKind,

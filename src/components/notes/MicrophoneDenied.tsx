@@ -1,8 +1,8 @@
 import MicOff from 'lucide-react-native/icons/mic-off'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { useServices } from '@/hooks/useServices'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { useServices } from '@/hooks/session/useServices'
 
 type MicrophoneDeniedProps = { onRetry: () => void; onType: () => void }
 

@@ -1,10 +1,13 @@
 import SearchX from 'lucide-react-native/icons/search-x'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { MissingRecordState, type RecordQuery } from '@/components/shared/MissingRecordState'
-import { Screen } from '@/components/shared/Screen'
-import { useGoBack } from '@/hooks/useGoBack'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import {
+  MissingRecordState,
+  type RecordQuery,
+} from '@/components/shared/feedback/MissingRecordState'
+import { Screen } from '@/components/shared/layout/Screen'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
 
 import { NoteHeader } from './NoteHeader'
 

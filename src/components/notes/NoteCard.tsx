@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil'
 import { StyleSheet } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { Card } from '@/components/shared/Card'
+import { Button } from '@/components/shared/buttons/Button'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
 import { spacing } from '@/constants/theme'
-import { useAccount } from '@/hooks/useAccount'
+import { useAccount } from '@/hooks/session/useAccount'
 import { loadAudioUri } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
 

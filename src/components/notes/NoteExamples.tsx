@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Section } from '@/components/shared/Section'
+import { AppText } from '@/components/shared/content/AppText'
+import { Section } from '@/components/shared/content/Section'
 import { EXTRACTION_KINDS } from '@/constants/notes'
 import { spacing } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 
 const EXAMPLES = [
   { kind: 'followup', text: '“Call back Friday about pricing”' },

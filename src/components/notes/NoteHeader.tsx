@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useRecord } from '@/hooks/useRecord'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useRecord } from '@/hooks/data/useRecord'
 import { getFirstName } from '@/utils/text'
 
 type NoteHeaderProps = { contactId?: string; actions?: ReactNode }

@@ -2,9 +2,9 @@ import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import { StyleSheet } from 'react-native'
 
-import { IconButton, type IconButtonProps } from '@/components/shared/IconButton'
+import { IconButton, type IconButtonProps } from '@/components/shared/buttons/IconButton'
 import { radii } from '@/constants/theme'
-import type { Playback } from '@/hooks/usePlayback'
+import type { Playback } from '@/hooks/notes/usePlayback'
 
 type PlayButtonProps = Pick<IconButtonProps, 'variant'> & { playback: Playback }
 

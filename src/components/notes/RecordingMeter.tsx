@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Card } from '@/components/shared/Card'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
 import { fonts, spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useTheme } from '@/hooks/useTheme'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { formatDuration, WAVEFORM_BAR_COUNT } from '@/utils/waveform'
 
 import { Waveform } from './Waveform'

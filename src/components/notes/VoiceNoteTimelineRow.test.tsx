@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import { useLocalQuery } from '@/hooks/useLocalQuery'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { voiceNotes } from '@/services/database/tables'
 import { saveRecordedNote } from '@/services/notes/voiceNotes'
 import { buildContact, buildVoiceNote, TEST_TIME } from '@test/builders'

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { MAX_WAVEFORM_LEVEL, resampleLevels } from '@/utils/waveform'
 
 const BAR_WIDTH = 3

@@ -1,4 +1,4 @@
-import type { NoteProgress } from '@/hooks/useNoteProgress'
+import type { NoteProgress } from '@/hooks/notes/useNoteProgress'
 
 const STAGE_LABELS: Record<NoteProgress['stage'], string> = {
   offline: 'Saved for later',

@@ -1,14 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell'
 import { StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { Card } from '@/components/shared/Card'
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
-import { useReminder } from '@/hooks/useReminder'
-import { useUser } from '@/hooks/useUser'
-import { formatHour } from '@/utils/dates'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { Card } from '@/components/shared/content/Card'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { useReminder } from '@/hooks/reminders/useReminder'
+import { useUser } from '@/hooks/settings/useUser'
+import { formatHour } from '@/utils/time/dates'
 
 /** Offers the morning reminder until the user has answered once. */
 export function ReminderPrompt() {

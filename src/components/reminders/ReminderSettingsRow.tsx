@@ -1,9 +1,9 @@
 import { Linking } from 'react-native'
 
-import { Button } from '@/components/shared/Button'
-import { ListRow } from '@/components/shared/ListRow'
-import { SwitchRow } from '@/components/shared/SwitchRow'
-import { useReminder } from '@/hooks/useReminder'
+import { Button } from '@/components/shared/buttons/Button'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { SwitchRow } from '@/components/shared/fields/SwitchRow'
+import { useReminder } from '@/hooks/reminders/useReminder'
 
 const TITLE = 'Daily reminder'
 

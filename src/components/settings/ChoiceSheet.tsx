@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list'
 import Check from 'lucide-react-native/icons/check'
 import { useState } from 'react'
 
-import { AppText } from '@/components/shared/AppText'
-import { Icon } from '@/components/shared/Icon'
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroupItem } from '@/components/shared/RowGroup'
-import { SearchField } from '@/components/shared/SearchField'
-import { Sheet, type SheetProps } from '@/components/shared/Sheet'
+import { AppText } from '@/components/shared/content/AppText'
+import { Icon } from '@/components/shared/content/Icon'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroupItem } from '@/components/shared/content/RowGroup'
+import { SearchField } from '@/components/shared/fields/SearchField'
+import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 import { type Choice, searchChoices } from '@/services/settings/regionChoices'
 
 type ChoiceListProps = {

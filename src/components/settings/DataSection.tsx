@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 
-import { ListRow } from '@/components/shared/ListRow'
-import { Pill } from '@/components/shared/Pill'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
-import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { Pill } from '@/components/shared/content/Pill'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
 import { ExportSheet } from './ExportSheet'
 

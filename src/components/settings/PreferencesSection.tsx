@@ -1,12 +1,12 @@
 import { useState } from 'react'
 
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
-import { SegmentedControl } from '@/components/shared/SegmentedControl'
-import { useAppearance } from '@/hooks/useAppearance'
-import { useSnackbar } from '@/hooks/useSnackbar'
-import { useUpdateUser } from '@/hooks/useUpdateUser'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
+import { useAppearance } from '@/hooks/settings/useAppearance'
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import {
   formatPhoneRegion,
   formatTimezone,
@@ -14,7 +14,7 @@ import {
   TIMEZONE_CHOICES,
 } from '@/services/settings/regionChoices'
 import type { RecordOf } from '@/types/records'
-import { isTimezoneSupported } from '@/utils/dates'
+import { isTimezoneSupported } from '@/utils/time/dates'
 
 import { ChoiceSheet } from './ChoiceSheet'
 import { SettingControl } from './SettingControl'

@@ -1,8 +1,8 @@
 import { useState } from 'react'
 
-import { Avatar } from '@/components/shared/Avatar'
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroup } from '@/components/shared/RowGroup'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
 import type { RecordOf } from '@/types/records'
 
 import { type ProfileSheetName, ProfileSheets } from './ProfileSheets'

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
+import { AppText } from '@/components/shared/content/AppText'
 
 type SettingControlProps = { title: string; description?: string; children: ReactNode }
 

@@ -1,19 +1,19 @@
 import { useState } from 'react'
 
 import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow'
-import { Button } from '@/components/shared/Button'
-import { ListRow } from '@/components/shared/ListRow'
-import { OptionPicker } from '@/components/shared/OptionPicker'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
-import { SegmentedControl } from '@/components/shared/SegmentedControl'
-import { Sheet } from '@/components/shared/Sheet'
-import { SwitchRow } from '@/components/shared/SwitchRow'
-import { useLocalQuery } from '@/hooks/useLocalQuery'
-import { useUpdateUser } from '@/hooks/useUpdateUser'
-import { computeDailyTouchRate, formatDailyTouchRate } from '@/services/settings/dailyTouchRate'
+import { Button } from '@/components/shared/buttons/Button'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { OptionPicker } from '@/components/shared/fields/OptionPicker'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
+import { SwitchRow } from '@/components/shared/fields/SwitchRow'
+import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
+import { buildDailyTouchRateQuery, formatDailyTouchRate } from '@/services/settings/dailyTouchRate'
 import type { RecordOf } from '@/types/records'
-import { formatHour } from '@/utils/dates'
+import { formatHour } from '@/utils/time/dates'
 
 import { SettingControl } from './SettingControl'
 
@@ -27,11 +27,7 @@ export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
   const { mutate: updateUser } = useUpdateUser()
   const [hourSheet, setHourSheet] = useState({ isVisible: false, hour: user.shortlistHour })
   const closeHourSheet = () => setHourSheet({ ...hourSheet, isVisible: false })
-  const { data: touchRate } = useLocalQuery({
-    queryKey: ['dailyTouchRate'],
-    tables: ['contacts'],
-    read: computeDailyTouchRate,
-  })
+  const { data: touchRate } = useLocalQuery(buildDailyTouchRateQuery())
 
   function saveHour() {
     updateUser({ shortlistHour: hourSheet.hour })

@@ -1,12 +1,12 @@
 import { useState } from 'react'
 
-import { Button } from '@/components/shared/Button'
-import { SaveErrorNotice } from '@/components/shared/SaveErrorNotice'
-import { Sheet, type SheetProps } from '@/components/shared/Sheet'
-import { TextField, type TextFieldProps } from '@/components/shared/TextField'
+import { Button } from '@/components/shared/buttons/Button'
+import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
+import { TextField, type TextFieldProps } from '@/components/shared/fields/TextField'
+import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
-import { useOpenCount } from '@/hooks/useOpenCount'
-import { useUpdateUser } from '@/hooks/useUpdateUser'
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
+import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { formatNumber } from '@/utils/text'
 
 type TextSettingSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {

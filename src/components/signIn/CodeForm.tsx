@@ -2,11 +2,11 @@ import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { TextField } from '@/components/shared/TextField'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { TextField } from '@/components/shared/fields/TextField'
 import { fonts } from '@/constants/theme'
-import { useServices } from '@/hooks/useServices'
+import { useServices } from '@/hooks/session/useServices'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const CODE_LENGTH = 6

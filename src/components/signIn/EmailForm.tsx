@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useForm } from 'react-hook-form'
 import { z } from 'zod'
 
-import { Button } from '@/components/shared/Button'
-import { FormTextField } from '@/components/shared/FormTextField'
-import { useServices } from '@/hooks/useServices'
+import { Button } from '@/components/shared/buttons/Button'
+import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { useServices } from '@/hooks/session/useServices'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const emailFormSchema = z.object({

@@ -1,9 +1,9 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { Avatar } from '@/components/shared/Avatar'
-import { Card } from '@/components/shared/Card'
-import { ListRow } from '@/components/shared/ListRow'
-import { Pill } from '@/components/shared/Pill'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { Card } from '@/components/shared/content/Card'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { Pill } from '@/components/shared/content/Pill'
 import { spacing, tierColors } from '@/constants/theme'
 
 const PEOPLE = [

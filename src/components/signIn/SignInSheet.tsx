@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { Sheet } from '@/components/shared/Sheet'
+import { Sheet } from '@/components/shared/overlays/Sheet'
 import { CodeForm } from '@/components/signIn/CodeForm'
 import { EmailForm } from '@/components/signIn/EmailForm'
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import Lock from 'lucide-react-native/icons/lock'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
 
 export function LockedSignals() {
   const navigation = useNavigation()

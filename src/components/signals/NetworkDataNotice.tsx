@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import Clock from 'lucide-react-native/icons/clock'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { Notice } from '@/components/shared/Notice'
+import { Button } from '@/components/shared/buttons/Button'
+import { AppText } from '@/components/shared/content/AppText'
+import { Notice } from '@/components/shared/feedback/Notice'
 
 const STALE_AGE_DAYS = 30
 

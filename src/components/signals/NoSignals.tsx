@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import Radio from 'lucide-react-native/icons/radio'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
 
 export function NoSignals({ hasNetworkData }: { hasNetworkData: boolean }) {
   const navigation = useNavigation()

@@ -1,4 +1,4 @@
-import { Notice } from '@/components/shared/Notice'
+import { Notice } from '@/components/shared/feedback/Notice'
 import { SIGNAL_ICONS } from '@/constants/signalKinds'
 import type { Signal } from '@/types/signals'
 

@@ -1,4 +1,4 @@
-import { Section } from '@/components/shared/Section'
+import { Section } from '@/components/shared/content/Section'
 import { SourceList } from '@/components/sources/SourceList'
 
 export function ConnectedSourcesSection() {

@@ -1,6 +1,6 @@
-import { Section } from '@/components/shared/Section'
-import { SegmentedControl } from '@/components/shared/SegmentedControl'
-import { useDefaultTier } from '@/hooks/useDefaultTier'
+import { Section } from '@/components/shared/content/Section'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
+import { useDefaultTier } from '@/hooks/imports/useDefaultTier'
 
 const LABEL = 'Keep in touch by default'
 const OPTIONS = [

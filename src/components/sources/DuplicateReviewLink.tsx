@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import Merge from 'lucide-react-native/icons/merge'
 
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
 import { formatCount } from '@/utils/text'
 
 export function DuplicateReviewLink({ pairCount }: { pairCount: number }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
-import { FileDropZone } from '@/components/shared/FileDropZone'
+import { FileDropZone } from '@/components/shared/fields/FileDropZone'
 import type { PickedFile } from '@/services/device/files/fileService'
 import { detectFileOrigin } from '@/services/sources/previewFile'
 import { useDroppedFileStore } from '@/stores/droppedFileStore'

@@ -1,14 +1,14 @@
 import { useState } from 'react'
 
-import { ErrorState } from '@/components/shared/ErrorState'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { SkeletonRows } from '@/components/shared/Skeleton'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { SourceMenu } from '@/components/sources/SourceMenu'
 import { SourceRow } from '@/components/sources/SourceRow'
 import { SOURCE_KINDS } from '@/constants/sources'
-import { useContactsPermission } from '@/hooks/useContactsPermission'
-import { useSourceActions } from '@/hooks/useSourceActions'
-import { useSourceConnections } from '@/hooks/useSourceConnections'
+import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
+import { useSourceActions } from '@/hooks/imports/useSourceActions'
+import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
 import type { SourceKind } from '@/types/contacts'
 
 /** The five sources with their live status. */

@@ -4,14 +4,14 @@ import ListChecks from 'lucide-react-native/icons/list-checks'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Unplug from 'lucide-react-native/icons/unplug'
 
-import { ActionSheet, type MenuAction } from '@/components/shared/ActionSheet'
+import { ActionSheet, type MenuAction } from '@/components/shared/overlays/ActionSheet'
 import { SOURCES } from '@/constants/sources'
-import type { SourceActions } from '@/hooks/useSourceActions'
-import { useTimezone, useToday } from '@/hooks/useToday'
+import type { SourceActions } from '@/hooks/imports/useSourceActions'
+import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import { getAccountKind } from '@/services/sources/sourceStatus'
 import type { SourceConnection } from '@/types/sources'
-import { formatShortDate, toCalendarDate } from '@/utils/dates'
 import { joinPresent } from '@/utils/text'
+import { formatShortDate, toCalendarDate } from '@/utils/time/dates'
 
 type SourceMenuProps = {
   connection: SourceConnection

@@ -1,16 +1,16 @@
 import { useRecyclingState } from '@shopify/flash-list'
 import { StyleSheet, View } from 'react-native'
 
-import { Avatar } from '@/components/shared/Avatar'
-import { Chip } from '@/components/shared/Chip'
-import { ListRow } from '@/components/shared/ListRow'
+import { Chip } from '@/components/shared/buttons/Chip'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { ListRow } from '@/components/shared/content/ListRow'
 import { spacing } from '@/constants/theme'
-import { useAccount } from '@/hooks/useAccount'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { setContactTier } from '@/services/contacts/bulkEdits'
 import type { Contact, Tier } from '@/types/contacts'
-import { TIER_LABELS } from '@/utils/cadence'
+import { TIER_LABELS } from '@/utils/contacts/cadence'
 
 const CHOICES = ['top', 'warm'] as const
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import Star from 'lucide-react-native/icons/star'
 
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
 
 export function TierPickerLink() {
   const navigation = useNavigation()

@@ -1,11 +1,11 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { Card } from '@/components/shared/Card'
-import { Notice } from '@/components/shared/Notice'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
+import { Notice } from '@/components/shared/feedback/Notice'
 import type { ChangeDescription } from '@/services/sync/describeChange'
 import { formatCount, joinPresent } from '@/utils/text'
 

@@ -1,10 +1,10 @@
-import { AppText } from '@/components/shared/AppText'
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { Section } from '@/components/shared/Section'
-import { useAccount } from '@/hooks/useAccount'
-import { useConfirm } from '@/hooks/useConfirm'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { AppText } from '@/components/shared/content/AppText'
+import { Section } from '@/components/shared/content/Section'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { describeEdit, describeUpload } from '@/services/sync/describeChange'
 import {
   canRestore,

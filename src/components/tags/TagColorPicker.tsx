@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check'
 import { StyleSheet, View } from 'react-native'
 
-import { Field } from '@/components/shared/Field'
-import { Touchable } from '@/components/shared/Touchable'
+import { Touchable } from '@/components/shared/buttons/Touchable'
+import { Field } from '@/components/shared/fields/Field'
 import { TAG_COLORS } from '@/constants/tagColors'
 import { layout, lightTheme, radii } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
+import { useTheme } from '@/hooks/shared/useTheme'
 
 type TagColorPickerProps = { value: string; onChange: (color: string) => void }
 

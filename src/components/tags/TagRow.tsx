@@ -1,7 +1,7 @@
 import TagIcon from 'lucide-react-native/icons/tag'
 
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow, type ListRowProps } from '@/components/shared/ListRow'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow, type ListRowProps } from '@/components/shared/content/ListRow'
 import type { TagWithCount } from '@/services/contacts/tags'
 import type { ToneColor } from '@/utils/colors'
 import { formatCount } from '@/utils/text'

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 
-import { Chip, ChipRow } from '@/components/shared/Chip'
-import { useTags } from '@/hooks/useTags'
+import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
+import { useTags } from '@/hooks/contacts/useTags'
 import { toggleValue } from '@/utils/toggleValue'
 
 import { TagFormSheet } from './TagFormSheet'

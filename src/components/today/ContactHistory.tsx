@@ -1,9 +1,9 @@
 import History from 'lucide-react-native/icons/history'
 
-import { Notice } from '@/components/shared/Notice'
-import { useTimezone, useToday } from '@/hooks/useToday'
+import { Notice } from '@/components/shared/feedback/Notice'
+import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { Contact } from '@/types/contacts'
-import { formatShortDate, toCalendarDate } from '@/utils/dates'
+import { formatShortDate, toCalendarDate } from '@/utils/time/dates'
 
 /** The last touch, or else the connection date, for a card that has no signal or note to show. */
 export function ContactHistory({ contact }: { contact: Contact }) {

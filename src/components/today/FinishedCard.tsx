@@ -1,12 +1,12 @@
 import PartyPopper from 'lucide-react-native/icons/party-popper'
 import Sunset from 'lucide-react-native/icons/sunset'
 
-import { Card } from '@/components/shared/Card'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { useToday } from '@/hooks/useToday'
-import { useUser } from '@/hooks/useUser'
-import { formatHour } from '@/utils/dates'
+import { Card } from '@/components/shared/content/Card'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { useUser } from '@/hooks/settings/useUser'
+import { useToday } from '@/hooks/shared/useToday'
 import { formatCount } from '@/utils/text'
+import { formatHour } from '@/utils/time/dates'
 
 /** Shown when no card of the list of `date` is open any more. */
 export function FinishedCard({ date, doneCount }: { date: string; doneCount: number }) {

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 
 import { FollowUpRow } from '@/components/contacts/FollowUpRow'
-import { Button } from '@/components/shared/Button'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
-import { useDueFollowUps } from '@/hooks/useShortlist'
+import { Button } from '@/components/shared/buttons/Button'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { useDueFollowUps } from '@/hooks/today/useShortlist'
 
 const COLLAPSED_ROW_COUNT = 3
 

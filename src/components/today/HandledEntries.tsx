@@ -1,15 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 
-import { Avatar } from '@/components/shared/Avatar'
-import { Icon } from '@/components/shared/Icon'
-import { IconButton } from '@/components/shared/IconButton'
-import { ListRow } from '@/components/shared/ListRow'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
-import { useToday } from '@/hooks/useToday'
+import { IconButton } from '@/components/shared/buttons/IconButton'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { Icon } from '@/components/shared/content/Icon'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
+import { useToday } from '@/hooks/shared/useToday'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
-import { formatShortDate, formatWeekdayDate } from '@/utils/dates'
+import { formatShortDate, formatWeekdayDate } from '@/utils/time/dates'
 
 type HandledEntriesProps = {
   doneEntries: ShortlistEntry[]

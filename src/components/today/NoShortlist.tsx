@@ -4,21 +4,21 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import Sun from 'lucide-react-native/icons/sun'
 
 import { FirstContactButtons } from '@/components/contacts/FirstContactButtons'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { ErrorState } from '@/components/shared/ErrorState'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
-import { useShortlistSupply } from '@/hooks/useShortlist'
-import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
+import { useCandidateStatus } from '@/hooks/today/useShortlist'
 
 /** Says why Today has no cards: the list is loading, unreachable, waiting on an import, or empty. */
 export function NoShortlist({ refresh }: { refresh: UseQueryResult }) {
-  const supply = useShortlistSupply()
+  const candidateStatus = useCandidateStatus()
   const isOffline = useSyncStatus((status) => status.isOffline)
   const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync)
   const syncError = useSyncStatus((status) => status.error)
-  const isAccountEmpty = hasCompletedFirstSync && supply?.contactCount === 0
+  const isAccountEmpty = hasCompletedFirstSync && candidateStatus?.contactCount === 0
 
-  if (supply?.isImporting) {
+  if (candidateStatus?.isImporting) {
     return (
       <EmptyState
         icon={Hourglass}

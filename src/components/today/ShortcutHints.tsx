@@ -1,10 +1,10 @@
 import { Platform, StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
+import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { SHORTLIST_SHORTCUT_HINTS } from '@/hooks/useShortlistShortcuts'
-import { useTheme } from '@/hooks/useTheme'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useTheme } from '@/hooks/shared/useTheme'
+import { SHORTLIST_SHORTCUT_HINTS } from '@/hooks/today/useShortlistShortcuts'
 
 export function ShortcutHints() {
   const { colors } = useTheme()

@@ -3,8 +3,8 @@ import { View } from 'react-native'
 import { CompactCard } from '@/components/today/CompactCard'
 import { LeadCard } from '@/components/today/LeadCard'
 import { SwipeableCard } from '@/components/today/SwipeableCard'
-import type { ShortlistActions } from '@/hooks/useShortlistActions'
-import { useToday } from '@/hooks/useToday'
+import { useToday } from '@/hooks/shared/useToday'
+import type { ShortlistActions } from '@/hooks/today/useShortlistActions'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 
 type ShortlistCardProps = {

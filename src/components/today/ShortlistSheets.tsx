@@ -1,6 +1,6 @@
 import { LogTouchSheet } from '@/components/contacts/LogTouchSheet'
 import { SnoozeSheet } from '@/components/today/SnoozeSheet'
-import type { ShortlistActions } from '@/hooks/useShortlistActions'
+import type { ShortlistActions } from '@/hooks/today/useShortlistActions'
 
 export function ShortlistSheets({ actions }: { actions: ShortlistActions }) {
   if (!actions.sheet) return null

@@ -1,11 +1,11 @@
 import { useState } from 'react'
 
-import { Button } from '@/components/shared/Button'
-import { OptionPicker } from '@/components/shared/OptionPicker'
-import { Sheet } from '@/components/shared/Sheet'
-import { useToday } from '@/hooks/useToday'
-import { addCalendarDays, formatWeekdayDate } from '@/utils/dates'
+import { Button } from '@/components/shared/buttons/Button'
+import { OptionPicker } from '@/components/shared/fields/OptionPicker'
+import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useToday } from '@/hooks/shared/useToday'
 import { getFirstName } from '@/utils/text'
+import { addCalendarDays, formatWeekdayDate } from '@/utils/time/dates'
 
 type SnoozeSheetProps = {
   isVisible: boolean

@@ -8,8 +8,8 @@ import Swipeable, {
   SwipeDirection,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
-import { AppText } from '@/components/shared/AppText'
-import { Icon } from '@/components/shared/Icon'
+import { AppText } from '@/components/shared/content/AppText'
+import { Icon } from '@/components/shared/content/Icon'
 import { type ColorName, spacing } from '@/constants/theme'
 
 type SwipeableCardProps = { onMarkContacted: () => void; onSnooze: () => void; children: ReactNode }

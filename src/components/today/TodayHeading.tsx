@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native'
 
-import { ScreenTitle } from '@/components/shared/ScreenTitle'
+import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { radii, spacing } from '@/constants/theme'
-import { useTheme } from '@/hooks/useTheme'
-import { useToday } from '@/hooks/useToday'
-import { formatLongDate } from '@/utils/dates'
+import { useTheme } from '@/hooks/shared/useTheme'
+import { useToday } from '@/hooks/shared/useToday'
 import { formatCount } from '@/utils/text'
+import { formatLongDate } from '@/utils/time/dates'
 
 type TodayHeadingProps = { date: string; openCount: number; doneCount: number }
 

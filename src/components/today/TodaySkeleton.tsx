@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
-import { Card } from '@/components/shared/Card'
-import { Skeleton, SkeletonRows } from '@/components/shared/Skeleton'
+import { Card } from '@/components/shared/content/Card'
+import { Skeleton, SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { radii, spacing } from '@/constants/theme'
 
 export function TodaySkeleton() {

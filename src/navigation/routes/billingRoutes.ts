@@ -1,12 +1,7 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { ActiveContactsScreen } from '@/screens/ActiveContactsScreen'
 import { PaywallScreen } from '@/screens/PaywallScreen'
-import type { PlanLimit } from '@/services/api/planLimit'
-
-export type BillingParamList = {
-  Paywall: { limit?: PlanLimit } | undefined
-  ActiveContacts: { query?: string } | undefined
-}
+import type { BillingParamList } from '@/types/navigation'
 
 export const billingRoutes: RouteDefinitions<BillingParamList> = {
   Paywall: {

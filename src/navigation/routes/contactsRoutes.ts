@@ -2,12 +2,7 @@ import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { ContactDetailScreen } from '@/screens/ContactDetailScreen'
 import { ContactEditScreen } from '@/screens/ContactEditScreen'
 import { TagsScreen } from '@/screens/TagsScreen'
-
-export type ContactsParamList = {
-  ContactDetail: { contactId: string }
-  ContactEdit: { contactId?: string } | undefined
-  Tags: undefined
-}
+import type { ContactsParamList } from '@/types/navigation'
 
 export const contactsRoutes: RouteDefinitions<ContactsParamList> = {
   ContactDetail: { component: ContactDetailScreen, path: 'contacts/:contactId', title: 'Contact' },

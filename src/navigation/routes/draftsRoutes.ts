@@ -1,9 +1,6 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { DraftScreen } from '@/screens/DraftScreen'
-
-export type DraftsParamList = {
-  Draft: { contactId: string; signalId?: string }
-}
+import type { DraftsParamList } from '@/types/navigation'
 
 export const draftsRoutes: RouteDefinitions<DraftsParamList> = {
   Draft: { component: DraftScreen, path: 'contacts/:contactId/draft', title: 'Draft' },

@@ -1,9 +1,6 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { DuplicateReviewScreen } from '@/screens/DuplicateReviewScreen'
-
-export type DuplicatesParamList = {
-  DuplicateReview: undefined
-}
+import type { DuplicatesParamList } from '@/types/navigation'
 
 export const duplicatesRoutes: RouteDefinitions<DuplicatesParamList> = {
   DuplicateReview: { component: DuplicateReviewScreen, path: 'duplicates', title: 'Duplicates' },

@@ -6,17 +6,7 @@ import { ImportResultScreen } from '@/screens/ImportResultScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
 import { SourcesScreen } from '@/screens/SourcesScreen'
 import { TierPickerScreen } from '@/screens/TierPickerScreen'
-import type { AccountKind, FileOrigin } from '@/types/sources'
-
-export type ImportsParamList = {
-  Onboarding: undefined
-  Sources: undefined
-  ImportFile: { origin: FileOrigin }
-  ImportPhone: undefined
-  ConnectAccount: { kind: AccountKind }
-  ImportResult: { importId: string }
-  TierPicker: undefined
-}
+import type { ImportsParamList } from '@/types/navigation'
 
 export const importsRoutes: RouteDefinitions<ImportsParamList> = {
   Onboarding: { component: OnboardingScreen, path: 'welcome', title: 'Welcome' },

@@ -2,12 +2,7 @@ import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { NoteReviewScreen } from '@/screens/NoteReviewScreen'
 import { RecordNoteScreen } from '@/screens/RecordNoteScreen'
 import { TypeNoteScreen } from '@/screens/TypeNoteScreen'
-
-export type NotesParamList = {
-  RecordNote: { contactId: string }
-  TypeNote: { contactId: string }
-  NoteReview: { voiceNoteId: string }
-}
+import type { NotesParamList } from '@/types/navigation'
 
 export const notesRoutes: RouteDefinitions<NotesParamList> = {
   RecordNote: {

@@ -1,9 +1,6 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { SettingsScreen } from '@/screens/SettingsScreen'
-
-export type SettingsParamList = {
-  Settings: undefined
-}
+import type { SettingsParamList } from '@/types/navigation'
 
 export const settingsRoutes: RouteDefinitions<SettingsParamList> = {
   Settings: { component: SettingsScreen, path: 'settings', title: 'Settings' },

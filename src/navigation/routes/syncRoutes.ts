@@ -1,9 +1,6 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { UnsentChangesScreen } from '@/screens/UnsentChangesScreen'
-
-export type SyncParamList = {
-  UnsentChanges: undefined
-}
+import type { SyncParamList } from '@/types/navigation'
 
 export const syncRoutes: RouteDefinitions<SyncParamList> = {
   UnsentChanges: {

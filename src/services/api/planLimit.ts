@@ -1,10 +1,10 @@
 import { z } from 'zod'
 
+import { PLAN_LIMITS, type PlanLimit } from '@/types/billing'
+
 import type { ErrorBody } from './ApiError'
 
-const planLimitSchema = z.enum(['contacts', 'drafts', 'voice_extractions', 'signals'])
-
-export type PlanLimit = z.infer<typeof planLimitSchema>
+const planLimitSchema = z.enum(PLAN_LIMITS)
 
 export const PLAN_LIMIT_ERROR_CODE = 'plan_limit_reached'
 

@@ -1,7 +1,8 @@
 import { desc, eq, getTableColumns } from 'drizzle-orm'
 
 import type { ErrorBody } from '@/services/api/ApiError'
-import { type TransferOptions } from '@/services/api/transfers'
+import type { TransferOptions } from '@/services/api/transfers'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { uploads } from '@/services/database/syncTables'
 import { briefcaseFiles } from '@/services/database/tables'
 import type { OutgoingFile, PickedFile } from '@/services/device/files/fileService'
@@ -31,6 +32,14 @@ export async function listBriefcaseItems({ database, blobs }: Account): Promise<
     .leftJoin(uploads, eq(uploads.id, briefcaseFiles.id))
     .orderBy(desc(briefcaseFiles.createdAt), briefcaseFiles.name)
   return rows.map((row) => ({ ...row, isCached: cachedIds.has(row.id) }))
+}
+
+export function buildBriefcaseItemsQuery(account: Account): LocalQuery<BriefcaseItem[]> {
+  return {
+    queryKey: ['briefcaseItems'],
+    tables: ['briefcaseFiles', 'uploads'],
+    read: () => listBriefcaseItems(account),
+  }
 }
 
 /** Stores and queues the files within the size limit, and returns the others. */

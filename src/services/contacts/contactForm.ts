@@ -2,9 +2,9 @@ import { z } from 'zod'
 
 import { MAX_CADENCE_DAYS, MAX_LENGTHS, MIN_CADENCE_DAYS } from '@/constants/fieldLimits'
 import type { Contact } from '@/types/contacts'
-import { formatBirthday, parseBirthday } from '@/utils/birthdays'
-import { TIERS } from '@/utils/cadence'
-import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/phoneNumbers'
+import { formatBirthday, parseBirthday } from '@/utils/contacts/birthdays'
+import { TIERS } from '@/utils/contacts/cadence'
+import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
 
 /** The server's limit for a normalized URL, which its API schema does not state. */
 const MAX_URL_LENGTH = 500

@@ -1,7 +1,7 @@
 import { type Change, updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import type { Contact } from '@/types/contacts'
 import type { WritableFieldsOf } from '@/types/records'
-import { computeNextDueDate } from '@/utils/cadence'
+import { computeNextDueDate } from '@/utils/contacts/cadence'
 
 type ContactFields = Partial<WritableFieldsOf<'contacts'>>
 

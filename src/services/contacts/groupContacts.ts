@@ -1,4 +1,4 @@
-import { countDaysBetween } from '@/utils/dates'
+import { countDaysBetween } from '@/utils/time/dates'
 
 import type { ContactCriteria, ContactSummary } from './listContacts'
 

@@ -1,9 +1,10 @@
 import { and, eq, inArray, not, or, type SQL, sql } from 'drizzle-orm'
 
 import { isOneOf } from '@/services/database/bulk'
-import type { Queries, TableName } from '@/services/database/createDatabase'
+import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, contactTags } from '@/services/database/tables'
-import type { SourceKind, Tier } from '@/types/contacts'
+import type { Contact, SourceKind, Tier } from '@/types/contacts'
 
 import { buildSearchConditions } from './searchConditions'
 
@@ -26,15 +27,6 @@ export const DEFAULT_CRITERIA: ContactCriteria = {
   sources: [],
   sortKey: 'name',
 }
-
-export const CONTACT_LIST_TABLES: TableName[] = [
-  'contacts',
-  'contactTags',
-  'touches',
-  'extractions',
-  'followUps',
-  'voiceNotes',
-]
 
 const SUMMARY_COLUMNS = {
   id: contacts.id,
@@ -106,6 +98,17 @@ export async function listContacts(
   return [...nameMatches, ...(await selectContacts(otherCondition, limit - nameMatches.length))]
 }
 
+export function buildContactListQuery(
+  criteria: ContactCriteria,
+  limit: number,
+): LocalQuery<ContactSummary[]> {
+  return {
+    queryKey: ['contactList', criteria, limit],
+    tables: ['contacts', 'contactTags', 'touches', 'extractions', 'followUps', 'voiceNotes'],
+    read: (database) => listContacts(database, criteria, limit),
+  }
+}
+
 export async function listContactIds(
   database: Queries,
   criteria: ContactCriteria,
@@ -121,4 +124,20 @@ export async function listContactIds(
 /** Counts the contacts that pass the filters. It ignores the search text. */
 export function countContacts(database: Queries, criteria = DEFAULT_CRITERIA): Promise<number> {
   return database.$count(contacts, buildFilterCondition(criteria))
+}
+
+export function buildContactCountQuery(criteria: ContactCriteria): LocalQuery<number> {
+  return {
+    queryKey: ['contactCount', criteria.tiers, criteria.tagIds, criteria.sources],
+    tables: ['contacts', 'contactTags'],
+    read: (database) => countContacts(database, criteria),
+  }
+}
+
+export function buildContactsByIdQuery(contactIds: string[]): LocalQuery<Contact[]> {
+  return {
+    queryKey: ['contactsById', contactIds],
+    tables: ['contacts'],
+    read: (database) => database.select().from(contacts).where(isOneOf(contacts.id, contactIds)),
+  }
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull } from 'drizzle-orm'
 
-import type { Queries, TableName } from '@/services/database/createDatabase'
+import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { extractions, followUps, signals, touches, voiceNotes } from '@/services/database/tables'
 import { readRecord } from '@/services/sync/recordRows'
 import type { Contact, FollowUp, Tag, Touch } from '@/types/contacts'
@@ -27,17 +28,6 @@ export type ContactBrief = {
   /** Newest first. */
   timeline: TimelineEntry[]
 }
-
-export const CONTACT_BRIEF_TABLES: TableName[] = [
-  'contacts',
-  'tags',
-  'contactTags',
-  'touches',
-  'followUps',
-  'voiceNotes',
-  'extractions',
-  'signals',
-]
 
 async function listTimelineEntries(database: Queries, contactId: string): Promise<TimelineEntry[]> {
   const [touchRows, noteRows, signalRows] = await Promise.all([
@@ -125,5 +115,22 @@ export async function readContactBrief(
     followUps: followUpRows,
     facts: listFacts(acceptedItems),
     timeline,
+  }
+}
+
+export function buildContactBriefQuery(contactId: string): LocalQuery<ContactBrief | null> {
+  return {
+    queryKey: ['contactBrief', contactId],
+    tables: [
+      'contacts',
+      'tags',
+      'contactTags',
+      'touches',
+      'followUps',
+      'voiceNotes',
+      'extractions',
+      'signals',
+    ],
+    read: (database) => readContactBrief(database, contactId),
   }
 }

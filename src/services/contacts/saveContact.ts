@@ -7,7 +7,7 @@ import { type Change, createRecord, deleteRecord } from '@/services/sync/changes
 import { readRecord } from '@/services/sync/recordRows'
 import type { Contact } from '@/types/contacts'
 import type { RecordOf } from '@/types/records'
-import { computeNextDueDate } from '@/utils/cadence'
+import { computeNextDueDate } from '@/utils/contacts/cadence'
 
 import type { ContactFormOutput } from './contactForm'
 import { listContactUpdates } from './contactUpdates'

@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contactTags, tags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
@@ -35,6 +36,14 @@ export async function listTags(database: Queries): Promise<TagWithCount[]> {
     .leftJoin(contactTags, eq(contactTags.tagId, tags.id))
     .groupBy(tags.id)
     .orderBy(sql`${tags.name} COLLATE NOCASE`)
+}
+
+export function buildTagsQuery(): LocalQuery<TagWithCount[]> {
+  return {
+    queryKey: ['tags'],
+    tables: ['tags', 'contactTags'],
+    read: listTags,
+  }
 }
 
 export async function listContactTags(database: Queries, contactId: string): Promise<Tag[]> {

@@ -5,8 +5,8 @@ import { shortlistItems, shortlists, signals, touches } from '@/services/databas
 import type { Account } from '@/services/session/openAccount'
 import { type Change, updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import { readRecord } from '@/services/sync/recordRows'
-import { computeNextDueDate } from '@/utils/cadence'
-import { toCalendarDate } from '@/utils/dates'
+import { computeNextDueDate } from '@/utils/contacts/cadence'
+import { toCalendarDate } from '@/utils/time/dates'
 
 import { readTimezone } from './readTimezone'
 

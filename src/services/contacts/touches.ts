@@ -10,7 +10,7 @@ import {
 } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Touch, TouchChannel } from '@/types/contacts'
-import { moveToCalendarDate } from '@/utils/moveToCalendarDate'
+import { moveToCalendarDate } from '@/utils/time/moveToCalendarDate'
 
 import { readTimezone } from './readTimezone'
 import { listTouchEffects } from './touchEffects'

@@ -1,6 +1,7 @@
 import { eq, ne } from 'drizzle-orm'
 
 import type { Database, Queries } from './createDatabase'
+import type { LocalQuery } from './localQuery'
 import { keyValues } from './syncTables'
 
 /** Strings that belong to one account on one device, and are cleared on sign-out. */
@@ -13,6 +14,14 @@ export type KeyValueStore = {
 export async function readValue(queries: Queries, key: string): Promise<string | null> {
   const row = await queries.select().from(keyValues).where(eq(keyValues.key, key)).get()
   return row?.value ?? null
+}
+
+export function buildValueQuery(key: string): LocalQuery<string | null> {
+  return {
+    queryKey: ['keyValue', key],
+    tables: ['keyValues'],
+    read: (database) => readValue(database, key),
+  }
 }
 
 /** Leaves an equal value alone, so that a pull without changes does not write to disk. */

@@ -2,6 +2,7 @@ import { asc, eq } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/sqlite-core'
 
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, duplicatePairs, touches } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { updateRecord } from '@/services/sync/changes'
@@ -25,6 +26,14 @@ const isOpen = eq(duplicatePairs.isDismissed, false)
 
 export async function countOpenPairs(database: Queries): Promise<number> {
   return database.$count(duplicatePairs, isOpen)
+}
+
+export function buildOpenPairCountQuery(): LocalQuery<number> {
+  return {
+    queryKey: ['duplicatePairCount'],
+    tables: ['duplicatePairs'],
+    read: countOpenPairs,
+  }
 }
 
 /** Returns the open pair at `offset`, wrapping around at the end, or null if there is none. */
@@ -55,6 +64,14 @@ export async function readComparison(
     contacts: isSecondPreferred ? [second, first] : [first, second],
     index,
     pairCount,
+  }
+}
+
+export function buildComparisonQuery(offset: number): LocalQuery<DuplicateComparison | null> {
+  return {
+    queryKey: ['duplicateComparison', offset],
+    tables: ['duplicatePairs', 'contacts', 'touches'],
+    read: (database) => readComparison(database, offset),
   }
 }
 

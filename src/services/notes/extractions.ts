@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { followUpFormSchema } from '@/services/contacts/followUps'
 import { logTouch, type NewTouch } from '@/services/contacts/touches'
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { extractions } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import {
@@ -40,6 +41,14 @@ export async function listItems(database: Queries, voiceNoteId: string): Promise
     .from(extractions)
     .where(eq(extractions.voiceNoteId, voiceNoteId))
     .orderBy(extractions.rank, extractions.createdAt)
+}
+
+export function buildNoteItemsQuery(voiceNoteId: string): LocalQuery<Extraction[]> {
+  return {
+    queryKey: ['noteItems', voiceNoteId],
+    tables: ['extractions'],
+    read: (database) => listItems(database, voiceNoteId),
+  }
 }
 
 export async function addItem(

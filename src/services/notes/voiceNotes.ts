@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
 import {
@@ -32,6 +33,14 @@ function getBlobKey(voiceNoteId: string): string {
 
 export async function readUpload(database: Queries, voiceNoteId: string): Promise<Upload | null> {
   return (await database.select().from(uploads).where(eq(uploads.id, voiceNoteId)).get()) ?? null
+}
+
+export function buildNoteUploadQuery(voiceNoteId: string): LocalQuery<Upload | null> {
+  return {
+    queryKey: ['noteUpload', voiceNoteId],
+    tables: ['uploads'],
+    read: (database) => readUpload(database, voiceNoteId),
+  }
 }
 
 /** Stores the audio on the device and queues its upload. Returns the note's id. */

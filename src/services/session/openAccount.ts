@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios'
 import mitt from 'mitt'
 
 import { createApiClient } from '@/services/api/createApiClient'
-import { parsePlanLimit, type PlanLimit } from '@/services/api/planLimit'
+import { parsePlanLimit } from '@/services/api/planLimit'
 import type { BlobStore } from '@/services/blobs/blobStore'
 import { removeOrphanedBlobs } from '@/services/blobs/removeOrphanedBlobs'
 import { createDatabase } from '@/services/database/createDatabase'
@@ -14,6 +14,7 @@ import { createLiveUpdates } from '@/services/sync/liveUpdates'
 import { createRecordWriter, type RecordWriter } from '@/services/sync/recordWriter'
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine'
 import { createUploadQueue, type UploadQueue } from '@/services/uploads/uploadQueue'
+import type { PlanLimit } from '@/types/billing'
 
 import type { Platform } from './platform'
 

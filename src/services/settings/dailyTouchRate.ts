@@ -1,8 +1,9 @@
 import { count, eq } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts } from '@/services/database/tables'
-import { getCadenceDays } from '@/utils/cadence'
+import { getCadenceDays } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
 
 /** The touches a day that keep every cadence. Deferred contacts ask for none. */
@@ -13,6 +14,14 @@ export async function computeDailyTouchRate(database: Queries): Promise<number> 
     .where(eq(contacts.isCadenceDeferred, false))
     .groupBy(contacts.tier, contacts.cadenceDays)
   return groups.reduce((rate, group) => rate + group.contactCount / getCadenceDays(group), 0)
+}
+
+export function buildDailyTouchRateQuery(): LocalQuery<number> {
+  return {
+    queryKey: ['dailyTouchRate'],
+    tables: ['contacts'],
+    read: computeDailyTouchRate,
+  }
 }
 
 export function formatDailyTouchRate(rate: number, shortlistSize: number): string {

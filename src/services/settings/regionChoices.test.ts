@@ -1,4 +1,4 @@
-import { isTimezoneSupported } from '@/utils/dates'
+import { isTimezoneSupported } from '@/utils/time/dates'
 
 import { PHONE_REGION_CHOICES, searchChoices, TIMEZONE_CHOICES } from './regionChoices'
 

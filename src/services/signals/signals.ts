@@ -1,13 +1,12 @@
 import { and, count, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 
-import type { Queries, TableName } from '@/services/database/createDatabase'
+import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, signals } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { SignalWithContact } from '@/types/signals'
-
-export const SIGNAL_TABLES: TableName[] = ['signals', 'contacts']
 
 const TIER_RANK = sql`CASE ${contacts.tier} WHEN 'top' THEN 0 WHEN 'warm' THEN 1 ELSE 2 END`
 
@@ -22,6 +21,14 @@ export function listSignals(database: Queries, limit: number): Promise<SignalWit
     .limit(limit)
 }
 
+export function buildSignalsQuery(limit: number): LocalQuery<SignalWithContact[]> {
+  return {
+    queryKey: ['signals', limit],
+    tables: ['signals', 'contacts'],
+    read: (database) => listSignals(database, limit),
+  }
+}
+
 const isUnread = and(eq(signals.dismissed, false), eq(signals.read, false))
 
 export async function countUnreadSignals(database: Queries): Promise<number> {
@@ -31,6 +38,14 @@ export async function countUnreadSignals(database: Queries): Promise<number> {
     .innerJoin(contacts, eq(contacts.id, signals.contactId))
     .where(isUnread)
   return row?.signalCount ?? 0
+}
+
+export function buildUnreadSignalCountQuery(): LocalQuery<number> {
+  return {
+    queryKey: ['unreadSignalCount'],
+    tables: ['signals', 'contacts'],
+    read: countUnreadSignals,
+  }
 }
 
 export function markSignalRead(account: Account, signalId: string): Promise<WriteResult> {

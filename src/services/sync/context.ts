@@ -1,5 +1,5 @@
-import type { PlanLimit } from '@/services/api/planLimit'
 import type { Database } from '@/services/database/createDatabase'
+import type { PlanLimit } from '@/types/billing'
 import type { WarmlistApi } from '@/types/generated'
 
 import type { Clock } from './clock'

@@ -3,6 +3,7 @@ import { getTableColumns } from 'drizzle-orm'
 
 import { insertRows, isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import type { AnyFields, AnyRecord, CollectionName, RecordOf } from '@/types/records'
 
 import { getCollection } from './collections'
@@ -29,6 +30,17 @@ export async function readRecord<Name extends CollectionName>(
 ): Promise<RecordOf<Name> | null> {
   const [record] = await readRecords(queries, name, [id])
   return (record as RecordOf<Name> | undefined) ?? null
+}
+
+export function buildRecordQuery<Name extends CollectionName>(
+  name: Name,
+  id: string | null | undefined,
+): LocalQuery<RecordOf<Name> | null> {
+  return {
+    queryKey: ['record', name, id],
+    tables: [name],
+    read: async (database) => (id ? readRecord(database, name, id) : null),
+  }
 }
 
 export async function writeRecords(

@@ -2,7 +2,8 @@ import { eq, inArray } from 'drizzle-orm'
 
 import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
-import { edits, uploads, type Edit, type Upload } from '@/services/database/syncTables'
+import type { LocalQuery } from '@/services/database/localQuery'
+import { type Edit, edits, type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
 
 import type { Change } from './changes'
@@ -76,6 +77,14 @@ export async function listUnsentChanges(queries: Queries): Promise<UnsentChanges
     pendingEdits,
     pendingUploads: allUploads.filter((upload) => upload.status === 'pending'),
     contactNames: await readContactNames(queries, contactIds),
+  }
+}
+
+export function buildUnsentChangesQuery(): LocalQuery<UnsentChanges> {
+  return {
+    queryKey: ['unsentChanges'],
+    tables: ['edits', 'uploads', 'contacts'],
+    read: listUnsentChanges,
   }
 }
 

@@ -1,9 +1,10 @@
 import { and, asc, eq, lte } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, followUps } from '@/services/database/tables'
 import type { FollowUp } from '@/types/contacts'
-import { addCalendarDays } from '@/utils/dates'
+import { addCalendarDays } from '@/utils/time/dates'
 
 export type DueFollowUp = { followUp: FollowUp; contactName: string }
 
@@ -18,4 +19,12 @@ export async function readDueFollowUps(database: Queries, today: string): Promis
     .innerJoin(contacts, eq(contacts.id, followUps.contactId))
     .where(and(eq(followUps.done, false), lte(followUps.dueDate, lastDueDate)))
     .orderBy(asc(followUps.dueDate), asc(followUps.createdAt))
+}
+
+export function buildDueFollowUpsQuery(today: string): LocalQuery<DueFollowUp[]> {
+  return {
+    queryKey: ['dueFollowUps', today],
+    tables: ['followUps', 'contacts'],
+    read: (database) => readDueFollowUps(database, today),
+  }
 }

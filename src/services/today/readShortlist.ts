@@ -1,11 +1,12 @@
 import { and, asc, desc, eq, gte, inArray, or } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
+import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, shortlistItems, shortlists, signals } from '@/services/database/tables'
 import { readLastNotes } from '@/services/today/readLastNotes'
 import type { Contact } from '@/types/contacts'
 import type { RecordOf } from '@/types/records'
-import { addCalendarDays } from '@/utils/dates'
+import { addCalendarDays } from '@/utils/time/dates'
 
 export type ShortlistItem = RecordOf<'shortlistItems'>
 
@@ -59,4 +60,20 @@ export async function readShortlist(database: Queries): Promise<Shortlist | null
     lastNote: lastNotes.get(contact.id) ?? null,
   }))
   return { date: shortlist.date, entries }
+}
+
+export function buildShortlistQuery(): LocalQuery<Shortlist | null> {
+  return {
+    queryKey: ['shortlist'],
+    tables: [
+      'shortlists',
+      'shortlistItems',
+      'contacts',
+      'signals',
+      'touches',
+      'extractions',
+      'voiceNotes',
+    ],
+    read: readShortlist,
+  }
 }

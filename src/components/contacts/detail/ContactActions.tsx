@@ -5,8 +5,8 @@ import PenLine from 'lucide-react-native/icons/pen-line'
 import { useState } from 'react'
 
 import { LogTouchSheet } from '@/components/contacts/LogTouchSheet'
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
 
 export function ContactActions({ contactId }: { contactId: string }) {
   const navigation = useNavigation()

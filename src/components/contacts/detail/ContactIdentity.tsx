@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native'
 
-import { AppText } from '@/components/shared/AppText'
-import { Avatar } from '@/components/shared/Avatar'
-import { Card } from '@/components/shared/Card'
-import { Pill } from '@/components/shared/Pill'
+import { AppText } from '@/components/shared/content/AppText'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { Card } from '@/components/shared/content/Card'
+import { Pill } from '@/components/shared/content/Pill'
 import { radii, spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import type { Contact, Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
-import { formatPosition } from '@/utils/contactLabels'
+import { formatPosition } from '@/utils/contacts/contactLabels'
 
 const LONG_NAME_LENGTH = 24
 

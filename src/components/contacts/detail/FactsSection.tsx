@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { Chip, ChipRow } from '@/components/shared/Chip'
-import { Section } from '@/components/shared/Section'
+import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
+import { Section } from '@/components/shared/content/Section'
 import type { ContactBrief } from '@/services/contacts/readContactBrief'
 
 /** Each fact opens the note that it came from. */

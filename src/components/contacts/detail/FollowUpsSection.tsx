@@ -3,9 +3,9 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { FollowUpRow } from '@/components/contacts/FollowUpRow'
-import { Button } from '@/components/shared/Button'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { Section } from '@/components/shared/Section'
+import { Button } from '@/components/shared/buttons/Button'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
 import { spacing } from '@/constants/theme'
 import type { FollowUp } from '@/types/contacts'
 

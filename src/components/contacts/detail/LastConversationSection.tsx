@@ -1,9 +1,9 @@
-import { AppText } from '@/components/shared/AppText'
-import { Card } from '@/components/shared/Card'
-import { Section } from '@/components/shared/Section'
-import { useTimezone, useToday } from '@/hooks/useToday'
+import { AppText } from '@/components/shared/content/AppText'
+import { Card } from '@/components/shared/content/Card'
+import { Section } from '@/components/shared/content/Section'
+import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { ContactBrief } from '@/services/contacts/readContactBrief'
-import { formatRelativeDate, toCalendarDate } from '@/utils/dates'
+import { formatRelativeDate, toCalendarDate } from '@/utils/time/dates'
 
 export function LastConversationSection({
   lastConversation,

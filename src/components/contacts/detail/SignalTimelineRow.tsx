@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { IconTile } from '@/components/shared/IconTile'
-import { ListRow } from '@/components/shared/ListRow'
+import { IconTile } from '@/components/shared/content/IconTile'
+import { ListRow } from '@/components/shared/content/ListRow'
 import { SIGNAL_ICONS } from '@/constants/signalKinds'
-import { useTimezone, useToday } from '@/hooks/useToday'
+import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { RecordOf } from '@/types/records'
-import { formatRelativeDate, toCalendarDate } from '@/utils/dates'
+import { formatRelativeDate, toCalendarDate } from '@/utils/time/dates'
 
 /** A signal on the timeline. Pressing it drafts a message about it. */
 export function SignalTimelineRow({ signal }: { signal: RecordOf<'signals'> }) {

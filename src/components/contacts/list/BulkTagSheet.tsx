@@ -1,13 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 
-import { Button } from '@/components/shared/Button'
-import { RowGroup } from '@/components/shared/RowGroup'
-import { SegmentedControl } from '@/components/shared/SegmentedControl'
-import { Sheet, type SheetProps } from '@/components/shared/Sheet'
+import { Button } from '@/components/shared/buttons/Button'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
+import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 import { TagFormSheet } from '@/components/tags/TagFormSheet'
 import { TagRow } from '@/components/tags/TagRow'
-import { useTags } from '@/hooks/useTags'
+import { useTags } from '@/hooks/contacts/useTags'
 import type { Tag } from '@/types/contacts'
 
 type BulkTagSheetProps = Pick<SheetProps, 'isVisible' | 'subtitle' | 'onClose'> & {

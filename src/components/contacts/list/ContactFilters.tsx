@@ -2,18 +2,18 @@ import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import { StyleSheet, View } from 'react-native'
 
-import { Chip, ChipRow } from '@/components/shared/Chip'
-import { IconButton } from '@/components/shared/IconButton'
+import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
+import { IconButton } from '@/components/shared/buttons/IconButton'
 import { SOURCE_KINDS, SOURCES } from '@/constants/sources'
 import { spacing } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useTags } from '@/hooks/useTags'
+import { useTags } from '@/hooks/contacts/useTags'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import {
   type ContactCriteria,
   hasFilters,
   type SourceFilter,
 } from '@/services/contacts/listContacts'
-import { TIER_LABELS, TIERS } from '@/utils/cadence'
+import { TIER_LABELS, TIERS } from '@/utils/contacts/cadence'
 
 import { FilterChip } from './FilterChip'
 

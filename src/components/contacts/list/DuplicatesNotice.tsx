@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
 import Merge from 'lucide-react-native/icons/merge'
 
-import { Button } from '@/components/shared/Button'
-import { Notice } from '@/components/shared/Notice'
-import { useDuplicatePairCount } from '@/hooks/useDuplicatePairCount'
+import { Button } from '@/components/shared/buttons/Button'
+import { Notice } from '@/components/shared/feedback/Notice'
+import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
 import { formatCount } from '@/utils/text'
 
 /** Links to the duplicate review while pairs await it. */

@@ -2,11 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Users from 'lucide-react-native/icons/users'
 
 import { FirstContactButtons } from '@/components/contacts/FirstContactButtons'
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { SkeletonRows } from '@/components/shared/Skeleton'
-import { useAccount } from '@/hooks/useAccount'
-import { useSyncStatus } from '@/hooks/useSyncStatus'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
 /** The device holds no contacts: either the account has none, or they have not arrived yet. */
 export function NoContactsState() {

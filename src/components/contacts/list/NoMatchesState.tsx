@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
 import SearchX from 'lucide-react-native/icons/search-x'
 
-import { Button } from '@/components/shared/Button'
-import { EmptyState } from '@/components/shared/EmptyState'
-import { usePlanUsage } from '@/hooks/usePlanUsage'
-import { useUser } from '@/hooks/useUser'
+import { Button } from '@/components/shared/buttons/Button'
+import { EmptyState } from '@/components/shared/feedback/EmptyState'
+import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useUser } from '@/hooks/settings/useUser'
 import { formatCount } from '@/utils/text'
 
 type NoMatchesStateProps = { searchText: string; onClear: () => void }

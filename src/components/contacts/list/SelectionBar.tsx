@@ -4,13 +4,13 @@ import TagIcon from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
-import { Button } from '@/components/shared/Button'
-import { ButtonRow } from '@/components/shared/ButtonRow'
-import { StackHeader } from '@/components/shared/StackHeader'
-import { useAccount } from '@/hooks/useAccount'
-import { useBreakpoint } from '@/hooks/useBreakpoint'
-import { useConfirmContactDeletion } from '@/hooks/useConfirmContactDeletion'
-import { useSnackbar } from '@/hooks/useSnackbar'
+import { Button } from '@/components/shared/buttons/Button'
+import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import {
   addTagToContacts,
   deleteContacts,
@@ -19,7 +19,7 @@ import {
 } from '@/services/contacts/bulkEdits'
 import { type ContactCriteria, listContactIds } from '@/services/contacts/listContacts'
 import type { WriteResult } from '@/services/sync/recordWriter'
-import { TIER_LABELS } from '@/utils/cadence'
+import { TIER_LABELS } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
 
 import { BulkTagSheet } from './BulkTagSheet'

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 
-import { Button } from '@/components/shared/Button'
-import { OptionPicker } from '@/components/shared/OptionPicker'
-import { Sheet, type SheetProps } from '@/components/shared/Sheet'
+import { Button } from '@/components/shared/buttons/Button'
+import { OptionPicker } from '@/components/shared/fields/OptionPicker'
+import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 import type { Tier } from '@/types/contacts'
-import { TIER_OPTIONS } from '@/utils/cadence'
+import { TIER_OPTIONS } from '@/utils/contacts/cadence'
 
 type TierSheetProps = Pick<SheetProps, 'isVisible' | 'subtitle' | 'onClose'> & {
   onSelect: (tier: Tier) => void

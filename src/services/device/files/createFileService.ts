@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
 import { presentNativeModal } from '@/stores/nativeModalStore'
-import { toSafeFileName } from '@/utils/fileNames'
+import { toSafeFileName } from '@/utils/files/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
 import type { FileService, OutgoingFile, ShareOutcome } from './fileService'

@@ -1,4 +1,4 @@
-import { toSafeFileName } from '@/utils/fileNames'
+import { toSafeFileName } from '@/utils/files/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
 import type { FileService, OutgoingFile, PickedFile, ShareOutcome } from './fileService'

@@ -1,0 +1,78 @@
+import { type ReactNode, type Ref, useState } from 'react'
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native'
+
+import { useTheme } from '@/hooks/shared/useTheme'
+
+export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
+  children: ReactNode
+  style?: StyleProp<ViewStyle>
+  ref?: Ref<View>
+}
+
+const SPACE_ACTIVATED_ROLES: (Role | undefined)[] = ['checkbox', 'radio', 'switch', 'tab']
+
+/** react-native-web presses only buttons with the space bar; WAI-ARIA expects these roles too. */
+function getSpaceKeyProps({ role, onPress }: Pick<PressableProps, 'role' | 'onPress'>) {
+  if (Platform.OS !== 'web' || !SPACE_ACTIVATED_ROLES.includes(role)) return {}
+  return {
+    onKeyDown: (event: GestureResponderEvent & { key: string }) => {
+      if (event.key !== ' ') return
+      event.preventDefault()
+      onPress?.(event)
+    },
+  }
+}
+
+/** The base of every control: a Pressable with pressed, hover, focus and disabled states. */
+export function Touchable({ children, style, disabled, ...pressableProps }: TouchableProps) {
+  const { colors } = useTheme()
+  const [isHovered, setIsHovered] = useState(false)
+  const borderRadius = StyleSheet.flatten(style)?.borderRadius
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      style={({ pressed }) => [
+        styles.base,
+        { outlineColor: colors.accentText },
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...(!disabled && getSpaceKeyProps(pressableProps))}
+      {...pressableProps}
+    >
+      {({ pressed }) => (
+        <>
+          {children}
+          {(pressed || isHovered) && !disabled && (
+            <View
+              style={[styles.stateLayer, { backgroundColor: colors.textSecondary, borderRadius }]}
+            />
+          )}
+        </>
+      )}
+    </Pressable>
+  )
+}
+
+const styles = StyleSheet.create({
+  // Inset, so that a card's clipped corners do not hide the keyboard focus ring.
+  base: { outlineOffset: -2 },
+  pressed: { opacity: 0.8 },
+  disabled: { opacity: 0.45 },
+  stateLayer: { position: 'absolute', inset: 0, opacity: 0.1, pointerEvents: 'none' },
+})

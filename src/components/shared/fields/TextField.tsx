@@ -1,0 +1,42 @@
+import type { Ref } from 'react'
+import { type TextInput as NativeTextInput, StyleSheet } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native-paper'
+
+import { Field, type FieldProps } from '@/components/shared/fields/Field'
+import { radii, spacing, typography } from '@/constants/theme'
+import { useTheme } from '@/hooks/shared/useTheme'
+
+export type TextFieldProps = FieldProps &
+  Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> & { ref?: Ref<NativeTextInput> }
+
+export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps) {
+  const { colors, isDark } = useTheme()
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <TextInput
+        mode="outlined"
+        dense
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        error={Boolean(error)}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        activeOutlineColor={colors.textPrimary}
+        cursorColor={colors.accentText}
+        selectionColor={colors.primary}
+        placeholderTextColor={colors.textSecondary}
+        outlineStyle={styles.outline}
+        contentStyle={inputProps.multiline ? styles.multilineContent : styles.content}
+        style={[styles.input, { backgroundColor: colors.surface }, style]}
+        {...inputProps}
+      />
+    </Field>
+  )
+}
+
+const styles = StyleSheet.create({
+  input: { fontSize: typography.input.fontSize },
+  outline: { borderRadius: radii.control },
+  content: { minHeight: 48 },
+  multilineContent: { minHeight: 104, paddingTop: spacing.md, paddingBottom: spacing.md },
+})

@@ -1,0 +1,82 @@
+import X from 'lucide-react-native/icons/x'
+import { type ReactNode, useState } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+
+import { IconButton } from '@/components/shared/buttons/IconButton'
+import { AppText } from '@/components/shared/content/AppText'
+import { Overlay } from '@/components/shared/overlays/Overlay'
+import { SheetFrame } from '@/components/shared/overlays/SheetFrame'
+import { spacing } from '@/constants/theme'
+import { DISCARD_CONFIRMATION } from '@/hooks/navigation/useDiscardGuard'
+import { useUnloadGuard } from '@/hooks/navigation/useUnloadGuard'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+
+export type SheetProps = {
+  isVisible: boolean
+  title: string
+  subtitle?: string
+  onClose: () => void
+  children?: ReactNode
+  /** Stays below the scrolling content and above the keyboard. */
+  footer?: ReactNode
+  /** Asks before the user dismisses the sheet. */
+  hasChanges?: boolean
+  /** Pass false when the content is a list that scrolls by itself; the sheet is then tall. */
+  isScrollable?: boolean
+}
+
+/** A bottom sheet on the phone and a dialog on the desktop. Its content mounts only while open. */
+export function Sheet(props: SheetProps) {
+  const { isVisible, title, subtitle, onClose, children, footer, isScrollable = true } = props
+  const confirm = useConfirm()
+  useUnloadGuard(() => isVisible && props.hasChanges === true)
+  // Stays true until the closing animation ends.
+  const [isMounted, setIsMounted] = useState(isVisible)
+  if (isVisible && !isMounted) setIsMounted(true)
+  if (!isMounted) return null
+
+  async function requestClose() {
+    if (!props.hasChanges || (await confirm(DISCARD_CONFIRMATION))) onClose()
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText variant="heading" role="heading" aria-level={2} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+      </View>
+      <IconButton icon={X} label="Close" variant="plain" onPress={requestClose} />
+    </View>
+  )
+
+  return (
+    <Overlay label={title} onRequestClose={requestClose}>
+      <SheetFrame
+        isOpen={isVisible}
+        isTall={!isScrollable}
+        header={header}
+        onRequestClose={requestClose}
+        onClosed={() => setIsMounted(false)}
+      >
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.content, styles.list]}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </SheetFrame>
+    </Overlay>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingLeft: 20, paddingRight: spacing.sm },
+  titles: { flex: 1, gap: 2, paddingTop: 9, paddingBottom: spacing.xs },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  list: { flex: 1 },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+})

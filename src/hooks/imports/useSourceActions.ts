@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMutation } from '@tanstack/react-query'
+
+import { SOURCES } from '@/constants/sources'
+import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { getAccountKind, needsNewAccountDetails } from '@/services/sources/sourceStatus'
+import type { SourceKind } from '@/types/contacts'
+import type { AccountKind, SourceConnection } from '@/types/sources'
+
+export type SourceActions = {
+  openWizard: (kind: SourceKind) => void
+  openResult: (importId: string) => void
+  openVcardWizard: () => void
+  refreshAccount: (kind: AccountKind) => void
+  /** Repeats a failed import with the stored account, or else asks for its input again. */
+  retrySource: (connection: SourceConnection) => void
+  disconnectAccount: (kind: AccountKind) => void
+}
+
+export function useSourceActions(): SourceActions {
+  const { api, sync } = useAccount()
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const { showError, showSnackbar } = useSnackbar()
+  const { requestPermission } = useContactsPermission()
+
+  async function openWizard(kind: SourceKind) {
+    if (kind === 'network') navigation.navigate('ImportFile', { origin: 'linkedin' })
+    else if (kind === 'crm_csv') navigation.navigate('ImportFile', { origin: 'crm' })
+    else if (kind !== 'phone') navigation.navigate('ConnectAccount', { kind })
+    else if ((await requestPermission()) !== 'denied') navigation.navigate('ImportPhone')
+  }
+
+  const { mutate: refreshAccount } = useMutation({
+    mutationFn: (kind: AccountKind) => api.retrySource({ path: { kind } }),
+    onSuccess: () => sync.requestSync(),
+    onError: showError,
+  })
+
+  function retrySource(connection: SourceConnection) {
+    const accountKind = getAccountKind(connection)
+    if (accountKind && !needsNewAccountDetails(connection.error)) refreshAccount(accountKind)
+    else openWizard(connection.kind).catch(showError)
+  }
+
+  async function disconnectAccount(kind: AccountKind) {
+    const isConfirmed = await confirm({
+      title: `Disconnect your ${SOURCES[kind].label.toLowerCase()}?`,
+      message: 'We erase the password and stop checking. Your contacts and touches stay.',
+      confirmLabel: 'Disconnect and erase',
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await api.disconnectSource({ path: { kind } })
+    sync.requestSync()
+    showSnackbar('Disconnected. Your password is erased.')
+  }
+
+  return {
+    openWizard: (kind) => void openWizard(kind).catch(showError),
+    openResult: (importId) => navigation.navigate('ImportResult', { importId }),
+    openVcardWizard: () => navigation.navigate('ImportFile', { origin: 'vcard' }),
+    refreshAccount,
+    retrySource,
+    disconnectAccount: (kind) => void disconnectAccount(kind).catch(showError),
+  }
+}

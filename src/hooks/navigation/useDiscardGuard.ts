@@ -1,0 +1,39 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+
+import { useUnloadGuard } from '@/hooks/navigation/useUnloadGuard'
+import { type ConfirmOptions, useConfirm } from '@/hooks/shared/useConfirm'
+
+export const DISCARD_CONFIRMATION: ConfirmOptions = {
+  title: 'Discard changes?',
+  message: "What you've entered here will be lost.",
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  isDestructive: true,
+}
+
+/**
+ * Asks before the screen is left while `hasChanges` is true.
+ * Call `allowLeaving` after a successful save, before navigating away.
+ */
+export function useDiscardGuard(
+  hasChanges: boolean,
+  confirmation: Partial<ConfirmOptions> = {},
+): { allowLeaving: () => void } {
+  const navigation = useNavigation()
+  const confirm = useConfirm()
+  const isLeavingAllowed = useRef(false)
+
+  useUnloadGuard(() => hasChanges && !isLeavingAllowed.current)
+  usePreventRemove(hasChanges, async ({ data }) => {
+    if (isLeavingAllowed.current || (await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) {
+      navigation.dispatch(data.action)
+    }
+  })
+
+  return {
+    allowLeaving: () => {
+      isLeavingAllowed.current = true
+    },
+  }
+}

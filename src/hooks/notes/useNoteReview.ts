@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { useGoBack } from '@/hooks/navigation/useGoBack'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useServices } from '@/hooks/session/useServices'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { buildNoteItemsQuery, confirmReview, isFollowUpKind } from '@/services/notes/extractions'
+import { deleteNote } from '@/services/notes/voiceNotes'
+import type { VoiceNote } from '@/types/notes'
+import { formatCount } from '@/utils/text'
+import { toggleValue } from '@/utils/toggleValue'
+
+import { useNoteMeeting } from './useNoteMeeting'
+
+/** A note's items, which of them are checked, and the actions that end the review. */
+export function useNoteReview(note: VoiceNote) {
+  const account = useAccount()
+  const goBack = useGoBack()
+  const confirm = useConfirm()
+  const { playSuccessHaptic } = useServices()
+  const { showSnackbar, showError } = useSnackbar()
+  const meeting = useNoteMeeting(note)
+  const [uncheckedIds, setUncheckedIds] = useState<string[]>([])
+  const itemsQuery = useLocalQuery(buildNoteItemsQuery(note.id))
+  const pendingItems = itemsQuery.data?.filter((item) => !item.accepted) ?? []
+  const checkedItems = pendingItems.filter((item) => !uncheckedIds.includes(item.id))
+  const uncheckedItems = pendingItems.filter((item) => uncheckedIds.includes(item.id))
+
+  const confirmation = useMutation({
+    async mutationFn() {
+      await confirmReview(account, note.id, checkedItems, uncheckedItems, meeting.touch)
+      return checkedItems.filter((item) => isFollowUpKind(item.kind)).length
+    },
+    onSuccess(followUpCount) {
+      playSuccessHaptic()
+      showSnackbar(
+        followUpCount > 0
+          ? `Note saved with ${formatCount(followUpCount, 'follow-up')}`
+          : 'Note saved',
+      )
+      goBack()
+    },
+    onError: (error) => showError(error),
+  })
+
+  async function requestDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Delete this note?',
+      message: 'Its interests and context go with it. Follow-ups you saved stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    })
+    if (isConfirmed) await deleteNote(account, note.id).then(goBack, showError)
+  }
+
+  return {
+    itemsQuery,
+    meeting,
+    uncheckedIds,
+    checkedCount: checkedItems.length,
+    canConfirm: itemsQuery.isSuccess && (!note.isReviewed || pendingItems.length > 0),
+    isConfirming: confirmation.isPending || confirmation.isSuccess,
+    toggleItem: (itemId: string) => setUncheckedIds(toggleValue(uncheckedIds, itemId)),
+    saveReview: () => confirmation.mutate(),
+    requestDeletion,
+  }
+}

@@ -1,0 +1,56 @@
+import { useEffect } from 'react'
+
+import { useOpenTab } from '@/hooks/navigation/useOpenTab'
+import { useReminder } from '@/hooks/reminders/useReminder'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useServices } from '@/hooks/session/useServices'
+import { useUser } from '@/hooks/settings/useUser'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { useToday } from '@/hooks/shared/useToday'
+import { computeReminderTime } from '@/utils/time/computeReminderTime'
+
+/** Keeps the scheduled reminder in step with the settings, and opens Today when it is tapped. */
+export function useReminderSchedule(): void {
+  const { reminders, getDeviceLocale, session } = useServices()
+  const { clock } = useAccount()
+  const { permission, isEnabled } = useReminder()
+  const { shortlistHour, timezone: userTimezone } = useUser() ?? {}
+  const { showError } = useSnackbar()
+  const openTab = useOpenTab()
+  // Rescheduling each day follows travel and daylight saving changes.
+  const today = useToday()
+
+  useEffect(() => {
+    if (permission === undefined || shortlistHour === undefined || !userTimezone) return
+    const deviceTimezone = getDeviceLocale().timezone
+    const time = computeReminderTime({
+      shortlistHour,
+      userTimezone,
+      deviceTimezone,
+      now: clock.now(),
+    })
+    const update = isEnabled ? reminders.scheduleReminder(time) : reminders.cancelReminder()
+    update.catch(showError)
+  }, [
+    permission,
+    isEnabled,
+    shortlistHour,
+    userTimezone,
+    today,
+    reminders,
+    getDeviceLocale,
+    clock,
+    showError,
+  ])
+
+  useEffect(() => reminders.onReminderOpened(() => openTab('Today')), [reminders, openTab])
+
+  // Not in an effect's clean-up: Android unmounts the app when the user backs out of it.
+  useEffect(
+    () =>
+      session.store.subscribe(({ status }) => {
+        if (status === 'signedOut') void reminders.cancelReminder()
+      }),
+    [session, reminders],
+  )
+}

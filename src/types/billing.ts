@@ -1,0 +1,3 @@
+export const PLAN_LIMITS = ['contacts', 'drafts', 'voice_extractions', 'signals'] as const
+
+export type PlanLimit = (typeof PLAN_LIMITS)[number]

@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+import type { PlanLimit } from '@/types/billing'
+import type { AccountKind, FileOrigin } from '@/types/sources'
+
+export type TabParamList = {
+  Today: undefined
+  Signals: undefined
+  /** `contactId` is the contact shown beside the list on the desktop. */
+  Contacts: { contactId?: string } | undefined
+  Briefcase: undefined
+}
+
+export type BillingParamList = {
+  Paywall: { limit?: PlanLimit } | undefined
+  ActiveContacts: { query?: string } | undefined
+}
+
+export type ContactsParamList = {
+  ContactDetail: { contactId: string }
+  ContactEdit: { contactId?: string } | undefined
+  Tags: undefined
+}
+
+export type DraftsParamList = {
+  Draft: { contactId: string; signalId?: string }
+}
+
+export type DuplicatesParamList = {
+  DuplicateReview: undefined
+}
+
+export type ImportsParamList = {
+  Onboarding: undefined
+  Sources: undefined
+  ImportFile: { origin: FileOrigin }
+  ImportPhone: undefined
+  ConnectAccount: { kind: AccountKind }
+  ImportResult: { importId: string }
+  TierPicker: undefined
+}
+
+export type NotesParamList = {
+  RecordNote: { contactId: string }
+  TypeNote: { contactId: string }
+  NoteReview: { voiceNoteId: string }
+}
+
+export type SettingsParamList = {
+  Settings: undefined
+}
+
+export type SyncParamList = {
+  UnsentChanges: undefined
+}
+
+export type RootParamList = {
+  SignIn: undefined
+  Tabs: NavigatorScreenParams<TabParamList> | undefined
+} & BillingParamList &
+  ContactsParamList &
+  DraftsParamList &
+  DuplicatesParamList &
+  ImportsParamList &
+  NotesParamList &
+  SettingsParamList &
+  SyncParamList
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+  RootParamList,
+  Name
+>
