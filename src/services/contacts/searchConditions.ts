@@ -1,11 +1,9 @@
 import { and, or, type SQL, sql } from 'drizzle-orm'
-import { type SQLiteColumn, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
+import { contactNotes } from '@/services/database/syncTables'
 import { contacts } from '@/services/database/tables'
 import { foldSearchText } from '@/utils/foldSearchText'
-
-/** The folded text of all of a contact's notes. Triggers keep it current. */
-const contactNotes = sqliteTable('contactNotes', { contactId: text(), searchText: text() })
 
 const MAX_SEARCH_TEXT_LENGTH = 200
 /** One or two ASCII characters occur in nearly every note; two CJK characters are a word. */

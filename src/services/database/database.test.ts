@@ -1,10 +1,12 @@
 import { openMemoryConnection } from '@test/fakes/fakePlatform'
 import { getTableColumns, getTableName } from 'drizzle-orm'
+import { getTableConfig } from 'drizzle-orm/sqlite-core'
 
 import { insertRows, isOneOf } from './bulk'
 import { createDatabase } from './createDatabase'
 import { readValue, writeValue } from './keyValueStore'
-import { migrateDatabase, MIGRATIONS } from './migrate'
+import { migrateDatabase } from './migrate'
+import { MIGRATIONS } from './migrations'
 import * as syncTables from './syncTables'
 import * as recordTables from './tables'
 
@@ -29,6 +31,34 @@ describe('migrateDatabase', () => {
       expect(rows.flat().sort()).toEqual(Object.keys(getTableColumns(table)).sort())
     },
   )
+
+  it.each(Object.entries({ ...recordTables, ...syncTables }))(
+    'creates the declared indexes of %s',
+    async (_, table) => {
+      const connection = await openMigratedConnection()
+      const expectedNames = getTableConfig(table).indexes.map(({ config }) => config.name)
+
+      const rows = await connection.query(
+        "SELECT name FROM pragma_index_list(?) WHERE origin = 'c'",
+        [getTableName(table)],
+      )
+
+      expect(rows.flat().sort()).toEqual(expectedNames.sort())
+    },
+  )
+
+  it('keeps the search triggers, which a rebuild of their table would drop', async () => {
+    const connection = await openMigratedConnection()
+
+    const rows = await connection.query(
+      "SELECT DISTINCT tbl_name FROM sqlite_master WHERE type = 'trigger'",
+      [],
+    )
+
+    expect(rows.flat()).toEqual(
+      expect.arrayContaining(['extractions', 'followUps', 'touches', 'voiceNotes']),
+    )
+  })
 
   it('runs only new migrations, and keeps the data', async () => {
     const connection = await openMigratedConnection()

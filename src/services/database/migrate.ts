@@ -1,15 +1,7 @@
 import { runInTransaction, type SqlConnection } from './createDatabase'
-import { createRecordTables } from './migrations/001_createRecordTables'
-import { createSyncTables } from './migrations/002_createSyncTables'
-import { createContactNotes } from './migrations/003_createContactNotes'
+import { MIGRATIONS } from './migrations'
 
-/** Append only: a database's `user_version` is the number of entries that it has run. */
-export const MIGRATIONS: readonly string[] = [
-  createRecordTables,
-  createSyncTables,
-  createContactNotes,
-]
-
+/** A database's `user_version` is the number of migrations that it has run. */
 export async function migrateDatabase(
   connection: SqlConnection,
   migrations: readonly string[] = MIGRATIONS,

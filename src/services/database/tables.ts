@@ -1,5 +1,9 @@
-/** One table per synced collection. They hold live records only: a deleted record has no row. */
-import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
+/**
+ * One table per synced collection. They hold live records only: a deleted record has no row.
+ * There are no foreign keys, because a pull can deliver a child before its parent. A column's
+ * default also replaces a value that an older server omits, or that this release does not know.
+ */
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { RecordOf } from '@/types/records'
 
@@ -28,35 +32,54 @@ export const users = sqliteTable('users', {
   timezone: text().notNull(),
   phoneRegion: text().notNull(),
   isMorningEmailEnabled: booleanColumn(),
-  plan: enumColumn<RecordOf<'users'>['plan']>(),
+  plan: enumColumn<RecordOf<'users'>['plan']>().default('free'),
 })
 
-export const contacts = sqliteTable('contacts', {
-  ...recordColumns,
-  name: text().notNull(),
-  email: text(),
-  phone: text(),
-  company: text(),
-  title: text(),
-  profileUrl: text(),
-  birthday: text(),
-  tier: enumColumn<RecordOf<'contacts'>['tier']>().default('other'),
-  cadenceDays: integer(),
-  snoozedUntil: text(),
-  connectedOn: text(),
-  alternateEmails: jsonColumn<string[]>().default([]),
-  alternatePhones: jsonColumn<string[]>().default([]),
-  lastTouchAt: text(),
-  nextDueAt: text().notNull(),
-  sources: jsonColumn<RecordOf<'contacts'>['sources']>().default([]),
-  externalIds: jsonColumn<RecordOf<'contacts'>['externalIds']>().default({}),
-  isCadenceDeferred: booleanColumn(),
-  mergedIntoId: text(),
-  /** The folded name. */
-  sortName: text().notNull(),
-  /** The folded name, company, title, emails and phones, one on each line. */
-  searchText: text().notNull(),
-})
+export const contacts = sqliteTable(
+  'contacts',
+  {
+    ...recordColumns,
+    name: text().notNull(),
+    email: text(),
+    phone: text(),
+    company: text(),
+    title: text(),
+    profileUrl: text(),
+    birthday: text(),
+    tier: enumColumn<RecordOf<'contacts'>['tier']>().default('other'),
+    cadenceDays: integer(),
+    snoozedUntil: text(),
+    connectedOn: text(),
+    alternateEmails: jsonColumn<string[]>().default([]),
+    alternatePhones: jsonColumn<string[]>().default([]),
+    lastTouchAt: text(),
+    nextDueAt: text().notNull(),
+    sources: jsonColumn<RecordOf<'contacts'>['sources']>().default([]),
+    externalIds: jsonColumn<RecordOf<'contacts'>['externalIds']>().default({}),
+    isCadenceDeferred: booleanColumn(),
+    mergedIntoId: text(),
+    /** The folded name. */
+    sortName: text().notNull(),
+    /** The folded name, company, title, emails and phones, one on each line. */
+    searchText: text().notNull(),
+  },
+  (table) => [
+    index('contactsBySortName').on(
+      table.sortName,
+      table.id,
+      table.tier,
+      table.sources,
+      table.searchText,
+    ),
+    index('contactsByDueDate').on(
+      table.isCadenceDeferred,
+      table.nextDueAt,
+      table.sortName,
+      table.id,
+      table.searchText,
+    ),
+  ],
+)
 
 export const tags = sqliteTable('tags', {
   ...recordColumns,
@@ -65,97 +88,149 @@ export const tags = sqliteTable('tags', {
   mergedIntoId: text(),
 })
 
-export const contactTags = sqliteTable('contactTags', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  tagId: text().notNull(),
-})
+export const contactTags = sqliteTable(
+  'contactTags',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    tagId: text().notNull(),
+  },
+  (table) => [
+    index('contactTagsByContact').on(table.contactId, table.tagId),
+    index('contactTagsByTag').on(table.tagId, table.contactId),
+  ],
+)
 
-export const touches = sqliteTable('touches', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  at: text().notNull(),
-  channel: enumColumn<RecordOf<'touches'>['channel']>(),
-  note: text(),
-  sharedFileName: text(),
-  source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
-  ...searchColumns,
-})
+export const touches = sqliteTable(
+  'touches',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    at: text().notNull(),
+    channel: enumColumn<RecordOf<'touches'>['channel']>().default('other'),
+    note: text(),
+    sharedFileName: text(),
+    source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
+    ...searchColumns,
+  },
+  (table) => [index('touchesByContact').on(table.contactId, table.at)],
+)
 
-export const followUps = sqliteTable('followUps', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  text: text().notNull(),
-  dueDate: text(),
-  done: booleanColumn(),
-  ...searchColumns,
-})
+export const followUps = sqliteTable(
+  'followUps',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    text: text().notNull(),
+    dueDate: text(),
+    done: booleanColumn(),
+    ...searchColumns,
+  },
+  (table) => [
+    index('followUpsByContact').on(table.contactId),
+    index('followUpsByDueDate').on(table.done, table.dueDate),
+  ],
+)
 
-export const shortlists = sqliteTable('shortlists', {
-  ...recordColumns,
-  date: text().notNull(),
-})
+export const shortlists = sqliteTable(
+  'shortlists',
+  {
+    ...recordColumns,
+    date: text().notNull(),
+  },
+  (table) => [index('shortlistsByDate').on(table.date)],
+)
 
-export const shortlistItems = sqliteTable('shortlistItems', {
-  ...recordColumns,
-  shortlistId: text().notNull(),
-  contactId: text().notNull(),
-  date: text().notNull(),
-  rank: integer().notNull(),
-  reason: enumColumn<RecordOf<'shortlistItems'>['reason']>(),
-  state: enumColumn<RecordOf<'shortlistItems'>['state']>(),
-  snoozedUntil: text(),
-})
+export const shortlistItems = sqliteTable(
+  'shortlistItems',
+  {
+    ...recordColumns,
+    shortlistId: text().notNull(),
+    contactId: text().notNull(),
+    date: text().notNull(),
+    rank: integer().notNull(),
+    reason: enumColumn<RecordOf<'shortlistItems'>['reason']>(),
+    state: enumColumn<RecordOf<'shortlistItems'>['state']>(),
+    snoozedUntil: text(),
+  },
+  (table) => [
+    index('shortlistItemsByDate').on(table.date, table.rank),
+    index('shortlistItemsByShortlist').on(table.shortlistId, table.rank),
+    index('shortlistItemsByContact').on(table.contactId, table.date),
+  ],
+)
 
-export const signals = sqliteTable('signals', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  type: enumColumn<RecordOf<'signals'>['type']>(),
-  kind: enumColumn<RecordOf<'signals'>['kind']>(),
-  summary: text().notNull(),
-  opener: text().notNull(),
-  detectedAt: text().notNull(),
-  read: booleanColumn(),
-  dismissed: booleanColumn(),
-})
+export const signals = sqliteTable(
+  'signals',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    type: enumColumn<RecordOf<'signals'>['type']>(),
+    kind: enumColumn<RecordOf<'signals'>['kind']>(),
+    summary: text().notNull(),
+    opener: text().notNull(),
+    detectedAt: text().notNull(),
+    read: booleanColumn(),
+    dismissed: booleanColumn(),
+  },
+  (table) => [
+    index('signalsByContact').on(table.contactId, table.detectedAt),
+    index('signalsByState').on(table.dismissed, table.read, table.detectedAt),
+  ],
+)
 
-export const voiceNotes = sqliteTable('voiceNotes', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  recordedAt: text().notNull(),
-  durationSec: integer(),
-  waveform: text({ mode: 'json' }).$type<number[]>(),
-  status: enumColumn<RecordOf<'voiceNotes'>['status']>(),
-  transcript: text(),
-  errorCode: text().$type<NonNullable<RecordOf<'voiceNotes'>['errorCode']>>(),
-  isReviewed: booleanColumn(),
-  ...searchColumns,
-})
+export const voiceNotes = sqliteTable(
+  'voiceNotes',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    recordedAt: text().notNull(),
+    durationSec: integer(),
+    waveform: text({ mode: 'json' }).$type<number[]>(),
+    status: enumColumn<RecordOf<'voiceNotes'>['status']>(),
+    transcript: text(),
+    errorCode: text().$type<NonNullable<RecordOf<'voiceNotes'>['errorCode']>>(),
+    isReviewed: booleanColumn(),
+    ...searchColumns,
+  },
+  (table) => [index('voiceNotesByContact').on(table.contactId, table.recordedAt)],
+)
 
-export const extractions = sqliteTable('extractions', {
-  ...recordColumns,
-  voiceNoteId: text().notNull(),
-  contactId: text().notNull(),
-  kind: enumColumn<RecordOf<'extractions'>['kind']>(),
-  text: text().notNull(),
-  dueDate: text(),
-  accepted: booleanColumn(),
-  rank: integer().notNull().default(0),
-  ...searchColumns,
-})
+export const extractions = sqliteTable(
+  'extractions',
+  {
+    ...recordColumns,
+    voiceNoteId: text().notNull(),
+    contactId: text().notNull(),
+    kind: enumColumn<RecordOf<'extractions'>['kind']>().default('context'),
+    text: text().notNull(),
+    dueDate: text(),
+    accepted: booleanColumn(),
+    rank: integer().notNull().default(0),
+    ...searchColumns,
+  },
+  (table) => [
+    index('extractionsByVoiceNote').on(table.voiceNoteId, table.rank),
+    index('extractionsByContact').on(table.contactId),
+  ],
+)
 
-export const drafts = sqliteTable('drafts', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  signalId: text(),
-  parentDraftId: text(),
-  channel: enumColumn<RecordOf<'drafts'>['channel']>(),
-  subject: text(),
-  body: text().notNull(),
-  sent: booleanColumn(),
-  basedOn: jsonColumn<string[]>().default([]),
-  isGenerated: booleanColumn(),
-})
+export const drafts = sqliteTable(
+  'drafts',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    signalId: text(),
+    parentDraftId: text(),
+    channel: enumColumn<RecordOf<'drafts'>['channel']>().default('copy'),
+    subject: text(),
+    body: text().notNull(),
+    sent: booleanColumn(),
+    basedOn: jsonColumn<string[]>().default([]),
+    isGenerated: booleanColumn(),
+  },
+  (table) => [index('draftsByContact').on(table.contactId, table.createdAt)],
+)
 
 export const briefcaseFiles = sqliteTable('briefcaseFiles', {
   ...recordColumns,
@@ -177,10 +252,17 @@ export const sourceConnections = sqliteTable('sourceConnections', {
   lastImportId: text(),
 })
 
-export const duplicatePairs = sqliteTable('duplicatePairs', {
-  ...recordColumns,
-  contactId: text().notNull(),
-  otherContactId: text().notNull(),
-  reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
-  isDismissed: booleanColumn(),
-})
+export const duplicatePairs = sqliteTable(
+  'duplicatePairs',
+  {
+    ...recordColumns,
+    contactId: text().notNull(),
+    otherContactId: text().notNull(),
+    reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
+    isDismissed: booleanColumn(),
+  },
+  (table) => [
+    index('duplicatePairsByContact').on(table.contactId),
+    index('duplicatePairsByOtherContact').on(table.otherContactId),
+  ],
+)

@@ -17,6 +17,7 @@ export type NewUpload<Name extends CollectionName> = UploadRequest & {
   collection: Name
   /** Shown in the collection's table until the server's record with the same id arrives. */
   record: Partial<RecordOf<Name>> & { id: string; contactId?: string }
+  contactName?: string
 }
 
 export type UploadQueue = {
@@ -107,13 +108,21 @@ export function createUploadQueue(
   })
 
   return {
-    async enqueue({ collection, record, ...request }) {
+    async enqueue({ collection, record, contactName, ...request }) {
       const { id, contactId } = record
       const batch = startBatch(context, id)
       await database.runTransaction(async (transaction) => {
         await transaction
           .insert(uploads)
-          .values({ id, collection, contactId, request, status: 'pending', createdAt: batch.now })
+          .values({
+            id,
+            collection,
+            contactId,
+            contactName,
+            request,
+            status: 'pending',
+            createdAt: batch.now,
+          })
         await queueChanges(transaction, [createRecordLocally(collection, id, record)], batch)
       })
       database.notifyChanged(['uploads', collection])

@@ -1,0 +1,3 @@
+export const addUploadContactName = `
+ALTER TABLE "uploads" ADD "contactName" text;
+`
