@@ -1,9 +1,9 @@
 from uuid import uuid4
 
-from warmlist.accounts.auth_sessions import issue_token
-from warmlist.accounts.models import Plan, User
 from warmlist.accounts.service import create_user
-from warmlist.context import AppContext
+from warmlist.auth.sessions import issue_token
+from warmlist.core.context import AppContext
+from warmlist.core.users import Plan, User
 
 
 def create_signed_in_user(

@@ -1,9 +1,9 @@
 from fastapi import APIRouter
 
 from dev.demo.account import get_or_create_demo_user
-from warmlist.accounts.auth_sessions import issue_token
 from warmlist.accounts.schemas import SessionResponse
-from warmlist.dependencies import Context
+from warmlist.auth.sessions import issue_token
+from warmlist.core.dependencies import Context
 
 router = APIRouter()
 

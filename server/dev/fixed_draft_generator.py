@@ -1,10 +1,15 @@
 from warmlist.drafts.generator import DraftChannel, DraftRequest, GeneratedDraft
+from warmlist.signals.events import SignalEvent
 
 FIXED_SUBJECT = "Catching up"
 FIXED_BODY = "Hello! It has been a while. Do you have time for a call next week?"
+FIXED_OPENER = "I saw your news."
 
 
 class FixedDraftGenerator:
     def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
         subject = FIXED_SUBJECT if request.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, FIXED_BODY)
+
+    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+        return FIXED_OPENER

@@ -20,8 +20,8 @@ from dev.settings import create_dev_settings
 from tests.support.accounts import Account
 from tests.support.fake_mailer import FakeMailer
 from tests.support.smtp_inbox import SmtpInbox
-from warmlist.accounts.auth_sessions import issue_token
 from warmlist.app import create_app
+from warmlist.auth.sessions import issue_token
 from warmlist.core.logging import configure_logging
 
 hypothesis_settings.register_profile(

@@ -12,11 +12,12 @@ from dev.demo.briefcase import add_demo_briefcase
 from dev.demo.signals import add_demo_signals
 from dev.demo.sources import add_demo_sources
 from dev.demo.voice_notes import add_demo_voice_notes
-from warmlist.accounts.models import User
 from warmlist.accounts.service import create_user, find_user
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
 from warmlist.contacts.models import Contact, FollowUp, Touch, TouchChannel
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.core.users import User
+from warmlist.services import Services
 from warmlist.sync.writes import WriteContext, begin_write
 from warmlist.tags.models import ContactTag, Tag
 
@@ -44,7 +45,7 @@ FOLLOW_UPS = {
 CHANNELS: tuple[TouchChannel, ...] = ("meeting", "email", "call")
 
 
-def get_or_create_demo_user(context: AppContext) -> User:
+def get_or_create_demo_user(context: AppContext[Services]) -> User:
     with context.open_session() as session:
         if user := find_user(session, DEMO_EMAIL):
             return user

@@ -6,7 +6,8 @@ from fastapi import UploadFile
 from warmlist.briefcase.models import BriefcaseFile
 from warmlist.briefcase.service import MAX_FILE_BYTES
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.services import Services
 from warmlist.sync.writes import WriteContext
 
 
@@ -41,7 +42,7 @@ DEMO_FILES = [
 
 
 def add_demo_briefcase(
-    context: AppContext, write: WriteContext, _contacts: dict[str, Contact]
+    context: AppContext[Services], write: WriteContext, _contacts: dict[str, Contact]
 ) -> None:
     user_id = write.user.id
     for name, mime, content in DEMO_FILES:

@@ -3,7 +3,8 @@
 from uuid import uuid4
 
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.services import Services
 from warmlist.signals.check import check_user_signals
 from warmlist.signals.observations import ImportedProfile, record_imported_profiles
 from warmlist.sync.writes import WriteContext
@@ -18,7 +19,7 @@ BIRTHDAY_CONTACT_NAME = "Bianca Ferri"
 
 
 def add_demo_signals(
-    context: AppContext, write: WriteContext, contacts: dict[str, Contact]
+    context: AppContext[Services], write: WriteContext, contacts: dict[str, Contact]
 ) -> None:
     contacts[BIRTHDAY_CONTACT_NAME].birthday = f"--{write.today:%m-%d}"
     profiles = [
@@ -27,4 +28,4 @@ def add_demo_signals(
     ]
     write.session.flush()
     record_imported_profiles(write, "network", uuid4(), profiles)
-    check_user_signals(write, context.services.signal_detector)
+    check_user_signals(write, context.services)

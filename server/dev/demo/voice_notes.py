@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.services import Services
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import service
 from warmlist.voice_notes.schemas import TypedNoteRequest
@@ -23,7 +24,7 @@ NOTES = {
 
 
 def add_demo_voice_notes(
-    context: AppContext, write: WriteContext, contacts: dict[str, Contact]
+    context: AppContext[Services], write: WriteContext, contacts: dict[str, Contact]
 ) -> None:
     for name, (text, is_reviewed) in NOTES.items():
         contact = contacts[name]

@@ -17,14 +17,14 @@ from warmlist.duplicates import router as duplicates
 from warmlist.exports import router as exports
 from warmlist.imports import router as imports
 from warmlist.lifespan import run_background_work
+from warmlist.registry import COLLECTIONS
 from warmlist.shortlists import router as shortlists
 from warmlist.signals import router as signals
 from warmlist.sync import router as sync
-from warmlist.sync.registry import COLLECTIONS
 from warmlist.voice_notes import router as voice_notes
 
 ROUTERS = (
-    sync.router,
+    sync.create_router(COLLECTIONS),
     shortlists.router,
     accounts.router,
     drafts.router,

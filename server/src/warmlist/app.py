@@ -1,13 +1,13 @@
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
-from warmlist.accounts.upload_guard import UploadGuardMiddleware
 from warmlist.api import WarmlistApi
-from warmlist.context import AppContext
+from warmlist.auth.upload_guard import UploadGuardMiddleware
 from warmlist.core.error_handlers import add_error_handlers
 from warmlist.core.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from warmlist.core.security_headers import SecurityHeadersMiddleware
 from warmlist.core.settings import Settings
+from warmlist.registry import create_context
 from warmlist.services import Services
 from warmlist.web_client import add_web_client
 
@@ -17,7 +17,7 @@ DEFAULT_MAX_BODY_BYTES = 256 * 1024
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     app = WarmlistApi()
-    app.state.context = AppContext.create(settings, services)
+    app.state.context = create_context(settings, services)
     add_error_handlers(app)
     # Each middleware wraps the ones added before it.
     app.add_middleware(UploadGuardMiddleware, settings.secret_key, DEFAULT_MAX_BODY_BYTES)

@@ -9,17 +9,16 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
-from warmlist.accounts.models import Plan
 from warmlist.accounts.service import find_user
 from warmlist.app import create_app
-from warmlist.billing.plans import change_plan
-from warmlist.context import AppContext
+from warmlist.billing.plan_changes import change_plan
 from warmlist.core.database import create_database_engine, describe_connection_error, open_session
 from warmlist.core.logging import configure_logging
 from warmlist.core.settings import DatabaseSettings, Settings
-from warmlist.jobs.registry import SCHEDULED_JOBS
+from warmlist.core.users import Plan
 from warmlist.jobs.scheduler import run_scheduled_job
 from warmlist.migrations.runner import migrate_database
+from warmlist.registry import SCHEDULED_JOBS, SESSION_INFO, create_context
 from warmlist.services import create_release_services
 from warmlist.serving import serve_app
 from warmlist.sync.writes import begin_write, reset_all_sync_epochs
@@ -55,7 +54,7 @@ def run_job(name: str) -> None:
     if name not in JOBS_BY_NAME:
         sys.exit(f"NAME must be one of {', '.join(JOBS_BY_NAME)}, got {name!r}")
     settings = Settings()
-    context = AppContext.create(settings, create_release_services(settings))
+    context = create_context(settings, create_release_services(settings))
     if not run_scheduled_job(context, JOBS_BY_NAME[name]):
         sys.exit(f"{name} is already running in another process")
 
@@ -80,7 +79,7 @@ def rotate_sync_epoch() -> None:
 
 
 def open_database_session() -> AbstractContextManager[Session]:
-    return open_session(create_database_engine(DatabaseSettings().database_url))
+    return open_session(create_database_engine(DatabaseSettings().database_url), SESSION_INFO)
 
 
 def main() -> None:

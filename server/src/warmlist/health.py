@@ -2,9 +2,9 @@ from typing import Literal
 
 from fastapi import APIRouter
 
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.errors import UnavailableError
 from warmlist.core.schemas import ApiSchema
-from warmlist.dependencies import DatabaseSession
 from warmlist.migrations.runner import has_pending_migrations
 
 router = APIRouter(tags=["operations"])

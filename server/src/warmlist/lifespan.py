@@ -1,24 +1,34 @@
 import asyncio
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Iterable
 from contextlib import asynccontextmanager
+from functools import partial
 from typing import Any
 
 from fastapi import FastAPI
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.core.notifications import NotificationListener
+from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.dispatcher import TaskDispatcher
 from warmlist.jobs.queue import TASK_TOPIC
-from warmlist.jobs.registry import SCHEDULED_JOBS, TASKS
 from warmlist.jobs.scheduler import create_scheduler
+from warmlist.registry import SCHEDULED_JOBS, TASKS, create_context
+from warmlist.services import Services
+
+
+def create_dispatcher(
+    context: AppContext[Services], definitions: Iterable[TaskDefinition]
+) -> TaskDispatcher:
+    create_worker_context = partial(create_context, context.settings, context.services)
+    return TaskDispatcher(context, definitions, create_worker_context, "warmlist.worker_preload")
 
 
 @asynccontextmanager
 async def run_background_work(app: FastAPI) -> AsyncIterator[dict[str, Any]]:
     """Run the notification listener, the task workers and the scheduler while `app` serves."""
-    context: AppContext = app.state.context
+    context: AppContext[Services] = app.state.context
     listener = NotificationListener(context.settings.database_url)
-    dispatcher = TaskDispatcher(context, TASKS)
+    dispatcher = create_dispatcher(context, TASKS)
     scheduler = create_scheduler(context, SCHEDULED_JOBS)
 
     listening = asyncio.create_task(listener.listen_forever())

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import jwt
 
-from warmlist.accounts.auth_sessions import issue_token
+from warmlist.auth.sessions import issue_token
 
 PUBLIC_PATHS = {
     "/auth/codes",

@@ -2,7 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 from datetime import date, timedelta
 from threading import Barrier
 
-from warmlist.billing.plans import change_plan
+from warmlist.billing.plan_changes import change_plan
 from warmlist.contacts.models import Contact
 from warmlist.sync.writes import begin_write
 
@@ -24,7 +24,7 @@ def set_plan(context, account, plan):
         change_plan(begin_write(session, account.id), plan)
 
 
-def insert_contacts(context, account, contact_count, *, is_held=False, **fields):
+def insert_contacts(context, account, contact_count, *, is_over_plan_limit=False, **fields):
     """Insert contacts, each connected a day after the previous one, and return their ids."""
     with context.open_session() as session:
         write = begin_write(session, account.id)
@@ -32,9 +32,9 @@ def insert_contacts(context, account, contact_count, *, is_held=False, **fields)
             Contact(
                 user_id=account.id,
                 next_due_at=write.today,
-                is_over_plan_limit=is_held,
+                is_over_plan_limit=is_over_plan_limit,
                 **{
-                    "name": f"{'Held' if is_held else 'Active'} {index}",
+                    "name": f"{'Over limit' if is_over_plan_limit else 'Active'} {index}",
                     "connected_on": FIRST_CONNECTION_DATE + timedelta(days=index),
                     **fields,
                 },

@@ -4,8 +4,8 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from warmlist.billing.models import QuotaKind
-from warmlist.billing.quota_periods import QuotaPeriod, compute_current_period
+from warmlist.plans.models import QuotaKind
+from warmlist.plans.quota_periods import QuotaPeriod, compute_current_period
 
 FIXED_OFFSET_TIMEZONES = [f"Etc/GMT{offset:+d}" for offset in range(-14, 13)]
 

@@ -3,9 +3,9 @@ from uuid import uuid4
 import pytest
 
 from tests.billing.support import get_usage, insert_contacts, run_concurrently, set_plan
-from warmlist.billing.models import QuotaKind
-from warmlist.billing.quotas import release_quota, reserve_quota
 from warmlist.core.errors import PlanLimitError
+from warmlist.plans.models import QuotaKind
+from warmlist.plans.quotas import release_quota, reserve_quota
 from warmlist.sync.writes import begin_write
 
 DRAFTS = QuotaKind.DRAFTS
@@ -105,7 +105,7 @@ def test_changing_the_timezone_gains_no_drafts(set_time, create_account, reserve
 
 def test_usage_reports_each_allowance(set_time, context, free_account, try_reserve):
     insert_contacts(context, free_account, 4)
-    insert_contacts(context, free_account, 2, is_held=True)
+    insert_contacts(context, free_account, 2, is_over_plan_limit=True)
     try_reserve(free_account, DRAFTS)
 
     assert get_usage(free_account) == {

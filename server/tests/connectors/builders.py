@@ -10,7 +10,7 @@ from warmlist.connectors.address_guard import AddressGuard
 from warmlist.connectors.models import ConnectorAccount
 from warmlist.connectors.network import NetworkPolicy
 from warmlist.connectors.readers import ReadRequest
-from warmlist.connectors.schemas import AccountCredentials
+from warmlist.imports.account_credentials import AccountCredentials
 
 NOW = datetime(2026, 6, 15, 12, tzinfo=UTC)
 TEST_HOSTS = (radicale.HOST, dovecot.HOST)

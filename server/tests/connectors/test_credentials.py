@@ -3,7 +3,7 @@ from pydantic import ValidationError
 
 from warmlist.connectors.credentials import decrypt_credentials, encrypt_credentials
 from warmlist.connectors.errors import ConnectorError
-from warmlist.connectors.schemas import AccountCredentials
+from warmlist.imports.account_credentials import AccountCredentials
 
 
 def build_credentials(**overrides):

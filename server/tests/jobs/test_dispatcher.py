@@ -6,9 +6,9 @@ from sqlmodel import select
 
 from dev.server_process import wait_until
 from warmlist.jobs.definitions import TaskDefinition
-from warmlist.jobs.dispatcher import TaskDispatcher
 from warmlist.jobs.models import Task
 from warmlist.jobs.queue import enqueue_task
+from warmlist.lifespan import create_dispatcher
 
 
 def append_event(context, event):
@@ -51,7 +51,7 @@ def dispatch_task(context, account, run, timeout_seconds=90, **options):
     with context.open_session() as session:
         enqueue_task(session, "example", account.id)
     definition = TaskDefinition("example", run, timeout_seconds, record_failure, **options)
-    dispatcher = TaskDispatcher(context, [definition])
+    dispatcher = create_dispatcher(context, [definition])
     dispatcher.start()
     try:
         yield

@@ -7,8 +7,8 @@ import pytest
 from pydantic.alias_generators import to_camel
 
 from tests.support.accounts import build_edit
-from warmlist.sync.registry import COLLECTIONS
-from warmlist.sync.schemas import EditHeader, PullResponse
+from warmlist.registry import COLLECTIONS
+from warmlist.sync.schemas import EditHeader, create_pull_response_schema
 
 EXTREME_VALUES = [
     None,
@@ -49,4 +49,4 @@ def test_extreme_value_is_applied_or_rejected_alone(demo_account, collection):
 
     assert len(response.json()["results"]) == len(edits)
     assert demo_account.client.get("/shortlists/today").status_code == 200
-    PullResponse.model_validate(demo_account.client.get("/sync").json())
+    create_pull_response_schema(COLLECTIONS).model_validate(demo_account.client.get("/sync").json())

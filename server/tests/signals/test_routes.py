@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 from dev.fixed_signal_detector import FixedSignalDetector
 from tests.signals.helpers import create_maya, list_signals, promote_maya, run_check
 from warmlist.signals.check import check_user_signals
@@ -57,7 +59,10 @@ def test_fixed_detector_gives_one_signal_of_each_type(account, context):
         account.create_contact(name)
 
     with context.open_session() as session:
-        check_user_signals(begin_write(session, account.id), FixedSignalDetector())
+        check_user_signals(
+            begin_write(session, account.id),
+            replace(context.services, signal_detector=FixedSignalDetector()),
+        )
 
     signal_types = sorted(signal["type"] for signal in list_signals(account))
     assert signal_types == ["job_change", "milestone", "promotion"]

@@ -1,6 +1,6 @@
 from warmlist.jobs.queue import claim_task, delete_task
-from warmlist.jobs.registry import SCHEDULED_JOBS, TASKS
 from warmlist.jobs.scheduler import run_scheduled_job
+from warmlist.registry import SCHEDULED_JOBS, TASKS
 
 
 def run_queued_tasks(context):

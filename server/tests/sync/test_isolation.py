@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from tests.support.accounts import format_days_ago
-from warmlist.sync.registry import COLLECTIONS
+from warmlist.registry import COLLECTIONS
 
 
 def load_rows(context, account):

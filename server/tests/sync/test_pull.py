@@ -4,7 +4,8 @@ from sqlalchemy import text
 
 from benchmarks.network import add_network
 from dev.server_process import wait_until
-from warmlist.sync.schemas import PullResponse
+from warmlist.registry import COLLECTIONS
+from warmlist.sync.schemas import create_pull_response_schema
 from warmlist.sync.writes import begin_write, reset_all_sync_epochs
 from warmlist.tags.models import Tag
 
@@ -32,7 +33,12 @@ def test_page_matches_the_documented_schema(account):
 
     page = get_page(account)
 
-    assert PullResponse.model_validate(page).model_dump(mode="json", by_alias=True) == page
+    assert (
+        create_pull_response_schema(COLLECTIONS)
+        .model_validate(page)
+        .model_dump(mode="json", by_alias=True)
+        == page
+    )
 
 
 def test_pull_returns_only_changes_after_the_cursor(account):

@@ -1,8 +1,9 @@
-from warmlist.accounts.models import User
+from warmlist.accounts.events import UserScheduleChanged
 from warmlist.accounts.schemas import UserFields, UserRecord
 from warmlist.contacts.due_dates import recompute_due_dates
-from warmlist.shortlists.schedule import schedule_next_shortlist
+from warmlist.core.users import User
 from warmlist.sync.collection import Change, Collection
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 
@@ -10,7 +11,7 @@ def apply_schedule_settings(write: WriteContext, change: Change[User]) -> None:
     if change.has_changed("timezone"):
         recompute_due_dates(write)
     if change.has_changed("timezone", "shortlist_hour"):
-        schedule_next_shortlist(change.row, write.now)
+        publish_event(write, UserScheduleChanged())
 
 
 USERS = Collection(

@@ -1,12 +1,12 @@
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import col, select
 
-from warmlist.accounts.auth_sessions import delete_expired_auth_sessions
-from warmlist.accounts.models import User
 from warmlist.accounts.service import PURGE_ACCOUNT_TASK, purge_account
 from warmlist.accounts.sign_in_codes import delete_expired_codes
-from warmlist.context import AppContext
+from warmlist.auth.sessions import delete_expired_auth_sessions
+from warmlist.core.context import AppContext
 from warmlist.core.rate_limits import delete_expired_counters
+from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.models import Task
 from warmlist.sync.edit_log import delete_old_edit_outcomes

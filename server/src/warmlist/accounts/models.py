@@ -1,41 +1,6 @@
 from datetime import datetime
-from typing import Literal
-from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, String
 from sqlmodel import Field, SQLModel
-
-from warmlist.core.clock import get_current_time
-from warmlist.core.models import VersionedRow
-
-Plan = Literal["free", "pro"]
-
-
-class User(VersionedRow, table=True):
-    __tablename__ = "users"
-
-    # The authentication subject. Deleting the account frees it for a new account.
-    email: str | None = Field(unique=True)
-    display_name: str = ""
-    voice_sample: str = ""
-    shortlist_size: int = 6
-    shortlist_hour: int = 8
-    timezone: str = "UTC"
-    phone_region: str = "US"
-    is_morning_email_enabled: bool = False
-    plan: Plan = Field(default="free", sa_type=String)
-
-    next_shortlist_at: datetime = Field(default_factory=get_current_time, index=True)
-    sync_version: int = Field(default=0, sa_type=BigInteger)
-    sync_epoch: UUID = Field(default_factory=uuid4)
-
-
-class AuthSession(SQLModel, table=True):
-    __tablename__ = "auth_sessions"
-
-    id: UUID = Field(default_factory=uuid4, primary_key=True)
-    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
 
 
 class SignInCode(SQLModel, table=True):

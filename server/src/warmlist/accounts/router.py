@@ -3,8 +3,6 @@ from datetime import timedelta
 from fastapi import APIRouter, Request, Response
 
 from warmlist.accounts import service
-from warmlist.accounts.auth_sessions import issue_token, revoke_auth_session
-from warmlist.accounts.dependencies import CurrentPrincipal, CurrentUser
 from warmlist.accounts.schemas import (
     AccountResponse,
     SessionRequest,
@@ -12,9 +10,11 @@ from warmlist.accounts.schemas import (
     SignInCodeRequest,
 )
 from warmlist.accounts.sign_in_codes import redeem_sign_in_code, send_sign_in_code
+from warmlist.auth.dependencies import CurrentPrincipal, CurrentUser
+from warmlist.auth.sessions import issue_token, revoke_auth_session
 from warmlist.contacts.service import count_contacts
+from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.core.rate_limits import RateLimit, enforce_rate_limit
-from warmlist.dependencies import Context, DatabaseSession
 from warmlist.sync.writes import begin_write
 
 # Generous, because a mobile carrier puts many users behind one address.

@@ -6,8 +6,8 @@ from zoneinfo import available_timezones
 import phonenumbers
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
-from warmlist.accounts.models import Plan
 from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, ShortText
+from warmlist.core.users import Plan
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
 
 get_timezone_names = cache(available_timezones)

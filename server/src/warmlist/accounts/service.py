@@ -2,11 +2,13 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
 
-from warmlist.accounts.models import SignInCode, User
+from warmlist.accounts.events import UserScheduleChanged
+from warmlist.accounts.models import SignInCode
 from warmlist.core.storage import FileStorage
+from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
-from warmlist.shortlists.schedule import schedule_next_shortlist
-from warmlist.sync.writes import WriteContext
+from warmlist.sync.hooks import publish_event
+from warmlist.sync.writes import WriteContext, begin_write
 
 PURGE_ACCOUNT_TASK = "purge-account"
 
@@ -16,12 +18,12 @@ def find_user(session: Session, email: str) -> User | None:
 
 
 def create_user(session: Session, email: str, timezone: str, phone_region: str) -> User:
-    user = User(
-        email=email, timezone=timezone, phone_region=phone_region, version=1, sync_version=1
-    )
-    schedule_next_shortlist(user, user.created_at)
+    user = User(email=email, timezone=timezone, phone_region=phone_region)
     session.add(user)
     session.flush()
+    write = begin_write(session, user.id)
+    write.save_row(user)
+    publish_event(write, UserScheduleChanged())
     return user
 
 

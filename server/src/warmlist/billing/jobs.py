@@ -6,6 +6,7 @@ import structlog
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import Session, and_, col, delete, or_, select
 
+from warmlist.billing.dependencies import BillingServices
 from warmlist.billing.models import Purchase, StoreNotification
 from warmlist.billing.purchases import expire_purchase, record_purchase
 from warmlist.billing.receipts import acknowledge_if_needed
@@ -16,8 +17,8 @@ from warmlist.billing.verification import (
     Store,
     StoreUnavailableError,
 )
-from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
+from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.sync.writes import AccountDeletedError, begin_write
 
@@ -31,7 +32,7 @@ PLAY_OUTAGE_ALLOWANCE = timedelta(days=1)
 NOTIFICATION_RETENTION = timedelta(days=30)
 
 
-def check_purchases(context: AppContext) -> None:
+def check_purchases(context: AppContext[BillingServices]) -> None:
     """End the purchases that have expired, and recheck each Play purchase once a day."""
     now = get_current_time()
     with context.open_session() as session:

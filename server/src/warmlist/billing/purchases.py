@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlmodel import Session, col, select, update
 
 from warmlist.billing.models import Purchase
-from warmlist.billing.plans import change_plan
+from warmlist.billing.plan_changes import change_plan
 from warmlist.billing.verification import PurchaseState, VerifiedPurchase
 from warmlist.sync.writes import WriteContext
 

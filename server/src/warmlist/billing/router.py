@@ -4,8 +4,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends, Query
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
-from warmlist.billing import contact_slots, receipts
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.billing import receipts
+from warmlist.billing.dependencies import BillingContext
 from warmlist.billing.schemas import (
     AppStoreNotification,
     ContactSwap,
@@ -16,9 +17,10 @@ from warmlist.billing.schemas import (
 )
 from warmlist.billing.usage import build_plan_usage
 from warmlist.billing.verification import Store
+from warmlist.contact_slots import service as contact_slots
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.rate_limits import RateLimit
 from warmlist.core.schemas import ShortText
-from warmlist.dependencies import Context, DatabaseSession
 from warmlist.sync.writes import begin_write
 
 CONTACT_PAGE_SIZE = 100
@@ -37,7 +39,7 @@ def get_plan_usage(session: DatabaseSession, user: CurrentUser) -> PlanUsage:
 
 @router.post("/receipts", dependencies=[Depends(limit_user_requests(RECEIPT_RATE_LIMIT))])
 def submit_receipt(
-    body: ReceiptSubmission, context: Context, session: DatabaseSession, user: CurrentUser
+    body: ReceiptSubmission, context: BillingContext, session: DatabaseSession, user: CurrentUser
 ) -> PlanUsage:
     """Verify a store receipt and upgrade the account that made the purchase."""
     verifier = receipts.get_verifier(context.services.receipt_verifiers, body.store)
@@ -47,7 +49,7 @@ def submit_receipt(
 
 @router.post("/app-store-notifications", status_code=HTTPStatus.NO_CONTENT)
 def receive_app_store_notification(
-    body: AppStoreNotification, context: Context, session: DatabaseSession
+    body: AppStoreNotification, context: BillingContext, session: DatabaseSession
 ) -> None:
     """Apply an App Store Server Notification V2. Its signature is its authentication."""
     verifier = receipts.get_verifier(context.services.receipt_verifiers, Store.APP_STORE)
@@ -58,13 +60,18 @@ def receive_app_store_notification(
 def list_slot_contacts(
     session: DatabaseSession,
     user: CurrentUser,
-    is_held: Annotated[bool, Query(alias="isHeld")],
+    is_over_plan_limit: Annotated[bool, Query(alias="isHeld")],
     query: ShortText = "",
     offset: Annotated[int, Query(ge=0, le=MAX_CONTACT_OFFSET)] = 0,
 ) -> SlotContactPage:
-    """Search the active contacts, or those held over the free limit."""
+    """Search the active contacts, or those over the plan limit."""
     contacts = contact_slots.search_contacts(
-        session, user.id, is_held=is_held, query=query, offset=offset, limit=CONTACT_PAGE_SIZE + 1
+        session,
+        user.id,
+        is_over_plan_limit=is_over_plan_limit,
+        query=query,
+        offset=offset,
+        limit=CONTACT_PAGE_SIZE + 1,
     )
     return SlotContactPage(
         contacts=[SlotContact.model_validate(contact) for contact in contacts[:CONTACT_PAGE_SIZE]],
@@ -76,7 +83,7 @@ def list_slot_contacts(
 def swap_active_contacts(
     body: ContactSwap, session: DatabaseSession, user: CurrentUser
 ) -> PlanUsage:
-    """Activate some held contacts and hold some active ones, within the free limit."""
+    """Activate `activatedIds` and move `heldIds` over the plan limit, atomically."""
     write = begin_write(session, user.id)
-    contact_slots.swap_active_contacts(write, body.activated_ids, body.held_ids)
+    contact_slots.swap_active_contacts(write, body.activated_ids, body.deactivated_ids)
     return build_plan_usage(session, write.user)

@@ -3,10 +3,10 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints, model_validator
 
-from warmlist.accounts.models import Plan
 from warmlist.billing.verification import Store
 from warmlist.contacts.models import Tier
 from warmlist.core.schemas import ApiSchema, Instant
+from warmlist.core.users import Plan
 
 MAX_SWAPPED_CONTACT_COUNT = 1000
 
@@ -17,7 +17,7 @@ SwappedContactIds = Annotated[set[UUID], Field(max_length=MAX_SWAPPED_CONTACT_CO
 class ContactAllowance(ApiSchema):
     used: int
     limit: int | None
-    held_count: int
+    over_plan_limit_count: int = Field(serialization_alias="heldCount")
 
 
 class PeriodAllowance(ApiSchema):
@@ -66,10 +66,10 @@ class SlotContactPage(ApiSchema):
 
 class ContactSwap(ApiSchema):
     activated_ids: SwappedContactIds
-    held_ids: SwappedContactIds
+    deactivated_ids: SwappedContactIds = Field(alias="heldIds")
 
     @model_validator(mode="after")
     def require_disjoint_ids(self) -> Self:
-        if not self.activated_ids.isdisjoint(self.held_ids):
+        if not self.activated_ids.isdisjoint(self.deactivated_ids):
             raise ValueError("activatedIds and heldIds must not share an id")
         return self

@@ -1,5 +1,5 @@
 from warmlist.briefcase.service import DELETE_CONTENT_TASK
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
 

@@ -5,14 +5,14 @@ from fastapi import APIRouter, File
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
-from warmlist.accounts.dependencies import CurrentUser
+from warmlist.auth.dependencies import CurrentUser
 from warmlist.briefcase import service
 from warmlist.briefcase.models import BriefcaseFile
 from warmlist.briefcase.schemas import BriefcaseFileRecord, BriefcaseUpload
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.core.errors import NotFoundError
 from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES, StoredFile
-from warmlist.dependencies import Context, DatabaseSession
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import begin_write
 

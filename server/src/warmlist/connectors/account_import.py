@@ -5,16 +5,17 @@ from zoneinfo import ZoneInfo
 
 import structlog
 
-from warmlist.accounts.models import User
 from warmlist.connectors.address_guard import AddressGuard
 from warmlist.connectors.credentials import decrypt_credentials
+from warmlist.connectors.dependencies import ConnectorServices
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
 from warmlist.connectors.models import ConnectorAccount
 from warmlist.connectors.network import NetworkPolicy
 from warmlist.connectors.readers import ReadRequest, ReadResult, read_address_book, read_sent_mail
 from warmlist.connectors.service import REFRESH_INTERVALS
-from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
+from warmlist.core.context import AppContext
+from warmlist.core.users import User
 from warmlist.imports.models import Import
 from warmlist.imports.runner import run_import
 from warmlist.imports.service import fail_import
@@ -26,7 +27,7 @@ READERS = {"addressbook": read_address_book, "mail": read_sent_mail}
 logger = structlog.get_logger(__name__)
 
 
-def run_account_import(context: AppContext, task: Task) -> None:
+def run_account_import(context: AppContext[ConnectorServices], task: Task) -> None:
     with context.open_session() as session:
         queued_import = session.get(Import, UUID(task.payload["import_id"]))
     if queued_import is None or queued_import.status != "importing":
@@ -45,7 +46,9 @@ def run_account_import(context: AppContext, task: Task) -> None:
     _save_cursor(context, queued_import, account_id, result)
 
 
-def _read_account(context: AppContext, account_id: UUID, *, is_incremental: bool) -> ReadResult:
+def _read_account(
+    context: AppContext[ConnectorServices], account_id: UUID, *, is_incremental: bool
+) -> ReadResult:
     with context.open_session() as session:
         account = _require_account(session.get(ConnectorAccount, account_id))
         user = session.get_one(User, account.user_id)

@@ -8,7 +8,7 @@ from cryptography.hazmat.primitives.hashes import SHA256
 from cryptography.hazmat.primitives.kdf.hkdf import HKDF
 
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
-from warmlist.connectors.schemas import AccountCredentials
+from warmlist.imports.account_credentials import AccountCredentials
 
 KEY_CONTEXT = b"warmlist connector credentials"
 

@@ -4,8 +4,8 @@ from sqlmodel import col, select
 from warmlist.connectors.account_import import run_account_import
 from warmlist.connectors.models import ConnectorAccount
 from warmlist.connectors.service import REFRESH_INTERVALS, get_task_name, queue_due_refreshes
-from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
+from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.scheduler import write_for_each_user
 

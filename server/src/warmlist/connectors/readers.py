@@ -13,8 +13,8 @@ from warmlist.connectors import carddav, imap
 from warmlist.connectors.correspondents import Correspondent, collect_correspondents
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
 from warmlist.connectors.network import NetworkPolicy
-from warmlist.connectors.schemas import AccountCredentials
 from warmlist.connectors.webdav import WebDavClient
+from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.parsing.normalize_rows import normalize_contacts
 from warmlist.imports.parsing.vcard import parse_vcard_text
 from warmlist.imports.rows import (

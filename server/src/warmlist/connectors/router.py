@@ -2,10 +2,10 @@ from http import HTTPStatus
 
 from fastapi import APIRouter, Depends
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
 from warmlist.connectors import service
 from warmlist.connectors.models import AccountKind
-from warmlist.dependencies import DatabaseSession
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.imports.schemas import ImportAccepted
 from warmlist.sync.writes import begin_write
 

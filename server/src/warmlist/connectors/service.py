@@ -7,11 +7,11 @@ from sqlmodel import Session, col, delete, select
 
 from warmlist.connectors.credentials import encrypt_credentials
 from warmlist.connectors.models import AccountKind, ConnectorAccount
-from warmlist.connectors.schemas import AccountCredentials
 from warmlist.contacts.models import Tier
 from warmlist.core.errors import NotFoundError
 from warmlist.core.rate_limits import RateLimit, enforce_rate_limit
 from warmlist.core.settings import Settings
+from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.models import Import
 from warmlist.imports.service import create_import, find_source_connection
 from warmlist.jobs.queue import enqueue_task

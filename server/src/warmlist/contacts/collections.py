@@ -1,10 +1,10 @@
 from collections.abc import Callable
 from functools import partial
 
-from sqlmodel import col, update
+from sqlmodel import col
 
-from warmlist.billing.contact_slots import require_contact_slot
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.events import ContactEdited, TodaysTouchChanged
 from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.contacts.normalization import (
     normalize_email,
@@ -19,12 +19,13 @@ from warmlist.contacts.schemas import (
     TouchFields,
     TouchRecord,
 )
-from warmlist.contacts.service import require_contact_capacity
-from warmlist.contacts.touch_effects import apply_touch_effects, reopen_todays_item
+from warmlist.contacts.service import require_contact_capacity, require_contact_slot
+from warmlist.contacts.touch_effects import apply_touch_effects
+from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
 from warmlist.core.clock import get_local_date
 from warmlist.core.schemas import build_validation_error
-from warmlist.signals.observations import record_user_profile
 from warmlist.sync.collection import Change, Collection
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 
@@ -74,23 +75,23 @@ def _keep_replaced_value(change: Change[Contact], name: str, alternates: list[st
     return [item for item in dict.fromkeys([*alternates, previous_value]) if item != value]
 
 
-def record_contact_profile(write: WriteContext, change: Change[Contact]) -> None:
-    record_user_profile(write, change.row, change.previous_values)
+def publish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
+    publish_event(write, ContactEdited(change.row, change.previous_values))
 
 
 def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
     contact_id = change.row.contact_id
     if change.is_new:
-        write.session.exec(
-            update(Contact)
-            .where(col(Contact.id) == contact_id, col(Contact.is_cadence_deferred))
-            .values(is_cadence_deferred=False, version=write.version)
+        write.update_rows(
+            Contact,
+            col(Contact.id) == contact_id,
+            col(Contact.is_cadence_deferred),
+            is_cadence_deferred=False,
         )
     if change.has_changed("at", "deleted_at"):
         previous_time = change.previous_values.get("at", change.row.at)
         if previous_time and get_local_date(previous_time, write.user.timezone) == write.today:
-            # If another touch remains today, the item is marked done again below.
-            reopen_todays_item(write, contact_id)
+            publish_event(write, TodaysTouchChanged(contact_id))
         apply_touch_effects(write, [contact_id])
 
 
@@ -101,8 +102,9 @@ CONTACTS = Collection(
     fields_schema=ContactFields,
     can_create=True,
     can_delete=True,
+    hidden_on_free_plan_if=IS_OVER_PLAN_LIMIT_CLAUSE,
     before_save=prepare_contact,
-    after_save=record_contact_profile,
+    after_save=publish_contact_edit,
 )
 
 TOUCHES = Collection(

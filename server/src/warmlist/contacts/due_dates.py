@@ -64,12 +64,11 @@ def recompute_due_dates(write: WriteContext, contact_ids: Collection[UUID] | Non
             last_touch_times.append(row.latest_touch_at)
             due_dates.append(due_date)
     if ids:
-        connection.execute(
+        write.execute(
             UPDATE_SCHEDULES,
             {
                 "ids": ids,
                 "last_touch_times": last_touch_times,
                 "due_dates": due_dates,
-                "version": write.version,
             },
         )

@@ -6,6 +6,7 @@ from sqlalchemy import Index, String, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
+from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.core.models import ContactChildRow, MergeableRow, create_pull_index
 
 Tier = Literal["top", "warm", "other"]
@@ -13,7 +14,6 @@ SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv"]
 TouchChannel = Literal["email", "sms", "call", "meeting", "other"]
 
 # The predicates of the partial indexes. A query must contain one literally to use its index.
-IS_ACTIVE = "contacts.deleted_at IS NULL AND NOT contacts.is_over_plan_limit"
 HAS_TIER_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
 HAS_OWN_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
 HAS_DEFERRED_CADENCE = f"{IS_ACTIVE} AND is_cadence_deferred"

@@ -1,5 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import Any
 
 from sqlalchemy import Engine, make_url
 from sqlmodel import Session, create_engine
@@ -19,9 +20,9 @@ def create_database_engine(database_url: str) -> Engine:
 
 
 @contextmanager
-def open_session(engine: Engine) -> Iterator[Session]:
+def open_session(engine: Engine, info: dict[str, Any] | None = None) -> Iterator[Session]:
     """Yield a session that commits on exit and rolls back on an exception."""
-    with Session(engine, expire_on_commit=False) as session:
+    with Session(engine, expire_on_commit=False, info=info) as session:
         yield session
         session.commit()
 

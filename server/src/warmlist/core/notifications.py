@@ -4,6 +4,7 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from uuid import UUID
 
 import psycopg
 import structlog
@@ -58,3 +59,8 @@ class NotificationListener:
 
 def notify_topic(session: Session, topic: str) -> None:
     session.exec(select(func.pg_notify(CHANNEL, topic)))
+
+
+def notify_devices(session: Session, user_id: UUID) -> None:
+    """Make the user's open sockets recheck their token and version after the commit."""
+    notify_topic(session, str(user_id))

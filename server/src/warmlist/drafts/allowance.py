@@ -5,11 +5,11 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
-from warmlist.billing.models import QuotaKind
-from warmlist.billing.quotas import reserve_quota
 from warmlist.drafts.generator import DraftChannel
 from warmlist.drafts.models import Draft
 from warmlist.drafts.schemas import DraftCreation
+from warmlist.plans.models import QuotaKind
+from warmlist.plans.quotas import reserve_quota
 from warmlist.sync.writes import WriteContext
 
 INCLUDED_REGENERATION_COUNT = 3

@@ -8,9 +8,9 @@ from pydantic import BaseModel
 from sqlalchemy import text
 from sqlmodel import Session
 
-from warmlist.accounts.models import User
 from warmlist.contacts.models import Contact
 from warmlist.core.errors import NotFoundError
+from warmlist.core.users import User
 from warmlist.drafts.generator import (
     ContactFact,
     DraftRequest,

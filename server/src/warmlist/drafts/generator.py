@@ -5,6 +5,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from typing import Protocol
 
+from warmlist.signals.dependencies import OpenerWriter
 from warmlist.signals.events import SignalEvent
 
 
@@ -87,6 +88,6 @@ class DraftGenerationError(Exception):
     """The generator could not produce a draft. The message holds no contact data."""
 
 
-class DraftGenerator(Protocol):
+class DraftGenerator(OpenerWriter, Protocol):
     def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
         """Write one draft, or raise `DraftGenerationError`."""

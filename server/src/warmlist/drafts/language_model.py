@@ -9,12 +9,14 @@ from pydantic import BaseModel, Field, ValidationError
 
 from warmlist.core.schemas import WITHOUT_NUL, ShortText
 from warmlist.drafts.assistant import note_text
+from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
 from warmlist.drafts.generator import (
     DraftChannel,
     DraftGenerationError,
     DraftRequest,
     GeneratedDraft,
 )
+from warmlist.signals.events import SignalEvent
 
 # Below the app's 15 s request timeout, so that the app receives the error.
 TIMEOUT_SECONDS = 12.0
@@ -66,6 +68,10 @@ class LanguageModelDraftGenerator:
             raise DraftGenerationError(message) from None
         subject = reply.subject if request.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, reply.body.strip(), reply.based_on)
+
+    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+        """Use the built-in phrases, because an opener is written under the user's write lock."""
+        return BuiltInDraftGenerator().write_opener(event, voice_sample, seed)
 
     def _request_completion(self, request: DraftRequest) -> str:
         response = httpx.post(

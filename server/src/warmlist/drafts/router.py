@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
-from warmlist.accounts.dependencies import CurrentUser
-from warmlist.dependencies import Context, DatabaseSession
+from warmlist.auth.dependencies import CurrentUser
+from warmlist.core.dependencies import DatabaseSession
+from warmlist.drafts.dependencies import DraftContext
 from warmlist.drafts.schemas import DraftCreation, DraftRecord
 from warmlist.drafts.service import create_generated_draft
 
@@ -10,7 +11,7 @@ router = APIRouter(tags=["drafts"])
 
 @router.post("/drafts")
 def create_draft(
-    creation: DraftCreation, session: DatabaseSession, user: CurrentUser, context: Context
+    creation: DraftCreation, session: DatabaseSession, user: CurrentUser, context: DraftContext
 ) -> DraftRecord:
     """A repeated `id` returns its draft. Regenerate with a new `id` and `parentDraftId`."""
     draft = create_generated_draft(session, context.services.draft_generator, user, creation)

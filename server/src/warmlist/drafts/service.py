@@ -3,12 +3,11 @@ from uuid import UUID
 import structlog
 from sqlmodel import Session
 
-from warmlist.accounts.models import User
-from warmlist.billing.contact_slots import build_contact_limit_error
-from warmlist.billing.quotas import require_pro_plan
 from warmlist.contacts.models import Contact
+from warmlist.contacts.service import get_active_contact
 from warmlist.core.clock import get_current_time
 from warmlist.core.errors import NotFoundError, UnavailableError
+from warmlist.core.users import User
 from warmlist.drafts.allowance import charge_draft, load_family
 from warmlist.drafts.facts import load_draft_request
 from warmlist.drafts.generator import (
@@ -19,6 +18,7 @@ from warmlist.drafts.generator import (
 )
 from warmlist.drafts.models import Draft
 from warmlist.drafts.schemas import DraftCreation
+from warmlist.plans.limits import require_pro_plan
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import begin_write
 
@@ -33,7 +33,7 @@ def create_generated_draft(
         return existing
     if creation.signal_id:
         require_pro_plan(user, "signals")
-    contact = _get_active_contact(session, user, creation.contact_id)
+    contact = get_active_contact(session, creation.contact_id, user.id)
     parent = _get_parent(session, user, contact, creation.parent_draft_id)
     if user.plan != "pro":
         _check_allowance(session, user, creation, parent)
@@ -56,7 +56,7 @@ def create_generated_draft(
     draft = Draft(
         id=creation.id,
         user_id=user.id,
-        contact_id=_get_active_contact(session, user, contact.id).id,
+        contact_id=get_active_contact(session, contact.id, user.id).id,
         signal_id=signal_id,
         parent_draft_id=creation.parent_draft_id,
         root_draft_id=charge_draft(write, creation, parent),
@@ -76,13 +76,6 @@ def _find_existing_draft(session: Session, user: User, draft_id: UUID) -> Draft 
     if session.get(Draft, draft_id) is None:
         return None
     return get_owned_row(session, Draft, draft_id, user.id)
-
-
-def _get_active_contact(session: Session, user: User, contact_id: UUID) -> Contact:
-    contact = get_owned_row(session, Contact, contact_id, user.id)
-    if contact.is_over_plan_limit:
-        raise build_contact_limit_error()
-    return contact
 
 
 def _get_parent(

@@ -8,9 +8,9 @@ from uuid import UUID
 
 from sqlalchemy import text
 
+from warmlist.core.text import split_folded_words
 from warmlist.duplicates.models import DuplicateReason
 from warmlist.duplicates.pairs import add_duplicate_pairs
-from warmlist.imports.parsing.text import split_folded_words
 from warmlist.signals.classification.companies import normalize_company
 from warmlist.sync.writes import WriteContext
 

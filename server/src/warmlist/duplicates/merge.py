@@ -6,17 +6,17 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import SQLModel, col, or_, select, update
 
-from warmlist.billing.contact_slots import activate_held_contacts
+from warmlist.contact_slots.service import fill_contact_slots, transfer_contact_slot
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS
 from warmlist.contacts.models import Contact
+from warmlist.contacts.names import is_placeholder_name
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.core.errors import InvalidInputError
 from warmlist.core.models import get_table
 from warmlist.duplicates.models import DuplicatePair
 from warmlist.duplicates.pairs import add_duplicate_pairs
-from warmlist.imports.merging.names import is_placeholder_name
 from warmlist.sync.ownership import get_owned_row
-from warmlist.sync.writes import WriteContext, reset_sync_epoch
+from warmlist.sync.writes import WriteContext
 
 _FILLED_FIELDS = (
     *("email", "phone", "company", "title", "profile_url", "birthday"),
@@ -65,10 +65,7 @@ def merge_pair(write: WriteContext, pair_id: UUID, target_id: UUID) -> None:
         get_owned_row(write.session, Contact, contact_id, write.user.id)
         for contact_id in (source_id, target_id)
     )
-    if target.is_over_plan_limit and not source.is_over_plan_limit:
-        # The target takes the source's slot, and only a full pull delivers its earlier records.
-        target.is_over_plan_limit = False
-        reset_sync_epoch(write)
+    transfer_contact_slot(write, source, target)
     _merge_fields(source, target)
     _merge_keys(source, target)
     source.deleted_at, source.merged_into_id = write.now, target.id
@@ -77,7 +74,7 @@ def merge_pair(write: WriteContext, pair_id: UUID, target_id: UUID) -> None:
     _move_pairs(write, source.id, target.id)
     _move_children(write, source.id, target.id)
     apply_touch_effects(write, [target.id])
-    activate_held_contacts(write)
+    fill_contact_slots(write)
 
 
 def _merge_fields(source: Contact, target: Contact) -> None:
@@ -136,15 +133,14 @@ def _move_pairs(write: WriteContext, source_id: UUID, target_id: UUID) -> None:
 
 def _move_children(write: WriteContext, source_id: UUID, target_id: UUID) -> None:
     """Repoint every table that references contacts, including tables added later."""
-    connection = write.session.connection()
-    parameters = {"source_id": source_id, "target_id": target_id, "now": write.now}
-    connection.execute(_MERGE_SHARED_TAG_LINKS, parameters)
-    connection.execute(_DELETE_SHARED_SHORTLIST_ITEMS, parameters)
-    connection.execute(_REKEY_SIGNALS, parameters)
+    parameters = {"source_id": source_id, "target_id": target_id}
+    write.execute(_MERGE_SHARED_TAG_LINKS, parameters)
+    write.execute(_DELETE_SHARED_SHORTLIST_ITEMS, parameters)
+    write.execute(_REKEY_SIGNALS, parameters)
     for table in SQLModel.metadata.tables.values():
         if "contact_id" in table.c and table is not get_table(DuplicatePair):
-            stamp = {"version": write.version} if "version" in table.c else {}
-            connection.execute(
+            stamp = write.version_stamp if "version" in table.c else {}
+            write.session.connection().execute(
                 update(table)
                 .where(table.c.contact_id == source_id)
                 .values(contact_id=target_id, **stamp)

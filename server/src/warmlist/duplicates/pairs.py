@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
+from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT
 from warmlist.duplicates.models import DuplicateReason
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
@@ -20,13 +21,13 @@ _INSERT_PAIRS = text("""
     ON CONFLICT DO NOTHING
 """)
 
-_COUNT_OPEN_PAIRS = text("""
+_COUNT_OPEN_PAIRS = text(f"""
     SELECT count(*) FROM duplicate_pairs AS pair
     WHERE user_id = :user_id AND deleted_at IS NULL AND NOT is_dismissed AND NOT (
-        SELECT bool_or(is_over_plan_limit) FROM contacts
+        SELECT bool_or({IS_OVER_PLAN_LIMIT}) FROM contacts
         WHERE id IN (pair.contact_id, pair.other_contact_id)
     )
-""")
+""")  # noqa: S608 - only constants are interpolated
 
 
 def add_duplicate_pairs(

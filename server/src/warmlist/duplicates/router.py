@@ -4,9 +4,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.rate_limits import RateLimit
-from warmlist.dependencies import DatabaseSession
 from warmlist.duplicates.detection import detect_duplicates
 from warmlist.duplicates.merge import merge_pair
 from warmlist.duplicates.schemas import DuplicateScanResult, MergeRequest

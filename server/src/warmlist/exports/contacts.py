@@ -8,8 +8,8 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
-from warmlist.accounts.models import User
 from warmlist.core.clock import get_local_date
+from warmlist.core.users import User
 
 FETCH_SIZE = 2000
 

@@ -4,10 +4,10 @@ from typing import TextIO
 
 from sqlmodel import Session
 
-from warmlist.accounts.models import User
+from warmlist.core.users import User
 from warmlist.exports.contacts import FETCH_SIZE
 from warmlist.sync.records import select_record_columns, select_record_json
-from warmlist.sync.registry import COLLECTIONS
+from warmlist.sync.registry import get_collections
 
 
 def write_records_json(output: TextIO, session: Session, user: User) -> None:
@@ -15,7 +15,7 @@ def write_records_json(output: TextIO, session: Session, user: User) -> None:
     # One snapshot, so that no record refers to one that is missing.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
     output.write("{")
-    for collection_index, collection in enumerate(COLLECTIONS):
+    for collection_index, collection in enumerate(get_collections(session)):
         output.write(f'{"," if collection_index else ""}\n"{collection.name}": [')
         if user.plan == "pro" or not collection.is_hidden_on_free_plan:
             columns = collection.table.c

@@ -7,9 +7,9 @@ from typing import Any, TextIO
 from fastapi import APIRouter, Depends
 from fastapi.responses import StreamingResponse
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.rate_limits import RateLimit
-from warmlist.dependencies import DatabaseSession
 from warmlist.exports.contacts import load_exported_contacts
 from warmlist.exports.csv_export import write_contacts_csv
 from warmlist.exports.records_export import write_records_json

@@ -1,9 +1,10 @@
 """Keeps a large import from making all of its contacts fall due on one day."""
 
-from sqlalchemy import and_
-from sqlmodel import col, exists, func, select, update
+from sqlalchemy import and_, true
+from sqlmodel import col, exists, func, select
 
 from warmlist.contacts.models import Contact, Touch
+from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
 from warmlist.core.errors import ConflictError
 from warmlist.imports.models import Import
 from warmlist.sync.writes import WriteContext
@@ -31,38 +32,35 @@ def set_cadence_deferred(write: WriteContext, current_import: Import, is_deferre
             "contacts of tier other",
             code="import_not_deferrable",
         )
-    statement = update(Contact).where(
-        col(Contact.user_id) == write.user.id,
+    write.update_rows(
+        Contact,
         col(Contact.import_id) == current_import.id,
         col(Contact.deleted_at).is_(None),
         col(Contact.is_cadence_deferred) != is_deferred,
+        _IS_DEFERRABLE if is_deferred else true(),
+        is_cadence_deferred=is_deferred,
     )
-    if is_deferred:
-        statement = statement.where(_IS_DEFERRABLE)
-    write.session.exec(statement.values(is_cadence_deferred=is_deferred, version=write.version))
     current_import.is_cadence_deferred = is_deferred
 
 
-def defer_held_contacts(write: WriteContext) -> None:
+def defer_contacts_over_plan_limit(write: WriteContext) -> None:
     """Treat the contacts that an upgrade is about to activate as one import.
 
     The contacts of an import that was itself large keep the flags that its switch set.
     """
-    held_filters = (
+    filters = (
         col(Contact.user_id) == write.user.id,
         col(Contact.deleted_at).is_(None),
-        col(Contact.is_over_plan_limit),
+        IS_OVER_PLAN_LIMIT_CLAUSE,
         _IS_DEFERRABLE,
     )
-    held_count = write.session.exec(select(func.count(col(Contact.id))).where(*held_filters)).one()
-    if held_count <= MAX_UNDEFERRED_CONTACT_COUNT:
+    over_plan_limit_count = write.session.exec(
+        select(func.count(col(Contact.id))).where(*filters)
+    ).one()
+    if over_plan_limit_count <= MAX_UNDEFERRED_CONTACT_COUNT:
         return
     has_switch = exists().where(
         col(Import.id) == Contact.import_id,
         col(Import.other_tier_count) > MAX_UNDEFERRED_CONTACT_COUNT,
     )
-    write.session.exec(
-        update(Contact)
-        .where(*held_filters, ~has_switch)
-        .values(is_cadence_deferred=True, version=write.version)
-    )
+    write.update_rows(Contact, *filters, ~has_switch, is_cadence_deferred=True)

@@ -5,9 +5,10 @@ from apscheduler.triggers.interval import IntervalTrigger
 from sqlalchemy import Text, cast
 from sqlmodel import col, delete, exists, select
 
-from warmlist.accounts.models import User
-from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time, get_local_date
+from warmlist.core.context import AppContext
+from warmlist.core.users import User
+from warmlist.imports.dependencies import ImportServices
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.inputs import open_input, require_contacts
 from warmlist.imports.models import Import
@@ -22,7 +23,7 @@ IMPORT_TIMEOUT_SECONDS = 900
 REFRESH_RETENTION = timedelta(days=1)
 
 
-def run_import_task(context: AppContext, task: Task) -> None:
+def run_import_task(context: AppContext[ImportServices], task: Task) -> None:
     import_id = UUID(task.payload["import_id"])
     try:
         parsed_import = _parse_stored_request(context, import_id)

@@ -52,7 +52,9 @@ class Import(SQLModel, table=True):
     created_count: int = 0
     merged_count: int = 0
     other_tier_count: int = 0
-    over_limit_contact_count: int = 0
+    over_plan_limit_count: int = Field(
+        default=0, sa_column_kwargs={"name": "over_limit_contact_count"}
+    )
     duplicate_pair_count: int = 0
     is_cadence_deferred: bool = False
     # A serialized `IssueReport`.

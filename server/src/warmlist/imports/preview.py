@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from itertools import islice
 
+from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.parsing.columns import DATE_FIELDS, ContactField
 from warmlist.imports.parsing.dates import detect_date_order, is_ambiguous_date
@@ -10,7 +11,6 @@ from warmlist.imports.parsing.table import collect_column_values
 from warmlist.imports.parsing.table_cells import read_cell
 from warmlist.imports.parsing.table_layout import TableLayout, find_table_layout
 from warmlist.imports.parsing.table_mapping import SAMPLE_ROW_COUNT, suggest_table_mapping
-from warmlist.imports.parsing.text import clean_text
 from warmlist.imports.schemas import ColumnPreview, ImportPreview, TableKind
 
 SAMPLE_VALUE_COUNT = 3

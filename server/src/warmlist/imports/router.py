@@ -4,14 +4,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
-from warmlist.connectors.service import connect_account
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
 from warmlist.contacts.models import SourceKind
 from warmlist.core.clock import get_current_time, get_local_date
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.rate_limits import RateLimit
-from warmlist.dependencies import Context, DatabaseSession
 from warmlist.imports import service
 from warmlist.imports.deferred_cadence import set_cadence_deferred
+from warmlist.imports.dependencies import ImportContext
 from warmlist.imports.inputs import open_input, require_contacts, require_input_of_kind
 from warmlist.imports.preview import build_preview
 from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT
@@ -62,14 +62,14 @@ def preview_import(kind: TableKind, body: ImportPreviewRequest) -> ImportPreview
 def start_import(
     kind: SourceKind,
     body: ImportRequest,
-    context: Context,
+    context: ImportContext,
     session: DatabaseSession,
     user: CurrentUser,
 ) -> ImportAccepted:
     """Queue an import. The wrong file is refused with a code that names the cause."""
     require_input_of_kind(kind, body)
     if body.account is not None and (kind == "addressbook" or kind == "mail"):
-        account_import = connect_account(
+        account_import = context.services.connect_account(
             session, context.settings, user.id, kind=kind, credentials=body.account, tier=body.tier
         )
         return ImportAccepted(id=account_import.id)

@@ -4,12 +4,13 @@ import hashlib
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import func, select
 
-from warmlist.accounts.models import User
-from warmlist.billing.contact_slots import activate_held_contacts
+from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
+from warmlist.core.context import AppContext
+from warmlist.core.users import User
 from warmlist.duplicates.detection import detect_duplicates
 from warmlist.duplicates.pairs import count_open_pairs
 from warmlist.imports.merging.batch import BatchMerger
@@ -18,6 +19,7 @@ from warmlist.imports.rows import ImportRow, ParsedImport
 from warmlist.imports.service import end_import, find_running_import, update_source_connection
 from warmlist.imports.summary import store_report
 from warmlist.signals.check import check_user_signals
+from warmlist.signals.dependencies import SignalServices
 from warmlist.sync.writes import WriteContext, begin_write
 
 # Bounds the time for which a batch holds the user's write lock.
@@ -25,7 +27,9 @@ BATCH_SIZE = 2000
 MAX_BATCH_TOUCH_COUNT = 5000
 
 
-def run_import(context: AppContext, import_id: UUID, parsed_import: ParsedImport) -> None:
+def run_import(
+    context: AppContext[SignalServices], import_id: UUID, parsed_import: ParsedImport
+) -> None:
     """Merge `parsed_import` and end the import. Stops early if the import was ended elsewhere."""
     with context.open_session() as session:
         started_import = session.get_one(Import, import_id)
@@ -79,21 +83,25 @@ def _slice_batch(rows: Sequence[ImportRow], start_index: int) -> Sequence[Import
     return batch
 
 
-def _finish_import(context: AppContext, write: WriteContext, current_import: Import) -> None:
+def _finish_import(
+    context: AppContext[SignalServices], write: WriteContext, current_import: Import
+) -> None:
     if current_import.total_count > 0:
         if write.user.plan == "free":
-            activate_held_contacts(write)
-            current_import.over_limit_contact_count = _count_held_contacts(write, current_import)
-        check_user_signals(write, context.services.signal_detector)
+            fill_contact_slots(write)
+            current_import.over_plan_limit_count = _count_contacts_over_plan_limit(
+                write, current_import
+            )
+        check_user_signals(write, context.services)
         current_import.duplicate_pair_count = count_open_pairs(write.session, write.user.id)
     end_import(write, current_import)
 
 
-def _count_held_contacts(write: WriteContext, current_import: Import) -> int:
+def _count_contacts_over_plan_limit(write: WriteContext, current_import: Import) -> int:
     return write.session.exec(
         select(func.count()).where(
             Contact.user_id == write.user.id,
             Contact.import_id == current_import.id,
-            col(Contact.is_over_plan_limit),
+            IS_OVER_PLAN_LIMIT_CLAUSE,
         )
     ).one()

@@ -3,9 +3,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from warmlist.connectors.schemas import AccountCredentials
 from warmlist.contacts.models import SourceKind, Tier
 from warmlist.core.schemas import ApiSchema, Instant
+from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.models import ImportStatus, SourceStatus
 from warmlist.imports.parsing.columns import ContactField
 from warmlist.imports.parsing.dates import DateOrder
@@ -109,7 +109,7 @@ class ImportSummary(ApiSchema):
     created_count: int
     merged_count: int
     skipped_row_count: int
-    over_limit_contact_count: int
+    over_plan_limit_count: int = Field(serialization_alias="overLimitContactCount")
     deferred_contact_count: int = Field(description="The contacts that the switch applies to.")
     is_cadence_deferred: bool
     duplicate_pair_count: int

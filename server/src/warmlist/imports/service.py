@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
 
-from warmlist.billing.contact_slots import activate_held_contacts
+from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import SourceKind, Tier
 from warmlist.core.errors import NotFoundError
 from warmlist.imports.models import Import, ImportPayload, SourceConnection
@@ -77,7 +77,7 @@ def find_running_import(write: WriteContext, import_id: UUID) -> Import | None:
 def fail_import(write: WriteContext, import_id: UUID, error_code: str) -> None:
     """End a running import as failed. The batches that it has committed stay."""
     if running_import := find_running_import(write, import_id):
-        activate_held_contacts(write)
+        fill_contact_slots(write)
         end_import(write, running_import, error_code)
 
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlmodel import Session
 
+from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.core.clock import get_current_time
 from warmlist.imports.schemas import TierSuggestion
 
@@ -19,21 +20,20 @@ WARM_RECENCY = timedelta(days=180)
 MAIL_RECENCY = timedelta(days=365)
 
 # An hourly refresh sees only new mail, so the days with a mail touch can outnumber the count.
-_SELECT_CANDIDATES = text("""
+_SELECT_CANDIDATES = text(f"""
     SELECT * FROM (
         SELECT contacts.id, name, company, last_touch_at,
                greatest(sent_mail_count, count(*) FILTER (WHERE source = 'mail')) AS mail_count,
                max(at) FILTER (WHERE source IS DISTINCT FROM 'mail') AS last_other_touch_at
         FROM contacts JOIN touches ON contact_id = contacts.id AND touches.deleted_at IS NULL
-        WHERE contacts.user_id = :user_id AND contacts.deleted_at IS NULL
-          AND NOT is_over_plan_limit AND tier = 'other'
+        WHERE contacts.user_id = :user_id AND {IS_ACTIVE} AND tier = 'other'
           AND cadence_days IS NULL AND last_touch_at >= :mail_cutoff
         GROUP BY contacts.id
     ) AS candidates
     WHERE mail_count >= :min_mail_count OR last_other_touch_at >= :warm_cutoff
     ORDER BY mail_count DESC, last_touch_at DESC, id
     LIMIT :limit
-""")
+""")  # noqa: S608 - only constants are interpolated
 
 
 def suggest_tiers(session: Session, user_id: UUID) -> list[TierSuggestion]:

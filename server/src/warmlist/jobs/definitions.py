@@ -1,9 +1,10 @@
 from collections.abc import Callable
 from dataclasses import dataclass
+from typing import Any
 
 from apscheduler.triggers.base import BaseTrigger
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.jobs.models import Task
 
 
@@ -16,9 +17,9 @@ class TaskDefinition:
     """
 
     name: str
-    run: Callable[[AppContext, Task], None]
+    run: Callable[[AppContext[Any], Task], None]
     timeout_seconds: float
-    on_failure: Callable[[AppContext, Task], None] | None = None
+    on_failure: Callable[[AppContext[Any], Task], None] | None = None
     max_attempts: int = 4
     # Worker processes for this task, per server process.
     concurrency: int = 2
@@ -29,5 +30,5 @@ class ScheduledJob:
     """Periodic work. One process runs it at a time, but every process triggers it."""
 
     name: str
-    run: Callable[[AppContext], None]
+    run: Callable[[AppContext[Any]], None]
     trigger: BaseTrigger

@@ -4,10 +4,11 @@ from concurrent.futures import Future, ThreadPoolExecutor
 
 import structlog
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.queue import claim_task
 from warmlist.jobs.supervisor import start_fork_server, supervise_task
+from warmlist.jobs.worker import ContextFactory
 
 # Retries and expired leases send no notification.
 POLL_INTERVAL_SECONDS = 1
@@ -18,8 +19,16 @@ logger = structlog.get_logger(__name__)
 class TaskDispatcher:
     """Claims queued tasks, up to each definition's concurrency, in a background thread."""
 
-    def __init__(self, context: AppContext, definitions: Iterable[TaskDefinition]) -> None:
+    def __init__(
+        self,
+        context: AppContext,
+        definitions: Iterable[TaskDefinition],
+        create_worker_context: ContextFactory,
+        preload_module: str,
+    ) -> None:
         self._context = context
+        self._create_worker_context = create_worker_context
+        self._preload_module = preload_module
         self._definitions = {definition.name: definition for definition in definitions}
         self._running_tasks: dict[Future[None], str] = {}
         self._wake_event = threading.Event()
@@ -39,7 +48,7 @@ class TaskDispatcher:
         self._thread.join()
 
     def _dispatch_until_stopped(self) -> None:
-        start_fork_server()
+        start_fork_server(self._preload_module)
         slot_count = sum(definition.concurrency for definition in self._definitions.values())
         with ThreadPoolExecutor(slot_count) as executor:
             while not self._stop_event.is_set():
@@ -60,7 +69,12 @@ class TaskDispatcher:
             if task is None:
                 return
             future = executor.submit(
-                supervise_task, self._context, self._definitions[task.name], task, self._stop_event
+                supervise_task,
+                self._context,
+                self._create_worker_context,
+                self._definitions[task.name],
+                task,
+                self._stop_event,
             )
             self._running_tasks[future] = task.name
             future.add_done_callback(lambda _: self.wake())

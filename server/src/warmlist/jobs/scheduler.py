@@ -8,7 +8,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from sqlalchemy.exc import OperationalError
 from sqlmodel import func, select
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.sync.writes import AccountDeletedError, WriteContext, begin_write
 

@@ -10,11 +10,11 @@ from typing import Literal
 
 import structlog
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.jobs import queue
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
-from warmlist.jobs.worker import run_worker
+from warmlist.jobs.worker import ContextFactory, run_worker
 from warmlist.sync.writes import AccountDeletedError
 
 POLL_INTERVAL_SECONDS = 0.25
@@ -24,25 +24,29 @@ RETRY_BASE_DELAY = timedelta(seconds=1)
 Outcome = Literal["succeeded", "crashed", "timed_out", "interrupted", "lease_lost", "exhausted"]
 
 process_context = multiprocessing.get_context("forkserver")
-process_context.set_forkserver_preload(["warmlist.jobs.preload"])
 
 logger = structlog.get_logger(__name__)
 
 
-def start_fork_server() -> None:
+def start_fork_server(preload_module: str) -> None:
     """Return once workers can start, so that no task spends its lease waiting for imports."""
+    process_context.set_forkserver_preload([preload_module])
     process = process_context.Process()
     process.start()
     process.join()
 
 
 def supervise_task(
-    context: AppContext, definition: TaskDefinition, task: Task, stop_event: threading.Event
+    context: AppContext,
+    create_worker_context: ContextFactory,
+    definition: TaskDefinition,
+    task: Task,
+    stop_event: threading.Event,
 ) -> None:
     outcome: Outcome = "exhausted"
     if task.attempt_count <= definition.max_attempts:
         process = process_context.Process(
-            target=run_worker, args=(context.settings, context.services, definition, task)
+            target=run_worker, args=(create_worker_context, definition, task)
         )
         process.start()
         try:

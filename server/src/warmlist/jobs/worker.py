@@ -5,35 +5,35 @@ import os
 import signal
 import sys
 import threading
+from collections.abc import Callable
 from contextlib import suppress
 
 import structlog
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 from warmlist.core.garbage_collection import tune_garbage_collector
 from warmlist.core.logging import configure_logging
-from warmlist.core.settings import Settings
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
-from warmlist.services import Services
 from warmlist.sync.writes import AccountDeletedError
 
 # Requests get the CPU before workers do.
 WORKER_NICENESS = 10
 
+# Pickled, and called in the worker process.
+ContextFactory = Callable[[], AppContext]
+
 logger = structlog.get_logger(__name__)
 
 
-def run_worker(
-    settings: Settings, services: Services, definition: TaskDefinition, task: Task
-) -> None:
+def run_worker(create_context: ContextFactory, definition: TaskDefinition, task: Task) -> None:
     configure_logging()
     tune_garbage_collector()
     os.nice(WORKER_NICENESS)
     # Ctrl-C reaches the whole process group, but the server stops its workers itself.
     signal.signal(signal.SIGINT, signal.SIG_IGN)
     threading.Thread(target=_exit_with_parent, daemon=True).start()
-    context = AppContext.create(settings, services)
+    context = create_context()
     try:
         with suppress(AccountDeletedError):
             definition.run(context, task)

@@ -4,9 +4,7 @@ from alembic import context
 from sqlalchemy import func, select
 from sqlmodel import AutoString, SQLModel, UTCDateTime
 
-import warmlist.api
-import warmlist.billing.models
-import warmlist.connectors.models  # noqa: F401
+import warmlist.registry  # noqa: F401 - imports every model
 from warmlist.core.database import create_database_engine
 from warmlist.core.settings import DatabaseSettings
 

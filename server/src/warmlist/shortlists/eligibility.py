@@ -5,12 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import text
 
-from warmlist.contacts.models import (
-    HAS_DEFERRED_CADENCE,
-    HAS_OWN_CADENCE,
-    HAS_TIER_CADENCE,
-    IS_ACTIVE,
-)
+from warmlist.contacts.models import HAS_DEFERRED_CADENCE, HAS_OWN_CADENCE, HAS_TIER_CADENCE
+from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.shortlists.ranking import EligibleContact
 from warmlist.sync.writes import WriteContext
 

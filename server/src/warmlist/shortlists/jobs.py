@@ -4,11 +4,11 @@ import structlog
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import Session, col, func, select, update
 
-from warmlist.accounts.models import User
-from warmlist.context import AppContext
 from warmlist.core.clock import get_current_time
+from warmlist.core.context import AppContext
 from warmlist.core.mail import MailUnavailableError, RecipientRefusedError
 from warmlist.core.models import get_table
+from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.jobs.scheduler import write_for_each_user
 from warmlist.shortlists.models import Shortlist

@@ -5,9 +5,9 @@ from datetime import date, timedelta
 
 from sqlmodel import Session, col, select
 
-from warmlist.accounts.models import User
 from warmlist.contacts.models import Contact
 from warmlist.core.clock import get_current_time, get_local_date
+from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
 from warmlist.shortlists.service import load_daily_list
 from warmlist.signals.models import Signal

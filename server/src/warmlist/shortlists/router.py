@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
-from warmlist.accounts.dependencies import CurrentUser
-from warmlist.dependencies import DatabaseSession
+from warmlist.auth.dependencies import CurrentUser
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.shortlists.schemas import ShortlistResponse
 from warmlist.shortlists.service import open_today
 

@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta
 
-from warmlist.accounts.models import User
 from warmlist.core.clock import get_local_date, get_utc_instant
+from warmlist.core.users import User
 
 
 def get_shortlist_time(user: User, local_date: date) -> datetime:

@@ -4,9 +4,10 @@ from datetime import date, datetime, timedelta
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, exists, select, update
 
-from warmlist.accounts.models import User
 from warmlist.contacts.models import Contact
+from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_current_time, get_local_date, get_utc_instant
+from warmlist.core.users import User
 from warmlist.imports.models import SourceConnection
 from warmlist.shortlists.eligibility import load_eligible_contacts
 from warmlist.shortlists.models import Shortlist, ShortlistItem
@@ -22,7 +23,7 @@ SELECT_ITEMS = (
         Shortlist.user_id == bindparam("user_id"),
         Shortlist.date == bindparam("date"),
         col(ShortlistItem.deleted_at).is_(None),
-        ~col(Contact.is_over_plan_limit),
+        IS_ACTIVE_CLAUSE,
     )
     .order_by(col(ShortlistItem.rank))
 )

@@ -4,8 +4,7 @@ from collections.abc import Sequence
 
 from sqlalchemy import text
 
-from warmlist.drafts.assistant.built_in import write_opener
-from warmlist.signals.detector import SignalDetector
+from warmlist.signals.dependencies import OpenerWriter, SignalServices
 from warmlist.signals.events import DetectedSignal
 from warmlist.signals.milestones import mark_expired_milestones_read
 from warmlist.signals.summaries import format_summary
@@ -26,13 +25,16 @@ INSERT_SIGNALS = text("""
 """)
 
 
-def check_user_signals(write: WriteContext, detector: SignalDetector) -> int:
-    """Store what `detector` finds, and return the number of new signals."""
+def check_user_signals(write: WriteContext, services: SignalServices) -> int:
+    """Store what the signal detector finds, and return the number of new signals."""
     mark_expired_milestones_read(write)
-    return store_signals(write, detector.detect_signals(write))
+    signals = services.signal_detector.detect_signals(write)
+    return store_signals(write, signals, services.draft_generator)
 
 
-def store_signals(write: WriteContext, signals: Sequence[DetectedSignal]) -> int:
+def store_signals(
+    write: WriteContext, signals: Sequence[DetectedSignal], opener_writer: OpenerWriter
+) -> int:
     voice_sample = write.user.voice_sample
     records = [
         {
@@ -41,7 +43,9 @@ def store_signals(write: WriteContext, signals: Sequence[DetectedSignal]) -> int
             "type": signal.event.kind.signal_type,
             "kind": signal.event.kind,
             "summary": format_summary(signal.event),
-            "opener": write_opener(signal.event, voice_sample, seed=signal.contact_id.int),
+            "opener": opener_writer.write_opener(
+                signal.event, voice_sample, seed=signal.contact_id.int
+            ),
             "event": signal.event,
         }
         for signal in signals

@@ -4,9 +4,10 @@ import calendar
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_, func, literal, not_, or_
-from sqlmodel import col, select, update
+from sqlmodel import col, select
 
 from warmlist.contacts.models import Contact
+from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.signals.events import DetectedSignal, SignalEvent, SignalKind, SignalType
 from warmlist.signals.models import Signal
 from warmlist.sync.writes import WriteContext
@@ -36,17 +37,12 @@ def detect_milestones(write: WriteContext) -> list[DetectedSignal]:
 
 
 def mark_expired_milestones_read(write: WriteContext) -> None:
-    write.session.exec(
-        update(Signal)
-        .where(col(Signal.user_id) == write.user.id, is_expired_milestone(write.now))
-        .values(read=True, version=write.version)
-    )
+    write.update_rows(Signal, is_expired_milestone(write.now), read=True)
 
 
 def has_milestone(day: date) -> ColumnElement[bool]:
     return and_(
-        col(Contact.deleted_at).is_(None),
-        not_(col(Contact.is_over_plan_limit)),
+        IS_ACTIVE_CLAUSE,
         or_(_is_birthday(day), _is_anniversary(day)),
     )
 

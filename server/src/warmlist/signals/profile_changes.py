@@ -8,6 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import text
 
+from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.signals.classification.changes import (
     Profile,
     classify_change,
@@ -21,20 +22,20 @@ from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
 # The outer SELECT reads the snapshot from before the UPDATE, so it still sees `is_pending`.
-CLAIM_PENDING_HISTORIES = text("""
+CLAIM_PENDING_HISTORIES = text(f"""
     WITH claimed AS (
         UPDATE profile_observations SET is_pending = false
         FROM contacts
         WHERE is_pending AND contacts.id = contact_id AND contacts.user_id = :user_id
         RETURNING contact_id, contacts.deleted_at IS NULL AS is_live,
-                  profile_url IS NOT NULL AND NOT is_over_plan_limit AS is_watched
+                  profile_url IS NOT NULL AND {IS_ACTIVE} AS is_watched
     )
     SELECT contact_id, is_watched, id, source, is_pending,
            title, company, previous_title, previous_company
     FROM (SELECT DISTINCT contact_id, is_watched FROM claimed WHERE is_live) AS contact
     JOIN profile_observations USING (contact_id)
     ORDER BY contact_id, id
-""")
+""")  # noqa: S608 - only constants are interpolated
 
 FOLLOW_CHANGES = text("""
     UPDATE contacts SET
@@ -79,7 +80,7 @@ class ProfileChange:
 def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
     """Move contacts to their imported titles and companies, and return the changes to announce."""
     write.session.flush()
-    rows = write.session.connection().execute(CLAIM_PENDING_HISTORIES, {"user_id": write.user.id})
+    rows = write.execute(CLAIM_PENDING_HISTORIES)
     histories = groupby(map(Observation._make, rows), key=lambda row: row.contact_id)
     changes = [change for _, history in histories for change in _find_changes(list(history))]
     _follow_changes(write, changes)

@@ -1,8 +1,8 @@
 from fastapi import APIRouter
 
-from warmlist.accounts.dependencies import CurrentUser
-from warmlist.billing.quotas import require_pro_plan
-from warmlist.dependencies import DatabaseSession
+from warmlist.auth.dependencies import CurrentUser
+from warmlist.core.dependencies import DatabaseSession
+from warmlist.plans.limits import require_pro_plan
 from warmlist.signals.schemas import SignalList
 from warmlist.signals.service import list_visible_signals
 

@@ -6,9 +6,10 @@ from uuid import UUID
 from sqlalchemy import not_, union
 from sqlmodel import Session, col, select
 
-from warmlist.accounts.models import User
 from warmlist.contacts.models import Contact
+from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_local_date
+from warmlist.core.users import User
 from warmlist.signals.milestones import has_milestone, is_expired_milestone
 from warmlist.signals.models import ProfileObservation, Signal
 
@@ -24,7 +25,7 @@ def list_visible_signals(session: Session, user_id: UUID) -> Sequence[Signal]:
             Signal.user_id == user_id,
             col(Signal.deleted_at).is_(None),
             not_(col(Signal.dismissed)),
-            not_(col(Contact.is_over_plan_limit)),
+            IS_ACTIVE_CLAUSE,
         )
         .order_by(col(Signal.detected_at).desc(), col(Signal.id))
         .limit(MAX_LISTED_SIGNALS)

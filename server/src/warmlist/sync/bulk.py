@@ -21,11 +21,5 @@ def execute_with_records(
     """
     if not records:
         return 0
-    all_parameters = {
-        "records": to_json(records).decode(),
-        "user_id": write.user.id,
-        "version": write.version,
-        "now": write.now,
-        **(parameters or {}),
-    }
-    return write.session.connection().execute(statement, all_parameters).rowcount
+    all_parameters = {"records": to_json(records).decode(), **(parameters or {})}
+    return write.execute(statement, all_parameters).rowcount

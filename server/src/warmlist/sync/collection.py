@@ -2,7 +2,7 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
 
-from sqlalchemy import Column, Table
+from sqlalchemy import Column, ColumnElement, Table
 
 from warmlist.core.models import VersionedRow, get_table
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
@@ -26,7 +26,7 @@ class Change(Generic[RowT]):
 
 @dataclass(frozen=True, eq=False)
 class Collection(Generic[RowT]):
-    """Declares how a table syncs. A hook rejects the edit by raising `ApiError`."""
+    """Declares how a table syncs. A callback rejects the edit by raising `ApiError`."""
 
     name: str
     model: type[RowT]
@@ -37,6 +37,8 @@ class Collection(Generic[RowT]):
     can_delete: bool = False
     can_undelete: bool = False
     is_hidden_on_free_plan: bool = False
+    # The rows that meet this condition are hidden on the free plan, with their child rows.
+    hidden_on_free_plan_if: ColumnElement[bool] | None = None
     # Replaces the user's text in a row whose parent is deleted, since tombstones are kept.
     erased_values: Mapping[str, Any] = field(default_factory=dict)
     before_save: Callable[[WriteContext, Change[RowT]], None] | None = None

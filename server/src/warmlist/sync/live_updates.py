@@ -8,12 +8,12 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from warmlist.accounts.auth_sessions import authenticate_token
-from warmlist.accounts.models import User
-from warmlist.accounts.schemas import SessionResponse
-from warmlist.context import AppContext
+from warmlist.auth.sessions import authenticate_token
+from warmlist.core.context import AppContext
 from warmlist.core.errors import UnauthorizedError
 from warmlist.core.notifications import NotificationListener
+from warmlist.core.users import User
+from warmlist.sync.schemas import SocketAuthentication
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHORIZED = 4401
@@ -39,7 +39,7 @@ async def _receive_token(websocket: WebSocket) -> str:
     message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect
-    return SessionResponse.model_validate_json(message.get("text") or "").token
+    return SocketAuthentication.model_validate_json(message.get("text") or "").token
 
 
 async def _send_versions(

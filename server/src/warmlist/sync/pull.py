@@ -16,8 +16,8 @@ from sqlalchemy import (
 )
 from sqlmodel import Session
 
-from warmlist.accounts.models import Plan, User
 from warmlist.core.clock import format_instant, get_current_time
+from warmlist.core.users import Plan, User
 from warmlist.sync.collection import Collection
 from warmlist.sync.cursor import Cursor
 from warmlist.sync.records import (
@@ -25,7 +25,7 @@ from warmlist.sync.records import (
     select_record_columns,
     select_record_json,
 )
-from warmlist.sync.registry import COLLECTIONS
+from warmlist.sync.registry import CollectionRegistry, get_collections
 
 PAGE_SIZE = 1000
 
@@ -39,6 +39,7 @@ def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
     else:
         is_reset = False
 
+    collections = get_collections(session)
     rows = [] if cursor == latest_cursor else _load_page(session, user, cursor)
     has_more = len(rows) > PAGE_SIZE
     rows = rows[:PAGE_SIZE]
@@ -56,35 +57,41 @@ def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
         "isReset": is_reset,
         "serverTime": format_instant(get_current_time()),
     }
-    return f'{json.dumps(envelope)[:-1]}, "changes": {_join_records(rows)}}}'
+    return f'{json.dumps(envelope)[:-1]}, "changes": {_join_records(collections, rows)}}}'
 
 
 def _load_page(session: Session, user: User, cursor: Cursor) -> list[Any]:
+    collections = get_collections(session)
     parameters = {
         "user_id": user.id,
         "version": cursor.version,
-        **{f"id_bound_{index}": cursor.get_id_bound(index) for index in range(len(COLLECTIONS))},
+        **{f"id_bound_{index}": cursor.get_id_bound(index) for index in range(len(collections))},
     }
-    return list(session.connection().execute(_build_page_query(user.plan), parameters).all())
+    return list(
+        session.connection().execute(_build_page_query(collections, user.plan), parameters).all()
+    )
 
 
-def _join_records(rows: list[Any]) -> str:
+def _join_records(collections: CollectionRegistry, rows: list[Any]) -> str:
     """Group the rows' JSON texts by collection, without parsing them."""
-    groups: list[list[str]] = [[] for _ in COLLECTIONS]
+    groups: list[list[str]] = [[] for _ in collections]
     for _, collection_index, _, record_json in rows:
         groups[collection_index].append(record_json)
     members = (
         f'"{collection.name}":[{",".join(group)}]'
-        for collection, group in zip(COLLECTIONS, groups, strict=True)
+        for collection, group in zip(collections, groups, strict=True)
     )
     return f"{{{','.join(members)}}}"
 
 
 @cache
-def _build_page_query(plan: Plan) -> Select[*tuple[Any, ...]]:
+def _build_page_query(collections: CollectionRegistry, plan: Plan) -> Select[*tuple[Any, ...]]:
     """Select (version, collection index, id, JSON) in one statement, and so in one snapshot."""
     keys = union_all(
-        *(_select_keys(collection, index, plan) for index, collection in enumerate(COLLECTIONS))
+        *(
+            _select_keys(collections, collection, index, plan)
+            for index, collection in enumerate(collections)
+        )
     ).subquery()
     page = select(keys).order_by(*keys.c).limit(literal_column(str(PAGE_SIZE + 1))).subquery()
     record_json = case(
@@ -97,13 +104,15 @@ def _build_page_query(plan: Plan) -> Select[*tuple[Any, ...]]:
                     .correlate(page)
                 ).scalar_subquery(),
             )
-            for index, collection in enumerate(COLLECTIONS)
+            for index, collection in enumerate(collections)
         )
     )
     return select(page, record_json).order_by(*page.c)
 
 
-def _select_keys(collection: Collection[Any], index: int, plan: Plan) -> Select[*tuple[Any, ...]]:
+def _select_keys(
+    collections: CollectionRegistry, collection: Collection[Any], index: int, plan: Plan
+) -> Select[*tuple[Any, ...]]:
     columns = collection.table.c
     lower_bound = tuple_(
         bindparam("version", type_=BigInteger), bindparam(f"id_bound_{index}", type_=Uuid)
@@ -117,7 +126,7 @@ def _select_keys(collection: Collection[Any], index: int, plan: Plan) -> Select[
         .where(
             collection.owner_column == bindparam("user_id"),
             tuple_(columns.version, columns.id) > lower_bound,
-            build_visibility_filter(collection, plan),
+            build_visibility_filter(collections, collection, plan),
         )
         .order_by(columns.version, columns.id)
         .limit(literal_column(str(PAGE_SIZE + 1)))

@@ -12,7 +12,7 @@ from warmlist.sync.edit_log import load_edit_outcomes
 from warmlist.sync.edits import apply_edit
 from warmlist.sync.models import EditOutcome
 from warmlist.sync.records import load_records
-from warmlist.sync.registry import COLLECTIONS_BY_NAME
+from warmlist.sync.registry import get_collections
 from warmlist.sync.schemas import Edit, EditResult
 from warmlist.sync.writes import WriteContext
 
@@ -46,10 +46,11 @@ def _apply_in_savepoint(write: WriteContext, edit: Edit) -> EditOutcome:
         user_id=write.user.id, edit_id=edit.edit_id, status="rejected", created_at=write.now
     )
     try:
-        if edit.collection not in COLLECTIONS_BY_NAME:
-            raise InvalidInputError(f"collection must be one of {', '.join(COLLECTIONS_BY_NAME)}")
+        collection = get_collections(write.session).find_collection(edit.collection)
+        if collection is None:
+            raise InvalidInputError(f"collection {edit.collection!r} does not exist")
         with write.session.begin_nested():
-            status = apply_edit(write, COLLECTIONS_BY_NAME[edit.collection], edit.record)
+            status = apply_edit(write, collection, edit.record)
     except ApiError as error:
         outcome.error = _serialize_error(error)
     except ValidationError as error:
@@ -71,13 +72,14 @@ def _load_current_records(
 ) -> dict[tuple[str, UUID | None], dict[str, Any]]:
     ids_by_collection = defaultdict(set)
     for edit in edits:
-        if edit.collection in COLLECTIONS_BY_NAME and (record_id := _parse_record_id(edit)):
-            ids_by_collection[edit.collection].add(record_id)
+        collection = get_collections(write.session).find_collection(edit.collection)
+        if collection and (record_id := _parse_record_id(edit)):
+            ids_by_collection[collection].add(record_id)
     return {
-        (name, record_id): record
-        for name, record_ids in ids_by_collection.items()
+        (collection.name, record_id): record
+        for collection, record_ids in ids_by_collection.items()
         for record_id, record in load_records(
-            write.session, write.user, COLLECTIONS_BY_NAME[name], record_ids
+            write.session, write.user, collection, record_ids
         ).items()
     }
 

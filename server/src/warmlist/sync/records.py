@@ -24,10 +24,9 @@ from sqlalchemy import (
 )
 from sqlmodel import Session, UTCDateTime
 
-from warmlist.accounts.models import Plan, User
-from warmlist.contacts.models import Contact
-from warmlist.core.models import get_table
+from warmlist.core.users import Plan, User
 from warmlist.sync.collection import Collection
+from warmlist.sync.registry import CollectionRegistry, get_collections
 
 INSTANT_FORMAT = literal_column("""'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'""", Text)
 
@@ -41,42 +40,43 @@ def select_record_json(record_columns: Select[*tuple[Any, ...]]) -> Select[str]:
     return select(cast(func.row_to_json(record_columns.subquery().table_valued()), Text))
 
 
-def build_visibility_filter(collection: Collection[Any], plan: Plan) -> ColumnElement[bool]:
+def build_visibility_filter(
+    collections: CollectionRegistry, collection: Collection[Any], plan: Plan
+) -> ColumnElement[bool]:
     """Return the condition for rows that may reach the devices of a user on `plan`."""
     if plan == "pro":
         return true()
     if collection.is_hidden_on_free_plan:
         return false()
-    contacts = get_table(Contact)
-    if collection.table is contacts:
-        return ~contacts.c.is_over_plan_limit
-    return and_(
-        true(),
-        *(
-            ~exists().where(contacts.c.id == foreign_key.parent, contacts.c.is_over_plan_limit)
-            for foreign_key in collection.table.foreign_keys
-            if foreign_key.references(contacts)
-        ),
+    if collection.hidden_on_free_plan_if is not None:
+        return ~collection.hidden_on_free_plan_if
+    has_hidden_parent = (
+        exists().where(parent.table.c.id == collection.table.c[name], parent.hidden_on_free_plan_if)
+        for name, parent in collections.get_parents(collection).items()
+        if parent.hidden_on_free_plan_if is not None
     )
+    return and_(true(), *(~condition for condition in has_hidden_parent))
 
 
 def load_records(
     session: Session, user: User, collection: Collection[Any], record_ids: Iterable[UUID]
 ) -> dict[UUID, dict[str, Any]]:
     """Return those of `record_ids` that `user` owns and may see, as JSON records by id."""
-    statement = _build_record_query(collection, user.plan)
+    statement = _build_record_query(get_collections(session), collection, user.plan)
     parameters = {"record_ids": list(record_ids), "user_id": user.id}
     records = map(json.loads, session.scalars(statement, parameters))
     return {UUID(record["id"]): record for record in records}
 
 
 @cache
-def _build_record_query(collection: Collection[Any], plan: Plan) -> Select[str]:
+def _build_record_query(
+    collections: CollectionRegistry, collection: Collection[Any], plan: Plan
+) -> Select[str]:
     return select_record_json(
         select_record_columns(collection).where(
             collection.table.c.id.in_(bindparam("record_ids", expanding=True)),
             collection.owner_column == bindparam("user_id"),
-            build_visibility_filter(collection, plan),
+            build_visibility_filter(collections, collection, plan),
         )
     )
 

@@ -1,30 +1,14 @@
 """Foreign keys between synced tables: checking parents and cascading deletions."""
 
-from functools import cache
 from typing import Any
 from uuid import UUID
-
-from sqlmodel import update
 
 from warmlist.core.errors import ApiError, InvalidInputError
 from warmlist.core.models import VersionedRow
 from warmlist.sync.collection import Collection
 from warmlist.sync.ownership import follow_merges, is_owned_by
-from warmlist.sync.registry import COLLECTIONS
+from warmlist.sync.registry import get_collections
 from warmlist.sync.writes import WriteContext
-
-
-@cache
-def get_parent_collections(collection: Collection[Any]) -> dict[str, Collection[Any]]:
-    """Map each cascading foreign key column, except the owner, to the collection it references."""
-    return {
-        foreign_key.parent.name: parent
-        for foreign_key in collection.table.foreign_keys
-        for parent in COLLECTIONS
-        if foreign_key.references(parent.table)
-        and foreign_key.ondelete == "CASCADE"
-        and foreign_key.parent is not collection.owner_column
-    }
 
 
 def resolve_parent_ids(
@@ -35,7 +19,8 @@ def resolve_parent_ids(
 ) -> dict[str, UUID]:
     """Return the ids of the live parents that `values` name, after following merges."""
     parent_ids = {}
-    for column_name, parent_collection in get_parent_collections(collection).items():
+    parents = get_collections(write.session).get_parents(collection)
+    for column_name, parent_collection in parents.items():
         current_id = getattr(row, column_name, None)
         requested_id = values.get(column_name, current_id)
         if requested_id is None:
@@ -48,14 +33,13 @@ def resolve_parent_ids(
 
 
 def delete_children(write: WriteContext, collection: Collection[Any], row_id: UUID) -> None:
-    for child in COLLECTIONS:
-        for column_name, parent in get_parent_collections(child).items():
+    collections = get_collections(write.session)
+    for child in collections:
+        for column_name, parent in collections.get_parents(child).items():
             if parent is collection:
-                columns = child.table.c
-                write.session.exec(
-                    update(child.model)
-                    .where(columns[column_name] == row_id)
-                    .values(deleted_at=write.now, version=write.version, **child.erased_values)
+                is_child = child.table.c[column_name] == row_id
+                write.update_rows(
+                    child.model, is_child, deleted_at=write.now, **child.erased_values
                 )
 
 

@@ -1,33 +1,37 @@
 from fastapi import APIRouter, Response, WebSocket
 
-from warmlist.accounts.dependencies import CurrentUser
+from warmlist.auth.dependencies import CurrentUser
 from warmlist.core.clock import get_current_time
-from warmlist.dependencies import Context, DatabaseSession
+from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.sync import pull, push
 from warmlist.sync.cursor import Cursor
 from warmlist.sync.live_updates import serve_live_updates
-from warmlist.sync.schemas import PullResponse, PushRequest, PushResponse
+from warmlist.sync.registry import CollectionRegistry
+from warmlist.sync.schemas import PushRequest, PushResponse, create_pull_response_schema
 from warmlist.sync.writes import begin_write
 
 MAX_PUSH_BYTES = 16 * 1024 * 1024
 
-router = APIRouter(tags=["sync"])
+
+def create_router(collections: CollectionRegistry) -> APIRouter:
+    router = APIRouter(tags=["sync"])
+    router.get("/sync", response_model=create_pull_response_schema(collections))(pull_changes)
+    router.post("/sync", max_body_size=MAX_PUSH_BYTES)(push_edits)
+    router.websocket("/sync/live")(open_live_updates)
+    return router
 
 
-@router.get("/sync", response_model=PullResponse)
 def pull_changes(session: DatabaseSession, user: CurrentUser, since: str = "") -> Response:
     """Return up to 1,000 records that changed after the cursor `since`."""
     cursor = Cursor.decode(since) if since else None
     return Response(pull.pull_changes(session, user, cursor), media_type="application/json")
 
 
-@router.post("/sync", max_body_size=MAX_PUSH_BYTES)
 def push_edits(body: PushRequest, session: DatabaseSession, user: CurrentUser) -> PushResponse:
     """Apply up to 1,000 queued edits. The latest `updatedAt` of a record wins."""
     results = push.push_edits(begin_write(session, user.id), body.edits)
     return PushResponse(results=results, server_time=get_current_time())
 
 
-@router.websocket("/sync/live")
 async def open_live_updates(websocket: WebSocket, context: Context) -> None:
     await serve_live_updates(websocket, context, websocket.state.notification_listener)

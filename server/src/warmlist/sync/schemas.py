@@ -6,7 +6,7 @@ from pydantic.alias_generators import to_snake
 
 from warmlist.core.schemas import ApiSchema, ErrorResponse, Instant, PastInstant
 from warmlist.sync.models import EditStatus
-from warmlist.sync.registry import COLLECTIONS
+from warmlist.sync.registry import CollectionRegistry
 
 MAX_EDITS_PER_PUSH = 1000
 
@@ -43,16 +43,22 @@ class PushResponse(ApiSchema):
     server_time: Instant
 
 
-_change_fields: dict[str, Any] = {
-    to_snake(collection.name): list[collection.record_schema]  # type: ignore[name-defined]
-    for collection in COLLECTIONS
-}
-SyncChanges = create_model("SyncChanges", __base__=ApiSchema, **_change_fields)
-
-
-class PullResponse(ApiSchema):
+class PullMetadata(ApiSchema):
     cursor: str
     has_more: bool
     is_reset: bool
     server_time: Instant
-    changes: SyncChanges
+
+
+def create_pull_response_schema(collections: CollectionRegistry) -> type[PullMetadata]:
+    """Return the schema of a page, whose `changes` has a list of records for each collection."""
+    record_lists: dict[str, Any] = {
+        to_snake(collection.name): list[collection.record_schema]  # type: ignore[name-defined]
+        for collection in collections
+    }
+    changes_schema = create_model("SyncChanges", __base__=ApiSchema, **record_lists)
+    return create_model("PullResponse", __base__=PullMetadata, changes=changes_schema)
+
+
+class SocketAuthentication(ApiSchema):
+    token: str

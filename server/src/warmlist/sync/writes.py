@@ -1,15 +1,17 @@
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import date, datetime
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam
+from sqlalchemy import ColumnExpressionArgument, CursorResult, TextClause, bindparam
 from sqlmodel import Session, col, func, update
 
-from warmlist.accounts.models import User
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.errors import UnauthorizedError
-from warmlist.core.models import VersionedRow
-from warmlist.core.notifications import notify_topic
+from warmlist.core.models import SyncedRow, VersionedRow
+from warmlist.core.notifications import notify_devices
+from warmlist.core.users import User
 
 INCREMENT_VERSION = (
     update(User)
@@ -37,10 +39,38 @@ class WriteContext:
     def today(self) -> date:
         return get_local_date(self.now, self.user.timezone)
 
+    @property
+    def version_stamp(self) -> dict[str, int]:
+        """The column value that makes devices pull a row. `updated_at` is left alone."""
+        return {"version": self.version}
+
     def save_row(self, row: VersionedRow) -> None:
-        """Stamp a new or changed row so that devices pull it. `updated_at` is left alone."""
-        row.version = self.version
+        """Stamp and store a new or changed row."""
+        row.sqlmodel_update(self.version_stamp)
         self.session.add(row)
+
+    def update_rows(
+        self, model: type[SyncedRow], /, *conditions: ColumnExpressionArgument[bool], **values: Any
+    ) -> int:
+        """Set `values` in the user's rows that meet `conditions`, stamp them, and count them."""
+        statement = (
+            update(model)
+            .where(col(model.user_id) == self.user.id, *conditions)
+            .values(**values, **self.version_stamp)
+        )
+        return self.session.exec(statement).rowcount
+
+    def execute(
+        self, statement: TextClause, parameters: Mapping[str, object] | None = None
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Run SQL text with `:user_id`, `:now` and `:version` bound.
+
+        A statement that changes a synced column must also set `version = :version`.
+        """
+        write_parameters = {"user_id": self.user.id, "now": self.now, **self.version_stamp}
+        return self.session.connection().execute(
+            statement, {**write_parameters, **(parameters or {})}
+        )
 
 
 def begin_write(session: Session, user_id: UUID) -> WriteContext:
@@ -54,11 +84,6 @@ def begin_write(session: Session, user_id: UUID) -> WriteContext:
         raise AccountDeletedError(f"user {user_id} is deleted")
     notify_devices(session, user_id)
     return WriteContext(session, user, user.sync_version, get_current_time())
-
-
-def notify_devices(session: Session, user_id: UUID) -> None:
-    """Make the user's open sockets recheck their token and version after the commit."""
-    notify_topic(session, str(user_id))
 
 
 def reset_sync_epoch(write: WriteContext) -> None:

@@ -8,13 +8,14 @@ import structlog
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import Session, col, select, update
 
-from warmlist.accounts.models import User
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.models import Task
 from warmlist.sync.writes import WriteContext, begin_write
 from warmlist.voice_notes import service
+from warmlist.voice_notes.dependencies import VoiceNoteServices
 from warmlist.voice_notes.models import VoiceNote
 from warmlist.voice_notes.schemas import MAX_TRANSCRIPT_LENGTH
 from warmlist.voice_notes.service import NoteError
@@ -27,7 +28,7 @@ EXTRACTION_TIMEOUT_SECONDS = 30
 logger = structlog.get_logger(__name__)
 
 
-def transcribe_note(context: AppContext, task: Task) -> None:
+def transcribe_note(context: AppContext[VoiceNoteServices], task: Task) -> None:
     with context.open_session() as session:
         note = _find_pending_note(session, task)
     if note and note.transcript is None and note.audio_path and note.audio_mime:
@@ -43,7 +44,7 @@ def transcribe_note(context: AppContext, task: Task) -> None:
     extract_note(context, task)
 
 
-def extract_note(context: AppContext, task: Task) -> None:
+def extract_note(context: AppContext[VoiceNoteServices], task: Task) -> None:
     with context.open_session() as session:
         note = _find_pending_note(session, task)
         if note is None or note.transcript is None:

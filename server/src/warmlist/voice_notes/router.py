@@ -5,16 +5,17 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, File, Response
 from fastapi.concurrency import run_in_threadpool
 
-from warmlist.accounts.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.dependencies import CurrentUser, limit_user_requests
 from warmlist.contacts.models import Contact
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
+from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.errors import NotFoundError, PlanLimitError
 from warmlist.core.rate_limits import RateLimit
 from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES
-from warmlist.dependencies import Context, DatabaseSession
 from warmlist.sync.ownership import find_repeated_row, get_owned_row
 from warmlist.sync.writes import begin_write
 from warmlist.voice_notes import service
+from warmlist.voice_notes.dependencies import VoiceNoteContext
 from warmlist.voice_notes.models import VoiceNote
 from warmlist.voice_notes.recordings import (
     MAX_AUDIO_BYTES,
@@ -43,7 +44,7 @@ router = APIRouter(tags=["voice-notes"])
     dependencies=[Depends(limit_user_requests(TRANSCRIPTION_LIMIT))],
 )
 async def upload_voice_note(
-    upload: Annotated[VoiceNoteUpload, File()], context: Context, user: CurrentUser
+    upload: Annotated[VoiceNoteUpload, File()], context: VoiceNoteContext, user: CurrentUser
 ) -> VoiceNoteRecord:
     """Store a recording of 2 to 60 s and queue its transcription. A repeated `id` adds nothing.
 
@@ -69,7 +70,7 @@ def get_voice_note(
     dependencies=[Depends(limit_user_requests(DOWNLOAD_LIMIT))],
 )
 def download_voice_note_audio(
-    voice_note_id: UUID, context: Context, session: DatabaseSession, user: CurrentUser
+    voice_note_id: UUID, context: VoiceNoteContext, session: DatabaseSession, user: CurrentUser
 ) -> Response:
     note = get_owned_row(session, VoiceNote, voice_note_id, user.id)
     if note.audio_path is None or not context.storage.get_path(note.audio_path).is_file():
@@ -98,7 +99,10 @@ def retry_voice_note(
 
 @router.post("/extractions", dependencies=[Depends(limit_user_requests(EXTRACTION_LIMIT))])
 def extract_typed_note(
-    request: TypedNoteRequest, context: Context, session: DatabaseSession, user: CurrentUser
+    request: TypedNoteRequest,
+    context: VoiceNoteContext,
+    session: DatabaseSession,
+    user: CurrentUser,
 ) -> VoiceNoteDetail:
     """Store a typed note and return its items at once. A repeated `id` adds nothing."""
     contact = get_owned_row(session, Contact, request.contact_id, user.id)

@@ -5,12 +5,12 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from warmlist.accounts.models import User
-from warmlist.billing.models import QuotaKind
-from warmlist.billing.quotas import release_quota, reserve_quota
 from warmlist.contacts.models import Contact, FollowUp
 from warmlist.core.clock import get_local_date
+from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
+from warmlist.plans.models import QuotaKind
+from warmlist.plans.quotas import release_quota, reserve_quota
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes.extraction.protocol import ExtractedItem, Extractor

@@ -37,8 +37,6 @@ class BuiltInDraftGenerator:
             based_on=tuple(label for label in labels if label),
         )
 
-
-def write_opener(event: SignalEvent, voice_sample: str, seed: int) -> str:
-    """Write the sentence that a signal suggests, and that its first draft opens with."""
-    writer = Writer(learn_style(voice_sample), seed)
-    return writer.write_remark(describe_signal(event, event.occurred_on))
+    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+        writer = Writer(learn_style(voice_sample), seed)
+        return writer.write_remark(describe_signal(event, event.occurred_on))

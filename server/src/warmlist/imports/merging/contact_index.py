@@ -7,11 +7,11 @@ from datetime import date
 from typing import TypeVar
 from uuid import UUID
 
+from warmlist.contacts.names import are_names_compatible, is_placeholder_name
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX
+from warmlist.core.text import fold_text
 from warmlist.imports.merging.known_contact import KnownContact, could_be_same_person
-from warmlist.imports.merging.names import are_names_compatible, is_placeholder_name
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
-from warmlist.imports.parsing.text import fold_text
 from warmlist.imports.rows import ImportRow
 
 # Past this many names, a number is a switchboard and only an identical name matches.

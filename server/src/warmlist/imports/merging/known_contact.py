@@ -4,8 +4,8 @@ from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
-from warmlist.imports.merging.names import is_placeholder_name
-from warmlist.imports.parsing.text import split_folded_words
+from warmlist.contacts.names import is_placeholder_name
+from warmlist.core.text import split_folded_words
 from warmlist.imports.rows import ImportRow
 
 # Bounds a contact's row when many import rows share one key.

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from enum import StrEnum
 from functools import lru_cache
 
-from warmlist.imports.parsing.text import fold_text, split_folded_words
+from warmlist.core.text import fold_text, split_folded_words
 
 
 class ContactField(StrEnum):

@@ -11,7 +11,7 @@ from enum import StrEnum
 from functools import lru_cache
 from typing import NamedTuple
 
-from warmlist.imports.parsing.text import split_folded_words
+from warmlist.core.text import split_folded_words
 from warmlist.imports.rows import IssueCode
 
 

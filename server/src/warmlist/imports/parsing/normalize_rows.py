@@ -8,9 +8,9 @@ from datetime import date
 from typing import TypeVar
 
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX, normalize_profile_url
+from warmlist.core.text import clean_text, fold_text
 from warmlist.imports.parsing.dates import DateError, DateOrder
 from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone
-from warmlist.imports.parsing.text import clean_text, fold_text
 from warmlist.imports.rows import ImportRow, IssueCode, ParsedImport, RawContact
 
 MAX_NAME_LENGTH = 120

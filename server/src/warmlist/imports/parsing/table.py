@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 
+from warmlist.core.text import fold_text
 from warmlist.imports.parsing import dates
 from warmlist.imports.parsing.columns import (
     DATE_FIELDS,
@@ -26,7 +27,6 @@ from warmlist.imports.parsing.table_cells import (
     split_list,
 )
 from warmlist.imports.parsing.table_layout import TableLayout
-from warmlist.imports.parsing.text import fold_text
 from warmlist.imports.rows import ImportRow, ImportTouch, ParsedImport, RawContact
 
 _NAME_PART_FIELDS = (ContactField.FIRST_NAME, ContactField.MIDDLE_NAME, ContactField.LAST_NAME)

@@ -6,10 +6,10 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, func, select
 
-from warmlist.accounts.models import User
-from warmlist.billing.models import QuotaKind, QuotaReservation
-from warmlist.billing.quota_periods import QuotaPeriod, compute_current_period
 from warmlist.core.errors import PlanLimitError
+from warmlist.core.users import User
+from warmlist.plans.models import QuotaKind, QuotaReservation
+from warmlist.plans.quota_periods import QuotaPeriod, compute_current_period
 from warmlist.sync.writes import WriteContext
 
 FREE_QUOTA_LIMITS = {QuotaKind.DRAFTS: 3, QuotaKind.VOICE_EXTRACTIONS: 5}
@@ -73,8 +73,3 @@ def release_quota(write: WriteContext, kind: QuotaKind, resource_id: UUID) -> No
             col(QuotaReservation.resource_id) == resource_id,
         )
     )
-
-
-def require_pro_plan(user: User, limit: str) -> None:
-    if user.plan != "pro":
-        raise PlanLimitError(f"{limit} require the pro plan", details={"limit": limit})

@@ -5,7 +5,7 @@ from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from warmlist.accounts.auth_sessions import decode_token
+from warmlist.auth.sessions import decode_token
 from warmlist.core.errors import UnauthorizedError
 
 

@@ -7,10 +7,11 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
-from warmlist.accounts.models import AuthSession, User
+from warmlist.auth.models import AuthSession
 from warmlist.core.clock import get_current_time
 from warmlist.core.errors import UnauthorizedError
-from warmlist.sync.writes import notify_devices
+from warmlist.core.notifications import notify_devices
+from warmlist.core.users import User
 
 SESSION_LIFETIME = timedelta(days=365)
 TOKEN_ALGORITHM = "HS256"  # noqa: S105

@@ -5,7 +5,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlmodel import Session
 
-from warmlist.context import AppContext
+from warmlist.core.context import AppContext
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:

@@ -4,11 +4,11 @@ from typing import Annotated
 from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from warmlist.accounts.auth_sessions import Principal, authenticate_token
-from warmlist.accounts.models import User
+from warmlist.auth.sessions import Principal, authenticate_token
+from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.core.errors import UnauthorizedError
 from warmlist.core.rate_limits import RateLimit, enforce_rate_limit
-from warmlist.dependencies import Context, DatabaseSession
+from warmlist.core.users import User
 
 bearer_scheme = HTTPBearer(auto_error=False)
 

@@ -5,8 +5,8 @@ from datetime import datetime
 
 from dateutil.relativedelta import relativedelta
 
-from warmlist.billing.models import QuotaKind
 from warmlist.core.clock import get_local_date, get_utc_instant
+from warmlist.plans.models import QuotaKind
 
 STEPS_TO_NEXT_PERIOD = {
     QuotaKind.DRAFTS: relativedelta(days=1),

@@ -1,0 +1,31 @@
+"""What `contacts` publishes to the hooks of the packages above it."""
+
+from collections.abc import Collection, Mapping
+from dataclasses import dataclass
+from typing import Any
+from uuid import UUID
+
+from warmlist.contacts.models import Contact
+
+
+@dataclass(frozen=True)
+class ContactEdited:
+    """A device created or changed `contact`."""
+
+    contact: Contact
+    # The earlier value of each changed field.
+    previous_values: Mapping[str, Any]
+
+
+@dataclass(frozen=True)
+class TouchesChanged:
+    """Touches of `contact_ids` were added, moved or deleted, and `last_touch_at` is up to date."""
+
+    contact_ids: Collection[UUID]
+
+
+@dataclass(frozen=True)
+class TodaysTouchChanged:
+    """A touch of today was moved, deleted or restored. `TouchesChanged` follows."""
+
+    contact_id: UUID

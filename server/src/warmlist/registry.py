@@ -1,0 +1,72 @@
+"""The collections, hooks and jobs that the features declare. `api` lists the routers."""
+
+from warmlist.accounts import jobs as accounts
+from warmlist.accounts.collections import USERS
+from warmlist.billing import jobs as billing
+from warmlist.briefcase import jobs as briefcase
+from warmlist.briefcase.collections import BRIEFCASE_FILES
+from warmlist.connectors import jobs as connectors
+from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
+from warmlist.core.context import AppContext
+from warmlist.core.database import create_database_engine
+from warmlist.core.settings import Settings
+from warmlist.core.storage import FileStorage
+from warmlist.drafts.collections import DRAFTS
+from warmlist.duplicates.collections import DUPLICATE_PAIRS
+from warmlist.imports import jobs as imports
+from warmlist.imports.collections import SOURCE_CONNECTIONS
+from warmlist.services import Services
+from warmlist.shortlists import hooks as shortlist_hooks
+from warmlist.shortlists import jobs as shortlists
+from warmlist.shortlists.collections import SHORTLIST_ITEMS, SHORTLISTS
+from warmlist.signals import hooks as signal_hooks
+from warmlist.signals import jobs as signals
+from warmlist.signals.collections import SIGNALS
+from warmlist.sync.hooks import HOOKS_KEY
+from warmlist.sync.registry import COLLECTIONS_KEY, CollectionRegistry
+from warmlist.tags.collections import CONTACT_TAGS, TAGS
+from warmlist.voice_notes import jobs as voice_notes
+from warmlist.voice_notes.collections import EXTRACTIONS, VOICE_NOTES
+
+# Cursors on devices hold indexes into this list, so a new collection goes at the end.
+COLLECTIONS = CollectionRegistry(
+    [
+        USERS,
+        SOURCE_CONNECTIONS,
+        TAGS,
+        CONTACTS,
+        SHORTLISTS,
+        SHORTLIST_ITEMS,
+        CONTACT_TAGS,
+        FOLLOW_UPS,
+        SIGNALS,
+        TOUCHES,
+        VOICE_NOTES,
+        EXTRACTIONS,
+        DRAFTS,
+        BRIEFCASE_FILES,
+        DUPLICATE_PAIRS,
+    ]
+)
+
+HOOKS = (*signal_hooks.HOOKS, *shortlist_hooks.HOOKS)
+
+TASKS = (*accounts.TASKS, *briefcase.TASKS, *connectors.TASKS, *imports.TASKS, *voice_notes.TASKS)
+
+SCHEDULED_JOBS = (
+    *accounts.SCHEDULED_JOBS,
+    *billing.SCHEDULED_JOBS,
+    *connectors.SCHEDULED_JOBS,
+    *imports.SCHEDULED_JOBS,
+    *shortlists.SCHEDULED_JOBS,
+    *signals.SCHEDULED_JOBS,
+    *voice_notes.SCHEDULED_JOBS,
+)
+
+SESSION_INFO = {COLLECTIONS_KEY: COLLECTIONS, HOOKS_KEY: HOOKS}
+
+
+def create_context(settings: Settings, services: Services) -> AppContext[Services]:
+    engine = create_database_engine(settings.database_url)
+    storage = FileStorage(settings.storage_directory)
+    return AppContext(settings, services, engine, storage, SESSION_INFO)

@@ -1,0 +1,20 @@
+from dataclasses import dataclass
+from typing import Protocol
+
+from warmlist.core.context import CoreServices
+from warmlist.signals.detector import SignalDetector
+from warmlist.signals.events import SignalEvent
+
+
+class OpenerWriter(Protocol):
+    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+        """Write the sentence that a signal suggests, and that its first draft opens with.
+
+        The caller holds the user's write lock, so this must make no network call.
+        """
+
+
+@dataclass(frozen=True)
+class SignalServices(CoreServices):
+    signal_detector: SignalDetector
+    draft_generator: OpenerWriter
