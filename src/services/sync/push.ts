@@ -3,11 +3,11 @@ import { and, eq, notInArray } from 'drizzle-orm'
 import { ApiError } from '@/services/api/ApiError'
 import { parsePlanLimit, PLAN_LIMIT_ERROR_CODE } from '@/services/api/planLimit'
 import { insertRows, isOneOf } from '@/services/database/bulk'
-import { edits, uploads, type Edit } from '@/services/database/syncTables'
+import { type Edit, edits, uploads } from '@/services/database/syncTables'
 import type { EditResult } from '@/types/generated'
-import type { AnyRecord } from '@/types/records'
 import { groupBy } from '@/utils/groupBy'
 
+import { parseRecord } from './compatibility/parseRecords'
 import type { SyncContext } from './context'
 import { addContactNames } from './editSubjects'
 import { rebuildRecords, storeServerRecords } from './overlay'
@@ -39,9 +39,11 @@ async function storeResults(
     if (!result) throw new Error(`push response has no result for editId ${edit.editId}`)
     return { edit, result }
   })
-  const failedEdits = outcomes.flatMap(({ edit, result: { status, error } }) =>
-    status === 'applied' ? [] : [{ ...edit, status, error }],
-  )
+  const failedEdits = outcomes.flatMap(({ edit, result: { status, error, record } }) => {
+    // A deletion of what neither side has, such as a discarded upload, leaves nothing to restore.
+    const isNoOp = edit.action === 'delete' && !edit.snapshot && !record
+    return status === 'applied' || isNoOp ? [] : [{ ...edit, status, error }]
+  })
   const outcomesByCollection = groupBy(outcomes, ({ edit }) => edit.collection)
 
   await database.runTransaction(async (transaction) => {
@@ -50,7 +52,10 @@ async function storeResults(
     await insertRows(transaction, edits, await addContactNames(transaction, failedEdits))
     for (const [name, group] of outcomesByCollection) {
       const states = new Map(
-        group.map(({ edit, result }) => [edit.recordId, result.record as AnyRecord | null]),
+        group.map(({ edit, result: { record } }) => [
+          edit.recordId,
+          record && parseRecord(name, record),
+        ]),
       )
       await storeServerRecords(transaction, name, states)
       await markRecordsFresh(transaction, name, states.keys())

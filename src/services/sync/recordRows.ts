@@ -43,17 +43,28 @@ export function buildRecordQuery<Name extends CollectionName>(
   }
 }
 
+function getColumnDefaults(name: CollectionName): AnyFields {
+  const columns = Object.entries(getTableColumns(getCollection(name).table))
+  return Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]))
+}
+
 export async function writeRecords(
   queries: Queries,
   name: CollectionName,
   states: RecordStates,
 ): Promise<void> {
   const { table, computeColumns } = getCollection(name)
+  const defaults = getColumnDefaults(name)
   const rows: AnyFields[] = []
   const deletedIds: string[] = []
   for (const [id, record] of states) {
-    if (record && !record.deletedAt) rows.push({ ...record, ...computeColumns?.(record) })
-    else deletedIds.push(id)
+    if (record && !record.deletedAt) {
+      // A snapshot that an earlier release queued lacks the fields that were added since.
+      const row = { ...defaults, ...record }
+      rows.push(Object.assign(row, computeColumns?.(row)))
+    } else {
+      deletedIds.push(id)
+    }
   }
   await insertRows(queries, table, rows)
   if (deletedIds.length > 0) await queries.delete(table).where(isOneOf(table.id, deletedIds))
@@ -61,7 +72,5 @@ export async function writeRecords(
 
 /** Returns a record that has each column's default value. */
 export function buildDefaultRecord(name: CollectionName, id: string, now: string): AnyRecord {
-  const columns = Object.entries(getTableColumns(getCollection(name).table))
-  const defaults = Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]))
-  return { ...defaults, id, createdAt: now, updatedAt: now, deletedAt: null }
+  return { ...getColumnDefaults(name), id, createdAt: now, updatedAt: now, deletedAt: null }
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@/services/api/ApiError'
 import { createSyncStatusStore, type SyncStatusStore } from '@/stores/syncStatusStore'
 
+import { discardOutdatedCursor } from './compatibility/cursor'
 import type { SyncContext } from './context'
 import { hasCompletedFirstSync, pullChanges } from './pull'
 import { pushPendingEdits } from './push'
@@ -21,6 +22,7 @@ export async function createSyncEngine(
   onSynchronized: () => void,
 ): Promise<SyncEngine> {
   const { database } = context
+  await discardOutdatedCursor(database)
   const status = createSyncStatusStore({
     hasCompletedFirstSync: await hasCompletedFirstSync(database),
     ...(await countUnsentChanges(database)),
