@@ -39,7 +39,7 @@ export function FileActions({ item, transfers, isVisible, onClose }: FileActions
       isDestructive: true,
     })
     if (!isConfirmed) return
-    await deleteBriefcaseFile(account, item)
+    await deleteBriefcaseFile(account, item.id)
     showSnackbar('File deleted')
   }
 

@@ -7,7 +7,8 @@ import { uploads } from '@/services/database/syncTables'
 import { briefcaseFiles } from '@/services/database/tables'
 import type { OutgoingFile, PickedFile } from '@/services/device/files/fileService'
 import type { Account } from '@/services/session/openAccount'
-import { deleteRecord, updateRecord } from '@/services/sync/changes'
+import { updateRecord } from '@/services/sync/changes'
+import { deleteUploadedRecord } from '@/services/uploads/deleteUploadedRecord'
 import type { RecordOf } from '@/types/records'
 
 export const MAX_FILE_SIZE_BYTES = 25 * 1024 * 1024
@@ -72,10 +73,8 @@ export function renameBriefcaseFile({ records }: Account, id: string, name: stri
   return records.write([updateRecord('briefcaseFiles', id, { name })])
 }
 
-export async function deleteBriefcaseFile(account: Account, item: BriefcaseItem): Promise<void> {
-  if (item.uploadStatus !== null) return account.uploads.discard(item.id)
-  await account.records.write([deleteRecord('briefcaseFiles', item.id)])
-  await account.blobs.remove(item.id)
+export function deleteBriefcaseFile(account: Account, id: string): Promise<void> {
+  return deleteUploadedRecord(account, 'briefcaseFiles', id, id)
 }
 
 export async function downloadBriefcaseFile(

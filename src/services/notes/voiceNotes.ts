@@ -5,13 +5,8 @@ import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
-import {
-  createRecord,
-  deleteRecord,
-  updateRecord,
-  updateRecordLocally,
-} from '@/services/sync/changes'
-import { readRecord } from '@/services/sync/recordRows'
+import { createRecord, updateRecord, updateRecordLocally } from '@/services/sync/changes'
+import { deleteUploadedRecord } from '@/services/uploads/deleteUploadedRecord'
 import type { Recording } from '@/types/notes'
 
 const MAX_NOTE_LENGTH = 4000
@@ -92,12 +87,8 @@ export async function retryNote(account: Account, voiceNoteId: string): Promise<
   await account.sync.synchronize()
 }
 
-export async function deleteNote(account: Account, voiceNoteId: string): Promise<void> {
-  await account.uploads.discard(voiceNoteId)
-  if (await readRecord(account.database, 'voiceNotes', voiceNoteId)) {
-    await account.records.write([deleteRecord('voiceNotes', voiceNoteId)])
-  }
-  await account.blobs.remove(getBlobKey(voiceNoteId))
+export function deleteNote(account: Account, voiceNoteId: string): Promise<void> {
+  return deleteUploadedRecord(account, 'voiceNotes', voiceNoteId, getBlobKey(voiceNoteId))
 }
 
 /** Downloads the audio first if another device recorded it. */

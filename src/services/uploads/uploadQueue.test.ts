@@ -3,7 +3,7 @@ import { createTestDevice, getAccount, startSession } from '@test/createTestDevi
 import { buildErrorResponse, HttpResponse } from '@test/fakes/fakeHttp'
 import type { FakeServer } from '@test/fakes/fakeServer'
 
-import { uploads } from '@/services/database/syncTables'
+import { edits, uploads } from '@/services/database/syncTables'
 import { voiceNotes } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, updateRecord } from '@/services/sync/changes'
@@ -69,7 +69,7 @@ it('sends the form fields and the file after a restart', async () => {
   await sendEverything(getAccount(await startSession(platform)))
 
   expect(server.getRequests('POST /voice-notes').map(({ body }) => body)).toEqual([
-    { id: 'note-1', audio: 'note-1.m4a' },
+    { id: 'note-1', createdAt: TEST_TIME, audio: 'note-1.m4a' },
   ])
 })
 
@@ -118,6 +118,36 @@ it('treats a refusal as delivered when the server stored the file', async () => 
   await sendEverything(account)
 
   expect(await account.database.select().from(uploads)).toEqual([])
+})
+
+describe('a discarded upload', () => {
+  it('is deleted from a server that stored it without answering', async () => {
+    const { account, server } = await createTestDevice()
+    server.on('POST /voice-notes', ({ body }) => {
+      server.putRecords({ voiceNotes: [buildVoiceNote({ id: body.id })] })
+      return new HttpResponse(504)
+    })
+    await enqueueVoiceNote(account)
+    await sendEverything(account)
+
+    await account.uploads.discard('note-1')
+    await sendEverything(account)
+
+    expect(server.getRecords('voiceNotes')).toEqual([])
+    expect(await account.database.select().from(voiceNotes)).toEqual([])
+  })
+
+  it('leaves no failed edit when the server does not know it', async () => {
+    const { account, server } = await createTestDevice({ isOffline: true })
+    server.getRejectionCode = () => 'not_found'
+    await enqueueVoiceNote(account)
+
+    await account.uploads.discard('note-1')
+    server.isReachable = true
+    await sendEverything(account)
+
+    expect(await account.database.select().from(edits)).toEqual([])
+  })
 })
 
 describe('a refused upload', () => {

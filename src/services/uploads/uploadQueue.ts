@@ -4,8 +4,8 @@ import { and, eq, isNull, notInArray, or } from 'drizzle-orm'
 import { ApiError } from '@/services/api/ApiError'
 import { runTransfer } from '@/services/api/transfers'
 import type { BlobStore } from '@/services/blobs/blobStore'
-import { edits, uploads, type Upload, type UploadRequest } from '@/services/database/syncTables'
-import { createRecordLocally } from '@/services/sync/changes'
+import { edits, type Upload, type UploadRequest, uploads } from '@/services/database/syncTables'
+import { type Change, createRecordLocally } from '@/services/sync/changes'
 import { startBatch, type SyncContext } from '@/services/sync/context'
 import { removeEdits } from '@/services/sync/overlay'
 import { queueChanges } from '@/services/sync/queueChanges'
@@ -24,7 +24,7 @@ export type UploadQueue = {
   /** Queues the upload of a stored blob. It survives restarts, and the blob stays afterwards. */
   enqueue: <Name extends CollectionName>(upload: NewUpload<Name>) => Promise<void>
   retry: (id: string) => Promise<void>
-  /** Cancels the upload and deletes its record, edits and blob from this device. */
+  /** Cancels the upload and deletes its record, edits and blob. Does nothing once it is sent. */
   discard: (id: string) => Promise<void>
   /** Sends the pending uploads now, and rejects if one has to be retried. */
   sendPending: () => Promise<void>
@@ -37,6 +37,14 @@ type UploadDependencies = { http: AxiosInstance; blobs: BlobStore; sync: SyncEng
 /** The server stores a voice note over the quota, and then still answers 402. */
 function rethrowUnlessStored(error: unknown): void {
   if (!(error instanceof ApiError && error.details.isStored === true)) throw error
+}
+
+/**
+ * The server may hold the file although no response arrived, or may still be storing it. The
+ * deletion leaves a tombstone in either case, which for a voice note needs `contactId`.
+ */
+function buildCancellation({ id, collection, contactId }: Upload): Change {
+  return { action: 'delete', collection, recordId: id, fields: contactId ? { contactId } : {} }
 }
 
 export function createUploadQueue(
@@ -62,13 +70,15 @@ export function createUploadQueue(
       .orderBy(uploads.createdAt)
   }
 
-  async function postForm({ id, request }: Upload, signal: AbortSignal): Promise<void> {
+  async function postForm({ id, request, createdAt }: Upload, signal: AbortSignal): Promise<void> {
     if (!(await blobs.has(request.file.blobKey))) {
       const message = `blob ${request.file.blobKey} does not exist`
       throw new ApiError(410, { code: 'local_file_missing', message })
     }
     const form = new FormData()
     for (const [name, value] of Object.entries(request.formFields)) form.append(name, value)
+    // Dated by its arrival, the record would supersede the edits that were made while it waited.
+    form.append('createdAt', createdAt)
     await blobs.appendToForm(form, request.file)
     await runTransfer('upload', (config) => http.postForm(request.path, form, config), {
       signal,
@@ -112,17 +122,15 @@ export function createUploadQueue(
       const { id, contactId } = record
       const batch = startBatch(context, id)
       await database.runTransaction(async (transaction) => {
-        await transaction
-          .insert(uploads)
-          .values({
-            id,
-            collection,
-            contactId,
-            contactName,
-            request,
-            status: 'pending',
-            createdAt: batch.now,
-          })
+        await transaction.insert(uploads).values({
+          id,
+          collection,
+          contactId,
+          contactName,
+          request,
+          status: 'pending',
+          createdAt: batch.now,
+        })
         await queueChanges(transaction, [createRecordLocally(collection, id, record)], batch)
       })
       database.notifyChanged(['uploads', collection])
@@ -150,10 +158,14 @@ export function createUploadQueue(
           transaction,
           await transaction.select().from(edits).where(eq(edits.recordId, id)),
         )
+        if (deletedUpload.status === 'pending') {
+          await queueChanges(transaction, [buildCancellation(deletedUpload)], startBatch(context))
+        }
         return deletedUpload
       })
       if (!upload) return
       database.notifyChanged(['uploads', 'edits', upload.collection])
+      sync.requestSync()
       await blobs.remove(upload.request.file.blobKey)
     },
 
