@@ -48,16 +48,25 @@ class ImportRow:
 
     name: str
     external_id: str
+    # The id that the first release derived for this row, where `external_id` differs from it.
+    previous_external_id: str | None = None
+    row_number: int | None = None
     emails: tuple[str, ...] = ()
     phones: tuple[str, ...] = ()
     company: str | None = None
     title: str | None = None
+    nickname: str | None = None
+    location: str | None = None
+    about: str | None = None
     profile_url: str | None = None
     birthday: str | None = None
     connected_on: date | None = None
     tags: tuple[str, ...] = ()
     tier: Tier | None = None
     cadence_days: int | None = None
+    # Whether a CRM's stage names a current customer. None if the row has no stage.
+    is_customer: bool | None = None
+    is_archived: bool = False
     touches: tuple[ImportTouch, ...] = ()
     sent_mail_count: int = 0
 
