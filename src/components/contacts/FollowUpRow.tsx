@@ -43,12 +43,12 @@ export function FollowUpRow({ followUp, contactName, onPress }: FollowUpRowProps
 
   function toggleDone() {
     const message = done ? 'Follow-up reopened' : 'Follow-up done'
-    void writeWithUndo(updateFollowUp(account, id, { done: !done }), message)
+    void writeWithUndo(updateFollowUp(account, followUp, { done: !done }), message)
   }
 
   function rescheduleFollowUp(date: string) {
     const message = `Moved to ${formatWeekdayDate(date, today)}`
-    void writeWithUndo(updateFollowUp(account, id, { dueDate: date }), message)
+    void writeWithUndo(updateFollowUp(account, followUp, { dueDate: date }), message)
   }
 
   return (

@@ -33,6 +33,7 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
   return (
     <TouchFormSheet
       key={openCount}
+      contactId={contactId}
       isVisible={isVisible}
       title={title}
       subtitle={name}

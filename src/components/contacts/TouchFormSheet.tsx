@@ -1,67 +1,83 @@
-import { useMutation } from '@tanstack/react-query'
-import { type ReactNode, useState } from 'react'
+import Trash from 'lucide-react-native/icons/trash'
+import { useController } from 'react-hook-form'
+import { z } from 'zod'
 
 import { Button } from '@/components/shared/buttons/Button'
-import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { DateField } from '@/components/shared/fields/DateField'
-import { TextField } from '@/components/shared/fields/TextField'
-import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
+import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { FormSheet } from '@/components/shared/forms/FormSheet'
+import type { SheetProps } from '@/components/shared/overlays/Sheet'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
+import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useToday } from '@/hooks/shared/useToday'
 import type { TouchDetails } from '@/services/contacts/touches'
+import { zTouchRecord } from '@/types/generated/zod.gen'
 
 import { ChannelPicker } from './ChannelPicker'
 
+const touchFormSchema = z.object({
+  channel: zTouchRecord.shape.channel,
+  date: z.string(),
+  note: z.string().trim(),
+})
+
 type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
+  contactId: string
+  /** The touch to edit. Absent when the sheet logs a new one. */
+  touchId?: string
   initialDetails: TouchDetails
   submitLabel: string
-  onSubmit: (details: TouchDetails) => Promise<void>
-  /** Shown below the fields. */
-  children?: ReactNode
+  onSubmit: (details: TouchDetails, changedDetails: Partial<TouchDetails>) => Promise<void>
+  onDelete?: () => void
 }
 
 export function TouchFormSheet(props: TouchFormSheetProps) {
-  const { initialDetails, submitLabel, onSubmit, children, ...sheetProps } = props
+  const { contactId, touchId, initialDetails, onSubmit, onDelete, ...sheetProps } = props
   const today = useToday()
-  const initialNote = initialDetails.note ?? ''
-  const [channel, setChannel] = useState(initialDetails.channel)
-  const [date, setDate] = useState(initialDetails.date ?? today)
-  const [note, setNote] = useState(initialNote)
-  const save = useMutation({ mutationFn: onSubmit, onSuccess: () => sheetProps.onClose() })
-  const dateError = date > today ? 'Choose today or an earlier date' : undefined
+  const form = useRecordForm({
+    target: { formName: 'touch', recordId: touchId, contactId },
+    schema: touchFormSchema,
+    initialValues: {
+      channel: initialDetails.channel,
+      date: initialDetails.date ?? today,
+      note: initialDetails.note ?? '',
+    },
+    isOpen: sheetProps.isVisible,
+    save: onSubmit,
+    onSaved: () => sheetProps.onClose(),
+  })
+  const { control } = form
+  const { field: channel } = useController({ control, name: 'channel' })
+  const { field: date } = useController({ control, name: 'date' })
+  const dateError = date.value > today ? 'Choose today or an earlier date' : undefined
+
+  function requestDeletion() {
+    form.input.clear()
+    sheetProps.onClose()
+    onDelete?.()
+  }
 
   return (
-    <Sheet
-      {...sheetProps}
-      hasChanges={note !== initialNote}
-      footer={
-        <Button
-          label={submitLabel}
-          hasArrow
-          isLoading={save.isPending}
-          isDisabled={Boolean(dateError)}
-          onPress={() => save.mutate({ channel, date, note })}
-        />
-      }
-    >
-      <ChannelPicker value={channel} onChange={setChannel} />
-      <TextField
+    <FormSheet {...sheetProps} form={form} isSubmitDisabled={Boolean(dateError)}>
+      <ChannelPicker value={channel.value} onChange={channel.onChange} />
+      <FormTextField
+        control={control}
+        name="note"
         label="Note"
         placeholder="What did you talk about?"
         multiline
         maxLength={MAX_LENGTHS.touchNote}
-        value={note}
-        onChangeText={setNote}
       />
       <DateField
         label="When"
-        value={date}
+        value={date.value}
         maximumDate={today}
         error={dateError}
-        onChange={setDate}
+        onChange={date.onChange}
       />
-      {children}
-      <SaveErrorNotice error={save.error} />
-    </Sheet>
+      {onDelete && (
+        <Button label="Delete touch" variant="quiet" icon={Trash} onPress={requestDeletion} />
+      )}
+    </FormSheet>
   )
 }

@@ -1,6 +1,7 @@
 import {
   getFocusedRouteNameFromRoute,
   type NavigationState,
+  StackActions,
   useNavigation,
 } from '@react-navigation/native'
 import { type ReactNode, useState } from 'react'
@@ -27,11 +28,23 @@ export function AppFrame({ state, children }: AppFrameProps) {
   useKeyboardShortcuts({ 'mod+k': openSearch })
   useReminderSchedule()
   useWatchPurchases()
-  usePlanLimitListener((limit) => navigation.navigate('Paywall', { limit }))
+  usePlanLimitListener((limit) => {
+    // The search dialog belongs to no screen, so it does not hide by itself.
+    setIsSearchVisible(false)
+    navigation.navigate('Paywall', { limit })
+  })
 
   // Onboarding is the only flow that does not start from the tabs.
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs')
   const isInSettings = state.routes.some((route) => route.name === 'Settings')
+
+  function openNewContactForm() {
+    const { name, params } = state.routes[state.index] ?? {}
+    // `navigate` would only change the params of an open edit form, which skips its discard guard.
+    const isEditingContact = name === 'ContactEdit' && params && 'contactId' in params
+    if (isEditingContact) navigation.dispatch(StackActions.replace('ContactEdit', {}))
+    else navigation.navigate('ContactEdit', {})
+  }
 
   return (
     <View style={styles.frame}>
@@ -41,6 +54,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
             isInSettings ? 'Settings' : (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Today')
           }
           onSearch={openSearch}
+          onAddContact={openNewContactForm}
         />
       )}
       <View role="main" style={styles.content}>

@@ -17,13 +17,13 @@ import { useTheme } from '@/hooks/shared/useTheme'
 import { useUnreadSignalCount } from '@/hooks/signals/useUnreadSignalCount'
 import { formatBadgeCount } from '@/utils/text'
 
-type SidebarProps = { selectedName: string; onSearch: () => void }
+type SidebarProps = { selectedName: string; onSearch: () => void; onAddContact: () => void }
 
 function getModifierName(): string {
   return navigator.userAgent.includes('Macintosh') ? 'Cmd' : 'Ctrl'
 }
 
-export function Sidebar({ selectedName, onSearch }: SidebarProps) {
+export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) {
   const navigation = useNavigation()
   const openTab = useOpenTab()
   const { colors } = useTheme()
@@ -61,12 +61,7 @@ export function Sidebar({ selectedName, onSearch }: SidebarProps) {
       <View style={styles.status}>
         <SyncBanner />
       </View>
-      <SidebarItem
-        label="Add contact"
-        icon={Plus}
-        isSecondary
-        onPress={() => navigation.navigate('ContactEdit', {})}
-      />
+      <SidebarItem label="Add contact" icon={Plus} isSecondary onPress={onAddContact} />
       <SidebarItem
         label="Search"
         icon={Search}

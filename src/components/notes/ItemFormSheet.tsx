@@ -1,23 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
-import { useController, useForm } from 'react-hook-form'
+import { useController } from 'react-hook-form'
 
-import { Button } from '@/components/shared/buttons/Button'
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
-import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { DateField } from '@/components/shared/fields/DateField'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
-import { Sheet } from '@/components/shared/overlays/Sheet'
+import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { EXTRACTION_KINDS } from '@/constants/notes'
+import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useToday } from '@/hooks/shared/useToday'
-import {
-  addItem,
-  isFollowUpKind,
-  itemFormSchema,
-  type ItemValues,
-  updateItem,
-} from '@/services/notes/extractions'
+import { addItem, isFollowUpKind, itemFormSchema, updateItem } from '@/services/notes/extractions'
 import type { Extraction, ExtractionKind, VoiceNote } from '@/types/notes'
 
 const KINDS: ExtractionKind[] = ['followup', 'date', 'interest', 'context']
@@ -33,36 +24,35 @@ type ItemFormSheetProps = {
 export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetProps) {
   const account = useAccount()
   const today = useToday()
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(itemFormSchema),
-    defaultValues: {
+  const form = useRecordForm({
+    target: {
+      formName: 'item',
+      recordId: item?.id,
+      voiceNoteId: note.id,
+      contactId: note.contactId,
+    },
+    schema: itemFormSchema,
+    initialValues: {
       kind: item?.kind ?? 'followup',
       text: item?.text ?? '',
       dueDate: item?.dueDate ?? null,
     },
+    isOpen: isVisible,
+    save: (values, changedValues) =>
+      item ? updateItem(account, item, changedValues) : addItem(account, note, values),
+    onSaved: () => onClose(),
   })
+  const { control } = form
   const { field: kind } = useController({ control, name: 'kind' })
-  const { field: dueDate } = useController({ control, name: 'dueDate' })
-  const save = useMutation({
-    mutationFn: (values: ItemValues) =>
-      item ? updateItem(account, item.id, values) : addItem(account, note, values),
-    onSuccess: () => onClose(),
-  })
+  const { field: dueDate, fieldState: dueDateState } = useController({ control, name: 'dueDate' })
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isVisible={isVisible}
       title={item ? 'Edit item' : 'Add an item'}
-      hasChanges={formState.isDirty}
+      submitLabel={item ? 'Update item' : 'Add item'}
       onClose={onClose}
-      footer={
-        <Button
-          label={item ? 'Update item' : 'Add item'}
-          hasArrow
-          isLoading={save.isPending || save.isSuccess}
-          onPress={handleSubmit((values) => save.mutate(values))}
-        />
-      }
     >
       <ChipRow>
         {KINDS.map((value) => (
@@ -86,12 +76,11 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
           label="When"
           value={dueDate.value}
           minimumDate={today}
-          error={formState.errors.dueDate?.message}
+          error={dueDateState.error?.message}
           onChange={dueDate.onChange}
           onClear={() => dueDate.onChange(null)}
         />
       )}
-      <SaveErrorNotice error={save.error} />
-    </Sheet>
+    </FormSheet>
   )
 }

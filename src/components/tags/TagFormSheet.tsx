@@ -1,16 +1,13 @@
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
-import { Controller, useForm } from 'react-hook-form'
+import { Controller } from 'react-hook-form'
 
-import { Button } from '@/components/shared/buttons/Button'
-import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
-import { Sheet } from '@/components/shared/overlays/Sheet'
+import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { TAG_COLORS } from '@/constants/tagColors'
 import { useTags } from '@/hooks/contacts/useTags'
+import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
-import { createTag, createTagFormSchema, type TagValues, updateTag } from '@/services/contacts/tags'
+import { createTag, createTagFormSchema, updateTag } from '@/services/contacts/tags'
 import type { Tag } from '@/types/contacts'
 
 import { TagColorPicker } from './TagColorPicker'
@@ -28,27 +25,27 @@ function TagForm({ isVisible, tag, onCreated, onClose }: TagFormSheetProps) {
   const otherTags = (useTags().data ?? []).filter(({ id }) => id !== tag?.id)
   const unusedColor =
     TAG_COLORS.find(({ hex }) => otherTags.every(({ color }) => color !== hex)) ?? TAG_COLORS[0]
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createTagFormSchema(otherTags)),
-    defaultValues: { name: tag?.name ?? '', color: tag?.color ?? unusedColor.hex },
-  })
-  const save = useMutation({
-    async mutationFn(values: TagValues) {
-      if (tag) return updateTag(account, tag.id, values)
+  const form = useRecordForm({
+    target: { formName: 'tag', recordId: tag?.id },
+    schema: createTagFormSchema(otherTags),
+    initialValues: { name: tag?.name ?? '', color: tag?.color ?? unusedColor.hex },
+    isOpen: isVisible,
+    async save(values, changedValues) {
+      if (tag) return updateTag(account, tag, changedValues)
       const id = await createTag(account, values)
       onCreated?.({ id, name: values.name })
     },
-    onSuccess: () => onClose(),
+    onSaved: () => onClose(),
   })
-  const submit = handleSubmit((values) => save.mutate(values))
+  const { control, submit } = form
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isVisible={isVisible}
       title={tag ? 'Edit tag' : 'New tag'}
-      hasChanges={formState.isDirty}
+      submitLabel="Save tag"
       onClose={onClose}
-      footer={<Button label="Save tag" hasArrow isLoading={save.isPending} onPress={submit} />}
     >
       <FormTextField
         control={control}
@@ -64,8 +61,7 @@ function TagForm({ isVisible, tag, onCreated, onClose }: TagFormSheetProps) {
         name="color"
         render={({ field }) => <TagColorPicker value={field.value} onChange={field.onChange} />}
       />
-      <SaveErrorNotice error={save.error} />
-    </Sheet>
+    </FormSheet>
   )
 }
 

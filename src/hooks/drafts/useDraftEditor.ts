@@ -25,7 +25,7 @@ export type DraftEditor = {
 export function useDraftEditor({ contact, signal, unsentDraft }: DraftSources): DraftEditor {
   const account = useAccount()
   const plan = useUser()?.plan
-  const { scheduleSave, flushSave } = useDraftAutosave()
+  const { scheduleSave, flushSave } = useDraftAutosave(contact)
   const [draft, setDraft] = useState(
     () => unsentDraft ?? createBlankDraft(account.createId(), contact, signal?.opener ?? ''),
   )

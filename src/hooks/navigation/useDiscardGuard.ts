@@ -12,13 +12,18 @@ export const DISCARD_CONFIRMATION: ConfirmOptions = {
   isDestructive: true,
 }
 
+type DiscardGuardOptions = Partial<ConfirmOptions> & {
+  /** Called when the user confirms, before the screen is left. */
+  onDiscard?: () => void
+}
+
 /**
  * Asks before the screen is left while `hasChanges` is true.
  * Call `allowLeaving` after a successful save, before navigating away.
  */
 export function useDiscardGuard(
   hasChanges: boolean,
-  confirmation: Partial<ConfirmOptions> = {},
+  { onDiscard, ...confirmation }: DiscardGuardOptions = {},
 ): { allowLeaving: () => void } {
   const navigation = useNavigation()
   const confirm = useConfirm()
@@ -26,9 +31,11 @@ export function useDiscardGuard(
 
   useUnloadGuard(() => hasChanges && !isLeavingAllowed.current)
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (isLeavingAllowed.current || (await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) {
-      navigation.dispatch(data.action)
+    if (!isLeavingAllowed.current) {
+      if (!(await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) return
+      onDiscard?.()
     }
+    navigation.dispatch(data.action)
   })
 
   return {

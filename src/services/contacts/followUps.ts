@@ -2,7 +2,8 @@ import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Account } from '@/services/session/openAccount'
-import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
+import { updateChangedFields } from '@/services/sync/changedFields'
+import { createRecord, deleteRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { FollowUp } from '@/types/contacts'
 
@@ -27,10 +28,10 @@ export function createFollowUp(
 
 export function updateFollowUp(
   { records }: Account,
-  followUpId: string,
+  followUp: FollowUp,
   fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'done'>>,
 ): Promise<WriteResult> {
-  return records.write([updateRecord('followUps', followUpId, fields)])
+  return records.write(updateChangedFields('followUps', followUp, fields))
 }
 
 export function deleteFollowUp({ records }: Account, followUpId: string): Promise<WriteResult> {

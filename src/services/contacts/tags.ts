@@ -6,7 +6,8 @@ import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contactTags, tags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
-import { createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
+import { updateChangedFields } from '@/services/sync/changedFields'
+import { createRecord, deleteRecord } from '@/services/sync/changes'
 import type { Tag } from '@/types/contacts'
 
 export type TagWithCount = Tag & { contactCount: number }
@@ -62,8 +63,12 @@ export async function createTag(account: Account, values: TagValues): Promise<st
   return id
 }
 
-export async function updateTag(account: Account, tagId: string, values: TagValues): Promise<void> {
-  await account.records.write([updateRecord('tags', tagId, values)])
+export async function updateTag(
+  account: Account,
+  tag: Tag,
+  values: Partial<TagValues>,
+): Promise<void> {
+  await account.records.write(updateChangedFields('tags', tag, values))
 }
 
 export async function deleteTag(account: Account, tagId: string): Promise<void> {

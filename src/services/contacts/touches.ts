@@ -1,11 +1,11 @@
 import { min } from 'date-fns'
 
 import type { Account } from '@/services/session/openAccount'
+import { updateChangedFields } from '@/services/sync/changedFields'
 import {
   type Change,
   createRecord,
   deleteRecord,
-  updateRecord,
   updateRecordLocally,
 } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
@@ -47,15 +47,20 @@ export async function logTouch(
   ])
 }
 
+/** Changes only the details that are given. */
 export async function updateTouch(
   account: Account,
   touch: Touch,
-  { channel, date, note }: TouchDetails,
+  { channel, date, note }: Partial<TouchDetails>,
 ): Promise<WriteResult> {
   const at = await computeTouchTime(account, touch.at, date)
   return account.records.write([
     ...(await listTouchEffects(account, { ...touch, at })),
-    updateRecord('touches', touch.id, { at, channel, note: note?.trim() || null }),
+    ...updateChangedFields('touches', touch, {
+      at,
+      channel,
+      note: note === undefined ? undefined : note?.trim() || null,
+    }),
   ])
 }
 

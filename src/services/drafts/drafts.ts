@@ -4,6 +4,7 @@ import { logTouch } from '@/services/contacts/touches'
 import type { Queries } from '@/services/database/createDatabase'
 import { drafts } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
+import { updateChangedFields } from '@/services/sync/changedFields'
 import { createRecord, createRecordLocally, updateRecord } from '@/services/sync/changes'
 import { readRecord } from '@/services/sync/recordRows'
 import type { WriteResult } from '@/services/sync/recordWriter'
@@ -75,12 +76,13 @@ export async function generateDraft(account: Account, body: DraftCreation): Prom
 export async function saveDraft(account: Account, draft: EditableDraft): Promise<void> {
   const { id, contactId, channel, body } = draft
   const text = { subject: draft.subject || null, body }
-  const isStored = draft.isGenerated || (await readRecord(account.database, 'drafts', id))
-  await account.records.write([
-    isStored
-      ? updateRecord('drafts', id, draft.isGenerated ? text : { ...text, channel })
-      : createRecord('drafts', id, { ...text, contactId, channel }),
-  ])
+  const storedDraft = await readRecord(account.database, 'drafts', id)
+  const fields = draft.isGenerated ? text : { ...text, channel }
+  await account.records.write(
+    storedDraft
+      ? updateChangedFields('drafts', storedDraft, fields)
+      : [createRecord('drafts', id, { ...text, contactId, channel })],
+  )
 }
 
 /** Logs the touch, which also ticks today's card. Undo leaves the draft unsent. */

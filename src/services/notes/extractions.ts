@@ -7,6 +7,7 @@ import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { extractions } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
+import { updateChangedFields } from '@/services/sync/changedFields'
 import {
   type Change,
   createRecord,
@@ -67,10 +68,10 @@ export async function addItem(
 
 export function updateItem(
   { records }: Account,
-  itemId: string,
-  values: ItemValues,
+  item: Extraction,
+  values: Partial<ItemValues>,
 ): Promise<WriteResult> {
-  return records.write([updateRecord('extractions', itemId, values)])
+  return records.write(updateChangedFields('extractions', item, values))
 }
 
 export function deleteItem({ records }: Account, itemId: string): Promise<WriteResult> {

@@ -8,6 +8,7 @@ import { removeOrphanedBlobs } from '@/services/blobs/removeOrphanedBlobs'
 import { createDatabase } from '@/services/database/createDatabase'
 import { createKeyValueStore, type KeyValueStore } from '@/services/database/keyValueStore'
 import { migrateDatabase } from '@/services/database/migrate'
+import { loadUnsavedInputs, type UnsavedInputs } from '@/services/forms/unsavedInputs'
 import { loadClock } from '@/services/sync/clock'
 import type { SyncContext } from '@/services/sync/context'
 import { createLiveUpdates } from '@/services/sync/liveUpdates'
@@ -30,6 +31,7 @@ export type Account = SyncContext & {
   uploads: UploadQueue
   blobs: BlobStore
   keyValues: KeyValueStore
+  unsavedInputs: UnsavedInputs
   subscribeToPlanLimits: (listener: (limit: PlanLimit | undefined) => void) => () => void
   /** Stops all background work and closes the database. The data stays on the device. */
   close: () => Promise<void>
@@ -50,6 +52,7 @@ export async function openAccount(
   const database = createDatabase(connection)
   const blobs = platform.openBlobStore(userId)
   await removeOrphanedBlobs(database, blobs)
+  const unsavedInputs = await loadUnsavedInputs(database)
 
   const emitter = mitt<{ planLimit: PlanLimit | undefined }>()
   const reportPlanLimit = (limit: PlanLimit | undefined): void => emitter.emit('planLimit', limit)
@@ -85,6 +88,7 @@ export async function openAccount(
     uploads,
     blobs,
     keyValues: createKeyValueStore(database),
+    unsavedInputs,
     subscribeToPlanLimits(listener) {
       emitter.on('planLimit', listener)
       return () => emitter.off('planLimit', listener)
@@ -94,6 +98,7 @@ export async function openAccount(
       liveUpdates.stop()
       uploads.stop()
       sync.stop()
+      await unsavedInputs.close()
       await database.close()
     },
   }

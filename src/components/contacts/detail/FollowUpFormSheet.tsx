@@ -1,14 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
 import Trash from 'lucide-react-native/icons/trash'
-import { Controller, useForm } from 'react-hook-form'
+import { Controller } from 'react-hook-form'
 
 import { Button } from '@/components/shared/buttons/Button'
-import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { DateField } from '@/components/shared/fields/DateField'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
-import { Sheet } from '@/components/shared/overlays/Sheet'
+import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
+import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useToday } from '@/hooks/shared/useToday'
@@ -16,7 +14,6 @@ import {
   createFollowUp,
   deleteFollowUp,
   followUpFormSchema,
-  type FollowUpValues,
   updateFollowUp,
 } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
@@ -33,33 +30,32 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
   const account = useAccount()
   const today = useToday()
   const writeWithUndo = useUndoableWrite()
-  const { control, handleSubmit, formState } = useForm<FollowUpValues>({
-    resolver: zodResolver(followUpFormSchema),
-    defaultValues: { text: followUp?.text ?? '', dueDate: followUp?.dueDate ?? null },
-  })
-  const save = useMutation({
-    mutationFn: (values: FollowUpValues) =>
+  const form = useRecordForm({
+    target: { formName: 'followUp', recordId: followUp?.id, contactId },
+    schema: followUpFormSchema,
+    initialValues: { text: followUp?.text ?? '', dueDate: followUp?.dueDate ?? null },
+    isOpen: isVisible,
+    save: (values, changedValues) =>
       followUp
-        ? updateFollowUp(account, followUp.id, values)
+        ? updateFollowUp(account, followUp, changedValues)
         : createFollowUp(account, contactId, values),
-    onSuccess: () => onClose(),
+    onSaved: () => onClose(),
   })
-  const submit = handleSubmit((values) => save.mutate(values))
+  const { control } = form
 
   function removeFollowUp(followUpId: string) {
+    form.input.clear()
     onClose()
     void writeWithUndo(deleteFollowUp(account, followUpId), 'Follow-up deleted')
   }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       isVisible={isVisible}
       title={followUp ? 'Edit follow-up' : 'New follow-up'}
-      hasChanges={formState.isDirty}
+      submitLabel="Save follow-up"
       onClose={onClose}
-      footer={
-        <Button label="Save follow-up" hasArrow isLoading={save.isPending} onPress={submit} />
-      }
     >
       <FormTextField
         control={control}
@@ -92,8 +88,7 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
           onPress={() => removeFollowUp(followUp.id)}
         />
       )}
-      <SaveErrorNotice error={save.error} />
-    </Sheet>
+    </FormSheet>
   )
 }
 

@@ -11,12 +11,15 @@ import {
   type ViewStyle,
 } from 'react-native'
 
+import { useRepeatedPressCheck } from '@/hooks/shared/useRepeatedPressCheck'
 import { useTheme } from '@/hooks/shared/useTheme'
 
 export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   children: ReactNode
   style?: StyleProp<ViewStyle>
   ref?: Ref<View>
+  /** Acts on each press of a double tap, as a stepper must. Roles other than button always do. */
+  isRepeatable?: boolean
 }
 
 const SPACE_ACTIVATED_ROLES: (Role | undefined)[] = ['checkbox', 'radio', 'switch', 'tab']
@@ -34,15 +37,28 @@ function getSpaceKeyProps({ role, onPress }: Pick<PressableProps, 'role' | 'onPr
 }
 
 /** The base of every control: a Pressable with pressed, hover, focus and disabled states. */
-export function Touchable({ children, style, disabled, ...pressableProps }: TouchableProps) {
+export function Touchable(props: TouchableProps) {
+  const {
+    children,
+    style,
+    disabled,
+    role = 'button',
+    onPress,
+    isRepeatable = role !== 'button',
+    ...pressableProps
+  } = props
+  const isRepeatedPress = useRepeatedPressCheck(props['aria-label'])
   const { colors } = useTheme()
   const [isHovered, setIsHovered] = useState(false)
   const borderRadius = StyleSheet.flatten(style)?.borderRadius
 
   return (
     <Pressable
-      role="button"
+      role={role}
       disabled={disabled}
+      onPress={(event) => {
+        if (isRepeatable || !isRepeatedPress(event)) onPress?.(event)
+      }}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
@@ -52,7 +68,7 @@ export function Touchable({ children, style, disabled, ...pressableProps }: Touc
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
-      {...(!disabled && getSpaceKeyProps(pressableProps))}
+      {...(!disabled && getSpaceKeyProps(props))}
       {...pressableProps}
     >
       {({ pressed }) => (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import X from 'lucide-react-native/icons/x'
 import { type ReactNode, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
@@ -7,6 +8,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Overlay } from '@/components/shared/overlays/Overlay'
 import { SheetFrame } from '@/components/shared/overlays/SheetFrame'
 import { spacing } from '@/constants/theme'
+import { useBrowserBackGuard } from '@/hooks/navigation/useBrowserBackGuard'
 import { DISCARD_CONFIRMATION } from '@/hooks/navigation/useDiscardGuard'
 import { useUnloadGuard } from '@/hooks/navigation/useUnloadGuard'
 import { useConfirm } from '@/hooks/shared/useConfirm'
@@ -25,14 +27,22 @@ export type SheetProps = {
   isScrollable?: boolean
 }
 
-/** A bottom sheet on the phone and a dialog on the desktop. Its content mounts only while open. */
+/**
+ * A bottom sheet on the phone and a dialog on the desktop. Its content mounts only while it is
+ * open and no other screen, such as the paywall, is in front of its own.
+ */
 export function Sheet(props: SheetProps) {
   const { isVisible, title, subtitle, onClose, children, footer, isScrollable = true } = props
   const confirm = useConfirm()
-  useUnloadGuard(() => isVisible && props.hasChanges === true)
+  const isScreenFocused = useIsFocused()
+  const isGuarded = isVisible && props.hasChanges === true
+  useUnloadGuard(() => isGuarded)
+  useBrowserBackGuard(isGuarded && isScreenFocused, requestClose)
   // Stays true until the closing animation ends.
   const [isMounted, setIsMounted] = useState(isVisible)
-  if (isVisible && !isMounted) setIsMounted(true)
+  const isShown = isVisible && isScreenFocused
+  if (isShown && !isMounted) setIsMounted(true)
+  if (!isScreenFocused && isMounted) setIsMounted(false)
   if (!isMounted) return null
 
   async function requestClose() {
