@@ -1,3 +1,5 @@
+from typing import Any
+
 from warmlist.briefcase.models import BriefcaseFile
 from warmlist.briefcase.schemas import BriefcaseFileFields, BriefcaseFileRecord
 from warmlist.briefcase.service import DELETE_CONTENT_TASK
@@ -13,11 +15,16 @@ def queue_content_deletion(write: WriteContext, change: Change[BriefcaseFile]) -
         enqueue_task(write.session, DELETE_CONTENT_TASK, write.user.id, payload)
 
 
+def build_file_tombstone(write: WriteContext, _record: dict[str, Any]) -> BriefcaseFile:
+    return BriefcaseFile(user_id=write.user.id, name="", mime="", size_bytes=0, storage_path="")
+
+
 BRIEFCASE_FILES = Collection(
     name="briefcaseFiles",
     model=BriefcaseFile,
     record_schema=BriefcaseFileRecord,
     fields_schema=BriefcaseFileFields,
     can_delete=True,
+    build_tombstone=build_file_tombstone,
     after_save=queue_content_deletion,
 )

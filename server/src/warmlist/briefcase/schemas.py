@@ -5,7 +5,7 @@ from fastapi import UploadFile
 from pydantic import StringConstraints
 
 from warmlist.briefcase.file_metadata import MAX_NAME_LENGTH
-from warmlist.core.schemas import ApiSchema
+from warmlist.core.schemas import ApiSchema, PastInstant
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
 
 FileName = Annotated[
@@ -34,3 +34,5 @@ class BriefcaseUpload(ApiSchema):
     file: UploadFile
     # Overrides the part's filename, which React Native percent-encodes.
     name: str | None = None
+    # The device's time. Edits that it made since then must not be superseded by the upload.
+    created_at: PastInstant | None = None

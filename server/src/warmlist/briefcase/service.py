@@ -34,6 +34,8 @@ def add_file(write: WriteContext, upload: BriefcaseUpload, stored: StoredFile) -
     file = BriefcaseFile(
         id=upload.id,
         user_id=write.user.id,
+        created_at=upload.created_at or write.now,
+        updated_at=upload.created_at or write.now,
         name=name,
         mime=normalize_mime(upload.file.content_type, name),
         size_bytes=stored.size_bytes,

@@ -41,6 +41,9 @@ class Collection(Generic[RowT]):
     hidden_on_free_plan_if: ColumnElement[bool] | None = None
     # Replaces the user's text in a row whose parent is deleted, since tombstones are kept.
     erased_values: Mapping[str, Any] = field(default_factory=dict)
+    # Returns the row that a deletion of an unknown id stores, or `None` to reject the deletion.
+    # The tombstone makes an upload of that id, which may still be running, a repetition.
+    build_tombstone: Callable[[WriteContext, dict[str, Any]], RowT | None] | None = None
     before_save: Callable[[WriteContext, Change[RowT]], None] | None = None
     after_save: Callable[[WriteContext, Change[RowT]], None] | None = None
 

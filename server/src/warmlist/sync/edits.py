@@ -35,6 +35,9 @@ def apply_edit(
         values = collection.fields_schema.model_validate(record).model_dump()
         _create_row(write, collection, header, values)
         return "applied"
+    if row is None and header.deleted_at is not None:
+        _create_tombstone(write, collection, header, record)
+        return "applied"
     if row is None or not is_owned_by(row, write.user.id):
         raise NotFoundError(f"{collection.name} has no record {header.id}")
 
@@ -45,6 +48,7 @@ def apply_edit(
     _validate_deletion_state(collection, row, header)
     if header.updated_at < row.updated_at:
         return "superseded"
+    record = _recover_erased_fields(collection, row, header) | record
     _update_row(write, collection, row, header, _validate_changes(collection.fields_schema, record))
     return "applied"
 
@@ -57,6 +61,18 @@ def _validate_deletion_state(
     is_undelete = collection.can_undelete and "deleted_at" in header.model_fields_set
     if row.deleted_at is not None and not is_undelete:
         raise ApiError(f"record {row.id} of {collection.name} is deleted", code="record_deleted")
+
+
+def _recover_erased_fields(
+    collection: Collection[Any], row: VersionedRow, header: EditHeader
+) -> dict[str, Any]:
+    """Return the device's copy of each erased field. Text that `row` still holds may be newer."""
+    erased_names = {
+        to_camel(name)
+        for name, erased_value in collection.erased_values.items()
+        if row.deleted_at is not None and getattr(row, name) == erased_value
+    }
+    return {name: value for name, value in header.snapshot.items() if name in erased_names}
 
 
 def _validate_changes(schema: type[WritableFields], record: dict[str, Any]) -> dict[str, Any]:
@@ -81,6 +97,17 @@ def _create_row(
     )
     previous_values = {name: None for name, value in values.items() if value is not None}
     _save_change(write, collection, Change(row, is_new=True, previous_values=previous_values))
+
+
+def _create_tombstone(
+    write: WriteContext, collection: Collection[Any], header: EditHeader, record: dict[str, Any]
+) -> None:
+    row = collection.build_tombstone(write, record) if collection.build_tombstone else None
+    if row is None:
+        raise NotFoundError(f"{collection.name} has no record {header.id}")
+    row.sqlmodel_update(header.model_dump(include={"id", "updated_at", "deleted_at"}))
+    write.save_row(row)
+    write.session.flush()
 
 
 def _update_row(

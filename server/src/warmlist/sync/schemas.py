@@ -25,6 +25,8 @@ class EditHeader(ApiSchema):
     updated_at: PastInstant
     created_at: PastInstant | None = None
     deleted_at: PastInstant | None = None
+    # With an undeletion, the record as the device last had it.
+    snapshot: dict[str, Any] = Field(default_factory=dict)
 
 
 class PushRequest(ApiSchema):

@@ -1,5 +1,9 @@
+from typing import Any
+
+from warmlist.contacts.models import Contact
 from warmlist.core.errors import InvalidInputError
 from warmlist.sync.collection import Change, Collection
+from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import schemas, service
 from warmlist.voice_notes.models import Extraction, VoiceNote
@@ -13,6 +17,16 @@ def erase_deleted_transcript(write: WriteContext, change: Change[VoiceNote]) -> 
 def queue_changed_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
     if change.has_changed("transcript") and change.row.deleted_at is None:
         service.queue_note(write, change.row)
+
+
+def build_note_tombstone(write: WriteContext, record: dict[str, Any]) -> VoiceNote | None:
+    contact_id = schemas.VoiceNoteDeletion.model_validate(record).contact_id
+    if contact_id is None:
+        return None
+    contact = get_owned_row(write.session, Contact, contact_id, write.user.id)
+    return VoiceNote(
+        user_id=write.user.id, contact_id=contact.id, recorded_at=write.now, status="failed"
+    )
 
 
 def validate_extraction(write: WriteContext, change: Change[Extraction]) -> None:
@@ -34,6 +48,7 @@ VOICE_NOTES = Collection(
     can_create=True,
     can_delete=True,
     erased_values={"transcript": None},
+    build_tombstone=build_note_tombstone,
     before_save=erase_deleted_transcript,
     after_save=queue_changed_transcript,
 )

@@ -66,11 +66,19 @@ class VoiceNoteDetail(VoiceNoteRecord):
     extractions: list[ExtractionRecord]
 
 
+class VoiceNoteDeletion(ApiSchema):
+    """A deletion names the contact when it cancels an upload."""
+
+    contact_id: UUID | None = None
+
+
 class VoiceNoteUpload(ApiSchema):
     id: UUID
     contact_id: UUID
     recorded_at: PastInstant
     audio: UploadFile
+    # The device's time. Edits that it made since then must not be superseded by the upload.
+    created_at: PastInstant | None = None
 
 
 class TypedNoteRequest(ApiSchema):

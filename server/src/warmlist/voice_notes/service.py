@@ -44,6 +44,8 @@ def add_recorded_note(
     note = VoiceNote(
         id=upload.id,
         user_id=write.user.id,
+        created_at=upload.created_at or write.now,
+        updated_at=upload.created_at or write.now,
         contact_id=contact.id,
         recorded_at=upload.recorded_at,
         duration_sec=recording.duration_sec,
