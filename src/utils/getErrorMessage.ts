@@ -17,6 +17,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   record_deleted: 'This was deleted on another device.',
   parent_not_found: "It belongs to something that hasn't been saved.",
   parent_deleted: 'It belongs to something that was deleted.',
+  field_not_supported: "Warmlist can't save this detail yet. Restore it later.",
   read_only: "This can't be changed.",
   tag_name_taken: 'You already have a tag with this name.',
   local_file_missing: 'The file is no longer on this device.',

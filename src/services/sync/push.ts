@@ -7,6 +7,7 @@ import { type Edit, edits, uploads } from '@/services/database/syncTables'
 import type { EditResult } from '@/types/generated'
 import { groupBy } from '@/utils/groupBy'
 
+import { findIgnoredEdit } from './compatibility/findIgnoredEdit'
 import { parseRecord } from './compatibility/parseRecords'
 import type { SyncContext } from './context'
 import { addContactNames } from './editSubjects'
@@ -28,6 +29,14 @@ function readSendableEdits({ database }: SyncContext): Promise<Edit[]> {
     .limit(PUSH_BATCH_SIZE)
 }
 
+/** Returns what the user must decide on, or null if nothing of `edit` is lost. */
+function toFailedEdit(edit: Edit, { status, error, record }: EditResult): Edit | null {
+  if (status === 'applied') return record && findIgnoredEdit(edit, record)
+  // Neither side has the record of a discarded upload, so there is nothing to restore.
+  if (edit.action === 'delete' && !edit.snapshot && !record) return null
+  return { ...edit, status, error }
+}
+
 async function storeResults(
   { database }: SyncContext,
   sentEdits: Edit[],
@@ -39,11 +48,7 @@ async function storeResults(
     if (!result) throw new Error(`push response has no result for editId ${edit.editId}`)
     return { edit, result }
   })
-  const failedEdits = outcomes.flatMap(({ edit, result: { status, error, record } }) => {
-    // A deletion of what neither side has, such as a discarded upload, leaves nothing to restore.
-    const isNoOp = edit.action === 'delete' && !edit.snapshot && !record
-    return status === 'applied' || isNoOp ? [] : [{ ...edit, status, error }]
-  })
+  const failedEdits = outcomes.flatMap(({ edit, result }) => toFailedEdit(edit, result) ?? [])
   const outcomesByCollection = groupBy(outcomes, ({ edit }) => edit.collection)
 
   await database.runTransaction(async (transaction) => {
@@ -75,10 +80,11 @@ async function rejectEdit({ database }: SyncContext, edit: Edit, error: ApiError
 
 async function sendEdits(context: SyncContext, sentEdits: Edit[]): Promise<void> {
   const body = {
-    edits: sentEdits.map(({ editId, collection, recordId, fields }) => ({
+    edits: sentEdits.map(({ editId, collection, recordId, action, fields, snapshot }) => ({
       editId,
       collection,
-      record: { ...fields, id: recordId },
+      // The server erases a deleted record's text after a while, and recovers it from the snapshot.
+      record: { ...fields, id: recordId, ...(action === 'undelete' && { snapshot }) },
     })),
   }
   const { data } = await context.api.pushEdits({ body })

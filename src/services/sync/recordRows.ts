@@ -43,7 +43,7 @@ export function buildRecordQuery<Name extends CollectionName>(
   }
 }
 
-function getColumnDefaults(name: CollectionName): AnyFields {
+export function getColumnDefaults(name: CollectionName): AnyFields {
   const columns = Object.entries(getTableColumns(getCollection(name).table))
   return Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]))
 }
