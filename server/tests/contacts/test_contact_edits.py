@@ -13,6 +13,12 @@ from warmlist.contacts.models import Contact
         ("email", "", None),
         ("company", "  ", None),
         ("birthday", "--02-29", "--02-29"),
+        ("nickname", " Skip ", "Skip"),
+        ("location", "", None),
+        ("about", "Met at the fair.\nKeeps alpacas.\n", "Met at the fair.\nKeeps alpacas."),
+        ("connectedOn", "2024-03-14", "2024-03-14"),
+        ("alternateEmails", ["Ann@Example.com", "", "ann@example.com"], ["ann@example.com"]),
+        ("alternatePhones", ["(202) 555-0143"], ["+12025550143"]),
     ],
 )
 def test_field_is_normalized(account, field, value, expected_value):
@@ -32,6 +38,9 @@ def test_phone_number_uses_the_users_region(create_account):
         ("name", None),
         ("email", "not an email"),
         ("phone", "12"),
+        ("alternateEmails", ["not an email"]),
+        ("alternatePhones", ["12"]),
+        ("about", "x" * 10_001),
         ("profileUrl", "javascript:alert(1)"),
         ("birthday", "2026-02-30"),
         ("cadenceDays", 6),
@@ -61,9 +70,17 @@ def test_contact_past_the_account_limit_is_rejected(account, monkeypatch):
     assert account.edit("contacts", name="Sam")["error"]["code"] == "contact_limit_reached"
 
 
-def test_replaced_email_stays_as_an_alternate(account):
-    contact = account.create_contact(email="old@example.com")
+def test_replaced_email_is_gone(account):
+    contact = account.create_contact(email="maya@acme.con")
 
-    edited = account.save("contacts", id=contact["id"], email="new@example.com")
+    edited = account.save("contacts", id=contact["id"], email="maya@acme.com")
 
-    assert edited["alternateEmails"] == ["old@example.com"]
+    assert (edited["email"], edited["alternateEmails"]) == ("maya@acme.com", [])
+
+
+def test_alternate_that_becomes_primary_is_listed_once(account):
+    contact = account.create_contact(email="a@example.com", alternateEmails=["b@example.com"])
+
+    edited = account.save("contacts", id=contact["id"], email="b@example.com")
+
+    assert (edited["email"], edited["alternateEmails"]) == ("b@example.com", [])

@@ -27,7 +27,9 @@ import { formatNumber } from '@/utils/text'
 
 const REASON_TEXTS: Record<DuplicateComparison['pair']['reason'], string> = {
   matched_both: 'One imported contact matched both of these.',
+  same_profile_url: 'They have the same profile link.',
   same_email: 'They have the same email address.',
+  same_phone: 'They have the same phone number.',
   same_name_and_company: 'They have the same name and company.',
   same_name: 'They have the same name and came from different places.',
 }

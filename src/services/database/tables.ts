@@ -40,10 +40,13 @@ export const contacts = sqliteTable(
   {
     ...recordColumns,
     name: text().notNull(),
+    nickname: text(),
     email: text(),
     phone: text(),
     company: text(),
     title: text(),
+    location: text(),
+    about: text(),
     profileUrl: text(),
     birthday: text(),
     tier: enumColumn<RecordOf<'contacts'>['tier']>().default('other'),
@@ -259,6 +262,7 @@ export const duplicatePairs = sqliteTable(
     contactId: text().notNull(),
     otherContactId: text().notNull(),
     reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
+    confidence: enumColumn<RecordOf<'duplicatePairs'>['confidence']>().default('medium'),
     isDismissed: booleanColumn(),
   },
   (table) => [

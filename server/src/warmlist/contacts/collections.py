@@ -1,16 +1,9 @@
-from collections.abc import Callable
-from functools import partial
-
 from sqlmodel import col
 
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.edited_values import apply_edited_values
 from warmlist.contacts.events import ContactEdited, TodaysTouchChanged
 from warmlist.contacts.models import Contact, FollowUp, Touch
-from warmlist.contacts.normalization import (
-    normalize_email,
-    normalize_phone_number,
-    normalize_profile_url,
-)
 from warmlist.contacts.schemas import (
     ContactFields,
     ContactRecord,
@@ -23,7 +16,6 @@ from warmlist.contacts.service import require_contact_capacity, require_contact_
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
 from warmlist.core.clock import get_local_date
-from warmlist.core.schemas import build_validation_error
 from warmlist.sync.collection import Change, Collection
 from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
@@ -34,11 +26,7 @@ def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
     if change.is_new:
         require_contact_slot(write)
         require_contact_capacity(write)
-    _normalize_changed_fields(change, write.user.phone_region)
-    contact.alternate_emails = _keep_replaced_value(change, "email", contact.alternate_emails)
-    contact.alternate_phones = _keep_replaced_value(change, "phone", contact.alternate_phones)
-    edited_fields = change.previous_values.keys() & ContactFields.model_fields
-    contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
+    apply_edited_values(write, change)
     if change.has_changed("tier", "cadence_days"):
         contact.is_cadence_deferred = False
         contact.next_due_at = compute_next_due_date(
@@ -47,32 +35,6 @@ def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
             contact.cadence_days,
             write.user.timezone,
         )
-
-
-def _normalize_changed_fields(change: Change[Contact], phone_region: str) -> None:
-    """Store blank text as null, and reject a value that its normalizer refuses."""
-    normalizers: dict[str, Callable[[str], str | None]] = {
-        "email": normalize_email,
-        "phone": partial(normalize_phone_number, region=phone_region),
-        "profile_url": normalize_profile_url,
-        "company": str.strip,
-        "title": str.strip,
-    }
-    for name, normalize in normalizers.items():
-        if change.has_changed(name):
-            value = getattr(change.row, name)
-            normalized_value = normalize(value) if value else None
-            if value and normalized_value is None:
-                raise build_validation_error([{"loc": [name], "msg": "is not valid"}])
-            setattr(change.row, name, normalized_value)
-
-
-def _keep_replaced_value(change: Change[Contact], name: str, alternates: list[str]) -> list[str]:
-    """Return `alternates` with the value that the edit replaced, so that imports still match it."""
-    value, previous_value = getattr(change.row, name), change.previous_values.get(name)
-    if value is None or previous_value is None:
-        return alternates
-    return [item for item in dict.fromkeys([*alternates, previous_value]) if item != value]
 
 
 def publish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:

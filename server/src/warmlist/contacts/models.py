@@ -19,6 +19,8 @@ HAS_OWN_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS 
 HAS_DEFERRED_CADENCE = f"{IS_ACTIVE} AND is_cadence_deferred"
 
 NEVER_LISTED = date(1900, 1, 1)
+MAX_ABOUT_LENGTH = 10_000
+MAX_ALTERNATE_COUNT = 50
 
 
 class Contact(MergeableRow, table=True):
@@ -40,10 +42,15 @@ class Contact(MergeableRow, table=True):
     )
 
     name: str
+    nickname: str | None = None
     email: str | None = None
     phone: str | None = None
+    alternate_emails: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    alternate_phones: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     company: str | None = None
     title: str | None = None
+    location: str | None = None
+    about: str | None = None
     profile_url: str | None = None
     # `YYYY-MM-DD`, or `--MM-DD` when the year is unknown.
     birthday: str | None = None
@@ -62,9 +69,8 @@ class Contact(MergeableRow, table=True):
     sources: list[SourceKind] = Field(default_factory=list, sa_type=ARRAY(Text))
     # The ids under which each source knows this contact.
     external_ids: dict[str, list[str]] = Field(default_factory=dict, sa_type=JSONB)
+    # The other names that sources have given it, which only matching reads.
     alternate_names: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
-    alternate_emails: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
-    alternate_phones: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     # The columns that the user has set, which imports leave alone.
     edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     sent_mail_count: int = 0

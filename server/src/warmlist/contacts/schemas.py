@@ -4,7 +4,13 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from warmlist.contacts.models import SourceKind, Tier, TouchChannel
+from warmlist.contacts.models import (
+    MAX_ABOUT_LENGTH,
+    MAX_ALTERNATE_COUNT,
+    SourceKind,
+    Tier,
+    TouchChannel,
+)
 from warmlist.core.schemas import (
     WITHOUT_NUL,
     CalendarDate,
@@ -29,18 +35,28 @@ Birthday = Annotated[
     AfterValidator(validate_birthday),
 ]
 ProfileUrl = Annotated[str, StringConstraints(strip_whitespace=True, max_length=2000), WITHOUT_NUL]
+Nickname = Annotated[str, StringConstraints(strip_whitespace=True, max_length=120), WITHOUT_NUL]
+About = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_ABOUT_LENGTH), WITHOUT_NUL
+]
 
 
 class ContactFields(WritableFields):
     name: Annotated[
         str, StringConstraints(strip_whitespace=True, min_length=1, max_length=120), WITHOUT_NUL
     ]
+    nickname: Nickname | None = None
     email: ShortText | None = None
     phone: ShortText | None = None
+    alternate_emails: list[ShortText] = Field(default_factory=list, max_length=MAX_ALTERNATE_COUNT)
+    alternate_phones: list[ShortText] = Field(default_factory=list, max_length=MAX_ALTERNATE_COUNT)
     company: ShortText | None = None
     title: ShortText | None = None
+    location: ShortText | None = None
+    about: About | None = None
     profile_url: ProfileUrl | None = None
     birthday: Birthday | None = None
+    connected_on: CalendarDate | None = None
     tier: Tier = "other"
     cadence_days: int | None = Field(default=None, ge=7, le=365)
     snoozed_until: CalendarDate | None = None
@@ -48,10 +64,13 @@ class ContactFields(WritableFields):
 
 class ContactRecord(SyncedRecord):
     name: str
+    nickname: str | None
     email: str | None
     phone: str | None
     company: str | None
     title: str | None
+    location: str | None
+    about: str | None
     profile_url: str | None
     birthday: str | None
     connected_on: date | None

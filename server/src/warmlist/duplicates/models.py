@@ -6,7 +6,15 @@ from sqlmodel import Field
 
 from warmlist.core.models import ContactChildRow, create_pull_index
 
-DuplicateReason = Literal["matched_both", "same_email", "same_name_and_company", "same_name"]
+DuplicateReason = Literal[
+    "matched_both",
+    "same_profile_url",
+    "same_email",
+    "same_phone",
+    "same_name_and_company",
+    "same_name",
+]
+DuplicateConfidence = Literal["high", "medium", "low"]
 
 
 class DuplicatePair(ContactChildRow, table=True):
@@ -17,4 +25,7 @@ class DuplicatePair(ContactChildRow, table=True):
 
     other_contact_id: UUID = Field(foreign_key="contacts.id", ondelete="CASCADE", index=True)
     reason: DuplicateReason = Field(sa_type=String)
+    confidence: DuplicateConfidence = Field(
+        default="medium", sa_type=String, sa_column_kwargs={"server_default": "medium"}
+    )
     is_dismissed: bool = False

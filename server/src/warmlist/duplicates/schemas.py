@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from warmlist.core.schemas import ApiSchema
-from warmlist.duplicates.models import DuplicateReason
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 
 
@@ -12,6 +12,7 @@ class DuplicatePairFields(WritableFields):
 class DuplicatePairRecord(ContactChildRecord):
     other_contact_id: UUID
     reason: DuplicateReason
+    confidence: DuplicateConfidence
     is_dismissed: bool
 
 

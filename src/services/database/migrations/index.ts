@@ -3,10 +3,12 @@ import { createRecordTables } from './001_createRecordTables'
 import { createSyncTables } from './002_createSyncTables'
 import { createContactNotes } from './003_createContactNotes'
 import { addUploadContactName } from './004_addUploadContactName'
+import { addContactDetails } from './005_addContactDetails'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
   createSyncTables,
   createContactNotes,
   addUploadContactName,
+  addContactDetails,
 ]

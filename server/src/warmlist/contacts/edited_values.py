@@ -1,0 +1,62 @@
+"""Normalizes the values of a device's edit of a contact, and records them for later imports."""
+
+from collections.abc import Callable
+from functools import partial
+
+from warmlist.contacts.models import Contact
+from warmlist.contacts.normalization import (
+    normalize_email,
+    normalize_phone_number,
+    normalize_profile_url,
+)
+from warmlist.contacts.schemas import ContactFields
+from warmlist.core.schemas import build_validation_error
+from warmlist.sync.collection import Change
+from warmlist.sync.writes import WriteContext
+
+Normalizer = Callable[[str], str | None]
+
+
+def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
+    contact = change.row
+    edited_fields = [name for name in ContactFields.model_fields if _is_edited(change, name)]
+    for name in change.previous_values:
+        if getattr(contact, name) == "":
+            setattr(contact, name, None)
+    normalize_phone = partial(normalize_phone_number, region=write.user.phone_region)
+    _normalize_primary_value(change, "profile_url", normalize_profile_url)
+    _normalize_key_values(change, "email", "alternate_emails", normalize_email)
+    _normalize_key_values(change, "phone", "alternate_phones", normalize_phone)
+    contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
+
+
+def _is_edited(change: Change[Contact], name: str) -> bool:
+    is_left_blank = change.is_new and getattr(change.row, name) in ("", [])
+    return change.has_changed(name) and not is_left_blank
+
+
+def _normalize_key_values(
+    change: Change[Contact], name: str, list_name: str, normalize: Normalizer
+) -> None:
+    """Normalize the emails or the phones, and keep each value once."""
+    contact = change.row
+    _normalize_primary_value(change, name, normalize)
+    alternates = getattr(contact, list_name)
+    if change.has_changed(list_name):
+        alternates = [_require_valid(list_name, value, normalize) for value in alternates if value]
+    primary_value = getattr(contact, name)
+    setattr(
+        contact, list_name, [item for item in dict.fromkeys(alternates) if item != primary_value]
+    )
+
+
+def _normalize_primary_value(change: Change[Contact], name: str, normalize: Normalizer) -> None:
+    if change.has_changed(name) and (value := getattr(change.row, name)):
+        setattr(change.row, name, _require_valid(name, value, normalize))
+
+
+def _require_valid(name: str, value: str, normalize: Normalizer) -> str:
+    normalized_value = normalize(value)
+    if normalized_value is None:
+        raise build_validation_error([{"loc": [name], "msg": "is not valid"}])
+    return normalized_value
