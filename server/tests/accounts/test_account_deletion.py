@@ -4,8 +4,14 @@ from dev.demo.account import DEMO_EMAIL
 from tests.support.jobs import run_job, run_queued_tasks
 from warmlist.accounts.service import create_user
 
-# Rows of these tables belong to an email address or to a store, not to a user.
-TABLES_WITHOUT_OWNER = {"alembic_version", "sign_in_codes", "store_notifications", "users"}
+# Rows of these tables have no user row to belong to.
+TABLES_WITHOUT_OWNER = {
+    "alembic_version",
+    "deleted_accounts",
+    "sign_in_codes",
+    "store_notifications",
+    "users",
+}
 
 
 def list_tables_with_rows(context):
@@ -18,6 +24,11 @@ def list_tables_with_rows(context):
         }
 
 
+def get_sync_error(account):
+    response = account.client.get("/sync")
+    return response.status_code, response.json()["code"]
+
+
 def list_stored_files(context):
     return [path for path in context.storage.directory.rglob("*") if path.is_file()]
 
@@ -25,10 +36,37 @@ def list_stored_files(context):
 def test_deletion_revokes_the_token_at_once(account):
     assert account.client.delete("/account").status_code == 204
 
-    assert account.client.get("/sync").status_code == 401
+    assert get_sync_error(account) == (401, "account_deleted")
 
 
-def test_purge_leaves_no_row_in_any_table(context, demo_account):
+def test_token_reports_the_deletion_after_the_purge(context, account):
+    account.client.delete("/account")
+    run_queued_tasks(context)
+
+    assert get_sync_error(account) == (401, "account_deleted")
+
+
+def test_expired_token_reports_the_deletion(set_time, account):
+    account.client.delete("/account")
+    set_time("2029-01-12T09:00Z")
+
+    assert get_sync_error(account) == (401, "account_deleted")
+
+
+def test_revoked_token_of_a_live_account_reports_no_deletion(account):
+    account.client.post("/auth/signout")
+
+    assert get_sync_error(account) == (401, "unauthorized")
+
+
+def test_account_missing_from_a_restored_database_is_not_reported_as_deleted(context, account):
+    with context.engine.begin() as connection:
+        connection.execute(text("DELETE FROM users"))
+
+    assert get_sync_error(account) == (401, "unauthorized")
+
+
+def test_purge_leaves_only_the_record_of_the_deletion(context, demo_account):
     assert {
         "contacts",
         "briefcase_files",
@@ -39,7 +77,7 @@ def test_purge_leaves_no_row_in_any_table(context, demo_account):
     demo_account.client.delete("/account")
     run_queued_tasks(context)
 
-    assert list_tables_with_rows(context) == set()
+    assert list_tables_with_rows(context) == {"deleted_accounts"}
 
 
 def test_purge_leaves_no_file(context, demo_account):
@@ -70,7 +108,7 @@ def test_cleanup_purges_an_account_whose_task_never_ran(context, demo_account):
 
     run_job(context, "cleanup")
 
-    assert list_tables_with_rows(context) == set()
+    assert list_tables_with_rows(context) == {"deleted_accounts"}
 
 
 def test_purge_keeps_other_accounts(context, account, other_account):

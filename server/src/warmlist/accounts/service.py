@@ -4,6 +4,7 @@ from sqlmodel import Session, col, delete, select
 
 from warmlist.accounts.events import UserScheduleChanged
 from warmlist.accounts.models import SignInCode
+from warmlist.auth.deleted_accounts import record_account_deletion
 from warmlist.core.storage import FileStorage
 from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
@@ -32,6 +33,7 @@ def delete_account(write: WriteContext) -> None:
     write.session.exec(delete(SignInCode).where(col(SignInCode.email) == write.user.email))
     write.user.email = None
     write.user.deleted_at = write.now
+    record_account_deletion(write.session, write.user.id)
     enqueue_task(write.session, PURGE_ACCOUNT_TASK, write.user.id)
 
 

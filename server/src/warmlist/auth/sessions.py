@@ -1,5 +1,5 @@
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
@@ -7,9 +7,10 @@ from pydantic import SecretStr
 from sqlalchemy import bindparam
 from sqlmodel import Session, col, delete, select
 
+from warmlist.auth.deleted_accounts import is_account_deleted
 from warmlist.auth.models import AuthSession
 from warmlist.core.clock import get_current_time
-from warmlist.core.errors import UnauthorizedError
+from warmlist.core.errors import AccountDeletedError, UnauthorizedError
 from warmlist.core.notifications import notify_devices
 from warmlist.core.users import User
 
@@ -25,6 +26,13 @@ SELECT_SESSION_USER = (
 
 
 @dataclass(frozen=True)
+class TokenClaims:
+    user_id: UUID
+    auth_session_id: UUID
+    expires_at: datetime
+
+
+@dataclass(frozen=True)
 class Principal:
     user: User
     auth_session_id: UUID
@@ -37,26 +45,31 @@ def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
     return jwt.encode(claims, _load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
-def decode_token(secret_key: SecretStr, token: str) -> UUID:
-    """Return the id of the token's auth session, which may since have been revoked."""
+def decode_token(secret_key: SecretStr, token: str) -> TokenClaims:
+    """Verify only the signature. The token may have expired or been revoked."""
     try:
         claims = jwt.decode(
             token,
             _load_signing_key(secret_key),
             [TOKEN_ALGORITHM],
-            options={"require": ["sid", "exp"]},
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("token is invalid or expired") from error
-    return UUID(claims["sid"])
+        raise UnauthorizedError("token is invalid") from error
+    expires_at = datetime.fromtimestamp(claims["exp"], UTC)
+    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), expires_at)
 
 
 def authenticate_token(session: Session, secret_key: SecretStr, token: str) -> Principal:
-    auth_session_id = decode_token(secret_key, token)
-    user = session.exec(SELECT_SESSION_USER, params={"auth_session_id": auth_session_id}).first()
-    if user is None:
-        raise UnauthorizedError("token is revoked")
-    return Principal(user, auth_session_id)
+    """Raise `AccountDeletedError` for any token of a deleted account, even an expired one."""
+    claims = decode_token(secret_key, token)
+    parameters = {"auth_session_id": claims.auth_session_id}
+    user = session.exec(SELECT_SESSION_USER, params=parameters).first()
+    if user is not None and get_current_time() < claims.expires_at:
+        return Principal(user, claims.auth_session_id)
+    if is_account_deleted(session, claims.user_id):
+        raise AccountDeletedError("the token's account is deleted")
+    raise UnauthorizedError("token is expired or revoked")
 
 
 def revoke_auth_session(session: Session, principal: Principal) -> None:

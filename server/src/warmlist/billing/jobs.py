@@ -19,8 +19,9 @@ from warmlist.billing.verification import (
 )
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
+from warmlist.core.errors import AccountDeletedError
 from warmlist.jobs.definitions import ScheduledJob
-from warmlist.sync.writes import AccountDeletedError, begin_write
+from warmlist.sync.writes import begin_write
 
 logger = structlog.get_logger(__name__)
 

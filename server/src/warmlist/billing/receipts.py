@@ -19,8 +19,13 @@ from warmlist.billing.verification import (
     VerifiedPurchase,
 )
 from warmlist.core.clock import get_current_time
-from warmlist.core.errors import ConflictError, InvalidInputError, UnavailableError
-from warmlist.sync.writes import AccountDeletedError, begin_write
+from warmlist.core.errors import (
+    AccountDeletedError,
+    ConflictError,
+    InvalidInputError,
+    UnavailableError,
+)
+from warmlist.sync.writes import begin_write
 
 logger = structlog.get_logger(__name__)
 

@@ -21,6 +21,12 @@ class UnauthorizedError(ApiError):
     code = "unauthorized"
 
 
+class AccountDeletedError(UnauthorizedError):
+    """A device that receives this erases its copy of the account."""
+
+    code = "account_deleted"
+
+
 class PlanLimitError(ApiError):
     """`details["limit"]` names the limit that was reached."""
 

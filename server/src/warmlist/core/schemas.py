@@ -51,6 +51,11 @@ def build_validation_error(errors: Sequence[Mapping[str, Any]]) -> InvalidInputE
     return InvalidInputError(summary, details={"fields": messages})
 
 
+def build_field_error(field_name: str, message: str) -> InvalidInputError:
+    """Refuse one field, in the shape of a schema error, so that the app can name the field."""
+    return build_validation_error([{"loc": [field_name], "msg": message}])
+
+
 def reject_nul_characters(value: str) -> str:
     if "\x00" in value:
         raise ValueError("text must not contain NUL characters")

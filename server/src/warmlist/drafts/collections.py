@@ -1,4 +1,4 @@
-from warmlist.core.errors import InvalidInputError
+from warmlist.core.schemas import build_field_error
 from warmlist.drafts.models import Draft
 from warmlist.drafts.schemas import DraftFields, DraftRecord
 from warmlist.sync.collection import Change, Collection
@@ -8,7 +8,7 @@ from warmlist.sync.writes import WriteContext
 def validate_channel(write: WriteContext, change: Change[Draft]) -> None:
     # The allowance of regenerations is counted by channel.
     if change.row.is_generated and change.has_changed("channel"):
-        raise InvalidInputError("channel of a generated draft cannot change")
+        raise build_field_error("channel", "cannot change in a generated draft")
 
 
 DRAFTS = Collection(

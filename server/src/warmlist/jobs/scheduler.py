@@ -9,8 +9,9 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import func, select
 
 from warmlist.core.context import AppContext
+from warmlist.core.errors import AccountDeletedError
 from warmlist.jobs.definitions import ScheduledJob
-from warmlist.sync.writes import AccountDeletedError, WriteContext, begin_write
+from warmlist.sync.writes import WriteContext, begin_write
 
 logger = structlog.get_logger(__name__)
 

@@ -11,11 +11,11 @@ from typing import Literal
 import structlog
 
 from warmlist.core.context import AppContext
+from warmlist.core.errors import AccountDeletedError
 from warmlist.jobs import queue
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
 from warmlist.jobs.worker import ContextFactory, run_worker
-from warmlist.sync.writes import AccountDeletedError
 
 POLL_INTERVAL_SECONDS = 0.25
 LEASE_RENEWAL_SECONDS = 4

@@ -11,11 +11,11 @@ from contextlib import suppress
 import structlog
 
 from warmlist.core.context import AppContext
+from warmlist.core.errors import AccountDeletedError
 from warmlist.core.garbage_collection import tune_garbage_collector
 from warmlist.core.logging import configure_logging
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
-from warmlist.sync.writes import AccountDeletedError
 
 # Requests get the CPU before workers do.
 WORKER_NICENESS = 10

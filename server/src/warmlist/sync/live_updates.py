@@ -10,13 +10,14 @@ from sqlalchemy.exc import OperationalError
 
 from warmlist.auth.sessions import authenticate_token
 from warmlist.core.context import AppContext
-from warmlist.core.errors import UnauthorizedError
+from warmlist.core.errors import AccountDeletedError, UnauthorizedError
 from warmlist.core.notifications import NotificationListener
 from warmlist.core.users import User
 from warmlist.sync.schemas import SocketAuthentication
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHORIZED = 4401
+CLOSE_CODE_ACCOUNT_DELETED = 4410
 CLOSE_CODE_TRY_AGAIN_LATER = 1013
 
 
@@ -29,6 +30,8 @@ async def serve_live_updates(
         try:
             token = await _receive_token(websocket)
             await _send_versions(websocket, context, listener, token)
+        except AccountDeletedError:
+            await websocket.close(CLOSE_CODE_ACCOUNT_DELETED)
         except (UnauthorizedError, ValidationError):
             await websocket.close(CLOSE_CODE_UNAUTHORIZED)
         except (TimeoutError, OperationalError):

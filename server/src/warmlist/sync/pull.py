@@ -1,4 +1,5 @@
 import json
+from collections.abc import Mapping
 from functools import cache
 from typing import Any
 
@@ -16,7 +17,7 @@ from sqlalchemy import (
 )
 from sqlmodel import Session
 
-from warmlist.core.clock import format_instant, get_current_time
+from warmlist.core.clock import get_current_time
 from warmlist.core.users import Plan, User
 from warmlist.sync.collection import Collection
 from warmlist.sync.cursor import Cursor
@@ -26,6 +27,7 @@ from warmlist.sync.records import (
     select_record_json,
 )
 from warmlist.sync.registry import CollectionRegistry, get_collections
+from warmlist.sync.schemas import PullMetadata
 
 PAGE_SIZE = 1000
 
@@ -51,13 +53,15 @@ def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
         # The page's snapshot can be newer than `user`.
         next_cursor = Cursor(user.sync_epoch, max(user.sync_version, rows[-1][0] if rows else 0))
 
-    envelope = {
-        "cursor": next_cursor.encode(),
-        "hasMore": has_more,
-        "isReset": is_reset,
-        "serverTime": format_instant(get_current_time()),
-    }
-    return f'{json.dumps(envelope)[:-1]}, "changes": {_join_records(collections, rows)}}}'
+    metadata = PullMetadata(
+        cursor=next_cursor.encode(),
+        has_more=has_more,
+        is_reset=is_reset,
+        server_time=get_current_time(),
+    )
+    metadata_values = metadata.model_dump(mode="json", by_alias=True)
+    members = {name: json.dumps(value) for name, value in metadata_values.items()}
+    return _join_json_object({**members, "changes": _join_records(collections, rows)})
 
 
 def _load_page(session: Session, user: User, cursor: Cursor) -> list[Any]:
@@ -77,11 +81,16 @@ def _join_records(collections: CollectionRegistry, rows: list[Any]) -> str:
     groups: list[list[str]] = [[] for _ in collections]
     for _, collection_index, _, record_json in rows:
         groups[collection_index].append(record_json)
-    members = (
-        f'"{collection.name}":[{",".join(group)}]'
+    arrays = {
+        collection.name: "[" + ",".join(group) + "]"
         for collection, group in zip(collections, groups, strict=True)
-    )
-    return f"{{{','.join(members)}}}"
+    }
+    return _join_json_object(arrays)
+
+
+def _join_json_object(json_texts_by_name: Mapping[str, str]) -> str:
+    members = (f"{json.dumps(name)}:{text}" for name, text in json_texts_by_name.items())
+    return "{" + ",".join(members) + "}"
 
 
 @cache

@@ -3,8 +3,9 @@
 from typing import Any
 from uuid import UUID
 
-from warmlist.core.errors import ApiError, InvalidInputError
+from warmlist.core.errors import ApiError
 from warmlist.core.models import VersionedRow
+from warmlist.core.schemas import build_field_error
 from warmlist.sync.collection import Collection
 from warmlist.sync.ownership import follow_merges, is_owned_by
 from warmlist.sync.registry import get_collections
@@ -27,7 +28,7 @@ def resolve_parent_ids(
             continue
         parent_id = _get_live_parent_id(write, parent_collection, requested_id)
         if row is not None and parent_id != current_id:
-            raise InvalidInputError(f"{column_name} cannot change after creation")
+            raise build_field_error(column_name, "cannot change after creation")
         parent_ids[column_name] = parent_id
     return parent_ids
 

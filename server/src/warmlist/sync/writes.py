@@ -8,7 +8,7 @@ from sqlalchemy import ColumnExpressionArgument, CursorResult, TextClause, bindp
 from sqlmodel import Session, col, func, update
 
 from warmlist.core.clock import get_current_time, get_local_date
-from warmlist.core.errors import UnauthorizedError
+from warmlist.core.errors import AccountDeletedError
 from warmlist.core.models import SyncedRow, VersionedRow
 from warmlist.core.notifications import notify_devices
 from warmlist.core.users import User
@@ -20,10 +20,6 @@ INCREMENT_VERSION = (
     .returning(User)
     .execution_options(populate_existing=True, synchronize_session=False)
 )
-
-
-class AccountDeletedError(UnauthorizedError):
-    pass
 
 
 @dataclass(frozen=True)

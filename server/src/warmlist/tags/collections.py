@@ -24,7 +24,11 @@ def deduplicate_tag(write: WriteContext, change: Change[Tag]) -> None:
     if existing_id is None:
         return
     if not change.is_new:
-        raise ConflictError(f"tag {existing_id} has the same name", code="tag_name_taken")
+        raise ConflictError(
+            f"tag {existing_id} has the same name",
+            code="tag_name_taken",
+            details={"fields": {"name": "is the name of another tag"}},
+        )
     _mark_merged(write, tag, existing_id)
 
 

@@ -1,7 +1,7 @@
 from typing import Any
 
 from warmlist.contacts.models import Contact
-from warmlist.core.errors import InvalidInputError
+from warmlist.core.schemas import build_field_error
 from warmlist.sync.collection import Change, Collection
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
@@ -32,7 +32,7 @@ def build_note_tombstone(write: WriteContext, record: dict[str, Any]) -> VoiceNo
 def validate_extraction(write: WriteContext, change: Change[Extraction]) -> None:
     note = write.session.get_one(VoiceNote, change.row.voice_note_id)
     if change.is_new and change.row.contact_id != note.contact_id:
-        raise InvalidInputError("contact_id must equal the contact_id of the voice note")
+        raise build_field_error("contact_id", "must equal the contact_id of the voice note")
 
 
 def apply_acceptance(write: WriteContext, change: Change[Extraction]) -> None:
