@@ -30,7 +30,7 @@ export function getAccount(session: Session): Account {
 /** Starts a session on `platform`, as a launch of the app does. */
 export async function startSession(platform: FakePlatform): Promise<Session> {
   const session = createSession(platform)
-  addCleanup(() => session.store.getState().account?.close())
+  addCleanup(session.close)
   await session.start()
   return session
 }

@@ -1,16 +1,37 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native'
 import type { ReactNode } from 'react'
 
 import { useSession } from '@/hooks/session/useSession'
 import { useTheme } from '@/hooks/shared/useTheme'
-import { signedInLinking, signedOutLinking } from '@/navigation/linking'
-import { Stack } from '@/navigation/rootStack'
+import { getLinkedState, signedInLinking, signedOutLinking } from '@/navigation/linking'
 import { SignedInNavigator } from '@/navigation/SignedInNavigator'
-import { SignInScreen } from '@/screens/SignInScreen'
+import { SignedOutNavigator } from '@/navigation/SignedOutNavigator'
 import { StartupFailureScreen } from '@/screens/StartupFailureScreen'
+import { usePendingLinkStore } from '@/stores/pendingLinkStore'
+import type { SessionState } from '@/stores/sessionStore'
+
+/** Returns undefined to let the browser's address, or the link that launched the app, decide. */
+function getInitialState(session: SessionState): InitialState | undefined {
+  const { status, endReason, needsOnboarding } = session
+  if (status === 'signedOut') {
+    // Only an expired session returns to its screen.
+    const ignoresAddress = endReason === 'signedOut' || endReason === 'accountDeleted'
+    return ignoresAddress ? { routes: [{ name: 'SignIn' }] } : undefined
+  }
+  if (needsOnboarding) return { routes: [{ name: 'Onboarding' }] }
+  const { link } = usePendingLinkStore.getState()
+  if (!link) return undefined
+  return (link.path ? getLinkedState(link.path) : undefined) ?? { routes: [{ name: 'Tabs' }] }
+}
 
 export function RootNavigator({ signInAccessory }: { signInAccessory?: ReactNode }) {
-  const { status } = useSession()
+  const session = useSession()
+  const { status } = session
   const { isDark, colors } = useTheme()
 
   if (status === 'loading') return null
@@ -22,6 +43,10 @@ export function RootNavigator({ signInAccessory }: { signInAccessory?: ReactNode
   return (
     <NavigationContainer
       key={status}
+      initialState={getInitialState(session)}
+      onReady={() => {
+        if (status === 'signedIn') usePendingLinkStore.setState({ link: null })
+      }}
       linking={status === 'signedIn' ? signedInLinking : signedOutLinking}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
       documentTitle={{
@@ -31,11 +56,7 @@ export function RootNavigator({ signInAccessory }: { signInAccessory?: ReactNode
       {status === 'signedIn' ? (
         <SignedInNavigator />
       ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="SignIn" options={{ title: 'Sign in' }}>
-            {() => <SignInScreen accessory={signInAccessory} />}
-          </Stack.Screen>
-        </Stack.Navigator>
+        <SignedOutNavigator signInAccessory={signInAccessory} />
       )}
     </NavigationContainer>
   )

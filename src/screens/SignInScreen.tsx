@@ -1,4 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock'
+import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -14,7 +15,7 @@ import { useSession } from '@/hooks/session/useSession'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 
 export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
-  const { hasExpired } = useSession()
+  const { endReason } = useSession()
   const { isDesktop, isCompact } = useBreakpoint()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
@@ -36,7 +37,13 @@ export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
           </AppText>
         </View>
         <View style={styles.actions}>
-          {hasExpired && (
+          {endReason === 'accountDeleted' && (
+            <Notice
+              icon={Trash}
+              text="Your account was deleted, and its data is erased from this device."
+            />
+          )}
+          {endReason === 'expired' && (
             <Notice
               icon={Clock}
               color="tierWarm"

@@ -4,14 +4,16 @@ import type { Account } from '@/services/session/openAccount'
 
 export type SessionStatus = 'loading' | 'signedOut' | 'signedIn' | 'openInAnotherTab' | 'failed'
 
+export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted'
+
 export type SessionState = {
   status: SessionStatus
   /** Set exactly when `status` is `signedIn`. */
   account: Account | null
   /** The account had no contacts on the server at sign-in. */
   needsOnboarding: boolean
-  /** The server ended the last session with a 401. */
-  hasExpired: boolean
+  /** Why the last session ended, if it did since the app started. */
+  endReason: SessionEndReason | null
   /** The cause when `status` is `failed`. */
   error: unknown
 }
@@ -22,7 +24,7 @@ export const INITIAL_SESSION_STATE: SessionState = {
   status: 'loading',
   account: null,
   needsOnboarding: false,
-  hasExpired: false,
+  endReason: null,
   error: null,
 }
 

@@ -56,7 +56,8 @@ export type SyncParamList = {
 }
 
 export type RootParamList = {
-  SignIn: undefined
+  /** `next` is the path of the link to open after sign-in. */
+  SignIn: { next?: string } | undefined
   Tabs: NavigatorScreenParams<TabParamList> | undefined
 } & BillingParamList &
   ContactsParamList &

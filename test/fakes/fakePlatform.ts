@@ -5,7 +5,7 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js'
 import { downloadBytes } from '@/services/api/transfers'
 import type { BlobStore } from '@/services/blobs/blobStore'
 import type { SqlConnection } from '@/services/database/createDatabase'
-import type { Platform } from '@/services/session/platform'
+import type { Platform, SecretStorage } from '@/services/session/platform'
 
 export type Network = Pick<Platform, 'apiBaseUrl' | 'httpAdapter' | 'openSocket'>
 
@@ -44,22 +44,28 @@ function createFakeBlobStore(): BlobStore {
   }
 }
 
+function createFakeSecretStorage(): SecretStorage {
+  let secret: string | null = null
+  return {
+    read: async () => secret,
+    write: async (value) => void (secret = value),
+    clear: async () => void (secret = null),
+  }
+}
+
 export function createFakePlatform(network: Network, getDeviceTime: () => number): FakePlatform {
   const databases = new Map<string, SqlJsDatabase>()
   const blobStores = new Map<string, BlobStore>()
   const resumeListeners = new Set<() => void>()
-  let secret: string | null = null
 
   return {
     apiBaseUrl: network.apiBaseUrl,
     httpAdapter: network.httpAdapter,
     openSocket: network.openSocket,
     databases,
-    secretStorage: {
-      read: async () => secret,
-      write: async (value) => void (secret = value),
-      clear: async () => void (secret = null),
-    },
+    secretStorage: createFakeSecretStorage(),
+    endedSessionStorage: createFakeSecretStorage(),
+    databasePool: null,
     async openConnection(databaseName) {
       const database = databases.get(databaseName) ?? new (await initSqlJs()).Database()
       databases.set(databaseName, database)

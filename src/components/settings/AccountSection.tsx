@@ -13,7 +13,7 @@ import { formatCount, joinPresent } from '@/utils/text'
 
 export function AccountSection() {
   const { session } = useServices()
-  const { database, email } = useAccount()
+  const { database, email, unsavedInputs } = useAccount()
   const plan = usePlan()
   const confirm = useConfirm()
   const { showError } = useSnackbar()
@@ -23,7 +23,7 @@ export function AccountSection() {
 
   async function confirmSignOut() {
     const { pendingCount, failedCount } = await countUnsentChanges(database)
-    const unsentCount = pendingCount + failedCount
+    const unsentCount = pendingCount + failedCount + unsavedInputs.store.getState().inputs.length
     const isConfirmed = await confirm(
       unsentCount > 0
         ? {

@@ -9,6 +9,9 @@ const errorBodySchema = z.object({
 
 export type ErrorBody = z.infer<typeof errorBodySchema>
 
+/** The code of a 401 for any token of a deleted account. */
+export const ACCOUNT_DELETED_ERROR_CODE = 'account_deleted'
+
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429]
 
 /** A failed API call. `status` is null when no response arrived. */

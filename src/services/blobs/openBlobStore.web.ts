@@ -2,11 +2,12 @@ import { downloadBytes } from '@/services/api/transfers'
 
 import type { BlobStore } from './blobStore'
 
+export const BLOB_CACHE_PREFIX = 'warmlist-blobs-'
 const PATH_PREFIX = '/blobs/'
 
 /** Keeps the blobs in the browser's Cache Storage. */
 export function openBlobStore(userId: string): BlobStore {
-  const cacheName = `warmlist-blobs-${userId}`
+  const cacheName = BLOB_CACHE_PREFIX + userId
   const objectUrls = new Map<string, string>()
 
   async function readResponse(key: string): Promise<Response | undefined> {

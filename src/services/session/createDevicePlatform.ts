@@ -8,8 +8,9 @@ import { openSqliteConnection } from '@/services/database/openSqliteConnection'
 import { deleteTemporaryFiles } from '@/services/device/files/temporaryFiles'
 
 import { acquireInstanceLock } from './acquireInstanceLock'
+import { databasePool } from './databasePool'
 import type { Platform } from './platform'
-import { secretStorage } from './secretStorage'
+import { createSecretStorage } from './secretStorage'
 
 function subscribeToResume(listener: () => void): () => void {
   const networkSubscription = addNetworkStateListener(listener)
@@ -26,7 +27,9 @@ export function createDevicePlatform(apiBaseUrl: string): Platform {
   return {
     apiBaseUrl,
     openSocket: (url) => new WebSocket(url),
-    secretStorage,
+    secretStorage: createSecretStorage('warmlist.session'),
+    endedSessionStorage: createSecretStorage('warmlist.endedSessions'),
+    databasePool,
     openConnection: openSqliteConnection,
     deleteDatabase: deleteDatabaseAsync,
     openBlobStore,

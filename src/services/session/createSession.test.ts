@@ -46,7 +46,7 @@ describe('sign-in', () => {
       code: 'code_invalid',
     })
 
-    expect(session.store.getState()).toMatchObject({ status: 'signedOut', hasExpired: false })
+    expect(session.store.getState()).toMatchObject({ status: 'signedOut', endReason: null })
   })
 
   it('sends the token as a bearer header', async () => {
@@ -119,7 +119,7 @@ describe('a 401 response', () => {
     const { session, platform } = await createExpiredDevice()
 
     expect(await platform.secretStorage.read()).toBeNull()
-    expect(session.store.getState().hasExpired).toBe(true)
+    expect(session.store.getState().endReason).toBe('expired')
   })
 
   it('keeps the queue for the same user', async () => {
@@ -129,6 +129,25 @@ describe('a 401 response', () => {
 
     const { pendingEdits } = await listUnsentChanges(getAccount(session).database)
     expect(pendingEdits).toMatchObject([{ recordId: 'unsent' }])
+  })
+
+  it('erases the kept data once the account turns out to be deleted', async () => {
+    const { server, platform } = await createExpiredDevice()
+    server.on('POST /auth/signout', () => buildErrorResponse(401, 'account_deleted'))
+
+    platform.resume()
+
+    await waitFor(() => expect(platform.databases.size).toBe(0))
+  })
+
+  it('keeps the data while the account exists', async () => {
+    const { server, platform } = await createExpiredDevice()
+    server.on('POST /auth/signout', () => buildErrorResponse(401, 'unauthorized'))
+
+    platform.resume()
+
+    await waitFor(() => expect(server.getRequests('POST /auth/signout')).toHaveLength(1))
+    expect(platform.databases.size).toBe(1)
   })
 
   it('shows nothing of that user to another one', async () => {
@@ -150,7 +169,33 @@ describe('sign-out', () => {
 
     await session.signOut()
 
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/signout')).toMatchObject([{ token: 'test-token' }]),
+    )
+  })
+
+  it('revokes the token on reconnecting after an offline sign-out', async () => {
+    const { session, server, platform } = await createTestDevice({ isOffline: true })
+    await session.signOut()
+
+    server.isReachable = true
+    platform.resume()
+
+    await waitFor(async () => expect(await platform.endedSessionStorage.read()).toBeNull())
     expect(server.getRequests('POST /auth/signout')).toMatchObject([{ token: 'test-token' }])
+  })
+
+  it('revokes the token on the next launch after an offline sign-out', async () => {
+    const { session, server, platform } = await createTestDevice({ isOffline: true })
+    await session.signOut()
+    await session.close()
+
+    server.isReachable = true
+    await startSession(platform)
+
+    await waitFor(() =>
+      expect(server.getRequests('POST /auth/signout')).toMatchObject([{ token: 'test-token' }]),
+    )
   })
 
   it('clears the token, database and blobs, even offline', async () => {
@@ -172,6 +217,17 @@ describe('account deletion', () => {
     await session.deleteAccount()
 
     expect(session.store.getState().status).toBe('signedOut')
+    expect(platform.databases.size).toBe(0)
+  })
+
+  it('erases the database and blobs when another device deleted the account', async () => {
+    const { account, server, platform } = await createTestDevice()
+    await account.blobs.importFile('note-1.m4a', 'file:///a')
+    server.on('GET /sync', () => buildErrorResponse(401, 'account_deleted'))
+
+    account.sync.requestSync()
+
+    await waitFor(async () => expect(await account.blobs.listKeys()).toEqual([]))
     expect(platform.databases.size).toBe(0)
   })
 

@@ -1,19 +1,21 @@
 import { Mutex } from 'async-mutex'
 import { z } from 'zod'
 
+import { ACCOUNT_DELETED_ERROR_CODE, type ApiError } from '@/services/api/ApiError'
 import { createApiClient } from '@/services/api/createApiClient'
 import {
   createSessionStore,
   INITIAL_SESSION_STATE,
+  type SessionEndReason,
   type SessionState,
   type SessionStore,
 } from '@/stores/sessionStore'
 import type { CreateSessionData } from '@/types/generated'
 
-import { getDatabaseName, openAccount, type Account, type Credentials } from './openAccount'
+import { createEndedSessions } from './endedSessions'
+import { openAccount, type Account, type Credentials } from './openAccount'
 import type { Platform } from './platform'
-
-const SIGN_OUT_TIMEOUT_MS = 5000
+import { eraseStoredAccount, evictStoredAccounts } from './storedAccounts'
 
 const credentialsSchema = z.object({ token: z.string(), userId: z.string(), email: z.string() })
 
@@ -25,45 +27,53 @@ export type Session = {
   signInWithCode: (request: CreateSessionData['body']) => Promise<void>
   signInWithToken: (token: string) => Promise<void>
   completeOnboarding: () => void
-  /** Revokes the token if the server is reachable, and clears this device in any case. */
+  /** Clears this device, and revokes the token as soon as the server is reachable. */
   signOut: () => Promise<void>
   /** Rejects, and keeps everything, unless the server confirms the deletion. */
   deleteAccount: () => Promise<void>
+  /** Stops all background work, as the end of the process does. */
+  close: () => Promise<void>
 }
 
 export function createSession(platform: Platform): Session {
   const store = createSessionStore()
   const transitions = new Mutex()
   const anonymousApi = createApiClient(platform).api
+  const endedSessions = createEndedSessions(platform)
+  let openSession: { account: Account; token: string } | null = null
   let hasInstanceLock = false
 
   function replaceState(state: Partial<SessionState>): void {
     store.setState({ ...INITIAL_SESSION_STATE, ...state })
   }
 
-  async function closeAccount(account: Account, hasExpired: boolean): Promise<void> {
+  /** An expired session keeps its data, so the queue is sent when the same user signs in again. */
+  async function endSession(endReason: SessionEndReason): Promise<void> {
+    if (!openSession) return
+    const { account, token } = openSession
+    if (endReason === 'expired') await endedSessions.add({ token, storedUserId: account.userId })
+    if (endReason === 'signedOut') await endedSessions.add({ token })
     await platform.secretStorage.clear()
-    replaceState({ status: 'signedOut', hasExpired })
+    openSession = null
+    replaceState({ status: 'signedOut', endReason })
     await account.close()
-  }
-
-  async function eraseAccount(account: Account): Promise<void> {
-    await closeAccount(account, false)
-    await platform.deleteDatabase(getDatabaseName(account.userId))
-    await account.blobs.clear()
-    platform.deleteTemporaryFiles()
+    if (endReason === 'signedOut') endedSessions.requestRevocation()
+    if (endReason !== 'expired') await eraseStoredAccount(platform, account.userId)
   }
 
   async function activateAccount(
     credentials: Credentials,
     needsOnboarding: boolean,
   ): Promise<void> {
-    // A 401 keeps the database, so the queue is sent when the same user signs in again.
-    const account = await openAccount(platform, credentials, () => {
+    function handleUnauthorized({ code }: ApiError): void {
       void transitions.runExclusive(async () => {
-        if (store.getState().account === account) await closeAccount(account, true)
+        if (openSession?.account !== account) return
+        await endSession(code === ACCOUNT_DELETED_ERROR_CODE ? 'accountDeleted' : 'expired')
       })
-    })
+    }
+    await evictStoredAccounts(platform, credentials.userId)
+    const account = await openAccount(platform, credentials, handleUnauthorized)
+    openSession = { account, token: credentials.token }
     replaceState({ status: 'signedIn', account, needsOnboarding })
   }
 
@@ -72,6 +82,7 @@ export function createSession(platform: Platform): Session {
       await platform.acquireInstanceLock(() => replaceState({ status: 'openInAnotherTab' }))
       hasInstanceLock = true
     }
+    endedSessions.requestRevocation()
     const storedValue = await platform.secretStorage.read()
     if (storedValue === null) replaceState({ status: 'signedOut' })
     else await activateAccount(credentialsSchema.parse(JSON.parse(storedValue)), false)
@@ -83,16 +94,8 @@ export function createSession(platform: Platform): Session {
       const { data } = await createApiClient({ ...platform, token }).api.getAccount()
       const credentials = { token, userId: data.id, email: data.email }
       await platform.secretStorage.write(JSON.stringify(credentials))
+      await endedSessions.removeForUser(data.id)
       await activateAccount(credentials, data.contactCount === 0)
-    })
-  }
-
-  function endSession(notifyServer: (account: Account) => Promise<unknown>): Promise<void> {
-    return transitions.runExclusive(async () => {
-      const { account } = store.getState()
-      if (!account) return
-      await notifyServer(account)
-      await eraseAccount(account)
     })
   }
 
@@ -113,8 +116,15 @@ export function createSession(platform: Platform): Session {
     },
     signInWithToken,
     completeOnboarding: () => store.setState({ needsOnboarding: false }),
-    signOut: () =>
-      endSession(({ api }) => api.signOut({ timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined)),
-    deleteAccount: () => endSession(({ api }) => api.deleteAccount()),
+    signOut: () => transitions.runExclusive(() => endSession('signedOut')),
+    deleteAccount: () =>
+      transitions.runExclusive(async () => {
+        await openSession?.account.api.deleteAccount()
+        await endSession('accountDeleted')
+      }),
+    async close() {
+      endedSessions.stop()
+      await openSession?.account.close()
+    },
   }
 }

@@ -1,6 +1,7 @@
 import type { AxiosInstance } from 'axios'
 import mitt from 'mitt'
 
+import type { ApiError } from '@/services/api/ApiError'
 import { createApiClient } from '@/services/api/createApiClient'
 import { parsePlanLimit } from '@/services/api/planLimit'
 import type { BlobStore } from '@/services/blobs/blobStore'
@@ -45,7 +46,7 @@ export function getDatabaseName(userId: string): string {
 export async function openAccount(
   platform: Platform,
   { token, userId, email }: Credentials,
-  onUnauthorized: () => void,
+  onUnauthorized: (error: ApiError) => void,
 ): Promise<Account> {
   const connection = await platform.openConnection(getDatabaseName(userId))
   await migrateDatabase(connection)
@@ -60,7 +61,7 @@ export async function openAccount(
     ...platform,
     token,
     onError(error) {
-      if (error.status === 401) onUnauthorized()
+      if (error.status === 401) onUnauthorized(error)
       if (error.status === 402) reportPlanLimit(parsePlanLimit(error))
     },
   })

@@ -10,12 +10,22 @@ export type SecretStorage = {
   clear: () => Promise<void>
 }
 
+/** Storage with room for a limited number of databases. */
+export type DatabasePool = {
+  maxClosedDatabaseCount: number
+  /** The users who have a database, oldest first. */
+  listUserIds: () => Promise<string[]>
+}
+
 /** Everything that the session and sync need from the device, so that they also run in Node. */
 export type Platform = {
   apiBaseUrl: string
   httpAdapter?: AxiosAdapter
   openSocket: (url: string) => LiveSocket
+  /** Holds the credentials of the current session. */
   secretStorage: SecretStorage
+  endedSessionStorage: SecretStorage
+  databasePool: DatabasePool | null
   openConnection: (databaseName: string) => Promise<SqlConnection>
   deleteDatabase: (databaseName: string) => Promise<void>
   openBlobStore: (userId: string) => BlobStore

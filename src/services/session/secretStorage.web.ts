@@ -1,9 +1,9 @@
 import type { SecretStorage } from './platform'
 
-const KEY = 'warmlist.session'
-
-export const secretStorage: SecretStorage = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (value) => localStorage.setItem(KEY, value),
-  clear: async () => localStorage.removeItem(KEY),
+export function createSecretStorage(key: string): SecretStorage {
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (value) => localStorage.setItem(key, value),
+    clear: async () => localStorage.removeItem(key),
+  }
 }

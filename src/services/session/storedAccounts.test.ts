@@ -1,0 +1,42 @@
+import { createSignedOutDevice } from '@test/createTestDevice'
+
+import { openAccount } from './openAccount'
+import { evictStoredAccounts } from './storedAccounts'
+
+async function createPlatformWithAccounts(userIds: string[], unsentUserIds: string[] = []) {
+  const { platform, server } = await createSignedOutDevice()
+  server.isReachable = false
+  platform.databasePool = { maxClosedDatabaseCount: 2, listUserIds: async () => userIds }
+  for (const userId of userIds) {
+    const account = await openAccount(platform, { token: '', userId, email: '' }, jest.fn())
+    if (unsentUserIds.includes(userId)) {
+      account.unsavedInputs.set({ formName: 'tag', values: { name: 'Cli' } })
+    }
+    await account.close()
+  }
+  return platform
+}
+
+it('erases the oldest account past the limit', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'])
+
+  await evictStoredAccounts(platform, 'new')
+
+  expect([...platform.databases.keys()]).toEqual(['warmlist-b.db', 'warmlist-c.db'])
+})
+
+it('erases a synced account before an older one with unsent data', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'], ['a'])
+
+  await evictStoredAccounts(platform, 'new')
+
+  expect([...platform.databases.keys()]).toEqual(['warmlist-a.db', 'warmlist-c.db'])
+})
+
+it('does not count the account that is being opened', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'])
+
+  await evictStoredAccounts(platform, 'a')
+
+  expect(platform.databases.size).toBe(3)
+})
