@@ -1,3 +1,5 @@
+from datetime import date
+
 from warmlist.drafts.generator import DraftChannel, DraftRequest, GeneratedDraft
 from warmlist.signals.events import SignalEvent
 
@@ -11,5 +13,5 @@ class FixedDraftGenerator:
         subject = FIXED_SUBJECT if request.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, FIXED_BODY)
 
-    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
         return FIXED_OPENER

@@ -13,7 +13,11 @@ const OMAR = buildContact({ id: 'contact-2', name: 'Omar Haddad', tier: 'warm' }
 const MAYA_SUGGESTION: TierSuggestion = {
   contactId: 'contact-1',
   name: 'Maya Chen',
+  title: null,
   company: null,
+  isCadenceDeferred: true,
+  isOverPlanLimit: false,
+  evidence: ['mail'],
   tier: 'top',
   reason: 'frequent_mail',
   sentMailCount: 24,

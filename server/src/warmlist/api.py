@@ -16,6 +16,7 @@ from warmlist.drafts import router as drafts
 from warmlist.duplicates import router as duplicates
 from warmlist.exports import router as exports
 from warmlist.imports import router as imports
+from warmlist.key_people import router as key_people
 from warmlist.lifespan import run_background_work
 from warmlist.registry import COLLECTIONS
 from warmlist.shortlists import router as shortlists
@@ -30,6 +31,8 @@ ROUTERS = (
     drafts.router,
     signals.router,
     voice_notes.router,
+    # Before `imports`, whose `/imports/{import_id}` would match `/imports/tier-suggestions`.
+    key_people.router,
     imports.router,
     connectors.router,
     duplicates.router,

@@ -70,10 +70,13 @@ def test_touch_logged_elsewhere_marks_the_item_done(account, item):
     assert list_today(account, "state") == [("Overdue 1", "done")]
 
 
-def test_backdated_touch_leaves_the_item_open(account, item):
-    account.log_touch(item["contactId"], days_ago=1)
+@pytest.mark.parametrize(("days_ago", "expected_state"), [(1, "done"), (29, "done"), (30, "open")])
+def test_backdated_touch_settles_the_item_unless_the_contact_stays_due(
+    account, item, days_ago, expected_state
+):
+    account.log_touch(item["contactId"], days_ago=days_ago)
 
-    assert list_today(account, "state") == [("Overdue 1", "open")]
+    assert list_today(account, "state") == [("Overdue 1", expected_state)]
 
 
 def test_deleting_the_touch_reopens_the_item(account, item):

@@ -4,9 +4,9 @@ from tests.support.jobs import run_job
 PROFILE_URL = "https://www.linkedin.com/in/maya"
 
 
-def import_maya(account, title, company="Northwind"):
+def import_maya(account, title, company="Northwind", **body):
     import_network(
-        account, f"Maya,Okafor,{PROFILE_URL},maya@example.com,{company},{title},14 Mar 2024"
+        account, f"Maya,Okafor,{PROFILE_URL},maya@example.com,{company},{title},14 Mar 2024", **body
     )
 
 

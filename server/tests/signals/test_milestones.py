@@ -39,7 +39,7 @@ def test_connection_anniversary_counts_the_years(set_time, create_account):
     set_time("2027-03-14T09:00Z")
     account = create_account()
 
-    import_maya(account, "Manager")
+    import_maya(account, "Manager", tier="warm")
 
     assert list_summaries(account) == ["3 years since you connected"]
 
@@ -48,7 +48,7 @@ def test_day_of_connecting_is_not_an_anniversary(set_time, create_account):
     set_time("2024-03-14T09:00Z")
     account = create_account()
 
-    import_maya(account, "Manager")
+    import_maya(account, "Manager", tier="warm")
 
     assert list_summaries(account) == []
 

@@ -28,6 +28,7 @@ export function TierSuggestionSection({
   const timezone = useTimezone()
 
   function formatReason({ reason, sentMailCount, lastTouchAt }: TierSuggestion): string {
+    if (reason === 'crm_customer' || lastTouchAt === null) return 'Customer in your CRM'
     return reason === 'frequent_mail'
       ? `You sent ${formatCount(sentMailCount, 'email')}`
       : `In touch on ${formatShortDate(toCalendarDate(lastTouchAt, timezone), today)}`

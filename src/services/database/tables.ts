@@ -60,6 +60,9 @@ export const contacts = sqliteTable(
     sources: jsonColumn<RecordOf<'contacts'>['sources']>().default([]),
     externalIds: jsonColumn<RecordOf<'contacts'>['externalIds']>().default({}),
     isCadenceDeferred: booleanColumn(),
+    relevance: integer().notNull().default(0),
+    evidence: jsonColumn<RecordOf<'contacts'>['evidence']>().default([]),
+    sentMailCount: integer().notNull().default(0),
     mergedIntoId: text(),
     /** The folded name. */
     sortName: text().notNull(),

@@ -1,8 +1,7 @@
-from sqlmodel import col
 
-from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.deferral import apply_schedule_edit
 from warmlist.contacts.edited_values import apply_edited_values
-from warmlist.contacts.events import ContactEdited, TodaysTouchChanged
+from warmlist.contacts.events import ContactEdited
 from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.contacts.schemas import (
     ContactFields,
@@ -15,26 +14,17 @@ from warmlist.contacts.schemas import (
 from warmlist.contacts.service import require_contact_capacity, require_contact_slot
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
-from warmlist.core.clock import get_local_date
 from warmlist.sync.collection import Change, Collection
 from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 
 def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
-    contact = change.row
     if change.is_new:
         require_contact_slot(write)
         require_contact_capacity(write)
     apply_edited_values(write, change)
-    if change.has_changed("tier", "cadence_days"):
-        contact.is_cadence_deferred = False
-        contact.next_due_at = compute_next_due_date(
-            contact.last_touch_at or contact.created_at,
-            contact.tier,
-            contact.cadence_days,
-            write.user.timezone,
-        )
+    apply_schedule_edit(write, change)
 
 
 def publish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
@@ -42,19 +32,8 @@ def publish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
 
 
 def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
-    contact_id = change.row.contact_id
-    if change.is_new:
-        write.update_rows(
-            Contact,
-            col(Contact.id) == contact_id,
-            col(Contact.is_cadence_deferred),
-            is_cadence_deferred=False,
-        )
     if change.has_changed("at", "deleted_at"):
-        previous_time = change.previous_values.get("at", change.row.at)
-        if previous_time and get_local_date(previous_time, write.user.timezone) == write.today:
-            publish_event(write, TodaysTouchChanged(contact_id))
-        apply_touch_effects(write, [contact_id])
+        apply_touch_effects(write, [change.row.contact_id])
 
 
 CONTACTS = Collection(

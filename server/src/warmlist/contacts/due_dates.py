@@ -42,9 +42,12 @@ def compute_next_due_date(
     return get_local_date(start_time, timezone) + timedelta(get_cadence_days(tier, cadence_days))
 
 
-def recompute_due_dates(write: WriteContext, contact_ids: Collection[UUID] | None = None) -> None:
+def recompute_due_dates(
+    write: WriteContext, contact_ids: Collection[UUID] | None = None
+) -> set[UUID]:
     """Derive `last_touch_at` and `next_due_at` of the user's `contact_ids`, or of all contacts.
 
+    Return the ids of those whose `last_touch_at` moved back.
     Contact objects that the session has already loaded keep their previous values.
     """
     write.session.flush()
@@ -55,7 +58,12 @@ def recompute_due_dates(write: WriteContext, contact_ids: Collection[UUID] | Non
         rows = connection.execute(SELECT_CONTACT_SCHEDULES, {"contact_ids": list(contact_ids)})
 
     ids, last_touch_times, due_dates = [], [], []
+    rewound_ids = set()
     for row in rows:
+        if row.last_touch_at and (
+            not row.latest_touch_at or row.latest_touch_at < row.last_touch_at
+        ):
+            rewound_ids.add(row.id)
         due_date = compute_next_due_date(
             row.latest_touch_at or row.created_at, row.tier, row.cadence_days, write.user.timezone
         )
@@ -72,3 +80,4 @@ def recompute_due_dates(write: WriteContext, contact_ids: Collection[UUID] | Non
                 "due_dates": due_dates,
             },
         )
+    return rewound_ids

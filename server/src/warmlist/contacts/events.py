@@ -22,10 +22,5 @@ class TouchesChanged:
     """Touches of `contact_ids` were added, moved or deleted, and `last_touch_at` is up to date."""
 
     contact_ids: Collection[UUID]
-
-
-@dataclass(frozen=True)
-class TodaysTouchChanged:
-    """A touch of today was moved, deleted or restored. `TouchesChanged` follows."""
-
-    contact_id: UUID
+    # Those whose latest touch was deleted or moved back.
+    rewound_contact_ids: Collection[UUID]

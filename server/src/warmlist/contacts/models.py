@@ -2,10 +2,11 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index, String, Text, text
+from sqlalchemy import Column, Computed, Index, Integer, String, Text, false, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
+from warmlist.contacts.relevance import EVIDENCE, RELEVANCE, Evidence
 from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.core.models import ContactChildRow, MergeableRow, create_pull_index
 
@@ -17,6 +18,9 @@ TouchChannel = Literal["email", "sms", "call", "meeting", "other"]
 HAS_TIER_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
 HAS_OWN_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
 HAS_DEFERRED_CADENCE = f"{IS_ACTIVE} AND is_cadence_deferred"
+IS_UNTOUCHED_KEY_PERSON = (
+    f"{IS_ACTIVE} AND NOT is_cadence_deferred AND tier <> 'other' AND last_touch_at IS NULL"
+)
 
 NEVER_LISTED = date(1900, 1, 1)
 MAX_ABOUT_LENGTH = 10_000
@@ -36,8 +40,13 @@ class Contact(MergeableRow, table=True):
         Index("ix_contacts_own_cadence", "user_id", postgresql_where=text(HAS_OWN_CADENCE)),
         Index(
             "ix_contacts_deferred_cadence",
-            *("user_id", "last_listed_on", "id"),
+            *("user_id", "last_listed_on", text("relevance DESC"), "id"),
             postgresql_where=text(HAS_DEFERRED_CADENCE),
+        ),
+        Index(
+            "ix_contacts_untouched_key_people",
+            *("user_id", "tier", "last_listed_on", text("relevance DESC"), "id"),
+            postgresql_where=text(IS_UNTOUCHED_KEY_PERSON),
         ),
     )
 
@@ -59,7 +68,10 @@ class Contact(MergeableRow, table=True):
     tier: Tier = Field(default="other", sa_type=String)
     cadence_days: int | None = None
     is_cadence_deferred: bool = False
+    # A logged touch ended the deferral, which returns if the last such touch is deleted.
+    is_deferral_suspended: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     snoozed_until: date | None = None
+    skipped_at: datetime | None = None
     last_touch_at: datetime | None = None
     next_due_at: date = Field(default=None, nullable=False)
     last_listed_on: date = Field(
@@ -74,6 +86,13 @@ class Contact(MergeableRow, table=True):
     # The columns that the user has set, which imports leave alone.
     edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     sent_mail_count: int = 0
+    is_crm_customer: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
+    relevance: int = Field(
+        default=None, sa_column=Column(Integer, Computed(RELEVANCE), nullable=False)
+    )
+    evidence: list[Evidence] = Field(
+        default=None, sa_column=Column(ARRAY(Text), Computed(EVIDENCE), nullable=False)
+    )
     # The import that created the contact.
     import_id: UUID | None = None
     is_over_plan_limit: bool = False

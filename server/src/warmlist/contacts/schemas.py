@@ -11,6 +11,7 @@ from warmlist.contacts.models import (
     Tier,
     TouchChannel,
 )
+from warmlist.contacts.relevance import Evidence
 from warmlist.core.schemas import (
     WITHOUT_NUL,
     CalendarDate,
@@ -59,6 +60,7 @@ class ContactFields(WritableFields):
     connected_on: CalendarDate | None = None
     tier: Tier = "other"
     cadence_days: int | None = Field(default=None, ge=7, le=365)
+    is_cadence_deferred: bool = False
     snoozed_until: CalendarDate | None = None
 
 
@@ -82,6 +84,9 @@ class ContactRecord(SyncedRecord):
     snoozed_until: date | None
     last_touch_at: Instant | None
     next_due_at: date
+    relevance: int
+    evidence: list[Evidence]
+    sent_mail_count: int
     sources: list[SourceKind]
     external_ids: dict[str, list[str]]
     merged_into_id: UUID | None

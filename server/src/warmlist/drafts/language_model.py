@@ -2,6 +2,7 @@
 
 import json
 from dataclasses import dataclass, field
+from datetime import date
 from typing import Annotated
 
 import httpx
@@ -69,9 +70,9 @@ class LanguageModelDraftGenerator:
         subject = reply.subject if request.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, reply.body.strip(), reply.based_on)
 
-    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
         """Use the built-in phrases, because an opener is written under the user's write lock."""
-        return BuiltInDraftGenerator().write_opener(event, voice_sample, seed)
+        return BuiltInDraftGenerator().write_opener(event, today, voice_sample, seed)
 
     def _request_completion(self, request: DraftRequest) -> str:
         response = httpx.post(

@@ -56,7 +56,8 @@ class Import(SQLModel, table=True):
         default=0, sa_column_kwargs={"name": "over_limit_contact_count"}
     )
     duplicate_pair_count: int = 0
-    is_cadence_deferred: bool = False
+    # False once the user has started the cadence of the created contacts.
+    is_cadence_deferred: bool = True
     # A serialized `IssueReport`.
     report: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
 

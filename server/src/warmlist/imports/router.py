@@ -23,10 +23,8 @@ from warmlist.imports.schemas import (
     ImportRequest,
     ImportSummary,
     TableKind,
-    TierSuggestions,
 )
 from warmlist.imports.summary import build_summary
-from warmlist.imports.tier_suggestions import suggest_tiers
 from warmlist.sync.writes import begin_write
 
 # A larger input is parsed only by the job, which fails it with the same code.
@@ -35,12 +33,6 @@ IMPORT_RATE_LIMIT = RateLimit("imports", max_requests=120, window=timedelta(minu
 PREVIEW_RATE_LIMIT = RateLimit("import previews", max_requests=120, window=timedelta(minutes=10))
 
 router = APIRouter(prefix="/imports", tags=["imports"])
-
-
-@router.get("/tier-suggestions")
-def list_tier_suggestions(session: DatabaseSession, user: CurrentUser) -> TierSuggestions:
-    """Return the `other`-tier contacts that mail frequency or a recent touch marks as closer."""
-    return TierSuggestions(suggestions=suggest_tiers(session, user.id))
 
 
 @router.post(

@@ -120,20 +120,6 @@ class DeferredCadenceRequest(ApiSchema):
     is_cadence_deferred: bool
 
 
-class TierSuggestion(ApiSchema):
-    contact_id: UUID
-    name: str
-    company: str | None
-    tier: Literal["top", "warm"]
-    reason: Literal["frequent_mail", "recent_touch"]
-    sent_mail_count: int
-    last_touch_at: Instant
-
-
-class TierSuggestions(ApiSchema):
-    suggestions: list[TierSuggestion]
-
-
 class SourceConnectionRecord(SyncedRecord):
     kind: SourceKind
     status: SourceStatus

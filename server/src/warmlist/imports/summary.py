@@ -1,11 +1,12 @@
 from pydantic import TypeAdapter
 
-from warmlist.imports.deferred_cadence import is_deferral_due
+from warmlist.imports.deferred_cadence import count_deferrable_contacts
 from warmlist.imports.models import Import
 from warmlist.imports.rows import SKIPPED_ROW_CODES, IssueReport
 from warmlist.imports.schemas import ImportIssue, ImportIssueExample, ImportSummary
 
 _REPORT_ADAPTER = TypeAdapter(IssueReport)
+_DERIVED_FIELDS = {"merged_count", "is_cadence_deferred"}
 
 
 def load_report(current_import: Import) -> IssueReport:
@@ -18,7 +19,7 @@ def store_report(current_import: Import, report: IssueReport) -> None:
 
 def build_summary(current_import: Import) -> ImportSummary:
     report = load_report(current_import)
-    deferred_count = current_import.other_tier_count if is_deferral_due(current_import) else 0
+    deferred_count = count_deferrable_contacts(current_import)
     issues = [
         ImportIssue(
             code=code,
@@ -29,9 +30,10 @@ def build_summary(current_import: Import) -> ImportSummary:
         for code, count in report.counts.items()
     ]
     return ImportSummary(
-        **current_import.model_dump(include=set(ImportSummary.model_fields) - {"merged_count"}),
+        **current_import.model_dump(include=set(ImportSummary.model_fields) - _DERIVED_FIELDS),
         merged_count=max(0, current_import.merged_count),
         skipped_row_count=report.skipped_row_count,
         deferred_contact_count=deferred_count,
+        is_cadence_deferred=current_import.is_cadence_deferred and deferred_count > 0,
         issues=sorted(issues, key=lambda issue: (not issue.is_row_skipped, -issue.count)),
     )

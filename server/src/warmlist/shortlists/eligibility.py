@@ -1,69 +1,129 @@
 """Loads the few contacts that can make a shortlist, without scanning the user's network."""
 
-from datetime import timedelta
+# The statements interpolate constants only.
+# ruff: noqa: S608
+
+from collections.abc import Collection
+from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import TextClause, text
 
-from warmlist.contacts.models import HAS_DEFERRED_CADENCE, HAS_OWN_CADENCE, HAS_TIER_CADENCE
+from warmlist.contacts.models import (
+    HAS_DEFERRED_CADENCE,
+    HAS_OWN_CADENCE,
+    HAS_TIER_CADENCE,
+    IS_UNTOUCHED_KEY_PERSON,
+)
 from warmlist.contacts.visibility import IS_ACTIVE
-from warmlist.shortlists.ranking import EligibleContact
+from warmlist.core.clock import get_local_date, get_utc_instant
+from warmlist.shortlists.ranking import ContactStatus
 from warmlist.sync.writes import WriteContext
 
 FOLLOW_UP_HORIZON = timedelta(days=2)
 
-IS_AVAILABLE = """
+_IS_AVAILABLE = """
     (snoozed_until IS NULL OR snoozed_until <= :today)
-    AND contacts.id <> ALL(CAST(:listed_contact_ids AS uuid[]))
+    AND (skipped_at IS NULL OR skipped_at < :day_start)
+    AND contacts.id <> ALL(CAST(:contact_ids AS uuid[]))
+"""
+_IS_UNREAD_SIGNAL = ":has_signals AND signals.deleted_at IS NULL AND NOT read AND NOT dismissed"
+_IS_DUE_FOLLOW_UP = "follow_ups.deleted_at IS NULL AND NOT done AND due_date <= :horizon"
+
+_SELECT_STATUSES = f"""
+    SELECT id, tier, cadence_days, is_cadence_deferred, relevance, next_due_at, last_touch_at,
+           last_listed_on, snoozed_until, skipped_at,
+           (SELECT count(*) > 0 FROM signals
+            WHERE contact_id = contacts.id AND {_IS_UNREAD_SIGNAL}),
+           follow_up.due_date, follow_up.created_at
+    FROM contacts, LATERAL (
+        SELECT max(due_date) AS due_date, max(created_at) AS created_at FROM follow_ups
+        WHERE contact_id = contacts.id AND {_IS_DUE_FOLLOW_UP}
+    ) AS follow_up
+    WHERE {IS_ACTIVE}
 """
 
-# Within a tier, and among deferred contacts, index order is ranking order, so the first
-# `:shortlist_size` of each are enough. Contacts with a bonus or their own cadence all compete.
-SELECT_ELIGIBLE_CONTACTS = text(f"""
+_SELECT_BY_ID = text(f"{_SELECT_STATUSES} AND id = ANY(:contact_ids)")
+
+# Each LIMIT follows the ranking's own order within its group, so no contact past it can be chosen.
+_SELECT_ELIGIBLE = text(f"""
     WITH signalled AS (
-        SELECT contact_id FROM signals
-        WHERE :has_signals AND user_id = :user_id
-          AND deleted_at IS NULL AND NOT read AND NOT dismissed
-    ), followed_up AS (
-        SELECT contact_id FROM follow_ups
-        WHERE user_id = :user_id AND deleted_at IS NULL AND NOT done AND due_date <= :horizon
-    ), eligible AS (
-        SELECT contact_id FROM signalled
-        UNION SELECT contact_id FROM followed_up
+        SELECT contact.* FROM (
+            SELECT DISTINCT contact_id FROM signals WHERE user_id = :user_id AND {_IS_UNREAD_SIGNAL}
+        ) AS signal, LATERAL (
+            SELECT id, is_cadence_deferred, last_listed_on, relevance FROM contacts
+            WHERE id = signal.contact_id AND {IS_ACTIVE} AND {_IS_AVAILABLE} LIMIT 1
+        ) AS contact
+    ), eligible (contact_id) AS (
+        SELECT id FROM signalled WHERE NOT is_cadence_deferred
+        UNION (
+            SELECT id FROM signalled WHERE is_cadence_deferred
+            ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
+        )
+        UNION SELECT contact_id FROM follow_ups WHERE user_id = :user_id AND {_IS_DUE_FOLLOW_UP}
         UNION SELECT id FROM contacts WHERE user_id = :user_id AND {HAS_OWN_CADENCE}
         UNION SELECT nearest.id
         FROM (VALUES ('top'), ('warm'), ('other')) AS tiers (name), LATERAL (
             SELECT id FROM contacts
             WHERE user_id = :user_id AND tier = tiers.name
-              AND {HAS_TIER_CADENCE} AND {IS_AVAILABLE}
+              AND {HAS_TIER_CADENCE} AND {_IS_AVAILABLE}
             ORDER BY next_due_at, last_listed_on, id LIMIT :shortlist_size
         ) AS nearest
         UNION (
             SELECT id FROM contacts
-            WHERE user_id = :user_id AND {HAS_DEFERRED_CADENCE} AND {IS_AVAILABLE}
-            ORDER BY last_listed_on, id LIMIT :shortlist_size
+            WHERE user_id = :user_id AND {IS_UNTOUCHED_KEY_PERSON} AND {_IS_AVAILABLE}
+            ORDER BY tier, last_listed_on, relevance DESC, id LIMIT :shortlist_size
+        )
+        UNION (
+            SELECT id FROM contacts
+            WHERE user_id = :user_id AND {HAS_DEFERRED_CADENCE} AND {_IS_AVAILABLE}
+            ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
         )
     )
-    SELECT id, tier, cadence_days, is_cadence_deferred, next_due_at, last_touch_at, last_listed_on,
-           id IN (SELECT contact_id FROM signalled) AS has_unread_signal,
-           id IN (SELECT contact_id FROM followed_up) AS has_due_follow_up
-    FROM contacts
-    WHERE id = ANY(ARRAY(SELECT contact_id FROM eligible)) AND {IS_ACTIVE} AND {IS_AVAILABLE}
-""")  # noqa: S608 - only constants are interpolated
+    {_SELECT_STATUSES} AND id = ANY(ARRAY(SELECT contact_id FROM eligible)) AND {_IS_AVAILABLE}
+""")
 
 
 def load_eligible_contacts(
-    write: WriteContext, listed_contact_ids: list[UUID]
-) -> list[EligibleContact]:
-    rows = write.session.connection().execute(
-        SELECT_ELIGIBLE_CONTACTS,
-        {
-            "user_id": write.user.id,
-            "today": write.today,
-            "horizon": write.today + FOLLOW_UP_HORIZON,
-            "has_signals": write.user.plan == "pro",
-            "shortlist_size": write.user.shortlist_size,
-            "listed_contact_ids": listed_contact_ids,
-        },
-    )
-    return [EligibleContact(*row) for row in rows]
+    write: WriteContext, listed_contact_ids: Collection[UUID]
+) -> list[ContactStatus]:
+    """Load the best contacts who are neither snoozed, skipped today nor listed already."""
+    return _load_statuses(write, _SELECT_ELIGIBLE, listed_contact_ids)
+
+
+def load_contact_statuses(
+    write: WriteContext, contact_ids: Collection[UUID]
+) -> dict[UUID, ContactStatus]:
+    """Load those of `contact_ids` that are active."""
+    return {contact.id: contact for contact in _load_statuses(write, _SELECT_BY_ID, contact_ids)}
+
+
+def _load_statuses(
+    write: WriteContext, statement: TextClause, contact_ids: Collection[UUID]
+) -> list[ContactStatus]:
+    timezone = write.user.timezone
+    parameters = {
+        "contact_ids": list(contact_ids),
+        "today": write.today,
+        "day_start": get_utc_instant(write.today, timezone),
+        "horizon": write.today + FOLLOW_UP_HORIZON,
+        "has_signals": write.user.plan == "pro",
+        "shortlist_size": write.user.shortlist_size,
+    }
+    write.session.flush()
+    statuses = []
+    for row in write.execute(statement, parameters):
+        *columns, due_date, created_at = row
+        columns.append(_is_follow_up_counted(due_date, created_at, row.last_touch_at, timezone))
+        statuses.append(ContactStatus(*columns))
+    return statuses
+
+
+def _is_follow_up_counted(
+    due_date: date | None, created_at: datetime, last_touch_at: datetime | None, timezone: str
+) -> bool:
+    """A due follow-up counts until a touch on or after the day on which it began to count."""
+    if due_date is None:
+        return False
+    start_date = max(due_date - FOLLOW_UP_HORIZON, get_local_date(created_at, timezone))
+    return last_touch_at is None or get_local_date(last_touch_at, timezone) < start_date

@@ -2,13 +2,16 @@ import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index, String, UniqueConstraint, text
+from sqlalchemy import Index, String, UniqueConstraint, false, text
 from sqlmodel import Field
 
 from warmlist.core.models import ContactChildRow, SyncedRow, create_pull_index
 
 ShortlistReason = Literal["overdue", "signal", "followup", "upcoming", "deferred"]
 ShortlistItemState = Literal["open", "done", "snoozed", "skipped"]
+
+# The reasons of items that only fill a list, as opposed to its candidates.
+FILL_REASONS: tuple[ShortlistReason, ...] = ("upcoming", "deferred")
 
 
 class Shortlist(SyncedRow, table=True):
@@ -34,3 +37,7 @@ class ShortlistItem(ContactChildRow, table=True):
     reason: ShortlistReason = Field(sa_type=String)
     state: ShortlistItemState = Field(default="open", sa_type=String)
     snoozed_until: datetime.date | None = None
+    # The contact's `last_touch_at` when the item was listed. Only a later touch settles the item.
+    listed_touch_at: datetime.datetime | None = None
+    # The user did something about the item, which makes a provisional list final.
+    is_acted_on: bool = Field(default=False, sa_column_kwargs={"server_default": false()})

@@ -11,6 +11,7 @@ from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
 from warmlist.shortlists.service import load_daily_list
 from warmlist.signals.models import Signal
+from warmlist.signals.service import FEED_ORDER
 
 NEW_SIGNAL_AGE = timedelta(days=1)
 MAX_SIGNAL_COUNT = 10
@@ -57,6 +58,8 @@ def _describe_contact(contact: Contact, reason: ShortlistReason, today: date) ->
 
 def _describe_due_date(contact: Contact, today: date) -> str:
     days_overdue = (today - contact.next_due_at).days
+    if days_overdue < 0 and contact.tier != "other" and contact.last_touch_at is None:
+        return "not contacted yet"
     if days_overdue == 0:
         return "due today"
     days = "1 day" if abs(days_overdue) == 1 else f"{abs(days_overdue)} days"
@@ -75,7 +78,7 @@ def _describe_new_signals(session: Session, user: User) -> list[str]:
             col(Signal.deleted_at).is_(None),
             ~col(Signal.read),
         )
-        .order_by(col(Signal.detected_at).desc(), col(Contact.name))
+        .order_by(*FEED_ORDER)
         .limit(MAX_SIGNAL_COUNT)
     )
     return [f"- {name}: {summary}" for name, summary in rows]

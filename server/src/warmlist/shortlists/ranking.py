@@ -8,50 +8,87 @@ from uuid import UUID
 
 from warmlist.contacts.due_dates import get_cadence_days
 from warmlist.contacts.models import Tier
-from warmlist.shortlists.models import ShortlistReason
+from warmlist.contacts.ordering import TIER_INDEXES
+from warmlist.shortlists.models import FILL_REASONS, ShortlistReason
 
 MIN_SHORTLIST_SIZE = 5
+MAX_DEFERRED_SIGNAL_COUNT = 2
 SIGNAL_BONUS = Fraction(1)
 FOLLOW_UP_BONUS = Fraction(1, 2)
-TIER_ORDER: tuple[Tier, ...] = ("top", "warm", "other")
 
 
 @dataclass(frozen=True)
-class EligibleContact:
-    """An active contact who is neither snoozed nor on the list already."""
+class ContactStatus:
+    """What ranks an active contact, and what settles its item."""
 
     id: UUID
     tier: Tier
     cadence_days: int | None
     is_cadence_deferred: bool
+    relevance: int
     next_due_at: date
     last_touch_at: datetime | None
     last_listed_on: date
+    snoozed_until: date | None
+    skipped_at: datetime | None
     has_unread_signal: bool
     has_due_follow_up: bool
 
 
+@dataclass(frozen=True)
+class FreeSlots:
+    """How many items a list can still take."""
+
+    total_count: int
+    # For contacts who are not due yet.
+    upcoming_count: int
+    # For deferred contacts who compete with the candidates on a signal alone.
+    deferred_signal_count: int
+
+
+def count_free_slots(
+    shortlist_size: int, listed_count: int, listed_deferred_signal_count: int
+) -> FreeSlots:
+    return FreeSlots(
+        total_count=max(0, shortlist_size - listed_count),
+        upcoming_count=max(0, MIN_SHORTLIST_SIZE - listed_count),
+        deferred_signal_count=max(0, MAX_DEFERRED_SIGNAL_COUNT - listed_deferred_signal_count),
+    )
+
+
 def choose_contacts(
-    contacts: Iterable[EligibleContact], today: date, shortlist_size: int, listed_count: int
-) -> list[tuple[EligibleContact, ShortlistReason]]:
-    """Return the contacts to append, in order, to a list that has `listed_count` items."""
+    contacts: Iterable[ContactStatus], today: date, slots: FreeSlots
+) -> list[ContactStatus]:
+    """Return the contacts to list, in order."""
+    candidates, untouched, deferred, upcoming = [], [], [], []
     # The sorts below are stable, so this order breaks their ties.
-    ordered = sorted(contacts, key=_get_tie_break_key)
-    choices = [(contact, get_reason(contact, today)) for contact in ordered]
+    for contact in sorted(contacts, key=_get_tie_break_key):
+        if contact.is_cadence_deferred and not contact.has_due_follow_up:
+            deferred.append(contact)
+        elif is_candidate(contact, today):
+            candidates.append(contact)
+        elif contact.tier != "other" and contact.last_touch_at is None:
+            untouched.append(contact)
+        else:
+            upcoming.append(contact)
 
-    candidates = [choice for choice in choices if choice[1] not in ("deferred", "upcoming")]
-    candidates.sort(key=lambda choice: -compute_score(choice[0], today))
-    deferred = [choice for choice in choices if choice[1] == "deferred"]
-    deferred.sort(key=lambda choice: choice[0].last_listed_on)
-    upcoming = [choice for choice in choices if choice[1] == "upcoming"]
-    upcoming.sort(key=lambda choice: choice[0].next_due_at)
+    deferred.sort(key=_get_deferred_key)
+    signalled = [contact for contact in deferred if contact.has_unread_signal]
+    competing = signalled[: slots.deferred_signal_count]
+    candidates += competing
+    candidates.sort(key=lambda contact: -compute_score(contact, today))
+    untouched.sort(key=_get_untouched_key)
+    upcoming.sort(key=lambda contact: contact.next_due_at)
 
-    chosen = (candidates + deferred)[: shortlist_size - listed_count]
-    fill_count = max(0, MIN_SHORTLIST_SIZE - listed_count - len(chosen))
-    return chosen + upcoming[:fill_count]
+    chosen = (candidates + untouched + deferred[len(competing) :])[: slots.total_count]
+    return chosen + upcoming[: max(0, slots.upcoming_count - len(chosen))]
 
 
-def get_reason(contact: EligibleContact, today: date) -> ShortlistReason:
+def is_candidate(contact: ContactStatus, today: date) -> bool:
+    return get_reason(contact, today) not in FILL_REASONS
+
+
+def get_reason(contact: ContactStatus, today: date) -> ShortlistReason:
     if contact.has_unread_signal:
         return "signal"
     if contact.has_due_follow_up:
@@ -61,7 +98,7 @@ def get_reason(contact: EligibleContact, today: date) -> ShortlistReason:
     return "overdue" if contact.next_due_at <= today else "upcoming"
 
 
-def compute_score(contact: EligibleContact, today: date) -> Fraction:
+def compute_score(contact: ContactStatus, today: date) -> Fraction:
     days_overdue = 0 if contact.is_cadence_deferred else max(0, (today - contact.next_due_at).days)
     return (
         Fraction(days_overdue, get_cadence_days(contact.tier, contact.cadence_days))
@@ -70,5 +107,13 @@ def compute_score(contact: EligibleContact, today: date) -> Fraction:
     )
 
 
-def _get_tie_break_key(contact: EligibleContact) -> tuple[int, date, UUID]:
-    return TIER_ORDER.index(contact.tier), contact.last_listed_on, contact.id
+def _get_tie_break_key(contact: ContactStatus) -> tuple[int, date, UUID]:
+    return TIER_INDEXES[contact.tier], contact.last_listed_on, contact.id
+
+
+def _get_untouched_key(contact: ContactStatus) -> tuple[int, date, int]:
+    return TIER_INDEXES[contact.tier], contact.last_listed_on, -contact.relevance
+
+
+def _get_deferred_key(contact: ContactStatus) -> tuple[bool, date, int, UUID]:
+    return not contact.has_unread_signal, contact.last_listed_on, -contact.relevance, contact.id

@@ -1,17 +1,23 @@
-from dataclasses import dataclass
+"""Decides which list Today shows, and when it is built, appended to or chosen again."""
+
 from datetime import date, datetime, timedelta
 
 from sqlalchemy import bindparam
-from sqlmodel import Session, col, exists, select, update
+from sqlmodel import Session, col, exists, select
 
 from warmlist.contacts.models import Contact
 from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
-from warmlist.core.clock import get_current_time, get_local_date, get_utc_instant
+from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.users import User
 from warmlist.imports.models import SourceConnection
-from warmlist.shortlists.eligibility import load_eligible_contacts
-from warmlist.shortlists.models import Shortlist, ShortlistItem
-from warmlist.shortlists.ranking import MIN_SHORTLIST_SIZE, choose_contacts
+from warmlist.shortlists.building import (
+    DailyList,
+    append_items,
+    get_or_create_shortlist,
+    replace_items,
+)
+from warmlist.shortlists.models import FILL_REASONS, Shortlist, ShortlistItem
+from warmlist.shortlists.ranking import MIN_SHORTLIST_SIZE
 from warmlist.shortlists.schedule import is_before_shortlist_hour, schedule_next_shortlist
 from warmlist.sync.writes import WriteContext, begin_write
 
@@ -26,38 +32,52 @@ SELECT_ITEMS = (
         IS_ACTIVE_CLAUSE,
     )
     .order_by(col(ShortlistItem.rank))
+    .execution_options(populate_existing=True)
+)
+
+SELECT_EARLIER_LIST = (
+    select(Shortlist.id)
+    .where(
+        Shortlist.user_id == bindparam("user_id"),
+        Shortlist.date < bindparam("date"),
+        exists().where(col(ShortlistItem.shortlist_id) == Shortlist.id),
+    )
+    .order_by(col(Shortlist.date).desc())
+    .limit(1)
 )
 
 
-@dataclass
-class DailyList:
-    date: date
-    items: list[ShortlistItem]
-
-
 def open_today(session: Session, user: User) -> DailyList:
-    """Return the list that Today shows, building it or appending to it if it is short."""
-    daily_list = _load_visible_list(session, user, get_current_time())
-    if len(daily_list.items) >= MIN_SHORTLIST_SIZE:
+    """Return the list that Today shows, after completing it if it is short or provisional."""
+    now = get_current_time()
+    daily_list = _load_visible_list(session, user, now)
+    is_full = len(daily_list.items) >= MIN_SHORTLIST_SIZE
+    if is_full and not _is_provisional(session, user, daily_list, now):
         return daily_list
 
     write = begin_write(session, user.id)
     # Another request may have built the list while this one waited for the lock.
     daily_list = _load_visible_list(session, write.user, write.now)
-    listed_count = len(daily_list.items)
-    _append_items(write, daily_list)
-    if len(daily_list.items) == listed_count:
-        # A new version would make every device pull although nothing changed.
-        session.expunge_all()
-        session.rollback()
+    if not _complete_list(write, daily_list):
+        _discard_write(write)
+    return daily_list
+
+
+def rebuild_today(session: Session, user: User) -> DailyList:
+    """Keep the items of the visible list that are not open, and choose the rest again."""
+    write = begin_write(session, user.id)
+    daily_list = _load_visible_list(session, write.user, write.now)
+    kept_items = [item for item in daily_list.items if item.state != "open"]
+    if not replace_items(write, daily_list, kept_items):
+        _discard_write(write)
     return daily_list
 
 
 def build_scheduled_shortlist(write: WriteContext) -> None:
     """Build the list at the user's shortlist hour, and request its morning email once."""
     if not is_before_shortlist_hour(write.user, write.now):
-        _append_items(write, load_daily_list(write.session, write.user, write.today))
-        shortlist = _get_or_create_shortlist(write, write.today)
+        _complete_list(write, load_daily_list(write.session, write.user, write.today))
+        shortlist = get_or_create_shortlist(write, write.today)
         if shortlist.is_email_pending is None:
             shortlist.is_email_pending = write.user.is_morning_email_enabled
     schedule_next_shortlist(write.user, write.now)
@@ -78,56 +98,43 @@ def _load_visible_list(session: Session, user: User, now: datetime) -> DailyList
     return todays_list
 
 
+def _complete_list(write: WriteContext, daily_list: DailyList) -> bool:
+    """Return whether the list changed."""
+    if _should_wait_for_import(write, daily_list):
+        return False
+    if _is_provisional(write.session, write.user, daily_list, write.now):
+        return replace_items(write, daily_list, kept_items=[])
+    return len(daily_list.items) < MIN_SHORTLIST_SIZE and append_items(write, daily_list)
+
+
+def _is_provisional(session: Session, user: User, daily_list: DailyList, now: datetime) -> bool:
+    """The account's first list follows its setup while it has a fill item and no action."""
+    return (
+        daily_list.date == get_local_date(now, user.timezone)
+        and any(item.reason in FILL_REASONS for item in daily_list.items)
+        and not any(item.is_acted_on for item in daily_list.items)
+        and not _has_earlier_list(session, user, daily_list.date)
+    )
+
+
+def _has_earlier_list(session: Session, user: User, list_date: date) -> bool:
+    parameters = {"user_id": user.id, "date": list_date}
+    return session.exec(SELECT_EARLIER_LIST, params=parameters).first() is not None
+
+
 def _should_wait_for_import(write: WriteContext, daily_list: DailyList) -> bool:
-    """A running import delays appending and a user's first list, but no later day's list."""
-    user_id = write.user.id
+    """A running import delays changes to a list and a user's first list, but no later one."""
     is_importing = exists().where(
-        col(SourceConnection.user_id) == user_id, col(SourceConnection.status) == "importing"
+        col(SourceConnection.user_id) == write.user.id, col(SourceConnection.status) == "importing"
     )
     if not write.session.exec(select(is_importing)).one():
         return False
-    has_any_item = exists().where(col(ShortlistItem.user_id) == user_id)
-    return bool(daily_list.items) or not write.session.exec(select(has_any_item)).one()
-
-
-def _append_items(write: WriteContext, daily_list: DailyList) -> None:
-    items = daily_list.items
-    if len(items) >= MIN_SHORTLIST_SIZE or _should_wait_for_import(write, daily_list):
-        return
-    contacts = load_eligible_contacts(write, [item.contact_id for item in items])
-    choices = choose_contacts(contacts, write.today, write.user.shortlist_size, len(items))
-    if not choices:
-        return
-
-    shortlist = _get_or_create_shortlist(write, daily_list.date)
-    day_start = get_utc_instant(daily_list.date, write.user.timezone)
-    first_rank = items[-1].rank + 1 if items else 1
-    for rank, (contact, reason) in enumerate(choices, first_rank):
-        is_touched = contact.last_touch_at is not None and contact.last_touch_at >= day_start
-        item = ShortlistItem(
-            user_id=write.user.id,
-            shortlist_id=shortlist.id,
-            contact_id=contact.id,
-            date=daily_list.date,
-            rank=rank,
-            reason=reason,
-            state="done" if is_touched else "open",
-        )
-        write.save_row(item)
-        items.append(item)
-    write.session.exec(
-        update(Contact)
-        .where(col(Contact.id).in_([contact.id for contact, _ in choices]))
-        .values(last_listed_on=daily_list.date)
+    return bool(daily_list.items) or not _has_earlier_list(
+        write.session, write.user, daily_list.date
     )
 
 
-def _get_or_create_shortlist(write: WriteContext, list_date: date) -> Shortlist:
-    shortlist = write.session.exec(
-        select(Shortlist).where(Shortlist.user_id == write.user.id, Shortlist.date == list_date)
-    ).first()
-    if shortlist is None:
-        shortlist = Shortlist(user_id=write.user.id, date=list_date)
-        write.save_row(shortlist)
-        write.session.flush()
-    return shortlist
+def _discard_write(write: WriteContext) -> None:
+    """A new version would make every device pull although nothing changed."""
+    write.session.expunge_all()
+    write.session.rollback()

@@ -39,12 +39,12 @@ def store_signals(
     records = [
         {
             "contact_id": signal.contact_id,
-            "source_key": f"{signal.contact_id}:{signal.key}",
+            "source_key": signal.source_key,
             "type": signal.event.kind.signal_type,
             "kind": signal.event.kind,
             "summary": format_summary(signal.event),
             "opener": opener_writer.write_opener(
-                signal.event, voice_sample, seed=signal.contact_id.int
+                signal.event, write.today, voice_sample, seed=signal.contact_id.int
             ),
             "event": signal.event,
         }

@@ -4,7 +4,8 @@ from warmlist.sync.collection import Change, Collection
 from warmlist.sync.writes import WriteContext
 
 
-def mark_dismissed_signal_read(write: WriteContext, change: Change[Signal]) -> None:
+def prepare_signal(write: WriteContext, change: Change[Signal]) -> None:
+    change.row.is_read_by_touch = False
     if change.row.dismissed:
         change.row.read = True
 
@@ -16,5 +17,5 @@ SIGNALS = Collection(
     fields_schema=SignalFields,
     is_hidden_on_free_plan=True,
     erased_values={"summary": "", "opener": ""},
-    before_save=mark_dismissed_signal_read,
+    before_save=prepare_signal,
 )

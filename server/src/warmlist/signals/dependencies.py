@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import date
 from typing import Protocol
 
 from warmlist.core.context import CoreServices
@@ -7,7 +8,7 @@ from warmlist.signals.events import SignalEvent
 
 
 class OpenerWriter(Protocol):
-    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
         """Write the sentence that a signal suggests, and that its first draft opens with.
 
         The caller holds the user's write lock, so this must make no network call.

@@ -53,3 +53,7 @@ class DetectedSignal:
     # Tells this event from the contact's others, so that detecting it again adds nothing.
     key: str
     event: SignalEvent
+
+    @property
+    def source_key(self) -> str:
+        return f"{self.contact_id}:{self.key}"

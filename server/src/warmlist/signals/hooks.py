@@ -5,11 +5,12 @@ from warmlist.signals.observations import record_user_profile
 from warmlist.sync.hooks import Hook
 from warmlist.sync.writes import WriteContext
 
-MARK_SIGNALS_READ = text("""
-    UPDATE signals SET read = true, version = :version
+UPDATE_READ_FLAGS = text("""
+    UPDATE signals SET read = NOT read, is_read_by_touch = NOT read, version = :version
     FROM contacts
     WHERE signals.contact_id = ANY(:contact_ids) AND contacts.id = signals.contact_id
-      AND NOT signals.read AND signals.detected_at <= contacts.last_touch_at
+      AND signals.deleted_at IS NULL
+      AND CASE WHEN detected_at <= last_touch_at THEN NOT read ELSE read AND is_read_by_touch END
 """)
 
 
@@ -17,11 +18,12 @@ def record_edited_profile(write: WriteContext, event: ContactEdited) -> None:
     record_user_profile(write, event.contact, event.previous_values)
 
 
-def mark_answered_signals_read(write: WriteContext, event: TouchesChanged) -> None:
-    write.execute(MARK_SIGNALS_READ, {"contact_ids": list(event.contact_ids)})
+def update_read_flags(write: WriteContext, event: TouchesChanged) -> None:
+    """Mark the signals before the latest touch read, and undo that if the touch has gone."""
+    write.execute(UPDATE_READ_FLAGS, {"contact_ids": list(event.contact_ids)})
 
 
 HOOKS = (
     Hook(ContactEdited, record_edited_profile),
-    Hook(TouchesChanged, mark_answered_signals_read),
+    Hook(TouchesChanged, update_read_flags),
 )

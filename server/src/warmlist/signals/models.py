@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Column, Identity, Index, String, text
+from sqlalchemy import BigInteger, Column, Identity, Index, String, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -30,6 +30,8 @@ class Signal(ContactChildRow, table=True):
     source_key: str = Field(unique=True)
     detected_at: datetime
     read: bool = False
+    # Only a touch marked the signal read, so deleting that touch makes it unread again.
+    is_read_by_touch: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     dismissed: bool = False
 
 
@@ -53,3 +55,6 @@ class ProfileObservation(SQLModel, table=True):
     previous_company: str | None = None
     # True until the signal check has made that comparison.
     is_pending: bool = False
+    # The contact's values that this observation overwrote.
+    replaced_title: str | None = None
+    replaced_company: str | None = None

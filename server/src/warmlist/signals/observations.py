@@ -13,6 +13,7 @@ from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
 USER_SOURCE = "user"
+NETWORK_SOURCE = "network"
 
 # A re-import is compared with that source's latest values, and a first network import with the
 # contact's. Anything else is a baseline: another source's first value, or a second row for the
@@ -61,7 +62,7 @@ def record_imported_profiles(
         write,
         INSERT_IMPORTED_OBSERVATIONS,
         [profile._asdict() for profile in first_profiles.values()],
-        {"source": source, "import_id": import_id, "is_network": source == "network"},
+        {"source": source, "import_id": import_id, "is_network": source == NETWORK_SOURCE},
     )
 
 

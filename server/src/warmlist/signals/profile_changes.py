@@ -11,13 +11,13 @@ from sqlalchemy import text
 from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.signals.classification.changes import (
     Profile,
+    apply_company_correction,
     classify_change,
-    has_company_changed,
     has_value,
     is_known_change,
 )
 from warmlist.signals.events import DetectedSignal, SignalEvent, SignalKind
-from warmlist.signals.observations import USER_SOURCE
+from warmlist.signals.observations import NETWORK_SOURCE, USER_SOURCE
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
@@ -28,7 +28,8 @@ CLAIM_PENDING_HISTORIES = text(f"""
         FROM contacts
         WHERE is_pending AND contacts.id = contact_id AND contacts.user_id = :user_id
         RETURNING contact_id, contacts.deleted_at IS NULL AS is_live,
-                  profile_url IS NOT NULL AND {IS_ACTIVE} AS is_watched
+                  (profile_url IS NOT NULL OR 'network' = ANY(sources))
+                      AND {IS_ACTIVE} AS is_watched
     )
     SELECT contact_id, is_watched, id, source, is_pending,
            title, company, previous_title, previous_company
@@ -37,15 +38,30 @@ CLAIM_PENDING_HISTORIES = text(f"""
     ORDER BY contact_id, id
 """)  # noqa: S608 - only constants are interpolated
 
-FOLLOW_CHANGES = text("""
-    UPDATE contacts SET
-        title = CASE WHEN 'title' = ANY(edited_fields) THEN contacts.title
-                     ELSE coalesce(change.title, contacts.title) END,
-        company = CASE WHEN 'company' = ANY(edited_fields) THEN contacts.company
-                       ELSE coalesce(change.company, contacts.company) END,
-        version = :version
-    FROM json_to_recordset(CAST(:records AS json)) AS change (id uuid, title text, company text)
-    WHERE contacts.id = change.id
+# Each observation keeps the values that it replaced, so that undoing its import can restore them.
+FOLLOW_OBSERVATIONS = text("""
+    WITH change AS (
+        SELECT record.contact_id, record.observation_id,
+               contacts.title AS replaced_title, contacts.company AS replaced_company,
+               CASE WHEN 'title' = ANY(edited_fields) THEN contacts.title
+                    ELSE coalesce(record.title, contacts.title) END AS title,
+               CASE WHEN 'company' = ANY(edited_fields) THEN contacts.company
+                    ELSE coalesce(record.company, contacts.company) END AS company
+        FROM json_to_recordset(CAST(:records AS json)) AS record (
+            contact_id uuid, observation_id bigint, title text, company text
+        )
+        JOIN contacts ON contacts.id = record.contact_id
+    ), followed AS (
+        UPDATE contacts SET title = change.title, company = change.company, version = :version
+        FROM change
+        WHERE contacts.id = change.contact_id
+          AND (contacts.title, contacts.company) IS DISTINCT FROM (change.title, change.company)
+    )
+    UPDATE profile_observations AS observation
+    SET replaced_title = nullif(change.replaced_title, change.title),
+        replaced_company = nullif(change.replaced_company, change.company)
+    FROM change
+    WHERE (observation.contact_id, observation.id) = (change.contact_id, change.observation_id)
 """)
 
 
@@ -80,10 +96,10 @@ class ProfileChange:
 def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
     """Move contacts to their imported titles and companies, and return the changes to announce."""
     write.session.flush()
-    rows = write.execute(CLAIM_PENDING_HISTORIES)
-    histories = groupby(map(Observation._make, rows), key=lambda row: row.contact_id)
+    observations = list(map(Observation._make, write.execute(CLAIM_PENDING_HISTORIES)))
+    histories = groupby(observations, key=lambda row: row.contact_id)
     changes = [change for _, history in histories for change in _find_changes(list(history))]
-    _follow_changes(write, changes)
+    _follow_imports(write, observations, changes)
     return [_create_signal(write, change) for change in changes if change.is_announced]
 
 
@@ -94,6 +110,8 @@ def _find_changes(history: Sequence[Observation]) -> Iterator[ProfileChange]:
         previous = _find_first_values([row.previous for row in pending])
         latest = pending[-1]
         earlier = [row for row in history if row.id < pending[0].id]
+        if source == USER_SOURCE:
+            previous = apply_company_correction(previous, latest.current)
         is_announced = latest.is_watched
         kind = classify_change(previous, latest.current)
         if kind is None and not all(previous):
@@ -121,17 +139,28 @@ def _list_known(earlier: Sequence[Observation], source: str) -> list[Profile]:
     return [*reported, *(row.previous for row in earlier)]
 
 
-def _follow_changes(write: WriteContext, changes: Sequence[ProfileChange]) -> None:
+def _follow_imports(
+    write: WriteContext, observations: Sequence[Observation], changes: Sequence[ProfileChange]
+) -> None:
+    """Follow each new value of the network. Other sources can lag, so follow only their news."""
+    followed = [row for row in observations if row.is_pending and row.source == NETWORK_SOURCE]
+    followed += [change.observation for change in changes]
     records_by_contact_id = {
         row.contact_id: {
-            "id": row.contact_id,
+            "contact_id": row.contact_id,
+            "observation_id": row.id,
             "title": row.title if has_value(row.title) else None,
-            "company": row.company if has_company_changed(change.previous, row.current) else None,
+            "company": row.company if _is_company_followed(row) else None,
         }
-        for change in changes
-        if (row := change.observation).source != USER_SOURCE
+        for row in sorted(followed, key=lambda row: row.id)
+        if row.source != USER_SOURCE
     }
-    execute_with_records(write, FOLLOW_CHANGES, list(records_by_contact_id.values()))
+    execute_with_records(write, FOLLOW_OBSERVATIONS, list(records_by_contact_id.values()))
+
+
+def _is_company_followed(row: Observation) -> bool:
+    is_new = row.source == NETWORK_SOURCE or row.company != row.previous_company
+    return is_new and has_value(row.company)
 
 
 def _create_signal(write: WriteContext, change: ProfileChange) -> DetectedSignal:

@@ -36,6 +36,8 @@ class Collection(Generic[RowT]):
     can_create: bool = False
     can_delete: bool = False
     can_undelete: bool = False
+    # An edit of a deleted row runs the callbacks, and the row stays deleted.
+    can_edit_deleted: bool = False
     is_hidden_on_free_plan: bool = False
     # The rows that meet this condition are hidden on the free plan, with their child rows.
     hidden_on_free_plan_if: ColumnElement[bool] | None = None

@@ -59,7 +59,7 @@ def _validate_deletion_state(
     if header.deleted_at is not None and not collection.can_delete:
         raise ReadOnlyError(f"records of {collection.name} cannot be deleted")
     is_undelete = collection.can_undelete and "deleted_at" in header.model_fields_set
-    if row.deleted_at is not None and not is_undelete:
+    if row.deleted_at is not None and not is_undelete and not collection.can_edit_deleted:
         raise ApiError(f"record {row.id} of {collection.name} is deleted", code="record_deleted")
 
 
@@ -118,7 +118,7 @@ def _update_row(
     values: dict[str, Any],
 ) -> None:
     values |= resolve_parent_ids(write, collection, row, values)
-    values["deleted_at"] = header.deleted_at
+    values["deleted_at"] = row.deleted_at if collection.can_edit_deleted else header.deleted_at
     previous_values = {
         name: getattr(row, name) for name, value in values.items() if getattr(row, name) != value
     }

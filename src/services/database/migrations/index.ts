@@ -4,6 +4,7 @@ import { createSyncTables } from './002_createSyncTables'
 import { createContactNotes } from './003_createContactNotes'
 import { addUploadContactName } from './004_addUploadContactName'
 import { addContactDetails } from './005_addContactDetails'
+import { addContactRelevance } from './006_addContactRelevance'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -11,4 +12,5 @@ export const MIGRATIONS: readonly string[] = [
   createContactNotes,
   addUploadContactName,
   addContactDetails,
+  addContactRelevance,
 ]

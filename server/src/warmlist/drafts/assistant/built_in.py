@@ -1,6 +1,7 @@
 """The built-in assistant: rules and phrase sets, with no language model."""
 
 from dataclasses import replace
+from datetime import date
 
 from warmlist.drafts.assistant.layout import format_body
 from warmlist.drafts.assistant.occasions import describe_signal
@@ -37,6 +38,6 @@ class BuiltInDraftGenerator:
             based_on=tuple(label for label in labels if label),
         )
 
-    def write_opener(self, event: SignalEvent, voice_sample: str, seed: int) -> str:
+    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
         writer = Writer(learn_style(voice_sample), seed)
-        return writer.write_remark(describe_signal(event, event.occurred_on))
+        return writer.write_remark(describe_signal(event, today))

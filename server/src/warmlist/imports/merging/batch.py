@@ -8,7 +8,7 @@ from sqlmodel import Session
 from warmlist.contacts.service import MAX_CONTACTS_PER_USER
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.duplicates.pairs import add_duplicate_pairs
-from warmlist.imports.deferred_cadence import is_deferral_due, set_cadence_deferred
+from warmlist.imports.deferred_cadence import defer_created_contacts, is_large_import
 from warmlist.imports.merging import contact_store, tags, touches
 from warmlist.imports.merging.contact_index import ContactIndex
 from warmlist.imports.merging.plan import MergePlan, plan_merge
@@ -53,15 +53,15 @@ class BatchMerger:
 
 
 def _count_plan(write: WriteContext, current_import: Import, plan: MergePlan) -> None:
-    was_deferral_due = is_deferral_due(current_import)
+    was_large = is_large_import(current_import)
     current_import.created_count += len(plan.created)
     current_import.merged_count += len(plan.applied_rows) - len(plan.created)
     current_import.other_tier_count += sum(
         (row.tier or current_import.tier) == "other" and row.cadence_days is None
         for _, row in plan.created.values()
     )
-    if is_deferral_due(current_import) and not was_deferral_due:
-        set_cadence_deferred(write, current_import, is_deferred=True)
+    if current_import.is_cadence_deferred and is_large_import(current_import) and not was_large:
+        defer_created_contacts(write, current_import)
 
 
 def _store_plan(write: WriteContext, current_import: Import, plan: MergePlan) -> None:

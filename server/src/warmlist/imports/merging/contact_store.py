@@ -12,6 +12,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.imports.deferred_cadence import is_large_import
 from warmlist.imports.merging.known_contact import KnownContact
 from warmlist.imports.merging.plan import MergePlan
 from warmlist.imports.models import Import
@@ -51,7 +52,7 @@ _INSERT_CONTACTS = text(f"""
         {_COLUMNS}, tier, cadence_days, last_touch_at, next_due_at, is_cadence_deferred,
         user_id, version, created_at, updated_at, import_id, is_over_plan_limit, edited_fields
     )
-    SELECT *, :is_deferred AND tier = 'other' AND cadence_days IS NULL,
+    SELECT *, :is_deferred AND (:is_large OR tier = 'other') AND cadence_days IS NULL,
            :user_id, :version, :now, :now, :import_id, :is_over_plan_limit, '{{}}'
     FROM json_to_recordset(CAST(:records AS json)) AS record (
         {_COLUMN_DEFINITIONS},
@@ -99,6 +100,7 @@ def insert_contacts(
     parameters = {
         "import_id": current_import.id,
         "is_deferred": current_import.is_cadence_deferred,
+        "is_large": is_large_import(current_import),
         "is_over_plan_limit": write.user.plan == "free",
     }
     execute_with_records(write, _INSERT_CONTACTS, records, parameters)

@@ -4,9 +4,9 @@ import re
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from warmlist.signals.classification.companies import is_same_company
+from warmlist.signals.classification.companies import is_resized_name, is_same_company
 from warmlist.signals.classification.seniority import compare_seniority
-from warmlist.signals.classification.titles import is_same_title
+from warmlist.signals.classification.titles import clean_title, is_same_title
 from warmlist.signals.classification.tokens import split_tokens
 from warmlist.signals.events import SignalKind
 
@@ -39,6 +39,13 @@ def classify_change(previous: Profile, current: Profile) -> SignalKind | None:
     if seniority_difference > 0:
         return SignalKind.PROMOTION
     return SignalKind.NEW_ROLE if seniority_difference == 0 else SignalKind.ROLE_CHANGE
+
+
+def apply_company_correction(previous: Profile, edited: Profile) -> Profile:
+    """Return `previous` under the company name of `edited`, if the user only resized that name."""
+    if previous.company and edited.company and is_resized_name(previous.company, edited.company):
+        return previous._replace(company=edited.company)
+    return previous
 
 
 def is_known_change(previous: Profile, current: Profile, known: Iterable[Profile]) -> bool:
@@ -81,4 +88,5 @@ def _has_title_changed(previous: Profile, current: Profile) -> bool:
     before, after = previous.title or "", current.title or ""
     if before == after:
         return False
-    return has_value(before) and has_value(after) and not is_same_title(before, after)
+    has_both = has_value(clean_title(before)) and has_value(clean_title(after))
+    return has_both and not is_same_title(before, after)

@@ -2,7 +2,8 @@
 
 import re
 
-from warmlist.signals.classification.tokens import has_same_tokens, split_tokens
+from warmlist.signals.classification.slogans import split_at_slogans
+from warmlist.signals.classification.tokens import contains_tokens, has_same_tokens, split_tokens
 
 _LEGAL_SUFFIX = re.compile(
     r"(?:[\s,]+(?:inc|incorporated|l\.?l\.?c|l\.?l\.?p|l\.?p|pllc|p\.c|ltd|limited|plc|corp"
@@ -11,7 +12,7 @@ _LEGAL_SUFFIX = re.compile(
     re.I,
 )
 _DESCRIPTION = re.compile(
-    r"\s*[(\[][^)\]]*[)\]]|\s*[|•·].*|\s[-\u2013\u2014]\s.*|,\s+(?:an?|part of|formerly|now)\s.*",
+    r"\s*[(\[][^)\]]*[)\]]|(?:\s[-\u2013\u2014]|:)\s.*|,\s+(?:an?|part of|formerly|now)\s.*",
     re.I,
 )
 _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+!-]")
@@ -68,7 +69,9 @@ _MAX_ACRONYM_LENGTH = 5
 
 def clean_company(company: str) -> str:
     """Return `company` as it would be written in a sentence."""
-    plain = " ".join(_DECORATION.sub(" ", _DESCRIPTION.sub("", company)).split())
+    # The first part is the name even if it reads like a slogan: "Helping Hands".
+    name = next(iter(split_at_slogans(company)), "")
+    plain = " ".join(_DECORATION.sub(" ", _DESCRIPTION.sub("", name)).split())
     return _LEGAL_SUFFIX.sub("", plain).strip(" ,.!-")
 
 
@@ -96,6 +99,14 @@ def is_same_company(first: str, second: str) -> bool:
     if has_same_tokens(shorter, distinctive_tokens):
         return True
     return _is_acronym(first, second) or _is_acronym(second, first)
+
+
+def is_resized_name(first: str, second: str) -> bool:
+    """Return True if one name only adds words or letters to the other: "Acme", "Acme Widgets"."""
+    shorter, longer = sorted(
+        map(normalize_company, (first, second)), key=lambda name: len("".join(name))
+    )
+    return contains_tokens(longer, shorter) or "".join(longer).startswith("".join(shorter))
 
 
 def _is_acronym(acronym: str, company: str) -> bool:

@@ -2,6 +2,7 @@
 
 import re
 
+from warmlist.signals.classification.slogans import remove_slogans
 from warmlist.signals.classification.tokens import has_same_tokens, split_tokens
 
 _EXPANSIONS_BY_ABBREVIATIONS = {
@@ -104,10 +105,8 @@ _EXPANSIONS = {
     for abbreviation in abbreviations.split()
 }
 
-# Profile headlines append slogans, employers and credentials to the title.
-_HEADLINE_SUFFIX = re.compile(
-    r"\s*[|•·]|\s+(?:at\s|@)|\s[-\u2013\u2014]\s+(?:we|hiring|helping|i help|open to)", re.I
-)
+_EMPLOYER = re.compile(r"\s+(?:at\s|@).*", re.I)
+_SUBTITLE = re.compile(r"(?:\s[-\u2013\u2014]|:)\s.*")
 # A grade such as "(Level 2)" is part of the title.
 _PARENTHETICAL = re.compile(r"\s*[(\[](?!(?:level |l)?(?:\d|i{1,3}|iv)[)\]])[^)\]]*[)\]]", re.I)
 _CREDENTIALS = re.compile(
@@ -120,9 +119,9 @@ _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
 
 def clean_title(title: str) -> str:
     """Return `title` as it would be written in a sentence."""
-    first_segment = _HEADLINE_SUFFIX.split(title, maxsplit=1)[0]
-    plain = _DECORATION.sub(" ", _CREDENTIALS.sub("", _PARENTHETICAL.sub("", first_segment)))
-    return " ".join(plain.split()).strip(" ,.-")
+    role = _EMPLOYER.sub("", remove_slogans(_PARENTHETICAL.sub("", title)))
+    plain = _DECORATION.sub(" ", _CREDENTIALS.sub("", role))
+    return " ".join(plain.split()).strip(" ,./-")
 
 
 def normalize_title(title: str) -> list[str]:
@@ -138,6 +137,9 @@ def is_same_title(first: str, second: str) -> bool:
         return True
     spellings = [
         (first, second),
+        # A subtitle that is added or dropped describes the same job; a replaced one does not.
+        (_SUBTITLE.sub("", first), second),
+        (first, _SUBTITLE.sub("", second)),
         (_spell_out_acronyms(first, second), second),
         (first, _spell_out_acronyms(second, first)),
     ]

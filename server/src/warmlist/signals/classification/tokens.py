@@ -36,10 +36,10 @@ def has_same_tokens(first: Sequence[str], second: Sequence[str]) -> bool:
     """Compare two token lists, ignoring order, word breaks and misspellings."""
     if "".join(first) == "".join(second):
         return True
-    return _contains_all(first, second) and _contains_all(second, first)
+    return contains_tokens(first, second) and contains_tokens(second, first)
 
 
-def _contains_all(tokens: Sequence[str], expected_tokens: Sequence[str]) -> bool:
+def contains_tokens(tokens: Sequence[str], expected_tokens: Sequence[str]) -> bool:
     return all(
         any(is_same_token(token, expected) for token in tokens) for expected in expected_tokens
     )

@@ -1,0 +1,38 @@
+"""How likely a contact is to matter to the user, and the evidence for it.
+
+Both are generated columns of `contacts`, so no writer can leave them stale, and a change here needs
+a migration. A new kind of evidence is a column, a term in `RELEVANCE` and an entry in `EVIDENCE`.
+"""
+
+from typing import Literal
+
+Evidence = Literal["crm_customer", "mail", "multiple_sources", "senior_title"]
+
+_NOT_SENIOR = "assistant|intern|student|former|aspiring|product owner|business partner"
+_EXECUTIVE = "(co)?founder|owner|proprietor|c[efimort]o|chief|president|partner|chair(wo)?(man)?"
+_DIRECTOR = "[se]?vp|director|head|principal"
+_MANAGER = "manager|lead"
+
+_SENIORITY = rf"""CASE
+    WHEN title IS NULL OR title ~* '\m({_NOT_SENIOR})\M' THEN 0
+    WHEN title ~* '\m({_EXECUTIVE})\M' AND title !~* '\mvice\M' THEN 3
+    WHEN title ~* '\m({_DIRECTOR}|vice)\M' THEN 2
+    WHEN title ~* '\m({_MANAGER})\M' THEN 1
+    ELSE 0
+END"""
+
+# Seniority is at most 3, so any evidence of a relationship outranks it.
+RELEVANCE = f"""
+    500 * is_crm_customer::integer
+    + 10 * least(sent_mail_count, 40)
+    + 30 * greatest(cardinality(sources) - 1, 0)
+    + {_SENIORITY}
+"""
+
+# Strongest first.
+EVIDENCE = f"""array_remove(ARRAY[
+    CASE WHEN is_crm_customer THEN 'crm_customer' END,
+    CASE WHEN sent_mail_count > 0 THEN 'mail' END,
+    CASE WHEN cardinality(sources) > 1 THEN 'multiple_sources' END,
+    CASE WHEN {_SENIORITY} >= 2 THEN 'senior_title' END
+], NULL)"""

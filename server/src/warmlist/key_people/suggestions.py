@@ -1,0 +1,80 @@
+"""Suggests top and warm contacts from the CRM's customers, mail frequency and recent touches."""
+
+from datetime import datetime, timedelta
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import Row, text
+from sqlmodel import Session
+
+from warmlist.core.clock import get_current_time
+from warmlist.key_people.schemas import TierSuggestion
+
+MAX_SUGGESTION_COUNT = 50
+# More weekly contacts than this would leave a week's shortlists little room for anyone else.
+MAX_TOP_SUGGESTION_COUNT = 25
+MIN_TOP_MAIL_COUNT = 10
+MIN_WARM_MAIL_COUNT = 3
+TOP_RECENCY = timedelta(days=90)
+WARM_RECENCY = timedelta(days=180)
+MAIL_RECENCY = timedelta(days=365)
+
+# An hourly refresh sees only new mail, so the days with a mail touch can outnumber the count.
+_SELECT_CANDIDATES = text("""
+    SELECT id AS contact_id, name, title, company, evidence, last_touch_at, is_crm_customer,
+           is_cadence_deferred, is_over_plan_limit, history.sent_mail_count
+    FROM contacts, LATERAL (
+        SELECT greatest(contacts.sent_mail_count, count(*) FILTER (WHERE source = 'mail'))
+                   AS sent_mail_count,
+               max(at) FILTER (WHERE source IS DISTINCT FROM 'mail') AS last_other_touch_at
+        FROM touches WHERE contact_id = contacts.id AND deleted_at IS NULL
+    ) AS history
+    WHERE user_id = :user_id AND deleted_at IS NULL AND cadence_days IS NULL
+      AND (
+          tier = 'other' OR is_cadence_deferred
+          OR is_crm_customer AND tier = 'warm' AND 'tier' <> ALL(edited_fields)
+      )
+      AND (is_crm_customer OR last_touch_at >= :mail_cutoff)
+      AND (
+          is_crm_customer OR history.sent_mail_count >= :min_mail_count
+          OR last_other_touch_at >= :warm_cutoff
+      )
+    ORDER BY relevance DESC, last_touch_at DESC NULLS LAST, id
+    LIMIT :limit
+""")
+
+Candidate = Row[*tuple[Any, ...]]
+
+
+def suggest_tiers(session: Session, user_id: UUID) -> list[TierSuggestion]:
+    now = get_current_time()
+    parameters = {
+        "user_id": user_id,
+        "mail_cutoff": now - MAIL_RECENCY,
+        "warm_cutoff": now - WARM_RECENCY,
+        "min_mail_count": MIN_WARM_MAIL_COUNT,
+        "limit": MAX_SUGGESTION_COUNT,
+    }
+    rows = session.connection().execute(_SELECT_CANDIDATES, parameters).all()
+    top_ids = [row.contact_id for row in rows if _is_top(row, now)][:MAX_TOP_SUGGESTION_COUNT]
+    return [
+        TierSuggestion(
+            **row._asdict(),
+            tier="top" if row.contact_id in top_ids else "warm",
+            reason=_get_reason(row),
+        )
+        for row in rows
+    ]
+
+
+def _is_top(row: Candidate, now: datetime) -> bool:
+    return bool(
+        row.is_crm_customer
+        or (row.sent_mail_count >= MIN_TOP_MAIL_COUNT and row.last_touch_at >= now - TOP_RECENCY)
+    )
+
+
+def _get_reason(row: Candidate) -> Literal["crm_customer", "frequent_mail", "recent_touch"]:
+    if row.is_crm_customer:
+        return "crm_customer"
+    return "frequent_mail" if row.sent_mail_count >= MIN_WARM_MAIL_COUNT else "recent_touch"
