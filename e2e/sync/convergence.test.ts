@@ -2,85 +2,40 @@
 import assert from 'node:assert/strict'
 import { after, before, describe, it } from 'node:test'
 
+import { renameBriefcaseFile } from '@/services/briefcase/briefcaseFiles'
+import { updateFollowUp } from '@/services/contacts/followUps'
+import { updateTag } from '@/services/contacts/tags'
+import { updateTouch } from '@/services/contacts/touches'
+import { followUps, tags, touches } from '@/services/database/tables'
 import { createRecord } from '@/services/sync/changes'
-import { COLLECTION_NAMES, getCollection } from '@/services/sync/collections'
-import { listUnsentChanges } from '@/services/sync/unsentChanges'
-import type { WarmlistApi } from '@/types/generated'
-import type { AnyFields } from '@/types/records'
 
 import { fetchRecords, signInOverHttp } from '../support/accounts'
-import { startBackend, type Backend } from '../support/backend'
+import { type Backend, startBackend } from '../support/backend'
+import {
+  assertEditsAppliedOrListed,
+  assertEqualToServer,
+  assertFilesStoredUnlessDeleted,
+  assertLastAppliedValuesStored,
+  assertUploadsSupersedeNoEdit,
+} from './assertions'
 import { createRandom } from './random'
+import { addFile } from './randomActions'
 import { runScenario, synchronizeAll } from './runScenario'
-import { startSimulatedDevice, type SimulatedDevice } from './simulatedDevice'
+import { startSimulatedDevice } from './simulatedDevice'
 
 const SEED_COUNT = Number(process.env.CONVERGENCE_SEEDS ?? 20)
 const FIRST_SEED = Number(process.env.CONVERGENCE_FIRST_SEED ?? 1)
-
-const TEXT_FIELDS = [
-  ['contacts', 'name'],
-  ['touches', 'note'],
-  ['followUps', 'text'],
-] as const
+const MINUTE_MS = 60_000
 
 let backend: Backend
 let serverUrl: string
-
-function indexById(rows: AnyFields[]): Record<string, AnyFields> {
-  return Object.fromEntries(
-    rows.map(({ searchText: _searchText, sortName: _sortName, ...record }) => [record.id, record]),
-  )
-}
-
-async function assertEqualToServer(devices: SimulatedDevice[], api: WarmlistApi): Promise<void> {
-  const getServerRecords = await fetchRecords(api)
-  for (const { account } of devices) {
-    for (const name of COLLECTION_NAMES) {
-      const rows = await account.database.select().from(getCollection(name).table)
-      assert.deepEqual({ [name]: indexById(rows) }, { [name]: indexById(getServerRecords(name)) })
-    }
-  }
-}
-
-async function assertEditsAppliedOrListed(device: SimulatedDevice): Promise<void> {
-  const { failedEdits } = await listUnsentChanges(device.account.database)
-  const listedEditIds = failedEdits
-    .flatMap(({ edit, dependentEdits }) => [edit, ...dependentEdits])
-    .map((edit) => edit.editId)
-  const unappliedEditIds = (await device.listQueuedEditIds()).filter(
-    (id) => device.outcomes.get(id)?.result.status !== 'applied' && !device.resolvedEditIds.has(id),
-  )
-  assert.deepEqual(listedEditIds.sort(), unappliedEditIds.sort())
-}
-
-/** Guards against a server that reports `applied` and stores something else. */
-async function assertLastAppliedTextStored(
-  devices: SimulatedDevice[],
-  api: WarmlistApi,
-): Promise<void> {
-  const getServerRecords = await fetchRecords(api)
-  const appliedEdits = devices
-    .flatMap((device) => [...device.outcomes.values()])
-    .filter(({ result }) => result.status === 'applied')
-    .sort(
-      (first, second) =>
-        Number(first.result.record?.version) - Number(second.result.record?.version),
-    )
-    .map(({ edit }) => edit.record)
-  for (const [name, field] of TEXT_FIELDS) {
-    for (const record of getServerRecords(name)) {
-      const lastEdit = appliedEdits.findLast((edit) => edit.id === record.id && field in edit)
-      assert.equal(record[field], lastEdit?.[field])
-    }
-  }
-}
 
 async function startTwoDevices(seed: string) {
   const { api, token } = await signInOverHttp(backend, serverUrl)
   const phone = await startSimulatedDevice(serverUrl, token, `${seed}:phone`)
   const desktop = await startSimulatedDevice(serverUrl, token, `${seed}:desktop`)
   const shutDown = () => Promise.all([phone.shutDown(), desktop.shutDown()])
-  return { api, phone, devices: [phone, desktop], shutDown }
+  return { api, phone, desktop, devices: [phone, desktop], shutDown }
 }
 
 describe('two devices and the server', { concurrency: 4 }, () => {
@@ -100,9 +55,71 @@ describe('two devices and the server', { concurrency: 4 }, () => {
 
       await assertEqualToServer(devices, api)
       for (const device of devices) await assertEditsAppliedOrListed(device)
-      await assertLastAppliedTextStored(devices, api)
+      await assertLastAppliedValuesStored(devices, api)
+      await assertFilesStoredUnlessDeleted(devices, api)
+      assertUploadsSupersedeNoEdit(devices)
     })
   }
+
+  it('keep edits of different fields of a touch, a follow-up and a tag', async (test) => {
+    const { api, phone, desktop, devices, shutDown } = await startTwoDevices('fields')
+    test.after(shutDown)
+    const { createId, records, clock } = phone.account
+    const contactId = createId()
+    const at = clock.now().toISOString()
+    await records.write([
+      createRecord('contacts', contactId, { name: 'Ada' }),
+      createRecord('touches', createId(), { contactId, at, channel: 'call', note: 'Old' }),
+      createRecord('followUps', createId(), { contactId, text: 'Old' }),
+      createRecord('tags', createId(), { name: 'Old', color: '#3F668C' }),
+    ])
+    await synchronizeAll(devices)
+    desktop.network = 'offline'
+    const [touch] = await desktop.account.database.select().from(touches)
+    const [followUp] = await desktop.account.database.select().from(followUps)
+    const [tag] = await desktop.account.database.select().from(tags)
+    assert.ok(touch && followUp && tag)
+
+    await updateTouch(phone.account, touch, { channel: 'call', note: 'New' })
+    await updateFollowUp(phone.account, followUp, { text: 'New', dueDate: null })
+    await updateTag(phone.account, tag, { name: 'New', color: '#3F668C' })
+    await phone.account.sync.synchronize()
+    desktop.clockErrorMs = MINUTE_MS
+    await updateTouch(desktop.account, touch, { channel: 'sms', note: 'Old' })
+    await updateFollowUp(desktop.account, followUp, { text: 'Old', dueDate: '2099-01-01' })
+    await updateTag(desktop.account, tag, { name: 'Old', color: '#8C3F66' })
+    await synchronizeAll(devices)
+
+    const getRecords = await fetchRecords(api)
+    assert.deepEqual(
+      getRecords('touches').map(({ note, channel }) => [note, channel]),
+      [['New', 'sms']],
+    )
+    assert.deepEqual(
+      getRecords('followUps').map(({ text, dueDate }) => [text, dueDate]),
+      [['New', '2099-01-01']],
+    )
+    assert.deepEqual(
+      getRecords('tags').map(({ name, color }) => [name, color]),
+      [['New', '#8C3F66']],
+    )
+  })
+
+  it('keep the name of a file that was renamed before its upload', async (test) => {
+    const { api, phone, devices, shutDown } = await startTwoDevices('rename')
+    test.after(shutDown)
+    phone.network = 'offline'
+    phone.clockErrorMs = -MINUTE_MS
+
+    await renameBriefcaseFile(phone.account, await addFile(phone), 'Contract.pdf')
+    await synchronizeAll(devices)
+
+    const files = (await fetchRecords(api))('briefcaseFiles')
+    assert.deepEqual(
+      files.map(({ name }) => name),
+      ['Contract.pdf'],
+    )
+  })
 
   it('converge when a pull spans several pages', async (test) => {
     const { api, phone, devices, shutDown } = await startTwoDevices('pages')

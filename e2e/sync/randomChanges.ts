@@ -1,15 +1,15 @@
 import type { Account } from '@/services/session/openAccount'
 import {
+  type Change,
   createRecord,
   deleteRecord,
   updateRecord,
   updateRecordLocally,
-  type Change,
 } from '@/services/sync/changes'
-import { getCollection } from '@/services/sync/collections'
 import type { WritableCollectionName } from '@/types/records'
 
 import type { Random } from './random'
+import { pickRecord } from './randomActions'
 
 const DAY_MS = 86_400_000
 /** Few names, so that the two devices often create or rename to the same one. */
@@ -18,24 +18,18 @@ const DELETABLE_COLLECTIONS = ['contacts', 'touches', 'followUps', 'tags', 'cont
 
 /** Returns the changes of one user action on the records that the device shows. */
 export async function buildRandomChanges(account: Account, random: Random): Promise<Change[]> {
-  async function pickId(name: WritableCollectionName): Promise<string | undefined> {
-    const { table } = getCollection(name)
-    const rows = await account.database.select({ id: table.id }).from(table).orderBy(table.id)
-    return random.pickItem(rows)?.id as string | undefined
-  }
-
   async function changeRandomRecord(
     name: WritableCollectionName,
     buildChanges: (id: string) => Change[],
   ): Promise<Change[]> {
-    const id = await pickId(name)
-    return id ? buildChanges(id) : []
+    const record = await pickRecord(account, name, random)
+    return record ? buildChanges(record.id) : []
   }
 
   const newId = account.createId()
   const text = `Text ${random.nextInteger(1_000_000)}`
   const tagName = random.pickItem(TAG_NAMES)
-  const tagId = await pickId('tags')
+  const tagId = (await pickRecord(account, 'tags', random))?.id
   const at = new Date(account.clock.now().getTime() - random.nextInteger(3) * DAY_MS).toISOString()
   const tier = random.pickItem(['top', 'warm', 'other'] as const)
   const deletedCollection = random.pickItem(DELETABLE_COLLECTIONS) ?? 'contacts'

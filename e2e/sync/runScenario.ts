@@ -10,11 +10,14 @@ import {
 import type { WarmlistApi } from '@/types/generated'
 
 import type { Random } from './random'
+import { changeRandomFile, editRandomField } from './randomActions'
 import { buildRandomChanges } from './randomChanges'
 import type { SimulatedDevice } from './simulatedDevice'
 
-const STEP_COUNT = 80
+const STEP_COUNT = 120
 const DAY_MS = 86_400_000
+
+const SIMULATED_ERROR_CODES = ['network_unreachable', 'request_cancelled']
 
 async function writeRandomChanges(device: SimulatedDevice, random: Random): Promise<void> {
   const changes = await buildRandomChanges(device.account, random)
@@ -24,10 +27,23 @@ async function writeRandomChanges(device: SimulatedDevice, random: Random): Prom
   await undo()
 }
 
+function performRandomAction(device: SimulatedDevice, random: Random): Promise<void> {
+  const roll = random.nextInteger(100)
+  if (roll < 60) return writeRandomChanges(device, random)
+  return roll < 80 ? editRandomField(device, random) : changeRandomFile(device, random)
+}
+
+/** The second push sends the edits that waited for an upload. */
+async function synchronizeWithUploads({ account }: SimulatedDevice): Promise<void> {
+  await account.sync.synchronize()
+  await account.uploads.sendPending()
+  await account.sync.synchronize()
+}
+
 async function synchronizeUnreliably(device: SimulatedDevice): Promise<void> {
   device.network = 'unreliable'
-  await device.account.sync.synchronize().catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.code === 'network_unreachable')) throw error
+  await synchronizeWithUploads(device).catch((error: unknown) => {
+    if (!(error instanceof ApiError && SIMULATED_ERROR_CODES.includes(error.code))) throw error
   })
   device.network = 'offline'
 }
@@ -55,7 +71,7 @@ export async function synchronizeAll(devices: SimulatedDevice[]): Promise<void> 
   // In the second round, each device pulls what the others pushed in the first.
   for (const device of [...devices, ...devices]) {
     device.network = 'online'
-    await device.account.sync.synchronize()
+    await synchronizeWithUploads(device)
   }
 }
 
@@ -76,10 +92,13 @@ export async function runScenario(
     const device = random.pickItem(devices)
     if (!device) throw new Error('devices must not be empty')
     const roll = random.nextInteger(100)
-    if (roll < 55) await writeRandomChanges(device, random)
-    else if (roll < 72) await synchronizeUnreliably(device)
+    if (roll < 60) await performRandomAction(device, random)
+    else if (roll < 73) await synchronizeUnreliably(device)
     else if (roll < 80) {
-      await Promise.all([...devices.map(synchronizeUnreliably), writeRandomChanges(device, random)])
+      await Promise.all([
+        ...devices.map(synchronizeUnreliably),
+        performRandomAction(device, random),
+      ])
     } else if (roll < 86) await restartDuringSync(device, random)
     else if (roll < 91) device.clockErrorMs = (random.nextInteger(3) - 1) * DAY_MS
     else if (roll < 97) await resolveFailedEdit(device, random)

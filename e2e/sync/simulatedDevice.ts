@@ -1,4 +1,4 @@
-/** The app's real session and sync code in Node, on a network and a clock that misbehave. */
+/** The app's real session and sync code in Node, on a faulty network and a skewed clock. */
 import { createFakePlatform } from '@test/fakes/fakePlatform'
 import { AxiosError, getAdapter, type AxiosAdapter } from 'axios'
 import { sql } from 'drizzle-orm'
@@ -22,7 +22,9 @@ export type SimulatedDevice = {
   outcomes: Map<string, EditOutcome>
   /** The failed edits that the simulated user restored or discarded. */
   resolvedEditIds: Set<string>
-  listQueuedEditIds: () => Promise<string[]>
+  addedFileIds: Set<string>
+  deletedFileIds: Set<string>
+  listQueuedEdits: () => Promise<{ editId: string; recordId: string }[]>
   restart: () => Promise<void>
   shutDown: () => Promise<void>
 }
@@ -60,7 +62,8 @@ export async function startSimulatedDevice(
     const url = hasFault(10) ? config.url?.split('?')[0] : config.url
     const isResponseDropped = hasFault(25)
     const response = await sendOverHttp({ ...config, url })
-    if (config.method === 'post') recordOutcomes(config.data, response.data)
+    if (config.method === 'post' && url?.endsWith('/sync'))
+      recordOutcomes(config.data, response.data)
     if (isResponseDropped) throw networkError
     return response
   }
@@ -70,6 +73,12 @@ export async function startSimulatedDevice(
     () => Date.now() + conditions.clockErrorMs,
   )
   platform.createId = createRandom(`${seed}:ids`).createUuid
+  const { openBlobStore } = platform
+  platform.openBlobStore = (userId) => ({
+    ...openBlobStore(userId),
+    appendToForm: async (form, { fieldName, name }) =>
+      form.append(fieldName, new File(['content'], name)),
+  })
 
   async function launchApp(): Promise<Account> {
     const session = createSession(platform)
@@ -83,19 +92,22 @@ export async function startSimulatedDevice(
   const account = await launchApp()
   await account.sync.synchronize()
   // The trigger records every queued edit, independently of what the sync code does with it.
-  await account.database.run(sql`CREATE TABLE queuedEditIds (editId TEXT)`)
+  await account.database.run(sql`CREATE TABLE queuedEdits (editId TEXT, recordId TEXT)`)
   await account.database.run(sql`
     CREATE TRIGGER recordQueuedEdit AFTER INSERT ON edits WHEN NEW.status = 'pending'
-    BEGIN INSERT INTO queuedEditIds VALUES (NEW.editId); END`)
+    BEGIN INSERT INTO queuedEdits VALUES (NEW.editId, NEW.recordId); END`)
 
   const device: SimulatedDevice = Object.assign(conditions, {
     account,
     outcomes,
     resolvedEditIds: new Set<string>(),
-    async listQueuedEditIds() {
-      return (
-        await device.account.database.values<[string]>(sql`SELECT * FROM queuedEditIds`)
-      ).flat()
+    addedFileIds: new Set<string>(),
+    deletedFileIds: new Set<string>(),
+    async listQueuedEdits() {
+      const rows = await device.account.database.values<[string, string]>(
+        sql`SELECT * FROM queuedEdits`,
+      )
+      return rows.map(([editId, recordId]) => ({ editId, recordId }))
     },
     async restart() {
       await device.account.close()
