@@ -12,7 +12,7 @@ function stopChildren(): void {
   children.forEach((child) => child.kill('SIGTERM'))
 }
 
-function supervise(child: ChildProcess): ChildProcess {
+function superviseProcess(child: ChildProcess): ChildProcess {
   children.push(child)
   return child.on('exit', (exitCode) => {
     process.exitCode ??= exitCode ?? 0
@@ -26,10 +26,10 @@ async function startDev(): Promise<void> {
     process.exit(1)
   }
   process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren)
-  const server = supervise(spawnDevServer(DEV_API_PORT, process.argv.slice(2)))
+  const server = superviseProcess(spawnDevServer(DEV_API_PORT, process.argv.slice(2)))
   // Expo starts second, so that it cannot bury the message of a server that fails to start.
   if (!(await waitUntilListening(server, DEV_API_PORT))) return
-  supervise(
+  superviseProcess(
     spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev'], {
       cwd: path.join(__dirname, '..'),
       stdio: 'inherit',

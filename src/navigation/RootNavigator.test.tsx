@@ -24,7 +24,7 @@ async function renderAppWithReminder() {
   return app
 }
 
-it('shows the empty Today and Contacts of a new account (acceptance check 1)', async () => {
+it('shows the empty Today and Contacts of a new account', async () => {
   await renderApp({ setUpServer: serveShortlist })
   expect(await screen.findByText('Nobody due today')).toBeOnTheScreen()
 

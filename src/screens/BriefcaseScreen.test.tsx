@@ -63,7 +63,7 @@ describe('the list', () => {
 })
 
 describe('sharing', () => {
-  it('opens the share sheet with a 2 MB PDF (acceptance check 11)', async () => {
+  it('opens the share sheet with a 2 MB PDF', async () => {
     const { services } = await renderBriefcase()
 
     await pressButton('Share Deck.pdf')

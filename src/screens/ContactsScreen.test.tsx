@@ -36,7 +36,7 @@ function listVisibleNames() {
   return screen.queryAllByText(/^(Aisha Rahman|Ben Carter)$/).map((text) => text.props.children)
 }
 
-async function selectEveryone() {
+async function selectAllContacts() {
   fireEvent(await screen.findByRole('button', { name: /^Ben Carter/ }), 'longPress')
   await pressButton('Select all')
   await screen.findByText('2 selected')
@@ -176,7 +176,7 @@ describe('search and filters', () => {
 describe('selection', () => {
   it('sets the tier', async () => {
     const { server } = await renderContacts()
-    await selectEveryone()
+    await selectAllContacts()
     await pressButton('Set tier')
     fireEvent(await screen.findByTestId('picker-Tier'), 'valueChange', 'other', 2)
     await pressButton('Save tier')
@@ -187,7 +187,7 @@ describe('selection', () => {
 
   it('adds a tag', async () => {
     const { server } = await renderContacts()
-    await selectEveryone()
+    await selectAllContacts()
     await pressButton('Set tag')
     await pressButton(/^Client/)
     await waitFor(() => expect(server.getRecords('contactTags')).toHaveLength(2))
@@ -195,7 +195,7 @@ describe('selection', () => {
 
   it('deletes after confirmation', async () => {
     await renderContacts()
-    await selectEveryone()
+    await selectAllContacts()
     await pressButton('Delete')
     await pressButton('Yes, delete')
     expect(await screen.findByText('No contacts yet')).toBeOnTheScreen()
@@ -205,7 +205,7 @@ describe('selection', () => {
     it('ends on the back button', async () => {
       const addListener = jest.spyOn(BackHandler, 'addEventListener')
       await renderContacts()
-      await selectEveryone()
+      await selectAllContacts()
       act(() => void addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 }))
       expect(screen.queryByText('2 selected')).toBeNull()
     })
@@ -213,7 +213,7 @@ describe('selection', () => {
 
   it('confirms a deletion that empties the list', async () => {
     await renderContacts()
-    await selectEveryone()
+    await selectAllContacts()
     await pressButton('Delete')
     await pressButton('Yes, delete')
     expect(await screen.findByText('2 contacts deleted')).toBeOnTheScreen()

@@ -42,7 +42,7 @@ describe('NoteReviewScreen', () => {
     expect(screen.getByText('Friday 15 January')).toBeOnTheScreen()
   })
 
-  it('gives the contact a dated follow-up, also offline (acceptance check 7)', async () => {
+  it('gives the contact a dated follow-up, also offline', async () => {
     const { account, getCurrentRoute } = await renderReview(buildNote(), ITEMS, { isOffline: true })
 
     await pressButton('Save 2 items')

@@ -44,7 +44,7 @@ describe('RecordNoteScreen', () => {
     expect(screen.getByText("That's plenty. Tap to finish")).toBeOnTheScreen()
   })
 
-  it('says "Too short" after 1 second and saves nothing (acceptance check 6)', async () => {
+  it('says "Too short" after 1 second and saves nothing', async () => {
     const { recordFor, listNotes, audio } = await renderRecordNote()
     await recordFor(1_000)
 

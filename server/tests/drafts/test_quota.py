@@ -44,7 +44,7 @@ def contact_id(account):
     return create_maya(account)
 
 
-def test_acceptance_10_fourth_draft_of_the_day_is_refused_with_402(account, contact_id):
+def test_fourth_draft_of_the_day_is_refused_with_402(account, contact_id):
     responses = [request_draft(account, contact_id) for _ in range(4)]
 
     assert [response.status_code for response in responses] == [200, 200, 200, 402]

@@ -37,7 +37,7 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
   // A note that the server has refused has no record there to hold a transcript.
   const canType = note.transcript === null && note.status === 'failed'
 
-  function recordAgain() {
+  function restartRecording() {
     navigation.dispatch(StackActions.replace('RecordNote', { contactId: note.contactId }))
     deleteNote(account, note.id).catch(showError)
   }
@@ -55,7 +55,7 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
   return (
     <>
       {renderNotice()}
-      {isAudioUnusable && <Button label="Record again" hasArrow onPress={recordAgain} />}
+      {isAudioUnusable && <Button label="Record again" hasArrow onPress={restartRecording} />}
       <Button
         label="Retry"
         size="large"

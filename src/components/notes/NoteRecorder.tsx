@@ -30,7 +30,7 @@ import { RecordButton } from './RecordButton'
 import { RecordingMeter } from './RecordingMeter'
 
 const COUNTDOWN_MS = 10_000
-const PROBLEM_TEXTS = {
+const FAILURE_TEXTS = {
   tooShort: getErrorMessage('audio_too_short'),
   unavailable: "Couldn't use the microphone. Another app may have it, so try again in a moment.",
 }
@@ -125,7 +125,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
     )
   }
 
-  if (state.problem === 'denied') {
+  if (state.failure === 'denied') {
     return (
       <Screen header={<NoteHeader contactId={contactId} />}>
         <MicrophoneDenied onRetry={startRecording} onType={openTypeNote} />
@@ -154,8 +154,8 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
       }
     >
       <ScreenTitle title="How did it go?" />
-      {state.problem && (
-        <Notice icon={CircleAlert} color="error" text={PROBLEM_TEXTS[state.problem]} />
+      {state.failure && (
+        <Notice icon={CircleAlert} color="error" text={FAILURE_TEXTS[state.failure]} />
       )}
       <RecordingMeter durationMs={0} levels={[]} />
       <AllowanceNotice limit="voice_extractions" />

@@ -32,7 +32,7 @@ function renderTimeline({ records, ...options }: RenderOptions = {}) {
 }
 
 describe('VoiceNoteTimelineRow', () => {
-  it('goes from recorded to extracting to done after reconnecting (acceptance check 8)', async () => {
+  it('goes from recorded to extracting to done after reconnecting', async () => {
     const { account, server } = await renderTimeline({ isOffline: true })
     const id = await act(() => saveRecordedNote(account, 'contact-1', RECORDING))
     server.on('POST /voice-notes', () => {

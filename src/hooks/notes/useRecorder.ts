@@ -9,12 +9,12 @@ import { resampleLevels, WAVEFORM_BAR_COUNT } from '@/utils/waveform'
 
 const POLL_INTERVAL_MS = 100
 
-export type RecorderProblem = 'tooShort' | 'denied' | 'unavailable'
+export type RecorderFailure = 'tooShort' | 'denied' | 'unavailable'
 
 type RecordingProgress = { durationMs: number; levels: number[]; recordedAt: string }
 
 export type RecorderState =
-  | { phase: 'idle'; problem?: RecorderProblem }
+  | { phase: 'idle'; failure?: RecorderFailure }
   | ({ phase: 'recording' } & RecordingProgress)
   | { phase: 'finished'; recording: Recording }
 
@@ -46,7 +46,7 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
     isStarting.current = true
     const result = await microphone.start().catch(() => 'unavailable' as const)
     isStarting.current = false
-    if (result !== 'started') return setState({ phase: 'idle', problem: result })
+    if (result !== 'started') return setState({ phase: 'idle', failure: result })
     setProgress({ durationMs: 0, levels: [], recordedAt: clock.now().toISOString() })
   }
 
@@ -59,9 +59,9 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
     const uri = await microphone.stop().catch(() => null)
     if (durationMs < MIN_RECORDING_MS) {
       if (uri) audio.deleteRecordedFile(uri)
-      return setState({ phase: 'idle', problem: 'tooShort' })
+      return setState({ phase: 'idle', failure: 'tooShort' })
     }
-    if (!uri) return setState({ phase: 'idle', problem: 'unavailable' })
+    if (!uri) return setState({ phase: 'idle', failure: 'unavailable' })
 
     const waveform = resampleLevels(levels, WAVEFORM_BAR_COUNT)
     const recording = {

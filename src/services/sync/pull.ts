@@ -96,8 +96,8 @@ async function storePage(
     await writeValue(transaction, FIRST_SYNC_KEY, page.serverTime)
   }
   const sweptNames = await sweepStaleRecords(transaction)
-  const settledNames = await removeLocalEdits(transaction, deliveredBatchIds)
-  return [...pulledNames, ...sweptNames, ...settledNames]
+  const revertedNames = await removeLocalEdits(transaction, deliveredBatchIds)
+  return [...pulledNames, ...sweptNames, ...revertedNames]
 }
 
 export async function pullChanges({ api, database, clock }: SyncContext): Promise<void> {

@@ -1,4 +1,4 @@
-"""Acceptance checks 6, 7 and 8, with the real transcriber. The app tests their device side."""
+"""Uploads of synthesized speech, with the real transcriber."""
 
 import pytest
 
@@ -19,7 +19,7 @@ def speech():
     return synthesize_speech("Call back Friday about pricing.")
 
 
-def test_check_6_one_second_note_is_too_short(account, contact_id, speech):
+def test_one_second_note_is_too_short(account, contact_id, speech):
     response = upload_note(account, contact_id, encode_audio(speech[:16_000]))
 
     assert response.json()["code"] == "audio_too_short"
@@ -27,7 +27,7 @@ def test_check_6_one_second_note_is_too_short(account, contact_id, speech):
 
 
 @pytest.mark.parametrize("container", ["mp4", "webm"])
-def test_check_7_accepted_item_is_a_follow_up_dated_next_friday(
+def test_accepted_item_is_a_follow_up_dated_next_friday(
     set_time, account, context, contact_id, speech, container
 ):
     note_id = upload_note(account, contact_id, encode_audio(speech, container)).json()["id"]
@@ -41,7 +41,7 @@ def test_check_7_accepted_item_is_a_follow_up_dated_next_friday(
     assert (follow_up["text"], follow_up["dueDate"]) == ("Call back about pricing", "2027-01-15")
 
 
-def test_check_8_note_recorded_offline_is_dated_from_its_recording(
+def test_note_recorded_offline_is_dated_from_its_recording(
     set_time, account, context, contact_id, speech
 ):
     set_time("2027-01-16T09:00Z")
