@@ -1,10 +1,12 @@
 /** The server's limits, read from the generated API schemas so that forms cannot drift from them. */
 import {
   zContactFields,
+  zDraftFields,
   zFollowUpFields,
   zTagFields,
   zTouchFields,
   zUserFields,
+  zVoiceNoteFields,
 } from '@/types/generated/zod.gen'
 
 const contactFields = zContactFields.shape
@@ -15,6 +17,9 @@ export const MAX_LENGTHS = {
   contactText: contactFields.company.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   touchNote: zTouchFields.shape.note.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   followUpText: zFollowUpFields.shape.text.maxLength ?? Infinity,
+  noteText: zVoiceNoteFields.shape.transcript.maxLength ?? Infinity,
+  draftSubject: zDraftFields.shape.subject.unwrap().unwrap().unwrap().maxLength ?? Infinity,
+  draftBody: zDraftFields.shape.body.maxLength ?? Infinity,
   tagName: zTagFields.shape.name.maxLength ?? Infinity,
   displayName: zUserFields.shape.displayName.maxLength ?? Infinity,
   voiceSample: zUserFields.shape.voiceSample.maxLength ?? Infinity,

@@ -7,9 +7,8 @@ import { Skeleton } from '@/components/shared/feedback/Skeleton'
 import { fonts, layout, spacing, typography } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { DraftText, EditableDraft } from '@/types/drafts'
-import { zDraftFields } from '@/types/generated/zod.gen'
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 
-const MAX_SUBJECT_LENGTH = 255
 const MIN_BODY_HEIGHT = 140
 const SKELETON_LINE_WIDTHS = ['30%', '100%', '92%', '55%', '24%'] as const
 
@@ -44,7 +43,7 @@ export function DraftEditorCard({ draft, onChange }: DraftEditorCardProps) {
             aria-label="Subject"
             value={draft.subject}
             onChangeText={(subject) => onChange({ subject })}
-            maxLength={MAX_SUBJECT_LENGTH}
+            maxLength={MAX_LENGTHS.draftSubject}
             returnKeyType="next"
             submitBehavior="submit"
             onSubmitEditing={() => bodyInput.current?.focus()}
@@ -61,7 +60,7 @@ export function DraftEditorCard({ draft, onChange }: DraftEditorCardProps) {
           value={draft.body}
           onChangeText={(body) => onChange({ body })}
           onContentSizeChange={({ nativeEvent }) => setBodyHeight(nativeEvent.contentSize.height)}
-          maxLength={zDraftFields.shape.body.maxLength ?? undefined}
+          maxLength={MAX_LENGTHS.draftBody}
           multiline
           scrollEnabled={false}
           textAlignVertical="top"

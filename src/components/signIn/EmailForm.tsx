@@ -5,10 +5,14 @@ import { z } from 'zod'
 import { Button } from '@/components/shared/buttons/Button'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { useServices } from '@/hooks/session/useServices'
+import { parseEmail } from '@/utils/contacts/addresses'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const emailFormSchema = z.object({
-  email: z.string().trim().pipe(z.email('Enter an email address, like jo@example.com')),
+  email: z
+    .string()
+    .transform(parseEmail)
+    .pipe(z.string('Enter an email address, like jo@example.com')),
 })
 
 type EmailFormProps = { initialEmail: string; onCodeSent: (email: string) => void }

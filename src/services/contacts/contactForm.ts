@@ -2,26 +2,13 @@ import { z } from 'zod'
 
 import { MAX_CADENCE_DAYS, MAX_LENGTHS, MIN_CADENCE_DAYS } from '@/constants/fieldLimits'
 import type { Contact } from '@/types/contacts'
+import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
 import { formatBirthday, parseBirthday } from '@/utils/contacts/birthdays'
 import { TIERS } from '@/utils/contacts/cadence'
 import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
 
 /** The server's limit for a normalized URL, which its API schema does not state. */
 const MAX_URL_LENGTH = 500
-
-const HOST_NAME = String.raw`(?:[\w\u00a1-\uffff-]+\.)+[a-zA-Z\u00a1-\uffff][\w\u00a1-\uffff-]+`
-const EMAIL_ATOM = String.raw`[^\s"(),.:;<>@[\\\]]+`
-const EMAIL = new RegExp(String.raw`^${EMAIL_ATOM}(?:\.${EMAIL_ATOM})*@${HOST_NAME}$`)
-const WEB_URL = new RegExp(String.raw`^https?://${HOST_NAME}(?::\d+)?(?:[/?#]\S*)?$`, 'i')
-
-function parseEmail(text: string): string | null {
-  return EMAIL.test(text) ? text.toLowerCase() : null
-}
-
-function parseProfileUrl(text: string): string | null {
-  const url = /^https?:\/\//i.test(text) ? text : `https://${text}`
-  return WEB_URL.test(url) ? url : null
-}
 
 function parseCadenceDays(text: string): number | null {
   const dayCount = /^\d+$/.test(text) ? Number(text) : 0

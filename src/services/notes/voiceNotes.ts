@@ -8,15 +8,15 @@ import type { Account } from '@/services/session/openAccount'
 import { createRecord, updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import { deleteUploadedRecord } from '@/services/uploads/deleteUploadedRecord'
 import type { Recording } from '@/types/notes'
-
-const MAX_NOTE_LENGTH = 4000
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
+import { formatNumber } from '@/utils/text'
 
 export const noteFormSchema = z.object({
   text: z
     .string()
     .trim()
     .min(1, 'Write a few words first')
-    .max(MAX_NOTE_LENGTH, 'Keep it under 4,000 characters'),
+    .max(MAX_LENGTHS.noteText, `Keep it under ${formatNumber(MAX_LENGTHS.noteText)} characters`),
 })
 
 export type NoteValues = z.infer<typeof noteFormSchema>

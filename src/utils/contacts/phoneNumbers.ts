@@ -1,5 +1,8 @@
 import { isSupportedCountry, parsePhoneNumberFromString, type PhoneNumber } from 'libphonenumber-js'
 
+const SCIENTIFIC_NOTATION = /\d[eE][+-]?\d/
+const INTERNATIONAL_DIGITS = /^[1-9](?:[ -]?\d){10,14}$/
+
 function parseNumber(text: string, region: string): PhoneNumber | undefined {
   const defaultCountry = isSupportedCountry(region) ? region : undefined
   return parsePhoneNumberFromString(text, { defaultCountry })
@@ -7,7 +10,13 @@ function parseNumber(text: string, region: string): PhoneNumber | undefined {
 
 /** Returns the number in E.164, or null. As on the server, only its length is checked. */
 export function normalizePhoneNumber(text: string, region: string): string | null {
+  if (SCIENTIFIC_NOTATION.test(text)) return null
   const phoneNumber = parseNumber(text, region)
+  // Spreadsheets drop the plus sign of an international number.
+  if (INTERNATIONAL_DIGITS.test(text) && !phoneNumber?.isValid()) {
+    const internationalNumber = parseNumber(`+${text}`, region)
+    if (internationalNumber?.isValid()) return internationalNumber.number
+  }
   return phoneNumber?.isPossible() ? phoneNumber.number : null
 }
 

@@ -5,6 +5,8 @@ from urllib.parse import quote, unquote, urlsplit
 
 import phonenumbers
 
+from warmlist.core.text import clean_text
+
 MAX_EMAIL_LENGTH = 254
 MAX_PHONE_NUMBER_LENGTH = 100
 MAX_PROFILE_URL_LENGTH = 500
@@ -14,6 +16,8 @@ _HOST_NAME = r"(?:[^\W_](?:[\w-]{0,61}[^\W_])?\.)+[^\W\d_][\w-]{1,62}"
 _EMAIL_ATOM = r"[\w!#$%&'*+/=?^`{|}~-]+"
 _HOST_NAME_PATTERN = re.compile(_HOST_NAME)
 _EMAIL_PATTERN = re.compile(rf"{_EMAIL_ATOM}(?:\.{_EMAIL_ATOM})*@{_HOST_NAME}")
+_TYPOGRAPHIC_APOSTROPHE_PATTERN = re.compile("[‘’ʼ]")
+_TRAILING_LABEL_PATTERN = re.compile(r" [A-Za-z ()]+$")
 _SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d[eE][+-]?\d")
 _INTERNATIONAL_DIGITS_PATTERN = re.compile(r"[1-9](?:[ -]?\d){10,14}")
 _URL_SCHEME_PATTERN = re.compile(r"[a-zA-Z][a-zA-Z0-9+-]*:")
@@ -23,8 +27,10 @@ _LINKEDIN_URL_PATTERN = re.compile(
 
 
 def normalize_email(value: str) -> str | None:
-    """Return the address trimmed and in lower case."""
-    email = value.strip().lower()
+    """Return the address in lower case, without what keyboards and copying add to it."""
+    email = clean_text(value).lower().removeprefix("mailto:")
+    if not email.isascii():
+        email = _TYPOGRAPHIC_APOSTROPHE_PATTERN.sub("'", email)
     if len(email) > MAX_EMAIL_LENGTH or not _EMAIL_PATTERN.fullmatch(email):
         return None
     return email
@@ -35,7 +41,9 @@ def normalize_phone_number(value: str, region: str) -> str | None:
     text = value.strip()
     if len(text) > MAX_PHONE_NUMBER_LENGTH or _SCIENTIFIC_NOTATION_PATTERN.search(text):
         return None
-    number = _parse_phone_number(text, region)
+    # The library reads letters as keypad digits, as in 1 800 FLOWERS, so "home" would add 4663.
+    text_without_label = _TRAILING_LABEL_PATTERN.sub("", text)
+    number = _parse_phone_number(text_without_label, region) or _parse_phone_number(text, region)
     # Spreadsheets drop the plus sign of an international number.
     if _INTERNATIONAL_DIGITS_PATTERN.fullmatch(text) and not _is_assigned_number(number):
         international_number = _parse_phone_number(f"+{text}", region)

@@ -1,0 +1,71 @@
+"""The rules that the app repeats. `src/services/sharedRules.test.ts` runs the same cases."""
+
+from datetime import datetime
+
+import pytest
+from sqlalchemy import literal, select
+
+from tests.support.rule_cases import load_rule_cases
+from warmlist.briefcase.service import MAX_FILE_BYTES
+from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.normalization import (
+    normalize_email,
+    normalize_phone_number,
+    normalize_profile_url,
+)
+from warmlist.core.search_text import fold_search_text
+from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT
+from warmlist.plans.limits import FREE_CONTACT_LIMIT
+from warmlist.plans.models import QuotaKind
+from warmlist.plans.quotas import FREE_QUOTA_LIMITS
+from warmlist.voice_notes.recordings import MAX_DURATION_SEC
+
+
+def parametrize_cases(name, id_key="text"):
+    return pytest.mark.parametrize(
+        "case", load_rule_cases(name), ids=lambda case: case[id_key][:40]
+    )
+
+
+@parametrize_cases("due-dates", id_key="title")
+def test_next_due_date(case):
+    start_time = datetime.fromisoformat(case["lastTouchAt"] or case["createdAt"])
+
+    due_date = compute_next_due_date(
+        start_time, case["tier"], case["cadenceDays"], case["timezone"]
+    )
+
+    assert due_date.isoformat() == case["expected"]
+
+
+@parametrize_cases("emails")
+def test_email_normalization(case):
+    assert normalize_email(case["text"]) == case["expected"]
+
+
+@parametrize_cases("phone-numbers")
+def test_phone_number_normalization(case):
+    assert normalize_phone_number(case["text"], case["region"]) == case["expected"]
+
+
+@parametrize_cases("profile-urls")
+def test_profile_url_normalization(case):
+    assert normalize_profile_url(case["text"]) == case["expected"]
+
+
+@parametrize_cases("search-folding")
+def test_search_folding(context, case):
+    with context.open_session() as session:
+        assert session.scalar(select(fold_search_text(literal(case["text"])))) == case["expected"]
+
+
+def test_limits_that_the_api_schema_does_not_state():
+    assert load_rule_cases("limits") == {
+        "freeContactCount": FREE_CONTACT_LIMIT,
+        "freeDraftsPerDay": FREE_QUOTA_LIMITS[QuotaKind.DRAFTS],
+        "freeVoiceExtractionsPerMonth": FREE_QUOTA_LIMITS[QuotaKind.VOICE_EXTRACTIONS],
+        "maxBriefcaseFileByteCount": MAX_FILE_BYTES,
+        "maxImportByteCount": MAX_IMPORT_BYTE_COUNT,
+        "maxImportRowCount": MAX_IMPORT_ROW_COUNT,
+        "maxRecordingSeconds": MAX_DURATION_SEC,
+    }

@@ -1,0 +1,52 @@
+// The server's tests/rules/test_shared_rules.py runs the same cases.
+import dueDateCases from '@test/fixtures/rule-cases/due-dates.json'
+import emailCases from '@test/fixtures/rule-cases/emails.json'
+import limits from '@test/fixtures/rule-cases/limits.json'
+import phoneNumberCases from '@test/fixtures/rule-cases/phone-numbers.json'
+import profileUrlCases from '@test/fixtures/rule-cases/profile-urls.json'
+import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
+
+import { MAX_RECORDING_MS } from '@/constants/notes'
+import { FREE_LIMITS } from '@/constants/plans'
+import { MAX_FILE_SIZE_BYTES } from '@/services/briefcase/briefcaseFiles'
+import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/services/imports/importLimits'
+import type { Tier } from '@/types/contacts'
+import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
+import { computeNextDueDate } from '@/utils/contacts/cadence'
+import { normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
+import { foldSearchText } from '@/utils/foldSearchText'
+
+it.each(dueDateCases)('computes the due date: $title', ({ timezone, expected, ...contact }) => {
+  expect(computeNextDueDate({ ...contact, tier: contact.tier as Tier }, timezone)).toBe(expected)
+})
+
+it.each(emailCases)('parses the email $text', ({ text, expected }) => {
+  expect(parseEmail(text)).toBe(expected)
+})
+
+it.each(phoneNumberCases)(
+  'parses the phone number $text in $region',
+  ({ text, region, expected }) => {
+    expect(normalizePhoneNumber(text, region)).toBe(expected)
+  },
+)
+
+it.each(profileUrlCases)('accepts the URL $text only if the server does', ({ text, expected }) => {
+  expect(parseProfileUrl(text) !== null).toBe(expected !== null)
+})
+
+it.each(searchFoldingCases)('folds $text to $expected', ({ text, expected }) => {
+  expect(foldSearchText(text)).toBe(expected)
+})
+
+it('has the limits that the API schema does not state', () => {
+  expect({
+    freeContactCount: FREE_LIMITS.contacts,
+    freeDraftsPerDay: FREE_LIMITS.draftsPerDay,
+    freeVoiceExtractionsPerMonth: FREE_LIMITS.voiceExtractionsPerMonth,
+    maxBriefcaseFileByteCount: MAX_FILE_SIZE_BYTES,
+    maxImportByteCount: MAX_IMPORT_BYTE_COUNT,
+    maxImportRowCount: MAX_IMPORT_ROW_COUNT,
+    maxRecordingSeconds: MAX_RECORDING_MS / 1000,
+  }).toEqual(limits)
+})
