@@ -33,12 +33,12 @@ def get_dev_database_name() -> str:
     return urlsplit(get_dev_database_url()).path.lstrip("/")
 
 
-def create_database(name: str) -> str:
+def create_database(name: str, revision: str = "head") -> str:
     """Create the database `name` if it is missing, migrate it, and return its URL."""
     with _connect_to_server() as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
             connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
-    migrate_database(get_database_url(name))
+    migrate_database(get_database_url(name), revision)
     return get_database_url(name)
 
 
@@ -50,10 +50,10 @@ def drop_database(name: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
     name = f"warmlist_temporary_{uuid4().hex[:12]}"
     try:
-        yield create_database(name)
+        yield create_database(name, revision)
     finally:
         drop_database(name)
 

@@ -13,10 +13,10 @@ def create_alembic_config() -> Config:
     return config
 
 
-def migrate_database(database_url: str) -> None:
+def migrate_database(database_url: str, revision: str = "head") -> None:
     config = create_alembic_config()
     config.attributes["database_url"] = database_url
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)
 
 
 def has_pending_migrations(connection: Connection) -> bool:
