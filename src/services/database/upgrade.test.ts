@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-import { buildContact, buildFollowUp, RECORD_BUILDERS } from '@test/builders'
+import { buildBriefcaseFile, buildContact, buildFollowUp, buildVoiceNote } from '@test/builders'
 import { createSignedOutDevice, getAccount, startSession } from '@test/createTestDevice'
 import type { FakeServer } from '@test/fakes/fakeServer'
 
@@ -36,11 +36,11 @@ async function readTables(connection: SqlConnection, columnsByTable: unknown[][]
 
 function acceptUploads(server: FakeServer) {
   server.on('POST /voice-notes', ({ body }) => {
-    server.putRecords({ voiceNotes: [RECORD_BUILDERS.voiceNotes({ id: body.id })] })
+    server.putRecords({ voiceNotes: [buildVoiceNote({ id: body.id })] })
   })
   server.on('POST /briefcase', ({ body }) => {
     server.putRecords({
-      briefcaseFiles: [RECORD_BUILDERS.briefcaseFiles({ id: body.id, name: body.name })],
+      briefcaseFiles: [buildBriefcaseFile({ id: body.id, name: body.name })],
     })
   })
 }
