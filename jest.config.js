@@ -4,6 +4,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus/bytes',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',

@@ -1,4 +1,4 @@
-import type { ColumnPreview, ImportSummary } from '@/types/generated'
+import type { ColumnPreview, ImportPreview, ImportSummary } from '@/types/generated'
 
 import { HttpResponse } from './fakes/fakeHttp'
 import type { FakeServer } from './fakes/fakeServer'
@@ -34,8 +34,22 @@ export function buildColumnPreview(overrides: Partial<ColumnPreview> = {}): Colu
   }
 }
 
+export function buildImportPreview(overrides: Partial<ImportPreview> = {}): ImportPreview {
+  return {
+    headerRowIndex: 0,
+    dataRowCount: 2,
+    columns: [buildColumnPreview()],
+    accentedNames: [],
+    encoding: null,
+    sheetName: null,
+    sheetNames: [],
+    ...overrides,
+  }
+}
+
 /** Accepts every import and reports it with the given summary. */
 export function serveImport(server: FakeServer, overrides: Partial<ImportSummary> = {}): void {
   server.on('POST /imports/{kind}', () => new HttpResponse(202, { id: 'import-1' }))
+  server.on('POST /imports/{kind}/file', () => new HttpResponse(202, { id: 'import-1' }))
   server.on('GET /imports/{id}', () => buildImportSummary(overrides))
 }

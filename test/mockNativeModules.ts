@@ -26,3 +26,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   }
 })
+
+// Beside a global Buffer, which Hermes lacks, the library takes Expo's TextDecoder for Node's.
+jest.mock('@exodus/bytes/encoding-browser.js', () => {
+  const nodeBuffer = globalThis.Buffer
+  Object.assign(globalThis, { Buffer: undefined })
+  const library = jest.requireActual('@exodus/bytes/encoding-browser.js')
+  Object.assign(globalThis, { Buffer: nodeBuffer })
+  return library
+})

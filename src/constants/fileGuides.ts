@@ -32,8 +32,8 @@ export const FILE_GUIDES: Record<FileOrigin, FileGuide> = {
     title: 'Bring in your CRM or spreadsheet',
     description: 'HubSpot, Salesforce, Pipedrive, Zoho, or a sheet of your own.',
     steps: [
-      'Export your contacts as a CSV file.',
-      'Include the last-contacted date, birthday and tags if you have them.',
+      'Export your contacts as a CSV or Excel (.xlsx) file.',
+      'Include the customer stage, last-contacted date and notes if you have them.',
       "Choose the file. You'll check the columns before anything is added.",
     ],
   },
@@ -45,7 +45,7 @@ export const FILE_GUIDES: Record<FileOrigin, FileGuide> = {
     steps: [
       'In your contacts app, select everyone and choose Export or Share.',
       'Save them as a vCard (.vcf).',
-      'Choose the file. Photos and notes are left out.',
+      'Choose the file. Photos are left out, and groups become tags.',
     ],
   },
   google: {

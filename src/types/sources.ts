@@ -1,5 +1,4 @@
 import type { SourceKind } from '@/types/contacts'
-import type { ImportRequestWritable } from '@/types/generated'
 import type { RecordOf } from '@/types/records'
 
 export type SourceConnection = RecordOf<'sourceConnections'>
@@ -12,5 +11,3 @@ export type FileKind = Extract<SourceKind, 'network' | 'crm_csv' | 'addressbook'
 
 /** The origin of an exported file, which selects the instructions and the source kind. */
 export type FileOrigin = 'linkedin' | 'crm' | 'vcard' | 'google' | 'outlook'
-
-export type ImportContent = Omit<ImportRequestWritable, 'tier'>

@@ -36,6 +36,7 @@ export function createFakeFileService(): FakeFileService {
       if (!bytes) throw new Error(`No file was selected with uri ${file.uri}`)
       return bytes
     },
+    appendToForm: async (form, fieldName, file) => form.append(fieldName, file.uri),
     async shareFile(file) {
       service.sharedFiles.push(file)
       return service.shareOutcome

@@ -1,4 +1,5 @@
 import type {
+  ContactGroup,
   ContactsPermission,
   PhoneContactsService,
 } from '@/services/device/phoneContacts/phoneContactsService'
@@ -9,6 +10,7 @@ type FakePhoneState = {
   /** The user's answer to the system prompt. */
   promptResult: ContactsPermission
   contacts: PhoneContact[]
+  groups: ContactGroup[]
   /** The contacts that the user adds in the picker of a limited permission. */
   selectableContacts: PhoneContact[]
 }
@@ -20,6 +22,7 @@ export function createFakePhoneContactsService(
     permission: 'undetermined',
     promptResult: 'granted',
     contacts: [],
+    groups: [],
     selectableContacts: [],
     ...initialState,
     getPermission: async () => service.permission,
@@ -30,6 +33,7 @@ export function createFakePhoneContactsService(
     async selectMoreContacts() {
       service.contacts = [...service.contacts, ...service.selectableContacts]
     },
+    readGroups: async () => service.groups,
     readPage: async ({ offset, limit }) => service.contacts.slice(offset, offset + limit),
   }
   return service

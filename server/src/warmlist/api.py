@@ -15,6 +15,7 @@ from warmlist.core.schemas import ErrorResponse
 from warmlist.drafts import router as drafts
 from warmlist.duplicates import router as duplicates
 from warmlist.exports import router as exports
+from warmlist.imports import input_router as import_inputs
 from warmlist.imports import router as imports
 from warmlist.key_people import router as key_people
 from warmlist.lifespan import run_background_work
@@ -34,6 +35,7 @@ ROUTERS = (
     # Before `imports`, whose `/imports/{import_id}` would match `/imports/tier-suggestions`.
     key_people.router,
     imports.router,
+    import_inputs.router,
     connectors.router,
     duplicates.router,
     briefcase.router,

@@ -7,6 +7,7 @@ from tests.support.imports import (
     build_network_rows,
     complete_import,
     import_crm,
+    import_vcards,
     list_contacts,
 )
 
@@ -28,7 +29,7 @@ def copy_by_csv(exporting_account, importing_account):
 
 def copy_by_vcard(exporting_account, importing_account):
     text = exporting_account.client.get("/exports/contacts.vcf").text
-    complete_import(importing_account, "addressbook", vcardText=text)
+    import_vcards(importing_account, text)
 
 
 def describe_contacts(account):

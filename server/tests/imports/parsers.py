@@ -1,15 +1,16 @@
 from datetime import date
 
 from tests.support.imports import build_vcard
+from warmlist.imports.input_schemas import StoredImportRequest
 from warmlist.imports.inputs import open_input
-from warmlist.imports.parsing.vcard import parse_vcard_text
-from warmlist.imports.schemas import ImportRequest
+from warmlist.imports.parsing.vcard import parse_vcard_file
+from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 
 TODAY = date(2027, 1, 12)
 
 
 def parse_rows(*rows, phone_region="US", **options):
-    request = ImportRequest(rows=list(rows), **options)
+    request = StoredImportRequest(rows=list(rows), **options)
     return open_input("crm_csv", request, phone_region, TODAY).parse()
 
 
@@ -18,8 +19,9 @@ def parse_row(cells_by_header, **options):
     return row
 
 
-def parse_cards(text):
-    return parse_vcard_text(text, "US", TODAY)
+def parse_cards(content, phone_region="US", encoding=None):
+    content = content.encode() if isinstance(content, str) else content
+    return parse_vcard_file(compact_vcard_file(content), phone_region, TODAY, encoding)
 
 
 def parse_card(*lines):

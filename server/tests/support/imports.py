@@ -36,6 +36,22 @@ def complete_import(account, kind, **body):
     return get_summary(account, import_id)
 
 
+def upload_file(account, path, content, **fields):
+    return account.client.post(path, files={"file": ("contacts", content)}, data=fields)
+
+
+def import_file(account, kind, content, **fields):
+    """Upload a .vcf or an .xlsx, run its job, and return its summary."""
+    response = upload_file(account, f"/imports/{kind}/file", content, **fields)
+    assert response.status_code == 202, response.text
+    run_queued_tasks(account.client.app.state.context)
+    return get_summary(account, response.json()["id"])
+
+
+def import_vcards(account, text, **fields):
+    return import_file(account, "addressbook", text.encode(), **fields)
+
+
 def import_crm(account, *lines, **body):
     return complete_import(account, "crm_csv", rows=build_rows(*lines), **body)
 

@@ -2,18 +2,20 @@ import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import { useState } from 'react'
 
+import { OptionSheet } from '@/components/imports/OptionSheet'
 import { Button } from '@/components/shared/buttons/Button'
 import { Chip } from '@/components/shared/buttons/Chip'
-import { Icon } from '@/components/shared/content/Icon'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
-import { Sheet } from '@/components/shared/overlays/Sheet'
 import { FIELD_LABELS } from '@/constants/importFields'
 import type { ColumnPreview, ContactField } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 
-const FIELD_OPTIONS = [null, ...(Object.keys(FIELD_LABELS) as ContactField[])]
+const FIELD_OPTIONS = [null, ...(Object.keys(FIELD_LABELS) as ContactField[])].map((field) => ({
+  value: field,
+  label: getFieldLabel(field),
+}))
 
 function getFieldLabel(field: ContactField | null): string {
   return field ? FIELD_LABELS[field] : 'Leave out'
@@ -80,27 +82,15 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
         />
       )}
       {editedColumn && (
-        <Sheet
+        <OptionSheet
           isVisible={isSheetVisible}
           title={getColumnName(editedColumn)}
           subtitle={formatSamples(editedColumn)}
+          options={FIELD_OPTIONS}
+          selectedValue={editedColumn.field}
+          onSelect={(field) => onAssign(editedColumn.index, field)}
           onClose={() => setIsSheetVisible(false)}
-        >
-          <RowGroup>
-            {FIELD_OPTIONS.map((field) => (
-              <ListRow
-                key={field ?? 'none'}
-                title={getFieldLabel(field)}
-                isSelected={field === editedColumn.field}
-                trailing={field === editedColumn.field && <Icon icon={Check} color="accentText" />}
-                onPress={() => {
-                  onAssign(editedColumn.index, field)
-                  setIsSheetVisible(false)
-                }}
-              />
-            ))}
-          </RowGroup>
-        </Sheet>
+        />
       )}
     </Section>
   )

@@ -6,6 +6,7 @@ import { Button } from '@/components/shared/buttons/Button'
 import { AppText } from '@/components/shared/content/AppText'
 import { Card } from '@/components/shared/content/Card'
 import { Pill } from '@/components/shared/content/Pill'
+import { ProgressBar } from '@/components/shared/feedback/ProgressBar'
 import { FileDropZone } from '@/components/shared/fields/FileDropZone'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import type { FileGuide } from '@/constants/fileGuides'
@@ -17,15 +18,17 @@ import type { PickedFile } from '@/services/device/files/fileService'
 
 type FilePickStepProps = {
   guide: FileGuide
-  isReading: boolean
+  /** From 0 to 1 while a file is being read. */
+  progress: number | null
   error: unknown
   onFile: (file: PickedFile) => void
   onRetry: () => void
 }
 
-export function FilePickStep({ guide, isReading, error, onFile, onRetry }: FilePickStepProps) {
+export function FilePickStep({ guide, progress, error, onFile, onRetry }: FilePickStepProps) {
   const { files } = useServices()
   const { showError } = useSnackbar()
+  const isReading = progress !== null
   const isRetryable = error instanceof ApiError && !error.isRefusal
 
   // No MIME filter: Android labels CSV and vCard files inconsistently and would disable them.
@@ -38,12 +41,15 @@ export function FilePickStep({ guide, isReading, error, onFile, onRetry }: FileP
   const footer = isRetryable ? (
     <Button label="Retry" hasArrow onPress={onRetry} />
   ) : (
-    <Button
-      label={isReading ? 'Reading your file' : pickLabel}
-      hasArrow
-      isLoading={isReading}
-      onPress={() => void pickFile().catch(showError)}
-    />
+    <>
+      {isReading && <ProgressBar label="Reading your file" progress={progress} />}
+      <Button
+        label={isReading ? 'Reading your file' : pickLabel}
+        hasArrow
+        isLoading={isReading}
+        onPress={() => void pickFile().catch(showError)}
+      />
+    </>
   )
 
   return (

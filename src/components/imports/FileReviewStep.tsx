@@ -1,33 +1,30 @@
 import Check from 'lucide-react-native/icons/check'
-import FileText from 'lucide-react-native/icons/file-text'
 import Info from 'lucide-react-native/icons/info'
 
 import { ColumnMappingList } from '@/components/imports/ColumnMappingList'
+import { FileReadingSection } from '@/components/imports/FileReadingSection'
 import { ImportButton } from '@/components/imports/ImportButton'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
-import { IconTile } from '@/components/shared/content/IconTile'
-import { ListRow } from '@/components/shared/content/ListRow'
-import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
 import { Notice } from '@/components/shared/feedback/Notice'
+import { ProgressBar } from '@/components/shared/feedback/ProgressBar'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
 import type { FileGuide } from '@/constants/fileGuides'
 import { FIELD_LABELS } from '@/constants/importFields'
-import { SOURCES } from '@/constants/sources'
 import type { StartImportMutation } from '@/hooks/imports/useStartImport'
 import { useUser } from '@/hooks/settings/useUser'
 import {
+  applyColumnMapping,
   assignField,
   findAmbiguousDateColumn,
   hasIdentifyingColumn,
   toColumnMapping,
 } from '@/services/sources/columnMapping'
-import type { FilePreview } from '@/services/sources/previewFile'
-import type { ColumnPreview, DateOrder } from '@/types/generated'
-import { formatCount } from '@/utils/text'
+import type { FilePreview, FileReading } from '@/services/sources/previewFile'
+import type { DateOrder, MappedColumn } from '@/types/generated'
 
 const DATE_ORDER_OPTIONS = [
   { value: 'dayFirst', label: 'Day first' },
@@ -35,28 +32,33 @@ const DATE_ORDER_OPTIONS = [
 ] as const
 
 /** What the user changed in the review. It outlives the step, in case the import fails. */
-export type ReviewChoices = { columns?: ColumnPreview[]; dateOrder?: DateOrder }
+export type ReviewChoices = { columnMapping?: MappedColumn[]; dateOrder?: DateOrder }
 
 type FileReviewStepProps = {
   guide: FileGuide
   preview: FilePreview
+  /** From 0 to 1 while the file is read again, with another encoding or sheet. */
+  progress: number | null
+  readError: Error | null
+  onRead: (reading: FileReading) => void
   choices: ReviewChoices
   onChange: (choices: ReviewChoices) => void
   startImport: StartImportMutation
 }
 
 export function FileReviewStep(props: FileReviewStepProps) {
-  const { guide, preview, choices, onChange, startImport } = props
+  const { guide, preview, progress, readError, onRead, choices, onChange, startImport } = props
   const regionalDateOrder = useUser()?.phoneRegion === 'US' ? 'monthFirst' : 'dayFirst'
-  const columns = choices.columns ?? preview.columns
+  const columns = applyColumnMapping(preview.columns, choices.columnMapping)
   const isMappable = guide.kind === 'crm_csv'
   const isMappingIncomplete = isMappable && !hasIdentifyingColumn(columns)
   const ambiguousColumn = findAmbiguousDateColumn(columns)
   const dateOrder = choices.dateOrder ?? regionalDateOrder
   const content = {
     ...preview.content,
-    // Without a mapping the server applies its own suggestion, which also ranks the columns.
-    columnMapping: choices.columns && toColumnMapping(choices.columns),
+    fileName: preview.reading.file.name,
+    // Without a mapping the server applies its own suggestion.
+    columnMapping: choices.columnMapping,
     dateOrder: ambiguousColumn && dateOrder,
   }
 
@@ -64,7 +66,7 @@ export function FileReviewStep(props: FileReviewStepProps) {
     <WizardStep
       sourceName={guide.name}
       stepNumber={2}
-      error={startImport.error}
+      error={readError ?? startImport.error}
       footer={
         <>
           {isMappingIncomplete && (
@@ -74,11 +76,12 @@ export function FileReviewStep(props: FileReviewStepProps) {
               text="No column has names or emails. Choose one above, or go back for another file."
             />
           )}
+          {progress !== null && <ProgressBar label="Reading your file" progress={progress} />}
           <ImportButton
             startImport={startImport}
             content={content}
-            contactCount={preview.rowCount}
-            isDisabled={isMappingIncomplete}
+            contactCount={preview.dataRowCount}
+            isDisabled={isMappingIncomplete || progress !== null}
           />
         </>
       }
@@ -87,14 +90,7 @@ export function FileReviewStep(props: FileReviewStepProps) {
         title={isMappable ? 'Check the columns' : 'Ready to import'}
         description={isMappable ? 'Change any that we got wrong.' : 'Nobody is added twice.'}
       />
-      <RowGroup>
-        <ListRow
-          title={preview.fileName}
-          subtitle={formatCount(preview.rowCount, isMappable ? 'row' : 'contact')}
-          numberOfLines={2}
-          leading={<IconTile icon={FileText} color={SOURCES[guide.kind].color} />}
-        />
-      </RowGroup>
+      <FileReadingSection kind={guide.kind} preview={preview} onRead={onRead} />
       {ambiguousColumn && (
         <Section
           label="How are the dates written?"
@@ -110,9 +106,13 @@ export function FileReviewStep(props: FileReviewStepProps) {
       )}
       {isMappable && (
         <ColumnMappingList
+          key={preview.sheetName}
           columns={columns}
           onAssign={(columnIndex, field) =>
-            onChange({ ...choices, columns: assignField(columns, columnIndex, field) })
+            onChange({
+              ...choices,
+              columnMapping: toColumnMapping(assignField(columns, columnIndex, field)),
+            })
           }
         />
       )}

@@ -1,6 +1,6 @@
 import { Button } from '@/components/shared/buttons/Button'
 import type { StartImportMutation } from '@/hooks/imports/useStartImport'
-import type { ImportContent } from '@/types/sources'
+import type { ImportContent } from '@/services/sources/importContent'
 import { formatCount } from '@/utils/text'
 
 type ImportButtonProps = {

@@ -15,6 +15,10 @@ const ISSUE_LABELS: Record<IssueCode, string> = {
   invalid_date: "Date we couldn't read",
   ambiguous_date: 'Date that could be read two ways',
   future_date: 'Date in the future',
+  too_many_values: 'More than 51 emails or phone numbers',
+  text_too_long: 'Long text that we shortened',
+  unused_column: 'Columns left out',
+  unused_property: 'Details left out',
   too_many_tags: 'Tag past the limit',
 }
 

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus'
+import { Platform } from 'react-native'
 
 import { ImportButton } from '@/components/imports/ImportButton'
 import { WizardStep } from '@/components/imports/WizardStep'
@@ -17,6 +18,11 @@ import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { readPhoneContacts } from '@/services/sources/readPhoneContacts'
 import { formatCount } from '@/utils/text'
+
+const PLATFORM_NOTE =
+  Platform.OS === 'ios'
+    ? 'Lists become tags. iOS keeps your notes private: to bring them, import a vCard.'
+    : 'So are your notes.'
 
 type PhoneReviewStepProps = { isLimited: boolean; startImport: StartImportMutation }
 
@@ -90,7 +96,7 @@ export function PhoneReviewStep({ isLimited, startImport }: PhoneReviewStepProps
     >
       <ScreenTitle
         title="Ready to import"
-        description="Names, emails, phone numbers, companies, titles, links and birthdays are saved to your Warmlist account. Nothing on your phone changes."
+        description={`Names, emails, phone numbers, jobs, cities, links and birthdays are saved to your Warmlist account. ${PLATFORM_NOTE} Nothing on your phone changes.`}
       />
       <RowGroup>
         <ListRow

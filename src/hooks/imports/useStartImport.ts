@@ -2,18 +2,27 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query'
 
 import { useDefaultTier } from '@/hooks/imports/useDefaultTier'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useServices } from '@/hooks/session/useServices'
 import { runTransfer } from '@/services/api/transfers'
+import type { ImportContent } from '@/services/sources/importContent'
+import { postImportFile } from '@/services/sources/postImportFile'
 import type { SourceKind } from '@/types/contacts'
-import type { ImportContent } from '@/types/sources'
+import { zImportAccepted } from '@/types/generated/zod.gen'
 
 /** The mutation's data is the id of the started import. */
 export type StartImportMutation = UseMutationResult<string, Error, ImportContent>
 
 export function useStartImport(kind: SourceKind): StartImportMutation {
-  const { api, sync } = useAccount()
+  const { api, http, sync } = useAccount()
+  const { files } = useServices()
   const [tier] = useDefaultTier()
   return useMutation({
     async mutationFn(content: ImportContent) {
+      if ('file' in content) {
+        const fields = { ...content, tier }
+        const body = await postImportFile({ http, files }, `/imports/${kind}/file`, fields)
+        return zImportAccepted.parse(body).id
+      }
       const { data } = await runTransfer('upload', (config) =>
         api.startImport({ ...config, path: { kind }, body: { ...content, tier } }),
       )

@@ -6,7 +6,6 @@ export type ImportFileErrorCode =
   | 'connections_file_missing'
   | 'unreadable_archive'
   | 'not_text_file'
-  | 'not_vcard'
 
 export class ImportFileError extends Error {
   readonly code: ImportFileErrorCode

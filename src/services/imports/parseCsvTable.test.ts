@@ -1,7 +1,7 @@
 import fc from 'fast-check'
 import Papa from 'papaparse'
 
-import { parseCsvTable } from './parseCsvTable'
+import { parseCsvChunks, parseCsvTable } from './parseCsvTable'
 
 it.each([',', ';', '\t', '|'])('finds the delimiter %j below a title', (delimiter) => {
   const text = ['Contacts, March', '', 'Name?Phone', 'Ann?1', 'Bo?2'].join('\n')
@@ -52,5 +52,21 @@ it('reads back any table that was written as CSV', () => {
       expect(parseCsvTable(text)).toEqual(rows)
     }),
     { seed: 1, numRuns: 300 },
+  )
+})
+
+it('gives the same rows for any text whatever the chunk length', () => {
+  const text = fc.string({
+    unit: fc.constantFrom('a', ' ', '"', ',', '\n'),
+    maxLength: 60,
+    size: 'max',
+  })
+  const parseRows = (csv: string, chunkLength: number) =>
+    Array.from(parseCsvChunks(csv, chunkLength)).flatMap(({ rows }) => rows)
+  fc.assert(
+    fc.property(text, fc.integer({ min: 1, max: 20 }), (csv, chunkLength) => {
+      expect(parseRows(csv, chunkLength)).toEqual(parseRows(csv, csv.length))
+    }),
+    { seed: 1, numRuns: 1000 },
   )
 })

@@ -2,26 +2,75 @@ import Papa from 'papaparse'
 
 const DELIMITERS = [',', ';', '\t', '|']
 const SAMPLE_LENGTH = 64 * 1024
+const CHUNK_LENGTH = 128 * 1024
 const SEPARATOR_LINE_PATTERN = /^"?sep=([,;\t|])"?[,;\t]*\n/i
+
+export type CsvChunk = {
+  rows: string[][]
+  /** The fraction of the text that this chunk and those before it hold. */
+  progress: number
+}
 
 /** Returns the rows as they stand in the file. Only empty rows at the end are dropped. */
 export function parseCsvTable(text: string): string[][] {
-  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r{0,2}\n|\r/g, '\n')
-  const separatorLine = SEPARATOR_LINE_PATTERN.exec(normalizedText)
-  const body = normalizedText.slice(separatorLine?.[0].length ?? 0)
-  const rows = parseRows(body, separatorLine?.[1] ?? chooseDelimiter(body))
-  while (rows.at(-1)?.every((cell) => cell.trim() === '')) rows.pop()
-  return rows
+  return removeTrailingEmptyRows(Array.from(parseCsvChunks(text)).flatMap(({ rows }) => rows))
 }
 
-function parseRows(text: string, delimiter: string): string[][] {
-  return Papa.parse<string[]>(repairQuotes(text, delimiter), { delimiter, newline: '\n' }).data
+/** Yields the rows of about `chunkLength` characters at a time. */
+export function parseCsvChunks(text: string, chunkLength = CHUNK_LENGTH): Generator<CsvChunk> {
+  const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r{1,2}\n|\r/g, '\n')
+  const separatorLine = SEPARATOR_LINE_PATTERN.exec(normalizedText)
+  const body = normalizedText.slice(separatorLine?.[0].length ?? 0)
+  return parseDelimitedChunks(body, separatorLine?.[1] ?? chooseDelimiter(body), chunkLength)
+}
+
+export function isEmptyRow(row: string[]): boolean {
+  return row.every((cell) => cell.trim() === '')
+}
+
+export function removeTrailingEmptyRows(rows: string[][]): string[][] {
+  return rows.slice(0, rows.findLastIndex((row) => !isEmptyRow(row)) + 1)
+}
+
+function* parseDelimitedChunks(
+  text: string,
+  delimiter: string,
+  chunkLength: number,
+): Generator<CsvChunk> {
+  const quotedCells = text.matchAll(buildQuotedCellPattern(delimiter))
+  let quotedCell = quotedCells.next().value
+  let index = 0
+  while (index < text.length) {
+    const isFirstChunk = index === 0
+    let endIndex = findLineEnd(text, index + chunkLength)
+    let chunk = ''
+    while (quotedCell && quotedCell.index < endIndex) {
+      chunk += text.slice(index, quotedCell.index) + repairQuotedCell(quotedCell)
+      index = quotedCell.index + quotedCell[0].length
+      // A line break inside a quoted cell ends no row.
+      if (index > endIndex) endIndex = findLineEnd(text, index)
+      quotedCell = quotedCells.next().value
+    }
+    chunk += text.slice(index, endIndex)
+    index = endIndex
+    const rows = Papa.parse<string[]>(chunk, { delimiter, newline: '\n' }).data
+    // A later chunk starts with the line break that ends the previous row.
+    yield { rows: isFirstChunk ? rows : rows.slice(1), progress: endIndex / text.length }
+  }
+}
+
+function findLineEnd(text: string, startIndex: number): number {
+  const index = text.indexOf('\n', startIndex)
+  return index === -1 ? text.length : index
 }
 
 // Papa's own guess reads ten rows and is misled by a title or a preamble above the header.
 function chooseDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH)
-  const scores = DELIMITERS.map((delimiter) => countAlignedDelimiters(parseRows(sample, delimiter)))
+  const scores = DELIMITERS.map((delimiter) => {
+    const [chunk] = parseDelimitedChunks(sample, delimiter, SAMPLE_LENGTH)
+    return countAlignedDelimiters(chunk?.rows ?? [])
+  })
   return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ','
 }
 
@@ -35,24 +84,24 @@ function countAlignedDelimiters(rows: string[][]): number {
   return Math.max(0, ...counts)
 }
 
-/**
- * Rewrites every cell that starts with a quote as a well-formed one. Papa reads a stray quote as
- * the start of a cell that runs over the following rows, which would lose those contacts.
- */
-function repairQuotes(text: string, delimiter: string): string {
-  const cellEnd = `(?= *(?:[${delimiter}\\n]|$))`
-  const wellFormedCell = `"[^"]*(?:""[^"]*)*"${cellEnd}`
+/** Matches every cell that starts with a quote, and the delimiter before it. */
+function buildQuotedCellPattern(delimiter: string): RegExp {
+  const cellEnd = ` *(?=[${delimiter}\\n]|$)`
+  const wellFormedCell = `"[^"]*(?:""[^"]*)*"`
   const cellWithUnescapedQuotes = `"((?:[^"\\n]*"[^"\\n${delimiter}]*"){1,4}[^"\\n]*)"${cellEnd}`
   const cellWithStrayQuote = `("[^\\n${delimiter}]*)`
-  const pattern = new RegExp(
-    `(^|[${delimiter}\\n]) *(?:(${wellFormedCell})|${cellWithUnescapedQuotes}|${cellWithStrayQuote})`,
+  return new RegExp(
+    `(^|[${delimiter}\\n]) *(?:(${wellFormedCell})${cellEnd}|${cellWithUnescapedQuotes}|${cellWithStrayQuote})`,
     'g',
   )
-  return text.replace(
-    pattern,
-    (_match, prefix: string, wellFormed?: string, unescaped?: string, stray?: string) =>
-      prefix + (wellFormed ?? quoteCell(unescaped ?? removeUnpairedQuote(stray ?? ''))),
-  )
+}
+
+/**
+ * Returns the match with a well-formed cell. Papa reads a stray quote as the start of a cell that
+ * runs over the following rows, which would lose those contacts.
+ */
+function repairQuotedCell([, prefix = '', wellFormed, unescaped, stray = '']: string[]): string {
+  return prefix + (wellFormed ?? quoteCell(unescaped ?? removeUnpairedQuote(stray)))
 }
 
 function removeUnpairedQuote(cell: string): string {

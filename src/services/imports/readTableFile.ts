@@ -1,31 +1,61 @@
-import { extractConnectionsFile } from './extractConnectionsFile'
+import { extractConnectionsFile, isZipArchive } from './archives'
+import { decodeText, detectEncoding } from './decodeText'
 import { ImportFileError } from './ImportFileError'
-import { MAX_IMPORT_ROW_COUNT } from './importLimits'
-import { parseCsvTable } from './parseCsvTable'
-import { readTextFile } from './readTextFile'
+import { MAX_IMPORT_ROW_COUNT, requireSizeWithinLimit } from './importLimits'
+import { isEmptyRow, parseCsvChunks, removeTrailingEmptyRows } from './parseCsvTable'
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
+// The old Excel format, which a password-protected .xlsx has too.
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0]
+// Control characters other than white space, which images and archives start with.
+const BINARY_CONTENT_PATTERN = /^%PDF-|^[^\n]{0,64}[\0-\x08\x0e-\x1a]/
 // The header, titles and footers are not contacts. The server checks the exact count.
 const MAX_NON_DATA_ROW_COUNT = 50
 
-/** Returns the rows of a CSV file, or of Connections.csv in LinkedIn's ZIP archive. */
-export function readTableFile(bytes: Uint8Array): string[][] {
-  if (hasSignature(bytes, XLS_SIGNATURE)) {
-    throw new ImportFileError('spreadsheet_file', 'bytes is a spreadsheet, not a CSV file')
-  }
-  const csvBytes = hasSignature(bytes, ZIP_SIGNATURE) ? extractConnectionsFile(bytes) : bytes
-  const rows = parseCsvTable(readTextFile(csvBytes))
-  const filledRowCount = rows.filter((row) => row.some((cell) => cell !== '')).length
-  if (filledRowCount > MAX_IMPORT_ROW_COUNT + MAX_NON_DATA_ROW_COUNT) {
-    throw new ImportFileError(
-      'too_many_rows',
-      `row count must be at most ${MAX_IMPORT_ROW_COUNT}, got ${filledRowCount}`,
-    )
-  }
-  return rows
+export type TableReadOptions = {
+  phoneRegion: string
+  /** Replaces the detected encoding. */
+  encoding?: string
+  /** Receives the parsed fraction, from 0 to 1. */
+  onProgress?: (fraction: number) => void
 }
 
-function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte)
+/** Returns the rows of a CSV file, or of Connections.csv in LinkedIn's ZIP archive. */
+export async function readTableFile(
+  bytes: Uint8Array,
+  { phoneRegion, onProgress, ...options }: TableReadOptions,
+): Promise<{ rows: string[][]; encoding: string }> {
+  if (XLS_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
+    throw new ImportFileError('spreadsheet_file', 'bytes is an .xls or an encrypted workbook')
+  }
+  const csvBytes = isZipArchive(bytes) ? extractConnectionsFile(bytes) : bytes
+  requireSizeWithinLimit('bytes', csvBytes.length)
+  const encoding = options.encoding ?? detectEncoding(csvBytes, phoneRegion)
+  const text = decodeText(csvBytes, phoneRegion, encoding)
+  if (BINARY_CONTENT_PATTERN.test(text)) {
+    throw new ImportFileError('not_text_file', 'bytes holds binary data, not text')
+  }
+  if (!/\S/.test(text)) throw new ImportFileError('empty_file', 'bytes holds no text')
+  return { rows: await parseWithoutBlocking(text, onProgress), encoding }
+}
+
+async function parseWithoutBlocking(
+  text: string,
+  onProgress: TableReadOptions['onProgress'],
+): Promise<string[][]> {
+  const rows: string[][] = []
+  let filledRowCount = 0
+  for (const chunk of parseCsvChunks(text)) {
+    for (const row of chunk.rows) {
+      rows.push(row)
+      if (!isEmptyRow(row)) filledRowCount += 1
+    }
+    if (filledRowCount > MAX_IMPORT_ROW_COUNT + MAX_NON_DATA_ROW_COUNT) {
+      const message = `row count must be at most ${MAX_IMPORT_ROW_COUNT}, got over ${filledRowCount}`
+      throw new ImportFileError('too_many_rows', message)
+    }
+    onProgress?.(chunk.progress)
+    // A timer, unlike a resolved promise, lets the interface draw and take touches.
+    if (chunk.progress < 1) await new Promise((resolve) => setTimeout(resolve))
+  }
+  return removeTrailingEmptyRows(rows)
 }

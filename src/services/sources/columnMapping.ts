@@ -1,7 +1,18 @@
 import type { ColumnPreview, ContactField, MappedColumn } from '@/types/generated'
 
-const MULTI_COLUMN_FIELDS: ContactField[] = ['email', 'phone', 'website', 'tags']
-const IDENTIFYING_FIELDS: ContactField[] = ['name', 'firstName', 'lastName', 'email']
+const MULTI_COLUMN_FIELDS: ContactField[] = [
+  'email',
+  'phone',
+  'website',
+  'tags',
+  'stage',
+  'about',
+  'location',
+  'city',
+  'region',
+  'country',
+]
+const IDENTIFYING_FIELDS: ContactField[] = ['name', 'firstName', 'lastName', 'email', 'phone']
 
 /** Maps a column to `field`. A single-valued field is removed from its previous column. */
 export function assignField(
@@ -18,6 +29,16 @@ export function assignField(
 
 export function toColumnMapping(columns: ColumnPreview[]): MappedColumn[] {
   return columns.flatMap(({ index, field }) => (field ? { index, field } : []))
+}
+
+/** Returns `columns` with the user's mapping, or as suggested if the user changed nothing. */
+export function applyColumnMapping(
+  columns: ColumnPreview[],
+  mapping: MappedColumn[] | undefined,
+): ColumnPreview[] {
+  if (!mapping) return columns
+  const fields = new Map(mapping.map(({ index, field }) => [index, field]))
+  return columns.map((column) => ({ ...column, field: fields.get(column.index) ?? null }))
 }
 
 export function hasIdentifyingColumn(columns: ColumnPreview[]): boolean {

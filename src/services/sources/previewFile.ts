@@ -1,50 +1,68 @@
 import { runTransfer } from '@/services/api/transfers'
 import type { FileService, PickedFile } from '@/services/device/files/fileService'
-import { ImportFileError } from '@/services/imports/ImportFileError'
-import { MAX_IMPORT_BYTE_COUNT } from '@/services/imports/importLimits'
+import { isWorkbook } from '@/services/imports/archives'
+import { requireSizeWithinLimit } from '@/services/imports/importLimits'
 import { readTableFile } from '@/services/imports/readTableFile'
-import { readVcardFile } from '@/services/imports/readVcardFile'
 import type { Account } from '@/services/session/openAccount'
-import type { ColumnPreview } from '@/types/generated'
-import type { FileKind, FileOrigin, ImportContent } from '@/types/sources'
+import type { ImportPreview, TextEncoding } from '@/types/generated'
+import { zImportPreview } from '@/types/generated/zod.gen'
+import type { FileKind, FileOrigin } from '@/types/sources'
 
-export type FilePreview = {
-  fileName: string
-  content: ImportContent
-  rowCount: number
-  /** Empty for a vCard file. */
-  columns: ColumnPreview[]
+import type { ImportContent } from './importContent'
+import { postImportFile } from './postImportFile'
+
+// The share of a CSV file's progress bar that parsing takes. The upload takes the rest.
+const PARSE_PROGRESS_SHARE = 0.6
+
+/** A file, and how the user chose to read it. */
+export type FileReading = { file: PickedFile; encoding?: TextEncoding; sheetName?: string }
+
+export type FilePreview = ImportPreview & { reading: FileReading; content: ImportContent }
+
+type PreviewContext = {
+  account: Account
+  files: FileService
+  kind: FileKind
+  phoneRegion: string
+  onProgress: (fraction: number) => void
 }
 
-/** Reads `file` and has the server check a table's columns. Nothing is imported yet. */
+/** Reads a file and has the server describe it. Nothing is imported yet. */
 export async function previewFile(
-  { api }: Account,
-  files: FileService,
-  kind: FileKind,
-  file: PickedFile,
+  context: PreviewContext,
+  reading: FileReading,
 ): Promise<FilePreview> {
-  if (file.sizeBytes > MAX_IMPORT_BYTE_COUNT) {
-    throw new ImportFileError(
-      'file_too_large',
-      `sizeBytes must be at most ${MAX_IMPORT_BYTE_COUNT}, got ${file.sizeBytes}`,
-    )
-  }
-  const bytes = await files.readFileBytes(file)
-  if (kind === 'addressbook') return previewVcardText(file.name, readVcardFile(bytes))
+  const { account, files, kind, phoneRegion, onProgress } = context
+  requireSizeWithinLimit('file', reading.file.sizeBytes)
+  if (kind === 'addressbook') return previewUpload(context, reading)
+  const bytes = await files.readFileBytes(reading.file)
+  if (isWorkbook(bytes)) return previewUpload(context, reading)
 
-  const rows = readTableFile(bytes)
-  const { data } = await runTransfer('upload', (config) =>
-    api.previewImport({ ...config, path: { kind }, body: { rows } }),
+  const { rows, encoding } = await readTableFile(bytes, {
+    phoneRegion,
+    encoding: reading.encoding,
+    onProgress: (fraction) => onProgress(fraction * PARSE_PROGRESS_SHARE),
+  })
+  const { data } = await runTransfer(
+    'upload',
+    (config) => account.api.previewImport({ ...config, path: { kind }, body: { rows } }),
+    {
+      onProgress: (fraction) =>
+        onProgress(PARSE_PROGRESS_SHARE + fraction * (1 - PARSE_PROGRESS_SHARE)),
+    },
   )
-  if (data.dataRowCount === 0) throw new ImportFileError('empty_file', 'dataRowCount is 0')
-  const { dataRowCount: rowCount, columns } = data
-  return { fileName: file.name, content: { rows }, rowCount, columns }
+  // A UTF-16 file is never mistaken for another encoding, so there is nothing to choose.
+  const changeableEncoding = encoding.startsWith('utf-16') ? null : encoding
+  return { ...data, encoding: changeableEncoding, reading, content: { rows } }
 }
 
-function previewVcardText(fileName: string, vcardText: string): FilePreview {
-  const rowCount = vcardText.match(/BEGIN:\s*VCARD/gi)?.length ?? 0
-  if (rowCount === 0) throw new ImportFileError('not_vcard', 'vcardText has no BEGIN:VCARD line')
-  return { fileName, content: { vcardText }, rowCount, columns: [] }
+async function previewUpload(
+  { account, files, kind, onProgress }: PreviewContext,
+  reading: FileReading,
+): Promise<FilePreview> {
+  const path = `/imports/${kind}/file/preview`
+  const body = await postImportFile({ http: account.http, files }, path, reading, { onProgress })
+  return { ...zImportPreview.parse(body), reading, content: reading }
 }
 
 /** Chooses the wizard for a file that was dropped without a source being selected. */

@@ -1,4 +1,7 @@
-import type { PhoneContactsService } from '@/services/device/phoneContacts/phoneContactsService'
+import type {
+  ContactGroup,
+  PhoneContactsService,
+} from '@/services/device/phoneContacts/phoneContactsService'
 import { ImportFileError } from '@/services/imports/ImportFileError'
 import { MAX_IMPORT_ROW_COUNT } from '@/services/imports/importLimits'
 import type { PhoneContact } from '@/types/generated'
@@ -19,5 +22,13 @@ export async function readPhoneContacts(service: PhoneContactsService): Promise<
       `contact count must be at most ${MAX_IMPORT_ROW_COUNT}`,
     )
   }
-  return contacts
+  return addGroupNames(contacts, await service.readGroups())
+}
+
+function addGroupNames(contacts: PhoneContact[], groups: ContactGroup[]): PhoneContact[] {
+  const namesById = new Map<PhoneContact['id'], string[]>()
+  for (const { name, contactIds } of groups) {
+    for (const id of contactIds) namesById.set(id, [...(namesById.get(id) ?? []), name])
+  }
+  return contacts.map((contact) => ({ ...contact, groups: namesById.get(contact.id) }))
 }

@@ -1,6 +1,5 @@
 """Turns a remote account into import rows, reading only what changed since the last cursor."""
 
-import re
 from contextlib import closing
 from dataclasses import asdict, dataclass
 from datetime import datetime
@@ -16,7 +15,8 @@ from warmlist.connectors.network import NetworkPolicy
 from warmlist.connectors.webdav import WebDavClient
 from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.parsing.normalize_rows import normalize_contacts
-from warmlist.imports.parsing.vcard import parse_vcard_text
+from warmlist.imports.parsing.vcard import parse_vcard_file
+from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 from warmlist.imports.rows import (
     MAX_IMPORT_BYTE_COUNT,
     MAX_IMPORT_ROW_COUNT,
@@ -27,8 +27,6 @@ from warmlist.imports.rows import (
 
 IMAPS_PORT = 993
 MAIL_HISTORY = relativedelta(years=2)
-# A PHOTO property with its folded continuation lines.
-PHOTO_PATTERN = re.compile(r"^PHOTO[;:].*(\n[ \t].*)*\n", re.MULTILINE)
 
 
 @dataclass(frozen=True)
@@ -52,7 +50,7 @@ def read_address_book(policy: NetworkPolicy, request: ReadRequest) -> ReadResult
     server_url = request.credentials.server_url
     password = request.credentials.password.get_secret_value()
     client = WebDavClient(policy, server_url.host, request.credentials.username, password)
-    cards: list[str] = []
+    cards: list[bytes] = []
     text_length = 0
     with closing(client):
         address_books = carddav.discover_address_books(client, server_url)
@@ -62,12 +60,12 @@ def read_address_book(policy: NetworkPolicy, request: ReadRequest) -> ReadResult
             card_paths = carddav.list_card_paths(client, book)
             _require_within_limit("card count", len(cards) + len(card_paths), MAX_IMPORT_ROW_COUNT)
             for card in carddav.download_cards(client, book, card_paths):
-                cards.append(PHOTO_PATTERN.sub("", card))
+                cards.append(compact_vcard_file(card.encode()))
                 text_length += len(cards[-1])
                 _require_within_limit("vCard text length", text_length, MAX_IMPORT_BYTE_COUNT)
     today = request.now.astimezone(request.timezone).date()
     return ReadResult(
-        parse_vcard_text("\n".join(cards), request.phone_region, today),
+        parse_vcard_file(b"\n".join(cards), request.phone_region, today),
         cursor={book.url.path: book.change_tag for book in address_books},
     )
 

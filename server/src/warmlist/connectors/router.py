@@ -6,7 +6,7 @@ from warmlist.auth.dependencies import CurrentUser, limit_user_requests
 from warmlist.connectors import service
 from warmlist.connectors.models import AccountKind
 from warmlist.core.dependencies import DatabaseSession
-from warmlist.imports.schemas import ImportAccepted
+from warmlist.imports.input_schemas import ImportAccepted
 from warmlist.sync.writes import begin_write
 
 router = APIRouter(prefix="/sources", tags=["connectors"])

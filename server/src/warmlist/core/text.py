@@ -15,8 +15,13 @@ _WORD_PATTERN = re.compile(r"[^\s!-/:-@\[-`{-~\u2010-\u2027]+")
 def clean_text(value: str) -> str:
     """Return `value` on one line, in NFC, without control and direction characters."""
     if not (value.isascii() and value.isprintable()):
-        value = unicodedata.normalize("NFC", _INVISIBLE_CHARACTER_PATTERN.sub("", value))
+        value = _remove_invisible_characters(value)
     return " ".join(value.split())
+
+
+def clean_multiline_text(value: str) -> str:
+    """Clean `value` like `clean_text`, but keep its lines and their spacing."""
+    return "\n".join(_remove_invisible_characters(value).splitlines()).strip()
 
 
 def split_folded_words(value: str) -> list[str]:
@@ -28,3 +33,7 @@ def split_folded_words(value: str) -> list[str]:
 
 def fold_text(value: str) -> str:
     return " ".join(split_folded_words(value))
+
+
+def _remove_invisible_characters(value: str) -> str:
+    return unicodedata.normalize("NFC", _INVISIBLE_CHARACTER_PATTERN.sub("", value))

@@ -8,18 +8,19 @@ from functools import partial
 from warmlist.contacts.models import SourceKind
 from warmlist.core.errors import InvalidInputError
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
+from warmlist.imports.input_schemas import ImportRequest, StoredImportRequest
 from warmlist.imports.parsing.table import TableOptions, parse_table
 from warmlist.imports.parsing.table_layout import find_table_layout
 from warmlist.imports.parsing.table_mapping import require_usable_mapping, suggest_table_mapping
-from warmlist.imports.parsing.vcard import count_cards, parse_vcard_text
+from warmlist.imports.parsing.vcard import count_cards, parse_vcard_file
+from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 from warmlist.imports.phone_contacts import parse_phone_contacts
 from warmlist.imports.rows import ParsedImport
-from warmlist.imports.schemas import ImportRequest
 
 _INPUT_NAMES_BY_KIND: dict[SourceKind, list[str]] = {
     "network": ["rows"],
     "crm_csv": ["rows"],
-    "addressbook": ["vcardText", "account"],
+    "addressbook": ["account"],
     "phone": ["contacts"],
     "mail": ["account"],
 }
@@ -36,7 +37,6 @@ class ImportInput:
 def require_input_of_kind(kind: SourceKind, request: ImportRequest) -> None:
     inputs = {
         "rows": request.rows,
-        "vcardText": request.vcard_text,
         "contacts": request.contacts,
         "account": request.account,
     }
@@ -49,14 +49,16 @@ def require_input_of_kind(kind: SourceKind, request: ImportRequest) -> None:
 
 
 def open_input(
-    kind: SourceKind, request: ImportRequest, phone_region: str, today: date
+    kind: SourceKind, request: StoredImportRequest, phone_region: str, today: date
 ) -> ImportInput:
     """Raise `ImportInputError` for the wrong file, an empty one, or one past the row limit."""
     if request.rows is not None:
         options = TableOptions(kind == "network", phone_region, today, request.date_order)
         import_input = _open_table(request, options)
     elif request.vcard_text is not None:
-        import_input = _open_vcard_text(request.vcard_text, phone_region, today)
+        content = compact_vcard_file(request.vcard_text.encode(errors="surrogateescape"))
+        parse_cards = partial(parse_vcard_file, content, phone_region, today, request.encoding)
+        import_input = ImportInput(count_cards(content), parse_cards)
     else:
         contacts = request.contacts or []
         parse = partial(parse_phone_contacts, contacts, phone_region, today)
@@ -67,7 +69,9 @@ def open_input(
 
 def require_contacts(parsed_import: ParsedImport) -> None:
     if not parsed_import.rows:
-        raise ImportInputError("no_contacts_found", "no row has a name, an email or a phone")
+        raise ImportInputError(
+            "no_contacts_found", "no row has a name, a company, an email or a phone"
+        )
 
 
 def _open_table(request: ImportRequest, options: TableOptions) -> ImportInput:
@@ -78,10 +82,3 @@ def _open_table(request: ImportRequest, options: TableOptions) -> ImportInput:
         mapping = {column.index: column.field for column in request.column_mapping}
     require_usable_mapping(layout, mapping)
     return ImportInput(len(layout.data_rows), partial(parse_table, layout, mapping, options))
-
-
-def _open_vcard_text(text: str, phone_region: str, today: date) -> ImportInput:
-    card_count = count_cards(text)
-    if card_count == 0:
-        raise ImportInputError("not_vcard", "vcardText has no BEGIN:VCARD line")
-    return ImportInput(card_count, partial(parse_vcard_text, text, phone_region, today))

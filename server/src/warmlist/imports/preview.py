@@ -1,23 +1,32 @@
-"""Describes a table's columns for the mapping screen."""
+"""Describes a table or a vCard file for the review step."""
 
-from collections.abc import Sequence
-from itertools import islice
+import re
+from collections.abc import Iterable, Sequence
+from itertools import chain, islice
 
 from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError
-from warmlist.imports.parsing.columns import DATE_FIELDS, ContactField
+from warmlist.imports.input_schemas import ColumnPreview, ImportPreview, TableKind
+from warmlist.imports.parsing.columns import DATE_FIELDS, ColumnMapping, ContactField
 from warmlist.imports.parsing.dates import detect_date_order, is_ambiguous_date
 from warmlist.imports.parsing.table import collect_column_values
 from warmlist.imports.parsing.table_cells import read_cell
+from warmlist.imports.parsing.table_fields import build_name
 from warmlist.imports.parsing.table_layout import TableLayout, find_table_layout
 from warmlist.imports.parsing.table_mapping import SAMPLE_ROW_COUNT, suggest_table_mapping
-from warmlist.imports.schemas import ColumnPreview, ImportPreview, TableKind
+from warmlist.imports.parsing.vcard import count_cards
+from warmlist.imports.parsing.vcard_lines import decode_vcard_lines
+from warmlist.imports.parsing.vcard_properties import read_cards
 
 SAMPLE_VALUE_COUNT = 3
 MAX_PREVIEW_TEXT_LENGTH = 80
+MAX_ACCENTED_LINE_COUNT = 200
+
+_NAME_FIELDS = (ContactField.NAME, ContactField.FIRST_NAME, ContactField.LAST_NAME)
+_GROUP_CARD_PATTERN = re.compile(rb"\n(?:X-ADDRESSBOOKSERVER-)?KIND:group", re.IGNORECASE)
 
 
-def build_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> ImportPreview:
+def build_table_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> ImportPreview:
     layout = find_table_layout(rows)
     mapping = suggest_table_mapping(layout, is_network_export=kind == "network")
     if not layout.data_rows:
@@ -29,12 +38,54 @@ def build_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> ImportPrevi
             _describe_column(layout, index, mapping.get(index))
             for index in range(len(layout.headers))
         ],
+        accented_names=_find_accented_names(layout, mapping),
+        encoding=None,
+        sheet_name=None,
+        sheet_names=[],
     )
 
 
+def build_vcard_preview(content: bytes, phone_region: str, encoding: str | None) -> ImportPreview:
+    person_count = count_cards(content) - len(_GROUP_CARD_PATTERN.findall(content))
+    decoded = decode_vcard_lines(content, phone_region, encoding)
+    sample_card = next(
+        read_cards(["BEGIN:VCARD", *decoded.accented_lines[:MAX_ACCENTED_LINE_COUNT]])
+    )
+    properties = sample_card.get("FN") or chain.from_iterable(sample_card.values())
+    return ImportPreview(
+        header_row_index=None,
+        data_row_count=person_count,
+        columns=[],
+        accented_names=_select_accented_texts(entry.text.replace(";", " ") for entry in properties),
+        encoding=decoded.encoding,
+        sheet_name=None,
+        sheet_names=[],
+    )
+
+
+def _find_accented_names(layout: TableLayout, mapping: ColumnMapping) -> list[str]:
+    """Return other cells if no name has an accent, because a wrong encoding garbles them too."""
+    rows = (row.cells for row in layout.data_rows if not "".join(row.cells).isascii())
+    accented_rows = list(islice(rows, MAX_ACCENTED_LINE_COUNT))
+    name_columns = {index: field for index, field in mapping.items() if field in _NAME_FIELDS}
+    names = (
+        build_name(
+            {field: text for i, field in name_columns.items() if (text := read_cell(row, i))}
+        )
+        for row in accented_rows
+    )
+    return _select_accented_texts(names) or _select_accented_texts(chain(*accented_rows))
+
+
+def _select_accented_texts(texts: Iterable[str]) -> list[str]:
+    distinct_texts = dict.fromkeys(map(_shorten_text, texts))
+    return [text for text in distinct_texts if not text.isascii()][:SAMPLE_VALUE_COUNT]
+
+
 def _describe_column(layout: TableLayout, index: int, field: ContactField | None) -> ColumnPreview:
-    values = (read_cell(row.cells, index) for row in layout.data_rows[:SAMPLE_ROW_COUNT])
-    distinct_values = dict.fromkeys(filter(None, values))
+    # A sparse column, such as the notes, can be empty in the first rows.
+    values = (read_cell(row.cells, index) for row in layout.data_rows)
+    distinct_values = dict.fromkeys(islice(filter(None, values), SAMPLE_ROW_COUNT))
     may_hold_dates = field in DATE_FIELDS or any(map(is_ambiguous_date, distinct_values))
     return ColumnPreview(
         index=index,

@@ -1,6 +1,6 @@
 """The row type that every source becomes before the merge."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
 from enum import StrEnum
@@ -10,6 +10,7 @@ from warmlist.contacts.models import Tier, TouchChannel
 MAX_IMPORT_ROW_COUNT = 50_000
 MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024
 MAX_ISSUE_EXAMPLE_COUNT = 5
+MAX_UNUSED_NAME_COUNT = 300
 MAX_ISSUE_VALUE_LENGTH = 80
 
 
@@ -26,18 +27,27 @@ class RawContact:
     """A person as a source spells it. `emails`, `phones` and URLs are in order of preference."""
 
     name: str = ""
+    nickname: str = ""
     emails: Sequence[str] = ()
     phones: Sequence[str] = ()
     company: str = ""
     title: str = ""
+    location: str = ""
+    about: str = ""
     profile_url: str = ""
     website_urls: Sequence[str] = ()
     birthday: str | None = None
     connected_on: date | None = None
     external_id: str = ""
+    # Every value of the row or card, imported or not. It identifies a person who has no key.
+    source_values: Iterable[str] = ()
+    # Warmlist wrote the file, so every value is one that the user chose.
+    is_own_export: bool = False
     tags: Sequence[str] = ()
     tier: Tier | None = None
     cadence_days: int | None = None
+    is_customer: bool | None = None
+    is_archived: bool = False
     touches: Sequence[ImportTouch] = ()
     sent_mail_count: int = 0
 
@@ -85,6 +95,11 @@ class IssueCode(StrEnum):
     AMBIGUOUS_DATE = "ambiguous_date"
     FUTURE_DATE = "future_date"
     TOO_MANY_TAGS = "too_many_tags"
+    TOO_MANY_VALUES = "too_many_values"
+    TEXT_TOO_LONG = "text_too_long"
+    # No row is imported with the column or property that the example names.
+    UNUSED_COLUMN = "unused_column"
+    UNUSED_PROPERTY = "unused_property"
 
 
 SKIPPED_ROW_CODES = frozenset(
@@ -114,12 +129,23 @@ class IssueReport:
         self.counts[code] = self.counts.get(code, 0) + 1
         examples = self.examples.setdefault(code, [])
         if len(examples) < MAX_ISSUE_EXAMPLE_COUNT:
-            printable_value = "".join(filter(str.isprintable, value[:MAX_ISSUE_VALUE_LENGTH]))
-            examples.append(IssueExample(row_number, printable_value))
+            examples.append(IssueExample(row_number, _shorten_value(value)))
+
+    def add_unused_name(self, code: IssueCode, name: str) -> None:
+        """List a column or property that is left out, once however many rows have it."""
+        examples = self.examples.setdefault(code, [])
+        example = IssueExample(None, _shorten_value(name))
+        if len(examples) < MAX_UNUSED_NAME_COUNT and example not in examples:
+            examples.append(example)
+            self.counts[code] = len(examples)
 
     @property
     def skipped_row_count(self) -> int:
         return sum(self.counts.get(code, 0) for code in SKIPPED_ROW_CODES)
+
+
+def _shorten_value(value: str) -> str:
+    return "".join(filter(str.isprintable, value[:MAX_ISSUE_VALUE_LENGTH]))
 
 
 @dataclass

@@ -9,8 +9,8 @@ from sqlmodel import Session, col, delete, select
 from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import SourceKind, Tier
 from warmlist.core.errors import NotFoundError
+from warmlist.imports.input_schemas import StoredImportRequest
 from warmlist.imports.models import Import, ImportPayload, SourceConnection
-from warmlist.imports.schemas import ImportRequest
 from warmlist.jobs.queue import enqueue_task
 from warmlist.sync.writes import WriteContext
 
@@ -40,7 +40,7 @@ def create_import(
     return new_import
 
 
-def serialize_request(request: ImportRequest) -> bytes:
+def serialize_request(request: StoredImportRequest) -> bytes:
     # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
     return zlib.compress(json.dumps(request.model_dump(exclude_none=True)).encode(), level=1)
 
@@ -54,12 +54,12 @@ def start_payload_import(
     return new_import
 
 
-def load_request(session: Session, import_id: UUID) -> ImportRequest | None:
+def load_request(session: Session, import_id: UUID) -> StoredImportRequest | None:
     """Return the stored request, or None when the import has ended."""
     payload = session.get(ImportPayload, import_id)
     if payload is None:
         return None
-    return ImportRequest.model_validate(json.loads(zlib.decompress(payload.content)))
+    return StoredImportRequest.model_validate(json.loads(zlib.decompress(payload.content)))
 
 
 def get_owned_import(session: Session, import_id: UUID, user_id: UUID) -> Import:

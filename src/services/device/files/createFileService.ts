@@ -5,7 +5,7 @@ import { presentNativeModal } from '@/stores/nativeModalStore'
 import { toSafeFileName } from '@/utils/files/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
-import type { FileService, OutgoingFile, ShareOutcome } from './fileService'
+import type { FileService, OutgoingFile, PickedFile, ShareOutcome } from './fileService'
 import { SHARED_DIRECTORY_NAME } from './temporaryFiles'
 
 /** expo-file-system leaves these unescaped in a file URI, which Android then fails to parse. */
@@ -40,6 +40,17 @@ async function shareFile(file: OutgoingFile): Promise<ShareOutcome> {
   return 'shared'
 }
 
+async function appendToForm(form: FormData, fieldName: string, file: PickedFile): Promise<void> {
+  // React Native streams a part with a `uri` from disk; the DOM typings do not know this form.
+  form.append(fieldName, { uri: file.uri, name: file.name, type: file.mimeType } as unknown as Blob)
+}
+
 export function createFileService(): FileService {
-  return { pickFile, pickFiles, readFileBytes: (file) => new File(file.uri).bytes(), shareFile }
+  return {
+    pickFile,
+    pickFiles,
+    readFileBytes: (file) => new File(file.uri).bytes(),
+    appendToForm,
+    shareFile,
+  }
 }

@@ -10,6 +10,10 @@ async function readFileBytes(file: PickedFile): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer())
 }
 
+async function appendToForm(form: FormData, fieldName: string, file: PickedFile): Promise<void> {
+  form.append(fieldName, await (await fetch(file.uri)).blob(), file.name)
+}
+
 async function toBrowserFile({ name, mimeType, content }: OutgoingFile): Promise<File> {
   const part =
     'uri' in content ? await (await fetch(content.uri)).blob() : new Uint8Array(content.bytes)
@@ -39,5 +43,5 @@ async function shareFile(outgoingFile: OutgoingFile): Promise<ShareOutcome> {
 }
 
 export function createFileService(): FileService {
-  return { pickFile, pickFiles, readFileBytes, shareFile }
+  return { pickFile, pickFiles, readFileBytes, appendToForm, shareFile }
 }

@@ -24,6 +24,8 @@ export type FileService = {
   pickFile(options?: PickOptions): Promise<PickedFile | null>
   pickFiles(options?: PickOptions): Promise<PickedFile[]>
   readFileBytes(file: PickedFile): Promise<Uint8Array>
+  /** Adds the file to a multipart form without reading it into JavaScript. */
+  appendToForm(form: FormData, fieldName: string, file: PickedFile): Promise<void>
   /** Opens the share sheet, or downloads the file in a browser that cannot share it. */
   shareFile(file: OutgoingFile): Promise<ShareOutcome>
 }

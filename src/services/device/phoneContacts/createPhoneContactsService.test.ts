@@ -6,9 +6,13 @@ const mockGetAllDetails = jest.fn()
 const mockRequestPermissions = jest.fn()
 
 jest.mock('expo-contacts', () => ({
-  ContactField: { BIRTHDAY: 'birthday', DATES: 'dates' },
+  ContactField: { BIRTHDAY: 'birthday', DATES: 'dates', NOTE: 'note' },
   ContactsSortOrder: {},
   Contact: { getAllDetails: (fields: string[]) => mockGetAllDetails(fields) },
+  Group: {
+    getAll: async () => [{ getName: async () => 'Golf', getContacts: async () => [{ id: 'A' }] }],
+  },
+  getPermissionsAsync: () => mockRequestPermissions(),
   requestPermissionsAsync: () => mockRequestPermissions(),
 }))
 
@@ -58,4 +62,29 @@ it("reads the birthday from the platform's own field", async () => {
   ])
 
   expect(await service.readPage(PAGE)).toEqual([{ birthday: { month: 3, day: 9 } }])
+})
+
+it('asks for notes on Android only, because iOS refuses the whole read', async () => {
+  mockGetAllDetails.mockResolvedValue([])
+
+  await service.readPage(PAGE)
+
+  expect(mockGetAllDetails.mock.lastCall[0].includes('note')).toBe(Platform.OS === 'android')
+})
+
+it.each([{ nickname: 'Skip' }, { extraNames: [{ name: 'Skip' }] }])(
+  'reads the nickname of %j',
+  async (contact) => {
+    mockGetAllDetails.mockResolvedValue([contact])
+
+    expect(await service.readPage(PAGE)).toEqual([{ nickname: 'Skip' }])
+  },
+)
+
+it('reads groups on iOS only', async () => {
+  mockRequestPermissions.mockResolvedValue({ granted: true })
+
+  expect(await service.readGroups()).toEqual(
+    Platform.OS === 'ios' ? [{ name: 'Golf', contactIds: ['A'] }] : [],
+  )
 })

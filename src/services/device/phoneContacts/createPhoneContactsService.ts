@@ -4,6 +4,7 @@ import {
   type ContactsPermissionResponse,
   ContactsSortOrder,
   getPermissionsAsync,
+  Group,
   type PartialContactDetails,
   requestPermissionsAsync,
 } from 'expo-contacts'
@@ -11,18 +12,29 @@ import { Platform } from 'react-native'
 
 import type { PhoneContact } from '@/types/generated'
 
-import type { ContactsPermission, PhoneContactsService } from './phoneContactsService'
+import type { ContactGroup, ContactsPermission, PhoneContactsService } from './phoneContactsService'
 
-const FIELDS = [
+const COMMON_FIELDS = [
   ContactField.FULL_NAME,
+  ContactField.PREFIX,
+  ContactField.GIVEN_NAME,
+  ContactField.FAMILY_NAME,
   ContactField.COMPANY,
   ContactField.JOB_TITLE,
   ContactField.EMAILS,
   ContactField.PHONES,
+  ContactField.ADDRESSES,
   ContactField.URL_ADDRESSES,
-  // Android rejects the BIRTHDAY field and lists the birthday among the dates.
-  Platform.OS === 'ios' ? ContactField.BIRTHDAY : ContactField.DATES,
 ] as const
+// Asking for NOTE fails the whole read without an entitlement that Apple grants on request.
+const IOS_FIELDS = [
+  ContactField.BIRTHDAY,
+  ContactField.NICKNAME,
+  ContactField.SOCIAL_PROFILES,
+] as const
+// Android rejects the BIRTHDAY field and lists the birthday among the dates.
+const ANDROID_FIELDS = [ContactField.DATES, ContactField.EXTRA_NAMES, ContactField.NOTE] as const
+const FIELDS = [...COMMON_FIELDS, ...(Platform.OS === 'ios' ? IOS_FIELDS : ANDROID_FIELDS)] as const
 
 /** The native modules omit the fields that a contact has no value for. */
 type NativeContact = Partial<PartialContactDetails<typeof FIELDS>>
@@ -33,9 +45,15 @@ function toPermission(response: ContactsPermissionResponse): ContactsPermission 
 }
 
 function toPhoneContact(contact: NativeContact): PhoneContact {
+  const links = [...(contact.urlAddresses ?? []), ...(contact.socialProfiles ?? [])]
   return {
     id: contact.id,
     name: contact.fullName,
+    prefix: contact.prefix,
+    givenName: contact.givenName,
+    familyName: contact.familyName,
+    nickname: contact.nickname ?? contact.extraNames?.[0]?.name,
+    note: contact.note,
     company: contact.company,
     title: contact.jobTitle,
     emails: contact.emails?.flatMap(({ address, label }) =>
@@ -44,9 +62,26 @@ function toPhoneContact(contact: NativeContact): PhoneContact {
     phones: contact.phones?.flatMap(({ number, label }) =>
       number ? { value: number, label } : [],
     ),
-    urls: contact.urlAddresses?.flatMap(({ url }) => url ?? []),
+    addresses: contact.addresses?.map(({ street, city, region, country }) => ({
+      street,
+      city,
+      region,
+      country,
+    })),
+    urls: links.length > 0 ? links.flatMap(({ url }) => url ?? []) : undefined,
     birthday: contact.birthday ?? contact.dates?.find(({ label }) => label === 'birthday')?.date,
   }
+}
+
+async function readGroups(): Promise<ContactGroup[]> {
+  // Only iOS has groups, and only with access to every contact.
+  if (Platform.OS !== 'ios' || toPermission(await getPermissionsAsync()) !== 'granted') return []
+  return Promise.all(
+    (await Group.getAll()).map(async (group) => ({
+      name: (await group.getName()) ?? '',
+      contactIds: (await group.getContacts()).map(({ id }) => id),
+    })),
+  )
 }
 
 export function createPhoneContactsService(): PhoneContactsService {
@@ -56,6 +91,7 @@ export function createPhoneContactsService(): PhoneContactsService {
     async selectMoreContacts() {
       await Contact.presentAccessPicker()
     },
+    readGroups,
     async readPage(page) {
       const options = { ...page, sortOrder: ContactsSortOrder.GivenName }
       return (await Contact.getAllDetails(FIELDS, options)).map(toPhoneContact)

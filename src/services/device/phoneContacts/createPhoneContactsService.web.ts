@@ -6,6 +6,7 @@ export function createPhoneContactsService(): PhoneContactsService {
     getPermission: async () => 'unavailable',
     requestPermission: async () => 'unavailable',
     selectMoreContacts: async () => undefined,
+    readGroups: async () => [],
     readPage: async () => [],
   }
 }

@@ -1,11 +1,13 @@
 """Suggests a contact field for each column of a table."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from enum import StrEnum
 from functools import lru_cache
 
 from warmlist.core.text import fold_text, split_folded_words
+from warmlist.imports.parsing.names import SALUTATIONS
+from warmlist.imports.parsing.stages import is_sales_stage
 
 
 class ContactField(StrEnum):
@@ -13,18 +15,30 @@ class ContactField(StrEnum):
     FIRST_NAME = "firstName"
     MIDDLE_NAME = "middleName"
     LAST_NAME = "lastName"
+    NAME_SUFFIX = "nameSuffix"
+    NICKNAME = "nickname"
     EMAIL = "email"
     PHONE = "phone"
     COMPANY = "company"
     TITLE = "title"
+    STAGE = "stage"
+    ABOUT = "about"
+    LOCATION = "location"
+    CITY = "city"
+    REGION = "region"
+    COUNTRY = "country"
     PROFILE_URL = "profileUrl"
     WEBSITE = "website"
     BIRTHDAY = "birthday"
+    BIRTH_DAY = "birthDayOfMonth"
+    BIRTH_MONTH = "birthMonth"
+    BIRTH_YEAR = "birthYear"
     CONNECTED_ON = "connectedOn"
     LAST_CONTACTED = "lastContacted"
     TAGS = "tags"
     TIER = "tier"
     CADENCE_DAYS = "cadenceDays"
+    ARCHIVED = "archived"
     EXTERNAL_ID = "externalId"
 
 
@@ -44,8 +58,11 @@ DATE_FIELDS = frozenset(
 )
 MULTI_COLUMN_FIELDS = frozenset(
     {ContactField.EMAIL, ContactField.PHONE, ContactField.WEBSITE, ContactField.TAGS}
+    | {ContactField.STAGE, ContactField.ABOUT, ContactField.LOCATION}
+    | {ContactField.CITY, ContactField.REGION, ContactField.COUNTRY}
 )
 WARMLIST_ID_HEADER_KEY = "warmlistid"
+SALESFORCE_ID_PATTERN = re.compile(r"00[3Q][0-9A-Za-z]{12}(?:[0-9A-Za-z]{3})?")
 _MAX_HEADER_LENGTH = 60
 
 # Header keys of each field, best first: a field that takes one column takes the best one present.
@@ -56,16 +73,27 @@ _HEADER_KEYS = {
     ContactField.MIDDLE_NAME: "middlename additionalname weiterevornamen deuxiemeprenom",
     ContactField.LAST_NAME: "lastname familyname surname last lname nachname familienname "
     "nomdefamille apellidos apellido achternaam cognome sobrenome",
+    ContactField.NAME_SUFFIX: "namesuffix suffix suffixe sufijo",
+    ContactField.NICKNAME: "nickname preferredname goesby knownas spitzname surnom apodo bijnaam "
+    "roepnaam soprannome",
     ContactField.COMPANY: "company companyname organizationname organization1name organization "
     "organisationname organisation accountname associatedcompany associatedcompanyprimary "
     "primaryassociatedcompany companyaccount employer businessname firma unternehmen "
     "societe entreprise empresa organizacion bedrijf azienda",
     ContactField.TITLE: "jobtitle position organizationtitle organization1title title "
     "designation role jobrole fonction poste cargo puesto functie",
+    ContactField.STAGE: "lifecyclestage lifecycle lifecyclestatus stage salesstage dealstage",
+    ContactField.ABOUT: "notes note about description comments comment remarks background "
+    "backgroundinfo bio notizen notiz bemerkungen beschreibung commentaires remarques notas "
+    "comentarios observaciones observacoes notities opmerkingen",
+    ContactField.LOCATION: "location basedin citystate standort",
     ContactField.PROFILE_URL: "profileurl linkedinurl linkedinprofileurl linkedinprofile "
     "linkedin url profile",
     ContactField.BIRTHDAY: "birthday birthdate dateofbirth dob geburtstag geburtsdatum "
     "datedenaissance anniversaire cumpleanos fechadenacimiento",
+    ContactField.BIRTH_DAY: "dayofbirth birthdayday birthdayofmonth",
+    ContactField.BIRTH_MONTH: "birthmonth monthofbirth birthdaymonth geburtsmonat",
+    ContactField.BIRTH_YEAR: "birthyear yearofbirth birthdayyear geburtsjahr",
     ContactField.CONNECTED_ON: "connectedon connected connecteddate dateconnected",
     ContactField.LAST_CONTACTED: "lastcontacted lastcontacteddate lastcontactedon lastcontact "
     "lastcontactdate lasttouch lastactivitydate lastactivity lastactivitytime letzterkontakt",
@@ -73,7 +101,7 @@ _HEADER_KEYS = {
     "kategorien etiquetas",
     ContactField.TIER: "tier",
     ContactField.CADENCE_DAYS: "cadencedays",
-    # A bare "ID" is left out: two unrelated spreadsheets both count from 1.
+    ContactField.ARCHIVED: "warmlistarchived",
     ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid recordidcontact contactid "
     "personid leadid",
 }
@@ -90,9 +118,25 @@ _QUALIFIER = (
 )
 _EMAIL_WORD = "e?mails?|courriel|adressedemessagerie|(?:direccionde)?correo(?:electronico)?"
 _PHONE_WORD = (
-    "(?:tele)?phones?|tel|mobile?|cell(?:ular)?|telefono?|telefoon|handy|portable|movil|whatsapp"
+    "(?:tele)?phones?|tel|mobile?|cell(?:ulare?)?|telefon[oe]?|telefoon|handy|portable|movil|"
+    "celular|telemovel|mobiele?|gsm|whatsapp"
+)
+_ADDRESS_NAME = rf"(?:{_QUALIFIER}|mailing|billing|shipping|postal|address)*"
+_ADDRESS_PART_WORDS = {
+    ContactField.CITY: "city|town|locality|ort|stadt|wohnort|ville|ciudad|cidade|citta|"
+    "(?:woon)?plaats",
+    ContactField.REGION: "state|province|region|county|bundesland|provinci[ae]",
+    ContactField.COUNTRY: "country(?:region)?|land(?:region)?|pays(?:region)?|pais|paese",
+}
+_ADDRESS_PART_PATTERN = re.compile("|".join(reversed(_ADDRESS_PART_WORDS.values())))
+_WHOLE_ADDRESS_PATTERN = re.compile(
+    rf"(?:person)?{_ADDRESS_NAME}(?:address|adresse|direccion)\d?(?:formatted)?"
 )
 _PATTERN_BY_FIELD = {
+    **{
+        field: re.compile(rf"{_ADDRESS_NAME}(?:{words})+(?:{_QUALIFIER})*")
+        for field, words in _ADDRESS_PART_WORDS.items()
+    },
     ContactField.EMAIL: re.compile(
         rf"(?:{_QUALIFIER}|adresse)*(?:{_EMAIL_WORD})(?:{_QUALIFIER}|address(?:es)?|adresse?|id)*"
     ),
@@ -103,14 +147,17 @@ _PATTERN_BY_FIELD = {
     ContactField.WEBSITE: re.compile(r"(?:websites?|webpage|webseite|homepage)\d*(?:value|url)?"),
 }
 _RECORD_PREFIX_PATTERN = re.compile(r"^(?:person|contact|lead|client|customer)")
-_SALUTATIONS = frozenset(
-    {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir", "dame"}
-    | {"herr", "frau", "m", "mme", "mlle", "sr", "sra"}
-)
+_GENERIC_STAGE_PATTERN = re.compile(r"(?:account)?(?:status|type|typ)|relationship(?:type)?")
 
 
 def build_header_key(header: str) -> str:
     return "".join(split_folded_words(header[:_MAX_HEADER_LENGTH]))
+
+
+def find_address_name(header: str) -> str:
+    """Return what tells one address of a table from another: "home" for "Home City"."""
+    name, part_count = _ADDRESS_PART_PATTERN.subn("", build_header_key(header))
+    return name if part_count else ""
 
 
 @lru_cache(maxsize=1024)
@@ -152,11 +199,38 @@ def suggest_column_mapping(
         for field, index in indexes.items()
     }
     title_words = {word for title in samples.get(ContactField.TITLE, []) for word in title.split()}
-    if title_words and title_words <= _SALUTATIONS:
+    if title_words and title_words <= SALUTATIONS:
         del mapping[indexes[ContactField.TITLE]]
     if name_part := _find_name_column_part(samples):
         mapping[indexes[ContactField.NAME]] = name_part
-    return mapping
+    # Thunderbird's "Birth Day" has the key of "Birthday".
+    has_birth_month = ContactField.BIRTH_MONTH in indexes and ContactField.BIRTH_DAY not in indexes
+    birthdays = samples.get(ContactField.BIRTHDAY)
+    if has_birth_month and birthdays and all(len(text) <= 2 for text in birthdays):
+        mapping[indexes[ContactField.BIRTHDAY]] = ContactField.BIRTH_DAY
+    for index, header in enumerate(headers):
+        if index not in mapping:
+            values = [row[index].strip() for row in sample_rows if index < len(row)]
+            if field := _classify_by_values(build_header_key(header), values, indexes.keys()):
+                mapping[index] = field
+    return dict(sorted(mapping.items()))
+
+
+def _classify_by_values(
+    key: str, values: Sequence[str], mapped_fields: Collection[ContactField]
+) -> ContactField | None:
+    """Classify a column whose header has several meanings."""
+    # Any other bare "ID" is left out: two unrelated spreadsheets both count from 1.
+    if key == "id" and ContactField.EXTERNAL_ID not in mapped_fields:
+        return (
+            ContactField.EXTERNAL_ID if any(map(SALESFORCE_ID_PATTERN.fullmatch, values)) else None
+        )
+    if _GENERIC_STAGE_PATTERN.fullmatch(_RECORD_PREFIX_PATTERN.sub("", key)):
+        return ContactField.STAGE if any(map(is_sales_stage, values)) else None
+    # Beside a city column, "Address" holds the street.
+    if _WHOLE_ADDRESS_PATTERN.fullmatch(key) and ContactField.CITY not in mapped_fields:
+        return ContactField.LOCATION
+    return None
 
 
 def _find_name_column_part(samples: dict[ContactField, list[str]]) -> ContactField | None:

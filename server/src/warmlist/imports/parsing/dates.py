@@ -8,10 +8,12 @@ import re
 from collections.abc import Iterable
 from datetime import date, timedelta
 from enum import StrEnum
-from functools import lru_cache
-from typing import NamedTuple
+from functools import cache, lru_cache
+from typing import Final, NamedTuple
 
-from warmlist.core.text import split_folded_words
+from babel.dates import get_month_names
+
+from warmlist.core.text import fold_text, split_folded_words
 from warmlist.imports.rows import IssueCode
 
 
@@ -39,21 +41,15 @@ _LEAP_YEAR = 2000
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 _MAX_DATE_LENGTH = 60
 
-_MONTH_NAMES = (
-    "january jan januar janvier janv enero ene",
-    "february feb februar fevrier fevr febrero",
-    "march mar marz mrz mars marzo",
-    "april apr avril avr abril abr",
-    "may mai mayo",
-    "june jun juni juin junio",
-    "july jul juli juillet juil julio",
-    "august aug aout agosto ago",
-    "september sep sept septembre septiembre",
-    "october oct oktober okt octobre octubre",
-    "november nov novembre noviembre",
-    "december dec dezember dez decembre diciembre dic",
+# Croatian is excluded: its "listopad" is October, and the Polish and Czech one is November.
+_MONTH_NAME_LOCALES = (
+    *("en", "en_GB", "de", "de_AT", "fr", "es", "es_MX", "it", "pt", "nl", "sv", "da", "nb", "fi"),
+    *("pl", "cs", "sk", "hu", "ro", "tr", "ru", "uk", "el"),
 )
-_MONTHS = {name: index + 1 for index, names in enumerate(_MONTH_NAMES) for name in names.split()}
+_NAME_WIDTHS: Final = ("wide", "abbreviated")
+_NAME_CONTEXTS: Final = ("format", "stand-alone")
+# Excel's German abbreviation of March, which the locale data lacks.
+_SPREADSHEET_MONTHS = {"mrz": 3}
 
 # Outlook writes 0/0/00 or 1/1/4501 for "no date".
 _NO_DATE_PATTERN = re.compile(r"[0./ :-]*|0?1[./-]0?1[./-]4501|4501-01-01")
@@ -161,7 +157,8 @@ def _order_month_and_day(first: int, second: int, order: DateOrder | None) -> tu
 
 def _split_day_with_month_name(text: str, today: date) -> DateParts:
     words = split_folded_words(re.sub(r"\d+", " ", text))
-    months = [_MONTHS[word] for word in words if word in _MONTHS]
+    months_by_name = _load_months_by_name()
+    months = [months_by_name[word] for word in words if word in months_by_name]
     numbers = re.findall(r"\d+", text)
     if numbers and len(numbers[0]) == 4:
         numbers.reverse()
@@ -169,6 +166,17 @@ def _split_day_with_month_name(text: str, today: date) -> DateParts:
         raise DateError(IssueCode.INVALID_DATE)
     year_text = numbers[1] if len(numbers) == 2 else None
     return DateParts(_expand_year(year_text, today), months[-1], int(numbers[0]))
+
+
+@cache
+def _load_months_by_name() -> dict[str, int]:
+    return _SPREADSHEET_MONTHS | {
+        fold_text(name): month
+        for locale in _MONTH_NAME_LOCALES
+        for width in _NAME_WIDTHS
+        for context in _NAME_CONTEXTS
+        for month, name in get_month_names(width, context, locale).items()
+    }
 
 
 def _expand_year(year_text: str | None, today: date) -> int | None:

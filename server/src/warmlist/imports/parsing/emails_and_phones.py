@@ -23,6 +23,12 @@ _EMAIL_DECORATION_PATTERN = re.compile(r"[<(\[:'\"]|\.$")
 _DECORATED_EMAIL_PATTERN = re.compile(r"[^\s<>()\[\]\",;:']+(?:'[^\s<>()@',;]+)?@[\w.-]*\w")
 # The phone library would dial the letters of a remark as digits. An exponent is not a remark.
 _PHONE_REMARK_PATTERN = re.compile(r"(?<=\d)[ ()-]*(?![eE][+-]?\d)[^\W\d].*")
+_EXTENSION_PATTERN = re.compile(
+    r"(?<=\d)[ ,;(-]*(?:(?:ext[a-zéó]*|x|p|poste|durchwahl|dw|ramal|int)[ .:=]*|[#,;] ?)(\d{1,7})"
+    r"\)?(?= *(?:$|[(;]|[^\W\d]))",
+    re.IGNORECASE,
+)
+_MOBILE_LABEL_PATTERN = re.compile(r"mobi[el]|cell|celular|iphone|handy|portable|m[oó]vil|gsm")
 _REPEATED_DIGIT_PATTERN = re.compile(r"\D*(\d)(?:\D*\1)*\D*")
 
 
@@ -45,9 +51,15 @@ def split_values(text: str) -> list[str]:
     values = _VALUE_SEPARATOR_PATTERN.split(text)
     if "@" in text:
         return values
-    return [
-        phone for value in values for phone in _split_phones(value) if "fax" not in phone.lower()
-    ]
+    return [phone for value in values for phone in _split_phones(value) if not is_fax_label(phone)]
+
+
+def is_fax_label(label: str) -> bool:
+    return "fax" in label.lower()
+
+
+def is_mobile_label(label: str) -> bool:
+    return _MOBILE_LABEL_PATTERN.search(label.lower()) is not None
 
 
 def extract_email(text: str) -> str | None:
@@ -61,6 +73,14 @@ def extract_email(text: str) -> str | None:
         return None
     match = _DECORATED_EMAIL_PATTERN.search(text[:_MAX_EMAIL_TEXT_LENGTH])
     return normalize_email(match[0]) if match else None
+
+
+def split_extension(text: str) -> tuple[str, str | None]:
+    """Return a phone's text without its extension, and the extension's digits."""
+    match = _EXTENSION_PATTERN.search(text[:_MAX_PHONE_TEXT_LENGTH])
+    if match is None or sum(map(str.isdigit, text[: match.start()])) < _MIN_WHOLE_PHONE_DIGIT_COUNT:
+        return text, None
+    return text[: match.start()] + text[match.end() :], match[1]
 
 
 def extract_phone(text: str, region: str) -> str | None:

@@ -7,23 +7,26 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import TypeVar
 
+from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX, normalize_profile_url
-from warmlist.core.text import clean_text, fold_text
+from warmlist.core.text import clean_multiline_text, clean_text, fold_text
 from warmlist.imports.parsing.dates import DateError, DateOrder
-from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone
+from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone, split_extension
 from warmlist.imports.rows import ImportRow, IssueCode, ParsedImport, RawContact
 
 MAX_NAME_LENGTH = 120
 MAX_ORGANIZATION_LENGTH = 255
+MAX_LOCATION_LENGTH = 255
 MAX_TAG_NAME_LENGTH = 40
 MAX_EXTERNAL_ID_LENGTH = 200
-MAX_VALUE_COUNT = 20
+MAX_VALUE_COUNT = 1 + MAX_ALTERNATE_COUNT
+MAX_TAG_COUNT = 500
 CONTENT_ID_PREFIX = "content:"
 
 _ParsedDate = TypeVar("_ParsedDate")
-# Labels that Google and Android put on every contact.
+# The built-in labels of Google and Android. Google's CSV marks each of them with a star.
 _SYSTEM_TAG_PATTERN = re.compile(
-    r"(?:\* ?)?(?:my ?contacts|starred(?: in android)?|imported on \d.*)", re.IGNORECASE
+    r"\* .*|\*?(?:my ?contacts|starred(?: in android)?|imported on \d.*)", re.IGNORECASE
 )
 
 
@@ -34,6 +37,13 @@ class RowCollector:
     phone_region: str
     parsed_import: ParsedImport = field(default_factory=ParsedImport)
     row_number: int | None = None
+
+    def start_row(self, row_number: int) -> None:
+        """Attribute the issues that follow to `row_number`."""
+        self.row_number = row_number
+
+    def add_unused_property(self, label: str) -> None:
+        self.parsed_import.report.add_unused_name(IssueCode.UNUSED_PROPERTY, label)
 
     def add_issue(self, code: IssueCode, value: str = "") -> None:
         self.parsed_import.report.add_issue(code, self.row_number, value)
@@ -53,66 +63,105 @@ class RowCollector:
             return None
 
     def add_contact(self, contact: RawContact) -> None:
-        emails = self._normalize_values(contact.emails, extract_email, IssueCode.INVALID_EMAIL)
-        phones = self._normalize_values(
-            contact.phones, self._extract_phone, IssueCode.INVALID_PHONE
-        )
-        company = _clean_field(contact.company, MAX_ORGANIZATION_LENGTH)
-        name = _clean_field(contact.name, MAX_NAME_LENGTH) or _choose_name(emails, phones, company)
+        emails = self._normalize_emails(contact.emails)
+        extensions_by_phone = self._normalize_phones(contact.phones)
+        phones = tuple(extensions_by_phone)
+        company = self._clean_field(contact.company, MAX_ORGANIZATION_LENGTH)
+        nickname = self._clean_field(contact.nickname, MAX_NAME_LENGTH)
+        names = (clean_text(contact.name), nickname, company, *emails, *phones)
+        name = self._clean_field(next(filter(None, names), ""), MAX_NAME_LENGTH)
         if name is None:
             self.add_issue(IssueCode.NO_CONTACT_DATA)
             return
+        tags = contact.tags if contact.is_own_export else _remove_system_tags(contact.tags)
         row = ImportRow(
             name=name,
             external_id=clean_text(contact.external_id)[:MAX_EXTERNAL_ID_LENGTH],
+            row_number=self.row_number,
             emails=emails,
             phones=phones,
             company=company,
-            title=_clean_field(contact.title, MAX_ORGANIZATION_LENGTH),
+            title=self._clean_field(contact.title, MAX_ORGANIZATION_LENGTH),
+            nickname=nickname,
+            location=self._clean_field(contact.location, MAX_LOCATION_LENGTH),
+            about=self._build_about(contact.about, extensions_by_phone),
             profile_url=self._choose_profile_url(contact),
             birthday=contact.birthday,
             connected_on=contact.connected_on,
-            tags=_normalize_tags(contact.tags) if contact.tags else (),
+            tags=normalize_tags(tags) if tags else (),
             tier=contact.tier,
             cadence_days=contact.cadence_days,
+            is_customer=contact.is_customer,
+            is_archived=contact.is_archived,
             touches=tuple(contact.touches),
             sent_mail_count=contact.sent_mail_count,
         )
-        row.external_id = row.external_id or self.derive_external_id(row)
+        if not row.external_id:
+            self.assign_derived_id(row, contact.source_values)
         self.parsed_import.rows.append(row)
 
-    def derive_external_id(self, row: ImportRow) -> str:
-        """Return an id for a row whose source gives none, so that a re-import finds it again."""
+    def assign_derived_id(self, row: ImportRow, source_values: Iterable[str]) -> None:
+        """Give an id to a row whose source has none, so that a re-import finds it again."""
         keys = [*row.emails, *row.phones, row.profile_url or ""]
         if not any(keys):
-            keys = [fold_text(row.company or ""), fold_text(row.title or ""), row.birthday or ""]
-        content = "\n".join([fold_text(row.name) or row.name, *keys])
-        return CONTENT_ID_PREFIX + hashlib.blake2b(content.encode(), digest_size=10).hexdigest()
+            keys = sorted(filter(None, map(clean_text, source_values)))
+            job_keys = [fold_text(row.company or ""), fold_text(row.title or "")]
+            row.previous_external_id = _hash_keys(row.name, [*job_keys, row.birthday or ""])
+        row.external_id = _hash_keys(row.name, keys)
 
-    def _normalize_values(
-        self, values: Sequence[str], normalize: Callable[[str], str | None], code: IssueCode
-    ) -> tuple[str, ...]:
-        normalized_values: dict[str, None] = {}
-        for value in filter(None, map(clean_text, values[:MAX_VALUE_COUNT])):
-            if normalized_value := normalize(value):
-                normalized_values[normalized_value] = None
+    def _clean_field(self, value: str, max_length: int) -> str | None:
+        return self._limit_length(clean_text(value), max_length) if value else None
+
+    def _limit_length(self, text: str, max_length: int) -> str | None:
+        if len(text) > max_length:
+            self.add_issue(IssueCode.TEXT_TOO_LONG, text)
+        return text[:max_length].rstrip() or None
+
+    def _clean_values(self, values: Sequence[str]) -> Iterable[str]:
+        if len(values) > MAX_VALUE_COUNT:
+            self.add_issue(IssueCode.TOO_MANY_VALUES, values[MAX_VALUE_COUNT])
+        return filter(None, map(clean_text, values[:MAX_VALUE_COUNT]))
+
+    def _normalize_emails(self, values: Sequence[str]) -> tuple[str, ...]:
+        emails: dict[str, None] = {}
+        for value in self._clean_values(values):
+            if email := extract_email(value):
+                emails[email] = None
             else:
-                self.add_issue(code, value)
-        return tuple(normalized_values)
+                self.add_issue(IssueCode.INVALID_EMAIL, value)
+        return tuple(emails)
 
-    def _extract_phone(self, value: str) -> str | None:
-        return extract_phone(value, self.phone_region)
+    def _normalize_phones(self, values: Sequence[str]) -> dict[str, str | None]:
+        """Return the extension of each valid phone, in the order of `values`."""
+        extensions_by_phone: dict[str, str | None] = {}
+        for value in self._clean_values(values):
+            number_text, extension = split_extension(value)
+            if phone := extract_phone(number_text, self.phone_region):
+                extensions_by_phone[phone] = extensions_by_phone.get(phone) or extension
+            else:
+                self.add_issue(IssueCode.INVALID_PHONE, value)
+        return extensions_by_phone
+
+    def _build_about(self, text: str, extensions_by_phone: dict[str, str | None]) -> str | None:
+        lines = [clean_multiline_text(text)] if text else []
+        lines += [
+            f"{phone} ext. {digits}" for phone, digits in extensions_by_phone.items() if digits
+        ]
+        return self._limit_length("\n".join(lines).lstrip(), MAX_ABOUT_LENGTH)
 
     def _choose_profile_url(self, contact: RawContact) -> str | None:
+        profile_url = None
         if text := clean_text(contact.profile_url):
-            if profile_url := normalize_profile_url(text):
-                return profile_url
-            self.add_issue(IssueCode.INVALID_PROFILE_URL, text)
-        for website_url in contact.website_urls:
-            url = normalize_profile_url(clean_text(website_url))
-            if url is not None and url.startswith(LINKEDIN_PROFILE_URL_PREFIX):
-                return url
-        return None
+            profile_url = normalize_profile_url(text)
+            if profile_url is None:
+                self.add_issue(IssueCode.INVALID_PROFILE_URL, text)
+        for website_url in filter(None, map(clean_text, contact.website_urls)):
+            url = normalize_profile_url(website_url)
+            if profile_url is None and url and url.startswith(LINKEDIN_PROFILE_URL_PREFIX):
+                profile_url = url
+            elif url is None or url != profile_url:
+                self.add_unused_property("Website")
+        return profile_url
 
 
 def normalize_contacts(contacts: Iterable[RawContact], phone_region: str) -> ParsedImport:
@@ -122,19 +171,15 @@ def normalize_contacts(contacts: Iterable[RawContact], phone_region: str) -> Par
     return collector.parsed_import
 
 
-def _clean_field(value: str, max_length: int) -> str | None:
-    return clean_text(value)[:max_length].rstrip() or None
+def normalize_tags(tags: Sequence[str]) -> tuple[str, ...]:
+    names = (clean_text(tag)[:MAX_TAG_NAME_LENGTH].rstrip() for tag in tags[:MAX_TAG_COUNT])
+    return tuple(dict.fromkeys(filter(None, names)))
 
 
-def _choose_name(emails: Sequence[str], phones: Sequence[str], company: str | None) -> str | None:
-    if emails:
-        return emails[0][:MAX_NAME_LENGTH]
-    if phones:
-        return _clean_field(company or phones[0], MAX_NAME_LENGTH)
-    return None
+def _remove_system_tags(tags: Sequence[str]) -> list[str]:
+    return [tag for tag in tags if not _SYSTEM_TAG_PATTERN.fullmatch(tag.strip())]
 
 
-def _normalize_tags(tags: Sequence[str]) -> tuple[str, ...]:
-    names = filter(None, (_clean_field(tag, MAX_TAG_NAME_LENGTH) for tag in tags))
-    user_names = (name for name in names if not _SYSTEM_TAG_PATTERN.fullmatch(name))
-    return tuple(dict.fromkeys(user_names))[:MAX_VALUE_COUNT]
+def _hash_keys(name: str, keys: Sequence[str]) -> str:
+    content = "\n".join([fold_text(name) or name, *keys])
+    return CONTENT_ID_PREFIX + hashlib.blake2b(content.encode(), digest_size=10).hexdigest()

@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
 
@@ -10,6 +10,8 @@ from warmlist.core.text import fold_text
 from warmlist.imports.parsing import dates
 from warmlist.imports.parsing.columns import (
     DATE_FIELDS,
+    MULTI_COLUMN_FIELDS,
+    SALESFORCE_ID_PATTERN,
     WARMLIST_ID_HEADER_KEY,
     ColumnMapping,
     ContactField,
@@ -17,8 +19,10 @@ from warmlist.imports.parsing.columns import (
 )
 from warmlist.imports.parsing.dates import DateOrder
 from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR, restore_digits
+from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.normalize_rows import RowCollector
-from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
+from warmlist.imports.parsing.schedule import parse_cadence_days, parse_flag, parse_tier
+from warmlist.imports.parsing.stages import is_customer_stage
 from warmlist.imports.parsing.table_cells import (
     build_value_column,
     is_placeholder,
@@ -26,12 +30,20 @@ from warmlist.imports.parsing.table_cells import (
     read_ranked_values,
     split_list,
 )
+from warmlist.imports.parsing.table_fields import (
+    build_birthday_text,
+    build_name,
+    build_note_prefix,
+    group_address_columns,
+)
 from warmlist.imports.parsing.table_layout import TableLayout
-from warmlist.imports.rows import ImportRow, ImportTouch, ParsedImport, RawContact
+from warmlist.imports.rows import ImportRow, ImportTouch, IssueCode, ParsedImport, RawContact
 
-_NAME_PART_FIELDS = (ContactField.FIRST_NAME, ContactField.MIDDLE_NAME, ContactField.LAST_NAME)
 # An id with no digit is a placeholder, and one in scientific notation has lost digits.
 _USABLE_ID_PATTERN = re.compile(r"(?=.*[1-9])[\w:-]+")
+# Salesforce's reports give the first 15 characters of an id, under a header that names its type.
+_SALESFORCE_NAMESPACES = {"003": "contactid", "00Q": "leadid"}
+_SALESFORCE_ID_LENGTH = 15
 
 
 @dataclass(frozen=True)
@@ -43,25 +55,40 @@ class TableOptions:
 
 
 class NetworkRowCollector(RowCollector):
-    def derive_external_id(self, row: ImportRow) -> str:
+    def assign_derived_id(self, row: ImportRow, source_values: Iterable[str]) -> None:
         if row.profile_url:
-            return row.profile_url.lower()
-        if row.connected_on:
-            return f"{fold_text(row.name)}|{row.connected_on}"
-        return super().derive_external_id(row)
+            row.external_id = row.profile_url.lower()
+        elif row.connected_on:
+            row.external_id = f"{fold_text(row.name)}|{row.connected_on}"
+        else:
+            super().assign_derived_id(row, source_values)
 
 
 def parse_table(layout: TableLayout, mapping: ColumnMapping, options: TableOptions) -> ParsedImport:
     collector_class = NetworkRowCollector if options.is_network_export else RowCollector
     collector = collector_class(options.phone_region)
     reader = _RowReader(layout, mapping, options, collector)
-    for collector.row_number, cells in layout.data_rows:
+    for row_number, cells in layout.data_rows:
+        collector.start_row(row_number)
         collector.add_contact(reader.read_contact(cells))
+    for name in _list_unused_columns(layout, reader.used_indexes):
+        collector.parsed_import.report.add_unused_name(IssueCode.UNUSED_COLUMN, name)
     return collector.parsed_import
 
 
 def collect_column_values(layout: TableLayout, index: int) -> set[str]:
     return {read_cell(row.cells, index) for row in layout.data_rows}
+
+
+def _list_unused_columns(layout: TableLayout, used_indexes: set[int | None]) -> list[str]:
+    """Name the columns that hold a value and are not read, those past the last header too."""
+    column_count = max((len(row.cells) for row in layout.data_rows), default=0)
+    return [
+        read_cell(layout.headers, index) or f"Column {index + 1}"
+        for index in range(column_count)
+        if index not in used_indexes
+        and any(index < len(cells) and cells[index].strip() for _, cells in layout.data_rows)
+    ]
 
 
 def _choose_date_orders(
@@ -76,14 +103,6 @@ def _choose_date_orders(
     distinct_orders = set(proven_orders.values()) - {None}
     file_order = distinct_orders.pop() if len(distinct_orders) == 1 else None
     return {field: order or requested_order or file_order for field, order in proven_orders.items()}
-
-
-def _build_name(texts: dict[ContactField, str]) -> str:
-    """Prefer a first and a last name to a name column, which can read "Lee, Ann"."""
-    has_both_parts = ContactField.FIRST_NAME in texts and ContactField.LAST_NAME in texts
-    if ContactField.NAME in texts and not has_both_parts:
-        return texts[ContactField.NAME]
-    return " ".join([texts.get(field, "") for field in _NAME_PART_FIELDS])
 
 
 class _RowReader:
@@ -106,8 +125,15 @@ class _RowReader:
         self._text_columns: list[tuple[int, ContactField]] = [
             (index, field)
             for index, field in sorted(mapping.items(), reverse=True)
-            if field not in (ContactField.EMAIL, ContactField.PHONE)
+            if field not in MULTI_COLUMN_FIELDS
         ]
+        self._address_indexes = group_address_columns(layout.headers, mapping)
+        self._note_prefixes = {
+            index: build_note_prefix(layout.headers[index])
+            for index in self._indexes[ContactField.ABOUT]
+        }
+        value_columns = [*self._email_columns, *self._phone_columns]
+        self.used_indexes = {*mapping, *(column.label_index for column in value_columns)}
         self._date_orders = _choose_date_orders(layout, mapping, options.date_order)
         id_indexes = self._indexes[ContactField.EXTERNAL_ID]
         self._id_namespace = build_header_key(layout.headers[id_indexes[0]]) if id_indexes else ""
@@ -121,18 +147,30 @@ class _RowReader:
             if (text := self._read_text(cells, index))
         }
         last_contacted = self._read_date(texts, ContactField.LAST_CONTACTED)
+        tags = self._read_list(cells, ContactField.TAGS, self._tag_separators)
+        report_unused = self._collector.add_unused_property
+        # In Warmlist's own export, the name parts are only a guess at the name's structure.
+        exact_name = texts.get(ContactField.NAME) if self._is_own_export else None
         return RawContact(
-            name=_build_name(texts),
-            emails=read_ranked_values(cells, self._email_columns),
-            phones=read_ranked_values(cells, self._phone_columns),
+            name=exact_name or build_name(texts),
+            nickname=texts.get(ContactField.NICKNAME, ""),
+            emails=read_ranked_values(cells, self._email_columns, report_unused),
+            phones=read_ranked_values(cells, self._phone_columns, report_unused),
+            location=self._read_location(cells),
+            about=self._read_about(cells),
             company=texts.get(ContactField.COMPANY, ""),
             title=texts.get(ContactField.TITLE, ""),
             profile_url=texts.get(ContactField.PROFILE_URL, ""),
             website_urls=self._read_list(cells, ContactField.WEBSITE, [LIST_SEPARATOR]),
-            birthday=self._read_birthday(texts.get(ContactField.BIRTHDAY, "")),
+            birthday=self._read_birthday(build_birthday_text(texts)),
             connected_on=self._read_date(texts, ContactField.CONNECTED_ON),
             external_id=self._build_external_id(texts.get(ContactField.EXTERNAL_ID, "")),
-            tags=self._read_list(cells, ContactField.TAGS, self._tag_separators),
+            source_values=cells,
+            is_own_export=self._is_own_export,
+            # Mailchimp quotes each tag inside the cell.
+            tags=tags if self._is_own_export else [tag.strip('" ') for tag in tags],
+            is_customer=self._read_is_customer(cells, tags),
+            is_archived=parse_flag(texts.get(ContactField.ARCHIVED, "")),
             tier=parse_tier(texts.get(ContactField.TIER, "")),
             cadence_days=parse_cadence_days(texts.get(ContactField.CADENCE_DAYS, "")),
             touches=[ImportTouch(last_contacted)] if last_contacted else (),
@@ -152,6 +190,25 @@ class _RowReader:
                 values += split_list(text, separators)
         return values
 
+    def _read_location(self, cells: Sequence[str]) -> str:
+        return choose_location(
+            Address(*("" if index is None else self._read_text(cells, index) for index in indexes))
+            for indexes in self._address_indexes
+        )
+
+    def _read_about(self, cells: Sequence[str]) -> str:
+        return "\n\n".join(
+            prefix + text
+            for index, prefix in self._note_prefixes.items()
+            if (text := self._read_text(cells, index))
+        )
+
+    def _read_is_customer(self, cells: Sequence[str], tags: Sequence[str]) -> bool | None:
+        if stages := self._read_list(cells, ContactField.STAGE, ";"):
+            return any(map(is_customer_stage, stages))
+        # Pipedrive has no stage for a person, and gives the label "Customer" instead.
+        return (not self._is_own_export and any(map(is_customer_stage, tags))) or None
+
     def _read_date(self, texts: dict[ContactField, str], field: ContactField) -> date | None:
         if field not in texts:
             return None
@@ -165,6 +222,8 @@ class _RowReader:
     def _build_external_id(self, text: str) -> str:
         if not text:
             return ""
+        if self._id_namespace == "id" and SALESFORCE_ID_PATTERN.fullmatch(text):
+            return f"{_SALESFORCE_NAMESPACES[text[:3]]}:{text[:_SALESFORCE_ID_LENGTH]}"
         record_id = restore_digits(text)
         is_usable = len(record_id) < 100 and _USABLE_ID_PATTERN.fullmatch(record_id)
         return f"{self._id_namespace}:{record_id}" if is_usable else ""

@@ -1,18 +1,19 @@
 """Reads cell values, undoing what spreadsheets do to them."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from warmlist.imports.parsing.columns import build_header_key
-from warmlist.imports.parsing.emails_and_phones import split_values
+from warmlist.imports.parsing.emails_and_phones import is_fax_label, is_mobile_label, split_values
 
 # The lowest rank gives the primary email or phone. Equal ranks keep the order of the columns.
 _STARRED_RANK = 0
-_DEFAULT_RANK = 2
+_MOBILE_RANK = 2
+_DEFAULT_RANK = 3
 _RANK_BY_HEADER_WORD = {
     **dict.fromkeys(("primary", "preferred"), 1),
-    **dict.fromkeys(("secondary", "alternat", "additional", "company", "firma"), 3),
+    **dict.fromkeys(("secondary", "alternat", "additional", "company", "firma"), 4),
 }
 
 # Formula errors, and what people, HubSpot and Salesforce put in a cell that has no value.
@@ -20,7 +21,7 @@ _PLACEHOLDERS = frozenset(
     {"#n/a", "#name?", "#ref!", "#value!", "#div/0!", "#num!", "#error!"}
     | {"-", "--", ".", "?", "n/a", "(no value)", "[not provided]"}
 )
-_TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'\d+$")
+_TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'+\d+$")
 _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 
 
@@ -58,21 +59,31 @@ def build_value_column(headers: Sequence[str], index: int) -> ValueColumn:
     label_keys = {key.removesuffix("value") + suffix for suffix in ("label", "type")}
     neighbors = [i for i in (index - 1, index + 1) if 0 <= i < len(headers)]
     label_index = next((i for i in neighbors if build_header_key(headers[i]) in label_keys), None)
-    rank = next((rank for word, rank in _RANK_BY_HEADER_WORD.items() if word in key), _DEFAULT_RANK)
+    default_rank = _MOBILE_RANK if is_mobile_label(key) else _DEFAULT_RANK
+    rank = next((rank for word, rank in _RANK_BY_HEADER_WORD.items() if word in key), default_rank)
     return ValueColumn(index, label_index, rank)
 
 
-def read_ranked_values(cells: Sequence[str], columns: Sequence[ValueColumn]) -> list[str]:
-    """Return the values of `columns`, starred and primary ones first, without fax numbers."""
+def read_ranked_values(
+    cells: Sequence[str], columns: Sequence[ValueColumn], report_unused: Callable[[str], None]
+) -> list[str]:
+    """Return the values of `columns`, starred, primary and mobile ones first, without faxes."""
     ranked_values: list[tuple[int, str]] = []
     for column in columns:
         text = read_cell(cells, column.index)
         if not text:
             continue
         label = "" if column.label_index is None else read_cell(cells, column.label_index)
-        if "fax" in label.lower():
+        if is_fax_label(label):
+            report_unused("Fax")
             continue
-        rank = _STARRED_RANK if label.startswith("*") else column.rank
+        rank = min(column.rank, _rank_label(label)) if label else column.rank
         ranked_values.extend((rank, value) for value in split_values(text))
     ranked_values.sort(key=lambda ranked_value: ranked_value[0])
     return [value for _, value in ranked_values]
+
+
+def _rank_label(label: str) -> int:
+    if label.startswith("*"):
+        return _STARRED_RANK
+    return _MOBILE_RANK if is_mobile_label(label) else _DEFAULT_RANK

@@ -11,6 +11,7 @@ from warmlist.core.errors import PayloadTooLargeError
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 
+MAX_COLUMN_COUNT = 2000
 MAX_HEADER_SEARCH_ROW_COUNT = 30
 # More than 50 MB can hold. Only short rows under a wide header reach it, and they cost as much.
 MAX_CELL_COUNT = 20_000_000

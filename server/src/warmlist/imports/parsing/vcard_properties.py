@@ -1,22 +1,23 @@
-"""Splits vCard 2.1, 3.0 and 4.0 text into cards and properties. It never raises."""
+"""Splits the decoded lines of a vCard file into cards and properties. It never raises."""
 
-import binascii
 import re
-from collections.abc import Collection, Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from functools import lru_cache
 
-_LINE_PATTERN = re.compile(r"([^\r\n]*)(?:\r{0,2}\n|\r|$)")
-# Files that are joined without a line break give "END:VCARDBEGIN:VCARD".
-_MARKER_PATTERN = re.compile(
-    r"\s*(?:END:VCARD|(?:END:VCARD)?\ufeff?(?P<start>BEGIN:VCARD))[\s\x00\x1a]*", re.IGNORECASE
-)
+from warmlist.imports.parsing.vcard_lines import MARKER_PATTERN
+
 _PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
-_ENCODED_BYTES_PATTERN = re.compile(r"(?:=[0-9A-Fa-f]{2}|[ -<>-~])+")
 _ESCAPE_PATTERN = re.compile(r"\\([\\,;:nN])")
 _UNRANKED = 1000
-_MAX_VALUE_LENGTH = 5000
+_MAX_VALUE_LENGTH = 25_000
+# These describe the card or its display, not the person.
+_METADATA_NAME_PATTERN = re.compile(
+    "VERSION|PRODID|REV|CREATED|PROFILE|SOURCE|NAME|CLASS|MAILER|SORT-STRING|CLIENTPIDMAP|"
+    "X-(?:AB(?:UID|ADR|SHOWAS)|MS-OL-.*|MS-CARDPICTURE|IMAGE(?:TYPE|HASH)|SHARED-PHOTO.*|"
+    "APPLE-SUB.*|ADDRESSING-GRAMMAR|MOZILLA-HTML|EVOLUTION-FILE-AS|IRMC-LUID|CLASS)"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -48,13 +49,13 @@ class Property:
 Card = dict[str, list[Property]]
 
 
-def read_cards(text: str, property_names: Collection[str]) -> Iterator[Card]:
-    """Yield each card's properties by upper-case name, keeping only `property_names`."""
+def read_cards(lines: Iterable[str]) -> Iterator[Card]:
+    """Yield each card's properties by upper-case name, without empty ones and metadata."""
     card: Card | None = None
     agent_depth = 0
     previous_line = ""
-    for line in _unfold_lines(text):
-        marker = _MARKER_PATTERN.fullmatch(line)
+    for line in lines:
+        marker = MARKER_PATTERN.fullmatch(line)
         is_start = marker is not None and marker["start"] is not None
         if is_start and previous_line.upper() == "AGENT:":
             agent_depth += 1
@@ -65,40 +66,20 @@ def read_cards(text: str, property_names: Collection[str]) -> Iterator[Card]:
                 yield card
             card, agent_depth = ({} if is_start else None), 0
         elif card is not None and not agent_depth:
-            _add_property(card, line, property_names)
+            _add_property(card, line)
         previous_line = line[:7]
     if card is not None:
         yield card
 
 
-def _unfold_lines(text: str) -> Iterator[str]:
-    parts: list[str] = []
-    is_quoted_printable = False
-    for match in _LINE_PATTERN.finditer(text):
-        line = match[1]
-        has_soft_break = is_quoted_printable and parts[-1].rstrip().endswith("=")
-        if has_soft_break and not _MARKER_PATTERN.fullmatch(line):
-            parts[-1] = parts[-1].rstrip().removesuffix("=")
-            parts.append(line.lstrip() if line.lstrip().startswith("=") else line)
-        elif line.startswith((" ", "\t")) and parts:
-            parts.append(line[1:])
-        elif line:
-            yield "".join(parts)
-            parts = [line]
-            is_quoted_printable = "QUOTED-PRINTABLE" in line.partition(":")[0].upper()
-    yield "".join(parts)
-
-
-def _add_property(card: Card, line: str, property_names: Collection[str]) -> None:
+def _add_property(card: Card, line: str) -> None:
     match = _PROPERTY_PATTERN.match(line)
-    if match is None or (name := match[1].upper()) not in property_names:
+    if match is None or _METADATA_NAME_PATTERN.fullmatch(name := match[1].upper()):
         return
-    parameters = _parse_parameters(match[2] or "")
     value = line[match.end() : match.end() + _MAX_VALUE_LENGTH]
-    if "quoted-printable" in (parameters.values.get("encoding"), *parameters.types):
-        value = _decode_quoted_printable(value, parameters.values.get("charset", "utf-8"))
-    group = line[: match.start(1)].lower()
-    card.setdefault(name, []).append(Property(group, parameters, value))
+    if value.strip("; \t\r\n"):
+        group = line[: match.start(1)].lower()
+        card.setdefault(name, []).append(Property(group, _parse_parameters(match[2] or ""), value))
 
 
 @lru_cache(maxsize=256)
@@ -114,20 +95,6 @@ def _parse_parameters(text: str) -> Parameters:
     rank_text = values.get("pref", "1" if "pref" in types else "")
     rank = int(rank_text) if re.fullmatch(r"[0-9]{1,3}", rank_text) else _UNRANKED
     return Parameters(frozenset(types), values, rank)
-
-
-def _decode_quoted_printable(value: str, charset: str) -> str:
-    """Decode the ASCII runs of `value`. Other characters were decoded with the file."""
-
-    def decode_run(match: re.Match[str]) -> str:
-        encoded_bytes = binascii.a2b_qp(match[0])
-        try:
-            return encoded_bytes.decode(charset)
-        except (LookupError, ValueError):
-            # Outlook omits CHARSET when it writes its default code page.
-            return encoded_bytes.decode("windows-1252", errors="replace")
-
-    return _ENCODED_BYTES_PATTERN.sub(decode_run, value)
 
 
 def _unescape(value: str) -> str:

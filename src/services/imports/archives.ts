@@ -1,11 +1,22 @@
 import { unzipSync, type UnzipFileInfo } from 'fflate'
 
 import { ImportFileError } from './ImportFileError'
-import { MAX_IMPORT_BYTE_COUNT } from './importLimits'
+import { requireSizeWithinLimit } from './importLimits'
 
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
+const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml'
 const CONNECTIONS_ENTRY_PATTERN = /(^|\/)connections\.csv$/i
-// Excel, OpenDocument and Numbers files are ZIP archives too.
+// Excel's binary, OpenDocument and Numbers files are ZIP archives too.
 const SPREADSHEET_ENTRY_PATTERN = /^(xl\/workbook\.|content\.xml$|Index\/Document\.iwa$)/
+
+export function isZipArchive(bytes: Uint8Array): boolean {
+  return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)
+}
+
+/** Tells whether `bytes` is an .xlsx file, which the server reads. */
+export function isWorkbook(bytes: Uint8Array): boolean {
+  return isZipArchive(bytes) && listEntries(bytes).some(({ name }) => name === WORKBOOK_ENTRY_NAME)
+}
 
 /** Returns Connections.csv from LinkedIn's archive. No other entry is decompressed. */
 export function extractConnectionsFile(archiveBytes: Uint8Array): Uint8Array {
@@ -13,15 +24,10 @@ export function extractConnectionsFile(archiveBytes: Uint8Array): Uint8Array {
   const entry = entries.find(({ name }) => CONNECTIONS_ENTRY_PATTERN.test(name))
   if (entry === undefined) {
     throw entries.some(({ name }) => SPREADSHEET_ENTRY_PATTERN.test(name))
-      ? new ImportFileError('spreadsheet_file', 'archiveBytes is a spreadsheet, not a CSV file')
+      ? new ImportFileError('spreadsheet_file', 'archiveBytes is a spreadsheet other than .xlsx')
       : new ImportFileError('connections_file_missing', 'archiveBytes has no Connections.csv')
   }
-  if (entry.originalSize > MAX_IMPORT_BYTE_COUNT) {
-    throw new ImportFileError(
-      'file_too_large',
-      `${entry.name} must be at most ${MAX_IMPORT_BYTE_COUNT} bytes, got ${entry.originalSize}`,
-    )
-  }
+  requireSizeWithinLimit(entry.name, entry.originalSize)
   const files = unzipEntries(archiveBytes, ({ name }) => name === entry.name)
   return files[entry.name] ?? new Uint8Array()
 }

@@ -1,0 +1,134 @@
+"""What starts an import, and the preview of it."""
+
+from typing import Annotated, Literal
+from uuid import UUID
+
+from fastapi import UploadFile
+from pydantic import Field, Json
+
+from warmlist.contacts.models import Tier
+from warmlist.core.schemas import ApiSchema
+from warmlist.imports.account_credentials import AccountCredentials
+from warmlist.imports.parsing.columns import ContactField
+from warmlist.imports.parsing.dates import DateOrder
+from warmlist.imports.parsing.encodings import TextEncoding
+from warmlist.imports.parsing.table_layout import MAX_COLUMN_COUNT
+
+MAX_FILE_NAME_LENGTH = 255
+
+TableKind = Literal["network", "crm_csv"]
+FileKind = Literal["network", "crm_csv", "addressbook"]
+TableRows = Annotated[
+    list[Annotated[list[str], Field(max_length=MAX_COLUMN_COUNT, fail_fast=True)]],
+    Field(fail_fast=True, description="The cells of each row, as in the file."),
+]
+
+
+class MappedColumn(ApiSchema):
+    index: int = Field(ge=0, lt=MAX_COLUMN_COUNT)
+    field: ContactField
+
+
+ColumnMappingList = Annotated[list[MappedColumn], Field(max_length=MAX_COLUMN_COUNT)]
+
+
+class LabeledValue(ApiSchema):
+    value: str
+    label: str | None = None
+
+
+class PhoneBirthday(ApiSchema):
+    year: int | None = None
+    month: int = Field(description="1 is January.")
+    day: int
+
+
+class PhoneAddress(ApiSchema):
+    street: str | None = None
+    city: str | None = None
+    region: str | None = None
+    country: str | None = None
+
+
+class PhoneContact(ApiSchema):
+    id: str | None = None
+    name: str | None = None
+    prefix: str | None = None
+    given_name: str | None = None
+    family_name: str | None = None
+    nickname: str | None = None
+    company: str | None = None
+    title: str | None = None
+    note: str | None = None
+    emails: list[LabeledValue | str] | None = None
+    phones: list[LabeledValue | str] | None = None
+    addresses: list[PhoneAddress] | None = None
+    urls: list[str] | None = None
+    groups: list[str] | None = None
+    birthday: PhoneBirthday | None = None
+
+
+class ImportOptions(ApiSchema):
+    tier: Tier = "other"
+    file_name: str | None = Field(default=None, max_length=MAX_FILE_NAME_LENGTH)
+    date_order: DateOrder | None = Field(
+        default=None, description="Applies to date columns whose values leave the order open."
+    )
+
+
+class ImportRequest(ImportOptions):
+    """`network` and `crm_csv` take `rows`; `phone` takes `contacts`; `mail` and `addressbook`
+    take `account`."""
+
+    rows: TableRows | None = None
+    column_mapping: ColumnMappingList | None = None
+    contacts: list[PhoneContact] | None = Field(default=None, fail_fast=True)
+    account: AccountCredentials | None = None
+
+
+class StoredImportRequest(ImportRequest):
+    """A request as its job reads it, with the content of an uploaded file."""
+
+    # The bytes of a .vcf file as UTF-8, with a surrogate escape for each byte that is not.
+    vcard_text: str | None = None
+    encoding: TextEncoding | None = None
+
+
+class FilePreviewUpload(ApiSchema):
+    file: UploadFile = Field(description="A .vcf for `addressbook`, otherwise an .xlsx.")
+    encoding: TextEncoding | None = Field(
+        default=None, description="Replaces the detected encoding of a .vcf."
+    )
+    sheet_name: str | None = None
+
+
+class FileUpload(FilePreviewUpload, ImportOptions):
+    column_mapping: Json[ColumnMappingList] | None = None
+
+
+class ImportAccepted(ApiSchema):
+    id: UUID
+
+
+class ImportPreviewRequest(ApiSchema):
+    rows: TableRows
+
+
+class ColumnPreview(ApiSchema):
+    index: int
+    header: str
+    sample_values: list[str]
+    field: ContactField | None
+    is_date_order_ambiguous: bool
+
+
+class ImportPreview(ApiSchema):
+    header_row_index: int | None
+    data_row_count: int
+    columns: list[ColumnPreview] = Field(description="Empty for a .vcf.")
+    accented_names: list[str] = Field(description="The first names with non-ASCII text, as read.")
+    encoding: str | None = Field(
+        description="What a .vcf was read as. Null if `encoding` changes nothing."
+    )
+    sheet_name: str | None
+    sheet_names: list[str]

@@ -1,0 +1,23 @@
+"""Reduces postal addresses to the one line that a contact's location is."""
+
+from collections.abc import Iterable
+from typing import NamedTuple
+
+from warmlist.core.text import clean_text
+
+
+class Address(NamedTuple):
+    city: str = ""
+    region: str = ""
+    country: str = ""
+    # A street, or a whole address that its source does not divide.
+    free_text: str = ""
+
+
+def choose_location(addresses: Iterable[Address]) -> str:
+    """Return the first address with a city, else with a region or country, else with free text."""
+    for address in sorted(addresses, key=lambda entry: (not entry.city, not any(entry[:3]))):
+        parts = address[:3] if any(address[:3]) else address.free_text.splitlines()
+        if location := ", ".join(filter(None, map(clean_text, parts))):
+            return location
+    return ""

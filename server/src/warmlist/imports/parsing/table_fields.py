@@ -1,0 +1,61 @@
+"""Reads the values that a table spreads over several columns."""
+
+from collections.abc import Sequence
+
+from warmlist.imports.parsing.columns import (
+    ColumnMapping,
+    ContactField,
+    find_address_name,
+    map_headers,
+)
+from warmlist.imports.parsing.names import NameParts, join_name_parts
+
+ADDRESS_FIELDS = (
+    ContactField.CITY,
+    ContactField.REGION,
+    ContactField.COUNTRY,
+    ContactField.LOCATION,
+)
+
+
+def group_address_columns(headers: Sequence[str], mapping: ColumnMapping) -> list[list[int | None]]:
+    """Return each address's column indexes, in the order of `ADDRESS_FIELDS`.
+
+    "Home City" belongs with "Home State", and not with "Business State".
+    """
+    addresses: dict[str, dict[ContactField, int]] = {}
+    for index, field in sorted(mapping.items()):
+        if field in ADDRESS_FIELDS:
+            addresses.setdefault(find_address_name(headers[index]), {}).setdefault(field, index)
+    return [[indexes.get(field) for field in ADDRESS_FIELDS] for indexes in addresses.values()]
+
+
+def build_note_prefix(header: str) -> str:
+    """Return "Spouse: " for a column that the user added to the notes, and "" for "Notes"."""
+    is_notes_column = map_headers([header]).get(0) is ContactField.ABOUT
+    return "" if is_notes_column or not header.strip() else f"{header.strip()}: "
+
+
+def build_name(texts: dict[ContactField, str]) -> str:
+    """Prefer a first and a last name to a name column, which can read "Lee, Ann"."""
+    has_both_parts = ContactField.FIRST_NAME in texts and ContactField.LAST_NAME in texts
+    if ContactField.NAME in texts and not has_both_parts:
+        return texts[ContactField.NAME]
+    parts = NameParts(
+        family=texts.get(ContactField.LAST_NAME, ""),
+        given=texts.get(ContactField.FIRST_NAME, ""),
+        middle=texts.get(ContactField.MIDDLE_NAME, ""),
+        suffix=texts.get(ContactField.NAME_SUFFIX, ""),
+    )
+    return join_name_parts(parts)
+
+
+def build_birthday_text(texts: dict[ContactField, str]) -> str:
+    if ContactField.BIRTHDAY in texts:
+        return texts[ContactField.BIRTHDAY]
+    year = texts.get(ContactField.BIRTH_YEAR, "")
+    month = texts.get(ContactField.BIRTH_MONTH, "")
+    day = texts.get(ContactField.BIRTH_DAY, "")
+    if month.strip("0").isdigit() and day.isdigit():
+        return f"{year if len(year) == 4 else '-'}-{month:0>2}-{day:0>2}"
+    return f"{day} {month} {year}".strip()

@@ -1,0 +1,52 @@
+"""Reads an uploaded .vcf or .xlsx file into the input that the import job stores."""
+
+from warmlist.core.errors import PayloadTooLargeError
+from warmlist.imports.input_schemas import (
+    MAX_FILE_NAME_LENGTH,
+    FileKind,
+    FilePreviewUpload,
+    FileUpload,
+    ImportPreview,
+    StoredImportRequest,
+)
+from warmlist.imports.parsing.vcard_lines import compact_vcard_file
+from warmlist.imports.parsing.workbook import read_sheet
+from warmlist.imports.preview import build_table_preview, build_vcard_preview
+from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT
+
+
+def preview_upload(kind: FileKind, upload: FilePreviewUpload, phone_region: str) -> ImportPreview:
+    _require_size_within_limit(upload)
+    if kind == "addressbook":
+        return build_vcard_preview(_read_vcards(upload), phone_region, upload.encoding)
+    sheet = read_sheet(upload.file.file, upload.sheet_name)
+    preview = build_table_preview(kind, sheet.rows)
+    return preview.model_copy(update={"sheet_name": sheet.name, "sheet_names": sheet.sheet_names})
+
+
+def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
+    _require_size_within_limit(upload)
+    request = StoredImportRequest(
+        tier=upload.tier,
+        file_name=upload.file_name or (upload.file.filename or "")[:MAX_FILE_NAME_LENGTH] or None,
+        column_mapping=upload.column_mapping,
+        date_order=upload.date_order,
+        encoding=upload.encoding,
+    )
+    if kind == "addressbook":
+        request.vcard_text = _read_vcards(upload).decode(errors="surrogateescape")
+    else:
+        request.rows = read_sheet(upload.file.file, upload.sheet_name).rows
+    return request
+
+
+def _read_vcards(upload: FilePreviewUpload) -> bytes:
+    return compact_vcard_file(upload.file.file.read())
+
+
+def _require_size_within_limit(upload: FilePreviewUpload) -> None:
+    if (upload.file.size or 0) > MAX_IMPORT_BYTE_COUNT:
+        raise PayloadTooLargeError(
+            f"file must be at most {MAX_IMPORT_BYTE_COUNT} bytes, got {upload.file.size}",
+            details={"maxBytes": MAX_IMPORT_BYTE_COUNT},
+        )
