@@ -82,19 +82,19 @@ def test_chain_from_another_root_is_invalid(signer):
 
 
 def test_foreign_leaf_on_trusted_intermediate_is_invalid(signer):
-    forger = AppStoreSigner()
-    forger.encoded_chain[1:] = signer.encoded_chain[1:]
+    untrusted_signer = AppStoreSigner()
+    untrusted_signer.encoded_chain[1:] = signer.encoded_chain[1:]
 
     with pytest.raises(InvalidReceiptError, match="no valid path"):
-        signer.build_verifier().verify_receipt(forger.sign_transaction(USER_ID), NOW)
+        signer.build_verifier().verify_receipt(untrusted_signer.sign_transaction(USER_ID), NOW)
 
 
 def test_trusted_chain_with_foreign_signature_is_invalid(signer):
-    forger = AppStoreSigner()
-    forger.encoded_chain = signer.encoded_chain
+    untrusted_signer = AppStoreSigner()
+    untrusted_signer.encoded_chain = signer.encoded_chain
 
     with pytest.raises(InvalidReceiptError, match="not a valid App Store JWS"):
-        signer.build_verifier().verify_receipt(forger.sign_transaction(USER_ID), NOW)
+        signer.build_verifier().verify_receipt(untrusted_signer.sign_transaction(USER_ID), NOW)
 
 
 @pytest.mark.parametrize("missing_marker", ["leaf_oid", "intermediate_oid"])
@@ -123,11 +123,11 @@ def test_unsigned_transaction_is_invalid(signer):
 
 @pytest.mark.parametrize("encoded_chain", [[], ["AAAA"], ["!", "!", "!"], ["AAAA"] * 3, "text"])
 def test_malformed_chain_is_invalid(signer, encoded_chain):
-    forger = AppStoreSigner()
-    forger.encoded_chain = encoded_chain
+    untrusted_signer = AppStoreSigner()
+    untrusted_signer.encoded_chain = encoded_chain
 
     with pytest.raises(InvalidReceiptError):
-        signer.build_verifier().verify_receipt(forger.sign_transaction(USER_ID), NOW)
+        signer.build_verifier().verify_receipt(untrusted_signer.sign_transaction(USER_ID), NOW)
 
 
 @pytest.mark.parametrize("receipt", ["", "receipt", "a.b.c", "é.é.é"])

@@ -64,12 +64,12 @@ def test_plan_change_reaches_a_synced_device(context, free_account):
 
 
 def test_upgrade_leaves_other_users_contacts_over_plan_limit(context, free_account, create_account):
-    neighbour = create_account(plan="free")
-    insert_contacts(context, neighbour, 2, is_over_plan_limit=True)
+    other_free_account = create_account(plan="free")
+    insert_contacts(context, other_free_account, 2, is_over_plan_limit=True)
 
     set_plan(context, free_account, "pro")
 
-    assert get_usage(neighbour)["contacts"]["heldCount"] == 2
+    assert get_usage(other_free_account)["contacts"]["heldCount"] == 2
 
 
 def test_downgrade_keeps_every_contact(context, account):
@@ -138,7 +138,7 @@ def test_swap_with_an_id_in_both_lists_is_invalid(context, free_account):
     assert swap_contacts(free_account, contact_ids, contact_ids).status_code == 422
 
 
-def test_pro_user_cannot_hold_contacts(context, account):
+def test_pro_user_cannot_swap_contacts(context, account):
     contact_ids = insert_contacts(context, account, 1)
 
     assert (

@@ -70,7 +70,7 @@ def build_signal(kind, opener="", occurred_on=TODAY, **fields):
     return SignalFact(SignalEvent(kind=kind, occurred_on=occurred_on, **fields), opener)
 
 
-SITUATIONS = {
+SCENARIOS = {
     "name_only": {"contact": ContactFact("Daniel Reyes")},
     "promotion": {
         "signal": build_signal(SignalKind.PROMOTION, title="Director"),

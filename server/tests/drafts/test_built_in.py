@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.drafts.samples import (
-    SITUATIONS,
+    SCENARIOS,
     VOICE_SAMPLES,
     build_note,
     build_signal,
@@ -18,7 +18,7 @@ from warmlist.drafts.assistant.writer import PHRASE_SETS, list_templates
 from warmlist.drafts.generator import ContactFact, DraftChannel, FollowUpFact, TouchFact
 from warmlist.signals.events import SignalKind
 
-each_situation = pytest.mark.parametrize("situation", SITUATIONS.values(), ids=SITUATIONS)
+each_situation = pytest.mark.parametrize("scenario", SCENARIOS.values(), ids=SCENARIOS)
 each_voice_sample = pytest.mark.parametrize("sample", VOICE_SAMPLES.values(), ids=VOICE_SAMPLES)
 
 # Words from the patterns, so that random text often gets deep into a matcher.
@@ -33,10 +33,10 @@ def list_sentences(body):
 
 @each_situation
 @each_voice_sample
-def test_three_regenerations_repeat_no_sentence(situation, sample):
+def test_three_regenerations_repeat_no_sentence(scenario, sample):
     drafts = []
     for index in range(4):
-        request = {"recent_drafts": tuple(drafts), "regeneration_index": index, **situation}
+        request = {"recent_drafts": tuple(drafts), "regeneration_index": index, **scenario}
         drafts.insert(0, generate_draft(voice_sample=sample, **request))
 
     sentences = [sentence for draft in drafts for sentence in list_sentences(draft.body)]
@@ -45,8 +45,8 @@ def test_three_regenerations_repeat_no_sentence(situation, sample):
 
 @each_situation
 @each_voice_sample
-def test_draft_has_no_placeholder_or_third_person_remark(situation, sample):
-    draft = generate_draft(voice_sample=sample, **situation)
+def test_draft_has_no_placeholder_or_third_person_reference(scenario, sample):
+    draft = generate_draft(voice_sample=sample, **scenario)
 
     pattern = r"[{}\[\]]|  |\b(?:None|s?he|her|his|unhappy|boss|Sam|Whitfield)\b"
     assert re.findall(pattern, f"{draft.subject} {draft.body}") == []
@@ -58,7 +58,7 @@ def test_every_phrase_set_has_enough_phrases_for_three_regenerations(register):
 
 
 @pytest.mark.parametrize(
-    ("situation", "expected_subject", "expected_labels"),
+    ("scenario", "expected_subject", "expected_labels"),
     [
         ("name_only", "Checking in", ()),
         ("promotion", "Congratulations!", ("Promotion", "Marathon training", "Pricing follow-up")),
@@ -68,8 +68,8 @@ def test_every_phrase_set_has_enough_phrases_for_three_regenerations(register):
         ("private_note", "Checking in", ()),
     ],
 )
-def test_subject_and_labels_name_the_facts_used(situation, expected_subject, expected_labels):
-    draft = generate_draft(**SITUATIONS[situation])
+def test_subject_and_labels_name_the_facts_used(scenario, expected_subject, expected_labels):
+    draft = generate_draft(**SCENARIOS[scenario])
 
     assert (draft.subject, draft.based_on) == (expected_subject, expected_labels)
 
@@ -80,8 +80,8 @@ def test_weeks_since_the_last_touch_are_a_reason_to_write():
     assert draft.based_on == ("Last in touch 4 weeks ago", "Works at Northwind")
 
 
-def test_sms_labels_omit_the_topic_that_it_has_no_room_for():
-    draft = generate_draft(channel=DraftChannel.SMS, **SITUATIONS["promotion"])
+def test_sms_labels_exclude_the_omitted_topic():
+    draft = generate_draft(channel=DraftChannel.SMS, **SCENARIOS["promotion"])
 
     assert (draft.subject, draft.based_on) == (None, ("Promotion", "Pricing follow-up"))
 
@@ -95,7 +95,7 @@ def test_regeneration_moves_on_to_the_next_topic():
 
 
 @pytest.mark.parametrize("kind", [SignalKind.ROLE_CHANGE, SignalKind.BETWEEN_ROLES])
-def test_possible_setback_is_not_congratulated(kind):
+def test_possible_demotion_is_not_congratulated(kind):
     draft = generate_draft(signal=build_signal(kind, title="Assistant Director"))
 
     assert re.findall("congrat|Assistant", f"{draft.subject} {draft.body}", re.I) == []

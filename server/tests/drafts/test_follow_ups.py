@@ -8,7 +8,7 @@ from warmlist.drafts.generator import FollowUpFact, TouchFact
 from warmlist.signals.events import SignalKind
 
 
-def find_remark(text, due_date=None):
+def find_item(text, due_date=None):
     return find_follow_up([FollowUpFact(text, due_date)], "Maya Okafor", TODAY)
 
 
@@ -65,7 +65,7 @@ def find_remark(text, due_date=None):
     ],
 )
 def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
-    assert find_remark(text).slots[slot] == expected_value
+    assert find_item(text).slots[slot] == expected_value
 
 
 @pytest.mark.parametrize(
@@ -97,8 +97,8 @@ def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
         "...",
     ],
 )
-def test_follow_up_that_is_not_for_the_contacts_eyes_is_left_out(text):
-    assert find_remark(text) is None
+def test_follow_up_that_is_private_is_omitted(text):
+    assert find_item(text) is None
 
 
 @pytest.mark.parametrize(
@@ -113,29 +113,29 @@ def test_follow_up_that_is_not_for_the_contacts_eyes_is_left_out(text):
     ],
 )
 def test_deadline_is_named_only_within_the_coming_week(due_date, expected_key, expected_deadline):
-    remark = find_remark("Send the deck", due_date)
+    item = find_item("Send the deck", due_date)
 
-    assert (remark.phrase_keys[1], remark.slots.get("deadline")) == (
+    assert (item.phrase_keys[1], item.slots.get("deadline")) == (
         expected_key,
         expected_deadline,
     )
 
 
 def test_follow_up_due_in_months_is_not_a_reason_to_write():
-    assert find_remark("Send the deck", date(2027, 4, 1)) is None
+    assert find_item("Send the deck", date(2027, 4, 1)) is None
 
 
-def test_contact_is_not_chased_on_the_day_that_they_named():
-    assert find_remark("Waiting for her to send the brief", TODAY) is None
+def test_awaited_action_is_omitted_on_the_day_that_they_named():
+    assert find_item("Waiting for her to send the brief", TODAY) is None
 
 
-def test_contact_is_chased_after_the_day_that_they_named():
-    remark = find_remark("Waiting for her to send the brief", date(2027, 1, 11))
+def test_awaited_action_is_included_after_the_day_that_they_named():
+    item = find_item("Waiting for her to send the brief", date(2027, 1, 11))
 
-    assert remark.phrase_keys == ("awaited_task",)
+    assert item.phrase_keys == ("awaited_task",)
 
 
-def test_contact_is_not_chased_just_after_a_meeting():
+def test_awaited_action_is_omitted_just_after_a_meeting():
     draft = generate_draft(
         follow_ups=(FollowUpFact("Waiting for her to send the brief"),),
         last_touch=TouchFact("meeting", TODAY),
@@ -144,7 +144,7 @@ def test_contact_is_not_chased_just_after_a_meeting():
     assert draft.based_on == ("Meeting today",)
 
 
-def test_contact_is_not_chased_in_a_birthday_message():
+def test_awaited_action_is_omitted_in_a_birthday_message():
     draft = generate_draft(
         follow_ups=(FollowUpFact("Chase the invoice"),), signal=build_signal(SignalKind.BIRTHDAY)
     )
@@ -152,7 +152,7 @@ def test_contact_is_not_chased_in_a_birthday_message():
     assert draft.based_on == ("Birthday",)
 
 
-def test_contact_is_not_chased_after_a_bereavement():
+def test_awaited_action_is_omitted_after_a_bereavement():
     draft = generate_draft(
         follow_ups=(FollowUpFact("Chase the invoice"),), notes=(build_note("Her father died"),)
     )
@@ -161,4 +161,4 @@ def test_contact_is_not_chased_after_a_bereavement():
 
 
 def test_good_luck_is_not_wished_after_its_due_date():
-    assert find_remark("Wish her luck for the marathon", date(2027, 1, 11)) is None
+    assert find_item("Wish her luck for the marathon", date(2027, 1, 11)) is None

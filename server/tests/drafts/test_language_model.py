@@ -72,7 +72,7 @@ def test_note_text_is_passed_only_as_json_data(generator, model_server):
     assert json.loads(user_message["content"])["notes"] == [{"text": text, "date": "2027-01-02"}]
 
 
-def test_delicate_note_is_not_sent(generator, model_server):
+def test_sensitive_note_is_not_sent(generator, model_server):
     generator.generate_draft(build_request(notes=(build_note("Seems unhappy with his boss"),)))
 
     assert "unhappy" not in json.dumps(model_server.request_body)

@@ -137,7 +137,7 @@ def test_news_from_a_conversation_this_week_is_acknowledged_instead_of_asked_abo
     assert "?" not in body
 
 
-def test_bereavement_gives_a_quiet_draft_without_small_talk():
+def test_bereavement_gives_a_sympathetic_draft_without_a_topic():
     notes = (build_note("Her father passed away"), build_note("Loves sailing"))
 
     draft = generate_draft(voice_sample=CASUAL_SAMPLE, notes=notes)

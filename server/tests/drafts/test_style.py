@@ -6,13 +6,13 @@ from tests.drafts.samples import (
     CASUAL_SAMPLE,
     FORMAL_SAMPLE,
     LONG_SAMPLE,
-    SITUATIONS,
+    SCENARIOS,
     TERSE_SAMPLE,
     generate_body,
 )
 from warmlist.drafts.generator import ContactFact, DraftChannel
 
-each_situation = pytest.mark.parametrize("situation", SITUATIONS.values(), ids=SITUATIONS)
+each_situation = pytest.mark.parametrize("scenario", SCENARIOS.values(), ids=SCENARIOS)
 
 
 @pytest.mark.parametrize(
@@ -52,15 +52,15 @@ def test_sign_off_follows_the_sample(voice_sample, expected_ending):
 
 
 @each_situation
-def test_formal_sample_gives_no_contraction_exclamation_or_emoji(situation):
-    body = generate_body(voice_sample=FORMAL_SAMPLE, **situation)
+def test_formal_sample_gives_no_contraction_exclamation_or_emoji(scenario):
+    body = generate_body(voice_sample=FORMAL_SAMPLE, **scenario)
 
     assert re.findall(r"[^\w\s,.;?]", body) == []
 
 
 @each_situation
-def test_casual_sample_gives_its_exclamation_and_emoji(situation):
-    body = generate_body(voice_sample=CASUAL_SAMPLE, **situation)
+def test_casual_sample_gives_its_exclamation_and_emoji(scenario):
+    body = generate_body(voice_sample=CASUAL_SAMPLE, **scenario)
 
     assert (body.count("!"), body.count("😊")) == (1, 1)
 
@@ -72,7 +72,7 @@ def test_emoji_that_may_not_suit_is_replaced():
 
 
 def test_lowercase_sample_gives_a_lowercase_draft():
-    body = generate_body(voice_sample=TERSE_SAMPLE, **SITUATIONS["new_company"])
+    body = generate_body(voice_sample=TERSE_SAMPLE, **SCENARIOS["new_company"])
 
     assert "globex" in body
     assert body.islower()
@@ -81,17 +81,17 @@ def test_lowercase_sample_gives_a_lowercase_draft():
 def test_length_follows_the_sample():
     samples = (TERSE_SAMPLE, CASUAL_SAMPLE, LONG_SAMPLE)
 
-    bodies = [generate_body(voice_sample=sample, **SITUATIONS["long_gap"]) for sample in samples]
+    bodies = [generate_body(voice_sample=sample, **SCENARIOS["long_gap"]) for sample in samples]
 
     assert [body.count("\n\n") + 1 for body in bodies] == [2, 4, 5]
 
 
 @each_situation
-def test_sms_is_one_line_and_shorter_than_the_email(situation):
-    sms_body = generate_body(channel=DraftChannel.SMS, **situation)
+def test_sms_is_one_line_and_shorter_than_the_email(scenario):
+    sms_body = generate_body(channel=DraftChannel.SMS, **scenario)
 
     assert "\n" not in sms_body
-    assert len(sms_body) < len(generate_body(**situation))
+    assert len(sms_body) < len(generate_body(**scenario))
 
 
 @pytest.mark.parametrize(

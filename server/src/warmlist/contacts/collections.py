@@ -1,4 +1,3 @@
-
 from warmlist.contacts.deferral import apply_schedule_edit
 from warmlist.contacts.edited_values import apply_edited_values
 from warmlist.contacts.events import ContactEdited

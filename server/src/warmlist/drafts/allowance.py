@@ -16,7 +16,7 @@ INCLUDED_REGENERATION_COUNT = 3
 
 
 @dataclass(frozen=True)
-class DraftFamily:
+class DraftGroup:
     """A draft that used quota, with its regenerations and its forms for other channels."""
 
     root_draft_id: UUID | None
@@ -27,22 +27,22 @@ class DraftFamily:
         return channel not in self.channels or regeneration_count < INCLUDED_REGENERATION_COUNT
 
 
-def load_family(session: Session, parent: Draft | None) -> DraftFamily:
+def load_draft_group(session: Session, parent: Draft | None) -> DraftGroup:
     if parent is None or parent.root_draft_id is None:
-        return DraftFamily(None, [])
+        return DraftGroup(None, [])
     channels = session.exec(
         select(Draft.channel).where(
             Draft.contact_id == parent.contact_id, Draft.root_draft_id == parent.root_draft_id
         )
     )
-    return DraftFamily(parent.root_draft_id, [DraftChannel(channel) for channel in channels])
+    return DraftGroup(parent.root_draft_id, [DraftChannel(channel) for channel in channels])
 
 
 def charge_draft(write: WriteContext, creation: DraftCreation, parent: Draft | None) -> UUID:
     """Return the new draft's `root_draft_id`, or raise `PlanLimitError`."""
-    family = load_family(write.session, parent)
-    is_included = write.user.plan == "pro" or family.covers_channel(creation.channel)
-    if family.root_draft_id and is_included:
-        return family.root_draft_id
+    group = load_draft_group(write.session, parent)
+    is_included = write.user.plan == "pro" or group.covers_channel(creation.channel)
+    if group.root_draft_id and is_included:
+        return group.root_draft_id
     reserve_quota(write, QuotaKind.DRAFTS, creation.id)
     return creation.id

@@ -105,12 +105,12 @@ def _serialize_facts(request: DraftRequest) -> str:
         "followUps": [
             {"text": follow_up.text, "dueDate": follow_up.due_date}
             for follow_up in request.follow_ups
-            if not note_text.is_delicate(follow_up.text)
+            if not note_text.is_sensitive(follow_up.text)
         ],
         "notes": [
             {"text": note.text, "date": note.noted_on}
             for note in notes
-            if not note_text.is_delicate(note.text)
+            if not note_text.is_sensitive(note.text)
         ],
         "lastTouch": touch and {"channel": touch.channel, "date": touch.occurred_on},
         "recentDrafts": [draft.body for draft in request.recent_drafts],

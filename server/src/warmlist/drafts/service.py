@@ -8,7 +8,7 @@ from warmlist.contacts.service import get_active_contact
 from warmlist.core.clock import get_current_time
 from warmlist.core.errors import NotFoundError, UnavailableError
 from warmlist.core.users import User
-from warmlist.drafts.allowance import charge_draft, load_family
+from warmlist.drafts.allowance import charge_draft, load_draft_group
 from warmlist.drafts.facts import load_draft_request
 from warmlist.drafts.generator import (
     DraftGenerationError,
@@ -37,7 +37,7 @@ def create_generated_draft(
     parent = _get_parent(session, user, contact, creation.parent_draft_id)
     if user.plan != "pro":
         _check_allowance(session, user, creation, parent)
-    regeneration_index = load_family(session, parent).channels.count(creation.channel)
+    regeneration_index = load_draft_group(session, parent).channels.count(creation.channel)
     request, signal_id = load_draft_request(
         session,
         user,

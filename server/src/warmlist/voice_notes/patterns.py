@@ -13,7 +13,7 @@ def split_phrases(comma_separated_phrases: str) -> list[str]:
     return [" ".join(phrase.split()) for phrase in comma_separated_phrases.split(",")]
 
 
-def any_of(comma_separated_phrases: str) -> str:
+def build_alternation(comma_separated_phrases: str) -> str:
     """Return a group that matches any listed phrase. A phrase may itself be a pattern."""
     return join_alternatives(split_phrases(comma_separated_phrases))
 

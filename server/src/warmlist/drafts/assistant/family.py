@@ -1,9 +1,9 @@
-"""Recognises family news in a clause whose subject has been removed."""
+"""Matches family topics in a lowercase clause without its subject."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_event_remark
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first, create_event_item
 
 _CHILD = (
     r"(?:(?:her|his|their) )?(?:oldest |eldest |youngest )?(?P<child>son|daughter)(?: (?!not)\w+)??"
@@ -28,7 +28,7 @@ _CHILDREN = re.compile(
     rf"{_COUNT}(?:kids|children|boys|girls|sons|daughters)"
     r"(?: (?:at|in) (?:uni|university|college|school|high school))?"
 )
-# Each pattern, and how a draft refers to whom it names.
+# Pairs of a clause pattern and the value of the `household` slot.
 _HOUSEHOLD = [
     (re.compile(pattern), name)
     for pattern, name in [
@@ -44,7 +44,7 @@ _HOUSEHOLD = [
     ]
 ]
 # "got a puppy named max", "had a baby girl"
-_NEW_ARRIVAL = re.compile(
+_NEW_BABY_OR_PET = re.compile(
     r"(?:(?:got|has|have|adopted) )?(?:an? |the |her |his |their )?(?:new |rescue )"
     r"(?P<new>baby|dog|cat)"
     r"(?: boy| girl)?(?: (?:called|named) \w+)?"
@@ -59,41 +59,47 @@ _PET = re.compile(
 _WEDDING = re.compile(r"getting married|wedding is|planning (?:an?|the|her|his|their) wedding")
 
 
-def match_family_news(clause: str) -> Remark | None:
+def match_family_news(clause: str) -> ContentItem | None:
     return _match_child_news(clause) or _match_household(clause)
 
 
-def _match_child_news(clause: str) -> Remark | None:
+def _match_child_news(clause: str) -> ContentItem | None:
     if match := _CHILD_EVENT.fullmatch(clause):
-        return create_event_remark(f"{match['child']}'s {match.lastgroup}", determiner="your")
+        return create_event_item(f"{match['child']}'s {match.lastgroup}", determiner="your")
     if match := _APPLICATIONS.fullmatch(clause):
         school = "college" if match["school"] == "college" else "university"
-        return create_event_remark(f"{match['child']}'s {school} search", determiner="your")
+        return create_event_item(f"{match['child']}'s {school} search", determiner="your")
     if match := _CHILD_SCHOOL.fullmatch(clause):
         label = f"{match['child'].title()} starting {match['school']}"
-        return Remark(("child_school",), label, match.groupdict(), news=f"your {label.lower()}")
+        return ContentItem(
+            ("child_school",), label, match.groupdict(), news=f"your {label.lower()}"
+        )
     if match := _CHILD_ACTIVITY.fullmatch(clause) or _CHILD_TEAM.fullmatch(clause):
         term = match["activity"]
         activity = vocabulary.ACTIVITIES.get(term) or vocabulary.INSTRUMENTS.get(term)
         if activity is None:
             return None
         label = f"{match['child'].title()}'s {activity.removeprefix('the ')}"
-        return Remark(("child_activity",), label, {"child": match["child"], "activity": activity})
+        return ContentItem(
+            ("child_activity",), label, {"child": match["child"], "activity": activity}
+        )
     return None
 
 
-def _match_household(clause: str) -> Remark | None:
-    if match := _NEW_ARRIVAL.fullmatch(clause):
+def _match_household(clause: str) -> ContentItem | None:
+    if match := _NEW_BABY_OR_PET.fullmatch(clause):
         arrival = match["new"] or match["pet"] or match["born"]
-        return Remark(
+        return ContentItem(
             ("new_arrival",), f"New {arrival}", {"arrival": arrival}, news=f"the new {arrival}"
         )
     if match := _PET.fullmatch(clause):
         pet = match["cat"] or "dog"
-        return Remark(("pet",), pet.title(), {"pet": pet})
+        return ContentItem(("pet",), pet.title(), {"pet": pet})
     for pattern, name in _HOUSEHOLD:
         if pattern.fullmatch(clause):
-            return Remark(("household",), capitalize_first(name.split()[-1]), {"household": name})
+            return ContentItem(
+                ("household",), capitalize_first(name.split()[-1]), {"household": name}
+            )
     if _WEDDING.fullmatch(clause):
-        return create_event_remark("wedding")
-    return Remark(("children",), "Family") if _CHILDREN.fullmatch(clause) else None
+        return create_event_item("wedding")
+    return ContentItem(("children",), "Family") if _CHILDREN.fullmatch(clause) else None

@@ -1,4 +1,4 @@
-"""Turns a follow-up, which is the user's private reminder, into something to say."""
+"""Converts a follow-up's private text into a content item addressed to the contact."""
 
 import re
 from collections.abc import Sequence
@@ -6,8 +6,13 @@ from dataclasses import replace
 from datetime import date
 
 from warmlist.drafts.assistant import note_text
-from warmlist.drafts.assistant.follow_up_actions import courtesies, plans, promises, questions
-from warmlist.drafts.assistant.remarks import Remark
+from warmlist.drafts.assistant.content_items import ContentItem
+from warmlist.drafts.assistant.follow_up_actions import (
+    appointments,
+    questions,
+    social_actions,
+    user_actions,
+)
 from warmlist.drafts.generator import FollowUpFact
 
 MAX_DAYS_AHEAD = 21
@@ -26,30 +31,30 @@ _CONDITION = re.compile(
 )
 # The first match wins, so the matchers that accept a bare noun or any verb come last.
 _MATCHERS = (
-    promises.match_reply,
-    promises.match_investigation,
+    user_actions.match_reply,
+    user_actions.match_investigation,
     questions.match_task,
     questions.match_request,
-    promises.match_delivery,
-    promises.match_drop_off,
-    promises.match_return,
-    plans.match_call,
-    plans.match_walk_through,
-    plans.match_rescheduling,
-    plans.match_invitation,
-    plans.match_get_together,
+    user_actions.match_delivery,
+    user_actions.match_drop_off,
+    user_actions.match_return,
+    appointments.match_call,
+    appointments.match_walk_through,
+    appointments.match_rescheduling,
+    appointments.match_invitation,
+    appointments.match_informal_meeting,
     questions.match_awaited_news,
     questions.match_receipt,
     questions.match_help_offer,
     questions.match_question,
-    courtesies.match_introduction,
-    courtesies.match_thanks,
-    courtesies.match_congratulation,
-    courtesies.match_good_luck,
+    social_actions.match_introduction,
+    social_actions.match_thanks,
+    social_actions.match_congratulation,
+    social_actions.match_good_luck,
     questions.match_check_in,
-    plans.match_meeting,
+    appointments.match_meeting,
 )
-# The contact is not chased until the day that they named has passed.
+# Actions that the contact owns. They are used only after the follow-up's `due_date`.
 AWAITED_KEYS = ("awaited_task", "awaited_news", "awaited_reply")
 
 
@@ -58,43 +63,45 @@ def find_follow_up(
     contact_name: str,
     today: date,
     *,
-    has_just_spoken: bool = False,
-) -> Remark | None:
-    """Return the remark for the first follow-up that is due soon and can be phrased safely."""
+    has_recent_conversation: bool = False,
+) -> ContentItem | None:
+    """Return the item of the first follow-up that matches and is due within MAX_DAYS_AHEAD."""
     for follow_up in follow_ups:
         if follow_up.due_date and (follow_up.due_date - today).days > MAX_DAYS_AHEAD:
             continue
-        remark = _match_action(note_text.normalize_text(follow_up.text, contact_name))
-        if remark and _is_timely(remark, follow_up.due_date, today, has_just_spoken):
-            return _add_timing(remark, follow_up.due_date, today)
+        item = _match_action(note_text.normalize_text(follow_up.text, contact_name))
+        if item and _is_applicable_today(item, follow_up.due_date, today, has_recent_conversation):
+            return _add_timing(item, follow_up.due_date, today)
     return None
 
 
-def _is_timely(remark: Remark, due_date: date | None, today: date, has_just_spoken: bool) -> bool:
-    if remark.phrase_keys[0] == "good_luck":
+def _is_applicable_today(
+    item: ContentItem, due_date: date | None, today: date, has_recent_conversation: bool
+) -> bool:
+    if item.phrase_keys[0] == "good_luck":
         return due_date is None or due_date >= today
-    if remark.phrase_keys[0] in AWAITED_KEYS:
-        return due_date < today if due_date else not has_just_spoken
+    if item.phrase_keys[0] in AWAITED_KEYS:
+        return due_date < today if due_date else not has_recent_conversation
     return True
 
 
-def _match_action(text: str) -> Remark | None:
+def _match_action(text: str) -> ContentItem | None:
     reminder = _PREAMBLE.sub("", text)
     sentences = note_text.split_sentences(reminder)
-    if not sentences or note_text.is_delicate(reminder) or _CONDITION.search(reminder):
+    if not sentences or note_text.is_sensitive(reminder) or _CONDITION.search(reminder):
         return None
     for candidate in [sentences[0], *note_text.split_clauses(sentences[0])[:1]]:
         action = note_text.remove_time_expressions(candidate)
         for matcher in _MATCHERS:
-            if remark := matcher(action):
-                return remark
+            if item := matcher(action):
+                return item
     return None
 
 
-def _add_timing(remark: Remark, due_date: date | None, today: date) -> Remark:
-    """Append the sentence that says or asks when, for the actions that need one."""
+def _add_timing(item: ContentItem, due_date: date | None, today: date) -> ContentItem:
+    """Append the phrase key that states or requests a date, if the action takes one."""
     day = _format_upcoming_day(due_date, today) if due_date else None
-    match remark.phrase_keys[0]:
+    match item.phrase_keys[0]:
         case "delivery" if day:
             key, slots = "delivery_deadline", {"deadline": day if day == "today" else f"by {day}"}
         case "delivery":
@@ -108,8 +115,8 @@ def _add_timing(remark: Remark, due_date: date | None, today: date) -> Remark:
         case "call" | "meeting" | "walk_through" | "rescheduling" | "visit" | "drop_off":
             key, slots = "open_time", {}
         case _:
-            return remark
-    return replace(remark, phrase_keys=(*remark.phrase_keys, key), slots={**remark.slots, **slots})
+            return item
+    return replace(item, phrase_keys=(*item.phrase_keys, key), slots={**item.slots, **slots})
 
 
 def _format_upcoming_day(day: date, today: date) -> str | None:

@@ -1,9 +1,9 @@
-"""Recognises hobbies, tastes and trips in a clause whose subject has been removed."""
+"""Matches hobbies, preferences and trips in a lowercase clause without its subject."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_event_remark
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first, create_event_item
 
 MAX_RETURN_DAY_COUNT = 30
 
@@ -31,7 +31,7 @@ _FAN = re.compile(
     r"|(?:supports|follows|watches|has season tickets (?:for|to)) (?:the )?(?P<followed>.+)"
 )
 # "loves sailing", "an avid cyclist", "a wine lover"
-_LIKING = re.compile(
+_PREFERENCE = re.compile(
     r"(?:(?:loves|likes|enjoys|(?:big |getting |got )?into|keen on|big on|passionate about"
     r"|obsessed with|mad about|crazy about|interested in|plays|does|go(?:es)?"
     r"|collects|took up|taken up)"
@@ -40,7 +40,7 @@ _LIKING = re.compile(
     r"(?P<interest>.+)"
     r"|(?:an? )?(?P<attribute>.+) (?:lover|enthusiast|nut|buff|player)"
 )
-# Each habit, and the activity that a draft names for it.
+# Pairs of a clause pattern and the value of the `interest` slot.
 _HABITS = [
     (re.compile(pattern), activity)
     for pattern, activity in [
@@ -62,7 +62,7 @@ _HABITS = [
     ]
 ]
 # "in a band", after "plays guitar"
-_CIRCUMSTANCE = re.compile(
+_TRAILING_ADJUNCT = re.compile(
     r" (?:in|on the|at the|with (?:her|his|their|the)|every|most|once a|twice a) .+"
 )
 _ORIGIN = re.compile(r"^(?:italian|french|spanish|japanese|scotch|fine|specialty|old) | records$")
@@ -96,7 +96,7 @@ _TRIP = re.compile(
 )
 
 
-def match_race(clause: str) -> Remark | None:
+def match_race(clause: str) -> ContentItem | None:
     match = _TRAINING.fullmatch(clause) or _ENTERED_RACE.fullmatch(clause)
     if match is None or (match["place"] and match["place"] not in vocabulary.PLACES):
         return None
@@ -105,11 +105,11 @@ def match_race(clause: str) -> Remark | None:
         return None
     if match.re is _TRAINING:
         label = f"{capitalize_first(race)} training"
-        return Remark(("training",), label, {"race": race}, news=f"the {race} training")
-    return create_event_remark(race)
+        return ContentItem(("training",), label, {"race": race}, news=f"the {race} training")
+    return create_event_item(race)
 
 
-def match_learning(clause: str) -> Remark | None:
+def match_learning(clause: str) -> ContentItem | None:
     match = _LEARNING.fullmatch(clause)
     if match is None:
         return None
@@ -120,60 +120,62 @@ def match_learning(clause: str) -> Remark | None:
     if skill is None:
         return None
     skill = skill.removeprefix("the ")
-    return Remark(("learning",), f"Learning {skill}", {"skill": skill}, news=f"your {skill}")
+    return ContentItem(("learning",), f"Learning {skill}", {"skill": skill}, news=f"your {skill}")
 
 
-def match_trip(clause: str, age_days: int) -> Remark | None:
+def match_trip(clause: str, age_days: int) -> ContentItem | None:
     if return_match := _RETURN.fullmatch(clause):
         place = vocabulary.PLACES.get(return_match["place"])
         if place is None or age_days > MAX_RETURN_DAY_COUNT:
             return None
-        return _create_trip_remark("past_trip", place)
+        return _create_trip_item("past_trip", place)
     if stay_match := _STAY.fullmatch(clause):
         place = vocabulary.PLACES.get(stay_match["place"])
-        return _create_trip_remark("earlier_trip", place) if place else None
+        return _create_trip_item("earlier_trip", place) if place else None
     match = _TRIP.fullmatch(clause)
     place = vocabulary.PLACES.get(match["place"] or match["attribute"]) if match else None
     if place:
-        return _create_trip_remark("trip", place)
+        return _create_trip_item("trip", place)
     match = _UNNAMED_TRIP.fullmatch(clause)
-    return create_event_remark(match["kind"] or f"{match['sport']} trip", "your") if match else None
+    return create_event_item(match["kind"] or f"{match['sport']} trip", "your") if match else None
 
 
-def match_lasting_interest(clause: str, *, is_interest: bool) -> Remark | None:
+def match_persistent_interest(clause: str, *, is_interest: bool) -> ContentItem | None:
     """`is_interest` allows a bare term such as "sailing", which is ambiguous in other notes."""
     if fan_match := _FAN.fullmatch(clause):
         term = fan_match["object"] or fan_match["attribute"] or fan_match["followed"]
         followed = vocabulary.TEAMS.get(term) or vocabulary.SPECTATOR_SPORTS.get(term)
-        return _create_remark("following", followed) if followed else _match_term(term)
+        return _create_interest_item("following", followed) if followed else _match_term(term)
     for pattern, activity in _HABITS:
         if pattern.fullmatch(clause):
-            return _create_remark("activity", activity)
+            return _create_interest_item("activity", activity)
     if re.fullmatch(r"(?:an? )?(?:big |real )?foodie", clause):
-        return _create_remark("taste", "restaurants")
-    if match := _LIKING.fullmatch(clause):
+        return _create_interest_item("taste", "restaurants")
+    if match := _PREFERENCE.fullmatch(clause):
         return _match_term(match["interest"] or match["attribute"])
     return _match_term(clause) if is_interest else None
 
 
-def _match_term(text: str) -> Remark | None:
-    term = _CIRCUMSTANCE.sub("", text).removesuffix(" guy")
+def _match_term(text: str) -> ContentItem | None:
+    term = _TRAILING_ADJUNCT.sub("", text).removesuffix(" guy")
     if activity := _find_activity(term) or vocabulary.INSTRUMENTS.get(term):
-        return _create_remark("activity", activity)
+        return _create_interest_item("activity", activity)
     if taste := vocabulary.TASTES.get(term) or vocabulary.TASTES.get(_ORIGIN.sub("", term)):
-        return _create_remark("taste", taste)
+        return _create_interest_item("taste", taste)
     followed = vocabulary.TEAMS.get(term) or vocabulary.SPECTATOR_SPORTS.get(term)
-    return _create_remark("following", followed) if followed else None
+    return _create_interest_item("following", followed) if followed else None
 
 
 def _find_activity(term: str) -> str | None:
     return vocabulary.ACTIVITIES.get(vocabulary.ACTIVITY_BY_SYNONYM.get(term, term))
 
 
-def _create_trip_remark(phrase_key: str, place: str) -> Remark:
-    return Remark((phrase_key,), f"Trip to {place}", {"place": place}, news=f"your trip to {place}")
+def _create_trip_item(phrase_key: str, place: str) -> ContentItem:
+    return ContentItem(
+        (phrase_key,), f"Trip to {place}", {"place": place}, news=f"your trip to {place}"
+    )
 
 
-def _create_remark(phrase_key: str, interest: str) -> Remark:
+def _create_interest_item(phrase_key: str, interest: str) -> ContentItem:
     label = capitalize_first(interest.removeprefix("the "))
-    return Remark((phrase_key,), label, {"interest": interest})
+    return ContentItem((phrase_key,), label, {"interest": interest})

@@ -1,4 +1,4 @@
-"""Puts the greeting and sign-off around a draft's paragraphs."""
+"""Formats a draft's body from its greeting, paragraphs and sign-off."""
 
 import re
 from collections.abc import Sequence

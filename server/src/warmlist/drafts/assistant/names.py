@@ -1,4 +1,4 @@
-"""Chooses how to address a person from the name on their record."""
+"""Derives the form of address from `contact.name`."""
 
 import re
 
@@ -31,9 +31,9 @@ def get_first_name(full_name: str, *, prefers_title: bool = False) -> str | None
     name = nameparser.parse(before_comma if _is_full_name(before_comma) else plain_name)
     has_title = name.title.rstrip(".").lower() in _ADDRESS_TITLES
     if has_title and name.family and (prefers_title or not name.given):
-        return f"{name.title} {_fix_case(name.family)}"
+        return f"{name.title} {_normalize_case(name.family)}"
     candidates = [name.given, name.middle.partition(" ")[0]] if name.given else [name.family]
-    return next((_fix_case(word) for word in candidates if not _is_initial(word)), None)
+    return next((_normalize_case(word) for word in candidates if not _is_initial(word)), None)
 
 
 def _is_full_name(text: str) -> bool:
@@ -44,6 +44,6 @@ def _is_initial(word: str) -> bool:
     return len(word.rstrip(".")) <= 1
 
 
-def _fix_case(word: str) -> str:
+def _normalize_case(word: str) -> str:
     is_uniform_case = word.islower() or (word.isupper() and len(word) > 2 and "." not in word)
     return word.title() if is_uniform_case else word

@@ -1,4 +1,4 @@
-"""Prepares private notes and follow-ups for matching, and withholds what is delicate."""
+"""Normalizes notes and follow-ups for matching, and filters out sensitive text."""
 
 import re
 from collections.abc import Iterator, Sequence
@@ -7,7 +7,7 @@ from datetime import timedelta
 from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.generator import DraftRequest, NoteFact
 
-HARDSHIP_DURATION = timedelta(days=60)
+MAX_ADVERSE_EVENT_AGE = timedelta(days=60)
 MAX_TEXT_LENGTH = 1000
 
 _WEEKDAY = r"(?:mon|tues|wednes|thurs|fri|satur|sun)day"
@@ -45,33 +45,37 @@ _HEDGE = re.compile(r"\b(?:but|though|although|not|never|maybe|might|if|unless|t
 
 def normalize_text(text: str, contact_name: str) -> str:
     """Replace the contact's name with a pronoun, so that patterns need not know it."""
-    plain = re.sub(r"[ \t]+", " ", text[:MAX_TEXT_LENGTH].replace("\u2019", "'")).strip()
+    normalized_text = re.sub(r"[ \t]+", " ", text[:MAX_TEXT_LENGTH].replace("\u2019", "'")).strip()
     names = [name for name in (contact_name, *contact_name.split()[:1]) if name[:1].isupper()]
     for name in names:
-        plain = re.sub(rf"(?<!\w){re.escape(name)}'s\b", "their", plain)
-        plain = re.sub(rf"(?<=\w ){re.escape(name)}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "them", plain)
-        plain = re.sub(rf"(?:^|(?<=[.,] )){re.escape(name)}(?= [a-z])", "they", plain)
-    return plain
+        normalized_text = re.sub(rf"(?<!\w){re.escape(name)}'s\b", "their", normalized_text)
+        normalized_text = re.sub(
+            rf"(?<=\w ){re.escape(name)}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "them", normalized_text
+        )
+        normalized_text = re.sub(
+            rf"(?:^|(?<=[.,] )){re.escape(name)}(?= [a-z])", "they", normalized_text
+        )
+    return normalized_text
 
 
 def remove_time_expressions(text: str) -> str:
     return _TIME_EXPRESSION.sub("", text)
 
 
-def is_delicate(text: str) -> bool:
+def is_sensitive(text: str) -> bool:
     lowercase = text.lower()
     return bool(vocabulary.SENSITIVE.search(lowercase) or vocabulary.SECRECY.search(lowercase))
 
 
-def has_recent_hardship(request: DraftRequest) -> bool:
-    cutoff = request.today - HARDSHIP_DURATION
+def has_recent_adverse_event(request: DraftRequest) -> bool:
+    cutoff = request.today - MAX_ADVERSE_EVENT_AGE
     texts = [note.text for note in request.notes if note.noted_on >= cutoff]
     texts += [follow_up.text for follow_up in request.follow_ups]
-    return any(vocabulary.HARDSHIP.search(text.lower()) for text in texts)
+    return any(vocabulary.ADVERSE_EVENT.search(text.lower()) for text in texts)
 
 
 def select_shareable_notes(notes: Sequence[NoteFact]) -> list[NoteFact]:
-    """Drop the notes of any day with a request for secrecy, and facts that no longer hold."""
+    """Exclude notes that match REVERSAL, and all notes of a date on which one matches SECRECY."""
     texts = [note.text.replace("\u2019", "'").lower() for note in notes]
     pairs = list(zip(notes, texts, strict=True))
     secret_dates = {note.noted_on for note, text in pairs if vocabulary.SECRECY.search(text)}
@@ -91,14 +95,14 @@ def split_clauses(sentence: str) -> list[str]:
 
 
 def iterate_shareable_clauses(text: str) -> Iterator[str]:
-    """Yield the clauses of a note that are plainly stated and about the contact.
+    """Yield the clauses of `text` that are about the contact, and neither sensitive nor hedged.
 
-    Once someone else is named, the rest of that sentence and any later "he" or "she" may be
-    about them. A later sentence with no subject, such as "Loves golf", is about the contact.
+    After a third party is named, the rest of the sentence and later pronoun subjects are ambiguous
+    and skipped. A later sentence without a subject, such as "Loves golf", refers to the contact.
     """
     has_third_party = False
     for sentence in split_sentences(text):
-        is_shareable = not is_delicate(sentence) and not _HEDGE.search(sentence.lower())
+        is_shareable = not is_sensitive(sentence) and not _HEDGE.search(sentence.lower())
         if has_third_party and _PRONOUN_SUBJECT.search(sentence):
             continue
         for clause in split_clauses(sentence):

@@ -1,4 +1,4 @@
-"""Rewrites a noun phrase from a note so that it can be said to the contact."""
+"""Parses a noun phrase from a note and converts it to the second person."""
 
 import re
 from collections.abc import Set
@@ -19,8 +19,8 @@ _FUNCTION_WORD = re.compile(
     r"|\w+'\w+"
 )
 _QUANTITY = re.compile(r"^(?:two|three|four|five|[2-9]|a few|a couple of) ", re.I)
-_UNCOUNTED = ("feedback", "comments")
-# These say nothing without their complement: "a copy of", "the name of".
+_ARTICLE_FREE_NOUNS = ("feedback", "comments")
+# These nouns require a complement: "a copy of", "the name of".
 _RELATIONAL_NOUNS = ("copy", "name")
 _COMPLEMENT = re.compile(r" (for|on|about|of|(?<=link )to) ", re.I)
 _NAME = re.compile(r"[A-Z][a-zA-Z]+|20\d\d")
@@ -49,7 +49,7 @@ class NounPhrase:
 
     @property
     def definite_text(self) -> str:
-        is_definite = self.determiner not in ("", "a", "an") or self.words in _UNCOUNTED
+        is_definite = self.determiner not in ("", "a", "an") or self.words in _ARTICLE_FREE_NOUNS
         return self.text if is_definite else replace(self, determiner="the").text
 
 
@@ -129,7 +129,7 @@ def _parse_simple_phrase(text: str, heads: Set[str], keeps_names: bool) -> NounP
 
 
 def make_indefinite(phrase: NounPhrase) -> NounPhrase:
-    """Turn "the demo", as in a terse "book demo", into "a demo"."""
+    """Turn "the demo", parsed from "book demo", into "a demo"."""
     if phrase.determiner != "the" or phrase.is_plural:
         return phrase
     return replace(phrase, determiner=_get_indefinite_article(phrase.words))

@@ -1,4 +1,4 @@
-"""Learns a writing style from the user's voice sample."""
+"""Infers a writing style from `voice_sample`."""
 
 import re
 from dataclasses import dataclass
@@ -32,7 +32,7 @@ _UNCONTRACTED_FORM = re.compile(
     re.I,
 )
 _EMOJI = re.compile(r"[\U0001f300-\U0001faff\u2600-\u27bf]|(?<!\S)[:;]-?[)D]")
-_ADDED_TO_SAMPLE = re.compile(r"^subject:.*\n+|^[\"\u201c]|[\"\u201d]$", re.I)
+_SUBJECT_LINE_OR_QUOTES = re.compile(r"^subject:.*\n+|^[\"\u201c]|[\"\u201d]$", re.I)
 
 
 class Register(StrEnum):
@@ -71,14 +71,14 @@ class Style:
 
 
 @lru_cache(maxsize=256)
-def learn_style(voice_sample: str) -> Style:
-    """An empty `voice_sample` gives a plain, friendly style."""
+def infer_style(voice_sample: str) -> Style:
+    """An empty `voice_sample` gives the neutral register and regular length."""
     lines = (line.strip() for line in voice_sample.replace("\u2019", "'").strip().splitlines())
-    sample = _ADDED_TO_SAMPLE.sub("", "\n".join(lines))
+    sample = _SUBJECT_LINE_OR_QUOTES.sub("", "\n".join(lines))
     greeting, remainder = split_greeting(sample)
     body, sign_off = split_sign_off(remainder)
     register = _detect_register(sample)
-    # Someone who greets and never signs off would not add a closing.
+    # A sample with a greeting and no sign-off gets no default closing, unless it is formal.
     default_closing = (
         None if greeting and register != Register.FORMAL else _DEFAULT_CLOSINGS[register]
     )
@@ -114,7 +114,7 @@ def _detect_length(body: str) -> Length:
 def _uses_contractions(sample: str, register: Register) -> bool:
     contracted_count = len(_CONTRACTION.findall(sample))
     uncontracted_count = len(_UNCONTRACTED_FORM.findall(sample))
-    # A lone "hope you are well" does not make a casual writer stiff.
+    # `bias` outweighs an isolated uncontracted form, such as "hope you are well".
     bias = {Register.CASUAL: 2, Register.NEUTRAL: 1, Register.FORMAL: 0}[register]
     return contracted_count + bias > uncontracted_count
 

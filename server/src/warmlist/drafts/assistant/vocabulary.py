@@ -37,9 +37,9 @@ WORK_SUBJECTS = DELIVERABLES | PROJECTS | EVENTS | MASS_NOUNS | frozenset(_WORK[
 FOLLOW_UP_SUBJECTS = WORK_SUBJECTS | MEETINGS | frozenset(_WORK["follow_up_subjects"])
 VENTURES = frozenset(_WORK["ventures"])
 PROFESSIONS = frozenset(_WORK["professions"])
-LENDABLES = frozenset(_WORK["lendables"])
+BORROWED_OBJECTS = frozenset(_WORK["lendables"])
 OCCASIONS = frozenset(_WORK["occasions"])
-MODIFIERS = (FOLLOW_UP_SUBJECTS | VENTURES | PROFESSIONS | LENDABLES | OCCASIONS).union(
+MODIFIERS = (FOLLOW_UP_SUBJECTS | VENTURES | PROFESSIONS | BORROWED_OBJECTS | OCCASIONS).union(
     _WORK["modifiers"]
 )
 ACRONYMS = _index_by_lowercase(_WORK["acronyms"])
@@ -57,7 +57,7 @@ ACTIVITY_BY_SYNONYM = dict(term.split(" = ") for term in _PERSONAL["activity_syn
 
 _PRIVATE = _load_term_lists("private_terms.toml")
 SECRECY = _compile_terms(_PRIVATE["secrecy"])
-HARDSHIP = _compile_terms(_PRIVATE["hardship"])
-SENSITIVE = _compile_terms(_PRIVATE["hardship"] + _PRIVATE["sensitive"])
+ADVERSE_EVENT = _compile_terms(_PRIVATE["adverse_events"])
+SENSITIVE = _compile_terms(_PRIVATE["adverse_events"] + _PRIVATE["sensitive"])
 REVERSAL = _compile_terms(_PRIVATE["reversal"])
 THIRD_PARTY = _compile_terms(_PRIVATE["third_party"])

@@ -1,10 +1,10 @@
-"""Chooses a phrase for each remark and renders it in the user's style."""
+"""Chooses a phrase for each content item and renders it in the user's style."""
 
 import random
 import re
 from collections.abc import Mapping, Sequence
 
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first
 from warmlist.drafts.assistant.style import Register, Style
 from warmlist.drafts.assistant.vocabulary import load_data_file
 from warmlist.drafts.generator import GeneratedDraft
@@ -37,13 +37,13 @@ _EXPANSIONS = {
 }
 _CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
 
-# An emoji from the sample is reused only if it suits any friendly sentence.
+# The allowlists of emoji that may be copied from the voice sample, by phrase mood.
 _FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)")
 _CELEBRATORY_EMOJI = ("🎉", "🥳", "👏", "🙌", "🚀", *_FRIENDLY_EMOJI)
 
 
 class Writer:
-    """Writes the sentences of one draft, avoiding earlier drafts' wording and its own."""
+    """Renders one draft, and avoids phrases that it or `recent_drafts` already used."""
 
     def __init__(
         self,
@@ -62,13 +62,13 @@ class Writer:
         self._remaining_exclamation_count = style.max_exclamation_count
         self._has_emoji = False
 
-    def write_remark(self, remark: Remark, preferred_text: str | None = None) -> str:
-        """`preferred_text` wins if it is one of the renderings and was not used recently."""
+    def render_item(self, item: ContentItem, preferred_text: str | None = None) -> str:
+        """Return `preferred_text` if it is one of the renderings and was not used recently."""
         return " ".join(
-            self._write_phrase(key, remark.slots, preferred_text) for key in remark.phrase_keys
+            self._choose_phrase(key, item.slots, preferred_text) for key in item.phrase_keys
         )
 
-    def write_subject(self, reason: Remark) -> str:
+    def choose_subject(self, reason: ContentItem) -> str:
         templates = PHRASE_SETS[reason.phrase_keys[0]].get("subjects", _DEFAULT_SUBJECTS)
         subjects = [self._render_subject(template, reason.slots) for template in templates]
         return min(subjects, key=lambda subject: _get_recency(subject, self._recent_subjects))
@@ -78,12 +78,12 @@ class Writer:
             template = template.replace("!", "")
         return self._style.apply_case(capitalize_first(template.format_map(slots)))
 
-    def _write_phrase(self, key: str, slots: Mapping[str, str], preferred_text: str | None) -> str:
+    def _choose_phrase(self, key: str, slots: Mapping[str, str], preferred_text: str | None) -> str:
         templates = list_templates(key, self._style.register)
         self._random.shuffle(templates)
         mood = PHRASE_SETS[key].get("mood")
         text = min(
-            (self._render(template, slots, mood) for template in templates),
+            (self._render_template(template, slots, mood) for template in templates),
             key=lambda text: (
                 _get_recency(text, self._recent_bodies),
                 text != preferred_text,
@@ -96,18 +96,20 @@ class Writer:
         self._has_emoji = self._has_emoji or mood is not None
         return text
 
-    def _render(self, template: str, slots: Mapping[str, str], mood: str | None) -> str:
+    def _render_template(self, template: str, slots: Mapping[str, str], mood: str | None) -> str:
         if not self._style.uses_contractions:
             template = _CONTRACTION.sub(lambda match: _EXPANSIONS[match.group()], template)
-        surplus_count = template.count("!") - self._remaining_exclamation_count
-        template = template[::-1].replace("!", ".", max(surplus_count, 0))[::-1]
+        excess_count = template.count("!") - self._remaining_exclamation_count
+        template = template[::-1].replace("!", ".", max(excess_count, 0))[::-1]
         if mood and self._style.emoji and not self._has_emoji:
             template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}"
         return self._style.apply_case(template.format_map(slots))
 
     def _choose_emoji(self, mood: str) -> str:
-        suitable = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
-        return next((emoji for emoji in suitable if emoji in self._style.emoji), suitable[0])
+        allowed_emoji = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
+        return next(
+            (emoji for emoji in allowed_emoji if emoji in self._style.emoji), allowed_emoji[0]
+        )
 
 
 def list_templates(key: str, register: Register) -> list[str]:

@@ -24,10 +24,10 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBORDINATOR,
     TOPIC_NOUN,
 )
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
 
-FREQUENCY = any_of("never, always, usually, often, sometimes, rarely, mostly")
+FREQUENCY = build_alternation("never, always, usually, often, sometimes, rarely, mostly")
 FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
 CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
 NAME = r"(?-i:[A-Z]\w+)"
@@ -36,22 +36,24 @@ MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAS
 NOUN_SUBJECT = (
     rf"(?:(?:{POSSESSIVE}|the)(?: {CONTENT_WORD}){{1,3}}|{TOPIC_NOUN}|it|there|that|{NAME})"
 )
-VERB_WITHOUT_SUBJECT = any_of(
+VERB_WITHOUT_SUBJECT = build_alternation(
     """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
     promised, said (?:he|she|they|i), told (?:her|him|them|me)"""
 )
-VERB_OBJECT = any_of("the, her, his, their, our, my, some, back, over, out, up, if, whether, next")
+VERB_OBJECT = build_alternation(
+    "the, her, his, their, our, my, some, back, over, out, up, if, whether, next"
+)
 # Before "the" or a date these are usually nouns: "the demo next week".
-USUALLY_NOUN = any_of(
+USUALLY_NOUN = build_alternation(
     """do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice,
     show, set, test, scan, release, deposit, charge, credit, help, record, transfer, repair,
     install, feature, process, source, hit, log, bug, sketch"""
 )
-NOUN_MODIFIER = any_of(
+NOUN_MODIFIER = build_alternation(
     """quick, short, phone, video, zoom, sales, intro, follow[ -]up, calendar, good, great, first,
     second, next, last, kickoff, discovery"""
 )
-RELATIVE_VERB = any_of(
+RELATIVE_VERB = build_alternation(
     """mentioned, discussed, (?:talked|spoke|asked) about, asked for, promised(?: her| him| them)?,
     wanted, wants, needs, needed, requested, recommended, liked, did, wrote, made, saw, met, use,
     built, sent(?: me| over)?, showed(?: her| him| them| me)?, told (?:her|him|them|me) about,
@@ -73,7 +75,7 @@ CLAUSE_START = compile_pattern(
 CERTAIN_START = compile_phrase(
     SUGGESTION
     + "|"
-    + any_of(
+    + build_alternation(
         """(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
         (?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
         (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,

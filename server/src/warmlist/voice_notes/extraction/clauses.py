@@ -6,7 +6,7 @@ from datetime import date
 from itertools import accumulate
 
 from warmlist.voice_notes.extraction import boundaries
-from warmlist.voice_notes.extraction.facts import INTEREST, is_small_talk
+from warmlist.voice_notes.extraction.facts import INTEREST, is_phatic
 from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_negated
 from warmlist.voice_notes.extraction.phrasing import (
     LEADING_FILLER,
@@ -88,7 +88,7 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
         return True
     is_own_topic = INTEREST.search(fragment) or boundaries.TOPIC_FRAGMENT.match(fragment)
     is_list = INTEREST.search(left) and not boundaries.TOPIC_FRAGMENT.match(fragment)
-    return left.endswith(",") and bool(is_small_talk(left[:-1]) or (is_own_topic and not is_list))
+    return left.endswith(",") and bool(is_phatic(left[:-1]) or (is_own_topic and not is_list))
 
 
 def _starts_new_action(left: str, after: str, right: str) -> bool:
@@ -127,7 +127,7 @@ def _is_unmarked_boundary(left: str, after: str, today: date) -> bool:
         return not is_noun_or_infinitive and _is_complete(left, today)
     if boundaries.CLAUSE_START.match(after):
         return not boundaries.OBJECT_EXPECTED.search(left) and _is_complete(left, today)
-    return _ends_with_date(left, after, today) and _starts_dated_thought(left, after, today)
+    return _ends_with_date(left, after, today) and _starts_dated_clause(left, after, today)
 
 
 def _ends_with_date(left: str, after: str, today: date) -> bool:
@@ -135,7 +135,7 @@ def _ends_with_date(left: str, after: str, today: date) -> bool:
     return any(mention.end == len(left) and not mention.is_modifier for mention in mentions)
 
 
-def _starts_dated_thought(left: str, after: str, today: date) -> bool:
+def _starts_dated_clause(left: str, after: str, today: date) -> bool:
     """Detect "deck to Abby by Thursday | pricing to her boss by Monday"."""
     if boundaries.CONTINUATION.match(after):
         return False
@@ -158,9 +158,7 @@ def _is_complete(left: str, today: date) -> bool:
     if boundaries.CUE_ONLY.match(undated_left):
         return False
     has_date = undated_left != left
-    return (
-        has_date or is_small_talk(left) or bool(describe_follow_up(left) or INTEREST.search(left))
-    )
+    return has_date or is_phatic(left) or bool(describe_follow_up(left) or INTEREST.search(left))
 
 
 def _is_dated_statement(text: str, today: date) -> bool:

@@ -1,8 +1,8 @@
 """The phrases that introduce a commitment. Each name is a regular expression group."""
 
-from warmlist.voice_notes.patterns import any_of
+from warmlist.voice_notes.patterns import build_alternation
 
-REMINDER = any_of(
+REMINDER = build_alternation(
     """(?:can you )?remind (?:me|myself)(?: that)?,
     (?:an? )?(?:reminder|note) (?:to|for) (?:my)?self, (?:an? )?reminder, follow[ -]?ups?(?=:),
     make a note, (?:don't|do not|mustn't|can't|must not) (?:let me )?forget, remember,
@@ -13,7 +13,7 @@ REMINDER = any_of(
     (?:the )?(?:main|only|first|next|best) (?:thing|bet|move)(?: to do)?(?= is),
     (?:what|all|one thing|the (?:only |one )?thing) i (?:need|have|want) to do"""
 )
-OBLIGATION = any_of(
+OBLIGATION = build_alternation(
     r"""(?:do )?(?:need|have) to, (?:have (?:also |still |really |just )?)?got to, must, should,
     ought to, (?:had |would )?better, will, (?:am |are )?(?:going|supposed|meant|planning) to,
     want to, plan to, intend to, shall,
@@ -22,8 +22,10 @@ OBLIGATION = any_of(
     remember to, aim to, be able to, (?:am|are) to, (?:am |are )?(?:fixing|hoping|due) to, hope to,
     (?:may|might) (?:as well|need to|have to), meant to"""
 )
-PROMISE = any_of("said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered")
-SUGGESTION = any_of(
+PROMISE = build_alternation(
+    "said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered"
+)
+SUGGESTION = build_alternation(
     """let's, let me, (?:it is )?(?:time|important|best|better) to,
     (?:it )?(?:would|might|could) be (?:good|nice|great|smart|wise|best|an? \\w+ (?:idea|touch)) to,
     (?:it )?(?:wouldn't|can't|won't) hurt to, (?:it )?makes sense to,
@@ -31,7 +33,7 @@ SUGGESTION = any_of(
     (?:somebody|someone|one of us) (?:has to|needs to|should|must)"""
 )
 # The contact asks the user to act.
-REQUEST = any_of(
+REQUEST = build_alternation(
     """(?:asked|asking|told|expects?|expecting) (?:me|us) to,
     (?:wants?|wanted|needs?|would like|would love) (?:me|us) to,
     (?:asked|asking|wondered|wondering) (?:me )?(?:if|whether) (?:i|we) (?:could|can|would),
@@ -40,13 +42,13 @@ REQUEST = any_of(
     (?:is |are )?waiting (?:for|on) (?:me|us) to"""
 )
 # The contact asks for a thing.
-WISH = any_of(
+REQUEST_FOR_OBJECT = build_alternation(
     """asked(?: me)? for, (?:is |are )?asking for, requested, (?:wants?|would like) to see, wants?,
     needs?, would like, would love, would appreciate, would (?:like|love) to (?:see|get|have),
     (?:is |are )?(?:expecting|after|hoping for|waiting (?:for|on)), expects?"""
 )
 # The contact will act.
-FUTURE = any_of(
+FUTURE = build_alternation(
     """will, would, (?:is |are )?(?:going|supposed|meant|planning) to, plans? to,
     (?:has |have )?(?:promised|agreed|offered) to"""
 )

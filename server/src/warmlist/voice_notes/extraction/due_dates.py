@@ -4,7 +4,7 @@ from datetime import date, timedelta
 from itertools import pairwise
 
 from warmlist.voice_notes.extraction.facts import is_past_tense
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.day_rules import UNIT_LENGTHS
 from warmlist.voice_notes.spoken_dates.grammar import DateMention
 from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, parse_number
@@ -17,11 +17,11 @@ PLANNING = compile_phrase(
 )
 SOURCE_PREPOSITIONS = {"from", "since", "about"}
 
-CORRECTION_WORD = any_of(
+CORRECTION_WORD = build_alternation(
     "no, wait, sorry, actually, i mean, make that, make it, rather, or, scratch that"
 )
 CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
-DENIAL = compile_pattern(r"[, ]*\b(?:but )?not $")
+NEGATION_PREFIX = compile_pattern(r"[, ]*\b(?:but )?not $")
 NOT_AN_EVENT = compile_phrase(
     "^(?:good|great|nice|lovely)|"
     "^(?:i|we|he|she|they) (?:am|is|are) the [a-z]+$|"
@@ -63,7 +63,7 @@ def remove_retracted_dates(text: str, mentions: list[DateMention]) -> str:
         and text[mention.end : following.start].strip(", ") != "or"
     ]
     for previous, mention in pairwise(mentions):
-        if DENIAL.fullmatch(text, previous.end, mention.start):
+        if NEGATION_PREFIX.fullmatch(text, previous.end, mention.start):
             spans.append((previous.end, mention.end))
     for start, end in sorted(spans, reverse=True):
         text = text[:start] + text[end:]

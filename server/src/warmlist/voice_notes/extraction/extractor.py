@@ -17,8 +17,8 @@ from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_ne
 from warmlist.voice_notes.extraction.normalization import normalize_note
 from warmlist.voice_notes.extraction.phrasing import (
     expand_assignment,
-    finish_text,
-    phrase_event,
+    format_event_text,
+    format_item_text,
     remove_mentions,
     strip_reporting_prefix,
     strip_subject,
@@ -41,7 +41,9 @@ class RuleBasedExtractor:
         reader = _NoteReader(recorded_on, contact_name)
         for clause in split_clauses(note, recorded_on):
             reader.read_clause(clause)
-        items = (replace(item, text=finish_text(item.text, contact_name)) for item in reader.items)
+        items = (
+            replace(item, text=format_item_text(item.text, contact_name)) for item in reader.items
+        )
         return [item for item in dict.fromkeys(items) if item.text][:MAX_ITEM_COUNT]
 
 
@@ -69,7 +71,7 @@ class _NoteReader:
 
         if references.RETRACTION.match(text):
             self._retract_follow_up()
-        elif due_date and references.DEADLINE_REMARK.fullmatch(remark):
+        elif due_date and references.DEADLINE_CLAUSE.fullmatch(remark):
             self._apply_deadline(due_date, remark)
         elif CONDITION.match(undated_text):
             self.leading_date, self.condition = due_date, undated_text
@@ -137,11 +139,11 @@ class _NoteReader:
             event = text if is_range else remove_mentions(text, [mention])
             self.items.append(
                 ExtractedItem(
-                    ExtractionKind.DATE, phrase_event(event, self.contact_name), mention.value
+                    ExtractionKind.DATE, format_event_text(event, self.contact_name), mention.value
                 )
             )
             if kind is not ExtractionKind.INTEREST:
                 return
-            text = phrase_event(event, self.contact_name)
+            text = format_event_text(event, self.contact_name)
         if kind:
             self.items.append(ExtractedItem(kind, strip_subject(text, self.contact_name)))

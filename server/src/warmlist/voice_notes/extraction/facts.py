@@ -1,4 +1,4 @@
-"""Classifies the clauses that hold no commitment: interest, context or small talk."""
+"""Classifies the clauses that hold no commitment: interest, context or phatic (no content)."""
 
 from warmlist.voice_notes.extraction.protocol import ExtractionKind
 from warmlist.voice_notes.extraction.verbs import AUXILIARY, FINITE, PAST, THIRD_PERSON
@@ -9,9 +9,9 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBJECT_PRONOUN,
     TOPIC_NOUN,
 )
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 
-INTEREST_CUE = any_of(
+INTEREST_CUE = build_alternation(
     r"""(?:loves?|likes|enjoys?|adores?)(?! (?:the|our|my|it|that|us|me|what|how)\b), fan, buff,
     (?:is|are|really|big|very|getting|gotten|got|super) into, passionate about, obsessed with,
     keen on, interested in, curious about, crazy about, mad about, training for, hobby, hobbies,
@@ -20,44 +20,44 @@ INTEREST_CUE = any_of(
     nerd, spends (?:\w+ )?weekends, read(?:s|ing) a lot"""
 )
 INTEREST = compile_phrase(rf"(?<!would ){INTEREST_CUE}|{HOBBY}")
-DISLIKE = compile_phrase(r"not|never|hates?|\w+n't|no longer")
-ENCOUNTER = any_of(
+NEGATED_INTEREST = compile_phrase(r"not|never|hates?|\w+n't|no longer")
+ENCOUNTER = build_alternation(
     """coffee, lunch, dinner, breakfast, drinks?, chat, call, meeting, conversation, catch[ -]?up,
     talk, visit, session, demo, time, one, zoom, note, notes, update, debrief, recap"""
 )
-PRAISE = any_of(
+POSITIVE_ADJECTIVE = build_alternation(
     "good, great, nice, lovely, quick, productive, short, long, fun, brief, useful, fine"
 )
-FINISHED = any_of(
+COMPLETION_VERB = build_alternation(
     "had, finished, did, left, wrapped up, got out of, got back from, back from, out of"
 )
-MET = any_of(
+ENCOUNTER_VERB = build_alternation(
     """met, saw, spoke, talked, chatted, caught up, ran into, bumped into, sat down, left, leaving,
     (?:got )?off the phone"""
 )
-ASIDE = any_of(
+META_COMMENT = build_alternation(
     """that is (?:it|all|about it|everything), thanks, bye, nothing, all good, will see, testing,
     no action, no follow[ -]?up, not much, done and dusted, fingers crossed, don't think,
     wouldn't hold, (?:he |she |they )?(?:said|says) (?:thanks|hi|hello), was like, should$,
     (?:that|this) (?:was|is)(?! (?:the|a|an|his|her|their|why|because|when)\\b), give me a,
     will be honest, (?:there is )?no need, (?:don't|do not) need, no rush"""
 )
-SMALL_TALK_FORMS = [
+PHATIC_FORMS = [
     # "Had a good coffee with Maya", unless it says what about
-    rf"(?:{FINISHED} )?(?:an? |the |my |our )?(?:really |very |pretty )?(?:{PRAISE} )*"
+    rf"(?:{COMPLETION_VERB} )?(?:an? |the |my |our )?(?:really |very |pretty )?(?:{POSITIVE_ADJECTIVE} )*"
     rf"(?:voice |phone )?{ENCOUNTER}"
     r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)?$",
     # "Met Maya", unless it says where or what about
-    rf"{MET}\b(?!.* about )(?!.* (?:at|through|via) (?:the|a)\b)",
-    rf"{PRAISE} (?:to (?:see|meet|catch)|seeing|meeting|catching|guy|day|stuff)\b",
+    rf"{ENCOUNTER_VERB}\b(?!.* about )(?!.* (?:at|through|via) (?:the|a)\b)",
+    rf"{POSITIVE_ADJECTIVE} (?:to (?:see|meet|catch)|seeing|meeting|catching|guy|day|stuff)\b",
     # "The call went well", "It is overdue", "I think so"
     rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
     r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
-    rf"{FINISHED} (?:the|my|our) \w+ {ENCOUNTER}$|(?:went|ran) (?:long|over|well|fine|great)$",
-    rf"{ASIDE}\b",
+    rf"{COMPLETION_VERB} (?:the|my|our) \w+ {ENCOUNTER}$|(?:went|ran) (?:long|over|well|fine|great)$",
+    rf"{META_COMMENT}\b",
 ]
-SMALL_TALK = compile_pattern(
-    rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}(?:{'|'.join(SMALL_TALK_FORMS)})"
+PHATIC_CLAUSE = compile_pattern(
+    rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}(?:{'|'.join(PHATIC_FORMS)})"
 )
 PERFECT_TENSE = compile_phrase(rf"(?:has|have) {ADVERBS}(?!got\b)(?:been|{PAST})")
 STATEMENT = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN}|{TOPIC_NOUN}|{DELIVERABLE}|\w+ing")
@@ -65,8 +65,8 @@ FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
 MIN_CONTEXT_WORD_COUNT = 2
 
 
-def is_small_talk(clause: str) -> bool:
-    return bool(SMALL_TALK.match(clause))
+def is_phatic(clause: str) -> bool:
+    return bool(PHATIC_CLAUSE.match(clause))
 
 
 def is_past_tense(clause: str) -> bool:
@@ -77,10 +77,10 @@ def is_past_tense(clause: str) -> bool:
 
 
 def classify_fact(clause: str) -> ExtractionKind | None:
-    """Return INTEREST or CONTEXT, or None if `clause` is not worth keeping."""
-    if INTEREST.search(clause) and not DISLIKE.search(clause) and not is_small_talk(clause):
+    """Return INTEREST or CONTEXT, or None if `clause` has no content to extract."""
+    if INTEREST.search(clause) and not NEGATED_INTEREST.search(clause) and not is_phatic(clause):
         return ExtractionKind.INTEREST
-    if is_small_talk(clause) or len(clause.split()) < MIN_CONTEXT_WORD_COUNT:
+    if is_phatic(clause) or len(clause.split()) < MIN_CONTEXT_WORD_COUNT:
         return None
     # A typed fragment ("Insurance broker") is deliberate; a recognised one is usually noise.
     is_typed = clause[0].isupper()

@@ -6,17 +6,17 @@ from warmlist.voice_notes.extraction.cues import (
     PROMISE,
     REMINDER,
     REQUEST,
+    REQUEST_FOR_OBJECT,
     SUGGESTION,
-    WISH,
 )
 from warmlist.voice_notes.extraction.instructions import (
     Describer,
     convert_awaited_gerund,
     convert_gerund,
     describe_awaited_action,
-    describe_debt,
     describe_delivery,
     describe_omission,
+    describe_owed_item,
     get_action,
     get_imperative,
     prefix_object,
@@ -54,11 +54,11 @@ from warmlist.voice_notes.extraction.vocabulary import (
     DETERMINER,
     SUBJECT_PRONOUN,
 )
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 
 NEGATION = compile_phrase(
     rf"(?:there is |{SUBJECT_PRONOUN} )?{ADVERBS}"
-    + any_of(
+    + build_alternation(
         """no (?:need|rush|point|reason|follow[ -]?up|action|next steps?), nothing, not,
         (?:don't|do not)(?! (?:let me )?forget), (?:shouldn't|should not|won't(?! hurt)|will not),
         never(?! (?:sent|replied|emailed|got back)),
@@ -82,7 +82,7 @@ RULES: list[tuple[str, Describer]] = [
     (
         rf"{SELF}(?:told|promised) {RECIPIENT} (?:that )?(?:he|she|they) (?:would|will|could) "
         r"(?:have|get|see) (?P<object>.+)",
-        describe_debt,
+        describe_owed_item,
     ),
     (
         rf"(?:i|we) {ADVERBS}(?:never|haven't|have not) {ADVERBS}(?P<verb>\w+) (?P<object>.+)",
@@ -92,8 +92,8 @@ RULES: list[tuple[str, Describer]] = [
         rf"(?:i|we) {ADVERBS}have (?P<action>{DETERMINER} [^,]+ to (?:do|finish|send)\b.*)",
         get_action,
     ),
-    (rf"{SELF}owe {RECIPIENT} (?!(?:one|big time|a lot)$)(?P<object>.+)", describe_debt),
-    (rf"{SELF}promised {RECIPIENT} (?P<object>(?!that){DETERMINER} .+)", describe_debt),
+    (rf"{SELF}owe {RECIPIENT} (?!(?:one|big time|a lot)$)(?P<object>.+)", describe_owed_item),
+    (rf"{SELF}promised {RECIPIENT} (?P<object>(?!that){DETERMINER} .+)", describe_owed_item),
     (rf"{SELF}promised (?P<object>(?!to )(?:an? |some |{NAMED_DELIVERABLE}).*)", describe_delivery),
     (rf"{SELF}promised(?: \w+)? that (?P<object>.+)", prefix_object("make sure")),
     (
@@ -117,7 +117,10 @@ RULES: list[tuple[str, Describer]] = [
     (rf"{OTHER}(?:was like|said|asked),? (?:can|could|would) you {KNOWN_ACTION}", reverse_request),
     (rf"{OTHER}(?:has )?(?:asked|requested) that (?P<object>the .+)", prefix_object("see that")),
     (rf"{OTHER}(?:is |are )?waiting (?:on|for) (?:me|us) for (?P<object>.+)", describe_delivery),
-    (rf"{OTHER}(?:has )?{WISH} (?P<object>(?!to ).+ from (?:me|us)\b.*)", describe_delivery),
+    (
+        rf"{OTHER}(?:has )?{REQUEST_FOR_OBJECT} (?P<object>(?!to ).+ from (?:me|us)\b.*)",
+        describe_delivery,
+    ),
     (
         rf"{OTHER}(?:needs|is expecting|expects) (?P<object>an? (?:call|reply)\b.*)",
         describe_delivery,
@@ -128,7 +131,7 @@ RULES: list[tuple[str, Describer]] = [
     ),
     (rf"(?P<object>{NAMED_DELIVERABLE}) to (?:follow|go out)", describe_delivery),
     (rf"{OTHER}(?:is|are) owed (?P<object>.+)", describe_delivery),
-    (rf"{OTHER}(?:has )?{WISH} {DELIVERABLE_OBJECT}", describe_delivery),
+    (rf"{OTHER}(?:has )?{REQUEST_FOR_OBJECT} {DELIVERABLE_OBJECT}", describe_delivery),
     (rf"{OTHER}(?:is |are )?waiting to hear from me (?P<object>.+)", prefix_object("get back")),
     # "He will get back to me", "She owes me the brief", "I am waiting for the brief"
     (

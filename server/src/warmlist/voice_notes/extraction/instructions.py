@@ -1,11 +1,11 @@
-"""Words a matched commitment as an instruction: "I owe her a call" becomes "call her"."""
+"""Rephrases a matched commitment as an instruction: "I owe her a call" becomes "call her"."""
 
 from collections.abc import Callable
 from re import Match
 
 from warmlist.voice_notes.extraction.verbs import FINITE, VERB_BY_GERUND
 from warmlist.voice_notes.extraction.vocabulary import DETERMINER, SUBJECT_PRONOUN, SUBORDINATOR
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 
 # None means that the match is not a commitment after all.
 Describer = Callable[[Match[str]], str | None]
@@ -29,7 +29,7 @@ NOUN_WITH_VERB = compile_phrase(
     rf" (?!{PARTICIPLE_BEFORE_NOUN}){FINITE}"
 )
 NOT_AN_INSTRUCTION = compile_phrase(
-    any_of(
+    build_alternation(
         """(?:call|email|text|message|demo|visit|talk|request|quote|invoice|order) (?:from|of),
         call with, thank (?:you|god)(?! note| card), (?:do|go|let|say|see|work|price|post)$,
         (?:wish|say|see) (?:i|we|you|he|she|they), (?:contact|phone|email) (?:number|address|info),
@@ -39,7 +39,7 @@ NOT_AN_INSTRUCTION = compile_phrase(
 )
 # These open a compound noun ("test results") unless an object or a particle follows.
 COMPOUND_NOUN = compile_phrase(
-    any_of(
+    build_alternation(
         """test, scan, set, record, source, credit, charge, process, release, help, hit, pop, slack,
         sort, log, bug, feature, export"""
     )
@@ -69,12 +69,12 @@ def prefix_object(prefix: str) -> Describer:
     return lambda match: f"{prefix} {match['object']}"
 
 
-def describe_debt(match: Match[str]) -> str:
-    recipient, owed = match["recipient"].rstrip(":"), match["object"]
-    if contact_noun := CONTACT_NOUN.match(owed):
+def describe_owed_item(match: Match[str]) -> str:
+    recipient, owed_item = match["recipient"].rstrip(":"), match["object"]
+    if contact_noun := CONTACT_NOUN.match(owed_item):
         verb = contact_noun[1].replace("reply", "reply to")
-        return f"{verb} {recipient}{owed[contact_noun.end() :]}"
-    return f"{'owe' if NOT_SENDABLE.search(owed) else 'send'} {recipient} {owed}"
+        return f"{verb} {recipient}{owed_item[contact_noun.end() :]}"
+    return f"{'owe' if NOT_SENDABLE.search(owed_item) else 'send'} {recipient} {owed_item}"
 
 
 def describe_delivery(match: Match[str]) -> str:

@@ -5,21 +5,27 @@ import unicodedata
 
 from warmlist.voice_notes.extraction.verbs import ACTION, PAST, PLAIN_ACTION
 from warmlist.voice_notes.extraction.vocabulary import ADVERBS, OBJECT_PRONOUN
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
-FILLER = any_of("u+m+, u+h+m*, er+m*, ah+, hm+, mm+, (?<!let )(?<!do )you know(?! (?:if|who))")
-ADJECTIVE = any_of("interested, excited, worried, based, married, supposed, concerned, obsessed")
+FILLER = build_alternation(
+    "u+m+, u+h+m*, er+m*, ah+, hm+, mm+, (?<!let )(?<!do )you know(?! (?:if|who))"
+)
+ADJECTIVE = build_alternation(
+    "interested, excited, worried, based, married, supposed, concerned, obsessed"
+)
 PARTICIPLE = rf"(?:been|done|gone|taken|seen|(?!{ADJECTIVE}\b){PAST})"
 # After one of these, "Maya's" means "Maya is" and is not a possessive.
-PREDICATE = any_of(
+PREDICATE = build_alternation(
     r"""a, an, the, not, on, in, into, off, out, up, away, back, due, gone, really, very, still,
     also, interested, keen, happy, next, tomorrow, going, leaving, moving, getting, having, looking,
     \w+ing (?:for|to|a|an|the|me|his|her|their|about)"""
 )
-OBJECT_START = any_of("me, us, to, a, an, the, his, her, their")
-SCHEDULED_NOUN = any_of("slot, session, meeting, call, appointment, class, lesson, shift, order")
-OPENING_INSTRUCTION = any_of(
+OBJECT_START = build_alternation("me, us, to, a, an, the, his, her, their")
+SCHEDULED_NOUN = build_alternation(
+    "slot, session, meeting, call, appointment, class, lesson, shift, order"
+)
+OPENING_INSTRUCTION = build_alternation(
     f"""call back (?:on |by )?(?:{WEEKDAY}|tomorrow|next|about|in), remind me to,
     (?:send|email|ask|introduce) (?:him|her), follow up (?:with|on) (?:him|her|them)"""
 )

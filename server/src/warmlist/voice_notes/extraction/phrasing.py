@@ -12,12 +12,12 @@ from warmlist.voice_notes.extraction.vocabulary import (
     DETERMINER,
     OPENER,
 )
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.grammar import DateMention
 from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
 
 LEADING_FILLER = compile_pattern(rf"^(?:(?:{CONNECTOR}|{OPENER})(?:[,:]? |[,:]?$)|[,: ]+)+")
-TRAILING_WORD = any_of(
+TRAILING_WORD = build_alternation(
     """and, but, so, also, oh, okay, yeah, anyway, as well, too, though, i think, i guess,
     or something, or whatever, please, actually, maybe, probably, at some point, by the way"""
 )
@@ -72,12 +72,12 @@ def strip_subject(clause: str, contact_name: str) -> str:
     return compile_pattern(pattern).sub("", clause).replace("has got ", "has ", 1)
 
 
-def phrase_event(clause: str, contact_name: str) -> str:
+def format_event_text(clause: str, contact_name: str) -> str:
     event = EVENT_LEAD.sub("", strip_subject(clause, contact_name))
     return DANGLING_VERB.sub("", event)
 
 
-def finish_text(text: str, contact_name: str) -> str:
+def format_item_text(text: str, contact_name: str) -> str:
     """Restore the capitals that a recogniser omits, and fit the text to an item."""
     first_name = contact_name.partition(" ")[0]
     if not NAME_THAT_IS_A_WORD.fullmatch(first_name):

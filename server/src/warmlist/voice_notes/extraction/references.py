@@ -1,13 +1,13 @@
 """Clauses that mean something only together with the item before them."""
 
 from warmlist.voice_notes.extraction.vocabulary import ADVERBS
-from warmlist.voice_notes.patterns import any_of, compile_pattern
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern
 
-_IT = any_of("it, that, them, those, this, one")
+_IT = build_alternation("it, that, them, those, this, one")
 _SPEAKER = rf"(?:i |we )?{ADVERBS}(?:will |should |need to |have to |got to |can |must )?"
 
 # With its date removed, the clause says that the thing just mentioned has to be done by then.
-_DEMAND = any_of(
+_DEMAND = build_alternation(
     rf"""(?:\w+ )?(?:needs?|wants?|would like|expects?|is expecting) {_IT}(?: \w+)?(?: \w+)?,
     (?:(?:it|that|this|which) (?:is|are) )?due(?: to (?:him|her|them))?,
     (?:the |[^ ]+'s )?deadline(?: for \w+)?(?: is)?(?: noon)?,
@@ -17,7 +17,7 @@ _DEMAND = any_of(
     (?:that|it|this) is (?:on me|mine|my job)"""
 )
 # With its date removed, the clause only says when the previous follow-up is due.
-_TIMING = any_of(
+_TIMING = build_alternation(
     rf"""let's say, (?:i |we |he |she |they )?(?:said|says), (?:i am |we are )?aim(?:ing)?(?: for)?,
     (?:i|we) (?:will|should|am going to)(?: give \w+)?, remind me, ideally, preferably,
     realistically, target, (?:it|that) (?:would be|is) (?:best|good|ideal), works(?: best)?,
@@ -28,7 +28,7 @@ _TIMING = any_of(
     best to, (?:\w+ )?(?:said to )?give (?:him|her|them)"""
 )
 DEMAND = compile_pattern(_DEMAND)
-DEADLINE_REMARK = compile_pattern(rf"(?:{_DEMAND}|{_TIMING})?")
+DEADLINE_CLAUSE = compile_pattern(rf"(?:{_DEMAND}|{_TIMING})?")
 STATED_DEADLINE = compile_pattern(r"\b(?:due|deadline|needs?|wants?|expect)")
 # "Before that, read her proposal" counts from the previous item's date.
 LEADING_BACK_REFERENCE = compile_pattern(

@@ -19,7 +19,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     PREPOSITION,
     SUBJECT_PRONOUN,
 )
-from warmlist.voice_notes.patterns import any_of
+from warmlist.voice_notes.patterns import build_alternation
 
 NAME_WORD = rf"(?!(?:{SUBJECT_PRONOUN}|{AUXILIARY}|it|that|this|nobody|no|not|never)\b)[^ ]+"
 THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME_WORD})??)"
@@ -36,12 +36,16 @@ PLAUSIBLE_VERB = r"(?-i:[a-z])[\w-]* \w"
 ANY_ACTION = rf"(?P<action>(?!(?:{NOT_A_VERB}|it)(?!\w))(?:{ACTION}\b|{PLAUSIBLE_VERB}).*)"
 KNOWN_ACTION = rf"(?P<action>(?!{NON_ACTION}(?!\w))(?:{ACTION}|{MEETING})\b.*)"
 GERUND_ACTION = r"(?P<action>\w+ing\b.*)"
-PLANNED_GERUND = any_of(
+PLANNED_GERUND = build_alternation(
     """sending, calling, emailing, following, introducing, getting back, dropping, putting,
     drafting, ringing, texting, writing, preparing, bringing, mailing, posting, chasing, quoting"""
 )
-AWAITED_GERUND = any_of("(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing")
-ENCOUNTER = any_of("call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try")
+AWAITED_GERUND = build_alternation(
+    "(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing"
+)
+ENCOUNTER = build_alternation(
+    "call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try"
+)
 # "Has to be filed", "needs to be with him", "needs chasing"
 PASSIVE_OBLIGATION = (
     r"(?:still )?(?:(?:needs?|has|have|(?:has |have )?got) to "
@@ -52,13 +56,13 @@ NAMED_DELIVERABLE = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}{DELIVERABLE}\
 DELIVERABLE_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}.*)"
 RECIPIENT = r"(?P<recipient>(?!to\b)[^ ]+)"
 IT_IS = rf"(?:it )?(?:is |(?:might|would|may) be )?{ADVERBS}"
-NOT_AN_IMPERATIVE = any_of(
+NOT_AN_IMPERATIVE = build_alternation(
     r"""\w+(?:ing|s|ly|en|wise), both, all, either, neither, poor, lucky, bless, trust, only, even,
     beat, taught, shown, understood, surprise, reali[sz]e, reckon, remember, regret, respect"""
 )
 # The form of an unknown first word, or its object, shows that it is a verb:
 # "diarise a call", "reset it", "badger him about it".
-UNKNOWN_IMPERATIVE = rf"(?!(?:{NOT_A_VERB}|{FINITE}|{NOT_AN_IMPERATIVE})\b)" + any_of(
+UNKNOWN_IMPERATIVE = rf"(?!(?:{NOT_A_VERB}|{FINITE}|{NOT_AN_IMPERATIVE})\b)" + build_alternation(
     r"""\w+(?:i[sz]e|ify) (?:an?|the|his|her), re\w+ it, [a-z]+ (?:him|them)(?= ),
     [a-z]+ her (?:about|on|for|an?|the|re|up)"""
 )

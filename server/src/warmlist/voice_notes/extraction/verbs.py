@@ -1,6 +1,6 @@
 """Verb lexicon. Each name is a regular expression group."""
 
-from warmlist.voice_notes.patterns import any_of, join_alternatives, split_phrases
+from warmlist.voice_notes.patterns import build_alternation, join_alternatives, split_phrases
 
 # Verbs that are rarely anything else, so they mark an instruction wherever they stand.
 _PLAIN_ACTIONS = split_phrases(
@@ -39,17 +39,17 @@ ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
 ACTION = join_alternatives(ACTION_VERBS)
 
-CONTACTING = any_of(
+CONTACTING = build_alternation(
     "call, ring, phone, email, text, message, ping, reach out, follow up, check in, write, get back"
 )
-MEETING = any_of(
+MEETING = build_alternation(
     """be in touch, meet, talk, speak, chat, catch up, reconnect, regroup, sync, touch base,
     check in, revisit, circle back, follow up, get together, pick (?:this|it|things) (?:back )?up,
     (?:grab|get|do|have) (?:a )?(?:coffee|lunch|dinner|breakfast|drinks?|call|chat),
     (?:set up|schedule|book|arrange) (?:a|an|another)"""
 )
 # What a contact can promise to do for the user.
-AWAITED_ACTION = any_of(
+AWAITED_ACTION = build_alternation(
     r"""get back, come back (?:to|with), (?:re)?send, revert, have a (?:think|look), email, call,
     ring, text, forward, share, confirm, sign, review, let (?:me|us) know, introduce, intro,
     connect (?:me|us), put (?:me|us), refer, reply, respond, follow up, loop in, circle back,
@@ -62,7 +62,7 @@ AWAITED_ACTION = any_of(
     (?:scan|print|post|upload|ship|finish|fill|look) (?:it|them|that)"""
 )
 # After "I have to" or "I will", these describe a state or fill a pause.
-NON_ACTION = any_of(
+NON_ACTION = build_alternation(
     r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, get better,
     get ahead of, get the (?:feeling|sense|impression), look forward, be(?! in touch), not, never,
     have (?:been|known|\w+ed|sent|done|gone|told|thought|brought), miss, bet, guess, like, love,
@@ -72,12 +72,12 @@ NON_ACTION = any_of(
     leave (?:\w+ (?:alone|be)|it(?! with)), (?:drop it|try|shoot)$, do the needful, let it go"""
 )
 
-AUXILIARY = any_of(
+AUXILIARY = build_alternation(
     """is, are, am, was, were, has, have, had, will, would, can, could, might, should, must, does,
     did, isn't, aren't, wasn't, weren't, hasn't, haven't, won't, wouldn't, can't, couldn't, doesn't,
     don't, didn't, may (?:be|have|not|need|want)"""
 )
-THIRD_PERSON = any_of(
+THIRD_PERSON = build_alternation(
     """adores, arrives, begins, closes, coaches, collects, comes, costs, covers, decides, depends,
     ends, enjoys, expects, expires, feels, finishes, gets, goes, graduates, handles, happens, hates,
     helps, includes, keeps, kicks, knows, lands, launches, leaves, likes, lives, looks, loves,
@@ -85,7 +85,7 @@ THIRD_PERSON = any_of(
     retires, runs, says, seems, sits, sounds, speaks, spends, starts, supports, takes, teaches,
     swears, thinks, turns, uses, wants, works, wraps"""
 )
-IRREGULAR_PAST = any_of(
+IRREGULAR_PAST = build_alternation(
     """ate, became, began, bought, broke, brought, built, came, caught, chose, did, drove, fell,
     felt, flew, forgot, found, gave, got, grew, had, heard, held, kept, knew, left, lost, made, met,
     paid, ran, rang, said, sat, saw, sent, sold, spent, spoke, swore, thought, told, took, was,

@@ -1,23 +1,23 @@
 """Function words and topic nouns. Each name is a regular expression group."""
 
-from warmlist.voice_notes.patterns import any_of
+from warmlist.voice_notes.patterns import build_alternation
 
-SUBJECT_PRONOUN = any_of("i, we, he, she, they")
-OBJECT_PRONOUN = any_of("him, her, them")
-POSSESSIVE = any_of("her, his, their, our, my")
+SUBJECT_PRONOUN = build_alternation("i, we, he, she, they")
+OBJECT_PRONOUN = build_alternation("him, her, them")
+POSSESSIVE = build_alternation("her, his, their, our, my")
 DETERMINER = rf"(?:{POSSESSIVE}|the|a|an|some|that|this|those|these|another)"
-PREPOSITION = any_of(
+PREPOSITION = build_alternation(
     """about, after, around, at, before, between, by, for, from, in, into, like, of, on, over, re,
     regarding, through, to, until, with, without"""
 )
-ADVERB = any_of(
+ADVERB = build_alternation(
     """also, really, still, just, definitely, probably, actually, absolutely, maybe, then, totally,
     quickly, certainly, basically, urgently, already, currently, apparently, recently, finally,
     both, all, now, perhaps, only, first, possibly, go ahead and, try and, kindly"""
 )
 ADVERBS = rf"(?:{ADVERB} )*"
 # Words that join clauses or fill the gap between them, and carry no content.
-CONNECTOR = any_of(
+CONNECTOR = build_alternation(
     """and, but, so, also, then, plus, oh, okay, ok, anyway, anyways, alright, all right, yeah, yes,
     by the way, btw, fyi, finally, lastly, otherwise, meanwhile, in the meantime, apparently,
     one (?:more |other |last )?thing, another thing, other than that, besides that, last thing,
@@ -25,7 +25,7 @@ CONNECTOR = any_of(
     maybe, please, kindly"""
 )
 # Also content words, so they are dropped only at the start of a clause.
-OPENER = any_of(
+OPENER = build_alternation(
     """well, welp, shoot, oops, right, now, like, hey, quick one, note to self(?! to), try and,
     (?:number )?(?:one|two|three|four)(?=[, :]), firstly, secondly, first of all,
     (?:first|second|third)(?! (?:impression|floor|time)), probably, definitely, just, fun fact,
@@ -38,16 +38,16 @@ OPENER = any_of(
     don't forget(?= (?:he|she|they|his|her|their) )"""
 )
 # A clause after one of these belongs to the clause before it.
-SUBORDINATOR = any_of(
+SUBORDINATOR = build_alternation(
     """that, if, whether, when, whenever, once, while, unless, because, since, what, how, how much,
     how many, how long, where, who, which, why, as soon as, in case"""
 )
-REPORTING_VERB = any_of(
+REPORTING_VERB = build_alternation(
     r"""said, says, say, thinks?, thought, mentioned, knows?, heard, hopes?, hoping, guess,
     reckons?, saying, swore, sure, worried, confirmed, promised, agreed, forget, remember, decided,
     feels?, (?:tell|told|remind|promised|assured) (?:\w+)"""
 )
-DELIVERABLE = any_of(
+DELIVERABLE = build_alternation(
     """proposals?, quotes?, quotation, estimates?, deck, slides, pricing, prices, price list, demo,
     rate card, rates, contract, agreement, nda, sow, statement of work, invoice, samples?, brochure,
     case stud(?:y|ies), references?, portfolio, one pager, one-pager, details, numbers, figures,
@@ -62,7 +62,7 @@ DELIVERABLE = any_of(
     questionnaire, roadmap, scope, video, template, terms, translation, white paper, address,
     directions, proofs?, artwork, reply"""
 )
-TOPIC_NOUN = any_of(
+TOPIC_NOUN = build_alternation(
     """budget, deadline, decision, contract, renewal, launch, rollout, board, team, company,
     business, deal, project, timeline, price, pricing, funding, procurement, legal, boss, ceo, cfo,
     cto, competitor, vendor, supplier, office, lease, pilot, kickoff, conference, birthday,
@@ -70,7 +70,7 @@ TOPIC_NOUN = any_of(
     mum, dad, mother, father, dog, cat, puppy, vegan, vegetarian, allergic, allergy, originally,
     decision maker, employees, revenue, hiring, next meeting, next call, concern"""
 )
-HOBBY = any_of(
+HOBBY = build_alternation(
     """marathons?, triathlons?, ironman, golf, golfer, golfing, tennis, pickleball, padel, squash,
     soccer, football, baseball, basketball, hockey, rugby, cricket, cycling, cyclist, biking,
     runner, hiking, hiker, climbing, climber, skiing, skier, snowboarding, surfing, surfer, sailing,

@@ -8,7 +8,7 @@ from dateutil.easter import easter
 from dateutil.relativedelta import MO, TH, relativedelta
 from dateutil.rrule import DAILY, rrule
 
-from warmlist.voice_notes.patterns import any_of, compile_phrase, join_alternatives
+from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
 from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     CARDINAL,
@@ -145,13 +145,13 @@ YEAR = r"(?:,? (?P<year>20\d\d|next year))?"
 NOT_A_QUANTITY = rf"(?! (?:{UNIT}s?|percent|hundred|thousand|million|people|o'clock|[ap]m)\b|[%:])"
 NOT_MODAL_MAY = r"(?<!\bi )(?<!\bwe )(?<!\bhe )(?<!\bshe )(?<!\bthey )(?<!\bit )(?<!\byou )"
 # "The second" is a date only if no noun follows; "the fifteenth" is unless a ranked noun does.
-LOW_ORDINAL = any_of("first, second, third, fourth, forth, fifth")
-AFTER_DATE_WORD = any_of(
+LOW_ORDINAL = build_alternation("first, second, third, fourth, forth, fifth")
+AFTER_DATE_WORD = build_alternation(
     """and, but, so, or, at, to, about, for, with, in, if, when, because, then, also, i, we, he,
     she, they, it, the, her, his, their, is, which, that, oh, remind, need, send, call, ask, stop,
     get, make, don't, should, must, please, email, book, bring, wish, check"""
 )
-RANKED_NOUN = any_of(
+RANKED_NOUN = build_alternation(
     """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
     place, hire, employee, person, one, annual, hour, version, round, of (?!th|next)"""
 )

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import date
 from re import Match
 
-from warmlist.voice_notes.patterns import any_of, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
 from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES
 from warmlist.voice_notes.spoken_dates.rule import DateRule
@@ -13,12 +13,12 @@ from warmlist.voice_notes.spoken_dates.rule import DateRule
 RULES = DAY_RULES + PERIOD_RULES
 MAX_LEAD_LENGTH = 60
 
-HEDGE = any_of(
+HEDGE = build_alternation(
     """sometime, some time, probably, maybe, ideally, hopefully, realistically, definitely,
     like, say, first thing,
     just, right, early, later, at some point"""
 )
-PREPOSITION = any_of(
+PREPOSITION = build_alternation(
     """on, by, before, after, in, at, around, about, for, to, until, till, through, from, since,
     during, towards?, come, no later than, on or before, ahead of, as of"""
 )
@@ -30,7 +30,7 @@ LEAD = compile_pattern(
 )
 TRAIL = compile_pattern(r"(?: (?:at the (?:very )?latest|or so|sometime|if possible)\b)?")
 PAST_OR_RECURRING_LEAD = compile_pattern(
-    rf"\b{any_of('last, past, every, each, every other, since, earlier, black')} $"
+    rf"\b{build_alternation('last, past, every, each, every other, since, earlier, black')} $"
 )
 # "The Monday after" counts from some other day, which the grammar does not know.
 PAST_OR_RELATIVE_TRAIL = compile_pattern(

@@ -6,7 +6,7 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import SA, relativedelta
 
-from warmlist.voice_notes.patterns import any_of, compile_phrase, join_alternatives
+from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
 from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, MONTHS, parse_number
 
@@ -103,9 +103,13 @@ def resolve_after_weekend(_groups: Groups, today: date) -> date:
     return today + relativedelta(days=1, weekday=0)
 
 
-EARLY = any_of("early, early in, start of, beginning of, top of, first thing, first half of")
-MIDDLE = any_of("mid, middle of, halfway through, second half of")
-LATE = any_of("late, late in, later, later in, end of, end, close of, last week of, last day of")
+EARLY = build_alternation(
+    "early, early in, start of, beginning of, top of, first thing, first half of"
+)
+MIDDLE = build_alternation("mid, middle of, halfway through, second half of")
+LATE = build_alternation(
+    "late, late in, later, later in, end of, end, close of, last week of, last day of"
+)
 PART = (
     rf"(?:the )?(?:very )?(?:(?P<early>{EARLY})|(?P<middle>{MIDDLE})|(?P<late>{LATE})"
     r"|(?P<week_number>first|second|third) week (?:of|in))[ -]?"

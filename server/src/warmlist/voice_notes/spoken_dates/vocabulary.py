@@ -3,7 +3,7 @@
 from warmlist.voice_notes.patterns import join_alternatives, split_phrases
 
 
-def _number_words(comma_separated_words: str, start: int) -> dict[str, int]:
+def _index_number_words(comma_separated_words: str, start: int) -> dict[str, int]:
     """Map each word to its index from `start`. A slash separates spellings of one value."""
     entries = enumerate(split_phrases(comma_separated_words), start)
     return {word: value for value, spellings in entries for word in spellings.split("/")}
@@ -19,14 +19,14 @@ def _add_compounds(numbers: dict[str, int]) -> dict[str, int]:
 
 
 CARDINALS = _add_compounds(
-    _number_words(
+    _index_number_words(
         """one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, thirteen,
         fourteen, fifteen, sixteen, seventeen, eighteen, nineteen, twenty""",
         start=1,
     )
 ) | {"thirty": 30, "forty": 40, "sixty": 60, "ninety": 90}
 ORDINALS = _add_compounds(
-    _number_words(
+    _index_number_words(
         """first, second, third, fourth/forth, fifth, sixth, seventh, eighth, ninth, tenth,
         eleventh, twelfth, thirteenth, fourteenth, fifteenth, sixteenth, seventeenth, eighteenth,
         nineteenth, twentieth""",
@@ -34,17 +34,17 @@ ORDINALS = _add_compounds(
     )
 ) | {"thirtieth": 30}
 # "to", "too" and "for" are what a recogniser often writes for "two" and "four".
-APPROXIMATE_COUNTS = _number_words(
+APPROXIMATE_COUNTS = _index_number_words(
     "a/an/another, a couple/a couple of/couple/couple of/to/too, a few/few/several, for", start=1
 )
-WEEKDAYS = _number_words(
+WEEKDAYS = _index_number_words(
     """monday, tuesday/tues/tue, wednesday/weds, thursday/thurs/thur/thu, friday/fri, saturday,
     sunday""",
     start=0,
 )
 # These abbreviations are also ordinary words, so they count only after a preposition.
 SHORT_WEEKDAYS = {"mon": 0, "wed": 2, "sat": 5}
-MONTHS = _number_words(
+MONTHS = _index_number_words(
     """january/jan, february/feb, march/mar, april/apr, may, june/jun, july/jul, august/aug,
     september/sept/sep, october/oct, november/nov, december/dec""",
     start=1,

@@ -1,10 +1,10 @@
-"""What the matchers share."""
+"""Pattern fragments and constructors that the matchers share."""
 
 import re
 from collections.abc import Set
 
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first
 from warmlist.drafts.assistant.noun_phrases import NounPhrase, parse_noun_phrase
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first
 
 THEM = r"(?:her|him|them)"
 THEIR = r"(?:her|his|their)"
@@ -21,5 +21,7 @@ def parse_object(match: re.Match[str] | None, heads: Set[str]) -> NounPhrase | N
     return parse_noun_phrase(match["object"] or "", heads) if match else None
 
 
-def create_remark(phrase_key: str, name: str, **slots: str) -> Remark:
-    return Remark((phrase_key,), f"{capitalize_first(name)} follow-up", {**slots, "name": name})
+def create_item(phrase_key: str, name: str, **slots: str) -> ContentItem:
+    return ContentItem(
+        (phrase_key,), f"{capitalize_first(name)} follow-up", {**slots, "name": name}
+    )

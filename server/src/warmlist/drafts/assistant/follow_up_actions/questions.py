@@ -1,18 +1,18 @@
-"""What the user is waiting for, or means to ask the contact."""
+"""Matches actions that the contact owns, and questions for the contact."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.content_items import ContentItem
 from warmlist.drafts.assistant.follow_up_actions.patterns import (
     ABOUT,
     THEIR,
     THEM,
     compile_action,
-    create_remark,
+    create_item,
     parse_object,
 )
 from warmlist.drafts.assistant.noun_phrases import parse_noun_phrase
-from warmlist.drafts.assistant.remarks import Remark
 from warmlist.drafts.assistant.topics import match_topic
 
 _WAITING = r"(?:still )?(?:waiting (?:for|on)|awaiting)"
@@ -62,60 +62,58 @@ _CHECK = compile_action(
 _OCCASIONS = vocabulary.EVENTS | vocabulary.PROJECTS | vocabulary.OCCASIONS
 
 
-def match_task(action: str) -> Remark | None:
+def match_task(action: str) -> ContentItem | None:
     if _AWAITED_INTRODUCTION.fullmatch(action):
-        return create_remark(
-            "awaited_news", "introduction", subject="the introduction you mentioned"
-        )
+        return create_item("awaited_news", "introduction", subject="the introduction you mentioned")
     match = _TASK.fullmatch(action)
     phrase = parse_object(match, vocabulary.FOLLOW_UP_SUBJECTS)
     if match is None or phrase is None:
         return None
     task = f"{match['verb'].lower()} {phrase.definite_text}"
-    return create_remark("request" if match["request"] else "awaited_task", phrase.words, task=task)
+    return create_item("request" if match["request"] else "awaited_task", phrase.words, task=task)
 
 
-def match_request(action: str) -> Remark | None:
+def match_request(action: str) -> ContentItem | None:
     phrase = parse_object(_REQUEST.fullmatch(action), vocabulary.DELIVERABLES)
-    # "Ask for a lower price" must not shrink to "a price".
+    # "Ask for a lower price" must not be shortened to "a price".
     if phrase is None or phrase.is_shortened:
         return None
-    return create_remark("request", phrase.words, task=f"send me {phrase.text}")
+    return create_item("request", phrase.words, task=f"send me {phrase.text}")
 
 
-def match_awaited_news(action: str) -> Remark | None:
+def match_awaited_news(action: str) -> ContentItem | None:
     if _AWAITED_REPLY.fullmatch(action):
-        return create_remark("awaited_reply", "reply")
+        return create_item("awaited_reply", "reply")
     phrase = parse_object(_AWAITED_NEWS.fullmatch(action), vocabulary.FOLLOW_UP_SUBJECTS)
     if phrase is None:
         return None
-    return create_remark("awaited_news", phrase.words, subject=phrase.subject_text)
+    return create_item("awaited_news", phrase.words, subject=phrase.subject_text)
 
 
-def match_question(action: str) -> Remark | None:
+def match_question(action: str) -> ContentItem | None:
     match = _ASK.fullmatch(action)
     if match is None:
         return None
     if match["past"]:
         name = parse_occasion(match["past"])
-        return create_remark("outcome", name, event=f"the {name}") if name else None
+        return create_item("outcome", name, event=f"the {name}") if name else None
     subject = match["object"] or match["ongoing"]
     return match_topic(subject, 0, is_interest=True) or match_check_in(f"follow up on {subject}")
 
 
-def match_receipt(action: str) -> Remark | None:
+def match_receipt(action: str) -> ContentItem | None:
     phrase = parse_object(_RECEIPT.fullmatch(action), vocabulary.DELIVERABLES)
-    return create_remark("receipt", phrase.words, item=phrase.definite_text) if phrase else None
+    return create_item("receipt", phrase.words, item=phrase.definite_text) if phrase else None
 
 
-def match_help_offer(action: str) -> Remark | None:
+def match_help_offer(action: str) -> ContentItem | None:
     phrase = parse_object(_HELP.fullmatch(action), vocabulary.WORK_SUBJECTS)
-    return create_remark("help", phrase.words, subject=phrase.subject_text) if phrase else None
+    return create_item("help", phrase.words, subject=phrase.subject_text) if phrase else None
 
 
-def match_check_in(action: str) -> Remark | None:
+def match_check_in(action: str) -> ContentItem | None:
     phrase = parse_object(_CHECK.fullmatch(action), vocabulary.FOLLOW_UP_SUBJECTS)
-    return create_remark("check_in", phrase.words, subject=phrase.subject_text) if phrase else None
+    return create_item("check_in", phrase.words, subject=phrase.subject_text) if phrase else None
 
 
 def parse_occasion(text: str) -> str | None:

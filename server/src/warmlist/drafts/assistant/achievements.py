@@ -1,13 +1,13 @@
-"""Recognises an achievement or a happy event in a clause whose subject has been removed."""
+"""Matches an achievement or a life event in a lowercase clause without its subject."""
 
 import re
 
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first
 
 MAX_AGE_DAYS = 45
 
 _THEIR = r"(?:an?|the|her|his|their)"
-# Each pattern, and the noun phrase that a draft uses for it.
+# Pairs of a clause pattern and the value of the `news` slot.
 _EVENTS = [
     (re.compile(pattern), news)
     for pattern, news in [
@@ -26,8 +26,8 @@ _EVENTS = [
 ]
 
 
-def match_good_news(clause: str, age_days: int) -> Remark | None:
+def match_achievement(clause: str, age_days: int) -> ContentItem | None:
     news = next((news for pattern, news in _EVENTS if pattern.fullmatch(clause)), None)
     if news is None or age_days > MAX_AGE_DAYS:
         return None
-    return Remark(("good_news",), capitalize_first(news.partition(" ")[2]), {"news": news})
+    return ContentItem(("good_news",), capitalize_first(news.partition(" ")[2]), {"news": news})

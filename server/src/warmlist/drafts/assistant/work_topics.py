@@ -1,10 +1,10 @@
-"""Recognises work news in a clause whose subject has been removed."""
+"""Matches work topics in a lowercase clause without its subject."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.content_items import ContentItem, capitalize_first, create_event_item
 from warmlist.drafts.assistant.noun_phrases import make_indefinite, parse_noun_phrase
-from warmlist.drafts.assistant.remarks import Remark, capitalize_first, create_event_remark
 
 MAX_APPROVAL_AGE_DAYS = 30
 
@@ -24,7 +24,7 @@ _MOVE = re.compile(
     r"(?P<premises>office|house|home|premises|studio)s?"
 )
 # "renovating his kitchen"
-_UNDERTAKING = re.compile(
+_ONGOING_PROJECT = re.compile(
     r"(?P<verb>working on|building|renovating|remodell?ing|restoring|redesigning|opening|launching"
     r"|writing|planning|organi[sz]ing|preparing for|rolling out|starting|redoing|rebuilding"
     r"|revamping|refurbishing|upgrading|developing|designing|expanding|setting up) (?P<object>.+)"
@@ -32,7 +32,7 @@ _UNDERTAKING = re.compile(
 # "opened a new showroom"
 _STARTED = re.compile(r"(?:opened|launched|started) (?P<object>(?:an?|the|her|his|their) .+)")
 _SEARCH = re.compile(r"(?:looking for|looking to hire|recruiting) (?P<object>an? .+)")
-# Each pattern, and the name of its project.
+# Pairs of a clause pattern and the project name.
 _NAMED_PROJECTS = [
     (re.compile(pattern), name)
     for pattern, name in [
@@ -57,7 +57,7 @@ _SCHEDULE_VERB = re.compile(
     r"|is under ?way)$"
 )
 # "asked about pricing"
-_CURIOSITY = re.compile(
+_INQUIRY = re.compile(
     r"(?:interested in|(?:asked|was asking) (?:me )?(?:about|for)|curious about"
     r"|wants(?: help with| to see)?"
     r"|needs help with|looking (?:at|into|for)|considering) (?P<subject>.+)"
@@ -73,27 +73,27 @@ _APPROVAL = re.compile(
 )
 
 
-def match_project(clause: str) -> Remark | None:
+def match_project(clause: str) -> ContentItem | None:
     for pattern, name in _NAMED_PROJECTS:
         if pattern.fullmatch(clause):
-            return _create_project_remark(name)
+            return _create_project_item(name)
     if match := _STARTED.fullmatch(clause):
         venture = parse_noun_phrase(match["object"], vocabulary.VENTURES)
-        return _create_project_remark(venture.words) if venture else None
+        return _create_project_item(venture.words) if venture else None
     if match := _MOVE.fullmatch(clause):
         is_home = match["premises"] in ("house", "home")
-        return _create_project_remark("house move" if is_home else "office move")
+        return _create_project_item("house move" if is_home else "office move")
     if (match := _NEW_PLACE.fullmatch(clause)) and match["place"] in vocabulary.PLACES:
         change = "move to" if match["move"] else "expansion into"
-        return _create_project_remark(f"{change} {vocabulary.PLACES[match['place']]}")
+        return _create_project_item(f"{change} {vocabulary.PLACES[match['place']]}")
     if _HIRING.fullmatch(clause):
-        return Remark(
+        return ContentItem(
             ("undertaking",), "Hiring", {"undertaking": "hiring"}, news="your hiring plans"
         )
     if match := _SPEAKING.fullmatch(clause):
         event = parse_noun_phrase(match["event"], vocabulary.EVENTS)
-        return create_event_remark(event.words) if event else None
-    if match := _UNDERTAKING.fullmatch(clause) or _PLAN.fullmatch(clause):
+        return create_event_item(event.words) if event else None
+    if match := _ONGOING_PROJECT.fullmatch(clause) or _PLAN.fullmatch(clause):
         heads = vocabulary.VENTURES | vocabulary.PROJECTS | vocabulary.EVENTS
         subject, _, place = match["object"].partition(" in ")
         phrase = parse_noun_phrase(
@@ -104,69 +104,69 @@ def match_project(clause: str) -> Remark | None:
         verb = f"planning to {match['verb']}" if match.re is _PLAN else match["verb"]
         slots = {"undertaking": f"{verb} {phrase.text}"}
         label = capitalize_first(phrase.words)
-        return Remark(("undertaking",), label, slots, news=f"the {phrase.words}")
+        return ContentItem(("undertaking",), label, slots, news=f"the {phrase.words}")
     return _match_scheduled(clause)
 
 
-def match_search(clause: str) -> Remark | None:
+def match_search(clause: str) -> ContentItem | None:
     match = _SEARCH.fullmatch(clause)
     phrase = parse_noun_phrase(match["object"], vocabulary.PROFESSIONS) if match else None
     # "A new accountant" may be the user's replacement.
     if phrase is None or phrase.is_shortened or re.search("new|supplier", phrase.words):
         return None
     slots = {"undertaking": f"looking for {phrase.text}"}
-    return Remark(("undertaking",), f"Search for {phrase.text}", slots)
+    return ContentItem(("undertaking",), f"Search for {phrase.text}", slots)
 
 
-def match_approval(clause: str, age_days: int) -> Remark | None:
+def match_approval(clause: str, age_days: int) -> ContentItem | None:
     match = _APPROVAL.fullmatch(clause)
     phrase = parse_noun_phrase(match["object"], vocabulary.DELIVERABLES) if match else None
     if phrase is None or phrase.is_shortened or age_days > MAX_APPROVAL_AGE_DAYS:
         return None
-    return Remark(("approval",), capitalize_first(phrase.words), {"subject": phrase.text})
+    return ContentItem(("approval",), capitalize_first(phrase.words), {"subject": phrase.text})
 
 
-def match_conversation(clause: str) -> Remark | None:
-    match = _CURIOSITY.fullmatch(clause) or _DISCUSSION.fullmatch(clause)
+def match_conversation(clause: str) -> ContentItem | None:
+    match = _INQUIRY.fullmatch(clause) or _DISCUSSION.fullmatch(clause)
     if match is None:
         return None
-    phrase_key = "curiosity" if match.re is _CURIOSITY else "discussion"
-    if plan := _phrase_plan(match["subject"]):
-        return Remark((phrase_key,), capitalize_first(plan), {"subject": plan})
+    phrase_key = "curiosity" if match.re is _INQUIRY else "discussion"
+    if plan := _rephrase_plan(match["subject"]):
+        return ContentItem((phrase_key,), capitalize_first(plan), {"subject": plan})
     phrase = parse_noun_phrase(match["subject"], vocabulary.WORK_SUBJECTS)
-    # "Her escape plan" must not shrink to "your plan".
+    # "Her escape plan" must not be shortened to "your plan".
     if phrase is None or (phrase.is_shortened and " " not in phrase.words):
         return None
-    if match.re is _CURIOSITY and not re.match(r"(?:the|that)\b", match["subject"]):
+    if match.re is _INQUIRY and not re.match(r"(?:the|that)\b", match["subject"]):
         phrase = make_indefinite(phrase)
-    return Remark((phrase_key,), capitalize_first(phrase.words), {"subject": phrase.text})
+    return ContentItem((phrase_key,), capitalize_first(phrase.words), {"subject": phrase.text})
 
 
-def _phrase_plan(text: str) -> str | None:
-    """Rephrase a subject of conversation such as "expanding to denver" or "opening her shop"."""
+def _rephrase_plan(text: str) -> str | None:
+    """Rephrase a gerund subject such as "expanding to denver" or "opening her shop"."""
     if (match := _NEW_PLACE.fullmatch(text)) and match["place"] in vocabulary.PLACES:
         return (
             f"{'moving' if match['move'] else 'expanding'} to {vocabulary.PLACES[match['place']]}"
         )
-    match = _UNDERTAKING.fullmatch(text)
+    match = _ONGOING_PROJECT.fullmatch(text)
     phrase = parse_noun_phrase(match["object"], vocabulary.VENTURES) if match else None
     return f"{match['verb']} {phrase.text}" if match and phrase else None
 
 
-def _match_scheduled(clause: str) -> Remark | None:
+def _match_scheduled(clause: str) -> ContentItem | None:
     subject = _SCHEDULE_VERB.sub("", clause)
-    # Without a verb, a bare event such as "Conference" is probably where the two of them met.
+    # Without a verb, a bare event such as "Conference" usually names where the note was taken.
     heads = vocabulary.PROJECTS if subject == clause else vocabulary.PROJECTS | vocabulary.EVENTS
     if clause.endswith((" opens", " launches")):
         heads |= vocabulary.VENTURES
     phrase = parse_noun_phrase(subject, heads)
-    # No verb vouches for this clause, so a dropped word may have been its point: "botched launch".
+    # Without a verb, a dropped modifier may carry the meaning: "botched launch".
     if phrase is None or phrase.is_shortened or phrase.is_plural or phrase.is_users_own:
         return None
     is_project = phrase.words.split()[-1] not in vocabulary.EVENTS
-    return _create_project_remark(phrase.words) if is_project else create_event_remark(phrase.words)
+    return _create_project_item(phrase.words) if is_project else create_event_item(phrase.words)
 
 
-def _create_project_remark(name: str) -> Remark:
+def _create_project_item(name: str) -> ContentItem:
     project = f"the {name}"
-    return Remark(("project",), capitalize_first(name), {"project": project}, news=project)
+    return ContentItem(("project",), capitalize_first(name), {"project": project}, news=project)

@@ -1,8 +1,8 @@
-"""The remarks that open a draft: a signal, the last conversation, or the time that has passed."""
+"""Builds a draft's opening item from a signal, the last touch or the contact's company."""
 
 from datetime import date
 
-from warmlist.drafts.assistant.remarks import Remark
+from warmlist.drafts.assistant.content_items import ContentItem
 from warmlist.drafts.generator import ContactFact, TouchFact
 from warmlist.signals.classification.changes import Profile, find_employment_status, has_value
 from warmlist.signals.classification.companies import clean_company, is_named_employer
@@ -15,7 +15,7 @@ MIN_SHORT_GAP_DAYS = 18
 MIN_LONG_GAP_DAYS = 60
 MAX_MONTH_NAME_AGE_DAYS = 300
 
-_SPOKEN_CHANNELS = ("meeting", "call")
+_CONVERSATION_CHANNELS = ("meeting", "call")
 _SIGNAL_LABELS = {
     SignalKind.PROMOTION: "Promotion",
     SignalKind.NEW_COMPANY: "New job",
@@ -28,7 +28,7 @@ _SIGNAL_LABELS = {
 }
 
 
-def describe_signal(event: SignalEvent, today: date) -> Remark:
+def build_signal_item(event: SignalEvent, today: date) -> ContentItem:
     title, company = _format_title(event.title), _format_company(event.company)
     phrase_key: str = event.kind
     if event.kind is SignalKind.NEW_COMPANY and company is None:
@@ -41,39 +41,39 @@ def describe_signal(event: SignalEvent, today: date) -> Remark:
         "company": company or "",
         "years": "a year" if event.year_count == 1 else f"{event.year_count} years",
     }
-    return Remark((phrase_key,), _SIGNAL_LABELS[event.kind], slots)
+    return ContentItem((phrase_key,), _SIGNAL_LABELS[event.kind], slots)
 
 
-def describe_last_touch(touch: TouchFact | None, today: date) -> Remark | None:
-    """Return None when the last touch is not worth a mention: a recent message, say."""
+def build_last_touch_item(touch: TouchFact | None, today: date) -> ContentItem | None:
+    """Return None for a touch newer than MIN_SHORT_GAP_DAYS, except a recent call or meeting."""
     if touch is None:
         return None
     age_days = (today - touch.occurred_on).days
     if age_days >= MIN_LONG_GAP_DAYS:
         is_this_year = age_days <= MAX_MONTH_NAME_AGE_DAYS
         month = f"{touch.occurred_on:%B}" if is_this_year else f"{touch.occurred_on:%B %Y}"
-        return Remark(("long_gap",), f"Last in touch in {month}")
+        return ContentItem(("long_gap",), f"Last in touch in {month}")
     if age_days >= MIN_SHORT_GAP_DAYS:
-        return Remark(("short_gap",), f"Last in touch {round(age_days / 7)} weeks ago")
+        return ContentItem(("short_gap",), f"Last in touch {round(age_days / 7)} weeks ago")
     when = _format_recent_day(touch.occurred_on, today)
-    if when and touch.channel in _SPOKEN_CHANNELS:
-        return Remark(
+    if when and touch.channel in _CONVERSATION_CHANNELS:
+        return ContentItem(
             (f"recent_{touch.channel}",), f"{touch.channel.title()} {when}", {"when": when}
         )
     return None
 
 
-def has_just_spoken(touch: TouchFact | None, today: date) -> bool:
-    if touch is None or touch.channel not in _SPOKEN_CHANNELS:
+def has_recent_conversation(touch: TouchFact | None, today: date) -> bool:
+    if touch is None or touch.channel not in _CONVERSATION_CHANNELS:
         return False
     return (today - touch.occurred_on).days <= MAX_WEEKDAY_AGE_DAYS
 
 
-def describe_workplace(contact: ContactFact) -> Remark | None:
+def build_workplace_item(contact: ContactFact) -> ContentItem | None:
     company = _format_company(contact.company)
     if company is None or find_employment_status(Profile(contact.title, contact.company)):
         return None
-    return Remark(("workplace",), f"Works at {company}", {"company": company})
+    return ContentItem(("workplace",), f"Works at {company}", {"company": company})
 
 
 def _format_recent_day(day: date, today: date) -> str | None:
@@ -90,10 +90,10 @@ def _format_title(title: str | None) -> str | None:
         return None
     if not name.isupper():
         return name
-    return " ".join(_fix_shouted_word(word) for word in name.split())
+    return " ".join(_normalize_uppercase_word(word) for word in name.split())
 
 
-def _fix_shouted_word(word: str) -> str:
+def _normalize_uppercase_word(word: str) -> str:
     if word in ("OF", "AND", "FOR", "THE"):
         return word.lower()
     is_acronym = len(word) <= 3 or word in ("CISO", "CHRO", "EMEA", "APAC")

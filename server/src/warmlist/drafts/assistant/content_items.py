@@ -1,4 +1,4 @@
-"""The unit that a draft is assembled from."""
+"""The unit of a draft's outline."""
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
@@ -7,15 +7,15 @@ _WORK_PHRASE_KEYS = ("project", "undertaking", "curiosity", "discussion", "appro
 
 
 @dataclass(frozen=True)
-class Remark:
-    """One thing to say: the phrase sets to draw a sentence from, and the values for their slots."""
+class ContentItem:
+    """One statement: the keys of its phrase sets, and the values of their template slots."""
 
     phrase_keys: tuple[str, ...]
     label: str | None = None
-    """Names the fact for the "Based on" chips; None when the remark states no fact."""
+    """Names the fact for the "Based on" chips; None when the content item states no fact."""
     slots: Mapping[str, str] = field(default_factory=dict)
     news: str | None = None
-    """A topic as a noun phrase, for when it is too fresh to ask how it is going."""
+    """The topic as a noun phrase, for the `fresh_news` phrases after a recent call or meeting."""
 
     @property
     def is_work_related(self) -> bool:
@@ -26,6 +26,6 @@ def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
 
 
-def create_event_remark(name: str, determiner: str = "the") -> Remark:
+def create_event_item(name: str, determiner: str = "the") -> ContentItem:
     event = f"{determiner} {name}"
-    return Remark(("mentioned_event",), capitalize_first(name), {"event": event}, news=event)
+    return ContentItem(("mentioned_event",), capitalize_first(name), {"event": event}, news=event)

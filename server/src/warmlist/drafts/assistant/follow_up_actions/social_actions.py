@@ -1,18 +1,18 @@
-"""Introductions, thanks, congratulations and good wishes."""
+"""Matches introductions, thanks, congratulations and good wishes."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.content_items import ContentItem
 from warmlist.drafts.assistant.follow_up_actions.patterns import (
     THEIR,
     THEM,
     compile_action,
-    create_remark,
+    create_item,
     parse_object,
 )
 from warmlist.drafts.assistant.follow_up_actions.questions import parse_occasion
 from warmlist.drafts.assistant.noun_phrases import parse_noun_phrase
-from warmlist.drafts.assistant.remarks import Remark
 
 # "Introduce her to Sam Lee"
 _INTRODUCE = compile_action(
@@ -31,7 +31,7 @@ _WISH_LUCK = compile_action(rf"wish {THEM} (?:good )?luck (?:for|with|on|at|in) 
 _PERSON_NAME = re.compile(r"[A-Z][a-z]+(?: [A-Z][a-z]+)?")
 
 
-def match_introduction(action: str) -> Remark | None:
+def match_introduction(action: str) -> ContentItem | None:
     match = _INTRODUCE.fullmatch(action)
     person = match["object"] if match else ""
     if not _PERSON_NAME.fullmatch(person):
@@ -40,23 +40,23 @@ def match_introduction(action: str) -> Remark | None:
         if phrase is None or phrase.determiner not in ("my", "our", "a", "an"):
             return None
         person = phrase.text
-    return Remark(("introduction",), f"Introduction to {person}", {"person": person})
+    return ContentItem(("introduction",), f"Introduction to {person}", {"person": person})
 
 
-def match_thanks(action: str) -> Remark | None:
+def match_thanks(action: str) -> ContentItem | None:
     heads = vocabulary.FOLLOW_UP_SUBJECTS | {"time", "hospitality"}
     phrase = parse_object(_THANK.fullmatch(action), heads)
-    return create_remark("thanks", phrase.words, favor=phrase.subject_text) if phrase else None
+    return create_item("thanks", phrase.words, favor=phrase.subject_text) if phrase else None
 
 
-def match_congratulation(action: str) -> Remark | None:
+def match_congratulation(action: str) -> ContentItem | None:
     match = _CONGRATULATE.fullmatch(action)
     if match is None:
         return None
-    return create_remark("congratulation", (match["object"] or "promotion").lower())
+    return create_item("congratulation", (match["object"] or "promotion").lower())
 
 
-def match_good_luck(action: str) -> Remark | None:
+def match_good_luck(action: str) -> ContentItem | None:
     match = _WISH_LUCK.fullmatch(action)
     name = parse_occasion(match["object"]) if match else None
-    return create_remark("good_luck", name, event=f"the {name}") if name else None
+    return create_item("good_luck", name, event=f"the {name}") if name else None

@@ -1,23 +1,23 @@
-"""What the user owes the contact."""
+"""Matches actions that the user owns: deliveries, reviews, replies and investigations."""
 
 import re
 
 from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.content_items import ContentItem
 from warmlist.drafts.assistant.follow_up_actions.patterns import (
     THEIR,
     THEM,
     compile_action,
-    create_remark,
+    create_item,
     parse_object,
 )
 from warmlist.drafts.assistant.noun_phrases import NounPhrase, parse_noun_phrase
-from warmlist.drafts.assistant.remarks import Remark
 
 _PREPARATION = (
     r"(?:prepare|draft|(?:put|pull) together|write(?: up)?|finish|update|revise|redo|sign"
     r"|(?:work|draw|price|type|mock) up|dig (?:out|up)|print)"
 )
-_HAND_OVER = rf"(?:send|get|e-?mail|text|post)(?: it| them| that)?(?: over| back)?(?: to {THEM})?"
+_SEND_VERB = rf"(?:send|get|e-?mail|text|post)(?: it| them| that)?(?: over| back)?(?: to {THEM})?"
 # "Send her the deck we discussed"
 _DELIVER = compile_action(
     r"(?:(?:re)?send|e-?mail|mail|share|forward|ship|courier|owe|promised|propose|pass (?:along|on)"
@@ -29,7 +29,7 @@ _DELIVER = compile_action(
 # "Get the quote over to him", "Dig out the plan and send it", "Write up a plan for her"
 _DELIVER_INDIRECTLY = compile_action(
     rf"(?:get|{_PREPARATION}) (?P<object>.+?)"
-    rf"(?: and {_HAND_OVER}| (?:over |back |out )?to {THEM}| for {THEM})"
+    rf"(?: and {_SEND_VERB}| (?:over |back |out )?to {THEM}| for {THEM})"
 )
 # "Put together a proposal"
 _PREPARE = compile_action(rf"(?!sign|update {THEIR}){_PREPARATION} (?P<object>.+)")
@@ -55,8 +55,8 @@ _INVESTIGATE = compile_action(
     rf"(?=.* for {THEM}$)) (?P<object>.+?)(?: for {THEM})?"
 )
 
-# A thank-you note or a gift is spoiled by announcing it.
-_GESTURE = compile_action(
+# Gifts and greeting cards are excluded, because a draft must not announce them.
+_GIFT_OR_CARD = compile_action(
     r"thank|birthday|gift|(?:christmas|holiday) card|congrat|handwritten|(?:quick|a"
     r"|welcome) (?:note|card)"
 )
@@ -71,7 +71,7 @@ _CLIENT_DOCUMENT = re.compile(
 _CONTACT_DETAILS = re.compile(r"[A-Z][a-z]+'s (?:phone number|number|email|(?:contact )?details)")
 
 
-def match_delivery(action: str) -> Remark | None:
+def match_delivery(action: str) -> ContentItem | None:
     match = (
         _DELIVER_INDIRECTLY.fullmatch(action)
         or _DELIVER.fullmatch(action)
@@ -81,41 +81,41 @@ def match_delivery(action: str) -> Remark | None:
     phrase = _parse_deliverable(match["object"]) if match else None
     if match is None or phrase is None or _CONTACTS_OWN.match(action):
         return None
-    # "Update the notes" is housekeeping; only these are certainly prepared for the contact.
+    # "Update the notes" is an internal task. Only _CLIENT_DOCUMENT implies a delivery.
     if match.re is _PREPARE and not _CLIENT_DOCUMENT.search(phrase.words):
         return None
-    return _create_item_remark("review" if match.re is _REVIEW else "delivery", phrase)
+    return _create_deliverable_item("review" if match.re is _REVIEW else "delivery", phrase)
 
 
-def match_drop_off(action: str) -> Remark | None:
+def match_drop_off(action: str) -> ContentItem | None:
     match = _DROP_OFF.fullmatch(action)
     phrase = _parse_deliverable(match["object"]) if match else None
-    return _create_item_remark("drop_off", phrase) if phrase else None
+    return _create_deliverable_item("drop_off", phrase) if phrase else None
 
 
-def match_return(action: str) -> Remark | None:
-    phrase = parse_object(_RETURN.fullmatch(action), vocabulary.LENDABLES)
-    return _create_item_remark("return", phrase) if phrase else None
+def match_return(action: str) -> ContentItem | None:
+    phrase = parse_object(_RETURN.fullmatch(action), vocabulary.BORROWED_OBJECTS)
+    return _create_deliverable_item("return", phrase) if phrase else None
 
 
-def match_reply(action: str) -> Remark | None:
+def match_reply(action: str) -> ContentItem | None:
     match = _REPLY.fullmatch(action)
     if phrase := parse_object(match, vocabulary.FOLLOW_UP_SUBJECTS):
-        return create_remark("reply", phrase.words, subject=phrase.subject_text)
+        return create_item("reply", phrase.words, subject=phrase.subject_text)
     # "Let her know about X" may be news of the user's own, which the contact has not asked for.
     is_announcement = match and match["object"] and action.lower().startswith(("let", "update"))
-    return create_remark("late_reply", "reply") if match and not is_announcement else None
+    return create_item("late_reply", "reply") if match and not is_announcement else None
 
 
-def match_investigation(action: str) -> Remark | None:
+def match_investigation(action: str) -> ContentItem | None:
     phrase = parse_object(_INVESTIGATE.fullmatch(action), vocabulary.FOLLOW_UP_SUBJECTS)
     if phrase is None:
         return None
-    return create_remark("investigation", phrase.words, subject=phrase.subject_text)
+    return create_item("investigation", phrase.words, subject=phrase.subject_text)
 
 
 def _parse_deliverable(text: str) -> NounPhrase | None:
-    if _GESTURE.search(text):
+    if _GIFT_OR_CARD.search(text):
         return None
     if _CONTACT_DETAILS.fullmatch(text):
         owner, _, words = text.partition(" ")
@@ -123,6 +123,6 @@ def _parse_deliverable(text: str) -> NounPhrase | None:
     return parse_noun_phrase(text, vocabulary.DELIVERABLES, keeps_names=True)
 
 
-def _create_item_remark(phrase_key: str, phrase: NounPhrase) -> Remark:
+def _create_deliverable_item(phrase_key: str, phrase: NounPhrase) -> ContentItem:
     pronoun = "them" if phrase.is_plural else "it"
-    return create_remark(phrase_key, phrase.words, item=phrase.definite_text, pronoun=pronoun)
+    return create_item(phrase_key, phrase.words, item=phrase.definite_text, pronoun=pronoun)
