@@ -1,4 +1,6 @@
 /** The server's limits, read from the generated API schemas so that forms cannot drift from them. */
+import { z } from 'zod'
+
 import {
   zContactFields,
   zDraftFields,
@@ -13,8 +15,6 @@ const contactFields = zContactFields.shape
 const cadenceDays = contactFields.cadenceDays.unwrap().unwrap().unwrap()
 
 export const MAX_LENGTHS = {
-  contactName: contactFields.name.maxLength ?? Infinity,
-  contactText: contactFields.company.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   touchNote: zTouchFields.shape.note.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   followUpText: zFollowUpFields.shape.text.maxLength ?? Infinity,
   noteText: zVoiceNoteFields.shape.transcript.maxLength ?? Infinity,
@@ -25,5 +25,19 @@ export const MAX_LENGTHS = {
   voiceSample: zUserFields.shape.voiceSample.maxLength ?? Infinity,
 }
 
+export function getContactFieldMaxLength(name: keyof typeof contactFields): number {
+  let schema: z.core.$ZodType = contactFields[name]
+  while (
+    schema instanceof z.ZodDefault ||
+    schema instanceof z.ZodOptional ||
+    schema instanceof z.ZodNullable
+  ) {
+    schema = schema.unwrap()
+  }
+  return (schema instanceof z.ZodString && schema.maxLength) || Infinity
+}
+
+export const MAX_ALTERNATE_COUNT =
+  z.toJSONSchema(contactFields.alternateEmails).maxItems ?? Infinity
 export const MIN_CADENCE_DAYS = cadenceDays.minValue ?? 1
 export const MAX_CADENCE_DAYS = cadenceDays.maxValue ?? Infinity

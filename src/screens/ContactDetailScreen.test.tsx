@@ -214,3 +214,38 @@ describe('follow-ups', () => {
     expect(screen.queryByText('Call about pricing')).toBeNull()
   })
 })
+
+describe('the whole person', () => {
+  it('shows the nickname beside the name', async () => {
+    await renderDetail({ contacts: [{ ...contact, nickname: 'May' }] })
+    expect(await screen.findByRole('heading', { name: 'Maya Okafor (May)' })).toBeOnTheScreen()
+  })
+
+  it('links to every email', async () => {
+    await renderDetail({ contacts: [{ ...contact, alternateEmails: ['may@home.org'] }] })
+    expect(await screen.findAllByRole('link', { name: /^Email/ })).toHaveLength(2)
+  })
+
+  it('shortens a long About until Read all', async () => {
+    const about = 'Met at the fair. '.repeat(30).trim()
+    await renderDetail({ contacts: [{ ...contact, about }] })
+    expect(await screen.findByText(about)).toHaveProp('numberOfLines', 5)
+    await pressButton('Read all')
+    expect(screen.getByText(about)).not.toHaveProp('numberOfLines')
+  })
+
+  it('opens the profile from the main actions', async () => {
+    const { services } = await renderDetail()
+    await pressButton('Open LinkedIn')
+    expect(services.openWebPage).toHaveBeenCalledWith('https://www.linkedin.com/in/maya')
+  })
+
+  it('opens a colleague', async () => {
+    const colleague = buildContact({ id: 'ben', name: 'Ben Carter', company: 'NORTHWIND, Inc.' })
+    const { getCurrentRoute } = await renderDetail({
+      contacts: [{ ...contact, company: 'Northwind' }, colleague],
+    })
+    await pressButton(/Ben Carter/)
+    expect(getCurrentRoute()).toMatchObject({ name: 'ContactDetail', params: { contactId: 'ben' } })
+  })
+})

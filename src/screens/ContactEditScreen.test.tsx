@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-import { buildContact, buildContactTag, buildTag } from '@test/builders'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { buildContact, buildContactTag, buildTag, TEST_TIME } from '@test/builders'
+import type { FakeServer } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import { pressByRole } from '@test/pressByRole'
 import { type RenderOptions, renderScreen } from '@test/render'
@@ -146,5 +147,76 @@ describe('an existing contact', () => {
   it('is reported as gone if it was deleted', async () => {
     await renderExistingContact({ records: {} })
     expect(await screen.findByText('This contact is gone')).toBeOnTheScreen()
+  })
+})
+
+describe('further fields', () => {
+  const fullContact = buildContact({
+    id: 'contact-1',
+    email: 'maya@acme.com',
+    alternateEmails: ['maya@home.org'],
+    location: 'Boston, MA',
+  })
+
+  async function expectSentFields(server: FakeServer, expectedFields: object) {
+    await pressButton('Save contact')
+    await waitFor(() =>
+      expect(server.receivedEdits.map(({ record }) => record)).toEqual([
+        { id: 'contact-1', updatedAt: TEST_TIME, ...expectedFields },
+      ]),
+    )
+  }
+
+  const renderFullContact = () => renderExistingContact({ records: { contacts: [fullContact] } })
+
+  it('shows an empty extra field only on request', async () => {
+    const { server } = await renderFullContact()
+    await screen.findByLabelText('Location')
+    expect(screen.queryByLabelText('Nickname')).toBeNull()
+    await pressButton('Add nickname')
+    await fillField('Nickname', 'May')
+    await expectSentFields(server, { nickname: 'May' })
+  })
+
+  it('removes a value that is cleared', async () => {
+    const { server } = await renderFullContact()
+    await fillField('Location', '')
+    await expectSentFields(server, { location: null })
+  })
+
+  it('replaces a corrected email', async () => {
+    const { server } = await renderFullContact()
+    await fillField('Email', 'maya@acme.org')
+    await expectSentFields(server, { email: 'maya@acme.org' })
+  })
+
+  it('adds an email', async () => {
+    const { server } = await renderFullContact()
+    await pressButton('Add another email')
+    await fillField('Email 3', 'maya@club.org')
+    await expectSentFields(server, { alternateEmails: ['maya@home.org', 'maya@club.org'] })
+  })
+
+  it('removes an email', async () => {
+    const { server } = await renderFullContact()
+    await pressButton('Email 2 actions')
+    await pressButton('Remove')
+    await expectSentFields(server, { alternateEmails: [] })
+  })
+
+  it('swaps an email with the main one in one edit', async () => {
+    const { server } = await renderFullContact()
+    await pressButton('Email 2 actions')
+    await pressButton(/^Make this the main email/)
+    await expectSentFields(server, { email: 'maya@home.org', alternateEmails: ['maya@acme.com'] })
+  })
+
+  it('restores half-typed text, and shows its field', async () => {
+    const { account, navigation } = await renderNewContact()
+    await screen.findByLabelText('Name')
+    act(() => navigation.goBack())
+    account.unsavedInputs.set({ formName: 'contact', values: { about: 'Met at the fair' } })
+    act(() => navigation.navigate('ContactEdit'))
+    expect(await screen.findByDisplayValue('Met at the fair')).toBeOnTheScreen()
   })
 })

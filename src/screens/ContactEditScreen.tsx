@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { ContactForm } from '@/components/contacts/ContactForm'
+import { ContactForm } from '@/components/contacts/form/ContactForm'
 import { MissingContactState } from '@/components/contacts/MissingContactState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'

@@ -9,8 +9,11 @@ import {
 import { buildPlanUsage } from '@test/buildPlanUsage'
 import { addCleanup } from '@test/cleanups'
 import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import { type RenderOptions, renderScreen } from '@test/render'
 import { BackHandler, Dimensions, Platform } from 'react-native'
+
+import { deleteTag } from '@/services/contacts/tags'
 
 import { ContactsScreen } from './ContactsScreen'
 
@@ -217,5 +220,39 @@ describe('selection', () => {
     await pressButton('Delete')
     await pressButton('Yes, delete')
     expect(await screen.findByText('2 contacts deleted')).toBeOnTheScreen()
+  })
+})
+
+describe('filters that follow the data', () => {
+  const bostonContact = buildContact({ id: 'cleo', name: 'Cleo Marsh', location: 'Boston, MA' })
+  const locatedRecords = { ...records, contacts: [...records.contacts, bostonContact] }
+
+  async function filterBy(chipName: string, optionName: string) {
+    await pressButton(chipName)
+    await pressByRole('checkbox', optionName)
+    await pressButton('Show contacts')
+    await screen.findByText('1 person')
+  }
+
+  it('filters by location, and shows it on the row', async () => {
+    await renderContacts({ records: locatedRecords })
+    await filterBy('Filter by location', 'Boston')
+    expect(
+      await screen.findByRole('button', { name: /^Cleo Marsh.*Boston, MA$/ }),
+    ).toBeOnTheScreen()
+  })
+
+  it('shows everyone when the filtering tag is deleted', async () => {
+    const { account } = await renderContacts()
+    await filterBy('Filter by tag', 'Client')
+    await act(() => deleteTag(account, 'client'))
+    expect(await screen.findByText('2 people')).toBeOnTheScreen()
+  })
+
+  it('shows everyone when nobody is left in the filtering location', async () => {
+    const { server } = await renderContacts({ records: locatedRecords })
+    await filterBy('Filter by location', 'Boston')
+    server.putRecords({ contacts: [{ ...bostonContact, location: 'Austin, TX' }] })
+    expect(await screen.findByText('3 people')).toBeOnTheScreen()
   })
 })

@@ -90,6 +90,7 @@ function ContactsContent({ route, navigation }: ContactsScreenProps) {
         openContactId ? (
           <ContactDetailPane
             contactId={openContactId}
+            onOpenContact={openContact}
             onDeleted={() => navigation.setParams({ contactId: undefined })}
           />
         ) : (

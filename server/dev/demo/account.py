@@ -85,8 +85,11 @@ def _build_contact(write: WriteContext, person: dict[str, Any], index: int) -> C
     contact = Contact(
         user_id=write.user.id,
         name=person["name"],
+        nickname=person["nickname"] or None,
         title=person["title"],
         company=person["company"],
+        location=person["location"] or None,
+        about=person["about"] or None,
         email=f"{slug}@example.com" if index % 7 != 6 else None,
         phone=f"+120255501{index:02d}" if index % 3 != 2 else None,
         profile_url=f"https://example.com/in/{slug}" if person["source"] == "network" else None,
@@ -94,6 +97,12 @@ def _build_contact(write: WriteContext, person: dict[str, Any], index: int) -> C
         sources=[person["source"]],
         created_at=write.now - timedelta(days=400),
     )
+    if contact.email and index % 5 == 0:
+        contact.alternate_emails = [f"{slug}@home.example.org"]
+    if contact.phone and index % 9 == 0:
+        contact.alternate_phones = [f"+161755501{index:02d}"]
+    if person["source"] == "network":
+        contact.connected_on = write.today - timedelta(days=450 + 3 * index)
     contact.last_touch_at = write.now - timedelta(days=int(person["days_since_touch"]))
     contact.next_due_at = compute_next_due_date(
         contact.last_touch_at, contact.tier, None, write.user.timezone

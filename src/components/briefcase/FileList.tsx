@@ -15,7 +15,7 @@ import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import type { BriefcaseItem } from '@/services/briefcase/briefcaseFiles'
-import { foldSearchText } from '@/utils/foldSearchText'
+import { filterByText } from '@/services/search/searchText'
 
 type FileListProps = { items: BriefcaseItem[]; query: string }
 
@@ -28,8 +28,7 @@ export function FileList({ items, query }: FileListProps) {
   const [menu, setMenu] = useState<{ id: string; isVisible: boolean } | null>(null)
 
   const menuItem = items.find((item) => item.id === menu?.id)
-  const foldedQuery = foldSearchText(query.trim())
-  const matches = items.filter((item) => foldSearchText(item.name).includes(foldedQuery))
+  const matches = filterByText(items, query, (item) => item.name)
 
   async function shareItem(item: BriefcaseItem) {
     const outcome = await transfers.shareItem(item)

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { Screen } from '@/components/shared/layout/Screen'
@@ -6,6 +7,8 @@ import { spacing } from '@/constants/theme'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { buildContactBriefQuery } from '@/services/contacts/readContactBrief'
 
+import { AboutSection } from './detail/AboutSection'
+import { ColleaguesSection } from './detail/ColleaguesSection'
 import { ContactActions } from './detail/ContactActions'
 import { ContactIdentity } from './detail/ContactIdentity'
 import { ContactSchedule } from './detail/ContactSchedule'
@@ -22,11 +25,16 @@ type ContactDetailPaneProps = {
   /** Adds the header with Back. Without it the pane is meant to sit beside a list. */
   isFullScreen?: boolean
   onDeleted?: () => void
+  /** Shows another contact. By default, on a screen of its own. */
+  onOpenContact?: (contactId: string) => void
 }
 
 /** The pre-meeting brief of one contact. */
 export function ContactDetailPane(props: ContactDetailPaneProps) {
-  const { contactId, isFullScreen = false, onDeleted } = props
+  const navigation = useNavigation()
+  const pushContact = (id: string) =>
+    navigation.dispatch(StackActions.push('ContactDetail', { contactId: id }))
+  const { contactId, isFullScreen = false, onDeleted, onOpenContact = pushContact } = props
   const query = useLocalQuery(buildContactBriefQuery(contactId))
 
   if (!query.data) {
@@ -51,12 +59,14 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
         {!isFullScreen && toolbar}
       </View>
       <ContactSchedule contact={contact} />
-      <ContactActions contactId={contactId} />
+      <ContactActions contact={contact} />
       <LastConversationSection lastConversation={lastConversation} />
       <FollowUpsSection contactId={contactId} followUps={followUps} />
       <FactsSection facts={facts} />
+      <AboutSection about={contact.about} />
       <TimelineSection entries={timeline} />
       <DetailsSection contact={contact} />
+      <ColleaguesSection contact={contact} onOpenContact={onOpenContact} />
     </Screen>
   )
 }

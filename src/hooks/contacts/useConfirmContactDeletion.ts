@@ -6,7 +6,8 @@ export function useConfirmContactDeletion(): (subject: string) => Promise<boolea
   return (subject) =>
     confirm({
       title: `Delete ${subject}?`,
-      message: "Their notes, touches and follow-ups go too. This can't be undone.",
+      message:
+        "Their details, notes, recordings and follow-ups are erased on all your devices. This can't be undone.",
       confirmLabel: 'Yes, delete',
       isDestructive: true,
     })

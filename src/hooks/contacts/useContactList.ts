@@ -1,5 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query'
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import {
@@ -8,13 +8,16 @@ import {
   type ContactSummary,
   DEFAULT_CRITERIA,
 } from '@/services/contacts/listContacts'
+import { buildLocationsQuery, type LocationOption } from '@/services/search/locations'
 
 import { useContactSearch } from './useContactSearch'
+import { useTags } from './useTags'
 
 const INITIAL_LIMIT = 50
 
 export type ContactListState = {
   criteria: ContactCriteria
+  locations: LocationOption[]
   updateCriteria: (changes: Partial<ContactCriteria>) => void
   /** Undefined while the first page loads. */
   contacts: ContactSummary[] | undefined
@@ -31,11 +34,32 @@ function useContactCount(criteria: ContactCriteria): number | undefined {
   return useLocalQuery(buildContactCountQuery(criteria), { placeholderData: keepPreviousData }).data
 }
 
+/** A filter value that has ceased to exist, such as a deleted tag, no longer filters. */
+function keepExisting(values: string[], existingValues: string[] | undefined): string[] {
+  return values.filter((value) => existingValues?.includes(value) ?? true)
+}
+
 export function useContactList(): ContactListState {
-  const [{ criteria, limit }, setState] = useState({
-    criteria: DEFAULT_CRITERIA,
+  const [{ chosenCriteria, limit }, setState] = useState({
+    chosenCriteria: DEFAULT_CRITERIA,
     limit: INITIAL_LIMIT,
   })
+  const tags = useTags().data
+  const locations = useLocalQuery(buildLocationsQuery()).data
+  const criteria = useMemo(
+    () => ({
+      ...chosenCriteria,
+      tagIds: keepExisting(
+        chosenCriteria.tagIds,
+        tags?.map(({ id }) => id),
+      ),
+      locationKeys: keepExisting(
+        chosenCriteria.locationKeys,
+        locations?.map(({ key }) => key),
+      ),
+    }),
+    [chosenCriteria, tags, locations],
+  )
   const search = useContactSearch(criteria, limit)
   const totalCount = useContactCount(DEFAULT_CRITERIA)
   const filteredCount = useContactCount(criteria)
@@ -45,15 +69,16 @@ export function useContactList(): ContactListState {
 
   return {
     criteria,
+    locations: locations ?? [],
     updateCriteria: (changes) =>
-      setState((state) => ({ criteria: { ...state.criteria, ...changes }, limit: INITIAL_LIMIT })),
+      setState({ chosenCriteria: { ...criteria, ...changes }, limit: INITIAL_LIMIT }),
     contacts: search.data,
     totalCount,
     filteredCount,
     hasMore,
     // Doubling keeps the rows read in total proportional to the distance scrolled.
     loadMore: () => {
-      if (hasMore && !search.isPlaceholderData) setState({ criteria, limit: limit * 2 })
+      if (hasMore && !search.isPlaceholderData) setState({ chosenCriteria, limit: limit * 2 })
     },
     error: search.error,
     reload: () => void search.refetch(),

@@ -5,7 +5,8 @@ import type { UploadRequest } from '@/services/database/syncTables'
 
 /**
  * One account's files on this device. A key is the id of a voice note or briefcase file, with an
- * optional extension (`<id>.m4a`); a blob whose record no longer exists is removed at start-up.
+ * optional extension (`<id>.m4a`); a blob whose record no longer exists is removed after the next
+ * sync or at start-up.
  */
 export type BlobStore = {
   /** Copies a picked or recorded file: a file URI on the phone, an object URL on the desktop. */

@@ -6,16 +6,25 @@ import { briefcaseFiles, voiceNotes } from '@/services/database/tables'
 
 import type { BlobStore } from './blobStore'
 
-/** Removes the blobs of deleted records. Must finish before a screen can store a new blob. */
-export async function removeOrphanedBlobs(queries: Queries, blobs: BlobStore): Promise<void> {
-  const keys = await blobs.listKeys()
-  if (keys.length === 0) return
+export async function listBlobOwnerIds(queries: Queries): Promise<Set<string>> {
   const owners = await union(
     queries.select({ id: uploads.id }).from(uploads),
     queries.select({ id: voiceNotes.id }).from(voiceNotes),
     queries.select({ id: briefcaseFiles.id }).from(briefcaseFiles),
   )
-  const ownerIds = new Set(owners.map((owner) => owner.id))
-  const orphanedKeys = keys.filter((key) => !ownerIds.has(key.replace(/\..*$/, '')))
-  await Promise.all(orphanedKeys.map((key) => blobs.remove(key)))
+  return new Set(owners.map((owner) => owner.id))
+}
+
+export async function removeBlobsOf(
+  blobs: BlobStore,
+  isDeleted: (ownerId: string) => boolean,
+): Promise<void> {
+  const keys = (await blobs.listKeys()).filter((key) => isDeleted(key.replace(/\..*$/, '')))
+  await Promise.all(keys.map((key) => blobs.remove(key)))
+}
+
+/** Removes the blobs of deleted records. Must finish before a screen can store a new blob. */
+export async function removeOrphanedBlobs(queries: Queries, blobs: BlobStore): Promise<void> {
+  const ownerIds = await listBlobOwnerIds(queries)
+  await removeBlobsOf(blobs, (ownerId) => !ownerIds.has(ownerId))
 }

@@ -16,6 +16,12 @@ it('stores blank optional fields as null', () => {
     phone: null,
     profileUrl: null,
     birthday: null,
+    location: null,
+    nickname: null,
+    connectedOn: null,
+    about: null,
+    alternateEmails: [],
+    alternatePhones: [],
     tier: 'warm',
     cadenceDays: null,
     tagIds: [],
@@ -29,6 +35,8 @@ it.each([
   ['phone', '+44 20 7946 0958', '+442079460958'],
   ['profileUrl', 'linkedin.com/in/maya', 'https://linkedin.com/in/maya'],
   ['profileUrl', 'http://my-site.example.org/about?x=1', 'http://my-site.example.org/about?x=1'],
+  ['connectedOn', '3 March 2021', '2021-03-03'],
+  ['about', ' Two\nlines ', 'Two\nlines'],
   ['cadenceDays', '7', 7],
   ['cadenceDays', '365', 365],
 ])('normalizes %s "%s"', (field, text, expectedValue) => {
@@ -51,6 +59,9 @@ it.each([
   ['profileUrl', 'maya okafor'],
   ['profileUrl', 'https://user@example.com'],
   ['birthday', '31 April'],
+  ['connectedOn', '3 March'],
+  ['nickname', 'x'.repeat(121)],
+  ['about', 'x'.repeat(10_001)],
   ['cadenceDays', '6'],
   ['cadenceDays', '366'],
   ['cadenceDays', '7.5'],
@@ -63,4 +74,40 @@ it('parses the values of an unchanged form back to the stored fields', () => {
   expect(parseForm(buildContactFormValues(buildContact(fields), [], 'US')).data).toMatchObject(
     fields,
   )
+})
+
+it('keeps stored values that the parsers would change or refuse', () => {
+  const fields = {
+    profileUrl: 'http://www.example.org/maya',
+    birthday: '1890-05-01',
+    phone: '+1234',
+  }
+  const contact = buildContact(fields)
+  const values = buildContactFormValues(contact, [], 'US')
+  expect(createContactFormSchema('US', contact).parse(values)).toMatchObject(fields)
+})
+
+describe('further emails and phones', () => {
+  it('drops blanks and repeats', () => {
+    const alternateEmails = [{ text: '' }, { text: 'MAYA@acme.com' }, { text: 'm@home.org' }]
+    expect(parseForm({ email: 'maya@acme.com', alternateEmails }).data).toMatchObject({
+      email: 'maya@acme.com',
+      alternateEmails: ['m@home.org'],
+    })
+  })
+
+  it('promotes the first alternate when the main value is cleared', () => {
+    const alternatePhones = [{ text: '415 555 0134' }, { text: '415 555 0199' }]
+    expect(parseForm({ phone: '', alternatePhones }).data).toMatchObject({
+      phone: '+14155550134',
+      alternatePhones: ['+14155550199'],
+    })
+  })
+
+  it('reports an invalid alternate at its index', () => {
+    const alternateEmails = [{ text: 'm@home.org' }, { text: 'nope' }]
+    expect(parseForm({ alternateEmails }).error?.issues.map(({ path }) => path)).toEqual([
+      ['alternateEmails', 1, 'text'],
+    ])
+  })
 })

@@ -1,79 +1,111 @@
+import type { UseFormReturn } from 'react-hook-form'
 import { z } from 'zod'
 
-import { MAX_CADENCE_DAYS, MAX_LENGTHS, MIN_CADENCE_DAYS } from '@/constants/fieldLimits'
+import {
+  getContactFieldMaxLength,
+  MAX_CADENCE_DAYS,
+  MIN_CADENCE_DAYS,
+} from '@/constants/fieldLimits'
 import type { Contact } from '@/types/contacts'
-import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
-import { formatBirthday, parseBirthday } from '@/utils/contacts/birthdays'
 import { TIERS } from '@/utils/contacts/cadence'
-import { formatPhoneNumber, normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
+import { formatNumber } from '@/utils/text'
 
-/** The server's limit for a normalized URL, which its API schema does not state. */
-const MAX_URL_LENGTH = 500
+import {
+  CONTACT_FIELD_NAMES,
+  CONTACT_FIELDS,
+  type ContactFieldName,
+  formatFieldValue,
+  listFieldValues,
+} from './contactFields'
 
-function parseCadenceDays(text: string): number | null {
-  const dayCount = /^\d+$/.test(text) ? Number(text) : 0
-  return dayCount >= MIN_CADENCE_DAYS && dayCount <= MAX_CADENCE_DAYS ? dayCount : null
+function mapFields<Value>(getValue: (name: ContactFieldName) => Value) {
+  const entries = CONTACT_FIELD_NAMES.map((name) => [name, getValue(name)])
+  return Object.fromEntries(entries) as Record<ContactFieldName, Value>
 }
 
-function createTextSchema(maxLength = MAX_LENGTHS.contactText) {
-  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters`)
+function createTextSchema(name: ContactFieldName) {
+  const maxLength = getContactFieldMaxLength(name)
+  return z
+    .string()
+    .trim()
+    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`)
 }
 
-/** Blank text gives null. Other text that `parseValue` refuses gives `message`. */
-function createOptionalSchema<Value>(
-  parseValue: (text: string) => Value | null,
-  message: string,
-  maxLength?: number,
-) {
-  return createTextSchema(maxLength).transform((text, context) => {
+/**
+ * Blank text gives null. A value that `contact` already has is kept as it is stored, even if the
+ * parser would change or refuse it: an imported value must not block the edit of another field.
+ */
+function createFieldSchema(name: ContactFieldName, phoneRegion: string, contact: Contact | null) {
+  const { parser } = CONTACT_FIELDS[name]
+  const storedValues = contact ? listFieldValues(contact, name) : []
+  return createTextSchema(name).transform((text, context) => {
     if (text === '') return null
-    const value = parseValue(text)
-    if (value === null) context.addIssue({ code: 'custom', message })
+    const storedValue = storedValues.find(
+      (value) => formatFieldValue(name, value, phoneRegion).trim() === text,
+    )
+    if (storedValue || !parser) return storedValue ?? text
+    const value = parser.parse(text, phoneRegion)
+    if (value === null) context.addIssue({ code: 'custom', message: parser.message })
     return value
   })
 }
 
-export function createContactFormSchema(phoneRegion: string) {
-  return z.object({
-    name: createTextSchema(MAX_LENGTHS.contactName).min(1, 'Enter a name'),
-    company: createTextSchema().transform((text) => text || null),
-    title: createTextSchema().transform((text) => text || null),
-    email: createOptionalSchema(parseEmail, 'Enter an email like maya@example.com'),
-    phone: createOptionalSchema(
-      (text) => normalizePhoneNumber(text, phoneRegion),
-      'Enter the full number. For another country, start with + and its code.',
-    ),
-    profileUrl: createOptionalSchema(
-      parseProfileUrl,
-      'Enter a link like linkedin.com/in/maya',
-      MAX_URL_LENGTH,
-    ),
-    birthday: createOptionalSchema(parseBirthday, 'Enter a date like 3 March or 3 March 1985'),
-    tier: z.enum(TIERS),
-    cadenceDays: createOptionalSchema(
-      parseCadenceDays,
-      `Choose between ${MIN_CADENCE_DAYS} and ${MAX_CADENCE_DAYS} days`,
-    ),
-    tagIds: z.array(z.string()),
+const cadenceDaysSchema = z
+  .string()
+  .trim()
+  .transform((text, context) => {
+    if (text === '') return null
+    const dayCount = /^\d+$/.test(text) ? Number(text) : 0
+    if (dayCount < MIN_CADENCE_DAYS || dayCount > MAX_CADENCE_DAYS) {
+      const message = `Choose between ${MIN_CADENCE_DAYS} and ${MAX_CADENCE_DAYS} days`
+      context.addIssue({ code: 'custom', message })
+    }
+    return dayCount
   })
+
+/** Drops blanks and repeats, so the first alternate takes the place of a cleared main value. */
+function compactValues(mainValue: string | null, alternates: { text: string | null }[]): string[] {
+  const values = [mainValue, ...alternates.map(({ text }) => text)]
+  return [...new Set(values)].filter((value) => value !== null)
+}
+
+export function createContactFormSchema(phoneRegion: string, contact: Contact | null = null) {
+  const fieldSchemas = mapFields((name) => createFieldSchema(name, phoneRegion, contact))
+  return z
+    .object({
+      ...fieldSchemas,
+      name: createTextSchema('name').min(1, 'Enter a name'),
+      alternateEmails: z.array(z.object({ text: fieldSchemas.email })),
+      alternatePhones: z.array(z.object({ text: fieldSchemas.phone })),
+      tier: z.enum(TIERS),
+      cadenceDays: cadenceDaysSchema,
+      tagIds: z.array(z.string()),
+    })
+    .transform((values) => {
+      const [email = null, ...alternateEmails] = compactValues(values.email, values.alternateEmails)
+      const [phone = null, ...alternatePhones] = compactValues(values.phone, values.alternatePhones)
+      return { ...values, email, alternateEmails, phone, alternatePhones }
+    })
 }
 
 export type ContactFormValues = z.input<ReturnType<typeof createContactFormSchema>>
 export type ContactFormOutput = z.output<ReturnType<typeof createContactFormSchema>>
+export type ContactFormState = UseFormReturn<ContactFormValues, unknown, ContactFormOutput>
 
 export function buildContactFormValues(
   contact: Contact | null,
   tagIds: string[],
   phoneRegion: string,
 ): ContactFormValues {
+  const texts = mapFields((name) =>
+    (contact ? listFieldValues(contact, name) : []).map((value) =>
+      formatFieldValue(name, value, phoneRegion),
+    ),
+  )
   return {
-    name: contact?.name ?? '',
-    company: contact?.company ?? '',
-    title: contact?.title ?? '',
-    email: contact?.email ?? '',
-    phone: contact?.phone ? formatPhoneNumber(contact.phone, phoneRegion) : '',
-    profileUrl: contact?.profileUrl ?? '',
-    birthday: contact?.birthday ? formatBirthday(contact.birthday) : '',
+    ...mapFields((name) => texts[name][0] ?? ''),
+    alternateEmails: texts.email.slice(1).map((text) => ({ text })),
+    alternatePhones: texts.phone.slice(1).map((text) => ({ text })),
     tier: contact?.tier ?? 'warm',
     cadenceDays: contact?.cadenceDays?.toString() ?? '',
     tagIds,

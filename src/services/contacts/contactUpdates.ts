@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@/services/sync/changedFields'
 import { type Change, updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import type { Contact } from '@/types/contacts'
 import type { WritableFieldsOf } from '@/types/records'
@@ -5,19 +6,13 @@ import { computeNextDueDate } from '@/utils/contacts/cadence'
 
 type ContactFields = Partial<WritableFieldsOf<'contacts'>>
 
-/** Omits the values that `contact` has: the server protects each edited field from imports. */
-function pickChangedFields(contact: Contact, fields: ContactFields): ContactFields {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([key, value]) => value !== contact[key as keyof ContactFields]),
-  )
-}
-
 /** Returns the edit of `contact`, followed by the due date that the server will derive from it. */
 export function listContactUpdates(
   contact: Contact,
   fields: ContactFields,
   timezone: string,
 ): Change[] {
+  // The server protects each edited field from imports, so equal values must not be sent.
   const changedFields = pickChangedFields(contact, fields)
   if (Object.keys(changedFields).length === 0) return []
   const update = updateRecord('contacts', contact.id, changedFields)

@@ -4,9 +4,9 @@ import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, contactTags } from '@/services/database/tables'
+import { hasLocation } from '@/services/search/locations'
+import { buildSearchConditions } from '@/services/search/searchConditions'
 import type { Contact, SourceKind, Tier } from '@/types/contacts'
-
-import { buildSearchConditions } from './searchConditions'
 
 /** `manual` selects the contacts that no import has touched. */
 export type SourceFilter = SourceKind | 'manual'
@@ -16,17 +16,14 @@ export type ContactCriteria = {
   searchText: string
   tiers: Tier[]
   tagIds: string[]
+  locationKeys: string[]
   sources: SourceFilter[]
   sortKey: 'name' | 'dueDate'
 }
 
-export const DEFAULT_CRITERIA: ContactCriteria = {
-  searchText: '',
-  tiers: [],
-  tagIds: [],
-  sources: [],
-  sortKey: 'name',
-}
+export const NO_FILTERS = { tiers: [], tagIds: [], locationKeys: [], sources: [] }
+
+export const DEFAULT_CRITERIA: ContactCriteria = { ...NO_FILTERS, searchText: '', sortKey: 'name' }
 
 const SUMMARY_COLUMNS = {
   id: contacts.id,
@@ -35,6 +32,8 @@ const SUMMARY_COLUMNS = {
   company: contacts.company,
   title: contacts.title,
   email: contacts.email,
+  nickname: contacts.nickname,
+  location: contacts.location,
   tier: contacts.tier,
   nextDueAt: contacts.nextDueAt,
   isCadenceDeferred: contacts.isCadenceDeferred,
@@ -43,6 +42,8 @@ const SUMMARY_COLUMNS = {
 export type ContactSummary = Pick<typeof contacts.$inferSelect, keyof typeof SUMMARY_COLUMNS> & {
   /** The search text occurs in a note, and not in the contact's own fields. */
   isNoteMatch: boolean
+  /** The search text or the location filter selected the contact by its location. */
+  isLocationMatch: boolean
 }
 
 const SORT_COLUMNS = {
@@ -60,16 +61,18 @@ function hasTag(tagIds: string[]): SQL {
     SELECT ${contactTags.contactId} FROM ${contactTags} WHERE ${isOneOf(contactTags.tagId, tagIds)})`
 }
 
-function buildFilterCondition({ tiers, tagIds, sources }: ContactCriteria): SQL | undefined {
+function buildFilterCondition(criteria: ContactCriteria): SQL | undefined {
+  const { tiers, tagIds, locationKeys, sources } = criteria
   return and(
     tiers.length > 0 ? inArray(contacts.tier, tiers) : undefined,
     tagIds.length > 0 ? hasTag(tagIds) : undefined,
+    or(...locationKeys.map(hasLocation)),
     or(...sources.map(hasSource)),
   )
 }
 
-export function hasFilters({ tiers, tagIds, sources }: ContactCriteria): boolean {
-  return tiers.length + tagIds.length + sources.length > 0
+export function hasFilters(criteria: ContactCriteria): boolean {
+  return buildFilterCondition(criteria) !== undefined
 }
 
 /** Returns the first `limit` matches. In a search sorted by name, matching names come first. */
@@ -78,11 +81,13 @@ export async function listContacts(
   criteria: ContactCriteria,
   limit: number,
 ): Promise<ContactSummary[]> {
-  const search = buildSearchConditions(criteria.searchText)
+  const search = await buildSearchConditions(database, criteria.searchText)
   const isNoteMatch = (search ? not(search.matchesFields) : sql`0`).mapWith(Boolean)
+  const matchesLocation = criteria.locationKeys.length > 0 ? sql`1` : search?.matchesLocation
+  const isLocationMatch = sql`coalesce(${matchesLocation ?? 0}, 0)`.mapWith(Boolean)
   const selectContacts = (condition: SQL | undefined, rowCount: number) =>
     database
-      .select({ ...SUMMARY_COLUMNS, isNoteMatch })
+      .select({ ...SUMMARY_COLUMNS, isNoteMatch, isLocationMatch })
       .from(contacts)
       .where(and(buildFilterCondition(criteria), condition))
       .orderBy(...SORT_COLUMNS[criteria.sortKey])
@@ -113,7 +118,7 @@ export async function listContactIds(
   database: Queries,
   criteria: ContactCriteria,
 ): Promise<string[]> {
-  const search = buildSearchConditions(criteria.searchText)
+  const search = await buildSearchConditions(database, criteria.searchText)
   const rows = await database
     .select({ id: contacts.id })
     .from(contacts)
@@ -128,7 +133,7 @@ export function countContacts(database: Queries, criteria = DEFAULT_CRITERIA): P
 
 export function buildContactCountQuery(criteria: ContactCriteria): LocalQuery<number> {
   return {
-    queryKey: ['contactCount', criteria.tiers, criteria.tagIds, criteria.sources],
+    queryKey: ['contactCount', { ...criteria, searchText: '', sortKey: 'name' }],
     tables: ['contacts', 'contactTags'],
     read: (database) => countContacts(database, criteria),
   }

@@ -1,10 +1,11 @@
-import { countDistinct, eq, getTableColumns, sql } from 'drizzle-orm'
+import { countDistinct, eq, getTableColumns } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contactTags, tags } from '@/services/database/tables'
+import { sortByName } from '@/services/search/searchText'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
 import { createRecord, deleteRecord } from '@/services/sync/changes'
@@ -31,12 +32,12 @@ export function createTagFormSchema(otherTags: readonly Tag[]) {
 }
 
 export async function listTags(database: Queries): Promise<TagWithCount[]> {
-  return database
+  const rows = await database
     .select({ ...getTableColumns(tags), contactCount: countDistinct(contactTags.contactId) })
     .from(tags)
     .leftJoin(contactTags, eq(contactTags.tagId, tags.id))
     .groupBy(tags.id)
-    .orderBy(sql`${tags.name} COLLATE NOCASE`)
+  return sortByName(rows)
 }
 
 export function buildTagsQuery(): LocalQuery<TagWithCount[]> {
@@ -48,12 +49,12 @@ export function buildTagsQuery(): LocalQuery<TagWithCount[]> {
 }
 
 export async function listContactTags(database: Queries, contactId: string): Promise<Tag[]> {
-  return database
+  const rows = await database
     .selectDistinct(getTableColumns(tags))
     .from(contactTags)
     .innerJoin(tags, eq(tags.id, contactTags.tagId))
     .where(eq(contactTags.contactId, contactId))
-    .orderBy(sql`${tags.name} COLLATE NOCASE`)
+  return sortByName(rows)
 }
 
 /** Returns the id of the new tag. */

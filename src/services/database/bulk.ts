@@ -8,7 +8,7 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 import type { Queries } from './createDatabase'
 
 /** `column IN (values)` for a list of any length. */
-export function isOneOf(column: SQLiteColumn, values: Iterable<string | number>): SQL {
+export function isOneOf(column: SQLiteColumn | SQL, values: Iterable<string | number>): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify([...values])}))`
 }
 

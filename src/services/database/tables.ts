@@ -3,6 +3,7 @@
  * There are no foreign keys, because a pull can deliver a child before its parent. A column's
  * default also replaces a value that an older server omits, or that this release does not know.
  */
+import { sql } from 'drizzle-orm'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { RecordOf } from '@/types/records'
@@ -64,10 +65,16 @@ export const contacts = sqliteTable(
     evidence: jsonColumn<RecordOf<'contacts'>['evidence']>().default([]),
     sentMailCount: integer().notNull().default(0),
     mergedIntoId: text(),
-    /** The folded name. */
+    /** The folded words of the name, then of the nickname. */
     sortName: text().notNull(),
-    /** The folded name, company, title, emails and phones, one on each line. */
+    /** The folded values of the searched fields, one on each line. */
     searchText: text().notNull(),
+    /** Apart from `searchText`, which two indexes hold, because it can be long. */
+    aboutSearchText: text(),
+    /** The folded parts of the location, such as "|boston|ma|". */
+    locationKeys: text(),
+    /** Equal for the spellings of one company. */
+    companyKey: text(),
   },
   (table) => [
     index('contactsBySortName').on(
@@ -84,6 +91,11 @@ export const contacts = sqliteTable(
       table.id,
       table.searchText,
     ),
+    index('contactsByCompany').on(table.companyKey),
+    index('contactsByLocation').on(table.location),
+    index('contactsWithAbout')
+      .on(table.id)
+      .where(sql`aboutSearchText IS NOT NULL`),
   ],
 )
 

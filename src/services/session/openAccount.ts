@@ -9,8 +9,10 @@ import { removeOrphanedBlobs } from '@/services/blobs/removeOrphanedBlobs'
 import { createDatabase } from '@/services/database/createDatabase'
 import { createKeyValueStore, type KeyValueStore } from '@/services/database/keyValueStore'
 import { migrateDatabase } from '@/services/database/migrate'
+import { createEraser, enableSecureDeletion } from '@/services/erasure/eraser'
 import { loadUnsavedInputs, type UnsavedInputs } from '@/services/forms/unsavedInputs'
 import { loadClock } from '@/services/sync/clock'
+import { refreshSearchColumns } from '@/services/search/refreshSearchColumns'
 import type { SyncContext } from '@/services/sync/context'
 import { createLiveUpdates } from '@/services/sync/liveUpdates'
 import { createRecordWriter, type RecordWriter } from '@/services/sync/recordWriter'
@@ -49,10 +51,13 @@ export async function openAccount(
   onUnauthorized: (error: ApiError) => void,
 ): Promise<Account> {
   const connection = await platform.openConnection(getDatabaseName(userId))
+  await enableSecureDeletion(connection)
   await migrateDatabase(connection)
   const database = createDatabase(connection)
+  await refreshSearchColumns(database)
   const blobs = platform.openBlobStore(userId)
   await removeOrphanedBlobs(database, blobs)
+  const eraseDeletedData = await createEraser(database, blobs)
   const unsavedInputs = await loadUnsavedInputs(database)
 
   const emitter = mitt<{ planLimit: PlanLimit | undefined }>()
@@ -68,7 +73,10 @@ export async function openAccount(
 
   const clock = await loadClock(database, platform.getDeviceTime)
   const context = { api, database, clock, createId: platform.createId, reportPlanLimit }
-  const sync = await createSyncEngine(context, () => uploads.requestSend())
+  const sync = await createSyncEngine(context, async () => {
+    uploads.requestSend()
+    await eraseDeletedData()
+  })
   const uploads: UploadQueue = createUploadQueue(context, { http, blobs, sync })
   const liveUpdates = createLiveUpdates({ ...platform, token, requestSync: sync.requestSync })
 

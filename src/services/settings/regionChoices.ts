@@ -2,6 +2,7 @@
 import { rawTimeZones } from '@vvo/tzdb'
 import { getCountryCallingCode, isSupportedCountry } from 'libphonenumber-js'
 
+import { filterByText } from '@/services/search/searchText'
 import { foldSearchText } from '@/utils/foldSearchText'
 
 export type Choice = {
@@ -56,8 +57,7 @@ export const PHONE_REGION_CHOICES = sortChoices(
 )
 
 export function searchChoices(choices: Choice[], searchText: string): Choice[] {
-  const term = foldSearchText(searchText.trim())
-  return choices.filter(({ label, description, keywords }) =>
-    foldSearchText([label, description, ...keywords].join('\n')).includes(term),
+  return filterByText(choices, searchText, ({ label, description, keywords }) =>
+    [label, description, ...keywords].join('\n'),
   )
 }

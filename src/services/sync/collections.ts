@@ -1,8 +1,8 @@
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core'
 
 import * as tables from '@/services/database/tables'
+import { computeContactColumns, computeNoteColumns } from '@/services/search/searchColumns'
 import type { AnyFields, CollectionName, RecordOf } from '@/types/records'
-import { foldSearchText } from '@/utils/foldSearchText'
 
 type RecordTable = SQLiteTable & { id: SQLiteColumn }
 
@@ -15,19 +15,6 @@ export type Collection<Record = AnyFields> = {
   canUndelete?: boolean
   /** Computes the columns that exist only on the device. */
   computeColumns?(record: Record): AnyFields
-}
-
-function computeSearchColumns(text: string | null): AnyFields {
-  return { searchText: text ? foldSearchText(text) : null }
-}
-
-function computeContactColumns(contact: RecordOf<'contacts'>): AnyFields {
-  const { name, company, title, email, phone, alternateEmails, alternatePhones } = contact
-  const values = [name, company, title, email, ...alternateEmails, phone, ...alternatePhones]
-  return {
-    sortName: foldSearchText(name),
-    searchText: foldSearchText(values.filter(Boolean).join('\n')),
-  }
 }
 
 const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
@@ -43,13 +30,13 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
     table: tables.touches,
     canUndelete: true,
     parents: { contactId: 'contacts' },
-    computeColumns: ({ note }) => computeSearchColumns(note),
+    computeColumns: ({ note }) => computeNoteColumns(note),
   },
   followUps: {
     table: tables.followUps,
     canUndelete: true,
     parents: { contactId: 'contacts' },
-    computeColumns: ({ text }) => computeSearchColumns(text),
+    computeColumns: ({ text }) => computeNoteColumns(text),
   },
   shortlists: { table: tables.shortlists },
   shortlistItems: {
@@ -60,13 +47,13 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
   voiceNotes: {
     table: tables.voiceNotes,
     parents: { contactId: 'contacts' },
-    computeColumns: ({ transcript }) => computeSearchColumns(transcript),
+    computeColumns: ({ transcript }) => computeNoteColumns(transcript),
   },
   extractions: {
     table: tables.extractions,
     canUndelete: true,
     parents: { voiceNoteId: 'voiceNotes', contactId: 'contacts' },
-    computeColumns: ({ accepted, text }) => computeSearchColumns(accepted ? text : null),
+    computeColumns: ({ accepted, text }) => computeNoteColumns(accepted ? text : null),
   },
   drafts: { table: tables.drafts, parents: { contactId: 'contacts' } },
   briefcaseFiles: { table: tables.briefcaseFiles },

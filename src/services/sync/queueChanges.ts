@@ -1,5 +1,8 @@
+import { and, inArray } from 'drizzle-orm'
+
+import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
-import type { NewEdit } from '@/services/database/syncTables'
+import { edits, type NewEdit } from '@/services/database/syncTables'
 import type { AnyFields, AnyRecord } from '@/types/records'
 
 import type { Change } from './changes'
@@ -68,6 +71,19 @@ function buildEdit(change: Change, row: AnyRecord | null, batch: Batch): NewEdit
   }
 }
 
+/** Deleting a record also deletes its rejected and superseded edits, which hold its text. */
+async function removeFailedEdits(transaction: Queries, changes: readonly Change[]): Promise<void> {
+  const deletedIds = changes
+    .filter(({ action }) => action === 'delete')
+    .map(({ recordId }) => recordId)
+  if (deletedIds.length === 0) return
+  await transaction
+    .delete(edits)
+    .where(
+      and(inArray(edits.status, ['rejected', 'superseded']), isOneOf(edits.recordId, deletedIds)),
+    )
+}
+
 /** Queues `changes` and updates their rows. Returns their edits, followed by the cascaded ones. */
 export async function queueChanges(
   transaction: Queries,
@@ -86,6 +102,7 @@ export async function queueChanges(
     rows.set(key, applyEdit(row, edit))
     return edit
   })
+  await removeFailedEdits(transaction, allChanges)
   await addEdits(transaction, newEdits)
   return newEdits
 }

@@ -19,7 +19,7 @@ export type SyncEngine = {
 
 export async function createSyncEngine(
   context: SyncContext,
-  onSynchronized: () => void,
+  onSynchronized: () => Promise<void>,
 ): Promise<SyncEngine> {
   const { database } = context
   await discardOutdatedCursor(database)
@@ -52,7 +52,7 @@ export async function createSyncEngine(
       hasCompletedFirstSync: true,
       error: null,
     })
-    onSynchronized()
+    await onSynchronized()
   })
 
   return {

@@ -23,6 +23,12 @@ export function parseBirthday(text: string): string | null {
   return date && date.getFullYear() >= MIN_YEAR ? format(date, 'yyyy-MM-dd') : null
 }
 
+/** Like `parseBirthday`, but the year is required. */
+export function parseFullDate(text: string): string | null {
+  const date = parseBirthday(text)
+  return date?.startsWith('--') ? null : date
+}
+
 /** "3 March", or "3 March 1985". */
 export function formatBirthday(birthday: string): string {
   return birthday.startsWith('--')

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Check from 'lucide-react-native/icons/check'
+import ExternalLink from 'lucide-react-native/icons/external-link'
 import Mic from 'lucide-react-native/icons/mic'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import { useState } from 'react'
@@ -7,8 +8,13 @@ import { useState } from 'react'
 import { LogTouchSheet } from '@/components/contacts/LogTouchSheet'
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { useContactLinks } from '@/hooks/contacts/useContactLinks'
+import type { Contact } from '@/types/contacts'
+import { isLinkedInUrl } from '@/utils/contacts/contactLabels'
 
-export function ContactActions({ contactId }: { contactId: string }) {
+export function ContactActions({ contact }: { contact: Contact }) {
+  const { id: contactId, profileUrl } = contact
+  const { openProfile } = useContactLinks()
   const navigation = useNavigation()
   const [isLogging, setIsLogging] = useState(false)
   return (
@@ -31,6 +37,14 @@ export function ContactActions({ contactId }: { contactId: string }) {
           icon={Check}
           onPress={() => setIsLogging(true)}
         />
+        {profileUrl ? (
+          <Button
+            label={isLinkedInUrl(profileUrl) ? 'Open LinkedIn' : 'Open profile'}
+            variant="secondary"
+            icon={ExternalLink}
+            onPress={() => openProfile(profileUrl)}
+          />
+        ) : null}
       </ButtonRow>
       <LogTouchSheet
         contactId={contactId}

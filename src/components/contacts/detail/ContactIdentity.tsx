@@ -8,13 +8,14 @@ import { radii, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import type { Contact, Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
-import { formatPosition } from '@/utils/contacts/contactLabels'
+import { formatNameWithNickname, formatPosition } from '@/utils/contacts/contactLabels'
 
 const LONG_NAME_LENGTH = 24
 
 export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag[] }) {
   const { isCompact } = useBreakpoint()
-  const isLongName = contact.name.length > LONG_NAME_LENGTH
+  const name = formatNameWithNickname(contact)
+  const isLongName = name.length > LONG_NAME_LENGTH
   const position = formatPosition(contact)
   return (
     <View style={styles.row}>
@@ -23,9 +24,10 @@ export function ContactIdentity({ contact, tags }: { contact: Contact; tags: Tag
       </Card>
       <View style={styles.text}>
         <AppText variant="title" selectable style={isLongName ? styles.longName : styles.name}>
-          {contact.name}
+          {name}
         </AppText>
         {position ? <AppText variant="secondary">{position}</AppText> : null}
+        {contact.location ? <AppText variant="secondary">{contact.location}</AppText> : null}
         {tags.length > 0 && (
           <View style={styles.tags}>
             {tags.map((tag) => (

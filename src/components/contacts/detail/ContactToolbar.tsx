@@ -16,7 +16,7 @@ import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDel
 import { useContactLinks } from '@/hooks/contacts/useContactLinks'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { deleteContacts } from '@/services/contacts/bulkEdits'
+import { eraseContacts } from '@/services/erasure/eraseContacts'
 import type { Contact } from '@/types/contacts'
 
 type ContactToolbarProps = {
@@ -37,7 +37,7 @@ export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactTool
 
   async function deleteContact() {
     if (!(await confirmDeletion(name))) return
-    await deleteContacts(account, [contactId])
+    await eraseContacts(account, [contactId])
     showSnackbar(`${name} deleted`)
     onDeleted?.()
   }

@@ -1,10 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Cake from 'lucide-react-native/icons/cake'
 import Handshake from 'lucide-react-native/icons/handshake'
+import Info from 'lucide-react-native/icons/info'
 import Link from 'lucide-react-native/icons/link'
 import Mail from 'lucide-react-native/icons/mail'
+import MapPin from 'lucide-react-native/icons/map-pin'
 import Phone from 'lucide-react-native/icons/phone'
 import Repeat from 'lucide-react-native/icons/repeat'
+import UserRound from 'lucide-react-native/icons/user-round'
 import { StyleSheet, View } from 'react-native'
 
 import { Touchable } from '@/components/shared/buttons/Touchable'
@@ -16,13 +19,31 @@ import { SOURCES } from '@/constants/sources'
 import { spacing } from '@/constants/theme'
 import { useContactLinks } from '@/hooks/contacts/useContactLinks'
 import { usePhoneRegion } from '@/hooks/settings/usePhoneRegion'
-import { useToday } from '@/hooks/shared/useToday'
+import {
+  CONTACT_FIELD_NAMES,
+  CONTACT_FIELDS,
+  type ContactFieldName,
+  formatFieldValue,
+  listFieldValues,
+  type ValueType,
+} from '@/services/contacts/contactFields'
 import type { Contact } from '@/types/contacts'
-import { formatBirthday } from '@/utils/contacts/birthdays'
 import { formatCadence } from '@/utils/contacts/cadence'
-import { formatProfileUrl } from '@/utils/contacts/contactLabels'
-import { formatPhoneNumber } from '@/utils/contacts/phoneNumbers'
-import { formatShortDate } from '@/utils/time/dates'
+
+const FIELD_ICONS: Partial<Record<ContactFieldName, LucideIcon>> = {
+  email: Mail,
+  phone: Phone,
+  profileUrl: Link,
+  birthday: Cake,
+  location: MapPin,
+  nickname: UserRound,
+  connectedOn: Handshake,
+}
+
+/** A paragraph has a section of its own. */
+const DETAIL_FIELD_NAMES = CONTACT_FIELD_NAMES.filter(
+  (name) => CONTACT_FIELDS[name].group !== 'heading' && CONTACT_FIELDS[name].type !== 'paragraph',
+)
 
 type DetailRowProps = { icon: LucideIcon; label: string; value: string; onPress?: () => void }
 
@@ -46,56 +67,34 @@ function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
   )
 }
 
-function listDistinctValues(primaryValue: string | null, alternateValues: string[]): string[] {
-  return [...new Set(primaryValue ? [primaryValue, ...alternateValues] : alternateValues)]
-}
-
 export function DetailsSection({ contact }: { contact: Contact }) {
-  const { profileUrl, birthday, connectedOn } = contact
   const { callPhone, writeEmail, openProfile } = useContactLinks()
   const phoneRegion = usePhoneRegion()
-  const today = useToday()
   const sourceLabels = contact.sources.map((kind) => SOURCES[kind].label).join(', ')
+  const openers: Partial<Record<ValueType, (value: string) => void>> = {
+    email: writeEmail,
+    phone: callPhone,
+    url: openProfile,
+  }
+
+  function renderRows(name: ContactFieldName) {
+    const { label, type } = CONTACT_FIELDS[name]
+    const openValue = openers[type]
+    return listFieldValues(contact, name).map((value) => (
+      <DetailRow
+        key={`${name}/${value}`}
+        icon={FIELD_ICONS[name] ?? Info}
+        label={label}
+        value={formatFieldValue(name, value, phoneRegion)}
+        onPress={openValue && (() => openValue(value))}
+      />
+    ))
+  }
 
   return (
     <Section label="Details" footnote={sourceLabels ? `From: ${sourceLabels}` : 'Added by you'}>
       <RowGroup>
-        {listDistinctValues(contact.email, contact.alternateEmails).map((email) => (
-          <DetailRow
-            key={email}
-            icon={Mail}
-            label="Email"
-            value={email}
-            onPress={() => writeEmail(email)}
-          />
-        ))}
-        {listDistinctValues(contact.phone, contact.alternatePhones).map((phone) => (
-          <DetailRow
-            key={phone}
-            icon={Phone}
-            label="Phone"
-            value={formatPhoneNumber(phone, phoneRegion)}
-            onPress={() => callPhone(phone)}
-          />
-        ))}
-        {profileUrl ? (
-          <DetailRow
-            icon={Link}
-            label="Profile"
-            value={formatProfileUrl(profileUrl)}
-            onPress={() => openProfile(profileUrl)}
-          />
-        ) : null}
-        {birthday ? (
-          <DetailRow icon={Cake} label="Birthday" value={formatBirthday(birthday)} />
-        ) : null}
-        {connectedOn ? (
-          <DetailRow
-            icon={Handshake}
-            label="Connected"
-            value={formatShortDate(connectedOn, today)}
-          />
-        ) : null}
+        {DETAIL_FIELD_NAMES.flatMap(renderRows)}
         <DetailRow
           icon={Repeat}
           label="Cadence"

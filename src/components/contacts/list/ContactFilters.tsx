@@ -11,14 +11,17 @@ import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import {
   type ContactCriteria,
   hasFilters,
+  NO_FILTERS,
   type SourceFilter,
 } from '@/services/contacts/listContacts'
+import type { LocationOption } from '@/services/search/locations'
 import { TIER_LABELS, TIERS } from '@/utils/contacts/cadence'
 
 import { FilterChip } from './FilterChip'
 
 type ContactFiltersProps = {
   criteria: ContactCriteria
+  locations: LocationOption[]
   onChange: (changes: Partial<ContactCriteria>) => void
 }
 
@@ -29,7 +32,7 @@ const SOURCE_FILTERS: { value: SourceFilter; label: string }[] = [
   { value: 'manual', label: 'Added by you' },
 ]
 
-export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
+export function ContactFilters({ criteria, locations, onChange }: ContactFiltersProps) {
   const tags = useTags().data ?? []
   const { isCompact } = useBreakpoint()
   const isFiltered = hasFilters(criteria)
@@ -43,7 +46,7 @@ export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
               label="All"
               accessibilityLabel="Show all contacts"
               isSelected={!isFiltered}
-              onPress={() => onChange({ tiers: [], tagIds: [], sources: [] })}
+              onPress={() => onChange(NO_FILTERS)}
             />
           )}
           <FilterChip
@@ -54,10 +57,25 @@ export function ContactFilters({ criteria, onChange }: ContactFiltersProps) {
           />
           <FilterChip
             label="Tag"
-            options={tags.map((tag) => ({ value: tag.id, label: tag.name }))}
+            options={tags.map(({ id, name, contactCount }) => ({
+              value: id,
+              label: name,
+              count: contactCount,
+            }))}
             values={criteria.tagIds}
             emptyText="No tags yet. Add one when you edit a contact."
             onChange={(tagIds) => onChange({ tagIds })}
+          />
+          <FilterChip
+            label="Location"
+            options={locations.map(({ key, name, contactCount }) => ({
+              value: key,
+              label: name,
+              count: contactCount,
+            }))}
+            values={criteria.locationKeys}
+            emptyText="No locations yet. They come with imports, or add one when you edit a contact."
+            onChange={(locationKeys) => onChange({ locationKeys })}
           />
           <FilterChip
             label="Source"

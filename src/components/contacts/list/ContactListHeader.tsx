@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import Download from 'lucide-react-native/icons/download'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import Merge from 'lucide-react-native/icons/merge'
 import Tags from 'lucide-react-native/icons/tags'
 import { StyleSheet, View } from 'react-native'
 
@@ -34,6 +35,11 @@ export function ContactListHeader({ list, isSelecting, onStartSelection }: Conta
   const menuActions = [
     { label: 'Select contacts', icon: ListChecks, onPress: onStartSelection },
     { label: 'Manage tags', icon: Tags, onPress: () => navigation.navigate('Tags') },
+    {
+      label: 'Merge duplicates',
+      icon: Merge,
+      onPress: () => navigation.navigate('DuplicateReview'),
+    },
     { label: 'Import contacts', icon: Download, onPress: () => navigation.navigate('Sources') },
   ]
 
@@ -60,7 +66,7 @@ export function ContactListHeader({ list, isSelecting, onStartSelection }: Conta
         value={criteria.searchText}
         onChangeText={(searchText) => updateCriteria({ searchText })}
       />
-      <ContactFilters criteria={criteria} onChange={updateCriteria} />
+      <ContactFilters criteria={criteria} locations={list.locations} onChange={updateCriteria} />
       {!isSelecting && !criteria.searchText && (
         <>
           <DuplicatesNotice />

@@ -12,7 +12,7 @@ import { useTheme } from '@/hooks/shared/useTheme'
 import type { ContactSummary } from '@/services/contacts/listContacts'
 import { resolveTone } from '@/utils/colors'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
-import { formatPosition } from '@/utils/contacts/contactLabels'
+import { formatNameWithNickname, formatPosition } from '@/utils/contacts/contactLabels'
 import { formatDueLabel, formatShortDueLabel, isContactDue } from '@/utils/contacts/dueLabels'
 import { joinPresent } from '@/utils/text'
 
@@ -27,12 +27,18 @@ type ContactRowProps = {
   onLongPress: (contactId: string) => void
 }
 
+/** Says why a contact is listed when its name and position do not. */
+function getMatchText({ isNoteMatch, isLocationMatch, location }: ContactSummary): string | null {
+  if (isNoteMatch) return 'Found in a note'
+  return isLocationMatch ? location : null
+}
+
 export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const { contact, today, isSelecting, isSelected } = props
   const theme = useTheme()
   const { isCompact } = useBreakpoint()
   const subtitle = formatPosition(contact) || contact.email
-  const noteMatchText = contact.isNoteMatch ? 'Found in a note' : null
+  const matchText = getMatchText(contact)
   const tierText = `${TIER_LABELS[contact.tier]} tier`
   const dueLabel = formatShortDueLabel(contact, today)
   const isDue = isContactDue(contact, today)
@@ -46,7 +52,7 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
       role={isSelecting ? 'checkbox' : 'button'}
       aria-checked={isSelecting ? isSelected : undefined}
       aria-label={joinPresent(
-        [contact.name, subtitle, tierText, formatDueLabel(contact, today), noteMatchText],
+        [contact.name, subtitle, tierText, formatDueLabel(contact, today), matchText],
         ', ',
       )}
       onPress={() => props.onPress(contact.id)}
@@ -59,16 +65,16 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
       <Avatar name={contact.name} tier={contact.tier} />
       <View style={styles.text}>
         <AppText variant="row" numberOfLines={1}>
-          {contact.name}
+          {formatNameWithNickname(contact)}
         </AppText>
         {subtitle ? (
           <AppText variant="secondary" numberOfLines={1}>
             {subtitle}
           </AppText>
         ) : null}
-        {noteMatchText ? (
-          <AppText variant="caption" color="accentText">
-            {noteMatchText}
+        {matchText ? (
+          <AppText variant="caption" color="accentText" numberOfLines={1}>
+            {matchText}
           </AppText>
         ) : null}
         {isDue && isCompact && <View style={styles.stackedPill}>{duePill}</View>}

@@ -13,11 +13,11 @@ import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import {
   addTagToContacts,
-  deleteContacts,
   removeTagFromContacts,
   setContactTier,
 } from '@/services/contacts/bulkEdits'
 import { type ContactCriteria, listContactIds } from '@/services/contacts/listContacts'
+import { eraseContacts } from '@/services/erasure/eraseContacts'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
@@ -64,7 +64,7 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
   async function deleteSelection() {
     if (!(await confirmDeletion(countText))) return
     edit.mutate({
-      write: () => deleteContacts(account, contactIds),
+      write: () => eraseContacts(account, contactIds),
       message: `${countText} deleted`,
     })
   }

@@ -5,6 +5,7 @@ import { createContactNotes } from './003_createContactNotes'
 import { addUploadContactName } from './004_addUploadContactName'
 import { addContactDetails } from './005_addContactDetails'
 import { addContactRelevance } from './006_addContactRelevance'
+import { addContactSearchColumns } from './007_addContactSearchColumns'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   addUploadContactName,
   addContactDetails,
   addContactRelevance,
+  addContactSearchColumns,
 ]

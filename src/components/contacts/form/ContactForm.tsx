@@ -5,8 +5,10 @@ import { useForm } from 'react-hook-form'
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { Button } from '@/components/shared/buttons/Button'
 import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
+import { RestoredInputNotice } from '@/components/shared/forms/RestoredInputNotice'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useUnsavedInput } from '@/hooks/forms/useUnsavedInput'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useAccount } from '@/hooks/session/useAccount'
 import {
@@ -29,19 +31,22 @@ export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps
   const account = useAccount()
   const tagIds = snapshot?.tagLinks.map((link) => link.tagId) ?? []
   const form = useForm({
-    resolver: zodResolver(createContactFormSchema(phoneRegion)),
+    resolver: zodResolver(createContactFormSchema(phoneRegion, snapshot?.contact)),
     defaultValues: buildContactFormValues(snapshot?.contact ?? null, tagIds, phoneRegion),
   })
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty)
+  const contactId = snapshot?.contact.id
+  const input = useUnsavedInput(form, { formName: 'contact', recordId: contactId, contactId })
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty, { onDiscard: input.clear })
   const save = useMutation({
     async mutationFn(values: ContactFormOutput) {
       if (!snapshot) return createContact(account, values)
       await updateContact(account, snapshot, values)
       return snapshot.contact.id
     },
-    onSuccess(contactId) {
+    onSuccess(savedId) {
+      input.clear()
       allowLeaving()
-      onSaved(contactId)
+      onSaved(savedId)
     },
   })
 
@@ -61,6 +66,7 @@ export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps
       }
     >
       {!snapshot && <AllowanceNotice limit="contacts" />}
+      <RestoredInputNotice input={input} />
       <ContactFormFields form={form} isNew={!snapshot} />
     </Screen>
   )
