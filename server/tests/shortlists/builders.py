@@ -1,5 +1,6 @@
 from datetime import timedelta
 
+from tests.support.imports import import_crm
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS
 from warmlist.contacts.models import Contact
 from warmlist.core.clock import get_current_time
@@ -50,3 +51,19 @@ def list_today(account, field="reason"):
 
 def list_names(account):
     return [name for name, _ in list_today(account)]
+
+
+def import_backlog(account, *titles):
+    """Import one deferred contact for each title, named after it, and return them by name."""
+    import_crm(
+        account,
+        "Name,Email,Job Title",
+        *(f"{title},person{index}@example.com,{title}" for index, title in enumerate(titles)),
+    )
+    return {contact["name"]: contact for contact in account.list_records("contacts")}
+
+
+def rebuild_today(account):
+    response = account.client.post("/shortlists/today/rebuild")
+    assert response.status_code == 200, response.text
+    return response.json()

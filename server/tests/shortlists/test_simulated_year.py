@@ -20,7 +20,7 @@ def import_network(context, account):
     return [contact["id"] for contact in account.list_records("contacts")]
 
 
-def reach_everyone_on_today(account):
+def touch_listed_contacts(account):
     contact_ids = [item["contactId"] for item in account.open_today()["items"]]
     account.push(
         *(
@@ -45,7 +45,7 @@ def test_weekly_clients_are_reached_every_9_days_among_3000_contacts(set_time, c
     touch_counts = Counter()
     for day in range(DAY_COUNT):
         set_time(f"{date(2027, 1, 12) + timedelta(day)}T09:00Z")
-        touch_counts.update(reach_everyone_on_today(account))
+        touch_counts.update(touch_listed_contacts(account))
 
     top_touch_count = sum(touch_counts[contact_id] for contact_id in contact_ids[:TOP_COUNT])
     assert len(contact_ids) == CONTACT_COUNT

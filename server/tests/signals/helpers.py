@@ -5,7 +5,7 @@ PROFILE_URL = "https://www.linkedin.com/in/maya"
 
 
 def import_maya(account, title, company="Northwind", **body):
-    import_network(
+    return import_network(
         account, f"Maya,Okafor,{PROFILE_URL},maya@example.com,{company},{title},14 Mar 2024", **body
     )
 

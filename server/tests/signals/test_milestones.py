@@ -1,3 +1,5 @@
+import re
+
 from tests.signals.helpers import import_maya, list_signals, list_summaries, run_check
 from tests.support.imports import build_network_rows, complete_import
 
@@ -73,3 +75,63 @@ def test_milestone_becomes_read_after_seven_days(set_time, account):
     run_check(account)
 
     assert (is_read_before, list_signals(account)[0]["read"]) == (False, True)
+
+
+def test_missed_birthday_is_raised_once_the_next_day_as_belated(set_time, account):
+    account.create_contact(birthday="--01-13")
+    set_time("2027-01-14T09:00Z")
+
+    run_check(account)
+    run_check(account)
+
+    (signal,) = list_signals(account)
+    assert signal["summary"] == "Birthday on 13 January"
+    assert re.search("belated|late|you had", signal["opener"], re.I)
+
+
+def test_birthday_missed_on_31_december_is_raised_in_the_new_year(set_time, create_account):
+    set_time("2026-12-30T09:00Z")
+    account = create_account()
+    account.create_contact(birthday="--12-31")
+    set_time("2027-01-02T09:00Z")
+
+    run_check(account)
+
+    assert list_summaries(account) == ["Birthday on 31 December"]
+
+
+def test_birthday_missed_by_a_week_is_not_raised(set_time, account):
+    account.create_contact(birthday="--01-13")
+    set_time("2027-01-20T09:00Z")
+
+    run_check(account)
+
+    assert list_summaries(account) == []
+
+
+def test_birthday_before_the_contact_was_added_is_not_raised(set_time, account):
+    account.create_contact(birthday="--01-11")
+
+    run_check(account)
+
+    assert list_summaries(account) == []
+
+
+def test_missed_birthday_is_not_raised_after_a_touch(set_time, account):
+    contact_id = account.create_contact(birthday="--01-13")["id"]
+    set_time("2027-01-14T09:00Z")
+    account.log_touch(contact_id, days_ago=1)
+
+    run_check(account)
+
+    assert list_summaries(account) == []
+
+
+def test_check_makes_no_new_version_once_the_milestone_is_raised(set_time, account):
+    account.create_contact(birthday="--01-12")
+    run_check(account)
+    _, cursor = account.pull()
+
+    run_check(account)
+
+    assert account.pull(cursor)[1] == cursor

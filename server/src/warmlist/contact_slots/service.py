@@ -12,6 +12,7 @@ from warmlist.contacts.ordering import HIGHEST_TIER_FIRST, LOWEST_TIER_FIRST, MO
 from warmlist.contacts.service import count_active_contacts, count_free_contact_slots
 from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.errors import ConflictError, NotFoundError
+from warmlist.core.search_text import build_search_filter
 from warmlist.plans.limits import FREE_CONTACT_LIMIT, build_contact_limit_error
 from warmlist.sync.writes import WriteContext, reset_sync_epoch
 
@@ -98,11 +99,9 @@ def search_contacts(
     the plan limit, or the lowest of the active ones. Without it, the most relevant do.
     """
     searched_columns = (Contact.name, Contact.company, Contact.title, Contact.email)
-    word_filters = (
-        or_(*(col(column).icontains(word, autoescape=True) for column in searched_columns))
-        for word in query.split()
+    statement = select(Contact).where(
+        *_build_live_filters(user_id), build_search_filter(query, *searched_columns)
     )
-    statement = select(Contact).where(*_build_live_filters(user_id), *word_filters)
     order = MOST_RELEVANT_FIRST
     if is_over_plan_limit is not None:
         statement = statement.where(Contact.is_over_plan_limit == is_over_plan_limit)

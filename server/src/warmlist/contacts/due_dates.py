@@ -58,12 +58,12 @@ def recompute_due_dates(
         rows = connection.execute(SELECT_CONTACT_SCHEDULES, {"contact_ids": list(contact_ids)})
 
     ids, last_touch_times, due_dates = [], [], []
-    rewound_ids = set()
+    reverted_ids = set()
     for row in rows:
         if row.last_touch_at and (
             not row.latest_touch_at or row.latest_touch_at < row.last_touch_at
         ):
-            rewound_ids.add(row.id)
+            reverted_ids.add(row.id)
         due_date = compute_next_due_date(
             row.latest_touch_at or row.created_at, row.tier, row.cadence_days, write.user.timezone
         )
@@ -80,4 +80,4 @@ def recompute_due_dates(
                 "due_dates": due_dates,
             },
         )
-    return rewound_ids
+    return reverted_ids

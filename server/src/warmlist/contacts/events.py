@@ -23,4 +23,4 @@ class TouchesChanged:
 
     contact_ids: Collection[UUID]
     # Those whose latest touch was deleted or moved back.
-    rewound_contact_ids: Collection[UUID]
+    reverted_contact_ids: Collection[UUID]

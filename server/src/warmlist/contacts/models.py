@@ -37,7 +37,11 @@ class Contact(MergeableRow, table=True):
             postgresql_where=text(HAS_TIER_CADENCE),
         ),
         Index("ix_contacts_live", "user_id", postgresql_where=text("deleted_at IS NULL")),
-        Index("ix_contacts_own_cadence", "user_id", postgresql_where=text(HAS_OWN_CADENCE)),
+        Index(
+            "ix_contacts_own_cadence",
+            *("user_id", "tier", "cadence_days", "next_due_at", "last_listed_on", "id"),
+            postgresql_where=text(HAS_OWN_CADENCE),
+        ),
         Index(
             "ix_contacts_deferred_cadence",
             *("user_id", "last_listed_on", text("relevance DESC"), "id"),
@@ -88,10 +92,11 @@ class Contact(MergeableRow, table=True):
     sent_mail_count: int = 0
     is_crm_customer: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     relevance: int = Field(
-        default=None, sa_column=Column(Integer, Computed(RELEVANCE), nullable=False)
+        default=None, sa_column=Column(Integer, Computed(RELEVANCE, persisted=True), nullable=False)
     )
     evidence: list[Evidence] = Field(
-        default=None, sa_column=Column(ARRAY(Text), Computed(EVIDENCE), nullable=False)
+        default=None,
+        sa_column=Column(ARRAY(Text), Computed(EVIDENCE, persisted=True), nullable=False),
     )
     # The import that created the contact.
     import_id: UUID | None = None

@@ -11,5 +11,5 @@ from warmlist.sync.writes import WriteContext
 def apply_touch_effects(write: WriteContext, contact_ids: Collection[UUID]) -> None:
     """Update deferrals and due dates and run the hooks, after touches of `contact_ids` changed."""
     recompute_deferrals(write, contact_ids)
-    rewound_contact_ids = recompute_due_dates(write, contact_ids)
-    publish_event(write, TouchesChanged(contact_ids, rewound_contact_ids))
+    reverted_contact_ids = recompute_due_dates(write, contact_ids)
+    publish_event(write, TouchesChanged(contact_ids, reverted_contact_ids))

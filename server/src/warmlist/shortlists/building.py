@@ -21,7 +21,7 @@ from warmlist.shortlists.settlement import is_on_or_after
 from warmlist.sync.writes import WriteContext
 
 # Lets contacts compete as they did before the lists from `:date` on were built.
-_REWIND_LAST_LISTED_DATES = text("""
+_RESTORE_LAST_LISTED_DATES = text("""
     UPDATE contacts SET last_listed_on = coalesce(
         (SELECT max(date) FROM shortlist_items
          WHERE contact_id = contacts.id AND deleted_at IS NULL AND date < :date),
@@ -56,7 +56,7 @@ def replace_items(
     """
     kept_ids, kept_ranks = {item.id for item in kept_items}, {item.rank for item in kept_items}
     old_items = {item.contact_id: item for item in daily_list.items if item.id not in kept_ids}
-    _rewind_last_listed_dates(write, list(old_items.values()), daily_list.date)
+    _restore_last_listed_dates(write, list(old_items.values()), daily_list.date)
     free_ranks = (rank for rank in count(1) if rank not in kept_ranks)
 
     items, has_changed = list(kept_items), False
@@ -85,7 +85,7 @@ def delete_future_lists(write: WriteContext) -> bool:
     for item in items:
         item.deleted_at = write.now
         write.save_row(item)
-    _rewind_last_listed_dates(write, items, date.max)
+    _restore_last_listed_dates(write, items, date.max)
     return write.update_rows(Shortlist, *is_future, deleted_at=write.now) > 0
 
 
@@ -151,12 +151,12 @@ def _count_deferred_signals(write: WriteContext, items: Sequence[ShortlistItem])
     ).one()
 
 
-def _rewind_last_listed_dates(
+def _restore_last_listed_dates(
     write: WriteContext, items: Sequence[ShortlistItem], first_date: date
 ) -> None:
     write.session.flush()
     write.execute(
-        _REWIND_LAST_LISTED_DATES,
+        _RESTORE_LAST_LISTED_DATES,
         {
             "contact_ids": [item.contact_id for item in items],
             "date": first_date,

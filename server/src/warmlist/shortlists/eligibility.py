@@ -61,7 +61,16 @@ _SELECT_ELIGIBLE = text(f"""
             ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
         )
         UNION SELECT contact_id FROM follow_ups WHERE user_id = :user_id AND {_IS_DUE_FOLLOW_UP}
-        UNION SELECT id FROM contacts WHERE user_id = :user_id AND {HAS_OWN_CADENCE}
+        UNION SELECT nearest.id
+        FROM (
+            SELECT DISTINCT tier, cadence_days FROM contacts
+            WHERE user_id = :user_id AND {HAS_OWN_CADENCE}
+        ) AS cadences, LATERAL (
+            SELECT id FROM contacts
+            WHERE user_id = :user_id AND tier = cadences.tier
+              AND cadence_days = cadences.cadence_days AND {HAS_OWN_CADENCE} AND {_IS_AVAILABLE}
+            ORDER BY next_due_at, last_listed_on, id LIMIT :shortlist_size
+        ) AS nearest
         UNION SELECT nearest.id
         FROM (VALUES ('top'), ('warm'), ('other')) AS tiers (name), LATERAL (
             SELECT id FROM contacts

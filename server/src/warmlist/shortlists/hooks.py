@@ -13,7 +13,7 @@ from warmlist.sync.writes import WriteContext
 
 def apply_touches(write: WriteContext, event: TouchesChanged) -> None:
     items = [item for item in load_current_items(write) if item.contact_id in event.contact_ids]
-    settle_touched_items(write, items, event.rewound_contact_ids)
+    settle_touched_items(write, items, event.reverted_contact_ids)
 
 
 def apply_contact_snooze(write: WriteContext, event: ContactEdited) -> None:
@@ -28,7 +28,7 @@ def apply_schedule_change(write: WriteContext, event: UserScheduleChanged) -> No
     if delete_future_lists(write):
         items = load_current_items(write)
         settle_postponed_items(write, items)
-        settle_touched_items(write, items, rewound_contact_ids=())
+        settle_touched_items(write, items, reverted_contact_ids=())
 
 
 HOOKS = (

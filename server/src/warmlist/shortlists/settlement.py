@@ -40,14 +40,14 @@ def load_current_items(write: WriteContext) -> list[ShortlistItem]:
 
 
 def settle_touched_items(
-    write: WriteContext, items: Collection[ShortlistItem], rewound_contact_ids: Collection[UUID]
+    write: WriteContext, items: Collection[ShortlistItem], reverted_contact_ids: Collection[UUID]
 ) -> None:
     """Mark items done by their contacts' touches, and reopen those whose touch went away."""
     for item, contact in _pair_with_contacts(write, items):
         if _is_settled_by_touch(write, item, contact):
             _set_state(write, item, contact, "done")
             item.is_acted_on |= not _is_history_entry(write, item, contact)
-        elif item.state == "done" and contact.id in rewound_contact_ids:
+        elif item.state == "done" and contact.id in reverted_contact_ids:
             _apply_postponement(write, item, contact)
 
 

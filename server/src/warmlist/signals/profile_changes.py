@@ -29,11 +29,11 @@ CLAIM_PENDING_HISTORIES = text(f"""
         WHERE is_pending AND contacts.id = contact_id AND contacts.user_id = :user_id
         RETURNING contact_id, contacts.deleted_at IS NULL AS is_live,
                   (profile_url IS NOT NULL OR 'network' = ANY(sources))
-                      AND {IS_ACTIVE} AS is_watched
+                      AND {IS_ACTIVE} AS can_raise_signal
     )
-    SELECT contact_id, is_watched, id, source, is_pending,
+    SELECT contact_id, can_raise_signal, id, source, is_pending,
            title, company, previous_title, previous_company
-    FROM (SELECT DISTINCT contact_id, is_watched FROM claimed WHERE is_live) AS contact
+    FROM (SELECT DISTINCT contact_id, can_raise_signal FROM claimed WHERE is_live) AS contact
     JOIN profile_observations USING (contact_id)
     ORDER BY contact_id, id
 """)  # noqa: S608 - only constants are interpolated
@@ -67,7 +67,7 @@ FOLLOW_OBSERVATIONS = text("""
 
 class Observation(NamedTuple):
     contact_id: UUID
-    is_watched: bool
+    can_raise_signal: bool
     id: int
     source: str
     is_pending: bool
@@ -112,7 +112,7 @@ def _find_changes(history: Sequence[Observation]) -> Iterator[ProfileChange]:
         earlier = [row for row in history if row.id < pending[0].id]
         if source == USER_SOURCE:
             previous = apply_company_correction(previous, latest.current)
-        is_announced = latest.is_watched
+        is_announced = latest.can_raise_signal
         kind = classify_change(previous, latest.current)
         if kind is None and not all(previous):
             # A field that was empty raises no signal, but the contact must not keep the old job.

@@ -67,11 +67,28 @@ def upgrade() -> None:
     add_flag("contacts", "is_deferral_suspended")
     op.add_column("contacts", sa.Column("skipped_at", sa.DateTime(timezone=True)))
     op.add_column(
-        "contacts", sa.Column("relevance", sa.Integer(), sa.Computed(RELEVANCE), nullable=False)
+        "contacts",
+        sa.Column(
+            "relevance", sa.Integer(), sa.Computed(RELEVANCE, persisted=True), nullable=False
+        ),
     )
     op.add_column(
         "contacts",
-        sa.Column("evidence", postgresql.ARRAY(sa.Text()), sa.Computed(EVIDENCE), nullable=False),
+        sa.Column(
+            "evidence",
+            postgresql.ARRAY(sa.Text()),
+            sa.Computed(EVIDENCE, persisted=True),
+            nullable=False,
+        ),
+    )
+    op.drop_index("ix_contacts_own_cadence", "contacts")
+    op.create_index(
+        "ix_contacts_own_cadence",
+        "contacts",
+        ["user_id", "tier", "cadence_days", "next_due_at", "last_listed_on", "id"],
+        postgresql_where=sa.text(
+            f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
+        ),
     )
     op.drop_index("ix_contacts_deferred_cadence", "contacts")
     op.create_index(

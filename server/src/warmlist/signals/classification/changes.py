@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from typing import NamedTuple
 
-from warmlist.signals.classification.companies import is_resized_name, is_same_company
+from warmlist.signals.classification.companies import is_name_extension, is_same_company
 from warmlist.signals.classification.seniority import compare_seniority
 from warmlist.signals.classification.titles import clean_title, is_same_title
 from warmlist.signals.classification.tokens import split_tokens
@@ -42,8 +42,8 @@ def classify_change(previous: Profile, current: Profile) -> SignalKind | None:
 
 
 def apply_company_correction(previous: Profile, edited: Profile) -> Profile:
-    """Return `previous` under the company name of `edited`, if the user only resized that name."""
-    if previous.company and edited.company and is_resized_name(previous.company, edited.company):
+    """Return `previous` under the company name of `edited`, if the user only changed its length."""
+    if previous.company and edited.company and is_name_extension(previous.company, edited.company):
         return previous._replace(company=edited.company)
     return previous
 

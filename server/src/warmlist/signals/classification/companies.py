@@ -101,7 +101,7 @@ def is_same_company(first: str, second: str) -> bool:
     return _is_acronym(first, second) or _is_acronym(second, first)
 
 
-def is_resized_name(first: str, second: str) -> bool:
+def is_name_extension(first: str, second: str) -> bool:
     """Return True if one name only adds words or letters to the other: "Acme", "Acme Widgets"."""
     shorter, longer = sorted(
         map(normalize_company, (first, second)), key=lambda name: len("".join(name))
