@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures'
+import { pushRecord } from '../support/networks'
 
 test('Today lists the most overdue contact first @phone', async ({ app }) => {
   await expect(app.cards).toContainText([
@@ -40,4 +41,24 @@ test('Undo brings a skipped card back', async ({ app }) => {
   await app.pressButton('Undo')
 
   await expect(app.cards).toHaveCount(5)
+})
+
+test('a skipped card is put back from the collapsed row @phone', async ({ app }) => {
+  await app.pressButton('Skip')
+  await app.pressButton('1 skipped')
+
+  await app.pressButton('Put back Maya Chen')
+
+  await expect(app.cards.first()).toContainText('Maya Chen')
+})
+
+test('Rebuild lists a contact who became overdue, and keeps a skip', async ({ app, user }) => {
+  await app.pressButton('Skip')
+  const createdAt = '2020-01-01T00:00:00Z'
+  await pushRecord(user.api, 'contacts', { name: 'Nora Late', tier: 'top', createdAt })
+
+  await app.pressButton('Rebuild list')
+
+  await expect(app.cards.first()).toContainText('Nora Late')
+  await expect(app.getButton('1 skipped')).toBeVisible()
 })

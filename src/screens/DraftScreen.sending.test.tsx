@@ -2,6 +2,7 @@ import {
   buildContact,
   buildShortlist,
   buildShortlistItem,
+  buildSignal,
   buildUser,
   TEST_DATE,
 } from '@test/builders'
@@ -89,7 +90,28 @@ it('takes a card from Today to sent in three taps', async () => {
   expect(server.getRecords('shortlistItems')).toMatchObject([{ state: 'done' }])
 })
 
-it('acceptance 10: opens the paywall at the draft limit, then lets the user write', async () => {
+it.each([false, true])(
+  'makes a signal with read %s unread on Undo of "Yes, I sent it"',
+  async (read) => {
+    const records = { ...TODAY_RECORDS, signals: [buildSignal({ read })] }
+    const { server } = await renderApp({ records, setUpServer: serveDrafts })
+    await pressButton('Draft a message')
+    await screen.findByDisplayValue('email draft 1')
+    await pressButton('Send')
+    await pressButton('Yes, I sent it')
+
+    await pressButton('Undo')
+
+    await waitFor(() =>
+      expect(server.receivedEdits.at(-1)).toMatchObject({
+        collection: 'signals',
+        record: { read: false },
+      }),
+    )
+  },
+)
+
+it('opens the paywall at the draft limit, then lets the user write', async () => {
   await renderApp({ records: TODAY_RECORDS, user: { plan: 'free' }, setUpServer: refuseDrafts })
 
   await pressButton('Draft a message')

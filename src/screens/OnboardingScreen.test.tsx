@@ -1,8 +1,8 @@
 import { buildSourceConnection } from '@test/builders'
 import { createFakePhoneContactsService } from '@test/fakes/fakePhoneContactsService'
 import { pressButton } from '@test/pressButton'
-import { renderScreen, type RenderOptions } from '@test/render'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { type RenderOptions, renderScreen } from '@test/render'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { AppState, Linking } from 'react-native'
 
 import { OnboardingScreen } from './OnboardingScreen'
@@ -23,6 +23,27 @@ it.each(['Skip', 'Continue'])('opens the tabs on %s', async (buttonName) => {
   await pressButton(buttonName)
 
   expect(getCurrentRoute()?.name).toBe('Tabs')
+})
+
+it.each(['Skip', 'Continue'])('saves the typed name on %s', async (buttonName) => {
+  const { server } = await renderOnboarding({ user: { displayName: '' } })
+  fireEvent.changeText(await screen.findByLabelText('Your name'), ' Jo Park ')
+
+  await pressButton(buttonName)
+
+  await waitFor(() =>
+    expect(server.getRecords('users')).toMatchObject([{ displayName: 'Jo Park' }]),
+  )
+})
+
+it('continues to the picker while an import runs', async () => {
+  const sourceConnections = [buildSourceConnection({ status: 'importing' })]
+  const { getCurrentRoute } = await renderOnboarding({ records: { sourceConnections } })
+  await screen.findByText(/^Importing/)
+
+  await pressButton('Continue')
+
+  expect(getCurrentRoute()?.name).toBe('TierPicker')
 })
 
 it('preselects the quarterly tier', async () => {
@@ -70,7 +91,7 @@ it('refers to the phone app where contacts are unavailable', async () => {
   expect(await screen.findByText('Connect these in Warmlist on your phone')).toBeOnTheScreen()
 })
 
-describe('acceptance check 12: phone contacts refused', () => {
+describe('phone contacts refused', () => {
   async function refusePermission() {
     const phoneContacts = createFakePhoneContactsService({ promptResult: 'denied' })
     const device = await renderOnboarding({

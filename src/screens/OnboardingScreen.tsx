@@ -1,7 +1,9 @@
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { NameField } from '@/components/onboarding/NameField'
 import { Button } from '@/components/shared/buttons/Button'
-import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Section } from '@/components/shared/content/Section'
 import { Wordmark } from '@/components/shared/content/Wordmark'
 import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
 import { Screen } from '@/components/shared/layout/Screen'
@@ -9,18 +11,35 @@ import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
 import { SourceList } from '@/components/sources/SourceList'
-import { TierPickerLink } from '@/components/sources/TierPickerLink'
-import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
-import { useServices } from '@/hooks/session/useServices'
+import { useFinishOnboarding } from '@/hooks/navigation/useFinishOnboarding'
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
+import { useUser } from '@/hooks/settings/useUser'
+import { useCandidateStatus } from '@/hooks/today/useShortlist'
 import type { RootScreenProps } from '@/types/navigation'
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) {
-  const { session } = useServices()
-  const hasImported = useSourceConnections().data?.some(({ status }) => status === 'done')
+  const finishOnboarding = useFinishOnboarding()
+  const updateUser = useUpdateUser()
+  const savedName = useUser()?.displayName ?? ''
+  const [typedName, setTypedName] = useState<string>()
+  const candidateStatus = useCandidateStatus()
+  const hasContacts =
+    candidateStatus && (candidateStatus.isImporting || candidateStatus.contactCount > 0)
 
-  function openToday() {
-    session.completeOnboarding()
-    navigation.reset({ routes: [{ name: 'Tabs' }] })
+  function saveName() {
+    const displayName = typedName?.trim() ?? savedName
+    if (displayName !== savedName) updateUser.mutate({ displayName })
+  }
+
+  function skipOnboarding() {
+    saveName()
+    finishOnboarding()
+  }
+
+  function continueOnboarding() {
+    saveName()
+    if (hasContacts) navigation.navigate('TierPicker')
+    else finishOnboarding()
   }
 
   return (
@@ -29,23 +48,24 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) 
         header={
           <View style={styles.header}>
             <Wordmark />
-            <Button label="Skip" variant="quiet" onPress={openToday} />
+            <Button label="Skip" variant="quiet" onPress={skipOnboarding} />
           </View>
         }
-        footer={<Button label="Continue" hasArrow onPress={openToday} />}
+        footer={<Button label="Continue" hasArrow onPress={continueOnboarding} />}
       >
         <SyncBanner />
         <ScreenTitle
-          title="Bring in the people you already know"
-          description="Duplicates become one contact. Nobody is messaged."
+          title="Let's build your first list"
+          description="Your name, the people you already know, then the ones who matter most."
         />
-        <SourceList />
+        <NameField value={typedName ?? savedName} onChange={setTypedName} onSave={saveName} />
+        <Section
+          label="Bring in your people"
+          footnote="Duplicates become one contact. Nobody is messaged."
+        >
+          <SourceList />
+        </Section>
         <DefaultTierSection />
-        {hasImported && (
-          <RowGroup>
-            <TierPickerLink />
-          </RowGroup>
-        )}
       </Screen>
     </ImportDropZone>
   )

@@ -1,61 +1,56 @@
-import { FlashList } from '@shopify/flash-list'
-import Search from 'lucide-react-native/icons/search'
-import Users from 'lucide-react-native/icons/users'
-import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useMutation } from '@tanstack/react-query'
+import { useDeferredValue, useState } from 'react'
 
+import { PickerList } from '@/components/keyPeople/PickerList'
 import { Button } from '@/components/shared/buttons/Button'
-import { AppText } from '@/components/shared/content/AppText'
-import { RowGroupItem } from '@/components/shared/content/RowGroup'
-import { SectionLabel } from '@/components/shared/content/SectionLabel'
-import { EmptyState } from '@/components/shared/feedback/EmptyState'
-import { ErrorState } from '@/components/shared/feedback/ErrorState'
-import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
-import { TierChoiceRow } from '@/components/sources/TierChoiceRow'
-import { TierSuggestionSection } from '@/components/sources/TierSuggestionSection'
-import { spacing } from '@/constants/theme'
-import { useContactSearch } from '@/hooks/contacts/useContactSearch'
-import { useTierCounts } from '@/hooks/imports/useTierCounts'
-import { useTierSuggestions } from '@/hooks/imports/useTierSuggestions'
-import { useGoBack } from '@/hooks/navigation/useGoBack'
-import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
-import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
-import { formatPosition } from '@/utils/contacts/contactLabels'
-import { formatNumber } from '@/utils/text'
+import { useLeavePicker } from '@/hooks/keyPeople/useLeavePicker'
+import { useTierPicks } from '@/hooks/keyPeople/useTierPicks'
+import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
+import { useAccount } from '@/hooks/session/useAccount'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import type { KeyPeopleCounts } from '@/services/keyPeople/keyPeople'
+import { savePicks, type TierPick } from '@/services/keyPeople/savePicks'
+import { formatCount, formatNumber } from '@/utils/text'
 
-const PAGE_SIZE = 100
+const MAX_SEARCH_LENGTH = 100
+
+const DISCARD_PICKS_CONFIRMATION = {
+  title: 'Discard your picks?',
+  message: 'They are saved when you press Done.',
+  cancelLabel: 'Keep picking',
+}
+
+function formatDoneLabel({ top, warm }: KeyPeopleCounts): string {
+  return top + warm > 0 ? `Done · ${formatNumber(top)} top, ${formatNumber(warm)} warm` : 'Done'
+}
 
 export function TierPickerScreen() {
-  const goBack = useGoBack()
-  const screenPadding = useScreenPadding()
-  const isSyncing = useSyncStatus((status) => status.isSyncing)
+  const account = useAccount()
+  const leavePicker = useLeavePicker()
+  const { showSnackbar } = useSnackbar()
   const [searchText, setSearchText] = useState('')
-  const [limit, setLimit] = useState(PAGE_SIZE)
-  const { data: contacts, error, refetch } = useContactSearch({ searchText }, limit)
-  const suggestions = useTierSuggestions()
-  const { top, warm } = useTierCounts()
+  const deferredSearchText = useDeferredValue(searchText.trim())
+  const save = useMutation({ mutationFn: (picks: TierPick[]) => savePicks(account, picks) })
+  const tierPicks = useTierPicks(save.isPending || save.isSuccess)
+  const { allowLeaving } = useDiscardGuard(tierPicks.picks.length > 0, DISCARD_PICKS_CONFIRMATION)
 
-  function renderEmptyList() {
-    if (error) return <ErrorState error={error} onRetry={() => void refetch()} />
-    if (searchText) {
-      return <EmptyState icon={Search} title="Nobody found" message="Try a name or a company." />
-    }
-    if (!contacts || isSyncing) return <SkeletonRows />
-    return <EmptyState icon={Users} title="No contacts yet" message="Import some people first." />
+  function submitPicks() {
+    save.mutate(tierPicks.picks, {
+      onSuccess(overPlanLimitPickCount) {
+        if (overPlanLimitPickCount > 0) {
+          showSnackbar(
+            `${formatCount(overPlanLimitPickCount, 'pick is', 'picks are')} saved and waiting for room on your plan`,
+          )
+        }
+        allowLeaving()
+        leavePicker()
+      },
+    })
   }
-
-  const listHeader = searchText ? null : (
-    <View style={styles.listHeader}>
-      <AppText color="textSecondary">
-        Top contacts come up weekly and warm ones monthly. Everyone else stays quarterly.
-      </AppText>
-      <TierSuggestionSection {...suggestions} />
-      {contacts?.length ? <SectionLabel>Everyone</SectionLabel> : null}
-    </View>
-  )
 
   return (
     <Screen
@@ -66,39 +61,24 @@ export function TierPickerScreen() {
           <SearchField
             label="Search name or company"
             value={searchText}
+            maxLength={MAX_SEARCH_LENGTH}
             onChangeText={setSearchText}
           />
         </>
       }
       footer={
-        <Button
-          label={
-            top + warm > 0 ? `Done · ${formatNumber(top)} top, ${formatNumber(warm)} warm` : 'Done'
-          }
-          hasArrow
-          onPress={goBack}
-        />
+        <>
+          <SaveErrorNotice error={save.error} />
+          <Button
+            label={formatDoneLabel(tierPicks.counts)}
+            hasArrow
+            isLoading={save.isPending}
+            onPress={submitPicks}
+          />
+        </>
       }
     >
-      <FlashList
-        data={contacts}
-        keyExtractor={(contact) => contact.id}
-        renderItem={({ item, index }) => (
-          <RowGroupItem isFirst={index === 0} isLast={index + 1 === contacts?.length}>
-            <TierChoiceRow contact={item} subtitle={formatPosition(item)} />
-          </RowGroupItem>
-        )}
-        ListHeaderComponent={listHeader}
-        ListEmptyComponent={renderEmptyList()}
-        onEndReached={() => contacts?.length === limit && setLimit(limit + PAGE_SIZE)}
-        // The suggestions arrive above the rows and must stay in view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={screenPadding}
-      />
+      <PickerList searchText={deferredSearchText} tierPicks={tierPicks} />
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({ listHeader: { gap: spacing.md, paddingBottom: spacing.sm } })

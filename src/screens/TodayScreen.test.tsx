@@ -4,8 +4,12 @@ import {
   buildSignal,
   buildSourceConnection,
   buildTouch,
+  TEST_DATE,
 } from '@test/builders'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import { freezeDeviceTime } from '@test/freezeDeviceTime'
+import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import {
   buildShortlistRecords,
   getCardTexts,
@@ -14,10 +18,13 @@ import {
 } from '@test/today/renderToday'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { readDueFollowUps } from '@/services/today/readDueFollowUps'
+import type { Contact } from '@/types/contacts'
+
 const MAYA_AND_BEN = [{ name: 'Maya Okafor' }, { name: 'Ben Carter' }]
 
 describe('a shortlist', () => {
-  it('shows a top contact last touched 8 days ago as 1 day overdue (acceptance check 2)', async () => {
+  it('shows a top contact last touched 8 days ago as 1 day overdue', async () => {
     const contact = {
       tier: 'top',
       lastTouchAt: '2027-01-04T10:00:00.000Z',
@@ -29,16 +36,36 @@ describe('a shortlist', () => {
     expect(screen.getByText('Top · weekly')).toBeOnTheScreen()
   })
 
-  it.each([
-    [{ lastTouchAt: '2027-01-04T10:00:00.000Z' }, 'Last in touch on 4 Jan'],
-    [{ connectedOn: '2019-03-05' }, 'Connected on 5 Mar 2019'],
-  ])('describes %j on a card without a signal or note', async (contact, expectedText) => {
-    await renderToday({ records: buildShortlistRecords([contact]) })
+  it('says why the contact is listed on the expanded and the collapsed cards', async () => {
+    const customer: Partial<Contact> = { evidence: ['crm_customer'] }
+    await renderToday({ records: buildShortlistRecords([customer, customer]) })
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+    expect(
+      await screen.findAllByText('One of your key people · Customer in your CRM'),
+    ).toHaveLength(2)
   })
 
-  it('shows the 6 ranked cards of 12 due contacts, in order (acceptance check 3)', async () => {
+  it('offers the picker while nobody is top or warm', async () => {
+    const records = buildShortlistRecords([{ tier: 'other', isCadenceDeferred: true }])
+    const { getCurrentRoute } = await renderToday({ records })
+
+    await pressButton(/Pick your key people/)
+
+    expect(getCurrentRoute()?.name).toBe('TierPicker')
+  })
+
+  it('asks for the list again on each return to Today', async () => {
+    const { server, navigation } = await renderToday({ records: buildShortlistRecords([{}]) })
+    await screen.findByText('1 person to go')
+    await waitFor(() => expect(server.getRequests('GET /shortlists/today')).toHaveLength(1))
+
+    await act(async () => navigation.navigate('ContactEdit'))
+    await act(async () => navigation.goBack())
+
+    await waitFor(() => expect(server.getRequests('GET /shortlists/today')).toHaveLength(2))
+  })
+
+  it('shows the 6 ranked cards of 12 due contacts, in order', async () => {
     const names = Array.from({ length: 12 }, (_, index) => ({ name: `Person ${12 - index}` }))
     const { contacts, shortlists, shortlistItems } = buildShortlistRecords(names)
     const builtList = { shortlists, shortlistItems: shortlistItems.slice(0, 6).reverse() }
@@ -72,7 +99,7 @@ describe('a shortlist', () => {
     })
 
     expect(await screen.findByRole('button', { name: /Ben Carter/ })).toHaveTextContent(
-      /Warm · Tide.*Due in 4 days.*Joined Tide.*Hiring two designers/,
+      /Not contacted yet.*Warm · Tide.*Joined Tide.*Hiring two designers/,
     )
   })
 
@@ -108,6 +135,36 @@ describe('a shortlist', () => {
 
     expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen()
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen()
+  })
+})
+
+describe('an earlier list', () => {
+  it.each([
+    ['2027-01-11', '06', "This is yesterday's list. Today's list comes at 8 am."],
+    ['2027-01-11', '09', "This is yesterday's list. Today's list arrives when you're back online."],
+    [
+      '2027-01-08',
+      '09',
+      "This list is from Fri 8 Jan. Today's list arrives when you're back online.",
+    ],
+  ])('of %s is named as such offline at hour %s', async (date, hour, expectedText) => {
+    await renderToday({
+      now: `2027-01-12T${hour}:00:00.000Z`,
+      records: buildShortlistRecords([{}], date),
+      isOffline: true,
+    })
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+  })
+
+  it('offers Retry when the new one fails to load', async () => {
+    await renderToday({
+      records: buildShortlistRecords([{}], '2027-01-11'),
+      setUpServer: (server) =>
+        server.on('GET /shortlists/today', () => buildErrorResponse(429, 'rate_limited')),
+    })
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen()
   })
 })
 
@@ -173,18 +230,33 @@ describe('without cards', () => {
 })
 
 describe('the follow-up strip', () => {
-  it('lists open follow-ups that are overdue or due within 2 days', async () => {
+  it('lists open follow-ups that are overdue, due within 2 days, or undated from their third day', async () => {
     const followUps = [
       buildFollowUp({ text: 'Task overdue', dueDate: '2027-01-02' }),
       buildFollowUp({ text: 'Task in 2 days', dueDate: '2027-01-14' }),
       buildFollowUp({ text: 'Task in 3 days', dueDate: '2027-01-15' }),
       buildFollowUp({ text: 'Task done', dueDate: '2027-01-12', done: true }),
-      buildFollowUp({ text: 'Task without a date' }),
+      buildFollowUp({ text: 'Task undated, third day', createdAt: '2027-01-10T23:00:00.000Z' }),
+      buildFollowUp({ text: 'Task undated, second day', createdAt: '2027-01-11T01:00:00.000Z' }),
     ]
     await renderToday({ records: { ...buildShortlistRecords([{}]), followUps } })
 
     const texts = (await screen.findAllByText(/^Task/)).map((element) => element.props.children)
-    expect(texts).toEqual(['Task overdue', 'Task in 2 days'])
+    expect(texts).toEqual(['Task overdue', 'Task in 2 days', 'Task undated, third day'])
+  })
+
+  it('completes one follow-up on a double tap', async () => {
+    const followUps = ['First', 'Second'].map((text) => buildFollowUp({ text }))
+    const { account } = await renderToday({
+      records: { ...buildShortlistRecords([{}]), followUps },
+    })
+    freezeDeviceTime()
+
+    await pressByRole('checkbox', 'Done: First')
+    await pressByRole('checkbox', 'Done: Second')
+
+    await act(() => account.sync.synchronize())
+    expect(await readDueFollowUps(account.database, TEST_DATE, 'UTC')).toHaveLength(1)
   })
 
   it('shows more than 3 follow-ups on request', async () => {

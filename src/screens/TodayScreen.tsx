@@ -9,10 +9,14 @@ import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { SplitView } from '@/components/shared/layout/SplitView'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
+import { DoneEntries } from '@/components/today/DoneEntries'
 import { FinishedCard } from '@/components/today/FinishedCard'
 import { FollowUpStrip } from '@/components/today/FollowUpStrip'
-import { HandledEntries } from '@/components/today/HandledEntries'
+import { KeyPeoplePrompt } from '@/components/today/KeyPeoplePrompt'
 import { NoShortlist } from '@/components/today/NoShortlist'
+import { OldListNotice } from '@/components/today/OldListNotice'
+import { PostponedEntries } from '@/components/today/PostponedEntries'
+import { RebuildButton } from '@/components/today/RebuildButton'
 import { ShortcutHints } from '@/components/today/ShortcutHints'
 import { ShortlistCard } from '@/components/today/ShortlistCard'
 import { ShortlistSheets } from '@/components/today/ShortlistSheets'
@@ -39,8 +43,8 @@ export function TodayScreen() {
   const [selectedItem, setSelectedItem] = useState<ShortlistItem | null>(null)
 
   const { date = today, entries = [] } = shortlist.data ?? {}
-  const filterEntries = (state: ShortlistItem['state']) =>
-    entries.filter(({ item }) => item.state === state)
+  const filterEntries = (...states: ShortlistItem['state'][]) =>
+    entries.filter(({ item }) => states.includes(item.state))
   const openEntries = filterEntries('open')
   const doneEntries = filterEntries('done')
   // Once the selected card is handled, the next open one takes its place.
@@ -83,18 +87,21 @@ export function TodayScreen() {
               openCount={openEntries.length}
               doneCount={doneEntries.length}
             />
+            {entries.length > 0 && date < today && <OldListNotice date={date} refresh={refresh} />}
+            {entries.some(({ contact }) => contact.isCadenceDeferred) && <KeyPeoplePrompt />}
             {renderLead()}
             <FollowUpStrip onOpenContact={openContact} />
             {openEntries.length > 1 && (
               <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
             )}
-            {entries.length > 0 && <ReminderPrompt />}
-            <HandledEntries
-              doneEntries={doneEntries}
-              snoozedEntries={filterEntries('snoozed')}
+            <DoneEntries entries={doneEntries} onOpenContact={openContact} />
+            <PostponedEntries
+              entries={filterEntries('skipped', 'snoozed')}
               onOpenContact={openContact}
               onReopen={actions.reopenEntry}
             />
+            {expandedEntry && <RebuildButton entries={entries} />}
+            {entries.length > 0 && <ReminderPrompt />}
             {expandedEntry && <ShortcutHints />}
           </View>
           <ShortlistSheets actions={actions} />

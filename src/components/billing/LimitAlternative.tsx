@@ -15,11 +15,14 @@ export function LimitAlternative({ limit, heldCount }: LimitAlternativeProps) {
   }
   if (limit === 'contacts' && heldCount > 0) {
     return (
-      <Button
-        label="Choose who's active"
-        variant="secondary"
-        onPress={() => navigation.dispatch(StackActions.replace('ActiveContacts'))}
-      />
+      <>
+        <Button
+          label="Choose who's active"
+          variant="secondary"
+          onPress={() => navigation.dispatch(StackActions.replace('ActiveContacts'))}
+        />
+        <Button label="Not now" variant="quiet" onPress={goBack} />
+      </>
     )
   }
   return <Button label="Not now" variant="quiet" onPress={goBack} />

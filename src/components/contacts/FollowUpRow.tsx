@@ -22,6 +22,8 @@ type FollowUpRowProps = {
   contactName?: string
   /** Called when the text is pressed. */
   onPress: () => void
+  /** From `useDoubleTapGuard`, in a list that a completed follow-up leaves. */
+  guardToggle?: (toggle: () => void) => void
 }
 
 const HIGHLIGHTED_DAY_COUNT = 7
@@ -32,7 +34,7 @@ function getDueDateColor(dueDate: string, today: string): ColorName {
 }
 
 /** A follow-up whose checkbox completes it and whose date reschedules it, both with Undo. */
-export function FollowUpRow({ followUp, contactName, onPress }: FollowUpRowProps) {
+export function FollowUpRow({ followUp, contactName, onPress, guardToggle }: FollowUpRowProps) {
   const { id, text, dueDate, done } = followUp
   const account = useAccount()
   const today = useToday()
@@ -57,7 +59,7 @@ export function FollowUpRow({ followUp, contactName, onPress }: FollowUpRowProps
         role="checkbox"
         aria-label={`Done: ${text}`}
         aria-checked={done}
-        onPress={toggleDone}
+        onPress={guardToggle ? () => guardToggle(toggleDone) : toggleDone}
         style={styles.checkbox}
       >
         <CheckMark isChecked={done} />

@@ -3,7 +3,7 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { logTouch, type TouchDetails } from '@/services/contacts/touches'
+import { logTouch, type NewTouch, type TouchDetails } from '@/services/contacts/touches'
 import { getFirstName } from '@/utils/text'
 
 import { TouchFormSheet } from './TouchFormSheet'
@@ -13,11 +13,12 @@ type LogTouchSheetProps = {
   isVisible: boolean
   onClose: () => void
   title?: string
+  isFromCard?: NewTouch['isFromCard']
 }
 
 /** Logs a touch, with haptic feedback and a snackbar that offers Undo. */
 export function LogTouchSheet(props: LogTouchSheetProps) {
-  const { contactId, isVisible, onClose, title = 'Log touch' } = props
+  const { contactId, isVisible, onClose, isFromCard, title = 'Log touch' } = props
   const account = useAccount()
   const { playSuccessHaptic } = useServices()
   const { showUndo } = useSnackbar()
@@ -25,7 +26,7 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
   const openCount = useOpenCount(isVisible)
 
   async function saveTouch(details: TouchDetails) {
-    const { undo } = await logTouch(account, { contactId, ...details })
+    const { undo } = await logTouch(account, { contactId, isFromCard, ...details })
     playSuccessHaptic()
     showUndo(name ? `${getFirstName(name)} marked as contacted` : 'Marked as contacted', undo)
   }

@@ -39,7 +39,7 @@ export function DraftComposer(props: DraftSources) {
   const confirm = useConfirm()
   const editor = useDraftEditor(props)
   const { draft, isGenerating } = editor
-  const sending = useDraftSending(contact, draft)
+  const sending = useDraftSending(contact, draft, props.signal)
   const hasText = draft.body.trim() !== ''
 
   async function confirmRegeneration() {

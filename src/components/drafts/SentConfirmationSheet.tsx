@@ -28,7 +28,7 @@ export function SentConfirmationSheet({ contact, sending }: SentConfirmationShee
 
   return (
     <Sheet
-      isVisible={sending.isAsking}
+      isVisible={sending.isConfirmationVisible}
       title="Did you send it?"
       subtitle={`We'll mark ${getFirstName(contact.name)} as contacted today.`}
       onClose={sending.denySent}

@@ -4,7 +4,7 @@ import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useOpenTab } from '@/hooks/navigation/useOpenTab'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
-import { buildSignalsQuery } from '@/services/signals/signals'
+import { buildNewestSignalsQuery } from '@/services/signals/signals'
 import type { SignalWithContact } from '@/types/signals'
 
 const MAX_COUNTED_SIGNALS = 100
@@ -19,7 +19,7 @@ function describeSignals([first, ...others]: SignalWithContact[]): string | null
 
 function SignalWatcher() {
   // Not shared with the Signals screen, whose cached result may predate the first sync.
-  const { data: signals } = useLocalQuery(buildSignalsQuery(MAX_COUNTED_SIGNALS))
+  const { data: signals } = useLocalQuery(buildNewestSignalsQuery(MAX_COUNTED_SIGNALS))
   const { showSnackbar } = useSnackbar()
   const openTab = useOpenTab()
   // Null until the signals that were already on the device have been read.

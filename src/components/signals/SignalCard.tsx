@@ -16,6 +16,9 @@ import { layout, spacing } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { SignalWithContact } from '@/types/signals'
+import { TIER_LABELS } from '@/utils/contacts/cadence'
+import { formatPosition } from '@/utils/contacts/contactLabels'
+import { joinPresent } from '@/utils/text'
 import { formatRelativeDate, toCalendarDate } from '@/utils/time/dates'
 
 type SignalCardProps = {
@@ -30,6 +33,7 @@ type SignalCardProps = {
 export function SignalCard({ signal, isSelected, onPress, onDraft, onDismiss }: SignalCardProps) {
   const { colors } = useTheme()
   const date = formatRelativeDate(toCalendarDate(signal.detectedAt, useTimezone()), useToday())
+  const position = formatPosition({ title: signal.contactTitle, company: signal.contactCompany })
 
   return (
     <Card isPadded={false} style={isSelected && { borderColor: colors.signal }}>
@@ -39,6 +43,9 @@ export function SignalCard({ signal, isSelected, onPress, onDraft, onDismiss }: 
           <View style={styles.titles}>
             <AppText variant="row" numberOfLines={2}>
               {signal.contactName}
+            </AppText>
+            <AppText variant="secondary" numberOfLines={2}>
+              {joinPresent([TIER_LABELS[signal.contactTier], position], ' · ')}
             </AppText>
             <View style={styles.details}>
               {!signal.read && (

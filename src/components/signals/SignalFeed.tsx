@@ -4,10 +4,12 @@ import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { SectionLabel } from '@/components/shared/content/SectionLabel'
+import { SelectableSignalRow } from '@/components/signals/SelectableSignalRow'
 import { layout, spacing } from '@/constants/theme'
 import { useTabListRef } from '@/hooks/navigation/useTabListRef'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { useSignalActions } from '@/hooks/signals/useSignalActions'
+import type { SignalFilters } from '@/services/signals/signals'
 import type { SignalWithContact } from '@/types/signals'
 
 import { SignalCard } from './SignalCard'
@@ -17,6 +19,13 @@ type FeedItem = SignalWithContact | 'New' | 'Earlier'
 type SignalFeedProps = {
   signals: readonly SignalWithContact[]
   header: ReactElement
+  filters: SignalFilters
+  /** Shown when no signal passes `filters`. */
+  emptyState: ReactElement
+  /** The ticked signals, or null outside selection mode. */
+  checkedIds: ReadonlySet<string> | null
+  onToggle: (signalId: string) => void
+  /** The signal whose contact the detail pane shows. */
   selectedId?: string
   /** Without it, pressing a card opens its draft. */
   onSelect?: (signal: SignalWithContact) => void
@@ -32,13 +41,8 @@ function buildFeedItems(signals: readonly SignalWithContact[]): FeedItem[] {
   ]
 }
 
-export function SignalFeed({
-  signals,
-  header,
-  selectedId,
-  onSelect,
-  onEndReached,
-}: SignalFeedProps) {
+export function SignalFeed(props: SignalFeedProps) {
+  const { signals, filters, checkedIds, selectedId, onSelect } = props
   const { openDraft, dismissSignal, markAllRead } = useSignalActions()
   const padding = useScreenPadding()
   const listRef = useTabListRef<FeedItem>()
@@ -48,19 +52,29 @@ export function SignalFeed({
       return (
         <View style={styles.section}>
           <SectionLabel>{item}</SectionLabel>
-          {item === 'New' && <Button label="Mark all read" variant="quiet" onPress={markAllRead} />}
+          {item === 'New' && !checkedIds && (
+            <Button label="Mark all read" variant="quiet" onPress={() => markAllRead(filters)} />
+          )}
         </View>
       )
     }
     return (
       <View style={styles.card}>
-        <SignalCard
-          signal={item}
-          isSelected={item.id === selectedId}
-          onPress={() => (onSelect ?? openDraft)(item)}
-          onDraft={() => openDraft(item)}
-          onDismiss={() => dismissSignal(item)}
-        />
+        {checkedIds ? (
+          <SelectableSignalRow
+            signal={item}
+            isChecked={checkedIds.has(item.id)}
+            onToggle={() => props.onToggle(item.id)}
+          />
+        ) : (
+          <SignalCard
+            signal={item}
+            isSelected={item.id === selectedId}
+            onPress={() => (onSelect ?? openDraft)(item)}
+            onDraft={() => openDraft(item)}
+            onDismiss={() => dismissSignal(item)}
+          />
+        )}
       </View>
     )
   }
@@ -74,8 +88,9 @@ export function SignalFeed({
       getItemType={(item) => typeof item}
       // A card that moves to Earlier must not take the scroll position with it.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header}
-      onEndReached={onEndReached}
+      ListHeaderComponent={props.header}
+      ListEmptyComponent={props.emptyState}
+      onEndReached={props.onEndReached}
       contentContainerStyle={padding}
     />
   )

@@ -14,7 +14,7 @@ export function DefaultTierSection() {
   const footnote =
     tier === 'top'
       ? 'Weekly suits a short list. For a whole network, choose Quarterly.'
-      : 'You can move your best clients to weekly next.'
+      : 'You pick your best clients for weekly afterwards.'
   return (
     <Section label={LABEL} footnote={footnote}>
       <SegmentedControl label={LABEL} options={OPTIONS} value={tier} onChange={setTier} />

@@ -7,36 +7,42 @@ import { Card } from '@/components/shared/content/Card'
 import { Pill } from '@/components/shared/content/Pill'
 import { SignalBanner } from '@/components/signals/SignalBanner'
 import { spacing, tierColors } from '@/constants/theme'
-import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import type { EntryDescription } from '@/services/today/describeEntry'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
-import { formatDueLabel } from '@/utils/contacts/dueLabels'
+import { formatPosition } from '@/utils/contacts/contactLabels'
 import { joinPresent } from '@/utils/text'
 
-type CompactCardProps = { entry: ShortlistEntry; today: string; onExpand: () => void }
+type CompactCardProps = {
+  entry: ShortlistEntry
+  description: EntryDescription
+  onExpand: () => void
+}
 
-export function CompactCard({ entry, today, onExpand }: CompactCardProps) {
+export function CompactCard({ entry, description, onExpand }: CompactCardProps) {
   const { contact, signal, lastNote } = entry
-  const { isCompact } = useBreakpoint()
-  const duePill = <Pill label={formatDueLabel(contact, today)} color={tierColors[contact.tier]} />
 
   return (
     <Card isPadded={false} testID="shortlist-card">
       <Touchable aria-expanded={false} onPress={onExpand} style={styles.content}>
         <View style={styles.identity}>
           <Avatar name={contact.name} tier={contact.tier} />
-          <View style={styles.names}>
-            <AppText variant="row" numberOfLines={isCompact ? 2 : 1}>
-              {contact.name}
+          <View style={styles.text}>
+            <View style={styles.heading}>
+              <AppText variant="row" style={styles.name}>
+                {contact.name}
+              </AppText>
+              <Pill label={description.status} color={tierColors[contact.tier]} />
+            </View>
+            <AppText variant="secondary" numberOfLines={2}>
+              {joinPresent([TIER_LABELS[contact.tier], formatPosition(contact)], ' · ')}
             </AppText>
-            <AppText variant="secondary" numberOfLines={1}>
-              {joinPresent([TIER_LABELS[contact.tier], contact.company], ' · ')}
-            </AppText>
-            {isCompact && <View style={styles.stackedPill}>{duePill}</View>}
           </View>
-          {!isCompact && duePill}
         </View>
-        {signal && <SignalBanner signal={signal} numberOfLines={1} />}
+        <AppText variant="secondary" color="textPrimary">
+          {description.explanation}
+        </AppText>
+        {signal && <SignalBanner signal={signal} numberOfLines={2} />}
         {lastNote ? (
           <AppText variant="secondary" numberOfLines={1}>
             {lastNote}
@@ -50,6 +56,15 @@ export function CompactCard({ entry, today, onExpand }: CompactCardProps) {
 const styles = StyleSheet.create({
   content: { gap: spacing.sm, paddingHorizontal: 14, paddingVertical: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  names: { flex: 1, gap: 1 },
-  stackedPill: { flexDirection: 'row', marginTop: spacing.xs },
+  text: { flex: 1, gap: 2 },
+  // The pill moves below a name that leaves it no room.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: { flexShrink: 1 },
 })

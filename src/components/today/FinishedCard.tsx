@@ -3,16 +3,12 @@ import Sunset from 'lucide-react-native/icons/sunset'
 
 import { Card } from '@/components/shared/content/Card'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
-import { useUser } from '@/hooks/settings/useUser'
-import { useToday } from '@/hooks/shared/useToday'
+import { useNextListText } from '@/hooks/today/useShortlist'
 import { formatCount } from '@/utils/text'
-import { formatHour } from '@/utils/time/dates'
 
 /** Shown when no card of the list of `date` is open any more. */
 export function FinishedCard({ date, doneCount }: { date: string; doneCount: number }) {
-  const user = useUser()
-  const nextDay = date < useToday() ? 'today' : 'tomorrow'
-  const nextList = `Your next list comes ${nextDay}${user ? ` at ${formatHour(user.shortlistHour)}` : ''}.`
+  const nextList = useNextListText(date)
 
   return (
     <Card>

@@ -4,12 +4,14 @@ import { FollowUpRow } from '@/components/contacts/FollowUpRow'
 import { Button } from '@/components/shared/buttons/Button'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
+import { useDoubleTapGuard } from '@/hooks/shared/useDoubleTapGuard'
 import { useDueFollowUps } from '@/hooks/today/useShortlist'
 
 const COLLAPSED_ROW_COUNT = 3
 
 export function FollowUpStrip({ onOpenContact }: { onOpenContact: (contactId: string) => void }) {
   const dueFollowUps = useDueFollowUps()
+  const runOnce = useDoubleTapGuard()
   const [isExpanded, setIsExpanded] = useState(false)
   if (dueFollowUps.length === 0) return null
 
@@ -22,6 +24,7 @@ export function FollowUpStrip({ onOpenContact }: { onOpenContact: (contactId: st
             key={followUp.id}
             followUp={followUp}
             contactName={contactName}
+            guardToggle={runOnce}
             onPress={() => onOpenContact(followUp.contactId)}
           />
         ))}

@@ -13,19 +13,18 @@ import { Card } from '@/components/shared/content/Card'
 import { Pill } from '@/components/shared/content/Pill'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { SignalBanner } from '@/components/signals/SignalBanner'
-import { ContactHistory } from '@/components/today/ContactHistory'
 import { radii, spacing, tierColors } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { ShortlistActions } from '@/hooks/today/useShortlistActions'
+import type { EntryDescription } from '@/services/today/describeEntry'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 import { formatTierWithCadence } from '@/utils/contacts/cadence'
 import { formatPosition } from '@/utils/contacts/contactLabels'
-import { formatDueLabel } from '@/utils/contacts/dueLabels'
 
 type LeadCardProps = {
   entry: ShortlistEntry
-  today: string
+  description: EntryDescription
   actions: ShortlistActions
   onOpenContact: () => void
 }
@@ -37,7 +36,7 @@ const SECONDARY_ACTIONS = [
 ] as const
 
 /** The expanded card of the shortlist, with everything needed to act on the contact. */
-export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps) {
+export function LeadCard({ entry, description, actions, onOpenContact }: LeadCardProps) {
   const { contact, signal, lastNote } = entry
   const { colors } = useTheme()
   const { isCompact } = useBreakpoint()
@@ -51,7 +50,7 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
           <View style={[styles.tierDot, { backgroundColor: colors[tierColor] }]} />
           <AppText variant="secondary">{formatTierWithCadence(contact)}</AppText>
         </View>
-        <Pill label={formatDueLabel(contact, today)} color={tierColor} />
+        <Pill label={description.status} color={tierColor} />
       </View>
       <Touchable
         accessibilityHint="Opens the contact"
@@ -64,15 +63,17 @@ export function LeadCard({ entry, today, actions, onOpenContact }: LeadCardProps
             {contact.name}
           </AppText>
           {position ? (
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary" numberOfLines={3}>
               {position}
             </AppText>
           ) : null}
         </View>
       </Touchable>
+      <AppText variant="secondary" color="textPrimary">
+        {description.explanation}
+      </AppText>
       {signal && <SignalBanner signal={signal} numberOfLines={3} />}
       {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
-      {!signal && !lastNote && <ContactHistory contact={contact} />}
       <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
       <ButtonRow>
         {SECONDARY_ACTIONS.map(({ label, icon, action }) => (

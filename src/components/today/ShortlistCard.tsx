@@ -3,8 +3,9 @@ import { View } from 'react-native'
 import { CompactCard } from '@/components/today/CompactCard'
 import { LeadCard } from '@/components/today/LeadCard'
 import { SwipeableCard } from '@/components/today/SwipeableCard'
-import { useToday } from '@/hooks/shared/useToday'
+import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { ShortlistActions } from '@/hooks/today/useShortlistActions'
+import { describeEntry } from '@/services/today/describeEntry'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 
 type ShortlistCardProps = {
@@ -19,7 +20,7 @@ type ShortlistCardProps = {
 
 export function ShortlistCard(props: ShortlistCardProps) {
   const { entry, isExpanded, actions, expandedRef, onExpand, onOpenContact } = props
-  const today = useToday()
+  const description = describeEntry(entry, useToday(), useTimezone())
   return (
     <SwipeableCard
       onMarkContacted={() => actions.openLogSheet(entry)}
@@ -27,10 +28,15 @@ export function ShortlistCard(props: ShortlistCardProps) {
     >
       {isExpanded ? (
         <View ref={expandedRef} collapsable={false}>
-          <LeadCard entry={entry} today={today} actions={actions} onOpenContact={onOpenContact} />
+          <LeadCard
+            entry={entry}
+            description={description}
+            actions={actions}
+            onOpenContact={onOpenContact}
+          />
         </View>
       ) : (
-        <CompactCard entry={entry} today={today} onExpand={onExpand} />
+        <CompactCard entry={entry} description={description} onExpand={onExpand} />
       )}
     </SwipeableCard>
   )

@@ -10,6 +10,7 @@ export function ShortlistSheets({ actions }: { actions: ShortlistActions }) {
       <LogTouchSheet
         title="Mark contacted"
         contactId={entry.contact.id}
+        isFromCard
         isVisible={visibleKind === 'log'}
         onClose={actions.closeSheet}
       />

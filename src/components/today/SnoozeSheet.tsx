@@ -1,8 +1,10 @@
 import { useState } from 'react'
 
 import { Button } from '@/components/shared/buttons/Button'
+import { DateField } from '@/components/shared/fields/DateField'
 import { OptionPicker } from '@/components/shared/fields/OptionPicker'
 import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useToday } from '@/hooks/shared/useToday'
 import { getFirstName } from '@/utils/text'
 import { addCalendarDays, formatWeekdayDate } from '@/utils/time/dates'
@@ -14,16 +16,21 @@ type SnoozeSheetProps = {
   onClose: () => void
 }
 
+const CUSTOM_DATE = 'custom'
+const INITIAL_CUSTOM_DAY_COUNT = 14
+
 const SNOOZE_OPTIONS = [
   { value: 1, label: '1 day' },
   { value: 3, label: '3 days' },
   { value: 7, label: '1 week' },
-]
+  { value: CUSTOM_DATE, label: 'Until a date…' },
+] as const
 
-export function SnoozeSheet({ isVisible, contactName, onSnooze, onClose }: SnoozeSheetProps) {
+function SnoozeForm({ isVisible, contactName, onSnooze, onClose }: SnoozeSheetProps) {
   const today = useToday()
-  const [dayCount, setDayCount] = useState(1)
-  const snoozedUntil = addCalendarDays(today, dayCount)
+  const [choice, setChoice] = useState<(typeof SNOOZE_OPTIONS)[number]['value']>(1)
+  const [customDate, setCustomDate] = useState(addCalendarDays(today, INITIAL_CUSTOM_DAY_COUNT))
+  const snoozedUntil = choice === CUSTOM_DATE ? customDate : addCalendarDays(today, choice)
 
   function confirmSnooze() {
     onClose()
@@ -47,9 +54,21 @@ export function SnoozeSheet({ isVisible, contactName, onSnooze, onClose }: Snooz
       <OptionPicker
         label="Snooze for"
         options={SNOOZE_OPTIONS}
-        value={dayCount}
-        onChange={setDayCount}
+        value={choice}
+        onChange={setChoice}
       />
+      {choice === CUSTOM_DATE && (
+        <DateField
+          label="Back on"
+          value={customDate}
+          minimumDate={addCalendarDays(today, 1)}
+          onChange={setCustomDate}
+        />
+      )}
     </Sheet>
   )
+}
+
+export function SnoozeSheet(props: SnoozeSheetProps) {
+  return <SnoozeForm key={useOpenCount(props.isVisible)} {...props} />
 }

@@ -8,15 +8,17 @@ import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { buildMailUrl, buildSmsUrl } from '@/services/drafts/composerUrls'
 import { markDraftSent } from '@/services/drafts/drafts'
+import { isSignalUnanswered } from '@/services/signals/signals'
 import type { Contact } from '@/types/contacts'
 import type { DraftChannel, EditableDraft } from '@/types/drafts'
+import type { Signal } from '@/types/signals'
 import { getFirstName } from '@/utils/text'
 
 export type DraftSending = {
   /** The channel whose composer or clipboard refused the draft. */
   failedChannel: DraftChannel | null
   /** True from `startSending` until the user answers "Did you send it?". */
-  isAsking: boolean
+  isConfirmationVisible: boolean
   isCopied: boolean
   isConfirming: boolean
   confirmationError: Error | null
@@ -25,13 +27,17 @@ export type DraftSending = {
   denySent: () => void
 }
 
-export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSending {
+export function useDraftSending(
+  contact: Contact,
+  draft: EditableDraft,
+  signal: Signal | null,
+): DraftSending {
   const account = useAccount()
   const { openUrl, copyText, playSuccessHaptic } = useServices()
   const { showUndo } = useSnackbar()
   const goBack = useGoBack()
   const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
-  const [isAsking, setIsAsking] = useState(false)
+  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false)
 
   function openChannel(channel: DraftChannel): Promise<void> {
     if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))
@@ -45,16 +51,17 @@ export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSe
     try {
       await openChannel(channel)
       setAttempt({ channel, hasFailed: false })
-      setIsAsking(true)
+      setIsConfirmationVisible(true)
     } catch {
       setAttempt({ channel, hasFailed: true })
     }
   }
 
   const confirmation = useMutation({
-    mutationFn: () => markDraftSent(account, draft),
+    mutationFn: () =>
+      markDraftSent(account, draft, isSignalUnanswered(signal, contact) ? signal.id : undefined),
     onSuccess({ undo }) {
-      setIsAsking(false)
+      setIsConfirmationVisible(false)
       playSuccessHaptic()
       showUndo(`${getFirstName(contact.name)} marked as contacted`, undo)
       goBack()
@@ -63,12 +70,12 @@ export function useDraftSending(contact: Contact, draft: EditableDraft): DraftSe
 
   return {
     failedChannel: attempt?.hasFailed ? attempt.channel : null,
-    isAsking,
+    isConfirmationVisible,
     isCopied: attempt?.channel === 'copy',
     isConfirming: confirmation.isPending || confirmation.isSuccess,
     confirmationError: confirmation.error,
     startSending,
     confirmSent: () => confirmation.mutate(),
-    denySent: () => setIsAsking(false),
+    denySent: () => setIsConfirmationVisible(false),
   }
 }

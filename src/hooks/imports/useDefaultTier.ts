@@ -1,15 +1,19 @@
-import { useLocalQuery } from '@/hooks/data/useLocalQuery'
-import { useAccount } from '@/hooks/session/useAccount'
-import { buildValueQuery } from '@/services/database/keyValueStore'
+import { useNavigationState, useRoute } from '@react-navigation/native'
+
+import { useImportTierStore } from '@/stores/importTierStore'
 import type { Tier } from '@/types/contacts'
-import { TIERS } from '@/utils/contacts/cadence'
 
-const STORAGE_KEY = 'defaultImportTier'
-
-/** The tier that new contacts of an import get. */
+/**
+ * The tier that new contacts of an import get. A choice lasts as long as the screen on which it
+ * was made. An import that starts from onboarding begins with the choice made there.
+ */
 export function useDefaultTier(): [Tier, (tier: Tier) => void] {
-  const { keyValues } = useAccount()
-  const { data } = useLocalQuery(buildValueQuery(STORAGE_KEY))
-  const tier = TIERS.find((candidate) => candidate === data) ?? 'other'
-  return [tier, (nextTier) => void keyValues.set(STORAGE_KEY, nextTier)]
+  const routeKey = useRoute().key
+  const onboardingKey = useNavigationState(
+    (state) => state.routes.find(({ name }) => name === 'Onboarding')?.key,
+  )
+  const tier = useImportTierStore(
+    (tiers) => tiers[routeKey] ?? tiers[onboardingKey ?? routeKey] ?? 'other',
+  )
+  return [tier, (nextTier) => useImportTierStore.setState({ [routeKey]: nextTier })]
 }

@@ -2,14 +2,20 @@ import { useNavigation } from '@react-navigation/native'
 
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useDoubleTapGuard } from '@/hooks/shared/useDoubleTapGuard'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { dismissSignal, markAllSignalsRead, markSignalRead } from '@/services/signals/signals'
+import {
+  dismissSignals,
+  markSignalRead,
+  markSignalsRead,
+  type SignalFilters,
+} from '@/services/signals/signals'
 import type { Signal } from '@/types/signals'
 
 type SignalActions = {
   openDraft: (signal: Signal) => void
   dismissSignal: (signal: Signal) => void
-  markAllRead: () => void
+  markAllRead: (filters: SignalFilters) => void
 }
 
 export function useSignalActions(): SignalActions {
@@ -17,6 +23,7 @@ export function useSignalActions(): SignalActions {
   const navigation = useNavigation()
   const writeWithUndo = useUndoableWrite()
   const { showError } = useSnackbar()
+  const runOnce = useDoubleTapGuard()
 
   return {
     openDraft(signal) {
@@ -24,7 +31,8 @@ export function useSignalActions(): SignalActions {
       if (!signal.read) markSignalRead(account, signal.id).catch(showError)
     },
     dismissSignal: (signal) =>
-      void writeWithUndo(dismissSignal(account, signal.id), 'Signal dismissed'),
-    markAllRead: () => void writeWithUndo(markAllSignalsRead(account), 'All marked as read'),
+      runOnce(() => writeWithUndo(dismissSignals(account, [signal.id]), 'Signal dismissed')),
+    markAllRead: (filters) =>
+      void writeWithUndo(markSignalsRead(account, filters), 'All marked as read'),
   }
 }

@@ -1,9 +1,12 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
-import { buildSignalsQuery } from '@/services/signals/signals'
+import { buildSignalsQuery, type SignalFilters } from '@/services/signals/signals'
 import type { SignalWithContact } from '@/types/signals'
 
-export function useSignals(limit: number): UseQueryResult<SignalWithContact[]> {
-  return useLocalQuery(buildSignalsQuery(limit), { placeholderData: keepPreviousData })
+export function useSignals(
+  filters: SignalFilters,
+  limit: number,
+): UseQueryResult<SignalWithContact[]> {
+  return useLocalQuery(buildSignalsQuery(filters, limit), { placeholderData: keepPreviousData })
 }

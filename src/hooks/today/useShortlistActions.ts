@@ -3,12 +3,14 @@ import { useState } from 'react'
 
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useDoubleTapGuard } from '@/hooks/shared/useDoubleTapGuard'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useToday } from '@/hooks/shared/useToday'
+import { isSignalUnanswered } from '@/services/signals/signals'
 import { readRecord } from '@/services/sync/recordRows'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
-import { setItemSnooze, skipItem } from '@/services/today/shortlistActions'
+import { reopenItem, skipItem, snoozeItem } from '@/services/today/shortlistActions'
 import { getFirstName } from '@/utils/text'
 import { formatWeekdayDate } from '@/utils/time/dates'
 
@@ -32,6 +34,7 @@ export function useShortlistActions(): ShortlistActions {
   const today = useToday()
   const { showError } = useSnackbar()
   const writeWithUndo = useUndoableWrite()
+  const runOnce = useDoubleTapGuard()
   const [sheet, setSheet] = useState<ShortlistActions['sheet']>(null)
 
   /** A handled card stays on screen until the list reloads, and a tap on it must not undo that. */
@@ -44,28 +47,29 @@ export function useShortlistActions(): ShortlistActions {
 
   return {
     openDraft: ({ contact, signal }) => {
-      // A signal that the last touch already answered is no longer a reason to write.
-      const isUnanswered = signal !== null && signal.detectedAt > (contact.lastTouchAt ?? '')
       navigation.navigate('Draft', {
         contactId: contact.id,
-        signalId: isUnanswered ? signal.id : undefined,
+        signalId: isSignalUnanswered(signal, contact) ? signal.id : undefined,
       })
     },
     openLogSheet: (entry) => setSheet({ entry, visibleKind: 'log' }),
     openSnoozeSheet: (entry) => setSheet({ entry, visibleKind: 'snooze' }),
     skipEntry: ({ item, contact }) =>
-      writeIfOpen(
-        item,
-        () => skipItem(account, item),
-        `Skipped ${getFirstName(contact.name)} for today`,
+      runOnce(() =>
+        writeIfOpen(
+          item,
+          () => skipItem(account, item),
+          `Skipped ${getFirstName(contact.name)} for today`,
+        ),
       ),
     snoozeEntry: ({ item, contact }, snoozedUntil) =>
       writeIfOpen(
         item,
-        () => setItemSnooze(account, item, snoozedUntil),
+        () => snoozeItem(account, item, snoozedUntil),
         `Snoozed ${getFirstName(contact.name)} until ${formatWeekdayDate(snoozedUntil, today)}`,
       ),
-    reopenEntry: ({ item }) => void setItemSnooze(account, item, null).catch(showError),
+    reopenEntry: ({ item, contact }) =>
+      writeWithUndo(reopenItem(account, item), `${getFirstName(contact.name)} is back on the list`),
     sheet,
     closeSheet: () => setSheet((current) => current && { ...current, visibleKind: null }),
   }

@@ -2,6 +2,7 @@ import { buildContact, buildContactTag, buildTag } from '@test/builders'
 import { createTestDevice } from '@test/createTestDevice'
 
 import { readRecord } from '@/services/sync/recordRows'
+import type { Tier } from '@/types/contacts'
 
 import { addTagToContacts, removeTagFromContacts, setContactTier } from './bulkEdits'
 import { countContacts, DEFAULT_CRITERIA } from './listContacts'
@@ -59,4 +60,37 @@ it('removes a tag from the given contacts', async () => {
   await removeTagFromContacts(account, ['contact-1', 'contact-2'], 'tag-1')
   await account.sync.synchronize()
   expect(server.getRecords('contactTags')).toEqual([])
+})
+
+describe('a deferred contact', () => {
+  async function createDevice(tier: Tier) {
+    const contacts = [buildContact({ id: 'contact-1', tier, isCadenceDeferred: true })]
+    return createTestDevice({ records: { contacts } })
+  }
+
+  it('is deferred again on the server after undo of a tier change', async () => {
+    const { account, server } = await createDevice('other')
+    const { undo } = await setContactTier(account, ['contact-1'], 'top')
+    await account.sync.synchronize()
+
+    await undo()
+    await account.sync.synchronize()
+
+    expect(server.receivedEdits.at(-1)?.record).toMatchObject({
+      tier: 'other',
+      isCadenceDeferred: true,
+    })
+  })
+
+  it.each([
+    ['warm', false],
+    ['other', true],
+  ] as const)('picked again as %s has isCadenceDeferred %s', async (tier, isCadenceDeferred) => {
+    const { account, server } = await createDevice(tier)
+
+    await setContactTier(account, ['contact-1'], tier)
+    await account.sync.synchronize()
+
+    expect(server.getRecords('contacts')).toMatchObject([{ isCadenceDeferred }])
+  })
 })

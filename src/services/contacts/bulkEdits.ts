@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm'
 
+import { listCadenceUpdates } from '@/services/contacts/contactUpdates'
 import { isOneOf } from '@/services/database/bulk'
 import { contacts, contactTags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
@@ -7,7 +8,6 @@ import { type Change, createRecord, deleteRecord } from '@/services/sync/changes
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Tier } from '@/types/contacts'
 
-import { listContactUpdates } from './contactUpdates'
 import { readTimezone } from './readTimezone'
 
 /** Bounds the memory of one write, and lets the interface respond between writes. */
@@ -41,7 +41,10 @@ export async function setContactTier(
       .select()
       .from(contacts)
       .where(isOneOf(contacts.id, batchIds))
-    return rows.flatMap((contact) => listContactUpdates(contact, { tier }, timezone))
+    // Picking the top or warm tier that an import assigned starts the deferred cadence.
+    return rows
+      .filter((contact) => contact.tier !== tier || (contact.isCadenceDeferred && tier !== 'other'))
+      .flatMap((contact) => listCadenceUpdates(contact, { tier }, timezone))
   })
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, not, or, type SQL, sql } from 'drizzle-orm'
+import { and, eq, inArray, not, or, sql, type SQL } from 'drizzle-orm'
 
 import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
@@ -35,6 +35,8 @@ const SUMMARY_COLUMNS = {
   nickname: contacts.nickname,
   location: contacts.location,
   tier: contacts.tier,
+  cadenceDays: contacts.cadenceDays,
+  lastTouchAt: contacts.lastTouchAt,
   nextDueAt: contacts.nextDueAt,
   isCadenceDeferred: contacts.isCadenceDeferred,
 }

@@ -22,7 +22,12 @@ export type TouchDetails = {
   note?: string | null
 }
 
-export type NewTouch = TouchDetails & { contactId: string; sharedFileName?: string }
+export type NewTouch = TouchDetails & {
+  contactId: string
+  sharedFileName?: string
+  /** Logged on the contact's shortlist card, which it settles whatever its date. */
+  isFromCard?: boolean
+}
 
 async function computeTouchTime(account: Account, time: string, date?: string): Promise<string> {
   if (!date) return time
@@ -33,14 +38,14 @@ async function computeTouchTime(account: Account, time: string, date?: string): 
 /** Logs a touch. `otherChanges` are written, and undone, together with it. */
 export async function logTouch(
   account: Account,
-  { contactId, channel, date, note, sharedFileName }: NewTouch,
+  { contactId, channel, date, note, sharedFileName, isFromCard }: NewTouch,
   otherChanges: readonly Change[] = [],
 ): Promise<WriteResult> {
   const id = account.createId()
   const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
   const fields = { contactId, at, channel, note: note?.trim() || null, sharedFileName }
   return account.records.write([
-    ...(await listTouchEffects(account, { id, contactId, at })),
+    ...(await listTouchEffects(account, { id, contactId, at, isFromCard })),
     updateRecordLocally('contacts', contactId, { isCadenceDeferred: false }),
     createRecord('touches', id, fields),
     ...otherChanges,

@@ -85,11 +85,25 @@ export async function saveDraft(account: Account, draft: EditableDraft): Promise
   )
 }
 
-/** Logs the touch, which also ticks today's card. Undo leaves the draft unsent. */
-export async function markDraftSent(account: Account, draft: EditableDraft): Promise<WriteResult> {
+/**
+ * Logs the touch, which also ticks today's card. Undo leaves the draft unsent and the signal
+ * that it answers unread, although opening the draft from the feed had marked it read.
+ */
+export async function markDraftSent(
+  account: Account,
+  draft: EditableDraft,
+  signalId?: string,
+): Promise<WriteResult> {
   await saveDraft(account, draft)
   const channel = draft.channel === 'copy' ? 'other' : draft.channel
-  return logTouch(account, { contactId: draft.contactId, channel }, [
+  const { undo } = await logTouch(account, { contactId: draft.contactId, channel }, [
     updateRecord('drafts', draft.id, { sent: true }),
   ])
+  return {
+    async undo() {
+      await undo()
+      if (signalId)
+        await account.records.write([updateRecord('signals', signalId, { read: false })])
+    },
+  }
 }

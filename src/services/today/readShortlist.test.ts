@@ -1,9 +1,12 @@
 import {
   buildExtraction,
+  buildFollowUp,
   buildShortlist,
+  buildShortlistItem,
   buildSignal,
   buildTouch,
   buildVoiceNote,
+  TEST_DATE,
 } from '@test/builders'
 import { createTestDevice } from '@test/createTestDevice'
 import type { RecordLists } from '@test/fakes/fakeServer'
@@ -15,7 +18,7 @@ async function readFirstEntry(records: RecordLists) {
   const { account } = await createTestDevice({
     records: { ...buildShortlistRecords([{}]), ...records },
   })
-  return (await readShortlist(account.database))?.entries[0]
+  return (await readShortlist(account.database, TEST_DATE))?.entries[0]
 }
 
 const VOICE_NOTE_RECORDS = {
@@ -27,13 +30,26 @@ const VOICE_NOTE_RECORDS = {
   ],
 }
 
-it('reads only the newest shortlist', async () => {
+it('ignores a shortlist that is dated after today', async () => {
   const shortlists = [
     ...buildShortlistRecords([]).shortlists,
     buildShortlist({ date: '2027-01-13' }),
   ]
 
-  expect(await readFirstEntry({ shortlists })).toBeUndefined()
+  expect((await readFirstEntry({ shortlists }))?.item.id).toBe('item-1')
+})
+
+it('takes the open follow-up that is due first for an item that it listed', async () => {
+  const shortlistItems = [
+    buildShortlistItem({ shortlistId: `shortlist-${TEST_DATE}`, reason: 'followup' }),
+  ]
+  const followUps = [
+    buildFollowUp({ text: 'Later', dueDate: '2027-01-13' }),
+    buildFollowUp({ text: 'First', dueDate: '2027-01-11' }),
+    buildFollowUp({ text: 'Done', dueDate: '2027-01-10', done: true }),
+  ]
+
+  expect((await readFirstEntry({ shortlistItems, followUps }))?.followUp?.text).toBe('First')
 })
 
 it('omits an item whose contact has not synced', async () => {

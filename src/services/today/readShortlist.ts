@@ -1,10 +1,16 @@
-import { and, asc, desc, eq, gte, inArray, or } from 'drizzle-orm'
+import { and, asc, desc, eq, gte, inArray, isNotNull, lte, or } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
-import { contacts, shortlistItems, shortlists, signals } from '@/services/database/tables'
+import {
+  contacts,
+  followUps,
+  shortlistItems,
+  shortlists,
+  signals,
+} from '@/services/database/tables'
 import { readLastNotes } from '@/services/today/readLastNotes'
-import type { Contact } from '@/types/contacts'
+import type { Contact, FollowUp } from '@/types/contacts'
 import type { RecordOf } from '@/types/records'
 import { addCalendarDays } from '@/utils/time/dates'
 
@@ -15,6 +21,8 @@ export type ShortlistEntry = {
   contact: Contact
   signal: RecordOf<'signals'> | null
   lastNote: string | null
+  /** The open follow-up that is due first, if the item's reason is `followup`. */
+  followUp: FollowUp | null
 }
 
 export type Shortlist = { date: string; entries: ShortlistEntry[] }
@@ -38,9 +46,37 @@ function readCardSignals(database: Queries, contactIds: string[], date: string) 
     .orderBy(desc(signals.detectedAt))
 }
 
-/** Reads the newest shortlist on this device, in rank order. */
-export async function readShortlist(database: Queries): Promise<Shortlist | null> {
-  const shortlist = await database.select().from(shortlists).orderBy(desc(shortlists.date)).get()
+/** Earliest due date first. */
+function readDatedFollowUps(database: Queries, contactIds: string[]) {
+  return database
+    .select()
+    .from(followUps)
+    .where(
+      and(
+        inArray(followUps.contactId, contactIds),
+        eq(followUps.done, false),
+        isNotNull(followUps.dueDate),
+      ),
+    )
+    .orderBy(asc(followUps.dueDate))
+}
+
+/** The list that Today shows. After a westward change of time zone, a later one can exist. */
+export function findCurrentShortlist(
+  database: Queries,
+  today: string,
+): Promise<RecordOf<'shortlists'> | undefined> {
+  return database
+    .select()
+    .from(shortlists)
+    .where(lte(shortlists.date, today))
+    .orderBy(desc(shortlists.date))
+    .get()
+}
+
+/** Reads the current shortlist, in rank order. */
+export async function readShortlist(database: Queries, today: string): Promise<Shortlist | null> {
+  const shortlist = await findCurrentShortlist(database, today)
   if (!shortlist) return null
   const rows = await database
     .select({ item: shortlistItems, contact: contacts })
@@ -49,22 +85,27 @@ export async function readShortlist(database: Queries): Promise<Shortlist | null
     .where(eq(shortlistItems.shortlistId, shortlist.id))
     .orderBy(asc(shortlistItems.rank))
   const contactIds = rows.map(({ contact }) => contact.id)
-  const [cardSignals, lastNotes] = await Promise.all([
+  const [cardSignals, lastNotes, datedFollowUps] = await Promise.all([
     readCardSignals(database, contactIds, shortlist.date),
     readLastNotes(database, contactIds),
+    readDatedFollowUps(database, contactIds),
   ])
   const entries = rows.map(({ item, contact }) => ({
     item,
     contact,
     signal: cardSignals.find((signal) => signal.contactId === contact.id) ?? null,
     lastNote: lastNotes.get(contact.id) ?? null,
+    followUp:
+      item.reason === 'followup'
+        ? (datedFollowUps.find(({ contactId }) => contactId === contact.id) ?? null)
+        : null,
   }))
   return { date: shortlist.date, entries }
 }
 
-export function buildShortlistQuery(): LocalQuery<Shortlist | null> {
+export function buildShortlistQuery(today: string): LocalQuery<Shortlist | null> {
   return {
-    queryKey: ['shortlist'],
+    queryKey: ['shortlist', today],
     tables: [
       'shortlists',
       'shortlistItems',
@@ -73,7 +114,8 @@ export function buildShortlistQuery(): LocalQuery<Shortlist | null> {
       'touches',
       'extractions',
       'voiceNotes',
+      'followUps',
     ],
-    read: readShortlist,
+    read: (database) => readShortlist(database, today),
   }
 }

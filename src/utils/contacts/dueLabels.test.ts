@@ -1,15 +1,19 @@
+import { buildContact } from '@test/builders'
+
 import { formatDueLabel, formatShortDueLabel, isContactDue } from './dueLabels'
 
 const TODAY = '2027-01-12'
-const deferredContact = { nextDueAt: '2026-06-01', isCadenceDeferred: true }
+const deferredContact = buildContact({ nextDueAt: '2026-06-01', isCadenceDeferred: true })
 
 it.each([
+  ['2026-11-12', 'Not contacted yet'],
+  ['2026-11-13', '60 days overdue'],
   ['2027-01-09', '3 days overdue'],
   ['2027-01-11', '1 day overdue'],
   ['2027-01-12', 'Due today'],
   ['2027-01-16', 'Due in 4 days'],
 ])('labels the due date %s as "%s"', (nextDueAt, expectedLabel) => {
-  expect(formatDueLabel({ nextDueAt, isCadenceDeferred: false }, TODAY)).toBe(expectedLabel)
+  expect(formatDueLabel(buildContact({ nextDueAt }), TODAY)).toBe(expectedLabel)
 })
 
 it.each([
@@ -18,7 +22,7 @@ it.each([
   ['2027-01-21', 'in 9 days'],
   ['2027-03-02', '2 Mar'],
 ])('labels the due date %s as "%s" in a list', (nextDueAt, expectedLabel) => {
-  expect(formatShortDueLabel({ nextDueAt, isCadenceDeferred: false }, TODAY)).toBe(expectedLabel)
+  expect(formatShortDueLabel(buildContact({ nextDueAt }), TODAY)).toBe(expectedLabel)
 })
 
 it('never labels a deferred contact overdue', () => {
@@ -27,4 +31,14 @@ it('never labels a deferred contact overdue', () => {
 
 it('never counts a deferred contact as due', () => {
   expect(isContactDue(deferredContact, TODAY)).toBe(false)
+})
+
+it("names the month of the last touch, in the user's time zone, after 60 days overdue", () => {
+  const contact = buildContact({
+    tier: 'top',
+    lastTouchAt: '2025-03-01T02:00:00.000Z',
+    nextDueAt: '2025-03-07',
+  })
+
+  expect(formatDueLabel(contact, TODAY)).toBe('Last in touch Feb 2025')
 })

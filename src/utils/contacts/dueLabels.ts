@@ -1,18 +1,38 @@
+import type { Contact } from '@/types/contacts'
+import { type Cadence, getCadenceDays } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
-import { countDaysBetween, formatShortDate } from '@/utils/time/dates'
+import { addCalendarDays, countDaysBetween, formatMonth, formatShortDate } from '@/utils/time/dates'
 
 import { countDaysOverdue, type DueState } from './cadence'
 
+type LabelledContact = DueState & Cadence & Pick<Contact, 'lastTouchAt'>
+
 const MAX_RELATIVE_DAY_COUNT = 14
+const MAX_OVERDUE_DAY_COUNT = 60
+
+export const NEVER_TOUCHED_LABEL = 'Not contacted yet'
 
 /** True on and after the due date, unless the contact's cadence is deferred. */
 export function isContactDue(contact: DueState, today: string): boolean {
   return !contact.isCadenceDeferred && contact.nextDueAt <= today
 }
 
-/** "1 day overdue", "Due today", "Due in 4 days", or "No rush" for a deferred contact. */
-export function formatDueLabel(contact: DueState, today: string): string {
+/** True if `formatDueLabel` names the last touch instead of the number of days overdue. */
+export function isLongOverdue(contact: DueState, today: string): boolean {
+  return countDaysOverdue(contact, today) > MAX_OVERDUE_DAY_COUNT
+}
+
+function formatLastTouchMonth(contact: LabelledContact): string {
+  if (contact.lastTouchAt === null) return NEVER_TOUCHED_LABEL
+  // Unlike `lastTouchAt`, the due date is already in the user's time zone.
+  const lastTouchDate = addCalendarDays(contact.nextDueAt, -getCadenceDays(contact))
+  return `Last in touch ${formatMonth(lastTouchDate)}`
+}
+
+/** "1 day overdue", "Last in touch Feb 2025", "Due today", "Due in 4 days" or "No rush". */
+export function formatDueLabel(contact: LabelledContact, today: string): string {
   if (contact.isCadenceDeferred) return 'No rush'
+  if (isLongOverdue(contact, today)) return formatLastTouchMonth(contact)
   const overdueDayCount = countDaysOverdue(contact, today)
   if (overdueDayCount > 0) return `${formatCount(overdueDayCount, 'day')} overdue`
   const dayCount = countDaysBetween(today, contact.nextDueAt)
@@ -20,7 +40,7 @@ export function formatDueLabel(contact: DueState, today: string): string {
 }
 
 /** The form for list rows: "4 days overdue", "Today", "in 9 days", "2 Mar" or "No rush". */
-export function formatShortDueLabel(contact: DueState, today: string): string {
+export function formatShortDueLabel(contact: LabelledContact, today: string): string {
   const dayCount = countDaysBetween(today, contact.nextDueAt)
   if (contact.isCadenceDeferred || dayCount < 0) return formatDueLabel(contact, today)
   if (dayCount === 0) return 'Today'

@@ -78,6 +78,11 @@ export function formatLongDate(date: string, today: string): string {
   return formatDate(date, 'EEEE d MMMM', today)
 }
 
+/** "Feb 2025". */
+export function formatMonth(date: string): string {
+  return format(parseISO(date), 'MMM yyyy')
+}
+
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' }
 
 /** "Yesterday", "Today", "Tomorrow", or else the short date. */

@@ -1,0 +1,27 @@
+import type { Contact } from '@/types/contacts'
+import { formatCount } from '@/utils/text'
+import { countDaysBetween, formatMonth, formatShortDate, toCalendarDate } from '@/utils/time/dates'
+
+export type EvidenceSource = Pick<Contact, 'evidence' | 'sentMailCount' | 'lastTouchAt'>
+
+const MAX_RECENT_DAY_COUNT = 60
+
+/** The evidence of a relationship in the user's words, strongest first. */
+export function listEvidenceLabels({ evidence, sentMailCount }: EvidenceSource): string[] {
+  const labels: Record<Contact['evidence'][number], string> = {
+    crm_customer: 'Customer in your CRM',
+    mail: `You sent ${formatCount(sentMailCount, 'email')}`,
+    multiple_sources: 'In more than one of your sources',
+    senior_title: 'Senior role',
+  }
+  // A newer server can send a code that has no label here.
+  return evidence.filter((code) => code in labels).map((code) => labels[code])
+}
+
+/** "Last in touch on 4 Jan", or "Last in touch Feb 2025" after 60 days. */
+export function formatLastTouch(lastTouchAt: string, today: string, timezone: string): string {
+  const date = toCalendarDate(lastTouchAt, timezone)
+  return countDaysBetween(date, today) > MAX_RECENT_DAY_COUNT
+    ? `Last in touch ${formatMonth(date)}`
+    : `Last in touch on ${formatShortDate(date, today)}`
+}
