@@ -1,11 +1,4 @@
-import type { AppPage } from '../support/appPage'
 import { expect, OFFLINE_ERROR, test } from '../support/fixtures'
-
-async function recordNote(app: AppPage, timerText: string) {
-  await app.pressButton('Start recording')
-  await expect(app.getText(new RegExp(`^${timerText}`))).toBeVisible()
-  await app.pressButton('Stop recording')
-}
 
 test('a note recorded offline is transcribed after reconnecting @phone', async ({
   app,
@@ -14,7 +7,7 @@ test('a note recorded offline is transcribed after reconnecting @phone', async (
 }) => {
   expectedErrors.push(OFFLINE_ERROR)
   await app.openPath(`/contacts/${user.contactId}/record`)
-  await recordNote(app, '0:0[6-9]')
+  await app.recordNote('0:0[6-9]')
   await app.page.context().setOffline(true)
   await app.pressButton('Save note')
   await expect(app.getText(/as soon as you're back online/)).toBeVisible()

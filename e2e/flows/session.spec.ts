@@ -1,5 +1,20 @@
 import { createEmailAddress } from '../support/accounts'
-import { expect, test } from '../support/fixtures'
+import type { AppPage } from '../support/appPage'
+import { expect, OFFLINE_ERROR, test } from '../support/fixtures'
+
+function isNameStored(app: AppPage): Promise<boolean> {
+  return app.page.evaluate(async () => {
+    async function readFiles(directory: FileSystemDirectoryHandle): Promise<string> {
+      let content = ''
+      for await (const entry of directory.values()) {
+        content +=
+          entry.kind === 'file' ? await (await entry.getFile()).text() : await readFiles(entry)
+      }
+      return content
+    }
+    return (await readFiles(await navigator.storage.getDirectory())).includes('Maya Chen')
+  })
+}
 
 test('a new account signs in with a mailed code and skips to an empty Today @phone', async ({
   openDevice,
@@ -33,27 +48,15 @@ test('a reload keeps the session and the screen', async ({ app }) => {
 })
 
 test('sign-out leaves no record in browser storage', async ({ app }) => {
-  const isNameStored = () =>
-    app.page.evaluate(async () => {
-      async function readFiles(directory: FileSystemDirectoryHandle): Promise<string> {
-        let content = ''
-        for await (const entry of directory.values()) {
-          content +=
-            entry.kind === 'file' ? await (await entry.getFile()).text() : await readFiles(entry)
-        }
-        return content
-      }
-      return (await readFiles(await navigator.storage.getDirectory())).includes('Maya Chen')
-    })
   // `toPass` also retries the error of reading a file while SQLite writes it.
-  await expect(async () => expect(await isNameStored()).toBe(true)).toPass()
+  await expect(async () => expect(await isNameStored(app)).toBe(true)).toPass()
 
   await app.pressButton('Settings')
   await app.pressButton(/^Sign out/)
   await app.pressButton('Yes, sign out')
 
   await expect(app.getButton('Sign in')).toBeVisible()
-  await expect(async () => expect(await isNameStored()).toBe(false)).toPass()
+  await expect(async () => expect(await isNameStored(app)).toBe(false)).toPass()
 })
 
 test('a second tab waits, and takes over when the first closes', async ({ app }) => {
@@ -66,7 +69,7 @@ test('a second tab waits, and takes over when the first closes', async ({ app })
   await expect(secondTab.getByTestId('shortlist-card')).toHaveCount(5)
 })
 
-test('deleting the account on another device signs this one out', async ({
+test('deleting the account on another device erases this one', async ({
   app,
   user,
   expectedErrors,
@@ -75,5 +78,54 @@ test('deleting the account on another device signs this one out', async ({
 
   await user.api.deleteAccount()
 
+  await expect(app.getText(/Your account was deleted/)).toBeVisible()
+  await expect(async () => expect(await isNameStored(app)).toBe(false)).toPass()
+})
+
+test('an offline sign-out revokes the token after reconnecting', async ({
+  app,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  const api = await app.getApi()
+  await app.pressButton('Settings')
+  await app.page.context().setOffline(true)
+  await app.pressButton(/^Sign out/)
+  await app.pressButton('Yes, sign out')
   await expect(app.getButton('Sign in')).toBeVisible()
+
+  await app.page.context().setOffline(false)
+
+  await expect.poll(() => api.getAccount().catch((error) => error.status)).toBe(401)
+})
+
+test('a link opened while signed out opens after a reload and sign-in @phone', async ({
+  openDevice,
+  user,
+}) => {
+  const app = await openDevice()
+  await app.openPath(`/contacts/${user.contactId}`)
+  await expect(app.page).toHaveURL(/sign-in/)
+  await app.page.reload()
+
+  await app.submitSignIn(user.email)
+
+  await expect(app.page.getByRole('heading', { name: 'Maya Chen' })).toBeVisible()
+})
+
+test('the databases of six expired accounts do not block a seventh', async ({
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 401/)
+  const app = await openDevice()
+  await app.openPath('/')
+  for (let accountCount = 0; accountCount < 6; accountCount += 1) {
+    await app.submitSignIn(createEmailAddress())
+    await app.expireSession()
+  }
+
+  await app.submitSignIn(createEmailAddress())
+
+  await expect(app.getButton(/^Skip/)).toBeVisible()
 })

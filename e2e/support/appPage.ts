@@ -1,5 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
+import { createApiClient } from '@/services/api/createApiClient'
+import type { WarmlistApi } from '@/types/generated'
+
 import type { Backend } from './backend'
 
 export type PickedFile = { name: string; mimeType: string; buffer: Buffer }
@@ -53,6 +56,26 @@ export class AppPage {
     await (await fileChooser).setFiles(file)
   }
 
+  /** Records until the timer shows a time that the pattern `timerText` matches. */
+  async recordNote(timerText: string): Promise<void> {
+    await this.pressButton('Start recording')
+    await expect(this.getText(new RegExp(`^${timerText}`))).toBeVisible()
+    await this.pressButton('Stop recording')
+  }
+
+  /** Returns an API client with this device's token. */
+  async getApi(): Promise<WarmlistApi> {
+    const credentials = await this.page.evaluate(() => localStorage.getItem('warmlist.session'))
+    const { token } = JSON.parse(credentials ?? '{}')
+    return createApiClient({ apiBaseUrl: this.serverUrl, token }).api
+  }
+
+  /** Revokes this device's token on the server. */
+  async expireSession(): Promise<void> {
+    await (await this.getApi()).signOut()
+    await expect(this.getText(/You've been signed out/)).toBeVisible()
+  }
+
   /** Returns the mailed code. */
   async requestCode(email: string): Promise<string> {
     await this.pressButton('Sign in')
@@ -63,6 +86,11 @@ export class AppPage {
 
   async signIn(email: string): Promise<void> {
     await this.openPath('/')
+    await this.submitSignIn(email)
+  }
+
+  /** Signs in from the sign-in screen that is already open. */
+  async submitSignIn(email: string): Promise<void> {
     const code = await this.requestCode(email)
     await this.getField('6-digit code').fill(code)
     await expect(this.getField('6-digit code')).toBeHidden()

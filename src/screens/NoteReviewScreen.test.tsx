@@ -187,6 +187,7 @@ describe('NoteReviewScreen', () => {
     await screen.findByText(/^We couldn't hear anything/)
 
     await pressButton('Record again')
+    await pressButton('Replace')
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('RecordNote'))
   })

@@ -44,6 +44,29 @@ describe('RecordNoteScreen', () => {
     expect(screen.getByText("That's plenty. Tap to finish")).toBeOnTheScreen()
   })
 
+  it('keeps the recording when the user declines to record again', async () => {
+    const { recordFor, audio } = await renderRecordNote()
+    await recordFor(5_000)
+    await pressButton('Stop recording')
+
+    await pressButton('Record again')
+    await pressButton('Keep it')
+
+    expect(screen.getByText('Sound good?')).toBeOnTheScreen()
+    expect(audio.deletedUris).toEqual([])
+  })
+
+  it('keeps recording when another device deletes the contact', async () => {
+    const { recordFor, server, account } = await renderRecordNote({ isOffline: false })
+    await recordFor(5_000)
+
+    server.putRecords({ contacts: [buildContact({ id: 'contact-1', deletedAt: server.now })] })
+    await act(account.sync.synchronize)
+
+    await screen.findByText('Note')
+    expect(screen.getByText('Listening…')).toBeOnTheScreen()
+  })
+
   it('says "Too short" after 1 second and saves nothing', async () => {
     const { recordFor, listNotes, audio } = await renderRecordNote()
     await recordFor(1_000)
@@ -81,6 +104,7 @@ describe('RecordNoteScreen', () => {
     await pressButton('Stop recording')
 
     await pressButton('Record again')
+    await pressButton('Discard')
 
     expect(await screen.findByText('Listening…')).toBeOnTheScreen()
     await waitFor(() => expect(audio.deletedUris).toEqual([RECORDED_FILE_URI]))

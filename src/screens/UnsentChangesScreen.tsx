@@ -7,16 +7,19 @@ import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { FailedChangesSection } from '@/components/sync/FailedChangesSection'
 import { PendingChangesSection } from '@/components/sync/PendingChangesSection'
+import { UnsavedInputsSection } from '@/components/sync/UnsavedInputsSection'
+import { useUnsavedInputs } from '@/hooks/forms/useUnsavedInputs'
 import { useUnsentChanges } from '@/hooks/sync/useUnsentChanges'
 
 function UnsentChangeList() {
   const { data: changes, error, refetch } = useUnsentChanges()
+  const hasUnsavedInputs = useUnsavedInputs().length > 0
   if (error) return <ErrorState error={error} onRetry={refetch} />
   if (!changes) return <SkeletonRows rowCount={3} />
 
   const hasFailed = changes.failedEdits.length + changes.failedUploads.length > 0
   const hasPending = changes.pendingEdits.length + changes.pendingUploads.length > 0
-  if (!hasFailed && !hasPending) {
+  if (!hasFailed && !hasPending && !hasUnsavedInputs) {
     return (
       <EmptyState
         icon={CloudCheck}
@@ -37,6 +40,7 @@ function UnsentChangeList() {
 export function UnsentChangesScreen() {
   return (
     <Screen header={<StackHeader title="Unsent changes" />}>
+      <UnsavedInputsSection />
       <UnsentChangeList />
     </Screen>
   )

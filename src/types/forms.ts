@@ -9,6 +9,7 @@ export type FormName =
   | 'transcript'
   | 'item'
   | 'draft'
+  | 'correction'
   | 'displayName'
   | 'voiceSample'
 

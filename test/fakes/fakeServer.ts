@@ -22,6 +22,8 @@ export type FakeServer = FakeHttp &
     receivedEdits: ReceivedEdit[]
     /** Returns the error code with which to reject an edit, or undefined to accept it. */
     getRejectionCode: (edit: ReceivedEdit) => string | undefined
+    /** The fields that a rejection names. */
+    refusedFields: string[]
     /** Stores records as another device or a job would, and announces the new version. */
     putRecords: (records: RecordLists) => void
     getRecords: <Name extends CollectionName>(collection: Name) => RecordOf<Name>[]
@@ -58,7 +60,8 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
     const record = storedRecords.get(edit.record.id)?.record ?? null
     const code = server.getRejectionCode(edit)
     if (code) {
-      const details = code === 'plan_limit_reached' ? { limit: 'contacts' } : {}
+      const fields = Object.fromEntries(server.refusedFields.map((field) => [field, code]))
+      const details = code === 'plan_limit_reached' ? { limit: 'contacts' } : { fields }
       return { editId, status: 'rejected', record, error: { code, message: code, details } }
     }
     if (record && record.updatedAt > edit.record.updatedAt) {
@@ -94,6 +97,7 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
     pageSize: 1000,
     receivedEdits: [],
     getRejectionCode: () => undefined,
+    refusedFields: [],
     putRecords(records: RecordLists) {
       for (const name of COLLECTION_NAMES) records[name]?.forEach((row) => storeRecord(name, row))
       announceVersion()

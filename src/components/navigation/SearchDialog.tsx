@@ -1,75 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
-import type { TextInputKeyPressEvent } from 'react-native'
 
-import { AppText } from '@/components/shared/content/AppText'
-import { Avatar } from '@/components/shared/content/Avatar'
-import { ListRow } from '@/components/shared/content/ListRow'
-import { RowGroup } from '@/components/shared/content/RowGroup'
-import { SearchField } from '@/components/shared/fields/SearchField'
+import { ContactSearchResults } from '@/components/contacts/ContactSearchResults'
 import { Sheet } from '@/components/shared/overlays/Sheet'
-import { useContactSearch } from '@/hooks/contacts/useContactSearch'
-import { useToday } from '@/hooks/shared/useToday'
-import { formatPosition } from '@/utils/contacts/contactLabels'
-import { formatShortDueLabel } from '@/utils/contacts/dueLabels'
-
-const MAX_RESULT_COUNT = 6
-const SELECTION_OFFSETS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
-
-function SearchResults({ onSelect }: { onSelect: (contactId: string) => void }) {
-  const today = useToday()
-  const [searchText, setSearchText] = useState('')
-  const [selectedIndex, setSelectedIndex] = useState(0)
-  const { data: results } = useContactSearch({ searchText }, MAX_RESULT_COUNT)
-
-  function moveSelection(event: TextInputKeyPressEvent) {
-    const offset = SELECTION_OFFSETS[event.nativeEvent.key]
-    if (!offset || !results?.length) return
-    event.preventDefault()
-    setSelectedIndex((selectedIndex + offset + results.length) % results.length)
-  }
-
-  return (
-    <>
-      <SearchField
-        label="Search names, companies, notes"
-        autoFocus
-        submitBehavior="submit"
-        value={searchText}
-        onChangeText={(text) => {
-          setSearchText(text)
-          setSelectedIndex(0)
-        }}
-        onKeyPress={moveSelection}
-        onSubmitEditing={() => {
-          const contact = results?.[selectedIndex]
-          if (contact) onSelect(contact.id)
-        }}
-      />
-      {results?.length === 0 && (
-        <AppText color="textSecondary" role="status">
-          {searchText ? `Nobody matches "${searchText}".` : 'No contacts yet.'}
-        </AppText>
-      )}
-      {results && results.length > 0 && (
-        <RowGroup>
-          {results.map((contact, index) => (
-            <ListRow
-              key={contact.id}
-              title={contact.name}
-              subtitle={formatPosition(contact)}
-              numberOfLines={1}
-              leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
-              trailing={formatShortDueLabel(contact, today)}
-              isSelected={index === selectedIndex}
-              onPress={() => onSelect(contact.id)}
-            />
-          ))}
-        </RowGroup>
-      )}
-    </>
-  )
-}
 
 /** Finds a contact from anywhere, with the keyboard alone. */
 export function SearchDialog({ isVisible, onClose }: { isVisible: boolean; onClose: () => void }) {
@@ -82,7 +14,7 @@ export function SearchDialog({ isVisible, onClose }: { isVisible: boolean; onClo
 
   return (
     <Sheet isVisible={isVisible} title="Find someone" isScrollable={false} onClose={onClose}>
-      <SearchResults onSelect={openContact} />
+      <ContactSearchResults onSelect={({ id }) => openContact(id)} />
     </Sheet>
   )
 }

@@ -6,7 +6,9 @@ import Lock from 'lucide-react-native/icons/lock'
 import { Button } from '@/components/shared/buttons/Button'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { usePlan } from '@/hooks/billing/usePlan'
+import { useRecord } from '@/hooks/data/useRecord'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { deleteNote, retryNote } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
@@ -28,6 +30,8 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
   const navigation = useNavigation()
   const isFree = usePlan() === 'free'
   const { showError } = useSnackbar()
+  const confirm = useConfirm()
+  const isContactMissing = useRecord('contacts', note.contactId).data === null
   const retry = useMutation({
     mutationFn: () => retryNote(account, note.id),
     onError: (error) => showError(error),
@@ -37,7 +41,15 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
   // A note that the server has refused has no record there to hold a transcript.
   const canType = note.transcript === null && note.status === 'failed'
 
-  function restartRecording() {
+  async function restartRecording() {
+    const isConfirmed = await confirm({
+      title: 'Replace this recording?',
+      message: 'Recording again deletes this one.',
+      confirmLabel: 'Replace',
+      cancelLabel: 'Keep it',
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
     navigation.dispatch(StackActions.replace('RecordNote', { contactId: note.contactId }))
     deleteNote(account, note.id).catch(showError)
   }
@@ -50,6 +62,23 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
       ? 'This one is past your free voice notes. Retry with Pro or next month, or type it for free.'
       : "You're on Pro now, so we can go through this recording."
     return <Notice icon={Lock} color="tierWarm" text={text} />
+  }
+
+  if (isContactMissing) {
+    return (
+      <>
+        <Notice
+          icon={CircleAlert}
+          color="tierWarm"
+          text="This contact is gone, but your recording is safe."
+        />
+        <Button
+          label="Review unsent changes"
+          hasArrow
+          onPress={() => navigation.navigate('UnsentChanges')}
+        />
+      </>
+    )
   }
 
   return (

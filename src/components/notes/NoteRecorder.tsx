@@ -13,11 +13,13 @@ import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
-import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
+import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useRecorder } from '@/hooks/notes/useRecorder'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { saveRecordedNote } from '@/services/notes/voiceNotes'
+import type { Contact } from '@/types/contacts'
 import type { Recording } from '@/types/notes'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 import { formatCount } from '@/utils/text'
@@ -30,6 +32,12 @@ import { RecordButton } from './RecordButton'
 import { RecordingMeter } from './RecordingMeter'
 
 const COUNTDOWN_MS = 10_000
+const DISCARD_RECORDING_CONFIRMATION = {
+  ...DISCARD_CONFIRMATION,
+  title: 'Discard this recording?',
+  message: "It hasn't been saved.",
+  cancelLabel: 'Keep it',
+}
 const FAILURE_TEXTS = {
   tooShort: getErrorMessage('audio_too_short'),
   unavailable: "Couldn't use the microphone. Another app may have it, so try again in a moment.",
@@ -42,12 +50,14 @@ function getRecordingCaption(durationMs: number): string {
   return durationMs < TARGET_RECORDING_MS ? 'Tap to finish' : "That's plenty. Tap to finish"
 }
 
-export function NoteRecorder({ contactId }: { contactId: string }) {
+export function NoteRecorder({ contact }: { contact: Contact }) {
+  const contactId = contact.id
+  const confirm = useConfirm()
   const account = useAccount()
   const navigation = useNavigation()
   const { showSnackbar } = useSnackbar()
   const save = useMutation({
-    mutationFn: (recording: Recording) => saveRecordedNote(account, contactId, recording),
+    mutationFn: (recording: Recording) => saveRecordedNote(account, contact, recording),
     onSuccess(voiceNoteId): void {
       allowLeaving()
       navigation.dispatch(StackActions.replace('NoteReview', { voiceNoteId }))
@@ -58,11 +68,11 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
     save.mutate(recording)
     showSnackbar('Recording was interrupted. We kept what you said.')
   })
-  const { allowLeaving } = useDiscardGuard(state.phase !== 'idle', {
-    title: 'Discard this recording?',
-    message: "It hasn't been saved.",
-    cancelLabel: 'Keep it',
-  })
+  const { allowLeaving } = useDiscardGuard(state.phase !== 'idle', DISCARD_RECORDING_CONFIRMATION)
+
+  async function confirmNewRecording() {
+    if (await confirm(DISCARD_RECORDING_CONFIRMATION)) await startRecording()
+  }
 
   function openTypeNote() {
     navigation.dispatch(StackActions.replace('TypeNote', { contactId }))
@@ -78,7 +88,7 @@ export function NoteRecorder({ contactId }: { contactId: string }) {
           size="large"
           icon={RotateCcw}
           isDisabled={save.isPending}
-          onPress={startRecording}
+          onPress={confirmNewRecording}
         />
         <Button
           label="Save note"

@@ -34,7 +34,9 @@ function renderTimeline({ records, ...options }: RenderOptions = {}) {
 describe('VoiceNoteTimelineRow', () => {
   it('goes from recorded to extracting to done after reconnecting', async () => {
     const { account, server } = await renderTimeline({ isOffline: true })
-    const id = await act(() => saveRecordedNote(account, 'contact-1', RECORDING))
+    const id = await act(() =>
+      saveRecordedNote(account, { id: 'contact-1', name: 'Maya' }, RECORDING),
+    )
     server.on('POST /voice-notes', () => {
       server.putRecords({ voiceNotes: [buildVoiceNote({ id, status: 'extracting' })] })
       return new HttpResponse(202)
@@ -53,7 +55,7 @@ describe('VoiceNoteTimelineRow', () => {
     const { account, server } = await renderTimeline()
     server.on('POST /voice-notes', () => buildErrorResponse(422, 'audio_unreadable'))
 
-    await act(() => saveRecordedNote(account, 'contact-1', RECORDING))
+    await act(() => saveRecordedNote(account, { id: 'contact-1', name: 'Maya' }, RECORDING))
 
     expect(await screen.findByText("That didn't work")).toBeOnTheScreen()
   })

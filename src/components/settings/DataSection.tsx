@@ -5,6 +5,7 @@ import { ListRow } from '@/components/shared/content/ListRow'
 import { Pill } from '@/components/shared/content/Pill'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
+import { useInterruptedInputCount } from '@/hooks/forms/useUnsavedInputs'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
 import { ExportSheet } from './ExportSheet'
@@ -13,6 +14,7 @@ export function DataSection() {
   const navigation = useNavigation()
   const { pendingCount, failedCount } = useSyncStatus()
   const [isExporting, setIsExporting] = useState(false)
+  const reviewCount = failedCount + useInterruptedInputCount()
   const pendingText = pendingCount > 0 ? `${pendingCount} waiting` : 'None'
 
   return (
@@ -27,8 +29,8 @@ export function DataSection() {
         <ListRow
           title="Unsent changes"
           trailing={
-            failedCount > 0 ? (
-              <Pill label={`${failedCount} to review`} color="error" />
+            reviewCount > 0 ? (
+              <Pill label={`${reviewCount} to review`} color="error" />
             ) : (
               pendingText
             )

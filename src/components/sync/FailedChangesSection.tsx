@@ -5,64 +5,42 @@ import { Section } from '@/components/shared/content/Section'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { describeEdit, describeUpload } from '@/services/sync/describeChange'
 import {
-  canRestore,
+  canRestoreUnchanged,
   discardFailedEdits,
   restoreFailedEdits,
   type UnsentChanges,
 } from '@/services/sync/unsentChanges'
 import { formatCount } from '@/utils/text'
 
-import { FailedChangeCard } from './FailedChangeCard'
+import { PERMANENT_DISCARD_CONFIRMATION } from './ChangeCard'
+import { FailedEditCard } from './FailedEditCard'
+import { FailedUploadCard } from './FailedUploadCard'
 
 const LISTED_EDIT_COUNT = 30
 
 export function FailedChangesSection({ changes }: { changes: UnsentChanges }) {
-  const { failedEdits, failedUploads, contactNames } = changes
+  const { failedEdits, failedUploads } = changes
   const account = useAccount()
   const confirm = useConfirm()
   const { showError } = useSnackbar()
-  const restorableEdits = failedEdits.filter(({ edit }) => canRestore(edit))
+  const restorableEdits = failedEdits.filter(canRestoreUnchanged)
   const unlistedCount = failedEdits.length - LISTED_EDIT_COUNT
 
-  async function confirmDiscard(title: string, discard: () => Promise<void>): Promise<void> {
-    const message = "You can't bring it back afterwards."
-    if (await confirm({ title, message, confirmLabel: 'Discard', isDestructive: true })) {
-      await discard().catch(showError)
+  async function confirmDiscardAll(): Promise<void> {
+    const title = `Discard ${formatCount(failedEdits.length, 'change')}?`
+    if (await confirm({ ...PERMANENT_DISCARD_CONFIRMATION, title })) {
+      await discardFailedEdits(account, failedEdits).catch(showError)
     }
   }
 
   return (
     <Section label="Needs your decision">
       {failedUploads.map((upload) => (
-        <FailedChangeCard
-          key={upload.id}
-          description={describeUpload(upload, contactNames)}
-          restoreLabel="Retry"
-          onRestore={
-            canRestore(upload) ? () => account.uploads.retry(upload.id).catch(showError) : undefined
-          }
-          onDiscard={() =>
-            confirmDiscard('Discard this upload?', () => account.uploads.discard(upload.id))
-          }
-        />
+        <FailedUploadCard key={upload.id} upload={upload} />
       ))}
       {failedEdits.slice(0, LISTED_EDIT_COUNT).map((failure) => (
-        <FailedChangeCard
-          key={failure.edit.editId}
-          description={describeEdit(failure.edit, contactNames)}
-          dependentCount={failure.dependentEdits.length + failure.dependentUploads.length}
-          restoreLabel="Restore"
-          onRestore={
-            canRestore(failure.edit)
-              ? () => restoreFailedEdits(account, [failure]).catch(showError)
-              : undefined
-          }
-          onDiscard={() =>
-            confirmDiscard('Discard this change?', () => discardFailedEdits(account, [failure]))
-          }
-        />
+        <FailedEditCard key={failure.edit.editId} failure={failure} />
       ))}
       {unlistedCount > 0 && (
         <AppText variant="secondary">And {formatCount(unlistedCount, 'more change')}.</AppText>
@@ -76,15 +54,7 @@ export function FailedChangesSection({ changes }: { changes: UnsentChanges }) {
               onPress={() => restoreFailedEdits(account, restorableEdits).catch(showError)}
             />
           )}
-          <Button
-            label="Discard all"
-            variant="quiet"
-            onPress={() =>
-              confirmDiscard(`Discard ${formatCount(failedEdits.length, 'change')}?`, () =>
-                discardFailedEdits(account, failedEdits),
-              )
-            }
-          />
+          <Button label="Discard all" variant="quiet" onPress={confirmDiscardAll} />
         </ButtonRow>
       )}
     </Section>

@@ -11,8 +11,8 @@ import { Section } from '@/components/shared/content/Section'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
-import { describeEdit, describeUpload } from '@/services/sync/describeChange'
 import type { UnsentChanges } from '@/services/sync/unsentChanges'
+import { describeEdit, describeUpload } from '@/services/unsentChanges/describeChange'
 import { formatCount } from '@/utils/text'
 
 export function PendingChangesSection({ changes }: { changes: UnsentChanges }) {

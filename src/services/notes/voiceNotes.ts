@@ -7,6 +7,7 @@ import { type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import { deleteUploadedRecord } from '@/services/uploads/deleteUploadedRecord'
+import type { Contact } from '@/types/contacts'
 import type { Recording } from '@/types/notes'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { formatNumber } from '@/utils/text'
@@ -41,7 +42,7 @@ export function buildNoteUploadQuery(voiceNoteId: string): LocalQuery<Upload | n
 /** Stores the audio on the device and queues its upload. Returns the note's id. */
 export async function saveRecordedNote(
   account: Account,
-  contactId: string,
+  { id: contactId, name: contactName }: Pick<Contact, 'id' | 'name'>,
   { uri, durationMs, waveform, recordedAt }: Recording,
 ): Promise<string> {
   const id = account.createId()
@@ -50,6 +51,7 @@ export async function saveRecordedNote(
   await account.blobs.importFile(blobKey, uri)
   await account.uploads.enqueue({
     collection: 'voiceNotes',
+    contactName,
     record: { id, contactId, recordedAt, durationSec, waveform, status: 'recorded' },
     path: '/voice-notes',
     formFields: { id, contactId, recordedAt },

@@ -5,57 +5,53 @@ import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { type Edit, edits, type Upload, uploads } from '@/services/database/syncTables'
 import type { Account } from '@/services/session/openAccount'
+import type { AnyFields, AnyRecord } from '@/types/records'
 
 import type { Change } from './changes'
-import { getCollection } from './collections'
+import { COLLECTION_NAMES, getCollection } from './collections'
 import { startBatch } from './context'
 import { getEditedValue, readContactNames } from './editSubjects'
+import { type FailureGroup, groupFailures } from './groupFailures'
+import { groupIdsByCollection } from './overlay'
 import { queueChanges } from './queueChanges'
+import { readRecords } from './recordRows'
 
 const LISTED_PENDING_EDIT_COUNT = 50
 const PERMANENT_ERROR_CODES = ['parent_deleted', 'read_only', 'local_file_missing']
 
-/** A rejected or superseded edit. What failed only because of it is restored or discarded with it. */
-export type FailedEdit = { edit: Edit; dependentEdits: Edit[]; dependentUploads: Upload[] }
+export type FailedEdit = FailureGroup & {
+  /** The fields of the group's edits of `edit`'s record, merged in order. */
+  fields: AnyFields
+  /** The record as the device shows it now, without the failed edits. */
+  currentRecord: AnyRecord | null
+  /** The record belongs to a contact that is no longer on this device. */
+  isContactMissing: boolean
+}
+
+export type FailedUpload = Upload & { isContactMissing: boolean }
 
 export type UnsentChanges = {
   failedEdits: FailedEdit[]
-  failedUploads: Upload[]
+  failedUploads: FailedUpload[]
   /** The oldest pending edits only; the sync status has the full count. */
   pendingEdits: Edit[]
   pendingUploads: Upload[]
   contactNames: Record<string, string>
 }
 
-function listReferencedIds(edit: Edit): unknown[] {
-  const parentFields = Object.keys(getCollection(edit.collection).parents ?? {})
-  return [edit.recordId, ...parentFields.map((field) => getEditedValue(edit, field))]
+function listRecordEdits({ edit, dependentEdits }: FailureGroup): Edit[] {
+  return [edit, ...dependentEdits.filter(({ recordId }) => recordId === edit.recordId)]
 }
 
-function groupFailures(
-  failedEdits: Edit[],
-  failedUploads: Upload[],
-): Pick<UnsentChanges, 'failedEdits' | 'failedUploads'> {
-  const groups: FailedEdit[] = []
-  const groupsByCreatedId = new Map<unknown, FailedEdit>()
-  for (const edit of failedEdits) {
-    const referencedId = listReferencedIds(edit).find((id) => groupsByCreatedId.has(id))
-    let group = groupsByCreatedId.get(referencedId)
-    if (group) {
-      group.dependentEdits.push(edit)
-    } else {
-      group = { edit, dependentEdits: [], dependentUploads: [] }
-      groups.push(group)
-    }
-    if (edit.action === 'create') groupsByCreatedId.set(edit.recordId, group)
+async function readCurrentRecords(
+  queries: Queries,
+  groups: FailureGroup[],
+): Promise<Map<string, AnyRecord>> {
+  const records = new Map<string, AnyRecord>()
+  for (const [name, ids] of groupIdsByCollection(groups.map(({ edit }) => edit))) {
+    for (const record of await readRecords(queries, name, ids)) records.set(record.id, record)
   }
-  for (const upload of failedUploads) {
-    groupsByCreatedId.get(upload.contactId)?.dependentUploads.push(upload)
-  }
-  return {
-    failedEdits: groups,
-    failedUploads: failedUploads.filter((upload) => !groupsByCreatedId.has(upload.contactId)),
-  }
+  return records
 }
 
 export async function listUnsentChanges(queries: Queries): Promise<UnsentChanges> {
@@ -66,24 +62,38 @@ export async function listUnsentChanges(queries: Queries): Promise<UnsentChanges
     .limit(LISTED_PENDING_EDIT_COUNT)
   const allUploads = await queries.select().from(uploads).orderBy(uploads.createdAt)
 
-  const contactIds = [
-    ...pendingEdits.map((edit) => getEditedValue(edit, 'contactId')),
+  const contactNames = await readContactNames(queries, [
+    ...[...failedEdits, ...pendingEdits].map((edit) => getEditedValue(edit, 'contactId')),
     ...allUploads.map((upload) => upload.contactId),
-  ]
+  ])
+  const isMissing = (contactId: unknown): boolean =>
+    typeof contactId === 'string' && !(contactId in contactNames)
 
   const failedUploads = allUploads.filter((upload) => upload.status === 'rejected')
+  const { groups, ungroupedUploads } = groupFailures(failedEdits, failedUploads)
+  const currentRecords = await readCurrentRecords(queries, groups)
   return {
-    ...groupFailures(failedEdits, failedUploads),
+    failedEdits: groups.map((group) => ({
+      ...group,
+      fields: Object.assign({}, ...listRecordEdits(group).map(({ fields }) => fields)),
+      currentRecord: currentRecords.get(group.edit.recordId) ?? null,
+      isContactMissing: isMissing(getEditedValue(group.edit, 'contactId')),
+    })),
+    failedUploads: ungroupedUploads.map((upload) => ({
+      ...upload,
+      contactName: contactNames[upload.contactId ?? ''] ?? upload.contactName,
+      isContactMissing: isMissing(upload.contactId),
+    })),
     pendingEdits,
     pendingUploads: allUploads.filter((upload) => upload.status === 'pending'),
-    contactNames: await readContactNames(queries, contactIds),
+    contactNames,
   }
 }
 
 export function buildUnsentChangesQuery(): LocalQuery<UnsentChanges> {
   return {
     queryKey: ['unsentChanges'],
-    tables: ['edits', 'uploads', 'contacts'],
+    tables: ['edits', 'uploads', ...COLLECTION_NAMES],
     read: listUnsentChanges,
   }
 }
@@ -92,6 +102,11 @@ export function buildUnsentChangesQuery(): LocalQuery<UnsentChanges> {
 export function canRestore({ collection, error }: Edit | Upload): boolean {
   if (error?.code === 'record_deleted') return getCollection(collection).canUndelete ?? false
   return !PERMANENT_ERROR_CODES.includes(error?.code ?? '')
+}
+
+/** False also when the edit needs a correction or another contact first. */
+export function canRestoreUnchanged({ edit, isContactMissing }: FailedEdit): boolean {
+  return canRestore(edit) && !isContactMissing && edit.error?.code !== 'validation_failed'
 }
 
 function toRepeatedChange({ action, collection, recordId, fields, snapshot, error }: Edit): Change {
@@ -113,10 +128,13 @@ async function takeFailedEdits(transaction: Queries, failures: FailedEdit[]): Pr
   return takenEdits.sort((first, second) => first.sequence - second.sequence)
 }
 
-/** Queues the edits again as new ones, so that they win over what superseded them. */
-export async function restoreFailedEdits(account: Account, failures: FailedEdit[]): Promise<void> {
+async function queueAgain(
+  account: Account,
+  failures: FailedEdit[],
+  toChange: (edit: Edit) => Change,
+): Promise<void> {
   const newEdits = await account.database.runTransaction(async (transaction) => {
-    const changes = (await takeFailedEdits(transaction, failures)).map(toRepeatedChange)
+    const changes = (await takeFailedEdits(transaction, failures)).map(toChange)
     return queueChanges(transaction, changes, startBatch(account))
   })
   account.database.notifyChanged(['edits', ...newEdits.map((edit) => edit.collection)])
@@ -124,6 +142,25 @@ export async function restoreFailedEdits(account: Account, failures: FailedEdit[
     await account.uploads.retry(id)
   }
   account.sync.requestSync()
+}
+
+/** Queues the edits again as new ones, so that they win over what superseded them. */
+export function restoreFailedEdits(account: Account, failures: FailedEdit[]): Promise<void> {
+  return queueAgain(account, failures, toRepeatedChange)
+}
+
+/** Restores `failure` with other values for its record. An undefined value omits its field. */
+export function restoreCorrectedEdit(
+  account: Account,
+  failure: FailedEdit,
+  corrections: AnyFields,
+): Promise<void> {
+  return queueAgain(account, [failure], (edit) => {
+    const isCorrected = edit.recordId === failure.edit.recordId
+    return toRepeatedChange(
+      isCorrected ? { ...edit, fields: { ...edit.fields, ...corrections } } : edit,
+    )
+  })
 }
 
 export async function discardFailedEdits(account: Account, failures: FailedEdit[]): Promise<void> {

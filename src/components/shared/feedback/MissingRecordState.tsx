@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { UnsentChangesNotice } from '@/components/shared/feedback/UnsentChangesNotice'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
@@ -24,5 +25,10 @@ export function MissingRecordState({ query, skeleton, children }: MissingRecordS
     return <ErrorState error={syncError} onRetry={sync.requestSync} />
   }
   if (query.isPending || !hasCompletedFirstSync) return skeleton ?? <SkeletonRows rowCount={4} />
-  return children
+  return (
+    <>
+      <UnsentChangesNotice />
+      {children}
+    </>
+  )
 }

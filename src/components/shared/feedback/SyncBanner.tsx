@@ -1,20 +1,18 @@
-import { useNavigation } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { Notice } from '@/components/shared/feedback/Notice'
+import { UnsentChangesNotice } from '@/components/shared/feedback/UnsentChangesNotice'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 import { formatCount } from '@/utils/text'
 
 /** Says that the app is offline, that sync fails, or that changes need the user's decision. */
 export function SyncBanner() {
-  const navigation = useNavigation()
   const { sync } = useAccount()
   const isOffline = useSyncStatus((status) => status.isOffline)
   const pendingCount = useSyncStatus((status) => (status.isOffline ? status.pendingCount : 0))
-  const failedCount = useSyncStatus((status) => status.failedCount)
   // Before the first sync, each screen shows the error in place of its content.
   const hasSyncError = useSyncStatus(
     (status) => status.hasCompletedFirstSync && status.error !== null,
@@ -37,19 +35,5 @@ export function SyncBanner() {
       />
     )
   }
-  if (failedCount === 0) return null
-  return (
-    <Notice
-      icon={CircleAlert}
-      color="error"
-      text={`${formatCount(failedCount, 'change')} didn't sync.`}
-      action={
-        <Button
-          label="Review"
-          variant="text"
-          onPress={() => navigation.navigate('UnsentChanges')}
-        />
-      }
-    />
-  )
+  return <UnsentChangesNotice />
 }

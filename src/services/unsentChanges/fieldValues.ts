@@ -1,0 +1,97 @@
+/** Presents the fields of an edit or an unsaved input in the user's words. */
+import { TAG_COLORS } from '@/constants/tagColors'
+import { TOUCH_CHANNELS } from '@/constants/touchChannels'
+import type { ErrorBody } from '@/services/api/ApiError'
+import type { Tier, TouchChannel } from '@/types/contacts'
+import type { AnyFields } from '@/types/records'
+import { TIER_LABELS } from '@/utils/contacts/cadence'
+import { formatShortDate, toCalendarDate } from '@/utils/time/dates'
+
+export type DateContext = { today: string; timezone: string }
+
+type FieldDefinition = {
+  label: string
+  /** Set for a field that the user types. A `list` has one item on each line. */
+  input?: 'line' | 'paragraph' | 'list'
+  format?: (value: string, dates: DateContext) => string | undefined
+}
+
+const formatDate = (date: string, { today }: DateContext): string => formatShortDate(date, today)
+
+const formatInstant = (instant: string, dates: DateContext): string =>
+  formatDate(toCalendarDate(instant, dates.timezone), dates)
+
+const FIELDS: Record<string, FieldDefinition> = {
+  name: { label: 'Name', input: 'line' },
+  displayName: { label: 'Name', input: 'line' },
+  nickname: { label: 'Nickname', input: 'line' },
+  email: { label: 'Email', input: 'line' },
+  alternateEmails: { label: 'Other emails', input: 'list' },
+  phone: { label: 'Phone', input: 'line' },
+  alternatePhones: { label: 'Other phones', input: 'list' },
+  title: { label: 'Title', input: 'line' },
+  company: { label: 'Company', input: 'line' },
+  location: { label: 'Location', input: 'line' },
+  profileUrl: { label: 'Profile', input: 'line' },
+  birthday: { label: 'Birthday', input: 'line' },
+  connectedOn: { label: 'Connected on', input: 'line' },
+  about: { label: 'About', input: 'paragraph' },
+  note: { label: 'Note', input: 'paragraph' },
+  transcript: { label: 'Note', input: 'paragraph' },
+  text: { label: 'Text', input: 'paragraph' },
+  subject: { label: 'Subject', input: 'line' },
+  body: { label: 'Message', input: 'paragraph' },
+  voiceSample: { label: 'Tone sample', input: 'paragraph' },
+  channel: { label: 'How', format: (channel) => TOUCH_CHANNELS[channel as TouchChannel]?.label },
+  at: { label: 'When', format: formatInstant },
+  date: { label: 'When', format: formatDate },
+  dueDate: { label: 'Due', format: formatDate },
+  snoozedUntil: { label: 'Snoozed until', format: formatDate },
+  done: { label: 'Done' },
+  isArchived: { label: 'Archived' },
+  tier: { label: 'Tier', format: (tier) => TIER_LABELS[tier as Tier] },
+  cadenceDays: { label: 'Days between touches' },
+  color: { label: 'Colour', format: (hex) => TAG_COLORS.find((color) => color.hex === hex)?.name },
+  state: { label: 'Marked' },
+  shortlistSize: { label: 'Shortlist size' },
+  shortlistHour: { label: 'Shortlist hour' },
+  timezone: { label: 'Time zone' },
+  phoneRegion: { label: 'Phone region' },
+}
+
+export type FieldValue = Pick<FieldDefinition, 'label' | 'input'> & {
+  field: string
+  /** Empty for a cleared field. */
+  text: string
+}
+
+function formatValue(value: unknown, definition: FieldDefinition, dates: DateContext): string {
+  if (value === null || value === '') return ''
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No'
+  // A record's list holds strings, and a form's list holds objects with a `text`.
+  if (Array.isArray(value)) return value.map((item) => item.text ?? item).join('\n')
+  return definition.format?.(String(value), dates) ?? String(value)
+}
+
+/** Omits the fields that mean nothing to the user, such as ids. */
+export function listFieldValues(fields: AnyFields, dates: DateContext): FieldValue[] {
+  return Object.entries(FIELDS)
+    .filter(([field]) => fields[field] !== undefined)
+    .map(([field, definition]) => ({
+      field,
+      label: definition.label,
+      input: definition.input,
+      text: formatValue(fields[field], definition, dates),
+    }))
+}
+
+/** Converts typed text back to the value of its field. */
+export function parseFieldText({ input }: FieldValue, text: string): string | string[] | null {
+  if (input !== 'list') return text.trim() || null
+  return text.split('\n').flatMap((line) => line.trim() || [])
+}
+
+/** The server names an item of a list by its path, such as `alternateEmails.0`. */
+export function listRefusedFields(error: ErrorBody | null): string[] {
+  return Object.keys(error?.details?.fields ?? {}).map((path) => path.replace(/\..*/, ''))
+}
