@@ -1,10 +1,10 @@
 import { and, desc, eq } from 'drizzle-orm'
 
-import { buildSearchConditions } from '@/services/contacts/searchConditions'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts } from '@/services/database/tables'
 import { TIER_RANK } from '@/services/keyPeople/tierRank'
+import { buildSearchConditions } from '@/services/search/searchConditions'
 import type { Contact, Tier } from '@/types/contacts'
 import type { EvidenceSource } from '@/utils/contacts/evidenceLabels'
 
