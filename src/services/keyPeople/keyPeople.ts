@@ -31,10 +31,11 @@ export function buildPickerContactsQuery(
     queryKey: ['pickerContacts', searchText, limit],
     tables: ['contacts'],
     async read(database) {
+      const search = await buildSearchConditions(database, searchText)
       const rows = await database
         .select()
         .from(contacts)
-        .where(buildSearchConditions(searchText)?.matchesFields)
+        .where(search?.matchesFields)
         .orderBy(TIER_RANK, desc(contacts.relevance), contacts.sortName, contacts.id)
         .limit(limit)
       return rows.map(toPickerContact)
