@@ -4,6 +4,7 @@ import { AppState } from 'react-native'
 
 import { voiceNotes } from '@/services/database/tables'
 import { buildContact } from '@test/builders'
+import { getAccount, startSession } from '@test/createTestDevice'
 import { createFakeAudioService, RECORDED_FILE_URI } from '@test/fakes/fakeAudioService'
 import { type RenderOptions, renderScreen } from '@test/render'
 
@@ -54,6 +55,28 @@ describe('RecordNoteScreen', () => {
 
     expect(screen.getByText('Sound good?')).toBeOnTheScreen()
     expect(audio.deletedUris).toEqual([])
+  })
+
+  it('keeps a finished recording when the app is terminated', async () => {
+    const { recordFor, platform } = await renderRecordNote()
+    await recordFor(5_000)
+    await pressButton('Stop recording')
+
+    const { unsavedInputs, blobs } = getAccount(await startSession(platform))
+
+    expect(unsavedInputs.store.getState().inputs).toMatchObject([{ values: { durationMs: 5_000 } }])
+    expect(await blobs.listKeys()).toHaveLength(1)
+  })
+
+  it('deletes the unsaved copy of a saved recording', async () => {
+    const { recordFor, account, getCurrentRoute } = await renderRecordNote()
+    await recordFor(5_000)
+    await pressButton('Stop recording')
+
+    await pressButton('Save note')
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('NoteReview'))
+    expect(account.unsavedInputs.store.getState().inputs).toEqual([])
   })
 
   it('keeps recording when another device deletes the contact', async () => {

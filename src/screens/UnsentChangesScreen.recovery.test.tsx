@@ -5,6 +5,8 @@ import { pressButton } from '@test/pressButton'
 import { renderScreen } from '@test/render'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
+import { uploads } from '@/services/database/syncTables'
+import { buildUnsavedRecording, storeUnsavedRecording } from '@/services/notes/unsavedRecordings'
 import { saveRecordedNote, saveTypedNote } from '@/services/notes/voiceNotes'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, updateRecord } from '@/services/sync/changes'
@@ -15,6 +17,7 @@ import { UnsentChangesScreen } from './UnsentChangesScreen'
 const maya = buildContact({ id: 'maya', name: 'Maya Chen', company: 'Northwind' })
 const daniel = buildContact({ id: 'daniel', name: 'Daniel Okafor' })
 const touch = buildTouch({ id: 'touch-1', contactId: 'maya', channel: 'call', note: 'Old' })
+const recording = { uri: 'file:///a.m4a', durationMs: 9000, waveform: [1], recordedAt: TEST_TIME }
 
 async function renderOffline() {
   const audio = createFakeAudioService()
@@ -52,13 +55,7 @@ describe('a change to a contact that another device deleted', () => {
   }
 
   const typeNote = (account: Account) => saveTypedNote(account, 'maya', 'Wants a quote')
-  const recordNote = (account: Account) =>
-    saveRecordedNote(account, maya, {
-      uri: 'file:///a.m4a',
-      durationMs: 9000,
-      waveform: [1],
-      recordedAt: TEST_TIME,
-    })
+  const recordNote = (account: Account) => saveRecordedNote(account, maya, recording)
   const editTouchTwice = async ({ records }: Account) => {
     await records.write([updateRecord('touches', 'touch-1', { note: 'First' })])
     await records.write([updateRecord('touches', 'touch-1', { note: 'Second' })])
@@ -143,7 +140,7 @@ describe('a refused field', () => {
   async function renderWithRefusal(field: string) {
     const device = await renderOffline()
     const { server, account } = device
-    const fields = { name: 'Sean', email: 'sean@firm', cadenceDays: 3 }
+    const fields = { name: 'Sean', email: 'sean@firm.test', cadenceDays: 3 }
     await act(() => account.records.write([createRecord('contacts', 'sean', fields)]))
     server.refusedFields = [field]
     server.getRejectionCode = () => 'validation_failed'
@@ -171,6 +168,16 @@ describe('a refused field', () => {
       name: 'Sean',
       email: 'sean@firm.ie',
     })
+  })
+
+  it('is checked by the rules of the contact form before it is sent', async () => {
+    await renderWithRefusal('email')
+
+    await pressButton('Edit: New contact, Sean')
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Email'), 'sean'))
+    await pressButton('Save and send')
+
+    expect(await screen.findByText('Enter an email like maya@example.com')).toBeOnTheScreen()
   })
 
   it('is left out if it is not typed text', async () => {
@@ -243,4 +250,15 @@ describe('an unsaved input', () => {
       note: 'Wants a',
     })
   })
+})
+
+it('saves an unsaved recording as a note and opens it', async () => {
+  const { account, getCurrentRoute } = await renderOffline()
+  const input = buildUnsavedRecording('recording-1', maya, recording)
+  await act(() => storeUnsavedRecording(account, input, recording.uri))
+
+  await pressButton('Save note: Voice note, Maya Chen')
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('NoteReview'))
+  expect(await account.database.select().from(uploads)).toMatchObject([{ contactId: 'maya' }])
 })

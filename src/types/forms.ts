@@ -6,6 +6,7 @@ export type FormName =
   | 'followUp'
   | 'tag'
   | 'note'
+  | 'recording'
   | 'transcript'
   | 'item'
   | 'draft'

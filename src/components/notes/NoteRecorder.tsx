@@ -15,6 +15,7 @@ import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
 import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useRecorder } from '@/hooks/notes/useRecorder'
+import { useUnsavedRecording } from '@/hooks/notes/useUnsavedRecording'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
@@ -59,6 +60,7 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
   const save = useMutation({
     mutationFn: (recording: Recording) => saveRecordedNote(account, contact, recording),
     onSuccess(voiceNoteId): void {
+      clearUnsavedRecording()
       allowLeaving()
       navigation.dispatch(StackActions.replace('NoteReview', { voiceNoteId }))
     },
@@ -68,10 +70,19 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
     save.mutate(recording)
     showSnackbar('Recording was interrupted. We kept what you said.')
   })
-  const { allowLeaving } = useDiscardGuard(state.phase !== 'idle', DISCARD_RECORDING_CONFIRMATION)
+  const clearUnsavedRecording = useUnsavedRecording(
+    contact,
+    state.phase === 'finished' ? state.recording : null,
+  )
+  const { allowLeaving } = useDiscardGuard(state.phase !== 'idle', {
+    ...DISCARD_RECORDING_CONFIRMATION,
+    onDiscard: clearUnsavedRecording,
+  })
 
   async function confirmNewRecording() {
-    if (await confirm(DISCARD_RECORDING_CONFIRMATION)) await startRecording()
+    if (!(await confirm(DISCARD_RECORDING_CONFIRMATION))) return
+    clearUnsavedRecording()
+    await startRecording()
   }
 
   function openTypeNote() {

@@ -16,7 +16,7 @@ import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { type ChangeDescription, formatTypedText } from '@/services/unsentChanges/describeChange'
 import { joinPresent } from '@/utils/text'
 
-export type ChangeAction = { label: string; onPress: () => void }
+type ChangeAction = { label: string; isLoading?: boolean; onPress: () => void }
 
 type ChangeCardProps = {
   description: ChangeDescription
@@ -86,12 +86,13 @@ export function ChangeCard({ description, actions, onDiscard, children }: Change
       <ButtonRow>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, onPress }, index) => (
+          .map(({ label, isLoading, onPress }, index) => (
             <Button
               key={label}
               label={label}
               accessibilityLabel={`${label}: ${changeName}`}
               variant={index === 0 ? 'primary' : 'secondary'}
+              isLoading={isLoading}
               onPress={onPress}
             />
           ))}

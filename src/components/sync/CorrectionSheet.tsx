@@ -1,15 +1,13 @@
-import { z } from 'zod'
-
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
+import { usePhoneRegion } from '@/hooks/settings/usePhoneRegion'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { type FailedEdit, restoreCorrectedEdit } from '@/services/sync/unsentChanges'
+import { createCorrectionSchema } from '@/services/unsentChanges/correctionForm'
 import type { ChangeDescription } from '@/services/unsentChanges/describeChange'
-import { listRefusedFields, parseFieldText } from '@/services/unsentChanges/fieldValues'
-
-const correctionSchema = z.record(z.string(), z.string())
+import { listRefusedFields } from '@/services/unsentChanges/fieldValues'
 
 type CorrectionSheetProps = {
   failure: FailedEdit
@@ -20,24 +18,20 @@ type CorrectionSheetProps = {
 
 function CorrectionForm({ failure, description, isVisible, onClose }: CorrectionSheetProps) {
   const account = useAccount()
+  const phoneRegion = usePhoneRegion()
   const typedValues = description.values.filter(({ input }) => input)
   const form = useRecordForm({
     target: { formName: 'correction', recordId: failure.edit.editId },
-    schema: correctionSchema,
+    schema: createCorrectionSchema(typedValues, phoneRegion),
     initialValues: Object.fromEntries(typedValues.map(({ field, text }) => [field, text])),
     isOpen: isVisible,
-    save(texts) {
-      const omissions = listRefusedFields(failure.edit.error).map((field) => [field, undefined])
-      const corrections = typedValues.map((value) => [
-        value.field,
-        parseFieldText(value, texts[value.field] ?? ''),
-      ])
+    save(corrections) {
       // A refused field that has no input here is left out, so that the rest can be saved.
-      return restoreCorrectedEdit(
-        account,
-        failure,
-        Object.fromEntries([...omissions, ...corrections]),
-      )
+      const omissions = listRefusedFields(failure.edit.error).map((field) => [field, undefined])
+      return restoreCorrectedEdit(account, failure, {
+        ...Object.fromEntries(omissions),
+        ...corrections,
+      })
     },
     onSaved: () => onClose(),
   })

@@ -10,7 +10,7 @@ export const MOVE_LABEL = 'Move to a contact'
 
 type MoveToContactSheetProps = {
   isVisible: boolean
-  onMove: (contact: TargetContact) => Promise<void>
+  onMove: (contact: TargetContact) => Promise<unknown>
   onClose: () => void
 }
 

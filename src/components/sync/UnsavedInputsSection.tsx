@@ -4,10 +4,12 @@ import { useState } from 'react'
 import { Section } from '@/components/shared/content/Section'
 import { useUnsavedInputs } from '@/hooks/forms/useUnsavedInputs'
 import { getFormKey } from '@/services/forms/unsavedInputs'
+import { isUnsavedRecording } from '@/services/notes/unsavedRecordings'
 import type { FormTarget } from '@/types/forms'
 
 import { ReopenedFormSheet } from './ReopenedFormSheet'
 import { UnsavedInputCard } from './UnsavedInputCard'
+import { UnsavedRecordingCard } from './UnsavedRecordingCard'
 
 export function UnsavedInputsSection() {
   const navigation = useNavigation()
@@ -28,13 +30,17 @@ export function UnsavedInputsSection() {
           label="Not saved yet"
           footnote="Kept on this device until you finish or discard it."
         >
-          {inputs.map((input) => (
-            <UnsavedInputCard
-              key={getFormKey(input)}
-              input={input}
-              onContinue={() => reopenForm(input)}
-            />
-          ))}
+          {inputs.map((input) =>
+            isUnsavedRecording(input) ? (
+              <UnsavedRecordingCard key={getFormKey(input)} input={input} />
+            ) : (
+              <UnsavedInputCard
+                key={getFormKey(input)}
+                input={input}
+                onContinue={() => reopenForm(input)}
+              />
+            ),
+          )}
         </Section>
       )}
       {sheetTarget && (

@@ -3,6 +3,7 @@ import { union } from 'drizzle-orm/sqlite-core'
 import type { Queries } from '@/services/database/createDatabase'
 import { uploads } from '@/services/database/syncTables'
 import { briefcaseFiles, voiceNotes } from '@/services/database/tables'
+import { readUnsavedInputs } from '@/services/forms/unsavedInputs'
 
 import type { BlobStore } from './blobStore'
 
@@ -12,7 +13,10 @@ export async function listBlobOwnerIds(queries: Queries): Promise<Set<string>> {
     queries.select({ id: voiceNotes.id }).from(voiceNotes),
     queries.select({ id: briefcaseFiles.id }).from(briefcaseFiles),
   )
-  return new Set(owners.map((owner) => owner.id))
+  const unsavedRecordingIds = (await readUnsavedInputs(queries)).flatMap(
+    ({ formName, recordId }) => (formName === 'recording' && recordId ? [recordId] : []),
+  )
+  return new Set([...owners.map((owner) => owner.id), ...unsavedRecordingIds])
 }
 
 export async function removeBlobsOf(

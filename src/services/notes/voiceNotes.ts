@@ -23,7 +23,7 @@ export const noteFormSchema = z.object({
 export type NoteValues = z.infer<typeof noteFormSchema>
 
 /** iOS picks its decoder by the extension. Browsers and the server read the bytes instead. */
-function getBlobKey(voiceNoteId: string): string {
+export function getBlobKey(voiceNoteId: string): string {
   return `${voiceNoteId}.m4a`
 }
 

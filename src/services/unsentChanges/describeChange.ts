@@ -65,6 +65,7 @@ const FORM_TITLES: Record<FormName, string> = {
   followUp: 'Follow-up',
   tag: 'Tag',
   note: 'Note',
+  recording: 'Voice note',
   transcript: 'Text of a note',
   item: 'Note item',
   draft: 'Draft',
@@ -136,7 +137,7 @@ export function describeFailedUpload(upload: FailedUpload): ChangeDescription {
 export function describeUnsavedInput(
   { formName, contactName, values }: UnsavedInput,
   dates: DateContext,
-  { isContactMissing, isRecordMissing }: { isContactMissing: boolean; isRecordMissing: boolean },
+  { isContactMissing, isRecordMissing }: { isContactMissing: boolean; isRecordMissing?: boolean },
 ): ChangeDescription {
   const missingRecordReason = isRecordMissing ? getErrorMessage('record_deleted') : null
   return {

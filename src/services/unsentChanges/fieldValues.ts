@@ -2,6 +2,7 @@
 import { TAG_COLORS } from '@/constants/tagColors'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
 import type { ErrorBody } from '@/services/api/ApiError'
+import { CONTACT_FIELDS, type ContactField } from '@/services/contacts/contactFields'
 import type { Tier, TouchChannel } from '@/types/contacts'
 import type { AnyFields } from '@/types/records'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
@@ -13,6 +14,7 @@ type FieldDefinition = {
   label: string
   /** Set for a field that the user types. A `list` has one item on each line. */
   input?: 'line' | 'paragraph' | 'list'
+  parser?: ContactField['parser']
   format?: (value: string, dates: DateContext) => string | undefined
 }
 
@@ -21,21 +23,18 @@ const formatDate = (date: string, { today }: DateContext): string => formatShort
 const formatInstant = (instant: string, dates: DateContext): string =>
   formatDate(toCalendarDate(instant, dates.timezone), dates)
 
+const contactFields = Object.entries(CONTACT_FIELDS).map(
+  ([field, { label, type, parser }]): [string, FieldDefinition] => [
+    field,
+    { label, input: type === 'paragraph' ? 'paragraph' : 'line', parser },
+  ],
+)
+
 const FIELDS: Record<string, FieldDefinition> = {
-  name: { label: 'Name', input: 'line' },
+  ...Object.fromEntries(contactFields),
+  alternateEmails: { label: 'Other emails', input: 'list', parser: CONTACT_FIELDS.email.parser },
+  alternatePhones: { label: 'Other phones', input: 'list', parser: CONTACT_FIELDS.phone.parser },
   displayName: { label: 'Name', input: 'line' },
-  nickname: { label: 'Nickname', input: 'line' },
-  email: { label: 'Email', input: 'line' },
-  alternateEmails: { label: 'Other emails', input: 'list' },
-  phone: { label: 'Phone', input: 'line' },
-  alternatePhones: { label: 'Other phones', input: 'list' },
-  title: { label: 'Title', input: 'line' },
-  company: { label: 'Company', input: 'line' },
-  location: { label: 'Location', input: 'line' },
-  profileUrl: { label: 'Profile', input: 'line' },
-  birthday: { label: 'Birthday', input: 'line' },
-  connectedOn: { label: 'Connected on', input: 'line' },
-  about: { label: 'About', input: 'paragraph' },
   note: { label: 'Note', input: 'paragraph' },
   transcript: { label: 'Note', input: 'paragraph' },
   text: { label: 'Text', input: 'paragraph' },
@@ -59,7 +58,7 @@ const FIELDS: Record<string, FieldDefinition> = {
   phoneRegion: { label: 'Phone region' },
 }
 
-export type FieldValue = Pick<FieldDefinition, 'label' | 'input'> & {
+export type FieldValue = Pick<FieldDefinition, 'label' | 'input' | 'parser'> & {
   field: string
   /** Empty for a cleared field. */
   text: string
@@ -81,14 +80,9 @@ export function listFieldValues(fields: AnyFields, dates: DateContext): FieldVal
       field,
       label: definition.label,
       input: definition.input,
+      parser: definition.parser,
       text: formatValue(fields[field], definition, dates),
     }))
-}
-
-/** Converts typed text back to the value of its field. */
-export function parseFieldText({ input }: FieldValue, text: string): string | string[] | null {
-  if (input !== 'list') return text.trim() || null
-  return text.split('\n').flatMap((line) => line.trim() || [])
 }
 
 /** The server names an item of a list by its path, such as `alternateEmails.0`. */

@@ -22,5 +22,5 @@ export function UnsentChangesNotice() {
     return <Notice icon={CircleAlert} color="error" text={text} action={action} />
   }
   if (interruptedCount === 0) return null
-  return <Notice icon={PenLine} text="We kept what you were typing." action={action} />
+  return <Notice icon={PenLine} text="We kept what you hadn't saved." action={action} />
 }
