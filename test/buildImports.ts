@@ -7,6 +7,8 @@ export function buildImportSummary(overrides: Partial<ImportSummary> = {}): Impo
   return {
     id: 'import-1',
     kind: 'network',
+    label: null,
+    startedAt: '2027-01-12T09:00:00.000Z',
     status: 'done',
     error: null,
     processedCount: 2,
@@ -19,6 +21,13 @@ export function buildImportSummary(overrides: Partial<ImportSummary> = {}): Impo
     isCadenceDeferred: false,
     duplicatePairCount: 0,
     issues: [],
+    isOlderExport: false,
+    restorableContactCount: 0,
+    undoStatus: 'unavailable',
+    undoableUntil: null,
+    removedContactCount: 0,
+    keptContactCount: 0,
+    restoredContactCount: 0,
     ...overrides,
   }
 }

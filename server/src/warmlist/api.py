@@ -11,12 +11,14 @@ from warmlist.accounts import router as accounts
 from warmlist.billing import router as billing
 from warmlist.briefcase import router as briefcase
 from warmlist.connectors import router as connectors
+from warmlist.contacts import router as contacts
 from warmlist.core.schemas import ErrorResponse
 from warmlist.drafts import router as drafts
 from warmlist.duplicates import router as duplicates
 from warmlist.exports import router as exports
 from warmlist.imports import input_router as import_inputs
 from warmlist.imports import router as imports
+from warmlist.imports.history import router as import_history
 from warmlist.key_people import router as key_people
 from warmlist.lifespan import run_background_work
 from warmlist.registry import COLLECTIONS
@@ -36,7 +38,9 @@ ROUTERS = (
     key_people.router,
     imports.router,
     import_inputs.router,
+    import_history.router,
     connectors.router,
+    contacts.router,
     duplicates.router,
     briefcase.router,
     billing.router,

@@ -6,6 +6,7 @@ from warmlist.billing import jobs as billing
 from warmlist.briefcase import jobs as briefcase
 from warmlist.briefcase.collections import BRIEFCASE_FILES
 from warmlist.connectors import jobs as connectors
+from warmlist.contacts import jobs as contacts
 from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
 from warmlist.core.context import AppContext
 from warmlist.core.database import create_database_engine
@@ -13,6 +14,7 @@ from warmlist.core.settings import Settings
 from warmlist.core.storage import FileStorage
 from warmlist.drafts.collections import DRAFTS
 from warmlist.duplicates.collections import DUPLICATE_PAIRS
+from warmlist.imports import hooks as import_hooks
 from warmlist.imports import jobs as imports
 from warmlist.imports.collections import SOURCE_CONNECTIONS
 from warmlist.services import Services
@@ -49,7 +51,7 @@ COLLECTIONS = CollectionRegistry(
     ]
 )
 
-HOOKS = (*signal_hooks.HOOKS, *shortlist_hooks.HOOKS)
+HOOKS = (*signal_hooks.HOOKS, *import_hooks.HOOKS, *shortlist_hooks.HOOKS)
 
 TASKS = (*accounts.TASKS, *briefcase.TASKS, *connectors.TASKS, *imports.TASKS, *voice_notes.TASKS)
 
@@ -57,6 +59,7 @@ SCHEDULED_JOBS = (
     *accounts.SCHEDULED_JOBS,
     *billing.SCHEDULED_JOBS,
     *connectors.SCHEDULED_JOBS,
+    *contacts.SCHEDULED_JOBS,
     *imports.SCHEDULED_JOBS,
     *shortlists.SCHEDULED_JOBS,
     *signals.SCHEDULED_JOBS,

@@ -128,8 +128,8 @@ def test_people_who_share_a_record_id_are_imported_once_each(account):
     assert (summary["createdCount"], len(list_contacts(account))) == (0, 3)
 
 
-@pytest.mark.parametrize("line", ["1,Ann Park,park@example.com", "1,Nan Li,ann@example.com"])
-def test_record_id_matches_while_part_of_the_name_or_a_key_remains(account, line):
+@pytest.mark.parametrize("line", ["1,Ann Park,ann@example.com", "1,A. Lee,lee@example.com"])
+def test_record_matches_after_a_change_of_its_family_name_or_its_email(account, line):
     import_crm(account, ID_HEADER, "1,Ann Lee,ann@example.com")
 
     import_crm(account, ID_HEADER, line)

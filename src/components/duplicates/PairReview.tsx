@@ -25,7 +25,7 @@ import {
 } from '@/services/duplicates/duplicatePairs'
 import { formatNumber } from '@/utils/text'
 
-const REASON_TEXTS: Record<DuplicateComparison['pair']['reason'], string> = {
+const REASON_TEXTS = {
   matched_both: 'One imported contact matched both of these.',
   same_profile_url: 'They have the same profile link.',
   same_email: 'They have the same email address.',
@@ -97,7 +97,7 @@ export function PairReview({ comparison, onSkip }: PairReviewProps) {
       <ScreenTitle
         title="Same person?"
         detail={`${formatNumber(index + 1)} of ${formatNumber(pairCount)}`}
-        description={REASON_TEXTS[pair.reason]}
+        description={REASON_TEXTS[pair.reasonDetail ?? pair.reason]}
       />
       <View role="radiogroup" aria-label="Whose details to keep" style={styles.choices}>
         {contacts.map((contact) => (

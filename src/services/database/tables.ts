@@ -277,6 +277,7 @@ export const duplicatePairs = sqliteTable(
     contactId: text().notNull(),
     otherContactId: text().notNull(),
     reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
+    reasonDetail: text().$type<RecordOf<'duplicatePairs'>['reasonDetail']>(),
     confidence: enumColumn<RecordOf<'duplicatePairs'>['confidence']>().default('medium'),
     isDismissed: booleanColumn(),
   },

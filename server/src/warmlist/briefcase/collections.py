@@ -25,6 +25,7 @@ BRIEFCASE_FILES = Collection(
     record_schema=BriefcaseFileRecord,
     fields_schema=BriefcaseFileFields,
     can_delete=True,
+    erased_values={"name": ""},
     build_tombstone=build_file_tombstone,
     after_save=queue_content_deletion,
 )

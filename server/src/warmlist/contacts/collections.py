@@ -1,6 +1,8 @@
 from warmlist.contacts.deferral import apply_schedule_edit
 from warmlist.contacts.edited_values import apply_edited_values
+from warmlist.contacts.erasure import build_tombstone, erase_unsynced_rows
 from warmlist.contacts.events import ContactEdited
+from warmlist.contacts.merging.state import dump_state, read_state
 from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.contacts.schemas import (
     ContactFields,
@@ -24,10 +26,15 @@ def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
         require_contact_capacity(write)
     apply_edited_values(write, change)
     apply_schedule_edit(write, change)
+    if change.row.deleted_at is not None:
+        change.row.sqlmodel_update(dump_state(build_tombstone(write, read_state(change.row))))
 
 
-def publish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
-    publish_event(write, ContactEdited(change.row, change.previous_values))
+def finish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
+    if change.row.deleted_at is None:
+        publish_event(write, ContactEdited(change.row, change.previous_values))
+    else:
+        erase_unsynced_rows(write, [change.row.id])
 
 
 def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
@@ -44,7 +51,7 @@ CONTACTS = Collection(
     can_delete=True,
     hidden_on_free_plan_if=IS_OVER_PLAN_LIMIT_CLAUSE,
     before_save=prepare_contact,
-    after_save=publish_contact_edit,
+    after_save=finish_contact_edit,
 )
 
 TOUCHES = Collection(

@@ -1,9 +1,14 @@
 """Normalizes the values of a device's edit of a contact, and records them for later imports."""
 
 from collections.abc import Callable
+from dataclasses import replace
 from functools import partial
+from uuid import UUID
 
+from warmlist.contacts.match_keys import hash_key
+from warmlist.contacts.merging.state import ALTERNATE_FIELDS, read_state
 from warmlist.contacts.models import Contact
+from warmlist.contacts.names import is_placeholder_name
 from warmlist.contacts.normalization import (
     normalize_email,
     normalize_phone_number,
@@ -27,7 +32,33 @@ def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
     _normalize_primary_value(change, "profile_url", normalize_profile_url)
     _normalize_key_values(change, "email", "alternate_emails", normalize_email)
     _normalize_key_values(change, "phone", "alternate_phones", normalize_phone)
+    if not change.is_new:
+        _keep_source_name(change)
+        _hash_removed_values(change, write.user.match_key_secret)
     contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
+
+
+def _keep_source_name(change: Change[Contact]) -> None:
+    """Keep the name that a first rename replaces, so that its source's row still matches."""
+    contact = change.row
+    if change.has_changed("name") and "name" not in contact.edited_fields:
+        source_name = change.previous_values["name"]
+        if not is_placeholder_name(source_name):
+            contact.alternate_names = [*contact.alternate_names, source_name]
+
+
+def _hash_removed_values(change: Change[Contact], secret: UUID) -> None:
+    """Remember that the user removed an email or a phone, without keeping the value."""
+    current = read_state(change.row)
+    names = (*ALTERNATE_FIELDS, *ALTERNATE_FIELDS.values())
+    previous = replace(
+        current, **{name: value for name, value in change.previous_values.items() if name in names}
+    )
+    removed_hashes = {hash_key(secret, value) for value in (*previous.emails, *previous.phones)}
+    kept_hashes = {hash_key(secret, value) for value in (*current.emails, *current.phones)}
+    change.row.removed_key_hashes = sorted(
+        {*current.removed_key_hashes, *removed_hashes} - kept_hashes
+    )
 
 
 def _is_edited(change: Change[Contact], name: str) -> bool:

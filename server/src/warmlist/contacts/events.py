@@ -24,3 +24,17 @@ class TouchesChanged:
     contact_ids: Collection[UUID]
     # Those whose latest touch was deleted or moved back.
     reverted_contact_ids: Collection[UUID]
+
+
+@dataclass(frozen=True)
+class ContactsErased:
+    """The contacts were deleted. Whatever else quotes their values must forget them."""
+
+    contact_ids: Collection[UUID]
+
+
+@dataclass(frozen=True)
+class ContactsMerged:
+    """Other contacts were merged into `target_ids`, which now hold their child rows."""
+
+    target_ids: Collection[UUID]

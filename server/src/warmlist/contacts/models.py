@@ -8,7 +8,12 @@ from sqlmodel import Field
 
 from warmlist.contacts.relevance import EVIDENCE, RELEVANCE, Evidence
 from warmlist.contacts.visibility import IS_ACTIVE
-from warmlist.core.models import ContactChildRow, MergeableRow, create_pull_index
+from warmlist.core.models import (
+    ContactChildRow,
+    MergeableRow,
+    create_erasure_index,
+    create_pull_index,
+)
 
 Tier = Literal["top", "warm", "other"]
 SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv"]
@@ -87,6 +92,14 @@ class Contact(MergeableRow, table=True):
     external_ids: dict[str, list[str]] = Field(default_factory=dict, sa_type=JSONB)
     # The other names that sources have given it, which only matching reads.
     alternate_names: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    # The profile URLs of the contacts that were merged into it, which only matching reads.
+    alternate_profile_urls: list[str] = Field(
+        default_factory=list, sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
+    )
+    # Keyed hashes of the emails and phones that the user removed. A tombstone's cover all its keys.
+    removed_key_hashes: list[str] = Field(
+        default_factory=list, sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
+    )
     # The columns that the user has set, which imports leave alone.
     edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     sent_mail_count: int = 0
@@ -105,7 +118,10 @@ class Contact(MergeableRow, table=True):
 
 class Touch(ContactChildRow, table=True):
     __tablename__ = "touches"
-    __table_args__ = (create_pull_index(),)
+    __table_args__ = (
+        create_pull_index(),
+        create_erasure_index("note IS NOT NULL OR shared_file_name IS NOT NULL"),
+    )
 
     at: datetime
     channel: TouchChannel = Field(sa_type=String)
@@ -113,12 +129,14 @@ class Touch(ContactChildRow, table=True):
     shared_file_name: str | None = None
     # `None` when the user logged the touch.
     source: SourceKind | None = Field(default=None, sa_type=String)
+    import_id: UUID | None = None
 
 
 class FollowUp(ContactChildRow, table=True):
     __tablename__ = "follow_ups"
     __table_args__ = (
         create_pull_index(),
+        create_erasure_index("text <> ''"),
         Index(
             "ix_follow_ups_open",
             *("user_id", "due_date"),

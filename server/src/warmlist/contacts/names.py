@@ -1,30 +1,42 @@
-"""Decides whether two names that share a phone number can belong to one person."""
+"""Decides whether two names can belong to one person."""
 
+import re
 from collections.abc import Sequence
+from enum import Enum, auto
+from functools import lru_cache
+from typing import NamedTuple
 
-_HONORIFICS = frozenset({"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "phd", "mba", "md", "cpa"})
-# Short forms that are not a prefix of the full name.
-_FULL_NAME_BY_NICKNAME = {
-    "andy": "andrew",
-    "becky": "rebecca",
-    "beth": "elizabeth",
-    "bill": "william",
-    "bob": "robert",
-    "charlie": "charles",
-    "dave": "david",
-    "jim": "james",
-    "joe": "joseph",
-    "kate": "katherine",
-    "liz": "elizabeth",
-    "maggie": "margaret",
-    "mike": "michael",
-    "nick": "nicholas",
-    "rick": "richard",
-    "steve": "stephen",
-    "sue": "susan",
-    "tom": "thomas",
-    "tony": "anthony",
-}
+from warmlist.contacts.name_vocabulary import (
+    FORMAL_NAMES_BY_NICKNAME,
+    HONORIFICS,
+    LABEL_WORDS,
+    POSTNOMINALS,
+    SUFFIXES,
+    SURNAME_LIKE_LABEL_WORDS,
+)
+from warmlist.core.text import split_folded_words
+
+_REMARK_PATTERN = re.compile(r"\([^()]*\)|\"[^\"]*\"|“[^”]*”")
+_APOSTROPHE_PATTERN = re.compile(r"['’]")
+
+
+class NameRelation(Enum):
+    ALIKE = auto()
+    # One of the two is a placeholder, a single word or a label, which contradicts nothing.
+    UNDECIDED = auto()
+    OTHER_FAMILY_NAME = auto()
+    OTHER_PERSON = auto()
+
+
+class ParsedName(NamedTuple):
+    # Folded, given name first, without honorifics, postnominals and the suffix.
+    words: tuple[str, ...]
+    suffix: str = ""
+    is_label: bool = False
+
+    @property
+    def is_full(self) -> bool:
+        return len(self.words) > 1 and not self.is_label
 
 
 def is_placeholder_name(name: str) -> bool:
@@ -32,34 +44,117 @@ def is_placeholder_name(name: str) -> bool:
     return ("@" in name and " " not in name) or (name.startswith("+") and name[1:].isdigit())
 
 
-def are_names_compatible(first_folded_name: str, second_folded_name: str) -> bool:
-    """Return True when every word of the shorter name has its own counterpart in the longer."""
-    shorter_words, longer_words = sorted(
-        (_split_name(first_folded_name), _split_name(second_folded_name)), key=len
+@lru_cache(maxsize=4096)
+def parse_name(name: str) -> ParsedName:
+    if is_placeholder_name(name):
+        return ParsedName(())
+    plain_name = _APOSTROPHE_PATTERN.sub("", _REMARK_PATTERN.sub(" ", name))
+    head, *tails = plain_name.split(",")
+    if not head.isupper():
+        # Upper case after a comma is a qualification, as in "Ann Lee, SHRM-CP".
+        tails = [tail for tail in tails if not tail.isupper() or " " not in head.strip()]
+    head_words, tail_words = _split_name(head), _split_name(" ".join(tails))
+    suffix = next((SUFFIXES[word] for word in head_words[1:] + tail_words if word in SUFFIXES), "")
+    # What remains after a comma is the given name, as in "Lee, Ann".
+    given_words = [word for word in tail_words if word not in SUFFIXES and word not in LABEL_WORDS]
+    words = (*given_words, *head_words[:1], *(w for w in head_words[1:] if w not in SUFFIXES))
+    return ParsedName(words, suffix, _is_label(words))
+
+
+def is_full_name(name: str) -> bool:
+    return parse_name(name).is_full
+
+
+def build_name_key(name: str) -> str:
+    """Return a key that is equal for spellings of one name, such as "Lee, Ann" and "Dr Ann Lee"."""
+    parsed_name = parse_name(name)
+    return " ".join([*sorted(parsed_name.words), parsed_name.suffix]).strip() or name
+
+
+def compare_names(first_name: str, second_name: str) -> NameRelation:
+    first, second = parse_name(first_name), parse_name(second_name)
+    if not first.words or not second.words:
+        return NameRelation.UNDECIDED
+    if first.is_full and second.is_full:
+        return _compare_full_names(first, second)
+    shorter_words, longer_words = sorted((first.words, second.words), key=len)
+    if all(_has_variant(word, longer_words) for word in shorter_words):
+        return NameRelation.ALIKE
+    # "Mom" and "Dad" are two people, and so are two names in a script without spaces.
+    is_same_form = first.is_label == second.is_label and not (first.is_full or second.is_full)
+    return NameRelation.OTHER_PERSON if is_same_form else NameRelation.UNDECIDED
+
+
+def is_poorer_name(name: str, current_name: str) -> bool:
+    """Return True if `name` has fewer written-out words, or has lost accents or letter case."""
+    return _rank_name(name) < _rank_name(current_name)
+
+
+def list_given_name_forms(word: str) -> frozenset[str]:
+    """Return the folded given name `word`, and the formal names that it can be short for."""
+    return FORMAL_NAMES_BY_NICKNAME.get(word, frozenset()) | {word}
+
+
+def _split_name(text: str) -> list[str]:
+    words = [word for word in split_folded_words(text) if word[0].isalnum()]
+    return [word for word in words if word not in HONORIFICS and word not in POSTNOMINALS]
+
+
+def _is_label(words: Sequence[str]) -> bool:
+    has_leading_label = len(words) > 1 and words[0] in SURNAME_LIKE_LABEL_WORDS
+    return has_leading_label or not LABEL_WORDS.isdisjoint(words)
+
+
+def _compare_full_names(first: ParsedName, second: ParsedName) -> NameRelation:
+    if first.suffix != second.suffix:
+        return NameRelation.OTHER_PERSON
+    if sorted(first.words) == sorted(second.words):
+        return NameRelation.ALIKE
+    first_given, *first_middle, first_family = first.words
+    second_given, *second_middle, second_family = second.words
+    if not _is_variant(first_given, second_given):
+        is_reversed = first_family == second_given and _is_variant(first_given, second_family)
+        is_reversed |= second_family == first_given and _is_variant(second_given, first_family)
+        return NameRelation.ALIKE if is_reversed else NameRelation.OTHER_PERSON
+    if first_family == second_family and first_middle and second_middle:
+        shorter_middle, longer_middle = sorted((first_middle, second_middle), key=len)
+        has_same_middle = all(_has_variant(word, longer_middle) for word in shorter_middle)
+        return NameRelation.ALIKE if has_same_middle else NameRelation.OTHER_PERSON
+    if _are_family_names_alike(first.words[1:], second.words[1:]):
+        return NameRelation.ALIKE
+    return NameRelation.OTHER_FAMILY_NAME
+
+
+def _are_family_names_alike(first: Sequence[str], second: Sequence[str]) -> bool:
+    """Accept an initial, a part of a double name, and other spacing, as in "De Luca"."""
+    return (
+        first[-1] in second
+        or second[-1] in first
+        or _is_initial(first[-1], second[-1])
+        or "".join(first) == "".join(second)
     )
-    if not any(_is_same_word(word, longer_words) for word in shorter_words):
-        return False
-    remaining_words = [word for word in longer_words if word not in shorter_words]
-    for word in (word for word in shorter_words if word not in longer_words):
-        counterpart = next((other for other in remaining_words if _is_variant(word, other)), None)
-        if counterpart is None:
-            return False
-        remaining_words.remove(counterpart)
-    return True
 
 
-def _split_name(folded_name: str) -> list[str]:
-    return [word for word in folded_name.split() if word not in _HONORIFICS]
-
-
-def _is_same_word(word: str, other_words: Sequence[str]) -> bool:
-    return len(word) > 1 and word in other_words
+def _has_variant(word: str, other_words: Sequence[str]) -> bool:
+    return any(_is_variant(word, other_word) for other_word in other_words)
 
 
 def _is_variant(first_word: str, second_word: str) -> bool:
+    shared_forms = list_given_name_forms(first_word) & list_given_name_forms(second_word)
+    return bool(shared_forms) or _is_initial(first_word, second_word)
+
+
+def _is_initial(first_word: str, second_word: str) -> bool:
     shorter_word, longer_word = sorted((first_word, second_word), key=len)
-    if _FULL_NAME_BY_NICKNAME.get(shorter_word) == longer_word:
-        return True
-    # One more letter usually makes another name, as in Paul and Paula.
-    is_abbreviation = len(shorter_word) == 1 or len(longer_word) - len(shorter_word) > 1
-    return is_abbreviation and longer_word.isalpha() and longer_word.startswith(shorter_word)
+    is_letter = len(shorter_word) == 1 and shorter_word.islower()
+    return is_letter and longer_word.startswith(shorter_word)
+
+
+def _rank_name(name: str) -> tuple[bool, int, bool, bool]:
+    parsed_name = parse_name(name)
+    return (
+        parsed_name.is_full,
+        sum(len(word) > 1 for word in parsed_name.words),
+        any(character.isalpha() and not character.isascii() for character in name),
+        not (name.isupper() or name.islower()),
+    )

@@ -14,6 +14,7 @@ from warmlist.contacts.models import (
 from warmlist.contacts.relevance import Evidence
 from warmlist.core.schemas import (
     WITHOUT_NUL,
+    ApiSchema,
     CalendarDate,
     Instant,
     LongText,
@@ -90,6 +91,16 @@ class ContactRecord(SyncedRecord):
     sources: list[SourceKind]
     external_ids: dict[str, list[str]]
     merged_into_id: UUID | None
+
+
+class DeletionRequest(ApiSchema):
+    contact_ids: list[UUID] | None = Field(
+        default=None, max_length=1000, description="Absent for every contact over the plan limit."
+    )
+
+
+class DeletionResult(ApiSchema):
+    deleted_count: int
 
 
 class TouchFields(WritableFields):

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, Index, Table
+from sqlalchemy import BigInteger, Index, Table, text
 from sqlmodel import Field, SQLModel
 
 from warmlist.core.clock import get_current_time
@@ -45,6 +45,13 @@ class ContactChildRow(SyncedRow):
 
 def create_pull_index() -> Index:
     return Index(None, "user_id", "version", "id")
+
+
+def create_erasure_index(has_text: str) -> Index:
+    """Index the tombstones that meet the SQL condition `has_text`, for the job that erases them."""
+    return Index(
+        None, "deleted_at", postgresql_where=text(f"deleted_at IS NOT NULL AND ({has_text})")
+    )
 
 
 def get_table(model: type[Any]) -> Table:

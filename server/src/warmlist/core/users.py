@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, String
+from sqlalchemy import BigInteger, String, func
 from sqlmodel import Field
 
 from warmlist.core.clock import get_current_time
@@ -27,4 +27,8 @@ class User(VersionedRow, table=True):
 
     next_shortlist_at: datetime = Field(default_factory=get_current_time, index=True)
     sync_version: int = Field(default=0, sa_type=BigInteger)
+    # Keys the hashes that stay of the account's deleted contacts and removed addresses.
+    match_key_secret: UUID = Field(
+        default_factory=uuid4, sa_column_kwargs={"server_default": func.gen_random_uuid()}
+    )
     sync_epoch: UUID = Field(default_factory=uuid4)

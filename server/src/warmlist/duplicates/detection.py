@@ -1,105 +1,144 @@
-"""Finds contacts that are probably one person but that no import rule may merge."""
+"""Finds contacts that may be one person but that no import rule may merge."""
 
-from collections import defaultdict
-from collections.abc import Iterator, Sequence
-from itertools import pairwise
-from typing import NamedTuple
+from collections import Counter, defaultdict
+from collections.abc import Callable, Hashable, Iterable, Iterator, Mapping, Sequence
+from itertools import combinations, pairwise
 from uuid import UUID
 
-from sqlalchemy import text
-
-from warmlist.core.text import split_folded_words
-from warmlist.duplicates.models import DuplicateReason
-from warmlist.duplicates.pairs import add_duplicate_pairs
+from warmlist.contacts.match_keys import KeyKind, list_match_keys
+from warmlist.contacts.merging.conflicts import has_email_and_company_conflict
+from warmlist.contacts.merging.state import ContactState
+from warmlist.contacts.names import (
+    NameRelation,
+    build_name_key,
+    compare_names,
+    is_full_name,
+)
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, ReasonDetail
+from warmlist.duplicates.pairs import Finding, Pair
 from warmlist.signals.classification.companies import normalize_company
-from warmlist.sync.writes import WriteContext
 
-Pair = tuple[UUID, UUID]
+# Past this many holders, a number or an address is an office's, and only equal names are paired.
+MAX_FULLY_PAIRED_COUNT = 5
 
-_SELECT_NAMES = text("""
-    SELECT CAST(id AS text), name, email FROM contacts
-    WHERE user_id = :user_id AND deleted_at IS NULL
-""")
-_SELECT_CANDIDATES = text("""
-    SELECT id, name, email, company, profile_url, sources FROM contacts
-    WHERE id = ANY(CAST(:contact_ids AS uuid[]))
-    ORDER BY created_at, id
-""")
+_REASON_BY_KEY_KIND: dict[KeyKind, tuple[DuplicateReason, ReasonDetail | None]] = {
+    KeyKind.PROFILE_URL: ("matched_both", "same_profile_url"),
+    KeyKind.EMAIL: ("same_email", None),
+    KeyKind.ROLE_EMAIL: ("same_email", None),
+    KeyKind.PHONE: ("matched_both", "same_phone"),
+}
+_CONFIDENCE_RANKS: dict[DuplicateConfidence, int] = {"low": 0, "medium": 1, "high": 2}
 
-
-class Candidate(NamedTuple):
-    id: UUID
-    name: str
-    email: str | None
-    company: str | None
-    profile_url: str | None
-    sources: list[str]
+PairFinding = tuple[ContactState, ContactState, Finding]
 
 
-def detect_duplicates(write: WriteContext) -> int:
-    """Store the user's likely duplicates for review, and return the number of new pairs."""
-    return add_duplicate_pairs(write, find_duplicate_pairs(_load_candidates(write)))
+def find_duplicate_pairs(
+    contacts: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
+) -> dict[Pair, Finding]:
+    """Return the strongest finding of each pair. `import_ids` holds who created each contact."""
+    findings: dict[Pair, Finding] = {}
+    for first, second, finding in (*_pair_by_keys(contacts), *_pair_by_name(contacts, import_ids)):
+        earlier = findings.setdefault((first.id, second.id), finding)
+        if _CONFIDENCE_RANKS[finding.confidence] > _CONFIDENCE_RANKS[earlier.confidence]:
+            findings[first.id, second.id] = finding
+    return _demote_chains(findings)
 
 
-def find_duplicate_pairs(candidates: Sequence[Candidate]) -> dict[Pair, DuplicateReason]:
-    """Pair each candidate with the next one like it, so that n equal contacts give n - 1 pairs."""
-    by_email: defaultdict[str, list[UUID]] = defaultdict(list)
-    by_name: defaultdict[str, list[Candidate]] = defaultdict(list)
-    for candidate in candidates:
-        by_name[_build_name_key(candidate.name)].append(candidate)
-        if candidate.email:
-            by_email[candidate.email].append(candidate.id)
-
-    reasons: dict[Pair, DuplicateReason] = {}
-    for namesakes in by_name.values():
-        reasons |= dict.fromkeys(_pair_across_sources(namesakes), "same_name")
-        reasons |= dict.fromkeys(_pair_by_company(namesakes), "same_name_and_company")
-    for contact_ids in by_email.values():
-        reasons |= dict.fromkeys(pairwise(contact_ids), "same_email")
-    return reasons
-
-
-def _load_candidates(write: WriteContext) -> list[Candidate]:
-    """Load the contacts that share their name or email with another one."""
-    connection = write.session.connection()
-    first_ids: dict[str, str] = {}
-    candidate_ids: set[str] = set()
-    name_rows = connection.execute(_SELECT_NAMES, {"user_id": write.user.id}).all()
-    for contact_id, name, email in name_rows:
-        for key in filter(None, (_build_name_key(name), email)):
-            if (first_id := first_ids.setdefault(key, contact_id)) != contact_id:
-                candidate_ids.update((first_id, contact_id))
-    rows = connection.execute(_SELECT_CANDIDATES, {"contact_ids": list(candidate_ids)})
-    return [Candidate(*row) for row in rows]
+def _pair_by_keys(contacts: Sequence[ContactState]) -> Iterator[PairFinding]:
+    holders_by_key = defaultdict(list)
+    for contact in contacts:
+        for kind, key in dict.fromkeys(list_match_keys(contact)):
+            if kind in _REASON_BY_KEY_KIND:
+                holders_by_key[kind, key].append(contact)
+    for (kind, _), holders in holders_by_key.items():
+        pairs: Iterable[tuple[ContactState, ContactState]] = combinations(holders, 2)
+        if kind is KeyKind.ROLE_EMAIL or len(holders) > MAX_FULLY_PAIRED_COUNT:
+            pairs = [
+                pair for group in _group_by(holders, _get_name_key) for pair in pairwise(group)
+            ]
+        reason, reason_detail = _REASON_BY_KEY_KIND[kind]
+        for first, second in pairs:
+            yield (
+                first,
+                second,
+                Finding(reason, _rate_shared_key(kind, first, second), reason_detail),
+            )
 
 
-def _build_name_key(name: str) -> str:
-    """Ignore word order, so that "Lee, Ann" equals "Ann Lee"."""
-    return " ".join(sorted(split_folded_words(name))) or name
+def _rate_shared_key(
+    kind: KeyKind, first: ContactState, second: ContactState
+) -> DuplicateConfidence:
+    relation = compare_names(first.name, second.name)
+    is_shareable = kind in (KeyKind.PHONE, KeyKind.ROLE_EMAIL)
+    if relation is NameRelation.OTHER_PERSON:
+        return "medium" if kind is KeyKind.PROFILE_URL else "low"
+    if relation is not NameRelation.ALIKE or not _can_be_certain(first, second):
+        return "medium"
+    return "medium" if is_shareable and has_email_and_company_conflict(first, second) else "high"
 
 
-def _pair_by_company(namesakes: Sequence[Candidate]) -> Iterator[Pair]:
-    by_company: defaultdict[tuple[str, ...], list[UUID]] = defaultdict(list)
-    for candidate in namesakes:
-        if candidate.company:
-            by_company[tuple(normalize_company(candidate.company))].append(candidate.id)
-    for contact_ids in by_company.values():
-        yield from pairwise(contact_ids)
+def _pair_by_name(
+    contacts: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
+) -> Iterator[PairFinding]:
+    """Pair each contact with the next one like it, so that n equal contacts give n - 1 pairs."""
+    for same_name_contacts in _group_by(contacts, _get_name_key):
+        employed_contacts = [contact for contact in same_name_contacts if contact.company]
+        for colleagues in _group_by(employed_contacts, _get_company_key):
+            for first, second in pairwise(colleagues):
+                confidence = _rate_colleagues(first, second, import_ids)
+                yield first, second, Finding("same_name_and_company", confidence)
+        if len(same_name_contacts) == 2 and _are_indistinguishable(*same_name_contacts):
+            yield same_name_contacts[0], same_name_contacts[1], Finding("same_name", "medium")
 
 
-def _pair_across_sources(namesakes: Sequence[Candidate]) -> Iterator[Pair]:
-    """Pair the only two holders of a full name, when nothing known tells them apart.
+def _rate_colleagues(
+    first: ContactState, second: ContactState, import_ids: Mapping[UUID, UUID | None]
+) -> DuplicateConfidence:
+    """One file that lists a name twice may well mean two people."""
+    import_id = import_ids[first.id]
+    is_one_import = import_id is not None and import_id == import_ids[second.id]
+    return "high" if _can_be_certain(first, second) and not is_one_import else "medium"
 
-    Most network rows have no email, so this is how they meet the phone's entry for one person.
-    """
-    if len(namesakes) != 2:
-        return
-    first, second = namesakes
-    is_full_name = len(first.name.split()) > 1
-    are_distinguishable = (
-        (first.company and second.company)
-        or (first.profile_url and second.profile_url)
-        or set(first.sources) & set(second.sources)
+
+def _are_indistinguishable(first: ContactState, second: ContactState) -> bool:
+    """Most network rows have no email, so only their name meets the phone's entry for them."""
+    has_both_companies = bool(first.company and second.company)
+    has_shared_source = not set(first.sources).isdisjoint(second.sources)
+    return _can_be_certain(first, second) and not (has_both_companies or has_shared_source)
+
+
+def _can_be_certain(first: ContactState, second: ContactState) -> bool:
+    profile_urls = {url.lower() for url in (first.profile_url, second.profile_url) if url}
+    has_full_names = is_full_name(first.name) and is_full_name(second.name)
+    return has_full_names and len(profile_urls) < 2
+
+
+def _demote_chains(findings: dict[Pair, Finding]) -> dict[Pair, Finding]:
+    """Leave a contact with two certain partners to the user, as those two may differ."""
+    pair_counts = Counter(
+        contact_id
+        for pair, finding in findings.items()
+        if finding.confidence == "high"
+        for contact_id in pair
     )
-    if is_full_name and not are_distinguishable:
-        yield first.id, second.id
+    for pair, finding in findings.items():
+        if finding.confidence == "high" and max(pair_counts[pair[0]], pair_counts[pair[1]]) > 1:
+            findings[pair] = finding._replace(confidence="medium")
+    return findings
+
+
+def _group_by(
+    contacts: Iterable[ContactState], get_key: Callable[[ContactState], Hashable]
+) -> list[list[ContactState]]:
+    groups = defaultdict(list)
+    for contact in contacts:
+        groups[get_key(contact)].append(contact)
+    return [group for group in groups.values() if len(group) > 1]
+
+
+def _get_name_key(contact: ContactState) -> str:
+    return build_name_key(contact.name)
+
+
+def _get_company_key(contact: ContactState) -> tuple[str, ...]:
+    return tuple(normalize_company(contact.company or ""))

@@ -6,14 +6,9 @@ from sqlmodel import Field
 
 from warmlist.core.models import ContactChildRow, create_pull_index
 
-DuplicateReason = Literal[
-    "matched_both",
-    "same_profile_url",
-    "same_email",
-    "same_phone",
-    "same_name_and_company",
-    "same_name",
-]
+# Version 0.1.0 of the app refuses any other reason, so a further one is a detail of `matched_both`.
+DuplicateReason = Literal["matched_both", "same_email", "same_name_and_company", "same_name"]
+ReasonDetail = Literal["same_profile_url", "same_phone"]
 DuplicateConfidence = Literal["high", "medium", "low"]
 
 
@@ -25,7 +20,10 @@ class DuplicatePair(ContactChildRow, table=True):
 
     other_contact_id: UUID = Field(foreign_key="contacts.id", ondelete="CASCADE", index=True)
     reason: DuplicateReason = Field(sa_type=String)
+    reason_detail: ReasonDetail | None = Field(default=None, sa_type=String)
     confidence: DuplicateConfidence = Field(
         default="medium", sa_type=String, sa_column_kwargs={"server_default": "medium"}
     )
     is_dismissed: bool = False
+    # The import that found the pair.
+    import_id: UUID | None = None

@@ -1,8 +1,12 @@
 from uuid import UUID
 
+from pydantic import Field
+
 from warmlist.core.schemas import ApiSchema
-from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, ReasonDetail
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
+
+MAX_BULK_MERGE_COUNT = 1000
 
 
 class DuplicatePairFields(WritableFields):
@@ -12,12 +16,21 @@ class DuplicatePairFields(WritableFields):
 class DuplicatePairRecord(ContactChildRecord):
     other_contact_id: UUID
     reason: DuplicateReason
+    reason_detail: ReasonDetail | None
     confidence: DuplicateConfidence
     is_dismissed: bool
 
 
 class MergeRequest(ApiSchema):
     target_contact_id: UUID
+
+
+class BulkMergeRequest(ApiSchema):
+    pair_ids: list[UUID] = Field(max_length=MAX_BULK_MERGE_COUNT)
+
+
+class BulkMergeResult(ApiSchema):
+    merged_count: int
 
 
 class DuplicateScanResult(ApiSchema):

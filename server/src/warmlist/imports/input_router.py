@@ -13,6 +13,7 @@ from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.rate_limits import RateLimit
 from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES
+from warmlist.core.text import clean_text
 from warmlist.core.users import User
 from warmlist.imports import service
 from warmlist.imports.dependencies import ImportContext
@@ -112,6 +113,6 @@ def _queue_import(
         require_contacts(import_input.parse())
     serialized_request = service.serialize_request(request)
     write = begin_write(session, user.id)
-    return ImportAccepted(
-        id=service.start_payload_import(write, kind, request.tier, serialized_request).id
-    )
+    label = clean_text(request.file_name or "") or None
+    new_import = service.start_payload_import(write, kind, request.tier, serialized_request, label)
+    return ImportAccepted(id=new_import.id)

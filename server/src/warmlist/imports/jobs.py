@@ -10,10 +10,13 @@ from warmlist.core.context import AppContext
 from warmlist.core.users import User
 from warmlist.imports.dependencies import ImportServices
 from warmlist.imports.errors import ImportInputError
+from warmlist.imports.history.deleted_rows import RESTORATION_TASK
+from warmlist.imports.history.retention import delete_expired_history
+from warmlist.imports.history.undo import UNDO_TASK, undo_import
 from warmlist.imports.inputs import open_input, require_contacts
 from warmlist.imports.models import Import
 from warmlist.imports.rows import ParsedImport
-from warmlist.imports.runner import run_import
+from warmlist.imports.runner import run_import, run_restoration
 from warmlist.imports.service import IMPORT_TASK, fail_import, load_request
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.models import Task
@@ -38,8 +41,28 @@ def fail_import_task(context: AppContext, task: Task) -> None:
     _record_failure(context, task.user_id, UUID(task.payload["import_id"]), "import_failed")
 
 
+def run_restoration_task(context: AppContext[ImportServices], task: Task) -> None:
+    run_restoration(context, UUID(task.payload["import_id"]))
+
+
+def run_undo_task(context: AppContext, task: Task) -> None:
+    with context.open_session() as session:
+        write = begin_write(session, task.user_id)
+        target_import = session.get_one(Import, UUID(task.payload["import_id"]))
+        if target_import.undo_status == "running":
+            undo_import(write, target_import)
+
+
+def fail_undo_task(context: AppContext, task: Task) -> None:
+    """An Undo is one transaction, so after a failure the import is whole and can be undone."""
+    with context.open_session() as session:
+        target_import = session.get(Import, UUID(task.payload["import_id"]))
+        if target_import is not None and target_import.undo_status == "running":
+            target_import.undo_status = None
+
+
 def sweep_imports(context: AppContext) -> None:
-    """Fail the running imports that no task will continue, and delete old refresh records."""
+    """Fail the running imports that no task will continue, and delete what has expired."""
     has_task = exists().where(
         col(Task.user_id) == Import.user_id,
         col(Task.payload)["import_id"].astext == cast(Import.id, Text),
@@ -57,6 +80,7 @@ def sweep_imports(context: AppContext) -> None:
                 col(Import.progressed_at) < get_current_time() - REFRESH_RETENTION,
             )
         )
+        delete_expired_history(session)
     for user_id, import_id in abandoned_imports:
         _record_failure(context, user_id, import_id, "import_interrupted")
 
@@ -80,11 +104,10 @@ def _record_failure(context: AppContext, user_id: UUID, import_id: UUID, error_c
 
 
 TASKS = [
+    TaskDefinition(IMPORT_TASK, run_import_task, IMPORT_TIMEOUT_SECONDS, fail_import_task),
     TaskDefinition(
-        IMPORT_TASK,
-        run_import_task,
-        timeout_seconds=IMPORT_TIMEOUT_SECONDS,
-        on_failure=fail_import_task,
-    )
+        RESTORATION_TASK, run_restoration_task, IMPORT_TIMEOUT_SECONDS, fail_import_task
+    ),
+    TaskDefinition(UNDO_TASK, run_undo_task, IMPORT_TIMEOUT_SECONDS, fail_undo_task),
 ]
 SCHEDULED_JOBS = [ScheduledJob("import-sweep", sweep_imports, IntervalTrigger(minutes=1))]

@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Any, Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, String, UniqueConstraint, text
+from sqlalchemy import BigInteger, Column, Identity, Index, String, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
@@ -12,6 +12,7 @@ from warmlist.core.models import SyncedRow, create_pull_index
 
 ImportStatus = Literal["importing", "done", "failed"]
 SourceStatus = Literal["connected", "importing", "done", "failed"]
+MatchedBy = Literal["source_id", "profile_url", "email", "phone", "connection"]
 
 
 class SourceConnection(SyncedRow, table=True):
@@ -39,10 +40,13 @@ class Import(SQLModel, table=True):
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
     kind: SourceKind = Field(sa_type=String)
     tier: Tier = Field(sa_type=String)
+    # The name of the file or account.
+    label: str | None = None
     # A scheduled refresh of a connected account, which the user did not start.
     is_refresh: bool = False
     status: ImportStatus = Field(default="importing", sa_type=String)
     error: str | None = None
+    started_at: datetime = Field(default_factory=get_current_time)
     progressed_at: datetime = Field(default_factory=get_current_time)
 
     # Identifies the rows that `processed_count` indexes, so that only the same rows are resumed.
@@ -50,7 +54,8 @@ class Import(SQLModel, table=True):
     total_count: int = 0
     processed_count: int = 0
     created_count: int = 0
-    merged_count: int = 0
+    # The rows that created or joined a contact.
+    applied_count: int = 0
     other_tier_count: int = 0
     over_plan_limit_count: int = Field(
         default=0, sa_column_kwargs={"name": "over_limit_contact_count"}
@@ -60,6 +65,50 @@ class Import(SQLModel, table=True):
     is_cadence_deferred: bool = True
     # A serialized `IssueReport`.
     report: dict[str, Any] = Field(default_factory=dict, sa_type=JSONB)
+
+    latest_connected_on: date | None = None
+    is_older_export: bool = False
+    # The number of rows in the import's `SkippedRowBatch` rows.
+    restorable_contact_count: int = 0
+
+    undoable_until: datetime | None = None
+    undo_status: Literal["running", "done"] | None = Field(default=None, sa_type=String)
+    removed_contact_count: int = 0
+    kept_contact_count: int = 0
+    restored_contact_count: int = 0
+
+    def is_undoable(self, now: datetime) -> bool:
+        is_recent = self.undoable_until is not None and now < self.undoable_until
+        is_idle = self.status != "importing" and self.undo_status is None
+        return is_recent and is_idle and self.applied_count > 0
+
+
+class ImportMerge(SQLModel, table=True):
+    """A row of an import that joined a contact and brought something new to it."""
+
+    __tablename__ = "import_merges"
+
+    id: int | None = Field(default=None, sa_column=Column(BigInteger, Identity(), primary_key=True))
+    import_id: UUID = Field(foreign_key="imports.id", ondelete="CASCADE", index=True)
+    contact_id: UUID = Field(foreign_key="contacts.id", ondelete="CASCADE", index=True)
+    imported_name: str
+    matched_by: MatchedBy = Field(sa_type=String)
+    # The row's job, which an older export applies only on request.
+    title: str | None = None
+    company: str | None = None
+    # Each `ContactState` field that the row changed, before and after.
+    previous_values: dict[str, Any] = Field(sa_type=JSONB)
+    written_values: dict[str, Any] = Field(sa_type=JSONB)
+
+
+class SkippedRowBatch(SQLModel, table=True):
+    """The encrypted rows of one batch that belong to deleted contacts."""
+
+    __tablename__ = "skipped_row_batches"
+
+    id: int | None = Field(default=None, sa_column=Column(BigInteger, Identity(), primary_key=True))
+    import_id: UUID = Field(foreign_key="imports.id", ondelete="CASCADE", index=True)
+    content: bytes
 
 
 class ImportPayload(SQLModel, table=True):

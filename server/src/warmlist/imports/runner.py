@@ -1,23 +1,33 @@
 """Runs a parsed import in committed batches. A second run resumes where the first stopped."""
 
 import hashlib
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from uuid import UUID
 
 from sqlmodel import func, select
 
-from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import Contact
 from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT_CLAUSE
 from warmlist.core.context import AppContext
 from warmlist.core.users import User
-from warmlist.duplicates.detection import detect_duplicates
 from warmlist.duplicates.pairs import count_open_pairs
+from warmlist.duplicates.scan import detect_duplicates
+from warmlist.imports.history.deleted_rows import (
+    discard_deleted_rows,
+    store_deleted_rows,
+    take_deleted_rows,
+)
+from warmlist.imports.history.older_exports import record_export_date
 from warmlist.imports.merging.batch import BatchMerger
 from warmlist.imports.models import Import
+from warmlist.imports.reports import store_report
 from warmlist.imports.rows import ImportRow, ParsedImport
-from warmlist.imports.service import end_import, find_running_import, update_source_connection
-from warmlist.imports.summary import store_report
+from warmlist.imports.service import (
+    activate_imported_contacts,
+    end_import,
+    find_running_import,
+    update_source_connection,
+)
 from warmlist.signals.check import check_user_signals
 from warmlist.signals.dependencies import SignalServices
 from warmlist.sync.writes import WriteContext, begin_write
@@ -33,28 +43,59 @@ def run_import(
     """Merge `parsed_import` and end the import. Stops early if the import was ended elsewhere."""
     with context.open_session() as session:
         started_import = session.get_one(Import, import_id)
-        merger = BatchMerger(started_import.user_id, started_import.kind)
+        user = session.get_one(User, started_import.user_id)
+        merger = BatchMerger(user, started_import.kind)
         if parsed_import.rows:
             # The slow first load runs without the lock; each batch catches up on later changes.
-            user = session.get_one(User, started_import.user_id)
-            merger.refresh_index(session, user.sync_version)
+            merger.refresh_index(session, user)
 
     rows_digest = _compute_digest(parsed_import.rows)
+
+    def merge_next_batch(write: WriteContext, current_import: Import) -> bool:
+        if current_import.rows_digest != rows_digest:
+            _restart_import(write, current_import, parsed_import, rows_digest)
+        if batch := _slice_batch(parsed_import.rows, current_import.processed_count):
+            plan = merger.merge_batch(write, current_import, batch)
+            store_deleted_rows(write.session, context.settings, current_import, plan.deleted_rows)
+            current_import.processed_count += len(batch)
+        return bool(batch)
+
+    _run_batches(context, started_import, merger, merge_next_batch)
+
+
+def run_restoration(context: AppContext[SignalServices], import_id: UUID) -> None:
+    """Merge the rows that the import skipped as deleted, and end it again."""
+    with context.open_session() as session:
+        started_import = session.get_one(Import, import_id)
+        user = session.get_one(User, started_import.user_id)
+    merger = BatchMerger(user, started_import.kind, should_skip_deleted=False)
+
+    def merge_next_batch(write: WriteContext, current_import: Import) -> bool:
+        if batch := take_deleted_rows(write.session, context.settings, current_import):
+            merger.merge_batch(write, current_import, batch)
+        return bool(batch)
+
+    _run_batches(context, started_import, merger, merge_next_batch)
+
+
+def _run_batches(
+    context: AppContext[SignalServices],
+    started_import: Import,
+    merger: BatchMerger,
+    merge_next_batch: Callable[[WriteContext, Import], bool],
+) -> None:
+    """Commit after each batch, until `merge_next_batch` returns False because none is left."""
     while True:
         with context.open_session() as session:
             write = begin_write(session, started_import.user_id)
-            current_import = find_running_import(write, import_id)
+            current_import = find_running_import(write, started_import.id)
             if current_import is None:
                 return
-            if current_import.rows_digest != rows_digest:
-                _restart_import(current_import, parsed_import, rows_digest)
-            batch = _slice_batch(parsed_import.rows, current_import.processed_count)
-            if not batch:
+            if not merge_next_batch(write, current_import):
                 if current_import.created_count > 0 or merger.has_updated_contacts:
-                    detect_duplicates(write)
+                    detect_duplicates(write, current_import.id)
                 _finish_import(context, write, current_import)
                 return
-            merger.merge_batch(write, current_import, batch)
             current_import.progressed_at = write.now
             update_source_connection(write, current_import)
 
@@ -63,14 +104,17 @@ def _compute_digest(rows: Sequence[ImportRow]) -> str:
     return hashlib.sha256("\n".join([row.external_id for row in rows]).encode()).hexdigest()
 
 
-def _restart_import(current_import: Import, parsed_import: ParsedImport, rows_digest: str) -> None:
+def _restart_import(
+    write: WriteContext, current_import: Import, parsed_import: ParsedImport, rows_digest: str
+) -> None:
     """Begin at the first row. An account that is fetched again can give other rows."""
     current_import.rows_digest = rows_digest
     current_import.total_count = len(parsed_import.rows)
     current_import.processed_count = 0
-    # The contacts that an interrupted run created will match again, and must not count twice.
-    current_import.merged_count = -current_import.created_count
+    current_import.applied_count = 0
     store_report(current_import, parsed_import.report)
+    discard_deleted_rows(write.session, current_import)
+    record_export_date(write, current_import, parsed_import.rows)
 
 
 def _slice_batch(rows: Sequence[ImportRow], start_index: int) -> Sequence[ImportRow]:
@@ -88,7 +132,7 @@ def _finish_import(
 ) -> None:
     if current_import.total_count > 0:
         if write.user.plan == "free":
-            fill_contact_slots(write)
+            activate_imported_contacts(write, current_import)
             current_import.over_plan_limit_count = _count_contacts_over_plan_limit(
                 write, current_import
             )

@@ -1,10 +1,11 @@
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
 
 from warmlist.contacts.models import SourceKind
 from warmlist.core.schemas import ApiSchema, Instant
-from warmlist.imports.models import ImportStatus, SourceStatus
+from warmlist.imports.models import ImportStatus, MatchedBy, SourceStatus
 from warmlist.imports.rows import IssueCode
 from warmlist.sync.base_schemas import SyncedRecord
 
@@ -24,6 +25,8 @@ class ImportIssue(ApiSchema):
 class ImportSummary(ApiSchema):
     id: UUID
     kind: SourceKind
+    label: str | None = Field(description="The name of the file or account.")
+    started_at: Instant
     status: ImportStatus
     error: str | None
     processed_count: int
@@ -36,6 +39,34 @@ class ImportSummary(ApiSchema):
     is_cadence_deferred: bool
     duplicate_pair_count: int
     issues: list[ImportIssue]
+    is_older_export: bool
+    restorable_contact_count: int = Field(
+        description="The deleted contacts that can be added back."
+    )
+    undo_status: Literal["available", "running", "done", "unavailable"]
+    undoable_until: Instant | None
+    removed_contact_count: int
+    kept_contact_count: int = Field(
+        description="Created contacts that Undo kept for their additions."
+    )
+    restored_contact_count: int
+
+
+class ImportHistory(ApiSchema):
+    imports: list[ImportSummary]
+
+
+class ImportMergeEntry(ApiSchema):
+    contact_id: UUID
+    contact_name: str
+    imported_name: str
+    matched_by: MatchedBy
+    is_over_plan_limit: bool
+
+
+class ImportMergePage(ApiSchema):
+    total_count: int
+    merges: list[ImportMergeEntry]
 
 
 class DeferredCadenceRequest(ApiSchema):

@@ -2,19 +2,23 @@
 
 import json
 import zlib
+from collections.abc import Sequence
+from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel import Session, col, delete, select
 
 from warmlist.contact_slots.service import fill_contact_slots
-from warmlist.contacts.models import SourceKind, Tier
+from warmlist.contacts.models import Contact, SourceKind, Tier
 from warmlist.core.errors import NotFoundError
 from warmlist.imports.input_schemas import StoredImportRequest
-from warmlist.imports.models import Import, ImportPayload, SourceConnection
+from warmlist.imports.models import Import, ImportMerge, ImportPayload, SourceConnection
 from warmlist.jobs.queue import enqueue_task
 from warmlist.sync.writes import WriteContext
 
 IMPORT_TASK = "import"
+UNDO_PERIOD = timedelta(days=30)
+MAX_HISTORY_LENGTH = 100
 
 
 def create_import(
@@ -25,7 +29,15 @@ def create_import(
     is_refresh: bool = False,
 ) -> Import:
     """Record an import. The caller queues a task with its id under the payload key `import_id`."""
-    new_import = Import(user_id=write.user.id, kind=kind, tier=tier, is_refresh=is_refresh)
+    new_import = Import(
+        user_id=write.user.id,
+        kind=kind,
+        tier=tier,
+        label=account_label,
+        is_refresh=is_refresh,
+        undoable_until=None if is_refresh else write.now + UNDO_PERIOD,
+        started_at=write.now,
+    )
     write.session.add(new_import)
     if not is_refresh:
         connection = find_source_connection(write, kind) or SourceConnection(
@@ -46,9 +58,14 @@ def serialize_request(request: StoredImportRequest) -> bytes:
 
 
 def start_payload_import(
-    write: WriteContext, kind: SourceKind, tier: Tier, serialized_request: bytes
+    write: WriteContext,
+    kind: SourceKind,
+    tier: Tier,
+    serialized_request: bytes,
+    label: str | None,
 ) -> Import:
     new_import = create_import(write, kind, tier)
+    new_import.label = label
     write.session.add(ImportPayload(import_id=new_import.id, content=serialized_request))
     enqueue_task(write.session, IMPORT_TASK, write.user.id, {"import_id": str(new_import.id)})
     return new_import
@@ -69,6 +86,22 @@ def get_owned_import(session: Session, import_id: UUID, user_id: UUID) -> Import
     return found_import
 
 
+def list_started_imports(session: Session, user_id: UUID) -> Sequence[Import]:
+    return session.exec(
+        select(Import)
+        .where(Import.user_id == user_id, ~col(Import.is_refresh))
+        .order_by(col(Import.started_at).desc(), col(Import.id))
+        .limit(MAX_HISTORY_LENGTH)
+    ).all()
+
+
+def activate_imported_contacts(write: WriteContext, current_import: Import) -> None:
+    """Fill the free slots from this import alone, not with the remains of an unwanted one."""
+    joined_ids = select(ImportMerge.contact_id).where(ImportMerge.import_id == current_import.id)
+    is_created = col(Contact.import_id) == current_import.id
+    fill_contact_slots(write, is_created | col(Contact.id).in_(joined_ids))
+
+
 def find_running_import(write: WriteContext, import_id: UUID) -> Import | None:
     found_import = write.session.get(Import, import_id, populate_existing=True)
     return found_import if found_import and found_import.status == "importing" else None
@@ -77,7 +110,7 @@ def find_running_import(write: WriteContext, import_id: UUID) -> Import | None:
 def fail_import(write: WriteContext, import_id: UUID, error_code: str) -> None:
     """End a running import as failed. The batches that it has committed stay."""
     if running_import := find_running_import(write, import_id):
-        fill_contact_slots(write)
+        activate_imported_contacts(write, running_import)
         end_import(write, running_import, error_code)
 
 
@@ -112,4 +145,25 @@ def update_source_connection(write: WriteContext, current_import: Import) -> Non
     connection.error = current_import.error
     if current_import.status == "done":
         connection.last_sync_at = write.now
+    write.save_row(connection)
+
+
+def rewind_source_connection(write: WriteContext, undone_import: Import) -> None:
+    """Show the source's previous import instead of `undone_import`. An account stays connected."""
+    connection = find_source_connection(write, undone_import.kind)
+    if connection is None or connection.last_import_id != undone_import.id:
+        return
+    earlier_imports = (
+        item
+        for item in list_started_imports(write.session, write.user.id)
+        if item.kind == connection.kind and item.status == "done" and item.undo_status is None
+    )
+    if connection.account_label is not None:
+        connection.created_count = undone_import.kept_contact_count
+    elif previous_import := next(earlier_imports, None):
+        connection.last_import_id = previous_import.id
+        update_source_connection(write, previous_import)
+        connection.last_sync_at = previous_import.progressed_at
+    else:
+        connection.deleted_at, connection.last_sync_at = write.now, None
     write.save_row(connection)

@@ -16,6 +16,6 @@ SIGNALS = Collection(
     record_schema=SignalRecord,
     fields_schema=SignalFields,
     is_hidden_on_free_plan=True,
-    erased_values={"summary": "", "opener": ""},
+    erased_values={"summary": "", "opener": "", "event": {}},
     before_save=prepare_signal,
 )

@@ -1,9 +1,19 @@
 """Set-based writes of many rows in one statement."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Mapping, Sequence
+from typing import Any
+from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import TextClause
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    ColumnExpressionArgument,
+    TextClause,
+    Uuid,
+    any_,
+    literal,
+)
 
 from warmlist.sync.writes import WriteContext
 
@@ -23,3 +33,8 @@ def execute_with_records(
         return 0
     all_parameters = {"records": to_json(records).decode(), **(parameters or {})}
     return write.execute(statement, all_parameters).rowcount
+
+
+def is_among(column: ColumnExpressionArgument[Any], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Return `column = ANY(ids)`. It binds one array, where `IN` is limited to 65,535 values."""
+    return any_(literal(list(ids), ARRAY(Uuid))) == column

@@ -41,7 +41,8 @@ class Collection(Generic[RowT]):
     is_hidden_on_free_plan: bool = False
     # The rows that meet this condition are hidden on the free plan, with their child rows.
     hidden_on_free_plan_if: ColumnElement[bool] | None = None
-    # Replaces the user's text in a row whose parent is deleted, since tombstones are kept.
+    # Replaces the user's text in a deleted row, since tombstones are kept. With `can_undelete`,
+    # a job does so later, unless the row went with its parent.
     erased_values: Mapping[str, Any] = field(default_factory=dict)
     # Returns the row that a deletion of an unknown id stores, or `None` to reject the deletion.
     # The tombstone makes an upload of that id, which may still be running, a repetition.

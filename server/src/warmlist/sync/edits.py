@@ -125,13 +125,15 @@ def _update_row(
     row.sqlmodel_update({**values, "updated_at": header.updated_at})
     _save_change(write, collection, Change(row, is_new=False, previous_values=previous_values))
     if row.deleted_at is not None:
-        delete_children(write, collection, row.id)
+        delete_children(write, collection, [row.id])
 
 
 def _save_change(write: WriteContext, collection: Collection[Any], change: Change[Any]) -> None:
     if collection.before_save:
         with write.session.no_autoflush:
             collection.before_save(write, change)
+    if change.row.deleted_at is not None and not collection.can_undelete:
+        change.row.sqlmodel_update(dict(collection.erased_values))
     write.save_row(change.row)
     write.session.flush()
     if collection.after_save:

@@ -1,11 +1,13 @@
 """Foreign keys between synced tables: checking parents and cascading deletions."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from warmlist.core.errors import ApiError
 from warmlist.core.models import VersionedRow
 from warmlist.core.schemas import build_field_error
+from warmlist.sync.bulk import is_among
 from warmlist.sync.collection import Collection
 from warmlist.sync.ownership import follow_merges, is_owned_by
 from warmlist.sync.registry import get_collections
@@ -33,12 +35,14 @@ def resolve_parent_ids(
     return parent_ids
 
 
-def delete_children(write: WriteContext, collection: Collection[Any], row_id: UUID) -> None:
+def delete_children(
+    write: WriteContext, collection: Collection[Any], row_ids: Sequence[UUID]
+) -> None:
     collections = get_collections(write.session)
     for child in collections:
         for column_name, parent in collections.get_parents(child).items():
             if parent is collection:
-                is_child = child.table.c[column_name] == row_id
+                is_child = is_among(child.table.c[column_name], row_ids)
                 write.update_rows(
                     child.model, is_child, deleted_at=write.now, **child.erased_values
                 )

@@ -58,6 +58,7 @@ TAGS = Collection(
     fields_schema=TagFields,
     can_create=True,
     can_delete=True,
+    erased_values={"name": ""},
     before_save=deduplicate_tag,
 )
 

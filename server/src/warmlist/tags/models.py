@@ -20,6 +20,7 @@ class Tag(MergeableRow, table=True):
 
     name: str
     color: str = DEFAULT_TAG_COLOR
+    import_id: UUID | None = None
 
 
 class ContactTag(ContactChildRow, MergeableRow, table=True):
@@ -30,3 +31,4 @@ class ContactTag(ContactChildRow, MergeableRow, table=True):
     )
 
     tag_id: UUID = Field(foreign_key="tags.id", ondelete="CASCADE", index=True)
+    import_id: UUID | None = None

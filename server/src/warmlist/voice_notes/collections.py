@@ -9,11 +9,6 @@ from warmlist.voice_notes import schemas, service
 from warmlist.voice_notes.models import Extraction, VoiceNote
 
 
-def erase_deleted_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
-    if change.row.deleted_at is not None:
-        change.row.transcript = None
-
-
 def queue_changed_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
     if change.has_changed("transcript") and change.row.deleted_at is None:
         service.queue_note(write, change.row)
@@ -49,7 +44,6 @@ VOICE_NOTES = Collection(
     can_delete=True,
     erased_values={"transcript": None},
     build_tombstone=build_note_tombstone,
-    before_save=erase_deleted_transcript,
     after_save=queue_changed_transcript,
 )
 

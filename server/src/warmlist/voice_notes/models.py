@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, Index, SmallInteger, String, text
 from sqlmodel import Field
 
-from warmlist.core.models import ContactChildRow, create_pull_index
+from warmlist.core.models import ContactChildRow, create_erasure_index, create_pull_index
 
 # "recorded" and "uploading" exist only on the device that holds an unsent recording.
 VoiceNoteStatus = Literal["recorded", "uploading", "extracting", "done", "failed"]
@@ -38,7 +38,7 @@ class VoiceNote(ContactChildRow, table=True):
 
 class Extraction(ContactChildRow, table=True):
     __tablename__ = "extractions"
-    __table_args__ = (create_pull_index(),)
+    __table_args__ = (create_pull_index(), create_erasure_index("text <> ''"))
 
     voice_note_id: UUID = Field(foreign_key="voice_notes.id", ondelete="CASCADE", index=True)
     kind: ExtractionKindName = Field(sa_type=String)

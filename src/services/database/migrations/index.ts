@@ -6,6 +6,7 @@ import { addUploadContactName } from './004_addUploadContactName'
 import { addContactDetails } from './005_addContactDetails'
 import { addContactRelevance } from './006_addContactRelevance'
 import { addContactSearchColumns } from './007_addContactSearchColumns'
+import { addReasonDetail } from './008_addReasonDetail'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -15,4 +16,5 @@ export const MIGRATIONS: readonly string[] = [
   addContactDetails,
   addContactRelevance,
   addContactSearchColumns,
+  addReasonDetail,
 ]

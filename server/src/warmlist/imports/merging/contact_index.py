@@ -1,153 +1,140 @@
 """Finds the contacts that an import row matches."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import replace
-from datetime import date
-from typing import TypeVar
+from collections.abc import Iterable, Iterator
+from typing import NamedTuple
 from uuid import UUID
 
-from warmlist.contacts.names import are_names_compatible, is_placeholder_name
-from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX
-from warmlist.core.text import fold_text
-from warmlist.imports.merging.known_contact import KnownContact, could_be_same_person
+from warmlist.contacts.match_keys import (
+    KeyKind,
+    MatchKey,
+    build_id_key,
+    list_deletion_probes,
+    list_match_keys,
+)
+from warmlist.contacts.merging.state import ContactState
+from warmlist.contacts.names import build_name_key
+from warmlist.imports.merging.matching import choose_holder, compare_with_names
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
 from warmlist.imports.rows import ImportRow
 
-# Past this many names, a number is a switchboard and only an identical name matches.
-MAX_COMPARED_NAME_COUNT = 10
+# A key with this many holders is a switchboard, where only an equal name matches.
+MAX_HOLDER_COUNT = 10
 
-_Key = TypeVar("_Key")
 _OWN_ID_PATTERN = re.compile(
     rf"(?:urn:uuid|{WARMLIST_ID_HEADER_KEY}):([0-9a-f]{{8}}(?:-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}})"
 )
 
 
+class Match(NamedTuple):
+    contact: ContactState
+    kind: KeyKind
+
+
+class Tombstone(NamedTuple):
+    id: UUID
+    merged_into_id: UUID | None
+    key_hashes: list[str]
+
+
 class ContactIndex:
-    """One user's contacts by key, for an import from `source`. Deleted contacts are included."""
+    """One user's contacts by match key, for one import from `source`."""
 
-    def __init__(self, source: str) -> None:
+    def __init__(self, source: str, match_key_secret: UUID) -> None:
         self.source = source
-        self.live_contact_count = 0
-        self._contacts: dict[UUID, KnownContact] = {}
-        self._ids_by_external_id: dict[str, UUID] = {}
-        # Emails and LinkedIn URLs identify one person.
-        self._ids_by_personal_key: dict[str, UUID] = {}
-        # Phone numbers and other URLs can be an office's, so each maps folded names to contacts.
-        self._ids_by_shared_key: dict[str, dict[str, UUID]] = {}
-        self._ids_by_connection: dict[tuple[str, date], UUID] = {}
+        self.match_key_secret = match_key_secret
+        # The contacts that earlier rows of this import created or joined.
+        self.imported_ids: set[UUID] = set()
+        self._contacts: dict[UUID, ContactState] = {}
+        self._holders_by_key: dict[str, list[ContactState]] = {}
+        self._merge_target_ids: dict[UUID, UUID | None] = {}
+        self._deletion_hashes: set[str] = set()
 
-    def add_contact(self, contact: KnownContact) -> None:
-        """Index a new contact, or the current state and new keys of a known one."""
-        previous_state = self._contacts.get(contact.id)
-        was_live = previous_state is not None and not previous_state.is_deleted
-        self.live_contact_count += (not contact.is_deleted) - was_live
+    def __len__(self) -> int:
+        return len(self._contacts)
+
+    def add_contact(self, contact: ContactState, keys: list[MatchKey] | None = None) -> None:
+        """Index a new contact, a known one's new keys, or a state that replaces an earlier one."""
         self._contacts[contact.id] = contact
-        personal_url, shared_url = _classify_url(contact.profile_url)
-        if personal_url:
-            self._set_holder(self._ids_by_personal_key, personal_url, contact)
-        # A merge gives the target every other key.
-        if contact.merged_into_id is not None:
-            return
-        for external_id in contact.external_ids.get(self.source, ()):
-            self._set_holder(self._ids_by_external_id, external_id, contact)
-        for key in filter(None, (contact.email, *contact.alternate_emails)):
-            self._set_holder(self._ids_by_personal_key, key, contact)
-        for key in filter(None, (shared_url, contact.phone, *contact.alternate_phones)):
-            holders = self._ids_by_shared_key.setdefault(key, {})
-            for name in (contact.name, *contact.alternate_names):
-                self._set_holder(holders, _build_name_key(name), contact)
-        if contact.connected_on is not None:
-            connection = (fold_text(contact.name), contact.connected_on)
-            self._set_holder(self._ids_by_connection, connection, contact)
+        for _, key in list_match_keys(contact) if keys is None else keys:
+            if not self._add_holder(key, contact):
+                for name in contact.names:
+                    self._add_holder(f"{key} {build_name_key(name)}", contact)
 
-    def disambiguate_external_id(self, row: ImportRow) -> ImportRow:
-        """Extend the row's id by its name if another person has that id, as in a second CRM."""
-        holder_id = self._ids_by_external_id.get(row.external_id)
-        if holder_id is None or could_be_same_person(self._follow_merges(holder_id), row):
-            return row
-        return replace(row, external_id=f"{row.external_id}|{fold_text(row.name)}")
+    def add_tombstone(self, tombstone: Tombstone) -> None:
+        self._contacts.pop(tombstone.id, None)
+        self._merge_target_ids[tombstone.id] = tombstone.merged_into_id
+        self._deletion_hashes.update(tombstone.key_hashes)
 
-    def find_matches(self, row: ImportRow) -> Iterator[KnownContact]:
-        """Yield the contact of each key that `row` matches, highest priority first."""
-        return map(self._follow_merges, filter(None, self._find_ids(row)))
+    def find_matches(
+        self, row: ImportRow, incoming: ContactState, keys: list[MatchKey]
+    ) -> Iterator[Match]:
+        """Yield the contact of each of the row's `keys`, highest priority first."""
+        exported_id = self._follow_merges(_parse_own_id(row))
+        exported_contact = self._contacts.get(exported_id) if exported_id else None
+        if exported_contact and compare_with_names(row.name, exported_contact.names):
+            yield Match(exported_contact, KeyKind.RECORD_ID)
+        for kind, key in keys:
+            if key in self._holders_by_key:
+                holders = self._list_candidates(kind, key, row.name)
+                if contact := choose_holder(kind, incoming, holders):
+                    yield Match(contact, kind)
+        if row.previous_external_id:
+            _, key = build_id_key(self.source, row.previous_external_id)
+            for holder in self._list_holders(key):
+                if holder.id not in self.imported_ids:
+                    yield Match(holder, KeyKind.ROW_ID)
 
-    def find_phone_matches(self, contact: KnownContact) -> list[KnownContact]:
-        """Return the contacts that any phone of `contact` matches under any of its names."""
-        phones = tuple(filter(None, (contact.phone, *contact.alternate_phones)))
-        names = (contact.name, *contact.alternate_names) if phones else ()
-        return [
-            match
-            for name in names
-            if not is_placeholder_name(name)
-            for match in self.find_matches(ImportRow(name, external_id="", phones=phones))
-        ]
+    def is_deleted(self, row: ImportRow, keys: list[MatchKey]) -> bool:
+        """Return True if the user has deleted the row's person."""
+        if not self._deletion_hashes:
+            return False
+        if row.previous_external_id:
+            keys = [*keys, build_id_key(self.source, row.previous_external_id)]
+        probes = list_deletion_probes(self.match_key_secret, row.name, keys)
+        is_exported = self._follow_merges(_parse_own_id(row)) in self._merge_target_ids
+        return is_exported or not self._deletion_hashes.isdisjoint(probes)
 
-    def _find_ids(self, row: ImportRow) -> Iterator[UUID | None]:
-        yield self._ids_by_external_id.get(row.external_id)
-        # Warmlist's exports carry each contact's id.
-        own_id_match = _OWN_ID_PATTERN.fullmatch(row.external_id)
-        if own_id_match and (own_id := UUID(own_id_match[1])) in self._contacts:
-            yield own_id
-        personal_url, shared_url = _classify_url(row.profile_url)
-        if personal_url:
-            yield self._ids_by_personal_key.get(personal_url)
-        if shared_url:
-            yield from self._find_shared_key_ids(shared_url, row)
-        for email in row.emails:
-            yield self._ids_by_personal_key.get(email)
-        for phone in row.phones:
-            yield from self._find_shared_key_ids(phone, row)
-        if row.connected_on is not None:
-            yield self._find_connection_id(row, row.connected_on)
+    def _add_holder(self, key: str, contact: ContactState) -> bool:
+        """Return False if `key` is full."""
+        if key not in self._holders_by_key:
+            self._holders_by_key[key] = [contact]
+            return True
+        holders = [holder for holder in self._list_holders(key) if holder is not contact]
+        if len(holders) >= MAX_HOLDER_COUNT:
+            return False
+        self._holders_by_key[key] = [*holders, contact]
+        return True
 
-    def _find_shared_key_ids(self, key: str, row: ImportRow) -> Iterator[UUID | None]:
-        holders = self._ids_by_shared_key.get(key)
-        if holders is None:
-            return
-        row_name = _build_name_key(row.name)
-        if row_name:
-            yield holders.get(row_name)
-        if len(holders) > MAX_COMPARED_NAME_COUNT:
-            return
-        has_one_holder = len(set(holders.values())) == 1
-        for name, contact_id in holders.items():
-            contact = self._contacts[contact_id]
-            if row_name and name:
-                is_match = are_names_compatible(row_name, name)
-            else:
-                is_nameless = not row_name or is_placeholder_name(contact.name)
-                is_match = is_nameless and has_one_holder and not (row.emails and contact.email)
-            if is_match:
-                yield contact_id
+    def _list_holders(self, key: str) -> list[ContactState]:
+        """Leave out the states that an edit, a merge or a deletion has replaced."""
+        holders: Iterable[ContactState] = self._holders_by_key.get(key, ())
+        return [holder for holder in holders if self._contacts.get(holder.id) is holder]
 
-    def _find_connection_id(self, row: ImportRow, connected_on: date) -> UUID | None:
-        """Match a network export that has URLs with one that has none."""
-        contact_id = self._ids_by_connection.get((fold_text(row.name), connected_on))
-        if contact_id is None or (row.profile_url and self._contacts[contact_id].profile_url):
-            return None
+    def _list_candidates(self, kind: KeyKind, key: str, name: str) -> list[ContactState]:
+        holders = self._list_holders(key)
+        if len(holders) >= MAX_HOLDER_COUNT:
+            name_key = build_name_key(name)
+            holders = [
+                holder for holder in holders if name_key in map(build_name_key, holder.names)
+            ]
+            return holders + self._list_holders(f"{key} {name_key}")
+        if kind in (KeyKind.ROW_ID, KeyKind.PROFILE_URL):
+            # A profile can have any other name in another import, but not within one.
+            return [
+                holder
+                for holder in holders
+                if holder.id not in self.imported_ids or compare_with_names(name, holder.names)
+            ]
+        return holders
+
+    def _follow_merges(self, contact_id: UUID | None) -> UUID | None:
+        while contact_id and (target_id := self._merge_target_ids.get(contact_id)):
+            contact_id = target_id
         return contact_id
 
-    def _set_holder(self, holders: dict[_Key, UUID], key: _Key, contact: KnownContact) -> None:
-        """Give `key` to the first live contact that has it."""
-        holder_id = holders.setdefault(key, contact.id)
-        is_taken = holder_id is not contact.id
-        if is_taken and self._contacts[holder_id].is_deleted and not contact.is_deleted:
-            holders[key] = contact.id
 
-    def _follow_merges(self, contact_id: UUID) -> KnownContact:
-        contact = self._contacts[contact_id]
-        while contact.merged_into_id is not None:
-            contact = self._contacts[contact.merged_into_id]
-        return contact
-
-
-def _classify_url(url: str | None) -> tuple[str | None, str | None]:
-    """Return `url` as a (personal key, shared key) pair with at most one member set."""
-    if url is not None and url.startswith(LINKEDIN_PROFILE_URL_PREFIX):
-        return url.lower(), None
-    return None, url
-
-
-def _build_name_key(name: str) -> str:
-    return "" if is_placeholder_name(name) else fold_text(name)
+def _parse_own_id(row: ImportRow) -> UUID | None:
+    """Return the contact id that a row of Warmlist's own export carries."""
+    match = _OWN_ID_PATTERN.fullmatch(row.external_id)
+    return UUID(match[1]) if match else None

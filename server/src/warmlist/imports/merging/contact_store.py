@@ -1,77 +1,42 @@
-"""Reads and writes `KnownContact` values in bulk."""
+"""Inserts an import's new contacts, and reads the tombstones that it must respect."""
 
-# The statements interpolate constant column names only.
-# ruff: noqa: S608
-
-from collections.abc import Iterator, Mapping
+from collections.abc import Mapping
 from datetime import datetime
-from operator import attrgetter
 from uuid import UUID
 
 from sqlalchemy import text
-from sqlmodel import Session
+from sqlmodel import Session, col, select
 
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.merging.state import STATE_FIELDS, dump_state
+from warmlist.contacts.models import Contact
 from warmlist.imports.deferred_cadence import is_large_import
-from warmlist.imports.merging.known_contact import KnownContact
+from warmlist.imports.merging.contact_index import Tombstone
 from warmlist.imports.merging.plan import MergePlan
 from warmlist.imports.models import Import
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
-# In the order of the fields of `KnownContact`.
-_COLUMN_TYPES = {
-    "id": "uuid",
-    "name": "text",
-    "email": "text",
-    "phone": "text",
-    "company": "text",
-    "title": "text",
-    "profile_url": "text",
-    "birthday": "text",
-    "connected_on": "date",
-    "alternate_names": "text[]",
-    "alternate_emails": "text[]",
-    "alternate_phones": "text[]",
-    "sources": "text[]",
-    "external_ids": "jsonb",
-    "sent_mail_count": "integer",
-}
-_COLUMNS = ", ".join(_COLUMN_TYPES)
-_COLUMN_DEFINITIONS = ", ".join(f"{name} {sql_type}" for name, sql_type in _COLUMN_TYPES.items())
-_get_column_values = attrgetter(*_COLUMN_TYPES)
-
-_SELECT_CONTACTS = text(f"""
-    SELECT {_COLUMNS}, edited_fields, merged_into_id, deleted_at IS NOT NULL
-    FROM contacts WHERE user_id = :user_id AND version > :version
-    ORDER BY created_at, id
-""")
+_COLUMNS = ", ".join([*STATE_FIELDS, "tier", "cadence_days", "last_touch_at", "next_due_at"])
 
 _INSERT_CONTACTS = text(f"""
     INSERT INTO contacts (
-        {_COLUMNS}, tier, cadence_days, last_touch_at, next_due_at, is_cadence_deferred,
-        user_id, version, created_at, updated_at, import_id, is_over_plan_limit, edited_fields
+        {_COLUMNS}, is_cadence_deferred,
+        user_id, version, created_at, updated_at, import_id, is_over_plan_limit
     )
-    SELECT *, :is_deferred AND (:is_large OR tier = 'other') AND cadence_days IS NULL,
-           :user_id, :version, :now, :now, :import_id, :is_over_plan_limit, '{{}}'
-    FROM json_to_recordset(CAST(:records AS json)) AS record (
-        {_COLUMN_DEFINITIONS},
-        tier text, cadence_days integer, last_touch_at timestamptz, next_due_at date
+    SELECT {_COLUMNS}, :is_deferred AND (:is_large OR tier = 'other') AND cadence_days IS NULL,
+           :user_id, :version, :now, :now, :import_id, :is_over_plan_limit
+    FROM json_populate_recordset(CAST(NULL AS contacts), CAST(:records AS json))
+""")  # noqa: S608 - only constants are interpolated
+
+
+def load_tombstones(session: Session, user_id: UUID, after_version: int) -> list[Tombstone]:
+    statement = select(Contact.id, Contact.merged_into_id, Contact.removed_key_hashes).where(
+        Contact.user_id == user_id,
+        Contact.version > after_version,
+        col(Contact.deleted_at).is_not(None),
     )
-""")
-
-_UPDATE_CONTACTS = text(f"""
-    UPDATE contacts
-    SET version = :version, {", ".join(f"{name} = record.{name}" for name in _COLUMN_TYPES)}
-    FROM json_to_recordset(CAST(:records AS json)) AS record ({_COLUMN_DEFINITIONS})
-    WHERE contacts.id = record.id
-""")
-
-
-def load_contacts(session: Session, user_id: UUID, after_version: int) -> Iterator[KnownContact]:
-    parameters = {"user_id": user_id, "version": after_version}
-    for row in session.connection().execute(_SELECT_CONTACTS, parameters).all():
-        yield KnownContact(*row)
+    return [Tombstone(*row) for row in session.exec(statement)]
 
 
 def insert_contacts(
@@ -88,15 +53,13 @@ def insert_contacts(
         next_due_at = compute_next_due_date(
             last_touch_at or write.now, tier, row.cadence_days, write.user.timezone
         )
-        records.append(
-            _build_record(contact)
-            | {
-                "tier": tier,
-                "cadence_days": row.cadence_days,
-                "last_touch_at": last_touch_at,
-                "next_due_at": next_due_at,
-            }
-        )
+        schedule = {
+            "tier": tier,
+            "cadence_days": row.cadence_days,
+            "last_touch_at": last_touch_at,
+            "next_due_at": next_due_at,
+        }
+        records.append(dump_state(contact) | schedule)
     parameters = {
         "import_id": current_import.id,
         "is_deferred": current_import.is_cadence_deferred,
@@ -104,12 +67,3 @@ def insert_contacts(
         "is_over_plan_limit": write.user.plan == "free",
     }
     execute_with_records(write, _INSERT_CONTACTS, records, parameters)
-
-
-def update_contacts(write: WriteContext, plan: MergePlan) -> None:
-    records = [_build_record(contact) for contact in plan.updated.values()]
-    execute_with_records(write, _UPDATE_CONTACTS, records)
-
-
-def _build_record(contact: KnownContact) -> dict[str, object]:
-    return dict(zip(_COLUMN_TYPES, _get_column_values(contact), strict=True))

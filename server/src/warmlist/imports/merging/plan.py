@@ -1,64 +1,115 @@
 """Decides what a batch of rows does, without touching the database."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
-from uuid import UUID, uuid4
+from typing import Any, NamedTuple
+from uuid import UUID
 
-from warmlist.imports.merging.contact_index import ContactIndex
-from warmlist.imports.merging.known_contact import KnownContact, build_contact, merge_row
-from warmlist.imports.rows import ImportRow, IssueCode, IssueReport
+from warmlist.contacts.match_keys import KeyKind, MatchKey, list_match_keys
+from warmlist.contacts.merging.state import ContactState, dump_state
+from warmlist.imports.merging.contact_index import ContactIndex, Match
+from warmlist.imports.merging.row_merge import build_contact, merge_row
+from warmlist.imports.rows import ImportRow
 from warmlist.signals.observations import ImportedProfile
+
+
+class JoinedRow(NamedTuple):
+    """A row that brought something new to a contact."""
+
+    contact_id: UUID
+    row: ImportRow
+    matched_by: KeyKind
+    previous_values: dict[str, Any]
+    written_values: dict[str, Any]
+
+
+@dataclass(frozen=True)
+class MergeOptions:
+    max_created_count: int
+    # An older export adds people and fills gaps, and changes no job.
+    is_older_export: bool = False
+    should_skip_deleted: bool = True
 
 
 @dataclass
 class MergePlan:
     # Each new contact, with the row that created it.
-    created: dict[UUID, tuple[KnownContact, ImportRow]] = field(default_factory=dict)
-    updated: dict[UUID, KnownContact] = field(default_factory=dict)
+    created: dict[UUID, tuple[ContactState, ImportRow]] = field(default_factory=dict)
+    updated: dict[UUID, ContactState] = field(default_factory=dict)
     # Every row that created or joined a contact, with that contact's id.
     applied_rows: list[tuple[UUID, ImportRow]] = field(default_factory=list)
+    joined_rows: list[JoinedRow] = field(default_factory=list)
     profiles: list[ImportedProfile] = field(default_factory=list)
     duplicate_pairs: list[tuple[UUID, UUID]] = field(default_factory=list)
+    # The rows of contacts that the user has deleted, and those past `max_created_count`.
+    deleted_rows: list[ImportRow] = field(default_factory=list)
+    excess_rows: list[ImportRow] = field(default_factory=list)
 
 
-def plan_merge(
-    rows: Sequence[ImportRow], index: ContactIndex, report: IssueReport, max_created_count: int
-) -> MergePlan:
+def plan_merge(rows: Sequence[ImportRow], index: ContactIndex, options: MergeOptions) -> MergePlan:
     """Apply `rows` to `index` in order, and return the changes to store."""
     plan = MergePlan()
-    for row in map(index.disambiguate_external_id, rows):
-        contact = next(index.find_matches(row), None)
-        if contact and contact.is_deleted:
-            report.add_issue(IssueCode.DELETED_CONTACT, None, row.name)
-        elif contact:
-            _join_contact(plan, index, row, contact)
-        elif len(plan.created) < max_created_count:
-            _create_contact(plan, index, row)
+    for row in rows:
+        incoming = build_contact(row, index.source)
+        keys = list_match_keys(incoming)
+        matches = index.find_matches(row, incoming, keys)
+        if match := next(matches, None):
+            _join_contact(plan, index, options, row, match, other_matches=matches)
+        elif options.should_skip_deleted and index.is_deleted(row, keys):
+            plan.deleted_rows.append(row)
+        elif len(plan.created) < options.max_created_count:
+            _create_contact(plan, index, row, incoming, keys)
         else:
-            report.add_issue(IssueCode.CONTACT_LIMIT_REACHED, None, row.name)
+            plan.excess_rows.append(row)
     return plan
 
 
-def _create_contact(plan: MergePlan, index: ContactIndex, row: ImportRow) -> None:
-    contact = build_contact(uuid4(), row, index.source)
-    index.add_contact(contact)
+def _create_contact(
+    plan: MergePlan,
+    index: ContactIndex,
+    row: ImportRow,
+    contact: ContactState,
+    keys: list[MatchKey],
+) -> None:
+    index.add_contact(contact, keys)
+    index.imported_ids.add(contact.id)
     plan.created[contact.id] = (contact, row)
     plan.applied_rows.append((contact.id, row))
     plan.profiles.append(ImportedProfile(contact.id, row.title, row.company, None, None))
 
 
 def _join_contact(
-    plan: MergePlan, index: ContactIndex, row: ImportRow, contact: KnownContact
+    plan: MergePlan,
+    index: ContactIndex,
+    options: MergeOptions,
+    row: ImportRow,
+    match: Match,
+    other_matches: Iterable[Match],
 ) -> None:
+    contact = match.contact
+    profile = ImportedProfile(contact.id, row.title, row.company, contact.title, contact.company)
+    earlier_values = dump_state(contact)
+    is_first_row = contact.id not in index.imported_ids
+    merge_row(contact, row, index.source, index.match_key_secret, is_first_row=is_first_row)
+    written_values = {
+        name: value for name, value in dump_state(contact).items() if value != earlier_values[name]
+    }
+    index.imported_ids.add(contact.id)
     plan.applied_rows.append((contact.id, row))
-    plan.profiles.append(
-        ImportedProfile(contact.id, row.title, row.company, contact.title, contact.company)
-    )
-    if not merge_row(contact, row, index.source):
-        return
-    matches = [*index.find_matches(row), *index.find_phone_matches(contact)]
-    index.add_contact(contact)
-    if contact.id not in plan.created:
-        plan.updated[contact.id] = contact
-    other_ids = [match.id for match in matches if match.id != contact.id and not match.is_deleted]
-    plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]
+    if not options.is_older_export:
+        plan.profiles.append(profile)
+    if written_values or (options.is_older_export and _has_other_job(row, contact)):
+        previous_values = {name: earlier_values[name] for name in written_values}
+        plan.joined_rows.append(
+            JoinedRow(contact.id, row, match.kind, previous_values, written_values)
+        )
+    if written_values:
+        other_ids = [other.contact.id for other in other_matches if other.contact is not contact]
+        plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]
+        index.add_contact(contact)
+        if contact.id not in plan.created:
+            plan.updated[contact.id] = contact
+
+
+def _has_other_job(row: ImportRow, contact: ContactState) -> bool:
+    return row.title not in (None, contact.title) or row.company not in (None, contact.company)

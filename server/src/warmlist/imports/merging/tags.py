@@ -15,16 +15,18 @@ from warmlist.tags.models import DEFAULT_TAG_COLOR, Tag
 MAX_TAG_COUNT = 500
 
 _INSERT_TAGS = text("""
-    INSERT INTO tags (id, name, color, user_id, version, created_at, updated_at)
-    SELECT *, :color, :user_id, :version, :now, :now
+    INSERT INTO tags (id, name, color, import_id, user_id, version, created_at, updated_at)
+    SELECT *, :color, :import_id, :user_id, :version, :now, :now
     FROM json_to_recordset(CAST(:records AS json)) AS record (id uuid, name text)
     ON CONFLICT DO NOTHING
 """)
 
 # The lateral aggregate is an index lookup per contact, whatever the row estimates are.
 _INSERT_LINKS = text("""
-    INSERT INTO contact_tags (contact_id, tag_id, id, user_id, version, created_at, updated_at)
-    SELECT record.*, gen_random_uuid(), :user_id, :version, :now, :now
+    INSERT INTO contact_tags (
+        contact_id, tag_id, id, import_id, user_id, version, created_at, updated_at
+    )
+    SELECT record.*, gen_random_uuid(), :import_id, :user_id, :version, :now, :now
     FROM json_to_recordset(CAST(:records AS json)) AS record (contact_id uuid, tag_id uuid)
     JOIN tags ON tags.id = record.tag_id AND tags.deleted_at IS NULL
     LEFT JOIN LATERAL (
@@ -34,11 +36,11 @@ _INSERT_LINKS = text("""
 """)
 
 
-def link_tags(write: WriteContext, plan: MergePlan, report: IssueReport) -> None:
+def link_tags(write: WriteContext, import_id: UUID, plan: MergePlan, report: IssueReport) -> None:
     names = dict.fromkeys(name for _, row in plan.applied_rows for name in row.tags)
     if not names:
         return
-    tag_ids = _find_or_create_tags(write, list(names), report)
+    tag_ids = _find_or_create_tags(write, import_id, list(names), report)
     links = dict.fromkeys(
         (contact_id, tag_id)
         for contact_id, row in plan.applied_rows
@@ -46,11 +48,11 @@ def link_tags(write: WriteContext, plan: MergePlan, report: IssueReport) -> None
         if (tag_id := tag_ids.get(name.casefold()))
     )
     records = [{"contact_id": contact_id, "tag_id": tag_id} for contact_id, tag_id in links]
-    execute_with_records(write, _INSERT_LINKS, records)
+    execute_with_records(write, _INSERT_LINKS, records, {"import_id": import_id})
 
 
 def _find_or_create_tags(
-    write: WriteContext, names: list[str], report: IssueReport
+    write: WriteContext, import_id: UUID, names: list[str], report: IssueReport
 ) -> dict[str, UUID]:
     """Return tag ids by case-folded name."""
     live_tags = write.session.exec(
@@ -68,5 +70,7 @@ def _find_or_create_tags(
         # The id derives from the imported name, so a renamed or deleted tag is not created again.
         tag_ids[key] = uuid5(write.user.id, key)
         new_tags.append({"id": tag_ids[key], "name": name})
-    execute_with_records(write, _INSERT_TAGS, new_tags, {"color": DEFAULT_TAG_COLOR})
+    execute_with_records(
+        write, _INSERT_TAGS, new_tags, {"color": DEFAULT_TAG_COLOR, "import_id": import_id}
+    )
     return tag_ids

@@ -10,6 +10,7 @@ from sqlalchemy import text
 from warmlist.contacts.models import TouchChannel
 from warmlist.core.clock import get_local_date, get_utc_instant, truncate_to_milliseconds
 from warmlist.imports.merging.plan import MergePlan
+from warmlist.imports.models import Import
 from warmlist.imports.rows import ImportTouch
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
@@ -25,9 +26,9 @@ _SELECT_TOUCHES = text("""
 
 _INSERT_TOUCHES = text("""
     INSERT INTO touches (
-        contact_id, at, channel, id, source, user_id, version, created_at, updated_at
+        contact_id, at, channel, id, source, import_id, user_id, version, created_at, updated_at
     )
-    SELECT *, gen_random_uuid(), :source, :user_id, :version, :now, :now
+    SELECT *, gen_random_uuid(), :source, :import_id, :user_id, :version, :now, :now
     FROM json_to_recordset(CAST(:records AS json))
          AS record (contact_id uuid, at timestamptz, channel text)
 """)
@@ -57,9 +58,12 @@ def find_new_touches(write: WriteContext, plan: MergePlan, source: str) -> list[
     return list(touches_by_day.values())
 
 
-def insert_touches(write: WriteContext, touches: Sequence[NewTouch], source: str) -> None:
+def insert_touches(
+    write: WriteContext, current_import: Import, touches: Sequence[NewTouch]
+) -> None:
     records = [touch._asdict() for touch in touches]
-    execute_with_records(write, _INSERT_TOUCHES, records, {"source": source})
+    parameters = {"source": current_import.kind, "import_id": current_import.id}
+    execute_with_records(write, _INSERT_TOUCHES, records, parameters)
 
 
 def _get_touch_time(write: WriteContext, touch: ImportTouch) -> datetime:

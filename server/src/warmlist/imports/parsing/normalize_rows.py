@@ -7,6 +7,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from typing import TypeVar
 
+from warmlist.contacts.match_keys import CONTENT_ID_PREFIX
 from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX, normalize_profile_url
 from warmlist.core.text import clean_multiline_text, clean_text, fold_text
@@ -21,7 +22,6 @@ MAX_TAG_NAME_LENGTH = 40
 MAX_EXTERNAL_ID_LENGTH = 200
 MAX_VALUE_COUNT = 1 + MAX_ALTERNATE_COUNT
 MAX_TAG_COUNT = 500
-CONTENT_ID_PREFIX = "content:"
 
 _ParsedDate = TypeVar("_ParsedDate")
 # The built-in labels of Google and Android. Google's CSV marks each of them with a star.

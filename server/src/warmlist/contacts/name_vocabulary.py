@@ -1,0 +1,135 @@
+"""Words with a fixed meaning in a contact's name, in folded form."""
+
+from collections import defaultdict
+
+
+def _build_word_set(words: str) -> frozenset[str]:
+    return frozenset(words.split())
+
+
+HONORIFICS = _build_word_set("mr mrs ms miss mx dr prof sir rev herr frau mme mlle")
+POSTNOMINALS = _build_word_set("phd mba md cpa cfa cfp pmp esq dds msc bsc llm")
+SUFFIXES = {
+    **dict.fromkeys(["jr", "jnr", "junior"], "jr"),
+    **dict.fromkeys(["sr", "snr"], "sr"),
+    **{numeral: numeral for numeral in ["ii", "iii", "iv"]},
+}
+
+# A name with one of these words describes its contact, as "Plumber Mike" does.
+LABEL_WORDS = _build_word_set("""
+    mom mum mommy mummy mama dad daddy papa grandma grandpa granny aunt auntie uncle cousin
+    wife wifey husband hubby neighbor neighbour landlord landlady babysitter nanny
+    plumber electrician dentist doctor mechanic handyman realtor accountant lawyer cleaner
+    hairdresser roofer builder contractor landscaper physio vet tutor trainer coach
+    gym yoga work office mobile cell
+""")
+# These are also family names, so they make a label only as the first word.
+SURNAME_LIKE_LABEL_WORDS = _build_word_set("barber boss carpenter chef gardener nurse painter")
+
+# Each line holds a formal name and its short forms. Two words match when they share a line, so a
+# form that is usually another person's name (Dan for Danielle, Jack for John) is left out.
+_NICKNAME_LINES = """
+    abigail abby abbie
+    alexander alex
+    alexandra alex lexi
+    alfred alf alfie
+    amanda mandy
+    andrew andy drew
+    angela angie
+    ann annie
+    anne annie ann
+    anthony tony
+    barbara barb
+    benjamin ben benny
+    bradley brad
+    catherine cathy cath kate katie
+    charles charlie chuck
+    christina chris tina
+    christine chris chrissy
+    christopher chris
+    cynthia cindy
+    daniel dan danny
+    danielle dani
+    david dave
+    deborah debbie deb
+    donald don
+    douglas doug
+    edward ed eddie ted
+    eleanor ellie
+    elizabeth liz lizzie beth betty betsy libby
+    francisco paco
+    frederick fred freddie
+    gabriel gabe
+    geoffrey geoff
+    gerald gerry jerry
+    gregory greg
+    henry hank
+    jacob jake
+    jacqueline jackie
+    james jim jimmy jamie
+    jeffrey jeff
+    jennifer jen jenn jenny
+    jessica jess
+    john johnny
+    jonathan jon jonny
+    jose pepe
+    joseph joe joey
+    joshua josh
+    judith judy
+    katherine kate kathy katie kat
+    kathleen kathy
+    kathryn kate kathy katie
+    kenneth ken kenny
+    kimberly kim
+    lawrence larry
+    leonard len lenny
+    margaret maggie meg peggy
+    matthew matt
+    maximilian max
+    melanie mel
+    melissa mel
+    michael mike mick mikey
+    nathan nate
+    nathaniel nate
+    nicholas nick
+    oliver ollie
+    pamela pam
+    patricia pat patty trish tricia
+    patrick pat paddy
+    peter pete
+    philip phil
+    phillip phil
+    raymond ray
+    rebecca becky becca
+    richard rich rick ricky dick
+    robert rob robbie bob bobby
+    ronald ron
+    russell russ
+    samantha sam
+    samuel sam
+    sandra sandy
+    stephanie steph
+    stephen steve
+    steven steve
+    susan sue susie
+    theodore theo ted
+    thomas tom tommy
+    timothy tim
+    victoria vicky vicki tori
+    vincent vince
+    walter walt
+    william will bill billy
+    zachary zach zack
+"""
+
+
+def _index_nicknames() -> dict[str, frozenset[str]]:
+    formal_names: defaultdict[str, frozenset[str]] = defaultdict(frozenset)
+    for line in _NICKNAME_LINES.strip().splitlines():
+        formal_name, *nicknames = line.split()
+        for nickname in nicknames:
+            formal_names[nickname] |= {formal_name}
+    return dict(formal_names)
+
+
+FORMAL_NAMES_BY_NICKNAME = _index_nicknames()

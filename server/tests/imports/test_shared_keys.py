@@ -1,0 +1,166 @@
+"""Two people never become one without the user, whatever key they share."""
+
+import pytest
+
+from tests.support.imports import (
+    complete_import,
+    get_only_contact,
+    import_crm,
+    import_network,
+    list_contacts,
+)
+
+HEADER = "Name,Email,Phone,Company"
+ID_HEADER = "Contact ID,Name,Email,Company"
+
+
+def list_names(account):
+    return [contact["name"] for contact in list_contacts(account)]
+
+
+def list_pairs(account):
+    return [
+        (pair["reasonDetail"] or pair["reason"], pair["confidence"])
+        for pair in account.list_records("duplicatePairs")
+    ]
+
+
+def test_colleagues_at_a_role_address_stay_apart_without_a_review(account):
+    names = ["Ann Lee", "Ann Park", "Cy"]
+
+    import_crm(account, HEADER, *(f"{name},info@acme.example,," for name in names))
+
+    assert (list_names(account), list_pairs(account)) == (names, [])
+
+
+def test_spouses_on_one_address_stay_apart_and_go_to_the_review(account):
+    import_crm(account, HEADER, "Ann Lee,lees@example.com,,", "Bo Lee,lees@example.com,,")
+
+    assert list_pairs(account) == [("same_email", "low")]
+
+
+def test_later_row_finds_the_right_spouse(account):
+    import_crm(account, HEADER, "Ann Lee,lees@example.com,,", "Robert Lee,lees@example.com,,")
+
+    complete_import(
+        account, "phone", contacts=[{"name": "Bob Lee", "emails": ["lees@example.com"]}]
+    )
+
+    assert [contact["sources"] for contact in list_contacts(account)] == [
+        ["crm_csv"],
+        ["crm_csv", "phone"],
+    ]
+
+
+@pytest.mark.parametrize("name", ["Ann Lee", "Ann", ""])
+def test_rows_with_a_placeholder_address_keep_their_phones(account, name):
+    lines = [f"{name},noemail@example.com,202-555-{index:04}," for index in range(100, 400)]
+
+    import_crm(account, HEADER, *lines)
+
+    assert len({contact["phone"] for contact in list_contacts(account)}) == 300
+
+
+def test_switchboard_number_matches_each_colleague_by_name(account):
+    names = [f"Ann Lee{index}" for index in range(30)]
+    import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    contacts = [{"name": name, "phones": ["202-555-0101"]} for name in names]
+    summary = complete_import(account, "phone", contacts=contacts)
+
+    assert (summary["mergedCount"], summary["duplicatePairCount"]) == (30, 0)
+
+
+@pytest.mark.parametrize(
+    "names", [("Dan Moss", "Danielle Moss"), ("Robert King", "Robert King Jr"), ("Dad", "Mom")]
+)
+def test_relatives_on_one_phone_stay_apart_and_go_to_the_review(account, names):
+    import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    assert list_pairs(account) == [("same_phone", "low")]
+
+
+@pytest.mark.parametrize("label", ["Mom", "Plumber Mike"])
+def test_label_joins_the_person_with_its_phone(account, label):
+    import_crm(account, HEADER, "Susan Miller,,202-555-0101,", f"{label},,202-555-0101,")
+
+    assert list_names(account) == ["Susan Miller"]
+
+
+@pytest.mark.parametrize("first_name", ["D. Moss", "Moss"])
+def test_vague_name_does_not_join_two_people(account, first_name):
+    names = [first_name, "Dan Moss", "Danielle Moss"]
+
+    import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    assert set(list_names(account)) == {first_name, "Danielle Moss"}
+
+
+def test_row_that_fits_two_people_equally_joins_neither(account):
+    names = ["Dan Moss", "Danielle Moss", "D. Moss"]
+
+    import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    assert len(list_contacts(account)) == 3
+
+
+def test_one_name_on_one_phone_stays_apart_when_email_and_company_conflict(account):
+    import_crm(
+        account,
+        HEADER,
+        "Ann Lee,ann@acme.example,202-555-0101,Acme",
+        "Ann Lee,ann@globex.example,202-555-0101,Globex",
+    )
+
+    assert list_pairs(account) == [("same_phone", "medium")]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "2,John Alvarez,,",
+        "2,John Smith,john@pipes.example,Pipes",
+        "2,John,john@pipes.example,",
+        "2,,john@pipes.example,",
+    ],
+)
+def test_record_id_of_another_crm_is_another_person_without_a_review(account, line):
+    import_crm(account, ID_HEADER, "2,John Smith,john@acme.example,Acme")
+
+    summary = import_crm(account, ID_HEADER, line)
+
+    assert (summary["createdCount"], summary["duplicatePairCount"]) == (1, 0)
+
+
+@pytest.mark.parametrize("edited_name", ["Johnny", "Boss", "John Alvarez"])
+def test_rename_does_not_open_a_record_id_to_strangers(account, edited_name):
+    import_crm(account, ID_HEADER, "2,John Smith,,")
+    account.save("contacts", id=get_only_contact(account)["id"], name=edited_name)
+
+    summary = import_crm(account, ID_HEADER, "2,John Alvarez,john@pipes.example,Pipes")
+
+    assert summary["createdCount"] == 1
+
+
+@pytest.mark.parametrize("line", ["2,John Smith,,", "9,John Smith,john@acme.example,"])
+def test_rename_does_not_split_a_contact_from_its_source_name(account, line):
+    import_crm(account, ID_HEADER, "2,John Smith,john@acme.example,")
+    account.save("contacts", id=get_only_contact(account)["id"], name="Big Jack")
+
+    import_crm(account, ID_HEADER, line)
+
+    assert list_names(account) == ["Big Jack"]
+
+
+def test_profile_keeps_its_contact_under_a_new_name(account):
+    import_network(account, "Wei,Zhang,linkedin.com/in/wz,,Acme,Owner,14 Mar 2024")
+
+    import_network(account, "David,Zhang,linkedin.com/in/wz,,Acme,Owner,14 Mar 2024")
+
+    assert list_names(account) == ["David Zhang"]
+
+
+def test_one_profile_url_on_two_people_of_one_file_goes_to_the_review(account):
+    import_crm(account, "Name,LinkedIn", "Ann Lee,linkedin.com/in/a", "Bo Park,linkedin.com/in/a")
+
+    assert list_pairs(account) == [("same_profile_url", "medium")]

@@ -1,0 +1,3 @@
+export const addReasonDetail = `
+ALTER TABLE "duplicatePairs" ADD "reasonDetail" text;
+`
