@@ -20,7 +20,7 @@ def import_maya_from_crm(account, title):
     import_crm(account, CRM_HEADER, f"Maya Okafor,maya@example.com,Northwind,{title}")
 
 
-def test_acceptance_9_edited_title_raises_one_promotion_with_an_opener(account):
+def test_edited_title_raises_one_promotion_with_an_opener(account):
     promote_maya(account)
 
     run_check(account)
@@ -30,7 +30,7 @@ def test_acceptance_9_edited_title_raises_one_promotion_with_an_opener(account):
     assert "your promotion to Director" in signal["opener"]
 
 
-def test_acceptance_9_reimport_raises_one_promotion_with_an_opener(account):
+def test_reimport_raises_one_promotion_with_an_opener(account):
     import_maya(account, "Manager")
     import_maya(account, "Director")
 

@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Queries } from '@/services/database/createDatabase'
 import { readValue, writeValue } from '@/services/database/keyValueStore'
-import { createRetryingRunner } from '@/services/sync/retryingRunner'
 import type { FormTarget, UnsavedInput } from '@/types/forms'
+import { createRetryingRunner } from '@/utils/retryingRunner'
 
 const STORAGE_KEY = 'unsavedInputs'
 

@@ -7,7 +7,7 @@ import { z } from 'zod'
 
 import { ACCOUNT_DELETED_ERROR_CODE, ApiError } from '@/services/api/ApiError'
 import { createApiClient } from '@/services/api/createApiClient'
-import { createRetryingRunner } from '@/services/sync/retryingRunner'
+import { createRetryingRunner } from '@/utils/retryingRunner'
 
 import type { Platform } from './platform'
 import { eraseStoredAccount } from './storedAccounts'

@@ -1,4 +1,4 @@
-import { computeRetryDelayMs } from './retryingRunner'
+import { computeRetryDelayMs } from '@/utils/retryingRunner'
 
 export type LiveSocket = Pick<WebSocket, 'onopen' | 'onmessage' | 'onclose' | 'send' | 'close'>
 

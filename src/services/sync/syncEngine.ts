@@ -1,11 +1,11 @@
 import { ApiError } from '@/services/api/ApiError'
 import { createSyncStatusStore, type SyncStatusStore } from '@/stores/syncStatusStore'
+import { createRetryingRunner } from '@/utils/retryingRunner'
 
 import { discardOutdatedCursor } from './compatibility/cursor'
 import type { SyncContext } from './context'
 import { hasCompletedFirstSync, pullChanges } from './pull'
 import { pushPendingEdits } from './push'
-import { createRetryingRunner } from './retryingRunner'
 import { countUnsentChanges } from './unsentCounts'
 
 export type SyncEngine = {

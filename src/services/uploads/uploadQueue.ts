@@ -9,9 +9,9 @@ import { type Change, createRecordLocally } from '@/services/sync/changes'
 import { startBatch, type SyncContext } from '@/services/sync/context'
 import { removeEdits } from '@/services/sync/overlay'
 import { queueChanges } from '@/services/sync/queueChanges'
-import { createRetryingRunner } from '@/services/sync/retryingRunner'
 import type { SyncEngine } from '@/services/sync/syncEngine'
 import type { CollectionName, RecordOf } from '@/types/records'
+import { createRetryingRunner } from '@/utils/retryingRunner'
 
 export type NewUpload<Name extends CollectionName> = UploadRequest & {
   collection: Name
