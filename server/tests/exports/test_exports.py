@@ -1,13 +1,10 @@
-import csv
-import io
-
 import pytest
 
+from tests.exports.copying import copy_by_csv, copy_by_vcard, export_csv_rows
 from tests.support.imports import (
     build_network_rows,
     complete_import,
     import_crm,
-    import_vcards,
     list_contacts,
 )
 
@@ -16,20 +13,6 @@ COMPARED_FIELDS = (
     *("name", "email", "phone", "company", "title", "profileUrl", "birthday", "connectedOn"),
     *("alternateEmails", "alternatePhones", "tier", "cadenceDays", "nextDueAt"),
 )
-
-
-def export_csv_rows(account):
-    text = account.client.get("/exports/contacts.csv").content.decode("utf-8-sig")
-    return list(csv.reader(io.StringIO(text)))
-
-
-def copy_by_csv(exporting_account, importing_account):
-    complete_import(importing_account, "crm_csv", rows=export_csv_rows(exporting_account))
-
-
-def copy_by_vcard(exporting_account, importing_account):
-    text = exporting_account.client.get("/exports/contacts.vcf").text
-    import_vcards(importing_account, text)
 
 
 def describe_contacts(account):
@@ -138,3 +121,56 @@ def test_typed_text_that_reads_like_a_placeholder_imports_back(account, other_ac
     copy_by_csv(account, other_account)
 
     assert describe_contacts(other_account) == describe_contacts(account)
+
+
+def export_csv_record(account):
+    header, row = export_csv_rows(account)
+    return dict(zip(header, row, strict=True))
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_line"),
+    [
+        ("Ann van der Berg, PhD", "N:van der Berg;Ann;;;PhD"),
+        ("Robert King Jr.", "N:King;Robert;;;Jr."),
+        ("Dr. Mary Jo Smith", "N:Smith;Mary;Jo;Dr.;"),
+        ("Maya Okafor", "N:Okafor;Maya;;;"),
+        ("남궁도윤", "N:남궁;도윤;;;"),
+        ("Mom", "N:;Mom;;;"),
+    ],
+)
+def test_vcard_has_the_parts_of_a_name(account, name, expected_line):
+    account.create_contact(name)
+
+    assert expected_line in account.client.get("/exports/contacts.vcf").text.splitlines()
+
+
+def test_csv_has_first_and_last_name_columns(account):
+    account.create_contact("Ann van der Berg, PhD")
+
+    record = export_csv_record(account)
+
+    assert (record["First Name"], record["Last Name"]) == ("Ann", "van der Berg")
+
+
+def test_csv_does_not_split_the_name_of_a_business(account):
+    account.create_contact("Corrie Lane Vets", company="Corrie Lane Vets")
+
+    record = export_csv_record(account)
+
+    assert (record["First Name"], record["Last Name"]) == ("", "Corrie Lane Vets")
+
+
+def test_csv_has_each_phone_unescaped_in_its_own_column(account):
+    account.create_contact(phone="+14155550101", alternatePhones=["+442079460100"])
+
+    record = export_csv_record(account)
+
+    assert (record["Phone"], record["Phone 2"]) == ("+14155550101", "+442079460100")
+
+
+def test_csv_keeps_a_formula_as_text_in_every_typed_field(account):
+    fields = dict.fromkeys(("nickname", "company", "title", "location", "about"), "=1+1")
+    account.create_contact("Ann =1+1", email="=a@example.com", **fields)
+
+    assert [cell for cell in export_csv_rows(account)[1] if cell.startswith("=")] == []

@@ -27,3 +27,7 @@ def parse_cards(content, phone_region="US", encoding=None):
 def parse_card(*lines):
     (row,) = parse_cards(build_vcard("FN:Ann Lee", *lines)).rows
     return row
+
+
+def list_unused_names(parsed_import, code):
+    return [example.value for example in parsed_import.report.examples[code]]

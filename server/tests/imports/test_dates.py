@@ -86,3 +86,16 @@ def test_any_text_gives_a_real_birthday_or_a_date_error(text):
     with suppress(DateError):
         birthday = parse_birthday(text, DateOrder.MONTH_FIRST, TODAY) or "--01-01"
         assert date.fromisoformat(birthday.replace("--", "2000-")).year >= 1900
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_birthday"),
+    [
+        *[("3 maart", "--03-03"), ("3-mrt", "--03-03"), ("3 mei", "--05-03")],
+        *[("3 gennaio", "--01-03"), ("3-giu", "--06-03"), ("3 ottobre", "--10-03")],
+        *[("3 de março", "--03-03"), ("3/set", "--09-03"), ("3 de outubro", "--10-03")],
+        *[("3 Mrz", "--03-03"), ("3 lutego", "--02-03"), ("3 мая", "--05-03")],
+    ],
+)
+def test_reads_month_names_of_other_languages(text, expected_birthday):
+    assert parse_birthday(text, None, TODAY) == expected_birthday

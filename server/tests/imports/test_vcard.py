@@ -4,7 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.imports.parsers import parse_card, parse_cards
+from tests.imports.parsers import list_unused_names, parse_card, parse_cards
 from tests.support.imports import build_vcard
 
 
@@ -85,3 +85,94 @@ def test_files_joined_without_a_line_break_keep_their_cards_apart():
     text = build_vcard("FN:Ann Lee").rstrip() + build_vcard("FN:Bo Park")
 
     assert parse_names(text) == ["Ann Lee", "Bo Park"]
+
+
+@pytest.mark.parametrize("codec", ["utf-8-sig", "utf-16", "utf-16-le", "utf-16-be", "cp1252"])
+def test_reads_each_encoding_of_a_whole_file(codec):
+    assert parse_names(build_vcard("FN:Søren Kjeld").encode(codec)) == ["Søren Kjeld"]
+
+
+def test_joined_files_keep_their_own_encodings():
+    outlook_card = build_vcard("FN;CHARSET=windows-1251:Анна").encode("cp1251")
+
+    assert parse_names(outlook_card + build_vcard("FN:Zoë").encode("utf-8-sig")) == ["Анна", "Zoë"]
+
+
+def test_line_folded_inside_a_character_is_joined():
+    assert parse_names(b"BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD") == ["Zoë"]
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected_name"),
+    [
+        (["N:Lee;Ann;;Dr.;", "FN:Dr. Ann Lee"], "Ann Lee"),
+        (["N:Lee;;;Dr.;", "FN:Dr. Lee"], "Dr. Lee"),
+        (["N:Lee;Ann", "FN:Lee, Ann"], "Ann Lee"),
+        (["N:King;Robert;;;Jr."], "Robert King Jr."),
+        (["N:欧阳;芷晴"], "欧阳芷晴"),
+        (["NICKNAME:Skip"], "Skip"),
+        (["ORG:Acme", "EMAIL:info@example.com"], "Acme"),
+    ],
+)
+def test_chooses_the_name(lines, expected_name):
+    assert parse_names(build_vcard(*lines)) == [expected_name]
+
+
+@pytest.mark.parametrize(
+    "line", ["NICKNAME:Skip", "X-ANDROID-CUSTOM:vnd.android.cursor.item/nickname;Skip;1;;"]
+)
+def test_reads_the_nickname(line):
+    assert parse_card(line).nickname == "Skip"
+
+
+@pytest.mark.parametrize(
+    "line", [r"NOTE:Sails\, skis.\nCash.", "NOTE;QUOTED-PRINTABLE:Sails, skis.=0D=0A=\r\nCash."]
+)
+def test_note_keeps_its_lines(line):
+    assert parse_card(line).about == "Sails, skis.\nCash."
+
+
+@pytest.mark.parametrize(
+    ("lines", "expected_location"),
+    [
+        (["ADR:;;1 Elm St;Boston;MA;02110;USA"], "Boston, MA, USA"),
+        (["ADR:;;;Leeds", "ADR;TYPE=pref:;;;Boston"], "Boston"),
+        ([r"ADR:;;1 Elm St\nBoston;;;;"], "1 Elm St, Boston"),
+        ([r"LABEL:1 Elm St\nBoston"], "1 Elm St, Boston"),
+        ([r'ADR;LABEL="1 Elm St\nBoston":;;;;;;'], "1 Elm St, Boston"),
+    ],
+)
+def test_reads_the_location(lines, expected_location):
+    assert parse_card(*lines).location == expected_location
+
+
+def test_mobile_is_primary_when_no_phone_is_preferred():
+    row = parse_card("TEL;HOME:202-555-0101", "TEL;CELL:202-555-0102")
+
+    assert row.phones == ("+12025550102", "+12025550101")
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        ("X-ADDRESSBOOKSERVER-KIND:group", "X-ADDRESSBOOKSERVER-MEMBER:urn:uuid:ab-12"),
+        ("KIND:group", "MEMBER:mailto:ann@example.com"),
+    ],
+)
+def test_group_becomes_a_tag_of_its_members(lines):
+    group = build_vcard("FN:Golf", *lines)
+    member = build_vcard("FN:Ann", "UID:AB-12", "EMAIL:ann@example.com")
+
+    rows = parse_cards(group + member + build_vcard("FN:Bo")).rows
+
+    assert [row.tags for row in rows] == [("Golf",), ()]
+
+
+def test_left_out_properties_are_reported_once():
+    card = build_vcard("FN:Ann", "PHOTO;ENCODING=b:AA\r\n AA", "X-SKYPE:ann", "TEL;FAX:1", "REV:1")
+
+    assert list_unused_names(parse_cards(card * 2), "unused_property") == ["Fax", "Photo", "Skype"]
+
+
+def test_revision_time_does_not_change_the_id_of_a_card_without_keys():
+    assert parse_card("REV:2026-01-01").external_id == parse_card("REV:2027-01-01").external_id

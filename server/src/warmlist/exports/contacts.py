@@ -14,8 +14,9 @@ from warmlist.core.users import User
 FETCH_SIZE = 2000
 
 _SELECT_CONTACTS = text("""
-    SELECT id, name, email, alternate_emails, phone, alternate_phones, company, title, profile_url,
-           birthday, connected_on, tier, cadence_days, last_touch_at,
+    SELECT id, name, nickname, email, alternate_emails, phone, alternate_phones, company, title,
+           location, about, profile_url, birthday, connected_on, is_crm_customer, tier,
+           cadence_days, last_touch_at,
            ARRAY(
                SELECT tags.name FROM contact_tags AS link JOIN tags ON tags.id = link.tag_id
                WHERE link.contact_id = contacts.id AND link.deleted_at IS NULL
@@ -30,15 +31,19 @@ _SELECT_CONTACTS = text("""
 class ExportedContact:
     id: UUID
     name: str
+    nickname: str | None
     email: str | None
     alternate_emails: list[str]
     phone: str | None
     alternate_phones: list[str]
     company: str | None
     title: str | None
+    location: str | None
+    about: str | None
     profile_url: str | None
     birthday: str | None
     connected_on: date | None
+    is_crm_customer: bool
     tier: str
     cadence_days: int | None
     last_contacted_on: date | None

@@ -1,14 +1,18 @@
 """Writes contacts as vCard 3.0, the version that iOS, Android, Google and Outlook all read."""
 
+import re
 from collections.abc import Iterable, Iterator
 from typing import TextIO
 
 from warmlist.exports.contacts import ExportedContact
+from warmlist.exports.names import split_name
 
 MAX_LINE_BYTE_COUNT = 75
 # vCard 3.0 has no date without a year; this is Apple's convention for one.
 OMITTED_YEAR = "1604"
 
+# One byte short of the limit, for a continuation's space, and not before a UTF-8 trailing byte.
+_SEGMENT_PATTERN = re.compile(rb".{1,%d}(?![\x80-\xbf])" % (MAX_LINE_BYTE_COUNT - 1))
 _ESCAPES = str.maketrans(
     {"\\": r"\\", ",": r"\,", ";": r"\;", **dict.fromkeys("\n\r\x85\u2028\u2029", r"\n")}
 )
@@ -21,17 +25,20 @@ def write_contacts_vcard(output: TextIO, contacts: Iterable[ExportedContact]) ->
 
 def _build_lines(contact: ExportedContact) -> Iterator[str]:
     yield from ("BEGIN:VCARD", "VERSION:3.0", f"UID:urn:uuid:{contact.id}")
-    given_names, _, last_word = contact.name.rpartition(" ")
-    family_name, given_name = (last_word, given_names) if given_names else ("", last_word)
-    yield f"N:{_escape_text(family_name)};{_escape_text(given_name)};;;"
+    parts = split_name(contact.name, contact.company)
+    name_components = (parts.family, parts.given, parts.middle, parts.prefix, parts.suffix)
+    yield f"N:{';'.join(map(_escape_text, name_components))}"
     properties = [
         ("FN", contact.name),
+        ("NICKNAME", contact.nickname),
         ("EMAIL;TYPE=INTERNET,PREF", contact.email),
         *(("EMAIL;TYPE=INTERNET", email) for email in contact.alternate_emails),
         ("TEL;TYPE=VOICE,PREF", contact.phone),
         *(("TEL;TYPE=VOICE", phone) for phone in contact.alternate_phones),
         ("ORG", contact.company),
         ("TITLE", contact.title),
+        ("NOTE", contact.about),
+        ("X-WARMLIST-STAGE", contact.is_crm_customer and "customer"),
         ("X-WARMLIST-TIER", contact.tier),
         ("X-WARMLIST-CADENCE-DAYS", contact.cadence_days),
         ("X-WARMLIST-CONNECTED-ON", contact.connected_on),
@@ -39,6 +46,9 @@ def _build_lines(contact: ExportedContact) -> Iterator[str]:
         ("X-WARMLIST-PROFILE-URL", contact.profile_url),
     ]
     yield from (f"{name}:{_escape_text(str(value))}" for name, value in properties if value)
+    if contact.location:
+        # The location is one free line, which address books show whole as the city.
+        yield f"ADR:;;;{_escape_text(contact.location)};;;"
     if contact.profile_url:
         yield f"URL:{contact.profile_url}"
     if contact.birthday:
@@ -60,9 +70,7 @@ def _escape_text(value: str) -> str:
 
 def _fold_line(line: str) -> str:
     """Break `line` at the byte limit, never inside a character."""
-    segments = []
-    while len(encoded_line := line.encode()) > MAX_LINE_BYTE_COUNT:
-        segment = encoded_line[:MAX_LINE_BYTE_COUNT].decode(errors="ignore")
-        segments.append(segment)
-        line = " " + line[len(segment) :]
-    return "\r\n".join([*segments, line])
+    encoded_line = line.encode()
+    if len(encoded_line) <= MAX_LINE_BYTE_COUNT:
+        return line
+    return b"\r\n ".join(_SEGMENT_PATTERN.findall(encoded_line)).decode()

@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, Json
+from pydantic import Field, Json, RootModel
 
 from warmlist.contacts.models import Tier
 from warmlist.core.schemas import ApiSchema
@@ -102,8 +102,12 @@ class FilePreviewUpload(ApiSchema):
     sheet_name: str | None = None
 
 
+class UploadedColumnMapping(RootModel[ColumnMappingList]):
+    """A model of its own, because a form field of a list type is read as a repeated field."""
+
+
 class FileUpload(FilePreviewUpload, ImportOptions):
-    column_mapping: Json[ColumnMappingList] | None = None
+    column_mapping: Json[UploadedColumnMapping] | None = None
 
 
 class ImportAccepted(ApiSchema):

@@ -47,7 +47,6 @@ class RawContact:
     tier: Tier | None = None
     cadence_days: int | None = None
     is_customer: bool | None = None
-    is_archived: bool = False
     touches: Sequence[ImportTouch] = ()
     sent_mail_count: int = 0
 
@@ -76,7 +75,6 @@ class ImportRow:
     cadence_days: int | None = None
     # Whether a CRM's stage names a current customer. None if the row has no stage.
     is_customer: bool | None = None
-    is_archived: bool = False
     touches: tuple[ImportTouch, ...] = ()
     sent_mail_count: int = 0
 

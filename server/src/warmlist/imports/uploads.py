@@ -29,7 +29,7 @@ def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
     request = StoredImportRequest(
         tier=upload.tier,
         file_name=upload.file_name or (upload.file.filename or "")[:MAX_FILE_NAME_LENGTH] or None,
-        column_mapping=upload.column_mapping,
+        column_mapping=upload.column_mapping.root if upload.column_mapping else None,
         date_order=upload.date_order,
         encoding=upload.encoding,
     )

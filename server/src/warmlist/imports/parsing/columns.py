@@ -38,7 +38,6 @@ class ContactField(StrEnum):
     TAGS = "tags"
     TIER = "tier"
     CADENCE_DAYS = "cadenceDays"
-    ARCHIVED = "archived"
     EXTERNAL_ID = "externalId"
 
 
@@ -101,7 +100,6 @@ _HEADER_KEYS = {
     "kategorien etiquetas",
     ContactField.TIER: "tier",
     ContactField.CADENCE_DAYS: "cadencedays",
-    ContactField.ARCHIVED: "warmlistarchived",
     ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid recordidcontact contactid "
     "personid leadid",
 }
@@ -121,20 +119,22 @@ _PHONE_WORD = (
     "(?:tele)?phones?|tel|mobile?|cell(?:ulare?)?|telefon[oe]?|telefoon|handy|portable|movil|"
     "celular|telemovel|mobiele?|gsm|whatsapp"
 )
-_ADDRESS_NAME = rf"(?:{_QUALIFIER}|mailing|billing|shipping|postal|address)*"
+_ADDRESS_NAME = rf"(?:{_QUALIFIER}|default|mailing|billing|shipping|postal|address)*"
 _ADDRESS_PART_WORDS = {
-    ContactField.CITY: "city|town|locality|ort|stadt|wohnort|ville|ciudad|cidade|citta|"
+    ContactField.CITY: "city|town|village|locality|ort|stadt|wohnort|ville|ciudad|cidade|citta|"
     "(?:woon)?plaats",
-    ContactField.REGION: "state|province|region|county|bundesland|provinci[ae]",
+    ContactField.REGION: "state|province|(?:dep)?region|county|bundesland|provinci[ae]",
     ContactField.COUNTRY: "country(?:region)?|land(?:region)?|pays(?:region)?|pais|paese",
 }
-_ADDRESS_PART_PATTERN = re.compile("|".join(reversed(_ADDRESS_PART_WORDS.values())))
+_ADDRESS_PART_PATTERN = re.compile("|".join(["code|text", *_ADDRESS_PART_WORDS.values()]))
 _WHOLE_ADDRESS_PATTERN = re.compile(
     rf"(?:person)?{_ADDRESS_NAME}(?:address|adresse|direccion)\d?(?:formatted)?"
 )
 _PATTERN_BY_FIELD = {
     **{
-        field: re.compile(rf"{_ADDRESS_NAME}(?:{words})+(?:{_QUALIFIER})*")
+        field: re.compile(
+            rf"{_ADDRESS_NAME}(?:{words})+(?:{_QUALIFIER}|code|text|ofpostaladdress)*"
+        )
         for field, words in _ADDRESS_PART_WORDS.items()
     },
     ContactField.EMAIL: re.compile(

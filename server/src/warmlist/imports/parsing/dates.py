@@ -179,12 +179,16 @@ def _load_months_by_name() -> dict[str, int]:
     }
 
 
-def _expand_year(year_text: str | None, today: date) -> int | None:
+def expand_short_year(short_year: int, today: date) -> int:
     """Read a two-digit year as the latest one that is not after `today`."""
+    return today.year - (today.year - short_year) % 100
+
+
+def _expand_year(year_text: str | None, today: date) -> int | None:
     if year_text is None:
         return None
     if len(year_text) == 2:
-        return today.year - (today.year - int(year_text)) % 100
+        return expand_short_year(int(year_text), today)
     if len(year_text) != 4:
         raise DateError(IssueCode.INVALID_DATE)
     return int(year_text)

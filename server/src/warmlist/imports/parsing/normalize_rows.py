@@ -92,7 +92,6 @@ class RowCollector:
             tier=contact.tier,
             cadence_days=contact.cadence_days,
             is_customer=contact.is_customer,
-            is_archived=contact.is_archived,
             touches=tuple(contact.touches),
             sent_mail_count=contact.sent_mail_count,
         )

@@ -1,4 +1,4 @@
-"""The tier, cadence and yes-or-no values that Warmlist's own exports carry."""
+"""The tier and cadence values that Warmlist's own exports carry."""
 
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS
 from warmlist.contacts.models import Tier
@@ -13,7 +13,3 @@ def parse_tier(text: str) -> Tier | None:
 
 def parse_cadence_days(text: str) -> int | None:
     return _CADENCE_DAYS.get(text)
-
-
-def parse_flag(text: str) -> bool:
-    return text.lower() in ("yes", "true", "1")

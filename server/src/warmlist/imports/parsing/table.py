@@ -21,7 +21,7 @@ from warmlist.imports.parsing.dates import DateOrder
 from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR, restore_digits
 from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.normalize_rows import RowCollector
-from warmlist.imports.parsing.schedule import parse_cadence_days, parse_flag, parse_tier
+from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
 from warmlist.imports.parsing.stages import is_customer_stage
 from warmlist.imports.parsing.table_cells import (
     build_value_column,
@@ -162,7 +162,7 @@ class _RowReader:
             title=texts.get(ContactField.TITLE, ""),
             profile_url=texts.get(ContactField.PROFILE_URL, ""),
             website_urls=self._read_list(cells, ContactField.WEBSITE, [LIST_SEPARATOR]),
-            birthday=self._read_birthday(build_birthday_text(texts)),
+            birthday=self._read_birthday(build_birthday_text(texts, self._today)),
             connected_on=self._read_date(texts, ContactField.CONNECTED_ON),
             external_id=self._build_external_id(texts.get(ContactField.EXTERNAL_ID, "")),
             source_values=cells,
@@ -170,7 +170,6 @@ class _RowReader:
             # Mailchimp quotes each tag inside the cell.
             tags=tags if self._is_own_export else [tag.strip('" ') for tag in tags],
             is_customer=self._read_is_customer(cells, tags),
-            is_archived=parse_flag(texts.get(ContactField.ARCHIVED, "")),
             tier=parse_tier(texts.get(ContactField.TIER, "")),
             cadence_days=parse_cadence_days(texts.get(ContactField.CADENCE_DAYS, "")),
             touches=[ImportTouch(last_contacted)] if last_contacted else (),

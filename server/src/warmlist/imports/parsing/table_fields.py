@@ -1,6 +1,8 @@
 """Reads the values that a table spreads over several columns."""
 
+import re
 from collections.abc import Sequence
+from datetime import date
 
 from warmlist.imports.parsing.columns import (
     ColumnMapping,
@@ -8,6 +10,7 @@ from warmlist.imports.parsing.columns import (
     find_address_name,
     map_headers,
 )
+from warmlist.imports.parsing.dates import expand_short_year
 from warmlist.imports.parsing.names import NameParts, join_name_parts
 
 ADDRESS_FIELDS = (
@@ -50,12 +53,13 @@ def build_name(texts: dict[ContactField, str]) -> str:
     return join_name_parts(parts)
 
 
-def build_birthday_text(texts: dict[ContactField, str]) -> str:
+def build_birthday_text(texts: dict[ContactField, str], today: date) -> str:
     if ContactField.BIRTHDAY in texts:
         return texts[ContactField.BIRTHDAY]
     year = texts.get(ContactField.BIRTH_YEAR, "")
     month = texts.get(ContactField.BIRTH_MONTH, "")
     day = texts.get(ContactField.BIRTH_DAY, "")
-    if month.strip("0").isdigit() and day.isdigit():
-        return f"{year if len(year) == 4 else '-'}-{month:0>2}-{day:0>2}"
+    if month.isdigit() and day.isdigit():
+        full_year = expand_short_year(int(year), today) if re.fullmatch("[0-9]{2}", year) else year
+        return f"{full_year or '-'}-{month:0>2}-{day:0>2}"
     return f"{day} {month} {year}".strip()

@@ -9,6 +9,7 @@ from warmlist.imports.parsing.vcard_lines import MARKER_PATTERN
 
 _PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
+_LABEL_PARAMETER_PATTERN = re.compile(r';LABEL="([^"]*)"', re.IGNORECASE)
 _ESCAPE_PATTERN = re.compile(r"\\([\\,;:nN])")
 _UNRANKED = 1000
 _MAX_VALUE_LENGTH = 25_000
@@ -77,6 +78,9 @@ def _add_property(card: Card, line: str) -> None:
     if match is None or _METADATA_NAME_PATTERN.fullmatch(name := match[1].upper()):
         return
     value = line[match.end() : match.end() + _MAX_VALUE_LENGTH]
+    # vCard 4.0 gives an undivided address as a parameter, where 3.0 has a property.
+    if name == "ADR" and (label := _LABEL_PARAMETER_PATTERN.search(match[2] or "")):
+        _add_property(card, "LABEL:" + label[1].replace("^n", "\n"))
     if value.strip("; \t\r\n"):
         group = line[: match.start(1)].lower()
         card.setdefault(name, []).append(Property(group, _parse_parameters(match[2] or ""), value))

@@ -45,7 +45,7 @@ def _read_workbook(workbook: CalamineWorkbook, requested_name: str | None) -> Sh
         entry.name: sheet
         for entry in workbook.sheets_metadata
         if (entry.typ, entry.visible) == (SheetTypeEnum.WorkSheet, SheetVisibleEnum.Visible)
-        and (sheet := workbook.get_sheet_by_name(entry.name)).height > 0
+        and (sheet := workbook.get_sheet_by_name(entry.name, load_merged_cells=False)).height > 0
     }
     if not sheets:
         raise ImportInputError("empty_file", "file has no visible sheet with cells")

@@ -1,0 +1,23 @@
+"""Splits a contact's name into the parts that address books and CRMs store."""
+
+import re
+
+import nameparser
+
+from warmlist.imports.parsing.names import SALUTATIONS, NameParts
+
+_TWO_PLAIN_WORDS_PATTERN = re.compile(r"([A-Z][a-zß-ÿ]+) ([A-Z][a-zß-ÿ]{3,})")
+
+
+def split_name(name: str, company: str | None) -> NameParts:
+    """Give a business its whole name as the family name, which CRMs require."""
+    if name == company:
+        return NameParts(family=name)
+    # The parser takes ten times as long as the rest of a contact's export.
+    match = _TWO_PLAIN_WORDS_PATTERN.fullmatch(name)
+    if match and match[1].lower() not in SALUTATIONS:
+        return NameParts(family=match[2], given=match[1])
+    parsed = nameparser.parse(name)
+    if not (parsed.given or parsed.family):
+        return NameParts(given=name)
+    return NameParts(parsed.family, parsed.given, parsed.middle, parsed.title, parsed.suffix)
