@@ -58,6 +58,12 @@ def test_reads_several_phones_from_one_cell(separator):
     assert parse_phones(f"202-555-0101{separator}202-555-0102") == ("+12025550101", "+12025550102")
 
 
+def test_reads_labelled_phones_from_one_line_with_the_mobile_first():
+    cell = "Phone: 202-555-0101 Fax: 202-555-0199 Mobile: 202-555-0102"
+
+    assert parse_phones(cell) == ("+12025550102", "+12025550101")
+
+
 @pytest.mark.parametrize("cell", ["030 / 23125001", "030/23125001", "+49 30 / 23125001"])
 def test_slash_after_an_area_code_does_not_split_a_phone(cell):
     assert parse_phones(cell, phone_region="DE") == ("+493023125001",)

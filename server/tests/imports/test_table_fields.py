@@ -21,6 +21,7 @@ def parse_ann(cells_by_header, **options):
         ("Address 1 - City", "Address 1 - Region", "Address 1 - Country"),
         ("Address 1: City", "Address 1: State/Province", "Address 1: Country/Region"),
         ("Ort geschäftlich", "Region geschäftlich", "Land/Region geschäftlich"),
+        ("Ciudad de trabajo", "Provincia de trabajo", "País o región del trabajo"),
         ("Ville (bureau)", "Dép/Région (bureau)", "Pays/Région (bureau)"),
         ("Default Address City", "Default Address Province Code", "Default Address Country Code"),
         (
@@ -40,6 +41,10 @@ def test_location_does_not_mix_two_addresses():
     cells = {"Work City": "", "Work Country": "France", "Home City": "Leeds", "Home Country": ""}
 
     assert parse_ann(cells).location == "Leeds"
+
+
+def test_mailing_address_outranks_the_other_address():
+    assert parse_ann({"OtherCity": "Lowell", "MailingCity": "Boston"}).location == "Boston"
 
 
 def test_undivided_address_is_the_location():
@@ -69,7 +74,7 @@ def test_long_note_is_cut_and_reported():
 
 
 @pytest.mark.parametrize(
-    "suffix", [" ext. 41", " x41", "x41", ";ext=41", ", ext 41", " #41", " (ext 41)", "p41", ",41"]
+    "suffix", [" ext. 41", " x41", "x41", ";ext=41", ", ext 41", " #41", " (ext 41)", "p41", ",,41"]
 )
 def test_extension_goes_to_about(suffix):
     row = parse_ann({"Phone": f"202-555-0101{suffix}", "Notes": "Sails."})
@@ -95,6 +100,12 @@ def test_status_column_of_sales_stages_is_the_stage():
     assert parse_ann({"Contact Type": "Client"}).is_customer is True
 
 
+def test_client_column_of_answers_is_the_stage_and_not_the_name():
+    row = parse_row({"Who": "Ann", "Client?": "Yes"})
+
+    assert (row.name, row.is_customer) == ("Ann", True)
+
+
 def test_status_column_of_other_values_is_no_stage():
     assert parse_ann({"Status": "Subscribed"}).is_customer is None
 
@@ -113,6 +124,7 @@ def test_stage_outranks_a_customer_label():
         ("9", "4", "1982", "1982-04-09"),
         ("09", "04", "", "--04-09"),
         ("9", "4", "82", "1982-04-09"),
+        ("9.0", "4.0", "1982.0", "1982-04-09"),
         ("9", "April", "1982", "1982-04-09"),
         ("", "", "", None),
     ],

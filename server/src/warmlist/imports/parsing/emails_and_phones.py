@@ -16,7 +16,8 @@ _EMAIL_SEPARATOR_PATTERN = re.compile(rf"{LIST_SEPARATOR}|[\s,;|/]")
 # A comma or semicolon before an extension or a `tel:` URI parameter separates nothing.
 _VALUE_SEPARATOR_PATTERN = re.compile(
     rf"{LIST_SEPARATOR}|[\n|]| or "
-    r"|[;,](?! ?(?:ext|phone-context|x\d|\d{1,5}(?:\D|$)(?!\W*\d)))"
+    r"| (?=(?i:phone|tel|mobile|cell|fax|work|home|office):)(?<=\d )"
+    r"|[;,]++(?! ?(?:ext|phone-context|x\d|\d{1,5}(?:\D|$)(?!\W*\d)))"
 )
 _AMBIGUOUS_SEPARATOR_PATTERN = re.compile("[/&]")
 _EMAIL_DECORATION_PATTERN = re.compile(r"[<(\[:'\"]|\.$")
@@ -43,7 +44,7 @@ def restore_digits(text: str) -> str:
 
 
 def split_values(text: str) -> list[str]:
-    """Split a cell or property into its emails or phone numbers, without fax numbers."""
+    """Split a cell or property into its emails or phones: mobiles first, and no fax numbers."""
     if _FORMATTED_NUMBER_PATTERN.fullmatch(text):
         return [restore_digits(text)]
     if text.count("@") > 1:
@@ -51,7 +52,10 @@ def split_values(text: str) -> list[str]:
     values = _VALUE_SEPARATOR_PATTERN.split(text)
     if "@" in text:
         return values
-    return [phone for value in values for phone in _split_phones(value) if not is_fax_label(phone)]
+    phones = [
+        phone for value in values for phone in _split_phones(value) if not is_fax_label(phone)
+    ]
+    return sorted(phones, key=is_mobile_label, reverse=True) if len(phones) > 1 else phones
 
 
 def is_fax_label(label: str) -> bool:

@@ -15,9 +15,12 @@ class Address(NamedTuple):
 
 
 def choose_location(addresses: Iterable[Address]) -> str:
-    """Return the first address with a city, else with a region or country, else with free text."""
-    for address in sorted(addresses, key=lambda entry: (not entry.city, not any(entry[:3]))):
-        parts = address[:3] if any(address[:3]) else address.free_text.splitlines()
+    """Return the first address with a city, else with free text, else with a region or country."""
+    for address in sorted(addresses, key=lambda entry: (not entry.city, not entry.free_text)):
+        parts = [address.city] if address.city else address.free_text.splitlines()
+        for part in (address.region, address.country):
+            if address.city or part not in address.free_text:
+                parts.append(part)
         if location := ", ".join(filter(None, map(clean_text, parts))):
             return location
     return ""

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 SALUTATIONS = frozenset(
     {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir", "dame"}
-    | {"herr", "frau", "m", "mme", "mlle", "sr", "sra"}
+    | {"herr", "frau", "m", "mme", "mlle", "sr", "sra", "dhr", "mevr", "mw", "sig", "dott", "ing"}
 )
 
 # Han, Hangul and hiragana. Katakana is excluded: it spells foreign names, in their own order.

@@ -8,10 +8,10 @@ from datetime import date
 
 from warmlist.core.text import fold_text
 from warmlist.imports.parsing import dates
+from warmlist.imports.parsing.column_suggestions import SALESFORCE_ID_PATTERN
 from warmlist.imports.parsing.columns import (
     DATE_FIELDS,
     MULTI_COLUMN_FIELDS,
-    SALESFORCE_ID_PATTERN,
     WARMLIST_ID_HEADER_KEY,
     ColumnMapping,
     ContactField,
@@ -22,7 +22,7 @@ from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR, restore_d
 from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.normalize_rows import RowCollector
 from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
-from warmlist.imports.parsing.stages import is_customer_stage
+from warmlist.imports.parsing.stages import is_customer_stage, is_sales_stage
 from warmlist.imports.parsing.table_cells import (
     build_value_column,
     is_placeholder,
@@ -206,7 +206,8 @@ class _RowReader:
         if stages := self._read_list(cells, ContactField.STAGE, ";"):
             return any(map(is_customer_stage, stages))
         # Pipedrive has no stage for a person, and gives the label "Customer" instead.
-        return (not self._is_own_export and any(map(is_customer_stage, tags))) or None
+        labels = () if self._is_own_export else filter(is_sales_stage, tags)
+        return any(map(is_customer_stage, labels)) or None
 
     def _read_date(self, texts: dict[ContactField, str], field: ContactField) -> date | None:
         if field not in texts:

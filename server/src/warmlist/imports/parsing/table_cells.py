@@ -13,7 +13,7 @@ _MOBILE_RANK = 2
 _DEFAULT_RANK = 3
 _RANK_BY_HEADER_WORD = {
     **dict.fromkeys(("primary", "preferred"), 1),
-    **dict.fromkeys(("secondary", "alternat", "additional", "company", "firma"), 4),
+    **dict.fromkeys(("secondary", "alternat", "additional", "company", "corporate", "firma"), 4),
 }
 
 # Formula errors, and what people, HubSpot and Salesforce put in a cell that has no value.

@@ -11,6 +11,7 @@ from warmlist.imports.parsing.columns import (
     map_headers,
 )
 from warmlist.imports.parsing.dates import expand_short_year
+from warmlist.imports.parsing.emails_and_phones import restore_digits
 from warmlist.imports.parsing.names import NameParts, join_name_parts
 
 ADDRESS_FIELDS = (
@@ -19,6 +20,7 @@ ADDRESS_FIELDS = (
     ContactField.COUNTRY,
     ContactField.LOCATION,
 )
+_BIRTH_PART_FIELDS = (ContactField.BIRTH_YEAR, ContactField.BIRTH_MONTH, ContactField.BIRTH_DAY)
 
 
 def group_address_columns(headers: Sequence[str], mapping: ColumnMapping) -> list[list[int | None]]:
@@ -30,7 +32,9 @@ def group_address_columns(headers: Sequence[str], mapping: ColumnMapping) -> lis
     for index, field in sorted(mapping.items()):
         if field in ADDRESS_FIELDS:
             addresses.setdefault(find_address_name(headers[index]), {}).setdefault(field, index)
-    return [[indexes.get(field) for field in ADDRESS_FIELDS] for indexes in addresses.values()]
+    # Salesforce lists the "Other" address before the mailing address.
+    names = sorted(addresses, key=lambda name: name == "other")
+    return [[addresses[name].get(field) for field in ADDRESS_FIELDS] for name in names]
 
 
 def build_note_prefix(header: str) -> str:
@@ -56,9 +60,7 @@ def build_name(texts: dict[ContactField, str]) -> str:
 def build_birthday_text(texts: dict[ContactField, str], today: date) -> str:
     if ContactField.BIRTHDAY in texts:
         return texts[ContactField.BIRTHDAY]
-    year = texts.get(ContactField.BIRTH_YEAR, "")
-    month = texts.get(ContactField.BIRTH_MONTH, "")
-    day = texts.get(ContactField.BIRTH_DAY, "")
+    year, month, day = (restore_digits(texts.get(field, "")) for field in _BIRTH_PART_FIELDS)
     if month.isdigit() and day.isdigit():
         full_year = expand_short_year(int(year), today) if re.fullmatch("[0-9]{2}", year) else year
         return f"{full_year or '-'}-{month:0>2}-{day:0>2}"

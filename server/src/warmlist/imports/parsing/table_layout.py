@@ -18,6 +18,7 @@ MAX_CELL_COUNT = 20_000_000
 
 _FOOTER_PATTERN = re.compile(
     r"(?:(?:grand |sub)?totals?|sum|count)[\W\d]*(?:(?:rows|records|contacts)[\W\d]*)?$|"
+    r"(?:mon|tues|wednes|thurs|fri|satur|sun)day, .*\d{4}|"
     r"copyright\b|©|confidential\b|end of\b|# |"
     r"(?:generated|exported|printed|created)\b|(?:notes?|source):|page \d|\(?\d+ (?:rows|records)",
     re.IGNORECASE,

@@ -1,11 +1,11 @@
 """Chooses and checks the column mapping of a table."""
 
 from warmlist.imports.errors import ImportInputError
+from warmlist.imports.parsing.column_suggestions import suggest_column_mapping
 from warmlist.imports.parsing.columns import (
     IDENTITY_FIELDS,
     ColumnMapping,
     ContactField,
-    suggest_column_mapping,
 )
 from warmlist.imports.parsing.table_layout import TableLayout
 

@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from datetime import date
 
+from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
 from warmlist.imports.parsing import dates
 from warmlist.imports.parsing.emails_and_phones import is_fax_label, is_mobile_label, split_values
@@ -32,6 +33,9 @@ _OWN_PROPERTY_PREFIX = "X-WARMLIST-"
 # The user's words for the left-out properties whose names do not explain them.
 _PROPERTY_LABELS = {
     "IMPP": "Messaging address",
+    "X-MAIDENNAME": "Maiden name",
+    "X-MS-IMADDRESS": "Messaging address",
+    "X-MS-TEL": "Assistant or callback number",
     "GEO": "Map position",
     "TZ": "Time zone",
     "LANG": "Language",
@@ -122,8 +126,8 @@ def _get_components(card: Card, name: str) -> list[str]:
 
 
 def _read_name(card: Card) -> str:
-    parts = NameParts(*map(str.strip, _get_components(card, "N")[:5]))
-    return choose_name(_get_text(card, "FN"), parts)
+    parts = NameParts(*map(clean_text, _get_components(card, "N")[:5]))
+    return choose_name(clean_text(_get_text(card, "FN")), parts)
 
 
 def _read_nickname(card: Card, collector: RowCollector) -> str:
@@ -142,7 +146,7 @@ def _read_location(card: Card, collector: RowCollector) -> str:
     for entry in sorted(card.get("ADR", ()), key=lambda entry: entry.parameters.preference_rank):
         _, _, street, city, region, _, country = [*entry.split_components(";"), *[""] * 6][:7]
         addresses.append(Address(city, region, country, street))
-        if street and (city or region or country):
+        if street and city:
             collector.add_unused_property("Street address")
     if len(addresses) > 1:
         collector.add_unused_property("Second address")

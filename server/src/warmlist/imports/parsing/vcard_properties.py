@@ -10,7 +10,7 @@ from warmlist.imports.parsing.vcard_lines import MARKER_PATTERN
 _PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
 _LABEL_PARAMETER_PATTERN = re.compile(r';LABEL="([^"]*)"', re.IGNORECASE)
-_ESCAPE_PATTERN = re.compile(r"\\([\\,;:nN])")
+_ESCAPE_PATTERN = re.compile(r'\\([\\,;:"nN])')
 _UNRANKED = 1000
 _MAX_VALUE_LENGTH = 25_000
 # These describe the card or its display, not the person.
