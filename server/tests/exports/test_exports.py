@@ -174,3 +174,12 @@ def test_csv_keeps_a_formula_as_text_in_every_typed_field(account):
     account.create_contact("Ann =1+1", email="=a@example.com", **fields)
 
     assert [cell for cell in export_csv_rows(account)[1] if cell.startswith("=")] == []
+
+
+@pytest.mark.parametrize("copy_contacts", [copy_by_csv, copy_by_vcard])
+def test_customer_stage_imports_back(account, other_account, copy_contacts):
+    import_crm(account, "Name,Lifecycle Stage", "Ann Lee,Customer")
+
+    copy_contacts(account, other_account)
+
+    assert list_contacts(other_account)[0]["evidence"] == ["crm_customer"]
