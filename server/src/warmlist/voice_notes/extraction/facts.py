@@ -44,8 +44,8 @@ META_COMMENT = build_alternation(
 )
 PHATIC_FORMS = [
     # "Had a good coffee with Maya", unless it says what about
-    rf"(?:{COMPLETION_VERB} )?(?:an? |the |my |our )?(?:really |very |pretty )?(?:{POSITIVE_ADJECTIVE} )*"
-    rf"(?:voice |phone )?{ENCOUNTER}"
+    rf"(?:{COMPLETION_VERB} )?(?:an? |the |my |our )?(?:really |very |pretty )?"
+    rf"(?:{POSITIVE_ADJECTIVE} )*(?:voice |phone )?{ENCOUNTER}"
     r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)?$",
     # "Met Maya", unless it says where or what about
     rf"{ENCOUNTER_VERB}\b(?!.* about )(?!.* (?:at|through|via) (?:the|a)\b)",
@@ -53,7 +53,8 @@ PHATIC_FORMS = [
     # "The call went well", "It is overdue", "I think so"
     rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
     r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
-    rf"{COMPLETION_VERB} (?:the|my|our) \w+ {ENCOUNTER}$|(?:went|ran) (?:long|over|well|fine|great)$",
+    rf"{COMPLETION_VERB} (?:the|my|our) \w+ {ENCOUNTER}$",
+    r"(?:went|ran) (?:long|over|well|fine|great)$",
     rf"{META_COMMENT}\b",
 ]
 PHATIC_CLAUSE = compile_pattern(
