@@ -1,4 +1,4 @@
-// These accept exactly what the server's contacts/normalization.py does.
+// These must accept nothing that the server refuses: see test/fixtures/rule-cases.
 
 const MAX_EMAIL_LENGTH = 254
 const MAX_PROFILE_URL_LENGTH = 500
@@ -44,6 +44,8 @@ export function parseProfileUrl(text: string): string | null {
   const url = /^https?:\/\//i.test(text) ? text : `https://${text}`
   const [, hostName = '', port = '0'] = WEB_URL.exec(url) ?? []
   const isValid =
-    url.length <= MAX_PROFILE_URL_LENGTH && isHostName(hostName) && Number(port) <= MAX_PORT
+    url.length <= MAX_PROFILE_URL_LENGTH &&
+    isHostName(hostName.toLowerCase()) &&
+    Number(port) <= MAX_PORT
   return isValid ? url : null
 }
