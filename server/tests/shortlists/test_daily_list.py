@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
+from tests.billing.support import set_plan
 from tests.shortlists.builders import add_contact, add_overdue_contacts, list_names, list_today
 from warmlist.imports.models import SourceConnection
 
@@ -145,3 +146,16 @@ def test_item_stays_done_while_another_touch_of_today_remains(account, item):
     account.delete("touches", account.log_touch(item["contactId"])["id"])
 
     assert list_today(account, "state") == [("Overdue 1", "done")]
+
+
+def test_upgrade_does_not_bring_back_items_that_were_replaced(context, create_account):
+    account = create_account(plan="free")
+    add_overdue_contacts(account, 9)
+    contact_ids = [item["contactId"] for item in account.open_today()["items"]]
+    swap = {"activatedIds": [], "heldIds": contact_ids[:3]}
+    account.client.post("/billing/contact-swaps", json=swap)
+    refilled_list = account.open_today()
+
+    set_plan(context, account, "pro")
+
+    assert account.open_today() == refilled_list

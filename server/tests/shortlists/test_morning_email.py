@@ -37,6 +37,14 @@ def test_email_lists_the_shortlist_and_new_signals(context, mailer, subscriber):
     )
 
 
+def test_email_says_that_a_pick_is_not_contacted_yet(context, mailer, subscriber):
+    subscriber.create_contact("Sam Reyes", tier="top")
+
+    run_morning_jobs(context)
+
+    assert "- Sam Reyes: not contacted yet\n" in mailer.sent_mail[0].body
+
+
 def test_email_is_off_by_default(set_time, context, mailer, account):
     account.create_contact()
     set_time("2027-01-13T08:00Z")

@@ -41,10 +41,13 @@ def append_items(write: WriteContext, daily_list: DailyList) -> bool:
     """Add contacts after the last item, and return whether there were any."""
     first_rank = daily_list.items[-1].rank + 1 if daily_list.items else 1
     new_items = _choose_items(write, daily_list.date, daily_list.items, count(first_rank))
+    if not new_items:
+        return False
+    _delete_other_items(write, daily_list)
     for item in new_items:
         write.save_row(item)
     daily_list.items += new_items
-    return bool(new_items)
+    return True
 
 
 def replace_items(
@@ -166,7 +169,7 @@ def _restore_last_listed_dates(
 
 
 def _delete_other_items(write: WriteContext, daily_list: DailyList) -> int:
-    """This includes the hidden items of contacts who have gone over the plan limit."""
+    """Items hidden by the plan limit go too, or an upgrade would overfill the list with them."""
     shortlist_ids = select(Shortlist.id).where(
         Shortlist.user_id == write.user.id, Shortlist.date == daily_list.date
     )
