@@ -95,7 +95,7 @@ def test_export_with_urls_matches_an_older_export_without_them(account):
     assert get_only_contact(account)["profileUrl"] == ANN_URL
 
 
-def test_namesakes_connected_on_one_day_stay_apart_by_url(account):
+def test_contacts_of_equal_name_connected_on_one_day_stay_apart_by_url(account):
     import_network(
         account, f"Ann,Lee,{ANN_URL},,,,14 Mar 2024", f"Ann,Lee,{ANN_URL}2,,,,14 Mar 2024"
     )

@@ -1,4 +1,4 @@
-"""The specification's acceptance checks 1 to 4."""
+"""The path from a new account to a logged touch."""
 
 from tests.shortlists.builders import add_overdue_contacts, list_names, list_today
 from tests.support.accounts import build_edit, format_days_ago

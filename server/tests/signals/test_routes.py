@@ -1,5 +1,6 @@
 from dataclasses import replace
 
+from dev.fixed_draft_generator import FixedDraftGenerator
 from dev.fixed_signal_detector import FixedSignalDetector
 from tests.signals.helpers import create_maya, list_signals, promote_maya, run_check
 from warmlist.signals.check import check_user_signals
@@ -66,6 +67,20 @@ def test_fixed_detector_gives_one_signal_of_each_type(account, context):
 
     signal_types = sorted(signal["type"] for signal in list_signals(account))
     assert signal_types == ["job_change", "milestone", "promotion"]
+
+
+def test_opener_comes_from_the_injected_draft_generator(context, account):
+    account.create_contact()
+    services = replace(
+        context.services,
+        signal_detector=FixedSignalDetector(),
+        draft_generator=FixedDraftGenerator(),
+    )
+
+    with context.open_session() as session:
+        check_user_signals(begin_write(session, account.id), services)
+
+    assert [signal["opener"] for signal in list_signals(account)] == ["I saw your news."]
 
 
 def test_deleting_a_contact_erases_its_signals(account):
