@@ -31,12 +31,12 @@ def test_revert_restores_the_profile_and_deletes_the_signal(context, account, im
     assert list_summaries(account) == []
 
 
-def test_revert_keeps_a_value_that_changed_since(context, account, import_id):
+def test_revert_keeps_the_whole_job_that_a_later_export_reported(context, account, import_id):
     import_maya(account, "CEO", "Globex")
 
     revert_import(context, account, import_id)
 
-    assert get_profile(account)[0] == "CEO"
+    assert get_profile(account) == ("CEO", "Globex")
 
 
 def test_importing_the_reverted_file_raises_the_signal_again(context, account, import_id):

@@ -12,7 +12,8 @@ _IMPORTS_OBSERVATIONS = """
     WHERE contacts.user_id = :user_id AND observation.import_id = :import_id
 """
 
-# A field returns only if it still holds the imported value and the user has not edited it.
+# A field returns only if it still holds the imported value, the user has not edited it, and its
+# source has reported no later job.
 _RESTORE_PROFILES = text(f"""
     UPDATE contacts SET
         title = CASE WHEN contacts.title = observation.title AND 'title' <> ALL(edited_fields)
@@ -24,6 +25,11 @@ _RESTORE_PROFILES = text(f"""
     FROM ({_IMPORTS_OBSERVATIONS}) AS observation
     WHERE contacts.id = observation.contact_id AND contacts.deleted_at IS NULL
       AND coalesce(replaced_title, replaced_company) IS NOT NULL
+      AND NOT EXISTS (
+          SELECT FROM profile_observations AS later
+          WHERE later.contact_id = contacts.id AND later.id > observation.id
+            AND later.source = observation.source
+      )
 """)  # noqa: S608 - only constants are interpolated
 
 # Releasing `source_key` lets the same event be raised again by a later import.
