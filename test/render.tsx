@@ -32,6 +32,7 @@ const ROUTE_NAMES = [
   'ImportPhone',
   'ConnectAccount',
   'ImportResult',
+  'ImportHistory',
   'TierPicker',
   'ContactDetail',
   'ContactEdit',

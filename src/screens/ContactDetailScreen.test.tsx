@@ -5,7 +5,9 @@ import {
   buildFollowUp,
   buildSignal,
   buildTouch,
+  TEST_TIME,
 } from '@test/builders'
+import { HttpResponse } from '@test/fakes/fakeHttp'
 import type { RecordLists } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import { pressByRole } from '@test/pressByRole'
@@ -247,5 +249,20 @@ describe('the whole person', () => {
     })
     await pressButton(/Ben Carter/)
     expect(getCurrentRoute()).toMatchObject({ name: 'ContactDetail', params: { contactId: 'ben' } })
+  })
+
+  it('shows the contact that stays after a merge', async () => {
+    const otherContact = buildContact({ id: 'contact-2', name: 'Maya O.' })
+    const { server, getCurrentRoute } = await renderDetail({ contacts: [contact, otherContact] })
+    server.on('POST /contacts/contact-1/merge', () => {
+      server.putRecords({ contacts: [{ ...contact, deletedAt: TEST_TIME }] })
+      return new HttpResponse(204, '')
+    })
+    await pressButton('More actions')
+    await pressButton('Merge with another contact')
+    await pressButton(/Maya O\./)
+    await pressByRole('radio', /^Maya O\./)
+    await pressButton('Merge into Maya O.')
+    await waitFor(() => expect(getCurrentRoute()?.params).toEqual({ contactId: 'contact-2' }))
   })
 })

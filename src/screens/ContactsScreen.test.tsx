@@ -256,3 +256,10 @@ describe('filters that follow the data', () => {
     expect(await screen.findByText('3 people')).toBeOnTheScreen()
   })
 })
+
+it('compares two selected contacts on Merge', async () => {
+  await renderContacts()
+  await selectAllContacts()
+  await pressButton('Merge')
+  expect(await screen.findByRole('radio', { name: /^Aisha Rahman/ })).toBeChecked()
+})

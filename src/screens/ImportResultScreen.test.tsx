@@ -1,9 +1,11 @@
 import { buildImportSummary, serveImport } from '@test/buildImports'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import type { FakeServer } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import { renderScreen } from '@test/render'
-import { fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
-import type { ImportSummary } from '@/types/generated'
+import type { ImportMergeEntry, ImportSummary } from '@/types/generated'
 
 import { ImportResultScreen } from './ImportResultScreen'
 
@@ -13,6 +15,12 @@ function renderResult(summary: Partial<ImportSummary> = {}, isOffline = false) {
     isOffline,
     setUpServer: (server) => serveImport(server, summary),
   })
+}
+
+/** Returns the changed summary, and serves it from now on. */
+function respondWithSummary(server: FakeServer, summary: Partial<ImportSummary>) {
+  serveImport(server, summary)
+  return buildImportSummary(summary)
 }
 
 it('shows the progress, then the summary when the import ends', async () => {
@@ -43,18 +51,34 @@ it('lists the reason and the row of a skipped contact', async () => {
   expect(screen.getByText('Row 7: Book club')).toBeOnTheScreen()
 })
 
-it('clears the deferred cadence with the switch', async () => {
+it('names the columns that were left out on one line', async () => {
+  const examples = ['Fax', 'Owner'].map((value) => ({ rowNumber: null, value }))
+
+  await renderResult({
+    issues: [{ code: 'unused_column', count: 2, isRowSkipped: false, examples }],
+  })
+
+  expect(await screen.findByText('Fax, Owner')).toBeOnTheScreen()
+})
+
+it('starts the cadence with the switch', async () => {
   const { server } = await renderResult({ deferredContactCount: 300, isCadenceDeferred: true })
   server.on('PUT /imports/import-1/deferred-cadence', ({ body }) =>
-    buildImportSummary({ deferredContactCount: 300, ...body }),
+    respondWithSummary(server, { deferredContactCount: 300, ...body }),
   )
 
-  fireEvent(await screen.findByRole('switch', { name: /a few at a time/ }), 'valueChange', false)
+  fireEvent(
+    await screen.findByRole('switch', { name: 'Start their cadence now' }),
+    'valueChange',
+    true,
+  )
 
-  expect(await screen.findByText('Off: 300 people will fall due together.')).toBeOnTheScreen()
-  expect(server.getRequests('PUT /imports/import-1/deferred-cadence')[0]?.body).toEqual({
-    isCadenceDeferred: false,
-  })
+  expect(await screen.findByText(/^On: 300 people can fall due together/)).toBeOnTheScreen()
+  await waitFor(() =>
+    expect(server.getRequests('PUT /imports/import-1/deferred-cadence')[0]?.body).toEqual({
+      isCadenceDeferred: false,
+    }),
+  )
 })
 
 it.each([
@@ -62,6 +86,7 @@ it.each([
   ["Choose who's active", 'ActiveContacts'],
   [/3 possible duplicates/, 'DuplicateReview'],
   ['Pick your key people', 'TierPicker'],
+  [/Import history/, 'ImportHistory'],
 ])('opens the next screen on %s', async (buttonName, expectedRouteName) => {
   const { getCurrentRoute } = await renderResult({
     overLimitContactCount: 9,
@@ -95,4 +120,113 @@ it('loads the summary on Retry after reconnecting', async () => {
   await pressButton('Retry')
 
   expect(await screen.findByText('2 people added')).toBeOnTheScreen()
+})
+
+describe('merged contacts', () => {
+  const buildMerge = (index: number): ImportMergeEntry => ({
+    contactId: `contact-${index}`,
+    contactName: `Robert King ${index}`,
+    importedName: `Bob King ${index}`,
+    matchedBy: 'email',
+    isOverPlanLimit: false,
+  })
+
+  function renderMerges(mergeCount: number) {
+    const merges = Array.from({ length: mergeCount }, (_, index) => buildMerge(index))
+    return renderScreen(ImportResultScreen, {
+      params: { importId: 'import-1' },
+      setUpServer(server) {
+        serveImport(server, { mergedCount: mergeCount })
+        server.on('GET /imports/{id}/merges', ({ query }) => ({
+          totalCount: mergeCount,
+          merges: merges.slice(Number(query.offset)).slice(0, Number(query.limit)),
+        }))
+      },
+    })
+  }
+
+  it('opens the contact that a row was merged into', async () => {
+    const { getCurrentRoute } = await renderMerges(1)
+
+    await pressButton(/Bob King 0 into Robert King 0/)
+
+    expect(getCurrentRoute()?.params).toEqual({ contactId: 'contact-0' })
+  })
+
+  it('lists the rest on Show more', async () => {
+    await renderMerges(8)
+
+    await pressButton(/Show more/)
+
+    await waitFor(() => expect(screen.getAllByText('Same email')).toHaveLength(8))
+  })
+})
+
+describe('undo', () => {
+  const UNDO_ROUTE = 'POST /imports/import-1/undo'
+
+  async function confirmUndo() {
+    await pressButton(/Undo this import/)
+    await pressButton('Undo import')
+  }
+
+  it('says what was removed and what was kept', async () => {
+    const { server } = await renderResult({ undoStatus: 'available' })
+    server.on(UNDO_ROUTE, () =>
+      respondWithSummary(server, {
+        undoStatus: 'done',
+        removedContactCount: 40,
+        keptContactCount: 2,
+      }),
+    )
+
+    await confirmUndo()
+
+    expect(await screen.findByText(/^40 people removed. 2 kept/)).toBeOnTheScreen()
+  })
+
+  it('follows a large undo until it ends', async () => {
+    const { server } = await renderResult({ undoStatus: 'running' })
+    await screen.findByText('Undoing the import…')
+
+    serveImport(server, { undoStatus: 'done' })
+
+    expect(await screen.findByText('Import undone', {}, { timeout: 5000 })).toBeOnTheScreen()
+  })
+
+  it('shows why it was refused', async () => {
+    const { server } = await renderResult({ undoStatus: 'available' })
+    server.on(UNDO_ROUTE, () => buildErrorResponse(409, 'import_not_undoable'))
+
+    await confirmUndo()
+
+    expect(await screen.findByText("This import can't be undone any more.")).toBeOnTheScreen()
+  })
+
+  it('is not offered once it has expired', async () => {
+    await renderResult({ undoStatus: 'unavailable' })
+    await screen.findByText('2 people added')
+
+    expect(screen.queryByText('Undo this import')).toBeNull()
+  })
+})
+
+it('applies an older export on Use it anyway', async () => {
+  const { server } = await renderResult({ isOlderExport: true })
+  server.on('POST /imports/import-1/use-anyway', () => respondWithSummary(server, {}))
+
+  await pressButton('Use it anyway')
+
+  expect(await screen.findByText('Jobs now follow this export')).toBeOnTheScreen()
+})
+
+it('adds deleted contacts on Add them back', async () => {
+  const { server } = await renderResult({ restorableContactCount: 3 })
+  server.on('POST /imports/import-1/restore-deleted', () =>
+    respondWithSummary(server, { createdCount: 5 }),
+  )
+
+  await pressButton('Add them back')
+
+  expect(await screen.findByText('5 people added')).toBeOnTheScreen()
 })

@@ -6,6 +6,7 @@ import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
+import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
 import { SourceList } from '@/components/sources/SourceList'
 import { TierPickerLink } from '@/components/sources/TierPickerLink'
 import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
@@ -24,7 +25,8 @@ export function SourcesScreen() {
         <Section label="Tidy up">
           <RowGroup>
             <TierPickerLink />
-            {duplicatePairCount > 0 && <DuplicateReviewLink pairCount={duplicatePairCount} />}
+            <DuplicateReviewLink pairCount={duplicatePairCount} />
+            <ImportHistoryLink />
           </RowGroup>
         </Section>
       </Screen>

@@ -38,6 +38,7 @@ export type ImportsParamList = {
   ImportPhone: undefined
   ConnectAccount: { kind: AccountKind }
   ImportResult: { importId: string }
+  ImportHistory: undefined
   TierPicker: undefined
 }
 

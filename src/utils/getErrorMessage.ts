@@ -57,6 +57,10 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   unexpected_vcard: "That's a vCard file. Import it under Address book.",
   invalid_column_mapping: "Those columns don't fit this file. Check them and try again.",
   contact_limit_reached: 'Your account is at its limit of 100,000 contacts.',
+  import_not_undoable: "This import can't be undone any more.",
+  import_not_older: 'Jobs already follow this export.',
+  nothing_to_restore: "It's too late to add them from here. Import the same contacts again.",
+  about_too_long: 'Their About texts are too long to join. Shorten one, then merge.',
   import_interrupted: 'The import was interrupted. Retrying adds nobody twice.',
   import_failed: 'The import stopped because of a fault on our side. Retrying adds nobody twice.',
 

@@ -25,6 +25,8 @@ type ContactDetailPaneProps = {
   /** Adds the header with Back. Without it the pane is meant to sit beside a list. */
   isFullScreen?: boolean
   onDeleted?: () => void
+  /** Shows the contact that this one was merged into. By default, `onOpenContact`. */
+  onReplaced?: (contactId: string) => void
   /** Shows another contact. By default, on a screen of its own. */
   onOpenContact?: (contactId: string) => void
 }
@@ -47,7 +49,12 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
 
   const { contact, tags, lastConversation, followUps, facts, timeline } = query.data
   const toolbar = (
-    <ContactToolbar contact={contact} hasShortcuts={isFullScreen} onDeleted={onDeleted} />
+    <ContactToolbar
+      contact={contact}
+      hasShortcuts={isFullScreen}
+      onDeleted={onDeleted}
+      onReplaced={props.onReplaced ?? onOpenContact}
+    />
   )
 
   return (

@@ -4,64 +4,29 @@ import { AppText } from '@/components/shared/content/AppText'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { spacing } from '@/constants/theme'
 import { usePhoneRegion } from '@/hooks/settings/usePhoneRegion'
-import type { ComparedContact } from '@/services/duplicates/duplicatePairs'
-import { formatBirthday } from '@/utils/contacts/birthdays'
-import { TIER_LABELS } from '@/utils/contacts/cadence'
-import { formatProfileUrl } from '@/utils/contacts/contactLabels'
-import { formatPhoneNumber } from '@/utils/contacts/phoneNumbers'
-import { formatCount } from '@/utils/text'
+import {
+  type ComparedContacts,
+  type ComparisonRow,
+  listComparisonRows,
+} from '@/services/duplicates/comparison'
+import type { Contact } from '@/types/contacts'
 
-type ComparedField = {
-  label: string
-  format: (contact: ComparedContact, phoneRegion: string) => string | null
-  /** A merge keeps only the target's value when both contacts have one. */
-  isSingleValued?: boolean
-}
+const MAX_LINE_COUNT = 6
 
-const FIELDS: ComparedField[] = [
-  { label: 'Company', format: ({ company }) => company, isSingleValued: true },
-  { label: 'Title', format: ({ title }) => title, isSingleValued: true },
-  { label: 'Email', format: ({ email }) => email },
-  { label: 'Phone', format: ({ phone }, region) => phone && formatPhoneNumber(phone, region) },
-  {
-    label: 'Profile',
-    format: ({ profileUrl }) => profileUrl && formatProfileUrl(profileUrl),
-    isSingleValued: true,
-  },
-  {
-    label: 'Birthday',
-    format: ({ birthday }) => birthday && formatBirthday(birthday),
-    isSingleValued: true,
-  },
-  { label: 'Tier', format: ({ tier }) => TIER_LABELS[tier] },
-  {
-    label: 'History',
-    format: ({ touchCount }) => (touchCount ? formatCount(touchCount, 'touch', 'touches') : null),
-  },
-]
-
-type ComparisonTableProps = { contacts: ComparedContact[]; targetId: string }
+type ComparisonTableProps = { contacts: ComparedContacts; target: Contact }
 
 /** Lists the fields that either contact has, and strikes out the values that a merge drops. */
-export function ComparisonTable({ contacts, targetId }: ComparisonTableProps) {
+export function ComparisonTable({ contacts, target }: ComparisonTableProps) {
   const phoneRegion = usePhoneRegion()
-  const targetIndex = contacts.findIndex(({ id }) => id === targetId)
-  const rows = FIELDS.map((field) => ({
-    ...field,
-    values: contacts.map((contact) => field.format(contact, phoneRegion)),
-  })).filter(({ values }) => values.some(Boolean))
-
   return (
     <RowGroup>
-      {rows.map(({ label, values, isSingleValued }) => (
+      {listComparisonRows(contacts, target, phoneRegion).map(({ label, cells }) => (
         <View key={label} style={styles.row}>
           <AppText variant="label">{label}</AppText>
           <View style={styles.values}>
-            {values.map((value, index) => {
-              const targetValue = values[targetIndex]
-              const isDropped = isSingleValued && value && targetValue && value !== targetValue
-              return <ComparedValue key={index} value={value} isDropped={Boolean(isDropped)} />
-            })}
+            {cells.map((cell, index) => (
+              <ComparedValue key={index} {...cell} />
+            ))}
           </View>
         </View>
       ))}
@@ -69,15 +34,16 @@ export function ComparisonTable({ contacts, targetId }: ComparisonTableProps) {
   )
 }
 
-function ComparedValue({ value, isDropped }: { value: string | null; isDropped: boolean }) {
+function ComparedValue({ text, isDropped }: ComparisonRow['cells'][number]) {
   return (
     <AppText
       variant="secondary"
-      color={value && !isDropped ? 'textPrimary' : 'textSecondary'}
-      accessibilityLabel={isDropped ? `${value}, not kept in a merge` : undefined}
+      color={text && !isDropped ? 'textPrimary' : 'textSecondary'}
+      numberOfLines={MAX_LINE_COUNT}
+      accessibilityLabel={isDropped ? `${text}, not kept in a merge` : undefined}
       style={[styles.value, isDropped && styles.dropped]}
     >
-      {value || 'None'}
+      {text || 'None'}
     </AppText>
   )
 }

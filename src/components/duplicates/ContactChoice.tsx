@@ -6,17 +6,18 @@ import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Avatar } from '@/components/shared/content/Avatar'
 import { Icon } from '@/components/shared/content/Icon'
-import { SOURCES } from '@/constants/sources'
 import { radii, spacing } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { Contact } from '@/types/contacts'
+
+import { formatOrigin } from './duplicateLabels'
 
 type ContactChoiceProps = { contact: Contact; isSelected: boolean; onSelect: () => void }
 
 /** One side of a pair. The selected side is the one whose details a merge keeps. */
 export function ContactChoice({ contact, isSelected, onSelect }: ContactChoiceProps) {
   const { colors } = useTheme()
-  const origin = contact.sources.map((kind) => SOURCES[kind].label).join(', ') || 'Added by you'
+  const origin = formatOrigin(contact)
   return (
     <Touchable
       role="radio"

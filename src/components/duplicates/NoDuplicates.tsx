@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import Merge from 'lucide-react-native/icons/merge'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import UserCheck from 'lucide-react-native/icons/user-check'
 
@@ -6,9 +7,9 @@ import { Button } from '@/components/shared/buttons/Button'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { scanForDuplicates } from '@/services/duplicates/duplicatePairs'
+import { scanForDuplicates } from '@/services/duplicates/merges'
 
-export function NoDuplicates() {
+export function NoDuplicates({ onPickContacts }: { onPickContacts: () => void }) {
   const account = useAccount()
   const { showSnackbar, showError } = useSnackbar()
   const scan = useMutation({
@@ -24,7 +25,7 @@ export function NoDuplicates() {
       icon={UserCheck}
       color="success"
       title="No duplicates to review"
-      message="We check again after every import."
+      message="We check again after every import. You can also merge any two contacts yourself."
     >
       <Button
         label="Check now"
@@ -32,6 +33,12 @@ export function NoDuplicates() {
         icon={RefreshCw}
         isLoading={scan.isPending}
         onPress={() => scan.mutate()}
+      />
+      <Button
+        label="Merge two contacts"
+        variant="secondary"
+        icon={Merge}
+        onPress={onPickContacts}
       />
     </EmptyState>
   )

@@ -22,7 +22,18 @@ const ISSUE_LABELS: Record<IssueCode, string> = {
   too_many_tags: 'Tag past the limit',
 }
 
-function formatExamples({ examples }: ImportIssue, hasRowNumbers: boolean): string {
+/** These issues list the names of columns or properties, and concern no single contact. */
+export function isUnusedField({ code }: ImportIssue): boolean {
+  return code === 'unused_column' || code === 'unused_property'
+}
+
+function formatExamples(issue: ImportIssue, hasRowNumbers: boolean): string {
+  const { examples } = issue
+  if (isUnusedField(issue))
+    return joinPresent(
+      examples.map(({ value }) => value),
+      ', ',
+    )
   return examples
     .map(({ rowNumber, value }) =>
       joinPresent([hasRowNumbers && rowNumber ? `Row ${rowNumber}` : null, value], ': '),

@@ -1,14 +1,16 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import { useEffect } from 'react'
 import { ActivityIndicator } from 'react-native'
 
 import { ImportFailureActions } from '@/components/imports/ImportFailureActions'
 import { ImportSummaryView } from '@/components/imports/ImportSummaryView'
+import { UndoImportRow } from '@/components/imports/result/UndoImportRow'
+import { UndoneImport } from '@/components/imports/result/UndoneImport'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { Notice } from '@/components/shared/feedback/Notice'
@@ -18,6 +20,7 @@ import { SOURCES } from '@/constants/sources'
 import { useImportSummary } from '@/hooks/imports/useImportSummary'
 import type { StartImportMutation } from '@/hooks/imports/useStartImport'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
+import { useSession } from '@/hooks/session/useSession'
 import { useTheme } from '@/hooks/shared/useTheme'
 import { formatImportProgress, getImportProgress } from '@/services/sources/sourceStatus'
 import { getErrorMessage } from '@/utils/getErrorMessage'
@@ -31,14 +34,9 @@ type ImportResultStepProps = {
 export function ImportResultStep({ importId, startImport }: ImportResultStepProps) {
   const navigation = useNavigation()
   const goBack = useGoBack()
+  const { needsOnboarding } = useSession()
   const { colors } = useTheme()
   const { data: summary, error, refetch } = useImportSummary(importId)
-
-  const opensPaywall =
-    startImport !== undefined && summary?.status === 'done' && summary.overLimitContactCount > 0
-  useEffect(() => {
-    if (opensPaywall) navigation.navigate('Paywall', { limit: 'contacts' })
-  }, [opensPaywall, navigation])
 
   const stepProps = {
     sourceName: summary ? SOURCES[summary.kind].label : 'Import',
@@ -49,6 +47,16 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
     return (
       <WizardStep {...stepProps}>
         {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonRows />}
+      </WizardStep>
+    )
+  }
+
+  const doneButton = <Button label="Done" hasArrow onPress={goBack} />
+
+  if (summary.undoStatus === 'running' || summary.undoStatus === 'done') {
+    return (
+      <WizardStep sourceName={stepProps.sourceName} footer={doneButton}>
+        <UndoneImport summary={summary} />
       </WizardStep>
     )
   }
@@ -102,6 +110,11 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
           title="That didn't work"
           message={getErrorMessage(summary.error)}
         />
+        {summary.undoStatus === 'available' && (
+          <RowGroup>
+            <UndoImportRow summary={summary} />
+          </RowGroup>
+        )}
       </WizardStep>
     )
   }
@@ -110,14 +123,19 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
     <WizardStep
       {...stepProps}
       footer={
-        <ButtonRow>
-          <Button label="Done" variant="secondary" size="large" onPress={goBack} />
-          <Button
-            label="Pick your key people"
-            hasArrow
-            onPress={() => navigation.dispatch(StackActions.replace('TierPicker'))}
-          />
-        </ButtonRow>
+        // Onboarding has the picker as its next step.
+        needsOnboarding ? (
+          doneButton
+        ) : (
+          <ButtonRow>
+            <Button label="Done" variant="secondary" size="large" onPress={goBack} />
+            <Button
+              label="Pick your key people"
+              hasArrow
+              onPress={() => navigation.dispatch(StackActions.replace('TierPicker'))}
+            />
+          </ButtonRow>
+        )
       }
     >
       <ImportSummaryView summary={summary} />

@@ -1,38 +1,22 @@
 import { StyleSheet, View } from 'react-native'
 
-import { ImportIssueList } from '@/components/imports/ImportIssueList'
-import { OverLimitCard } from '@/components/imports/OverLimitCard'
+import { ImportIssueList, isUnusedField } from '@/components/imports/ImportIssueList'
 import { AppText } from '@/components/shared/content/AppText'
 import { Card } from '@/components/shared/content/Card'
 import { RowGroup } from '@/components/shared/content/RowGroup'
-import { SwitchRow } from '@/components/shared/fields/SwitchRow'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
+import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
 import { spacing } from '@/constants/theme'
-import { useSetDeferredCadence } from '@/hooks/imports/useImportSummary'
-import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import type { ImportSummary } from '@/types/generated'
 import { formatCount, formatNumber } from '@/utils/text'
 
-function DeferredCadenceRow({ summary }: { summary: ImportSummary }) {
-  const { showError } = useSnackbar()
-  const { mutate, isPending, variables } = useSetDeferredCadence(summary.id)
-  const isDeferred = isPending ? variables : summary.isCadenceDeferred
-  const peopleText = formatCount(summary.deferredContactCount, 'person', 'people')
-  return (
-    <SwitchRow
-      title="We'll introduce these people a few at a time"
-      subtitle={
-        isDeferred
-          ? 'They fill spare places on Today, so your top clients come first.'
-          : `Off: ${peopleText} will fall due together.`
-      }
-      value={isDeferred}
-      isDisabled={isPending}
-      onChange={(value) => mutate(value, { onError: showError })}
-    />
-  )
-}
+import { DeletedContactsCard } from './result/DeletedContactsCard'
+import { MergedContactsSection } from './result/MergedContactsSection'
+import { OlderExportCard } from './result/OlderExportCard'
+import { OverPlanLimitCard } from './result/OverPlanLimitCard'
+import { StartCadenceRow } from './result/StartCadenceRow'
+import { UndoImportRow } from './result/UndoImportRow'
 
 export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
   const { createdCount, issues } = summary
@@ -48,11 +32,7 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
         title={
           createdCount > 0 ? `${formatCount(createdCount, 'person', 'people')} added` : 'Nobody new'
         }
-        description={
-          summary.mergedCount > 0
-            ? 'Anyone you already had was merged, not added twice.'
-            : undefined
-        }
+        description={summary.label ? `From ${summary.label}` : undefined}
       />
       <Card style={styles.counts}>
         {counts.map(({ label, count }) => (
@@ -62,12 +42,14 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
           </View>
         ))}
       </Card>
+      {summary.isOlderExport && <OlderExportCard importId={summary.id} />}
+      {summary.restorableContactCount > 0 && <DeletedContactsCard summary={summary} />}
       {summary.overLimitContactCount > 0 && (
-        <OverLimitCard contactCount={summary.overLimitContactCount} />
+        <OverPlanLimitCard contactCount={summary.overLimitContactCount} />
       )}
       {summary.deferredContactCount > 0 && (
         <RowGroup>
-          <DeferredCadenceRow summary={summary} />
+          <StartCadenceRow summary={summary} />
         </RowGroup>
       )}
       {summary.duplicatePairCount > 0 && (
@@ -75,6 +57,7 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
           <DuplicateReviewLink pairCount={summary.duplicatePairCount} />
         </RowGroup>
       )}
+      {summary.mergedCount > 0 && <MergedContactsSection importId={summary.id} />}
       <ImportIssueList
         label="Skipped"
         hasRowNumbers={isTable}
@@ -83,8 +66,17 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
       <ImportIssueList
         label="Imported without a detail"
         hasRowNumbers={isTable}
-        issues={issues.filter((issue) => !issue.isRowSkipped)}
+        issues={issues.filter((issue) => !issue.isRowSkipped && !isUnusedField(issue))}
       />
+      <ImportIssueList
+        label="Not imported"
+        hasRowNumbers={false}
+        issues={issues.filter(isUnusedField)}
+      />
+      <RowGroup>
+        {summary.undoStatus === 'available' && <UndoImportRow summary={summary} />}
+        <ImportHistoryLink />
+      </RowGroup>
     </>
   )
 }

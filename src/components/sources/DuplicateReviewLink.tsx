@@ -9,8 +9,8 @@ export function DuplicateReviewLink({ pairCount }: { pairCount: number }) {
   const navigation = useNavigation()
   return (
     <ListRow
-      title={formatCount(pairCount, 'possible duplicate')}
-      subtitle="Merge them or keep both"
+      title={pairCount > 0 ? formatCount(pairCount, 'possible duplicate') : 'Merge duplicates'}
+      subtitle={pairCount > 0 ? 'Merge them or keep both' : 'None found. You can merge by hand.'}
       leading={<IconTile icon={Merge} color="signal" />}
       hasChevron
       onPress={() => navigation.navigate('DuplicateReview')}

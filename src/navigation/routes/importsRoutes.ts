@@ -1,6 +1,7 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { ConnectAccountScreen } from '@/screens/ConnectAccountScreen'
 import { ImportFileScreen } from '@/screens/ImportFileScreen'
+import { ImportHistoryScreen } from '@/screens/ImportHistoryScreen'
 import { ImportPhoneScreen } from '@/screens/ImportPhoneScreen'
 import { ImportResultScreen } from '@/screens/ImportResultScreen'
 import { OnboardingScreen } from '@/screens/OnboardingScreen'
@@ -19,5 +20,6 @@ export const importsRoutes: RouteDefinitions<ImportsParamList> = {
     title: 'Connect an account',
   },
   ImportResult: { component: ImportResultScreen, path: 'imports/:importId', title: 'Import' },
+  ImportHistory: { component: ImportHistoryScreen, path: 'imports', title: 'Import history' },
   TierPicker: { component: TierPickerScreen, path: 'key-people', title: 'Pick your key people' },
 }

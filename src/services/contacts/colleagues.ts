@@ -1,10 +1,11 @@
-import { and, eq, ne, sql } from 'drizzle-orm'
+import { and, eq, ne } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts } from '@/services/database/tables'
 import type { Contact } from '@/types/contacts'
 
+import { TIER_RANK } from '@/services/keyPeople/tierRank'
 import { splitFoldedWords } from '@/services/search/searchText'
 
 export type Colleagues = {
@@ -40,10 +41,7 @@ export async function listColleagues(
       .select({ id: contacts.id, name: contacts.name, title: contacts.title, tier: contacts.tier })
       .from(contacts)
       .where(isColleague)
-      .orderBy(
-        sql`CASE ${contacts.tier} WHEN 'top' THEN 0 WHEN 'warm' THEN 1 ELSE 2 END`,
-        contacts.sortName,
-      )
+      .orderBy(TIER_RANK, contacts.sortName)
       .limit(limit),
     database.$count(contacts, isColleague),
   ])

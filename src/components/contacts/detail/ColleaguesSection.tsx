@@ -30,6 +30,7 @@ export function ColleaguesSection({ contact, onOpenContact }: ColleaguesSectionP
             key={id}
             title={name}
             subtitle={title}
+            numberOfLines={2}
             leading={<Avatar name={name} tier={tier} size={36} />}
             hasChevron
             onPress={() => onOpenContact(id)}

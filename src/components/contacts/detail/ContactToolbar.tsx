@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import Briefcase from 'lucide-react-native/icons/briefcase'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Mail from 'lucide-react-native/icons/mail'
+import Merge from 'lucide-react-native/icons/merge'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Phone from 'lucide-react-native/icons/phone'
 import Trash from 'lucide-react-native/icons/trash'
@@ -9,6 +10,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ShareFileSheet } from '@/components/briefcase/ShareFileSheet'
+import { ManualMerge } from '@/components/duplicates/ManualMerge'
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { ActionMenu } from '@/components/shared/overlays/ActionMenu'
 import { spacing } from '@/constants/theme'
@@ -24,9 +26,12 @@ type ContactToolbarProps = {
   /** Adds the Call and Email shortcuts. */
   hasShortcuts: boolean
   onDeleted?: () => void
+  /** Called when a merge has replaced this contact with another. */
+  onReplaced: (contactId: string) => void
 }
 
-export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactToolbarProps) {
+export function ContactToolbar(props: ContactToolbarProps) {
+  const { contact, hasShortcuts, onDeleted, onReplaced } = props
   const { id: contactId, name, phone, email } = contact
   const account = useAccount()
   const navigation = useNavigation()
@@ -34,6 +39,7 @@ export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactTool
   const { showSnackbar, showError } = useSnackbar()
   const { callPhone, writeEmail } = useContactLinks()
   const [isSharing, setIsSharing] = useState(false)
+  const [isMerging, setIsMerging] = useState(false)
 
   async function deleteContact() {
     if (!(await confirmDeletion(name))) return
@@ -49,6 +55,7 @@ export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactTool
       onPress: () => navigation.navigate('TypeNote', { contactId }),
     },
     { label: 'Share a file', icon: Briefcase, onPress: () => setIsSharing(true) },
+    { label: 'Merge with another contact', icon: Merge, onPress: () => setIsMerging(true) },
     {
       label: 'Delete contact',
       icon: Trash,
@@ -76,6 +83,13 @@ export function ContactToolbar({ contact, hasShortcuts, onDeleted }: ContactTool
         isVisible={isSharing}
         onClose={() => setIsSharing(false)}
       />
+      {isMerging && (
+        <ManualMerge
+          contact={contact}
+          onClose={() => setIsMerging(false)}
+          onMerged={(targetId) => targetId !== contactId && onReplaced(targetId)}
+        />
+      )}
     </View>
   )
 }

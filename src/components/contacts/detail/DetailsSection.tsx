@@ -53,7 +53,7 @@ function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
       <Icon icon={icon} color="textSecondary" />
       <View style={styles.text}>
         <AppText variant="caption">{label}</AppText>
-        <AppText color={onPress ? 'accentText' : 'textPrimary'} numberOfLines={2}>
+        <AppText color={onPress ? 'accentText' : 'textPrimary'} numberOfLines={4}>
           {value}
         </AppText>
       </View>

@@ -1,6 +1,7 @@
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import { StyleSheet, View } from 'react-native'
+import type { ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { IconButton } from '@/components/shared/buttons/IconButton'
@@ -32,20 +33,35 @@ const SOURCE_FILTERS: { value: SourceFilter; label: string }[] = [
   { value: 'manual', label: 'Added by you' },
 ]
 
+/** On a phone the chips scroll, since a second line would push the list down. */
+function FilterChipRow({ children }: { children: ReactNode }) {
+  const { isDesktop } = useBreakpoint()
+  if (isDesktop) return <ChipRow>{children}</ChipRow>
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolledChips}
+    >
+      {children}
+    </ScrollView>
+  )
+}
+
 export function ContactFilters({ criteria, locations, onChange }: ContactFiltersProps) {
   const tags = useTags().data ?? []
-  const { isCompact } = useBreakpoint()
   const isFiltered = hasFilters(criteria)
   const isSortedByName = criteria.sortKey === 'name'
   return (
     <View style={styles.row}>
       <View style={styles.chips}>
-        <ChipRow>
-          {(isFiltered || !isCompact) && (
+        <FilterChipRow>
+          {isFiltered && (
             <Chip
               label="All"
               accessibilityLabel="Show all contacts"
-              isSelected={!isFiltered}
               onPress={() => onChange(NO_FILTERS)}
             />
           )}
@@ -83,7 +99,7 @@ export function ContactFilters({ criteria, locations, onChange }: ContactFilters
             values={criteria.sources}
             onChange={(sources) => onChange({ sources })}
           />
-        </ChipRow>
+        </FilterChipRow>
       </View>
       <IconButton
         icon={isSortedByName ? CalendarClock : ArrowDownAZ}
@@ -103,5 +119,8 @@ const styles = StyleSheet.create({
     marginVertical: -spacing.xs,
     marginRight: -spacing.sm,
   },
+  // The padding keeps the chips' hit slop inside the scroll view, which clips it.
+  scroller: { marginVertical: -spacing.xs },
+  scrolledChips: { gap: spacing.sm, paddingVertical: spacing.xs },
   chips: { flex: 1, paddingVertical: spacing.xs },
 })

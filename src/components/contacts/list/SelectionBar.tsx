@@ -4,6 +4,7 @@ import TagIcon from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
+import { MergeSheet } from '@/components/duplicates/MergeSheet'
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
@@ -39,8 +40,10 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
   const { isCompact } = useBreakpoint()
   const confirmDeletion = useConfirmContactDeletion()
   const { showSnackbar, showUndo, showError } = useSnackbar()
-  const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | null>(null)
+  const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | 'merge' | null>(null)
   const contactIds = [...selectedIds]
+  const [firstId, secondId, thirdId] = contactIds
+  const pairIds = firstId && secondId && !thirdId ? ([firstId, secondId] as const) : null
   const countText = formatCount(contactIds.length, 'contact')
   const edit = useMutation({
     mutationFn: ({ write }: BulkEdit) => write(),
@@ -90,6 +93,7 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
           icon={isCompact ? undefined : TagIcon}
           onPress={() => setOpenSheet('tag')}
         />
+        {pairIds && <Button {...buttonProps} label="Merge" onPress={() => setOpenSheet('merge')} />}
         <Button
           {...buttonProps}
           label="Delete"
@@ -97,6 +101,13 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
           onPress={deleteSelection}
         />
       </ButtonRow>
+      {pairIds && openSheet === 'merge' && (
+        <MergeSheet
+          contactIds={pairIds}
+          onClose={() => setOpenSheet(null)}
+          onMerged={() => onChange(null)}
+        />
+      )}
       <TierSheet
         isVisible={openSheet === 'tier'}
         subtitle={countText}

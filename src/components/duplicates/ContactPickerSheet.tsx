@@ -1,0 +1,68 @@
+import { useState } from 'react'
+import { ScrollView } from 'react-native'
+
+import { AppText } from '@/components/shared/content/AppText'
+import { Avatar } from '@/components/shared/content/Avatar'
+import { ListRow } from '@/components/shared/content/ListRow'
+import { RowGroup } from '@/components/shared/content/RowGroup'
+import { SearchField } from '@/components/shared/fields/SearchField'
+import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useContactSearch } from '@/hooks/contacts/useContactSearch'
+import type { Contact } from '@/types/contacts'
+import { formatPosition } from '@/utils/contacts/contactLabels'
+import { getFirstName } from '@/utils/text'
+
+export type PickedContact = Pick<Contact, 'id' | 'name'>
+
+type ContactPickerSheetProps = {
+  /** The contact that is already picked. The search starts with its first name. */
+  pickedContact?: PickedContact
+  onPick: (contact: PickedContact) => void
+  onClose: () => void
+}
+
+const MAX_RESULT_COUNT = 25
+
+export function ContactPickerSheet({ pickedContact, onPick, onClose }: ContactPickerSheetProps) {
+  const [searchText, setSearchText] = useState(
+    pickedContact ? getFirstName(pickedContact.name) : '',
+  )
+  const results = useContactSearch({ searchText }, MAX_RESULT_COUNT).data?.filter(
+    ({ id }) => id !== pickedContact?.id,
+  )
+  return (
+    <Sheet
+      isVisible
+      title={pickedContact ? `Merge ${pickedContact.name} with…` : 'Pick the first contact'}
+      isScrollable={false}
+      onClose={onClose}
+    >
+      <SearchField
+        label="Search contacts"
+        selectTextOnFocus
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      {results?.length === 0 && (
+        <AppText color="textSecondary" role="status">
+          Nobody else matches. Try another name, company or email.
+        </AppText>
+      )}
+      {results && results.length > 0 && (
+        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+          <RowGroup>
+            {results.map((contact) => (
+              <ListRow
+                key={contact.id}
+                title={contact.name}
+                subtitle={formatPosition(contact) || contact.email}
+                leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
+                onPress={() => onPick(contact)}
+              />
+            ))}
+          </RowGroup>
+        </ScrollView>
+      )}
+    </Sheet>
+  )
+}

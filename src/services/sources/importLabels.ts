@@ -1,0 +1,52 @@
+import type { ImportSummary } from '@/types/generated'
+import { formatCount, formatNumber, joinPresent } from '@/utils/text'
+
+function formatPeople(count: number): string {
+  return formatCount(count, 'person', 'people')
+}
+
+/** What an undo of the import will do. */
+export function describeUndo({ createdCount, mergedCount }: ImportSummary): string {
+  return joinPresent(
+    [
+      createdCount > 0
+        ? `Removes the ${formatPeople(createdCount)} it added, except anyone you or another import have added to since.`
+        : null,
+      mergedCount > 0 ? 'Details it changed go back to what they were.' : null,
+      'You can import the same contacts again.',
+    ],
+    ' ',
+  )
+}
+
+/** What the undo of the import did. */
+export function describeUndoResult(summary: ImportSummary): string {
+  const { removedContactCount, restoredContactCount, keptContactCount } = summary
+  return joinPresent(
+    [
+      removedContactCount > 0
+        ? `${formatPeople(removedContactCount)} removed.`
+        : 'Nobody was removed.',
+      restoredContactCount > 0
+        ? `${formatNumber(restoredContactCount)} back to how they were.`
+        : null,
+      keptContactCount > 0
+        ? `${formatNumber(keptContactCount)} kept, because you or another import added to them.`
+        : null,
+    ],
+    ' ',
+  )
+}
+
+/** "2,500 added, 74 merged", or the state of an import that has no result to show. */
+export function formatImportOutcome(summary: ImportSummary): string {
+  const { status, undoStatus, createdCount, mergedCount } = summary
+  if (undoStatus === 'running') return 'Undoing…'
+  if (undoStatus === 'done') return 'Undone'
+  if (status === 'importing') return 'Importing…'
+  const counts = [
+    createdCount > 0 ? `${formatNumber(createdCount)} added` : null,
+    mergedCount > 0 ? `${formatNumber(mergedCount)} merged` : null,
+  ]
+  return joinPresent([status === 'failed' ? 'Failed' : null, ...counts], ', ') || 'Nobody new'
+}
