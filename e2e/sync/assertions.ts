@@ -8,7 +8,7 @@ import type { AnyFields, CollectionName } from '@/types/records'
 
 import { fetchRecords } from '../support/accounts'
 import { UPLOADED_FILE_NAME } from './randomActions'
-import type { EditOutcome, SimulatedDevice } from './simulatedDevice'
+import type { EditOutcome, QueuedEdit, SimulatedDevice } from './simulatedDevice'
 
 /** The collection, the field, and its value in a record for which no edit has set it. */
 const CHECKED_FIELDS = [
@@ -48,19 +48,32 @@ export async function assertEqualToServer(
   }
 }
 
+/** A deletion that no undo reverts also erases the record's unsent edits. */
+function erasesEdits(edit: QueuedEdit, recordId: string): boolean {
+  const canUndo = edit.status === 'pending' && getCollection(edit.collection).canUndelete
+  return edit.action === 'delete' && edit.recordId === recordId && !canUndo
+}
+
 export async function assertEditsAppliedOrListed(device: SimulatedDevice): Promise<void> {
   const { failedEdits } = await listUnsentChanges(device.account.database)
   const listedEditIds = failedEdits
     .flatMap(({ edit, dependentEdits }) => [edit, ...dependentEdits])
     .map((edit) => edit.editId)
-  const unappliedEditIds = (await device.listQueuedEdits())
-    .filter(({ editId, recordId }) => {
-      const status = device.outcomes.get(editId)?.result.status
-      const isDiscardedWithUpload = !status && device.deletedFileIds.has(recordId)
-      return status !== 'applied' && !isDiscardedWithUpload && !device.resolvedEditIds.has(editId)
-    })
-    .map(({ editId }) => editId)
-  assert.deepEqual(listedEditIds.sort(), unappliedEditIds.sort())
+  const queuedEdits = await device.listQueuedEdits()
+  for (const [index, { editId, recordId, action, status }] of queuedEdits.entries()) {
+    const result = device.outcomes.get(editId)?.result
+    const isListed = listedEditIds.includes(editId)
+    if (status === 'local' || result?.status === 'applied' || device.resolvedEditIds.has(editId)) {
+      assert.ok(!isListed, `edit ${editId} is applied or resolved, and must not be listed`)
+    } else {
+      const isErased = queuedEdits.slice(index + 1).some((edit) => erasesEdits(edit, recordId))
+      const hadNothingToDelete = action === 'delete' && result?.record === null
+      assert.ok(
+        isListed || isErased || hadNothingToDelete,
+        `edit ${editId} is neither applied nor listed`,
+      )
+    }
+  }
 }
 
 /** Guards against a server that reports `applied` and stores something else. */

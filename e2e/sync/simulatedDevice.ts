@@ -1,8 +1,9 @@
 /** The app's real session and sync code in Node, on a faulty network and a skewed clock. */
 import { createFakePlatform } from '@test/fakes/fakePlatform'
-import { AxiosError, getAdapter, type AxiosAdapter } from 'axios'
+import { type AxiosAdapter, AxiosError, getAdapter } from 'axios'
 import { sql } from 'drizzle-orm'
 
+import type { Edit as StoredEdit } from '@/services/database/syncTables'
 import { createSession } from '@/services/session/createSession'
 import type { Account } from '@/services/session/openAccount'
 import type { LiveSocket } from '@/services/sync/liveUpdates'
@@ -15,6 +16,11 @@ export type NetworkState = 'offline' | 'unreliable' | 'online'
 /** The server's first answer to an edit, whether or not the device received it. */
 export type EditOutcome = { edit: Edit; result: EditResult }
 
+export type QueuedEdit = Pick<
+  StoredEdit,
+  'editId' | 'collection' | 'recordId' | 'action' | 'status'
+>
+
 export type SimulatedDevice = {
   account: Account
   network: NetworkState
@@ -24,7 +30,8 @@ export type SimulatedDevice = {
   resolvedEditIds: Set<string>
   addedFileIds: Set<string>
   deletedFileIds: Set<string>
-  listQueuedEdits: () => Promise<{ editId: string; recordId: string }[]>
+  /** Every pending or local edit that was ever queued, in order. */
+  listQueuedEdits: () => Promise<QueuedEdit[]>
   restart: () => Promise<void>
   shutDown: () => Promise<void>
 }
@@ -92,10 +99,12 @@ export async function startSimulatedDevice(
   const account = await launchApp()
   await account.sync.synchronize()
   // The trigger records every queued edit, independently of what the sync code does with it.
-  await account.database.run(sql`CREATE TABLE queuedEdits (editId TEXT, recordId TEXT)`)
+  await account.database.run(sql`CREATE TABLE queuedEdits (edit TEXT)`)
   await account.database.run(sql`
-    CREATE TRIGGER recordQueuedEdit AFTER INSERT ON edits WHEN NEW.status = 'pending'
-    BEGIN INSERT INTO queuedEdits VALUES (NEW.editId, NEW.recordId); END`)
+    CREATE TRIGGER recordQueuedEdit AFTER INSERT ON edits WHEN NEW.status IN ('pending', 'local')
+    BEGIN INSERT INTO queuedEdits VALUES (json_object(
+      'editId', NEW.editId, 'collection', NEW.collection, 'recordId', NEW.recordId,
+      'action', NEW.action, 'status', NEW.status)); END`)
 
   const device: SimulatedDevice = Object.assign(conditions, {
     account,
@@ -104,10 +113,8 @@ export async function startSimulatedDevice(
     addedFileIds: new Set<string>(),
     deletedFileIds: new Set<string>(),
     async listQueuedEdits() {
-      const rows = await device.account.database.values<[string, string]>(
-        sql`SELECT * FROM queuedEdits`,
-      )
-      return rows.map(([editId, recordId]) => ({ editId, recordId }))
+      const rows = await device.account.database.values<[string]>(sql`SELECT * FROM queuedEdits`)
+      return rows.map(([edit]) => JSON.parse(edit) as QueuedEdit)
     },
     async restart() {
       await device.account.close()

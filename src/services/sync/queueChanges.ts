@@ -71,11 +71,14 @@ function buildEdit(change: Change, row: AnyRecord | null, batch: Batch): NewEdit
   }
 }
 
-/** Deleting a record also deletes its rejected and superseded edits, which hold its text. */
+/** A cascaded deletion is local, and no undo restores it. */
+function isFinalDeletion({ action, collection, isLocal }: Change): boolean {
+  return action === 'delete' && (isLocal === true || !getCollection(collection).canUndelete)
+}
+
+/** A final deletion also deletes the record's rejected and superseded edits, which hold its text. */
 async function removeFailedEdits(transaction: Queries, changes: readonly Change[]): Promise<void> {
-  const deletedIds = changes
-    .filter(({ action }) => action === 'delete')
-    .map(({ recordId }) => recordId)
+  const deletedIds = changes.filter(isFinalDeletion).map(({ recordId }) => recordId)
   if (deletedIds.length === 0) return
   await transaction
     .delete(edits)

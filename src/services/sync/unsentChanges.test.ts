@@ -1,7 +1,7 @@
 import { buildContact, buildTouch, TEST_TIME } from '@test/builders'
 import { createTestDevice } from '@test/createTestDevice'
 
-import { createRecord, updateRecord } from './changes'
+import { createRecord, deleteRecord, updateRecord } from './changes'
 import {
   canRestore,
   discardFailedEdits,
@@ -107,4 +107,19 @@ it('cannot restore an edit of a deleted contact', async () => {
   const { failedEdits } = await listUnsentChanges(account.database)
 
   expect(failedEdits.map(({ edit }) => canRestore(edit))).toEqual([false])
+})
+
+it('keeps a failed edit of a touch whose deletion is undone', async () => {
+  const { account, server } = await createTestDevice({
+    records: { touches: [buildTouch({ id: 'a' })] },
+  })
+  server.getRejectionCode = ({ record }) => ('note' in record ? 'validation_failed' : undefined)
+  await account.records.write([updateRecord('touches', 'a', { note: 'Typed' })])
+  await account.sync.synchronize()
+
+  const { undo } = await account.records.write([deleteRecord('touches', 'a')])
+  await undo()
+
+  const { failedEdits } = await listUnsentChanges(account.database)
+  expect(failedEdits).toMatchObject([{ fields: { note: 'Typed' } }])
 })
