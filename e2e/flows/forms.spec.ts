@@ -53,7 +53,7 @@ test("the browser's Back leaves the screen once the text is discarded @phone", a
 
   await app.page.goBack()
 
-  await expect(app.getButton('Add a follow-up')).toBeHidden()
+  await expect(app.page).toHaveURL(/\/(today|contacts)$/)
 })
 
 test("the sidebar's Add contact asks before it replaces an edit", async ({ app, user }) => {

@@ -129,3 +129,29 @@ test('the databases of six expired accounts do not block a seventh', async ({
 
   await expect(app.getButton(/^Skip/)).toBeVisible()
 })
+
+test('a browser whose database pool is already full recovers', async ({
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 401/, /cannot create file/)
+  const app = await openDevice()
+  await app.openPath('/')
+  // Without its blob cache an account is not evicted, so the pool fills as it did in app 0.1.0.
+  const cacheNames: string[] = []
+  for (let accountCount = 0; accountCount < 5; accountCount += 1) {
+    await app.submitSignIn(createEmailAddress())
+    await app.expireSession()
+    const names = await app.page.evaluate(() => caches.keys())
+    for (const name of names) await app.page.evaluate((key) => caches.delete(key), name)
+    cacheNames.push(...names)
+  }
+  const code = await app.requestCode(createEmailAddress())
+  await app.getField('6-digit code').fill(code)
+  await expect(app.getText(/Something went wrong/)).toBeVisible()
+  for (const name of cacheNames) await app.page.evaluate((key) => void caches.open(key), name)
+
+  await app.page.reload()
+
+  await expect(app.getText('Nobody due today')).toBeVisible()
+})

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import type { TextInputKeyPressEvent } from 'react-native'
+import { ScrollView, type TextInputKeyPressEvent } from 'react-native'
 
 import { AppText } from '@/components/shared/content/AppText'
 import { Avatar } from '@/components/shared/content/Avatar'
@@ -56,20 +56,22 @@ export function ContactSearchResults({
         </AppText>
       )}
       {results && results.length > 0 && (
-        <RowGroup>
-          {results.map((contact, index) => (
-            <ListRow
-              key={contact.id}
-              title={contact.name}
-              subtitle={formatPosition(contact)}
-              numberOfLines={1}
-              leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
-              trailing={formatShortDueLabel(contact, today)}
-              isSelected={index === selectedIndex}
-              onPress={() => onSelect(contact)}
-            />
-          ))}
-        </RowGroup>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <RowGroup>
+            {results.map((contact, index) => (
+              <ListRow
+                key={contact.id}
+                title={contact.name}
+                subtitle={formatPosition(contact)}
+                numberOfLines={1}
+                leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
+                trailing={formatShortDueLabel(contact, today)}
+                isSelected={index === selectedIndex}
+                onPress={() => onSelect(contact)}
+              />
+            ))}
+          </RowGroup>
+        </ScrollView>
       )}
     </>
   )

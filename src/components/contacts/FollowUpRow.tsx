@@ -35,7 +35,7 @@ function getDueDateColor(dueDate: string, today: string): ColorName {
 
 /** A follow-up whose checkbox completes it and whose date reschedules it, both with Undo. */
 export function FollowUpRow({ followUp, contactName, onPress, guardToggle }: FollowUpRowProps) {
-  const { id, text, dueDate, done } = followUp
+  const { text, dueDate, done } = followUp
   const account = useAccount()
   const today = useToday()
   const writeWithUndo = useUndoableWrite()
