@@ -11,7 +11,7 @@ export function listEvidenceLabels({ evidence, sentMailCount }: EvidenceSource):
   const labels: Record<Contact['evidence'][number], string> = {
     crm_customer: 'Customer in your CRM',
     mail: `You sent ${formatCount(sentMailCount, 'email')}`,
-    multiple_sources: 'In more than one of your sources',
+    multiple_sources: 'In several sources',
     senior_title: 'Senior role',
   }
   // A newer server can send a code that has no label here.
