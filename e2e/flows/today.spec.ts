@@ -62,3 +62,20 @@ test('Rebuild lists a contact who became overdue, and keeps a skip', async ({ ap
   await expect(app.cards.first()).toContainText('Nora Late')
   await expect(app.getButton('1 skipped')).toBeVisible()
 })
+
+test('a card ticks after the time zone moves back a day', async ({ app, user }) => {
+  const [{ id }] = (await user.fetchRecords('users')) as [{ id: string }]
+  const expectListOfToday = async (timeZone: string) => {
+    await pushRecord(user.api, 'users', { id, timezone: timeZone, shortlistHour: 0 })
+    const weekday = new Date().toLocaleDateString('en-US', { timeZone, weekday: 'long' })
+    await expect(app.getText(new RegExp(`^${weekday} \\d+ `))).toBeVisible()
+  }
+  // These zones are 25 hours apart, so their dates always differ.
+  await expectListOfToday('Pacific/Kiritimati')
+  await expectListOfToday('Pacific/Pago_Pago')
+
+  await app.pressButton('Mark contacted')
+  await app.pressButton('Save touch')
+
+  await expect(app.getText('1 of 5 done')).toBeVisible()
+})

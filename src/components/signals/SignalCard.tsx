@@ -44,7 +44,7 @@ export function SignalCard({ signal, isSelected, onPress, onDraft, onDismiss }: 
             <AppText variant="row" numberOfLines={2}>
               {signal.contactName}
             </AppText>
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary">
               {joinPresent([TIER_LABELS[signal.contactTier], position], ' · ')}
             </AppText>
             <View style={styles.details}>

@@ -34,7 +34,7 @@ export function CompactCard({ entry, description, onExpand }: CompactCardProps) 
               </AppText>
               <Pill label={description.status} color={tierColors[contact.tier]} />
             </View>
-            <AppText variant="secondary" numberOfLines={2}>
+            <AppText variant="secondary">
               {joinPresent([TIER_LABELS[contact.tier], formatPosition(contact)], ' · ')}
             </AppText>
           </View>

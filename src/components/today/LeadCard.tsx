@@ -62,11 +62,7 @@ export function LeadCard({ entry, description, actions, onOpenContact }: LeadCar
           <AppText variant="heading" numberOfLines={3}>
             {contact.name}
           </AppText>
-          {position ? (
-            <AppText variant="secondary" numberOfLines={3}>
-              {position}
-            </AppText>
-          ) : null}
+          {position ? <AppText variant="secondary">{position}</AppText> : null}
         </View>
       </Touchable>
       <AppText variant="secondary" color="textPrimary">

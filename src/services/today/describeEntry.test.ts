@@ -31,7 +31,7 @@ it('names the last touch of an overdue key person', () => {
 
   expect(describeContact('overdue', contact)).toEqual({
     status: '1 day overdue',
-    explanation: 'One of your key people · Last in touch on 4 Jan',
+    explanation: 'Check in weekly · Last in touch 8 days ago',
   })
 })
 
@@ -44,7 +44,7 @@ it('names the last touch once when it is the status', () => {
 
   expect(describeContact('overdue', contact)).toEqual({
     status: 'Last in touch Feb 2025',
-    explanation: 'One of your key people · Customer in your CRM',
+    explanation: 'Check in monthly · Customer in your CRM',
   })
 })
 
@@ -57,7 +57,7 @@ it('gives the due date of a contact who only fills the list', () => {
     describeContact('upcoming', { ...NOT_DUE, lastTouchAt: '2026-12-17T10:00:00.000Z' }),
   ).toEqual({
     status: 'Due in 4 days',
-    explanation: 'Next in line · Last in touch on 17 Dec 2026',
+    explanation: 'Next in line · Last in touch 26 days ago',
   })
 })
 

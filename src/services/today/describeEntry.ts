@@ -1,5 +1,6 @@
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 import type { Contact } from '@/types/contacts'
+import { formatCadence } from '@/utils/contacts/cadence'
 import {
   formatDueLabel,
   isContactDue,
@@ -31,8 +32,7 @@ function formatCause({ item, contact, followUp }: ShortlistEntry, today: string)
   if (followUp) return `Follow-up: ${followUp.text}`
   if (item.reason === 'signal' || contact.isCadenceDeferred) return null
   if (contact.lastTouchAt === null && contact.tier !== 'other') return 'One of your key people'
-  if (!isContactDue(contact, today)) return 'Next in line'
-  return contact.tier === 'other' ? 'Due for a catch-up' : 'One of your key people'
+  return isContactDue(contact, today) ? `Check in ${formatCadence(contact)}` : 'Next in line'
 }
 
 function formatHistory(contact: Contact, today: string, timezone: string): string | null {

@@ -1,6 +1,6 @@
 import type { Contact } from '@/types/contacts'
 import { formatCount } from '@/utils/text'
-import { countDaysBetween, formatMonth, formatShortDate, toCalendarDate } from '@/utils/time/dates'
+import { countDaysBetween, formatMonth, toCalendarDate } from '@/utils/time/dates'
 
 export type EvidenceSource = Pick<Contact, 'evidence' | 'sentMailCount' | 'lastTouchAt'>
 
@@ -18,10 +18,10 @@ export function listEvidenceLabels({ evidence, sentMailCount }: EvidenceSource):
   return evidence.filter((code) => code in labels).map((code) => labels[code])
 }
 
-/** "Last in touch on 4 Jan", or "Last in touch Feb 2025" after 60 days. */
+/** "Last in touch 8 days ago", or "Last in touch Feb 2025" after 60 days. */
 export function formatLastTouch(lastTouchAt: string, today: string, timezone: string): string {
   const date = toCalendarDate(lastTouchAt, timezone)
-  return countDaysBetween(date, today) > MAX_RECENT_DAY_COUNT
-    ? `Last in touch ${formatMonth(date)}`
-    : `Last in touch on ${formatShortDate(date, today)}`
+  const dayCount = countDaysBetween(date, today)
+  if (dayCount > MAX_RECENT_DAY_COUNT) return `Last in touch ${formatMonth(date)}`
+  return dayCount > 0 ? `Last in touch ${formatCount(dayCount, 'day')} ago` : 'In touch today'
 }
