@@ -1,9 +1,8 @@
-import { pressButton } from '@test/pressButton'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
-
 import { buildPlanUsage } from '@test/buildPlanUsage'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
+import { pressButton } from '@test/pressButton'
 import { renderScreen } from '@test/render'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { ActiveContactsScreen } from './ActiveContactsScreen'
 
@@ -25,6 +24,7 @@ function renderActiveContacts({ contactCount = 50, heldCount = 2, isOffline = fa
     setUpServer(server) {
       server.on('GET /billing/usage', () => usage)
       server.on('POST /billing/contact-swaps', () => usage)
+      server.on('POST /contacts/delete-over-plan-limit', () => ({ deletedCount: 1 }))
       server.on('GET /billing/contacts', ({ query: { isHeld, query = '' } }) => {
         const contacts = isHeld === 'true' ? [MAYA, BEN] : [ACTIVE_CONTACT]
         return { contacts: contacts.filter(({ name }) => name.includes(query)), nextOffset: null }
@@ -37,7 +37,7 @@ async function toggleContact(name: string) {
   fireEvent.press(await screen.findByRole('checkbox', { name }))
 }
 
-it('swaps a held contact for an active one', async () => {
+it('swaps a contact over the plan limit for an active one', async () => {
   const { server, getCurrentRoute } = await renderActiveContacts()
 
   await toggleContact('Maya Okafor')
@@ -89,6 +89,19 @@ it('asks before discarding choices', async () => {
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
 })
 
+it.each([
+  ['Delete Maya Okafor', { contactIds: [MAYA.id] }],
+  ['Delete everyone waiting', {}],
+])('deletes on the server after %s is confirmed', async (buttonName, expectedBody) => {
+  const { server } = await renderActiveContacts()
+
+  await pressButton(buttonName)
+  await pressButton('Yes, delete')
+
+  await screen.findByText('1 contact deleted')
+  expect(server.getRequests('POST /contacts/delete-over-plan-limit')[0]?.body).toEqual(expectedBody)
+})
+
 it('searches on the server', async () => {
   await renderActiveContacts()
   await screen.findByText('Maya Okafor')
@@ -107,7 +120,7 @@ it('says when nobody matches', async () => {
   expect(await screen.findByText('Nobody matches')).toBeOnTheScreen()
 })
 
-it('has nothing to choose when nobody is held', async () => {
+it('has nothing to choose when nobody is over the plan limit', async () => {
   await renderActiveContacts({ heldCount: 0 })
 
   expect(await screen.findByText('Everyone is active')).toBeOnTheScreen()

@@ -16,11 +16,11 @@ export function ActiveContactsScreen({ route }: RootScreenProps<'ActiveContacts'
   const { data: usage, error, refetch } = usePlanUsage()
 
   if (usage && usage.contacts.limit !== null && usage.contacts.heldCount > 0) {
-    const { used, heldCount, limit } = usage.contacts
+    const { used, heldCount: overPlanLimitCount, limit } = usage.contacts
     return (
       <ContactSwapEditor
         activeCount={used}
-        heldCount={heldCount}
+        overPlanLimitCount={overPlanLimitCount}
         planLimit={limit}
         initialQuery={route.params?.query}
       />

@@ -84,7 +84,7 @@ export function PaywallScreen({ route }: RootScreenProps<'Paywall'>) {
     <>
       <CheckoutNotice result={result} />
       {store && renderMainButton()}
-      <LimitAlternative limit={limit} heldCount={usage?.contacts.heldCount ?? 0} />
+      <LimitAlternative limit={limit} overPlanLimitCount={usage?.contacts.heldCount ?? 0} />
     </>
   )
 

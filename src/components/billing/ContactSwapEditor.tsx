@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import Trash from 'lucide-react-native/icons/trash'
 import { useDeferredValue, useState } from 'react'
 
 import { SlotContactList } from '@/components/billing/SlotContactList'
@@ -9,33 +10,37 @@ import { SearchField } from '@/components/shared/fields/SearchField'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
-import { useContactSwap } from '@/hooks/billing/useActiveContacts'
+import { useContactSwap, useDeleteOverPlanLimitContacts } from '@/hooks/billing/useActiveContacts'
+import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { formatNumber } from '@/utils/text'
+import { formatCount, formatNumber } from '@/utils/text'
 
 const MAX_QUERY_LENGTH = 100
 
 type ContactSwapEditorProps = {
   activeCount: number
-  heldCount: number
+  overPlanLimitCount: number
   planLimit: number
   initialQuery?: string
 }
 
 export function ContactSwapEditor(props: ContactSwapEditorProps) {
-  const { activeCount, heldCount, planLimit, initialQuery = '' } = props
+  const { activeCount, overPlanLimitCount, planLimit, initialQuery = '' } = props
   const navigation = useNavigation()
   const goBack = useGoBack()
   const { showError, showSnackbar } = useSnackbar()
-  const { hasChanges, activeCountChange, isChosen, toggleContact, saveSwap } = useContactSwap()
+  const { hasChanges, activeCountChange, isChosen, toggleContact, forgetContacts, saveSwap } =
+    useContactSwap()
   const { allowLeaving } = useDiscardGuard(hasChanges)
-  const [list, setList] = useState<'held' | 'active'>('held')
+  const confirmDeletion = useConfirmContactDeletion()
+  const deletion = useDeleteOverPlanLimitContacts()
+  const [list, setList] = useState<'overPlanLimit' | 'active'>('overPlanLimit')
   const [query, setQuery] = useState(initialQuery.slice(0, MAX_QUERY_LENGTH))
   const deferredQuery = useDeferredValue(query.trim())
 
-  const isHeld = list === 'held'
+  const isOverPlanLimit = list === 'overPlanLimit'
   // After a downgrade, more contacts than the plan allows stay active.
   const slotCount = Math.max(planLimit, activeCount)
   const chosenCount = activeCount + (saveSwap.isSuccess ? 0 : activeCountChange)
@@ -57,6 +62,27 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
     })
   }
 
+  async function deleteContacts(description: string, contactIds?: string[]) {
+    if (!(await confirmDeletion(description))) return
+    deletion.mutate(contactIds, {
+      onError: showError,
+      onSuccess(deletedCount) {
+        forgetContacts(contactIds)
+        showSnackbar(`${formatCount(deletedCount, 'contact')} deleted`)
+      },
+    })
+  }
+
+  const deleteAllButton = (
+    <Button
+      label="Delete everyone waiting"
+      variant="quiet"
+      icon={Trash}
+      isLoading={deletion.isPending}
+      onPress={() => deleteContacts(formatCount(overPlanLimitCount, 'waiting contact'))}
+    />
+  )
+
   const header = (
     <>
       <StackHeader
@@ -72,7 +98,7 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
       <SegmentedControl
         label="List"
         options={[
-          { value: 'held', label: `Waiting · ${formatNumber(heldCount)}` },
+          { value: 'overPlanLimit', label: `Waiting · ${formatNumber(overPlanLimitCount)}` },
           { value: 'active', label: `Active · ${formatNumber(activeCount)}` },
         ]}
         value={list}
@@ -98,7 +124,7 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
         <AppText variant="secondary">
           Ticked people can appear on your daily list. The rest stay saved.
         </AppText>
-      ) : excessCount > 0 && isHeld ? (
+      ) : excessCount > 0 && isOverPlanLimit ? (
         <Button
           label={`Choose ${excessCount} to swap out`}
           hasArrow
@@ -120,10 +146,12 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
     <Screen header={header} footer={footer} isScrollable={false}>
       <SlotContactList
         key={list}
-        isHeld={isHeld}
+        isOverPlanLimit={isOverPlanLimit}
         query={deferredQuery}
-        isChosen={(contactId) => isChosen(contactId, isHeld)}
-        onToggle={(contactId) => toggleContact(contactId, isHeld)}
+        header={isOverPlanLimit && deferredQuery === '' ? deleteAllButton : undefined}
+        onDelete={isOverPlanLimit ? ({ id, name }) => deleteContacts(name, [id]) : undefined}
+        isChosen={(contactId) => isChosen(contactId, isOverPlanLimit)}
+        onToggle={(contactId) => toggleContact(contactId, isOverPlanLimit)}
       />
     </Screen>
   )

@@ -4,16 +4,16 @@ import { Button } from '@/components/shared/buttons/Button'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import type { PlanLimit } from '@/types/billing'
 
-type LimitAlternativeProps = { limit: PlanLimit | undefined; heldCount: number }
+type LimitAlternativeProps = { limit: PlanLimit | undefined; overPlanLimitCount: number }
 
 /** The way to carry on without paying, where the limit has one. */
-export function LimitAlternative({ limit, heldCount }: LimitAlternativeProps) {
+export function LimitAlternative({ limit, overPlanLimitCount }: LimitAlternativeProps) {
   const navigation = useNavigation()
   const goBack = useGoBack()
   if (limit === 'drafts') {
     return <Button label="Write it myself" variant="secondary" onPress={goBack} />
   }
-  if (limit === 'contacts' && heldCount > 0) {
+  if (limit === 'contacts' && overPlanLimitCount > 0) {
     return (
       <>
         <Button

@@ -1,9 +1,12 @@
 import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
+import Trash from 'lucide-react-native/icons/trash'
 import Users from 'lucide-react-native/icons/users'
-import { StyleSheet } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/shared/buttons/Button'
+import { IconButton } from '@/components/shared/buttons/IconButton'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { Avatar } from '@/components/shared/content/Avatar'
 import { CheckMark } from '@/components/shared/content/CheckMark'
@@ -19,24 +22,39 @@ import { formatPosition } from '@/utils/contacts/contactLabels'
 import { joinPresent } from '@/utils/text'
 
 type SlotContactListProps = {
-  isHeld: boolean
+  isOverPlanLimit: boolean
   query: string
   isChosen: (contactId: string) => boolean
   onToggle: (contactId: string) => void
+  /** Gives each row a Delete button. */
+  onDelete?: (contact: { id: string; name: string }) => void
+  header?: ReactElement
 }
 
-export function SlotContactList({ isHeld, query, isChosen, onToggle }: SlotContactListProps) {
+export function SlotContactList({
+  isOverPlanLimit,
+  query,
+  isChosen,
+  onToggle,
+  onDelete,
+  header,
+}: SlotContactListProps) {
   const { paddingHorizontal } = useScreenPadding()
-  const search = useSlotContacts(isHeld, query)
+  const search = useSlotContacts(isOverPlanLimit, query)
   const contacts = search.data ?? []
 
   function renderEmptyState() {
     if (search.isError) return <ErrorState error={search.error} onRetry={search.refetch} />
     if (search.isPending) return <SkeletonRows />
     if (query === '') {
-      return <EmptyState icon={Users} title={isHeld ? 'Nobody is waiting' : 'Nobody is active'} />
+      return (
+        <EmptyState
+          icon={Users}
+          title={isOverPlanLimit ? 'Nobody is waiting' : 'Nobody is active'}
+        />
+      )
     }
-    const message = `Try another spelling, or look under ${isHeld ? 'Active' : 'Waiting'}.`
+    const message = `Try another spelling, or look under ${isOverPlanLimit ? 'Active' : 'Waiting'}.`
     return <EmptyState icon={SearchX} title="Nobody matches" message={message} />
   }
 
@@ -56,22 +74,33 @@ export function SlotContactList({ isHeld, query, isChosen, onToggle }: SlotConta
       onEndReached={loadNextPage}
       renderItem={({ item: contact, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === contacts.length - 1}>
-          <Touchable
-            role="checkbox"
-            aria-checked={isChosen(contact.id)}
-            aria-label={joinPresent([contact.name, contact.company], ', ')}
-            onPress={() => onToggle(contact.id)}
-          >
-            <ListRow
-              title={contact.name}
-              subtitle={formatPosition(contact)}
-              numberOfLines={1}
-              leading={<Avatar name={contact.name} tier={contact.tier} />}
-              trailing={<CheckMark isChecked={isChosen(contact.id)} />}
-            />
-          </Touchable>
+          <View style={styles.row}>
+            <Touchable
+              style={styles.choice}
+              role="checkbox"
+              aria-checked={isChosen(contact.id)}
+              aria-label={joinPresent([contact.name, contact.company], ', ')}
+              onPress={() => onToggle(contact.id)}
+            >
+              <ListRow
+                title={contact.name}
+                subtitle={formatPosition(contact)}
+                leading={<Avatar name={contact.name} tier={contact.tier} />}
+                trailing={<CheckMark isChecked={isChosen(contact.id)} />}
+              />
+            </Touchable>
+            {onDelete && (
+              <IconButton
+                icon={Trash}
+                label={`Delete ${contact.name}`}
+                variant="plain"
+                onPress={() => onDelete(contact)}
+              />
+            )}
+          </View>
         </RowGroupItem>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={
         search.isFetchNextPageError ? (
@@ -88,5 +117,7 @@ export function SlotContactList({ isHeld, query, isChosen, onToggle }: SlotConta
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  choice: { flex: 1 },
   more: { marginTop: spacing.md },
 })

@@ -14,15 +14,15 @@ function isAvailable({ used, limit }: { used: number; limit: number | null }): b
   return limit === null || used < limit
 }
 
-function getContactsCopy(heldCount: number): PaywallCopy {
-  if (heldCount === 0) {
+function getContactsCopy(overPlanLimitCount: number): PaywallCopy {
+  if (overPlanLimitCount === 0) {
     return {
       title: `The free plan holds ${FREE_LIMITS.contacts} contacts`,
       description: 'Pro has room for everyone you know.',
     }
   }
   return {
-    title: `${formatCount(heldCount, 'more person is', 'more people are')} waiting`,
+    title: `${formatCount(overPlanLimitCount, 'more person is', 'more people are')} waiting`,
     description: `The free plan keeps ${FREE_LIMITS.contacts} contacts active. The rest are saved, and Pro brings them all in.`,
   }
 }
@@ -30,10 +30,10 @@ function getContactsCopy(heldCount: number): PaywallCopy {
 /** Names the limit, and says that it is used up unless `usage` shows that some is left. */
 export function getPaywallCopy(limit: PlanLimit | undefined, usage?: PlanUsage): PaywallCopy {
   const { draftsPerDay, voiceExtractionsPerMonth } = FREE_LIMITS
-  const heldCount = usage?.contacts.heldCount ?? 0
+  const overPlanLimitCount = usage?.contacts.heldCount ?? 0
   switch (limit) {
     case 'contacts':
-      return getContactsCopy(heldCount)
+      return getContactsCopy(overPlanLimitCount)
     case 'drafts':
       return usage && isAvailable(usage.drafts)
         ? {
@@ -60,6 +60,6 @@ export function getPaywallCopy(limit: PlanLimit | undefined, usage?: PlanUsage):
         description: 'Hear about new jobs, promotions and milestones, with an opener ready.',
       }
     default:
-      return heldCount > 0 ? getContactsCopy(heldCount) : GENERAL_COPY
+      return overPlanLimitCount > 0 ? getContactsCopy(overPlanLimitCount) : GENERAL_COPY
   }
 }

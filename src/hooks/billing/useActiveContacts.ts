@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useMutation,
+  type UseMutationResult,
   useQueryClient,
 } from '@tanstack/react-query'
 import { useState } from 'react'
@@ -13,18 +14,23 @@ import { PLAN_USAGE_QUERY_KEY } from './usePlanUsage'
 
 const SLOT_CONTACTS_QUERY_KEY = ['slotContacts'] as const
 
-/** Held contacts are not on the device, so both lists are searched on the server. */
-export function useSlotContacts(isHeld: boolean, query: string) {
+/** Contacts over the plan limit are not on the device, so both lists are searched on the server. */
+export function useSlotContacts(isOverPlanLimit: boolean, query: string) {
   const { api } = useAccount()
   return useInfiniteQuery({
-    queryKey: [...SLOT_CONTACTS_QUERY_KEY, isHeld, query],
+    queryKey: [...SLOT_CONTACTS_QUERY_KEY, isOverPlanLimit, query],
     queryFn: async ({ pageParam, signal }) =>
-      (await api.listSlotContacts({ query: { isHeld, query, offset: pageParam }, signal })).data,
+      (
+        await api.listSlotContacts({
+          query: { isHeld: isOverPlanLimit, query, offset: pageParam },
+          signal,
+        })
+      ).data,
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     select: (data) => data.pages.flatMap((page) => page.contacts),
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === isHeld ? keepPreviousData(previousData) : undefined,
+      previousQuery?.queryKey[1] === isOverPlanLimit ? keepPreviousData(previousData) : undefined,
     gcTime: 0,
   })
 }
@@ -34,10 +40,10 @@ export function useContactSwap() {
   const { api, sync } = useAccount()
   const queryClient = useQueryClient()
   const [activatedIds, setActivatedIds] = useState<string[]>([])
-  const [heldIds, setHeldIds] = useState<string[]>([])
+  const [deactivatedIds, setDeactivatedIds] = useState<string[]>([])
 
   const saveSwap = useMutation({
-    mutationFn: () => api.swapActiveContacts({ body: { activatedIds, heldIds } }),
+    mutationFn: () => api.swapActiveContacts({ body: { activatedIds, heldIds: deactivatedIds } }),
     onSuccess: ({ data }) => {
       queryClient.setQueryData(PLAN_USAGE_QUERY_KEY, data)
       sync.requestSync()
@@ -45,12 +51,33 @@ export function useContactSwap() {
   })
 
   return {
-    hasChanges: activatedIds.length + heldIds.length > 0,
-    activeCountChange: activatedIds.length - heldIds.length,
-    isChosen: (id: string, isHeld: boolean) =>
-      isHeld ? activatedIds.includes(id) : !heldIds.includes(id),
-    toggleContact: (id: string, isHeld: boolean) =>
-      (isHeld ? setActivatedIds : setHeldIds)((ids) => toggleValue(ids, id)),
+    hasChanges: activatedIds.length + deactivatedIds.length > 0,
+    activeCountChange: activatedIds.length - deactivatedIds.length,
+    isChosen: (id: string, isOverPlanLimit: boolean) =>
+      isOverPlanLimit ? activatedIds.includes(id) : !deactivatedIds.includes(id),
+    toggleContact: (id: string, isOverPlanLimit: boolean) =>
+      (isOverPlanLimit ? setActivatedIds : setDeactivatedIds)((ids) => toggleValue(ids, id)),
+    /** Drops the choices of deleted contacts: those of `contactIds`, or else all over the limit. */
+    forgetContacts: (contactIds?: string[]) =>
+      setActivatedIds((ids) => (contactIds ? ids.filter((id) => !contactIds.includes(id)) : [])),
     saveSwap,
   }
+}
+
+/** Deletes the contacts over the plan limit that have the given ids, or all of them. */
+export function useDeleteOverPlanLimitContacts(): UseMutationResult<
+  number,
+  Error,
+  string[] | undefined
+> {
+  const { api } = useAccount()
+  const queryClient = useQueryClient()
+  return useMutation({
+    mutationFn: async (contactIds: string[] | undefined) =>
+      (await api.deleteContactsOverPlanLimit({ body: { contactIds } })).data.deletedCount,
+    onSuccess() {
+      void queryClient.invalidateQueries({ queryKey: SLOT_CONTACTS_QUERY_KEY })
+      void queryClient.invalidateQueries({ queryKey: PLAN_USAGE_QUERY_KEY })
+    },
+  })
 }
