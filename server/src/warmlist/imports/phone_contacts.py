@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import date
 
-from warmlist.imports.input_schemas import LabeledValue, PhoneBirthday, PhoneContact
+from warmlist.imports.input_schemas import LabeledValue, PhoneAddress, PhoneBirthday, PhoneContact
 from warmlist.imports.parsing.dates import parse_birthday
 from warmlist.imports.parsing.emails_and_phones import is_fax_label, is_mobile_label
 from warmlist.imports.parsing.locations import Address, choose_location
@@ -24,10 +24,7 @@ def parse_phone_contacts(
 
 def _read_contact(contact: PhoneContact, collector: RowCollector, today: date) -> RawContact:
     birthday_text = _format_birthday(contact.birthday) if contact.birthday else ""
-    location = choose_location(
-        Address(entry.city or "", entry.region or "", entry.country or "", entry.street or "")
-        for entry in contact.addresses or ()
-    )
+    location = choose_location(map(_to_address, contact.addresses)) if contact.addresses else ""
     other_texts = (contact.nickname, contact.company, contact.title, contact.note)
     return RawContact(
         name=choose_name(contact.name or "", _get_name_parts(contact)),
@@ -44,6 +41,10 @@ def _read_contact(contact: PhoneContact, collector: RowCollector, today: date) -
         source_values=filter(None, (*other_texts, location, birthday_text)),
         tags=contact.groups or (),
     )
+
+
+def _to_address(entry: PhoneAddress) -> Address:
+    return Address(entry.city or "", entry.region or "", entry.country or "", entry.street or "")
 
 
 def _get_name_parts(contact: PhoneContact) -> NameParts:

@@ -1,6 +1,7 @@
 """Finds emails and phone numbers in the text that people and spreadsheets put around them."""
 
 import re
+from functools import lru_cache
 
 from warmlist.contacts.normalization import normalize_email, normalize_phone_number
 
@@ -62,6 +63,7 @@ def is_fax_label(label: str) -> bool:
     return "fax" in label.lower()
 
 
+@lru_cache(maxsize=256)
 def is_mobile_label(label: str) -> bool:
     return _MOBILE_LABEL_PATTERN.search(label.lower()) is not None
 

@@ -63,17 +63,17 @@ class RowCollector:
             return None
 
     def add_contact(self, contact: RawContact) -> None:
-        emails = self._normalize_emails(contact.emails)
-        extensions_by_phone = self._normalize_phones(contact.phones)
+        emails = self._normalize_emails(contact.emails) if contact.emails else ()
+        extensions_by_phone = self._normalize_phones(contact.phones) if contact.phones else {}
         phones = tuple(extensions_by_phone)
         company = self._clean_field(contact.company, MAX_ORGANIZATION_LENGTH)
         nickname = self._clean_field(contact.nickname, MAX_NAME_LENGTH)
-        names = (clean_text(contact.name), nickname, company, *emails, *phones)
-        name = self._clean_field(next(filter(None, names), ""), MAX_NAME_LENGTH)
+        name = self._clean_field(contact.name, MAX_NAME_LENGTH) or self._clean_field(
+            next(filter(None, (nickname, company, *emails, *phones)), ""), MAX_NAME_LENGTH
+        )
         if name is None:
             self.add_issue(IssueCode.NO_CONTACT_DATA)
             return
-        tags = contact.tags if contact.is_own_export else _remove_system_tags(contact.tags)
         row = ImportRow(
             name=name,
             external_id=clean_text(contact.external_id)[:MAX_EXTERNAL_ID_LENGTH],
@@ -88,7 +88,7 @@ class RowCollector:
             profile_url=self._choose_profile_url(contact),
             birthday=contact.birthday,
             connected_on=contact.connected_on,
-            tags=normalize_tags(tags) if tags else (),
+            tags=_choose_tags(contact) if contact.tags else (),
             tier=contact.tier,
             cadence_days=contact.cadence_days,
             is_customer=contact.is_customer,
@@ -112,9 +112,10 @@ class RowCollector:
         return self._limit_length(clean_text(value), max_length) if value else None
 
     def _limit_length(self, text: str, max_length: int) -> str | None:
-        if len(text) > max_length:
-            self.add_issue(IssueCode.TEXT_TOO_LONG, text)
-        return text[:max_length].rstrip() or None
+        if len(text) <= max_length:
+            return text or None
+        self.add_issue(IssueCode.TEXT_TOO_LONG, text)
+        return text[:max_length].rstrip()
 
     def _clean_values(self, values: Sequence[str]) -> Iterable[str]:
         if len(values) > MAX_VALUE_COUNT:
@@ -143,10 +144,10 @@ class RowCollector:
 
     def _build_about(self, text: str, extensions_by_phone: dict[str, str | None]) -> str | None:
         lines = [clean_multiline_text(text)] if text else []
-        lines += [
-            f"{phone} ext. {digits}" for phone, digits in extensions_by_phone.items() if digits
-        ]
-        return self._limit_length("\n".join(lines).lstrip(), MAX_ABOUT_LENGTH)
+        for phone, extension in extensions_by_phone.items():
+            if extension:
+                lines.append(f"{phone} ext. {extension}")
+        return self._limit_length("\n".join(lines).lstrip(), MAX_ABOUT_LENGTH) if lines else None
 
     def _choose_profile_url(self, contact: RawContact) -> str | None:
         profile_url = None
@@ -175,8 +176,12 @@ def normalize_tags(tags: Sequence[str]) -> tuple[str, ...]:
     return tuple(dict.fromkeys(filter(None, names)))
 
 
-def _remove_system_tags(tags: Sequence[str]) -> list[str]:
-    return [tag for tag in tags if not _SYSTEM_TAG_PATTERN.fullmatch(tag.strip())]
+def _choose_tags(contact: RawContact) -> tuple[str, ...]:
+    if contact.is_own_export:
+        return normalize_tags(contact.tags)
+    return normalize_tags(
+        [tag for tag in contact.tags if not _SYSTEM_TAG_PATTERN.fullmatch(tag.strip())]
+    )
 
 
 def _hash_keys(name: str, keys: Sequence[str]) -> str:

@@ -31,6 +31,7 @@ from warmlist.imports.parsing.table_cells import (
     split_list,
 )
 from warmlist.imports.parsing.table_fields import (
+    BIRTHDAY_FIELDS,
     build_birthday_text,
     build_name,
     build_note_prefix,
@@ -127,6 +128,8 @@ class _RowReader:
             for index, field in sorted(mapping.items(), reverse=True)
             if field not in MULTI_COLUMN_FIELDS
         ]
+        self._has_stage = ContactField.STAGE in mapping.values()
+        self._has_birthday = not BIRTHDAY_FIELDS.isdisjoint(mapping.values())
         self._address_indexes = group_address_columns(layout.headers, mapping)
         self._note_prefixes = {
             index: build_note_prefix(layout.headers[index])
@@ -156,20 +159,20 @@ class _RowReader:
             nickname=texts.get(ContactField.NICKNAME, ""),
             emails=read_ranked_values(cells, self._email_columns, report_unused),
             phones=read_ranked_values(cells, self._phone_columns, report_unused),
-            location=self._read_location(cells),
-            about=self._read_about(cells),
+            location=self._read_location(cells) if self._address_indexes else "",
+            about=self._read_about(cells) if self._note_prefixes else "",
             company=texts.get(ContactField.COMPANY, ""),
             title=texts.get(ContactField.TITLE, ""),
             profile_url=texts.get(ContactField.PROFILE_URL, ""),
             website_urls=self._read_list(cells, ContactField.WEBSITE, [LIST_SEPARATOR]),
-            birthday=self._read_birthday(build_birthday_text(texts, self._today)),
+            birthday=self._read_birthday(texts) if self._has_birthday else None,
             connected_on=self._read_date(texts, ContactField.CONNECTED_ON),
             external_id=self._build_external_id(texts.get(ContactField.EXTERNAL_ID, "")),
             source_values=cells,
             is_own_export=self._is_own_export,
             # Mailchimp quotes each tag inside the cell.
             tags=tags if self._is_own_export else [tag.strip('" ') for tag in tags],
-            is_customer=self._read_is_customer(cells, tags),
+            is_customer=self._read_is_customer(cells, tags) if tags or self._has_stage else None,
             tier=parse_tier(texts.get(ContactField.TIER, "")),
             cadence_days=parse_cadence_days(texts.get(ContactField.CADENCE_DAYS, "")),
             touches=[ImportTouch(last_contacted)] if last_contacted else (),
@@ -215,7 +218,8 @@ class _RowReader:
         order = self._date_orders[field]
         return self._collector.read_date(dates.parse_past_date, texts[field], order, self._today)
 
-    def _read_birthday(self, text: str) -> str | None:
+    def _read_birthday(self, texts: dict[ContactField, str]) -> str | None:
+        text = build_birthday_text(texts, self._today)
         order = self._date_orders.get(ContactField.BIRTHDAY)
         return self._collector.read_date(dates.parse_birthday, text, order, self._today)
 

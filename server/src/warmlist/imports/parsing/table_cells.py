@@ -28,11 +28,12 @@ _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 def read_cell(cells: Sequence[str], index: int) -> str:
     """Return the trimmed cell without a spreadsheet's "keep as text" marker."""
     text = cells[index].strip() if index < len(cells) else ""
-    if text.startswith("'") and _TEXT_PREFIX_PATTERN.match(text):
+    if not text.startswith(("'", "=")):
+        return text
+    if _TEXT_PREFIX_PATTERN.match(text):
         return text[1:]
-    if text.startswith("=") and (match := _TEXT_FORMULA_PATTERN.fullmatch(text)):
-        return match[1]
-    return text
+    match = _TEXT_FORMULA_PATTERN.fullmatch(text)
+    return match[1] if match else text
 
 
 def is_placeholder(text: str) -> bool:

@@ -21,6 +21,7 @@ ADDRESS_FIELDS = (
     ContactField.LOCATION,
 )
 _BIRTH_PART_FIELDS = (ContactField.BIRTH_YEAR, ContactField.BIRTH_MONTH, ContactField.BIRTH_DAY)
+BIRTHDAY_FIELDS = frozenset({ContactField.BIRTHDAY, *_BIRTH_PART_FIELDS})
 
 
 def group_address_columns(headers: Sequence[str], mapping: ColumnMapping) -> list[list[int | None]]:

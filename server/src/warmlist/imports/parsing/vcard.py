@@ -93,7 +93,7 @@ def _read_contact(card: Card, collector: RowCollector, today: date) -> RawContac
         phones=[text.removeprefix("tel:") for text in _read_ranked_values(card, "TEL", collector)],
         company=company,
         title=_get_text(card, "TITLE"),
-        location=_read_location(card, collector),
+        location=_read_location(card, collector) if "ADR" in card or "LABEL" in card else "",
         about="\n\n".join(note.text for note in card.get("NOTE", ())),
         profile_url=_get_text(card, "X-WARMLIST-PROFILE-URL"),
         website_urls=[url.text for url in _get_properties(card, *_URL_PROPERTY_NAMES)],

@@ -28,6 +28,7 @@ _UTF16_CODECS_BY_PREFIX = {
 _MEDIA_PATTERN = re.compile(
     rb"\n(?:[\w-]+\.)?(PHOTO|LOGO|SOUND|KEY)[;:].*(?:\n[ \t].*)*+", re.IGNORECASE
 )
+_ENCODING_PARAMETER_PATTERN = re.compile(rb"CHARSET=|QUOTED-PRINTABLE", re.IGNORECASE)
 _CHARSET_PATTERN = re.compile(r';CHARSET="?([\w-]+)', re.IGNORECASE)
 _UNDECODED_RUN_PATTERN = re.compile("[\x00-\x7f\udc80-\udcff]+")
 _UNDECODED_BYTE_PATTERN = re.compile("[\udc80-\udcff]")
@@ -57,8 +58,9 @@ def decode_vcard_lines(content: bytes, region: str, encoding: str | None = None)
     lines = list(_unfold_lines(_escape_bytes(content)))
     # An editor that saves the file as UTF-8 leaves its CHARSET parameters as they were.
     if _detect_line_encoding(lines, region) == "utf-8":
-        lines = [_decode_runs(line, "utf-8") for line in lines]
-    lines = [_apply_declared_encoding(line) for line in lines]
+        lines = [_restore_bytes(line).decode(errors="replace") for line in lines]
+    if _ENCODING_PARAMETER_PATTERN.search(content):
+        lines = [_apply_declared_encoding(line) for line in lines]
     detected_encoding = _detect_line_encoding(lines, region)
     if detected_encoding is None:
         return DecodedLines(lines, None, [line for line in lines if not line.isascii()])
@@ -81,7 +83,7 @@ def _unfold_lines(text: str) -> Iterator[str]:
         elif line:
             yield "".join(parts)
             parts = [line]
-            is_quoted_printable = _is_quoted_printable(line.partition(":")[0])
+            is_quoted_printable = "=" in line and _is_quoted_printable(line.partition(":")[0])
     yield "".join(parts)
 
 

@@ -7,11 +7,12 @@ from functools import lru_cache
 
 from warmlist.imports.parsing.vcard_lines import MARKER_PATTERN
 
-_PROPERTY_PATTERN = re.compile(r'(?:[\w-]+\.)?([\w-]+)(;(?:[^":]|"[^"]*"){0,500})?:')
+_PROPERTY_PATTERN = re.compile(r'[\w-]++(?:\.[\w-]+)?(?:;(?:[^":]++|"[^"]*")*+)?:')
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
 _LABEL_PARAMETER_PATTERN = re.compile(r';LABEL="([^"]*)"', re.IGNORECASE)
 _ESCAPE_PATTERN = re.compile(r'\\([\\,;:"nN])')
 _UNRANKED = 1000
+_MAX_HEAD_LENGTH = 1000
 _MAX_VALUE_LENGTH = 25_000
 # These describe the card or its display, not the person.
 _METADATA_NAME_PATTERN = re.compile(
@@ -28,6 +29,15 @@ class Parameters:
     types: frozenset[str]
     values: dict[str, str]
     preference_rank: int
+
+
+@dataclass(frozen=True, slots=True)
+class _PropertyHead:
+    group: str
+    name: str
+    parameters: Parameters
+    # vCard 4.0 gives an undivided address as a parameter of ADR, where 3.0 has a property.
+    address_label: str
 
 
 @dataclass(slots=True)
@@ -74,19 +84,29 @@ def read_cards(lines: Iterable[str]) -> Iterator[Card]:
 
 
 def _add_property(card: Card, line: str) -> None:
-    match = _PROPERTY_PATTERN.match(line)
-    if match is None or _METADATA_NAME_PATTERN.fullmatch(name := match[1].upper()):
+    match = _PROPERTY_PATTERN.match(line, endpos=_MAX_HEAD_LENGTH)
+    head = _parse_head(match[0]) if match else None
+    if match is None or head is None:
         return
+    if head.address_label:
+        _add_property(card, f"LABEL:{head.address_label}")
     value = line[match.end() : match.end() + _MAX_VALUE_LENGTH]
-    # vCard 4.0 gives an undivided address as a parameter, where 3.0 has a property.
-    if name == "ADR" and (label := _LABEL_PARAMETER_PATTERN.search(match[2] or "")):
-        _add_property(card, "LABEL:" + label[1].replace("^n", "\n"))
     if value.strip("; \t\r\n"):
-        group = line[: match.start(1)].lower()
-        card.setdefault(name, []).append(Property(group, _parse_parameters(match[2] or ""), value))
+        card.setdefault(head.name, []).append(Property(head.group, head.parameters, value))
 
 
-@lru_cache(maxsize=256)
+@lru_cache(maxsize=1024)
+def _parse_head(text: str) -> _PropertyHead | None:
+    """Parse a line up to its value. Return None for metadata."""
+    grouped_name, separator, parameter_text = text.removesuffix(":").partition(";")
+    group, _, name = grouped_name.upper().rpartition(".")
+    if _METADATA_NAME_PATTERN.fullmatch(name):
+        return None
+    label = _LABEL_PARAMETER_PATTERN.search(text) if name == "ADR" else None
+    address_label = label[1].replace("^n", "\n") if label else ""
+    return _PropertyHead(group, name, _parse_parameters(separator + parameter_text), address_label)
+
+
 def _parse_parameters(text: str) -> Parameters:
     types: set[str] = set()
     values: dict[str, str] = {}
