@@ -62,7 +62,7 @@ module.exports = ({ projectRoot }) => {
         'expo-contacts',
         {
           contactsPermission:
-            'Warmlist reads names, emails and phone numbers to build your follow-up list. Nobody is messaged.',
+            'Warmlist reads names, contact details, cities and birthdays to build your follow-up list. Nobody is messaged.',
         },
       ],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT }],

@@ -62,8 +62,8 @@ export const ACCOUNT_GUIDES: Record<AccountKind, AccountGuide> = {
   addressbook: {
     title: 'Connect your address book',
     consent: {
-      read: 'Names, emails, phone numbers, companies, titles, links and birthdays.',
-      neverRead: 'Photos, notes and addresses are not kept. Your address book is never changed.',
+      read: 'Names, emails, phone numbers, jobs, cities, notes, groups, links and birthdays.',
+      neverRead: 'Photos and fax numbers are not kept. Your address book is never changed.',
       refresh: 'Once a day, new people are added to your list.',
     },
     providers: [

@@ -35,6 +35,24 @@ def test_card_becomes_normalized_row(carddav_account):
     )
 
 
+def test_card_gives_the_whole_person(carddav_account):
+    lines = ("NICKNAME:Skip", "NOTE:Sails.", "ADR:;;1 Elm St;Boston;MA;;")
+    carddav_account.add_cards(build_vcard("Maya Chen", "maya@example.com", *lines))
+
+    [row] = read_account(carddav_account).parsed_import.rows
+
+    assert (row.nickname, row.about, row.location) == ("Skip", "Sails.", "Boston, MA")
+
+
+def test_group_card_becomes_a_tag(carddav_account):
+    lines = ("X-ADDRESSBOOKSERVER-KIND:group", "X-ADDRESSBOOKSERVER-MEMBER:mailto:omar@example.com")
+    carddav_account.add_cards(OMAR_CARD, build_vcard("Golf", "golf@example.com", *lines))
+
+    [row] = read_account(carddav_account).parsed_import.rows
+
+    assert row.tags == ("Golf",)
+
+
 def test_discovery_finds_every_book(carddav_account):
     carddav_account.add_cards(MAYA_CARD, book_name="work")
     carddav_account.add_cards(OMAR_CARD, book_name="friends & family")

@@ -8,6 +8,7 @@ import binascii
 import codecs
 import re
 from collections.abc import Iterator, Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 
 from warmlist.imports.parsing.encodings import detect_encoding, get_codec_name
@@ -100,10 +101,9 @@ def _apply_declared_encoding(line: str) -> str:
             lambda run: _escape_bytes(binascii.a2b_qp(_restore_bytes(run[0]))), value
         )
     if charset := _CHARSET_PATTERN.search(head):
-        try:
-            return f"{head}:{_decode_runs(value, charset[1], errors='strict')}"
-        except (LookupError, ValueError):
-            pass  # A line whose CHARSET is wrong counts as one without a CHARSET.
+        # A line whose CHARSET is wrong counts as one without a CHARSET.
+        with suppress(LookupError, ValueError):
+            value = _decode_runs(value, charset[1], errors="strict")
     return f"{head}:{value}"
 
 
