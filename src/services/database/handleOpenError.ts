@@ -1,0 +1,3 @@
+export function handleOpenError(error: unknown): Promise<never> {
+  return Promise.reject(error)
+}
