@@ -120,9 +120,16 @@ describe('the comparison', () => {
     return device
   }
 
-  it('selects the contact with more history', async () => {
+  it('selects the contact that the user added', async () => {
     await openComparison()
     expect(await screen.findByRole('radio', { name: 'Annie Lee, Added by you' })).toBeChecked()
+  })
+
+  it("selects the network's contact over a CRM's with more history", async () => {
+    const crmContact = buildContact({ id: 'contact-2', name: 'Annie Lee', sources: ['crm_csv'] })
+    await renderReview({ records: { ...records, contacts: [...contacts, crmContact] } })
+    await pressButton(/^Compare Ann Lee/)
+    expect(await screen.findByRole('radio', { name: 'Ann Lee, LinkedIn export' })).toBeChecked()
   })
 
   it('marks the value that a merge would drop', async () => {

@@ -1,3 +1,4 @@
+import { buildDuplicatePair } from '@test/builders'
 import { buildImportSummary, serveImport } from '@test/buildImports'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import type { FakeServer } from '@test/fakes/fakeServer'
@@ -13,6 +14,7 @@ function renderResult(summary: Partial<ImportSummary> = {}, isOffline = false) {
   return renderScreen(ImportResultScreen, {
     params: { importId: 'import-1' },
     isOffline,
+    records: { duplicatePairs: [buildDuplicatePair()] },
     setUpServer: (server) => serveImport(server, summary),
   })
 }
@@ -84,13 +86,12 @@ it('starts the cadence with the switch', async () => {
 it.each([
   ['See Pro', 'Paywall'],
   ["Choose who's active", 'ActiveContacts'],
-  [/3 possible duplicates/, 'DuplicateReview'],
+  [/1 possible duplicate/, 'DuplicateReview'],
   ['Pick your key people', 'TierPicker'],
   [/Import history/, 'ImportHistory'],
 ])('opens the next screen on %s', async (buttonName, expectedRouteName) => {
   const { getCurrentRoute } = await renderResult({
     overLimitContactCount: 9,
-    duplicatePairCount: 3,
   })
 
   await pressButton(buttonName)

@@ -6,7 +6,7 @@ import { Button } from '@/components/shared/buttons/Button'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
-import { spacing } from '@/constants/theme'
+import { radii, spacing } from '@/constants/theme'
 import type { Confidence } from '@/services/duplicates/duplicatePairs'
 import { formatNumber } from '@/utils/text'
 
@@ -68,8 +68,16 @@ export function PairGroupHeading(props: PairGroupHeadingProps) {
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: 10 },
-  toggle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.md },
+  heading: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: 10 },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: -spacing.sm,
+    padding: spacing.sm,
+    paddingRight: spacing.xl,
+    borderRadius: radii.control,
+  },
   text: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 })

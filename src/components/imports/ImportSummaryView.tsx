@@ -8,6 +8,7 @@ import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
 import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
 import { spacing } from '@/constants/theme'
+import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
 import type { ImportSummary } from '@/types/generated'
 import { formatCount, formatNumber } from '@/utils/text'
 
@@ -20,6 +21,8 @@ import { UndoImportRow } from './result/UndoImportRow'
 
 export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
   const { createdCount, issues } = summary
+  // The summary's count dates from the end of the import.
+  const duplicatePairCount = useDuplicatePairCount()
   const isTable = summary.kind === 'network' || summary.kind === 'crm_csv'
   const counts = [
     { label: 'Added', count: createdCount },
@@ -52,9 +55,9 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
           <StartCadenceRow summary={summary} />
         </RowGroup>
       )}
-      {summary.duplicatePairCount > 0 && (
+      {duplicatePairCount > 0 && (
         <RowGroup>
-          <DuplicateReviewLink pairCount={summary.duplicatePairCount} />
+          <DuplicateReviewLink pairCount={duplicatePairCount} />
         </RowGroup>
       )}
       {summary.mergedCount > 0 && <MergedContactsSection importId={summary.id} />}

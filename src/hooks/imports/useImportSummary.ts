@@ -32,8 +32,8 @@ export function useImportSummary(importId: string): UseQueryResult<ImportSummary
     queryFn: async () => (await api.getImport({ path: { import_id: importId } })).data,
     refetchInterval: ({ state }) =>
       state.data && isRunning(state.data) ? POLL_INTERVAL_MS : false,
-    // An upgrade changes the count of contacts over the limit, and a merge that of duplicates.
-    meta: { tables: ['users', 'duplicatePairs'] },
+    // An upgrade changes the count of contacts over the plan limit.
+    meta: { tables: ['users'] },
   })
 }
 

@@ -30,14 +30,13 @@ async function readComparedContact(database: Queries, id: string): Promise<Compa
   return contact && { ...contact, touchCount }
 }
 
-function countFields(contact: Contact): number {
-  return CONTACT_FIELD_NAMES.filter((name) => contact[name]).length
+/** As in the server's bulk merge: what the user typed, then the network's job, which stays current. */
+function getTargetRank({ sources }: Contact): number {
+  if (sources.length === 0) return 0
+  return sources.includes('network') ? 1 : 2
 }
 
-/**
- * Returns null if either contact is gone. The one with more history, or else more fields, comes
- * first, and is the suggested merge target.
- */
+/** Returns null if either contact is gone. The suggested merge target comes first. */
 export async function readComparison(
   database: Queries,
   contactIds: readonly [string, string],
@@ -46,7 +45,7 @@ export async function readComparison(
   const second = await readComparedContact(database, contactIds[1])
   if (!first || !second) return null
   const difference =
-    second.touchCount - first.touchCount || countFields(second) - countFields(first)
+    getTargetRank(first) - getTargetRank(second) || second.touchCount - first.touchCount
   return difference > 0 ? [second, first] : [first, second]
 }
 

@@ -9,7 +9,7 @@ import { getErrorMessage } from '@/utils/getErrorMessage'
 import { formatNumber } from '@/utils/text'
 
 const MATCH_LABELS: Record<ImportMergeEntry['matchedBy'], string> = {
-  source_id: 'Same record as in an earlier import',
+  source_id: 'Imported before',
   profile_url: 'Same profile link',
   email: 'Same email',
   phone: 'Same phone',

@@ -12,7 +12,7 @@ export function StartCadenceRow({ summary }: { summary: ImportSummary }) {
       title="Start their cadence now"
       subtitle={
         isDeferred
-          ? `Off: ${peopleText} will be suggested a few at a time, and never be overdue.`
+          ? `Off: we suggest ${peopleText} as Today has room, and nobody is overdue.`
           : `On: ${peopleText} can fall due together, ahead of your clients.`
       }
       value={!isDeferred}
