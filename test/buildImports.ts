@@ -20,6 +20,8 @@ export function buildImportSummary(overrides: Partial<ImportSummary> = {}): Impo
     deferredContactCount: 0,
     isCadenceDeferred: false,
     duplicatePairCount: 0,
+    meetingCount: 0,
+    touchCount: 0,
     issues: [],
     isOlderExport: false,
     restorableContactCount: 0,

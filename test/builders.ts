@@ -118,6 +118,20 @@ export const buildDuplicatePair = defineBuilder('duplicatePairs', {
   reason: 'same_name',
 })
 
+export const buildMeeting = defineBuilder('meetings', {
+  title: 'Quarterly review',
+  startsAt: TEST_TIME,
+  endsAt: TEST_TIME,
+  contactIds: ['contact-1'],
+})
+
+export const buildContactSuggestion = defineBuilder('contactSuggestions', {
+  name: 'Noor Haddad',
+  email: 'noor@example.com',
+  meetingCount: 3,
+  lastMetAt: TEST_TIME,
+})
+
 export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> } = {
   users: buildUser,
   contacts: buildContact,
@@ -134,4 +148,6 @@ export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> }
   briefcaseFiles: buildBriefcaseFile,
   sourceConnections: buildSourceConnection,
   duplicatePairs: buildDuplicatePair,
+  meetings: buildMeeting,
+  contactSuggestions: buildContactSuggestion,
 }

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import BookUser from 'lucide-react-native/icons/book-user'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Mail from 'lucide-react-native/icons/mail'
 import Network from 'lucide-react-native/icons/network'
 import Smartphone from 'lucide-react-native/icons/smartphone'
@@ -22,4 +23,5 @@ export const SOURCES: Record<SourceKind, { label: string; icon: LucideIcon; colo
   phone: { label: 'Phone contacts', icon: Smartphone, color: 'accentText' },
   addressbook: { label: 'Address book', icon: BookUser, color: 'success' },
   crm_csv: { label: 'CRM spreadsheet', icon: Table, color: 'tierWarm' },
+  calendar: { label: 'Calendar', icon: CalendarDays, color: 'tierTop' },
 }

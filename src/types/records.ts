@@ -21,6 +21,8 @@ type WritableFieldsByCollection = {
   drafts: Api.DraftFields
   briefcaseFiles: Api.BriefcaseFileFields
   duplicatePairs: Api.DuplicatePairFields
+  meetings: Api.MeetingFields
+  contactSuggestions: Api.ContactSuggestionFields
 }
 
 export type WritableCollectionName = keyof WritableFieldsByCollection

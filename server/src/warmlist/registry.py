@@ -17,6 +17,7 @@ from warmlist.duplicates.collections import DUPLICATE_PAIRS
 from warmlist.imports import hooks as import_hooks
 from warmlist.imports import jobs as imports
 from warmlist.imports.collections import SOURCE_CONNECTIONS
+from warmlist.meetings.collections import CONTACT_SUGGESTIONS, MEETINGS
 from warmlist.services import Services
 from warmlist.shortlists import hooks as shortlist_hooks
 from warmlist.shortlists import jobs as shortlists
@@ -48,6 +49,8 @@ COLLECTIONS = CollectionRegistry(
         DRAFTS,
         BRIEFCASE_FILES,
         DUPLICATE_PAIRS,
+        MEETINGS,
+        CONTACT_SUGGESTIONS,
     ]
 )
 

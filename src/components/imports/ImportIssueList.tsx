@@ -9,6 +9,7 @@ const ISSUE_LABELS: Record<IssueCode, string> = {
   group_card: 'A group, not a person',
   deleted_contact: 'You deleted them earlier',
   contact_limit_reached: 'Past the limit of 100,000 contacts',
+  unreadable_event: 'Calendar event that could not be read',
   invalid_email: "Email that isn't valid",
   invalid_phone: "Phone number that isn't valid",
   invalid_profile_url: "Profile link that isn't valid",

@@ -30,7 +30,8 @@ export function useSourceActions(): SourceActions {
   async function openWizard(kind: SourceKind) {
     if (kind === 'network') navigation.navigate('ImportFile', { origin: 'linkedin' })
     else if (kind === 'crm_csv') navigation.navigate('ImportFile', { origin: 'crm' })
-    else if (kind !== 'phone') navigation.navigate('ConnectAccount', { kind })
+    else if (kind === 'mail' || kind === 'addressbook')
+      navigation.navigate('ConnectAccount', { kind })
     else if ((await requestPermission()) !== 'denied') navigation.navigate('ImportPhone')
   }
 

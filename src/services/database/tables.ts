@@ -129,6 +129,7 @@ export const touches = sqliteTable(
     note: text(),
     sharedFileName: text(),
     source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
+    meetingId: text(),
     ...searchColumns,
   },
   (table) => [index('touchesByContact').on(table.contactId, table.at)],
@@ -286,3 +287,25 @@ export const duplicatePairs = sqliteTable(
     index('duplicatePairsByOtherContact').on(table.otherContactId),
   ],
 )
+
+export const meetings = sqliteTable(
+  'meetings',
+  {
+    ...recordColumns,
+    title: text().notNull(),
+    startsAt: text().notNull(),
+    endsAt: text().notNull(),
+    contactIds: jsonColumn<string[]>().default([]),
+    isReviewed: booleanColumn(),
+  },
+  (table) => [index('meetingsByStart').on(table.startsAt)],
+)
+
+export const contactSuggestions = sqliteTable('contactSuggestions', {
+  ...recordColumns,
+  name: text().notNull(),
+  email: text().notNull(),
+  meetingCount: integer().notNull(),
+  lastMetAt: text().notNull(),
+  isDismissed: booleanColumn(),
+})

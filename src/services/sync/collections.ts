@@ -62,6 +62,8 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
     table: tables.duplicatePairs,
     parents: { contactId: 'contacts', otherContactId: 'contacts' },
   },
+  meetings: { table: tables.meetings },
+  contactSuggestions: { table: tables.contactSuggestions },
 }
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[]

@@ -50,6 +50,8 @@ const NOUNS: Partial<Record<CollectionName, string>> = {
   drafts: 'draft',
   briefcaseFiles: 'file',
   duplicatePairs: 'possible duplicate',
+  meetings: 'meeting',
+  contactSuggestions: 'suggested contact',
 }
 
 const VERBS: Record<EditAction, string> = {

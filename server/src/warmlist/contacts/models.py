@@ -16,7 +16,7 @@ from warmlist.core.models import (
 )
 
 Tier = Literal["top", "warm", "other"]
-SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv"]
+SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv", "calendar"]
 TouchChannel = Literal["email", "sms", "call", "meeting", "other"]
 
 # The predicates of the partial indexes. A query must contain one literally to use its index.
@@ -121,6 +121,7 @@ class Touch(ContactChildRow, table=True):
     __table_args__ = (
         create_pull_index(),
         create_erasure_index("note IS NOT NULL OR shared_file_name IS NOT NULL"),
+        Index(None, "meeting_id", postgresql_where=text("meeting_id IS NOT NULL")),
     )
 
     at: datetime
@@ -130,6 +131,8 @@ class Touch(ContactChildRow, table=True):
     # `None` when the user logged the touch.
     source: SourceKind | None = Field(default=None, sa_type=String)
     import_id: UUID | None = None
+    # A tombstone that keeps it was deleted by the user, so the meeting logs no other touch.
+    meeting_id: UUID | None = Field(default=None, foreign_key="meetings.id", ondelete="SET NULL")
 
 
 class FollowUp(ContactChildRow, table=True):

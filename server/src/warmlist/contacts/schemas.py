@@ -117,6 +117,7 @@ class TouchRecord(ContactChildRecord):
     note: str | None
     shared_file_name: str | None
     source: SourceKind | None
+    meeting_id: UUID | None
 
 
 class FollowUpFields(WritableFields):

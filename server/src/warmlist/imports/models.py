@@ -61,6 +61,8 @@ class Import(SQLModel, table=True):
         default=0, sa_column_kwargs={"name": "over_limit_contact_count"}
     )
     duplicate_pair_count: int = 0
+    meeting_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
+    touch_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     # False once the user has started the cadence of the created contacts.
     is_cadence_deferred: bool = True
     # A serialized `IssueReport`.
@@ -80,7 +82,7 @@ class Import(SQLModel, table=True):
     def is_undoable(self, now: datetime) -> bool:
         is_recent = self.undoable_until is not None and now < self.undoable_until
         is_idle = self.status != "importing" and self.undo_status is None
-        return is_recent and is_idle and self.applied_count > 0
+        return is_recent and is_idle and (self.applied_count > 0 or self.meeting_count > 0)
 
 
 class ImportMerge(SQLModel, table=True):

@@ -85,6 +85,7 @@ class IssueCode(StrEnum):
     GROUP_CARD = "group_card"
     DELETED_CONTACT = "deleted_contact"
     CONTACT_LIMIT_REACHED = "contact_limit_reached"
+    UNREADABLE_EVENT = "unreadable_event"
     # The row is imported without the value.
     INVALID_EMAIL = "invalid_email"
     INVALID_PHONE = "invalid_phone"
@@ -106,6 +107,7 @@ SKIPPED_ROW_CODES = frozenset(
         IssueCode.GROUP_CARD,
         IssueCode.DELETED_CONTACT,
         IssueCode.CONTACT_LIMIT_REACHED,
+        IssueCode.UNREADABLE_EVENT,
     }
 )
 

@@ -38,6 +38,8 @@ class ImportSummary(ApiSchema):
     deferred_contact_count: int = Field(description="The contacts that the switch applies to.")
     is_cadence_deferred: bool
     duplicate_pair_count: int
+    meeting_count: int = Field(description="A calendar's meetings with contacts or suggestions.")
+    touch_count: int = Field(description="The touches that a calendar logged.")
     issues: list[ImportIssue]
     is_older_export: bool
     restorable_contact_count: int = Field(

@@ -7,6 +7,7 @@ import { addContactDetails } from './005_addContactDetails'
 import { addContactRelevance } from './006_addContactRelevance'
 import { addContactSearchColumns } from './007_addContactSearchColumns'
 import { addReasonDetail } from './008_addReasonDetail'
+import { addMeetings } from './009_addMeetings'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -17,4 +18,5 @@ export const MIGRATIONS: readonly string[] = [
   addContactRelevance,
   addContactSearchColumns,
   addReasonDetail,
+  addMeetings,
 ]

@@ -1,0 +1,1 @@
+"""Reads calendars into one event type and stores their meetings."""
