@@ -18,7 +18,7 @@ const SCREENS: Record<string, string | RegExp> = {
   '/duplicates': 'Duplicates',
   '/key-people': 'Pick your key people',
   '/active-contacts': 'Everyone is active',
-  '/welcome': 'Bring in the people you already know',
+  '/welcome': "Let's build your first list",
   '/sources': 'LinkedIn export',
   '/sources/file/linkedin': 'Choose file',
   '/settings': 'Time zone',

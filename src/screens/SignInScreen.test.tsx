@@ -27,7 +27,7 @@ it('opens Onboarding for an account without contacts', async () => {
 
   await signIn()
 
-  expect(await screen.findByText('Bring in the people you already know')).toBeOnTheScreen()
+  expect(await screen.findByText("Let's build your first list")).toBeOnTheScreen()
 })
 
 it("sends a pasted code's digits with the device's time zone and phone region", async () => {
