@@ -58,3 +58,56 @@ def test_keep_both_survives_the_next_import(account):
     summary = import_crm(account, HEADER, *TWO_ANNS)
 
     assert summary["duplicatePairCount"] == 0
+
+
+def list_confidences(account):
+    return [pair["confidence"] for pair in account.list_records("duplicatePairs")]
+
+
+def test_one_name_and_company_in_two_sources_has_high_confidence(account):
+    import_network(account, "Ann,Lee PhD,linkedin.com/in/ann,,Acme Inc.,Owner,14 Mar 2024")
+
+    import_crm(account, HEADER, "Ann Lee,ann@example.com,Acme")
+
+    assert list_confidences(account) == ["high"]
+
+
+def test_name_that_one_file_lists_twice_has_medium_confidence(account):
+    import_crm(account, HEADER, *TWO_ANNS)
+
+    assert list_confidences(account) == ["medium"]
+
+
+def test_two_linkedin_profiles_never_have_high_confidence(account):
+    for slug in ("ann", "ann2"):
+        import_network(account, f"Ann,Lee,linkedin.com/in/{slug},,Acme,Owner,14 Mar 2024")
+
+    assert list_confidences(account) == ["medium"]
+
+
+def test_contact_that_fits_two_others_has_no_pair_of_high_confidence(account):
+    for name in ("Dan Moss", "D. Moss", "Danielle Moss"):
+        account.create_contact(name, email="moss@example.com")
+
+    account.client.post("/duplicates/scan")
+
+    assert sorted(list_confidences(account)) == ["low", "medium", "medium"]
+
+
+def test_name_that_fits_two_contacts_of_an_earlier_import_is_not_of_high_confidence(account):
+    import_crm(account, HEADER, *TWO_ANNS)
+
+    import_network(account, "Ann,Lee,linkedin.com/in/ann,,Acme,Owner,14 Mar 2024")
+
+    assert list_confidences(account) == ["medium", "medium"]
+
+
+def test_scan_compares_alternate_emails(account):
+    account.create_contact("Robert King", email="king@example.com")
+    account.create_contact(
+        "Bob King", email="bob@example.com", alternateEmails=["king@example.com"]
+    )
+
+    account.client.post("/duplicates/scan")
+
+    assert (list_reasons(account), list_confidences(account)) == (["same_email"], ["high"])

@@ -73,3 +73,15 @@ def list_changed_collections(account, cursor):
     """Return the collections with changes after `cursor`, except the import's own status."""
     changes, _ = account.pull(cursor)
     return [name for name, records in changes.items() if records and name != "sourceConnections"]
+
+
+def request_import_action(account, import_id, action):
+    return account.client.post(f"/imports/{import_id}/{action}")
+
+
+def complete_import_action(account, summary, action):
+    """Request `undo`, `use-anyway` or `restore-deleted`, run its job, and return the summary."""
+    response = request_import_action(account, summary["id"], action)
+    assert response.status_code == 200, response.text
+    run_queued_tasks(account.client.app.state.context)
+    return get_summary(account, summary["id"])

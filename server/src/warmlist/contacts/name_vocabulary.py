@@ -9,6 +9,7 @@ def _build_word_set(words: str) -> frozenset[str]:
 
 HONORIFICS = _build_word_set("mr mrs ms miss mx dr prof sir rev herr frau mme mlle")
 POSTNOMINALS = _build_word_set("phd mba md cpa cfa cfp pmp esq dds msc bsc llm")
+FAMILY_NAME_PARTICLES = _build_word_set("al da de del della di du el la le mac st ten ter van von")
 SUFFIXES = {
     **dict.fromkeys(["jr", "jnr", "junior"], "jr"),
     **dict.fromkeys(["sr", "snr"], "sr"),

@@ -4,9 +4,11 @@ import re
 from collections.abc import Sequence
 from enum import Enum, auto
 from functools import lru_cache
+from itertools import product
 from typing import NamedTuple
 
 from warmlist.contacts.name_vocabulary import (
+    FAMILY_NAME_PARTICLES,
     FORMAL_NAMES_BY_NICKNAME,
     HONORIFICS,
     LABEL_WORDS,
@@ -14,7 +16,7 @@ from warmlist.contacts.name_vocabulary import (
     SUFFIXES,
     SURNAME_LIKE_LABEL_WORDS,
 )
-from warmlist.core.text import split_folded_words
+from warmlist.core.text import fold_text, split_folded_words
 
 _REMARK_PATTERN = re.compile(r"\([^()]*\)|\"[^\"]*\"|“[^”]*”")
 _APOSTROPHE_PATTERN = re.compile(r"['’]")
@@ -50,14 +52,16 @@ def parse_name(name: str) -> ParsedName:
         return ParsedName(())
     plain_name = _APOSTROPHE_PATTERN.sub("", _REMARK_PATTERN.sub(" ", name))
     head, *tails = plain_name.split(",")
-    if not head.isupper():
-        # Upper case after a comma is a qualification, as in "Ann Lee, SHRM-CP".
-        tails = [tail for tail in tails if not tail.isupper() or " " not in head.strip()]
+    if tails and _can_precede_qualifications(head):
+        tails = [tail for tail in tails if not tail.isupper() or fold_text(tail) in SUFFIXES]
     head_words, tail_words = _split_name(head), _split_name(" ".join(tails))
     suffix = next((SUFFIXES[word] for word in head_words[1:] + tail_words if word in SUFFIXES), "")
     # What remains after a comma is the given name, as in "Lee, Ann".
     given_words = [word for word in tail_words if word not in SUFFIXES and word not in LABEL_WORDS]
     words = (*given_words, *head_words[:1], *(w for w in head_words[1:] if w not in SUFFIXES))
+    if len(words) == 1 and (honorifics := HONORIFICS.intersection(split_folded_words(head))):
+        # Only the honorific tells "Mr Lee" from "Mrs Lee".
+        return ParsedName((*sorted(honorifics), *words), suffix, is_label=True)
     return ParsedName(words, suffix, _is_label(words))
 
 
@@ -93,6 +97,12 @@ def is_poorer_name(name: str, current_name: str) -> bool:
 def list_given_name_forms(word: str) -> frozenset[str]:
     """Return the folded given name `word`, and the formal names that it can be short for."""
     return FORMAL_NAMES_BY_NICKNAME.get(word, frozenset()) | {word}
+
+
+def _can_precede_qualifications(head: str) -> bool:
+    """Return True for the "Ann Lee" of "Ann Lee, SHRM-CP", and False for a family name alone."""
+    words = split_folded_words(head)
+    return len(words) > 1 and words[0] not in FAMILY_NAME_PARTICLES and not head.isupper()
 
 
 def _split_name(text: str) -> list[str]:
@@ -140,8 +150,8 @@ def _has_variant(word: str, other_words: Sequence[str]) -> bool:
 
 
 def _is_variant(first_word: str, second_word: str) -> bool:
-    shared_forms = list_given_name_forms(first_word) & list_given_name_forms(second_word)
-    return bool(shared_forms) or _is_initial(first_word, second_word)
+    forms = product(list_given_name_forms(first_word), list_given_name_forms(second_word))
+    return any(first == second or _is_initial(first, second) for first, second in forms)
 
 
 def _is_initial(first_word: str, second_word: str) -> bool:

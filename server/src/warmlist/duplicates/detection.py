@@ -84,20 +84,21 @@ def _pair_by_name(
     for same_name_contacts in _group_by(contacts, _get_name_key):
         employed_contacts = [contact for contact in same_name_contacts if contact.company]
         for colleagues in _group_by(employed_contacts, _get_company_key):
+            confidence = _rate_colleagues(colleagues, import_ids)
             for first, second in pairwise(colleagues):
-                confidence = _rate_colleagues(first, second, import_ids)
                 yield first, second, Finding("same_name_and_company", confidence)
         if len(same_name_contacts) == 2 and _are_indistinguishable(*same_name_contacts):
             yield same_name_contacts[0], same_name_contacts[1], Finding("same_name", "medium")
 
 
 def _rate_colleagues(
-    first: ContactState, second: ContactState, import_ids: Mapping[UUID, UUID | None]
+    colleagues: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
 ) -> DuplicateConfidence:
     """One file that lists a name twice may well mean two people."""
+    first, second, *others = colleagues
     import_id = import_ids[first.id]
     is_one_import = import_id is not None and import_id == import_ids[second.id]
-    return "high" if _can_be_certain(first, second) and not is_one_import else "medium"
+    return "medium" if others or is_one_import or not _can_be_certain(first, second) else "high"
 
 
 def _are_indistinguishable(first: ContactState, second: ContactState) -> bool:

@@ -1,0 +1,68 @@
+import pytest
+
+from warmlist.contacts.names import NameRelation, compare_names
+
+
+def compare_both_ways(first_name, second_name):
+    return {compare_names(first_name, second_name), compare_names(second_name, first_name)}
+
+
+@pytest.mark.parametrize(
+    "names",
+    [
+        ("Robert Smith", "SMITH Robert"),
+        ("Robert Smith", "Smith, Bob"),
+        ("Robert Smith", "Dr. R. Smith"),
+        ("Robert Smith", "Robert J. Smith"),
+        ("Robert Smith", "Robert S."),
+        ("Robert Smith", "Robert (Bob) Smith 🚀"),
+        ("Robert Smith", "Robert"),
+        ("Rob Smith", "Bob Smith"),
+        ("Robert King Jr", "King, Robert, Jr."),
+        ("Ann van der Berg", "Ann van der Berg, PhD"),
+        ("Ann van der Berg", "van der Berg, Ann"),
+        ("Ann Lee", "Ann Lee, SHRM-CP"),
+        ("Ann Lee", "Ann Lee-Park"),
+        ("Zoë O'Brien", "Zoe OBrien"),
+        ("Gina De Luca", "Gina DeLuca"),
+        ("Mike Baker", "Michael Baker"),
+    ],
+)
+def test_spellings_of_one_name_are_alike(names):
+    assert compare_both_ways(*names) == {NameRelation.ALIKE}
+
+
+@pytest.mark.parametrize(
+    "names",
+    [
+        ("Dan Moss", "Danielle Moss"),
+        ("Moss, Dan", "Moss, Danielle"),
+        ("VAN DAM, JAN", "VAN DAM, PIET"),
+        ("van Dam, JAN", "van Dam, PIET"),
+        ("Paul Smith", "Paula Smith"),
+        ("Christopher Day", "Christine Day"),
+        ("Robert King", "Robert King Jr"),
+        ("Robert King", "Robert King, III"),
+        ("Robert King II", "Robert King III"),
+        ("Jean-Paul Roux", "Jean-Luc Roux"),
+        ("John A. Smith", "John B. Smith"),
+        ("John Carpenter", "Mary Carpenter"),
+        ("Ann Work", "Bob Work"),
+        ("Dr. Ann Lee (Dentist)", "Bob Lee"),
+        ("Mr Lee", "Mrs Lee"),
+        ("Plumber Mike", "Plumber Joe"),
+        ("Mom", "Dad"),
+        ("欧阳芷晴", "欧阳修"),
+    ],
+)
+def test_names_of_two_people_differ(names):
+    assert compare_both_ways(*names) == {NameRelation.OTHER_PERSON}
+
+
+def test_shared_given_name_leaves_only_the_family_name_different():
+    assert compare_both_ways("John Smith", "John Alvarez") == {NameRelation.OTHER_FAMILY_NAME}
+
+
+@pytest.mark.parametrize("name", ["Mom", "Skip", "Plumber Mike", "a@example.com", "+12025550101"])
+def test_label_or_placeholder_contradicts_no_full_name(name):
+    assert compare_both_ways(name, "Susan Miller") == {NameRelation.UNDECIDED}
