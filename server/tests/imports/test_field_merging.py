@@ -158,3 +158,21 @@ def test_reimport_does_not_bring_back_a_removed_alternate_phone(account):
     import_crm(account, *lines)
 
     assert get_only_contact(account)["alternatePhones"] == []
+
+
+def test_note_that_does_not_fit_beside_an_earlier_one_is_reported(account):
+    lines = [f"Ann Lee,ann@example.com,{letter * 6000}" for letter in "ab"]
+
+    summary = import_crm(account, "Name,Email,Notes", *lines)
+
+    assert [issue["code"] for issue in summary["issues"]] == ["text_too_long"]
+
+
+def test_phone_past_the_limit_of_a_contact_is_reported(account):
+    lines = [f"Ann Lee,ann@example.com,202-555-{index:04}" for index in range(100, 152)]
+
+    summary = import_crm(account, "Name,Email,Phone", *lines)
+
+    assert [(issue["code"], issue["count"]) for issue in summary["issues"]] == [
+        ("too_many_values", 1)
+    ]

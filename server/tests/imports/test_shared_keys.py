@@ -152,6 +152,17 @@ def test_rename_does_not_split_a_contact_from_its_source_name(account, line):
     assert list_names(account) == ["Big Jack"]
 
 
+def test_edit_of_email_and_company_does_not_split_a_contact_from_its_row(account):
+    line = "2,John Smith,john@acme.example,Acme"
+    import_crm(account, ID_HEADER, line)
+    edit = {"email": "john@globex.example", "company": "Globex"}
+    account.save("contacts", id=get_only_contact(account)["id"], **edit)
+
+    import_crm(account, ID_HEADER, line)
+
+    assert get_only_contact(account)["alternateEmails"] == []
+
+
 def test_profile_keeps_its_contact_under_a_new_name(account):
     import_network(account, "Wei,Zhang,linkedin.com/in/wz,,Acme,Owner,14 Mar 2024")
 

@@ -1,4 +1,4 @@
-from hypothesis import HealthCheck, given, settings
+from hypothesis import HealthCheck, Phase, given, settings
 from hypothesis import strategies as st
 from sqlmodel import select
 
@@ -8,7 +8,8 @@ from warmlist.contacts.models import Contact
 from warmlist.signals.models import ProfileObservation
 
 CELL_VALUES = {
-    "Name": ["Ann Lee", "Ann", "Dan Moss", "Daniel Moss", "Danielle Moss"],
+    "First Name": ["Ann", "Dan", "Daniel", "Danielle"],
+    "Last Name": ["Moss", "Lee", ""],
     "Record ID": ["", "1", "2"],
     "Email Address": ["", "a@example.com", "b@example.com", "info@example.com"],
     "Phone": ["", "202-555-0101", "202-555-0102"],
@@ -49,13 +50,14 @@ def read_account(context, account):
         return records, load_states(session, account.id), set(session.exec(observations))
 
 
-@settings(max_examples=40, suppress_health_check=list(HealthCheck))
+# An example takes a second, which is too slow to shrink.
+@settings(max_examples=30, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
 @given(st.lists(FILES, max_size=2), st.lists(FILES, min_size=1, max_size=2))
 def test_undoing_imports_in_reverse_restores_every_record(
     context, create_account, earlier_files, undone_files
 ):
     account = create_account()
-    account.create_contact("Ann Lee", email="a@example.com")
+    account.create_contact("Ann Moss", email="a@example.com")
     for file in earlier_files:
         import_file(account, file)
     expected_state = read_account(context, account)

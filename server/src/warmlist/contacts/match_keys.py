@@ -4,7 +4,7 @@ The hashes are stored, so a change to a key's form makes imports forget deleted 
 """
 
 import hashlib
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from datetime import date
 from enum import Enum, auto
 from uuid import UUID
@@ -69,6 +69,11 @@ def hash_key(secret: UUID, value: str) -> str:
     return hashlib.blake2b(
         value.encode(), key=secret.bytes, digest_size=HASH_BYTE_COUNT
     ).hexdigest()
+
+
+def drop_removed_values(secret: UUID, contact: ContactState, values: Iterable[str]) -> list[str]:
+    """Return the emails or phones among `values` that the user has not removed from `contact`."""
+    return [value for value in values if hash_key(secret, value) not in contact.removed_key_hashes]
 
 
 def build_deletion_hashes(secret: UUID, contact: ContactState) -> list[str]:

@@ -18,7 +18,7 @@ from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, Rea
 from warmlist.duplicates.pairs import Finding, Pair
 from warmlist.signals.classification.companies import normalize_company
 
-# Past this many holders, a number or an address is an office's, and only equal names are paired.
+# Past this many contacts, a number or an address is an office's, and only equal names are paired.
 MAX_FULLY_PAIRED_COUNT = 5
 
 _REASON_BY_KEY_KIND: dict[KeyKind, tuple[DuplicateReason, ReasonDetail | None]] = {
@@ -45,16 +45,16 @@ def find_duplicate_pairs(
 
 
 def _pair_by_keys(contacts: Sequence[ContactState]) -> Iterator[PairFinding]:
-    holders_by_key = defaultdict(list)
+    contacts_by_key = defaultdict(list)
     for contact in contacts:
         for kind, key in dict.fromkeys(list_match_keys(contact)):
             if kind in _REASON_BY_KEY_KIND:
-                holders_by_key[kind, key].append(contact)
-    for (kind, _), holders in holders_by_key.items():
-        pairs: Iterable[tuple[ContactState, ContactState]] = combinations(holders, 2)
-        if kind is KeyKind.ROLE_EMAIL or len(holders) > MAX_FULLY_PAIRED_COUNT:
+                contacts_by_key[kind, key].append(contact)
+    for (kind, _), key_contacts in contacts_by_key.items():
+        pairs: Iterable[tuple[ContactState, ContactState]] = combinations(key_contacts, 2)
+        if kind is KeyKind.ROLE_EMAIL or len(key_contacts) > MAX_FULLY_PAIRED_COUNT:
             pairs = [
-                pair for group in _group_by(holders, _get_name_key) for pair in pairwise(group)
+                pair for group in _group_by(key_contacts, _get_name_key) for pair in pairwise(group)
             ]
         reason, reason_detail = _REASON_BY_KEY_KIND[kind]
         for first, second in pairs:
@@ -82,20 +82,20 @@ def _pair_by_name(
 ) -> Iterator[PairFinding]:
     """Pair each contact with the next one like it, so that n equal contacts give n - 1 pairs."""
     for same_name_contacts in _group_by(contacts, _get_name_key):
-        employed_contacts = [contact for contact in same_name_contacts if contact.company]
-        for colleagues in _group_by(employed_contacts, _get_company_key):
-            confidence = _rate_colleagues(colleagues, import_ids)
-            for first, second in pairwise(colleagues):
+        contacts_with_company = [contact for contact in same_name_contacts if contact.company]
+        for company_contacts in _group_by(contacts_with_company, _get_company_key):
+            confidence = _rate_same_company(company_contacts, import_ids)
+            for first, second in pairwise(company_contacts):
                 yield first, second, Finding("same_name_and_company", confidence)
         if len(same_name_contacts) == 2 and _are_indistinguishable(*same_name_contacts):
             yield same_name_contacts[0], same_name_contacts[1], Finding("same_name", "medium")
 
 
-def _rate_colleagues(
-    colleagues: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
+def _rate_same_company(
+    company_contacts: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
 ) -> DuplicateConfidence:
     """One file that lists a name twice may well mean two people."""
-    first, second, *others = colleagues
+    first, second, *others = company_contacts
     import_id = import_ids[first.id]
     is_one_import = import_id is not None and import_id == import_ids[second.id]
     return "medium" if others or is_one_import or not _can_be_certain(first, second) else "high"

@@ -17,7 +17,7 @@ from warmlist.sync.writes import WriteContext
 _SELECT_NAMES = text("""
     SELECT CAST(id AS text), name FROM contacts WHERE user_id = :user_id AND deleted_at IS NULL
 """)
-_SELECT_SHARED_KEY_HOLDERS = text("""
+_SELECT_IDS_WITH_SHARED_KEY = text("""
     SELECT unnest(array_agg(id)) FROM contacts,
          unnest(ARRAY[email, phone, lower(profile_url)] || alternate_emails || alternate_phones)
              AS match_key
@@ -43,4 +43,4 @@ def _find_candidate_ids(write: WriteContext) -> set[UUID]:
     same_name_ids = {
         UUID(contact_id) for contact_id, key in name_keys.items() if name_counts[key] > 1
     }
-    return same_name_ids.union(write.execute(_SELECT_SHARED_KEY_HOLDERS).scalars())
+    return same_name_ids.union(write.execute(_SELECT_IDS_WITH_SHARED_KEY).scalars())

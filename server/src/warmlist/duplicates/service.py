@@ -52,10 +52,10 @@ def merge_pairs(write: WriteContext, pair_ids: Sequence[UUID]) -> int:
     contacts = {row.id: row for row in write.session.exec(select(Contact).where(is_paired))}
     sources = []
     for contact_ids in id_pairs:
-        survivors = (
+        live_contacts = (
             follow_merges(write.session, contacts[contact_id]) for contact_id in contact_ids
         )
-        target, source = sorted(survivors, key=_rank_as_target)
+        target, source = sorted(live_contacts, key=_rank_as_target)
         if source is not target:
             with suppress(AboutTooLongError):
                 merge_contact_rows(write, source, target)

@@ -2,7 +2,13 @@
 
 from collections.abc import Collection, Sequence
 
-from warmlist.contacts.merging.state import ALTERNATE_FIELDS, DETAIL_RULES, ContactState, MergeRule
+from warmlist.contacts.merging.state import (
+    ALTERNATE_FIELDS,
+    DETAIL_RULES,
+    ContactState,
+    MergeRule,
+    get_key_values,
+)
 from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
 from warmlist.contacts.names import is_full_name, is_placeholder_name, is_poorer_name
 
@@ -78,7 +84,7 @@ def _merge_key_values(
     """Merge the emails or the phones. Each value that is not the primary one is an alternate."""
     list_name = ALTERNATE_FIELDS[name]
     primary_value, alternates = getattr(target, name), getattr(target, list_name)
-    values = list(filter(None, [getattr(source, name), *getattr(source, list_name)]))
+    values = get_key_values(source, name)
     new_values = [value for value in values if value != primary_value and value not in alternates]
     if not new_values:
         return
@@ -91,5 +97,7 @@ def _merge_key_values(
 
 def _join_lists(values: list[str], other_values: Sequence[str]) -> list[str]:
     """Return `values` with the new `other_values`, up to a bound that keeps the row small."""
+    if not other_values or values == other_values:
+        return values
     new_values = [value for value in dict.fromkeys(other_values) if value not in values]
     return values + new_values[: max(0, MAX_ALTERNATE_COUNT - len(values))]

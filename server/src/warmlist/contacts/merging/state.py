@@ -81,12 +81,34 @@ DETAIL_RULES: dict[str, MergeRule] = {
 # Each primary value with the list of further ones.
 ALTERNATE_FIELDS = {"email": "alternate_emails", "phone": "alternate_phones"}
 
-_get_state_values = attrgetter(*STATE_FIELDS)
+get_state_values = attrgetter(*STATE_FIELDS)
 
 
 def read_state(contact: Contact) -> ContactState:
-    return ContactState(*_get_state_values(contact))
+    return ContactState(*get_state_values(contact))
 
 
 def dump_state(state: ContactState) -> dict[str, Any]:
-    return dict(zip(STATE_FIELDS, _get_state_values(state), strict=True))
+    return dict(zip(STATE_FIELDS, get_state_values(state), strict=True))
+
+
+def find_changed_values(earlier_values: tuple[Any, ...], state: ContactState) -> dict[str, Any]:
+    """Return, by field, those of an earlier `get_state_values` that `state` no longer holds."""
+    values = get_state_values(state)
+    if values == earlier_values:
+        return {}
+    return {
+        name: earlier_value
+        for name, earlier_value, value in zip(STATE_FIELDS, earlier_values, values, strict=True)
+        if value != earlier_value
+    }
+
+
+def get_key_values(state: ContactState, name: str) -> list[str]:
+    """Return the values of `name`, a key of `ALTERNATE_FIELDS`, with the primary one first."""
+    return _list_values(getattr(state, name), getattr(state, ALTERNATE_FIELDS[name]))
+
+
+def set_key_values(state: ContactState, name: str, values: list[str]) -> None:
+    setattr(state, name, values[0] if values else None)
+    setattr(state, ALTERNATE_FIELDS[name], values[1:])

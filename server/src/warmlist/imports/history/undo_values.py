@@ -7,29 +7,35 @@ from uuid import UUID
 from pydantic_core import to_jsonable_python
 from sqlmodel import col, select
 
-from warmlist.contacts.match_keys import hash_key
-from warmlist.contacts.merging.state import ALTERNATE_FIELDS, ContactState
+from warmlist.contacts.match_keys import drop_removed_values
+from warmlist.contacts.merging.state import (
+    ALTERNATE_FIELDS,
+    ContactState,
+    get_key_values,
+    set_key_values,
+)
 from warmlist.contacts.merging.store import load_states, update_states
 from warmlist.contacts.models import Contact
 from warmlist.imports.models import ImportMerge
+from warmlist.sync.bulk import is_among
 from warmlist.sync.writes import WriteContext
 
 
 def revert_merges(write: WriteContext, import_id: UUID) -> list[UUID]:
     """Revert the contacts that the import changed but did not create, and return their ids."""
-    is_of_import = col(ImportMerge.import_id) == import_id
+    statement = (
+        select(ImportMerge.contact_id, ImportMerge.previous_values, ImportMerge.written_values)
+        .where(ImportMerge.import_id == import_id)
+        .order_by(col(ImportMerge.id).desc())
+    )
+    merges = write.session.exec(statement).all()
     changed_contacts = load_states(
         write.session,
         write.user.id,
-        col(Contact.id).in_(select(ImportMerge.contact_id).where(is_of_import)),
+        is_among(col(Contact.id), {contact_id for contact_id, _, _ in merges}),
         col(Contact.import_id).is_distinct_from(import_id),
     )
     contacts = {contact.id: contact for contact in changed_contacts}
-    merges = write.session.connection().execute(
-        select(ImportMerge.contact_id, ImportMerge.previous_values, ImportMerge.written_values)
-        .where(is_of_import)
-        .order_by(col(ImportMerge.id).desc())
-    )
     for contact_id, previous_values, written_values in merges:
         if contact := contacts.get(contact_id):
             _revert_values(contact, previous_values, written_values)
@@ -70,13 +76,6 @@ def _repair_contact(contact: ContactState, secret: UUID) -> None:
     contact.sources = list(dict.fromkeys([*contact.sources, *contact.external_ids]))
     if "name" not in contact.edited_fields:
         contact.alternate_names = [name for name in contact.alternate_names if name != contact.name]
-    for name, list_name in ALTERNATE_FIELDS.items():
-        if name in contact.edited_fields:
-            continue
-        values = [
-            value
-            for value in dict.fromkeys([getattr(contact, name), *getattr(contact, list_name)])
-            if value and hash_key(secret, value) not in contact.removed_key_hashes
-        ]
-        setattr(contact, name, values[0] if values else None)
-        setattr(contact, list_name, values[1:])
+    for name in ALTERNATE_FIELDS.keys() - contact.edited_fields:
+        values = dict.fromkeys(get_key_values(contact, name))
+        set_key_values(contact, name, drop_removed_values(secret, contact, values))

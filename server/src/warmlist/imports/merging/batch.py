@@ -97,6 +97,8 @@ def _store_tags_and_issues(write: WriteContext, current_import: Import, plan: Me
     tags.link_tags(write, current_import.id, plan, report)
     for row in plan.excess_rows:
         report.add_issue(IssueCode.CONTACT_LIMIT_REACHED, row.row_number, row.name)
+    for code, row in plan.truncated_rows:
+        report.add_issue(code, row.row_number, row.name)
     for row in plan.deleted_rows:
         report.add_issue(IssueCode.DELETED_CONTACT, row.row_number)
     store_report(current_import, report)

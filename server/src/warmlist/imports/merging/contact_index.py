@@ -14,12 +14,12 @@ from warmlist.contacts.match_keys import (
 )
 from warmlist.contacts.merging.state import ContactState
 from warmlist.contacts.names import build_name_key
-from warmlist.imports.merging.matching import choose_holder, compare_with_names
+from warmlist.imports.merging.matching import choose_contact, compare_with_names
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
 from warmlist.imports.rows import ImportRow
 
-# A key with this many holders is a switchboard, where only an equal name matches.
-MAX_HOLDER_COUNT = 10
+# A key that this many contacts share, such as an office number, matches only an equal name.
+MAX_CONTACTS_PER_KEY = 10
 
 _OWN_ID_PATTERN = re.compile(
     rf"(?:urn:uuid|{WARMLIST_ID_HEADER_KEY}):([0-9a-f]{{8}}(?:-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}})"
@@ -46,7 +46,7 @@ class ContactIndex:
         # The contacts that earlier rows of this import created or joined.
         self.imported_ids: set[UUID] = set()
         self._contacts: dict[UUID, ContactState] = {}
-        self._holders_by_key: dict[str, list[ContactState]] = {}
+        self._contacts_by_key: dict[str, list[ContactState]] = {}
         self._merge_target_ids: dict[UUID, UUID | None] = {}
         self._deletion_hashes: set[str] = set()
 
@@ -57,9 +57,9 @@ class ContactIndex:
         """Index a new contact, a known one's new keys, or a state that replaces an earlier one."""
         self._contacts[contact.id] = contact
         for _, key in list_match_keys(contact) if keys is None else keys:
-            if not self._add_holder(key, contact):
+            if not self._add_key(key, contact):
                 for name in contact.names:
-                    self._add_holder(f"{key} {build_name_key(name)}", contact)
+                    self._add_key(f"{key} {build_name_key(name)}", contact)
 
     def add_tombstone(self, tombstone: Tombstone) -> None:
         self._contacts.pop(tombstone.id, None)
@@ -75,15 +75,15 @@ class ContactIndex:
         if exported_contact and compare_with_names(row.name, exported_contact.names):
             yield Match(exported_contact, KeyKind.RECORD_ID)
         for kind, key in keys:
-            if key in self._holders_by_key:
-                holders = self._list_candidates(kind, key, row.name)
-                if contact := choose_holder(kind, incoming, holders):
+            if key in self._contacts_by_key:
+                candidates = self._list_candidates(kind, key, row.name)
+                if contact := choose_contact(kind, incoming, candidates):
                     yield Match(contact, kind)
         if row.previous_external_id:
             _, key = build_id_key(self.source, row.previous_external_id)
-            for holder in self._list_holders(key):
-                if holder.id not in self.imported_ids:
-                    yield Match(holder, KeyKind.ROW_ID)
+            for candidate in self._list_contacts(key):
+                if candidate.id not in self.imported_ids:
+                    yield Match(candidate, KeyKind.ROW_ID)
 
     def is_deleted(self, row: ImportRow, keys: list[MatchKey]) -> bool:
         """Return True if the user has deleted the row's person."""
@@ -95,38 +95,45 @@ class ContactIndex:
         is_exported = self._follow_merges(_parse_own_id(row)) in self._merge_target_ids
         return is_exported or not self._deletion_hashes.isdisjoint(probes)
 
-    def _add_holder(self, key: str, contact: ContactState) -> bool:
+    def _add_key(self, key: str, contact: ContactState) -> bool:
         """Return False if `key` is full."""
-        if key not in self._holders_by_key:
-            self._holders_by_key[key] = [contact]
+        if key not in self._contacts_by_key:
+            self._contacts_by_key[key] = [contact]
             return True
-        holders = [holder for holder in self._list_holders(key) if holder is not contact]
-        if len(holders) >= MAX_HOLDER_COUNT:
+        candidates = [
+            candidate for candidate in self._list_contacts(key) if candidate is not contact
+        ]
+        if len(candidates) >= MAX_CONTACTS_PER_KEY:
             return False
-        self._holders_by_key[key] = [*holders, contact]
+        self._contacts_by_key[key] = [*candidates, contact]
         return True
 
-    def _list_holders(self, key: str) -> list[ContactState]:
+    def _list_contacts(self, key: str) -> list[ContactState]:
         """Leave out the states that an edit, a merge or a deletion has replaced."""
-        holders: Iterable[ContactState] = self._holders_by_key.get(key, ())
-        return [holder for holder in holders if self._contacts.get(holder.id) is holder]
+        candidates: Iterable[ContactState] = self._contacts_by_key.get(key, ())
+        return [
+            candidate for candidate in candidates if self._contacts.get(candidate.id) is candidate
+        ]
 
     def _list_candidates(self, kind: KeyKind, key: str, name: str) -> list[ContactState]:
-        holders = self._list_holders(key)
-        if len(holders) >= MAX_HOLDER_COUNT:
+        candidates = self._list_contacts(key)
+        if len(candidates) >= MAX_CONTACTS_PER_KEY:
             name_key = build_name_key(name)
-            holders = [
-                holder for holder in holders if name_key in map(build_name_key, holder.names)
+            candidates = [
+                candidate
+                for candidate in candidates
+                if name_key in map(build_name_key, candidate.names)
             ]
-            return holders + self._list_holders(f"{key} {name_key}")
+            return candidates + self._list_contacts(f"{key} {name_key}")
         if kind in (KeyKind.ROW_ID, KeyKind.PROFILE_URL):
             # A profile can have any other name in another import, but not within one.
             return [
-                holder
-                for holder in holders
-                if holder.id not in self.imported_ids or compare_with_names(name, holder.names)
+                candidate
+                for candidate in candidates
+                if candidate.id not in self.imported_ids
+                or compare_with_names(name, candidate.names)
             ]
-        return holders
+        return candidates
 
     def _follow_merges(self, contact_id: UUID | None) -> UUID | None:
         while contact_id and (target_id := self._merge_target_ids.get(contact_id)):

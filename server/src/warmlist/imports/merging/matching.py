@@ -1,4 +1,4 @@
-"""Decides which holder of a key, if any, is the person of an import row."""
+"""Decides which contact with a key, if any, is the person of an import row."""
 
 from collections.abc import Sequence
 from enum import IntEnum
@@ -17,7 +17,7 @@ from warmlist.contacts.names import (
 
 class MatchStrength(IntEnum):
     NONE = 0
-    # The names say nothing, so the key must have a single holder.
+    # The names say nothing, so the key must belong to a single contact.
     UNOPPOSED = 1
     SAME_GIVEN_NAME = 2
     ALIKE_NAME = 3
@@ -32,19 +32,19 @@ _STRENGTH_BY_RELATION = {
 }
 
 
-def choose_holder(
-    kind: KeyKind, incoming: ContactState, holders: Sequence[ContactState]
+def choose_contact(
+    kind: KeyKind, incoming: ContactState, candidates: Sequence[ContactState]
 ) -> ContactState | None:
-    """Return None rather than guess between two holders, as for "D. Moss" with Dan and Dana."""
-    strengths = [_rate_match(kind, incoming, holder) for holder in holders]
+    """Return None rather than guess between two contacts, as for "D. Moss" with Dan and Dana."""
+    strengths = [_rate_match(kind, incoming, candidate) for candidate in candidates]
     best_strength = max(strengths, default=MatchStrength.NONE)
     if best_strength is MatchStrength.NONE:
         return None
-    if best_strength is MatchStrength.UNOPPOSED and len(holders) > 1:
+    if best_strength is MatchStrength.UNOPPOSED and len(candidates) > 1:
         return None
     if best_strength is not MatchStrength.EQUAL_NAME and strengths.count(best_strength) > 1:
         return None
-    return holders[strengths.index(best_strength)]
+    return candidates[strengths.index(best_strength)]
 
 
 def compare_with_names(name: str, known_names: Sequence[str]) -> MatchStrength:
@@ -73,15 +73,17 @@ def _rate_match(kind: KeyKind, incoming: ContactState, contact: ContactState) ->
 
 
 def _rate_record_id_match(incoming: ContactState, contact: ContactState) -> MatchStrength:
-    """Compare with the names from sources, since the user's own name for it proves nothing."""
+    """Compare with what sources gave the contact, since the user's own values prove nothing."""
     source_names = contact.alternate_names if "name" in contact.edited_fields else contact.names
     names = source_names or contact.names
     strength = compare_with_names(incoming.name, names)
-    has_full_names = is_full_name(incoming.name) and any(map(is_full_name, names))
     if not source_names and _has_shared_value(incoming, contact):
         # Version 0.1.0 kept no source name when the user renamed a contact.
-        strength = max(strength, MatchStrength.ALIKE_NAME)
-    elif strength < MatchStrength.EQUAL_NAME and not has_full_names:
+        return max(strength, MatchStrength.ALIKE_NAME)
+    if strength is MatchStrength.EQUAL_NAME:
+        if "email" in contact.edited_fields or "company" in contact.edited_fields:
+            return strength
+    elif not (is_full_name(incoming.name) and any(map(is_full_name, names))):
         return MatchStrength.NONE if has_any_conflict(incoming, contact) else strength
     return _restrict_to_one_person(strength, incoming, contact)
 

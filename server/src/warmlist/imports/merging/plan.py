@@ -6,10 +6,10 @@ from typing import Any, NamedTuple
 from uuid import UUID
 
 from warmlist.contacts.match_keys import KeyKind, MatchKey, list_match_keys
-from warmlist.contacts.merging.state import ContactState, dump_state
+from warmlist.contacts.merging.state import ContactState, find_changed_values, get_state_values
 from warmlist.imports.merging.contact_index import ContactIndex, Match
-from warmlist.imports.merging.row_merge import build_contact, merge_row
-from warmlist.imports.rows import ImportRow
+from warmlist.imports.merging.row_merge import build_contact, list_truncations, merge_row
+from warmlist.imports.rows import ImportRow, IssueCode
 from warmlist.signals.observations import ImportedProfile
 
 
@@ -44,6 +44,8 @@ class MergePlan:
     # The rows of contacts that the user has deleted, and those past `max_created_count`.
     deleted_rows: list[ImportRow] = field(default_factory=list)
     excess_rows: list[ImportRow] = field(default_factory=list)
+    # The rows whose contact had no room for all of their values.
+    truncated_rows: list[tuple[IssueCode, ImportRow]] = field(default_factory=list)
 
 
 def plan_merge(rows: Sequence[ImportRow], index: ContactIndex, options: MergeOptions) -> MergePlan:
@@ -54,7 +56,8 @@ def plan_merge(rows: Sequence[ImportRow], index: ContactIndex, options: MergeOpt
         keys = list_match_keys(incoming)
         matches = index.find_matches(row, incoming, keys)
         if match := next(matches, None):
-            _join_contact(plan, index, options, row, match, other_matches=matches)
+            if _join_contact(plan, index, options, row, incoming, match):
+                _record_update(plan, index, match.contact, other_matches=matches)
         elif options.should_skip_deleted and index.is_deleted(row, keys):
             plan.deleted_rows.append(row)
         elif len(plan.created) < options.max_created_count:
@@ -83,32 +86,39 @@ def _join_contact(
     index: ContactIndex,
     options: MergeOptions,
     row: ImportRow,
+    incoming: ContactState,
     match: Match,
-    other_matches: Iterable[Match],
-) -> None:
+) -> bool:
+    """Return whether the row changed its contact."""
     contact = match.contact
     profile = ImportedProfile(contact.id, row.title, row.company, contact.title, contact.company)
-    earlier_values = dump_state(contact)
+    earlier_values = get_state_values(contact)
     is_first_row = contact.id not in index.imported_ids
-    merge_row(contact, row, index.source, index.match_key_secret, is_first_row=is_first_row)
-    written_values = {
-        name: value for name, value in dump_state(contact).items() if value != earlier_values[name]
-    }
+    merge_row(contact, incoming, index.match_key_secret, is_first_row=is_first_row)
+    if is_first_row and row.is_customer is not None:
+        contact.is_crm_customer = row.is_customer
+    previous_values = find_changed_values(earlier_values, contact)
     index.imported_ids.add(contact.id)
     plan.applied_rows.append((contact.id, row))
+    plan.truncated_rows += [(code, row) for code in list_truncations(contact, row)]
     if not options.is_older_export:
         plan.profiles.append(profile)
-    if written_values or (options.is_older_export and _has_other_job(row, contact)):
-        previous_values = {name: earlier_values[name] for name in written_values}
+    if previous_values or (options.is_older_export and _has_other_job(row, contact)):
+        written_values = {name: getattr(contact, name) for name in previous_values}
         plan.joined_rows.append(
             JoinedRow(contact.id, row, match.kind, previous_values, written_values)
         )
-    if written_values:
-        other_ids = [other.contact.id for other in other_matches if other.contact is not contact]
-        plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]
-        index.add_contact(contact)
-        if contact.id not in plan.created:
-            plan.updated[contact.id] = contact
+    return bool(previous_values)
+
+
+def _record_update(
+    plan: MergePlan, index: ContactIndex, contact: ContactState, other_matches: Iterable[Match]
+) -> None:
+    other_ids = [other.contact.id for other in other_matches if other.contact is not contact]
+    plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]
+    index.add_contact(contact)
+    if contact.id not in plan.created:
+        plan.updated[contact.id] = contact
 
 
 def _has_other_job(row: ImportRow, contact: ContactState) -> bool:

@@ -4,10 +4,17 @@ from dataclasses import replace
 from operator import attrgetter
 from uuid import UUID, uuid4
 
-from warmlist.contacts.match_keys import hash_key
-from warmlist.contacts.merging.fields import merge_fields
-from warmlist.contacts.merging.state import ALTERNATE_FIELDS, DETAIL_RULES, ContactState
-from warmlist.imports.rows import ImportRow
+from warmlist.contacts.match_keys import drop_removed_values
+from warmlist.contacts.merging.fields import append_new_lines, merge_fields
+from warmlist.contacts.merging.state import (
+    ALTERNATE_FIELDS,
+    DETAIL_RULES,
+    ContactState,
+    get_key_values,
+    set_key_values,
+)
+from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
+from warmlist.imports.rows import ImportRow, IssueCode
 
 _get_details = attrgetter(*DETAIL_RULES)
 
@@ -29,33 +36,42 @@ def build_contact(row: ImportRow, source: str) -> ContactState:
 
 
 def merge_row(
-    contact: ContactState, row: ImportRow, source: str, secret: UUID, *, is_first_row: bool
+    contact: ContactState, incoming: ContactState, secret: UUID, *, is_first_row: bool
 ) -> None:
-    """Merge `row` into `contact`. `is_first_row` is False if an earlier row joined it."""
-    is_known_row = row.external_id in contact.external_ids.get(source, ())
-    row = replace(
-        row,
-        emails=_filter_values(contact, "email", row.emails, secret, is_known_row),
-        phones=_filter_values(contact, "phone", row.phones, secret, is_known_row),
-    )
+    """Merge a row's state. `is_first_row` is False if an earlier row joined `contact`."""
+    if contact.edited_fields or contact.removed_key_hashes:
+        incoming = _remove_overruled_values(contact, incoming, secret)
     merge_fields(
         contact,
-        build_contact(row, source),
+        incoming,
         protected_fields=contact.edited_fields,
-        is_correction=is_first_row and contact.external_ids == {source: [row.external_id]},
+        is_correction=is_first_row and contact.external_ids == incoming.external_ids,
     )
-    if is_first_row and row.is_customer is not None:
-        contact.is_crm_customer = row.is_customer
 
 
-def _filter_values(
-    contact: ContactState, name: str, values: tuple[str, ...], secret: UUID, is_known_row: bool
-) -> tuple[str, ...]:
-    """Leave out the emails or phones that the user has removed or overruled."""
-    if is_known_row and not {name, ALTERNATE_FIELDS[name]}.isdisjoint(contact.edited_fields):
-        return ()
-    if not contact.removed_key_hashes:
-        return values
-    return tuple(
-        item for item in values if hash_key(secret, item) not in contact.removed_key_hashes
+def list_truncations(contact: ContactState, row: ImportRow) -> list[IssueCode]:
+    """Return an issue for each limit at which `contact` lacks something of the merged `row`."""
+    codes = []
+    about = contact.about or ""
+    if len(about) == MAX_ABOUT_LENGTH and append_new_lines(about, row.about or "") != about:
+        codes.append(IssueCode.TEXT_TOO_LONG)
+    is_full = MAX_ALTERNATE_COUNT in (len(contact.alternate_emails), len(contact.alternate_phones))
+    if is_full and not {*row.emails, *row.phones} <= {*contact.emails, *contact.phones}:
+        codes.append(IssueCode.TOO_MANY_VALUES)
+    return codes
+
+
+def _remove_overruled_values(
+    contact: ContactState, incoming: ContactState, secret: UUID
+) -> ContactState:
+    """Leave out the emails and phones that the user removed, or edited after this same row."""
+    is_known_row = all(
+        external_id in contact.external_ids.get(source, ())
+        for source, (external_id,) in incoming.external_ids.items()
     )
+    allowed = replace(incoming)
+    for name, list_name in ALTERNATE_FIELDS.items():
+        is_edited = name in contact.edited_fields or list_name in contact.edited_fields
+        values = [] if is_known_row and is_edited else get_key_values(incoming, name)
+        set_key_values(allowed, name, drop_removed_values(secret, contact, values))
+    return allowed
