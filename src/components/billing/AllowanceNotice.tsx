@@ -43,8 +43,8 @@ export function AllowanceNotice({ limit }: { limit: CountedLimit }) {
   const text = isFree && usage ? describeAllowance(limit, usage) : null
   if (!usage || text === null) return null
 
-  const hasHeldContacts = limit === 'contacts' && usage.contacts.heldCount > 0
-  const action = hasHeldContacts ? (
+  const hasContactsOverPlanLimit = limit === 'contacts' && usage.contacts.heldCount > 0
+  const action = hasContactsOverPlanLimit ? (
     <Button
       label="Choose"
       accessibilityLabel="Choose who's active"

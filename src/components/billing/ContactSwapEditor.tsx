@@ -43,8 +43,8 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
   const isOverPlanLimit = list === 'overPlanLimit'
   // After a downgrade, more contacts than the plan allows stay active.
   const slotCount = Math.max(planLimit, activeCount)
-  const chosenCount = activeCount + (saveSwap.isSuccess ? 0 : activeCountChange)
-  const excessCount = chosenCount - slotCount
+  const selectedCount = activeCount + (saveSwap.isSuccess ? 0 : activeCountChange)
+  const excessCount = selectedCount - slotCount
 
   function selectList(nextList: typeof list) {
     setList(nextList)
@@ -117,7 +117,7 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
     <>
       <UsageMeter
         label={excessCount > 0 ? `Untick ${excessCount} to make room` : 'Ticked to be active'}
-        usedCount={chosenCount}
+        usedCount={selectedCount}
         limit={slotCount}
       />
       {!hasChanges ? (

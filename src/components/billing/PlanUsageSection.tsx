@@ -59,7 +59,7 @@ function ProPlanCard() {
 function FreePlanCard() {
   const navigation = useNavigation()
   const { data: usage, isError, refetch } = usePlanUsage()
-  const heldCount = usage?.contacts.heldCount ?? 0
+  const overPlanLimitCount = usage?.contacts.heldCount ?? 0
 
   return (
     <RowGroup>
@@ -79,10 +79,10 @@ function FreePlanCard() {
           {usage ? <UsageMeters usage={usage} /> : <Skeleton height={120} />}
         </View>
       )}
-      {heldCount > 0 && (
+      {overPlanLimitCount > 0 && (
         <ListRow
           title="Choose who's active"
-          subtitle={`${formatCount(heldCount, 'person is', 'people are')} waiting`}
+          subtitle={`${formatCount(overPlanLimitCount, 'person is', 'people are')} waiting`}
           leading={<IconTile icon={ArrowLeftRight} color="tierWarm" />}
           hasChevron
           onPress={() => navigation.navigate('ActiveContacts')}

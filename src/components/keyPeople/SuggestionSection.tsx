@@ -25,12 +25,12 @@ export function SuggestionSection({ tier, contacts, tierPicks }: SuggestionSecti
     (contact) => tierPicks.getTier(contact) === 'other',
   )
   const tierName = TIER_LABELS[tier].toLowerCase()
-  const peopleText = formatCount(unpickedContacts.length, 'person', 'people')
+  const contactCountText = formatCount(unpickedContacts.length, 'person', 'people')
 
   return (
     <Section label={`Suggested as ${tierName}`}>
       <Button
-        label={unpickedContacts.length > 0 ? `Make ${peopleText} ${tierName}` : 'All picked'}
+        label={unpickedContacts.length > 0 ? `Make ${contactCountText} ${tierName}` : 'All picked'}
         variant="secondary"
         icon={unpickedContacts.length > 0 ? Sparkles : Check}
         isDisabled={unpickedContacts.length === 0}

@@ -26,7 +26,7 @@ function describeOversizedFiles([file, ...otherFiles]: PickedFile[]): string | n
   return `${file.name} is ${formatFileSize(file.sizeBytes)}. ${limit}`
 }
 
-type FileAdder = {
+type AddFileControls = {
   pickAndAddFiles: () => void
   addFiles: (files: PickedFile[]) => void
   /** Why some of the last files were not added. */
@@ -34,7 +34,7 @@ type FileAdder = {
   dismissError: () => void
 }
 
-export function useAddBriefcaseFiles(): FileAdder {
+export function useAddBriefcaseFiles(): AddFileControls {
   const account = useAccount()
   const { files } = useServices()
   const [errorMessage, setErrorMessage] = useState<string | null>(null)

@@ -21,7 +21,7 @@ export function parseCsvChunks(text: string, chunkLength = CHUNK_LENGTH): Genera
   const normalizedText = text.replace(/^\uFEFF/, '').replace(/\r{1,2}\n|\r/g, '\n')
   const separatorLine = SEPARATOR_LINE_PATTERN.exec(normalizedText)
   const body = normalizedText.slice(separatorLine?.[0].length ?? 0)
-  return parseDelimitedChunks(body, separatorLine?.[1] ?? chooseDelimiter(body), chunkLength)
+  return parseDelimitedChunks(body, separatorLine?.[1] ?? detectDelimiter(body), chunkLength)
 }
 
 export function isEmptyRow(row: string[]): boolean {
@@ -65,7 +65,7 @@ function findLineEnd(text: string, startIndex: number): number {
 }
 
 // Papa's own guess reads ten rows and is misled by a title or a preamble above the header.
-function chooseDelimiter(text: string): string {
+function detectDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH)
   const scores = DELIMITERS.map((delimiter) => {
     const [chunk] = parseDelimitedChunks(sample, delimiter, SAMPLE_LENGTH)

@@ -1,7 +1,7 @@
 import type { ImportSummary } from '@/types/generated'
 import { formatCount, formatNumber, joinPresent } from '@/utils/text'
 
-function formatPeople(count: number): string {
+function formatContactCount(count: number): string {
   return formatCount(count, 'person', 'people')
 }
 
@@ -10,7 +10,7 @@ export function describeUndo({ createdCount, mergedCount }: ImportSummary): stri
   return joinPresent(
     [
       createdCount > 0
-        ? `Removes the ${formatPeople(createdCount)} it added, except anyone you or another import have added to since.`
+        ? `Removes the ${formatContactCount(createdCount)} it added, except anyone you or another import have added to since.`
         : null,
       mergedCount > 0 ? 'Details it changed go back to what they were.' : null,
       'You can import the same contacts again.',
@@ -25,7 +25,7 @@ export function describeUndoResult(summary: ImportSummary): string {
   return joinPresent(
     [
       removedContactCount > 0
-        ? `${formatPeople(removedContactCount)} removed.`
+        ? `${formatContactCount(removedContactCount)} removed.`
         : 'Nobody was removed.',
       restoredContactCount > 0
         ? `${formatNumber(restoredContactCount)} back to how they were.`

@@ -20,17 +20,18 @@ export function FilterChip<Value extends string>(props: FilterChipProps<Value>) 
   const { label, options, values, onChange, confirmLabel = 'Show contacts' } = props
   const [isOpen, setIsOpen] = useState(false)
   const title = `Filter by ${label.toLowerCase()}`
-  const chosenLabels = options
+  const selectedLabels = options
     .filter((option) => values.includes(option.value))
     .map((option) => option.label)
-  const chipLabel = chosenLabels.length > 1 ? `${label} · ${chosenLabels.length}` : chosenLabels[0]
+  const chipLabel =
+    selectedLabels.length > 1 ? `${label} · ${selectedLabels.length}` : selectedLabels[0]
   const closeSheet = () => setIsOpen(false)
 
   return (
     <>
       <Chip
         label={chipLabel ?? label}
-        accessibilityLabel={chipLabel ? `${title}: ${chosenLabels.join(', ')}` : title}
+        accessibilityLabel={chipLabel ? `${title}: ${selectedLabels.join(', ')}` : title}
         trailingIcon={ChevronDown}
         isSelected={values.length > 0}
         onPress={() => setIsOpen(true)}

@@ -13,15 +13,15 @@ type NoMatchesStateProps = { searchText: string; onClear: () => void }
 export function NoMatchesState({ searchText, onClear }: NoMatchesStateProps) {
   const navigation = useNavigation()
   const isFree = useUser()?.plan === 'free'
-  const heldCount = usePlanUsage({ enabled: isFree }).data?.contacts.heldCount ?? 0
-  const canSearchHeldContacts = isFree && heldCount > 0 && searchText.trim() !== ''
-  const message = canSearchHeldContacts
-    ? `They may be among the ${formatCount(heldCount, 'person', 'people')} waiting.`
+  const overPlanLimitCount = usePlanUsage({ enabled: isFree }).data?.contacts.heldCount ?? 0
+  const canSearchOverPlanLimit = isFree && overPlanLimitCount > 0 && searchText.trim() !== ''
+  const message = canSearchOverPlanLimit
+    ? `They may be among the ${formatCount(overPlanLimitCount, 'person', 'people')} waiting.`
     : 'Try fewer words or filters.'
 
   return (
     <EmptyState icon={SearchX} title="Nobody matches" message={message}>
-      {canSearchHeldContacts && (
+      {canSearchOverPlanLimit && (
         <Button
           label="Search who's waiting"
           hasArrow

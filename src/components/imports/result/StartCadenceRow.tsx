@@ -6,14 +6,14 @@ import { formatCount } from '@/utils/text'
 export function StartCadenceRow({ summary }: { summary: ImportSummary }) {
   const { mutate, isPending, variables } = useSetDeferredCadence(summary.id)
   const isDeferred = isPending ? variables : summary.isCadenceDeferred
-  const peopleText = formatCount(summary.deferredContactCount, 'person', 'people')
+  const contactCountText = formatCount(summary.deferredContactCount, 'person', 'people')
   return (
     <SwitchRow
       title="Start their cadence now"
       subtitle={
         isDeferred
-          ? `Off: we suggest ${peopleText} as Today has room, and nobody is overdue.`
-          : `On: ${peopleText} can fall due together, ahead of your clients.`
+          ? `Off: we suggest ${contactCountText} as Today has room, and nobody is overdue.`
+          : `On: ${contactCountText} can fall due together, ahead of your clients.`
       }
       value={!isDeferred}
       isDisabled={isPending}
