@@ -30,9 +30,7 @@ type AccountFormStepProps = {
 
 export function AccountFormStep({ kind, provider, form, startImport }: AccountFormStepProps) {
   const { control, handleSubmit, setFocus } = form
-  const connect = handleSubmit((account) => {
-    if (!startImport.isPending) startImport.mutate({ account })
-  })
+  const connect = handleSubmit((account) => startImport.mutate({ account }))
 
   return (
     <WizardStep

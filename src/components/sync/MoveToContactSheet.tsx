@@ -1,8 +1,7 @@
-import { useMutation } from '@tanstack/react-query'
-
 import { ContactSearchResults } from '@/components/contacts/ContactSearchResults'
 import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { Sheet } from '@/components/shared/overlays/Sheet'
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import type { TargetContact } from '@/services/unsentChanges/moveToContact'
 
@@ -16,7 +15,7 @@ type MoveToContactSheetProps = {
 
 export function MoveToContactSheet({ isVisible, onMove, onClose }: MoveToContactSheetProps) {
   const { showSnackbar } = useSnackbar()
-  const move = useMutation({
+  const move = useExclusiveMutation({
     mutationFn: (contact: TargetContact) => onMove(contact),
     onSuccess(_result, { name }) {
       onClose()
@@ -29,7 +28,7 @@ export function MoveToContactSheet({ isVisible, onMove, onClose }: MoveToContact
       <SaveErrorNotice error={move.error} />
       <ContactSearchResults
         onSelect={(contact) => {
-          if (move.isIdle || move.isError) move.mutate(contact)
+          if (!move.isSuccess) move.mutate(contact)
         }}
       />
     </Sheet>

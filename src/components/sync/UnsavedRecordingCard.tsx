@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
 import { AudioPlayer } from '@/components/notes/AudioPlayer'
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useRecord } from '@/hooks/data/useRecord'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
@@ -27,7 +27,7 @@ export function UnsavedRecordingCard({ input }: { input: UnsavedRecording }) {
   const contact = useRecord('contacts', input.contactId).data
   const [isMoving, setIsMoving] = useState(false)
   const saveRecording = (target: TargetContact) => saveUnsavedRecording(account, input, target)
-  const save = useMutation({
+  const save = useExclusiveMutation({
     mutationFn: saveRecording,
     onSuccess: (voiceNoteId) => navigation.navigate('NoteReview', { voiceNoteId }),
     onError: (error) => showError(error),

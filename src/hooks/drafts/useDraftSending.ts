@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
@@ -57,7 +57,7 @@ export function useDraftSending(
     }
   }
 
-  const confirmation = useMutation({
+  const confirmation = useExclusiveMutation({
     mutationFn: () =>
       markDraftSent(account, draft, isSignalUnanswered(signal, contact) ? signal.id : undefined),
     onSuccess({ undo }) {

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
-import { useRef, useState } from 'react'
+import { useState } from 'react'
 import { type Control, type DefaultValues, type FieldValues, useForm } from 'react-hook-form'
 import type { z } from 'zod'
 
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { pickChangedFields } from '@/services/sync/changedFields'
 import type { FormTarget } from '@/types/forms'
 
@@ -39,23 +39,17 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
     defaultValues: initialValues as DefaultValues<Values>,
   })
   const input = useUnsavedInput(form, options.target, options.isOpen)
-  // A ref, because a second Enter key press can arrive before `isPending` renders.
-  const isSubmitted = useRef(false)
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: (values: Output) => options.save(values, pickChangedFields(initialValues, values)),
     onSuccess(result) {
       input.clear()
       options.onSaved(result)
     },
-    onError() {
-      isSubmitted.current = false
-    },
   })
 
   function saveValues(values: Output): void {
-    if (isSubmitted.current) return
-    isSubmitted.current = true
-    mutation.mutate(values)
+    // The Enter key still submits while the form closes.
+    if (!mutation.isSuccess) mutation.mutate(values)
   }
 
   return {

@@ -1,5 +1,6 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query'
+import type { UseMutationResult } from '@tanstack/react-query'
 
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useDefaultTier } from '@/hooks/imports/useDefaultTier'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
@@ -16,7 +17,7 @@ export function useStartImport(kind: SourceKind): StartImportMutation {
   const { api, http, sync } = useAccount()
   const { files } = useServices()
   const [tier] = useDefaultTier()
-  return useMutation({
+  return useExclusiveMutation({
     async mutationFn(content: ImportContent) {
       if ('file' in content) {
         const fields = { ...content, tier }

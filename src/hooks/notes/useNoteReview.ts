@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useAccount } from '@/hooks/session/useAccount'
@@ -29,7 +29,7 @@ export function useNoteReview(note: VoiceNote) {
   const checkedItems = pendingItems.filter((item) => !uncheckedIds.includes(item.id))
   const uncheckedItems = pendingItems.filter((item) => uncheckedIds.includes(item.id))
 
-  const confirmation = useMutation({
+  const confirmation = useExclusiveMutation({
     async mutationFn() {
       await confirmReview(account, note.id, checkedItems, uncheckedItems, meeting.touch)
       return checkedItems.filter((item) => isFollowUpKind(item.kind)).length

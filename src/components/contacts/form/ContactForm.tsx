@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { useMutation } from '@tanstack/react-query'
 import { useForm } from 'react-hook-form'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
@@ -8,6 +7,7 @@ import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { RestoredInputNotice } from '@/components/shared/forms/RestoredInputNotice'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useUnsavedInput } from '@/hooks/forms/useUnsavedInput'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useAccount } from '@/hooks/session/useAccount'
@@ -37,7 +37,7 @@ export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps
   const contactId = snapshot?.contact.id
   const input = useUnsavedInput(form, { formName: 'contact', recordId: contactId, contactId })
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty, { onDiscard: input.clear })
-  const save = useMutation({
+  const save = useExclusiveMutation({
     async mutationFn(values: ContactFormOutput) {
       if (!snapshot) return createContact(account, values)
       await updateContact(account, snapshot, values)
