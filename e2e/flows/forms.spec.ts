@@ -2,7 +2,7 @@ import type { WarmlistApi } from '@/types/generated'
 
 import type { AppPage } from '../support/appPage'
 import { expect, OFFLINE_ERROR, test } from '../support/fixtures'
-import { pushRecord } from '../support/networks'
+import { buildConnectionsFile, pushRecord } from '../support/networks'
 
 function deleteContact(api: WarmlistApi, id: string): Promise<void> {
   return pushRecord(api, 'contacts', { id, deletedAt: new Date().toISOString() })
@@ -32,6 +32,28 @@ test('a double click on Save touch logs one touch', async ({ app, user }) => {
 
   await expect(app.cards).toHaveCount(4)
   await expect.poll(() => user.fetchRecords('touches')).toHaveLength(1)
+})
+
+test('a double click on "Yes, I sent it" logs one touch', async ({ app, user }) => {
+  await app.pressButton('Draft a message')
+  await expect(app.getField('Message')).toHaveValue(/Maya/)
+  await app.pressButton('Copy to send')
+
+  await app.getButton('Yes, I sent it').dblclick()
+
+  await expect(app.cards).toHaveCount(4)
+  await expect.poll(() => user.fetchRecords('touches')).toHaveLength(1)
+})
+
+test('a double click on Import starts one import', async ({ app, user }) => {
+  await app.openPath('/sources')
+  await app.pressButton(/LinkedIn export/)
+  await app.pickFile('Choose file', buildConnectionsFile(3))
+
+  await app.getButton('Import 3 contacts').dblclick()
+
+  await expect(app.getButton('Done')).toBeVisible()
+  expect((await user.api.listImports()).data.imports).toHaveLength(1)
 })
 
 test("the browser's Back asks before it closes a dialog with text @phone", async ({ app }) => {
@@ -85,6 +107,18 @@ test('half-typed text survives an expired session', async ({ app, user, expected
   await app.submitSignIn(user.email)
 
   await expect(app.getField('Note')).toHaveValue('She is hiring a')
+})
+
+test('a running recording survives an expired session', async ({ app, user, expectedErrors }) => {
+  expectedErrors.push(/status of 401/)
+  await app.openPath(`/contacts/${user.contactId}/record`)
+  await app.pressButton('Start recording')
+  await expect(app.getText(/^0:0[3-9]/)).toBeVisible()
+
+  await app.expireSession()
+  await app.submitSignIn(user.email)
+
+  await expect.poll(() => user.fetchRecords('voiceNotes')).toHaveLength(1)
 })
 
 test('half-typed text stays readable when another device deletes the contact @phone', async ({

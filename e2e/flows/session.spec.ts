@@ -130,6 +130,29 @@ test('the databases of six expired accounts do not block a seventh', async ({
   await expect(app.getButton(/^Skip/)).toBeVisible()
 })
 
+test('a fifth account erases no unsent text of the other four', async ({
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 401/)
+  const app = await openDevice()
+  const oldestEmail = createEmailAddress()
+  await app.openPath('/edit-contact')
+  for (const email of [oldestEmail, ...Array.from({ length: 3 }, createEmailAddress)]) {
+    await app.submitSignIn(email)
+    await app.getField('Name').fill(email)
+    await app.expireSession()
+  }
+
+  await app.submitSignIn(createEmailAddress())
+  await app.pressButton('Back to sign in')
+
+  await app.submitSignIn(oldestEmail)
+  await expect(app.getButton(/^Skip/)).toBeVisible()
+  await app.openPath('/edit-contact')
+  await expect(app.getField('Name')).toHaveValue(oldestEmail)
+})
+
 test('a browser whose database pool is already full recovers', async ({
   openDevice,
   expectedErrors,

@@ -1,5 +1,6 @@
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import { createFakeReminderServices } from '@test/fakes/fakeReminderServices'
+import { pressButton } from '@test/pressButton'
 import { renderApp } from '@test/renderApp'
 import { buildShortlistRecords, serveShortlist } from '@test/today/renderToday'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
@@ -41,6 +42,17 @@ it('returns to Sign-in with an explanation on a 401 response', async () => {
   await act(() => account.sync.synchronize().catch(() => undefined))
 
   expect(await screen.findByText(/You've been signed out/)).toBeOnTheScreen()
+})
+
+it('cancels an open confirmation when the paywall opens', async () => {
+  const { account } = await renderAppWithShortlist()
+  await pressButton('Settings')
+  await pressButton(/^Sign out/)
+  await screen.findByText('Sign out?')
+
+  await act(async () => account.reportPlanLimit('contacts'))
+
+  expect(screen.queryByText('Sign out?')).toBeNull()
 })
 
 it.each([

@@ -12,8 +12,11 @@ import { getLinkedState, signedInLinking, signedOutLinking } from '@/navigation/
 import { SignedInNavigator } from '@/navigation/SignedInNavigator'
 import { SignedOutNavigator } from '@/navigation/SignedOutNavigator'
 import { StartupFailureScreen } from '@/screens/StartupFailureScreen'
+import { StorageFullScreen } from '@/screens/StorageFullScreen'
 import { usePendingLinkStore } from '@/stores/pendingLinkStore'
 import type { SessionState } from '@/stores/sessionStore'
+
+const ROOT_ROUTE_NAMES = ['Tabs', 'Onboarding']
 
 /** Returns undefined to let the browser's address, or the link that launched the app, decide. */
 function getInitialState(session: SessionState): InitialState | undefined {
@@ -23,10 +26,15 @@ function getInitialState(session: SessionState): InitialState | undefined {
     const ignoresAddress = endReason === 'signedOut' || endReason === 'accountDeleted'
     return ignoresAddress ? { routes: [{ name: 'SignIn' }] } : undefined
   }
-  if (needsOnboarding) return { routes: [{ name: 'Onboarding' }] }
   const { link } = usePendingLinkStore.getState()
+  const linkedState = link?.path ? getLinkedState(link.path) : undefined
+  if (needsOnboarding) {
+    // Onboarding replaces the tabs as the screen behind the linked one.
+    const linkedRoutes = linkedState?.routes.filter(({ name }) => !ROOT_ROUTE_NAMES.includes(name))
+    return { routes: [{ name: 'Onboarding' }, ...(linkedRoutes ?? [])] }
+  }
   if (!link) return undefined
-  return (link.path ? getLinkedState(link.path) : undefined) ?? { routes: [{ name: 'Tabs' }] }
+  return linkedState ?? { routes: [{ name: 'Tabs' }] }
 }
 
 export function RootNavigator({ signInAccessory }: { signInAccessory?: ReactNode }) {
@@ -35,6 +43,7 @@ export function RootNavigator({ signInAccessory }: { signInAccessory?: ReactNode
   const { isDark, colors } = useTheme()
 
   if (status === 'loading') return null
+  if (status === 'storageFull') return <StorageFullScreen />
   if (status === 'openInAnotherTab' || status === 'failed') {
     return <StartupFailureScreen isOpenInAnotherTab={status === 'openInAnotherTab'} />
   }

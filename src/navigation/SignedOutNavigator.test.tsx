@@ -1,4 +1,5 @@
 import { buildContact } from '@test/builders'
+import { pressButton } from '@test/pressButton'
 import { renderSignedOutApp } from '@test/renderApp'
 import { serveShortlist } from '@test/today/renderToday'
 import { act, screen } from '@testing-library/react-native'
@@ -45,11 +46,24 @@ it('does not open the link again after a sign-out', async () => {
   expect(await screen.findByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen()
 })
 
-it('starts an account without contacts on Onboarding despite a link', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValue(CONTACT_URL)
-  const { signIn } = await renderSignIn({})
+describe('an account without contacts', () => {
+  it('opens the link, and returns from it to Onboarding', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('warmlist://settings')
+    const { signIn } = await renderSignIn({})
+    await signIn()
+    await screen.findByRole('heading', { name: 'Settings' })
 
-  await signIn()
+    await pressButton('Back')
 
-  expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen()
+    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen()
+  })
+
+  it('starts on Onboarding despite a link to a tab', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValue('warmlist://today')
+    const { signIn } = await renderSignIn({})
+
+    await signIn()
+
+    expect(await screen.findByRole('button', { name: /^Skip/ })).toBeOnTheScreen()
+  })
 })

@@ -6,6 +6,7 @@ import { voiceNotes } from '@/services/database/tables'
 import { buildContact } from '@test/builders'
 import { getAccount, startSession } from '@test/createTestDevice'
 import { createFakeAudioService, RECORDED_FILE_URI } from '@test/fakes/fakeAudioService'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import { type RenderOptions, renderScreen } from '@test/render'
 
 import { RecordNoteScreen } from './RecordNoteScreen'
@@ -178,6 +179,22 @@ describe('RecordNoteScreen', () => {
 
     await waitFor(() => expect(getCurrentRoute()?.name).toBe('NoteReview'))
     expect(await listNotes()).toMatchObject([{ durationSec: 12 }])
+  })
+
+  it('saves what was recorded when the session expires', async () => {
+    const { recordFor, server, session, account } = await renderRecordNote()
+    await recordFor(12_000)
+    server.isReachable = true
+    server.on('GET /sync', () => buildErrorResponse(401, 'unauthorized'))
+
+    await act(() => account.sync.synchronize().catch(() => undefined))
+    await waitFor(() => expect(session.store.getState().endReason).toBe('expired'))
+
+    server.on('GET /sync', () => new Promise(() => {}))
+    await act(() => session.signInWithToken('test-token'))
+    expect(await getAccount(session).database.select().from(voiceNotes)).toMatchObject([
+      { contactId: 'contact-1', durationSec: 12 },
+    ])
   })
 
   it('asks before leaving an unsaved recording', async () => {

@@ -2,7 +2,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla'
 
 import type { Account } from '@/services/session/openAccount'
 
-export type SessionStatus = 'loading' | 'signedOut' | 'signedIn' | 'openInAnotherTab' | 'failed'
+/** `storageFull`: the account cannot open until another one's unsent data is sent or erased. */
+export type SessionStatus =
+  'loading' | 'signedOut' | 'signedIn' | 'openInAnotherTab' | 'storageFull' | 'failed'
 
 export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted'
 

@@ -14,6 +14,7 @@ import { useWatchPurchases } from '@/hooks/billing/useBillingService'
 import { usePlanLimitListener } from '@/hooks/billing/usePlanLimitListener'
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useConfirmDialog } from '@/hooks/shared/useConfirm'
 import { useKeyboardShortcuts } from '@/hooks/shared/useKeyboardShortcuts'
 
 type AppFrameProps = { state: NavigationState; children: ReactNode }
@@ -22,6 +23,7 @@ type AppFrameProps = { state: NavigationState; children: ReactNode }
 export function AppFrame({ state, children }: AppFrameProps) {
   const navigation = useNavigation()
   const { isDesktop } = useBreakpoint()
+  const confirmDialog = useConfirmDialog()
   const [isSearchVisible, setIsSearchVisible] = useState(false)
   const openSearch = () => setIsSearchVisible(true)
 
@@ -29,7 +31,8 @@ export function AppFrame({ state, children }: AppFrameProps) {
   useReminderSchedule()
   useWatchPurchases()
   usePlanLimitListener((limit) => {
-    // The search dialog belongs to no screen, so it does not hide by itself.
+    // These dialogs belong to no screen, so they do not hide by themselves.
+    confirmDialog.cancel()
     setIsSearchVisible(false)
     navigation.navigate('Paywall', { limit })
   })

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
@@ -13,6 +12,7 @@ import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
+import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useRecorder } from '@/hooks/notes/useRecorder'
 import { useUnsavedRecording } from '@/hooks/notes/useUnsavedRecording'
@@ -57,7 +57,7 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
   const account = useAccount()
   const navigation = useNavigation()
   const { showSnackbar } = useSnackbar()
-  const save = useMutation({
+  const save = useExclusiveMutation({
     mutationFn: (recording: Recording) => saveRecordedNote(account, contact, recording),
     onSuccess(voiceNoteId): void {
       clearUnsavedRecording()
@@ -66,9 +66,10 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
     },
   })
   // Saved at once, because the system may end a backgrounded app before the user returns.
-  const { state, startRecording, stopRecording } = useRecorder((recording) => {
-    save.mutate(recording)
+  const { state, startRecording, stopRecording } = useRecorder(async (recording) => {
     showSnackbar('Recording was interrupted. We kept what you said.')
+    // `save.error` shows a failure.
+    await save.mutateAsync(recording).catch(() => undefined)
   })
   const clearUnsavedRecording = useUnsavedRecording(
     contact,

@@ -24,10 +24,13 @@ type Recorder = {
   stopRecording: () => Promise<void>
 }
 
-/** `onInterrupted` receives what was recorded before a call or a switch to another app. */
-export function useRecorder(onInterrupted: (recording: Recording) => void): Recorder {
+/**
+ * `onInterrupted` stores what was recorded before a call, a switch to another app or the expiry
+ * of the session. It must not reject.
+ */
+export function useRecorder(onInterrupted: (recording: Recording) => Promise<void>): Recorder {
   const { audio } = useServices()
-  const { clock } = useAccount()
+  const { clock, unsavedInputs } = useAccount()
   const microphone = audio.useMicrophone()
   const [state, setState] = useState<RecorderState>({ phase: 'idle' })
   // Refs, because a timer tick or a second press can arrive before the next render.
@@ -71,7 +74,7 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
       recordedAt,
     }
     setState({ phase: 'finished', recording })
-    if (isInterrupted) onInterrupted(recording)
+    if (isInterrupted) await onInterrupted(recording)
   }
 
   const pollMicrophone = useEffectEvent(() => {
@@ -86,6 +89,10 @@ export function useRecorder(onInterrupted: (recording: Recording) => void): Reco
   const handleAppStateChange = useEffectEvent((appState: string) => {
     if (appState === 'background' && !audio.canRecordInBackground) void stopRecording(true)
   })
+
+  const interruptRecording = useEffectEvent(() => stopRecording(true))
+
+  useEffect(() => unsavedInputs.registerCapture(() => interruptRecording()), [unsavedInputs])
 
   useEffect(() => {
     if (!isRecording) return

@@ -11,10 +11,20 @@ export type ConfirmOptions = {
 /** Resolves to true if the user confirms, and to false if they cancel or dismiss the dialog. */
 export type Confirm = (options: ConfirmOptions) => Promise<boolean>
 
-export const ConfirmContext = createContext<Confirm | null>(null)
+export type ConfirmDialog = {
+  confirm: Confirm
+  /** Closes an open dialog as if the user had cancelled it. */
+  cancel: () => void
+}
+
+export const ConfirmContext = createContext<ConfirmDialog | null>(null)
+
+export function useConfirmDialog(): ConfirmDialog {
+  const dialog = use(ConfirmContext)
+  if (!dialog) throw new Error('useConfirmDialog must be called inside ConfirmProvider')
+  return dialog
+}
 
 export function useConfirm(): Confirm {
-  const confirm = use(ConfirmContext)
-  if (!confirm) throw new Error('useConfirm must be called inside ConfirmProvider')
-  return confirm
+  return useConfirmDialog().confirm
 }

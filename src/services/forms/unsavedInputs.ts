@@ -22,6 +22,13 @@ export type UnsavedInputs = {
   removeForContacts: (contactIds: readonly string[]) => void
   /** Marks the form as open, and returns the function that marks it as closed. */
   registerOpenForm: (formKey: string) => () => void
+  /**
+   * Registers input that is still being captured, such as a running recording, by the function
+   * that ends and stores it. Returns the function that unregisters it.
+   */
+  registerCapture: (flush: () => Promise<void>) => () => void
+  /** Ends and stores the registered captures. Call it while their screens are still mounted. */
+  flushCaptures: () => Promise<void>
   /** Writes the latest inputs to the database and stops writing. */
   close: () => Promise<void>
 }
@@ -43,6 +50,7 @@ export async function loadUnsavedInputs(queries: Queries): Promise<UnsavedInputs
   const store = createStore<UnsavedInputsState>(() => ({ inputs: [], openFormKeys: [] }))
   store.setState({ inputs: await readUnsavedInputs(queries) })
   const getInputs = (): UnsavedInput[] => store.getState().inputs
+  const captureFlushes = new Set<() => Promise<void>>()
   // Keystrokes during a write share the next one, so no debounce delays the last of them.
   const writer = createRetryingRunner(() =>
     writeValue(queries, STORAGE_KEY, JSON.stringify(getInputs())),
@@ -77,6 +85,13 @@ export async function loadUnsavedInputs(queries: Queries): Promise<UnsavedInputs
         store.setState(({ openFormKeys }) => ({
           openFormKeys: openFormKeys.filter((key) => key !== formKey),
         }))
+    },
+    registerCapture(flush) {
+      captureFlushes.add(flush)
+      return () => void captureFlushes.delete(flush)
+    },
+    async flushCaptures() {
+      await Promise.allSettled([...captureFlushes].map((flush) => flush()))
     },
     async close() {
       // A failed write must not prevent the account from closing.

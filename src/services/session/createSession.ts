@@ -15,7 +15,7 @@ import type { CreateSessionData } from '@/types/generated'
 import { createEndedSessions } from './endedSessions'
 import { openAccount, type Account, type Credentials } from './openAccount'
 import type { Platform } from './platform'
-import { eraseStoredAccount, evictStoredAccounts } from './storedAccounts'
+import { eraseOldestStoredAccount, eraseStoredAccount, evictSyncedAccounts } from './storedAccounts'
 
 const credentialsSchema = z.object({ token: z.string(), userId: z.string(), email: z.string() })
 
@@ -26,6 +26,10 @@ export type Session = {
   requestCode: (email: string) => Promise<void>
   signInWithCode: (request: CreateSessionData['body']) => Promise<void>
   signInWithToken: (token: string) => Promise<void>
+  /** After `storageFull`, erases the oldest other account with its unsent data, and continues. */
+  eraseOldestAccount: () => Promise<void>
+  /** After `storageFull`, returns to sign-in and erases nothing. */
+  cancelSignIn: () => Promise<void>
   completeOnboarding: () => void
   /** Clears this device, and revokes the token as soon as the server is reachable. */
   signOut: () => Promise<void>
@@ -41,6 +45,7 @@ export function createSession(platform: Platform): Session {
   const anonymousApi = createApiClient(platform).api
   const endedSessions = createEndedSessions(platform)
   let openSession: { account: Account; token: string } | null = null
+  let blockedSignIn: { credentials: Credentials; needsOnboarding: boolean } | null = null
   let hasInstanceLock = false
 
   function replaceState(state: Partial<SessionState>): void {
@@ -51,7 +56,10 @@ export function createSession(platform: Platform): Session {
   async function endSession(endReason: SessionEndReason): Promise<void> {
     if (!openSession) return
     const { account, token } = openSession
-    if (endReason === 'expired') await endedSessions.add({ token, storedUserId: account.userId })
+    if (endReason === 'expired') {
+      await account.unsavedInputs.flushCaptures()
+      await endedSessions.add({ token, storedUserId: account.userId })
+    }
     if (endReason === 'signedOut') await endedSessions.add({ token })
     await platform.secretStorage.clear()
     openSession = null
@@ -71,7 +79,9 @@ export function createSession(platform: Platform): Session {
         await endSession(code === ACCOUNT_DELETED_ERROR_CODE ? 'accountDeleted' : 'expired')
       })
     }
-    await evictStoredAccounts(platform, credentials.userId)
+    const hasCapacity = await evictSyncedAccounts(platform, credentials.userId)
+    blockedSignIn = hasCapacity ? null : { credentials, needsOnboarding }
+    if (!hasCapacity) return replaceState({ status: 'storageFull' })
     const account = await openAccount(platform, credentials, handleUnauthorized)
     openSession = { account, token: credentials.token }
     replaceState({ status: 'signedIn', account, needsOnboarding })
@@ -115,6 +125,23 @@ export function createSession(platform: Platform): Session {
       await signInWithToken(data.token)
     },
     signInWithToken,
+    eraseOldestAccount: () =>
+      transitions.runExclusive(async () => {
+        if (!blockedSignIn) return
+        const { credentials, needsOnboarding } = blockedSignIn
+        await eraseOldestStoredAccount(platform, credentials.userId)
+        await activateAccount(credentials, needsOnboarding)
+      }),
+    cancelSignIn: () =>
+      transitions.runExclusive(async () => {
+        if (!blockedSignIn) return
+        const { token, userId } = blockedSignIn.credentials
+        await endedSessions.add({ token, storedUserId: userId })
+        await platform.secretStorage.clear()
+        blockedSignIn = null
+        replaceState({ status: 'signedOut', endReason: 'signedOut' })
+        endedSessions.requestRevocation()
+      }),
     completeOnboarding: () => store.setState({ needsOnboarding: false }),
     signOut: () => transitions.runExclusive(() => endSession('signedOut')),
     deleteAccount: () =>

@@ -1,7 +1,7 @@
 import { createSignedOutDevice } from '@test/createTestDevice'
 
 import { openAccount } from './openAccount'
-import { evictStoredAccounts } from './storedAccounts'
+import { evictSyncedAccounts } from './storedAccounts'
 
 async function createPlatformWithAccounts(userIds: string[], unsentUserIds: string[] = []) {
   const { platform, server } = await createSignedOutDevice()
@@ -20,7 +20,7 @@ async function createPlatformWithAccounts(userIds: string[], unsentUserIds: stri
 it('erases the oldest account past the limit', async () => {
   const platform = await createPlatformWithAccounts(['a', 'b', 'c'])
 
-  await evictStoredAccounts(platform, 'new')
+  await evictSyncedAccounts(platform, 'new')
 
   expect([...platform.databases.keys()]).toEqual(['warmlist-b.db', 'warmlist-c.db'])
 })
@@ -28,15 +28,33 @@ it('erases the oldest account past the limit', async () => {
 it('erases a synced account before an older one with unsent data', async () => {
   const platform = await createPlatformWithAccounts(['a', 'b', 'c'], ['a'])
 
-  await evictStoredAccounts(platform, 'new')
+  await evictSyncedAccounts(platform, 'new')
 
   expect([...platform.databases.keys()]).toEqual(['warmlist-a.db', 'warmlist-c.db'])
+})
+
+it('erases no account with unsent data, and reports that the pool is full', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'], ['a', 'b', 'c'])
+
+  const hasCapacity = await evictSyncedAccounts(platform, 'new')
+
+  expect(hasCapacity).toBe(false)
+  expect(platform.databases.size).toBe(3)
+})
+
+it('erases no account whose database does not open', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'])
+  platform.openConnection = () => Promise.reject(new Error('cannot create file'))
+
+  await evictSyncedAccounts(platform, 'new')
+
+  expect(platform.databases.size).toBe(3)
 })
 
 it('does not count the account that is being opened', async () => {
   const platform = await createPlatformWithAccounts(['a', 'b', 'c'])
 
-  await evictStoredAccounts(platform, 'a')
+  await evictSyncedAccounts(platform, 'a')
 
   expect(platform.databases.size).toBe(3)
 })

@@ -26,21 +26,30 @@ async function hasUnsentData(platform: Platform, userId: string): Promise<boolea
 }
 
 /**
- * Erases other accounts until the pool has room for the database of `userId`: first those with
- * nothing unsent, and among equals the oldest.
+ * Erases other accounts that have nothing unsent, oldest first, until the pool has room for the
+ * database of `userId`. Returns false if it still has none.
  */
-export async function evictStoredAccounts(platform: Platform, userId: string): Promise<void> {
+export async function evictSyncedAccounts(platform: Platform, userId: string): Promise<boolean> {
   const pool = platform.databasePool
-  if (!pool) return
-  const otherUserIds = (await pool.listUserIds()).filter((id) => id !== userId)
-  const excessCount = otherUserIds.length - pool.maxClosedDatabaseCount
-  if (excessCount <= 0) return
-
-  const syncedUserIds: string[] = []
+  if (!pool) return true
+  const userIds = await pool.listUserIds()
+  const otherUserIds = userIds.filter((id) => id !== userId)
+  let excessCount = otherUserIds.length - pool.maxClosedDatabaseCount
+  // A first opening that failed leaves an empty database, which may be the pool's last file.
+  if (excessCount > 0 && !userIds.includes(userId))
+    await platform.deleteDatabase(getDatabaseName(userId))
   for (const id of otherUserIds) {
-    // In a full pool no database opens, so age alone decides.
-    if (!(await hasUnsentData(platform, id).catch(() => true))) syncedUserIds.push(id)
+    if (excessCount <= 0) break
+    // In a full pool no database opens, so each may hold unsent data.
+    if (await hasUnsentData(platform, id).catch(() => true)) continue
+    await eraseStoredAccount(platform, id)
+    excessCount -= 1
   }
-  const orderedUserIds = [...new Set([...syncedUserIds, ...otherUserIds])]
-  for (const id of orderedUserIds.slice(0, excessCount)) await eraseStoredAccount(platform, id)
+  return excessCount <= 0
+}
+
+/** Erases the oldest account other than `userId`, with its unsent data. */
+export async function eraseOldestStoredAccount(platform: Platform, userId: string): Promise<void> {
+  const oldestUserId = (await platform.databasePool?.listUserIds())?.find((id) => id !== userId)
+  if (oldestUserId) await eraseStoredAccount(platform, oldestUserId)
 }

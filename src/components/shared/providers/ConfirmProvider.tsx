@@ -1,4 +1,4 @@
-import { type ReactNode, useCallback, useState } from 'react'
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react'
 import { Keyboard, ScrollView, StyleSheet } from 'react-native'
 import { Dialog } from 'react-native-paper'
 
@@ -7,25 +7,31 @@ import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
 import { AppText } from '@/components/shared/content/AppText'
 import { Overlay } from '@/components/shared/overlays/Overlay'
 import { radii, spacing } from '@/constants/theme'
-import { type Confirm, ConfirmContext, type ConfirmOptions } from '@/hooks/shared/useConfirm'
-
-type ConfirmRequest = ConfirmOptions & { resolve: (isConfirmed: boolean) => void }
+import { ConfirmContext, type ConfirmDialog, type ConfirmOptions } from '@/hooks/shared/useConfirm'
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const [request, setRequest] = useState<ConfirmRequest | null>(null)
+  const [request, setRequest] = useState<ConfirmOptions | null>(null)
+  const resolveOpenRequest = useRef<(isConfirmed: boolean) => void>(null)
 
-  const confirm = useCallback<Confirm>((options) => {
-    Keyboard.dismiss()
-    return new Promise((resolve) => setRequest({ ...options, resolve }))
+  const resolveRequest = useCallback((isConfirmed: boolean) => {
+    setRequest(null)
+    resolveOpenRequest.current?.(isConfirmed)
   }, [])
 
-  function resolveRequest(isConfirmed: boolean) {
-    setRequest(null)
-    request?.resolve(isConfirmed)
-  }
+  const dialog = useMemo<ConfirmDialog>(
+    () => ({
+      confirm(options) {
+        Keyboard.dismiss()
+        setRequest(options)
+        return new Promise((resolve) => (resolveOpenRequest.current = resolve))
+      },
+      cancel: () => resolveRequest(false),
+    }),
+    [resolveRequest],
+  )
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={dialog}>
       {children}
       {request && (
         <Overlay label={request.title} onRequestClose={() => resolveRequest(false)}>
