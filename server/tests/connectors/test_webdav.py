@@ -7,7 +7,7 @@ import pytest
 
 from tests.connectors.builders import build_policy
 from tests.connectors.stub_https import run_stub_https_server
-from warmlist.connectors import carddav, webdav
+from warmlist.connectors import carddav, https, webdav
 from warmlist.connectors.errors import ConnectorError
 
 HOST = "example.test"
@@ -97,7 +97,7 @@ def test_malformed_response_raises_unexpected_response(client, server, status, b
 
 
 def test_response_over_size_limit_is_refused(client, server, monkeypatch):
-    monkeypatch.setattr(webdav, "MAX_RESPONSE_BYTES", 50)
+    monkeypatch.setattr(https, "MAX_RESPONSE_BYTES", 50)
     server.add_response(HOST, "/", 207, build_multistatus("/a.vcf", "/b.vcf"))
 
     assert get_error_code(client, server) == "account_too_large"

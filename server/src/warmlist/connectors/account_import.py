@@ -1,5 +1,7 @@
 """The worker task that reads an account and merges its contacts."""
 
+from collections.abc import Callable
+from dataclasses import dataclass
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -9,22 +11,34 @@ from warmlist.connectors.address_guard import AddressGuard
 from warmlist.connectors.credentials import decrypt_credentials
 from warmlist.connectors.dependencies import ConnectorServices
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
-from warmlist.connectors.models import ConnectorAccount
+from warmlist.connectors.models import AccountKind, ConnectorAccount
 from warmlist.connectors.network import NetworkPolicy
 from warmlist.connectors.readers import ReadRequest, ReadResult, read_address_book, read_sent_mail
 from warmlist.connectors.service import REFRESH_INTERVALS
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
 from warmlist.core.users import User
+from warmlist.imports.account_credentials import AccountCredentials, Credentials
 from warmlist.imports.models import Import
 from warmlist.imports.runner import run_import
 from warmlist.imports.service import fail_import
 from warmlist.jobs.models import Task
 from warmlist.sync.writes import begin_write
 
-READERS = {"addressbook": read_address_book, "mail": read_sent_mail}
+READERS: dict[AccountKind, Callable[[NetworkPolicy, ReadRequest], ReadResult]] = {
+    "addressbook": read_address_book,
+    "mail": read_sent_mail,
+}
 
 logger = structlog.get_logger(__name__)
+
+
+@dataclass(frozen=True)
+class AccountAccess:
+    account: ConnectorAccount
+    user: User
+    credentials: Credentials
+    policy: NetworkPolicy
 
 
 def run_account_import(context: AppContext[ConnectorServices], task: Task) -> None:
@@ -35,36 +49,44 @@ def run_account_import(context: AppContext[ConnectorServices], task: Task) -> No
     account_id = UUID(task.payload["account_id"])
     try:
         result = _read_account(context, account_id, is_incremental=queued_import.is_refresh)
-        _schedule_refresh(context, task.user_id, account_id)
+        schedule_refresh(context, task.user_id, account_id)
         if not result.parsed_import.rows and not queued_import.is_refresh:
             raise ConnectorError(ConnectorErrorCode.ACCOUNT_EMPTY, "the account has no contacts")
     except ConnectorError as error:
         logger.warning("account_import_failed", code=error.code.value, message=str(error))
-        _record_failure(context, queued_import, account_id, error.code)
+        record_failure(context, queued_import, account_id, error.code)
         return
     run_import(context, queued_import.id, result.parsed_import)
     _save_cursor(context, queued_import, account_id, result)
 
 
-def _read_account(
-    context: AppContext[ConnectorServices], account_id: UUID, *, is_incremental: bool
-) -> ReadResult:
+def load_account_access(context: AppContext[ConnectorServices], account_id: UUID) -> AccountAccess:
     with context.open_session() as session:
         account = _require_account(session.get(ConnectorAccount, account_id))
         user = session.get_one(User, account.user_id)
     secret_key = context.settings.secret_key.get_secret_value()
+    credentials = decrypt_credentials(account.encrypted_credentials, secret_key)
+    guard = AddressGuard(context.services.resolver, context.settings.allowed_private_hosts)
+    return AccountAccess(account, user, credentials, NetworkPolicy(guard))
+
+
+def _read_account(
+    context: AppContext[ConnectorServices], account_id: UUID, *, is_incremental: bool
+) -> ReadResult:
+    access = load_account_access(context, account_id)
+    if not isinstance(access.credentials, AccountCredentials):
+        raise TypeError(f"account {account_id} has no username and password")
     request = ReadRequest(
-        credentials=decrypt_credentials(account.encrypted_credentials, secret_key),
-        cursor=account.cursor if is_incremental else {},
-        timezone=ZoneInfo(user.timezone),
-        phone_region=user.phone_region,
+        credentials=access.credentials,
+        cursor=access.account.cursor if is_incremental else {},
+        timezone=ZoneInfo(access.user.timezone),
+        phone_region=access.user.phone_region,
         now=get_current_time(),
     )
-    guard = AddressGuard(context.services.resolver, context.settings.allowed_private_hosts)
-    return READERS[account.kind](NetworkPolicy(guard), request)
+    return READERS[access.account.kind](access.policy, request)
 
 
-def _schedule_refresh(context: AppContext, user_id: UUID, account_id: UUID) -> None:
+def schedule_refresh(context: AppContext, user_id: UUID, account_id: UUID) -> None:
     """Raise if the account was disconnected during the read, so that nothing is merged."""
     with context.open_session() as session:
         write = begin_write(session, user_id)
@@ -72,7 +94,7 @@ def _schedule_refresh(context: AppContext, user_id: UUID, account_id: UUID) -> N
         account.next_refresh_at = write.now + REFRESH_INTERVALS[account.kind]
 
 
-def _record_failure(
+def record_failure(
     context: AppContext, failed_import: Import, account_id: UUID, code: ConnectorErrorCode
 ) -> None:
     with context.open_session() as session:

@@ -3,20 +3,22 @@
 import json
 
 from cryptography.fernet import InvalidToken
+from pydantic import SecretStr, TypeAdapter
 
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
 from warmlist.core.encryption import create_cipher
-from warmlist.imports.account_credentials import AccountCredentials
+from warmlist.imports.account_credentials import Credentials
 
 KEY_CONTEXT = b"warmlist connector credentials"
+_CREDENTIALS_ADAPTER = TypeAdapter[Credentials](Credentials)
 
 
-def encrypt_credentials(credentials: AccountCredentials, secret_key: str) -> bytes:
-    fields = credentials.model_dump() | {"password": credentials.password.get_secret_value()}
-    return create_cipher(secret_key, KEY_CONTEXT).encrypt(json.dumps(fields).encode())
+def encrypt_credentials(credentials: Credentials, secret_key: str) -> bytes:
+    plaintext = json.dumps(credentials.model_dump(), default=SecretStr.get_secret_value)
+    return create_cipher(secret_key, KEY_CONTEXT).encrypt(plaintext.encode())
 
 
-def decrypt_credentials(ciphertext: bytes, secret_key: str) -> AccountCredentials:
+def decrypt_credentials(ciphertext: bytes, secret_key: str) -> Credentials:
     try:
         plaintext = create_cipher(secret_key, KEY_CONTEXT).decrypt(ciphertext)
     except InvalidToken as error:
@@ -24,4 +26,4 @@ def decrypt_credentials(ciphertext: bytes, secret_key: str) -> AccountCredential
             ConnectorErrorCode.CREDENTIALS_UNREADABLE,
             "credentials were encrypted with another SECRET_KEY",
         ) from error
-    return AccountCredentials.model_validate_json(plaintext)
+    return _CREDENTIALS_ADAPTER.validate_json(plaintext)

@@ -12,6 +12,8 @@ class ConnectorErrorCode(StrEnum):
     ACCOUNT_TOO_LARGE = "account_too_large"
     ADDRESS_BOOK_NOT_FOUND = "address_book_not_found"
     SENT_MAILBOX_NOT_FOUND = "sent_mailbox_not_found"
+    CALENDAR_NOT_FOUND = "calendar_not_found"
+    CALENDAR_ADDRESS_REFUSED = "calendar_address_refused"
     CREDENTIALS_UNREADABLE = "credentials_unreadable"
     ACCOUNT_EMPTY = "account_empty"
     ACCOUNT_DISCONNECTED = "account_disconnected"

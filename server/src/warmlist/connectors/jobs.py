@@ -1,9 +1,9 @@
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import col, select
 
-from warmlist.connectors.account_import import run_account_import
+from warmlist.connectors.account_import import READERS, run_account_import
 from warmlist.connectors.models import ConnectorAccount
-from warmlist.connectors.service import REFRESH_INTERVALS, get_task_name, queue_due_refreshes
+from warmlist.connectors.service import get_task_name, queue_due_refreshes
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
@@ -29,7 +29,7 @@ TASKS = [
         run_account_import,
         timeout_seconds=ACCOUNT_IMPORT_TIMEOUT_SECONDS,
     )
-    for kind in REFRESH_INTERVALS
+    for kind in READERS
     for is_refresh in (False, True)
 ]
 SCHEDULED_JOBS = [ScheduledJob("account-refresh", refresh_due_accounts, CronTrigger(minute="*"))]

@@ -8,7 +8,7 @@ from sqlmodel import Field, SQLModel
 
 from warmlist.contacts.models import Tier
 
-AccountKind = Literal["addressbook", "mail"]
+AccountKind = Literal["addressbook", "mail", "calendar"]
 
 
 class ConnectorAccount(SQLModel, table=True):

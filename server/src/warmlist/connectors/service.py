@@ -11,7 +11,7 @@ from warmlist.contacts.models import Tier
 from warmlist.core.errors import NotFoundError
 from warmlist.core.rate_limits import RateLimit, enforce_rate_limit
 from warmlist.core.settings import Settings
-from warmlist.imports.account_credentials import AccountCredentials
+from warmlist.imports.account_credentials import Credentials, SecretAddress
 from warmlist.imports.models import Import
 from warmlist.imports.service import create_import, find_source_connection
 from warmlist.jobs.queue import enqueue_task
@@ -20,6 +20,7 @@ from warmlist.sync.writes import WriteContext, begin_write
 REFRESH_INTERVALS: dict[AccountKind, timedelta] = {
     "addressbook": timedelta(days=1),
     "mail": timedelta(hours=1),
+    "calendar": timedelta(hours=1),
 }
 # Each attempt is a login on someone else's server.
 LOGIN_RATE_LIMIT = RateLimit("account logins", max_requests=20, window=timedelta(minutes=10))
@@ -36,7 +37,7 @@ def connect_account(
     user_id: UUID,
     *,
     kind: AccountKind,
-    credentials: AccountCredentials,
+    credentials: Credentials,
     tier: Tier,
 ) -> Import:
     """Store `credentials` in place of the user's account of `kind`, and queue its import."""
@@ -52,7 +53,12 @@ def connect_account(
         ),
     )
     session.add(account)
-    return _queue_import(write, account, account_label=credentials.username)
+    label = (
+        credentials.server_url.host
+        if isinstance(credentials, SecretAddress)
+        else credentials.username
+    )
+    return _queue_import(write, account, account_label=label)
 
 
 def retry_account(write: WriteContext, kind: AccountKind) -> Import:

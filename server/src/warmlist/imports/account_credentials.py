@@ -1,3 +1,4 @@
+import re
 from typing import Annotated
 
 import httpx
@@ -53,3 +54,23 @@ class AccountCredentials(BaseModel):
     @property
     def server_url(self) -> httpx.URL:
         return parse_server_url(self.server)
+
+
+class SecretAddress(BaseModel):
+    """The address of an ICS feed, whose path is its password."""
+
+    model_config = ConfigDict(extra="forbid", hide_input_in_errors=True)
+
+    url: SecretStr
+
+    @property
+    def server_url(self) -> httpx.URL:
+        return parse_feed_url(self.url.get_secret_value())
+
+
+def parse_feed_url(url: str) -> httpx.URL:
+    """Parse an https or webcal URL. Both are read over TLS."""
+    return parse_server_url(re.sub(r"(?i)^webcals?://", "https://", url.strip()))
+
+
+Credentials = AccountCredentials | SecretAddress
