@@ -23,6 +23,8 @@ const OVER_PLAN_LIMIT_PERSON: KeyPerson = {
   isOverPlanLimit: true,
   evidence: ['crm_customer', 'mail'],
   sentMailCount: 24,
+  messageCount: 0,
+  meetingCount: 0,
   lastTouchAt: '2025-02-10T10:00:00.000Z',
 }
 const MAYA_SUGGESTION: TierSuggestion = {

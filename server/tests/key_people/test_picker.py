@@ -71,6 +71,8 @@ def test_customer_over_the_plan_limit_is_suggested_as_top(full_account):
         "isCadenceDeferred": True,
         "isOverPlanLimit": True,
         "sentMailCount": 0,
+        "messageCount": 0,
+        "meetingCount": 0,
         "lastTouchAt": None,
     }
 

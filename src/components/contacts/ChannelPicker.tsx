@@ -5,7 +5,6 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
 import { fonts, radii, spacing } from '@/constants/theme'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
-import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { TouchChannel } from '@/types/contacts'
 
@@ -15,7 +14,6 @@ const CHANNELS = Object.keys(TOUCH_CHANNELS) as TouchChannel[]
 
 export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
   const { colors } = useTheme()
-  const { isCompact } = useBreakpoint()
   return (
     <View role="radiogroup" aria-label="How you were in touch" style={styles.row}>
       {CHANNELS.map((channel) => {
@@ -31,7 +29,6 @@ export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
             onPress={() => onChange(channel)}
             style={[
               styles.option,
-              !isCompact && styles.equalWidth,
               isSelected
                 ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
                 : { backgroundColor: colors.surface, borderColor: colors.outline },
@@ -51,15 +48,16 @@ export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   option: {
+    // Four to a row, or three where a label needs more room.
     flexGrow: 1,
+    flexBasis: '22%',
     alignItems: 'center',
     gap: 6,
-    minWidth: 48,
+    minWidth: 80,
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  equalWidth: { flexBasis: 0 },
   label: { fontFamily: fonts.medium },
 })

@@ -8,6 +8,8 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { RecordOf } from '@/types/records'
 
+import { IS_UNSORTED } from './indexConditions'
+
 const recordColumns = {
   id: text().primaryKey(),
   createdAt: text().notNull(),
@@ -61,9 +63,13 @@ export const contacts = sqliteTable(
     sources: jsonColumn<RecordOf<'contacts'>['sources']>().default([]),
     externalIds: jsonColumn<RecordOf<'contacts'>['externalIds']>().default({}),
     isCadenceDeferred: booleanColumn(),
+    isArchived: booleanColumn(),
+    isTierConfirmed: booleanColumn(),
     relevance: integer().notNull().default(0),
     evidence: jsonColumn<RecordOf<'contacts'>['evidence']>().default([]),
     sentMailCount: integer().notNull().default(0),
+    messageCount: integer().notNull().default(0),
+    meetingCount: integer().notNull().default(0),
     mergedIntoId: text(),
     /** The folded words of the name, then of the nickname. */
     sortName: text().notNull(),
@@ -83,6 +89,7 @@ export const contacts = sqliteTable(
       table.tier,
       table.sources,
       table.searchText,
+      table.isArchived,
     ),
     index('contactsByDueDate').on(
       table.isCadenceDeferred,
@@ -90,7 +97,11 @@ export const contacts = sqliteTable(
       table.sortName,
       table.id,
       table.searchText,
+      table.isArchived,
     ),
+    index('unsortedContacts')
+      .on(sql`relevance DESC`, sql`lastTouchAt DESC`, table.sortName)
+      .where(IS_UNSORTED),
     index('contactsByCompany').on(table.companyKey),
     index('contactsByLocation').on(table.location),
     index('contactsWithAbout')

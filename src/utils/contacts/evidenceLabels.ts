@@ -2,14 +2,20 @@ import type { Contact } from '@/types/contacts'
 import { formatCount } from '@/utils/text'
 import { countDaysBetween, formatMonth, toCalendarDate } from '@/utils/time/dates'
 
-export type EvidenceSource = Pick<Contact, 'evidence' | 'sentMailCount' | 'lastTouchAt'>
+export type EvidenceSource = Pick<
+  Contact,
+  'evidence' | 'sentMailCount' | 'messageCount' | 'meetingCount' | 'lastTouchAt'
+>
 
 const MAX_RECENT_DAY_COUNT = 60
 
 /** The evidence of a relationship in the user's words, strongest first. */
-export function listEvidenceLabels({ evidence, sentMailCount }: EvidenceSource): string[] {
+export function listEvidenceLabels(source: EvidenceSource): string[] {
+  const { evidence, sentMailCount, messageCount, meetingCount } = source
   const labels: Record<Contact['evidence'][number], string> = {
     crm_customer: 'Customer in your CRM',
+    meetings: `${formatCount(meetingCount, 'meeting')} together`,
+    messages: `You exchanged ${formatCount(messageCount, 'LinkedIn message')}`,
     mail: `You sent ${formatCount(sentMailCount, 'email')}`,
     multiple_sources: 'In several sources',
     senior_title: 'Senior role',

@@ -51,7 +51,9 @@ def activate_picks(write: WriteContext, picked_ids: Collection[UUID]) -> tuple[i
     ).all()
     displaced_ids = write.session.exec(
         select(Contact.id)
-        .where(Contact.user_id == write.user.id, IS_ACTIVE_CLAUSE, ~_IS_PICKED)
+        .where(Contact.user_id == write.user.id, IS_ACTIVE_CLAUSE)
+        .where(col(Contact.is_archived) | ~_IS_PICKED)
+        .order_by(col(Contact.is_archived).desc())
         # The contacts that the user has touched or typed go last.
         .order_by(HAS_LOGGED_TOUCH, col(Contact.import_id).is_(None), *LOWEST_TIER_FIRST)
         .limit(len(remaining_ids))
@@ -96,14 +98,17 @@ def search_contacts(
     """Return contacts that have each word of `query` in their name, company, title or email.
 
     With `is_over_plan_limit`, the likeliest to be swapped come first: the highest of those over
-    the plan limit, or the lowest of the active ones. Without it, the most relevant do.
+    the plan limit, or the lowest of the active ones. Without it, the most relevant do, and the
+    archived ones are left out.
     """
     searched_columns = (Contact.name, Contact.company, Contact.title, Contact.email)
     statement = select(Contact).where(
         *_build_live_filters(user_id), build_search_filter(query, *searched_columns)
     )
-    order = MOST_RELEVANT_FIRST
-    if is_over_plan_limit is not None:
+    if is_over_plan_limit is None:
+        statement = statement.where(~col(Contact.is_archived))
+        order = MOST_RELEVANT_FIRST
+    else:
         statement = statement.where(Contact.is_over_plan_limit == is_over_plan_limit)
         order = HIGHEST_TIER_FIRST if is_over_plan_limit else LOWEST_TIER_FIRST
     return session.exec(statement.order_by(*order).offset(offset).limit(limit)).all()

@@ -21,10 +21,13 @@ from warmlist.sync.writes import WriteContext
 
 Normalizer = Callable[[str], str | None]
 
+# Sorting a contact adds nothing to it, so it does not keep the contact when its import is undone.
+_TRACKED_FIELDS = ContactFields.model_fields.keys() - {"is_archived", "is_tier_confirmed"}
+
 
 def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
     contact = change.row
-    edited_fields = [name for name in ContactFields.model_fields if _is_edited(change, name)]
+    edited_fields = [name for name in _TRACKED_FIELDS if _is_edited(change, name)]
     for name in change.previous_values:
         if getattr(contact, name) == "":
             setattr(contact, name, None)

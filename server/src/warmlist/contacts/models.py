@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
 from warmlist.contacts.relevance import EVIDENCE, RELEVANCE, Evidence
-from warmlist.contacts.visibility import IS_ACTIVE
+from warmlist.contacts.visibility import IS_SUGGESTIBLE
 from warmlist.core.models import (
     ContactChildRow,
     MergeableRow,
@@ -17,14 +17,14 @@ from warmlist.core.models import (
 
 Tier = Literal["top", "warm", "other"]
 SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv", "calendar"]
-TouchChannel = Literal["email", "sms", "call", "meeting", "other"]
+TouchChannel = Literal["email", "sms", "call", "meeting", "linkedin", "whatsapp", "other"]
 
 # The predicates of the partial indexes. A query must contain one literally to use its index.
-HAS_TIER_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
-HAS_OWN_CADENCE = f"{IS_ACTIVE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
-HAS_DEFERRED_CADENCE = f"{IS_ACTIVE} AND is_cadence_deferred"
+HAS_TIER_CADENCE = f"{IS_SUGGESTIBLE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
+HAS_OWN_CADENCE = f"{IS_SUGGESTIBLE} AND NOT is_cadence_deferred AND cadence_days IS NOT NULL"
+HAS_DEFERRED_CADENCE = f"{IS_SUGGESTIBLE} AND is_cadence_deferred"
 IS_UNTOUCHED_KEY_PERSON = (
-    f"{IS_ACTIVE} AND NOT is_cadence_deferred AND tier <> 'other' AND last_touch_at IS NULL"
+    f"{IS_SUGGESTIBLE} AND NOT is_cadence_deferred AND tier <> 'other' AND last_touch_at IS NULL"
 )
 
 NEVER_LISTED = date(1900, 1, 1)
@@ -80,6 +80,9 @@ class Contact(MergeableRow, table=True):
     # A logged touch ended the deferral, which returns if the last such touch is deleted.
     is_deferral_suspended: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     snoozed_until: date | None = None
+    is_archived: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
+    # The user chose to keep the tier that the contact has, so no other is suggested.
+    is_tier_confirmed: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     skipped_at: datetime | None = None
     last_touch_at: datetime | None = None
     next_due_at: date = Field(default=None, nullable=False)
@@ -103,6 +106,10 @@ class Contact(MergeableRow, table=True):
     # The columns that the user has set, which imports leave alone.
     edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     sent_mail_count: int = 0
+    # The LinkedIn messages in two-way conversations, and the months that had such a conversation.
+    message_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
+    conversation_month_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
+    meeting_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})
     is_crm_customer: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
     relevance: int = Field(
         default=None, sa_column=Column(Integer, Computed(RELEVANCE, persisted=True), nullable=False)

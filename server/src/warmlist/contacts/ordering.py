@@ -18,8 +18,9 @@ MOST_RELEVANT_FIRST: tuple[Any, ...] = (
     Contact.name,
     Contact.id,
 )
-HIGHEST_TIER_FIRST: tuple[Any, ...] = (TIER_INDEX, *MOST_RELEVANT_FIRST)
+HIGHEST_TIER_FIRST: tuple[Any, ...] = (Contact.is_archived, TIER_INDEX, *MOST_RELEVANT_FIRST)
 LOWEST_TIER_FIRST: tuple[Any, ...] = (
+    col(Contact.is_archived).desc(),
     TIER_INDEX.desc(),
     Contact.relevance,
     _LAST_CONTACTED_AT.nulls_first(),

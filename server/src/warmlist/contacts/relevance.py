@@ -6,7 +6,9 @@ a migration. A new kind of evidence is a column, a term in `RELEVANCE` and an en
 
 from typing import Literal
 
-Evidence = Literal["crm_customer", "mail", "multiple_sources", "senior_title"]
+Evidence = Literal[
+    "crm_customer", "meetings", "messages", "mail", "multiple_sources", "senior_title"
+]
 
 _NOT_SENIOR = "assistant|intern|student|former|aspiring|product owner|business partner"
 _EXECUTIVE = "(co)?founder|owner|proprietor|c[efimort]o|chief|president|partner|chair(wo)?(man)?"
@@ -24,6 +26,8 @@ END"""
 # Seniority is at most 3, so any evidence of a relationship outranks it.
 RELEVANCE = f"""
     500 * is_crm_customer::integer
+    + 40 * least(meeting_count, 10)
+    + 30 * least(conversation_month_count, 12) + least(message_count, 40)
     + 10 * least(sent_mail_count, 40)
     + 30 * greatest(cardinality(sources) - 1, 0)
     + {_SENIORITY}
@@ -32,6 +36,8 @@ RELEVANCE = f"""
 # Strongest first.
 EVIDENCE = f"""array_remove(ARRAY[
     CASE WHEN is_crm_customer THEN 'crm_customer' END,
+    CASE WHEN meeting_count > 0 THEN 'meetings' END,
+    CASE WHEN message_count > 0 THEN 'messages' END,
     CASE WHEN sent_mail_count > 0 THEN 'mail' END,
     CASE WHEN cardinality(sources) > 1 THEN 'multiple_sources' END,
     CASE WHEN {_SENIORITY} >= 2 THEN 'senior_title' END

@@ -62,6 +62,8 @@ class ContactFields(WritableFields):
     tier: Tier = "other"
     cadence_days: int | None = Field(default=None, ge=7, le=365)
     is_cadence_deferred: bool = False
+    is_archived: bool = False
+    is_tier_confirmed: bool = False
     snoozed_until: CalendarDate | None = None
 
 
@@ -82,12 +84,16 @@ class ContactRecord(SyncedRecord):
     tier: Tier
     cadence_days: int | None
     is_cadence_deferred: bool
+    is_archived: bool
+    is_tier_confirmed: bool
     snoozed_until: date | None
     last_touch_at: Instant | None
     next_due_at: date
     relevance: int
     evidence: list[Evidence]
     sent_mail_count: int
+    message_count: int
+    meeting_count: int
     sources: list[SourceKind]
     external_ids: dict[str, list[str]]
     merged_into_id: UUID | None

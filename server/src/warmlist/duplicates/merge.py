@@ -72,6 +72,8 @@ def _merge_schedules(source: Contact, target: Contact) -> dict[str, object]:
         "snoozed_until": max(
             filter(None, [target.snoozed_until, source.snoozed_until]), default=None
         ),
+        "is_archived": target.is_archived and source.is_archived,
+        "is_tier_confirmed": target.is_tier_confirmed or source.is_tier_confirmed,
         "is_cadence_deferred": is_deferred,
         "is_deferral_suspended": has_deferral and not is_deferred,
     }

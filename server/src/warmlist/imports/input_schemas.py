@@ -4,9 +4,10 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, Json, RootModel
+from pydantic import AwareDatetime, Field, Json, RootModel
 
 from warmlist.contacts.models import Tier
+from warmlist.contacts.normalization import MAX_PROFILE_URL_LENGTH
 from warmlist.core.schemas import ApiSchema
 from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.parsing.columns import ContactField
@@ -15,6 +16,7 @@ from warmlist.imports.parsing.encodings import TextEncoding
 from warmlist.imports.parsing.table_layout import MAX_COLUMN_COUNT
 
 MAX_FILE_NAME_LENGTH = 255
+MAX_MESSAGE_COUNT = 200_000
 
 TableKind = Literal["network", "crm_csv"]
 FileKind = Literal["network", "crm_csv", "addressbook"]
@@ -68,6 +70,14 @@ class PhoneContact(ApiSchema):
     birthday: PhoneBirthday | None = None
 
 
+class NetworkMessage(ApiSchema):
+    """A sent message of a conversation between the user and one person, without its text."""
+
+    profile_url: str = Field(max_length=MAX_PROFILE_URL_LENGTH, description="The other person's.")
+    at: AwareDatetime
+    is_outgoing: bool
+
+
 class ImportOptions(ApiSchema):
     tier: Tier = "other"
     file_name: str | None = Field(default=None, max_length=MAX_FILE_NAME_LENGTH)
@@ -78,10 +88,13 @@ class ImportOptions(ApiSchema):
 
 class ImportRequest(ImportOptions):
     """`network` and `crm_csv` take `rows`; `phone` takes `contacts`; `mail` and `addressbook`
-    take `account`."""
+    take `account`. `network` also takes `messages`."""
 
     rows: TableRows | None = None
     column_mapping: ColumnMappingList | None = None
+    messages: list[NetworkMessage] | None = Field(
+        default=None, max_length=MAX_MESSAGE_COUNT, fail_fast=True
+    )
     contacts: list[PhoneContact] | None = Field(default=None, fail_fast=True)
     account: AccountCredentials | None = None
 

@@ -46,6 +46,8 @@ def require_input_of_kind(kind: SourceKind, request: ImportRequest) -> None:
         raise InvalidInputError(
             f"kind {kind} takes {' or '.join(accepted_names)}, got {given_names or 'nothing'}"
         )
+    if request.messages is not None and kind != "network":
+        raise InvalidInputError(f"only kind network takes messages, got {kind}")
 
 
 def open_input(

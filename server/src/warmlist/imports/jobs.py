@@ -15,6 +15,7 @@ from warmlist.imports.history.retention import delete_expired_history
 from warmlist.imports.history.undo import UNDO_TASK, undo_import
 from warmlist.imports.inputs import open_input, require_contacts
 from warmlist.imports.models import Import
+from warmlist.imports.network_messages import add_message_history
 from warmlist.imports.rows import ParsedImport
 from warmlist.imports.runner import run_import, run_restoration
 from warmlist.imports.service import IMPORT_TASK, fail_import, load_request
@@ -95,6 +96,8 @@ def _parse_stored_request(context: AppContext, import_id: UUID) -> ParsedImport 
     today = get_local_date(get_current_time(), user.timezone)
     parsed_import = open_input(stored_import.kind, request, user.phone_region, today).parse()
     require_contacts(parsed_import)
+    if request.messages:
+        add_message_history(parsed_import.rows, request.messages, get_current_time())
     return parsed_import
 
 

@@ -77,6 +77,8 @@ class ImportRow:
     is_customer: bool | None = None
     touches: tuple[ImportTouch, ...] = ()
     sent_mail_count: int = 0
+    message_count: int = 0
+    conversation_month_count: int = 0
 
 
 class IssueCode(StrEnum):

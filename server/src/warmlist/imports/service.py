@@ -54,7 +54,8 @@ def create_import(
 
 def serialize_request(request: StoredImportRequest) -> bytes:
     # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
-    return zlib.compress(json.dumps(request.model_dump(exclude_none=True)).encode(), level=1)
+    content = json.dumps(request.model_dump(exclude_none=True), default=str)
+    return zlib.compress(content.encode(), level=1)
 
 
 def start_payload_import(

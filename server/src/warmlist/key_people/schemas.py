@@ -9,6 +9,8 @@ from warmlist.core.schemas import ApiSchema, Instant
 
 MAX_PICK_COUNT = 1000
 
+SuggestionReason = Literal["crm_customer", "frequent_messages", "frequent_mail", "recent_touch"]
+
 
 class PickerContact(ApiSchema):
     contact_id: UUID
@@ -19,6 +21,8 @@ class PickerContact(ApiSchema):
     is_over_plan_limit: bool
     evidence: list[Evidence]
     sent_mail_count: int
+    message_count: int
+    meeting_count: int
     last_touch_at: Instant | None
 
 
@@ -33,7 +37,7 @@ class KeyPersonPage(ApiSchema):
 
 class TierSuggestion(PickerContact):
     tier: Literal["top", "warm"]
-    reason: Literal["crm_customer", "frequent_mail", "recent_touch"]
+    reason: SuggestionReason
 
 
 class TierSuggestions(ApiSchema):

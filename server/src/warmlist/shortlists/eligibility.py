@@ -23,7 +23,8 @@ from warmlist.sync.writes import WriteContext
 FOLLOW_UP_HORIZON = timedelta(days=2)
 
 _IS_AVAILABLE = """
-    (snoozed_until IS NULL OR snoozed_until <= :today)
+    NOT contacts.is_archived
+    AND (snoozed_until IS NULL OR snoozed_until <= :today)
     AND (skipped_at IS NULL OR skipped_at < :day_start)
     AND contacts.id <> ALL(CAST(:contact_ids AS uuid[]))
 """
@@ -96,7 +97,7 @@ _SELECT_ELIGIBLE = text(f"""
 def load_eligible_contacts(
     write: WriteContext, listed_contact_ids: Collection[UUID]
 ) -> list[ContactStatus]:
-    """Load the best contacts who are neither snoozed, skipped today nor listed already."""
+    """Load the best contacts who are not archived, snoozed, skipped today or listed already."""
     return _load_statuses(write, _SELECT_ELIGIBLE, listed_contact_ids)
 
 

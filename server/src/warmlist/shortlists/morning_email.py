@@ -9,7 +9,7 @@ from warmlist.contacts.models import Contact
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
-from warmlist.shortlists.service import load_daily_list
+from warmlist.shortlists.service import load_daily_list, omit_archived_items
 from warmlist.signals.models import Signal
 from warmlist.signals.service import FEED_ORDER
 
@@ -37,7 +37,7 @@ def compose_morning_email(session: Session, user: User, list_date: date) -> Morn
         return None
     lines = [
         _describe_contact(session.get_one(Contact, item.contact_id), item.reason, list_date)
-        for item in load_daily_list(session, user, list_date).items
+        for item in omit_archived_items(session, load_daily_list(session, user, list_date)).items
         if item.state == "open"
     ]
     if not lines:
@@ -77,6 +77,7 @@ def _describe_new_signals(session: Session, user: User) -> list[str]:
             Signal.detected_at > get_current_time() - NEW_SIGNAL_AGE,
             col(Signal.deleted_at).is_(None),
             ~col(Signal.read),
+            ~col(Contact.is_archived),
         )
         .order_by(*FEED_ORDER)
         .limit(MAX_SIGNAL_COUNT)

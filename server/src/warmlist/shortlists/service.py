@@ -88,6 +88,16 @@ def load_daily_list(session: Session, user: User, list_date: date) -> DailyList:
     return DailyList(list_date, list(items))
 
 
+def omit_archived_items(session: Session, daily_list: DailyList) -> DailyList:
+    """An archived contact's item stays stored, so that Undo returns it to its rank, offline too."""
+    contact_ids = [item.contact_id for item in daily_list.items]
+    archived_ids = session.exec(
+        select(Contact.id).where(col(Contact.id).in_(contact_ids), Contact.is_archived)
+    ).all()
+    items = [item for item in daily_list.items if item.contact_id not in archived_ids]
+    return DailyList(daily_list.date, items)
+
+
 def _load_visible_list(session: Session, user: User, now: datetime) -> DailyList:
     today = get_local_date(now, user.timezone)
     todays_list = load_daily_list(session, user, today)

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Row, and_, not_, text
 from sqlmodel import Session, col
 
-from warmlist.contacts.visibility import IS_ACTIVE
+from warmlist.contacts.visibility import IS_SUGGESTIBLE
 from warmlist.core.clock import get_local_date
 from warmlist.signals.events import DetectedSignal, SignalEvent, SignalKind, SignalType
 from warmlist.signals.models import Signal
@@ -23,7 +23,7 @@ _SELECT_CONTACTS = f"""
     SELECT contacts.id, user_id, timezone, contacts.created_at, last_touch_at, birthday,
            CASE WHEN NOT is_cadence_deferred THEN connected_on END AS connected_on
     FROM contacts JOIN users ON users.id = user_id
-    WHERE {IS_ACTIVE} AND (
+    WHERE {IS_SUGGESTIBLE} AND (
         right(birthday, 5) = ANY(:month_days)
         OR NOT is_cadence_deferred AND to_char(connected_on, 'MM-DD') = ANY(:month_days)
     )

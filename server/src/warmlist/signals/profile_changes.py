@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import text
 
-from warmlist.contacts.visibility import IS_ACTIVE
+from warmlist.contacts.visibility import IS_SUGGESTIBLE
 from warmlist.signals.classification.changes import (
     Profile,
     apply_company_correction,
@@ -29,7 +29,7 @@ CLAIM_PENDING_HISTORIES = text(f"""
         WHERE is_pending AND contacts.id = contact_id AND contacts.user_id = :user_id
         RETURNING contact_id, contacts.deleted_at IS NULL AS is_live,
                   (profile_url IS NOT NULL OR 'network' = ANY(sources))
-                      AND {IS_ACTIVE} AS can_raise_signal
+                      AND {IS_SUGGESTIBLE} AS can_raise_signal
     )
     SELECT contact_id, can_raise_signal, id, source, is_pending,
            title, company, previous_title, previous_company

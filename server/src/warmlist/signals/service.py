@@ -7,7 +7,7 @@ from sqlmodel import Session, col, select
 
 from warmlist.contacts.models import Contact
 from warmlist.contacts.ordering import TIER_INDEX
-from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
+from warmlist.contacts.visibility import IS_SUGGESTIBLE_CLAUSE
 from warmlist.core.users import User
 from warmlist.signals.milestones import is_expired_milestone, list_users_with_new_milestones
 from warmlist.signals.models import ProfileObservation, Signal
@@ -32,7 +32,7 @@ def list_visible_signals(session: Session, user_id: UUID) -> Sequence[Signal]:
             Signal.user_id == user_id,
             col(Signal.deleted_at).is_(None),
             not_(col(Signal.dismissed)),
-            IS_ACTIVE_CLAUSE,
+            IS_SUGGESTIBLE_CLAUSE,
         )
         .order_by(*FEED_ORDER)
         .limit(MAX_LISTED_SIGNALS)

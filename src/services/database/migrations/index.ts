@@ -8,6 +8,7 @@ import { addContactRelevance } from './006_addContactRelevance'
 import { addContactSearchColumns } from './007_addContactSearchColumns'
 import { addReasonDetail } from './008_addReasonDetail'
 import { addMeetings } from './009_addMeetings'
+import { addArchiveAndEvidence } from './010_addArchiveAndEvidence'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -19,4 +20,5 @@ export const MIGRATIONS: readonly string[] = [
   addContactSearchColumns,
   addReasonDetail,
   addMeetings,
+  addArchiveAndEvidence,
 ]

@@ -41,6 +41,10 @@ def merge_fields(
         for kind, ids in source.external_ids.items()
     }
     target.sent_mail_count = max(target.sent_mail_count, source.sent_mail_count)
+    target.message_count = max(target.message_count, source.message_count)
+    target.conversation_month_count = max(
+        target.conversation_month_count, source.conversation_month_count
+    )
     target.is_crm_customer |= source.is_crm_customer
 
 

@@ -51,6 +51,8 @@ class ContactState:
     removed_key_hashes: list[str] = field(default_factory=list)
     edited_fields: list[str] = field(default_factory=list)
     sent_mail_count: int = 0
+    message_count: int = 0
+    conversation_month_count: int = 0
     is_crm_customer: bool = False
 
     @property

@@ -64,6 +64,11 @@ def _forget_import(write: WriteContext, undone_import: Import) -> None:
     is_created = col(Contact.import_id) == undone_import.id
     is_deleted = col(Contact.deleted_at).is_not(None)
     write.update_rows(Contact, is_created, is_deleted, removed_key_hashes=[])
+    if undone_import.kind == "network":
+        has_messages = col(Contact.message_count) > 0
+        write.update_rows(
+            Contact, is_created, has_messages, message_count=0, conversation_month_count=0
+        )
     undone_import.kept_contact_count = write.session.exec(
         select(func.count()).where(Contact.user_id == write.user.id, is_created, ~is_deleted)
     ).one()

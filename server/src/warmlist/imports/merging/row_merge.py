@@ -30,6 +30,8 @@ def build_contact(row: ImportRow, source: str) -> ContactState:
         sources=[source],
         external_ids={source: [row.external_id]},
         sent_mail_count=row.sent_mail_count,
+        message_count=row.message_count,
+        conversation_month_count=row.conversation_month_count,
         is_crm_customer=bool(row.is_customer),
         **dict(zip(DETAIL_RULES, _get_details(row), strict=True)),
     )
