@@ -70,6 +70,7 @@ test('a location that is added to a contact becomes a filter', async ({ app, use
   await app.pressButton('Add location')
   await app.getField('Location').fill('Boston, MA')
   await app.pressButton('Save contact')
+  await expect(app.getButton('Save contact')).toBeHidden()
 
   await app.openTab('Contacts')
   await app.pressButton('Filter by location')

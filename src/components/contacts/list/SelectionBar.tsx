@@ -78,7 +78,14 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
         title={edit.isPending ? 'Saving…' : formatCount(contactIds.length, 'selected', 'selected')}
         isDismissible
         onBack={() => onChange(null)}
-        actions={<Button label="Select all" variant="text" onPress={selectAll} />}
+        actions={
+          <>
+            {pairIds && (
+              <Button label="Merge" variant="text" onPress={() => setOpenSheet('merge')} />
+            )}
+            <Button label="Select all" variant="text" onPress={selectAll} />
+          </>
+        }
       />
       <ButtonRow>
         <Button
@@ -93,7 +100,6 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
           icon={isCompact ? undefined : TagIcon}
           onPress={() => setOpenSheet('tag')}
         />
-        {pairIds && <Button {...buttonProps} label="Merge" onPress={() => setOpenSheet('merge')} />}
         <Button
           {...buttonProps}
           label="Delete"
