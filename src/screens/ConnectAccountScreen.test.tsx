@@ -15,6 +15,17 @@ function renderWizard(kind: AccountKind, summary: Partial<ImportSummary> = {}) {
   })
 }
 
+function renderChangeWizard(storedServer: string) {
+  const details = { server: storedServer, username: 'jo', hasNotesConsent: false }
+  return renderScreen(ConnectAccountScreen, {
+    params: { kind: 'addressbook', mode: 'change' },
+    setUpServer(server) {
+      serveImport(server, { kind: 'addressbook' })
+      server.on('GET /sources/addressbook/account', () => details)
+    },
+  })
+}
+
 async function fillGmailForm() {
   await pressButton('Gmail')
   fireEvent.changeText(screen.getByLabelText('Email'), ' jo@example.com ')
@@ -74,6 +85,39 @@ it('repeats the request on Retry after a timeout', async () => {
   await pressButton('Retry')
 
   await waitFor(() => expect(server.getRequests('POST /imports/mail')).toHaveLength(2))
+})
+
+it('opens a stored account with its server and username', async () => {
+  await renderChangeWizard('dav.example.com')
+
+  expect(await screen.findByLabelText('Server')).toHaveDisplayValue('dav.example.com')
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('jo')
+})
+
+it('does not take a new password as consent to notes', async () => {
+  const { server } = await renderChangeWizard('contacts.icloud.com')
+  fireEvent.changeText(await screen.findByLabelText('App password'), 'abcd')
+
+  await pressButton('Agree and connect')
+
+  await screen.findByText('2 people added')
+  expect(server.getRequests('POST /imports/addressbook')[0]?.body).toEqual({
+    tier: 'other',
+    account: { server: 'contacts.icloud.com', username: 'jo', password: 'abcd' },
+    hasNotesConsent: false,
+  })
+})
+
+it('sends the consent to notes after it has been shown', async () => {
+  const { server } = await renderWizard('addressbook')
+  await pressButton('Fastmail')
+  fireEvent.changeText(screen.getByLabelText('Email'), 'jo@example.com')
+  fireEvent.changeText(screen.getByLabelText('App password'), 'abcd')
+
+  await pressButton('Agree and connect')
+
+  await screen.findByText('2 people added')
+  expect(server.getRequests('POST /imports/addressbook')[0]?.body.hasNotesConsent).toBe(true)
 })
 
 it('clears the password when another provider is chosen', async () => {

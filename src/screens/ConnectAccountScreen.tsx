@@ -5,22 +5,59 @@ import { useForm } from 'react-hook-form'
 import { AccountFormStep } from '@/components/imports/AccountFormStep'
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
 import { ProviderStep } from '@/components/imports/ProviderStep'
+import { WizardStep } from '@/components/imports/WizardStep'
+import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import type { AccountProvider } from '@/constants/accountProviders'
+import { SOURCES } from '@/constants/sources'
+import { useAccountDetails } from '@/hooks/imports/useAccountDetails'
 import { useStartImport } from '@/hooks/imports/useStartImport'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useStepBack } from '@/hooks/navigation/useStepBack'
-import { accountFormSchema } from '@/services/sources/accountForm'
+import { accountFormSchema, findProvider } from '@/services/sources/accountForm'
+import type { AccountDetails } from '@/types/generated'
 import type { RootScreenProps } from '@/types/navigation'
+import type { AccountKind } from '@/types/sources'
 
-export function ConnectAccountScreen({ navigation, route }: RootScreenProps<'ConnectAccount'>) {
+type ConnectAccountScreenProps = RootScreenProps<'ConnectAccount'>
+
+export function ConnectAccountScreen({ navigation, route }: ConnectAccountScreenProps) {
   // A URL can hold any kind.
   const kind = route.params.kind === 'mail' ? 'mail' : 'addressbook'
-  const [provider, setProvider] = useState<AccountProvider>()
-  const [isFormOpen, setIsFormOpen] = useState(false)
+  const isChange = route.params.mode === 'change'
+  const { data: details, error, refetch } = useAccountDetails(kind, isChange)
+
+  if (isChange && !details) {
+    return (
+      <WizardStep sourceName={SOURCES[kind].label}>
+        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonRows />}
+      </WizardStep>
+    )
+  }
+  return (
+    <AccountWizard
+      navigation={navigation}
+      kind={kind}
+      storedAccount={isChange ? details : undefined}
+    />
+  )
+}
+
+type AccountWizardProps = Pick<ConnectAccountScreenProps, 'navigation'> & {
+  kind: AccountKind
+  /** The wizard opens at the form, filled with this account. */
+  storedAccount: AccountDetails | undefined
+}
+
+function AccountWizard({ navigation, kind, storedAccount }: AccountWizardProps) {
+  const server = storedAccount?.server ?? ''
+  const [provider, setProvider] = useState(server ? findProvider(kind, server) : undefined)
+  const [isFormOpen, setIsFormOpen] = useState(provider !== undefined)
+  const [hasSeenConsent, setHasSeenConsent] = useState(false)
   const startImport = useStartImport(kind)
   const form = useForm({
     resolver: zodResolver(accountFormSchema),
-    defaultValues: { server: '', username: '', password: '' },
+    defaultValues: { server, username: storedAccount?.username ?? '', password: '' },
   })
 
   useDiscardGuard(form.formState.isDirty && !isFormOpen)
@@ -36,13 +73,23 @@ export function ConnectAccountScreen({ navigation, route }: RootScreenProps<'Con
     }
     setProvider(nextProvider)
     setIsFormOpen(true)
+    setHasSeenConsent(true)
   }
 
   if (startImport.isSuccess) {
     return <ImportResultStep importId={startImport.data} startImport={startImport} />
   }
   if (provider && isFormOpen) {
-    return <AccountFormStep kind={kind} provider={provider} form={form} startImport={startImport} />
+    return (
+      <AccountFormStep
+        kind={kind}
+        provider={provider}
+        form={form}
+        startImport={startImport}
+        isChange={storedAccount !== undefined}
+        hasNotesConsent={hasSeenConsent || storedAccount?.hasNotesConsent === true}
+      />
+    )
   }
   return (
     <ProviderStep

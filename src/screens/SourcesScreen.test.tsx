@@ -21,6 +21,7 @@ function renderMailSource(overrides: Partial<SourceConnection> = {}) {
 
 it.each([
   ['authentication_failed', /password wasn't accepted/],
+  ['throttled', /limiting connections/],
   ['host_unreachable', /couldn't reach that server/],
   ['connection_timeout', /took too long/],
 ])('names the cause of %s', async (error, expectedText) => {
@@ -45,7 +46,29 @@ it('asks for new credentials when a wrong password is retried', async () => {
 
   await pressButton('Retry: Mail account')
 
-  expect(getCurrentRoute()?.name).toBe('ConnectAccount')
+  expect(getCurrentRoute()).toMatchObject({ name: 'ConnectAccount', params: { mode: 'change' } })
+})
+
+it('lets an address book without consent agree to notes and cities', async () => {
+  const details = { server: 'dav.example.com', username: 'jo', hasNotesConsent: false }
+  await renderScreen(SourcesScreen, {
+    records: {
+      sourceConnections: [buildSourceConnection({ kind: 'addressbook', accountLabel: 'jo' })],
+    },
+    setUpServer(server) {
+      server.on('GET /sources/addressbook/account', () => ({ ...details }))
+      server.on('PUT /sources/addressbook/notes-consent', () => {
+        details.hasNotesConsent = true
+        return new HttpResponse(204)
+      })
+    },
+  })
+  await pressButton('Include notes and cities')
+
+  await pressButton('Agree and keep them')
+
+  await screen.findByText(/will come in with the next refresh/)
+  await waitFor(() => expect(screen.queryByText(/are left out/)).toBeNull())
 })
 
 it('disconnects an account after confirmation', async () => {

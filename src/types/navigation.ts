@@ -36,7 +36,7 @@ export type ImportsParamList = {
   Sources: undefined
   ImportFile: { origin: FileOrigin }
   ImportPhone: undefined
-  ConnectAccount: { kind: AccountKind }
+  ConnectAccount: { kind: AccountKind; mode?: 'change' }
   ImportResult: { importId: string }
   ImportHistory: undefined
   TierPicker: undefined

@@ -66,6 +66,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   // Connected accounts
   authentication_failed: "The username or password wasn't accepted. Use an app password.",
+  throttled: 'Your provider is limiting connections right now. Try again later.',
   host_unreachable: "We couldn't reach that server. Check its address, or try again later.",
   connection_timeout: 'The server took too long to answer. Try again in a moment.',
   host_not_allowed: 'That server is on a private network. Use its public address.',

@@ -40,6 +40,7 @@ def build_message(
 class DovecotAccount:
     port: int
     username: str
+    home_directory: Path
 
     @contextmanager
     def open_client(self) -> Iterator[IMAPClient]:
@@ -55,6 +56,11 @@ class DovecotAccount:
             for start_index in range(0, len(messages), APPEND_BATCH_SIZE):
                 client.multiappend(mailbox, messages[start_index : start_index + APPEND_BATCH_SIZE])
 
+    def make_messages_unreadable(self) -> None:
+        """Deny the server the files of the messages that SENT_MAILBOX holds now."""
+        for path in (self.home_directory / "Maildir" / f".{SENT_MAILBOX}").glob("*/*"):
+            path.chmod(0)
+
     def build_credentials(self, **overrides: str) -> dict[str, str]:
         server = f"{HOST}:{self.port}"
         return {"server": server, "username": self.username, "password": PASSWORD} | overrides
@@ -63,10 +69,11 @@ class DovecotAccount:
 @dataclass(frozen=True)
 class DovecotServer:
     port: int
+    directory: Path
 
     def create_account(self) -> DovecotAccount:
         username = f"user-{uuid4().hex}@example.com"
-        return DovecotAccount(self.port, username)
+        return DovecotAccount(self.port, username, self.directory / "homes" / username)
 
 
 @contextmanager
@@ -95,4 +102,4 @@ def run_dovecot(certificate_authority: trustme.CA) -> Iterator[DovecotServer]:
             os.chown(path, user.pw_uid, user.pw_gid)
         command = [executable, "-F", "-c", str(directory / "dovecot.conf")]
         with run_server_process(command, port, cwd=directory, **identity):
-            yield DovecotServer(port)
+            yield DovecotServer(port, directory)

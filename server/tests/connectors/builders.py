@@ -31,6 +31,8 @@ def build_read_request(credentials, cursor=None):
         timezone=ZoneInfo("America/New_York"),
         phone_region="US",
         now=NOW,
+        user_email="jo@warmlist.example",
+        has_notes_consent=True,
     )
 
 
@@ -38,15 +40,15 @@ def get_names(read_result):
     return sorted(row.name for row in read_result.parsed_import.rows)
 
 
-def start_account_import(account, kind, credentials, tier="other"):
-    response = account.client.post(f"/imports/{kind}", json={"tier": tier, "account": credentials})
+def start_account_import(account, kind, credentials, **fields):
+    response = account.client.post(f"/imports/{kind}", json={"account": credentials, **fields})
     assert response.status_code == 202, response.text
     return response.json()["id"]
 
 
-def import_account(context, account, kind, credentials, tier="other"):
+def import_account(context, account, kind, credentials, **fields):
     """Connect the account, run its task, and return the import's summary."""
-    import_id = start_account_import(account, kind, credentials, tier)
+    import_id = start_account_import(account, kind, credentials, **fields)
     run_queued_tasks(context)
     return account.client.get(f"/imports/{import_id}").json()
 

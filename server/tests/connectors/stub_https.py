@@ -40,11 +40,15 @@ class StubHttpsServer(ThreadingHTTPServer):
         self.responses[host, path] = (301, {"Location": location}, "")
 
 
-@contextmanager
 def run_stub_https_server(certificate):
+    return serve_over_tls(StubHttpsServer(), certificate)
+
+
+@contextmanager
+def serve_over_tls(server, certificate):
     ssl_context = ssl.SSLContext(ssl.PROTOCOL_TLS_SERVER)
     certificate.configure_cert(ssl_context)
-    with StubHttpsServer() as server:
+    with server:
         server.socket = ssl_context.wrap_socket(server.socket, server_side=True)
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:

@@ -1,6 +1,6 @@
 """Scheduled refreshes. The clock is set to the past, because Dovecot refuses future dates."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -41,12 +41,12 @@ def send_mail(imap_account, recipient, instant):
     imap_account.add_messages(build_message(recipient, datetime.fromisoformat(instant)))
 
 
-def fail_next_mail_read(monkeypatch, code):
+def fail_next_mail_read(monkeypatch, code, retry_delay=None):
     read_sent_mail = account_import.READERS["mail"]
 
     def raise_once(_policy, _request):
         monkeypatch.setitem(account_import.READERS, "mail", read_sent_mail)
-        raise ConnectorError(code, "simulated failure")
+        raise ConnectorError(code, "simulated failure", retry_delay)
 
     monkeypatch.setitem(account_import.READERS, "mail", raise_once)
 
@@ -127,6 +127,59 @@ def test_refresh_stops_after_refused_password(refresh_at, account, connected_mai
     refresh_at("2026-01-12T11:00Z")
 
     assert get_source_states(account) == {"mail": ("failed", "authentication_failed")}
+
+
+def test_refresh_resumes_after_throttling(refresh_at, account, connected_mailbox, monkeypatch):
+    fail_next_mail_read(monkeypatch, ConnectorErrorCode.THROTTLED)
+    refresh_at("2026-01-12T10:00Z")
+
+    refresh_at("2026-01-12T10:15Z")
+
+    assert get_source_states(account) == {"mail": ("done", None)}
+
+
+@pytest.mark.parametrize(
+    ("instant", "expected_state"),
+    [("2026-01-12T12:59Z", ("failed", "throttled")), ("2026-01-12T13:00Z", ("done", None))],
+)
+def test_refresh_waits_for_retry_delay(
+    refresh_at, account, connected_mailbox, monkeypatch, instant, expected_state
+):
+    fail_next_mail_read(monkeypatch, ConnectorErrorCode.THROTTLED, timedelta(hours=3))
+    refresh_at("2026-01-12T10:00Z")
+
+    refresh_at(instant)
+
+    assert get_source_states(account) == {"mail": expected_state}
+
+
+def test_retry_is_refused_during_retry_delay(refresh_at, account, connected_mailbox, monkeypatch):
+    fail_next_mail_read(monkeypatch, ConnectorErrorCode.THROTTLED, timedelta(hours=3))
+    refresh_at("2026-01-12T10:00Z")
+
+    response = account.client.post("/sources/mail/retry")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (429, "10800")
+
+
+@pytest.mark.parametrize("typed_name", ["maya", "Maya From Accounting"])
+def test_refresh_keeps_full_name(refresh_at, account, connected_mailbox, typed_name):
+    send_mail(connected_mailbox, f"{typed_name} <maya@example.com>", "2026-01-12T09:30Z")
+
+    refresh_at("2026-01-12T10:00Z")
+
+    assert list_contact_names(account) == ["Maya Chen"]
+
+
+def test_refresh_goes_on_after_mistyped_new_password(
+    refresh_at, context, account, connected_mailbox
+):
+    import_account(context, account, "mail", connected_mailbox.build_credentials(password="typo"))
+    send_mail(connected_mailbox, OMAR, "2026-01-12T09:30Z")
+
+    refresh_at("2026-01-12T10:00Z")
+
+    assert list_contact_names(account) == ["Maya Chen", "Omar Haddad"]
 
 
 def test_refresh_stops_after_disconnect(refresh_at, account, connected_mailbox):

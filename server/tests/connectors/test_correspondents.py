@@ -17,7 +17,7 @@ def build_headers(to, *extra_headers, sent_at="Mon, 01 Jun 2026 12:00:00 +0000")
 def collect_messages(*messages):
     return collect_correspondents(
         messages,
-        account_address="Jo@home.example",
+        own_mailbox_keys={"jo@home.example", "josmith@gmail.com", "jo@icloud.com"},
         timezone=ZoneInfo("America/New_York"),
         since=datetime(2024, 6, 15, tzinfo=UTC),
     )
@@ -43,6 +43,48 @@ def test_own_addresses_are_excluded():
 
 @pytest.mark.parametrize(
     "address",
+    ["jo+notes@work.example", "Jo.Smith@gmail.com", "josmith+a@googlemail.com", "jo@me.com"],
+)
+def test_alias_of_own_address_is_excluded(address):
+    assert collect_emails(build_headers(address)) == []
+
+
+def test_dots_are_significant_outside_gmail():
+    assert collect_emails(build_headers("j.o@home.example")) == ["j.o@home.example"]
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "a@example.com, b@example.com,",
+        "a@example.com,, b@example.com",
+        'Ann <a@example.com>; "Lee; Bo" <b@example.com>;',
+        "a@example.com <a@example.com>, Bo @ Acme <b@example.com>",
+        "Team: a@example.com, b@example.com;",
+    ],
+)
+def test_malformed_address_list_keeps_its_recipients(header):
+    assert collect_emails(build_headers(header)) == ["a@example.com", "b@example.com"]
+
+
+@pytest.mark.parametrize(
+    "names",
+    [
+        ("Lena Frequent", "lena", "lena"),
+        ("lena frequent", "Lena Frequent", "lena frequent"),
+        ("Lena Frequent", "Lena Frequent", "Lena From Accounting"),
+    ],
+)
+def test_best_spelling_names_the_recipient(names):
+    messages = [build_headers(f"{name} <lena@example.com>") for name in names]
+
+    [correspondent] = collect_messages(*messages)
+
+    assert correspondent.name == "Lena Frequent"
+
+
+@pytest.mark.parametrize(
+    "address",
     [
         "noreply@example.com",
         "no-reply@example.com",
@@ -58,6 +100,18 @@ def test_own_addresses_are_excluded():
         "dev@lists.example.org",
         "founders@googlegroups.com",
         "12345@bcc.hubspot.com",
+        "c_188a1b2@resource.calendar.google.com",
+        "team123@group.calendar.google.com",
+        "conf-room-4@example.com",
+        "jo_42@kindle.com",
+        "receipts@expensify.com",
+        "unsubscribe.a1b2@mail.example.com",
+        "unsub-a1b2@example.com",
+        "a1b2@unsubscribe2.customer.io",
+        "leave-fd8a1b2@leave.example.com",
+        "a1b2@reply.craigslist.org",
+        "a1b2@sale.reply.example.com",
+        "a1b2@marketplace.amazon.de",
     ],
 )
 def test_automated_or_list_address_is_excluded(address):
@@ -66,7 +120,16 @@ def test_automated_or_list_address_is_excluded(address):
 
 @pytest.mark.parametrize(
     "address",
-    ["bruno.reply@example.com", "alistair@example.com", "m.rossi@reply.it", "info@example.com"],
+    [
+        "bruno.reply@example.com",
+        "alistair@example.com",
+        "m.rossi@reply.it",
+        "info@example.com",
+        "m.rossi@reply.co.uk",
+        "kindle@example.com",
+        "roomi@example.com",
+        "a1b2@privaterelay.appleid.com",
+    ],
 )
 def test_personal_address_that_resembles_automated_one_is_kept(address):
     assert collect_emails(build_headers(address)) == [address]

@@ -4,7 +4,7 @@ import pytest
 
 from dev.connector_servers.radicale import build_vcard
 from tests.connectors.builders import build_policy, build_read_request, get_names
-from warmlist.connectors import carddav, readers
+from warmlist.connectors import carddav, https, readers
 from warmlist.connectors.errors import ConnectorError
 
 MAYA_CARD = build_vcard("Maya Chen", "maya@example.com", "TEL:(415) 555-2671", "ORG:Northwind")
@@ -112,6 +112,37 @@ def test_account_over_limit_is_refused(carddav_account, monkeypatch, limit_name)
     carddav_account.add_cards(MAYA_CARD, OMAR_CARD)
 
     assert get_error_code(carddav_account) == "account_too_large"
+
+
+def build_photo_card(name, photo_byte_count):
+    photo_line = "PHOTO;ENCODING=b;TYPE=JPEG:" + "A" * photo_byte_count
+    return build_vcard(name, f"{name}@example.com", photo_line)
+
+
+def test_batch_of_photos_over_response_limit_is_split(carddav_account, monkeypatch):
+    monkeypatch.setattr(https, "MAX_RESPONSE_BYTES", 10_000)
+    carddav_account.add_cards(*(build_photo_card(name, 6000) for name in ("Ann", "Bo", "Cy")))
+
+    assert get_names(read_account(carddav_account)) == ["Ann", "Bo", "Cy"]
+
+
+def test_card_over_response_limit_is_skipped_and_reported(carddav_account, monkeypatch):
+    monkeypatch.setattr(https, "MAX_RESPONSE_BYTES", 10_000)
+    carddav_account.add_cards(MAYA_CARD, build_photo_card("Ann", 20_000))
+
+    result = read_account(carddav_account)
+
+    assert get_names(result) == ["Maya Chen"]
+    assert result.parsed_import.report.counts["unreadable_record"] == 1
+
+
+def test_book_with_skipped_card_is_read_again(carddav_account, monkeypatch):
+    carddav_account.add_cards(MAYA_CARD, build_photo_card("Ann", 20_000))
+    with monkeypatch.context() as patch:
+        patch.setattr(https, "MAX_RESPONSE_BYTES", 10_000)
+        cursor = read_account(carddav_account).cursor
+
+    assert get_names(read_account(carddav_account, cursor)) == ["Ann", "Maya Chen"]
 
 
 def test_account_without_books_raises_address_book_not_found(carddav_account):

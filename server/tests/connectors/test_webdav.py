@@ -1,6 +1,7 @@
 """Redirects and malformed responses. Every host name resolves to one loopback stub server."""
 
 from contextlib import closing
+from datetime import timedelta
 
 import httpx
 import pytest
@@ -94,6 +95,56 @@ def test_malformed_response_raises_unexpected_response(client, server, status, b
     server.add_response(HOST, "/", status, body)
 
     assert get_error_code(client, server) == "unexpected_response"
+
+
+@pytest.mark.parametrize("character", ["\x0b", "\uffff", "&#11;", "&#x1B;"])
+def test_character_that_xml_forbids_is_dropped(client, server, character):
+    server.add_response(HOST, "/", 207, build_multistatus(f"/a{character}.vcf"))
+
+    [resource] = query_root(client, server)
+
+    assert resource.url.path == "/a.vcf"
+
+
+@pytest.mark.parametrize(
+    ("status", "headers", "expected_delay"),
+    [
+        (429, {"Retry-After": "7200"}, timedelta(hours=2)),
+        (503, {"Retry-After": "Mon, 12 Jan 2026 09:30:00 GMT"}, timedelta(minutes=30)),
+        (429, {"Retry-After": "9" * 400}, timedelta(days=1)),
+        (429, {"Retry-After": "soon"}, None),
+        (429, {}, None),
+    ],
+)
+def test_long_retry_after_raises_throttled(
+    client, server, set_time, status, headers, expected_delay
+):
+    set_time("2026-01-12T09:00Z")
+    server.responses[HOST, "/"] = (status, headers, "")
+
+    with pytest.raises(ConnectorError) as raised:
+        query_root(client, server)
+
+    assert (raised.value.code, raised.value.retry_delay) == ("throttled", expected_delay)
+
+
+def test_short_retry_after_is_waited_out(client, server, monkeypatch):
+    server.responses[HOST, "/"] = (503, {"Retry-After": "5"}, "")
+
+    def recover_server(_seconds):
+        server.add_response(HOST, "/", 207, build_multistatus("/a.vcf"))
+
+    monkeypatch.setattr(https, "sleep", recover_server)
+
+    assert len(query_root(client, server)) == 1
+
+
+def test_total_wait_is_limited(client, server, monkeypatch):
+    server.responses[HOST, "/"] = (429, {"Retry-After": "25"}, "")
+    delays = []
+    monkeypatch.setattr(https, "sleep", delays.append)
+
+    assert (get_error_code(client, server), delays) == ("throttled", [25, 25])
 
 
 def test_response_over_size_limit_is_refused(client, server, monkeypatch):

@@ -26,11 +26,22 @@ type AccountFormStepProps = {
   provider: AccountProvider
   form: UseFormReturn<AccountFormValues>
   startImport: StartImportMutation
+  isChange: boolean
+  hasNotesConsent: boolean
 }
 
-export function AccountFormStep({ kind, provider, form, startImport }: AccountFormStepProps) {
+export function AccountFormStep({
+  kind,
+  provider,
+  form,
+  startImport,
+  isChange,
+  hasNotesConsent,
+}: AccountFormStepProps) {
   const { control, handleSubmit, setFocus } = form
-  const connect = handleSubmit((account) => startImport.mutate({ account }))
+  const connect = handleSubmit((account) =>
+    startImport.mutate(kind === 'addressbook' ? { account, hasNotesConsent } : { account }),
+  )
 
   return (
     <WizardStep
@@ -46,7 +57,10 @@ export function AccountFormStep({ kind, provider, form, startImport }: AccountFo
         />
       }
     >
-      <ScreenTitle title={provider.name} />
+      <ScreenTitle
+        title={provider.name}
+        description={isChange ? 'Details that work now are kept until the new ones do.' : undefined}
+      />
       {!provider.server && (
         <FormTextField
           {...LITERAL_INPUT_PROPS}

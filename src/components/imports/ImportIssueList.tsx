@@ -10,6 +10,7 @@ const ISSUE_LABELS: Record<IssueCode, string> = {
   deleted_contact: 'You deleted them earlier',
   contact_limit_reached: 'Past the limit of 100,000 contacts',
   unreadable_event: 'Calendar event that could not be read',
+  unreadable_record: "Card or message that the server couldn't send",
   invalid_email: "Email that isn't valid",
   invalid_phone: "Phone number that isn't valid",
   invalid_profile_url: "Profile link that isn't valid",

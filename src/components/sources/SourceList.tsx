@@ -3,12 +3,14 @@ import { useState } from 'react'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { NotesConsentNotice } from '@/components/sources/NotesConsentNotice'
 import { SourceMenu } from '@/components/sources/SourceMenu'
 import { SourceRow } from '@/components/sources/SourceRow'
 import { SOURCE_KINDS } from '@/constants/sources'
 import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
 import { useSourceActions } from '@/hooks/imports/useSourceActions'
 import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
+import { getAccountKind } from '@/services/sources/sourceStatus'
 import type { SourceKind } from '@/types/contacts'
 
 /** The five sources with their live status. */
@@ -34,6 +36,7 @@ export function SourceList() {
           />
         ))}
       </RowGroup>
+      {connections.map(getAccountKind).includes('addressbook') && <NotesConsentNotice />}
       {connections.map((connection) => (
         <SourceMenu
           key={connection.id}

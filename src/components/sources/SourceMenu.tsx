@@ -43,7 +43,11 @@ function listMenuActions(connection: SourceConnection, actions: SourceActions): 
   return [
     ...resultActions,
     { label: 'Refresh now', icon: RefreshCw, onPress: () => actions.refreshAccount(accountKind) },
-    { label: 'Change account or password', icon: KeyRound, onPress: openWizard },
+    {
+      label: 'Change account or password',
+      icon: KeyRound,
+      onPress: () => actions.changeAccount(accountKind),
+    },
     ...(accountKind === 'addressbook'
       ? [{ label: 'Import a .vcf file', icon: Download, onPress: actions.openVcardWizard }]
       : []),

@@ -14,6 +14,7 @@ export type SourceActions = {
   openWizard: (kind: SourceKind) => void
   openResult: (importId: string) => void
   openVcardWizard: () => void
+  changeAccount: (kind: AccountKind) => void
   refreshAccount: (kind: AccountKind) => void
   /** Repeats a failed import with the stored account, or else asks for its input again. */
   retrySource: (connection: SourceConnection) => void
@@ -41,10 +42,15 @@ export function useSourceActions(): SourceActions {
     onError: showError,
   })
 
+  function changeAccount(kind: AccountKind) {
+    navigation.navigate('ConnectAccount', { kind, mode: 'change' })
+  }
+
   function retrySource(connection: SourceConnection) {
     const accountKind = getAccountKind(connection)
-    if (accountKind && !needsNewAccountDetails(connection.error)) refreshAccount(accountKind)
-    else openWizard(connection.kind).catch(showError)
+    if (!accountKind) openWizard(connection.kind).catch(showError)
+    else if (needsNewAccountDetails(connection.error)) changeAccount(accountKind)
+    else refreshAccount(accountKind)
   }
 
   async function disconnectAccount(kind: AccountKind) {
@@ -64,6 +70,7 @@ export function useSourceActions(): SourceActions {
     openWizard: (kind) => void openWizard(kind).catch(showError),
     openResult: (importId) => navigation.navigate('ImportResult', { importId }),
     openVcardWizard: () => navigation.navigate('ImportFile', { origin: 'vcard' }),
+    changeAccount,
     refreshAccount,
     retrySource,
     disconnectAccount: (kind) => void disconnectAccount(kind).catch(showError),

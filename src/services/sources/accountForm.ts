@@ -1,6 +1,8 @@
 import { z } from 'zod'
 
+import { ACCOUNT_GUIDES, type AccountProvider } from '@/constants/accountProviders'
 import { zAccountCredentialsWritable } from '@/types/generated/zod.gen'
+import type { AccountKind } from '@/types/sources'
 
 const { shape } = zAccountCredentialsWritable
 
@@ -17,3 +19,9 @@ export const accountFormSchema = z.object({
 })
 
 export type AccountFormValues = z.infer<typeof accountFormSchema>
+
+/** Returns the preset of `server`, or else the last provider, whose form takes any server. */
+export function findProvider(kind: AccountKind, server: string): AccountProvider | undefined {
+  const { providers } = ACCOUNT_GUIDES[kind]
+  return providers.find((provider) => provider.server === server) ?? providers.at(-1)
+}

@@ -2,15 +2,19 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
+from functools import partial
 from xml.sax.saxutils import escape
 
 import httpx
 
+from warmlist.connectors.batches import read_in_batches
 from warmlist.connectors.discovery import DavService, discover_account
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
 from warmlist.connectors.webdav import NAMESPACE_ATTRIBUTES, Resource, WebDavClient
 
 MULTIGET_BATCH_SIZE = 250
+# Photos can take a batch past the response limit, and one malformed card can fail its response.
+BATCH_ERROR_CODES = (ConnectorErrorCode.ACCOUNT_TOO_LARGE, ConnectorErrorCode.UNEXPECTED_RESPONSE)
 # Nextcloud lists its user directory and recent interactions beside the user's own books.
 GENERATED_BOOK_MARKERS = ("/z-server-generated--", "/z-app-generated--")
 
@@ -38,44 +42,49 @@ def discover_address_books(client: WebDavClient, server_url: httpx.URL) -> list[
 
 def list_card_paths(client: WebDavClient, address_book: AddressBook) -> list[str]:
     resources = client.find_properties(address_book.url, ["d:resourcetype"], depth=1)
+    if resources is None:
+        raise ConnectorError(
+            ConnectorErrorCode.UNEXPECTED_RESPONSE,
+            f"host {address_book.url.host!r} refused to list an address book",
+        )
     book_path = address_book.url.path.rstrip("/")
     # iCloud lists the book itself without marking it as a collection.
     return [
         resource.url.raw_path.decode("ascii")
-        for resource in _require_resources(resources, address_book)
+        for resource in resources
         if resource.url.path.rstrip("/") != book_path and not resource.has_type("d:collection")
     ]
 
 
 def download_cards(
     client: WebDavClient, address_book: AddressBook, card_paths: Sequence[str]
-) -> Iterator[str]:
-    """Yield the vCard text of each path, holding one batch in memory at a time."""
-    for start_index in range(0, len(card_paths), MULTIGET_BATCH_SIZE):
-        batch_paths = card_paths[start_index : start_index + MULTIGET_BATCH_SIZE]
-        hrefs = "".join(f"<d:href>{escape(path)}</d:href>" for path in batch_paths)
-        body = (
-            f"<card:addressbook-multiget {NAMESPACE_ATTRIBUTES}>"
-            f"<d:prop><d:getetag/><card:address-data/></d:prop>{hrefs}"
-            "</card:addressbook-multiget>"
-        )
+) -> Iterator[str | None]:
+    """Yield the vCard text of each path, or None if it is unreadable, one batch at a time."""
+    return read_in_batches(
+        card_paths, MULTIGET_BATCH_SIZE, partial(_download_batch, client, address_book)
+    )
+
+
+def _download_batch(
+    client: WebDavClient, address_book: AddressBook, card_paths: Sequence[str]
+) -> list[str] | None:
+    hrefs = "".join(f"<d:href>{escape(path)}</d:href>" for path in card_paths)
+    body = (
+        f"<card:addressbook-multiget {NAMESPACE_ATTRIBUTES}>"
+        f"<d:prop><d:getetag/><card:address-data/></d:prop>{hrefs}"
+        "</card:addressbook-multiget>"
+    )
+    try:
         resources = client.query_resources("REPORT", address_book.url, body, depth=0)
-        for resource in _require_resources(resources, address_book):
-            if vcard_text := resource.get_text("card:address-data"):
-                yield vcard_text
+    except ConnectorError as error:
+        if error.code in BATCH_ERROR_CODES:
+            return None
+        raise
+    if resources is None:
+        return None
+    return [text for resource in resources if (text := resource.get_text("card:address-data"))]
 
 
 def _is_own_address_book(resource: Resource) -> bool:
     is_generated = any(marker in resource.url.path for marker in GENERATED_BOOK_MARKERS)
     return resource.has_type("card:addressbook") and not is_generated
-
-
-def _require_resources(
-    resources: list[Resource] | None, address_book: AddressBook
-) -> list[Resource]:
-    if resources is None:
-        raise ConnectorError(
-            ConnectorErrorCode.UNEXPECTED_RESPONSE,
-            f"host {address_book.url.host!r} refused to read a listed address book",
-        )
-    return resources

@@ -1,6 +1,7 @@
 """Derives the people whom the user wrote to from the headers of sent mail."""
 
 import re
+from collections import Counter
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, tzinfo
@@ -8,24 +9,19 @@ from email.errors import HeaderParseError
 from email.header import decode_header, make_header
 from email.message import Message
 from email.parser import HeaderParser
-from email.utils import getaddresses, parsedate_to_datetime
+from email.utils import parsedate_to_datetime
 
 from warmlist.connectors.imap import MessageHeaders
+from warmlist.connectors.mail_addresses import (
+    build_mailbox_key,
+    is_automated_address,
+    parse_address_header,
+)
+from warmlist.contacts.names import is_full_name
 
 # A message with more recipients is a mass mailing.
 MAX_RECIPIENT_COUNT = 10
 BULK_PRECEDENCES = {"bulk", "list", "junk", "auto_reply"}
-AUTOMATED_ADDRESS_PATTERN = re.compile(
-    r"""
-    (^|[-._+@])(no|do[-._]?not)[-._]?reply([-._+@\d]|$)
-    | ^(mailer-daemon|postmaster|bounces?|notifications?|unsubscribe|newsletters?|reply
-        |support|helpdesk|listserv|majordomo|emailtosalesforce)[-+@]
-    | [-+](list|request|owner|bounces|subscribe|unsubscribe)[-+@]
-    | @(lists?|reply|bounces?|unsubscribe|bcc)\.[^.]+\.
-    | [@.](googlegroups\.com|groups\.io|pipedrivemail\.com|zendesk\.com)$
-    """,
-    re.VERBOSE,
-)
 # Corporate directories write "Chen, Maya"; "Maya Chen, PhD" and "Acme, Inc." do not match.
 FAMILY_NAME_FIRST_PATTERN = re.compile(
     r"(?P<family>[^,]+), (?!(?i:jr|sr|ii|iii|phd|md|mba|cpa|esq|inc|llc|ltd)\b)(?P<given>[^,(]+)"
@@ -35,25 +31,36 @@ FAMILY_NAME_FIRST_PATTERN = re.compile(
 @dataclass
 class Correspondent:
     email: str
-    name: str | None = None
+    name_counts: Counter[str] = field(default_factory=Counter)
     sent_mail_count: int = 0
     last_sent_at_by_date: dict[date, datetime] = field(default_factory=dict)
+
+    @property
+    def name(self) -> str | None:
+        """The most used spelling. A full, capitalised name wins over any other."""
+        return max(
+            self.name_counts,
+            key=lambda name: (is_full_name(name), not name.islower(), self.name_counts[name]),
+            default=None,
+        )
 
 
 def collect_correspondents(
     messages: Iterable[MessageHeaders],
     *,
-    account_address: str,
+    own_mailbox_keys: set[str],
     timezone: tzinfo,
     since: datetime,
 ) -> list[Correspondent]:
-    """Return each recipient with the latest send time of each day in `timezone`."""
-    own_addresses = {account_address.lower()}
+    """Return each recipient with the latest send time of each day in `timezone`.
+
+    The senders of `messages` are added to `own_mailbox_keys`.
+    """
     correspondents: dict[str, Correspondent] = {}
     parser = HeaderParser()
     for message in messages:
         headers = parser.parsestr(message.text)
-        own_addresses.update(_parse_addresses(headers, "From"))
+        own_mailbox_keys.update(map(build_mailbox_key, _parse_addresses(headers, "From")))
         recipients = _parse_addresses(headers, "To", "Cc", "Bcc")
         sent_at = _get_sent_at(headers, message.stored_at)
         if sent_at < since or len(recipients) > MAX_RECIPIENT_COUNT or _is_automated(headers):
@@ -61,26 +68,23 @@ def collect_correspondents(
         local_date = sent_at.astimezone(timezone).date()
         for email, display_name in recipients.items():
             correspondent = correspondents.setdefault(email, Correspondent(email))
-            correspondent.name = _decode_name(display_name) or correspondent.name
+            if name := _decode_name(display_name):
+                correspondent.name_counts[name] += 1
             correspondent.sent_mail_count += 1
             sent_times = correspondent.last_sent_at_by_date
             sent_times[local_date] = max(sent_at, sent_times.get(local_date, sent_at))
     return [
         correspondent
         for email, correspondent in correspondents.items()
-        if email not in own_addresses and not AUTOMATED_ADDRESS_PATTERN.search(email)
+        if build_mailbox_key(email) not in own_mailbox_keys and not is_automated_address(email)
     ]
 
 
 def _parse_addresses(headers: Message, *header_names: str) -> dict[str, str]:
     """Return the display names by lowercase address."""
     values = [value for name in header_names for value in headers.get_all(name, [])]
-    # One call per header, because getaddresses rejects all its input when a part is malformed.
     return {
-        address.lower(): display_name
-        for value in values
-        for display_name, address in getaddresses([" ".join(value.split())])
-        if "@" in address
+        address: name for value in values for address, name in parse_address_header(value).items()
     }
 
 

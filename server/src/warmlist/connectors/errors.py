@@ -1,8 +1,10 @@
+from datetime import timedelta
 from enum import StrEnum
 
 
 class ConnectorErrorCode(StrEnum):
     AUTHENTICATION_FAILED = "authentication_failed"
+    THROTTLED = "throttled"
     HOST_UNREACHABLE = "host_unreachable"
     CONNECTION_TIMEOUT = "connection_timeout"
     HOST_NOT_ALLOWED = "host_not_allowed"
@@ -22,6 +24,10 @@ class ConnectorErrorCode(StrEnum):
 class ConnectorError(Exception):
     """A failure to read a remote account. The message never contains credentials."""
 
-    def __init__(self, code: ConnectorErrorCode, message: str) -> None:
+    def __init__(
+        self, code: ConnectorErrorCode, message: str, retry_delay: timedelta | None = None
+    ) -> None:
         super().__init__(message)
         self.code = code
+        # The delay of the response's Retry-After header.
+        self.retry_delay = retry_delay

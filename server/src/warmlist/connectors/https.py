@@ -2,6 +2,8 @@
 
 from collections.abc import Callable, Iterator, Mapping
 from contextlib import ExitStack, closing, contextmanager
+from datetime import timedelta
+from time import sleep
 
 import httpx
 
@@ -12,9 +14,12 @@ from warmlist.connectors.network import (
     convert_socket_error,
     create_ssl_context,
 )
+from warmlist.connectors.throttling import is_throttled, read_retry_delay
 
 MAX_REDIRECT_COUNT = 5
 MAX_RESPONSE_BYTES = 50 * 1024 * 1024
+# The total time for which one client waits out Retry-After headers.
+MAX_WAIT_DURATION = timedelta(seconds=60)
 
 
 def join_url(base_url: httpx.URL, href: str) -> httpx.URL:
@@ -53,6 +58,7 @@ class HttpsClient:
         self._auth = auth
         self._clients_by_host: dict[str, httpx.Client] = {}
         self._exit_stack = ExitStack()
+        self._wait_duration = timedelta()
 
     def close(self) -> None:
         self._exit_stack.close()
@@ -63,7 +69,7 @@ class HttpsClient:
     ) -> Iterator[tuple[httpx.Response, httpx.URL]]:
         """Follow redirects, and yield the unread response with the URL that gave it."""
         for _ in range(MAX_REDIRECT_COUNT + 1):
-            with closing(self._send_request(method, url, headers, body)) as response:
+            with closing(self._send_with_retries(method, url, headers, body)) as response:
                 if not response.has_redirect_location:
                     yield response, url
                     return
@@ -71,6 +77,22 @@ class HttpsClient:
         raise ConnectorError(
             ConnectorErrorCode.UNEXPECTED_RESPONSE, f"more than {MAX_REDIRECT_COUNT} redirects"
         )
+
+    def _send_with_retries(
+        self, method: str, url: httpx.URL, headers: Mapping[str, str], body: str | None
+    ) -> httpx.Response:
+        while is_throttled(response := self._send_request(method, url, headers, body)):
+            response.close()
+            delay = read_retry_delay(response)
+            if delay is None or self._wait_duration + delay > MAX_WAIT_DURATION:
+                raise ConnectorError(
+                    ConnectorErrorCode.THROTTLED,
+                    f"host {url.host!r} returned status {response.status_code}",
+                    retry_delay=delay,
+                )
+            self._wait_duration += delay
+            sleep(delay.total_seconds())
+        return response
 
     def _send_request(
         self, method: str, url: httpx.URL, headers: Mapping[str, str], body: str | None

@@ -1,7 +1,7 @@
 """Turns a remote account into import rows, reading only what changed since the last cursor."""
 
 from contextlib import closing
-from dataclasses import asdict, dataclass
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from zoneinfo import ZoneInfo
@@ -11,6 +11,8 @@ from dateutil.relativedelta import relativedelta
 from warmlist.connectors import carddav, imap
 from warmlist.connectors.correspondents import Correspondent, collect_correspondents
 from warmlist.connectors.errors import ConnectorError, ConnectorErrorCode
+from warmlist.connectors.imap_session import open_imap_session
+from warmlist.connectors.mail_addresses import build_mailbox_key
 from warmlist.connectors.network import NetworkPolicy
 from warmlist.connectors.webdav import WebDavClient
 from warmlist.imports.account_credentials import AccountCredentials
@@ -21,11 +23,12 @@ from warmlist.imports.rows import (
     MAX_IMPORT_BYTE_COUNT,
     MAX_IMPORT_ROW_COUNT,
     ImportTouch,
+    IssueCode,
     ParsedImport,
     RawContact,
 )
 
-IMAPS_PORT = 993
+NOTE_AND_ADDRESS_PROPERTIES = ("NOTE", "ADR", "LABEL")
 MAIL_HISTORY = relativedelta(years=2)
 
 
@@ -37,6 +40,8 @@ class ReadRequest:
     timezone: ZoneInfo
     phone_region: str
     now: datetime
+    user_email: str
+    has_notes_consent: bool
 
 
 @dataclass(frozen=True)
@@ -51,47 +56,64 @@ def read_address_book(policy: NetworkPolicy, request: ReadRequest) -> ReadResult
     password = request.credentials.password.get_secret_value()
     client = WebDavClient(policy, server_url.host, request.credentials.username, password)
     cards: list[bytes] = []
-    text_length = 0
+    text_length = unreadable_card_count = 0
     with closing(client):
         address_books = carddav.discover_address_books(client, server_url)
+        cursor = {book.url.path: book.change_tag for book in address_books}
         for book in address_books:
             if book.change_tag and book.change_tag == request.cursor.get(book.url.path):
                 continue
             card_paths = carddav.list_card_paths(client, book)
             _require_within_limit("card count", len(cards) + len(card_paths), MAX_IMPORT_ROW_COUNT)
             for card in carddav.download_cards(client, book, card_paths):
+                if card is None:
+                    unreadable_card_count += 1
+                    # The next refresh reads the book again, in case the failure was temporary.
+                    cursor[book.url.path] = None
+                    continue
                 cards.append(compact_vcard_file(card.encode()))
                 text_length += len(cards[-1])
                 _require_within_limit("vCard text length", text_length, MAX_IMPORT_BYTE_COUNT)
+    if unreadable_card_count > 0 and not cards:
+        raise ConnectorError(ConnectorErrorCode.UNEXPECTED_RESPONSE, "no listed card is readable")
     today = request.now.astimezone(request.timezone).date()
-    return ReadResult(
-        parse_vcard_file(b"\n".join(cards), request.phone_region, today),
-        cursor={book.url.path: book.change_tag for book in address_books},
+    parsed_import = parse_vcard_file(
+        b"\n".join(cards),
+        request.phone_region,
+        today,
+        ignored_properties=() if request.has_notes_consent else NOTE_AND_ADDRESS_PROPERTIES,
     )
+    _report_unreadable_records(parsed_import, unreadable_card_count)
+    return ReadResult(parsed_import, cursor)
 
 
 def read_sent_mail(policy: NetworkPolicy, request: ReadRequest) -> ReadResult:
     """Read the headers of the messages that were added after the cursor."""
-    credentials = request.credentials
     since = request.now - MAIL_HISTORY
-    previous_cursor = imap.MailboxCursor(**request.cursor) if request.cursor else None
-    with imap.open_imap_session(
-        policy,
-        credentials.server_url.raw_host.decode("ascii"),
-        credentials.server_url.port or IMAPS_PORT,
-        credentials.username,
-        credentials.password.get_secret_value(),
-    ) as client:
-        uids, cursor = imap.search_sent_messages(client, since.date(), previous_cursor)
+    own_mailbox_keys = {
+        *map(build_mailbox_key, (request.credentials.username, request.user_email)),
+        # A refresh may read no message from an alias that earlier mail was sent from.
+        *request.cursor.get("own_mailbox_keys", ()),
+    }
+    with open_imap_session(policy, request.credentials) as session:
+        reader = imap.SentMailReader(session, request.cursor.get("mailboxes", {}))
         correspondents = collect_correspondents(
-            imap.fetch_headers(client, uids),
-            account_address=credentials.username,
+            reader.read_headers(since.date()),
+            own_mailbox_keys=own_mailbox_keys,
             timezone=request.timezone,
             since=since,
         )
     _require_within_limit("recipient count", len(correspondents), MAX_IMPORT_ROW_COUNT)
     raw_contacts = [_build_raw_contact(correspondent) for correspondent in correspondents]
-    return ReadResult(normalize_contacts(raw_contacts, request.phone_region), asdict(cursor))
+    parsed_import = normalize_contacts(raw_contacts, request.phone_region)
+    _report_unreadable_records(parsed_import, reader.unreadable_message_count)
+    cursor = {"mailboxes": reader.cursors, "own_mailbox_keys": sorted(own_mailbox_keys)}
+    return ReadResult(parsed_import, cursor)
+
+
+def _report_unreadable_records(parsed_import: ParsedImport, record_count: int) -> None:
+    if record_count > 0:
+        parsed_import.report.counts[IssueCode.UNREADABLE_RECORD] = record_count
 
 
 def _build_raw_contact(correspondent: Correspondent) -> RawContact:

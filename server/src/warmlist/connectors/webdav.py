@@ -1,5 +1,6 @@
 """A read-only WebDAV client."""
 
+import re
 from dataclasses import dataclass
 from functools import partial
 from http import HTTPStatus
@@ -20,7 +21,10 @@ NAMESPACES = {
 }
 NAMESPACE_ATTRIBUTES = " ".join(f'xmlns:{prefix}="{uri}"' for prefix, uri in NAMESPACES.items())
 # XML cannot hold these, but servers copy them from a card or an event into the response.
-CONTROL_BYTES = bytes(set(range(0x20)) - set(b"\t\n\r"))
+INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
+CONTROL_REFERENCE_PATTERN = re.compile(
+    r"&#(?:0*(?:[0-8]|1[124-9]|2\d|3[01])|x0*(?:[0-8bcef]|1[\da-f]));", re.IGNORECASE
+)
 # Providers that move an account to a sibling host during discovery.
 PROVIDER_DOMAINS = ("icloud.com", "icloud.com.cn", "fastmail.com")
 
@@ -85,11 +89,12 @@ def _read_resources(response: httpx.Response, url: httpx.URL) -> list[Resource] 
     status_message = f"host {url.host!r} returned status {response.status_code}"
     if response.status_code == HTTPStatus.UNAUTHORIZED:
         raise ConnectorError(ConnectorErrorCode.AUTHENTICATION_FAILED, status_message)
-    if response.is_server_error or response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+    if response.is_server_error:
         raise ConnectorError(ConnectorErrorCode.UNEXPECTED_RESPONSE, status_message)
     if response.status_code != HTTPStatus.MULTI_STATUS:
         return None
-    body = read_body(response, url.host).translate(None, CONTROL_BYTES)
+    body = read_body(response, url.host).decode(response.encoding or "utf-8", errors="replace")
+    body = CONTROL_REFERENCE_PATTERN.sub("", INVALID_CHARACTER_PATTERN.sub("", body))
     try:
         document = ElementTree.fromstring(body, forbid_dtd=True)
     except (ParseError, DefusedXmlException) as error:

@@ -24,6 +24,7 @@ class AccountConnector(Protocol):
         kind: Literal["addressbook", "mail"],
         credentials: AccountCredentials,
         tier: Tier,
+        has_notes_consent: bool,
     ) -> Import:
         """Store `credentials` and queue the import of their account."""
 

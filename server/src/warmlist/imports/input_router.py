@@ -82,7 +82,13 @@ def start_import(
     require_input_of_kind(kind, body)
     if body.account is not None and (kind == "addressbook" or kind == "mail"):
         account_import = context.services.connect_account(
-            session, context.settings, user.id, kind=kind, credentials=body.account, tier=body.tier
+            session,
+            context.settings,
+            user.id,
+            kind=kind,
+            credentials=body.account,
+            tier=body.tier,
+            has_notes_consent=bool(body.has_notes_consent),
         )
         return ImportAccepted(id=account_import.id)
     return _queue_import(session, user, kind, StoredImportRequest.model_construct(**dict(body)))

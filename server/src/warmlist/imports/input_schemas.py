@@ -97,6 +97,9 @@ class ImportRequest(ImportOptions):
     )
     contacts: list[PhoneContact] | None = Field(default=None, fail_fast=True)
     account: AccountCredentials | None = None
+    has_notes_consent: bool | None = Field(
+        default=None, description="An address book's `account` also gives notes and cities."
+    )
 
 
 class StoredImportRequest(ImportRequest):

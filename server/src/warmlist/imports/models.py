@@ -16,7 +16,7 @@ MatchedBy = Literal["source_id", "profile_url", "email", "phone", "connection"]
 
 
 class SourceConnection(SyncedRow, table=True):
-    """The state of one source, which mirrors the latest import that the user started."""
+    """The state of one source, which mirrors its account, or else its latest import."""
 
     __tablename__ = "source_connections"
     __table_args__ = (create_pull_index(), UniqueConstraint("user_id", "kind"))
@@ -44,6 +44,8 @@ class Import(SQLModel, table=True):
     label: str | None = None
     # A scheduled refresh of a connected account, which the user did not start.
     is_refresh: bool = False
+    # It reads a connected account, not a file or a phone.
+    is_account: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     status: ImportStatus = Field(default="importing", sa_type=String)
     error: str | None = None
     started_at: datetime = Field(default_factory=get_current_time)

@@ -88,6 +88,7 @@ class IssueCode(StrEnum):
     DELETED_CONTACT = "deleted_contact"
     CONTACT_LIMIT_REACHED = "contact_limit_reached"
     UNREADABLE_EVENT = "unreadable_event"
+    UNREADABLE_RECORD = "unreadable_record"
     # The row is imported without the value.
     INVALID_EMAIL = "invalid_email"
     INVALID_PHONE = "invalid_phone"
@@ -110,6 +111,7 @@ SKIPPED_ROW_CODES = frozenset(
         IssueCode.DELETED_CONTACT,
         IssueCode.CONTACT_LIMIT_REACHED,
         IssueCode.UNREADABLE_EVENT,
+        IssueCode.UNREADABLE_RECORD,
     }
 )
 

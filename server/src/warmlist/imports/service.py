@@ -25,31 +25,40 @@ def create_import(
     write: WriteContext,
     kind: SourceKind,
     tier: Tier,
-    account_label: str | None = None,
+    *,
     is_refresh: bool = False,
+    is_account: bool = False,
 ) -> Import:
     """Record an import. The caller queues a task with its id under the payload key `import_id`."""
     new_import = Import(
         user_id=write.user.id,
         kind=kind,
         tier=tier,
-        label=account_label,
+        is_account=is_account,
         is_refresh=is_refresh,
         undoable_until=None if is_refresh else write.now + UNDO_PERIOD,
         started_at=write.now,
     )
     write.session.add(new_import)
-    if not is_refresh:
-        connection = find_source_connection(write, kind) or SourceConnection(
-            user_id=write.user.id, kind=kind, status="importing"
-        )
-        connection.deleted_at = None
-        connection.account_label = account_label or connection.account_label
-        connection.last_import_id = new_import.id
-        write.save_row(connection)
-        update_source_connection(write, new_import)
+    if not is_refresh and not is_account:
+        assign_source_connection(write, new_import)
     write.session.flush()
     return new_import
+
+
+def assign_source_connection(write: WriteContext, new_import: Import) -> None:
+    """Make `new_import` the one that its source shows. A source with an account shows no file."""
+    connection = find_source_connection(write, new_import.kind) or SourceConnection(
+        user_id=write.user.id, kind=new_import.kind, status="importing"
+    )
+    if new_import.is_account:
+        connection.account_label = new_import.label or connection.account_label
+    elif connection.account_label is not None:
+        return
+    connection.deleted_at = None
+    connection.last_import_id = new_import.id
+    write.save_row(connection)
+    update_source_connection(write, new_import)
 
 
 def serialize_request(request: StoredImportRequest) -> bytes:
@@ -140,13 +149,19 @@ def update_source_connection(write: WriteContext, current_import: Import) -> Non
         connection.processed_count = current_import.processed_count
         connection.total_count = current_import.total_count
         connection.created_count = current_import.created_count
-    elif not current_import.is_refresh or "importing" in (current_import.status, connection.status):
+    elif not _is_refresh_result(current_import, connection):
         return
     connection.status = current_import.status
     connection.error = current_import.error
     if current_import.status == "done":
         connection.last_sync_at = write.now
     write.save_row(connection)
+
+
+def _is_refresh_result(current_import: Import, connection: SourceConnection) -> bool:
+    has_account = connection.account_label is not None
+    is_idle = "importing" not in (current_import.status, connection.status)
+    return current_import.is_refresh and current_import.is_account == has_account and is_idle
 
 
 def rewind_source_connection(write: WriteContext, undone_import: Import) -> None:

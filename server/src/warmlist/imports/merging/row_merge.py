@@ -14,6 +14,7 @@ from warmlist.contacts.merging.state import (
     set_key_values,
 )
 from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
+from warmlist.contacts.names import build_name_key, is_full_name
 from warmlist.imports.rows import ImportRow, IssueCode
 
 _get_details = attrgetter(*DETAIL_RULES)
@@ -43,11 +44,12 @@ def merge_row(
     """Merge a row's state. `is_first_row` is False if an earlier row joined `contact`."""
     if contact.edited_fields or contact.removed_key_hashes:
         incoming = _remove_overruled_values(contact, incoming, secret)
+    is_same_record = is_first_row and contact.external_ids == incoming.external_ids
     merge_fields(
         contact,
         incoming,
         protected_fields=contact.edited_fields,
-        is_correction=is_first_row and contact.external_ids == incoming.external_ids,
+        is_correction=is_same_record and not _is_informal_rename(contact, incoming),
     )
 
 
@@ -61,6 +63,15 @@ def list_truncations(contact: ContactState, row: ImportRow) -> list[IssueCode]:
     if is_full and not {*row.emails, *row.phones} <= {*contact.emails, *contact.phones}:
         codes.append(IssueCode.TOO_MANY_VALUES)
     return codes
+
+
+def _is_informal_rename(contact: ContactState, incoming: ContactState) -> bool:
+    """A recipient's name is whatever was typed in one message, so it replaces no full name."""
+    return (
+        incoming.sources == ["mail"]
+        and is_full_name(contact.name)
+        and build_name_key(incoming.name) != build_name_key(contact.name)
+    )
 
 
 def _remove_overruled_values(

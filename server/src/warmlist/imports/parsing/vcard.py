@@ -2,7 +2,7 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date
 
 from warmlist.core.text import clean_text
@@ -56,7 +56,11 @@ def count_cards(content: bytes) -> int:
 
 
 def parse_vcard_file(
-    content: bytes, phone_region: str, today: date, encoding: str | None = None
+    content: bytes,
+    phone_region: str,
+    today: date,
+    encoding: str | None = None,
+    ignored_properties: Sequence[str] = (),
 ) -> ParsedImport:
     """Parse a file from `compact_vcard_file`. An issue's row number is its card's position."""
     collector = RowCollector(phone_region)
@@ -64,6 +68,8 @@ def parse_vcard_file(
     cards = read_cards(decode_vcard_lines(content, phone_region, encoding).lines)
     for card_number, card in enumerate(cards, start=1):
         collector.start_row(card_number)
+        for name in ignored_properties:
+            card.pop(name, None)
         if _get_text(card, "KIND", "X-ADDRESSBOOKSERVER-KIND").lower() == "group":
             group_name = _read_name(card)
             collector.add_issue(IssueCode.GROUP_CARD, group_name)
