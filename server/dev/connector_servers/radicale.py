@@ -1,4 +1,4 @@
-"""A real CardDAV server. Every account has the password PASSWORD."""
+"""A real CardDAV and CalDAV server. Every account has the password PASSWORD."""
 
 import json
 import subprocess
@@ -36,6 +36,15 @@ class RadicaleAccount:
         (book_directory / ".Radicale.props").write_text(json.dumps({"tag": "VADDRESSBOOK"}))
         for card in cards:
             (book_directory / f"{uuid4()}.vcf").write_bytes(card.encode())
+
+    def save_event(self, name: str, ics_text: str, calendar_name: str = "work") -> None:
+        calendar_directory = self.home_directory / calendar_name
+        calendar_directory.mkdir(parents=True, exist_ok=True)
+        (calendar_directory / ".Radicale.props").write_text(json.dumps({"tag": "VCALENDAR"}))
+        (calendar_directory / f"{name}.ics").write_bytes(ics_text.encode())
+
+    def delete_event(self, name: str, calendar_name: str = "work") -> None:
+        (self.home_directory / calendar_name / f"{name}.ics").unlink()
 
     def build_credentials(self, **overrides: str) -> dict[str, str]:
         return {"server": self.server, "username": self.username, "password": PASSWORD} | overrides

@@ -10,6 +10,7 @@ from warmlist import health
 from warmlist.accounts import router as accounts
 from warmlist.billing import router as billing
 from warmlist.briefcase import router as briefcase
+from warmlist.calendars import router as calendars
 from warmlist.connectors import router as connectors
 from warmlist.contacts import router as contacts
 from warmlist.core.schemas import ErrorResponse
@@ -36,6 +37,8 @@ ROUTERS = (
     voice_notes.router,
     # Before `imports`, whose `/imports/{import_id}` would match `/imports/tier-suggestions`.
     key_people.router,
+    # Before the routes that take a `{kind}`, which would match `calendar`.
+    calendars.router,
     imports.router,
     import_inputs.router,
     import_history.router,

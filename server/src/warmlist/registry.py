@@ -5,6 +5,8 @@ from warmlist.accounts.collections import USERS
 from warmlist.billing import jobs as billing
 from warmlist.briefcase import jobs as briefcase
 from warmlist.briefcase.collections import BRIEFCASE_FILES
+from warmlist.calendars import hooks as calendar_hooks
+from warmlist.calendars import jobs as calendars
 from warmlist.connectors import jobs as connectors
 from warmlist.contacts import jobs as contacts
 from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
@@ -17,6 +19,8 @@ from warmlist.duplicates.collections import DUPLICATE_PAIRS
 from warmlist.imports import hooks as import_hooks
 from warmlist.imports import jobs as imports
 from warmlist.imports.collections import SOURCE_CONNECTIONS
+from warmlist.meetings import hooks as meeting_hooks
+from warmlist.meetings import jobs as meetings
 from warmlist.meetings.collections import CONTACT_SUGGESTIONS, MEETINGS
 from warmlist.services import Services
 from warmlist.shortlists import hooks as shortlist_hooks
@@ -54,9 +58,22 @@ COLLECTIONS = CollectionRegistry(
     ]
 )
 
-HOOKS = (*signal_hooks.HOOKS, *import_hooks.HOOKS, *shortlist_hooks.HOOKS)
+HOOKS = (
+    *meeting_hooks.HOOKS,
+    *signal_hooks.HOOKS,
+    *import_hooks.HOOKS,
+    *calendar_hooks.HOOKS,
+    *shortlist_hooks.HOOKS,
+)
 
-TASKS = (*accounts.TASKS, *briefcase.TASKS, *connectors.TASKS, *imports.TASKS, *voice_notes.TASKS)
+TASKS = (
+    *accounts.TASKS,
+    *briefcase.TASKS,
+    *calendars.TASKS,
+    *connectors.TASKS,
+    *imports.TASKS,
+    *voice_notes.TASKS,
+)
 
 SCHEDULED_JOBS = (
     *accounts.SCHEDULED_JOBS,
@@ -64,6 +81,7 @@ SCHEDULED_JOBS = (
     *connectors.SCHEDULED_JOBS,
     *contacts.SCHEDULED_JOBS,
     *imports.SCHEDULED_JOBS,
+    *meetings.SCHEDULED_JOBS,
     *shortlists.SCHEDULED_JOBS,
     *signals.SCHEDULED_JOBS,
     *voice_notes.SCHEDULED_JOBS,

@@ -9,8 +9,8 @@ from dev.connector_servers.process import LOOPBACK_ADDRESS
 
 
 class StubHandler(BaseHTTPRequestHandler):
-    def do_PROPFIND(self):
-        self.rfile.read(int(self.headers["Content-Length"]))
+    def do_GET(self):
+        self.rfile.read(int(self.headers.get("Content-Length", 0)))
         host = self.headers["Host"].split(":")[0]
         self.server.requested_hosts.append(host)
         status, headers, body = self.server.responses.get((host, self.path), (404, {}, ""))
@@ -19,6 +19,8 @@ class StubHandler(BaseHTTPRequestHandler):
             self.send_header(name, value)
         self.end_headers()
         self.wfile.write(body.encode())
+
+    do_PROPFIND = do_REPORT = do_GET  # noqa: N815
 
     def log_message(self, *_arguments):
         pass

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from warmlist.contacts.models import Contact
+from warmlist.contacts.models import Contact, Touch
 
 
 @dataclass(frozen=True)
@@ -15,6 +15,13 @@ class ContactEdited:
     contact: Contact
     # The earlier value of each changed field.
     previous_values: Mapping[str, Any]
+
+
+@dataclass(frozen=True)
+class TouchLogged:
+    """A device created `touch`."""
+
+    touch: Touch
 
 
 @dataclass(frozen=True)

@@ -12,6 +12,7 @@ from warmlist.core.context import AppContext
 from warmlist.core.users import User
 from warmlist.duplicates.pairs import count_open_pairs
 from warmlist.duplicates.scan import detect_duplicates
+from warmlist.imports.events import ContactsImported
 from warmlist.imports.history.deleted_rows import (
     discard_deleted_rows,
     store_deleted_rows,
@@ -30,6 +31,7 @@ from warmlist.imports.service import (
 )
 from warmlist.signals.check import check_user_signals
 from warmlist.signals.dependencies import SignalServices
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext, begin_write
 
 # Bounds the time for which a batch holds the user's write lock.
@@ -131,6 +133,7 @@ def _finish_import(
     context: AppContext[SignalServices], write: WriteContext, current_import: Import
 ) -> None:
     if current_import.total_count > 0:
+        publish_event(write, ContactsImported())
         if write.user.plan == "free":
             activate_imported_contacts(write, current_import)
             current_import.over_plan_limit_count = _count_contacts_over_plan_limit(

@@ -1,5 +1,7 @@
 """Reads an uploaded .vcf or .xlsx file into the input that the import job stores."""
 
+from fastapi import UploadFile
+
 from warmlist.core.errors import PayloadTooLargeError
 from warmlist.imports.input_schemas import (
     MAX_FILE_NAME_LENGTH,
@@ -16,7 +18,7 @@ from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT
 
 
 def preview_upload(kind: FileKind, upload: FilePreviewUpload, phone_region: str) -> ImportPreview:
-    _require_size_within_limit(upload)
+    require_size_within_limit(upload.file)
     if kind == "addressbook":
         return build_vcard_preview(_read_vcards(upload), phone_region, upload.encoding)
     sheet = read_sheet(upload.file.file, upload.sheet_name)
@@ -25,7 +27,7 @@ def preview_upload(kind: FileKind, upload: FilePreviewUpload, phone_region: str)
 
 
 def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
-    _require_size_within_limit(upload)
+    require_size_within_limit(upload.file)
     request = StoredImportRequest(
         tier=upload.tier,
         file_name=upload.file_name or (upload.file.filename or "")[:MAX_FILE_NAME_LENGTH] or None,
@@ -44,9 +46,9 @@ def _read_vcards(upload: FilePreviewUpload) -> bytes:
     return compact_vcard_file(upload.file.file.read())
 
 
-def _require_size_within_limit(upload: FilePreviewUpload) -> None:
-    if (upload.file.size or 0) > MAX_IMPORT_BYTE_COUNT:
+def require_size_within_limit(file: UploadFile) -> None:
+    if (file.size or 0) > MAX_IMPORT_BYTE_COUNT:
         raise PayloadTooLargeError(
-            f"file must be at most {MAX_IMPORT_BYTE_COUNT} bytes, got {upload.file.size}",
+            f"file must be at most {MAX_IMPORT_BYTE_COUNT} bytes, got {file.size}",
             details={"maxBytes": MAX_IMPORT_BYTE_COUNT},
         )

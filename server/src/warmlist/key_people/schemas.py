@@ -9,7 +9,9 @@ from warmlist.core.schemas import ApiSchema, Instant
 
 MAX_PICK_COUNT = 1000
 
-SuggestionReason = Literal["crm_customer", "frequent_messages", "frequent_mail", "recent_touch"]
+SuggestionReason = Literal[
+    "crm_customer", "frequent_meetings", "frequent_messages", "frequent_mail", "recent_touch"
+]
 
 
 class PickerContact(ApiSchema):

@@ -1,4 +1,4 @@
-"""Suggests top and warm contacts from the CRM's customers, messages, mail and recent touches."""
+"""Suggests top and warm contacts from CRM customers, meetings, messages, mail and touches."""
 
 from datetime import datetime, timedelta
 from typing import Any
@@ -20,6 +20,7 @@ MIN_WARM_MONTH_COUNT = 3
 # One month fewer is enough with this many messages, so that a new relationship is found too.
 MIN_NEW_MESSAGE_COUNT = 12
 MIN_TOP_MEETING_COUNT = 6
+MIN_WARM_MEETING_COUNT = 2
 TOP_RECENCY = timedelta(days=90)
 WARM_RECENCY = timedelta(days=180)
 CORRESPONDENCE_RECENCY = timedelta(days=365)
@@ -48,7 +49,7 @@ _SELECT_CANDIDATES = text("""
       AND (is_crm_customer OR last_touch_at >= :correspondence_cutoff)
       AND (
           is_crm_customer OR has_frequent_messages OR history.sent_mail_count >= :min_mail_count
-          OR last_other_touch_at >= :warm_cutoff
+          OR meeting_count >= :min_meeting_count OR last_other_touch_at >= :warm_cutoff
       )
     ORDER BY relevance DESC, last_touch_at DESC NULLS LAST, id
     LIMIT :limit
@@ -66,6 +67,7 @@ def suggest_tiers(session: Session, user_id: UUID) -> list[TierSuggestion]:
         "min_mail_count": MIN_WARM_MAIL_COUNT,
         "min_month_count": MIN_WARM_MONTH_COUNT,
         "min_message_count": MIN_NEW_MESSAGE_COUNT,
+        "min_meeting_count": MIN_WARM_MEETING_COUNT,
         "limit": MAX_SUGGESTION_COUNT,
     }
     rows = session.connection().execute(_SELECT_CANDIDATES, parameters).all()
@@ -92,6 +94,8 @@ def _is_top(row: Candidate, now: datetime) -> bool:
 def _get_reason(row: Candidate) -> SuggestionReason:
     if row.is_crm_customer:
         return "crm_customer"
+    if row.meeting_count >= MIN_WARM_MEETING_COUNT:
+        return "frequent_meetings"
     if row.has_frequent_messages:
         return "frequent_messages"
     return "frequent_mail" if row.sent_mail_count >= MIN_WARM_MAIL_COUNT else "recent_touch"

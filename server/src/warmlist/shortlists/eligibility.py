@@ -17,6 +17,7 @@ from warmlist.contacts.models import (
 )
 from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.core.clock import get_local_date, get_utc_instant
+from warmlist.meetings.service import list_contacts_meeting_within_cadence
 from warmlist.shortlists.ranking import ContactStatus
 from warmlist.sync.writes import WriteContext
 
@@ -28,6 +29,7 @@ _IS_AVAILABLE = """
     AND (skipped_at IS NULL OR skipped_at < :day_start)
     AND contacts.id <> ALL(CAST(:contact_ids AS uuid[]))
 """
+_NEEDS_TOUCH = f"{_IS_AVAILABLE} AND contacts.id <> ALL(CAST(:meeting_contact_ids AS uuid[]))"
 _IS_UNREAD_SIGNAL = ":has_signals AND signals.deleted_at IS NULL AND NOT read AND NOT dismissed"
 _IS_DUE_FOLLOW_UP = "follow_ups.deleted_at IS NULL AND NOT done AND due_date <= :horizon"
 
@@ -69,24 +71,24 @@ _SELECT_ELIGIBLE = text(f"""
         ) AS cadences, LATERAL (
             SELECT id FROM contacts
             WHERE user_id = :user_id AND tier = cadences.tier
-              AND cadence_days = cadences.cadence_days AND {HAS_OWN_CADENCE} AND {_IS_AVAILABLE}
+              AND cadence_days = cadences.cadence_days AND {HAS_OWN_CADENCE} AND {_NEEDS_TOUCH}
             ORDER BY next_due_at, last_listed_on, id LIMIT :shortlist_size
         ) AS nearest
         UNION SELECT nearest.id
         FROM (VALUES ('top'), ('warm'), ('other')) AS tiers (name), LATERAL (
             SELECT id FROM contacts
             WHERE user_id = :user_id AND tier = tiers.name
-              AND {HAS_TIER_CADENCE} AND {_IS_AVAILABLE}
+              AND {HAS_TIER_CADENCE} AND {_NEEDS_TOUCH}
             ORDER BY next_due_at, last_listed_on, id LIMIT :shortlist_size
         ) AS nearest
         UNION (
             SELECT id FROM contacts
-            WHERE user_id = :user_id AND {IS_UNTOUCHED_KEY_PERSON} AND {_IS_AVAILABLE}
+            WHERE user_id = :user_id AND {IS_UNTOUCHED_KEY_PERSON} AND {_NEEDS_TOUCH}
             ORDER BY tier, last_listed_on, relevance DESC, id LIMIT :shortlist_size
         )
         UNION (
             SELECT id FROM contacts
-            WHERE user_id = :user_id AND {HAS_DEFERRED_CADENCE} AND {_IS_AVAILABLE}
+            WHERE user_id = :user_id AND {HAS_DEFERRED_CADENCE} AND {_NEEDS_TOUCH}
             ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
         )
     )
@@ -98,7 +100,16 @@ def load_eligible_contacts(
     write: WriteContext, listed_contact_ids: Collection[UUID]
 ) -> list[ContactStatus]:
     """Load the best contacts who are not archived, snoozed, skipped today or listed already."""
-    return _load_statuses(write, _SELECT_ELIGIBLE, listed_contact_ids)
+    meeting_contact_ids = list_contacts_meeting_within_cadence(write)
+    contacts = _load_statuses(write, _SELECT_ELIGIBLE, listed_contact_ids, meeting_contact_ids)
+    # Someone whom the user is about to meet is listed only for a signal or a follow-up.
+    return [
+        contact
+        for contact in contacts
+        if contact.id not in meeting_contact_ids
+        or contact.has_unread_signal
+        or contact.has_due_follow_up
+    ]
 
 
 def load_contact_statuses(
@@ -109,11 +120,15 @@ def load_contact_statuses(
 
 
 def _load_statuses(
-    write: WriteContext, statement: TextClause, contact_ids: Collection[UUID]
+    write: WriteContext,
+    statement: TextClause,
+    contact_ids: Collection[UUID],
+    meeting_contact_ids: Collection[UUID] = (),
 ) -> list[ContactStatus]:
     timezone = write.user.timezone
     parameters = {
         "contact_ids": list(contact_ids),
+        "meeting_contact_ids": list(meeting_contact_ids),
         "today": write.today,
         "day_start": get_utc_instant(write.today, timezone),
         "horizon": write.today + FOLLOW_UP_HORIZON,

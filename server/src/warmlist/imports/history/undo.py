@@ -10,6 +10,7 @@ from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import Contact, Touch
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.core.errors import ConflictError
+from warmlist.imports.events import ImportUndone
 from warmlist.imports.history.deleted_rows import discard_deleted_rows
 from warmlist.imports.history.undo_rows import remove_contacts, remove_other_rows
 from warmlist.imports.history.undo_values import revert_merges
@@ -18,6 +19,7 @@ from warmlist.imports.reports import erase_cell_values
 from warmlist.imports.service import rewind_source_connection
 from warmlist.jobs.queue import enqueue_task
 from warmlist.signals.undo import revert_imported_profiles
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext, reset_sync_epoch
 
 UNDO_TASK = "undo-import"
@@ -46,6 +48,7 @@ def undo_import(write: WriteContext, target_import: Import) -> None:
     changed_ids = revert_merges(write, import_id)
     target_import.restored_contact_count = len(changed_ids)
     target_import.removed_contact_count = remove_contacts(write, import_id, changed_ids)
+    publish_event(write, ImportUndone(import_id, target_import.kind))
     touched_ids = write.session.exec(
         select(Touch.contact_id).where(Touch.user_id == write.user.id, Touch.import_id == import_id)
     ).all()

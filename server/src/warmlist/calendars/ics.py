@@ -1,0 +1,191 @@
+"""Expands iCalendar text into the occurrences in the read range."""
+
+import time
+from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import suppress
+from datetime import UTC, date, datetime, timedelta, tzinfo
+from zoneinfo import ZoneInfo
+
+import icalendar
+import recurring_ical_events
+from icalendar.parser import Contentline
+
+from warmlist.calendars.events import (
+    CalendarEvent,
+    CalendarSnapshot,
+    TimeRange,
+    clean_title,
+    require_event_count_within_limit,
+)
+from warmlist.calendars.ics_attendees import parse_attendees
+from warmlist.calendars.ics_lines import Properties, split_components
+from warmlist.calendars.recurrence_rules import validate_event_rule, validate_rule
+from warmlist.contacts.normalization import normalize_email
+from warmlist.imports.errors import ImportInputError
+
+MAX_EXPANSION_SECONDS = 60
+MAX_RULE_COUNT = 2
+SCHEDULE_PROPERTIES = ("DTSTART", "DTEND", "DURATION", "SEQUENCE")
+RECURRENCE_PROPERTIES = ("RRULE", "RDATE", "EXDATE", "RECURRENCE-ID")
+# Leads from an occurrence back to the lines of its component.
+INDEX_PROPERTY = "X-INDEX"
+# No time zone moves a local date further than this from the UTC date.
+MAX_UTC_OFFSET = timedelta(days=1)
+# The libraries raise each of these for some malformed event.
+PARSE_ERRORS = (ValueError, TypeError, LookupError, AttributeError, ArithmeticError)
+
+
+def parse_ics_text(compact_text: str, read_range: TimeRange, timezone: str) -> CalendarSnapshot:
+    """Times without a zone are in `timezone`. A bad series is reported and left out."""
+    components = split_components(compact_text)
+    _register_timezones(components.timezone_texts)
+    # Google names a person's main calendar by their address.
+    user_email = normalize_email(_get_value(components.calendar_properties, "X-WR-CALNAME"))
+    calendar_timezone = _get_value(components.calendar_properties, "X-WR-TIMEZONE")
+    snapshot = CalendarSnapshot(
+        has_events=bool(components.events), user_emails={user_email} if user_email else set()
+    )
+    deadline = time.monotonic() + MAX_EXPANSION_SECONDS
+    for series_id, event_number, series in _group_series(components.events):
+        if any("RECURRENCE-ID" not in event for event in series):
+            snapshot.complete_series_ids.add(series_id)
+        if not _can_hold_meeting(series, read_range):
+            continue
+        try:
+            calendar = _build_calendar(series, calendar_timezone)
+            snapshot.events += _expand_series(
+                series_id, series, calendar, read_range, ZoneInfo(timezone)
+            )
+        except PARSE_ERRORS:
+            title = _get_value(series[0], "SUMMARY")
+            snapshot.report_unreadable_series(series_id, event_number, title)
+        require_event_count_within_limit(len(snapshot.events))
+        if time.monotonic() > deadline:
+            raise ImportInputError(
+                "calendar_too_complex",
+                f"expanding the recurrences took more than {MAX_EXPANSION_SECONDS} seconds",
+            )
+    return snapshot
+
+
+def _register_timezones(timezone_texts: list[str]) -> None:
+    """The library keeps custom zones by name for the whole process, so start without any."""
+    icalendar.use_zoneinfo()
+    for text in dict.fromkeys(timezone_texts):
+        with suppress(*PARSE_ERRORS):
+            for line in text.split("\n"):
+                if line.upper().startswith("RRULE"):
+                    rule = icalendar.vRecur.from_ical(line.partition(":")[2])
+                    validate_rule(rule, date(2000, 1, 1), frequencies=("YEARLY",))
+            icalendar.Timezone.from_ical(text)
+
+
+def _group_series(events: list[Properties]) -> Iterator[tuple[str, int, list[Properties]]]:
+    """Yield the id of each series, the number of its first component, and its components."""
+    series_by_id = defaultdict(list)
+    event_numbers: dict[str, int] = {}
+    for event_number, event in enumerate(events, start=1):
+        id_lines = event.get("UID") or [*event.get("DTSTART", ()), *event.get("SUMMARY", ())]
+        series_id = "".join(line.partition(":")[2].strip() for line in id_lines)
+        series_by_id[series_id].append(event)
+        event_numbers.setdefault(series_id, event_number)
+    for series_id, series in series_by_id.items():
+        yield series_id, event_numbers[series_id], series
+
+
+def _can_hold_meeting(series: list[Properties], read_range: TimeRange) -> bool:
+    """Decide on the text alone, because most of a calendar is old or has no attendees."""
+    if not any("ATTENDEE" in event or "ORGANIZER" in event for event in series):
+        return False
+    if len(series) > 1 or _is_recurring(series):
+        return True
+    try:
+        start_date = date.fromisoformat(series[0].get("DTSTART", [""])[0].rpartition(":")[2][:8])
+    except ValueError:
+        return True
+    first_date = read_range.start.date() - MAX_UTC_OFFSET
+    return first_date <= start_date <= read_range.end.date() + MAX_UTC_OFFSET
+
+
+def _is_recurring(series: list[Properties]) -> bool:
+    return any(name in event for event in series for name in RECURRENCE_PROPERTIES)
+
+
+def _build_calendar(series: list[Properties], calendar_timezone: str) -> icalendar.Calendar:
+    calendar = icalendar.Calendar()
+    if calendar_timezone:
+        calendar["X-WR-TIMEZONE"] = calendar_timezone
+    for index, properties in enumerate(series):
+        names = (*SCHEDULE_PROPERTIES, *RECURRENCE_PROPERTIES)
+        lines = [line.rstrip() for name in names for line in properties.get(name, ())]
+        event = icalendar.Event.from_ical("\n".join(["BEGIN:VEVENT", *lines, "END:VEVENT"]))
+        if event.errors:
+            raise ValueError(f"invalid properties: {[name for name, _ in event.errors]}")
+        if len(event.rrules) > MAX_RULE_COUNT:
+            raise ValueError(f"RRULE count must be at most {MAX_RULE_COUNT}")
+        for rule in event.rrules:
+            validate_event_rule(rule, event["DTSTART"].dt)
+        event.update({"UID": "series", INDEX_PROPERTY: index})
+        calendar.add_component(event)
+    return calendar
+
+
+def _expand_series(
+    series_id: str,
+    series: list[Properties],
+    calendar: icalendar.Calendar,
+    read_range: TimeRange,
+    user_timezone: tzinfo,
+) -> list[CalendarEvent]:
+    details = [
+        (
+            clean_title(_get_value(properties, "SUMMARY")),
+            _get_value(properties, "STATUS").upper() == "CANCELLED",
+            parse_attendees(properties),
+        )
+        for properties in series
+    ]
+    is_recurring = _is_recurring(series)
+    first_event = min(calendar.subcomponents, key=lambda event: "RECURRENCE-ID" in event)
+    series_timezone = getattr(first_event["DTSTART"].dt, "tzinfo", None) or user_timezone
+    occurrences = recurring_ical_events.of(calendar).between(
+        read_range.start - MAX_UTC_OFFSET, read_range.end + MAX_UTC_OFFSET
+    )
+    events: dict[str, CalendarEvent] = {}
+    for occurrence in occurrences:
+        start = occurrence["DTSTART"].dt
+        starts_at = _convert_to_instant(start, user_timezone)
+        original_start = _convert_to_instant(occurrence["RECURRENCE-ID"].dt, series_timezone)
+        # The date alone identifies an occurrence even after the whole series moves by an hour.
+        local_date = original_start.astimezone(series_timezone).date()
+        occurrence_id = local_date.isoformat() if is_recurring else ""
+        if occurrence_id in events:
+            occurrence_id = original_start.isoformat()
+        title, is_cancelled, attendees = details[occurrence[INDEX_PROPERTY]]
+        events[occurrence_id] = CalendarEvent(
+            series_id=series_id,
+            occurrence_id=occurrence_id,
+            title=title,
+            starts_at=starts_at,
+            ends_at=_convert_to_instant(occurrence["DTEND"].dt, user_timezone),
+            is_all_day=not isinstance(start, datetime),
+            is_cancelled=is_cancelled,
+            attendees=attendees,
+        )
+    return [event for event in events.values() if event.starts_at in read_range]
+
+
+def _convert_to_instant(value: date, default_timezone: tzinfo) -> datetime:
+    if not isinstance(value, datetime):
+        value = datetime(value.year, value.month, value.day, tzinfo=default_timezone)
+    return value.replace(tzinfo=value.tzinfo or default_timezone).astimezone(UTC)
+
+
+def _get_value(properties: Properties, name: str) -> str:
+    try:
+        return (
+            str(Contentline(properties[name][0]).parts()[2]).strip() if name in properties else ""
+        )
+    except ValueError:
+        return ""

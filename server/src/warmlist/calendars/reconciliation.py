@@ -1,0 +1,176 @@
+"""Brings the stored meetings in line with one read of a feed."""
+
+from collections import defaultdict
+from copy import copy
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import col
+
+from warmlist.calendars.attendance import Attendance, hash_value, list_attendances
+from warmlist.calendars.events import CalendarEvent, CalendarSnapshot, TimeRange
+from warmlist.calendars.strangers import choose_suggested_emails, save_suggestions
+from warmlist.core.text import fold_text
+from warmlist.meetings.matching import ContactMatcher
+from warmlist.meetings.models import Meeting
+from warmlist.meetings.store import MeetingState, load_meetings, save_meetings
+from warmlist.meetings.suggestions import resolve_suggestions
+from warmlist.sync.writes import WriteContext
+
+# A feed was read a moment ago, when the read range began a little earlier.
+MAX_READ_DELAY = timedelta(days=1)
+
+
+@dataclass(frozen=True)
+class ReconciliationResult:
+    meeting_count: int
+    contact_count: int
+    new_touch_count: int
+
+
+def reconcile_snapshot(
+    write: WriteContext, snapshot: CalendarSnapshot, feed_key: str, import_id: UUID
+) -> ReconciliationResult:
+    """New rows belong to `import_id`. A snapshot that was applied before changes nothing."""
+    matcher = ContactMatcher.load(write)
+    resolve_suggestions(write, matcher)
+    attendances = list_attendances(snapshot, write.user, matcher)
+    suggested_emails = choose_suggested_emails(write, attendances)
+    reconciler = _Reconciler(write, feed_key, import_id, suggested_emails)
+    attended_meetings = reconciler.apply_attendances(attendances)
+    reconciler.cancel_other_meetings(snapshot)
+    new_touch_count = save_meetings(write, reconciler.list_changed_meetings())
+    save_suggestions(write, attended_meetings, suggested_emails, import_id)
+    return ReconciliationResult(
+        meeting_count=len(attended_meetings),
+        contact_count=len(
+            {item for _, meeting in attended_meetings for item in meeting.contact_ids}
+        ),
+        new_touch_count=new_touch_count,
+    )
+
+
+class _Reconciler:
+    def __init__(
+        self, write: WriteContext, feed_key: str, import_id: UUID, suggested_emails: set[str]
+    ) -> None:
+        self._write = write
+        self._feed_key = feed_key
+        self._import_id = import_id
+        self._suggested_emails = suggested_emails
+        self._read_range = TimeRange.create_read_range(write.now)
+        self._meetings = load_meetings(
+            write, col(Meeting.starts_at) >= self._read_range.start - MAX_READ_DELAY
+        )
+        self._stored_meetings = {meeting.id: copy(meeting) for meeting in self._meetings}
+        self._attended_ids: set[UUID] = set()
+        self._meetings_by_key: dict[str, MeetingState] = {}
+        self._meetings_by_start: dict[datetime, list[MeetingState]] = defaultdict(list)
+        for meeting in sorted(self._meetings, key=lambda meeting: meeting.deleted_at is None):
+            self._meetings_by_key.update(dict.fromkeys(meeting.event_keys.values(), meeting))
+            self._meetings_by_start[meeting.starts_at].append(meeting)
+
+    def apply_attendances(
+        self, attendances: list[Attendance]
+    ) -> list[tuple[Attendance, MeetingState]]:
+        keyed_attendances = [(self._build_event_key(item.event), item) for item in attendances]
+        # Known events move first, so that a new event cannot take the meeting of one that left.
+        keyed_attendances.sort(key=lambda pair: pair[0] not in self._meetings_by_key)
+        return [
+            (attendance, meeting)
+            for event_key, attendance in keyed_attendances
+            if (meeting := self._apply_attendance(event_key, attendance))
+        ]
+
+    def cancel_other_meetings(self, snapshot: CalendarSnapshot) -> None:
+        """Cancel the meetings whose event no longer counts, or is missing where it must appear."""
+        listed_keys = {self._build_event_key(event) for event in snapshot.events}
+        complete_hashes = {self._hash_series_id(item) for item in snapshot.complete_series_ids}
+        unreadable_hashes = {self._hash_series_id(item) for item in snapshot.unreadable_series_ids}
+
+        def is_missing(meeting: MeetingState) -> bool:
+            event_key = meeting.event_keys.get(self._feed_key)
+            if event_key is None or meeting.starts_at not in self._read_range:
+                return False
+            series_hash = event_key.partition(" ")[0]
+            complete_range = snapshot.complete_range
+            is_expected = complete_range is not None and meeting.starts_at in complete_range
+            return series_hash not in unreadable_hashes and (
+                is_expected or series_hash in complete_hashes
+            )
+
+        for meeting in self._meetings:
+            if meeting.id not in self._attended_ids and (
+                not listed_keys.isdisjoint(meeting.event_keys.values()) or is_missing(meeting)
+            ):
+                meeting.cancel(self._write.now)
+
+    def list_changed_meetings(self) -> list[MeetingState]:
+        return [item for item in self._meetings if item != self._stored_meetings.get(item.id)]
+
+    def _apply_attendance(self, event_key: str, attendance: Attendance) -> MeetingState | None:
+        """Return None for a repeated event, and for one with nobody whom Warmlist knows."""
+        keyed_meeting = self._meetings_by_key.get(event_key)
+        meeting = self._find_equal_meeting(attendance, keyed_meeting) or keyed_meeting
+        if meeting is not None and meeting.id in self._attended_ids:
+            return None
+        contact_ids = attendance.contact_ids
+        if meeting is not None and meeting.attendees_digest == attendance.attendees_digest:
+            # A contact who has since changed their name or email was still there.
+            contact_ids = contact_ids.union(meeting.contact_ids)
+        if not contact_ids and self._suggested_emails.isdisjoint(attendance.stranger_names):
+            return None
+
+        event = attendance.event
+        if meeting is None:
+            meeting = MeetingState(event.starts_at, event.ends_at, self._import_id)
+            self._meetings.append(meeting)
+        if meeting.deleted_at is not None:
+            # The feed that dropped the event must not cancel it again at each refresh.
+            meeting.deleted_at, meeting.event_keys = None, {}
+        if meeting.starts_at != event.starts_at and event.starts_at > self._write.now:
+            meeting.is_reviewed = False
+        meeting.title, meeting.contact_ids = attendance.title, sorted(contact_ids)
+        meeting.starts_at, meeting.ends_at = event.starts_at, event.ends_at
+        meeting.event_keys = meeting.event_keys | {self._feed_key: event_key}
+        meeting.attendees_digest = attendance.attendees_digest
+        self._attended_ids.add(meeting.id)
+        self._meetings_by_key[event_key] = meeting
+        self._meetings_by_start[meeting.starts_at].append(meeting)
+        return meeting
+
+    def _find_equal_meeting(
+        self, attendance: Attendance, keyed_meeting: MeetingState | None
+    ) -> MeetingState | None:
+        """Find the same event under another id: a phone does not tell an event's UID."""
+        for meeting in self._meetings_by_start.get(attendance.event.starts_at, ()):
+            is_yet_to_move = (
+                keyed_meeting is not None
+                and self._feed_key in meeting.event_keys
+                and meeting.id not in self._attended_ids
+            )
+            if (
+                meeting is not keyed_meeting
+                and not is_yet_to_move
+                and _is_equal(meeting, attendance)
+            ):
+                return meeting
+        return None
+
+    def _build_event_key(self, event: CalendarEvent) -> str:
+        return f"{self._hash_series_id(event.series_id)} {event.occurrence_id}"
+
+    def _hash_series_id(self, series_id: str) -> str:
+        return hash_value(self._write.user, series_id)
+
+
+def _is_equal(meeting: MeetingState, attendance: Attendance) -> bool:
+    if meeting.deleted_at is not None or meeting.starts_at != attendance.event.starts_at:
+        return False
+    if meeting.attendees_digest == attendance.attendees_digest:
+        return True
+    if attendance.contact_ids.isdisjoint(meeting.contact_ids):
+        return False
+    is_same_title = fold_text(meeting.title) == fold_text(attendance.title)
+    return is_same_title or attendance.contact_ids == set(meeting.contact_ids)

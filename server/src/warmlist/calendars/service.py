@@ -1,0 +1,143 @@
+"""Starts, completes and ends the imports of calendars."""
+
+import json
+import zlib
+from uuid import UUID
+
+from sqlmodel import Session, col, delete, func, select
+
+from warmlist.calendars.events import CalendarSnapshot
+from warmlist.calendars.feeds import (
+    FILE_FEED_KEY,
+    build_phone_feed_key,
+    find_feed,
+    list_feeds,
+    remove_feed,
+)
+from warmlist.calendars.reconciliation import reconcile_snapshot
+from warmlist.calendars.schemas import StoredCalendar
+from warmlist.connectors.errors import ConnectorErrorCode
+from warmlist.connectors.service import delete_accounts
+from warmlist.core.errors import ConflictError
+from warmlist.imports.models import Import, ImportPayload
+from warmlist.imports.reports import store_report
+from warmlist.imports.service import create_import, end_import, find_source_connection
+from warmlist.jobs.queue import enqueue_task
+from warmlist.meetings.models import CalendarFeed, Meeting
+from warmlist.meetings.store import cancel_meetings
+from warmlist.meetings.suggestions import delete_suggestions, update_suggestion_counts
+from warmlist.sync.writes import WriteContext
+
+CALENDAR_IMPORT_TASK = "import-calendar"
+
+
+def serialize_calendar(calendar: StoredCalendar) -> bytes:
+    # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
+    return zlib.compress(json.dumps(calendar.model_dump(exclude_defaults=True)).encode(), level=1)
+
+
+def load_calendar(session: Session, import_id: UUID) -> StoredCalendar | None:
+    """Return None when the import has ended."""
+    payload = session.get(ImportPayload, import_id)
+    if payload is None:
+        return None
+    return StoredCalendar.model_validate(json.loads(zlib.decompress(payload.content)))
+
+
+def require_connected_phone(write: WriteContext, device_id: str) -> None:
+    if find_feed(write, build_phone_feed_key(write.user, device_id)) is None:
+        raise ConflictError(
+            "the calendar of this device_id is not connected", code="calendar_not_connected"
+        )
+
+
+def queue_import(
+    write: WriteContext, content: bytes, *, label: str | None = None, is_refresh: bool = False
+) -> Import:
+    new_import = create_import(write, "calendar", "other", is_refresh=is_refresh)
+    new_import.label = label
+    write.session.add(ImportPayload(import_id=new_import.id, content=content))
+    payload = {"import_id": str(new_import.id)}
+    enqueue_task(write.session, CALENDAR_IMPORT_TASK, write.user.id, payload)
+    return new_import
+
+
+def complete_import(
+    write: WriteContext,
+    running_import: Import,
+    snapshot: CalendarSnapshot,
+    feed_key: str,
+) -> None:
+    """Apply `snapshot` and end the import, in one transaction."""
+    feed = find_feed(write, feed_key)
+    if feed is None and feed_key != FILE_FEED_KEY:
+        _add_feed(write, feed_key, running_import)
+    owner_id = feed.import_id if feed and running_import.is_refresh else running_import.id
+    result = reconcile_snapshot(write, snapshot, feed_key, owner_id)
+
+    store_report(running_import, snapshot.report)
+    running_import.total_count = running_import.processed_count = len(snapshot.events)
+    running_import.meeting_count = result.meeting_count
+    running_import.applied_count = result.contact_count
+    running_import.touch_count = result.new_touch_count
+    is_first_read = feed is None and not running_import.is_refresh
+    end_import(write, running_import, _find_empty_cause(snapshot) if is_first_read else None)
+
+
+def disconnect_calendars(write: WriteContext) -> None:
+    """Erase the credentials, the upcoming meetings and the suggestions. History stays."""
+    _end_running_imports(write)
+    _delete_account(write)
+    write.session.exec(delete(CalendarFeed).filter_by(user_id=write.user.id))
+    delete_suggestions(write)
+    has_no_contact = func.cardinality(Meeting.contact_ids) == 0
+    cancel_meetings(write, ~col(Meeting.has_ended) | has_no_contact)
+    if connection := find_source_connection(write, "calendar"):
+        connection.deleted_at, connection.last_sync_at = write.now, None
+        write.save_row(connection)
+
+
+def undo_calendar_import(write: WriteContext, import_id: UUID) -> None:
+    """Cancel the import's meetings and disconnect its feed, whose refresh would add them again."""
+    for feed in list_feeds(write, col(CalendarFeed.import_id) == import_id):
+        _end_running_imports(write, is_refresh=True)
+        write.session.delete(feed)
+        if feed.is_account:
+            _delete_account(write)
+    cancel_meetings(write, col(Meeting.import_id) == import_id)
+    update_suggestion_counts(write)
+
+
+def _add_feed(write: WriteContext, feed_key: str, first_import: Import) -> None:
+    if first_import.is_account:
+        for replaced_feed in list_feeds(write, col(CalendarFeed.is_account)):
+            remove_feed(write, replaced_feed)
+    write.session.add(
+        CalendarFeed(
+            user_id=write.user.id,
+            key=feed_key,
+            is_account=first_import.is_account,
+            import_id=first_import.id,
+        )
+    )
+
+
+def _find_empty_cause(snapshot: CalendarSnapshot) -> str | None:
+    if any(event.attendees for event in snapshot.events):
+        return None
+    return "no_attendees_found" if snapshot.has_events else "no_events_found"
+
+
+def _delete_account(write: WriteContext) -> None:
+    delete_accounts(write, "calendar")
+    if connection := find_source_connection(write, "calendar"):
+        connection.account_label = None
+        write.save_row(connection)
+
+
+def _end_running_imports(write: WriteContext, **filters: object) -> None:
+    statement = select(Import).filter_by(
+        user_id=write.user.id, kind="calendar", status="importing", **filters
+    )
+    for running_import in write.session.exec(statement).all():
+        end_import(write, running_import, ConnectorErrorCode.ACCOUNT_DISCONNECTED.value)

@@ -1,0 +1,76 @@
+"""Finds the contact that a person in a calendar is."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from typing import NamedTuple, Self
+from uuid import UUID
+
+from sqlalchemy import text
+
+from warmlist.contacts.match_keys import hash_key
+from warmlist.contacts.names import ParsedName, parse_name
+from warmlist.sync.writes import WriteContext
+
+_SELECT_CONTACTS = text("""
+    SELECT id, name, array_remove(email || alternate_emails, NULL) FROM contacts
+    WHERE user_id = :user_id AND deleted_at IS NULL
+""")
+_SELECT_REMOVED_HASHES = text("""
+    SELECT unnest(removed_key_hashes), deleted_at IS NOT NULL FROM contacts
+    WHERE user_id = :user_id AND removed_key_hashes <> '{}'
+""")
+
+
+class KnownPerson(NamedTuple):
+    contact_id: UUID
+    name: str
+    emails: list[str]
+
+
+class ContactMatcher:
+    def __init__(
+        self,
+        people: Iterable[KnownPerson],
+        secret: UUID,
+        removed_hashes: Iterable[tuple[str, bool]] = (),
+    ) -> None:
+        self._secret = secret
+        self._is_deleted_by_hash = dict(removed_hashes)
+        self._ids_by_email: dict[str, set[UUID]] = defaultdict(set)
+        self._ids_by_name: dict[ParsedName, set[UUID]] = defaultdict(set)
+        for contact_id, name, emails in people:
+            for email in emails:
+                self._ids_by_email[email].add(contact_id)
+            if (parsed_name := parse_name(name)).is_full:
+                self._ids_by_name[parsed_name].add(contact_id)
+
+    @classmethod
+    def load(cls, write: WriteContext) -> Self:
+        """Load the user's contacts, also those over the plan limit."""
+        write.session.flush()
+        people = [KnownPerson(*row) for row in write.execute(_SELECT_CONTACTS)]
+        removed_hashes = write.execute(_SELECT_REMOVED_HASHES).all()
+        return cls(people, write.user.match_key_secret, map(tuple, removed_hashes))
+
+    def find_contact_id(self, name: str, email: str | None) -> UUID | None:
+        """Match by email, or else by a full name that only one contact has."""
+        name_ids = self._ids_by_name.get(parse_name(name), set())
+        if email in self._ids_by_email:
+            email_ids = self._ids_by_email[email]
+            contact_ids = email_ids if len(email_ids) == 1 else email_ids & name_ids
+        else:
+            contact_ids = set() if self.is_deleted(email) else name_ids
+        return next(iter(contact_ids)) if len(contact_ids) == 1 else None
+
+    def is_deleted(self, email: str | None) -> bool:
+        if email is None or email in self._ids_by_email:
+            return False
+        return self._is_deleted_by_hash.get(hash_key(self._secret, email), False)
+
+    def is_stranger(self, name: str, email: str) -> bool:
+        """Return whether no contact has, or ever had, this email, and none has this name."""
+        return not (
+            email in self._ids_by_email
+            or parse_name(name) in self._ids_by_name
+            or hash_key(self._secret, email) in self._is_deleted_by_hash
+        )
