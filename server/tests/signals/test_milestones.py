@@ -1,5 +1,7 @@
 import re
 
+import pytest
+
 from tests.signals.helpers import import_maya, list_signals, list_summaries, run_check
 from tests.support.imports import build_network_rows, complete_import
 
@@ -44,6 +46,25 @@ def test_connection_anniversary_counts_the_years(set_time, create_account):
     import_maya(account, "Manager", tier="warm")
 
     assert list_summaries(account) == ["3 years since you connected"]
+
+
+@pytest.mark.parametrize(("days_ago", "is_expected_read"), [(2, True), (13, True), (14, False)])
+def test_anniversary_soon_after_a_touch_is_read(set_time, account, days_ago, is_expected_read):
+    contact = account.create_contact(connectedOn="2024-01-12")
+    account.log_touch(contact["id"], days_ago=days_ago)
+
+    run_check(account)
+
+    assert [signal["read"] for signal in list_signals(account)] == [is_expected_read]
+
+
+def test_birthday_soon_after_a_touch_is_unread(set_time, account):
+    contact = account.create_contact(birthday="--01-12")
+    account.log_touch(contact["id"], days_ago=2)
+
+    run_check(account)
+
+    assert [signal["read"] for signal in list_signals(account)] == [False]
 
 
 def test_day_of_connecting_is_not_an_anniversary(set_time, create_account):

@@ -21,6 +21,14 @@ from warmlist.signals.classification.changes import Profile, classify_change
         "Realtor (we're hiring!)",
         "Helping families find home | Realtor",
         "Helping families find home",
+        "Award-winning Realtor",
+        "Your Neighborhood Realtor",
+        "Realtor based in Denver",
+        "Realtor I'm hiring",
+        "Realtor she/her",
+        "Realtor, ex-Zillow",
+        "Ex-Zillow | Realtor",
+        "Dad | Keynote Speaker | Realtor",
     ],
 )
 def test_slogan_in_a_title_is_no_change(title):
@@ -39,6 +47,9 @@ def test_slogan_in_a_company_is_no_change(company):
     ("previous_title", "title", "expected_kind"),
     [
         ("Manager 🚀 Helping teams ship", "Director 🚀 Helping teams ship", "promotion"),
+        ("Sales Manager | Speaker", "Speaker | Sales Director", "promotion"),
+        ("Manager", "Ex-Google | Director", "promotion"),
+        ("Realtor", "Speaker | Author", "new_role"),
         ("Manager - Sales", "Manager - Marketing", "new_role"),
         ("Realtor", "Building Surveyor", "new_role"),
     ],

@@ -13,13 +13,13 @@ from warmlist.sync.writes import WriteContext
 
 INSERT_SIGNALS = text("""
     INSERT INTO signals (
-        id, user_id, version, created_at, updated_at, detected_at, read, dismissed,
-        contact_id, source_key, type, kind, summary, opener, event
+        id, user_id, version, created_at, updated_at, detected_at, dismissed,
+        contact_id, source_key, type, kind, summary, opener, event, read
     )
-    SELECT gen_random_uuid(), :user_id, :version, :now, :now, :now, false, false, signal.*
+    SELECT gen_random_uuid(), :user_id, :version, :now, :now, :now, false, signal.*
     FROM json_to_recordset(CAST(:records AS json)) AS signal (
         contact_id uuid, source_key text, type text, kind text, summary text, opener text,
-        event jsonb
+        event jsonb, read boolean
     )
     ON CONFLICT (source_key) DO NOTHING
 """)
@@ -47,6 +47,7 @@ def store_signals(
                 signal.event, write.today, voice_sample, seed=signal.contact_id.int
             ),
             "event": signal.event,
+            "read": signal.is_read,
         }
         for signal in signals
     ]

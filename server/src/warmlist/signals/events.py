@@ -53,6 +53,8 @@ class DetectedSignal:
     # Tells this event from the contact's others, so that detecting it again adds nothing.
     key: str
     event: SignalEvent
+    # A read signal is in the feed, but does not make its contact a shortlist candidate.
+    is_read: bool = False
 
     @property
     def source_key(self) -> str:

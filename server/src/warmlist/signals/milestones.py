@@ -18,6 +18,8 @@ from warmlist.sync.writes import WriteContext
 UNREAD_MILESTONE_LIFETIME = timedelta(days=7)
 # A milestone that no check saw on its day is still raised this many days later.
 MAX_DELAY_DAYS = 6
+# An anniversary this soon after a touch is no reason for another one, so it is stored as read.
+RECENT_TOUCH_WINDOW = timedelta(days=14)
 
 _SELECT_CONTACTS = f"""
     SELECT contacts.id, user_id, timezone, contacts.created_at, last_touch_at, birthday,
@@ -64,7 +66,8 @@ def is_expired_milestone(now: datetime) -> ColumnElement[bool]:
 
 
 def _find_milestones(contact: Row[*tuple[Any, ...]], now: datetime) -> Iterator[DetectedSignal]:
-    connected_on = contact.connected_on
+    connected_on, last_touch_at = contact.connected_on, contact.last_touch_at
+    has_recent_touch = last_touch_at is not None and now - last_touch_at < RECENT_TOUCH_WINDOW
     for day in _list_days_to_check(contact, now):
         month_days = _list_month_days(day)
         if contact.birthday and contact.birthday.endswith(month_days):
@@ -73,7 +76,9 @@ def _find_milestones(contact: Row[*tuple[Any, ...]], now: datetime) -> Iterator[
         if connected_on and connected_on.year < day.year and f"{connected_on:%m-%d}" in month_days:
             year_count = day.year - connected_on.year
             event = SignalEvent(kind=SignalKind.ANNIVERSARY, occurred_on=day, year_count=year_count)
-            yield DetectedSignal(contact.id, f"anniversary:{day.year}", event)
+            yield DetectedSignal(
+                contact.id, f"anniversary:{day.year}", event, is_read=has_recent_touch
+            )
 
 
 def _list_days_to_check(contact: Row[*tuple[Any, ...]], now: datetime) -> list[date]:

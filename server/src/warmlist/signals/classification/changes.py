@@ -12,8 +12,9 @@ from warmlist.signals.events import SignalKind
 
 _PLACEHOLDER = re.compile(r"^(n ?a|none|null|unknown|tbd|tbc|not (specified|provided))?$")
 _RETIREMENT = re.compile(r"^((semi|happily) )?retired\b|\b(retired|emeritus|emerita)$")
+_FORMER_ROLE = re.compile(r"(former|ex)\b", re.I)
 _BETWEEN_ROLES = re.compile(
-    r"^(former|ex|unemployed)\b|\b(open to (work|new|opportunities)|career (break|transition)"
+    r"^unemployed\b|\b(open to (work|new|opportunities)|career (break|transition)"
     r"|(seeking|looking for|exploring)\b.*\b(opportunit\w+|roles?|work|position|challenge)"
     r"|between (roles|jobs)|in transition|sabbatical|(garden|gardening|parental|maternity) leave)\b"
 )
@@ -68,7 +69,8 @@ def find_employment_status(profile: Profile) -> SignalKind | None:
     fields = [" ".join(split_tokens(value)) for value in profile if value]
     if any(_RETIREMENT.search(field) for field in fields):
         return SignalKind.RETIREMENT
-    if any(_BETWEEN_ROLES.search(field) for field in fields):
+    is_former_role = _FORMER_ROLE.match(clean_title(profile.title or ""))
+    if is_former_role or any(_BETWEEN_ROLES.search(field) for field in fields):
         return SignalKind.BETWEEN_ROLES
     return None
 

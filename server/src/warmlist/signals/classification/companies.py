@@ -8,11 +8,13 @@ from warmlist.signals.classification.tokens import contains_tokens, has_same_tok
 _LEGAL_SUFFIX = re.compile(
     r"(?:[\s,]+(?:inc|incorporated|l\.?l\.?c|l\.?l\.?p|l\.?p|pllc|p\.c|ltd|limited|plc|corp"
     r"|corporation|gmbh(?: & co\.? kg)?|ag|se|s\.?a|sas|sarl|s\.?r\.?l|s\.?p\.a|b\.?v|n\.?v|ab"
-    r"|a/s|asa|oy|oyj|pty|pte|pvt|private|k\.k)\.?)+$",
+    r"|a/?s|asa|aps|oy|oyj|pty|pte|pvt|private|k\.k|p\.a|apc|pbc|b corp|cic|ug|kg|e\.v|s\.l|ltda"
+    r"|de c\.?v|sdn|bhd|sp\. z o\.o|s\.r\.o)\.?)+$",
     re.I,
 )
 _DESCRIPTION = re.compile(
-    r"\s*[(\[][^)\]]*[)\]]|(?:\s[-\u2013\u2014]|:)\s.*|,\s+(?:an?|part of|formerly|now)\s.*",
+    r"\s*[(\[][^)\]]*[)\]]|(?:\s[-\u2013\u2014]|:)\s.*|,\s+(?:an?|part of|formerly|now)\s.*"
+    r"|\san?\s.+\scompany$",
     re.I,
 )
 _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+!-]")
@@ -89,8 +91,9 @@ def is_named_employer(company: str) -> bool:
 
 def is_same_company(first: str, second: str) -> bool:
     shorter, longer = sorted((normalize_company(first), normalize_company(second)), key=len)
-    if all(_SELF_EMPLOYMENT.match(" ".join(tokens)) for tokens in (shorter, longer)):
-        return True
+    for pattern in (_SELF_EMPLOYMENT, _UNNAMED_EMPLOYER):
+        if all(pattern.match(" ".join(tokens)) for tokens in (shorter, longer)):
+            return True
     if has_same_tokens(shorter, longer):
         return True
     distinctive_tokens = [

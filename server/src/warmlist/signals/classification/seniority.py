@@ -10,7 +10,8 @@ _TOP_RANK = 90
 
 # Matched against the normalised title. The first match wins, so exceptions come first.
 _ROLE_RANKS = [
-    (r"\b(intern|trainee|apprentice|student)\b", 0),
+    (r"\b(intern|trainee|apprentice)\b", 0),
+    (r"^(?!.*\b(coordinator|manager|head|director|dean|president)\b).*\bstudent\b", 0),
     (r"\bassistant( to\b|$)", 10),
     (r"\bchief staff\b", 50),
     (r"\bhead hunter\b", _CONTRIBUTOR_RANK),
@@ -22,7 +23,8 @@ _ROLE_RANKS = [
     (r"\b(president|managing partner)\b", 84),
     (r"\bchief\b", 78),
     (r"\b(managing director|general counsel|provost)\b", 72),
-    (r"\bpartner$|^(senior |equity )?partner\b(?!.*\b(manager|director|lead|engineer)\b)", 72),
+    (r"\bpartner$|\b(equity|founding|general|tax|audit|advisory|litigation) partner\b", 72),
+    (r"^(senior )?partner\b(?!.*\b(manager|director|lead|engineer)\b)", 72),
     (r"\b(general manager|dean)\b", 56),
     (r"\b(director|professor|superintendent)\b|\bprincipal$", 52),
     (r"\b(head|headteacher|controller|executive chef|chef de cuisine|managing editor)\b", 46),

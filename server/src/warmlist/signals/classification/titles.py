@@ -110,8 +110,16 @@ _SUBTITLE = re.compile(r"(?:\s[-\u2013\u2014]|:)\s.*")
 # A grade such as "(Level 2)" is part of the title.
 _PARENTHETICAL = re.compile(r"\s*[(\[](?!(?:level |l)?(?:\d|i{1,3}|iv)[)\]])[^)\]]*[)\]]", re.I)
 _CREDENTIALS = re.compile(
-    r"(?:,\s*(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|CFP|PE|MSc|ACA|ACCA|DPT|LCSW|AIA|CISSP|SHRM-S?CP|JD|MPH"
-    r"|BSN|MRICS|Esq\.?)(?!\w)[®™]?)+\s*$"
+    r"(?:(?:,\s*|\s(?=\w+[®™]))(?:MBA|Ph\.?D\.?|PMP|CPA|CFA|CFP|ChFC|CLU|CRS|GRI|ABR|PE|MSc|ACA"
+    r"|ACCA|DDS|DMD|DVM|DPT|LCSW|AIA|CISSP|SHRM-S?CP|JD|MPH|BSN|MRICS|Esq\.?)(?!\w)[®™]?)+\s*$"
+)
+_LICENSE_NUMBER = re.compile(
+    r"\b(?:NMLS|(?:CA |Cal)?[BD]RE|NPN|Lic(?:en[cs]e)?)(?: ID)?[\s.:#]*\d+", re.I
+)
+_PROMOTIONAL_PREFIX = re.compile(
+    r"^(?:(?:award.winning|top.producing|results.driven|experienced|licensed"
+    r"|your(?: (?:trusted|friendly|local|neighbou?rhood))*),?\s+)+",
+    re.I,
 )
 _ACRONYM = re.compile(r"\b[A-Z](?:&?[A-Z]){1,3}\b")
 _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
@@ -120,7 +128,9 @@ _DECORATION = re.compile(r"[^\w\s&/,.'\u2019+#-]")
 def clean_title(title: str) -> str:
     """Return `title` as it would be written in a sentence."""
     role = _EMPLOYER.sub("", remove_slogans(_PARENTHETICAL.sub("", title)))
-    plain = _DECORATION.sub(" ", _CREDENTIALS.sub("", role))
+    for pattern in (_LICENSE_NUMBER, _CREDENTIALS, _PROMOTIONAL_PREFIX):
+        role = pattern.sub("", role)
+    plain = _DECORATION.sub(" ", role)
     return " ".join(plain.split()).strip(" ,./-")
 
 

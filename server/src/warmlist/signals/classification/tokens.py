@@ -16,7 +16,7 @@ _TOKEN = re.compile(r"[^\W_]+")
 
 def split_tokens(text: str) -> list[str]:
     """Return the words of `text` without case, accents, symbols or punctuation."""
-    decomposed = unicodedata.normalize("NFKD", re.sub("[™®©]", "", text).casefold())
+    decomposed = unicodedata.normalize("NFKD", re.sub("[™®©]", "", text)).casefold()
     unaccented = "".join(char for char in decomposed if not unicodedata.combining(char))
     separated = _ABBREVIATION_PERIOD.sub(" ", unaccented)
     return _TOKEN.findall(_DROPPED_PUNCTUATION.sub("", separated))
