@@ -8,6 +8,7 @@ from tests.shortlists.builders import (
     list_names,
     list_today,
 )
+from tests.support.imports import import_crm
 
 
 def test_list_holds_candidates_then_untouched_picks_then_deferred_then_upcoming(account):
@@ -69,6 +70,31 @@ def test_deferred_contacts_come_by_relevance(account):
     import_backlog(account, "Clerk", "Manager", "Founder", "Director")
 
     assert list_names(account) == ["Founder", "Director", "Manager", "Clerk"]
+
+
+def test_top_and_warm_rows_of_a_large_import_precede_its_backlog(account):
+    owners = (f"Owner No{index},owner{index}@example.com,Owner,other" for index in range(100))
+    header = "Name,Email,Job Title,Tier"
+    import_crm(account, header, *owners, "Wanda,w@example.com,,warm", "Tom,t@example.com,,top")
+
+    assert list_today(account)[:2] == [("Tom", "deferred"), ("Wanda", "deferred")]
+
+
+def test_default_tier_of_a_large_import_does_not_outrank_relevance(account):
+    clerks = (f"Clerk No{index},clerk{index}@example.com" for index in range(101))
+    import_crm(account, "Name,Email", *clerks, tier="top")
+    import_crm(account, "Name,Email,Lifecycle Stage", "Cara,cara@example.com,Customer")
+
+    assert list_names(account)[0] == "Cara"
+
+
+def test_signal_of_a_deferred_top_contact_precedes_more_relevant_ones(context, account):
+    owners = (f"Owner No{index},owner{index}@example.com,Owner,other" for index in range(100))
+    import_crm(account, "Name,Email,Job Title,Tier", *owners, "Tom,t@example.com,,top")
+    for contact in account.list_records("contacts"):
+        add_signal(context, account, contact)
+
+    assert list_names(account)[0] == "Tom"
 
 
 def test_deferred_contact_who_was_never_listed_precedes_a_more_relevant_one(set_time, account):

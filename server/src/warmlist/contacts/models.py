@@ -49,7 +49,7 @@ class Contact(MergeableRow, table=True):
         ),
         Index(
             "ix_contacts_deferred_cadence",
-            *("user_id", "last_listed_on", text("relevance DESC"), "id"),
+            *("user_id", "tier", "last_listed_on", text("relevance DESC"), "id"),
             postgresql_where=text(HAS_DEFERRED_CADENCE),
         ),
         Index(

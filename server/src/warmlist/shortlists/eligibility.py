@@ -17,6 +17,7 @@ from warmlist.contacts.models import (
 )
 from warmlist.contacts.visibility import IS_ACTIVE
 from warmlist.core.clock import get_local_date, get_utc_instant
+from warmlist.imports.deferred_cadence import MAX_SMALL_IMPORT_COUNT
 from warmlist.meetings.service import list_contacts_meeting_within_cadence
 from warmlist.shortlists.ranking import ContactStatus
 from warmlist.sync.writes import WriteContext
@@ -33,9 +34,20 @@ _NEEDS_TOUCH = f"{_IS_AVAILABLE} AND contacts.id <> ALL(CAST(:meeting_contact_id
 _IS_UNREAD_SIGNAL = ":has_signals AND signals.deleted_at IS NULL AND NOT read AND NOT dismissed"
 _IS_DUE_FOLLOW_UP = "follow_ups.deleted_at IS NULL AND NOT done AND due_date <= :horizon"
 
+# A tier with more deferred contacts than a small import is an import's default, which says nothing
+# about any one of them, so it ranks last, with `other`.
+_DEFERRED_TIER_RANK = f"""coalesce(array_position(ARRAY(
+    SELECT key_tier FROM unnest(ARRAY['top', 'warm']) AS key_tier
+    WHERE NOT EXISTS (
+        SELECT FROM contacts WHERE user_id = :user_id AND tier = key_tier AND {HAS_DEFERRED_CADENCE}
+        OFFSET {MAX_SMALL_IMPORT_COUNT}
+    )
+    ORDER BY key_tier
+), CAST(tier AS text)), 3)"""
+
 _SELECT_STATUSES = f"""
     SELECT id, tier, cadence_days, is_cadence_deferred, relevance, next_due_at, last_touch_at,
-           last_listed_on, snoozed_until, skipped_at,
+           last_listed_on, snoozed_until, skipped_at, {_DEFERRED_TIER_RANK},
            (SELECT count(*) > 0 FROM signals
             WHERE contact_id = contacts.id AND {_IS_UNREAD_SIGNAL}),
            follow_up.due_date, follow_up.created_at
@@ -50,18 +62,18 @@ _SELECT_BY_ID = text(f"{_SELECT_STATUSES} AND id = ANY(:contact_ids)")
 
 # Each LIMIT follows the ranking's own order within its group, so no contact past it can be chosen.
 _SELECT_ELIGIBLE = text(f"""
-    WITH signalled AS (
+    WITH tiers (name) AS (VALUES ('top'), ('warm'), ('other')), signalled AS (
         SELECT contact.* FROM (
             SELECT DISTINCT contact_id FROM signals WHERE user_id = :user_id AND {_IS_UNREAD_SIGNAL}
         ) AS signal, LATERAL (
-            SELECT id, is_cadence_deferred, last_listed_on, relevance FROM contacts
+            SELECT id, tier, is_cadence_deferred, last_listed_on, relevance FROM contacts
             WHERE id = signal.contact_id AND {IS_ACTIVE} AND {_IS_AVAILABLE} LIMIT 1
         ) AS contact
     ), eligible (contact_id) AS (
         SELECT id FROM signalled WHERE NOT is_cadence_deferred
         UNION (
             SELECT id FROM signalled WHERE is_cadence_deferred
-            ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
+            ORDER BY last_listed_on, {_DEFERRED_TIER_RANK}, relevance DESC, id LIMIT :shortlist_size
         )
         UNION SELECT contact_id FROM follow_ups WHERE user_id = :user_id AND {_IS_DUE_FOLLOW_UP}
         UNION SELECT nearest.id
@@ -75,7 +87,7 @@ _SELECT_ELIGIBLE = text(f"""
             ORDER BY next_due_at, last_listed_on, id LIMIT :shortlist_size
         ) AS nearest
         UNION SELECT nearest.id
-        FROM (VALUES ('top'), ('warm'), ('other')) AS tiers (name), LATERAL (
+        FROM tiers, LATERAL (
             SELECT id FROM contacts
             WHERE user_id = :user_id AND tier = tiers.name
               AND {HAS_TIER_CADENCE} AND {_NEEDS_TOUCH}
@@ -86,11 +98,13 @@ _SELECT_ELIGIBLE = text(f"""
             WHERE user_id = :user_id AND {IS_UNTOUCHED_KEY_PERSON} AND {_NEEDS_TOUCH}
             ORDER BY tier, last_listed_on, relevance DESC, id LIMIT :shortlist_size
         )
-        UNION (
+        UNION SELECT deferred.id
+        FROM tiers, LATERAL (
             SELECT id FROM contacts
-            WHERE user_id = :user_id AND {HAS_DEFERRED_CADENCE} AND {_NEEDS_TOUCH}
+            WHERE user_id = :user_id AND tier = tiers.name
+              AND {HAS_DEFERRED_CADENCE} AND {_NEEDS_TOUCH}
             ORDER BY last_listed_on, relevance DESC, id LIMIT :shortlist_size
-        )
+        ) AS deferred
     )
     {_SELECT_STATUSES} AND id = ANY(ARRAY(SELECT contact_id FROM eligible)) AND {_IS_AVAILABLE}
 """)

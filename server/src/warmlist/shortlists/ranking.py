@@ -31,6 +31,7 @@ class ContactStatus:
     last_listed_on: date
     snoozed_until: date | None
     skipped_at: datetime | None
+    deferred_tier_rank: int
     has_unread_signal: bool
     has_due_follow_up: bool
 
@@ -115,5 +116,11 @@ def _get_untouched_key(contact: ContactStatus) -> tuple[int, date, int]:
     return TIER_INDEXES[contact.tier], contact.last_listed_on, -contact.relevance
 
 
-def _get_deferred_key(contact: ContactStatus) -> tuple[bool, date, int, UUID]:
-    return not contact.has_unread_signal, contact.last_listed_on, -contact.relevance, contact.id
+def _get_deferred_key(contact: ContactStatus) -> tuple[bool, date, int, int, UUID]:
+    return (
+        not contact.has_unread_signal,
+        contact.last_listed_on,
+        contact.deferred_tier_rank,
+        -contact.relevance,
+        contact.id,
+    )
