@@ -40,6 +40,8 @@ const ROUTE_NAMES = [
   'Settings',
   'UnsentChanges',
   'DuplicateReview',
+  'MeetingBrief',
+  'ContactSuggestions',
   'RecordNote',
   'TypeNote',
   'NoteReview',

@@ -4,6 +4,7 @@ import { contactsRoutes } from '@/navigation/routes/contactsRoutes'
 import { draftsRoutes } from '@/navigation/routes/draftsRoutes'
 import { duplicatesRoutes } from '@/navigation/routes/duplicatesRoutes'
 import { importsRoutes } from '@/navigation/routes/importsRoutes'
+import { meetingsRoutes } from '@/navigation/routes/meetingsRoutes'
 import { notesRoutes } from '@/navigation/routes/notesRoutes'
 import { settingsRoutes } from '@/navigation/routes/settingsRoutes'
 import { syncRoutes } from '@/navigation/routes/syncRoutes'
@@ -16,6 +17,7 @@ export const stackRoutes = Object.entries({
   ...draftsRoutes,
   ...duplicatesRoutes,
   ...importsRoutes,
+  ...meetingsRoutes,
   ...notesRoutes,
   ...settingsRoutes,
   ...syncRoutes,

@@ -12,5 +12,5 @@ export function RecordNoteScreen({ route }: RootScreenProps<'RecordNote'>) {
   if (!contact && query.data) setContact(query.data)
 
   if (!contact) return <MissingRecordScreen query={query} title="Contact not found" />
-  return <NoteRecorder contact={contact} />
+  return <NoteRecorder contact={contact} meetingId={route.params.meetingId} />
 }

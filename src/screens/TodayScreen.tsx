@@ -3,6 +3,8 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
+import { ContactSuggestionsSection } from '@/components/meetings/ContactSuggestionsSection'
+import { TodayMeetings } from '@/components/meetings/TodayMeetings'
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
 import { Section } from '@/components/shared/content/Section'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
@@ -87,6 +89,7 @@ export function TodayScreen() {
               openCount={openEntries.length}
               doneCount={doneEntries.length}
             />
+            <TodayMeetings />
             {entries.length > 0 && date < today && <OldListNotice date={date} refresh={refresh} />}
             {entries.some(({ contact }) => contact.isCadenceDeferred) && <KeyPeoplePrompt />}
             {renderLead()}
@@ -101,6 +104,7 @@ export function TodayScreen() {
               onReopen={actions.reopenEntry}
             />
             {expandedEntry && <RebuildButton entries={entries} />}
+            <ContactSuggestionsSection />
             {entries.length > 0 && <ReminderPrompt />}
             {expandedEntry && <ShortcutHints />}
           </View>

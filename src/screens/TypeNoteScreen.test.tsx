@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { buildContact, TEST_TIME } from '@test/builders'
+import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
+import { pressButton } from '@test/pressButton'
 import { renderScreen } from '@test/render'
 
 import { TypeNoteScreen } from './TypeNoteScreen'
@@ -47,4 +49,23 @@ describe('TypeNoteScreen', () => {
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen()
   })
+})
+
+it("covers everyone at the contact's unreviewed meeting", async () => {
+  const meeting = buildMeetingAt('2027-01-11T10:00Z', { contactIds: [MAYA.id, DANIEL.id] })
+  const { server } = await renderScreen(TypeNoteScreen, {
+    params: { contactId: MAYA.id },
+    records: { contacts: [MAYA, DANIEL], meetings: [meeting] },
+  })
+  await screen.findByText(/Daniel and Maya · Yesterday/)
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Launch is in May')
+
+  await pressButton('Save note')
+
+  await waitFor(() => expect(server.getRecords('touches')).toHaveLength(2))
+  const voiceNoteId = server.getRecords('voiceNotes')[0]?.id
+  expect(server.getRecords('touches')).toMatchObject([
+    { contactId: 'daniel', voiceNoteId },
+    { contactId: 'maya', voiceNoteId },
+  ])
 })

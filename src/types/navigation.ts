@@ -42,9 +42,14 @@ export type ImportsParamList = {
   TierPicker: undefined
 }
 
+export type MeetingsParamList = {
+  MeetingBrief: { meetingId: string }
+  ContactSuggestions: undefined
+}
+
 export type NotesParamList = {
-  RecordNote: { contactId: string }
-  TypeNote: { contactId: string }
+  RecordNote: { contactId: string; meetingId?: string }
+  TypeNote: { contactId: string; meetingId?: string }
   NoteReview: { voiceNoteId: string }
 }
 
@@ -65,6 +70,7 @@ export type RootParamList = {
   DraftsParamList &
   DuplicatesParamList &
   ImportsParamList &
+  MeetingsParamList &
   NotesParamList &
   SettingsParamList &
   SyncParamList

@@ -37,3 +37,16 @@ export function joinPresent(parts: (string | null | undefined)[], separator: str
 export function formatBadgeCount(count: number): string {
   return count > 99 ? '99+' : String(count)
 }
+
+const MAX_LISTED_NAME_COUNT = 3
+
+/** "Maya Chen", "Maya and Daniel", "Maya, Daniel and Zoë", or "Maya, Daniel and 3 others". */
+export function formatNames(names: string[]): string {
+  if (names.length <= 1) return names.join('')
+  const firstNames = names.map(getFirstName)
+  const parts =
+    names.length > MAX_LISTED_NAME_COUNT
+      ? [...firstNames.slice(0, 2), formatCount(names.length - 2, 'other')]
+      : firstNames
+  return `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}`
+}

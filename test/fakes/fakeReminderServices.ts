@@ -1,4 +1,5 @@
 import type {
+  MeetingPrompt,
   ReminderPermission,
   ReminderServices,
   ReminderTime,
@@ -11,16 +12,21 @@ export type FakeReminderServices = ReminderServices & {
   promptCount: number
   scheduledTime: ReminderTime | null
   openReminder: () => void
+  meetingPrompts: MeetingPrompt[]
+  openMeetingPrompt: (meetingId: string) => void
 }
 
 export function createFakeReminderServices(): FakeReminderServices {
   const listeners = new Set<() => void>()
+  const promptListeners = new Set<(meetingId: string) => void>()
   const fake: FakeReminderServices = {
     permission: 'undetermined',
     promptResult: 'granted',
     promptCount: 0,
     scheduledTime: null,
     openReminder: () => listeners.forEach((listener) => listener()),
+    meetingPrompts: [],
+    openMeetingPrompt: (meetingId) => promptListeners.forEach((listener) => listener(meetingId)),
     getPermission: async () => fake.permission,
     requestPermission: async () => {
       fake.promptCount += 1
@@ -36,6 +42,13 @@ export function createFakeReminderServices(): FakeReminderServices {
     onReminderOpened: (listener) => {
       listeners.add(listener)
       return () => listeners.delete(listener)
+    },
+    scheduleMeetingPrompts: async (prompts) => {
+      fake.meetingPrompts = prompts
+    },
+    onMeetingPromptOpened: (listener) => {
+      promptListeners.add(listener)
+      return () => promptListeners.delete(listener)
     },
   }
   return fake

@@ -69,6 +69,13 @@ def test_open_follow_up_and_touch_note_are_used(set_time, account):
     ]
 
 
+def test_follow_up_that_the_contact_owns_is_not_promised(account):
+    contact_id = account.create_contact()["id"]
+    account.save("followUps", contactId=contact_id, text="Call about pricing", owner="contact")
+
+    assert "Pricing follow-up" not in create_draft(account, contact_id)["basedOn"]
+
+
 def test_extraction_is_used_only_once_accepted(account):
     contact_id = account.create_contact()["id"]
     (extraction,) = add_typed_note(account, contact_id, "She is training for her first marathon")

@@ -35,6 +35,17 @@ def test_added_date_item_becomes_a_dated_follow_up(done_note, account):
     assert summarize_follow_ups(account) == [("Launch", "2027-03-03", False)]
 
 
+def test_item_about_another_covered_contact_becomes_their_follow_up(done_note, account):
+    contact_id = account.create_contact(name="Daniel Reyes")["id"]
+    touch = {"at": format_days_ago(0), "channel": "meeting", "voiceNoteId": done_note["id"]}
+    account.save("touches", contactId=contact_id, **touch)
+    item = build_item(done_note, contactId=contact_id, kind="followup", text="Send the deck")
+
+    account.save("extractions", **item)
+
+    assert [row["contactId"] for row in account.list_records("followUps")] == [contact_id]
+
+
 def test_accepted_interest_creates_no_follow_up(done_note, account):
     account.save("extractions", id=done_note["extractions"][1]["id"], accepted=True)
 

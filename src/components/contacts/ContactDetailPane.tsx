@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
+import { UpcomingMeetingsSection } from '@/components/meetings/UpcomingMeetingsSection'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { spacing } from '@/constants/theme'
@@ -67,8 +68,9 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
       </View>
       <ContactSchedule contact={contact} />
       <ContactActions contact={contact} />
+      <UpcomingMeetingsSection contactId={contactId} />
       <LastConversationSection lastConversation={lastConversation} />
-      <FollowUpsSection contactId={contactId} followUps={followUps} />
+      <FollowUpsSection contact={contact} followUps={followUps} />
       <FactsSection facts={facts} />
       <AboutSection about={contact.about} />
       <TimelineSection entries={timeline} />

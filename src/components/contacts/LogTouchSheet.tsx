@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/session/useServices'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { logTouch, type NewTouch, type TouchDetails } from '@/services/contacts/touches'
-import { getFirstName } from '@/utils/text'
+import { formatCount, getFirstName } from '@/utils/text'
 
 import { TouchFormSheet } from './TouchFormSheet'
 
@@ -28,7 +28,12 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
   async function saveTouch(details: TouchDetails) {
     const { undo } = await logTouch(account, { contactId, isFromCard, ...details })
     playSuccessHaptic()
-    showUndo(name ? `${getFirstName(name)} marked as contacted` : 'Marked as contacted', undo)
+    const otherCount = details.otherContactIds?.length ?? 0
+    const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : ''
+    showUndo(
+      name ? `${getFirstName(name)}${others} marked as contacted` : 'Marked as contacted',
+      undo,
+    )
   }
 
   return (

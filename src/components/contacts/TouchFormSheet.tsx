@@ -12,13 +12,16 @@ import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useToday } from '@/hooks/shared/useToday'
 import type { TouchDetails } from '@/services/contacts/touches'
 import { zTouchRecord } from '@/types/generated/zod.gen'
+import { toggleValue } from '@/utils/toggleValue'
 
 import { ChannelPicker } from './ChannelPicker'
+import { OtherContactsField } from './OtherContactsField'
 
 const touchFormSchema = z.object({
   channel: zTouchRecord.shape.channel,
   date: z.string(),
   note: z.string().trim(),
+  otherContactIds: z.array(z.string()),
 })
 
 type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
@@ -41,6 +44,7 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
       channel: initialDetails.channel,
       date: initialDetails.date ?? today,
       note: initialDetails.note ?? '',
+      otherContactIds: [],
     },
     isOpen: sheetProps.isVisible,
     save: onSubmit,
@@ -49,6 +53,8 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
   const { control } = form
   const { field: channel } = useController({ control, name: 'channel' })
   const { field: date } = useController({ control, name: 'date' })
+  const { field: otherIds } = useController({ control, name: 'otherContactIds' })
+  const toggleContact = (id: string) => otherIds.onChange(toggleValue(otherIds.value, id))
   const dateError = date.value > today ? 'Choose today or an earlier date' : undefined
 
   function requestDeletion() {
@@ -75,6 +81,15 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
         error={dateError}
         onChange={date.onChange}
       />
+      {!touchId && (
+        <OtherContactsField
+          contactId={contactId}
+          otherContactIds={otherIds.value}
+          hint="Everyone gets this touch, with its note."
+          onAdd={({ id }) => toggleContact(id)}
+          onRemove={toggleContact}
+        />
+      )}
       {onDelete && (
         <Button label="Delete touch" variant="quiet" icon={Trash} onPress={requestDeletion} />
       )}

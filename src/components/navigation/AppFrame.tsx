@@ -12,6 +12,7 @@ import { Sidebar } from '@/components/navigation/Sidebar'
 import { SignalAlerts } from '@/components/signals/SignalAlerts'
 import { useWatchPurchases } from '@/hooks/billing/useBillingService'
 import { usePlanLimitListener } from '@/hooks/billing/usePlanLimitListener'
+import { useMeetingPromptSchedule } from '@/hooks/meetings/useMeetingPromptSchedule'
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useConfirmDialog } from '@/hooks/shared/useConfirm'
@@ -28,6 +29,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
   const openSearch = () => setIsSearchVisible(true)
 
   useKeyboardShortcuts({ 'mod+k': openSearch })
+  useMeetingPromptSchedule()
   useReminderSchedule()
   useWatchPurchases()
   usePlanLimitListener((limit) => {

@@ -2,10 +2,12 @@ import { useController } from 'react-hook-form'
 
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { DateField } from '@/components/shared/fields/DateField'
+import { Field } from '@/components/shared/fields/Field'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { EXTRACTION_KINDS } from '@/constants/notes'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
+import { useNoteContacts } from '@/hooks/meetings/useNoteTouches'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useToday } from '@/hooks/shared/useToday'
 import { addItem, isFollowUpKind, itemFormSchema, updateItem } from '@/services/notes/extractions'
@@ -33,6 +35,7 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
     },
     schema: itemFormSchema,
     initialValues: {
+      contactId: item?.contactId ?? note.contactId,
       kind: item?.kind ?? 'followup',
       text: item?.text ?? '',
       dueDate: item?.dueDate ?? null,
@@ -43,6 +46,8 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
     onSaved: () => onClose(),
   })
   const { control } = form
+  const noteContacts = useNoteContacts(note)
+  const { field: contactId } = useController({ control, name: 'contactId' })
   const { field: kind } = useController({ control, name: 'kind' })
   const { field: dueDate, fieldState: dueDateState } = useController({ control, name: 'dueDate' })
 
@@ -71,6 +76,21 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
         label={kind.value === 'followup' ? 'What to do' : 'What to remember'}
         placeholder={EXTRACTION_KINDS[kind.value].example}
       />
+      {noteContacts.length > 1 && (
+        <Field label="Who it's about">
+          <ChipRow>
+            {noteContacts.map(({ id, name }) => (
+              <Chip
+                key={id}
+                role="radio"
+                label={name}
+                isSelected={id === contactId.value}
+                onPress={() => contactId.onChange(id)}
+              />
+            ))}
+          </ChipRow>
+        </Field>
+      )}
       {isFollowUpKind(kind.value) && (
         <DateField
           label="When"

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
+import { useNoteContacts } from '@/hooks/meetings/useNoteTouches'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { deleteItem } from '@/services/notes/extractions'
@@ -31,6 +32,8 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
   const [editedItem, setEditedItem] = useState<Extraction | null>(null)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const sheetKey = useOpenCount(isSheetVisible)
+  const noteContacts = useNoteContacts(note)
+  const namedContacts = noteContacts.length > 1 ? noteContacts : []
   const pendingItems = items.filter((item) => !item.accepted)
   const savedItems = items.filter((item) => item.accepted)
 
@@ -48,6 +51,7 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
             <ItemRow
               key={item.id}
               item={item}
+              contactName={namedContacts.find(({ id }) => id === item.contactId)?.name}
               isChecked={!uncheckedIds.includes(item.id)}
               onToggle={() => onToggle(item.id)}
               onEdit={() => openSheet(item)}

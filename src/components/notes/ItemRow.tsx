@@ -13,17 +13,21 @@ import { spacing } from '@/constants/theme'
 import { useToday } from '@/hooks/shared/useToday'
 import { isFollowUpKind } from '@/services/notes/extractions'
 import type { Extraction } from '@/types/notes'
+import { joinPresent } from '@/utils/text'
 import { formatLongDate } from '@/utils/time/dates'
 
 type ItemRowProps = {
   item: Extraction
+  /** Given when the note covers several people. */
+  contactName?: string
   isChecked: boolean
   onToggle: () => void
   onEdit: () => void
   onDelete: () => void
 }
 
-export function ItemRow({ item, isChecked, onToggle, onEdit, onDelete }: ItemRowProps) {
+export function ItemRow(props: ItemRowProps) {
+  const { item, contactName, isChecked, onToggle, onEdit, onDelete } = props
   const today = useToday()
   const { label, color } = EXTRACTION_KINDS[item.kind]
   const dateText = item.dueDate && formatLongDate(item.dueDate, today)
@@ -33,7 +37,7 @@ export function ItemRow({ item, isChecked, onToggle, onEdit, onDelete }: ItemRow
   const details = (
     <View style={styles.text}>
       <AppText variant="label" color={isChecked ? color : 'textSecondary'}>
-        {label}
+        {joinPresent([label, contactName], ' · ')}
       </AppText>
       <AppText variant="row" color={isChecked ? 'textPrimary' : 'textSecondary'}>
         {item.text}
@@ -53,7 +57,7 @@ export function ItemRow({ item, isChecked, onToggle, onEdit, onDelete }: ItemRow
         <Touchable
           role="checkbox"
           aria-checked={isChecked}
-          aria-label={[`${label}: ${item.text}`, dateText].filter(Boolean).join(', ')}
+          aria-label={joinPresent([`${label}: ${item.text}`, contactName, dateText], ', ')}
           onPress={() => onToggle()}
           style={styles.content}
         >

@@ -4,6 +4,7 @@ import Keyboard from 'lucide-react-native/icons/keyboard'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
+import { NoteMeetingNotice } from '@/components/meetings/NoteMeetingNotice'
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
 import { Card } from '@/components/shared/content/Card'
@@ -13,6 +14,7 @@ import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { MAX_RECORDING_MS, TARGET_RECORDING_MS } from '@/constants/notes'
 import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
+import { useMeetingLink } from '@/hooks/meetings/useMeetingLink'
 import { DISCARD_CONFIRMATION, useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useRecorder } from '@/hooks/notes/useRecorder'
 import { useUnsavedRecording } from '@/hooks/notes/useUnsavedRecording'
@@ -51,8 +53,9 @@ function getRecordingCaption(durationMs: number): string {
   return durationMs < TARGET_RECORDING_MS ? 'Tap to finish' : "That's plenty. Tap to finish"
 }
 
-export function NoteRecorder({ contact }: { contact: Contact }) {
+export function NoteRecorder({ contact, meetingId }: { contact: Contact; meetingId?: string }) {
   const contactId = contact.id
+  const { meeting, linkNote } = useMeetingLink(contactId, meetingId)
   const confirm = useConfirm()
   const account = useAccount()
   const navigation = useNavigation()
@@ -61,6 +64,7 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
     mutationFn: (recording: Recording) => saveRecordedNote(account, contact, recording),
     onSuccess(voiceNoteId): void {
       clearUnsavedRecording()
+      linkNote(voiceNoteId)
       allowLeaving()
       navigation.dispatch(StackActions.replace('NoteReview', { voiceNoteId }))
     },
@@ -87,7 +91,7 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
   }
 
   function openTypeNote() {
-    navigation.dispatch(StackActions.replace('TypeNote', { contactId }))
+    navigation.dispatch(StackActions.replace('TypeNote', { contactId, meetingId }))
   }
 
   if (state.phase === 'finished') {
@@ -176,6 +180,7 @@ export function NoteRecorder({ contact }: { contact: Contact }) {
       }
     >
       <ScreenTitle title="How did it go?" />
+      {meeting && <NoteMeetingNotice meeting={meeting} />}
       {state.failure && (
         <Notice icon={CircleAlert} color="error" text={FAILURE_TEXTS[state.failure]} />
       )}

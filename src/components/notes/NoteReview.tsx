@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
+import { NoteContactsField } from '@/components/meetings/NoteContactsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { RowGroup } from '@/components/shared/content/RowGroup'
@@ -111,6 +112,7 @@ export function NoteReview({ note }: { note: VoiceNote }) {
           />
         </RowGroup>
       )}
+      <NoteContactsField note={note} />
       <TranscriptSheet
         key={sheetKey}
         note={note}

@@ -1,5 +1,6 @@
 import { useState } from 'react'
 
+import { MeetingPromptSettingsRow } from '@/components/meetings/MeetingPromptSettingsRow'
 import { ReminderSettingsRow } from '@/components/reminders/ReminderSettingsRow'
 import { Button } from '@/components/shared/buttons/Button'
 import { ListRow } from '@/components/shared/content/ListRow'
@@ -10,6 +11,7 @@ import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { SwitchRow } from '@/components/shared/fields/SwitchRow'
 import { Sheet } from '@/components/shared/overlays/Sheet'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
 import { buildDailyTouchRateQuery, formatDailyTouchRate } from '@/services/settings/dailyTouchRate'
 import type { RecordOf } from '@/types/records'
@@ -28,6 +30,7 @@ export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
   const [hourSheet, setHourSheet] = useState({ isVisible: false, hour: user.shortlistHour })
   const closeHourSheet = () => setHourSheet({ ...hourSheet, isVisible: false })
   const { data: touchRate } = useLocalQuery(buildDailyTouchRateQuery())
+  const hasCalendar = useSourceConnections().data?.some(({ kind }) => kind === 'calendar')
 
   function saveHour() {
     updateUser({ shortlistHour: hourSheet.hour })
@@ -55,6 +58,7 @@ export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
           onPress={() => setHourSheet({ isVisible: true, hour: user.shortlistHour })}
         />
         <ReminderSettingsRow />
+        {hasCalendar && <MeetingPromptSettingsRow />}
         <SwitchRow
           title="Morning email"
           subtitle="Your list, sent to your inbox"

@@ -23,7 +23,7 @@ export function FollowUpStrip({ onOpenContact }: { onOpenContact: (contactId: st
           <FollowUpRow
             key={followUp.id}
             followUp={followUp}
-            contactName={contactName}
+            contactName={followUp.owner === 'contact' ? `Waiting on ${contactName}` : contactName}
             guardToggle={runOnce}
             onPress={() => onOpenContact(followUp.contactId)}
           />

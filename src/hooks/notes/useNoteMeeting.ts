@@ -1,13 +1,14 @@
 import { useState } from 'react'
 
 import { useRecord } from '@/hooks/data/useRecord'
+import { useNoteTouches } from '@/hooks/meetings/useNoteTouches'
 import { useTimezone } from '@/hooks/shared/useToday'
 import type { NewTouch } from '@/services/contacts/touches'
 import type { VoiceNote } from '@/types/notes'
 import { toCalendarDate } from '@/utils/time/dates'
 
 export type NoteMeeting = {
-  /** False once the note is reviewed, or if the contact has a touch on or after its day. */
+  /** False once the note is reviewed, or if the contact has a touch for it or since its day. */
   isOffered: boolean
   isSelected: boolean
   setIsSelected: (isSelected: boolean) => void
@@ -22,7 +23,8 @@ export function useNoteMeeting(note: VoiceNote): NoteMeeting {
   const [isSelected, setIsSelected] = useState(note.durationSec !== null)
   const date = toCalendarDate(note.recordedAt, timezone)
   const isTouched = lastTouchAt ? toCalendarDate(lastTouchAt, timezone) >= date : false
-  const isOffered = !note.isReviewed && !isTouched
+  const isLogged = useNoteTouches(note.id).some(({ contact }) => contact.id === note.contactId)
+  const isOffered = !note.isReviewed && !isTouched && !isLogged
   const touch: NewTouch = { contactId: note.contactId, channel: 'meeting', date }
 
   return { isOffered, isSelected, setIsSelected, touch: isOffered && isSelected ? touch : null }

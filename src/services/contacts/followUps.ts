@@ -6,6 +6,7 @@ import { updateChangedFields } from '@/services/sync/changedFields'
 import { createRecord, deleteRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { FollowUp } from '@/types/contacts'
+import { zFollowUpRecord } from '@/types/generated/zod.gen'
 
 export const followUpFormSchema = z.object({
   text: z
@@ -14,6 +15,7 @@ export const followUpFormSchema = z.object({
     .min(1, 'Say what you need to do')
     .max(MAX_LENGTHS.followUpText, `Use at most ${MAX_LENGTHS.followUpText} characters`),
   dueDate: z.iso.date('Choose a date').nullable(),
+  owner: zFollowUpRecord.shape.owner,
 })
 
 export type FollowUpValues = z.infer<typeof followUpFormSchema>
@@ -29,7 +31,7 @@ export function createFollowUp(
 export function updateFollowUp(
   { records }: Account,
   followUp: FollowUp,
-  fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'done'>>,
+  fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'done' | 'owner'>>,
 ): Promise<WriteResult> {
   return records.write(updateChangedFields('followUps', followUp, fields))
 }

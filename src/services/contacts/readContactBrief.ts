@@ -1,4 +1,5 @@
-import { and, desc, eq, isNull } from 'drizzle-orm'
+import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm'
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
@@ -29,10 +30,24 @@ export type ContactBrief = {
   timeline: TimelineEntry[]
 }
 
+/** Matches the id of a note that covers the contact through one of their touches. */
+function isSharedNote(database: Queries, noteId: SQLiteColumn, contactId: string): SQL {
+  const noteIds = database
+    .select({ id: touches.voiceNoteId })
+    .from(touches)
+    .where(eq(touches.contactId, contactId))
+  return inArray(noteId, noteIds)
+}
+
 async function listTimelineEntries(database: Queries, contactId: string): Promise<TimelineEntry[]> {
   const [touchRows, noteRows, signalRows] = await Promise.all([
     database.select().from(touches).where(eq(touches.contactId, contactId)),
-    database.select().from(voiceNotes).where(eq(voiceNotes.contactId, contactId)),
+    database
+      .select()
+      .from(voiceNotes)
+      .where(
+        or(eq(voiceNotes.contactId, contactId), isSharedNote(database, voiceNotes.id, contactId)),
+      ),
     database.select().from(signals).where(eq(signals.contactId, contactId)),
   ])
   const entries: TimelineEntry[] = [
@@ -78,11 +93,16 @@ function listFacts(acceptedItems: Extraction[]): Extraction[] {
   return [...new Map(facts.map((fact) => [fact.text.toLowerCase(), fact])).values()]
 }
 
+/** Includes the items about other people from a note that covers several. */
 function listAcceptedItems(database: Queries, contactId: string): Promise<Extraction[]> {
+  const isRelated = or(
+    eq(extractions.contactId, contactId),
+    isSharedNote(database, extractions.voiceNoteId, contactId),
+  )
   return database
     .select()
     .from(extractions)
-    .where(and(eq(extractions.contactId, contactId), eq(extractions.accepted, true)))
+    .where(and(isRelated, eq(extractions.accepted, true)))
     .orderBy(desc(extractions.createdAt), extractions.rank)
 }
 
@@ -113,7 +133,7 @@ export async function readContactBrief(
     tags,
     lastConversation: findLastConversation(timeline, acceptedItems),
     followUps: followUpRows,
-    facts: listFacts(acceptedItems),
+    facts: listFacts(acceptedItems.filter((item) => item.contactId === contactId)),
     timeline,
   }
 }

@@ -10,6 +10,7 @@ import {
 } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Touch, TouchChannel } from '@/types/contacts'
+import type { WritableFieldsOf } from '@/types/records'
 import { moveToCalendarDate } from '@/utils/time/moveToCalendarDate'
 
 import { readTimezone } from './readTimezone'
@@ -20,6 +21,8 @@ export type TouchDetails = {
   /** A calendar date in the user's time zone. Without it the touch's time is left as it is. */
   date?: string
   note?: string | null
+  /** Each gets an equal touch of their own, when the touch is logged. */
+  otherContactIds?: string[]
 }
 
 export type NewTouch = TouchDetails & {
@@ -35,21 +38,34 @@ async function computeTouchTime(account: Account, time: string, date?: string): 
   return min([movedTime, account.clock.now()]).toISOString()
 }
 
-/** Logs a touch. `otherChanges` are written, and undone, together with it. */
-export async function logTouch(
+/** The creation of a touch, with what the server will derive from it. */
+export async function listTouchCreationChanges(
   account: Account,
-  { contactId, channel, date, note, sharedFileName, isFromCard }: NewTouch,
-  otherChanges: readonly Change[] = [],
-): Promise<WriteResult> {
+  fields: WritableFieldsOf<'touches'>,
+  isFromCard = false,
+): Promise<Change[]> {
   const id = account.createId()
-  const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
-  const fields = { contactId, at, channel, note: note?.trim() || null, sharedFileName }
-  return account.records.write([
+  const { contactId, at } = fields
+  return [
     ...(await listTouchEffects(account, { id, contactId, at, isFromCard })),
     updateRecordLocally('contacts', contactId, { isCadenceDeferred: false }),
     createRecord('touches', id, fields),
-    ...otherChanges,
+  ]
+}
+
+/** Logs a touch. `otherChanges` are written, and undone, together with it. */
+export async function logTouch(
+  account: Account,
+  { contactId, otherContactIds = [], channel, date, note, sharedFileName, isFromCard }: NewTouch,
+  otherChanges: readonly Change[] = [],
+): Promise<WriteResult> {
+  const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
+  const fields = { at, channel, note: note?.trim() || null, sharedFileName }
+  const changeLists = await Promise.all([
+    listTouchCreationChanges(account, { ...fields, contactId }, isFromCard),
+    ...otherContactIds.map((id) => listTouchCreationChanges(account, { ...fields, contactId: id })),
   ])
+  return account.records.write([...changeLists.flat(), ...otherChanges])
 }
 
 /** Changes only the details that are given. */

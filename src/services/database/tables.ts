@@ -141,9 +141,15 @@ export const touches = sqliteTable(
     sharedFileName: text(),
     source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
     meetingId: text(),
+    voiceNoteId: text(),
     ...searchColumns,
   },
-  (table) => [index('touchesByContact').on(table.contactId, table.at)],
+  (table) => [
+    index('touchesByContact').on(table.contactId, table.at),
+    index('touchesByVoiceNote')
+      .on(table.voiceNoteId)
+      .where(sql`voiceNoteId IS NOT NULL`),
+  ],
 )
 
 export const followUps = sqliteTable(
@@ -154,6 +160,7 @@ export const followUps = sqliteTable(
     text: text().notNull(),
     dueDate: text(),
     done: booleanColumn(),
+    owner: enumColumn<RecordOf<'followUps'>['owner']>().default('user'),
     ...searchColumns,
   },
   (table) => [

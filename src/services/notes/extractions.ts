@@ -24,7 +24,9 @@ export function isFollowUpKind(kind: ExtractionKind): boolean {
 }
 
 export const itemFormSchema = followUpFormSchema
+  .omit({ owner: true })
   .extend({
+    contactId: z.string(),
     kind: zExtractionRecord.shape.kind,
     text: z.string().trim().min(1, 'Write a few words first').pipe(followUpFormSchema.shape.text),
   })
@@ -58,20 +60,25 @@ export async function addItem(
   values: ItemValues,
 ): Promise<WriteResult> {
   const lastItem = (await listItems(database, note.id)).at(-1)
-  const fields = {
-    voiceNoteId: note.id,
-    contactId: note.contactId,
-    rank: (lastItem?.rank ?? -1) + 1,
-  }
+  const fields = { voiceNoteId: note.id, rank: (lastItem?.rank ?? -1) + 1 }
   return records.write([createRecord('extractions', createId(), { ...fields, ...values })])
 }
 
+/** A record's contact cannot change, so an item for another contact replaces the old one. */
 export function updateItem(
-  { records }: Account,
+  { records, createId }: Account,
   item: Extraction,
   values: Partial<ItemValues>,
 ): Promise<WriteResult> {
-  return records.write(updateChangedFields('extractions', item, values))
+  if (values.contactId === undefined || values.contactId === item.contactId) {
+    return records.write(updateChangedFields('extractions', item, values))
+  }
+  const { voiceNoteId, kind, text, dueDate, rank, accepted } = item
+  const fields = { voiceNoteId, kind, text, dueDate, rank, accepted, ...values }
+  return records.write([
+    deleteRecord('extractions', item.id),
+    createRecord('extractions', createId(), fields),
+  ])
 }
 
 export function deleteItem({ records }: Account, itemId: string): Promise<WriteResult> {

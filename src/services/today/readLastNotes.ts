@@ -14,10 +14,10 @@ function readLatestTouchNotes(database: Queries, contactIds: string[]) {
 
 function readAcceptedItems(database: Queries, contactIds: string[]) {
   return database
-    .select({ contactId: voiceNotes.contactId, at: voiceNotes.recordedAt, text: extractions.text })
+    .select({ contactId: extractions.contactId, at: voiceNotes.recordedAt, text: extractions.text })
     .from(voiceNotes)
     .innerJoin(extractions, eq(extractions.voiceNoteId, voiceNotes.id))
-    .where(and(inArray(voiceNotes.contactId, contactIds), eq(extractions.accepted, true)))
+    .where(and(inArray(extractions.contactId, contactIds), eq(extractions.accepted, true)))
     .orderBy(desc(voiceNotes.recordedAt), asc(extractions.rank))
 }
 

@@ -46,6 +46,7 @@ const FIELDS: Record<string, FieldDefinition> = {
   date: { label: 'When', format: formatDate },
   dueDate: { label: 'Due', format: formatDate },
   snoozedUntil: { label: 'Snoozed until', format: formatDate },
+  owner: { label: 'Who does it', format: (owner) => (owner === 'user' ? 'You' : 'They do') },
   done: { label: 'Done' },
   isArchived: { label: 'Archived' },
   tier: { label: 'Tier', format: (tier) => TIER_LABELS[tier as Tier] },

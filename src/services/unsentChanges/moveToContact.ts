@@ -5,7 +5,7 @@ import { logTouch } from '@/services/contacts/touches'
 import { loadAudioUri, saveRecordedNote, saveTypedNote } from '@/services/notes/voiceNotes'
 import type { Account } from '@/services/session/openAccount'
 import { discardFailedEdits, type FailedEdit } from '@/services/sync/unsentChanges'
-import type { Contact, TouchChannel } from '@/types/contacts'
+import type { Contact, FollowUp, TouchChannel } from '@/types/contacts'
 import type { UnsavedInput } from '@/types/forms'
 import type { VoiceNote } from '@/types/notes'
 import type { AnyFields } from '@/types/records'
@@ -20,6 +20,7 @@ type EntryFields = {
   note?: string | null
   text?: string
   transcript?: string | null
+  owner?: FollowUp['owner']
   dueDate?: string | null
 }
 
@@ -30,8 +31,11 @@ const saveTouch: SaveEntry = async (account, contactId, { channel = 'other', at,
   return logTouch(account, { contactId, channel, date: touchDate, note })
 }
 
-const saveFollowUp: SaveEntry = (account, contactId, { text = '', dueDate = null }) =>
-  createFollowUp(account, contactId, { text, dueDate })
+const saveFollowUp: SaveEntry = (
+  account,
+  contactId,
+  { text = '', dueDate = null, owner = 'user' },
+) => createFollowUp(account, contactId, { text, dueDate, owner })
 
 const saveNote: SaveEntry = (account, contactId, { transcript, text = '' }) =>
   saveTypedNote(account, contactId, transcript ?? text)

@@ -94,3 +94,10 @@ export function formatRelativeDate(date: string, today: string): string {
 export function formatHour(hour: number): string {
   return `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`
 }
+
+/** "2:30 pm", or "2 pm" on the hour, as a clock in `timezone` shows `instant`. */
+export function formatTime(instant: string, timezone: string): string {
+  const [hour, minute] = getWallClockParts(instant, timezone).slice(3)
+  const hourLabel = formatHour(Number(hour))
+  return minute === '00' ? hourLabel : hourLabel.replace(' ', `:${minute} `)
+}

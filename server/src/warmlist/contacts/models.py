@@ -18,6 +18,7 @@ from warmlist.core.models import (
 Tier = Literal["top", "warm", "other"]
 SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv", "calendar"]
 TouchChannel = Literal["email", "sms", "call", "meeting", "linkedin", "whatsapp", "other"]
+FollowUpOwner = Literal["user", "contact"]
 
 # The predicates of the partial indexes. A query must contain one literally to use its index.
 HAS_TIER_CADENCE = f"{IS_SUGGESTIBLE} AND NOT is_cadence_deferred AND cadence_days IS NULL"
@@ -135,6 +136,8 @@ class Touch(ContactChildRow, table=True):
     channel: TouchChannel = Field(sa_type=String)
     note: str | None = None
     shared_file_name: str | None = None
+    # The note that covers this touch's contact. No foreign key: a recording is uploaded later.
+    voice_note_id: UUID | None = None
     # `None` when the user logged the touch.
     source: SourceKind | None = Field(default=None, sa_type=String)
     import_id: UUID | None = None
@@ -157,3 +160,7 @@ class FollowUp(ContactChildRow, table=True):
     text: str
     due_date: date | None = None
     done: bool = False
+    # Who has to act. With `contact`, the user is waiting on them.
+    owner: FollowUpOwner = Field(
+        default="user", sa_type=String, sa_column_kwargs={"server_default": "user"}
+    )

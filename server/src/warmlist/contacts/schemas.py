@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from warmlist.contacts.models import (
     MAX_ABOUT_LENGTH,
     MAX_ALTERNATE_COUNT,
+    FollowUpOwner,
     SourceKind,
     Tier,
     TouchChannel,
@@ -115,6 +116,7 @@ class TouchFields(WritableFields):
     channel: TouchChannel
     note: LongText | None = None
     shared_file_name: ShortText | None = None
+    voice_note_id: UUID | None = None
 
 
 class TouchRecord(ContactChildRecord):
@@ -122,6 +124,7 @@ class TouchRecord(ContactChildRecord):
     channel: TouchChannel
     note: str | None
     shared_file_name: str | None
+    voice_note_id: UUID | None
     source: SourceKind | None
     meeting_id: UUID | None
 
@@ -133,9 +136,11 @@ class FollowUpFields(WritableFields):
     ]
     due_date: CalendarDate | None = None
     done: bool = False
+    owner: FollowUpOwner = "user"
 
 
 class FollowUpRecord(ContactChildRecord):
     text: str
     due_date: date | None
     done: bool
+    owner: FollowUpOwner

@@ -46,7 +46,7 @@ SELECT_FACTS = text("""
         ) AS touch) AS last_touch,
         ARRAY(SELECT to_json(follow_up) FROM (
             SELECT text, due_date FROM follow_ups
-            WHERE contact_id = :contact_id AND deleted_at IS NULL AND NOT done
+            WHERE contact_id = :contact_id AND deleted_at IS NULL AND NOT done AND owner = 'user'
             ORDER BY due_date NULLS LAST, created_at DESC LIMIT 10
         ) AS follow_up) AS follow_ups,
         ARRAY(SELECT to_json(note) FROM (

@@ -69,7 +69,7 @@ class DraftRequest:
     signal: SignalFact | None = None
     last_touch: TouchFact | None = None
     follow_ups: tuple[FollowUpFact, ...] = ()
-    """Open follow-ups, earliest due date first."""
+    """The user's open follow-ups, earliest due date first."""
     notes: tuple[NoteFact, ...] = ()
     """Newest first."""
     recent_drafts: tuple[GeneratedDraft, ...] = ()

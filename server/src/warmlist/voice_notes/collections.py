@@ -26,8 +26,8 @@ def build_note_tombstone(write: WriteContext, record: dict[str, Any]) -> VoiceNo
 
 def validate_extraction(write: WriteContext, change: Change[Extraction]) -> None:
     note = write.session.get_one(VoiceNote, change.row.voice_note_id)
-    if change.is_new and change.row.contact_id != note.contact_id:
-        raise build_field_error("contact_id", "must equal the contact_id of the voice note")
+    if change.is_new and not service.covers_contact(write.session, note, change.row.contact_id):
+        raise build_field_error("contact_id", "must be a contact that the voice note covers")
 
 
 def apply_acceptance(write: WriteContext, change: Change[Extraction]) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from warmlist.contacts.models import Contact, FollowUp
+from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.core.clock import get_local_date
 from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
@@ -138,6 +138,14 @@ def create_follow_up(write: WriteContext, extraction: Extraction) -> None:
                 updated_at=extraction.updated_at,
             )
         )
+
+
+def covers_contact(session: Session, note: VoiceNote, contact_id: UUID) -> bool:
+    """A note covers its own contact, and each contact with a touch that names it."""
+    if contact_id == note.contact_id:
+        return True
+    query = select(Touch.id).where(Touch.contact_id == contact_id, Touch.voice_note_id == note.id)
+    return session.exec(query).first() is not None
 
 
 def list_extractions(session: Session, note_id: UUID) -> Sequence[Extraction]:

@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form'
 import { Button } from '@/components/shared/buttons/Button'
 import { DateField } from '@/components/shared/fields/DateField'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
@@ -17,6 +18,11 @@ import {
   updateFollowUp,
 } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
+
+const OWNER_OPTIONS = [
+  { value: 'user', label: 'I owe this' },
+  { value: 'contact', label: 'Waiting on them' },
+] as const
 
 type FollowUpFormSheetProps = {
   contactId: string
@@ -33,7 +39,11 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
   const form = useRecordForm({
     target: { formName: 'followUp', recordId: followUp?.id, contactId },
     schema: followUpFormSchema,
-    initialValues: { text: followUp?.text ?? '', dueDate: followUp?.dueDate ?? null },
+    initialValues: {
+      text: followUp?.text ?? '',
+      dueDate: followUp?.dueDate ?? null,
+      owner: followUp?.owner ?? 'user',
+    },
     isOpen: isVisible,
     save: (values, changedValues) =>
       followUp
@@ -64,6 +74,18 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
         placeholder="Send the pricing sheet"
         autoFocus={!followUp}
         returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="owner"
+        render={({ field }) => (
+          <SegmentedControl
+            label="Who does it"
+            options={OWNER_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
       <Controller
         control={control}

@@ -6,14 +6,16 @@ import { FollowUpRow } from '@/components/contacts/FollowUpRow'
 import { Button } from '@/components/shared/buttons/Button'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
+import { SectionLabel } from '@/components/shared/content/SectionLabel'
 import { spacing } from '@/constants/theme'
-import type { FollowUp } from '@/types/contacts'
+import type { Contact, FollowUp } from '@/types/contacts'
+import { getFirstName } from '@/utils/text'
 
 import { FollowUpFormSheet } from './FollowUpFormSheet'
 
-type FollowUpsSectionProps = { contactId: string; followUps: FollowUp[] }
+type FollowUpsSectionProps = { contact: Contact; followUps: FollowUp[] }
 
-export function FollowUpsSection({ contactId, followUps }: FollowUpsSectionProps) {
+export function FollowUpsSection({ contact, followUps }: FollowUpsSectionProps) {
   const [form, setForm] = useState<{ isVisible: boolean; followUp?: FollowUp }>({
     isVisible: false,
   })
@@ -21,20 +23,32 @@ export function FollowUpsSection({ contactId, followUps }: FollowUpsSectionProps
   const openFollowUps = followUps.filter(({ done }) => !done)
   const doneFollowUps = followUps.filter(({ done }) => done)
   const visibleFollowUps = showsDone ? [...openFollowUps, ...doneFollowUps] : openFollowUps
+  const userFollowUps = visibleFollowUps.filter(({ owner }) => owner === 'user')
+  const contactFollowUps = visibleFollowUps.filter(({ owner }) => owner === 'contact')
+  const waitingLabel = `Waiting on ${getFirstName(contact.name)}`
+  const hasBothOwners = userFollowUps.length > 0 && contactFollowUps.length > 0
+  const firstLabel = userFollowUps.length > 0 ? 'You owe' : waitingLabel
+
+  function renderRows(rows: FollowUp[]) {
+    if (rows.length === 0) return null
+    return (
+      <RowGroup>
+        {rows.map((followUp) => (
+          <FollowUpRow
+            key={followUp.id}
+            followUp={followUp}
+            onPress={() => setForm({ isVisible: true, followUp })}
+          />
+        ))}
+      </RowGroup>
+    )
+  }
 
   return (
-    <Section label="Follow-ups">
-      {visibleFollowUps.length > 0 && (
-        <RowGroup>
-          {visibleFollowUps.map((followUp) => (
-            <FollowUpRow
-              key={followUp.id}
-              followUp={followUp}
-              onPress={() => setForm({ isVisible: true, followUp })}
-            />
-          ))}
-        </RowGroup>
-      )}
+    <Section label={contactFollowUps.length > 0 ? firstLabel : 'Follow-ups'}>
+      {renderRows(userFollowUps)}
+      {hasBothOwners && <SectionLabel>{waitingLabel}</SectionLabel>}
+      {renderRows(contactFollowUps)}
       <View style={styles.actions}>
         <Button
           label="Add a follow-up"
@@ -52,7 +66,7 @@ export function FollowUpsSection({ contactId, followUps }: FollowUpsSectionProps
       </View>
       <FollowUpFormSheet
         {...form}
-        contactId={contactId}
+        contactId={contact.id}
         onClose={() => setForm({ ...form, isVisible: false })}
       />
     </Section>

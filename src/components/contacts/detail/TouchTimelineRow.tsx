@@ -6,6 +6,7 @@ import { IconTile } from '@/components/shared/content/IconTile'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { SOURCES } from '@/constants/sources'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
+import { useRecord } from '@/hooks/data/useRecord'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { Touch } from '@/types/contacts'
 import { joinPresent } from '@/utils/text'
@@ -18,6 +19,7 @@ function formatTouchTitle({ sharedFileName, channel }: Touch): string {
 
 function formatTouchSource({ source }: Touch): string | null {
   if (!source) return null
+  if (source === 'calendar') return 'From your calendar'
   return source === 'mail' ? 'From your sent mail' : `From your ${SOURCES[source].label}`
 }
 
@@ -26,12 +28,13 @@ export function TouchTimelineRow({ touch }: { touch: Touch }) {
   const today = useToday()
   const date = toCalendarDate(touch.at, useTimezone())
   const [isEditing, setIsEditing] = useState(false)
+  const meetingTitle = useRecord('meetings', touch.meetingId ?? undefined).data?.title
   const { icon, color } = TOUCH_CHANNELS[touch.channel]
 
   return (
     <>
       <ListRow
-        title={formatTouchTitle(touch)}
+        title={meetingTitle || formatTouchTitle(touch)}
         subtitle={joinPresent(
           [formatRelativeDate(date, today), touch.note ?? formatTouchSource(touch)],
           ' · ',

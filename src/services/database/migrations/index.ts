@@ -9,6 +9,7 @@ import { addContactSearchColumns } from './007_addContactSearchColumns'
 import { addReasonDetail } from './008_addReasonDetail'
 import { addMeetings } from './009_addMeetings'
 import { addArchiveAndEvidence } from './010_addArchiveAndEvidence'
+import { addOwnersAndSharedNotes } from './011_addOwnersAndSharedNotes'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly string[] = [
   addReasonDetail,
   addMeetings,
   addArchiveAndEvidence,
+  addOwnersAndSharedNotes,
 ]

@@ -6,6 +6,8 @@ import type {
   ReminderServices,
 } from '@/services/device/reminders/reminderServices'
 
+import { onMeetingPromptOpened, scheduleMeetingPrompts } from './meetingPromptNotifications'
+
 const REMINDER_ID = 'morning-reminder'
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): ReminderPermission {
@@ -55,5 +57,8 @@ export function createReminderServices(): ReminderServices {
       })
       return () => subscription.remove()
     },
+
+    scheduleMeetingPrompts,
+    onMeetingPromptOpened,
   }
 }

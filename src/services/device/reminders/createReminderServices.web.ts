@@ -8,5 +8,7 @@ export function createReminderServices(): ReminderServices {
     scheduleReminder: async () => undefined,
     cancelReminder: async () => undefined,
     onReminderOpened: () => () => undefined,
+    scheduleMeetingPrompts: async () => undefined,
+    onMeetingPromptOpened: () => () => undefined,
   }
 }

@@ -1,0 +1,106 @@
+import { buildExtraction, buildTouch, buildVoiceNote, TEST_TIME } from '@test/builders'
+import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
+import { createTestDevice } from '@test/createTestDevice'
+import type { RecordLists } from '@test/fakes/fakeServer'
+
+import { readContactBrief } from '@/services/contacts/readContactBrief'
+import { touches } from '@/services/database/tables'
+import type { Meeting } from '@/types/meetings'
+
+import { readMeeting } from './meetings'
+import { linkNoteToMeeting, removeContactFromNote } from './noteTouches'
+
+const RECORD = buildMeetingAt('2027-01-12T14:00Z', { contactIds: [MAYA.id, DANIEL.id] })
+const MEETING: Meeting = { ...RECORD, attendees: [MAYA] }
+const CALENDAR_TOUCH = buildTouch({
+  contactId: MAYA.id,
+  channel: 'meeting',
+  at: MEETING.startsAt,
+  meetingId: MEETING.id,
+})
+
+async function setUpAccount(records: RecordLists = {}) {
+  const { account } = await createTestDevice({
+    records: { contacts: [MAYA, DANIEL], meetings: [RECORD], ...records },
+    isOffline: true,
+  })
+  return { account, readTouches: () => account.database.select().from(touches) }
+}
+
+it("links the calendar's touch, and logs no second one", async () => {
+  const { account, readTouches } = await setUpAccount({ touches: [CALENDAR_TOUCH] })
+
+  await linkNoteToMeeting(account, 'note', MEETING)
+
+  expect(await readTouches()).toMatchObject([{ id: CALENDAR_TOUCH.id, voiceNoteId: 'note' }])
+})
+
+it("logs the touch at the meeting's start if the calendar's has not arrived", async () => {
+  const { account, readTouches } = await setUpAccount()
+
+  await linkNoteToMeeting(account, 'note', MEETING)
+
+  expect(await readTouches()).toMatchObject([
+    { contactId: 'maya', channel: 'meeting', at: '2027-01-12T14:00:00.000Z', voiceNoteId: 'note' },
+  ])
+})
+
+it('links a meeting touch that the user logged that day', async () => {
+  const touch = buildTouch({ contactId: MAYA.id, channel: 'meeting', at: TEST_TIME })
+  const { account, readTouches } = await setUpAccount({ touches: [touch] })
+
+  await linkNoteToMeeting(account, 'note', MEETING)
+
+  expect(await readTouches()).toMatchObject([{ id: touch.id, voiceNoteId: 'note' }])
+})
+
+it("leaves the touch of that day's other meeting alone", async () => {
+  const otherTouch = { ...CALENDAR_TOUCH, at: '2027-01-12T13:00:00.000Z', meetingId: 'other' }
+  const { account, readTouches } = await setUpAccount({ touches: [otherTouch] })
+
+  await linkNoteToMeeting(account, 'note', MEETING)
+
+  expect(await readTouches()).toMatchObject([{ voiceNoteId: null }, { voiceNoteId: 'note' }])
+})
+
+it('marks the meeting reviewed', async () => {
+  const { account } = await setUpAccount()
+
+  await linkNoteToMeeting(account, 'note', MEETING)
+
+  expect(await readMeeting(account.database, MEETING.id)).toMatchObject({ isReviewed: true })
+})
+
+it("shows the note to the other attendees, but not the first one's facts", async () => {
+  const { account } = await setUpAccount({
+    voiceNotes: [buildVoiceNote({ id: 'note', contactId: MAYA.id, durationSec: 20 })],
+    extractions: [
+      buildExtraction({
+        voiceNoteId: 'note',
+        contactId: MAYA.id,
+        kind: 'context',
+        text: 'Launch is in May',
+        accepted: true,
+      }),
+    ],
+  })
+
+  await linkNoteToMeeting(account, 'note', { ...MEETING, attendees: [MAYA, DANIEL] })
+
+  expect(await readContactBrief(account.database, DANIEL.id)).toMatchObject({
+    lastConversation: { text: 'Launch is in May' },
+    facts: [],
+  })
+})
+
+it.each([
+  ['keeps', 'meeting-1', [{ voiceNoteId: null }]],
+  ['deletes', null, []],
+])("%s a removed contact's touch whose meetingId is %s", async (_, meetingId, expectedTouches) => {
+  const touch = { ...CALENDAR_TOUCH, meetingId, voiceNoteId: 'note' }
+  const { account, readTouches } = await setUpAccount({ touches: [touch] })
+
+  await removeContactFromNote(account, touch)
+
+  expect(await readTouches()).toMatchObject(expectedTouches)
+})
