@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import Any
 
 from dev.demo.briefcase import add_demo_briefcase
+from dev.demo.meetings import add_demo_meetings
 from dev.demo.signals import add_demo_signals
 from dev.demo.sources import add_demo_sources
 from dev.demo.voice_notes import add_demo_voice_notes
@@ -56,6 +57,7 @@ def get_or_create_demo_user(context: AppContext[Services]) -> User:
         write = begin_write(session, user.id)
         contacts = _add_network(write)
         add_demo_sources(write, contacts)
+        add_demo_meetings(write)
         add_demo_signals(context, write, contacts)
         add_demo_voice_notes(context, write, contacts)
         add_demo_briefcase(context, write, contacts)

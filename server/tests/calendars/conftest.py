@@ -1,5 +1,13 @@
 import pytest
 
+from tests.connectors.conftest import (  # noqa: F401 (fixtures)
+    certificate_authority,
+    radicale_server,
+    services,
+    settings,
+    trust_certificate_authority,
+)
+
 
 @pytest.fixture
 def account(set_time, create_account):

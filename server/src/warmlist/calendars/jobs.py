@@ -25,8 +25,9 @@ TIMEOUT_SECONDS = 5 * 60
 
 
 def import_stored_calendar(context: AppContext, task: Task) -> None:
+    import_id = UUID(task.payload["import_id"])
     with context.open_session() as session:
-        calendar = service.load_calendar(session, UUID(task.payload["import_id"]))
+        calendar = service.load_calendar(session, import_id)
         user = session.get_one(User, task.user_id)
     if calendar is None:
         return
@@ -40,7 +41,8 @@ def import_stored_calendar(context: AppContext, task: Task) -> None:
             calendar.ics_text, TimeRange.create_read_range(now), user.timezone
         )
     except ImportInputError as error:
-        _record_input_error(context, task, error)
+        with context.open_session() as session:
+            fail_import(begin_write(session, task.user_id), import_id, error.code)
     else:
         _apply_snapshot(context, task, snapshot, FILE_FEED_KEY)
 
@@ -57,8 +59,6 @@ def import_calendar_account(context: AppContext[ConnectorServices], task: Task) 
         confirm_account(context, queued_import, account_id)
     except ConnectorError as error:
         record_failure(context, queued_import, account_id, error)
-    except ImportInputError as error:
-        _record_input_error(context, task, error)
     else:
         feed_key = build_account_feed_key(access.user, access.credentials)
         _apply_snapshot(context, task, snapshot, feed_key)
@@ -71,11 +71,6 @@ def _apply_snapshot(
         write = begin_write(session, task.user_id)
         if running_import := find_running_import(write, UUID(task.payload["import_id"])):
             service.complete_import(write, running_import, snapshot, feed_key)
-
-
-def _record_input_error(context: AppContext, task: Task, error: ImportInputError) -> None:
-    with context.open_session() as session:
-        fail_import(begin_write(session, task.user_id), UUID(task.payload["import_id"]), error.code)
 
 
 TASKS = [

@@ -15,6 +15,7 @@ from warmlist.connectors.webdav import NAMESPACE_ATTRIBUTES, NAMESPACES, Resourc
 from warmlist.contacts.normalization import normalize_email
 from warmlist.core.users import User
 from warmlist.imports.account_credentials import AccountCredentials, Credentials, SecretAddress
+from warmlist.imports.errors import ImportInputError
 from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT
 
 ADDRESS_SET_PROPERTY = "cal:calendar-user-address-set"
@@ -33,9 +34,12 @@ def read_calendar(
     policy: NetworkPolicy, credentials: Credentials, user: User, now: datetime
 ) -> CalendarSnapshot:
     read_range = TimeRange.create_read_range(now)
-    if isinstance(credentials, SecretAddress):
-        return _read_secret_address(policy, credentials, user, read_range)
-    return _read_caldav_account(policy, credentials, user, read_range)
+    try:
+        if isinstance(credentials, SecretAddress):
+            return _read_secret_address(policy, credentials, user, read_range)
+        return _read_caldav_account(policy, credentials, user, read_range)
+    except ImportInputError as error:
+        raise ConnectorError(ConnectorErrorCode(error.code), error.message) from error
 
 
 def _read_secret_address(
