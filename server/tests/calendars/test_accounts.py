@@ -11,7 +11,7 @@ from tests.calendars.builders import (
     import_events,
     list_touch_times,
 )
-from tests.connectors.builders import get_source_states, list_stored_accounts
+from tests.connectors.builders import get_source_states, import_account, list_stored_accounts
 from tests.connectors.stub_https import run_stub_https_server
 from tests.support.database_dump import find_in_dump
 from tests.support.imports import complete_import, list_changed_collections
@@ -67,7 +67,9 @@ def run_hourly_refresh(context, set_time):
 
 
 def connect_caldav(account, caldav, **overrides):
-    return complete_import(account, "calendar", account=caldav.build_credentials(**overrides))
+    return import_account(
+        account.client.app.state.context, account, "calendar", caldav.build_credentials(**overrides)
+    )
 
 
 def connect_address(account, server, path=SECRET_PATH):

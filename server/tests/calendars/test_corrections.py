@@ -176,6 +176,12 @@ def test_call_on_the_same_day_is_another_touch(account, maya, touch):
     assert list_touch_times(account) == ["2027-01-05T15:00", "2027-01-05T20:00"]
 
 
+def test_occurrences_that_share_an_id_are_separate_meetings(account):
+    import_events(account, build_phone_event(), build_phone_event("2027-01-06T15:00Z"))
+
+    assert list_touch_times(account) == ["2027-01-05T15:00", "2027-01-06T15:00"]
+
+
 def test_event_in_two_calendars_of_a_phone_is_one_meeting(account):
     import_events(account, build_phone_event(), build_phone_event(id="2", title="Busy"))
 

@@ -39,6 +39,17 @@ def test_series_keeps_its_local_time_across_daylight_saving():
     assert list_start_times(event) == ["2026-10-19T08:00", "2026-10-26T09:00"]
 
 
+def test_series_without_a_zone_follows_the_users_daylight_saving():
+    series = build_vevent(
+        "RRULE:FREQ=WEEKLY;UNTIL=20261116T100000", "EXDATE:20261109T100000", start="20261026T100000"
+    )
+    exception = build_vevent("RECURRENCE-ID:20261116T100000", start="20261117T100000")
+
+    start_times = list_start_times(series, exception)
+
+    assert start_times == ["2026-10-26T14:00", "2026-11-02T15:00", "2026-11-17T15:00"]
+
+
 def test_excluded_occurrence_is_left_out():
     event = build_vevent(
         "RRULE:FREQ=WEEKLY;COUNT=3", "EXDATE;TZID=Europe/Berlin:20261026T100000", start=BERLIN_START
@@ -85,8 +96,18 @@ def test_endless_series_covers_a_year_back_and_two_weeks_ahead():
         (';TZID="Asia/Kolkata":20270105T100000', "2027-01-05T04:30"),
     ],
 )
-def test_start_is_read_in_its_zone_or_else_the_users(start, expected_time):
-    assert list_start_times(build_vevent(start=start)) == [expected_time]
+@pytest.mark.parametrize("end_line", ["DURATION:PT1H", "DTEND:20270105T160000Z"])
+def test_start_is_read_in_its_zone_or_else_the_users(start, expected_time, end_line):
+    assert list_start_times(build_vevent(end_line, start=start)) == [expected_time]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_time"), [("Asia/Tokyo", "2027-01-05T01:00"), ("/Asia", "2027-01-05T15:00")]
+)
+def test_calendars_zone_applies_to_a_time_without_one(name, expected_time):
+    event = build_vevent(start="20270105T100000")
+
+    assert list_start_times(f"X-WR-TIMEZONE:{name}", event) == [expected_time]
 
 
 def test_custom_zone_applies_only_to_its_own_calendar():

@@ -5,13 +5,14 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
 from datetime import UTC, date, datetime, timedelta, tzinfo
-from zoneinfo import ZoneInfo
+from zoneinfo import ZoneInfo, available_timezones
 
 import icalendar
 import recurring_ical_events
 from icalendar.parser import Contentline
 
 from warmlist.calendars.events import (
+    Attendee,
     CalendarEvent,
     CalendarSnapshot,
     TimeRange,
@@ -20,6 +21,7 @@ from warmlist.calendars.events import (
 )
 from warmlist.calendars.ics_attendees import parse_attendees
 from warmlist.calendars.ics_lines import Properties, split_components
+from warmlist.calendars.ics_times import parse_zoned_times
 from warmlist.calendars.recurrence_rules import validate_event_rule, validate_rule
 from warmlist.contacts.normalization import normalize_email
 from warmlist.imports.errors import ImportInputError
@@ -33,7 +35,7 @@ INDEX_PROPERTY = "X-INDEX"
 # No time zone moves a local date further than this from the UTC date.
 MAX_UTC_OFFSET = timedelta(days=1)
 # The libraries raise each of these for some malformed event.
-PARSE_ERRORS = (ValueError, TypeError, LookupError, AttributeError, ArithmeticError)
+PARSE_ERRORS = (ValueError, TypeError, LookupError, AttributeError, ArithmeticError, OSError)
 
 
 def parse_ics_text(compact_text: str, read_range: TimeRange, timezone: str) -> CalendarSnapshot:
@@ -43,28 +45,30 @@ def parse_ics_text(compact_text: str, read_range: TimeRange, timezone: str) -> C
     # Google names a person's main calendar by their address.
     user_email = normalize_email(_get_value(components.calendar_properties, "X-WR-CALNAME"))
     calendar_timezone = _get_value(components.calendar_properties, "X-WR-TIMEZONE")
+    if calendar_timezone and calendar_timezone not in available_timezones():
+        calendar_timezone = ""
     snapshot = CalendarSnapshot(
         has_events=bool(components.events), user_emails={user_email} if user_email else set()
     )
-    deadline = time.monotonic() + MAX_EXPANSION_SECONDS
+    deadline = time.process_time() + MAX_EXPANSION_SECONDS
     for series_id, event_number, series in _group_series(components.events):
         if any("RECURRENCE-ID" not in event for event in series):
             snapshot.complete_series_ids.add(series_id)
         if not _can_hold_meeting(series, read_range):
             continue
         try:
-            calendar = _build_calendar(series, calendar_timezone)
-            snapshot.events += _expand_series(
-                series_id, series, calendar, read_range, ZoneInfo(timezone)
+            events = _read_single_event(series_id, series) or _expand_series(
+                series_id, series, calendar_timezone, read_range, ZoneInfo(timezone)
             )
+            snapshot.events += [event for event in events if event.starts_at in read_range]
         except PARSE_ERRORS:
             title = _get_value(series[0], "SUMMARY")
             snapshot.report_unreadable_series(series_id, event_number, title)
         require_event_count_within_limit(len(snapshot.events))
-        if time.monotonic() > deadline:
+        if time.process_time() > deadline:
             raise ImportInputError(
                 "calendar_too_complex",
-                f"expanding the recurrences took more than {MAX_EXPANSION_SECONDS} seconds",
+                f"expanding the recurrences took more than {MAX_EXPANSION_SECONDS} CPU seconds",
             )
     return snapshot
 
@@ -112,7 +116,34 @@ def _is_recurring(series: list[Properties]) -> bool:
     return any(name in event for event in series for name in RECURRENCE_PROPERTIES)
 
 
-def _build_calendar(series: list[Properties], calendar_timezone: str) -> icalendar.Calendar:
+def _read_details(event: Properties) -> tuple[str, bool, tuple[Attendee, ...]]:
+    """Return the title, whether the event is cancelled, and the attendees."""
+    is_cancelled = _get_value(event, "STATUS").upper() == "CANCELLED"
+    return clean_title(_get_value(event, "SUMMARY")), is_cancelled, parse_attendees(event)
+
+
+def _read_single_event(series_id: str, series: list[Properties]) -> list[CalendarEvent] | None:
+    times = None if len(series) > 1 or _is_recurring(series) else parse_zoned_times(series[0])
+    if times is None:
+        return None
+    title, is_cancelled, attendees = _read_details(series[0])
+    return [
+        CalendarEvent(
+            series_id=series_id,
+            occurrence_id="",
+            title=title,
+            starts_at=times[0],
+            ends_at=times[1],
+            is_all_day=False,
+            is_cancelled=is_cancelled,
+            attendees=attendees,
+        )
+    ]
+
+
+def _build_calendar(
+    series: list[Properties], calendar_timezone: str, user_timezone: tzinfo
+) -> icalendar.Calendar:
     calendar = icalendar.Calendar()
     if calendar_timezone:
         calendar["X-WR-TIMEZONE"] = calendar_timezone
@@ -124,8 +155,12 @@ def _build_calendar(series: list[Properties], calendar_timezone: str) -> icalend
             raise ValueError(f"invalid properties: {[name for name, _ in event.errors]}")
         if len(event.rrules) > MAX_RULE_COUNT:
             raise ValueError(f"RRULE count must be at most {MAX_RULE_COUNT}")
+        start = event["DTSTART"].dt
         for rule in event.rrules:
-            validate_event_rule(rule, event["DTSTART"].dt)
+            validate_event_rule(rule, start)
+        # The library would read a start without a zone in the zone of the end.
+        if isinstance(start, datetime) and start.tzinfo is None and not calendar_timezone:
+            event.DTSTART = start.replace(tzinfo=user_timezone)
         event.update({"UID": "series", INDEX_PROPERTY: index})
         calendar.add_component(event)
     return calendar
@@ -134,18 +169,12 @@ def _build_calendar(series: list[Properties], calendar_timezone: str) -> icalend
 def _expand_series(
     series_id: str,
     series: list[Properties],
-    calendar: icalendar.Calendar,
+    calendar_timezone: str,
     read_range: TimeRange,
     user_timezone: tzinfo,
 ) -> list[CalendarEvent]:
-    details = [
-        (
-            clean_title(_get_value(properties, "SUMMARY")),
-            _get_value(properties, "STATUS").upper() == "CANCELLED",
-            parse_attendees(properties),
-        )
-        for properties in series
-    ]
+    calendar = _build_calendar(series, calendar_timezone, user_timezone)
+    details = [_read_details(properties) for properties in series]
     is_recurring = _is_recurring(series)
     first_event = min(calendar.subcomponents, key=lambda event: "RECURRENCE-ID" in event)
     series_timezone = getattr(first_event["DTSTART"].dt, "tzinfo", None) or user_timezone
@@ -173,7 +202,7 @@ def _expand_series(
             is_cancelled=is_cancelled,
             attendees=attendees,
         )
-    return [event for event in events.values() if event.starts_at in read_range]
+    return list(events.values())
 
 
 def _convert_to_instant(value: date, default_timezone: tzinfo) -> datetime:

@@ -1,5 +1,6 @@
 """Reads the events that a phone sends."""
 
+from collections import Counter
 from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
@@ -26,11 +27,12 @@ def parse_phone_events(
         has_events=bool(phone_events),
         complete_range=TimeRange(now - MIN_PHONE_HISTORY, read_range.end),
     )
+    id_counts = Counter(event.id for event in phone_events)
     for event_number, phone_event in enumerate(phone_events, start=1):
         # Android numbers its events from 1 on each phone.
         series_id = f"phone {device_id} {phone_event.id}"
         try:
-            event = _build_event(series_id, phone_event)
+            event = _build_event(series_id, phone_event, is_repeated=id_counts[phone_event.id] > 1)
         except (ValueError, OverflowError):
             snapshot.report_unreadable_series(series_id, event_number, phone_event.title or "")
         else:
@@ -39,9 +41,9 @@ def parse_phone_events(
     return snapshot
 
 
-def _build_event(series_id: str, event: PhoneEvent) -> CalendarEvent:
+def _build_event(series_id: str, event: PhoneEvent, *, is_repeated: bool) -> CalendarEvent:
     starts_at = _parse_instant(event.starts_at)
-    original_start = event.occurrence_starts_at and _parse_instant(event.occurrence_starts_at)
+    original_start = event.occurrence_starts_at or (event.starts_at if is_repeated else None)
     attendees = (
         build_attendee(
             attendee.name or "",
@@ -54,7 +56,7 @@ def _build_event(series_id: str, event: PhoneEvent) -> CalendarEvent:
     )
     return CalendarEvent(
         series_id=series_id,
-        occurrence_id=original_start.isoformat() if original_start else "",
+        occurrence_id=_parse_instant(original_start).isoformat() if original_start else "",
         title=clean_title(event.title or ""),
         starts_at=starts_at,
         ends_at=max(starts_at, _parse_instant(event.ends_at)),

@@ -19,10 +19,11 @@ MIN_MEETING_COUNT = 2
 _UPDATE_COUNTS = text("""
     UPDATE contact_suggestions
     SET meeting_count = counted.meeting_count, version = :version,
-        last_met_at = coalesce(counted.last_met_at, contact_suggestions.last_met_at)
+        last_met_at = counted.last_met_at
     FROM contact_suggestions AS suggestion, LATERAL (
-        SELECT count(*) AS meeting_count, max(starts_at) AS last_met_at FROM meetings
-        WHERE id = ANY(suggestion.meeting_ids) AND has_ended
+        SELECT count(*) AS meeting_count,
+               coalesce(max(starts_at), suggestion.last_met_at) AS last_met_at
+        FROM meetings WHERE id = ANY(suggestion.meeting_ids) AND has_ended
     ) AS counted
     WHERE suggestion.user_id = :user_id AND suggestion.deleted_at IS NULL
       AND contact_suggestions.id = suggestion.id
