@@ -126,6 +126,16 @@ def test_undo_disconnects_the_phone(account, maya):
     assert send_refresh(account).status_code == 409
 
 
+def test_undo_forgets_that_a_touch_was_deleted(account, maya):
+    summary = import_ics(account, build_vevent())
+    account.delete("touches", get_only_record(account, "touches")["id"])
+
+    undo_import(account, summary)
+    import_ics(account, build_vevent())
+
+    assert list_touch_times(account) == ["2027-01-05T15:00"]
+
+
 def test_undo_and_a_second_import_leave_one_touch_with_its_note(account, maya, set_time):
     summary = import_ics(account, build_vevent())
     set_time("2027-01-12T10:00Z")

@@ -18,6 +18,7 @@ from warmlist.calendars.reconciliation import reconcile_snapshot
 from warmlist.calendars.schemas import StoredCalendar
 from warmlist.connectors.errors import ConnectorErrorCode
 from warmlist.connectors.service import delete_accounts
+from warmlist.contacts.models import Touch
 from warmlist.core.errors import ConflictError
 from warmlist.imports.models import Import, ImportPayload
 from warmlist.imports.reports import store_report
@@ -105,6 +106,9 @@ def undo_calendar_import(write: WriteContext, import_id: UUID) -> None:
         if feed.is_account:
             _delete_account(write)
     cancel_meetings(write, col(Meeting.import_id) == import_id)
+    meeting_ids = select(Meeting.id).filter_by(user_id=write.user.id, import_id=import_id)
+    # Only the touches that the user deleted still name these meetings, whose rows go next.
+    write.update_rows(Touch, col(Touch.meeting_id).in_(meeting_ids), meeting_id=None)
     update_suggestion_counts(write)
 
 
