@@ -9,6 +9,7 @@ from tests.calendars.builders import (
     build_vevent,
     get_only_record,
     import_events,
+    import_ics,
     list_touch_times,
 )
 from tests.connectors.builders import get_source_states, import_account, list_stored_accounts
@@ -255,3 +256,49 @@ def test_another_account_replaces_only_the_upcoming_meetings(account, ics_server
 
     start_dates = sorted(meeting["startsAt"][:10] for meeting in account.list_records("meetings"))
     assert start_dates == ["2027-01-05", "2027-01-06"]
+
+
+def test_mistyped_caldav_password_leaves_the_working_account(account, caldav, run_hourly_refresh):
+    connect_caldav(account, caldav)
+    connect_caldav(account, caldav, password="typo")
+    caldav.save_event("review", build_ics(build_vevent(start="20270106T170000Z")))
+
+    run_hourly_refresh()
+
+    assert list_touch_times(account) == ["2027-01-06T17:00"]
+
+
+def test_refresh_waits_for_retry_after(account, ics_server, run_hourly_refresh, context):
+    connect_address(account, ics_server)
+    ics_server.responses[HOST, SECRET_PATH] = (429, {"Retry-After": "10800"}, "")
+
+    run_hourly_refresh()
+
+    [stored_account] = list_stored_accounts(context)
+    assert get_source_states(account) == {"calendar": ("failed", "throttled")}
+    assert stored_account.next_refresh_at.isoformat() == "2027-01-12T13:01:00+00:00"
+
+
+def test_file_leaves_a_failed_account_failed(account, caldav):
+    connect_caldav(account, caldav, password="typo")
+
+    import_ics(account, build_vevent())
+
+    assert get_source_states(account) == {"calendar": ("failed", "authentication_failed")}
+
+
+def test_phone_refresh_leaves_a_failed_account_failed(account, caldav):
+    import_events(account, build_phone_event())
+    connect_caldav(account, caldav, password="typo")
+
+    import_events(account, build_phone_event(), isRefresh=True)
+
+    assert get_source_states(account) == {"calendar": ("failed", "authentication_failed")}
+
+
+def test_account_details_omit_the_secret_address(account, ics_server):
+    connect_address(account, ics_server)
+
+    details = account.client.get("/sources/calendar/account").json()
+
+    assert (details["server"], details["username"]) == (None, None)
