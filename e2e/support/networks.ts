@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { strToU8, zipSync } from 'fflate'
+
 import type { WarmlistApi } from '@/types/generated'
 import type { AnyFields } from '@/types/records'
 
@@ -60,4 +62,29 @@ export function buildConnectionsFile(rowCount: number): PickedFile {
     ...rows,
   ]
   return { name: 'Connections.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) }
+}
+
+export const MESSAGE_TEXT = 'Our confidential lunch'
+
+/** Builds LinkedIn's ZIP, with an exchange every 35 days for `exchangeCounts[n]` of person n. */
+export function buildNetworkArchive(rowCount: number, exchangeCounts: number[]): PickedFile {
+  const userUrl = 'https://www.linkedin.com/in/jo-park'
+  const lines = exchangeCounts.flatMap((exchangeCount, personIndex) =>
+    Array.from({ length: exchangeCount }, (_, index) => {
+      const url = `https://www.linkedin.com/in/person-${personIndex}`
+      const time = new Date(Date.now() - (10 + index * 35) * DAY_MS).toISOString()
+      const cells = `${time.slice(0, 10)} ${time.slice(11, 19)} UTC,${MESSAGE_TEXT}`
+      return `${personIndex},${url},${userUrl},${cells}\n${personIndex},${userUrl},${url},${cells}`
+    }),
+  )
+  const header = 'CONVERSATION ID,SENDER PROFILE URL,RECIPIENT PROFILE URLS,DATE,CONTENT'
+  const archive = zipSync({
+    'Connections.csv': buildConnectionsFile(rowCount).buffer,
+    'messages.csv': strToU8([header, ...lines].join('\n')),
+  })
+  return {
+    name: 'LinkedInDataExport.zip',
+    mimeType: 'application/zip',
+    buffer: Buffer.from(archive),
+  }
 }

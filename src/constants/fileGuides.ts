@@ -17,9 +17,9 @@ export const FILE_GUIDES: Record<FileOrigin, FileGuide> = {
     description: 'LinkedIn gives you a copy for free. We never sign in to your account.',
     steps: [
       'On the LinkedIn website, open Settings, Data privacy, then Get a copy of your data.',
-      "Request Connections, or the larger archive if that isn't listed.",
+      'Request the larger archive. Its messages show who you are closest to.',
       'Wait for their email. It takes from a few minutes to a day.',
-      'Choose the ZIP as it came, or the Connections.csv inside it.',
+      'Choose the ZIP as it came. Connections.csv alone works too.',
     ],
     link: {
       label: 'Open LinkedIn',

@@ -28,5 +28,6 @@ export const FIELD_LABELS: Record<ContactField, string> = {
   connectedOn: 'Connected on',
   tier: 'Tier',
   cadenceDays: 'Cadence',
+  archived: 'Archived',
   externalId: 'Record ID',
 }

@@ -45,7 +45,8 @@ function ContactsContent({ route, navigation }: ContactsScreenProps) {
     if (!contacts) return <SkeletonRows />
     return (
       <NoMatchesState
-        searchText={criteria.searchText}
+        criteria={criteria}
+        onShowArchived={() => list.updateCriteria({ isArchived: true })}
         onClear={() => list.updateCriteria({ ...DEFAULT_CRITERIA, sortKey: criteria.sortKey })}
       />
     )

@@ -9,6 +9,7 @@ import { ImportDropZone } from '@/components/sources/ImportDropZone'
 import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
 import { SourceList } from '@/components/sources/SourceList'
 import { TierPickerLink } from '@/components/sources/TierPickerLink'
+import { QuickSortLink } from '@/components/triage/QuickSortLink'
 import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
 
 export function SourcesScreen() {
@@ -25,6 +26,7 @@ export function SourcesScreen() {
         <Section label="Tidy up">
           <RowGroup>
             <TierPickerLink />
+            <QuickSortLink />
             <DuplicateReviewLink pairCount={duplicatePairCount} />
             <ImportHistoryLink />
           </RowGroup>

@@ -190,3 +190,16 @@ describe('on the free plan', () => {
     expect(screen.getByText('Only your active contacts are shown.')).toBeOnTheScreen()
   })
 })
+
+it('accepts the suggestions of both tiers at once', async () => {
+  const warmSuggestions = Array.from({ length: 20 }, (_, index): TierSuggestion => ({
+    ...MAYA_SUGGESTION,
+    contactId: `suggested-${index}`,
+    tier: 'warm',
+  }))
+  await renderPicker([MAYA_SUGGESTION, ...warmSuggestions])
+
+  await pressButton('Accept 21 suggestions')
+
+  expect(await screen.findByText('Done · 1 top, 21 warm')).toBeOnTheScreen()
+})

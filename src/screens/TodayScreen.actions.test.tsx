@@ -260,3 +260,15 @@ describe('Rebuild', () => {
     expect(await screen.findByRole('button', { name: 'Rebuild list' })).toBeDisabled()
   })
 })
+
+it('archives a contact that is not relevant offline, and returns its card on Undo', async () => {
+  await renderToday({ records: buildRecords(), isOffline: true })
+  await pressButton('Not relevant')
+  await waitFor(() => expect(getCardTexts(/Maya Okafor|Ben Carter/)).toEqual(['Ben Carter']))
+
+  await pressButton('Undo')
+
+  await waitFor(() =>
+    expect(getCardTexts(/Maya Okafor|Ben Carter/)).toEqual(['Maya Okafor', 'Ben Carter']),
+  )
+})

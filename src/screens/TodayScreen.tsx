@@ -7,6 +7,7 @@ import { ContactSuggestionsSection } from '@/components/meetings/ContactSuggesti
 import { TodayMeetings } from '@/components/meetings/TodayMeetings'
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
 import { Section } from '@/components/shared/content/Section'
+import { ShortcutHints } from '@/components/shared/content/ShortcutHints'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { SplitView } from '@/components/shared/layout/SplitView'
@@ -19,7 +20,6 @@ import { NoShortlist } from '@/components/today/NoShortlist'
 import { OldListNotice } from '@/components/today/OldListNotice'
 import { PostponedEntries } from '@/components/today/PostponedEntries'
 import { RebuildButton } from '@/components/today/RebuildButton'
-import { ShortcutHints } from '@/components/today/ShortcutHints'
 import { ShortlistCard } from '@/components/today/ShortlistCard'
 import { ShortlistSheets } from '@/components/today/ShortlistSheets'
 import { TodayHeading } from '@/components/today/TodayHeading'
@@ -30,7 +30,10 @@ import { useScrollToView } from '@/hooks/shared/useScrollToView'
 import { useToday } from '@/hooks/shared/useToday'
 import { useShortlist, useShortlistRefresh } from '@/hooks/today/useShortlist'
 import { useShortlistActions } from '@/hooks/today/useShortlistActions'
-import { useShortlistShortcuts } from '@/hooks/today/useShortlistShortcuts'
+import {
+  SHORTLIST_SHORTCUT_HINTS,
+  useShortlistShortcuts,
+} from '@/hooks/today/useShortlistShortcuts'
 import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
 
 export function TodayScreen() {
@@ -106,7 +109,7 @@ export function TodayScreen() {
             {expandedEntry && <RebuildButton entries={entries} />}
             <ContactSuggestionsSection />
             {entries.length > 0 && <ReminderPrompt />}
-            {expandedEntry && <ShortcutHints />}
+            {expandedEntry && <ShortcutHints hints={SHORTLIST_SHORTCUT_HINTS} />}
           </View>
           <ShortlistSheets actions={actions} />
         </Screen>

@@ -9,7 +9,12 @@ import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
 import { MAX_RECORDING_MS } from '@/constants/notes'
 import { FREE_LIMITS } from '@/constants/plans'
 import { MAX_FILE_SIZE_BYTES } from '@/services/briefcase/briefcaseFiles'
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT } from '@/services/imports/importLimits'
+import {
+  MAX_IMPORT_BYTE_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_MESSAGE_COUNT,
+  MESSAGE_HISTORY_DAY_COUNT,
+} from '@/services/imports/importLimits'
 import type { Tier } from '@/types/contacts'
 import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
 import { computeNextDueDate } from '@/utils/contacts/cadence'
@@ -47,6 +52,8 @@ it('has the limits that the API schema does not state', () => {
     maxBriefcaseFileByteCount: MAX_FILE_SIZE_BYTES,
     maxImportByteCount: MAX_IMPORT_BYTE_COUNT,
     maxImportRowCount: MAX_IMPORT_ROW_COUNT,
+    maxImportMessageCount: MAX_MESSAGE_COUNT,
+    messageHistoryDayCount: MESSAGE_HISTORY_DAY_COUNT,
     maxRecordingSeconds: MAX_RECORDING_MS / 1000,
   }).toEqual(limits)
 })

@@ -7,3 +7,5 @@ export type Touch = RecordOf<'touches'>
 export type TouchChannel = Touch['channel']
 export type FollowUp = RecordOf<'followUps'>
 export type Tag = RecordOf<'tags'>
+/** What quick sort does with a contact. `keep` confirms the tier that it has. */
+export type SortChoice = 'top' | 'warm' | 'keep' | 'archive'

@@ -21,6 +21,8 @@ export type ContactsParamList = {
   ContactDetail: { contactId: string }
   ContactEdit: { contactId?: string } | undefined
   Tags: undefined
+  QuickSort: undefined
+  ArchiveGroups: undefined
 }
 
 export type DraftsParamList = {

@@ -1,5 +1,17 @@
+import csv
+import io
+
+import pytest
+
 from tests.shortlists.builders import add_contact, add_overdue_contacts, add_signal, list_names
-from tests.support.imports import get_only_contact, import_crm, import_network, list_contacts
+from tests.support.imports import (
+    complete_import,
+    get_only_contact,
+    import_crm,
+    import_network,
+    import_vcards,
+    list_contacts,
+)
 
 MAYA = "Maya,Okafor,https://www.linkedin.com/in/maya,,Northwind,{title},14 Mar 2020"
 CUSTOMER = ("Name,Email,Lifecycle Stage", "Maya Okafor,maya@example.com,Customer")
@@ -109,3 +121,17 @@ def test_merging_with_an_unarchived_contact_unarchives(account):
     account.client.post(f"/contacts/{source['id']}/merge", json={"targetContactId": target["id"]})
 
     assert get_only_contact(account)["isArchived"] is False
+
+
+@pytest.mark.parametrize("extension", ["csv", "vcf"])
+def test_archive_survives_an_export_and_import(account, other_account, extension):
+    account.create_contact("Maya Okafor")
+    account.create_contact("Pizza Place", isArchived=True)
+    text = account.client.get(f"/exports/contacts.{extension}").content.decode("utf-8-sig")
+
+    if extension == "csv":
+        complete_import(other_account, "crm_csv", rows=list(csv.reader(io.StringIO(text))))
+    else:
+        import_vcards(other_account, text)
+
+    assert [contact["isArchived"] for contact in list_contacts(other_account)] == [False, True]

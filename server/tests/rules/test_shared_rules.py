@@ -14,6 +14,8 @@ from warmlist.contacts.normalization import (
     normalize_profile_url,
 )
 from warmlist.core.search_text import fold_search_text
+from warmlist.imports.input_schemas import MAX_MESSAGE_COUNT
+from warmlist.imports.network_messages import HISTORY_LENGTH
 from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT
 from warmlist.plans.limits import FREE_CONTACT_LIMIT
 from warmlist.plans.models import QuotaKind
@@ -67,5 +69,7 @@ def test_limits_that_the_api_schema_does_not_state():
         "maxBriefcaseFileByteCount": MAX_FILE_BYTES,
         "maxImportByteCount": MAX_IMPORT_BYTE_COUNT,
         "maxImportRowCount": MAX_IMPORT_ROW_COUNT,
+        "maxImportMessageCount": MAX_MESSAGE_COUNT,
+        "messageHistoryDayCount": HISTORY_LENGTH.days,
         "maxRecordingSeconds": MAX_DURATION_SEC,
     }

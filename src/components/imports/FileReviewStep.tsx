@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info'
 import { ColumnMappingList } from '@/components/imports/ColumnMappingList'
 import { FileReadingSection } from '@/components/imports/FileReadingSection'
 import { ImportButton } from '@/components/imports/ImportButton'
+import { MessageHistorySection } from '@/components/imports/MessageHistorySection'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { Section } from '@/components/shared/content/Section'
@@ -32,7 +33,11 @@ const DATE_ORDER_OPTIONS = [
 ] as const
 
 /** What the user changed in the review. It outlives the step, in case the import fails. */
-export type ReviewChoices = { columnMapping?: MappedColumn[]; dateOrder?: DateOrder }
+export type ReviewChoices = {
+  columnMapping?: MappedColumn[]
+  dateOrder?: DateOrder
+  hasMessages?: boolean
+}
 
 type FileReviewStepProps = {
   guide: FileGuide
@@ -54,12 +59,16 @@ export function FileReviewStep(props: FileReviewStepProps) {
   const isMappingIncomplete = isMappable && !hasIdentifyingColumn(columns)
   const ambiguousColumn = findAmbiguousDateColumn(columns)
   const dateOrder = choices.dateOrder ?? regionalDateOrder
+  const { messageHistory } = preview
+  const { hasMessages = true } = choices
   const content = {
     ...preview.content,
     fileName: preview.reading.file.name,
     // Without a mapping the server applies its own suggestion.
     columnMapping: choices.columnMapping,
     dateOrder: ambiguousColumn && dateOrder,
+    messages:
+      hasMessages && messageHistory?.status === 'found' ? messageHistory.messages : undefined,
   }
 
   return (
@@ -114,6 +123,13 @@ export function FileReviewStep(props: FileReviewStepProps) {
               columnMapping: toColumnMapping(assignField(columns, columnIndex, field)),
             })
           }
+        />
+      )}
+      {messageHistory && (
+        <MessageHistorySection
+          history={messageHistory}
+          isIncluded={hasMessages}
+          onChange={(value) => onChange({ ...choices, hasMessages: value })}
         />
       )}
       {guide.kind === 'network' && (

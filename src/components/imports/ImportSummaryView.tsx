@@ -1,9 +1,11 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import { StyleSheet, View } from 'react-native'
 
 import { ImportIssueList, isUnusedField } from '@/components/imports/ImportIssueList'
 import { AppText } from '@/components/shared/content/AppText'
 import { Card } from '@/components/shared/content/Card'
 import { RowGroup } from '@/components/shared/content/RowGroup'
+import { Notice } from '@/components/shared/feedback/Notice'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
 import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
@@ -45,6 +47,13 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
           </View>
         ))}
       </Card>
+      {summary.kind === 'network' && summary.touchCount > 0 && (
+        <Notice
+          icon={MessagesSquare}
+          color="success"
+          text={`${formatCount(summary.touchCount, 'touch', 'touches')} logged from your messages. Your key people are suggested from them.`}
+        />
+      )}
       {summary.isOlderExport && <OlderExportCard importId={summary.id} />}
       {summary.restorableContactCount > 0 && <DeletedContactsCard summary={summary} />}
       {summary.overLimitContactCount > 0 && (

@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search'
 import Users from 'lucide-react-native/icons/users'
 import { StyleSheet, View } from 'react-native'
 
+import { AcceptSuggestionsButton } from '@/components/keyPeople/AcceptSuggestionsButton'
 import { SuggestionSection } from '@/components/keyPeople/SuggestionSection'
 import { TierChoiceRow } from '@/components/keyPeople/TierChoiceRow'
 import { Button } from '@/components/shared/buttons/Button'
@@ -78,6 +79,7 @@ export function PickerList({ searchText, tierPicks }: PickerListProps) {
             onRetry={() => void suggestionQuery.refetch()}
           />
         )}
+        <AcceptSuggestionsButton suggestions={suggestions} tierPicks={tierPicks} />
         {SUGGESTED_TIERS.map((tier) => (
           <SuggestionSection
             key={tier}

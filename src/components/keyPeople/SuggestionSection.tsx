@@ -1,5 +1,3 @@
-import Check from 'lucide-react-native/icons/check'
-import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
 
 import { TierChoiceRow } from '@/components/keyPeople/TierChoiceRow'
@@ -31,8 +29,7 @@ export function SuggestionSection({ tier, contacts, tierPicks }: SuggestionSecti
     <Section label={`Suggested as ${tierName}`}>
       <Button
         label={unpickedContacts.length > 0 ? `Make ${contactCountText} ${tierName}` : 'All picked'}
-        variant="secondary"
-        icon={unpickedContacts.length > 0 ? Sparkles : Check}
+        variant="text"
         isDisabled={unpickedContacts.length === 0}
         onPress={() => tierPicks.setTier(unpickedContacts, tier)}
       />

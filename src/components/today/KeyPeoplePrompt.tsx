@@ -1,5 +1,6 @@
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { TierPickerLink } from '@/components/sources/TierPickerLink'
+import { QuickSortLink } from '@/components/triage/QuickSortLink'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { buildKeyPeopleCountsQuery } from '@/services/keyPeople/keyPeople'
 
@@ -10,6 +11,7 @@ export function KeyPeoplePrompt() {
   return (
     <RowGroup>
       <TierPickerLink />
+      <QuickSortLink />
     </RowGroup>
   )
 }

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive'
 import Check from 'lucide-react-native/icons/check'
 import Clock from 'lucide-react-native/icons/clock'
 import Quote from 'lucide-react-native/icons/quote'
@@ -83,6 +84,13 @@ export function LeadCard({ entry, description, actions, onOpenContact }: LeadCar
           />
         ))}
       </ButtonRow>
+      <Button
+        label="Not relevant"
+        variant="quiet"
+        icon={Archive}
+        style={styles.archive}
+        onPress={() => actions.archiveEntry(entry)}
+      />
     </Card>
   )
 }
@@ -104,5 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   names: { flex: 1, gap: 1 },
+  archive: { alignSelf: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
   action: { gap: spacing.xs, paddingHorizontal: 5 },
 })

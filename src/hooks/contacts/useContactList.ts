@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react'
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import {
+  ALL_CONTACTS_CRITERIA,
   buildContactCountQuery,
   type ContactCriteria,
   type ContactSummary,
@@ -61,7 +62,7 @@ export function useContactList(): ContactListState {
     [chosenCriteria, tags, locations],
   )
   const search = useContactSearch(criteria, limit)
-  const totalCount = useContactCount(DEFAULT_CRITERIA)
+  const totalCount = useContactCount(ALL_CONTACTS_CRITERIA)
   const filteredCount = useContactCount(criteria)
   const rowCount = search.data?.length ?? 0
   // Placeholder rows were read with an earlier limit.

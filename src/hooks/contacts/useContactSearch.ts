@@ -2,10 +2,10 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query'
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import {
+  ALL_CONTACTS_CRITERIA,
   buildContactListQuery,
   type ContactCriteria,
   type ContactSummary,
-  DEFAULT_CRITERIA,
 } from '@/services/contacts/listContacts'
 
 /** The first `limit` matching contacts. The previous result stays until the next one is read. */
@@ -13,7 +13,7 @@ export function useContactSearch(
   partialCriteria: Partial<ContactCriteria>,
   limit: number,
 ): UseQueryResult<ContactSummary[]> {
-  const criteria = { ...DEFAULT_CRITERIA, ...partialCriteria }
+  const criteria = { ...ALL_CONTACTS_CRITERIA, ...partialCriteria }
   return useLocalQuery(buildContactListQuery(criteria, limit), {
     placeholderData: keepPreviousData,
     gcTime: 0,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 
+import { useSetArchived } from '@/hooks/contacts/useSetArchived'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useDoubleTapGuard } from '@/hooks/shared/useDoubleTapGuard'
@@ -21,6 +22,7 @@ export type ShortlistActions = {
   openLogSheet: EntryAction
   openSnoozeSheet: EntryAction
   skipEntry: EntryAction
+  archiveEntry: EntryAction
   snoozeEntry: (entry: ShortlistEntry, snoozedUntil: string) => void
   reopenEntry: EntryAction
   /** Keeps its entry after it closes, so that the text stays during the closing animation. */
@@ -34,6 +36,7 @@ export function useShortlistActions(): ShortlistActions {
   const today = useToday()
   const { showError } = useSnackbar()
   const writeWithUndo = useUndoableWrite()
+  const setArchived = useSetArchived()
   const runOnce = useDoubleTapGuard()
   const [sheet, setSheet] = useState<ShortlistActions['sheet']>(null)
 
@@ -62,6 +65,7 @@ export function useShortlistActions(): ShortlistActions {
           `Skipped ${getFirstName(contact.name)} for today`,
         ),
       ),
+    archiveEntry: ({ contact }) => runOnce(() => setArchived(contact, true)),
     snoozeEntry: ({ item, contact }, snoozedUntil) =>
       writeIfOpen(
         item,

@@ -17,6 +17,7 @@ export const SHORTLIST_SHORTCUT_HINTS = [
   { keys: 'C', label: 'Contacted' },
   { keys: 'S', label: 'Snooze' },
   { keys: 'X', label: 'Skip' },
+  { keys: 'A', label: 'Archive' },
 ]
 
 export function useShortlistShortcuts(options: ShortlistShortcutOptions): void {
@@ -37,6 +38,7 @@ export function useShortlistShortcuts(options: ShortlistShortcutOptions): void {
           c: () => actions.openLogSheet(entry),
           s: () => actions.openSnoozeSheet(entry),
           x: () => actions.skipEntry(entry),
+          a: () => actions.archiveEntry(entry),
         }
       : {},
   )

@@ -4,7 +4,7 @@ import { listCadenceUpdates } from '@/services/contacts/contactUpdates'
 import { isOneOf } from '@/services/database/bulk'
 import { contacts, contactTags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
-import { type Change, createRecord, deleteRecord } from '@/services/sync/changes'
+import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Tier } from '@/types/contacts'
 
@@ -45,6 +45,20 @@ export async function setContactTier(
     return rows
       .filter((contact) => contact.tier !== tier || (contact.isCadenceDeferred && tier !== 'other'))
       .flatMap((contact) => listCadenceUpdates(contact, { tier }, timezone))
+  })
+}
+
+export function setContactsArchived(
+  account: Account,
+  contactIds: readonly string[],
+  isArchived: boolean,
+): Promise<WriteResult> {
+  return writeInBatches(account, contactIds, async (batchIds) => {
+    const rows = await account.database
+      .select({ id: contacts.id })
+      .from(contacts)
+      .where(and(isOneOf(contacts.id, batchIds), eq(contacts.isArchived, !isArchived)))
+    return rows.map(({ id }) => updateRecord('contacts', id, { isArchived }))
   })
 }
 

@@ -22,6 +22,7 @@ function getDueLabel({ isCadenceDeferred, nextDueAt }: ContactSummary, today: st
 }
 
 function getGroupLabel(contact: ContactSummary, criteria: ContactCriteria, today: string): string {
+  if (criteria.sortKey === 'dueDate' && contact.isArchived) return 'Archived'
   if (criteria.sortKey === 'dueDate') return getDueLabel(contact, today)
   return criteria.searchText.trim() ? 'Matches' : getInitialLabel(contact)
 }

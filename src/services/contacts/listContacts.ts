@@ -18,12 +18,22 @@ export type ContactCriteria = {
   tagIds: string[]
   locationKeys: string[]
   sources: SourceFilter[]
+  /** Null matches both. */
+  isArchived: boolean | null
   sortKey: 'name' | 'dueDate'
 }
 
-export const NO_FILTERS = { tiers: [], tagIds: [], locationKeys: [], sources: [] }
+export const NO_FILTERS = {
+  tiers: [],
+  tagIds: [],
+  locationKeys: [],
+  sources: [],
+  isArchived: false,
+}
 
 export const DEFAULT_CRITERIA: ContactCriteria = { ...NO_FILTERS, searchText: '', sortKey: 'name' }
+
+export const ALL_CONTACTS_CRITERIA: ContactCriteria = { ...DEFAULT_CRITERIA, isArchived: null }
 
 const SUMMARY_COLUMNS = {
   id: contacts.id,
@@ -39,6 +49,7 @@ const SUMMARY_COLUMNS = {
   lastTouchAt: contacts.lastTouchAt,
   nextDueAt: contacts.nextDueAt,
   isCadenceDeferred: contacts.isCadenceDeferred,
+  isArchived: contacts.isArchived,
 }
 
 export type ContactSummary = Pick<typeof contacts.$inferSelect, keyof typeof SUMMARY_COLUMNS> & {
@@ -64,8 +75,9 @@ function hasTag(tagIds: string[]): SQL {
 }
 
 function buildFilterCondition(criteria: ContactCriteria): SQL | undefined {
-  const { tiers, tagIds, locationKeys, sources } = criteria
+  const { tiers, tagIds, locationKeys, sources, isArchived } = criteria
   return and(
+    isArchived === null ? undefined : eq(contacts.isArchived, isArchived),
     tiers.length > 0 ? inArray(contacts.tier, tiers) : undefined,
     tagIds.length > 0 ? hasTag(tagIds) : undefined,
     or(...locationKeys.map(hasLocation)),
@@ -74,7 +86,8 @@ function buildFilterCondition(criteria: ContactCriteria): SQL | undefined {
 }
 
 export function hasFilters(criteria: ContactCriteria): boolean {
-  return buildFilterCondition(criteria) !== undefined
+  const condition = buildFilterCondition({ ...criteria, isArchived: criteria.isArchived || null })
+  return condition !== undefined
 }
 
 /** Returns the first `limit` matches. In a search sorted by name, matching names come first. */
@@ -129,7 +142,10 @@ export async function listContactIds(
 }
 
 /** Counts the contacts that pass the filters. It ignores the search text. */
-export function countContacts(database: Queries, criteria = DEFAULT_CRITERIA): Promise<number> {
+export function countContacts(
+  database: Queries,
+  criteria = ALL_CONTACTS_CRITERIA,
+): Promise<number> {
   return database.$count(contacts, buildFilterCondition(criteria))
 }
 

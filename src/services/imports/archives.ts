@@ -1,9 +1,10 @@
-import { unzipSync, type UnzipFileInfo } from 'fflate'
+import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate'
 
 import { ImportFileError } from './ImportFileError'
 import { requireSizeWithinLimit } from './importLimits'
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04]
+const SLICE_BYTE_COUNT = 16 * 1024
 const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml'
 const CONNECTIONS_ENTRY_PATTERN = /(^|\/)connections\.csv$/i
 // Excel's binary, OpenDocument and Numbers files are ZIP archives too.
@@ -30,6 +31,31 @@ export function extractConnectionsFile(archiveBytes: Uint8Array): Uint8Array {
   requireSizeWithinLimit(entry.name, entry.originalSize)
   const files = unzipEntries(archiveBytes, ({ name }) => name === entry.name)
   return files[entry.name] ?? new Uint8Array()
+}
+
+export function findEntry(archiveBytes: Uint8Array, pattern: RegExp): UnzipFileInfo | undefined {
+  return listEntries(archiveBytes).find(({ name }) => pattern.test(name))
+}
+
+/** Yields the content of the entry `name` in chunks, so that it is never in memory as a whole. */
+export function* streamEntry(archiveBytes: Uint8Array, name: string): Generator<Uint8Array> {
+  const chunks: Uint8Array[] = []
+  let isComplete = false
+  const unzip = new Unzip((file) => {
+    if (file.name !== name) return
+    file.ondata = (error, chunk, isLast) => {
+      if (error) throw error
+      chunks.push(chunk)
+      isComplete = isLast
+    }
+    file.start()
+  })
+  unzip.register(UnzipInflate)
+  for (let index = 0; index < archiveBytes.length && !isComplete; index += SLICE_BYTE_COUNT) {
+    const endIndex = index + SLICE_BYTE_COUNT
+    unzip.push(archiveBytes.subarray(index, endIndex), endIndex >= archiveBytes.length)
+    yield* chunks.splice(0)
+  }
 }
 
 function listEntries(archiveBytes: Uint8Array): UnzipFileInfo[] {

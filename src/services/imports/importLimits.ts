@@ -3,6 +3,8 @@ import { ImportFileError } from './ImportFileError'
 // The server enforces the same limits. Checking here saves the upload.
 export const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024
 export const MAX_IMPORT_ROW_COUNT = 50_000
+export const MAX_MESSAGE_COUNT = 200_000
+export const MESSAGE_HISTORY_DAY_COUNT = 730
 
 export function requireSizeWithinLimit(name: string, byteCount: number): void {
   if (byteCount > MAX_IMPORT_BYTE_COUNT) {

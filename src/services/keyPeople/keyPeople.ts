@@ -35,7 +35,7 @@ export function buildPickerContactsQuery(
       const rows = await database
         .select()
         .from(contacts)
-        .where(search?.matchesFields)
+        .where(and(eq(contacts.isArchived, false), search?.matchesFields))
         .orderBy(TIER_RANK, desc(contacts.relevance), contacts.sortName, contacts.id)
         .limit(limit)
       return rows.map(toPickerContact)
@@ -48,7 +48,11 @@ export type KeyPeopleCounts = { top: number; warm: number }
 function countKeyPeople(database: Queries, tier: Tier): Promise<number> {
   return database.$count(
     contacts,
-    and(eq(contacts.tier, tier), eq(contacts.isCadenceDeferred, false)),
+    and(
+      eq(contacts.tier, tier),
+      eq(contacts.isCadenceDeferred, false),
+      eq(contacts.isArchived, false),
+    ),
   )
 }
 

@@ -1,4 +1,4 @@
-import { count, eq } from 'drizzle-orm'
+import { and, count, eq } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
@@ -6,12 +6,12 @@ import { contacts } from '@/services/database/tables'
 import { getCadenceDays } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
 
-/** The touches a day that keep every cadence. Deferred contacts ask for none. */
+/** The touches a day that keep every cadence. Deferred and archived contacts ask for none. */
 export async function computeDailyTouchRate(database: Queries): Promise<number> {
   const groups = await database
     .select({ tier: contacts.tier, cadenceDays: contacts.cadenceDays, contactCount: count() })
     .from(contacts)
-    .where(eq(contacts.isCadenceDeferred, false))
+    .where(and(eq(contacts.isCadenceDeferred, false), eq(contacts.isArchived, false)))
     .groupBy(contacts.tier, contacts.cadenceDays)
   return groups.reduce((rate, group) => rate + group.contactCount / getCadenceDays(group), 0)
 }

@@ -21,7 +21,7 @@ export function hasSignalFilters({ tiers, types }: SignalFilters): boolean {
   return tiers.length + types.length > 0
 }
 
-/** The matching signals that are not dismissed. */
+/** The matching signals that are not dismissed, of contacts that are not archived. */
 function selectSignals(database: Queries, { tiers, types }: SignalFilters, condition?: SQL) {
   return database
     .select({
@@ -36,6 +36,7 @@ function selectSignals(database: Queries, { tiers, types }: SignalFilters, condi
     .where(
       and(
         eq(signals.dismissed, false),
+        eq(contacts.isArchived, false),
         tiers.length > 0 ? inArray(contacts.tier, tiers) : undefined,
         types.length > 0 ? inArray(signals.type, types) : undefined,
         condition,
@@ -82,7 +83,9 @@ export async function countUnreadSignals(database: Queries): Promise<number> {
     .select({ signalCount: count() })
     .from(signals)
     .innerJoin(contacts, eq(contacts.id, signals.contactId))
-    .where(and(eq(signals.dismissed, false), eq(signals.read, false)))
+    .where(
+      and(eq(signals.dismissed, false), eq(signals.read, false), eq(contacts.isArchived, false)),
+    )
   return row?.signalCount ?? 0
 }
 

@@ -2,6 +2,10 @@ import { runTransfer } from '@/services/api/transfers'
 import type { FileService, PickedFile } from '@/services/device/files/fileService'
 import { isWorkbook } from '@/services/imports/archives'
 import { requireSizeWithinLimit } from '@/services/imports/importLimits'
+import {
+  type MessageHistory,
+  readMessageHistory,
+} from '@/services/imports/messages/readMessageHistory'
 import { readTableFile } from '@/services/imports/readTableFile'
 import type { Account } from '@/services/session/openAccount'
 import type { ImportPreview, TextEncoding } from '@/types/generated'
@@ -11,13 +15,19 @@ import type { FileKind, FileOrigin } from '@/types/sources'
 import type { ImportContent } from './importContent'
 import { postImportFile } from './postImportFile'
 
-// The share of a CSV file's progress bar that parsing takes. The upload takes the rest.
-const PARSE_PROGRESS_SHARE = 0.6
+// Where each stage ends on a CSV file's progress bar. The upload takes the rest.
+const TABLE_END_PROGRESS = 0.3
+const MESSAGES_END_PROGRESS = 0.7
 
 /** A file, and how the user chose to read it. */
 export type FileReading = { file: PickedFile; encoding?: TextEncoding; sheetName?: string }
 
-export type FilePreview = ImportPreview & { reading: FileReading; content: ImportContent }
+export type FilePreview = ImportPreview & {
+  reading: FileReading
+  content: ImportContent
+  /** Set for a LinkedIn export that the device reads. */
+  messageHistory?: MessageHistory
+}
 
 type PreviewContext = {
   account: Account
@@ -38,22 +48,29 @@ export async function previewFile(
   const bytes = await files.readFileBytes(reading.file)
   if (isWorkbook(bytes)) return previewUpload(context, reading)
 
+  const reportStage = (start: number, end: number) => (fraction: number) =>
+    onProgress(start + fraction * (end - start))
   const { rows, encoding } = await readTableFile(bytes, {
     phoneRegion,
     encoding: reading.encoding,
-    onProgress: (fraction) => onProgress(fraction * PARSE_PROGRESS_SHARE),
+    onProgress: reportStage(0, TABLE_END_PROGRESS),
   })
+  const messageHistory =
+    kind === 'network'
+      ? await readMessageHistory(
+          bytes,
+          rows,
+          reportStage(TABLE_END_PROGRESS, MESSAGES_END_PROGRESS),
+        )
+      : undefined
   const { data } = await runTransfer(
     'upload',
     (config) => account.api.previewImport({ ...config, path: { kind }, body: { rows } }),
-    {
-      onProgress: (fraction) =>
-        onProgress(PARSE_PROGRESS_SHARE + fraction * (1 - PARSE_PROGRESS_SHARE)),
-    },
+    { onProgress: reportStage(MESSAGES_END_PROGRESS, 1) },
   )
   // A UTF-16 file is never mistaken for another encoding, so there is nothing to choose.
   const changeableEncoding = encoding.startsWith('utf-16') ? null : encoding
-  return { ...data, encoding: changeableEncoding, reading, content: { rows } }
+  return { ...data, encoding: changeableEncoding, reading, content: { rows }, messageHistory }
 }
 
 async function previewUpload(

@@ -82,7 +82,7 @@ export async function readShortlist(database: Queries, today: string): Promise<S
     .select({ item: shortlistItems, contact: contacts })
     .from(shortlistItems)
     .innerJoin(contacts, eq(contacts.id, shortlistItems.contactId))
-    .where(eq(shortlistItems.shortlistId, shortlist.id))
+    .where(and(eq(shortlistItems.shortlistId, shortlist.id), eq(contacts.isArchived, false)))
     .orderBy(asc(shortlistItems.rank))
   const contactIds = rows.map(({ contact }) => contact.id)
   const [cardSignals, lastNotes, datedFollowUps] = await Promise.all([

@@ -49,6 +49,7 @@ const FIELDS: Record<string, FieldDefinition> = {
   owner: { label: 'Who does it', format: (owner) => (owner === 'user' ? 'You' : 'They do') },
   done: { label: 'Done' },
   isArchived: { label: 'Archived' },
+  isTierConfirmed: { label: 'Kept in quick sort' },
   tier: { label: 'Tier', format: (tier) => TIER_LABELS[tier as Tier] },
   cadenceDays: { label: 'Days between touches' },
   color: { label: 'Colour', format: (hex) => TAG_COLORS.find((color) => color.hex === hex)?.name },

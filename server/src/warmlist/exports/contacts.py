@@ -16,7 +16,7 @@ FETCH_SIZE = 2000
 _SELECT_CONTACTS = text("""
     SELECT id, name, nickname, email, alternate_emails, phone, alternate_phones, company, title,
            location, about, profile_url, birthday, connected_on, is_crm_customer, tier,
-           cadence_days, last_touch_at,
+           cadence_days, is_archived, last_touch_at,
            ARRAY(
                SELECT tags.name FROM contact_tags AS link JOIN tags ON tags.id = link.tag_id
                WHERE link.contact_id = contacts.id AND link.deleted_at IS NULL
@@ -46,6 +46,7 @@ class ExportedContact:
     is_crm_customer: bool
     tier: str
     cadence_days: int | None
+    is_archived: bool
     last_contacted_on: date | None
     tags: list[str]
 

@@ -18,7 +18,7 @@ _ESCAPED_CELL_PATTERN = re.compile(r"\s*'*[=+\-@]|[\t\r]|'+\d+$")
 _HEADERS = (
     *("Name", "First Name", "Last Name", "Suffix", "Nickname", "Email", "Phone", "Company"),
     *("Job Title", "Location", "Notes", "Profile URL", "Birthday", "Lifecycle Stage", "Tier"),
-    *("Cadence Days", "Tags", "Last Contacted", "Connected On", "Warmlist ID"),
+    *("Cadence Days", "Archived", "Tags", "Last Contacted", "Connected On", "Warmlist ID"),
 )
 
 
@@ -64,6 +64,7 @@ def _build_row(contact: ExportedContact) -> dict[str, object]:
         "Lifecycle Stage": "Customer" if contact.is_crm_customer else None,
         "Tier": contact.tier,
         "Cadence Days": contact.cadence_days,
+        "Archived": "Yes" if contact.is_archived else None,
         "Last Contacted": contact.last_contacted_on,
         "Connected On": contact.connected_on,
         "Warmlist ID": contact.id,

@@ -41,6 +41,7 @@ def _build_lines(contact: ExportedContact) -> Iterator[str]:
         ("X-WARMLIST-STAGE", contact.is_crm_customer and "customer"),
         ("X-WARMLIST-TIER", contact.tier),
         ("X-WARMLIST-CADENCE-DAYS", contact.cadence_days),
+        ("X-WARMLIST-ARCHIVED", contact.is_archived and "yes"),
         ("X-WARMLIST-CONNECTED-ON", contact.connected_on),
         ("X-WARMLIST-LAST-CONTACTED", contact.last_contacted_on),
         ("X-WARMLIST-PROFILE-URL", contact.profile_url),

@@ -46,6 +46,7 @@ class RawContact:
     tags: Sequence[str] = ()
     tier: Tier | None = None
     cadence_days: int | None = None
+    is_archived: bool = False
     is_customer: bool | None = None
     touches: Sequence[ImportTouch] = ()
     sent_mail_count: int = 0
@@ -73,6 +74,7 @@ class ImportRow:
     tags: tuple[str, ...] = ()
     tier: Tier | None = None
     cadence_days: int | None = None
+    is_archived: bool = False
     # Whether a CRM's stage names a current customer. None if the row has no stage.
     is_customer: bool | None = None
     touches: tuple[ImportTouch, ...] = ()

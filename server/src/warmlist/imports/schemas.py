@@ -39,7 +39,7 @@ class ImportSummary(ApiSchema):
     is_cadence_deferred: bool
     duplicate_pair_count: int
     meeting_count: int = Field(description="A calendar's meetings with contacts or suggestions.")
-    touch_count: int = Field(description="The touches that a calendar logged.")
+    touch_count: int = Field(description="The touches that the import logged.")
     issues: list[ImportIssue]
     is_older_export: bool
     restorable_contact_count: int = Field(

@@ -1,3 +1,4 @@
+import Archive from 'lucide-react-native/icons/archive'
 import Clock from 'lucide-react-native/icons/clock'
 import { StyleSheet, View } from 'react-native'
 
@@ -6,6 +7,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Card } from '@/components/shared/content/Card'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { type ColorName, spacing } from '@/constants/theme'
+import { useSetArchived } from '@/hooks/contacts/useSetArchived'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
@@ -28,11 +30,12 @@ function Statistic({ label, value, color, spokenValue = value }: StatisticProps)
   )
 }
 
-/** The contact's tier, last touch and due date, and a running snooze. */
+/** The contact's tier, last touch and due date, and whether it is archived or snoozed. */
 export function ContactSchedule({ contact }: { contact: Contact }) {
   const { id, lastTouchAt, snoozedUntil, cadenceDays } = contact
   const { records } = useAccount()
   const writeWithUndo = useUndoableWrite()
+  const setArchived = useSetArchived()
   const today = useToday()
   const timezone = useTimezone()
   const dueLabel = formatDueLabel(contact, today)
@@ -62,13 +65,29 @@ export function ContactSchedule({ contact }: { contact: Contact }) {
         <Statistic
           label="Next due"
           value={
-            contact.isCadenceDeferred ? dueLabel : formatRelativeDate(contact.nextDueAt, today)
+            contact.isArchived || contact.isCadenceDeferred
+              ? dueLabel
+              : formatRelativeDate(contact.nextDueAt, today)
           }
           spokenValue={dueLabel}
           color={isContactDue(contact, today) ? 'accentText' : undefined}
         />
       </Card>
-      {snoozedUntil !== null && snoozedUntil > today && (
+      {contact.isArchived && (
+        <Notice
+          icon={Archive}
+          color="tierOther"
+          text="Archived, so never suggested"
+          action={
+            <Button
+              label="Unarchive"
+              variant="text"
+              onPress={() => void setArchived(contact, false)}
+            />
+          }
+        />
+      )}
+      {!contact.isArchived && snoozedUntil !== null && snoozedUntil > today && (
         <Notice
           icon={Clock}
           color="tierOther"

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import Archive from 'lucide-react-native/icons/archive'
 import Briefcase from 'lucide-react-native/icons/briefcase'
 import Keyboard from 'lucide-react-native/icons/keyboard'
 import Mail from 'lucide-react-native/icons/mail'
@@ -16,6 +17,7 @@ import { ActionMenu } from '@/components/shared/overlays/ActionMenu'
 import { spacing } from '@/constants/theme'
 import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
 import { useContactLinks } from '@/hooks/contacts/useContactLinks'
+import { useSetArchived } from '@/hooks/contacts/useSetArchived'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { eraseContacts } from '@/services/erasure/eraseContacts'
@@ -38,6 +40,7 @@ export function ContactToolbar(props: ContactToolbarProps) {
   const confirmDeletion = useConfirmContactDeletion()
   const { showSnackbar, showError } = useSnackbar()
   const { callPhone, writeEmail } = useContactLinks()
+  const setArchived = useSetArchived()
   const [isSharing, setIsSharing] = useState(false)
   const [isMerging, setIsMerging] = useState(false)
 
@@ -56,6 +59,11 @@ export function ContactToolbar(props: ContactToolbarProps) {
     },
     { label: 'Share a file', icon: Briefcase, onPress: () => setIsSharing(true) },
     { label: 'Merge with another contact', icon: Merge, onPress: () => setIsMerging(true) },
+    {
+      label: contact.isArchived ? 'Unarchive' : 'Archive',
+      icon: Archive,
+      onPress: () => void setArchived(contact, !contact.isArchived),
+    },
     {
       label: 'Delete contact',
       icon: Trash,

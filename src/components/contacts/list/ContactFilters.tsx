@@ -99,6 +99,12 @@ export function ContactFilters({ criteria, locations, onChange }: ContactFilters
             values={criteria.sources}
             onChange={(sources) => onChange({ sources })}
           />
+          <Chip
+            role="checkbox"
+            label="Archived"
+            isSelected={criteria.isArchived === true}
+            onPress={() => onChange({ isArchived: !criteria.isArchived })}
+          />
         </FilterChipRow>
       </View>
       <IconButton

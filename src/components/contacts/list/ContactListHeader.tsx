@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
+import Archive from 'lucide-react-native/icons/archive'
 import Download from 'lucide-react-native/icons/download'
+import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Merge from 'lucide-react-native/icons/merge'
 import Tags from 'lucide-react-native/icons/tags'
@@ -9,6 +11,7 @@ import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { ActionMenu } from '@/components/shared/overlays/ActionMenu'
+import { UnsortedNotice } from '@/components/triage/UnsortedNotice'
 import { spacing } from '@/constants/theme'
 import type { ContactListState } from '@/hooks/contacts/useContactList'
 import { formatCount } from '@/utils/text'
@@ -25,7 +28,11 @@ type ContactListHeaderProps = {
 function formatResultCount(list: ContactListState): string | undefined {
   const { criteria, contacts, filteredCount, hasMore } = list
   if (!contacts || filteredCount === undefined) return undefined
-  if (!criteria.searchText.trim()) return formatCount(filteredCount, 'person', 'people')
+  if (!criteria.searchText.trim()) {
+    return criteria.isArchived
+      ? formatCount(filteredCount, 'archived', 'archived')
+      : formatCount(filteredCount, 'person', 'people')
+  }
   return hasMore ? `${contacts.length}+ matches` : formatCount(contacts.length, 'match', 'matches')
 }
 
@@ -34,6 +41,16 @@ export function ContactListHeader({ list, isSelecting, onStartSelection }: Conta
   const { criteria, updateCriteria } = list
   const menuActions = [
     { label: 'Select contacts', icon: ListChecks, onPress: onStartSelection },
+    {
+      label: 'Quick sort',
+      icon: GalleryVerticalEnd,
+      onPress: () => navigation.navigate('QuickSort'),
+    },
+    {
+      label: 'Archive businesses and more',
+      icon: Archive,
+      onPress: () => navigation.navigate('ArchiveGroups'),
+    },
     { label: 'Manage tags', icon: Tags, onPress: () => navigation.navigate('Tags') },
     {
       label: 'Merge duplicates',
@@ -67,8 +84,9 @@ export function ContactListHeader({ list, isSelecting, onStartSelection }: Conta
         onChangeText={(searchText) => updateCriteria({ searchText })}
       />
       <ContactFilters criteria={criteria} locations={list.locations} onChange={updateCriteria} />
-      {!isSelecting && !criteria.searchText && (
+      {!isSelecting && !criteria.searchText && !criteria.isArchived && (
         <>
+          <UnsortedNotice />
           <DuplicatesNotice />
           <AllowanceNotice limit="contacts" />
         </>

@@ -44,7 +44,9 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const isDue = isContactDue(contact, today)
   const duePill = <Pill label={dueLabel} color={tierColors[contact.tier]} />
   // After a large import nearly every contact is deferred, and the label would fill the list.
-  const dueText = !contact.isCadenceDeferred && <AppText variant="secondary">{dueLabel}</AppText>
+  const dueText = (contact.isArchived || !contact.isCadenceDeferred) && (
+    <AppText variant="secondary">{dueLabel}</AppText>
+  )
   const trailing = isDue ? !isCompact && duePill : dueText
 
   return (

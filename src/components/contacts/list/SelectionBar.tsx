@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import Archive from 'lucide-react-native/icons/archive'
 import Layers from 'lucide-react-native/icons/layers'
 import TagIcon from 'lucide-react-native/icons/tag'
 import Trash from 'lucide-react-native/icons/trash'
@@ -15,6 +16,7 @@ import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import {
   addTagToContacts,
   removeTagFromContacts,
+  setContactsArchived,
   setContactTier,
 } from '@/services/contacts/bulkEdits'
 import { type ContactCriteria, listContactIds } from '@/services/contacts/listContacts'
@@ -64,6 +66,13 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
     listContactIds(account.database, criteria).then((ids) => onChange(new Set(ids)), showError)
   }
 
+  function toggleArchived() {
+    edit.mutate({
+      write: () => setContactsArchived(account, contactIds, !criteria.isArchived),
+      message: `${countText} ${criteria.isArchived ? 'unarchived' : 'archived'}`,
+    })
+  }
+
   async function deleteSelection() {
     if (!(await confirmDeletion(countText))) return
     edit.mutate({
@@ -99,6 +108,12 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
           label="Set tag"
           icon={isCompact ? undefined : TagIcon}
           onPress={() => setOpenSheet('tag')}
+        />
+        <Button
+          {...buttonProps}
+          label={criteria.isArchived ? 'Unarchive' : 'Archive'}
+          icon={isCompact ? undefined : Archive}
+          onPress={toggleArchived}
         />
         <Button
           {...buttonProps}

@@ -83,6 +83,7 @@ def _store_plan(write: WriteContext, current_import: Import, plan: MergePlan) ->
     contact_store.insert_contacts(write, current_import, plan, last_touch_times)
     update_states(write, plan.updated.values())
     touches.insert_touches(write, current_import, new_touches)
+    current_import.touch_count += len(new_touches)
     if touched_ids := last_touch_times.keys() - plan.created.keys():
         apply_touch_effects(write, touched_ids)
     record_imported_profiles(write, source, current_import.id, plan.profiles)

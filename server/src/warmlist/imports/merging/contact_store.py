@@ -17,7 +17,8 @@ from warmlist.imports.models import Import
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
-_COLUMNS = ", ".join([*STATE_FIELDS, "tier", "cadence_days", "last_touch_at", "next_due_at"])
+_SCHEDULE_FIELDS = ("tier", "cadence_days", "is_archived", "last_touch_at", "next_due_at")
+_COLUMNS = ", ".join([*STATE_FIELDS, *_SCHEDULE_FIELDS])
 
 _INSERT_CONTACTS = text(f"""
     INSERT INTO contacts (
@@ -56,6 +57,7 @@ def insert_contacts(
         schedule = {
             "tier": tier,
             "cadence_days": row.cadence_days,
+            "is_archived": row.is_archived,
             "last_touch_at": last_touch_at,
             "next_due_at": next_due_at,
         }

@@ -36,6 +36,7 @@ class ContactField(StrEnum):
     TAGS = "tags"
     TIER = "tier"
     CADENCE_DAYS = "cadenceDays"
+    ARCHIVED = "archived"
     EXTERNAL_ID = "externalId"
 
 
@@ -101,6 +102,7 @@ _HEADER_KEYS = {
     "kategorien etiquetas categorias categorie categorieen",
     ContactField.TIER: "tier",
     ContactField.CADENCE_DAYS: "cadencedays",
+    ContactField.ARCHIVED: "archived isarchived",
     ContactField.EXTERNAL_ID: f"{WARMLIST_ID_HEADER_KEY} recordid recordidcontact contactid "
     "personid leadid",
 }

@@ -91,6 +91,7 @@ class RowCollector:
             tags=_choose_tags(contact) if contact.tags else (),
             tier=contact.tier,
             cadence_days=contact.cadence_days,
+            is_archived=contact.is_archived,
             is_customer=contact.is_customer,
             touches=tuple(contact.touches),
             sent_mail_count=contact.sent_mail_count,

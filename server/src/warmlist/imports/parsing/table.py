@@ -21,7 +21,7 @@ from warmlist.imports.parsing.dates import DateOrder
 from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR, restore_digits
 from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.normalize_rows import RowCollector
-from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
+from warmlist.imports.parsing.schedule import parse_cadence_days, parse_is_archived, parse_tier
 from warmlist.imports.parsing.stages import is_customer_stage, is_sales_stage
 from warmlist.imports.parsing.table_cells import (
     build_value_column,
@@ -175,6 +175,7 @@ class _RowReader:
             is_customer=self._read_is_customer(cells, tags) if tags or self._has_stage else None,
             tier=parse_tier(texts.get(ContactField.TIER, "")),
             cadence_days=parse_cadence_days(texts.get(ContactField.CADENCE_DAYS, "")),
+            is_archived=parse_is_archived(texts.get(ContactField.ARCHIVED, "")),
             touches=[ImportTouch(last_contacted)] if last_contacted else (),
         )
 

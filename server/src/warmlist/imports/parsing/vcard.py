@@ -12,7 +12,7 @@ from warmlist.imports.parsing.emails_and_phones import is_fax_label, is_mobile_l
 from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.names import NameParts, choose_name
 from warmlist.imports.parsing.normalize_rows import RowCollector, normalize_tags
-from warmlist.imports.parsing.schedule import parse_cadence_days, parse_tier
+from warmlist.imports.parsing.schedule import parse_cadence_days, parse_is_archived, parse_tier
 from warmlist.imports.parsing.stages import is_customer_stage
 from warmlist.imports.parsing.vcard_lines import decode_vcard_lines
 from warmlist.imports.parsing.vcard_properties import Card, Property, read_cards
@@ -111,6 +111,7 @@ def _read_contact(card: Card, collector: RowCollector, today: date) -> RawContac
         tags=[tag for entry in card.get("CATEGORIES", ()) for tag in entry.split_components(",")],
         tier=parse_tier(_get_text(card, "X-WARMLIST-TIER")),
         cadence_days=parse_cadence_days(_get_text(card, "X-WARMLIST-CADENCE-DAYS")),
+        is_archived=parse_is_archived(_get_text(card, "X-WARMLIST-ARCHIVED")),
         is_customer=is_customer_stage(_get_text(card, "X-WARMLIST-STAGE")) or None,
         touches=[ImportTouch(last_contacted)] if last_contacted else (),
     )

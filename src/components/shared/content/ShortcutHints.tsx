@@ -4,16 +4,15 @@ import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
-import { SHORTLIST_SHORTCUT_HINTS } from '@/hooks/today/useShortlistShortcuts'
 
-export function ShortcutHints() {
+export function ShortcutHints({ hints }: { hints: { keys: string; label: string }[] }) {
   const { colors } = useTheme()
   const { isDesktop } = useBreakpoint()
   if (Platform.OS !== 'web' || !isDesktop) return null
 
   return (
     <View style={styles.hints}>
-      {SHORTLIST_SHORTCUT_HINTS.map(({ keys, label }) => (
+      {hints.map(({ keys, label }) => (
         <View key={keys} style={styles.hint}>
           <AppText
             variant="mono"
