@@ -20,6 +20,7 @@ from dev.settings import create_dev_settings
 from tests.support.accounts import Account
 from tests.support.fake_mailer import FakeMailer
 from tests.support.smtp_inbox import SmtpInbox
+from tests.support.version_stamps import install_version_stamp_check
 from warmlist.app import create_app
 from warmlist.auth.sessions import issue_token
 from warmlist.core.logging import configure_logging
@@ -38,6 +39,7 @@ def log_warnings():
 @pytest.fixture(scope="session")
 def session_database_url():
     with create_temporary_database() as url:
+        install_version_stamp_check(url)
         yield url
 
 

@@ -55,6 +55,7 @@ def get_or_create_demo_user(context: AppContext[Services]) -> User:
             {"display_name": "Jo Bennett", "voice_sample": VOICE_SAMPLE, "plan": "pro"}
         )
         write = begin_write(session, user.id)
+        write.save_row(user)
         contacts = _add_network(write)
         add_demo_sources(write, contacts)
         add_demo_meetings(write)

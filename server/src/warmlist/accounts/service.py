@@ -33,6 +33,7 @@ def delete_account(write: WriteContext) -> None:
     write.session.exec(delete(SignInCode).where(col(SignInCode.email) == write.user.email))
     write.user.email = None
     write.user.deleted_at = write.now
+    write.save_row(write.user)
     record_account_deletion(write.session, write.user.id)
     enqueue_task(write.session, PURGE_ACCOUNT_TASK, write.user.id)
 
