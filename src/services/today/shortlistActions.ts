@@ -1,7 +1,15 @@
+import { z } from 'zod'
+
 import type { Account } from '@/services/session/openAccount'
 import { updateRecord, updateRecordLocally } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { ShortlistItem } from '@/services/today/readShortlist'
+import { zShortlistEntry } from '@/types/generated/zod.gen'
+
+/** The items arrive by sync, which tolerates a newer server's reasons and states. */
+function validateContactIds(body: unknown): Promise<unknown> {
+  return z.object({ items: z.array(zShortlistEntry.pick({ contactId: true })) }).parseAsync(body)
+}
 
 export function snoozeItem(
   account: Account,
@@ -29,7 +37,7 @@ export function reopenItem(account: Account, item: ShortlistItem): Promise<Write
 /** Has the server build or top up the shortlist from this device's latest edits, and pulls it. */
 export async function refreshShortlist({ api, sync }: Account): Promise<void> {
   await sync.synchronize()
-  await api.getTodayShortlist()
+  await api.getTodayShortlist({ responseValidator: validateContactIds })
   await sync.synchronize()
 }
 
@@ -37,7 +45,7 @@ export async function refreshShortlist({ api, sync }: Account): Promise<void> {
 export async function rebuildShortlist({ api, sync }: Account): Promise<string[]> {
   // The server keeps only the handled cards that it knows of.
   await sync.synchronize()
-  const { data } = await api.rebuildTodayShortlist()
+  const { data } = await api.rebuildTodayShortlist({ responseValidator: validateContactIds })
   await sync.synchronize()
   return data.items.map(({ contactId }) => contactId)
 }
