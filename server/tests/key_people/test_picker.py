@@ -40,6 +40,13 @@ def full_account(create_account):
     return account
 
 
+def test_row_that_a_large_file_marks_top_is_not_suggested_as_warm(set_time, account):
+    others = (f"Clerk No{index},clerk{index}@example.com,," for index in range(100))
+    import_crm(account, "Name,Email,Tier,Last Contacted", *others, "Tom,t@x.com,top,2027-01-05")
+
+    assert [person["tier"] for person in list_suggestions(account)] == ["top"]
+
+
 def test_import_activates_the_most_relevant(create_account):
     account = create_account(plan="free")
     rows = build_network_rows(51)

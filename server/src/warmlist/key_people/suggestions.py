@@ -28,7 +28,7 @@ CORRESPONDENCE_RECENCY = timedelta(days=365)
 # An hourly refresh sees only new mail, so the days with a mail touch can outnumber the count.
 _SELECT_CANDIDATES = text("""
     SELECT id AS contact_id, name, title, company, evidence, last_touch_at, is_crm_customer,
-           is_cadence_deferred, is_over_plan_limit, history.sent_mail_count,
+           tier AS current_tier, is_cadence_deferred, is_over_plan_limit, history.sent_mail_count,
            message_count, conversation_month_count, meeting_count, has_frequent_messages
     FROM contacts, LATERAL (
         SELECT greatest(contacts.sent_mail_count, count(*) FILTER (WHERE source = 'mail'))
@@ -88,7 +88,8 @@ def _is_top(row: Candidate, now: datetime) -> bool:
         or row.conversation_month_count >= MIN_TOP_MONTH_COUNT
         or row.meeting_count >= MIN_TOP_MEETING_COUNT
     )
-    return bool(row.is_crm_customer or (is_frequent and row.last_touch_at >= now - TOP_RECENCY))
+    is_frequent_and_recent = is_frequent and row.last_touch_at >= now - TOP_RECENCY
+    return bool(row.is_crm_customer or row.current_tier == "top" or is_frequent_and_recent)
 
 
 def _get_reason(row: Candidate) -> SuggestionReason:

@@ -35,12 +35,12 @@ _IS_UNREAD_SIGNAL = ":has_signals AND signals.deleted_at IS NULL AND NOT read AN
 _IS_DUE_FOLLOW_UP = "follow_ups.deleted_at IS NULL AND NOT done AND due_date <= :horizon"
 
 # A tier with more deferred contacts than a small import is an import's default, which says nothing
-# about any one of them, so it ranks last, with `other`.
+# about any one of them, so it ranks last, with `other`. The inner ORDER BY selects the index.
 _DEFERRED_TIER_RANK = f"""coalesce(array_position(ARRAY(
     SELECT key_tier FROM unnest(ARRAY['top', 'warm']) AS key_tier
     WHERE NOT EXISTS (
         SELECT FROM contacts WHERE user_id = :user_id AND tier = key_tier AND {HAS_DEFERRED_CADENCE}
-        OFFSET {MAX_SMALL_IMPORT_COUNT}
+        ORDER BY last_listed_on OFFSET {MAX_SMALL_IMPORT_COUNT}
     )
     ORDER BY key_tier
 ), CAST(tier AS text)), 3)"""
