@@ -22,6 +22,7 @@ import { readDueFollowUps } from '@/services/today/readDueFollowUps'
 import type { Contact } from '@/types/contacts'
 
 const MAYA_AND_BEN = [{ name: 'Maya Okafor' }, { name: 'Ben Carter' }]
+const NOT_DUE_CONTACT = { lastTouchAt: '2026-12-17T10:00:00.000Z', nextDueAt: '2027-01-16' }
 
 describe('a shortlist', () => {
   it('shows a top contact last touched 8 days ago as 1 day overdue', async () => {
@@ -52,6 +53,20 @@ describe('a shortlist', () => {
     await pressButton(/Pick your key people/)
 
     expect(getCurrentRoute()?.name).toBe('TierPicker')
+  })
+
+  it('says that the user is caught up when no open card is due', async () => {
+    await renderToday({ records: buildShortlistRecords([NOT_DUE_CONTACT]) })
+
+    expect(await screen.findByText(/^You're caught up/)).toBeOnTheScreen()
+  })
+
+  it('does not say that the user is caught up while a card is due', async () => {
+    const dueContact = { ...NOT_DUE_CONTACT, nextDueAt: TEST_DATE }
+    await renderToday({ records: buildShortlistRecords([dueContact, NOT_DUE_CONTACT]) })
+
+    await screen.findByText('Due today')
+    expect(screen.queryByText(/^You're caught up/)).toBeNull()
   })
 
   it('asks for the list again on each return to Today', async () => {

@@ -12,6 +12,7 @@ import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { SplitView } from '@/components/shared/layout/SplitView'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
+import { CaughtUpNotice } from '@/components/today/CaughtUpNotice'
 import { DoneEntries } from '@/components/today/DoneEntries'
 import { FinishedCard } from '@/components/today/FinishedCard'
 import { FollowUpStrip } from '@/components/today/FollowUpStrip'
@@ -34,6 +35,7 @@ import {
   SHORTLIST_SHORTCUT_HINTS,
   useShortlistShortcuts,
 } from '@/hooks/today/useShortlistShortcuts'
+import { isListedEarly } from '@/services/today/describeEntry'
 import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
 
 export function TodayScreen() {
@@ -52,6 +54,10 @@ export function TodayScreen() {
     entries.filter(({ item }) => states.includes(item.state))
   const openEntries = filterEntries('open')
   const doneEntries = filterEntries('done')
+  const isCaughtUp =
+    date === today &&
+    openEntries.length > 0 &&
+    openEntries.every((entry) => isListedEarly(entry, today))
   // Once the selected card is handled, the next open one takes its place.
   const firstRank = selectedItem?.date === date ? selectedItem.rank : 0
   const expandedEntry = openEntries.find(({ item }) => item.rank >= firstRank) ?? openEntries[0]
@@ -95,6 +101,7 @@ export function TodayScreen() {
             <TodayMeetings />
             {entries.length > 0 && date < today && <OldListNotice date={date} refresh={refresh} />}
             {entries.some(({ contact }) => contact.isCadenceDeferred) && <KeyPeoplePrompt />}
+            {isCaughtUp && <CaughtUpNotice />}
             {renderLead()}
             <FollowUpStrip onOpenContact={openContact} />
             {openEntries.length > 1 && (

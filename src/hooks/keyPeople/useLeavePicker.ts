@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { usePlan } from '@/hooks/billing/usePlan'
-import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useOverPlanLimitCount } from '@/hooks/billing/useOverPlanLimitCount'
 import { useFinishOnboarding } from '@/hooks/navigation/useFinishOnboarding'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useSession } from '@/hooks/session/useSession'
@@ -12,13 +11,12 @@ export function useLeavePicker(): () => void {
   const goBack = useGoBack()
   const finishOnboarding = useFinishOnboarding()
   const { needsOnboarding } = useSession()
-  const isFreePlan = usePlan() === 'free'
-  const { data: usage } = usePlanUsage({ enabled: isFreePlan })
+  const overPlanLimitCount = useOverPlanLimitCount()
 
   return () => {
     if (needsOnboarding) finishOnboarding()
     else goBack()
-    if (isFreePlan && usage && usage.contacts.heldCount > 0) {
+    if (overPlanLimitCount > 0) {
       navigation.navigate('Paywall', { limit: 'contacts' })
     }
   }

@@ -1,20 +1,27 @@
-import { buildContact, buildFollowUp, buildShortlistItem, TEST_DATE } from '@test/builders'
+import {
+  buildContact,
+  buildFollowUp,
+  buildShortlistItem,
+  buildSignal,
+  TEST_DATE,
+} from '@test/builders'
 
 import { describeEntry } from '@/services/today/describeEntry'
-import type { ShortlistItem } from '@/services/today/readShortlist'
-import type { Contact, FollowUp } from '@/types/contacts'
+import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
+import type { Contact } from '@/types/contacts'
 
 function describeContact(
   reason: ShortlistItem['reason'],
   contact: Partial<Contact>,
-  followUp: FollowUp | null = null,
+  overrides: Partial<ShortlistEntry> = {},
 ) {
   const entry = {
     item: buildShortlistItem({ reason }),
     contact: buildContact(contact),
     signal: null,
     lastNote: null,
-    followUp,
+    followUp: null,
+    ...overrides,
   }
   return describeEntry(entry, TEST_DATE, 'UTC')
 }
@@ -80,12 +87,16 @@ it('explains a deferred contact without evidence', () => {
 })
 
 it('quotes the follow-up that listed the contact', () => {
-  expect(describeContact('followup', NOT_DUE, buildFollowUp())).toEqual({
+  expect(describeContact('followup', NOT_DUE, { followUp: buildFollowUp() })).toEqual({
     status: 'Follow-up due',
     explanation: 'Follow-up: Send the proposal',
   })
 })
 
 it('labels a contact listed for a signal', () => {
-  expect(describeContact('signal', DEFERRED).status).toBe('Has news')
+  expect(describeContact('signal', DEFERRED, { signal: buildSignal() }).status).toBe('Has news')
+})
+
+it('does not promise news once the signal is dismissed', () => {
+  expect(describeContact('signal', DEFERRED, { signal: null }).status).toBe('Worth a hello')
 })

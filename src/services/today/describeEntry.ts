@@ -18,20 +18,38 @@ export type EntryDescription = {
   explanation: string
 }
 
-function formatStatus({ item, contact, followUp }: ShortlistEntry, today: string): string {
-  if (isContactDue(contact, today)) return formatDueLabel(contact, today)
+/** False once the signal that listed the contact is dismissed. */
+function hasNews({ item, signal }: ShortlistEntry): boolean {
+  return item.reason === 'signal' && signal !== null
+}
+
+function isUntouchedKeyPerson(contact: Contact): boolean {
+  return contact.lastTouchAt === null && contact.tier !== 'other'
+}
+
+/** True if the entry only fills the list, ahead of its contact's due date. */
+export function isListedEarly(entry: ShortlistEntry, today: string): boolean {
+  const { contact, followUp } = entry
+  if (isContactDue(contact, today) || followUp || hasNews(entry)) return false
+  return !contact.isCadenceDeferred && !isUntouchedKeyPerson(contact)
+}
+
+function formatStatus(entry: ShortlistEntry, today: string): string {
+  const { contact, followUp } = entry
+  if (isContactDue(contact, today) || isListedEarly(entry, today)) {
+    return formatDueLabel(contact, today)
+  }
   if (followUp) return 'Follow-up due'
-  if (item.reason === 'signal') return 'Has news'
-  if (contact.isCadenceDeferred) return 'Worth a hello'
-  const isUntouchedPick = contact.lastTouchAt === null && contact.tier !== 'other'
-  return isUntouchedPick ? NEVER_TOUCHED_LABEL : formatDueLabel(contact, today)
+  if (hasNews(entry)) return 'Has news'
+  return contact.isCadenceDeferred ? 'Worth a hello' : NEVER_TOUCHED_LABEL
 }
 
 /** Null if the card's pill or signal already gives the cause. */
-function formatCause({ item, contact, followUp }: ShortlistEntry, today: string): string | null {
+function formatCause(entry: ShortlistEntry, today: string): string | null {
+  const { contact, followUp } = entry
   if (followUp) return `Follow-up: ${followUp.text}`
-  if (item.reason === 'signal' || contact.isCadenceDeferred) return null
-  if (contact.lastTouchAt === null && contact.tier !== 'other') return 'One of your key people'
+  if (hasNews(entry) || contact.isCadenceDeferred) return null
+  if (isUntouchedKeyPerson(contact)) return 'One of your key people'
   return isContactDue(contact, today) ? `Check in ${formatCadence(contact)}` : 'Next in line'
 }
 

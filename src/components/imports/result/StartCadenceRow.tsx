@@ -12,7 +12,7 @@ export function StartCadenceRow({ summary }: { summary: ImportSummary }) {
       title="Start their cadence now"
       subtitle={
         isDeferred
-          ? `Off: we suggest ${contactCountText} as Today has room, and nobody is overdue.`
+          ? `Off: we suggest ${contactCountText} only when Today has room, and nobody is overdue.`
           : `On: ${contactCountText} can fall due together, ahead of your clients.`
       }
       value={!isDeferred}
