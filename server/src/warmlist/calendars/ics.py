@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
 from datetime import UTC, date, datetime, timedelta, tzinfo
+from typing import cast
 from zoneinfo import ZoneInfo, available_timezones
 
 import icalendar
@@ -150,12 +151,13 @@ def _build_calendar(
     for index, properties in enumerate(series):
         names = (*SCHEDULE_PROPERTIES, *RECURRENCE_PROPERTIES)
         lines = [line.rstrip() for name in names for line in properties.get(name, ())]
-        event = icalendar.Event.from_ical("\n".join(["BEGIN:VEVENT", *lines, "END:VEVENT"]))
+        text = "\n".join(["BEGIN:VEVENT", *lines, "END:VEVENT"])
+        event = cast(icalendar.Event, icalendar.Event.from_ical(text))
         if event.errors:
             raise ValueError(f"invalid properties: {[name for name, _ in event.errors]}")
         if len(event.rrules) > MAX_RULE_COUNT:
             raise ValueError(f"RRULE count must be at most {MAX_RULE_COUNT}")
-        start = event["DTSTART"].dt
+        start = event.start
         for rule in event.rrules:
             validate_event_rule(rule, start)
         # The library would read a start without a zone in the zone of the end.
@@ -176,8 +178,8 @@ def _expand_series(
     calendar = _build_calendar(series, calendar_timezone, user_timezone)
     details = [_read_details(properties) for properties in series]
     is_recurring = _is_recurring(series)
-    first_event = min(calendar.subcomponents, key=lambda event: "RECURRENCE-ID" in event)
-    series_timezone = getattr(first_event["DTSTART"].dt, "tzinfo", None) or user_timezone
+    first_event = min(calendar.events, key=lambda event: "RECURRENCE-ID" in event)
+    series_timezone = getattr(first_event.start, "tzinfo", None) or user_timezone
     occurrences = recurring_ical_events.of(calendar).between(
         read_range.start - MAX_UTC_OFFSET, read_range.end + MAX_UTC_OFFSET
     )
