@@ -4,7 +4,10 @@ from warmlist.contacts.merging.state import DETAIL_RULES, STATE_FIELDS
 from warmlist.contacts.schemas import ContactFields
 from warmlist.imports.rows import ImportRow
 
-SCHEDULE_FIELDS = {"tier", "cadence_days", "snoozed_until", "is_cadence_deferred"}
+SCHEDULE_FIELDS = {
+    *("tier", "cadence_days", "snoozed_until", "is_cadence_deferred"),
+    *("is_archived", "is_tier_confirmed"),
+}
 
 
 def test_every_writable_field_is_merged_and_erased():
