@@ -26,6 +26,12 @@ def compare_both_ways(first_name, second_name):
         ("Zoë O'Brien", "Zoe OBrien"),
         ("Gina De Luca", "Gina DeLuca"),
         ("Mike Baker", "Michael Baker"),
+        ("Dan Moss Work", "Daniel Moss"),
+        ("MOSS Dan", "Daniel Moss"),
+        ("Wang Wei", "Wei Wang"),
+        ("山田太郎", "山田 太郎"),
+        ("山田太郎", "太郎 山田"),
+        ("김민준", "민준 김"),
     ],
 )
 def test_spellings_of_one_name_are_alike(names):
@@ -47,20 +53,53 @@ def test_spellings_of_one_name_are_alike(names):
         ("Jean-Paul Roux", "Jean-Luc Roux"),
         ("John A. Smith", "John B. Smith"),
         ("John Carpenter", "Mary Carpenter"),
-        ("Ann Work", "Bob Work"),
+        ("Dan Moss Work", "Danielle Moss"),
         ("Dr. Ann Lee (Dentist)", "Bob Lee"),
         ("Mr Lee", "Mrs Lee"),
-        ("Plumber Mike", "Plumber Joe"),
         ("Mom", "Dad"),
+        ("妈妈", "爸爸"),
         ("欧阳芷晴", "欧阳修"),
+        ("山田 太郎", "山田 花子"),
+        ("山田太郎", "山田 花子"),
+        ("김민준", "김서연"),
+        ("王芳", "David Miller"),
+        ("Wang Wei", "Wang Fang"),
+        ("Kim Min-jun", "Kim Seo-yeon"),
+        ("MOSS Torsten", "MOSS Ingrid"),
+        ("Moss Robert", "Moss Susan"),
     ],
 )
 def test_names_of_two_people_differ(names):
     assert compare_both_ways(*names) == {NameRelation.OTHER_PERSON}
 
 
-def test_shared_given_name_leaves_only_the_family_name_different():
-    assert compare_both_ways("John Smith", "John Alvarez") == {NameRelation.OTHER_FAMILY_NAME}
+@pytest.mark.parametrize(
+    "names",
+    [
+        ("John Smith", "John Alvarez"),
+        ("Kim Smith", "Kim Alvarez"),
+        ("Susan Thomas", "Susan James"),
+        ("Ann van Berg", "Ann de Vries"),
+        ("Ann Marie Lee", "Ann Marie Park"),
+    ],
+)
+def test_shared_given_name_leaves_only_the_family_name_different(names):
+    assert compare_both_ways(*names) == {NameRelation.OTHER_FAMILY_NAME}
+
+
+@pytest.mark.parametrize(
+    "names",
+    [
+        ("Mom", "Mum"),
+        ("Mom", "Susan"),
+        ("Skip", "Robert"),
+        ("Plumber Mike", "Handyman"),
+        ("妈妈", "王芳"),
+        ("王老师", "王芳"),
+    ],
+)
+def test_single_word_or_label_differs_from_nothing(names):
+    assert compare_both_ways(*names) == {NameRelation.UNDECIDED}
 
 
 @pytest.mark.parametrize("name", ["Mom", "Skip", "Plumber Mike", "a@example.com", "+12025550101"])

@@ -39,6 +39,13 @@ def test_spouses_on_one_address_stay_apart_and_go_to_the_review(account):
     assert list_pairs(account) == [("same_email", "low")]
 
 
+@pytest.mark.parametrize("names", [("Wang Fang", "Wang Wei"), ("山田 太郎", "山田 花子")])
+def test_spouses_with_the_family_name_first_stay_apart(account, names):
+    import_crm(account, HEADER, *(f"{name},family@example.com,," for name in names))
+
+    assert list_names(account) == list(names)
+
+
 def test_later_row_finds_the_right_spouse(account):
     import_crm(account, HEADER, "Ann Lee,lees@example.com,,", "Robert Lee,lees@example.com,,")
 
@@ -59,6 +66,14 @@ def test_rows_with_a_placeholder_address_keep_their_phones(account, name):
     import_crm(account, HEADER, *lines)
 
     assert len({contact["phone"] for contact in list_contacts(account)}) == 300
+
+
+def test_equal_names_with_only_a_placeholder_address_stay_apart_in_every_import(account):
+    lines = [f"John Smith,noemail@example.com,,{company}" for company in ("Acme", "Globex")]
+
+    summaries = [import_crm(account, HEADER, *lines) for _ in range(2)]
+
+    assert [summary["createdCount"] for summary in summaries] == [2, 0]
 
 
 def test_switchboard_number_matches_each_colleague_by_name(account):
@@ -85,6 +100,13 @@ def test_label_joins_the_person_with_its_phone(account, label):
     import_crm(account, HEADER, "Susan Miller,,202-555-0101,", f"{label},,202-555-0101,")
 
     assert list_names(account) == ["Susan Miller"]
+
+
+@pytest.mark.parametrize("names", [("Mom", "Mum"), ("Plumber Mike", "Mike"), ("Skip", "Robert")])
+def test_single_words_and_labels_on_one_phone_are_one_person(account, names):
+    import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    assert list_names(account) == [names[0]]
 
 
 @pytest.mark.parametrize("first_name", ["D. Moss", "Moss"])

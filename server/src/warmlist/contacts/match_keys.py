@@ -113,7 +113,7 @@ def _build_connection_key(name: str, connected_on: date) -> MatchKey:
 
 def _list_name_signatures(name: str) -> list[str]:
     """Return strings of which one is shared by a name, its reversal and its nickname forms."""
-    words, suffix, _ = parse_name(name)
+    words, suffix, *_ = parse_name(name)
     if len(words) < 2:
         return [" ".join(words) or name]
     return [

@@ -16,14 +16,53 @@ SUFFIXES = {
     **{numeral: numeral for numeral in ["ii", "iii", "iv"]},
 }
 
+# Written first in their languages, and rare as given names.
+LEADING_FAMILY_NAMES = _build_word_set("""
+    wang li zhang liu chen yang huang zhao wu zhou xu zhu hu guo gao luo zheng liang xie tang
+    chan wong cheung leung lau lam lim ng ong goh teo park choi kang cho yoon jang
+    nguyen tran pham hoang huynh phan vu dang bui nagy kovacs toth szabo horvath
+    sato suzuki takahashi tanaka watanabe ito yamamoto nakamura kobayashi yamada
+""")
+
+# Each group names one relative, so a name from another group is another person.
+RELATIVE_WORD_GROUPS = (
+    _build_word_set("mom mum mommy mummy mama mother 妈妈 媽媽 母 お母さん ママ 엄마"),
+    _build_word_set("dad daddy papa father 爸爸 父 お父さん パパ 아빠"),
+    _build_word_set("grandma granny 奶奶 할머니"),
+    _build_word_set("grandpa 爷爷 할아버지"),
+    _build_word_set("aunt auntie"),
+    _build_word_set("uncle"),
+)
+ROLE_WORD_GROUPS = (
+    *RELATIVE_WORD_GROUPS,
+    _build_word_set("mr herr"),
+    _build_word_set("mrs ms miss frau mme mlle"),
+)
+# After a full name, these say only which of the person's numbers the entry holds.
+PHONE_TYPE_WORDS = _build_word_set("work office home mobile cell")
+# A Chinese, Japanese or Korean name that ends in one of these is a form of address.
+CJK_TITLES = (
+    "先生",
+    "小姐",
+    "女士",
+    "老师",
+    "老師",
+    "师傅",
+    "经理",
+    "总",
+    "さん",
+    "ちゃん",
+    "様",
+    "님",
+)
+
 # A name with one of these words describes its contact, as "Plumber Mike" does.
 LABEL_WORDS = _build_word_set("""
-    mom mum mommy mummy mama dad daddy papa grandma grandpa granny aunt auntie uncle cousin
-    wife wifey husband hubby neighbor neighbour landlord landlady babysitter nanny
+    cousin wife wifey husband hubby neighbor neighbour landlord landlady babysitter nanny
     plumber electrician dentist doctor mechanic handyman realtor accountant lawyer cleaner
     hairdresser roofer builder contractor landscaper physio vet tutor trainer coach
-    gym yoga work office mobile cell
-""")
+    gym yoga
+""").union(PHONE_TYPE_WORDS, *RELATIVE_WORD_GROUPS)
 # These are also family names, so they make a label only as the first word.
 SURNAME_LIKE_LABEL_WORDS = _build_word_set("barber boss carpenter chef gardener nurse painter")
 
@@ -134,3 +173,4 @@ def _index_nicknames() -> dict[str, frozenset[str]]:
 
 
 FORMAL_NAMES_BY_NICKNAME = _index_nicknames()
+GIVEN_NAMES = _build_word_set(_NICKNAME_LINES)

@@ -1,6 +1,7 @@
 """Decides whether two names can belong to one person."""
 
 import re
+import unicodedata
 from collections.abc import Sequence
 from enum import Enum, auto
 from functools import lru_cache
@@ -8,11 +9,16 @@ from itertools import product
 from typing import NamedTuple
 
 from warmlist.contacts.name_vocabulary import (
+    CJK_TITLES,
     FAMILY_NAME_PARTICLES,
     FORMAL_NAMES_BY_NICKNAME,
+    GIVEN_NAMES,
     HONORIFICS,
     LABEL_WORDS,
+    LEADING_FAMILY_NAMES,
+    PHONE_TYPE_WORDS,
     POSTNOMINALS,
+    ROLE_WORD_GROUPS,
     SUFFIXES,
     SURNAME_LIKE_LABEL_WORDS,
 )
@@ -20,6 +26,8 @@ from warmlist.core.text import fold_text, split_folded_words
 
 _REMARK_PATTERN = re.compile(r"\([^()]*\)|\"[^\"]*\"|“[^”]*”")
 _APOSTROPHE_PATTERN = re.compile(r"['’]")
+# Han, kana and Hangul characters.
+_CJK_PATTERN = re.compile("[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3\U00020000-\U000323af]+")
 
 
 class NameRelation(Enum):
@@ -35,10 +43,12 @@ class ParsedName(NamedTuple):
     words: tuple[str, ...]
     suffix: str = ""
     is_label: bool = False
+    # A Chinese, Japanese or Korean full name, which is one word however it is spaced.
+    is_cjk: bool = False
 
     @property
     def is_full(self) -> bool:
-        return len(self.words) > 1 and not self.is_label
+        return self.is_cjk or (len(self.words) > 1 and not self.is_label)
 
 
 def is_placeholder_name(name: str) -> bool:
@@ -51,6 +61,8 @@ def parse_name(name: str) -> ParsedName:
     if is_placeholder_name(name):
         return ParsedName(())
     plain_name = _APOSTROPHE_PATTERN.sub("", _REMARK_PATTERN.sub(" ", name))
+    if cjk_name := _parse_cjk_name(plain_name):
+        return cjk_name
     head, *tails = plain_name.split(",")
     if tails and _can_precede_qualifications(head):
         tails = [tail for tail in tails if not tail.isupper() or fold_text(tail) in SUFFIXES]
@@ -59,6 +71,10 @@ def parse_name(name: str) -> ParsedName:
     # What remains after a comma is the given name, as in "Lee, Ann".
     given_words = [word for word in tail_words if word not in SUFFIXES and word not in LABEL_WORDS]
     words = (*given_words, *head_words[:1], *(w for w in head_words[1:] if w not in SUFFIXES))
+    if len(words) > 2 and words[-1] in PHONE_TYPE_WORDS:
+        words = words[:-1]
+    if not tails and _starts_with_family_name(head):
+        words = (*words[1:], *words[:1])
     if len(words) == 1 and (honorifics := HONORIFICS.intersection(split_folded_words(head))):
         # Only the honorific tells "Mr Lee" from "Mrs Lee".
         return ParsedName((*sorted(honorifics), *words), suffix, is_label=True)
@@ -84,9 +100,9 @@ def compare_names(first_name: str, second_name: str) -> NameRelation:
     shorter_words, longer_words = sorted((first.words, second.words), key=len)
     if all(_has_variant(word, longer_words) for word in shorter_words):
         return NameRelation.ALIKE
-    # "Mom" and "Dad" are two people, and so are two names in a script without spaces.
-    is_same_form = first.is_label == second.is_label and not (first.is_full or second.is_full)
-    return NameRelation.OTHER_PERSON if is_same_form else NameRelation.UNDECIDED
+    if _have_other_roles(first.words, second.words):
+        return NameRelation.OTHER_PERSON
+    return NameRelation.UNDECIDED
 
 
 def is_poorer_name(name: str, current_name: str) -> bool:
@@ -97,6 +113,26 @@ def is_poorer_name(name: str, current_name: str) -> bool:
 def list_given_name_forms(word: str) -> frozenset[str]:
     """Return the folded given name `word`, and the formal names that it can be short for."""
     return FORMAL_NAMES_BY_NICKNAME.get(word, frozenset()) | {word}
+
+
+def _parse_cjk_name(name: str) -> ParsedName | None:
+    if name.isascii():
+        return None
+    text = unicodedata.normalize("NFC", "".join(_split_name(name)))
+    if not _CJK_PATTERN.fullmatch(text):
+        return None
+    if len(text) == 1 or text in LABEL_WORDS or text.endswith(CJK_TITLES):
+        return ParsedName((text,), is_label=True)
+    # Sources put the family name first or last, and both orders have the same rotations.
+    first_rotation = min(text[index:] + text[:index] for index in range(len(text)))
+    return ParsedName((first_rotation,), is_cjk=True)
+
+
+def _starts_with_family_name(name: str) -> bool:
+    """Return True for "MOSS Dan", and False for "DAN MOSS", "TJ Moss" and "PROF Dan Moss"."""
+    first_word, _, other_words = name.strip().partition(" ")
+    is_upper_case_word = first_word.isupper() and first_word.isalpha() and len(first_word) > 2
+    return is_upper_case_word and other_words.istitle() and bool(_split_name(first_word))
 
 
 def _can_precede_qualifications(head: str) -> bool:
@@ -115,11 +151,22 @@ def _is_label(words: Sequence[str]) -> bool:
     return has_leading_label or not LABEL_WORDS.isdisjoint(words)
 
 
+def _have_other_roles(first_words: Sequence[str], second_words: Sequence[str]) -> bool:
+    """Return True for "Mom" and "Dad", and for "Mr Lee" and "Mrs Lee"."""
+    first_roles, second_roles = (
+        {group for group in ROLE_WORD_GROUPS if not group.isdisjoint(words)}
+        for words in (first_words, second_words)
+    )
+    return bool(first_roles and second_roles) and first_roles.isdisjoint(second_roles)
+
+
 def _compare_full_names(first: ParsedName, second: ParsedName) -> NameRelation:
     if first.suffix != second.suffix:
         return NameRelation.OTHER_PERSON
     if sorted(first.words) == sorted(second.words):
         return NameRelation.ALIKE
+    if first.is_cjk or second.is_cjk:
+        return NameRelation.OTHER_PERSON
     first_given, *first_middle, first_family = first.words
     second_given, *second_middle, second_family = second.words
     if not _is_variant(first_given, second_given):
@@ -132,7 +179,27 @@ def _compare_full_names(first: ParsedName, second: ParsedName) -> NameRelation:
         return NameRelation.ALIKE if has_same_middle else NameRelation.OTHER_PERSON
     if _are_family_names_alike(first.words[1:], second.words[1:]):
         return NameRelation.ALIKE
+    if _are_family_name_first(first.words, second.words):
+        return NameRelation.OTHER_PERSON
     return NameRelation.OTHER_FAMILY_NAME
+
+
+def _are_family_name_first(first: Sequence[str], second: Sequence[str]) -> bool:
+    """Return True if the shared first word is the family name, so that the rest are given names.
+
+    That holds for "Wang Wei" and "Wang Fang", "Moss John" and "Moss Mary", or "Kim Min-jun" and
+    "Kim Seo-yeon".
+    """
+    has_given_names_last = first[-1] in GIVEN_NAMES and second[-1] in GIVEN_NAMES
+    has_two_other_words = all(
+        len(set(words[1:]) - set(other_words) - FAMILY_NAME_PARTICLES) > 1
+        for words, other_words in ((first, second), (second, first))
+    )
+    return (
+        first[0] in LEADING_FAMILY_NAMES
+        or (has_given_names_last and first[0] not in GIVEN_NAMES)
+        or has_two_other_words
+    )
 
 
 def _are_family_names_alike(first: Sequence[str], second: Sequence[str]) -> bool:

@@ -10,6 +10,7 @@ from typing import TypeVar
 from warmlist.contacts.match_keys import CONTENT_ID_PREFIX
 from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX, normalize_profile_url
+from warmlist.contacts.shared_addresses import is_placeholder_address
 from warmlist.core.text import clean_multiline_text, clean_text, fold_text
 from warmlist.imports.parsing.dates import DateError, DateOrder
 from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone, split_extension
@@ -107,6 +108,9 @@ class RowCollector:
             keys = sorted(filter(None, map(clean_text, source_values)))
             job_keys = [fold_text(row.company or ""), fold_text(row.title or "")]
             row.previous_external_id = _hash_keys(row.name, [*job_keys, row.birthday or ""])
+        elif all(map(is_placeholder_address, filter(None, keys))):
+            row.previous_external_id = _hash_keys(row.name, keys)
+            keys = sorted(filter(None, map(clean_text, source_values)))
         row.external_id = _hash_keys(row.name, keys)
 
     def _clean_field(self, value: str, max_length: int) -> str | None:
