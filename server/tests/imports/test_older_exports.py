@@ -79,3 +79,14 @@ def test_current_export_cannot_be_used_anyway(account):
     assert (
         request_import_action(account, import_id, "use-anyway").json()["code"] == "import_not_older"
     )
+
+
+def test_older_export_replaces_no_name_or_email(account):
+    import_network(
+        account, "Ann,Lee,linkedin.com/in/ann,ann@globex.example,,,14 Mar 2020", CURRENT_EXPORT[1]
+    )
+
+    import_network(account, "Ann,Ruiz,linkedin.com/in/ann,ann@initech.example,,,14 Mar 2020")
+
+    ann = list_contacts(account)[0]
+    assert (ann["name"], ann["email"]) == ("Ann Lee", "ann@globex.example")

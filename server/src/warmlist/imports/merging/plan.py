@@ -26,7 +26,7 @@ class JoinedRow(NamedTuple):
 @dataclass(frozen=True)
 class MergeOptions:
     max_created_count: int
-    # An older export adds people and fills gaps, and changes no job.
+    # An older export adds people and fills gaps, and replaces no value.
     is_older_export: bool = False
     should_skip_deleted: bool = True
 
@@ -94,7 +94,8 @@ def _join_contact(
     profile = ImportedProfile(contact.id, row.title, row.company, contact.title, contact.company)
     earlier_values = get_state_values(contact)
     is_first_row = contact.id not in index.imported_ids
-    merge_row(contact, incoming, index.match_key_secret, is_first_row=is_first_row)
+    can_correct = is_first_row and not options.is_older_export
+    merge_row(contact, incoming, index.match_key_secret, can_correct=can_correct)
     if is_first_row and row.is_customer is not None:
         contact.is_crm_customer = row.is_customer
     previous_values = find_changed_values(earlier_values, contact)

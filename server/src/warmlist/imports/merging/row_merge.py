@@ -39,12 +39,12 @@ def build_contact(row: ImportRow, source: str) -> ContactState:
 
 
 def merge_row(
-    contact: ContactState, incoming: ContactState, secret: UUID, *, is_first_row: bool
+    contact: ContactState, incoming: ContactState, secret: UUID, *, can_correct: bool
 ) -> None:
-    """Merge a row's state. `is_first_row` is False if an earlier row joined `contact`."""
+    """Merge a row's state. Without `can_correct`, it only adds to `contact`."""
     if contact.edited_fields or contact.removed_key_hashes:
         incoming = _remove_overruled_values(contact, incoming, secret)
-    is_same_record = is_first_row and contact.external_ids == incoming.external_ids
+    is_same_record = can_correct and contact.external_ids == incoming.external_ids
     merge_fields(
         contact,
         incoming,
