@@ -155,6 +155,30 @@ def test_undo_keeps_a_contact_that_the_user_merged_another_into(account):
     assert get_only_contact(account)["about"] == "Typed by hand"
 
 
+def test_undo_counts_every_created_contact_after_merges(account):
+    account.create_contact("Ann Lee")
+    account.create_contact("Fay Gold")
+    summary = import_crm(account, "Name", "Bo Park", "Cy Diaz", "Di Egan", "Ed Fox", "Gus Hale")
+    ann, bo, cy, di, ed, fay, _ = (contact["id"] for contact in list_contacts(account))
+    for source_id, target_id in ((bo, ann), (cy, di), (fay, ed)):
+        account.client.post(f"/contacts/{source_id}/merge", json={"targetContactId": target_id})
+
+    summary = undo_import(account, summary)
+
+    assert (summary["removedContactCount"], summary["keptContactCount"]) == (3, 2)
+
+
+@pytest.mark.parametrize("fields", [{"name": "Annie Lee"}, {"about": "Sails"}])
+def test_update_queued_for_a_removed_contact_is_rejected_as_deleted(account, fields):
+    summary = import_crm(account, HEADER, ANN)
+    contact_id = get_only_contact(account)["id"]
+    undo_import(account, summary)
+
+    (result,) = account.push({**build_edit("contacts", id=contact_id, **fields), "isUpdate": True})
+
+    assert (result["error"]["code"], list_contacts(account)) == ("record_deleted", [])
+
+
 def test_edit_queued_for_a_removed_contact_is_rejected(account):
     summary = import_crm(account, "Name,Company,Title", "Ann Lee,Acme,Owner", "Ann Lee,Acme,CEO")
     source_id, target_id = (contact["id"] for contact in list_contacts(account))

@@ -83,6 +83,7 @@ async function sendEdits(context: SyncContext, sentEdits: Edit[]): Promise<void>
     edits: sentEdits.map(({ editId, collection, recordId, action, fields, snapshot }) => ({
       editId,
       collection,
+      isUpdate: action === 'update',
       // The server erases a deleted record's text after a while, and recovers it from the snapshot.
       record: { ...fields, id: recordId, ...(action === 'undelete' && { snapshot }) },
     })),

@@ -33,9 +33,6 @@ def merge_contact_rows(write: WriteContext, source: Contact, target: Contact) ->
         {*target.edited_fields, *set(source.edited_fields).intersection(taken_fields)}
     )
     target.sqlmodel_update(values)
-    if target.import_id != source.import_id:
-        # Undoing the target's import must not remove what the source brought.
-        target.import_id = None
     source.sqlmodel_update(dump_state(ContactState(source.id)))
     source.deleted_at, source.merged_into_id = write.now, target.id
     write.save_row(source)

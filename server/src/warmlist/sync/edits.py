@@ -1,6 +1,7 @@
 """Applies one device edit to its row."""
 
 from typing import Any
+from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 
@@ -11,7 +12,7 @@ from warmlist.sync.collection import Change, Collection
 from warmlist.sync.models import EditStatus
 from warmlist.sync.ownership import follow_merges, is_owned_by
 from warmlist.sync.references import delete_children, resolve_parent_ids
-from warmlist.sync.schemas import EditHeader
+from warmlist.sync.schemas import Edit, EditHeader
 from warmlist.sync.writes import WriteContext
 
 
@@ -19,18 +20,20 @@ class ReadOnlyError(ApiError):
     code = "read_only"
 
 
-def apply_edit(
-    write: WriteContext, collection: Collection[Any], record: dict[str, Any]
-) -> EditStatus:
-    """Apply `record` unless the row is newer. Raises `ApiError` or `ValidationError` to reject."""
+def apply_edit(write: WriteContext, collection: Collection[Any], edit: Edit) -> EditStatus:
+    """Apply `edit` unless the row is newer. Raises `ApiError` or `ValidationError` to reject."""
     if collection.fields_schema is None:
         raise ReadOnlyError(f"{collection.name} is read-only")
+    record = edit.record
     header = EditHeader.model_validate(record)
     # An earlier edit of this push may have changed the row with SQL.
     row: VersionedRow | None = write.session.get(
         collection.model, header.id, populate_existing=True
     )
 
+    if row is None and edit.is_update:
+        # Undoing an import leaves no tombstones.
+        raise _build_deleted_error(collection, header.id)
     if row is None and collection.can_create and header.deleted_at is None:
         values = collection.fields_schema.model_validate(record).model_dump()
         _create_row(write, collection, header, values)
@@ -60,7 +63,11 @@ def _validate_deletion_state(
         raise ReadOnlyError(f"records of {collection.name} cannot be deleted")
     is_undelete = collection.can_undelete and "deleted_at" in header.model_fields_set
     if row.deleted_at is not None and not is_undelete and not collection.can_edit_deleted:
-        raise ApiError(f"record {row.id} of {collection.name} is deleted", code="record_deleted")
+        raise _build_deleted_error(collection, row.id)
+
+
+def _build_deleted_error(collection: Collection[Any], row_id: UUID) -> ApiError:
+    return ApiError(f"record {row_id} of {collection.name} is deleted", code="record_deleted")
 
 
 def _recover_erased_fields(

@@ -50,7 +50,7 @@ def _apply_in_savepoint(write: WriteContext, edit: Edit) -> EditOutcome:
         if collection is None:
             raise InvalidInputError(f"collection {edit.collection!r} does not exist")
         with write.session.begin_nested():
-            status = apply_edit(write, collection, edit.record)
+            status = apply_edit(write, collection, edit)
     except ApiError as error:
         outcome.error = _serialize_error(error)
     except ValidationError as error:

@@ -14,6 +14,8 @@ MAX_EDITS_PER_PUSH = 1000
 class Edit(ApiSchema):
     edit_id: UUID
     collection: str
+    # `record` holds changed fields only, so a missing row is not created from it.
+    is_update: bool = False
     # Validated edit by edit, so that a bad record does not block the others.
     record: dict[str, Any]
 

@@ -4,7 +4,7 @@ A source joins in by storing `import_id` in the rows that it creates, and by cha
 contacts through `merging`, which records the values that it replaces.
 """
 
-from sqlmodel import col, delete, func, select
+from sqlmodel import col, delete, select
 
 from warmlist.contact_slots.service import fill_contact_slots
 from warmlist.contacts.models import Contact, Touch
@@ -12,7 +12,11 @@ from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.core.errors import ConflictError
 from warmlist.imports.events import ImportUndone
 from warmlist.imports.history.deleted_rows import discard_deleted_rows
-from warmlist.imports.history.undo_rows import remove_contacts, remove_other_rows
+from warmlist.imports.history.undo_rows import (
+    count_kept_contacts,
+    remove_contacts,
+    remove_other_rows,
+)
 from warmlist.imports.history.undo_values import revert_merges
 from warmlist.imports.models import Import, ImportMerge
 from warmlist.imports.reports import erase_cell_values
@@ -72,9 +76,7 @@ def _forget_import(write: WriteContext, undone_import: Import) -> None:
         write.update_rows(
             Contact, is_created, has_messages, message_count=0, conversation_month_count=0
         )
-    undone_import.kept_contact_count = write.session.exec(
-        select(func.count()).where(Contact.user_id == write.user.id, is_created, ~is_deleted)
-    ).one()
+    undone_import.kept_contact_count = count_kept_contacts(write, undone_import.id)
     write.session.exec(delete(ImportMerge).where(col(ImportMerge.import_id) == undone_import.id))
     discard_deleted_rows(write.session, undone_import)
     erase_cell_values(undone_import)

@@ -4,7 +4,8 @@ from collections.abc import Iterator, Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, delete, exists, func, or_, select
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from warmlist.contacts.collections import CONTACTS
@@ -37,6 +38,7 @@ def remove_contacts(write: WriteContext, import_id: UUID, changed_ids: Sequence[
             is_created,
             func.cardinality(Contact.edited_fields) == 0,
             func.cardinality(Contact.sources) <= 1,
+            col(Contact.id).not_in(_select_mixed_contact_ids(write)),
             *_build_childless_filters(write, CONTACTS, import_id),
             *(
                 ~exists().where(col(log.contact_id) == Contact.id, col(log.import_id) != import_id)
@@ -49,12 +51,29 @@ def remove_contacts(write: WriteContext, import_id: UUID, changed_ids: Sequence[
         )
     ).all()
     connection = write.session.connection()
-    for id_column in (col(Contact.merged_into_id), col(Contact.id)):
-        is_removable = is_among(id_column, removable_ids)
+    return sum(
         connection.execute(
-            delete(Contact).where(col(Contact.user_id) == write.user.id, is_removable)
+            delete(Contact).where(
+                col(Contact.user_id) == write.user.id, is_among(id_column, removable_ids)
+            )
+        ).rowcount
+        for id_column in (col(Contact.merged_into_id), col(Contact.id))
+    )
+
+
+def count_kept_contacts(write: WriteContext, import_id: UUID) -> int:
+    """Count the import's contacts that remain, on their own or merged into another."""
+    target = aliased(Contact)
+    has_live_target = exists().where(
+        col(target.id) == Contact.merged_into_id, col(target.deleted_at).is_(None)
+    )
+    return write.session.scalars(
+        select(func.count()).where(
+            col(Contact.user_id) == write.user.id,
+            col(Contact.import_id) == import_id,
+            col(Contact.deleted_at).is_(None) | has_live_target,
         )
-    return len(removable_ids)
+    ).one()
 
 
 def remove_other_rows(write: WriteContext, import_id: UUID) -> None:
@@ -67,6 +86,16 @@ def remove_other_rows(write: WriteContext, import_id: UUID) -> None:
                 *_build_childless_filters(write, collection, import_id),
             )
             write.session.connection().execute(statement)
+
+
+def _select_mixed_contact_ids(write: WriteContext) -> Select[UUID]:
+    """Select the contacts into which the user merged a contact of another origin."""
+    source, target = aliased(Contact), aliased(Contact)
+    return select(col(target.id)).where(
+        col(source.user_id) == write.user.id,
+        col(source.merged_into_id) == target.id,
+        col(source.import_id).is_distinct_from(target.import_id),
+    )
 
 
 def _belongs_to_import(
