@@ -14,6 +14,7 @@ from warmlist.core.context import AppContext
 from warmlist.core.database import create_database_engine
 from warmlist.core.settings import Settings
 from warmlist.core.storage import FileStorage
+from warmlist.drafts import hooks as draft_hooks
 from warmlist.drafts.collections import DRAFTS
 from warmlist.duplicates.collections import DUPLICATE_PAIRS
 from warmlist.imports import hooks as import_hooks
@@ -64,6 +65,7 @@ HOOKS = (
     *import_hooks.HOOKS,
     *calendar_hooks.HOOKS,
     *shortlist_hooks.HOOKS,
+    *draft_hooks.HOOKS,
 )
 
 TASKS = (

@@ -3,10 +3,17 @@ import json
 import pytest
 
 from tests.briefcase.support import upload_file
+from tests.drafts.helpers import create_draft
 from tests.signals.helpers import run_check
 from tests.support.accounts import format_days_ago
 from tests.support.database_dump import find_in_dump
-from tests.support.imports import get_only_contact, import_crm, import_network, list_contacts
+from tests.support.imports import (
+    build_vcard,
+    get_only_contact,
+    import_crm,
+    import_network,
+    list_contacts,
+)
 from tests.support.jobs import run_job, run_queued_tasks
 
 CRM_LINES = (
@@ -110,6 +117,84 @@ def test_deleted_touch_and_follow_up_are_erased_after_an_hour(
     run_job(context, "erase-deleted-records")
 
     assert find_in_dump(database_url, ["harbour", "kayak"]) == expected_values
+
+
+@pytest.mark.parametrize("new_name", ["Dunmoor offer.pdf", "Dunmoor final.pdf"])
+def test_deleted_file_leaves_no_name_in_the_touch_that_shared_it(database_url, account, new_name):
+    file_id = upload_file(account.client, filename="Dunmoor offer.pdf").json()["id"]
+    account.log_touch(account.create_contact()["id"], sharedFileName="Dunmoor offer.pdf")
+    account.save("briefcaseFiles", id=file_id, name=new_name)
+
+    account.delete("briefcaseFiles", file_id)
+
+    assert find_in_dump(database_url, ["Dunmoor"]) == []
+
+
+def test_touch_keeps_a_name_that_another_file_still_has(account):
+    file_ids = [upload_file(account.client, filename="Deck.pdf").json()["id"] for _ in range(2)]
+    touch = account.log_touch(account.create_contact()["id"], sharedFileName="Deck.pdf")
+
+    account.delete("briefcaseFiles", file_ids[0])
+
+    assert account.get_record("touches", touch["id"])["sharedFileName"] == "Deck.pdf"
+
+
+@pytest.fixture
+def draft_from_note(account):
+    contact_id = account.create_contact()["id"]
+    note = {"contactId": contact_id, "text": "She loves sailing", "recordedAt": format_days_ago(0)}
+    account.client.post("/extractions", json=note)
+    account.save("extractions", id=account.list_records("extractions")[0]["id"], accepted=True)
+    draft = create_draft(account, contact_id)
+    assert draft["basedOn"] == ["Sailing"]
+    return draft
+
+
+@pytest.mark.usefixtures("draft_from_note")
+def test_deleted_note_leaves_no_text_in_a_draft(database_url, account):
+    account.delete("voiceNotes", account.list_records("voiceNotes")[0]["id"])
+
+    assert find_in_dump(database_url, ["sailing", "Sailing"]) == []
+
+
+def test_deleted_note_spares_a_draft_that_the_user_is_editing(set_time, account, draft_from_note):
+    set_time("2027-01-12T09:05Z")
+    account.save("drafts", id=draft_from_note["id"], body="My own words")
+
+    account.delete("voiceNotes", account.list_records("voiceNotes")[0]["id"])
+
+    (draft,) = account.list_records("drafts")
+    assert (draft["body"], draft["basedOn"]) == ("My own words", [])
+
+
+def test_erased_touch_deletes_only_the_drafts_that_could_quote_it(set_time, context, account):
+    contact_id = account.create_contact()["id"]
+    touch = account.log_touch(contact_id, note="She loves sailing")
+    create_draft(account, contact_id)
+    account.delete("touches", touch["id"])
+    set_time("2027-01-12T10:01Z")
+    later_draft = create_draft(account, contact_id)
+
+    run_job(context, "erase-deleted-records")
+
+    assert account.list_records("drafts") == [later_draft]
+
+
+@pytest.mark.parametrize("is_imported_again", [False, True])
+def test_deleted_contact_leaves_no_name_in_the_import_history(
+    database_url, context, account, is_imported_again
+):
+    def import_card():
+        file = ("Hesper Dunmoor.vcf", build_vcard("FN:Hesper Dunmoor"))
+        account.client.post("/imports/addressbook/file", files={"file": file})
+        run_queued_tasks(context)
+
+    import_card()
+    account.delete("contacts", get_only_contact(account)["id"])
+    if is_imported_again:
+        import_card()
+
+    assert find_in_dump(database_url, ["Dunmoor"]) == []
 
 
 def test_contacts_over_the_plan_limit_can_be_deleted_and_are_erased(database_url, create_account):

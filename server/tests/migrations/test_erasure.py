@@ -14,6 +14,8 @@ RELEASED_CHANGES = """
     UPDATE tags SET deleted_at = now(), name = 'Divorce ' || id;
     UPDATE briefcase_files SET deleted_at = now();
     UPDATE touches SET deleted_at = now(), note = 'Met at the harbour';
+    UPDATE touches SET deleted_at = NULL, note = NULL, shared_file_name = 'Deck.pdf'
+    WHERE contact_id IN (SELECT id FROM contacts WHERE deleted_at IS NULL);
     UPDATE imports SET report = '{"counts": {"invalid_email": 1}, "examples":
         {"invalid_email": [{"row_number": 2, "value": "maya at northwind"}]}}'
     WHERE id = '0427ac9b-44fe-42f8-b7ea-4b8352ab7860';

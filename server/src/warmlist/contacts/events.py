@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import ColumnElement, Table
+
 from warmlist.contacts.models import Contact, Touch
 
 
@@ -38,6 +40,15 @@ class ContactsErased:
     """The contacts were deleted. Whatever else quotes their values must forget them."""
 
     contact_ids: Collection[UUID]
+
+
+@dataclass(frozen=True)
+class TextErased:
+    """The rows of `table` that meet `condition` lose their text, and so must its copies."""
+
+    # A table of contacts' child rows.
+    table: Table
+    condition: ColumnElement[bool]
 
 
 @dataclass(frozen=True)

@@ -7,11 +7,14 @@ from typing import Any
 from apscheduler.triggers.interval import IntervalTrigger
 from sqlalchemy import ColumnElement, and_, or_, select
 
+from warmlist.contacts.events import TextErased
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
 from warmlist.core.errors import AccountDeletedError
+from warmlist.core.models import ContactChildRow
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.sync.collection import Collection
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.registry import get_collections
 from warmlist.sync.writes import begin_write
 
@@ -30,9 +33,10 @@ def erase_deleted_records(context: AppContext) -> None:
         ]
     for collection, user_id in pending_erasures:
         with suppress(AccountDeletedError), context.open_session() as session:
-            begin_write(session, user_id).update_rows(
-                collection.model, _needs_erasure(collection), **collection.erased_values
-            )
+            write, needs_erasure = begin_write(session, user_id), _needs_erasure(collection)
+            if issubclass(collection.model, ContactChildRow):
+                publish_event(write, TextErased(collection.table, needs_erasure))
+            write.update_rows(collection.model, needs_erasure, **collection.erased_values)
 
 
 def _needs_erasure(collection: Collection[Any]) -> ColumnElement[bool]:

@@ -20,6 +20,16 @@ def erase_quoted_cells(write: WriteContext, _event: ContactsErased) -> None:
         erase_cell_values(quoting_import)
 
 
+def erase_card_file_names(write: WriteContext, _event: ContactsErased) -> None:
+    """The file of a single card is usually named after its person."""
+    write.session.exec(
+        update(Import)
+        .where(col(Import.user_id) == write.user.id, col(Import.total_count) == 1)
+        .where(~col(Import.is_account))
+        .values(label=None)
+    )
+
+
 def forget_replaced_values(write: WriteContext, event: ContactsMerged) -> None:
     """After a merge an imported value may be the other contact's too, so Undo must leave it."""
     write.session.exec(
@@ -31,5 +41,6 @@ def forget_replaced_values(write: WriteContext, event: ContactsMerged) -> None:
 
 HOOKS = (
     Hook(ContactsErased, erase_quoted_cells),
+    Hook(ContactsErased, erase_card_file_names),
     Hook(ContactsMerged, forget_replaced_values),
 )

@@ -1,16 +1,21 @@
 from typing import Any
 
+from warmlist.contacts.events import TextErased
 from warmlist.contacts.models import Contact
 from warmlist.core.schemas import build_field_error
 from warmlist.sync.collection import Change, Collection
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import schemas, service
 from warmlist.voice_notes.models import Extraction, VoiceNote
 
 
-def queue_changed_transcript(write: WriteContext, change: Change[VoiceNote]) -> None:
-    if change.has_changed("transcript") and change.row.deleted_at is None:
+def finish_note_edit(write: WriteContext, change: Change[VoiceNote]) -> None:
+    if change.row.deleted_at is not None:
+        is_of_note = EXTRACTIONS.table.c.voice_note_id == change.row.id
+        publish_event(write, TextErased(EXTRACTIONS.table, is_of_note))
+    elif change.has_changed("transcript"):
         service.queue_note(write, change.row)
 
 
@@ -44,7 +49,7 @@ VOICE_NOTES = Collection(
     can_delete=True,
     erased_values={"transcript": None},
     build_tombstone=build_note_tombstone,
-    after_save=queue_changed_transcript,
+    after_save=finish_note_edit,
 )
 
 EXTRACTIONS = Collection(

@@ -33,6 +33,9 @@ def store_deleted_rows(
         content = _create_cipher(settings).encrypt(_ROWS_ADAPTER.dump_json(list(rows)))
         session.add(SkippedRowBatch(import_id=current_import.id, content=content))
         current_import.restorable_contact_count += len(rows)
+        if current_import.total_count == 1 and not current_import.is_account:
+            # The file of a single card is usually named after its person.
+            current_import.label = None
 
 
 def start_restoration(write: WriteContext, ended_import: Import) -> None:

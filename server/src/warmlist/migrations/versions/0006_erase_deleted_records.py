@@ -74,10 +74,28 @@ ERASURES = (
     WHERE contacts.id = contact_id AND contacts.deleted_at IS NOT NULL
     """,
     "UPDATE signals SET summary = '', opener = '', event = '{}' WHERE deleted_at IS NOT NULL",
+    # A generated draft can quote any record of its contact that existed at the time.
+    """
+    UPDATE drafts SET deleted_at = now(), subject = NULL, body = '', based_on = '{}'
+    FROM (
+        SELECT contact_id, created_at, deleted_at FROM touches WHERE note <> ''
+        UNION ALL SELECT contact_id, created_at, deleted_at FROM follow_ups
+        UNION ALL SELECT contact_id, created_at, deleted_at FROM extractions
+    ) AS source
+    WHERE drafts.contact_id = source.contact_id AND drafts.deleted_at IS NULL AND is_generated
+      AND drafts.created_at BETWEEN source.created_at AND source.deleted_at
+      AND (sent OR updated_at <= drafts.created_at)
+    """,
     "UPDATE touches SET note = NULL, shared_file_name = NULL WHERE deleted_at IS NOT NULL",
     "UPDATE follow_ups SET text = '' WHERE deleted_at IS NOT NULL",
     "UPDATE extractions SET text = '' WHERE deleted_at IS NOT NULL",
     "UPDATE tags SET name = '' WHERE deleted_at IS NOT NULL",
+    """
+    UPDATE touches SET shared_file_name = NULL WHERE (user_id, shared_file_name) IN (
+        SELECT user_id, name FROM briefcase_files
+        GROUP BY user_id, name HAVING bool_and(deleted_at IS NOT NULL)
+    )
+    """,
     "UPDATE briefcase_files SET name = '' WHERE deleted_at IS NOT NULL",
     # A report does not say whose cells it quotes.
     """

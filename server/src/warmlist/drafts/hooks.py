@@ -1,0 +1,33 @@
+from datetime import timedelta
+
+from sqlalchemy import exists, func
+from sqlmodel import col
+
+from warmlist.contacts.events import TextErased
+from warmlist.drafts.collections import DRAFTS
+from warmlist.drafts.models import Draft
+from warmlist.sync.hooks import Hook
+from warmlist.sync.writes import WriteContext
+
+# A device's clock dates the erased record, and the server's clock dates the draft.
+MAX_CLOCK_SKEW = timedelta(minutes=1)
+
+
+def erase_derived_drafts(write: WriteContext, event: TextErased) -> None:
+    """Delete the drafts generated while the text existed, unless the user is editing them."""
+    source = event.table.c
+    could_use_text = exists().where(
+        event.condition,
+        source.contact_id == Draft.contact_id,
+        col(Draft.created_at) >= source.created_at - MAX_CLOCK_SKEW,
+        col(Draft.created_at) <= func.coalesce(source.deleted_at, write.now) + MAX_CLOCK_SKEW,
+    )
+    is_generated = (col(Draft.is_generated), col(Draft.deleted_at).is_(None), could_use_text)
+    is_being_edited = ~col(Draft.sent) & (col(Draft.updated_at) > Draft.created_at)
+    write.update_rows(Draft, *is_generated, is_being_edited, based_on=[])
+    write.update_rows(
+        Draft, *is_generated, ~is_being_edited, deleted_at=write.now, **DRAFTS.erased_values
+    )
+
+
+HOOKS = (Hook(TextErased, erase_derived_drafts),)
