@@ -2,7 +2,7 @@ import { SOURCES } from '@/constants/sources'
 import type { Confidence, OpenPair } from '@/services/duplicates/duplicatePairs'
 import type { Contact } from '@/types/contacts'
 
-const REASON_LABELS: Record<NonNullable<OpenPair['reason' | 'reasonDetail']>, string> = {
+const REASON_LABELS: Record<OpenPair['reason'], string> = {
   matched_both: 'One import matched both',
   same_profile_url: 'Same profile link',
   same_email: 'Same email',
@@ -20,8 +20,8 @@ export const CONFIDENCE_LABELS: Record<Confidence, { title: string; description:
   },
 }
 
-export function formatReason({ reason, reasonDetail }: OpenPair): string {
-  return REASON_LABELS[reasonDetail ?? reason]
+export function formatReason({ reason }: OpenPair): string {
+  return REASON_LABELS[reason]
 }
 
 export function formatOrigin({ sources }: Pick<Contact, 'sources'>): string {

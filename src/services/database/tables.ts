@@ -296,7 +296,6 @@ export const duplicatePairs = sqliteTable(
     contactId: text().notNull(),
     otherContactId: text().notNull(),
     reason: enumColumn<RecordOf<'duplicatePairs'>['reason']>(),
-    reasonDetail: text().$type<RecordOf<'duplicatePairs'>['reasonDetail']>(),
     confidence: enumColumn<RecordOf<'duplicatePairs'>['confidence']>().default('medium'),
     isDismissed: booleanColumn(),
   },

@@ -17,10 +17,7 @@ export type PairedContact = Pick<
   'id' | 'name' | 'title' | 'company' | 'email' | 'phone' | 'sources'
 >
 
-export type OpenPair = Pick<
-  RecordOf<'duplicatePairs'>,
-  'id' | 'reason' | 'reasonDetail' | 'confidence'
-> & {
+export type OpenPair = Pick<RecordOf<'duplicatePairs'>, 'id' | 'reason' | 'confidence'> & {
   contact: PairedContact
   otherContact: PairedContact
 }
@@ -38,7 +35,6 @@ export function listOpenPairs(database: Queries): Promise<OpenPair[]> {
     .select({
       id: duplicatePairs.id,
       reason: duplicatePairs.reason,
-      reasonDetail: duplicatePairs.reasonDetail,
       confidence: duplicatePairs.confidence,
       contact: pickColumns(contacts),
       otherContact: pickColumns(otherContacts),

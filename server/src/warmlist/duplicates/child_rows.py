@@ -72,16 +72,16 @@ _MOVE_PAIRS = text(f"""{_WITH_MOVES}, replaced AS (
     ), moved AS (
         SELECT coalesce(first.target_id, replaced.contact_id) AS first_id,
                coalesce(second.target_id, other_contact_id) AS second_id,
-               reason, reason_detail, confidence, is_dismissed, import_id
+               reason, confidence, is_dismissed, import_id
         FROM replaced
         LEFT JOIN moves AS first ON first.contact_id = replaced.contact_id
         LEFT JOIN moves AS second ON second.contact_id = replaced.other_contact_id
     )
     INSERT INTO duplicate_pairs (
-        contact_id, other_contact_id, reason, reason_detail, confidence, is_dismissed, import_id,
+        contact_id, other_contact_id, reason, confidence, is_dismissed, import_id,
         id, user_id, version, created_at, updated_at
     )
-    SELECT least(first_id, second_id), greatest(first_id, second_id), reason, reason_detail,
+    SELECT least(first_id, second_id), greatest(first_id, second_id), reason,
            confidence, is_dismissed, import_id, gen_random_uuid(), :user_id, :version, :now, :now
     FROM moved WHERE first_id <> second_id ORDER BY is_dismissed DESC
     ON CONFLICT DO NOTHING

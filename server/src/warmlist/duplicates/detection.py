@@ -14,18 +14,18 @@ from warmlist.contacts.names import (
     compare_names,
     is_full_name,
 )
-from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, ReasonDetail
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason
 from warmlist.duplicates.pairs import Finding, Pair
 from warmlist.signals.classification.companies import normalize_company
 
 # Past this many contacts, a number or an address is an office's, and only equal names are paired.
 MAX_FULLY_PAIRED_COUNT = 5
 
-_REASON_BY_KEY_KIND: dict[KeyKind, tuple[DuplicateReason, ReasonDetail | None]] = {
-    KeyKind.PROFILE_URL: ("matched_both", "same_profile_url"),
-    KeyKind.EMAIL: ("same_email", None),
-    KeyKind.ROLE_EMAIL: ("same_email", None),
-    KeyKind.PHONE: ("matched_both", "same_phone"),
+_REASON_BY_KEY_KIND: dict[KeyKind, DuplicateReason] = {
+    KeyKind.PROFILE_URL: "same_profile_url",
+    KeyKind.EMAIL: "same_email",
+    KeyKind.ROLE_EMAIL: "same_email",
+    KeyKind.PHONE: "same_phone",
 }
 _CONFIDENCE_RANKS: dict[DuplicateConfidence, int] = {"low": 0, "medium": 1, "high": 2}
 
@@ -56,13 +56,9 @@ def _pair_by_keys(contacts: Sequence[ContactState]) -> Iterator[PairFinding]:
             pairs = [
                 pair for group in _group_by(key_contacts, _get_name_key) for pair in pairwise(group)
             ]
-        reason, reason_detail = _REASON_BY_KEY_KIND[kind]
+        reason = _REASON_BY_KEY_KIND[kind]
         for first, second in pairs:
-            yield (
-                first,
-                second,
-                Finding(reason, _rate_shared_key(kind, first, second), reason_detail),
-            )
+            yield first, second, Finding(reason, _rate_shared_key(kind, first, second))
 
 
 def _rate_shared_key(

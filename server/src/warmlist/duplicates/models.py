@@ -6,9 +6,14 @@ from sqlmodel import Field
 
 from warmlist.core.models import ContactChildRow, create_pull_index
 
-# Version 0.1.0 of the app refuses any other reason, so a further one is a detail of `matched_both`.
-DuplicateReason = Literal["matched_both", "same_email", "same_name_and_company", "same_name"]
-ReasonDetail = Literal["same_profile_url", "same_phone"]
+DuplicateReason = Literal[
+    "matched_both",
+    "same_profile_url",
+    "same_email",
+    "same_phone",
+    "same_name_and_company",
+    "same_name",
+]
 DuplicateConfidence = Literal["high", "medium", "low"]
 
 
@@ -20,7 +25,6 @@ class DuplicatePair(ContactChildRow, table=True):
 
     other_contact_id: UUID = Field(foreign_key="contacts.id", ondelete="CASCADE", index=True)
     reason: DuplicateReason = Field(sa_type=String)
-    reason_detail: ReasonDetail | None = Field(default=None, sa_type=String)
     confidence: DuplicateConfidence = Field(
         default="medium", sa_type=String, sa_column_kwargs={"server_default": "medium"}
     )

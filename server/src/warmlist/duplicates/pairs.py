@@ -6,7 +6,7 @@ from sqlalchemy import text
 from sqlmodel import Session
 
 from warmlist.contacts.visibility import IS_OVER_PLAN_LIMIT
-from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, ReasonDetail
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
@@ -14,13 +14,13 @@ Pair = tuple[UUID, UUID]
 
 _INSERT_PAIRS = text("""
     INSERT INTO duplicate_pairs (
-        contact_id, other_contact_id, reason, reason_detail, confidence, is_dismissed, import_id,
+        contact_id, other_contact_id, reason, confidence, is_dismissed, import_id,
         id, user_id, version, created_at, updated_at
     )
-    SELECT least(first_id, second_id), greatest(first_id, second_id), reason, reason_detail,
+    SELECT least(first_id, second_id), greatest(first_id, second_id), reason,
            confidence, false, :import_id, gen_random_uuid(), :user_id, :version, :now, :now
     FROM json_to_recordset(CAST(:records AS json))
-         AS record (first_id uuid, second_id uuid, reason text, reason_detail text, confidence text)
+         AS record (first_id uuid, second_id uuid, reason text, confidence text)
     ON CONFLICT DO NOTHING
 """)
 
@@ -36,7 +36,6 @@ _COUNT_OPEN_PAIRS = text(f"""
 class Finding(NamedTuple):
     reason: DuplicateReason
     confidence: DuplicateConfidence
-    reason_detail: ReasonDetail | None = None
 
 
 def add_duplicate_pairs(

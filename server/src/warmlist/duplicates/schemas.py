@@ -3,7 +3,7 @@ from uuid import UUID
 from pydantic import Field
 
 from warmlist.core.schemas import ApiSchema
-from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason, ReasonDetail
+from warmlist.duplicates.models import DuplicateConfidence, DuplicateReason
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 
 MAX_BULK_MERGE_COUNT = 1000
@@ -16,7 +16,6 @@ class DuplicatePairFields(WritableFields):
 class DuplicatePairRecord(ContactChildRecord):
     other_contact_id: UUID
     reason: DuplicateReason
-    reason_detail: ReasonDetail | None
     confidence: DuplicateConfidence
     is_dismissed: bool
 

@@ -6,10 +6,9 @@ import { addUploadContactName } from './004_addUploadContactName'
 import { addContactDetails } from './005_addContactDetails'
 import { addContactRelevance } from './006_addContactRelevance'
 import { addContactSearchColumns } from './007_addContactSearchColumns'
-import { addReasonDetail } from './008_addReasonDetail'
-import { addMeetings } from './009_addMeetings'
-import { addArchiveAndEvidence } from './010_addArchiveAndEvidence'
-import { addOwnersAndSharedNotes } from './011_addOwnersAndSharedNotes'
+import { addMeetings } from './008_addMeetings'
+import { addArchiveAndEvidence } from './009_addArchiveAndEvidence'
+import { addOwnersAndSharedNotes } from './010_addOwnersAndSharedNotes'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -19,7 +18,6 @@ export const MIGRATIONS: readonly string[] = [
   addContactDetails,
   addContactRelevance,
   addContactSearchColumns,
-  addReasonDetail,
   addMeetings,
   addArchiveAndEvidence,
   addOwnersAndSharedNotes,

@@ -55,7 +55,6 @@ def upgrade() -> None:
         )
     for table_name in ("touches", "tags", "contact_tags", "duplicate_pairs"):
         op.add_column(table_name, sa.Column("import_id", sa.Uuid()))
-    op.add_column("duplicate_pairs", sa.Column("reason_detail", sa.String()))
     op.execute(RATE_PAIRS)
     _create_erasure_indexes()
     _extend_imports()

@@ -1,3 +1,0 @@
-export const addReasonDetail = `
-ALTER TABLE "duplicatePairs" ADD "reasonDetail" text;
-`
