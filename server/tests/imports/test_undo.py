@@ -169,14 +169,14 @@ def test_undo_counts_every_created_contact_after_merges(account):
 
 
 @pytest.mark.parametrize("fields", [{"name": "Annie Lee"}, {"about": "Sails"}])
-def test_update_queued_for_a_removed_contact_is_rejected_as_deleted(account, fields):
+def test_update_queued_for_a_removed_contact_creates_nothing(account, fields):
     summary = import_crm(account, HEADER, ANN)
     contact_id = get_only_contact(account)["id"]
     undo_import(account, summary)
 
     (result,) = account.push({**build_edit("contacts", id=contact_id, **fields), "isUpdate": True})
 
-    assert (result["error"]["code"], list_contacts(account)) == ("record_deleted", [])
+    assert (result["error"]["code"], list_contacts(account)) == ("not_found", [])
 
 
 def test_edit_queued_for_a_removed_contact_is_rejected(account):

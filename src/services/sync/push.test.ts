@@ -29,6 +29,15 @@ describe('pushPendingEdits', () => {
     expect(await account.database.select().from(edits)).toEqual([])
   })
 
+  it('marks an update, which must not create a missing record', async () => {
+    const { account, server } = await createIdleDevice()
+    await account.records.write([renameContact, createContact('contact-2')])
+
+    await pushPendingEdits(account)
+
+    expect(server.receivedEdits).toMatchObject([{ isUpdate: true }, { isUpdate: false }])
+  })
+
   it('repeats the same editId after a failed request', async () => {
     const { account, server } = await createIdleDevice()
     server.on('POST /sync', () => buildErrorResponse(503, 'service_unavailable'))

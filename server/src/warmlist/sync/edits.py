@@ -1,7 +1,6 @@
 """Applies one device edit to its row."""
 
 from typing import Any
-from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 
@@ -31,10 +30,7 @@ def apply_edit(write: WriteContext, collection: Collection[Any], edit: Edit) -> 
         collection.model, header.id, populate_existing=True
     )
 
-    if row is None and edit.is_update:
-        # Undoing an import leaves no tombstones.
-        raise _build_deleted_error(collection, header.id)
-    if row is None and collection.can_create and header.deleted_at is None:
+    if row is None and collection.can_create and not edit.is_update and header.deleted_at is None:
         values = collection.fields_schema.model_validate(record).model_dump()
         _create_row(write, collection, header, values)
         return "applied"
@@ -63,11 +59,7 @@ def _validate_deletion_state(
         raise ReadOnlyError(f"records of {collection.name} cannot be deleted")
     is_undelete = collection.can_undelete and "deleted_at" in header.model_fields_set
     if row.deleted_at is not None and not is_undelete and not collection.can_edit_deleted:
-        raise _build_deleted_error(collection, row.id)
-
-
-def _build_deleted_error(collection: Collection[Any], row_id: UUID) -> ApiError:
-    return ApiError(f"record {row_id} of {collection.name} is deleted", code="record_deleted")
+        raise ApiError(f"record {row.id} of {collection.name} is deleted", code="record_deleted")
 
 
 def _recover_erased_fields(
