@@ -106,6 +106,32 @@ def test_single_words_and_labels_on_one_phone_are_one_person(account, names):
     assert list_names(account) == [names[0]]
 
 
+def test_two_companies_on_one_phone_stay_apart(account):
+    import_crm(account, HEADER, ",,202-555-0101,Acme", ",,202-555-0101,Globex")
+
+    assert list_names(account) == ["Acme", "Globex"]
+
+
+def test_label_of_a_deleted_contact_does_not_join_the_spouse(account):
+    import_crm(account, HEADER, "Robert Miller,,202-555-0101,", "Susan Miller,,202-555-0101,")
+    account.delete("contacts", list_contacts(account)[1]["id"])
+
+    summary = import_crm(account, HEADER, "Mom,mom@example.com,202-555-0101,")
+
+    assert (summary["restorableContactCount"], get_only_contact(account)["email"]) == (1, None)
+
+
+def test_corrected_email_does_not_return_on_a_new_contact(account):
+    import_crm(account, HEADER, "Maya Okafor,maya@acme.con,,")
+    account.save("contacts", id=get_only_contact(account)["id"], email="maya@acme.com")
+
+    for _ in range(2):
+        import_crm(account, HEADER, "Maya Okafor,maya@acme.con,202-555-0101,")
+
+    assert {contact["email"] for contact in list_contacts(account)} == {"maya@acme.com", None}
+    assert list_pairs(account) == [("matched_both", "medium")]
+
+
 @pytest.mark.parametrize("first_name", ["D. Moss", "Moss"])
 def test_vague_name_does_not_join_two_people(account, first_name):
     names = [first_name, "Dan Moss", "Danielle Moss"]

@@ -1,7 +1,6 @@
 """Decides whether two names can belong to one person."""
 
 import re
-import unicodedata
 from collections.abc import Sequence
 from enum import Enum, auto
 from functools import lru_cache
@@ -26,8 +25,14 @@ from warmlist.core.text import fold_text, split_folded_words
 
 _REMARK_PATTERN = re.compile(r"\([^()]*\)|\"[^\"]*\"|“[^”]*”")
 _APOSTROPHE_PATTERN = re.compile(r"['’]")
+# Letters that folding leaves, because Unicode does not decompose them.
+_PLAIN_LETTERS = str.maketrans({"ø": "o", "ł": "l", "đ": "d", "ı": "i", "æ": "ae", "œ": "oe"})
+# The "e" that replaces an umlaut, as in "Juergen".
+_UMLAUT_PATTERN = re.compile(r"(?<=[aou])e(?=.)")
 # Han, kana and Hangul characters.
-_CJK_PATTERN = re.compile("[\u3005\u3040-\u30ff\u3400-\u9fff\uac00-\ud7a3\U00020000-\U000323af]+")
+_CJK_PATTERN = re.compile(
+    "[\u3005\u3040-\u30fa\u30fc\u3400-\u9fff\uac00-\ud7a3\U00020000-\U000323af]+"
+)
 
 
 class NameRelation(Enum):
@@ -61,8 +66,13 @@ def parse_name(name: str) -> ParsedName:
     if is_placeholder_name(name):
         return ParsedName(())
     plain_name = _APOSTROPHE_PATTERN.sub("", _REMARK_PATTERN.sub(" ", name))
-    if cjk_name := _parse_cjk_name(plain_name):
-        return cjk_name
+    if _CJK_PATTERN.search(plain_name):
+        romanized_name = _CJK_PATTERN.sub(" ", plain_name)
+        romanized_word_count = len(_split_name(romanized_name))
+        if romanized_word_count == 0:
+            return _parse_cjk_name(plain_name)
+        if romanized_word_count > 1:
+            plain_name = romanized_name
     head, *tails = plain_name.split(",")
     if tails and _can_precede_qualifications(head):
         tails = [tail for tail in tails if not tail.isupper() or fold_text(tail) in SUFFIXES]
@@ -115,12 +125,8 @@ def list_given_name_forms(word: str) -> frozenset[str]:
     return FORMAL_NAMES_BY_NICKNAME.get(word, frozenset()) | {word}
 
 
-def _parse_cjk_name(name: str) -> ParsedName | None:
-    if name.isascii():
-        return None
-    text = unicodedata.normalize("NFC", "".join(_split_name(name)))
-    if not _CJK_PATTERN.fullmatch(text):
-        return None
+def _parse_cjk_name(name: str) -> ParsedName:
+    text = "".join(_CJK_PATTERN.findall(name))
     if len(text) == 1 or text in LABEL_WORDS or text.endswith(CJK_TITLES):
         return ParsedName((text,), is_label=True)
     # Sources put the family name first or last, and both orders have the same rotations.
@@ -142,7 +148,9 @@ def _can_precede_qualifications(head: str) -> bool:
 
 
 def _split_name(text: str) -> list[str]:
-    words = [word for word in split_folded_words(text) if word[0].isalnum()]
+    words = split_folded_words(text)
+    if not text.isascii():
+        words = [word.translate(_PLAIN_LETTERS) for word in words if word[0].isalnum()]
     return [word for word in words if word not in HONORIFICS and word not in POSTNOMINALS]
 
 
@@ -163,7 +171,7 @@ def _have_other_roles(first_words: Sequence[str], second_words: Sequence[str]) -
 def _compare_full_names(first: ParsedName, second: ParsedName) -> NameRelation:
     if first.suffix != second.suffix:
         return NameRelation.OTHER_PERSON
-    if sorted(first.words) == sorted(second.words):
+    if sorted(first.words) == sorted(second.words) or _is_respelled(first.words, second.words):
         return NameRelation.ALIKE
     if first.is_cjk or second.is_cjk:
         return NameRelation.OTHER_PERSON
@@ -182,6 +190,17 @@ def _compare_full_names(first: ParsedName, second: ParsedName) -> NameRelation:
     if _are_family_name_first(first.words, second.words):
         return NameRelation.OTHER_PERSON
     return NameRelation.OTHER_FAMILY_NAME
+
+
+def _is_respelled(first: Sequence[str], second: Sequence[str]) -> bool:
+    """Accept "Maryann" for "Mary-Ann", "Juergen" for "Jürgen", and "J. Robert" for "Robert"."""
+    shorter_words, longer_words = sorted((first, second), key=len)
+    if len(longer_words[0]) == 1 and longer_words[1:] == shorter_words:
+        return True
+    first_text, second_text = (
+        "".join(_UMLAUT_PATTERN.sub("", word) for word in words) for words in (first, second)
+    )
+    return first_text == second_text
 
 
 def _are_family_name_first(first: Sequence[str], second: Sequence[str]) -> bool:
@@ -208,7 +227,7 @@ def _are_family_names_alike(first: Sequence[str], second: Sequence[str]) -> bool
         first[-1] in second
         or second[-1] in first
         or _is_initial(first[-1], second[-1])
-        or "".join(first) == "".join(second)
+        or _is_respelled(first, second)
     )
 
 

@@ -9,12 +9,13 @@ from warmlist.contacts.match_keys import (
     KeyKind,
     MatchKey,
     build_id_key,
+    hash_key,
     list_deletion_probes,
     list_match_keys,
 )
 from warmlist.contacts.merging.state import ContactState
 from warmlist.contacts.names import build_name_key
-from warmlist.imports.merging.matching import choose_contact, compare_with_names
+from warmlist.imports.merging.matching import MatchStrength, choose_contact, compare_with_names
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
 from warmlist.imports.rows import ImportRow
 
@@ -49,6 +50,7 @@ class ContactIndex:
         self._contacts_by_key: dict[str, list[ContactState]] = {}
         self._merge_target_ids: dict[UUID, UUID | None] = {}
         self._deletion_hashes: set[str] = set()
+        self._ids_by_removed_hash: dict[str, UUID] = {}
 
     def __len__(self) -> int:
         return len(self._contacts)
@@ -56,6 +58,8 @@ class ContactIndex:
     def add_contact(self, contact: ContactState, keys: list[MatchKey] | None = None) -> None:
         """Index a new contact, a known one's new keys, or a state that replaces an earlier one."""
         self._contacts[contact.id] = contact
+        for removed_hash in contact.removed_key_hashes:
+            self._ids_by_removed_hash[removed_hash] = contact.id
         for _, key in list_match_keys(contact) if keys is None else keys:
             if not self._add_key(key, contact):
                 for name in contact.names:
@@ -77,7 +81,10 @@ class ContactIndex:
         for kind, key in keys:
             if key in self._contacts_by_key:
                 candidates = self._list_candidates(kind, key, row.name)
-                if contact := choose_contact(kind, incoming, candidates):
+                is_deleted_key = self._is_deleted_address(kind, key)
+                if contact := choose_contact(
+                    kind, incoming, candidates, is_key_of_deleted_contact=is_deleted_key
+                ):
                     yield Match(contact, kind)
         if row.previous_external_id:
             _, key = build_id_key(self.source, row.previous_external_id)
@@ -94,6 +101,26 @@ class ContactIndex:
         probes = list_deletion_probes(self.match_key_secret, row.name, keys)
         is_exported = self._follow_merges(_parse_own_id(row)) in self._merge_target_ids
         return is_exported or not self._deletion_hashes.isdisjoint(probes)
+
+    def find_corrected_contact(self, incoming: ContactState) -> ContactState | None:
+        """Return the contact of an alike name from which the user removed a value of `incoming`."""
+        if not self._ids_by_removed_hash:
+            return None
+        for value in (*incoming.emails, *incoming.phones):
+            contact_id = self._ids_by_removed_hash.get(hash_key(self.match_key_secret, value))
+            contact = self._contacts.get(contact_id) if contact_id else None
+            if (
+                contact
+                and compare_with_names(incoming.name, contact.names) >= MatchStrength.ALIKE_NAME
+            ):
+                return contact
+        return None
+
+    def _is_deleted_address(self, kind: KeyKind, key: str) -> bool:
+        return (
+            kind in (KeyKind.EMAIL, KeyKind.PHONE)
+            and hash_key(self.match_key_secret, key) in self._deletion_hashes
+        )
 
     def _add_key(self, key: str, contact: ContactState) -> bool:
         """Return False if `key` is full."""

@@ -33,14 +33,20 @@ _STRENGTH_BY_RELATION = {
 
 
 def choose_contact(
-    kind: KeyKind, incoming: ContactState, candidates: Sequence[ContactState]
+    kind: KeyKind,
+    incoming: ContactState,
+    candidates: Sequence[ContactState],
+    *,
+    is_key_of_deleted_contact: bool,
 ) -> ContactState | None:
     """Return None rather than guess between two contacts, as for "D. Moss" with Dan and Dana."""
     strengths = [_rate_match(kind, incoming, candidate) for candidate in candidates]
     best_strength = max(strengths, default=MatchStrength.NONE)
     if best_strength is MatchStrength.NONE:
         return None
-    if best_strength is MatchStrength.UNOPPOSED and len(candidates) > 1:
+    if best_strength is MatchStrength.UNOPPOSED and (
+        len(candidates) > 1 or is_key_of_deleted_contact
+    ):
         return None
     if best_strength is not MatchStrength.EQUAL_NAME and strengths.count(best_strength) > 1:
         return None
@@ -65,6 +71,8 @@ def _rate_match(kind: KeyKind, incoming: ContactState, contact: ContactState) ->
         return max(strength, MatchStrength.UNOPPOSED)
     if kind is KeyKind.CONNECTION:
         return MatchStrength.NONE if incoming.profile_url and contact.profile_url else strength
+    if strength is MatchStrength.UNOPPOSED and _are_companies(incoming, contact):
+        return MatchStrength.NONE
     if kind is KeyKind.EMAIL:
         return strength
     if strength is MatchStrength.UNOPPOSED and not _can_join_unopposed(kind, incoming, contact):
@@ -93,6 +101,10 @@ def _can_join_unopposed(kind: KeyKind, incoming: ContactState, contact: ContactS
     if is_placeholder_name(incoming.name) or is_placeholder_name(contact.name):
         return not has_any_conflict(incoming, contact)
     return kind is KeyKind.PHONE
+
+
+def _are_companies(incoming: ContactState, contact: ContactState) -> bool:
+    return incoming.name == incoming.company and contact.name == contact.company
 
 
 def _restrict_to_one_person(

@@ -8,7 +8,12 @@ from uuid import UUID
 from warmlist.contacts.match_keys import KeyKind, MatchKey, list_match_keys
 from warmlist.contacts.merging.state import ContactState, find_changed_values, get_state_values
 from warmlist.imports.merging.contact_index import ContactIndex, Match
-from warmlist.imports.merging.row_merge import build_contact, list_truncations, merge_row
+from warmlist.imports.merging.row_merge import (
+    build_contact,
+    drop_corrected_values,
+    list_truncations,
+    merge_row,
+)
 from warmlist.imports.rows import ImportRow, IssueCode
 from warmlist.signals.observations import ImportedProfile
 
@@ -74,6 +79,10 @@ def _create_contact(
     contact: ContactState,
     keys: list[MatchKey],
 ) -> None:
+    if corrected_contact := index.find_corrected_contact(contact):
+        drop_corrected_values(contact, corrected_contact, index.match_key_secret)
+        keys = list_match_keys(contact)
+        plan.duplicate_pairs.append((contact.id, corrected_contact.id))
     index.add_contact(contact, keys)
     index.imported_ids.add(contact.id)
     plan.created[contact.id] = (contact, row)

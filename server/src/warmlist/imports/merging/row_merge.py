@@ -53,6 +53,16 @@ def merge_row(
     )
 
 
+def drop_corrected_values(
+    new_contact: ContactState, corrected_contact: ContactState, secret: UUID
+) -> None:
+    """Keep the emails and phones removed from `corrected_contact` off its likely duplicate."""
+    new_contact.removed_key_hashes = corrected_contact.removed_key_hashes
+    for name in ALTERNATE_FIELDS:
+        values = drop_removed_values(secret, new_contact, get_key_values(new_contact, name))
+        set_key_values(new_contact, name, values)
+
+
 def list_truncations(contact: ContactState, row: ImportRow) -> list[IssueCode]:
     """Return an issue for each limit at which `contact` lacks something of the merged `row`."""
     codes = []
