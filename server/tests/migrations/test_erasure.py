@@ -12,6 +12,8 @@ RELEASED_CHANGES = """
     UPDATE signals SET deleted_at = now(), summary = '', opener = '' FROM contacts
     WHERE contacts.id = contact_id AND contacts.deleted_at IS NOT NULL;
     UPDATE tags SET deleted_at = now(), name = 'Divorce ' || id;
+    UPDATE extractions SET deleted_at = '2027-01-12 08:30Z' WHERE kind = 'interest';
+    UPDATE drafts SET body = 'How is the cello going?' WHERE subject = 'Happy birthday';
     UPDATE briefcase_files SET deleted_at = now();
     UPDATE touches SET deleted_at = now(), note = 'Met at the harbour';
     UPDATE touches SET deleted_at = NULL, note = NULL, shared_file_name = 'Deck.pdf'
@@ -44,6 +46,10 @@ def test_upgrade_erases_what_was_deleted(database_url):
     values = ["Okafor", "Northwind", "ann@example.org", "Gabriel", "Divorce", "Deck.pdf", "harbour"]
 
     assert find_in_dump(database_url, values) == []
+
+
+def test_upgrade_erases_only_the_drafts_that_could_quote_deleted_text(database_url):
+    assert find_in_dump(database_url, ["How is the cello", "Hi Ida"]) == ["Hi Ida"]
 
 
 def test_erased_report_keeps_its_counts_and_rows(open_account):
