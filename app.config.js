@@ -58,6 +58,15 @@ module.exports = ({ projectRoot }) => {
           enableBackgroundPlayback: false,
         },
       ],
+      // expo-calendar reports Android's permission as granted only with WRITE_CALENDAR too, so it stays.
+      [
+        'expo-calendar',
+        {
+          calendarPermission:
+            'Warmlist reads the times, titles and guests of your meetings to log them and brief you. It never changes your calendar.',
+          remindersPermission: false,
+        },
+      ],
       [
         'expo-contacts',
         {

@@ -30,6 +30,7 @@ const ROUTE_NAMES = [
   'Sources',
   'ImportFile',
   'ImportPhone',
+  'ImportCalendar',
   'ConnectAccount',
   'ImportResult',
   'ImportHistory',

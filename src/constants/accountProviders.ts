@@ -12,7 +12,7 @@ export type AccountProvider = {
 
 type AccountGuide = {
   title: string
-  consent: { read: string; neverRead: string; refresh: string }
+  consent: { read: string; kept?: string; neverRead: string; refresh: string }
   providers: AccountProvider[]
   fileOrigins: FileOrigin[]
 }
@@ -24,6 +24,13 @@ const ICLOUD = {
 }
 
 const FASTMAIL_PASSWORD_URL = 'https://app.fastmail.com/settings/security'
+
+const NEXTCLOUD = {
+  name: 'Nextcloud',
+  serverPlaceholder: 'cloud.example.com/remote.php/dav',
+  usernameLabel: 'Username',
+  passwordHelp: 'In Personal settings, open Security, then Create new app password.',
+}
 
 const OTHER_PROVIDER = {
   name: 'Another provider',
@@ -75,14 +82,31 @@ export const ACCOUNT_GUIDES: Record<AccountKind, AccountGuide> = {
         passwordHelp: 'In Settings, open Privacy & Security and create one with contacts access.',
         passwordUrl: FASTMAIL_PASSWORD_URL,
       },
-      {
-        name: 'Nextcloud',
-        serverPlaceholder: 'cloud.example.com/remote.php/dav',
-        usernameLabel: 'Username',
-        passwordHelp: 'In Personal settings, open Security, then Create new app password.',
-      },
+      NEXTCLOUD,
       { ...OTHER_PROVIDER, serverPlaceholder: 'carddav.example.com' },
     ],
     fileOrigins: ['google', 'outlook', 'vcard'],
+  },
+  calendar: {
+    title: 'Let your meetings log themselves',
+    consent: {
+      read: 'Times, titles and guests, from a year back to two weeks ahead.',
+      kept: 'The time, the title and which contacts came. For someone you keep meeting, a name and email to suggest.',
+      neverRead: 'Descriptions and places are not kept. Your calendar is never changed.',
+      refresh: 'A meeting that moves or is cancelled corrects its touch.',
+    },
+    providers: [
+      { ...ICLOUD, server: 'caldav.icloud.com', usernameLabel: 'Apple Account email' },
+      {
+        name: 'Fastmail',
+        server: 'caldav.fastmail.com',
+        usernameLabel: 'Email',
+        passwordHelp: 'In Settings, open Privacy & Security and create one with calendar access.',
+        passwordUrl: FASTMAIL_PASSWORD_URL,
+      },
+      NEXTCLOUD,
+      { ...OTHER_PROVIDER, serverPlaceholder: 'caldav.example.com' },
+    ],
+    fileOrigins: [],
   },
 }

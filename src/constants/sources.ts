@@ -11,6 +11,7 @@ import type { SourceKind } from '@/types/contacts'
 
 export const SOURCE_KINDS = [
   'network',
+  'calendar',
   'mail',
   'phone',
   'addressbook',

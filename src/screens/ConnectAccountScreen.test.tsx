@@ -39,6 +39,20 @@ it('states what is read before it asks for a password', async () => {
   expect(screen.queryByLabelText('App password')).toBeNull()
 })
 
+it('connects a CalDAV account without a tier', async () => {
+  const { server } = await renderWizard('calendar', { meetingCount: 3 })
+  await pressButton('iCloud')
+  fireEvent.changeText(screen.getByLabelText('Apple Account email'), 'jo@example.com')
+  fireEvent.changeText(screen.getByLabelText('App password'), 'abcd')
+
+  await pressButton('Agree and connect')
+
+  await screen.findByText('3 meetings found')
+  expect(server.getRequests('POST /imports/calendar')[0]?.body).toEqual({
+    account: { server: 'caldav.icloud.com', username: 'jo@example.com', password: 'abcd' },
+  })
+})
+
 it("sends the credentials with the preset's server", async () => {
   const { server } = await renderWizard('mail')
   await fillGmailForm()

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 
+import { CalendarMethodSection } from '@/components/calendar/CalendarMethodSection'
 import { AccountFormStep } from '@/components/imports/AccountFormStep'
 import { ImportResultStep } from '@/components/imports/ImportResultStep'
 import { ProviderStep } from '@/components/imports/ProviderStep'
@@ -15,6 +16,7 @@ import { useStartImport } from '@/hooks/imports/useStartImport'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useStepBack } from '@/hooks/navigation/useStepBack'
 import { accountFormSchema, findProvider } from '@/services/sources/accountForm'
+import { isAccountKind } from '@/services/sources/sourceStatus'
 import type { AccountDetails } from '@/types/generated'
 import type { RootScreenProps } from '@/types/navigation'
 import type { AccountKind } from '@/types/sources'
@@ -23,7 +25,7 @@ type ConnectAccountScreenProps = RootScreenProps<'ConnectAccount'>
 
 export function ConnectAccountScreen({ navigation, route }: ConnectAccountScreenProps) {
   // A URL can hold any kind.
-  const kind = route.params.kind === 'mail' ? 'mail' : 'addressbook'
+  const kind = isAccountKind(route.params.kind) ? route.params.kind : 'addressbook'
   const isChange = route.params.mode === 'change'
   const { data: details, error, refetch } = useAccountDetails(kind, isChange)
 
@@ -96,6 +98,12 @@ function AccountWizard({ navigation, kind, storedAccount }: AccountWizardProps) 
       kind={kind}
       onSelectProvider={selectProvider}
       onSelectFile={(origin) => navigation.replace('ImportFile', { origin })}
-    />
+    >
+      {kind === 'calendar' && (
+        <CalendarMethodSection
+          onSelect={(method) => navigation.replace('ImportCalendar', { method })}
+        />
+      )}
+    </ProviderStep>
   )
 }

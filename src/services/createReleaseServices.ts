@@ -7,6 +7,7 @@ import { copyText } from './device/copyText'
 import { createFileService } from './device/files/createFileService'
 import { getDeviceLocale } from './device/getDeviceLocale'
 import { openUrl, openWebPage } from './device/links'
+import { createPhoneCalendarService } from './device/phoneCalendar/createPhoneCalendarService'
 import { createPhoneContactsService } from './device/phoneContacts/createPhoneContactsService'
 import { playSuccessHaptic } from './device/playSuccessHaptic'
 import { createReminderServices } from './device/reminders/createReminderServices'
@@ -19,6 +20,7 @@ export function createReleaseServices({ apiBaseUrl }: { apiBaseUrl: string }): S
     session: createSession(createDevicePlatform(apiBaseUrl)),
     audio: createAudioService(),
     files: createFileService(),
+    phoneCalendar: createPhoneCalendarService(),
     phoneContacts: createPhoneContactsService(),
     reminders: createReminderServices(),
     preferences: AsyncStorage,

@@ -2,6 +2,7 @@ import type { BillingService } from './billing/billingService'
 import type { AudioService } from './device/audio/audioService'
 import type { FileService } from './device/files/fileService'
 import type { DeviceLocale } from './device/getDeviceLocale'
+import type { PhoneCalendarService } from './device/phoneCalendar/phoneCalendarService'
 import type { PhoneContactsService } from './device/phoneContacts/phoneContactsService'
 import type { ReminderServices } from './device/reminders/reminderServices'
 import type { Session } from './session/createSession'
@@ -12,6 +13,7 @@ export type Services = {
   session: Session
   audio: AudioService
   files: FileService
+  phoneCalendar: PhoneCalendarService
   phoneContacts: PhoneContactsService
   reminders: ReminderServices
   /** Small settings of this device. They outlive sign-out. */

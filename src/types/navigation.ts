@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { PlanLimit } from '@/types/billing'
-import type { AccountKind, FileOrigin } from '@/types/sources'
+import type { AccountKind, CalendarMethod, FileOrigin } from '@/types/sources'
 
 export type TabParamList = {
   Today: undefined
@@ -38,6 +38,7 @@ export type ImportsParamList = {
   Sources: undefined
   ImportFile: { origin: FileOrigin }
   ImportPhone: undefined
+  ImportCalendar: { method: CalendarMethod }
   ConnectAccount: { kind: AccountKind; mode?: 'change' }
   ImportResult: { importId: string }
   ImportHistory: undefined

@@ -71,7 +71,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   connection_timeout: 'The server took too long to answer. Try again in a moment.',
   host_not_allowed: 'That server is on a private network. Use its public address.',
   tls_failed: "We couldn't make a secure connection. Check the server's address and certificate.",
-  unsafe_redirect: 'The server sent us elsewhere, so we stopped. Enter its full CardDAV address.',
+  unsafe_redirect: 'The server sent us elsewhere, so we stopped. Enter its full address.',
   unexpected_response: "The server's answer didn't make sense. Check its address, or try later.",
   account_too_large: 'That account is over the limit of 50,000 contacts or 50 MB of details.',
   address_book_not_found: "We found no address book there. Check the server's address.",
@@ -79,6 +79,18 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   credentials_unreadable: 'Enter your app password again to reconnect.',
   account_empty: 'We signed in, but found nobody to import yet.',
   account_disconnected: 'The account was disconnected before the import finished.',
+
+  // Calendars
+  not_a_calendar: "That isn't a calendar. Use an .ics file, or an address in iCal format.",
+  no_events_found: 'We found no meetings in that calendar, from a year back to two weeks ahead.',
+  no_attendees_found:
+    "That calendar lists no guests, so we can't tell who you met. Try another way to connect it.",
+  too_many_events: 'That is over the limit of 20,000 events. Choose fewer calendars.',
+  calendar_too_complex:
+    'That calendar repeats too many events to read. Try another way to connect it.',
+  calendar_not_found: 'We found no calendar there. Check the address.',
+  calendar_address_refused:
+    'That address no longer opens the calendar. Copy it again from your settings.',
 
   // Voice notes
   no_speech: "We couldn't hear anything. Hold the microphone closer and record it again.",

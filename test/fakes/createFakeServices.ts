@@ -4,6 +4,7 @@ import type { Services } from '@/services/types'
 import { createFakeBilling } from '../../dev/fakeBilling'
 import { createFakeAudioService } from './fakeAudioService'
 import { createFakeFileService } from './fakeFileService'
+import { createFakePhoneCalendarService } from './fakePhoneCalendarService'
 import { createFakePhoneContactsService } from './fakePhoneContactsService'
 import { createFakeReminderServices } from './fakeReminderServices'
 
@@ -15,6 +16,7 @@ export function createFakeServices(session: Session) {
     session,
     audio: createFakeAudioService(),
     files: createFakeFileService(),
+    phoneCalendar: createFakePhoneCalendarService(),
     phoneContacts: createFakePhoneContactsService(),
     reminders: createFakeReminderServices(),
     preferences: {

@@ -19,6 +19,7 @@ const LITERAL_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false } as co
 const SERVER_HINTS: Record<AccountKind, string> = {
   mail: 'The IMAP server. Add a port like :1993 if it is not 993.',
   addressbook: "The CardDAV address from your provider's settings.",
+  calendar: "The CalDAV address from your provider's settings.",
 }
 
 type AccountFormStepProps = {
@@ -104,7 +105,7 @@ export function AccountFormStep({
         icon={Lock}
         text="Your password is stored encrypted, and erased when you disconnect."
       />
-      <DefaultTierSection />
+      {kind !== 'calendar' && <DefaultTierSection />}
     </WizardStep>
   )
 }

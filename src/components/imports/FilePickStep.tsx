@@ -1,23 +1,21 @@
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform } from 'react-native'
 
-import { LinkButton } from '@/components/imports/LinkButton'
+import { GuideSteps } from '@/components/imports/GuideSteps'
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Button } from '@/components/shared/buttons/Button'
 import { AppText } from '@/components/shared/content/AppText'
-import { Card } from '@/components/shared/content/Card'
-import { Pill } from '@/components/shared/content/Pill'
 import { ProgressBar } from '@/components/shared/feedback/ProgressBar'
 import { FileDropZone } from '@/components/shared/fields/FileDropZone'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import type { FileGuide } from '@/constants/fileGuides'
-import { spacing } from '@/constants/theme'
 import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { ApiError } from '@/services/api/ApiError'
 import type { PickedFile } from '@/services/device/files/fileService'
 
 type FilePickStepProps = {
-  guide: FileGuide
+  guide: Omit<FileGuide, 'kind'>
+  stepNumber?: 1 | 2
   /** From 0 to 1 while a file is being read. */
   progress: number | null
   error: unknown
@@ -25,7 +23,8 @@ type FilePickStepProps = {
   onRetry: () => void
 }
 
-export function FilePickStep({ guide, progress, error, onFile, onRetry }: FilePickStepProps) {
+export function FilePickStep(props: FilePickStepProps) {
+  const { guide, stepNumber = 1, progress, error, onFile, onRetry } = props
   const { files } = useServices()
   const { showError } = useSnackbar()
   const isReading = progress !== null
@@ -53,18 +52,10 @@ export function FilePickStep({ guide, progress, error, onFile, onRetry }: FilePi
   )
 
   return (
-    <FileDropZone label="Drop to import contacts" onDrop={([file]) => file && onFile(file)}>
-      <WizardStep sourceName={guide.name} stepNumber={1} error={error} footer={footer}>
+    <FileDropZone label="Drop to import" onDrop={([file]) => file && onFile(file)}>
+      <WizardStep sourceName={guide.name} stepNumber={stepNumber} error={error} footer={footer}>
         <ScreenTitle title={guide.title} description={guide.description} />
-        <Card style={styles.steps}>
-          {guide.steps.map((step, index) => (
-            <View key={step} style={styles.step}>
-              <Pill label={String(index + 1)} color="accentText" />
-              <AppText style={styles.stepText}>{step}</AppText>
-            </View>
-          ))}
-          {guide.link && <LinkButton {...guide.link} />}
-        </Card>
+        <GuideSteps steps={guide.steps} link={guide.link} />
         {Platform.OS === 'web' && (
           <AppText variant="secondary">You can also drop the file on this page.</AppText>
         )}
@@ -72,9 +63,3 @@ export function FilePickStep({ guide, progress, error, onFile, onRetry }: FilePi
     </FileDropZone>
   )
 }
-
-const styles = StyleSheet.create({
-  steps: { gap: spacing.lg },
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stepText: { flex: 1 },
-})

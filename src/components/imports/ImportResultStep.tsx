@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import { ActivityIndicator } from 'react-native'
 
+import { CalendarSummaryView } from '@/components/calendar/CalendarSummaryView'
 import { ImportFailureActions } from '@/components/imports/ImportFailureActions'
 import { ImportSummaryView } from '@/components/imports/ImportSummaryView'
 import { UndoImportRow } from '@/components/imports/result/UndoImportRow'
@@ -138,7 +139,11 @@ export function ImportResultStep({ importId, startImport }: ImportResultStepProp
         )
       }
     >
-      <ImportSummaryView summary={summary} />
+      {summary.kind === 'calendar' ? (
+        <CalendarSummaryView summary={summary} />
+      ) : (
+        <ImportSummaryView summary={summary} />
+      )}
     </WizardStep>
   )
 }

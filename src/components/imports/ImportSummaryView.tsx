@@ -1,19 +1,16 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
-import { StyleSheet, View } from 'react-native'
 
 import { ImportIssueList, isUnusedField } from '@/components/imports/ImportIssueList'
-import { AppText } from '@/components/shared/content/AppText'
-import { Card } from '@/components/shared/content/Card'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { DuplicateReviewLink } from '@/components/sources/DuplicateReviewLink'
 import { ImportHistoryLink } from '@/components/sources/ImportHistoryLink'
-import { spacing } from '@/constants/theme'
 import { useDuplicatePairCount } from '@/hooks/contacts/useDuplicatePairCount'
 import type { ImportSummary } from '@/types/generated'
-import { formatCount, formatNumber } from '@/utils/text'
+import { formatCount } from '@/utils/text'
 
+import { CountsCard } from './result/CountsCard'
 import { DeletedContactsCard } from './result/DeletedContactsCard'
 import { MergedContactsSection } from './result/MergedContactsSection'
 import { OlderExportCard } from './result/OlderExportCard'
@@ -39,14 +36,7 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
         }
         description={summary.label ? `From ${summary.label}` : undefined}
       />
-      <Card style={styles.counts}>
-        {counts.map(({ label, count }) => (
-          <View key={label} accessible style={styles.count}>
-            <AppText variant="caption">{label}</AppText>
-            <AppText variant="heading">{formatNumber(count)}</AppText>
-          </View>
-        ))}
-      </Card>
+      <CountsCard counts={counts} />
       {summary.kind === 'network' && summary.touchCount > 0 && (
         <Notice
           icon={MessagesSquare}
@@ -92,8 +82,3 @@ export function ImportSummaryView({ summary }: { summary: ImportSummary }) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  count: { flexGrow: 1, gap: 2 },
-})

@@ -1,6 +1,8 @@
+import Database from 'lucide-react-native/icons/database'
 import Eye from 'lucide-react-native/icons/eye'
 import EyeOff from 'lucide-react-native/icons/eye-off'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
+import type { ReactNode } from 'react'
 
 import { WizardStep } from '@/components/imports/WizardStep'
 import { IconTile } from '@/components/shared/content/IconTile'
@@ -17,10 +19,17 @@ type ProviderStepProps = {
   kind: AccountKind
   onSelectProvider: (provider: AccountProvider) => void
   onSelectFile: (origin: FileOrigin) => void
+  /** Other ways to connect, shown before the providers. */
+  children?: ReactNode
 }
 
 /** States what the connector reads, before the user enters a password. */
-export function ProviderStep({ kind, onSelectProvider, onSelectFile }: ProviderStepProps) {
+export function ProviderStep({
+  kind,
+  onSelectProvider,
+  onSelectFile,
+  children,
+}: ProviderStepProps) {
   const { title, consent, providers, fileOrigins } = ACCOUNT_GUIDES[kind]
   return (
     <WizardStep sourceName={SOURCES[kind].label} stepNumber={1}>
@@ -31,6 +40,13 @@ export function ProviderStep({ kind, onSelectProvider, onSelectFile }: ProviderS
           subtitle={consent.read}
           leading={<IconTile icon={Eye} color="success" />}
         />
+        {consent.kept && (
+          <ListRow
+            title="What we keep"
+            subtitle={consent.kept}
+            leading={<IconTile icon={Database} color="tierWarm" />}
+          />
+        )}
         <ListRow
           title="What we leave alone"
           subtitle={consent.neverRead}
@@ -42,7 +58,8 @@ export function ProviderStep({ kind, onSelectProvider, onSelectFile }: ProviderS
           leading={<IconTile icon={RefreshCw} color="tierOther" />}
         />
       </RowGroup>
-      <Section label="Choose your provider">
+      {children}
+      <Section label={children ? 'Or sign in with an app password' : 'Choose your provider'}>
         <RowGroup>
           {providers.map((provider) => (
             <ListRow
@@ -54,19 +71,21 @@ export function ProviderStep({ kind, onSelectProvider, onSelectFile }: ProviderS
           ))}
         </RowGroup>
       </Section>
-      <Section label="Or import a file">
-        <RowGroup>
-          {fileOrigins.map((origin) => (
-            <ListRow
-              key={origin}
-              title={FILE_GUIDES[origin].name}
-              trailing={FILE_GUIDES[origin].kind === 'addressbook' ? '.vcf' : '.csv'}
-              hasChevron
-              onPress={() => onSelectFile(origin)}
-            />
-          ))}
-        </RowGroup>
-      </Section>
+      {fileOrigins.length > 0 && (
+        <Section label="Or import a file">
+          <RowGroup>
+            {fileOrigins.map((origin) => (
+              <ListRow
+                key={origin}
+                title={FILE_GUIDES[origin].name}
+                trailing={FILE_GUIDES[origin].kind === 'addressbook' ? '.vcf' : '.csv'}
+                hasChevron
+                onPress={() => onSelectFile(origin)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
     </WizardStep>
   )
 }

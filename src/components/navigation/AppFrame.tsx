@@ -12,6 +12,7 @@ import { Sidebar } from '@/components/navigation/Sidebar'
 import { SignalAlerts } from '@/components/signals/SignalAlerts'
 import { useWatchPurchases } from '@/hooks/billing/useBillingService'
 import { usePlanLimitListener } from '@/hooks/billing/usePlanLimitListener'
+import { usePhoneCalendarRefresh } from '@/hooks/imports/usePhoneCalendarRefresh'
 import { useMeetingPromptSchedule } from '@/hooks/meetings/useMeetingPromptSchedule'
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
@@ -30,6 +31,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
 
   useKeyboardShortcuts({ 'mod+k': openSearch })
   useMeetingPromptSchedule()
+  usePhoneCalendarRefresh()
   useReminderSchedule()
   useWatchPurchases()
   usePlanLimitListener((limit) => {

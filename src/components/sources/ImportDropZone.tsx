@@ -12,6 +12,9 @@ export function ImportDropZone({ children }: { children: ReactNode }) {
 
   function openWizard([file]: PickedFile[]) {
     if (!file) return
+    // A calendar is read only after its consent step.
+    if (/\.ics$/i.test(file.name))
+      return navigation.navigate('ConnectAccount', { kind: 'calendar' })
     useDroppedFileStore.setState({ file })
     navigation.navigate('ImportFile', { origin: detectFileOrigin(file.name) })
   }

@@ -8,15 +8,17 @@ import { SourceMenu } from '@/components/sources/SourceMenu'
 import { SourceRow } from '@/components/sources/SourceRow'
 import { SOURCE_KINDS } from '@/constants/sources'
 import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
+import { useIsPhoneCalendarBlocked } from '@/hooks/imports/usePhoneCalendar'
 import { useSourceActions } from '@/hooks/imports/useSourceActions'
 import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
 import { getAccountKind } from '@/services/sources/sourceStatus'
 import type { SourceKind } from '@/types/contacts'
 
-/** The five sources with their live status. */
+/** The sources with their live status. */
 export function SourceList() {
   const { data: connections, error, refetch } = useSourceConnections()
   const { permission } = useContactsPermission()
+  const isCalendarBlocked = useIsPhoneCalendarBlocked()
   const actions = useSourceActions()
   const [menuKind, setMenuKind] = useState<SourceKind | null>(null)
 
@@ -31,6 +33,7 @@ export function SourceList() {
             kind={kind}
             connection={connections.find((connection) => connection.kind === kind)}
             permission={kind === 'phone' ? permission : undefined}
+            isBlocked={kind === 'calendar' && isCalendarBlocked}
             actions={actions}
             onOpenMenu={() => setMenuKind(kind)}
           />

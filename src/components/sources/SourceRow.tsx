@@ -21,11 +21,14 @@ type SourceRowProps = {
   connection: SourceConnection | undefined
   /** Only the phone source has one. */
   permission: ContactsPermission | undefined
+  /** The phone's calendars are connected, but it no longer lets the app read them. */
+  isBlocked: boolean
   actions: SourceActions
   onOpenMenu: () => void
 }
 
-export function SourceRow({ kind, connection, permission, actions, onOpenMenu }: SourceRowProps) {
+export function SourceRow(props: SourceRowProps) {
+  const { kind, connection, permission, isBlocked, actions, onOpenMenu } = props
   const { label, icon, color } = SOURCES[kind]
   const status = describeSourceStatus(connection)
   const rowProps: ListRowProps = {
@@ -76,6 +79,17 @@ export function SourceRow({ kind, connection, permission, actions, onOpenMenu }:
     }
     return (
       <ListRow {...rowProps} actions={renderButton('Connect', () => actions.openWizard(kind))} />
+    )
+  }
+  if (isBlocked) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle="Permission needed"
+        subtitleColor="accentText"
+        onPress={onOpenMenu}
+        actions={renderButton('Allow', actions.openPhoneCalendars)}
+      />
     )
   }
   if (connection.status === 'failed') {

@@ -6,7 +6,12 @@ import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { getAccountKind, needsNewAccountDetails } from '@/services/sources/sourceStatus'
+import { saveConnectedCalendarIds } from '@/services/sources/phoneCalendarFeed'
+import {
+  getAccountKind,
+  isAccountKind,
+  needsNewAccountDetails,
+} from '@/services/sources/sourceStatus'
 import type { SourceKind } from '@/types/contacts'
 import type { AccountKind, SourceConnection } from '@/types/sources'
 
@@ -15,14 +20,17 @@ export type SourceActions = {
   openResult: (importId: string) => void
   openVcardWizard: () => void
   changeAccount: (kind: AccountKind) => void
+  openPhoneCalendars: () => void
   refreshAccount: (kind: AccountKind) => void
   /** Repeats a failed import with the stored account, or else asks for its input again. */
   retrySource: (connection: SourceConnection) => void
   disconnectAccount: (kind: AccountKind) => void
+  disconnectCalendar: () => void
 }
 
 export function useSourceActions(): SourceActions {
-  const { api, sync } = useAccount()
+  const account = useAccount()
+  const { api, sync } = account
   const navigation = useNavigation()
   const confirm = useConfirm()
   const { showError, showSnackbar } = useSnackbar()
@@ -31,8 +39,7 @@ export function useSourceActions(): SourceActions {
   async function openWizard(kind: SourceKind) {
     if (kind === 'network') navigation.navigate('ImportFile', { origin: 'linkedin' })
     else if (kind === 'crm_csv') navigation.navigate('ImportFile', { origin: 'crm' })
-    else if (kind === 'mail' || kind === 'addressbook')
-      navigation.navigate('ConnectAccount', { kind })
+    else if (isAccountKind(kind)) navigation.navigate('ConnectAccount', { kind })
     else if ((await requestPermission()) !== 'denied') navigation.navigate('ImportPhone')
   }
 
@@ -66,13 +73,30 @@ export function useSourceActions(): SourceActions {
     showSnackbar('Disconnected. Your password is erased.')
   }
 
+  async function disconnectCalendar() {
+    const isConfirmed = await confirm({
+      title: 'Disconnect your calendar?',
+      message:
+        'We stop reading it on all your devices, and erase any password or address, upcoming meetings and suggested people. Past meetings and notes stay.',
+      confirmLabel: 'Disconnect and erase',
+      isDestructive: true,
+    })
+    if (!isConfirmed) return
+    await api.disconnectCalendar()
+    await saveConnectedCalendarIds(account, [])
+    sync.requestSync()
+    showSnackbar('Calendar disconnected')
+  }
+
   return {
     openWizard: (kind) => void openWizard(kind).catch(showError),
     openResult: (importId) => navigation.navigate('ImportResult', { importId }),
     openVcardWizard: () => navigation.navigate('ImportFile', { origin: 'vcard' }),
     changeAccount,
+    openPhoneCalendars: () => navigation.navigate('ImportCalendar', { method: 'phone' }),
     refreshAccount,
     retrySource,
     disconnectAccount: (kind) => void disconnectAccount(kind).catch(showError),
+    disconnectCalendar: () => void disconnectCalendar().catch(showError),
   }
 }

@@ -20,12 +20,15 @@ export function useStartImport(kind: SourceKind): StartImportMutation {
   return useExclusiveMutation({
     async mutationFn(content: ImportContent) {
       if ('file' in content) {
-        const fields = { ...content, tier }
+        // A calendar adds no contacts, so it takes no tier.
+        const fields = kind === 'calendar' ? content : { ...content, tier }
         const body = await postImportFile({ http, files }, `/imports/${kind}/file`, fields)
         return zImportAccepted.parse(body).id
       }
       const { data } = await runTransfer('upload', (config) =>
-        api.startImport({ ...config, path: { kind }, body: { ...content, tier } }),
+        kind === 'calendar'
+          ? api.startCalendarImport({ ...config, body: content })
+          : api.startImport({ ...config, path: { kind }, body: { ...content, tier } }),
       )
       return data.id
     },

@@ -1,5 +1,6 @@
 import type { RouteDefinitions } from '@/navigation/routeDefinition'
 import { ConnectAccountScreen } from '@/screens/ConnectAccountScreen'
+import { ImportCalendarScreen } from '@/screens/ImportCalendarScreen'
 import { ImportFileScreen } from '@/screens/ImportFileScreen'
 import { ImportHistoryScreen } from '@/screens/ImportHistoryScreen'
 import { ImportPhoneScreen } from '@/screens/ImportPhoneScreen'
@@ -14,6 +15,11 @@ export const importsRoutes: RouteDefinitions<ImportsParamList> = {
   Sources: { component: SourcesScreen, path: 'sources', title: 'Sources' },
   ImportFile: { component: ImportFileScreen, path: 'sources/file/:origin', title: 'Import a file' },
   ImportPhone: { component: ImportPhoneScreen, path: 'sources/phone', title: 'Phone contacts' },
+  ImportCalendar: {
+    component: ImportCalendarScreen,
+    path: 'sources/calendar/:method',
+    title: 'Connect a calendar',
+  },
   ConnectAccount: {
     component: ConnectAccountScreen,
     path: 'sources/account/:kind',

@@ -5,8 +5,16 @@ function formatContactCount(count: number): string {
   return formatCount(count, 'person', 'people')
 }
 
+const CALENDAR_UNDO_TEXT =
+  'Removes its meetings and the touches they logged, and stops reading that calendar. Your notes stay.'
+
+export function formatCalendarOutcome({ meetingCount }: ImportSummary): string {
+  return meetingCount > 0 ? `${formatCount(meetingCount, 'meeting')} found` : 'No meetings yet'
+}
+
 /** What an undo of the import will do. */
-export function describeUndo({ createdCount, mergedCount }: ImportSummary): string {
+export function describeUndo({ kind, createdCount, mergedCount }: ImportSummary): string {
+  if (kind === 'calendar') return CALENDAR_UNDO_TEXT
   return joinPresent(
     [
       createdCount > 0
@@ -21,6 +29,7 @@ export function describeUndo({ createdCount, mergedCount }: ImportSummary): stri
 
 /** What the undo of the import did. */
 export function describeUndoResult(summary: ImportSummary): string {
+  if (summary.kind === 'calendar') return 'Its meetings and their touches are removed.'
   const { removedContactCount, restoredContactCount, keptContactCount } = summary
   return joinPresent(
     [
@@ -44,6 +53,7 @@ export function formatImportOutcome(summary: ImportSummary): string {
   if (undoStatus === 'running') return 'Undoing…'
   if (undoStatus === 'done') return 'Undone'
   if (status === 'importing') return 'Importing…'
+  if (summary.kind === 'calendar' && status !== 'failed') return formatCalendarOutcome(summary)
   const counts = [
     createdCount > 0 ? `${formatNumber(createdCount)} added` : null,
     mergedCount > 0 ? `${formatNumber(mergedCount)} merged` : null,

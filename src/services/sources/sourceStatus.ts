@@ -1,3 +1,4 @@
+import { ACCOUNT_GUIDES } from '@/constants/accountProviders'
 import type { ColorName } from '@/constants/theme'
 import type { AccountKind, SourceConnection } from '@/types/sources'
 import { formatNumber } from '@/utils/text'
@@ -5,8 +6,13 @@ import { formatNumber } from '@/utils/text'
 /** Repeating the request cannot fix these; the user must change the account's details. */
 const ACCOUNT_DETAIL_ERROR_CODES = [
   'authentication_failed',
+  'calendar_address_refused',
+  'calendar_not_found',
   'credentials_unreadable',
   'host_not_allowed',
+  'no_attendees_found',
+  'no_events_found',
+  'not_a_calendar',
   'unsafe_redirect',
 ]
 
@@ -14,10 +20,14 @@ export function needsNewAccountDetails(errorCode: string | null): boolean {
   return errorCode !== null && ACCOUNT_DETAIL_ERROR_CODES.includes(errorCode)
 }
 
+export function isAccountKind(kind: string): kind is AccountKind {
+  return Object.keys(ACCOUNT_GUIDES).includes(kind)
+}
+
 /** Returns the kind of a connection that has a stored account, and null for any other. */
 export function getAccountKind(connection: SourceConnection | undefined): AccountKind | null {
   if (!connection?.accountLabel) return null
-  return connection.kind === 'mail' || connection.kind === 'addressbook' ? connection.kind : null
+  return isAccountKind(connection.kind) ? connection.kind : null
 }
 
 type ImportCounts = Pick<SourceConnection, 'processedCount' | 'totalCount'>
