@@ -11,10 +11,10 @@ function renderOnboarding(options: RenderOptions = {}) {
   return renderScreen(OnboardingScreen, { name: 'Onboarding', ...options })
 }
 
-it('lists five sources that are not connected', async () => {
+it('lists six sources that are not connected', async () => {
   await renderOnboarding()
 
-  expect(await screen.findAllByText('Not connected')).toHaveLength(5)
+  expect(await screen.findAllByText('Not connected')).toHaveLength(6)
 })
 
 it.each(['Skip', 'Continue'])('opens the tabs on %s', async (buttonName) => {

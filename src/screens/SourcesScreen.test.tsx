@@ -2,8 +2,12 @@ import { buildContact, buildDuplicatePair, buildSourceConnection } from '@test/b
 import { HttpResponse } from '@test/fakes/fakeHttp'
 import { pressButton } from '@test/pressButton'
 import { renderScreen } from '@test/render'
-import { screen, waitFor } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 
+import {
+  buildConnectedCalendarIdsQuery,
+  saveConnectedCalendarIds,
+} from '@/services/sources/phoneCalendarFeed'
 import type { SourceConnection } from '@/types/sources'
 
 import { SourcesScreen } from './SourcesScreen'
@@ -116,4 +120,38 @@ it('links to the duplicate review', async () => {
   await pressButton(/1 possible duplicate/)
 
   expect(getCurrentRoute()?.name).toBe('DuplicateReview')
+})
+
+describe('the calendar', () => {
+  async function renderPhoneCalendar() {
+    const view = await renderScreen(SourcesScreen, {
+      records: {
+        sourceConnections: [buildSourceConnection({ kind: 'calendar', status: 'connected' })],
+      },
+      setUpServer: (server) => server.on('DELETE /sources/calendar', () => new HttpResponse(204)),
+    })
+    await act(() => saveConnectedCalendarIds(view.account, ['work']))
+    return view
+  }
+
+  it('asks for the permission when a connected phone lacks it', async () => {
+    const { getCurrentRoute } = await renderPhoneCalendar()
+
+    await pressButton('Allow: Calendar')
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'ImportCalendar', params: { method: 'phone' } })
+  })
+
+  it('disconnects the server and this phone', async () => {
+    const { account, server } = await renderPhoneCalendar()
+    await screen.findByText('Permission needed')
+    await pressButton(/^Calendar/)
+    await pressButton('Disconnect')
+
+    await pressButton('Disconnect and erase')
+
+    await screen.findByText('Calendar disconnected')
+    expect(server.getRequests('DELETE /sources/calendar')).toHaveLength(1)
+    expect(await buildConnectedCalendarIdsQuery().read(account.database)).toEqual([])
+  })
 })
