@@ -56,8 +56,10 @@ export function createPhoneCalendarService(): PhoneCalendarService {
     // Not the module's own `listEvents`, which reads every calendar when no id matches.
     async readEvents(calendarIds, range) {
       const calendars = (await listNativeCalendars()).filter(({ id }) => calendarIds.includes(id))
-      const eventLists = calendars.map((calendar) => readCalendarEvents(calendar, range))
-      return (await Promise.all(eventLists)).flat()
+      const eventLists: PhoneEvent[][] = []
+      // One at a time: on Android all reads share a date formatter that is not thread-safe.
+      for (const calendar of calendars) eventLists.push(await readCalendarEvents(calendar, range))
+      return eventLists.flat()
     },
   }
 }
