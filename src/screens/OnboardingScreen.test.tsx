@@ -116,7 +116,7 @@ describe('phone contacts refused', () => {
     await refusePermission()
 
     expect(screen.getByText('Done · 42 added')).toBeOnTheScreen()
-    expect(screen.getAllByText('Not connected')).toHaveLength(3)
+    expect(screen.getAllByText('Not connected')).toHaveLength(4)
   })
 
   it('still connects another source', async () => {
