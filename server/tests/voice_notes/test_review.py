@@ -46,6 +46,19 @@ def test_item_about_another_covered_contact_becomes_their_follow_up(done_note, a
     assert [row["contactId"] for row in account.list_records("followUps")] == [contact_id]
 
 
+def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, context):
+    contact_id = account.create_contact(name="Ben Carter")["id"]
+    touch = {"at": format_days_ago(0), "channel": "meeting", "voiceNoteId": done_note["id"]}
+    account.save("touches", contactId=contact_id, **touch)
+    transcript = "Send the proposal on Friday. Ben is training for a marathon."
+
+    account.save("voiceNotes", id=done_note["id"], transcript=transcript)
+    run_queued_tasks(context)
+
+    items = get_note(account, done_note["id"])["extractions"]
+    assert [item["contactId"] for item in items] == [done_note["contactId"], contact_id]
+
+
 def test_accepted_interest_creates_no_follow_up(done_note, account):
     account.save("extractions", id=done_note["extractions"][1]["id"], accepted=True)
 

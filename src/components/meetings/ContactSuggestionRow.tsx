@@ -37,7 +37,7 @@ export function ContactSuggestionRow({ suggestion, actions }: ContactSuggestionR
         </>
       }
     >
-      <AppText variant="secondary">{`${formatCount(meetingCount, 'meeting')}, last on ${lastDate}`}</AppText>
+      <AppText variant="secondary">{`${formatCount(meetingCount, 'meeting')} · ${lastDate}`}</AppText>
     </ListRow>
   )
 }

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
@@ -101,12 +102,13 @@ def complete_note(write: WriteContext, note: VoiceNote, items: list[ExtractedIte
         else:
             extraction.deleted_at = write.now
             write.save_row(extraction)
+    contacts = list_covered_contacts(write.session, note)
     for rank, item in enumerate(items):
         if (item.kind.value, item.text) not in accepted_keys:
             write.save_row(
                 Extraction(
                     user_id=note.user_id,
-                    contact_id=note.contact_id,
+                    contact_id=find_named_contact_id(item.text, contacts) or note.contact_id,
                     voice_note_id=note.id,
                     kind=item.kind.value,
                     text=item.text,
@@ -146,6 +148,21 @@ def covers_contact(session: Session, note: VoiceNote, contact_id: UUID) -> bool:
         return True
     query = select(Touch.id).where(Touch.contact_id == contact_id, Touch.voice_note_id == note.id)
     return session.exec(query).first() is not None
+
+
+def list_covered_contacts(session: Session, note: VoiceNote) -> Sequence[Contact]:
+    touched_ids = select(Touch.contact_id).filter_by(
+        user_id=note.user_id, voice_note_id=note.id, deleted_at=None
+    )
+    contact_ids = [note.contact_id, *session.exec(touched_ids)]
+    return session.exec(select(Contact).where(col(Contact.id).in_(contact_ids))).all()
+
+
+def find_named_contact_id(text: str, contacts: Sequence[Contact]) -> UUID | None:
+    """Return the id of the only contact whose first name is a word of `text`."""
+    words = set(re.findall(r"[\w-]+", text))
+    named_ids = [contact.id for contact in contacts if contact.name.partition(" ")[0] in words]
+    return named_ids[0] if len(named_ids) == 1 else None
 
 
 def list_extractions(session: Session, note_id: UUID) -> Sequence[Extraction]:
