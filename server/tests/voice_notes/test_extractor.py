@@ -10,7 +10,7 @@ WEDNESDAY = date(2027, 1, 13)
 
 
 def extract_items(text, contact_name="Maya Okafor"):
-    items = RuleBasedExtractor().extract_items(text, WEDNESDAY, contact_name)
+    items = RuleBasedExtractor().extract_items(text, WEDNESDAY, contact_name, "US")
     return [(item.kind, item.text, item.due_date and item.due_date.isoformat()) for item in items]
 
 

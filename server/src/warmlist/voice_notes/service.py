@@ -90,7 +90,8 @@ def queue_note(write: WriteContext, note: VoiceNote) -> None:
 def extract_items(
     extractor: Extractor, text: str, recorded_at: datetime, user: User, contact: Contact
 ) -> list[ExtractedItem]:
-    return extractor.extract_items(text, get_local_date(recorded_at, user.timezone), contact.name)
+    recorded_on = get_local_date(recorded_at, user.timezone)
+    return extractor.extract_items(text, recorded_on, contact.name, user.phone_region)
 
 
 def complete_note(write: WriteContext, note: VoiceNote, items: list[ExtractedItem]) -> None:

@@ -3,62 +3,70 @@
 import re
 from dataclasses import dataclass
 from datetime import date
-from itertools import accumulate
+from itertools import accumulate, pairwise
 
 from warmlist.voice_notes.extraction import boundaries
 from warmlist.voice_notes.extraction.facts import INTEREST, is_phatic
 from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_negated
+from warmlist.voice_notes.extraction.mapped_text import MappedText
 from warmlist.voice_notes.extraction.phrasing import (
     LEADING_FILLER,
     remove_mentions,
     strip_filler,
     strip_reporting_prefix,
 )
+from warmlist.voice_notes.extraction.protocol import Span
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
 
-SENTENCE_END = re.compile(r"[.!?;]+(?: |$)|[()]")
+SENTENCE = re.compile(r"(?:[^.!?;()]|[.!?;](?! |$))+")
+# The three limits bound the text that any pattern sees, which keeps extraction linear in the note.
+WORD = re.compile(r"\S{1,100}")
 LOOKAHEAD_WORD_COUNT = 16
 MAX_CLAUSE_WORD_COUNT = 40
+MAX_CLAUSE_LENGTH = 300
 
 
 @dataclass(frozen=True)
 class Clause:
     text: str
+    span: Span
     is_sentence_start: bool
 
 
-def split_clauses(note: str, today: date) -> list[Clause]:
+def split_clauses(note: MappedText, today: date) -> list[Clause]:
     return [
-        Clause(text, is_sentence_start=index == 0)
-        for sentence in SENTENCE_END.split(note)
-        for index, text in enumerate(_split_sentence(sentence, today))
+        clause
+        for sentence in SENTENCE.finditer(note.text)
+        for clause in _split_sentence(note, list(WORD.finditer(note.text, *sentence.span())), today)
     ]
 
 
-def _split_sentence(sentence: str, today: date) -> list[str]:
-    words = sentence.split()
-    clauses: list[str] = []
-    start = 0
-    for index in _find_word_indexes_outside_dates(words, today):
-        before = " ".join(words[start:index])
-        after = " ".join(words[index : index + LOOKAHEAD_WORD_COUNT])
-        if index - start >= MAX_CLAUSE_WORD_COUNT or _is_boundary(before, after, today):
-            clauses.append(before)
-            start = index
+def _split_sentence(note: MappedText, matches: list[re.Match[str]], today: date) -> list[Clause]:
+    words = [match.group() for match in matches]
+    indexes_inside_dates = _find_word_indexes_inside_dates(words, today)
+    starts = [0]
+    for index in range(1, len(words)):
+        before = " ".join(words[starts[-1] : index])
+        after = " ".join(words[index : index + LOOKAHEAD_WORD_COUNT])[:MAX_CLAUSE_LENGTH]
+        is_full = index - starts[-1] >= MAX_CLAUSE_WORD_COUNT or len(before) >= MAX_CLAUSE_LENGTH
+        if is_full or (index not in indexes_inside_dates and _is_boundary(before, after, today)):
+            starts.append(index)
             if omitted := boundaries.OMITTED_SUBJECT.match(f"{strip_filler(before)}|{after}"):
                 words[index] = omitted["plural"] or omitted["singular"]
-    clauses.append(" ".join(words[start:]))
-    return [text for clause in clauses if (text := strip_filler(clause))]
-
-
-def _find_word_indexes_outside_dates(words: list[str], today: date) -> list[int]:
-    mentions = find_date_mentions(" ".join(words), today)
-    word_offsets = accumulate(len(word) + 1 for word in words[:-1])
     return [
-        index
-        for index, offset in enumerate(word_offsets, start=1)
-        if not any(mention.start < offset < mention.end for mention in mentions)
+        Clause(
+            text, note.get_source_span(matches[start].start(), matches[end - 1].end()), start == 0
+        )
+        for start, end in pairwise([*starts, len(words)])
+        if (text := strip_filler(" ".join(words[start:end])))
     ]
+
+
+def _find_word_indexes_inside_dates(words: list[str], today: date) -> set[int]:
+    mentions = find_date_mentions(" ".join(words), today)
+    offsets = {offset for item in mentions for offset in range(item.start + 1, item.end)}
+    word_offsets = accumulate(len(word) + 1 for word in words[:-1])
+    return {index for index, offset in enumerate(word_offsets, start=1) if offset in offsets}
 
 
 def _is_boundary(before: str, after: str, today: date) -> bool:

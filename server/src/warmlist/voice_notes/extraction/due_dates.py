@@ -4,9 +4,10 @@ from datetime import date, timedelta
 from itertools import pairwise
 
 from warmlist.voice_notes.extraction.facts import is_past_tense
+from warmlist.voice_notes.extraction.mapped_text import MappedText
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.day_rules import UNIT_LENGTHS
-from warmlist.voice_notes.spoken_dates.grammar import DateMention
+from warmlist.voice_notes.spoken_dates.grammar import DateMention, find_date_mentions
 from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, parse_number
 
 DEADLINE_PREPOSITIONS = {"by", "before", "no later than", "on or before", "ahead of"}
@@ -54,20 +55,16 @@ BACK_REFERENCE_OFFSETS = [
 ]
 
 
-def remove_retracted_dates(text: str, mentions: list[DateMention]) -> str:
+def remove_retracted_dates(note: MappedText, today: date) -> MappedText:
     """Turn "Tuesday, no wait, Wednesday" and "Wednesday, not Tuesday" into "Wednesday"."""
-    spans = [
-        (mention.start, following.start)
-        for mention, following in pairwise(mentions)
-        if CORRECTION.fullmatch(text, mention.end, following.start)
-        and text[mention.end : following.start].strip(", ") != "or"
-    ]
-    for previous, mention in pairwise(mentions):
-        if NEGATION_PREFIX.fullmatch(text, previous.end, mention.start):
-            spans.append((previous.end, mention.end))
-    for start, end in sorted(spans, reverse=True):
-        text = text[:start] + text[end:]
-    return text
+    edits = []
+    for first, second in pairwise(find_date_mentions(note.text, today)):
+        separator = note.text[first.end : second.start]
+        if CORRECTION.fullmatch(separator) and separator.strip(", ") != "or":
+            edits.append((first.start, second.start, ""))
+        elif NEGATION_PREFIX.fullmatch(separator):
+            edits.append((first.end, second.end, ""))
+    return note.replace_ranges(edits)
 
 
 def select_due_mention(clause: str, mentions: list[DateMention]) -> DateMention | None:

@@ -4,7 +4,9 @@ from dataclasses import dataclass, field, replace
 from datetime import date
 
 from warmlist.voice_notes.extraction import references
+from warmlist.voice_notes.extraction.action_parts import parse_action
 from warmlist.voice_notes.extraction.clauses import Clause, split_clauses
+from warmlist.voice_notes.extraction.contact_details import find_contact_detail
 from warmlist.voice_notes.extraction.due_dates import (
     compute_due_date,
     remove_retracted_dates,
@@ -23,7 +25,7 @@ from warmlist.voice_notes.extraction.phrasing import (
     strip_reporting_prefix,
     strip_subject,
 )
-from warmlist.voice_notes.extraction.protocol import ExtractedItem, ExtractionKind
+from warmlist.voice_notes.extraction.protocol import ExtractedItem, ExtractionKind, Span
 from warmlist.voice_notes.patterns import compile_pattern
 from warmlist.voice_notes.spoken_dates.grammar import DateMention, find_date_mentions
 
@@ -35,16 +37,23 @@ CONDITION = compile_pattern(r"(?:if|when|once|after|before|as soon as|unless|nex
 
 
 class RuleBasedExtractor:
-    def extract_items(self, text: str, recorded_on: date, contact_name: str) -> list[ExtractedItem]:
-        note = normalize_note(text)
-        note = remove_retracted_dates(note, find_date_mentions(note, recorded_on))
+    def extract_items(
+        self, text: str, recorded_on: date, contact_name: str, region: str
+    ) -> list[ExtractedItem]:
+        note = remove_retracted_dates(normalize_note(text, region), recorded_on)
         reader = _NoteReader(recorded_on, contact_name)
         for clause in split_clauses(note, recorded_on):
             reader.read_clause(clause)
-        items = (
-            replace(item, text=format_item_text(item.text, contact_name)) for item in reader.items
-        )
-        return [item for item in dict.fromkeys(items) if item.text][:MAX_ITEM_COUNT]
+        items = (_finish_item(item, contact_name) for item in reader.items)
+        unique_items = {(item.kind, item.text, item.due_date): item for item in items if item.text}
+        return list(unique_items.values())[:MAX_ITEM_COUNT]
+
+
+def _finish_item(item: ExtractedItem, contact_name: str) -> ExtractedItem:
+    if item.kind is ExtractionKind.FOLLOWUP:
+        parts = parse_action(item.text, contact_name)
+        item = replace(item, owner=parts.owner, verb=parts.verb, object=parts.object)
+    return replace(item, text=format_item_text(item.text, contact_name))
 
 
 @dataclass
@@ -56,8 +65,10 @@ class _NoteReader:
     items: list[ExtractedItem] = field(default_factory=list)
     leading_date: date | None = None
     condition: str = ""
+    span: Span = field(init=False)
 
     def read_clause(self, clause: Clause) -> None:
+        self.span = clause.span
         if clause.is_sentence_start and self.items:
             self.leading_date, self.condition = None, ""
         text = expand_assignment(strip_reporting_prefix(clause.text), self.contact_name)
@@ -89,7 +100,9 @@ class _NoteReader:
             self.items[-1] = replace(self.items[-1], due_date=due_date or self.items[-1].due_date)
             return
         condition = self.condition[:1].lower() + self.condition[1:]
-        self.items.append(ExtractedItem(ExtractionKind.FOLLOWUP, f"{action} {condition}", due_date))
+        self.items.append(
+            ExtractedItem(ExtractionKind.FOLLOWUP, f"{action} {condition}", self.span, due_date)
+        )
         self.condition = ""
 
     def _infer_date(self, action: str) -> date | None:
@@ -124,26 +137,36 @@ class _NoteReader:
             remark
         ):
             # "The insurance certificate, he needs that by Monday."
-            self.items[-1] = ExtractedItem(ExtractionKind.FOLLOWUP, self.items[-1].text, due_date)
+            self.items[-1] = ExtractedItem(
+                ExtractionKind.FOLLOWUP, self.items[-1].text, self.span, due_date
+            )
         elif references.STATED_DEADLINE.search(remark):
-            self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", due_date))
+            self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", self.span, due_date))
         else:
             self.leading_date = due_date
 
     def _add_fact(self, text: str, mentions: list[DateMention]) -> None:
         mention = None if is_negated(text) else select_event_mention(text, mentions, self.today)
         self.leading_date, self.condition = None, ""
+        if detail := find_contact_detail(text, self.contact_name, self.today):
+            self.items.append(ExtractedItem(ExtractionKind.CONTEXT, text, self.span, detail=detail))
+            return
         kind = classify_fact(text)
         if mention:
             is_range = any(item.preposition in RANGE_PREPOSITIONS for item in mentions)
             event = text if is_range else remove_mentions(text, [mention])
             self.items.append(
                 ExtractedItem(
-                    ExtractionKind.DATE, format_event_text(event, self.contact_name), mention.value
+                    ExtractionKind.DATE,
+                    format_event_text(event, self.contact_name),
+                    self.span,
+                    mention.value,
                 )
             )
             if kind is not ExtractionKind.INTEREST:
                 return
             text = format_event_text(event, self.contact_name)
         if kind:
-            self.items.append(ExtractedItem(kind, strip_subject(text, self.contact_name)))
+            self.items.append(
+                ExtractedItem(kind, strip_subject(text, self.contact_name), self.span)
+            )

@@ -2,10 +2,13 @@
 
 import re
 import unicodedata
+from functools import partial
 
+from warmlist.voice_notes.extraction.mapped_text import MappedText, Replacement
 from warmlist.voice_notes.extraction.verbs import ACTION, PAST, PLAIN_ACTION
 from warmlist.voice_notes.extraction.vocabulary import ADVERBS, OBJECT_PRONOUN
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.numeric_dates import NUMERIC_DATE, spell_numeric_date
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 FILLER = build_alternation(
@@ -40,6 +43,7 @@ PUNCTUATION_REWRITES = [
     (r"\bw/ ?", "with "),
     (r"\bre: ?", "re "),
     (r"\s+", " "),
+    (r"([,:;.!?])(?: ?[,:;.!?])+", r"\1"),
     (rf",? ?(?<![\w'-]){FILLER}(?![\w'-]),?", " "),
 ]
 WORD_REWRITES = [
@@ -50,6 +54,7 @@ WORD_REWRITES = [
     ("lemme", "let me"),
     ("imma|i'?mma", "I will"),
     (r"(fix|go)in'?(?= to\b)", r"\1ing"),
+    ("b-?day", "birthday"),
     ("arvo", "afternoon"),
     ("tmw|tmr|tmrrw|tomoz|2moro", "tomorrow"),
     ("(next|this) wk", r"\1 week"),
@@ -106,14 +111,17 @@ RECOGNITION_REWRITES = [
     (rf"(?:buy|bye)(?= (?:{WEEKDAY}|tomorrow|the end of)\b)", "by"),
 ]
 
-REWRITES = [
+REWRITES: list[tuple[re.Pattern[str], Replacement]] = [
+    (re.compile(r".[\u0300-\u036f]{1,4}"), lambda match: unicodedata.normalize("NFC", match[0])),
     *((compile_pattern(pattern), text) for pattern, text in PUNCTUATION_REWRITES),
+    (re.compile(" {2,}"), " "),
     *((compile_phrase(pattern), text) for pattern, text in WORD_REWRITES + RECOGNITION_REWRITES),
 ]
 
 
-def normalize_note(text: str) -> str:
-    text = unicodedata.normalize("NFC", text)
+def normalize_note(text: str, region: str) -> MappedText:
+    note = MappedText.from_source(text)
+    note = note.replace_matches(NUMERIC_DATE, partial(spell_numeric_date, region=region))
     for pattern, replacement in REWRITES:
-        text = re.sub(" {2,}", " ", pattern.sub(replacement, text))
-    return text.strip()
+        note = note.replace_matches(pattern, replacement)
+    return note

@@ -40,7 +40,8 @@ PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
 ACTION = join_alternatives(ACTION_VERBS)
 
 CONTACTING = build_alternation(
-    "call, ring, phone, email, text, message, ping, reach out, follow up, check in, write, get back"
+    """call, ring, phone, email, text, message, ping, reach out, follow up, check in, write,
+    get back, touch base"""
 )
 MEETING = build_alternation(
     """be in touch, meet, talk, speak, chat, catch up, reconnect, regroup, sync, touch base,

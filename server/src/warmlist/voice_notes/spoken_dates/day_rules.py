@@ -159,11 +159,6 @@ DAY_OF_MONTH = (
     rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next) month))(?P<day>{ORDINAL})"
     rf"(?! {RANKED_NOUN}\b)(?: of (?:the|this|(?P<next>next)) month)?"
 )
-NUMERIC_DATE_LEAD = r"(?:(?<=\bon )|(?<=\bby )|(?<=\bdue )|(?<=\bis )|(?<=\bbefore )|(?<=\bfor ))"
-NUMERIC_MONTH = r"(?P<month>0?[1-9]|1[0-2])"
-# 3/4 is 3 April or March 4 depending on the country, so only days above 12 are read.
-UNAMBIGUOUS_DAY = r"(?P<day>1[3-9]|2\d|3[01])"
-NUMERIC_YEAR = r"(?:/(?P<year>20\d\d))?(?!/)"
 
 DAY_RULES = [
     DateRule(compile_phrase(pattern), resolve)
@@ -217,11 +212,6 @@ DAY_RULES = [
             resolve_numbered_weekday,
         ),
         (r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)", resolve_calendar_date),
-        (rf"{NUMERIC_MONTH}/{UNAMBIGUOUS_DAY}{NUMERIC_YEAR}", resolve_calendar_date),
-        (
-            rf"{NUMERIC_DATE_LEAD}(?!24/7\b){UNAMBIGUOUS_DAY}/{NUMERIC_MONTH}{NUMERIC_YEAR}",
-            resolve_calendar_date,
-        ),
         (rf"(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
         (
             r"(?:(?<=\bbefore )|(?<=\bafter )|(?<=\bby )|(?<=\buntil ))"

@@ -73,10 +73,10 @@ def _find_longest_matches(text: str) -> list[tuple[DateRule, Match[str]]]:
     candidates = [(rule, match) for rule in RULES for match in rule.pattern.finditer(text)]
     candidates.sort(key=lambda candidate: -len(candidate[1].group()))
     selected: list[tuple[DateRule, Match[str]]] = []
+    used_offsets: set[int] = set()
     for rule, match in candidates:
-        if all(
-            match.end() <= other.start() or other.end() <= match.start() for _, other in selected
-        ):
+        if used_offsets.isdisjoint(range(*match.span())):
+            used_offsets.update(range(*match.span()))
             selected.append((rule, match))
     return sorted(selected, key=lambda candidate: candidate[1].start())
 

@@ -1,0 +1,58 @@
+"""Reads the owner, verb and object of an instruction."""
+
+from dataclasses import dataclass
+
+from warmlist.contacts.models import FollowUpOwner
+from warmlist.voice_notes.extraction.verbs import ACTION, CONTACTING
+from warmlist.voice_notes.extraction.vocabulary import DETERMINER
+from warmlist.voice_notes.patterns import compile_pattern
+
+# The forms in which `instructions` phrases what the contact owes.
+AWAITED = compile_pattern(
+    r"(?:waiting (?:for|on) (?:[^ ]+ ){1,3}?to (?=" + ACTION + r"\b|let )"
+    r"|(?P<reply>(?:waiting to )?hear(?: back)?(?: from [^ ]+)?)|waiting (?:for|on) (?P<thing>))"
+)
+VERB = compile_pattern(rf"(?:{ACTION}|let|owe)(?: (?:back|up|over|out|off))?(?![\w'-])")
+PERSON = r"(?:him|them|me|us|her(?= (?:a|an|the|some|my|our|about|re|on)\b|$))"
+RECIPIENT = compile_pattern(
+    rf"^(?:(?:with |to )?{PERSON}\b|(?-i:[A-Z]\w+)(?= {DETERMINER} ))|\b(?:to|with|for) {PERSON}$"
+)
+TOPIC = compile_pattern(r"(?:^| )(?:about|re|regarding|on|for) (?P<topic>.+)")
+TOPIC_VERB = compile_pattern(rf"(?:{CONTACTING}|ask|talk|speak|check back|circle back)\b")
+CONDITION = compile_pattern(r"(?:^| )(?:if|when|once|unless|because|so that|as soon as|asap)\b.*")
+
+
+@dataclass(frozen=True)
+class ActionParts:
+    owner: FollowUpOwner
+    verb: str | None
+    object: str | None
+
+
+def parse_action(action: str, contact_name: str) -> ActionParts:
+    awaited = AWAITED.match(action)
+    remainder = action[awaited.end() :] if awaited else action
+    is_verbless = awaited and (awaited["reply"] or awaited["thing"] is not None)
+    verb = None if is_verbless else VERB.match(remainder)
+    first_name = contact_name.partition(" ")[0].casefold()
+    words = remainder[verb.end() if verb else 0 :].split()
+    complement = CONDITION.sub("", " ".join(words))
+    if (awaited and awaited["reply"]) or (verb and TOPIC_VERB.match(remainder)):
+        topic = TOPIC.search(complement)
+        complement = topic["topic"] if topic else ""
+    else:
+        complement = _remove_recipient(complement, first_name)
+    return ActionParts(
+        owner="contact" if awaited else "user",
+        verb=verb.group().lower() if verb else None,
+        object=complement.strip(" ,:") or None,
+    )
+
+
+def _remove_recipient(complement: str, first_name: str) -> str:
+    words = complement.split()
+    if words and words[0].casefold() == first_name:
+        return " ".join(words[1:])
+    if words and words[-1].casefold() == first_name:
+        complement = " ".join([*words[:-1], "them"])
+    return RECIPIENT.sub("", complement).strip().removeprefix("about ")
