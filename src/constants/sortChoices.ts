@@ -38,7 +38,7 @@ export const SORT_CHOICE_STYLES: Record<SortChoice, SortChoiceStyle> = {
   },
   archive: {
     label: 'Archive',
-    description: 'Never suggest',
+    description: 'Not relevant',
     outcome: 'archived',
     icon: ArrowLeft,
     color: 'textSecondary',

@@ -30,7 +30,11 @@ export function SortDeck({ entry: { contact, lastNote }, onSwipe }: SortDeckProp
         style={styles.card}
         onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
       >
-        <SwipeSurface key={contact.id} isHorizontalOnly={isOverflowing} onSwipe={onSwipe}>
+        <SwipeSurface
+          key={`${contact.id}-${isOverflowing}`}
+          isHorizontalOnly={isOverflowing}
+          onSwipe={onSwipe}
+        >
           <SortCard contact={contact} lastNote={lastNote} />
         </SwipeSurface>
       </View>
