@@ -1,9 +1,12 @@
 import type { Contact } from '@/types/contacts'
-import { type Cadence, getCadenceDays } from '@/utils/contacts/cadence'
+import {
+  type Cadence,
+  countDaysOverdue,
+  type DueState,
+  getCadenceDays,
+} from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
 import { addCalendarDays, countDaysBetween, formatMonth, formatShortDate } from '@/utils/time/dates'
-
-import { countDaysOverdue, type DueState } from './cadence'
 
 type ArchivableDueState = DueState & { isArchived?: boolean }
 type LabelledContact = ArchivableDueState & Cadence & Pick<Contact, 'lastTouchAt'>
