@@ -132,6 +132,8 @@ def export_csv_record(account):
     ("name", "expected_line"),
     [
         ("Ann van der Berg, PhD", "N:van der Berg;Ann;;;PhD"),
+        ("Ann Lee, CFA®", "N:Lee;Ann;;;CFA"),
+        ("Ann Lee | We are hiring", "N:Lee;Ann;;;"),
         ("Robert King Jr.", "N:King;Robert;;;Jr."),
         ("Dr. Mary Jo Smith", "N:Smith;Mary;Jo;Dr.;"),
         ("Maya Okafor", "N:Okafor;Maya;;;"),

@@ -143,6 +143,6 @@ def test_preview_describes_each_column(account):
 
 
 def test_preview_of_unknown_headers_leaves_the_mapping_to_the_user(account):
-    preview = preview_rows(account, "Kuka,Yritys", "Ann,Acme")
+    preview = preview_rows(account, "Nor,Enpresa", "Ann,Acme")
 
     assert [column["field"] for column in preview["columns"]] == [None, None]

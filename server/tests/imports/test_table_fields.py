@@ -1,5 +1,7 @@
 """The fields that a table spreads over columns, with the headers that real exporters write."""
 
+import unicodedata
+
 import pytest
 
 from tests.imports.parsers import list_unused_names, parse_row, parse_rows
@@ -194,3 +196,61 @@ def test_emails_past_the_limit_are_reported():
     parsed = parse_rows(["Name", "Email"], ["Ann", emails])
 
     assert (len(parsed.rows[0].emails), parsed.report.counts) == (51, {"too_many_values": 1})
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        "Förnamn,Efternamn,E-postadress,Mobiltelefon,Företag",
+        "Imię,Nazwisko,Adres e-mail,Telefon komórkowy,Firma",
+        "Имя,Фамилия,Электронная почта,Телефон,Компания",
+        "名,姓,メールアドレス,携帯電話,会社名",
+        "이름,성,이메일,휴대폰,회사",
+        "Attendee First Name,Attendee Last Name,Your email,Phone (optional),Current Company",
+    ],
+)
+def test_maps_translated_and_form_headers(headers):
+    cells = ["Ann", "Lee", "ann@example.com", "202-555-0101", "Acme"]
+
+    (row,) = parse_rows(headers.split(","), cells).rows
+
+    assert (row.name, row.company) == ("Ann Lee", "Acme")
+    assert (row.emails, row.phones) == (("ann@example.com",), ("+12025550101",))
+
+
+def test_numbered_and_qualified_note_columns_are_joined():
+    row = parse_row({"Name": "Ann", "Notes 1": "Sails", "Internal Notes": "Skis"})
+
+    assert row.about == "Sails\n\nSkis"
+
+
+@pytest.mark.parametrize(
+    ("value", "expected_phones"), [("(202) 555-0101", ("+12025550101",)), ("Room 12", ())]
+)
+def test_office_column_is_a_phone_if_it_holds_numbers(value, expected_phones):
+    assert parse_row({"Name": "Ann", "Office": value}).phones == expected_phones
+
+
+def test_social_column_gives_the_profile_url():
+    row = parse_row({"Name": "Ann", "Social": "https://www.linkedin.com/in/ann"})
+
+    assert row.profile_url == "https://www.linkedin.com/in/ann"
+
+
+@pytest.mark.parametrize("literal", ["NULL", "None", "nan", "\\N"])
+def test_null_literal_is_not_a_value(literal):
+    assert parse_row({"Name": "Ann", "Company": literal}).company is None
+
+
+def test_name_that_resembles_a_null_literal_is_kept():
+    assert parse_row({"First Name": "Nan", "Last Name": "Null"}).name == "Nan Null"
+
+
+def test_decomposed_korean_name_is_joined_family_name_first():
+    given_name, family_name = (unicodedata.normalize("NFD", part) for part in ("도윤", "남궁"))
+
+    assert parse_row({"First Name": given_name, "Last Name": family_name}).name == "남궁도윤"
+
+
+def test_system_label_with_a_no_break_space_is_left_out():
+    assert parse_row({"Name": "Ann", "Labels": "Choir ::: *\u00a0family"}).tags == ("Choir",)

@@ -98,6 +98,17 @@ def test_joined_files_keep_their_own_encodings():
     assert parse_names(outlook_card + build_vcard("FN:Zoë").encode("utf-8-sig")) == ["Анна", "Zoë"]
 
 
+@pytest.mark.parametrize(
+    "card",
+    [
+        "BEGIN:VCARD\n  VERSION:3.0\n  FN:An\n   n\nEND:VCARD\n",
+        "\tBEGIN:VCARD\n\tVERSION:3.0\n\tFN:Ann\n\tEND:VCARD\n",
+    ],
+)
+def test_indented_cards_are_read(card):
+    assert parse_names(card + card + build_vcard("FN:Bo")) == ["Ann", "Ann", "Bo"]
+
+
 def test_line_folded_inside_a_character_is_joined():
     assert parse_names(b"BEGIN:VCARD\r\nFN:Zo\xc3\r\n \xab\r\nEND:VCARD") == ["Zoë"]
 
@@ -110,6 +121,8 @@ def test_line_folded_inside_a_character_is_joined():
         (["N:Lee;Ann", "FN:Lee, Ann"], "Ann Lee"),
         (["N:King;Robert;;;Jr."], "Robert King Jr."),
         (["N:欧阳;芷晴"], "欧阳芷晴"),
+        (["N:山田;太郎", "FN:太郎 山田"], "山田太郎"),
+        (["N:Lee;Ann", "FN:ann@example.com"], "Ann Lee"),
         (["NICKNAME:Skip"], "Skip"),
         (["ORG:Acme", "EMAIL:info@example.com"], "Acme"),
     ],
@@ -126,7 +139,12 @@ def test_reads_the_nickname(line):
 
 
 @pytest.mark.parametrize(
-    "line", [r"NOTE:Sails\, skis.\nCash.", "NOTE;QUOTED-PRINTABLE:Sails, skis.=0D=0A=\r\nCash."]
+    "line",
+    [
+        r"NOTE:Sails\, skis.\nCash.",
+        "NOTE;QUOTED-PRINTABLE:Sails, skis.=0D=0A=\r\nCash.",
+        "NOTE:Sails, skis.\r\nCash.",
+    ],
 )
 def test_note_keeps_its_lines(line):
     assert parse_card(line).about == "Sails, skis.\nCash."
@@ -138,6 +156,7 @@ def test_note_keeps_its_lines(line):
         (["ADR:;;1 Elm St;Boston;MA;02110;USA"], "Boston, MA, USA"),
         (["ADR:;;;Leeds", "ADR;TYPE=pref:;;;Boston"], "Boston"),
         ([r"ADR:;;1 Elm St\nBoston;;;;"], "1 Elm St, Boston"),
+        ([r"ADR:;1 Elm St\nBoston;;;;;"], "1 Elm St, Boston"),
         ([r"LABEL:1 Elm St\nBoston"], "1 Elm St, Boston"),
         ([r'ADR;LABEL="1 Elm St\nBoston":;;;;;;'], "1 Elm St, Boston"),
     ],

@@ -7,6 +7,8 @@ import nameparser
 from warmlist.imports.parsing.names import SALUTATIONS, NameParts
 
 _TWO_PLAIN_WORDS_PATTERN = re.compile(r"([A-Z][a-zß-ÿ]+) ([A-Z][a-zß-ÿ]{3,})")
+# What people add to their LinkedIn name: a slogan, and the trademark sign of a qualification.
+_DECORATION_PATTERN = re.compile(r" [|•·\u2013\u2014-] .*|[®™]")
 
 
 def split_name(name: str, company: str | None) -> NameParts:
@@ -17,7 +19,7 @@ def split_name(name: str, company: str | None) -> NameParts:
     match = _TWO_PLAIN_WORDS_PATTERN.fullmatch(name)
     if match and match[1].lower() not in SALUTATIONS:
         return NameParts(family=match[2], given=match[1])
-    parsed = nameparser.parse(name)
+    parsed = nameparser.parse(_DECORATION_PATTERN.sub("", name))
     if not (parsed.given or parsed.family):
         return NameParts(given=name)
     return NameParts(parsed.family, parsed.given, parsed.middle, parsed.title, parsed.suffix)

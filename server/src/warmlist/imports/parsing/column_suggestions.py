@@ -23,6 +23,11 @@ _CUSTOMER_KEY_PATTERN = re.compile("(?:is)?(?:customer|client)")
 _GENERIC_STAGE_PATTERN = re.compile(
     "(?:person|contact|lead|client|customer|account|relationship)?(?:status|type|typ)|relationship"
 )
+# Yahoo's export, and many a spreadsheet, leave out the word "phone".
+_PHONE_LABEL_KEYS = ("home", "work", "office", "business", "direct", "number")
+_LINK_KEYS = ("link", "social", "socialmedia", "socialprofile")
+_PHONE_VALUE_PATTERN = re.compile(r"'?\+?(?:[ ().-]{0,3}\d){10,15}$")
+_PROFILE_VALUE_PATTERN = re.compile(r"linkedin\.com/in/", re.IGNORECASE)
 
 
 def suggest_column_mapping(
@@ -74,7 +79,16 @@ def _classify_by_values(
     if _CUSTOMER_KEY_PATTERN.fullmatch(key) and ContactField.COMPANY not in samples:
         names = set(samples.get(ContactField.NAME, ())) - {""}
         return ContactField.COMPANY if names.isdisjoint(map(fold_text, values)) else None
+    if key in _PHONE_LABEL_KEYS and _matches_most_values(_PHONE_VALUE_PATTERN, values):
+        return ContactField.PHONE
+    if key in _LINK_KEYS and any(map(_PROFILE_VALUE_PATTERN.search, values)):
+        return ContactField.WEBSITE
     return None
+
+
+def _matches_most_values(pattern: re.Pattern[str], values: Sequence[str]) -> bool:
+    filled_values = list(filter(None, values))
+    return 2 * sum(1 for value in filled_values if pattern.match(value)) > len(filled_values)
 
 
 def _is_birthday_only_a_day(samples: dict[ContactField, list[str]]) -> bool:

@@ -6,6 +6,7 @@ from enum import StrEnum
 from functools import lru_cache
 
 from warmlist.core.text import split_folded_words
+from warmlist.imports.parsing.translated_headers import TRANSLATED_HEADERS
 
 
 class ContactField(StrEnum):
@@ -62,6 +63,11 @@ MULTI_COLUMN_FIELDS = frozenset(
 WARMLIST_ID_HEADER_KEY = "warmlistid"
 _MAX_HEADER_LENGTH = 60
 
+
+def build_header_key(header: str) -> str:
+    return "".join(split_folded_words(header[:_MAX_HEADER_LENGTH]))
+
+
 # Header keys of each field, best first: a field that takes one column takes the best one present.
 _HEADER_KEYS = {
     ContactField.NAME: "fullname name displayname contact person clientname customername "
@@ -78,22 +84,23 @@ _HEADER_KEYS = {
     "organisationname organisation accountname associatedcompany associatedcompanyprimary "
     "primaryassociatedcompany companyaccount employer businessname firma unternehmen "
     "societe entreprise empresa organizacion bedrijf azienda societa business firm "
-    "defaultaddresscompany",
+    "defaultaddresscompany companyorganization org relatedcompany",
     ContactField.TITLE: "jobtitle position organizationtitle organization1title title "
-    "designation role jobrole fonction poste cargo puesto functie ruolo",
+    "jobposition designation role jobrole fonction poste cargo puesto functie ruolo",
     ContactField.STAGE: "lifecyclestage lifecycle lifecyclestatus stage salesstage dealstage",
     ContactField.ABOUT: "notes note about description comments comment remarks background "
     "backgroundinfo bio notizen notiz bemerkungen beschreibung commentaires remarques notas "
-    "comentarios observaciones observacoes notities opmerkingen howwemet",
+    "comentarios observaciones observacoes notities opmerkingen howwemet wherewemet "
+    "memo details",
     ContactField.LOCATION: "location basedin citystate standort",
     ContactField.PROFILE_URL: "profileurl linkedinurl linkedinprofileurl linkedinprofile "
-    "linkedin url profile",
-    ContactField.BIRTHDAY: "birthday birthdate dateofbirth dob geburtstag geburtsdatum "
+    "linkedin linkedinlink url profile",
+    ContactField.BIRTHDAY: "birthday birthdate dateofbirth dob bday geburtstag geburtsdatum "
     "datedenaissance anniversaire cumpleanos fechadenacimiento verjaardag geboortedatum "
     "datadinascita compleanno datadenascimento",
-    ContactField.BIRTH_DAY: "dayofbirth birthdayday birthdayofmonth",
-    ContactField.BIRTH_MONTH: "birthmonth monthofbirth birthdaymonth geburtsmonat",
-    ContactField.BIRTH_YEAR: "birthyear yearofbirth birthdayyear geburtsjahr",
+    ContactField.BIRTH_DAY: "dayofbirth birthdayday birthdayofmonth dobday",
+    ContactField.BIRTH_MONTH: "birthmonth monthofbirth birthdaymonth dobmonth geburtsmonat",
+    ContactField.BIRTH_YEAR: "birthyear yearofbirth birthdayyear dobyear geburtsjahr",
     ContactField.CONNECTED_ON: "connectedon connected connecteddate dateconnected vernetztam",
     ContactField.LAST_CONTACTED: "lastcontacted lastcontacteddate lastcontactedon lastcontact "
     "lastcontactdate lasttouch lastactivitydate lastactivity lastactivitytime letzterkontakt "
@@ -108,8 +115,12 @@ _HEADER_KEYS = {
 }
 _FIELD_AND_RANK_BY_KEY = {
     key: (field, rank)
-    for field, keys in _HEADER_KEYS.items()
-    for rank, key in enumerate(keys.split())
+    for field in ContactField
+    for rank, key in enumerate(
+        _HEADER_KEYS.get(field, "").split()
+        + [build_header_key(header) for header in TRANSLATED_HEADERS.get(field, "").split(",")]
+    )
+    if key
 }
 
 _QUALIFIER = (
@@ -126,7 +137,7 @@ _PHONE_WORD = (
     "(?:tele)?phones?|tel|mobile?|cell(?:ulare?)?|telefon[oe]?|telefoon|handy|portable|movil|"
     "celular|telemovel|mobiele?|gsm|whatsapp"
 )
-_ADDRESS_NAME = rf"(?:{_QUALIFIER}|mailing|billing|shipping|postal|po|address|adres)*"
+_ADDRESS_NAME = rf"(?:{_QUALIFIER}|mailing|billing|shipping|postal|po|address|adres|location)*"
 _ADDRESS_PART_WORDS = {
     ContactField.CITY: "city|town|village|locality|ort|stadt|wohnort|ville|ciudad|cidade|citta|"
     "(?:woon)?plaats",
@@ -153,13 +164,16 @@ _PATTERN_BY_FIELD = {
         rf"(?:{_QUALIFIER}|company|corporate)*(?:{_PHONE_WORD})+"
         rf"(?:{_QUALIFIER}|numbers?|nummer|no|firma)*|contactnumber"
     ),
+    ContactField.ABOUT: re.compile(
+        rf"(?:{_QUALIFIER}|internal|general|meeting|call|my)*(?:notes?|comments?)\d*"
+    ),
     ContactField.WEBSITE: re.compile(r"(?:websites?|webpage|webseite|homepage)\d*(?:value|url)?"),
 }
-_RECORD_PREFIX_PATTERN = re.compile(r"^(?:person|contact|lead|client|customer)")
-
-
-def build_header_key(header: str) -> str:
-    return "".join(split_folded_words(header[:_MAX_HEADER_LENGTH]))
+# The words that CRMs and sign-up forms put around a field's name.
+_AFFIX_PATTERN = re.compile(
+    "^(?:person|contact|lead|client|customer|attendee|guest|member|your|current)|"
+    "(?:optional|required)$"
+)
 
 
 def find_address_name(header: str) -> str:
@@ -170,7 +184,7 @@ def find_address_name(header: str) -> str:
 
 @lru_cache(maxsize=1024)
 def _classify_header_key(key: str) -> tuple[ContactField, int] | None:
-    for candidate_key in (key, _RECORD_PREFIX_PATTERN.sub("", key)):
+    for candidate_key in (key, _AFFIX_PATTERN.sub("", key)):
         if candidate_key in _FIELD_AND_RANK_BY_KEY:
             return _FIELD_AND_RANK_BY_KEY[candidate_key]
         for field, pattern in _PATTERN_BY_FIELD.items():

@@ -54,7 +54,7 @@ _SPREADSHEET_MONTHS = {"mrz": 3}
 # Outlook writes 0/0/00 or 1/1/4501 for "no date".
 _NO_DATE_PATTERN = re.compile(r"[0./ :-]*|0?1[./-]0?1[./-]4501|4501-01-01")
 _TIME_PATTERN = re.compile(r"(?:,? (?:at )?\d{1,2}:\d\d|(?<=\d)T\d).*")
-_YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[./-]? ?(\d\d|\d(?=\D))[./-]? ?(\d{1,2})")
+_YEAR_FIRST_PATTERN = re.compile(r"(\d{4})[./年년-]? ?(\d\d|\d(?=\D))[./月월-]? ?(\d{1,2})[.日일]?")
 _NO_YEAR_PATTERN = re.compile(r"--(\d\d)-?(\d\d)")
 _SERIAL_NUMBER_PATTERN = re.compile(r"(\d{5})(?:[.,]\d+)?")
 _NUMERIC_PATTERN = re.compile(r"(\d{1,2})([./-]) ?(\d{1,2})(?:\2 ?(\d{4}|\d\d)?)?")

@@ -30,7 +30,9 @@ _EXTENSION_PATTERN = re.compile(
     r"\)?(?= *(?:$|[(;]|[^\W\d]))",
     re.IGNORECASE,
 )
-_MOBILE_LABEL_PATTERN = re.compile(r"mobi[el]|cell|celular|iphone|handy|portable|m[oó]vil|gsm")
+_MOBILE_LABEL_PATTERN = re.compile(
+    "mobi[el]|cell|celular|iphone|handy|portable|m[oó]vil|gsm|komork|мобил|携帯|手[机機]|移动"
+)
 _REPEATED_DIGIT_PATTERN = re.compile(r"\D*(\d)(?:\D*\1)*\D*")
 
 

@@ -3,6 +3,8 @@
 import re
 from dataclasses import dataclass
 
+from warmlist.contacts.names import is_placeholder_name
+
 SALUTATIONS = frozenset(
     {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev", "sir", "dame"}
     | {"herr", "frau", "m", "mme", "mlle", "sr", "sra", "dhr", "mevr", "mw", "sig", "dott", "ing"}
@@ -34,11 +36,15 @@ def join_name_parts(parts: NameParts) -> str:
 
 
 def choose_name(display_name: str, parts: NameParts) -> str:
-    """Prefer `display_name`, without its prefix and unless it reads "Lee, Ann"."""
-    if not display_name:
-        return join_name_parts(parts)
+    """Prefer `display_name`, without its prefix and unless it reads "Lee, Ann" or is an email."""
+    joined_name = join_name_parts(parts)
+    if not display_name or is_placeholder_name(display_name):
+        return joined_name or display_name
     if not (parts.given and parts.family):
         return display_name
     if display_name.startswith(f"{parts.family}, {parts.given}"):
-        return join_name_parts(parts)
+        return joined_name
+    # An exporter set to English writes a Japanese name given name first.
+    if display_name == f"{parts.given} {parts.family}" and not (parts.middle or parts.suffix):
+        return joined_name
     return display_name.removeprefix(f"{parts.prefix} ")

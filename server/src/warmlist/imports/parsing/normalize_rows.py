@@ -185,7 +185,7 @@ def _choose_tags(contact: RawContact) -> tuple[str, ...]:
     if contact.is_own_export:
         return normalize_tags(contact.tags)
     return normalize_tags(
-        [tag for tag in contact.tags if not _SYSTEM_TAG_PATTERN.fullmatch(tag.strip())]
+        [tag for tag in contact.tags if not _SYSTEM_TAG_PATTERN.fullmatch(clean_text(tag))]
     )
 
 

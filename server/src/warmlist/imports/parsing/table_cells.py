@@ -19,8 +19,10 @@ _RANK_BY_HEADER_WORD = {
 # Formula errors, and what people, HubSpot and Salesforce put in a cell that has no value.
 _PLACEHOLDERS = frozenset(
     {"#n/a", "#name?", "#ref!", "#value!", "#div/0!", "#num!", "#error!"}
-    | {"-", "--", ".", "?", "n/a", "(no value)", "[not provided]"}
+    | {"-", "--", "\u2013", "\u2014", ".", "?", "n/a", "(no value)", "[not provided]"}
 )
+# What databases and scripts write for a missing value. The case tells them from "Null" and "Nan".
+_NULL_LITERALS = frozenset({"NULL", "null", "None", "NaN", "nan", "undefined", "\\N"})
 _TEXT_PREFIX_PATTERN = re.compile(r"'+[=+\-@]|'+\d+$")
 _TEXT_FORMULA_PATTERN = re.compile(r'="(.*)"')
 
@@ -37,7 +39,7 @@ def read_cell(cells: Sequence[str], index: int) -> str:
 
 
 def is_placeholder(text: str) -> bool:
-    return text.lower() in _PLACEHOLDERS
+    return text in _NULL_LITERALS or text.lower() in _PLACEHOLDERS
 
 
 def split_list(text: str, separators: Sequence[str]) -> list[str]:

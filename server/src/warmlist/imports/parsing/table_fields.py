@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from datetime import date
 
+from warmlist.core.text import clean_text
 from warmlist.imports.parsing.columns import (
     ColumnMapping,
     ContactField,
@@ -50,8 +51,8 @@ def build_name(texts: dict[ContactField, str]) -> str:
     if ContactField.NAME in texts and not has_both_parts:
         return texts[ContactField.NAME]
     parts = NameParts(
-        family=texts.get(ContactField.LAST_NAME, ""),
-        given=texts.get(ContactField.FIRST_NAME, ""),
+        family=clean_text(texts.get(ContactField.LAST_NAME, "")),
+        given=clean_text(texts.get(ContactField.FIRST_NAME, "")),
         middle=texts.get(ContactField.MIDDLE_NAME, ""),
         suffix=texts.get(ContactField.NAME_SUFFIX, ""),
     )

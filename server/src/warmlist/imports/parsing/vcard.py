@@ -151,7 +151,10 @@ def _read_nickname(card: Card, collector: RowCollector) -> str:
 def _read_location(card: Card, collector: RowCollector) -> str:
     addresses = []
     for entry in sorted(card.get("ADR", ()), key=lambda entry: entry.parameters.preference_rank):
-        _, _, street, city, region, _, country = [*entry.split_components(";"), *[""] * 6][:7]
+        components = [*entry.split_components(";"), *[""] * 6][:7]
+        _, extended_address, street, city, region, _, country = components
+        # Gmail puts an undivided address in the extended component.
+        street = street or extended_address
         addresses.append(Address(city, region, country, street))
         if street and city:
             collector.add_unused_property("Street address")

@@ -29,6 +29,7 @@ _UTF16_CODECS_BY_PREFIX = {
 _MEDIA_PATTERN = re.compile(
     rb"\n(?:[\w-]+\.)?(PHOTO|LOGO|SOUND|KEY)[;:].*(?:\n[ \t].*)*+", re.IGNORECASE
 )
+_INDENTED_CARD_PATTERN = re.compile(rb"BEGIN:VCARD(?=(\n[ \t]+)\w)(?:\1.*)++", re.IGNORECASE)
 _ENCODING_PARAMETER_PATTERN = re.compile(rb"CHARSET=|QUOTED-PRINTABLE", re.IGNORECASE)
 _CHARSET_PATTERN = re.compile(r';CHARSET="?([\w-]+)', re.IGNORECASE)
 _UNDECODED_RUN_PATTERN = re.compile("[\x00-\x7f\udc80-\udcff]+")
@@ -46,11 +47,13 @@ class DecodedLines:
 
 
 def compact_vcard_file(content: bytes) -> bytes:
-    """Return `content` with LF line ends and without the data of its pictures and sounds."""
+    """Return `content` with LF line ends, without indents and the data of pictures and sounds."""
     if utf16_codec := _UTF16_CODECS_BY_PREFIX.get(content[:2]):
         content = content.decode(utf16_codec, errors="replace").encode()
     for line_end in (b"\r\r\n", b"\r\n", b"\r"):
         content = content.replace(line_end, b"\n")
+    # Indented properties would read as continuations of the BEGIN line.
+    content = _INDENTED_CARD_PATTERN.sub(lambda card: card[0].replace(card[1], b"\n"), content)
     return _MEDIA_PATTERN.sub(rb"\n\1:omitted", content)
 
 

@@ -65,7 +65,7 @@ def read_cards(lines: Iterable[str]) -> Iterator[Card]:
     card: Card | None = None
     agent_depth = 0
     previous_line = ""
-    for line in lines:
+    for line in _join_note_lines(lines):
         marker = MARKER_PATTERN.fullmatch(line)
         is_start = marker is not None and marker["start"] is not None
         if is_start and previous_line.upper() == "AGENT:":
@@ -81,6 +81,24 @@ def read_cards(lines: Iterable[str]) -> Iterator[Card]:
         previous_line = line[:7]
     if card is not None:
         yield card
+
+
+def _join_note_lines(lines: Iterable[str]) -> Iterator[str]:
+    """Join the lines of a note whose exporter left its line breaks unescaped."""
+    note_lines: list[str] = []
+    for line in lines:
+        if note_lines:
+            if not (MARKER_PATTERN.fullmatch(line) or _PROPERTY_PATTERN.match(line)):
+                note_lines.append(line)
+                continue
+            yield "\n".join(note_lines)
+            note_lines = []
+        if line.startswith(("NOTE:", "NOTE;")):
+            note_lines = [line]
+        else:
+            yield line
+    if note_lines:
+        yield "\n".join(note_lines)
 
 
 def _add_property(card: Card, line: str) -> None:
