@@ -1,15 +1,14 @@
-import { openDatabaseAsync } from 'expo-sqlite'
 import { Platform } from 'react-native'
 
 import type { SqlConnection } from './createDatabase'
-import { handleOpenError } from './handleOpenError'
+import { openDatabaseFile } from './openDatabaseFile'
 import { createStatementCache } from './statementCache'
 
 /** Holds the search indexes of a large network in memory. */
 const PAGE_CACHE_KIB = 32_000
 
 export async function openSqliteConnection(databaseName: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(databaseName).catch(handleOpenError)
+  const database = await openDatabaseFile(databaseName)
   // The browser's file system has no shared memory, so WAL works there only with an exclusive lock.
   if (Platform.OS === 'web') await database.execAsync('PRAGMA locking_mode = EXCLUSIVE')
   await database.execAsync(`

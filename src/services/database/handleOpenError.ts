@@ -1,3 +1,0 @@
-export function handleOpenError(error: unknown): Promise<never> {
-  return Promise.reject(error)
-}
