@@ -89,6 +89,18 @@ describe('a schema 3 device, offline after the upgrade', () => {
     expect(await readTables(connection, columnsByTable)).toEqual(expectedRows)
   })
 
+  it('keeps no text that the released app had deleted', async () => {
+    const { platform, connection } = await createReleasedDevice()
+    await connection.execute(`
+      INSERT INTO keyValues VALUES ('note', '${'secret '.repeat(100_000)}');
+      DELETE FROM keyValues WHERE key = 'note'`)
+
+    await startSession(platform)
+
+    const bytes = platform.databases.get(getDatabaseName(CREDENTIALS.userId))?.export() ?? []
+    expect(Buffer.from(bytes).includes('secret')).toBe(false)
+  })
+
   it('keeps the blobs of its queued uploads', async () => {
     const { account } = await upgradeOffline()
 
