@@ -116,6 +116,29 @@ describe('locations', () => {
     ])
   })
 
+  it('offers each region of a city that occurs with several', async () => {
+    const locations = ['Portland, OR', 'Portland, OR, USA', 'Portland, ME', 'Salem, OR']
+    const records = { contacts: locations.map((location) => buildContact({ location })) }
+    const { account } = await createTestDevice({ records })
+
+    const options = await listLocations(account.database)
+
+    expect(options.filter(({ name }) => /Portland|Salem/.test(name))).toEqual([
+      { key: 'portland', name: 'Portland', contactCount: 3 },
+      { key: 'portland|or', name: 'Portland, OR', contactCount: 2 },
+      { key: 'portland|me', name: 'Portland, ME', contactCount: 1 },
+      { key: 'salem', name: 'Salem', contactCount: 1 },
+    ])
+  })
+
+  it('filters by a city with its region', async () => {
+    const portlandContacts = [
+      { name: 'Ann', location: 'Portland, OR, USA' },
+      { name: 'Ben', location: 'Portland, ME' },
+    ]
+    expect(await listNames(portlandContacts, { locationKeys: ['portland|or'] })).toEqual(['Ann'])
+  })
+
   it('filters by a whole part', async () => {
     expect(await listNames(contacts, { locationKeys: ['boston'] })).toEqual(['Ann', 'Ben', 'Cleo'])
   })
