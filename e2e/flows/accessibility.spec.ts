@@ -21,6 +21,7 @@ const SCREENS: Record<string, string | RegExp> = {
   '/welcome': "Let's build your first list",
   '/sources': 'LinkedIn export',
   '/sources/file/linkedin': 'Choose file',
+  '/imports': 'Import history',
   '/settings': 'Time zone',
   '/unsent-changes': 'Everything is synced',
   '/upgrade': 'Upgrade on your phone',

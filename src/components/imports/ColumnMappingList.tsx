@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Info from 'lucide-react-native/icons/info'
 import { useState } from 'react'
 
 import { OptionSheet } from '@/components/imports/OptionSheet'
@@ -8,7 +9,9 @@ import { Chip } from '@/components/shared/buttons/Chip'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
+import { Notice } from '@/components/shared/feedback/Notice'
 import { FIELD_LABELS } from '@/constants/importFields'
+import { hasIdentifyingColumn, hasNameColumn } from '@/services/sources/columnMapping'
 import type { ColumnPreview, ContactField } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 
@@ -39,7 +42,7 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
   const [suggestedIndexes] = useState(() =>
     columns.filter(({ field }) => field).map(({ index }) => index),
   )
-  const [isExpanded, setIsExpanded] = useState(suggestedIndexes.length === 0)
+  const [isExpanded, setIsExpanded] = useState(!hasNameColumn(columns))
   const [editedColumn, setEditedColumn] = useState<ColumnPreview>()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
@@ -54,6 +57,13 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
 
   return (
     <Section label="Columns">
+      {hasIdentifyingColumn(columns) && !hasNameColumn(columns) && (
+        <Notice
+          icon={Info}
+          color="tierWarm"
+          text="Which column has the names? Without one, people are listed by company, email or phone."
+        />
+      )}
       <RowGroup>
         {[...suggestedColumns, ...(isExpanded ? otherColumns : [])].map((column) => (
           <ListRow

@@ -12,7 +12,8 @@ const MULTI_COLUMN_FIELDS: ContactField[] = [
   'region',
   'country',
 ]
-const IDENTIFYING_FIELDS: ContactField[] = ['name', 'firstName', 'lastName', 'email', 'phone']
+const NAME_FIELDS: ContactField[] = ['name', 'firstName', 'lastName']
+const IDENTIFYING_FIELDS: ContactField[] = [...NAME_FIELDS, 'email', 'phone']
 
 /** Maps a column to `field`. A single-valued field is removed from its previous column. */
 export function assignField(
@@ -39,6 +40,10 @@ export function applyColumnMapping(
   if (!mapping) return columns
   const fields = new Map(mapping.map(({ index, field }) => [index, field]))
   return columns.map((column) => ({ ...column, field: fields.get(column.index) ?? null }))
+}
+
+export function hasNameColumn(columns: ColumnPreview[]): boolean {
+  return columns.some(({ field }) => field !== null && NAME_FIELDS.includes(field))
 }
 
 export function hasIdentifyingColumn(columns: ColumnPreview[]): boolean {
