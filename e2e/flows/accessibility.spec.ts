@@ -2,6 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright'
 
 import type { AppPage } from '../support/appPage'
 import { expect, test } from '../support/fixtures'
+import { importRows } from '../support/networks'
 
 /** Each screen's path, and a text that shows when it has loaded. */
 const SCREENS: Record<string, string | RegExp> = {
@@ -21,7 +22,6 @@ const SCREENS: Record<string, string | RegExp> = {
   '/welcome': "Let's build your first list",
   '/sources': 'LinkedIn export',
   '/sources/file/linkedin': 'Choose file',
-  '/imports': 'Import history',
   '/settings': 'Time zone',
   '/unsent-changes': 'Everything is synced',
   '/upgrade': 'Upgrade on your phone',
@@ -55,6 +55,25 @@ test('no screen has a serious axe violation in either theme @phone', async ({ ap
   test.slow()
   for (const [path, loadedText] of Object.entries(SCREENS)) {
     await app.openPath(path.replace(':contactId', user.contactId))
+    await expect(app.getText(loadedText)).toBeVisible()
+
+    await expectNoSeriousViolations(app, path)
+  }
+})
+
+test('the screens after an import have no serious axe violation @phone', async ({ app, user }) => {
+  const importId = await importRows(user.api, 'crm_csv', [
+    ['Name', 'Company', 'Email', 'Owner'],
+    ['Maya Chen', 'Northwind', 'not an email', 'Sam'],
+  ])
+  const screens = {
+    '/imports': 'Undo',
+    [`/imports/${importId}`]: 'Undo this import',
+    '/duplicates': '1 pair to check',
+  }
+
+  for (const [path, loadedText] of Object.entries(screens)) {
+    await app.openPath(path)
     await expect(app.getText(loadedText)).toBeVisible()
 
     await expectNoSeriousViolations(app, path)

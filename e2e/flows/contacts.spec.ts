@@ -1,7 +1,5 @@
-import type { WarmlistApi } from '@/types/generated'
-
 import { expect, test } from '../support/fixtures'
-import { waitUntil } from '../support/waitUntil'
+import { importRows } from '../support/networks'
 
 const NETWORK_HEADER = ['First Name', 'Last Name', 'URL', 'Email Address', 'Company', 'Position']
 
@@ -26,16 +24,6 @@ function buildCrmRows(rowCount: number): string[][] {
     `Company ${index}`,
   ])
   return [['Name', 'Email', 'Company'], ...rows]
-}
-
-/** Returns the id of the finished import. */
-async function importRows(api: WarmlistApi, kind: 'network' | 'crm_csv', rows: string[][]) {
-  const { id } = (await api.startImport({ path: { kind }, body: { rows } })).data
-  await waitUntil('the import is done', async () => {
-    const { data } = await api.getImport({ path: { import_id: id } })
-    return data.status === 'done'
-  })
-  return id
 }
 
 test('Undo in the import history removes what the import added @phone', async ({ app, user }) => {

@@ -6,6 +6,7 @@ import type { WarmlistApi } from '@/types/generated'
 import type { AnyFields } from '@/types/records'
 
 import type { PickedFile } from './appPage'
+import { waitUntil } from './waitUntil'
 
 const DAY_MS = 86_400_000
 
@@ -45,6 +46,20 @@ export async function addOverdueContacts(api: WarmlistApi): Promise<string> {
     })
   }
   return firstId
+}
+
+/** Returns the id of the finished import. */
+export async function importRows(
+  api: WarmlistApi,
+  kind: 'network' | 'crm_csv',
+  rows: string[][],
+): Promise<string> {
+  const { id } = (await api.startImport({ path: { kind }, body: { rows } })).data
+  await waitUntil('the import is done', async () => {
+    const { data } = await api.getImport({ path: { import_id: id } })
+    return data.status === 'done'
+  })
+  return id
 }
 
 /** Builds a file in the format of LinkedIn's connections export. */

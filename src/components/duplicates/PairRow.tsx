@@ -65,13 +65,14 @@ export const PairRow = memo(function PairRow({ pair, isChecked, onCheck, onOpen 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  checkbox: { width: 52, alignItems: 'center', justifyContent: 'center' },
+  checkbox: { width: 44, alignItems: 'center', justifyContent: 'center', paddingLeft: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.md,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
   text: { flex: 1, gap: spacing.xs },

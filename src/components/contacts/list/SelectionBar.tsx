@@ -92,7 +92,12 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
             {pairIds && (
               <Button label="Merge" variant="text" onPress={() => setOpenSheet('merge')} />
             )}
-            <Button label="Select all" variant="text" onPress={selectAll} />
+            <Button
+              label={pairIds && isCompact ? 'All' : 'Select all'}
+              accessibilityLabel="Select all"
+              variant="text"
+              onPress={selectAll}
+            />
           </>
         }
       />
