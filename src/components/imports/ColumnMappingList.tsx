@@ -42,13 +42,17 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
   const [suggestedIndexes] = useState(() =>
     columns.filter(({ field }) => field).map(({ index }) => index),
   )
-  const [isExpanded, setIsExpanded] = useState(!hasNameColumn(columns))
+  const [isNameUnrecognized] = useState(!hasNameColumn(columns))
+  const [isExpanded, setIsExpanded] = useState(isNameUnrecognized)
   const [editedColumn, setEditedColumn] = useState<ColumnPreview>()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
   const filledColumns = columns.filter((column) => column.sampleValues.length > 0)
   const suggestedColumns = filledColumns.filter(({ index }) => suggestedIndexes.includes(index))
   const otherColumns = filledColumns.filter(({ index }) => !suggestedIndexes.includes(index))
+  const visibleColumns = isNameUnrecognized
+    ? [...otherColumns, ...suggestedColumns]
+    : [...suggestedColumns, ...(isExpanded ? otherColumns : [])]
 
   function openSheet(column: ColumnPreview) {
     setEditedColumn(column)
@@ -65,7 +69,7 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
         />
       )}
       <RowGroup>
-        {[...suggestedColumns, ...(isExpanded ? otherColumns : [])].map((column) => (
+        {visibleColumns.map((column) => (
           <ListRow
             key={column.index}
             title={getColumnName(column)}

@@ -1,8 +1,4 @@
 import { useMutation } from '@tanstack/react-query'
-import Archive from 'lucide-react-native/icons/archive'
-import Layers from 'lucide-react-native/icons/layers'
-import TagIcon from 'lucide-react-native/icons/tag'
-import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
 import { MergeSheet } from '@/components/duplicates/MergeSheet'
@@ -102,30 +98,14 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
         }
       />
       <ButtonRow>
-        <Button
-          {...buttonProps}
-          label="Set tier"
-          icon={isCompact ? undefined : Layers}
-          onPress={() => setOpenSheet('tier')}
-        />
-        <Button
-          {...buttonProps}
-          label="Set tag"
-          icon={isCompact ? undefined : TagIcon}
-          onPress={() => setOpenSheet('tag')}
-        />
+        <Button {...buttonProps} label="Set tier" onPress={() => setOpenSheet('tier')} />
+        <Button {...buttonProps} label="Set tag" onPress={() => setOpenSheet('tag')} />
         <Button
           {...buttonProps}
           label={criteria.isArchived ? 'Unarchive' : 'Archive'}
-          icon={isCompact ? undefined : Archive}
           onPress={toggleArchived}
         />
-        <Button
-          {...buttonProps}
-          label="Delete"
-          icon={isCompact ? undefined : Trash}
-          onPress={deleteSelection}
-        />
+        <Button {...buttonProps} label="Delete" onPress={deleteSelection} />
       </ButtonRow>
       {pairIds && openSheet === 'merge' && (
         <MergeSheet
