@@ -18,13 +18,13 @@ def server(certificate_authority):
         yield stub_server
 
 
-def read_account(server, **overrides):
+def read_account(server, cursor=None, **overrides):
     credentials = {
         "server": f"{HOST}:{server.server_address[1]}",
         "username": "jo",
         "password": "a",
     }
-    return read_sent_mail(build_policy(), build_read_request(credentials | overrides))
+    return read_sent_mail(build_policy(), build_read_request(credentials | overrides, cursor))
 
 
 def get_error_code(server):
@@ -81,6 +81,16 @@ def test_message_whose_fetch_is_refused_is_skipped(server):
         ("Omar Haddad", 1),
     ]
     assert parsed_import.report.counts == {"unreadable_record": 1}
+
+
+def test_skipped_message_is_read_by_the_next_refresh(server):
+    server.recipients[2] = None
+    cursor = read_account(server).cursor
+    server.recipients[2] = "Omar Haddad <omar@example.com>"
+
+    parsed_import = read_account(server, cursor).parsed_import
+
+    assert [row.name for row in parsed_import.rows] == ["Omar Haddad"]
 
 
 def test_throttled_fetch_skips_no_message(server):

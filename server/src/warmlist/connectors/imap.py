@@ -3,8 +3,7 @@
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import UTC, date, datetime
-from functools import partial
-from typing import TypedDict
+from typing import NotRequired, TypedDict
 
 from imapclient.exceptions import IMAPClientAbortError, IMAPClientError
 
@@ -25,6 +24,8 @@ class MailboxCursor(TypedDict):
 
     uid_validity: int
     last_uid: int
+    # The messages that the last read skipped. The next one tries them once more.
+    retry_uids: NotRequired[list[int]]
 
 
 @dataclass(frozen=True)
@@ -42,26 +43,42 @@ class SentMailReader:
 
     def read_headers(self, since: date) -> Iterator[MessageHeaders]:
         for mailbox_name in list_sent_mailboxes(self._session.client):
-            uids = self._search_new_messages(mailbox_name, since)
-            fetch_batch = partial(self._fetch_headers, mailbox_name)
-            for headers in read_in_batches(uids, FETCH_BATCH_SIZE, fetch_batch):
-                if headers is None:
-                    self.unreadable_message_count += 1
-                else:
-                    yield headers
+            yield from self._read_mailbox(mailbox_name, since)
 
-    def _search_new_messages(self, mailbox_name: str, since: date) -> list[int]:
-        client = self._session.client
-        uid_validity = client.select_folder(mailbox_name, readonly=True)[b"UIDVALIDITY"]
-        cursor = self.cursors.get(mailbox_name)
-        last_uid = cursor["last_uid"] if cursor and cursor["uid_validity"] == uid_validity else 0
-        # The range n:* includes the newest message even when its UID is below n.
-        matching_uids = client.search(["UID", f"{last_uid + 1}:*", "SINCE", since])
-        new_uids = sorted(uid for uid in matching_uids if uid > last_uid)[-MAX_MESSAGE_COUNT:]
+    def _read_mailbox(self, mailbox_name: str, since: date) -> Iterator[MessageHeaders]:
+        cursor = self._select_mailbox(mailbox_name)
+        new_uids = self._search_new_messages(cursor["last_uid"], since)
+        for uid in cursor.get("retry_uids", ()):
+            yield from self._fetch_headers(mailbox_name, [uid]) or ()
+
+        unreadable_uids: list[int] = []
+
+        def fetch_batch(uids: Sequence[int]) -> list[MessageHeaders] | None:
+            headers = self._fetch_headers(mailbox_name, uids)
+            if headers is None and len(uids) == 1:
+                unreadable_uids.extend(uids)
+            return headers
+
+        yield from filter(None, read_in_batches(new_uids, FETCH_BATCH_SIZE, fetch_batch))
+        self.unreadable_message_count += len(unreadable_uids)
         self.cursors[mailbox_name] = MailboxCursor(
-            uid_validity=uid_validity, last_uid=max(new_uids, default=last_uid)
+            uid_validity=cursor["uid_validity"],
+            last_uid=max(new_uids, default=cursor["last_uid"]),
+            retry_uids=unreadable_uids,
         )
-        return new_uids
+
+    def _select_mailbox(self, mailbox_name: str) -> MailboxCursor:
+        """Return the stored cursor if it is still valid, or else one before the first message."""
+        status = self._session.client.select_folder(mailbox_name, readonly=True)
+        cursor = self.cursors.get(mailbox_name)
+        if cursor is not None and cursor["uid_validity"] == status[b"UIDVALIDITY"]:
+            return cursor
+        return MailboxCursor(uid_validity=status[b"UIDVALIDITY"], last_uid=0)
+
+    def _search_new_messages(self, last_uid: int, since: date) -> list[int]:
+        # The range n:* includes the newest message even when its UID is below n.
+        uids = self._session.client.search(["UID", f"{last_uid + 1}:*", "SINCE", since])
+        return sorted(uid for uid in uids if uid > last_uid)[-MAX_MESSAGE_COUNT:]
 
     def _fetch_headers(self, mailbox_name: str, uids: Sequence[int]) -> list[MessageHeaders] | None:
         """Return None if the server cannot read one of the messages."""

@@ -29,6 +29,8 @@ AUTOMATED_ADDRESS_PATTERN = re.compile(
         |intercom-mail\.com|calendar\.google\.com|imip\.me\.com|kindle\.(com|cn)|m\.evernote\.com
         |boards\.trello\.com|todoist\.net)$
     | ^((conf|conference|meeting)[-._]?room|room[-._]?\d)
+    # Assistants that join a call to record it.
+    | ^(note[-._]?taker@|fred@fireflies\.ai$)
     """,
     re.VERBOSE,
 )
