@@ -302,3 +302,43 @@ def test_account_details_omit_the_secret_address(account, ics_server):
     details = account.client.get("/sources/calendar/account").json()
 
     assert (details["server"], details["username"]) == (None, None)
+
+
+def test_file_does_not_restore_an_event_that_the_account_has_deleted(
+    account, ics_server, run_hourly_refresh
+):
+    connect_address(account, ics_server)
+    ics_server.add_response(HOST, SECRET_PATH, 200, build_ics())
+    run_hourly_refresh()
+
+    import_ics(account, build_vevent())
+
+    assert list_touch_times(account) == []
+
+
+def test_file_with_a_later_revision_moves_the_accounts_meeting(account, ics_server):
+    connect_address(account, ics_server)
+
+    import_ics(account, build_vevent("SEQUENCE:1", start="20270106T150000Z"))
+
+    assert list_touch_times(account) == ["2027-01-06T15:00"]
+
+
+def test_phone_replaces_an_account_that_never_connected(account, caldav, context):
+    connect_caldav(account, caldav, password="typo")
+
+    import_events(account, build_phone_event())
+
+    source = get_only_record(account, "sourceConnections")
+    assert (source["status"], source["accountLabel"]) == ("done", None)
+    assert list_stored_accounts(context) == []
+
+
+def test_phone_leaves_a_failed_account_that_once_worked(account, ics_server, run_hourly_refresh):
+    connect_address(account, ics_server)
+    ics_server.add_response(HOST, SECRET_PATH, 404)
+    run_hourly_refresh()
+
+    import_events(account, build_phone_event())
+
+    assert get_source_states(account) == {"calendar": ("failed", "calendar_address_refused")}

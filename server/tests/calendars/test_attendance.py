@@ -52,6 +52,7 @@ def test_summary_counts_meetings_touches_and_contacts(account, maya):
         {"email": "maya@home.example"},
         {"email": "unknown@example.org", "name": "Okafor, Maya"},
         {"name": "maya okafor"},
+        {"email": "maya.okafor@work.example"},
     ],
 )
 def test_attendee_is_matched_by_email_or_full_name(account, attendee):
@@ -92,6 +93,10 @@ def test_name_decides_between_contacts_who_share_an_email(account, maya):
     "event",
     [
         build_phone_event(isCancelled=True),
+        build_phone_event(title="Canceled: Review"),
+        build_phone_event(title="Abgesagt: Review"),
+        build_phone_event(attendees=[MAYA, {"email": "all-hands@example.com"}]),
+        build_phone_event(attendees=[MAYA, {"email": "founders@googlegroups.com"}]),
         build_phone_event(isAllDay=True),
         build_phone_event(endsAt="2027-01-06T15:00Z"),
         build_phone_event(attendees=[USER | {"isDeclined": True}, MAYA]),
@@ -124,10 +129,18 @@ def test_users_own_contact_gets_no_touch(account):
     assert list_touch_times(account) == []
 
 
-def test_calendar_name_tells_which_attendee_declined_as_the_user(account, maya):
-    event = build_vevent("ATTENDEE;PARTSTAT=DECLINED:mailto:jo@work.example")
+@pytest.mark.parametrize(
+    "owner_line",
+    [
+        "X-WR-CALNAME:jo.reed@gmail.com",
+        "X-WR-CALNAME:joreed@googlemail.com",
+        'X-OWNER;CN="Reed, Jo":mailto:Jo.Reed@gmail.com',
+    ],
+)
+def test_calendars_owner_tells_which_attendee_declined_as_the_user(account, maya, owner_line):
+    event = build_vevent("ATTENDEE;PARTSTAT=DECLINED:mailto:jo.reed@gmail.com")
 
-    import_ics(account, "X-WR-CALNAME:jo@work.example", event)
+    import_ics(account, owner_line, event)
 
     assert list_touch_times(account) == []
 

@@ -235,3 +235,20 @@ def test_newer_file_removes_an_excluded_occurrence(account):
     import_ics(account, build_vevent("RRULE:FREQ=DAILY;COUNT=2", "EXDATE:20270106T150000Z"))
 
     assert list_touch_times(account) == ["2027-01-05T15:00"]
+
+
+def test_old_file_does_not_move_a_meeting_back(account):
+    import_ics(account, build_vevent("SEQUENCE:1", start="20270106T150000Z"))
+
+    import_ics(account, build_vevent("SEQUENCE:0"))
+
+    assert list_touch_times(account) == ["2027-01-06T15:00"]
+
+
+def test_old_file_does_not_restore_a_cancelled_meeting(account):
+    import_ics(account, build_vevent())
+    import_ics(account, build_vevent("SEQUENCE:1", "STATUS:CANCELLED"))
+
+    import_ics(account, build_vevent())
+
+    assert list_touch_times(account) == []

@@ -215,3 +215,23 @@ def test_slow_expansion_is_refused(monkeypatch):
 
     with pytest.raises(ImportInputError, match="expanding the recurrences"):
         parse_components(build_vevent())
+
+
+def test_exception_without_attendees_or_title_has_those_of_its_series():
+    series = build_vevent("RRULE:FREQ=DAILY;COUNT=1")
+    exception = build_vevent(
+        "RECURRENCE-ID:20270105T150000Z", start="20270106T150000Z", attendee=None
+    ).replace("SUMMARY:Review\r\n", "")
+
+    (event,) = parse_components(exception, series).events
+
+    assert (event.starts_at.day, event.title) == (6, "Review")
+    assert event.attendees == (Attendee("Maya Okafor", "maya@example.com"),)
+
+
+def test_end_wins_over_a_duration():
+    series = build_vevent("RRULE:FREQ=DAILY;COUNT=1", "DTEND:20270105T170000Z", "DURATION:PT0S")
+
+    (event,) = parse_components(series).events
+
+    assert event.ends_at == datetime(2027, 1, 5, 17, tzinfo=UTC)

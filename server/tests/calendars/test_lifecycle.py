@@ -69,6 +69,15 @@ def test_refresh_restores_a_title_that_names_no_deleted_contact(account, maya):
     assert get_only_record(account, "meetings")["title"] == "Review"
 
 
+def test_refresh_restores_no_title_that_names_a_deleted_contact_without_an_email(account, maya):
+    account.delete("contacts", account.create_contact("Ben Carter")["id"])
+    event = build_phone_event(attendees=[MAYA, {"name": "Ben Carter"}], title="Lunch with Ben")
+
+    import_events(account, event)
+
+    assert get_only_record(account, "meetings")["title"] == ""
+
+
 def test_export_holds_the_meetings(account, maya):
     import_events(account, build_phone_event())
 

@@ -79,3 +79,20 @@ def test_due_follow_up_is_listed_despite_a_meeting(account, overdue_contact):
     import_events(account, build_phone_event("2027-01-14T20:00Z"))
 
     assert list_reasons(account) == ["followup"]
+
+
+def test_new_meeting_takes_a_listed_contact_off_the_list(account, overdue_contact):
+    assert list_reasons(account) == ["overdue"]
+
+    import_events(account, build_phone_event("2027-01-12T20:00Z"))
+
+    assert account.list_records("shortlistItems") == []
+
+
+def test_new_meeting_leaves_an_item_that_is_done(account, overdue_contact):
+    account.open_today()
+    account.log_touch(overdue_contact["id"])
+
+    import_events(account, build_phone_event("2027-01-12T20:00Z"))
+
+    assert get_only_record(account, "shortlistItems")["state"] == "done"

@@ -31,7 +31,16 @@ def test_person_met_once_is_not_suggested(account):
     assert account.list_records("contactSuggestions") == account.list_records("meetings") == []
 
 
-@pytest.mark.parametrize("attendee", [{"email": "info@example.com"}, {"name": "Noor Haddad"}])
+@pytest.mark.parametrize(
+    "attendee",
+    [
+        {"name": "Noor Haddad"},
+        {"email": "info@example.com"},
+        {"email": "unknownorganizer@calendar.google.com"},
+        {"email": "2_gezdgnbv@imip.me.com", "name": "Noor Haddad"},
+        {"email": "fred@fireflies.ai"},
+    ],
+)
 def test_attendee_without_a_personal_address_is_not_suggested(account, attendee):
     import_events(account, *build_weekly_events(3, [attendee]))
 
@@ -73,8 +82,9 @@ def test_suggestion_goes_with_a_cancelled_meeting(account, suggestion):
     assert account.get_record("contactSuggestions", suggestion["id"])["email"] == ""
 
 
-def test_deleted_contact_is_not_suggested(account):
-    account.delete("contacts", account.create_contact(**NOOR)["id"])
+@pytest.mark.parametrize("contact", [NOOR, {"name": NOOR["name"]}])
+def test_deleted_contact_is_not_suggested(account, contact):
+    account.delete("contacts", account.create_contact(**contact)["id"])
 
     import_events(account, *build_weekly_events(3, [NOOR]))
 

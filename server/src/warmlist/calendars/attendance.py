@@ -1,14 +1,16 @@
 """Decides which events are meetings, and with whom."""
 
 import hashlib
+import re
 from collections import Counter
 from collections.abc import Iterable
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
 from warmlist.calendars.events import MAX_PERSON_COUNT, Attendee, CalendarEvent, CalendarSnapshot
+from warmlist.connectors.mail_addresses import build_mailbox_key, is_automated_address
 from warmlist.contacts.names import parse_name
 from warmlist.contacts.shared_addresses import is_shared_address
 from warmlist.core.text import split_folded_words
@@ -19,6 +21,18 @@ from warmlist.meetings.matching import ContactMatcher
 MAX_MEETING_DURATION = timedelta(hours=23)
 MIN_OWNER_SERIES_COUNT = 3
 MIN_OWNER_SHARE = 0.8
+# Outlook keeps a cancelled or declined meeting as confirmed, and prefixes its title.
+CANCELLED_TITLE_PATTERN = re.compile(
+    r"(?:cancell?ed(?: event)?|declined|abgesagt|abgelehnt|annulé|refusé|cancelad[oa]|rechazad[oa]"
+    r"|annullat[oa]|geannuleerd) ?:",
+    re.IGNORECASE,
+)
+# One such attendee stands for more than `MAX_PERSON_COUNT` people.
+MAILING_LIST_PATTERN = re.compile(
+    r"^(?:all|all[-._]?(?:hands|staff|employees)|[^@]+-all|everyone|everybody|staff|employees)@"
+    r"|@(?:googlegroups\.com|groups\.io)$|@lists\."
+)
+FULL_NAME_ADDRESS_PATTERN = re.compile(r"([a-z]{2,})[._]([a-z]{2,}(?:-[a-z]{2,})?)@")
 
 
 @dataclass(slots=True)
@@ -36,28 +50,31 @@ class Attendance:
 def list_attendances(
     snapshot: CalendarSnapshot, user: User, matcher: ContactMatcher
 ) -> list[Attendance]:
-    user_emails = _find_user_emails(snapshot, user, matcher)
+    user_mailbox_keys = set(map(build_mailbox_key, _find_user_emails(snapshot, user, matcher)))
     user_name = parse_name(user.display_name)
 
     def is_user(attendee: Attendee) -> bool:
         has_user_name = user_name.is_full and parse_name(attendee.name) == user_name
-        return attendee.is_user or attendee.email in user_emails or has_user_name
+        has_user_email = build_mailbox_key(attendee.email or "") in user_mailbox_keys
+        return attendee.is_user or has_user_email or has_user_name
 
     # A series repeats its attendees, so each list is matched once.
     @cache
     def match_guests(attendees: tuple[Attendee, ...]) -> _Guests | None:
-        people = _merge_repeated_attendees(attendees)
+        people = list(map(_add_name_from_email, _merge_repeated_attendees(attendees)))
         user_entries = [person for person in people if is_user(person)]
         guests = [person for person in people if not is_user(person)]
         is_declined = bool(user_entries) and all(entry.is_declined for entry in user_entries)
-        if is_declined or len(guests) + 1 > MAX_PERSON_COUNT:
+        has_mailing_list = any(MAILING_LIST_PATTERN.search(guest.email or "") for guest in guests)
+        if is_declined or has_mailing_list or len(guests) + 1 > MAX_PERSON_COUNT:
             return None
         return _match_guests([guest for guest in guests if not guest.is_declined], user, matcher)
 
     attendances = []
     for event in snapshot.events:
         is_timed = not event.is_all_day and event.ends_at - event.starts_at < MAX_MEETING_DURATION
-        if is_timed and not event.is_cancelled and (guests := match_guests(event.attendees)):
+        is_cancelled = event.is_cancelled or CANCELLED_TITLE_PATTERN.match(event.title)
+        if is_timed and not is_cancelled and (guests := match_guests(event.attendees)):
             names_deleted_contact = guests.deleted_words.intersection(
                 split_folded_words(event.title)
             )
@@ -82,11 +99,14 @@ def _match_guests(guests: list[Attendee], user: User, matcher: ContactMatcher) -
     for guest in guests:
         if contact_id := matcher.find_contact_id(guest.name, guest.email):
             contact_ids.add(contact_id)
-        elif guest.email is None:
-            continue
-        elif matcher.is_deleted(guest.email):
-            deleted_words.update(split_folded_words(f"{guest.name} {guest.email.split('@')[0]}"))
-        elif matcher.is_stranger(guest.name, guest.email) and not is_shared_address(guest.email):
+        elif matcher.is_deleted(guest.name, guest.email):
+            mailbox = (guest.email or "").partition("@")[0]
+            deleted_words.update(split_folded_words(f"{guest.name} {mailbox}"))
+        elif (
+            guest.email is not None
+            and matcher.is_stranger(guest.name, guest.email)
+            and not (is_shared_address(guest.email) or is_automated_address(guest.email))
+        ):
             stranger_names[guest.email] = guest.name
     keys = "\n".join(sorted(guest.email or guest.name for guest in guests))
     return _Guests(contact_ids, stranger_names, deleted_words, hash_value(user, keys))
@@ -110,6 +130,14 @@ def _merge_repeated_attendees(attendees: Iterable[Attendee]) -> list[Attendee]:
             earlier.is_declined or attendee.is_declined,
         )
     return list(people.values())
+
+
+def _add_name_from_email(attendee: Attendee) -> Attendee:
+    """Google names few guests, and contacts from LinkedIn have no email to match instead."""
+    match = FULL_NAME_ADDRESS_PATTERN.match(attendee.email or "")
+    if attendee.name or match is None:
+        return attendee
+    return replace(attendee, name=" ".join(match.groups()).title())
 
 
 def _find_user_emails(snapshot: CalendarSnapshot, user: User, matcher: ContactMatcher) -> set[str]:

@@ -15,8 +15,8 @@ MAX_EVENT_COUNT = 20_000
 MAX_PERSON_COUNT = 10
 MAX_TITLE_LENGTH = 255
 MAX_NAME_LENGTH = 120
-# Google lists rooms and shared calendars under this domain, often as individuals.
-RESOURCE_DOMAIN_SUFFIX = ".calendar.google.com"
+# Google lists rooms, shared calendars and an unknown organizer there, often as individuals.
+RESOURCE_ADDRESS_SUFFIXES = (".calendar.google.com", "@calendar.google.com")
 
 
 @dataclass(frozen=True)
@@ -54,6 +54,8 @@ class CalendarEvent:
     is_cancelled: bool
     # The people, with the organizer and without rooms.
     attendees: tuple[Attendee, ...]
+    # iCalendar's SEQUENCE, which rises when the event is rescheduled. A phone does not tell it.
+    sequence: int = 0
 
 
 @dataclass
@@ -81,7 +83,7 @@ class CalendarSnapshot:
 def build_attendee(name: str, address: str, *, is_user: bool, is_declined: bool) -> Attendee | None:
     """Return None for a resource."""
     email = normalize_email(address)
-    if email is not None and email.endswith(RESOURCE_DOMAIN_SUFFIX):
+    if email is not None and email.endswith(RESOURCE_ADDRESS_SUFFIXES):
         return None
     clean_name = clean_text(name).strip("'\"")[:MAX_NAME_LENGTH]
     # Calendars repeat the address as the name of someone who has none.

@@ -5,7 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import suppress
 from datetime import UTC, date, datetime, timedelta, tzinfo
-from typing import cast
+from typing import NamedTuple, cast
 from zoneinfo import ZoneInfo, available_timezones
 
 import icalendar
@@ -29,8 +29,12 @@ from warmlist.imports.errors import ImportInputError
 
 MAX_EXPANSION_SECONDS = 60
 MAX_RULE_COUNT = 2
-SCHEDULE_PROPERTIES = ("DTSTART", "DTEND", "DURATION", "SEQUENCE")
+MAX_SEQUENCE = 2**31 - 1
+INHERITED_PROPERTIES = ("SUMMARY", "ATTENDEE", "ORGANIZER")
+SCHEDULE_PROPERTIES = ("DTSTART", "SEQUENCE")
 RECURRENCE_PROPERTIES = ("RRULE", "RDATE", "EXDATE", "RECURRENCE-ID")
+# Google names a person's main calendar by their address, and Outlook names its owner.
+OWNER_PROPERTIES = ("X-WR-CALNAME", "X-OWNER")
 # Leads from an occurrence back to the lines of its component.
 INDEX_PROPERTY = "X-INDEX"
 # No time zone moves a local date further than this from the UTC date.
@@ -43,13 +47,15 @@ def parse_ics_text(compact_text: str, read_range: TimeRange, timezone: str) -> C
     """Times without a zone are in `timezone`. A bad series is reported and left out."""
     components = split_components(compact_text)
     _register_timezones(components.timezone_texts)
-    # Google names a person's main calendar by their address.
-    user_email = normalize_email(_get_value(components.calendar_properties, "X-WR-CALNAME"))
+    user_emails = (
+        normalize_email(_get_value(components.calendar_properties, name))
+        for name in OWNER_PROPERTIES
+    )
     calendar_timezone = _get_value(components.calendar_properties, "X-WR-TIMEZONE")
     if calendar_timezone and calendar_timezone not in available_timezones():
         calendar_timezone = ""
     snapshot = CalendarSnapshot(
-        has_events=bool(components.events), user_emails={user_email} if user_email else set()
+        has_events=bool(components.events), user_emails=set(filter(None, user_emails))
     )
     deadline = time.process_time() + MAX_EXPANSION_SECONDS
     for series_id, event_number, series in _group_series(components.events):
@@ -117,27 +123,42 @@ def _is_recurring(series: list[Properties]) -> bool:
     return any(name in event for event in series for name in RECURRENCE_PROPERTIES)
 
 
-def _read_details(event: Properties) -> tuple[str, bool, tuple[Attendee, ...]]:
-    """Return the title, whether the event is cancelled, and the attendees."""
-    is_cancelled = _get_value(event, "STATUS").upper() == "CANCELLED"
-    return clean_title(_get_value(event, "SUMMARY")), is_cancelled, parse_attendees(event)
+class _Details(NamedTuple):
+    title: str
+    is_cancelled: bool
+    attendees: tuple[Attendee, ...]
+    sequence: int
+
+
+def _read_details(event: Properties) -> _Details:
+    sequence = _get_value(event, "SEQUENCE")
+    return _Details(
+        title=clean_title(_get_value(event, "SUMMARY")),
+        is_cancelled=_get_value(event, "STATUS").upper() == "CANCELLED",
+        attendees=parse_attendees(event),
+        sequence=min(int(sequence), MAX_SEQUENCE) if sequence.isdecimal() else 0,
+    )
+
+
+def _read_series_details(series: list[Properties]) -> list[_Details]:
+    """Outlook leaves out the title and attendees that an exception shares with its series."""
+    main_event = min(series, key=lambda event: "RECURRENCE-ID" in event)
+    inherited = {name: main_event[name] for name in INHERITED_PROPERTIES if name in main_event}
+    return [_read_details(inherited | event) for event in series]
 
 
 def _read_single_event(series_id: str, series: list[Properties]) -> list[CalendarEvent] | None:
     times = None if len(series) > 1 or _is_recurring(series) else parse_zoned_times(series[0])
     if times is None:
         return None
-    title, is_cancelled, attendees = _read_details(series[0])
     return [
         CalendarEvent(
             series_id=series_id,
             occurrence_id="",
-            title=title,
             starts_at=times[0],
             ends_at=times[1],
             is_all_day=False,
-            is_cancelled=is_cancelled,
-            attendees=attendees,
+            **_read_details(series[0])._asdict(),
         )
     ]
 
@@ -149,7 +170,9 @@ def _build_calendar(
     if calendar_timezone:
         calendar["X-WR-TIMEZONE"] = calendar_timezone
     for index, properties in enumerate(series):
-        names = (*SCHEDULE_PROPERTIES, *RECURRENCE_PROPERTIES)
+        # RFC 5545 allows only one of the two, but Thunderbird writes both in an exception.
+        end_property = "DTEND" if "DTEND" in properties else "DURATION"
+        names = (*SCHEDULE_PROPERTIES, end_property, *RECURRENCE_PROPERTIES)
         lines = [line.rstrip() for name in names for line in properties.get(name, ())]
         text = "\n".join(["BEGIN:VEVENT", *lines, "END:VEVENT"])
         event = cast(icalendar.Event, icalendar.Event.from_ical(text))
@@ -176,7 +199,7 @@ def _expand_series(
     user_timezone: tzinfo,
 ) -> list[CalendarEvent]:
     calendar = _build_calendar(series, calendar_timezone, user_timezone)
-    details = [_read_details(properties) for properties in series]
+    details = _read_series_details(series)
     is_recurring = _is_recurring(series)
     first_event = min(calendar.events, key=lambda event: "RECURRENCE-ID" in event)
     series_timezone = getattr(first_event.start, "tzinfo", None) or user_timezone
@@ -193,16 +216,13 @@ def _expand_series(
         occurrence_id = local_date.isoformat() if is_recurring else ""
         if occurrence_id in events:
             occurrence_id = original_start.isoformat()
-        title, is_cancelled, attendees = details[occurrence[INDEX_PROPERTY]]
         events[occurrence_id] = CalendarEvent(
             series_id=series_id,
             occurrence_id=occurrence_id,
-            title=title,
             starts_at=starts_at,
             ends_at=_convert_to_instant(occurrence["DTEND"].dt, user_timezone),
             is_all_day=not isinstance(start, datetime),
-            is_cancelled=is_cancelled,
-            attendees=attendees,
+            **details[occurrence[INDEX_PROPERTY]]._asdict(),
         )
     return list(events.values())
 

@@ -10,12 +10,15 @@ from sqlmodel import col
 
 from warmlist.calendars.attendance import Attendance, hash_value, list_attendances
 from warmlist.calendars.events import CalendarEvent, CalendarSnapshot, TimeRange
+from warmlist.calendars.feeds import FILE_FEED_KEY, list_feeds
 from warmlist.calendars.strangers import choose_suggested_emails, save_suggestions
 from warmlist.core.text import fold_text
+from warmlist.meetings.events import MeetingsChanged
 from warmlist.meetings.matching import ContactMatcher
 from warmlist.meetings.models import Meeting
 from warmlist.meetings.store import MeetingState, load_meetings, save_meetings
 from warmlist.meetings.suggestions import resolve_suggestions
+from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 # A feed was read a moment ago, when the read range began a little earlier.
@@ -38,10 +41,14 @@ def reconcile_snapshot(
     attendances = list_attendances(snapshot, write.user, matcher)
     suggested_emails = choose_suggested_emails(write, attendances)
     reconciler = _Reconciler(write, feed_key, import_id, suggested_emails)
+    reconciler.compare_sequences(snapshot.events)
     attended_meetings = reconciler.apply_attendances(attendances)
     reconciler.cancel_other_meetings(snapshot)
-    new_touch_count = save_meetings(write, reconciler.list_changed_meetings())
+    changed_meetings = reconciler.list_changed_meetings()
+    new_touch_count = save_meetings(write, changed_meetings)
     save_suggestions(write, attended_meetings, suggested_emails, import_id)
+    if changed_meetings:
+        publish_event(write, MeetingsChanged())
     return ReconciliationResult(
         meeting_count=len(attended_meetings),
         contact_count=len(
@@ -65,11 +72,29 @@ class _Reconciler:
         )
         self._stored_meetings = {meeting.id: copy(meeting) for meeting in self._meetings}
         self._attended_ids: set[UUID] = set()
+        # The meetings that this read knows less about than an earlier one.
+        self._protected_ids: set[UUID] = set()
         self._meetings_by_key: dict[str, MeetingState] = {}
         self._meetings_by_start: dict[datetime, list[MeetingState]] = defaultdict(list)
         for meeting in sorted(self._meetings, key=lambda meeting: meeting.deleted_at is None):
             self._meetings_by_key.update(dict.fromkeys(meeting.event_keys.values(), meeting))
             self._meetings_by_start[meeting.starts_at].append(meeting)
+
+    def compare_sequences(self, events: list[CalendarEvent]) -> None:
+        """Let a file overrule neither a later revision nor a feed that is refreshed."""
+        is_file = self._feed_key == FILE_FEED_KEY
+        if is_file:
+            refreshed_keys = {feed.key for feed in list_feeds(self._write)}
+            self._protected_ids = {
+                item.id for item in self._meetings if not refreshed_keys.isdisjoint(item.event_keys)
+            }
+        for event in events:
+            meeting = self._meetings_by_key.get(self._build_event_key(event))
+            if meeting is not None and event.sequence > meeting.sequence:
+                meeting.sequence = event.sequence
+                self._protected_ids.discard(meeting.id)
+            elif meeting is not None and event.sequence < meeting.sequence and is_file:
+                self._protected_ids.add(meeting.id)
 
     def apply_attendances(
         self, attendances: list[Attendance]
@@ -100,8 +125,9 @@ class _Reconciler:
                 is_expected or series_hash in complete_hashes
             )
 
+        kept_ids = self._attended_ids | self._protected_ids
         for meeting in self._meetings:
-            if meeting.id not in self._attended_ids and (
+            if meeting.id not in kept_ids and (
                 not listed_keys.isdisjoint(meeting.event_keys.values()) or is_missing(meeting)
             ):
                 meeting.cancel(self._write.now)
@@ -112,6 +138,8 @@ class _Reconciler:
     def _apply_attendance(self, event_key: str, attendance: Attendance) -> MeetingState | None:
         """Return None for a repeated event, and for one with nobody whom Warmlist knows."""
         keyed_meeting = self._meetings_by_key.get(event_key)
+        if keyed_meeting is not None and keyed_meeting.id in self._protected_ids:
+            return keyed_meeting if keyed_meeting.deleted_at is None else None
         meeting = self._find_equal_meeting(attendance, keyed_meeting) or keyed_meeting
         if meeting is not None and meeting.id in self._attended_ids:
             return None
@@ -135,6 +163,7 @@ class _Reconciler:
         meeting.starts_at, meeting.ends_at = event.starts_at, event.ends_at
         meeting.event_keys = meeting.event_keys | {self._feed_key: event_key}
         meeting.attendees_digest = attendance.attendees_digest
+        meeting.sequence = max(meeting.sequence, event.sequence)
         self._attended_ids.add(meeting.id)
         self._meetings_by_key[event_key] = meeting
         self._meetings_by_start[meeting.starts_at].append(meeting)

@@ -51,6 +51,8 @@ def start_calendar_import(
     write = begin_write(session, user.id)
     if body.is_refresh:
         service.require_connected_phone(write, body.device_id)
+    else:
+        service.delete_unconnected_account(write)
     return ImportAccepted(id=service.queue_import(write, content, is_refresh=body.is_refresh).id)
 
 

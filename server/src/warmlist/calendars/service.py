@@ -52,6 +52,14 @@ def require_connected_phone(write: WriteContext, device_id: str) -> None:
         )
 
 
+def delete_unconnected_account(write: WriteContext) -> None:
+    """Erase an account that failed and was never read, so that its error leaves the source."""
+    connection = find_source_connection(write, "calendar")
+    has_failed = connection is not None and connection.status == "failed"
+    if has_failed and not list_feeds(write, col(CalendarFeed.is_account)):
+        _delete_account(write)
+
+
 def queue_import(
     write: WriteContext, content: bytes, *, label: str | None = None, is_refresh: bool = False
 ) -> Import:

@@ -10,7 +10,7 @@ from enum import Enum, auto
 from uuid import UUID
 
 from warmlist.contacts.merging.state import ContactState
-from warmlist.contacts.names import is_full_name, list_given_name_forms, parse_name
+from warmlist.contacts.names import build_name_key, is_full_name, list_given_name_forms, parse_name
 from warmlist.contacts.normalization import LINKEDIN_PROFILE_URL_PREFIX
 from warmlist.contacts.shared_addresses import is_placeholder_address, is_shared_address
 from warmlist.core.text import fold_text
@@ -80,7 +80,7 @@ def build_deletion_hashes(secret: UUID, contact: ContactState) -> list[str]:
     """Return what stays of a deleted contact. A key that others can share is tied to the name."""
     name_signatures = {item for name in contact.names for item in _list_name_signatures(name)}
     has_full_name = any(is_full_name(name) for name in contact.names)
-    values = set()
+    values = {build_full_name_key(name) for name in contact.names if is_full_name(name)}
     for kind, key in list_match_keys(contact):
         if kind in _PERSONAL_KINDS or kind in _ADDRESS_KINDS:
             values.add(key)
@@ -89,6 +89,11 @@ def build_deletion_hashes(secret: UUID, contact: ContactState) -> list[str]:
         if kind not in _PERSONAL_KINDS:
             values.update(f"{key} {signature}" for signature in name_signatures)
     return sorted(hash_key(secret, value) for value in values)
+
+
+def build_full_name_key(name: str) -> str:
+    """Only calendars match by a name alone. An import never does."""
+    return f"name {build_name_key(name)}"
 
 
 def list_deletion_probes(secret: UUID, name: str, keys: list[MatchKey]) -> Iterator[str]:

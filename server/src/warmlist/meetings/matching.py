@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import text
 
-from warmlist.contacts.match_keys import hash_key
+from warmlist.contacts.match_keys import build_full_name_key, hash_key
 from warmlist.contacts.names import ParsedName, parse_name
 from warmlist.sync.writes import WriteContext
 
@@ -59,13 +59,17 @@ class ContactMatcher:
             email_ids = self._ids_by_email[email]
             contact_ids = email_ids if len(email_ids) == 1 else email_ids & name_ids
         else:
-            contact_ids = set() if self.is_deleted(email) else name_ids
+            contact_ids = set() if email and self._is_deleted_key(email) else name_ids
         return next(iter(contact_ids)) if len(contact_ids) == 1 else None
 
-    def is_deleted(self, email: str | None) -> bool:
-        if email is None or email in self._ids_by_email:
+    def is_deleted(self, name: str, email: str | None) -> bool:
+        """Return whether the email, or else the full name, belongs only to a deleted contact."""
+        if email in self._ids_by_email:
             return False
-        return self._is_deleted_by_hash.get(hash_key(self._secret, email), False)
+        if email is not None and self._is_deleted_key(email):
+            return True
+        is_name_in_use = parse_name(name) in self._ids_by_name
+        return not is_name_in_use and self._is_deleted_key(build_full_name_key(name))
 
     def is_stranger(self, name: str, email: str) -> bool:
         """Return whether no contact has, or ever had, this email, and none has this name."""
@@ -74,3 +78,6 @@ class ContactMatcher:
             or parse_name(name) in self._ids_by_name
             or hash_key(self._secret, email) in self._is_deleted_by_hash
         )
+
+    def _is_deleted_key(self, key: str) -> bool:
+        return self._is_deleted_by_hash.get(hash_key(self._secret, key), False)

@@ -32,6 +32,8 @@ class Meeting(SyncedRow, table=True):
     event_keys: dict[str, str] = Field(default_factory=dict, sa_type=JSONB)
     # Changes when the event's attendees do.
     attendees_digest: str = ""
+    # The highest iCalendar SEQUENCE of the event so far, by which an old file is recognised.
+    sequence: int = 0
     import_id: UUID | None = None
 
 

@@ -28,6 +28,7 @@ class MeetingState:
     is_reviewed: bool = False
     event_keys: dict[str, str] = field(default_factory=dict)
     attendees_digest: str = ""
+    sequence: int = 0
     deleted_at: datetime | None = None
 
     def cancel(self, now: datetime) -> None:
@@ -43,7 +44,7 @@ _WITH_RECORDS = """
         FROM json_to_recordset(CAST(:records AS json)) AS record (
             id uuid, title text, starts_at timestamptz, ends_at timestamptz, contact_ids uuid[],
             is_reviewed boolean, event_keys jsonb, attendees_digest text, import_id uuid,
-            deleted_at timestamptz
+            deleted_at timestamptz, sequence integer
         )
     )
 """
@@ -61,7 +62,7 @@ _MOVE_TOUCHES = """, moved_touch AS (
 _UPSERT_MEETINGS = """, saved_meeting AS (
         INSERT INTO meetings (
             id, title, starts_at, ends_at, contact_ids, is_reviewed, event_keys, attendees_digest,
-            import_id, deleted_at, has_ended, user_id, version, created_at, updated_at
+            import_id, deleted_at, sequence, has_ended, user_id, version, created_at, updated_at
         )
         SELECT *, :user_id, :version, :now, :now FROM record
         ON CONFLICT (id) DO UPDATE SET
@@ -69,7 +70,7 @@ _UPSERT_MEETINGS = """, saved_meeting AS (
             contact_ids = excluded.contact_ids, is_reviewed = excluded.is_reviewed,
             event_keys = excluded.event_keys, attendees_digest = excluded.attendees_digest,
             import_id = excluded.import_id, deleted_at = excluded.deleted_at,
-            has_ended = excluded.has_ended, version = excluded.version
+            sequence = excluded.sequence, has_ended = excluded.has_ended, version = excluded.version
     )
     SELECT DISTINCT contact_id FROM moved_touch
 """

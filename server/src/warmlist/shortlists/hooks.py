@@ -1,7 +1,9 @@
 from warmlist.accounts.events import UserScheduleChanged
 from warmlist.contacts.events import ContactEdited, TouchesChanged
+from warmlist.meetings.events import MeetingsChanged
 from warmlist.shortlists.building import delete_future_lists
 from warmlist.shortlists.schedule import schedule_next_shortlist
+from warmlist.shortlists.service import replace_items_with_meetings
 from warmlist.shortlists.settlement import (
     load_current_items,
     settle_postponed_items,
@@ -31,7 +33,12 @@ def apply_schedule_change(write: WriteContext, event: UserScheduleChanged) -> No
         settle_touched_items(write, items, reverted_contact_ids=())
 
 
+def apply_meetings(write: WriteContext, _event: MeetingsChanged) -> None:
+    replace_items_with_meetings(write)
+
+
 HOOKS = (
+    Hook(MeetingsChanged, apply_meetings),
     Hook(TouchesChanged, apply_touches),
     Hook(ContactEdited, apply_contact_snooze),
     Hook(UserScheduleChanged, apply_schedule_change),

@@ -10,6 +10,7 @@ from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.users import User
 from warmlist.imports.models import SourceConnection
+from warmlist.meetings.service import list_contacts_meeting_within_cadence
 from warmlist.shortlists.building import (
     DailyList,
     append_items,
@@ -71,6 +72,21 @@ def rebuild_today(session: Session, user: User) -> DailyList:
     if not replace_items(write, daily_list, kept_items):
         _discard_write(write)
     return daily_list
+
+
+def replace_items_with_meetings(write: WriteContext) -> None:
+    """Replace the open items that only ask for a touch with someone whom the user will meet."""
+    daily_list = _load_visible_list(write.session, write.user, write.now)
+    meeting_contact_ids = list_contacts_meeting_within_cadence(write)
+    kept_items = [
+        item
+        for item in daily_list.items
+        if item.state != "open"
+        or item.reason in ("signal", "followup")
+        or item.contact_id not in meeting_contact_ids
+    ]
+    if len(kept_items) < len(daily_list.items):
+        replace_items(write, daily_list, kept_items)
 
 
 def build_scheduled_shortlist(write: WriteContext) -> None:
