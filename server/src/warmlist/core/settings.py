@@ -27,7 +27,8 @@ class Settings(DatabaseSettings):
     allowed_private_hosts: Annotated[tuple[str, ...], NoDecode] = ()
 
     transcriber_url: HttpUrl | None = None
-    transcriber_model: str = "default"
+    transcriber_path: str = "/v1/audio/transcriptions"
+    transcriber_model: str | None = None
     transcriber_api_key: SecretStr | None = None
 
     assistant_url: HttpUrl | None = None
