@@ -7,6 +7,7 @@ from warmlist.core.context import AppContext
 from warmlist.services import Services
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import service
+from warmlist.voice_notes.items import list_extractions
 from warmlist.voice_notes.schemas import TypedNoteRequest
 
 # Contact name: the note's text, and whether the user has reviewed it.
@@ -35,5 +36,5 @@ def add_demo_voice_notes(
         )
         note = service.add_typed_note(write, request, items)
         note.is_reviewed = is_reviewed
-        for extraction in service.list_extractions(write.session, note.id):
+        for extraction in list_extractions(write.session, note.id):
             extraction.accepted = is_reviewed

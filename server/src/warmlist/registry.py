@@ -33,6 +33,7 @@ from warmlist.signals.collections import SIGNALS
 from warmlist.sync.hooks import HOOKS_KEY
 from warmlist.sync.registry import COLLECTIONS_KEY, CollectionRegistry
 from warmlist.tags.collections import CONTACT_TAGS, TAGS
+from warmlist.voice_notes import hooks as voice_note_hooks
 from warmlist.voice_notes import jobs as voice_notes
 from warmlist.voice_notes.collections import EXTRACTIONS, VOICE_NOTES
 
@@ -65,6 +66,7 @@ HOOKS = (
     *import_hooks.HOOKS,
     *calendar_hooks.HOOKS,
     *shortlist_hooks.HOOKS,
+    *voice_note_hooks.HOOKS,
     *draft_hooks.HOOKS,
 )
 

@@ -59,5 +59,9 @@ def summarize_items(note):
     return [(item["kind"], item["text"], item["dueDate"]) for item in note["extractions"]]
 
 
+def summarize_follow_ups(account):
+    return [(row["text"], row["dueDate"], row["done"]) for row in account.list_records("followUps")]
+
+
 def list_stored_files(context):
     return [path for path in context.storage.directory.rglob("*") if path.is_file()]

@@ -4,11 +4,7 @@ import pytest
 
 from tests.support.accounts import build_edit, format_days_ago
 from tests.support.jobs import run_queued_tasks
-from tests.voice_notes.conftest import get_note, summarize_items
-
-
-def summarize_follow_ups(account):
-    return [(row["text"], row["dueDate"], row["done"]) for row in account.list_records("followUps")]
+from tests.voice_notes.conftest import get_note, summarize_follow_ups, summarize_items
 
 
 def build_item(note, **fields):

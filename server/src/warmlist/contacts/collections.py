@@ -1,7 +1,7 @@
 from warmlist.contacts.deferral import apply_schedule_edit
 from warmlist.contacts.edited_values import apply_edited_values
 from warmlist.contacts.erasure import build_tombstone, erase_unsynced_rows
-from warmlist.contacts.events import ContactEdited, TouchLogged
+from warmlist.contacts.events import ContactEdited, TouchLogged, TouchTextChanged
 from warmlist.contacts.merging.state import dump_state, read_state
 from warmlist.contacts.models import Contact, FollowUp, Touch
 from warmlist.contacts.schemas import (
@@ -42,6 +42,8 @@ def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
         publish_event(write, TouchLogged(change.row))
     if change.has_changed("at", "deleted_at"):
         apply_touch_effects(write, [change.row.contact_id])
+    if change.has_changed("note") or (change.row.note and change.has_changed("deleted_at")):
+        publish_event(write, TouchTextChanged(change.row))
 
 
 CONTACTS = Collection(

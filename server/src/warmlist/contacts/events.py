@@ -27,6 +27,13 @@ class TouchLogged:
 
 
 @dataclass(frozen=True)
+class TouchTextChanged:
+    """A device changed the note of `touch`, or deleted or restored a touch that has one."""
+
+    touch: Touch
+
+
+@dataclass(frozen=True)
 class TouchesChanged:
     """Touches of `contact_ids` were added, moved or deleted, and `last_touch_at` is up to date."""
 

@@ -8,6 +8,8 @@ from warmlist.sync.hooks import publish_event
 from warmlist.sync.ownership import get_owned_row
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import schemas, service
+from warmlist.voice_notes.covered_contacts import covers_contact
+from warmlist.voice_notes.items import create_follow_up
 from warmlist.voice_notes.models import Extraction, VoiceNote
 
 
@@ -29,15 +31,17 @@ def build_note_tombstone(write: WriteContext, record: dict[str, Any]) -> VoiceNo
     )
 
 
-def validate_extraction(write: WriteContext, change: Change[Extraction]) -> None:
+def prepare_extraction(write: WriteContext, change: Change[Extraction]) -> None:
     note = write.session.get_one(VoiceNote, change.row.voice_note_id)
-    if change.is_new and not service.covers_contact(write.session, note, change.row.contact_id):
+    if change.is_new and not covers_contact(write.session, note, change.row.contact_id):
         raise build_field_error("contact_id", "must be a contact that the voice note covers")
+    if change.has_changed("text"):
+        change.row.verb = change.row.object = None
 
 
 def apply_acceptance(write: WriteContext, change: Change[Extraction]) -> None:
     if change.row.accepted and change.row.deleted_at is None:
-        service.create_follow_up(write, change.row)
+        create_follow_up(write, change.row)
 
 
 VOICE_NOTES = Collection(
@@ -47,7 +51,9 @@ VOICE_NOTES = Collection(
     fields_schema=schemas.VoiceNoteFields,
     can_create=True,
     can_delete=True,
-    erased_values={"transcript": None},
+    erased_values=dict.fromkeys(
+        ("transcript", "extracted_text", "mentioned_location", "mentioned_birthday")
+    ),
     build_tombstone=build_note_tombstone,
     after_save=finish_note_edit,
 )
@@ -60,7 +66,7 @@ EXTRACTIONS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
-    erased_values={"text": ""},
-    before_save=validate_extraction,
+    erased_values={"text": "", "source_text": None, "verb": None, "object": None},
+    before_save=prepare_extraction,
     after_save=apply_acceptance,
 )

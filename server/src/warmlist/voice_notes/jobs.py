@@ -51,13 +51,16 @@ def extract_note(context: AppContext[VoiceNoteServices], task: Task) -> None:
             return
         user = session.get_one(User, note.user_id)
         contact = session.get_one(Contact, note.contact_id)
-    items = service.extract_items(
-        context.services.extractor, note.transcript, note.recorded_at, user, contact
+    items, previous_items = (
+        service.extract_items(context.services.extractor, text, note.recorded_at, user, contact)
+        if text
+        else []
+        for text in (note.transcript, note.extracted_text)
     )
     with _lock_pending_note(context, task) as (write, current_note):
         # A transcript that was corrected meanwhile has a task of its own.
         if current_note and current_note.transcript == note.transcript:
-            service.complete_note(write, current_note, items)
+            service.complete_note(write, current_note, items, previous_items)
 
 
 def record_failure(context: AppContext, task: Task) -> None:

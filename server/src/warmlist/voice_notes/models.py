@@ -2,9 +2,10 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Index, SmallInteger, String, text
+from sqlalchemy import ARRAY, Index, SmallInteger, String, false, text
 from sqlmodel import Field
 
+from warmlist.contacts.models import FollowUpOwner
 from warmlist.core.models import ContactChildRow, create_erasure_index, create_pull_index
 
 # "recorded" and "uploading" exist only on the device that holds an unsent recording.
@@ -34,11 +35,23 @@ class VoiceNote(ContactChildRow, table=True):
     transcript: str | None = None
     error_code: str | None = None
     is_reviewed: bool = False
+    # The note has the id and the text of a touch, which the app shows in its place.
+    is_touch_note: bool = Field(default=False, sa_column_kwargs={"server_default": false()})
+    # The transcript that the stored items came from.
+    extracted_text: str | None = None
+    # What the note says of the contact, in the format of the contact's field.
+    mentioned_location: str | None = None
+    mentioned_birthday: str | None = None
 
 
 class Extraction(ContactChildRow, table=True):
     __tablename__ = "extractions"
-    __table_args__ = (create_pull_index(), create_erasure_index("text <> ''"))
+    __table_args__ = (
+        create_pull_index(),
+        create_erasure_index(
+            "text <> '' OR source_text IS NOT NULL OR verb IS NOT NULL OR object IS NOT NULL"
+        ),
+    )
 
     voice_note_id: UUID = Field(foreign_key="voice_notes.id", ondelete="CASCADE", index=True)
     kind: ExtractionKindName = Field(sa_type=String)
@@ -46,3 +59,11 @@ class Extraction(ContactChildRow, table=True):
     due_date: date | None = None
     accepted: bool = False
     rank: int = 0
+    owner: FollowUpOwner = Field(
+        default="user", sa_type=String, sa_column_kwargs={"server_default": "user"}
+    )
+    # The passage of the note that the item came from.
+    source_text: str | None = None
+    # The extractor's parts of `text`, which are `None` once the user has reworded it.
+    verb: str | None = None
+    object: str | None = None

@@ -5,7 +5,15 @@ from uuid import UUID, uuid4
 from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
-from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, Instant, PastInstant
+from warmlist.contacts.models import FollowUpOwner
+from warmlist.core.schemas import (
+    WITHOUT_NUL,
+    ApiSchema,
+    CalendarDate,
+    Instant,
+    LongText,
+    PastInstant,
+)
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 from warmlist.voice_notes.extraction.protocol import MAX_ITEM_TEXT_LENGTH
 from warmlist.voice_notes.models import ExtractionKindName, VoiceNoteStatus
@@ -41,6 +49,9 @@ class VoiceNoteRecord(ContactChildRecord):
     transcript: str | None
     error_code: str | None
     is_reviewed: bool
+    is_touch_note: bool
+    mentioned_location: str | None
+    mentioned_birthday: str | None
 
 
 class ExtractionFields(WritableFields):
@@ -51,6 +62,8 @@ class ExtractionFields(WritableFields):
     due_date: CalendarDate | None = None
     accepted: bool = False
     rank: Annotated[int, Field(ge=0, le=10_000)] = 0
+    owner: FollowUpOwner = "user"
+    source_text: LongText | None = None
 
 
 class ExtractionRecord(ContactChildRecord):
@@ -60,6 +73,8 @@ class ExtractionRecord(ContactChildRecord):
     due_date: date | None
     accepted: bool
     rank: int
+    owner: FollowUpOwner
+    source_text: str | None
 
 
 class VoiceNoteDetail(VoiceNoteRecord):
