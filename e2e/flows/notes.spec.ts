@@ -20,6 +20,26 @@ test('a note recorded offline is transcribed after reconnecting @phone', async (
   ])
 })
 
+test('a promise in a touch logged offline becomes one follow-up @phone', async ({
+  app,
+  user,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await app.page.context().setOffline(true)
+  await app.pressButton(/^Mark .*contacted/)
+  await app.getField('Note').fill('Send the proposal by Friday')
+  await app.pressButton('Save touch')
+  await app.page.context().setOffline(false)
+
+  await app.pressButton(/^Send the proposal/)
+  await app.pressButton('Save 1 item')
+
+  await expect
+    .poll(() => user.fetchRecords('followUps'))
+    .toMatchObject([{ text: 'Send the proposal', dueDate: expect.any(String) }])
+})
+
 test('a typed note becomes a dated follow-up @phone', async ({ app, user }) => {
   await app.openPath(`/contacts/${user.contactId}/note`)
   await app.getField('Note').fill('Call back Friday about pricing')

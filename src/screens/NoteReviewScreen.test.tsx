@@ -39,7 +39,7 @@ describe('NoteReviewScreen', () => {
     server.putRecords({ voiceNotes: [buildNote()], extractions: ITEMS })
 
     expect(await screen.findByText('Call back about pricing')).toBeOnTheScreen()
-    expect(screen.getByText('Friday 15 January')).toBeOnTheScreen()
+    expect(screen.getByText('Fri 15 Jan')).toBeOnTheScreen()
   })
 
   it('gives the contact a dated follow-up, also offline', async () => {
@@ -148,7 +148,7 @@ describe('NoteReviewScreen', () => {
   it('sends a corrected transcript', async () => {
     const { server } = await renderReview()
     await pressButton('Fix the transcript')
-    fireEvent.changeText(await screen.findByDisplayValue('call back friday'), 'Call back Monday')
+    fireEvent.changeText(await screen.findByDisplayValue('Call back Friday'), 'Call back Monday')
 
     await pressButton('Extract again')
 
@@ -175,7 +175,7 @@ describe('NoteReviewScreen', () => {
       server.putRecords({ voiceNotes: [buildNote({ status: 'extracting' })] })
       return new HttpResponse(202, buildNote({ status: 'extracting' }))
     })
-    await screen.findByText('call back friday')
+    await screen.findByText('Call back Friday')
 
     await pressButton('Retry')
 

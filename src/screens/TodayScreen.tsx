@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
 import { ContactSuggestionsSection } from '@/components/meetings/ContactSuggestionsSection'
 import { TodayMeetings } from '@/components/meetings/TodayMeetings'
+import { NotesToReview } from '@/components/notes/NotesToReview'
 import { ReminderPrompt } from '@/components/reminders/ReminderPrompt'
 import { Section } from '@/components/shared/content/Section'
 import { ShortcutHints } from '@/components/shared/content/ShortcutHints'
@@ -103,6 +104,7 @@ export function TodayScreen() {
             {entries.some(({ contact }) => contact.isCadenceDeferred) && <KeyPeoplePrompt />}
             {isCaughtUp && <CaughtUpNotice />}
             {renderLead()}
+            <NotesToReview />
             <FollowUpStrip onOpenContact={openContact} />
             {openEntries.length > 1 && (
               <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>

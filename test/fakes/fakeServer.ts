@@ -39,8 +39,9 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
 
   function storeRecord(collection: CollectionName, record: AnyRecord): AnyRecord {
     version += 1
-    storedRecords.delete(record.id)
-    storedRecords.set(record.id, { collection, record: { ...record, version } })
+    const key = `${collection}/${record.id}`
+    storedRecords.delete(key)
+    storedRecords.set(key, { collection, record: { ...record, version } })
     return { ...record, version }
   }
 
@@ -57,7 +58,7 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
 
   function applyEdit(edit: ReceivedEdit) {
     const { editId, collection } = edit
-    const record = storedRecords.get(edit.record.id)?.record ?? null
+    const record = storedRecords.get(`${collection}/${edit.record.id}`)?.record ?? null
     const code = server.getRejectionCode(edit)
     if (code) {
       const fields = Object.fromEntries(server.refusedFields.map((field) => [field, code]))
@@ -107,7 +108,9 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
         .filter((row) => row.collection === collection && !row.record.deletedAt)
         .map((row) => row.record as RecordOf<Name>),
     resetEpoch(removedIds: string[] = []) {
-      removedIds.forEach((id) => storedRecords.delete(id))
+      storedRecords.forEach(({ record }, key) => {
+        if (removedIds.includes(record.id)) storedRecords.delete(key)
+      })
       epoch += 1
       announceVersion()
     },

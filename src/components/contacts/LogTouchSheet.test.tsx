@@ -30,6 +30,13 @@ it('logs the touch for everyone who was added', async () => {
   ])
 })
 
+it("links the other touches to the note of the first one's text", async () => {
+  const readTouches = await saveGroupTouch()
+
+  const [firstTouch, otherTouch] = await readTouches()
+  expect(otherTouch?.voiceNoteId).toBe(firstTouch?.id)
+})
+
 it('undoes all of the touches at once', async () => {
   const readTouches = await saveGroupTouch()
 

@@ -2,23 +2,26 @@ import { useController } from 'react-hook-form'
 
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { DateField } from '@/components/shared/fields/DateField'
+import { DatePresetChips } from '@/components/shared/fields/DatePresetChips'
 import { Field } from '@/components/shared/fields/Field'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
+import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
+import { FOLLOW_UP_OWNER_OPTIONS } from '@/constants/followUpOwners'
 import { EXTRACTION_KINDS } from '@/constants/notes'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useNoteContacts } from '@/hooks/meetings/useNoteTouches'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useToday } from '@/hooks/shared/useToday'
 import { addItem, isFollowUpKind, itemFormSchema, updateItem } from '@/services/notes/extractions'
-import type { Extraction, ExtractionKind, VoiceNote } from '@/types/notes'
+import type { ExtractionKind, NoteItem, VoiceNote } from '@/types/notes'
 
 const KINDS: ExtractionKind[] = ['followup', 'date', 'interest', 'context']
 
 type ItemFormSheetProps = {
   note: VoiceNote
   /** Null adds an item. */
-  item: Extraction | null
+  item: NoteItem | null
   isVisible: boolean
   onClose: () => void
 }
@@ -39,6 +42,7 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
       kind: item?.kind ?? 'followup',
       text: item?.text ?? '',
       dueDate: item?.dueDate ?? null,
+      owner: item?.owner ?? 'user',
     },
     isOpen: isVisible,
     save: (values, changedValues) =>
@@ -49,6 +53,7 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
   const noteContacts = useNoteContacts(note)
   const { field: contactId } = useController({ control, name: 'contactId' })
   const { field: kind } = useController({ control, name: 'kind' })
+  const { field: owner } = useController({ control, name: 'owner' })
   const { field: dueDate, fieldState: dueDateState } = useController({ control, name: 'dueDate' })
 
   return (
@@ -91,15 +96,26 @@ export function ItemFormSheet({ note, item, isVisible, onClose }: ItemFormSheetP
           </ChipRow>
         </Field>
       )}
-      {isFollowUpKind(kind.value) && (
-        <DateField
-          label="When"
-          value={dueDate.value}
-          minimumDate={today}
-          error={dueDateState.error?.message}
-          onChange={dueDate.onChange}
-          onClear={() => dueDate.onChange(null)}
+      {kind.value === 'followup' && (
+        <SegmentedControl
+          label="Who does it"
+          options={FOLLOW_UP_OWNER_OPTIONS}
+          value={owner.value}
+          onChange={owner.onChange}
         />
+      )}
+      {isFollowUpKind(kind.value) && (
+        <>
+          <DateField
+            label="When"
+            value={dueDate.value}
+            minimumDate={today}
+            error={dueDateState.error?.message}
+            onChange={dueDate.onChange}
+            onClear={() => dueDate.onChange(null)}
+          />
+          <DatePresetChips value={dueDate.value} onChange={dueDate.onChange} />
+        </>
       )}
     </FormSheet>
   )

@@ -12,16 +12,18 @@ import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useNoteContacts } from '@/hooks/meetings/useNoteTouches'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
-import { deleteItem } from '@/services/notes/extractions'
-import type { Extraction, VoiceNote } from '@/types/notes'
+import { deleteItem, updateItem } from '@/services/notes/extractions'
+import type { NoteItem, VoiceNote } from '@/types/notes'
 import { formatCount } from '@/utils/text'
 
+import { ContactDetailOffers } from './ContactDetailOffers'
 import { ItemFormSheet } from './ItemFormSheet'
 import { ItemRow } from './ItemRow'
+import { UnusedPassages } from './UnusedPassages'
 
 type ItemListProps = {
   note: VoiceNote
-  items: Extraction[]
+  items: NoteItem[]
   uncheckedIds: readonly string[]
   onToggle: (itemId: string) => void
 }
@@ -29,7 +31,7 @@ type ItemListProps = {
 export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps) {
   const account = useAccount()
   const writeWithUndo = useUndoableWrite()
-  const [editedItem, setEditedItem] = useState<Extraction | null>(null)
+  const [editedItem, setEditedItem] = useState<NoteItem | null>(null)
   const [isSheetVisible, setIsSheetVisible] = useState(false)
   const sheetKey = useOpenCount(isSheetVisible)
   const noteContacts = useNoteContacts(note)
@@ -37,12 +39,12 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
   const pendingItems = items.filter((item) => !item.accepted)
   const savedItems = items.filter((item) => item.accepted)
 
-  function openSheet(item: Extraction | null) {
+  function openSheet(item: NoteItem | null) {
     setEditedItem(item)
     setIsSheetVisible(true)
   }
 
-  function renderSection(label: string, sectionItems: Extraction[]) {
+  function renderSection(label: string, sectionItems: NoteItem[]) {
     if (sectionItems.length === 0) return null
     return (
       <Section label={label}>
@@ -54,8 +56,11 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
               contactName={namedContacts.find(({ id }) => id === item.contactId)?.name}
               isChecked={!uncheckedIds.includes(item.id)}
               onToggle={() => onToggle(item.id)}
+              onChange={(values) =>
+                writeWithUndo(updateItem(account, item, values), 'Item updated')
+              }
               onEdit={() => openSheet(item)}
-              onDelete={() => writeWithUndo(deleteItem(account, item.id), 'Item deleted')}
+              onDelete={() => writeWithUndo(deleteItem(account, item), 'Item deleted')}
             />
           ))}
         </RowGroup>
@@ -76,6 +81,8 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
       )}
       {renderSection(formatCount(pendingItems.length, 'item'), pendingItems)}
       {renderSection('Saved to the contact', savedItems)}
+      <ContactDetailOffers note={note} />
+      <UnusedPassages note={note} items={items} />
       <Button
         label="Add an item"
         variant="text"

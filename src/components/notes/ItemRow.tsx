@@ -11,70 +11,89 @@ import { Icon } from '@/components/shared/content/Icon'
 import { EXTRACTION_KINDS } from '@/constants/notes'
 import { spacing } from '@/constants/theme'
 import { useToday } from '@/hooks/shared/useToday'
-import { isFollowUpKind } from '@/services/notes/extractions'
-import type { Extraction } from '@/types/notes'
+import { isFollowUpKind, type ItemValues } from '@/services/notes/extractions'
+import type { NoteItem } from '@/types/notes'
 import { joinPresent } from '@/utils/text'
 import { formatLongDate } from '@/utils/time/dates'
 
+import { ItemShortcuts } from './ItemShortcuts'
+
 type ItemRowProps = {
-  item: Extraction
+  item: NoteItem
   /** Given when the note covers several people. */
   contactName?: string
   isChecked: boolean
   onToggle: () => void
+  onChange: (values: Partial<ItemValues>) => void
   onEdit: () => void
   onDelete: () => void
 }
 
+function getClosedLabel({ accepted, kind, followUp }: NoteItem): string | null {
+  if (!accepted || !isFollowUpKind(kind)) return null
+  if (!followUp) return 'Deleted'
+  return followUp.done ? 'Done' : null
+}
+
 export function ItemRow(props: ItemRowProps) {
-  const { item, contactName, isChecked, onToggle, onEdit, onDelete } = props
+  const { item, contactName, isChecked, onToggle, onChange, onEdit, onDelete } = props
   const today = useToday()
   const { label, color } = EXTRACTION_KINDS[item.kind]
   const dateText = item.dueDate && formatLongDate(item.dueDate, today)
-  // An accepted follow-up is its own record, which is changed on the contact.
-  const isEditable = !(item.accepted && isFollowUpKind(item.kind))
+  const closedLabel = getClosedLabel(item)
 
   const details = (
     <View style={styles.text}>
       <AppText variant="label" color={isChecked ? color : 'textSecondary'}>
-        {joinPresent([label, contactName], ' · ')}
+        {joinPresent([label, contactName, closedLabel], ' · ')}
       </AppText>
       <AppText variant="row" color={isChecked ? 'textPrimary' : 'textSecondary'}>
         {item.text}
       </AppText>
-      {isFollowUpKind(item.kind) && <AppText variant="secondary">{dateText ?? 'No date'}</AppText>}
     </View>
   )
 
   return (
-    <View style={styles.row}>
-      {item.accepted ? (
-        <View style={styles.content}>
-          <Icon icon={Check} size={22} color="success" />
-          {details}
+    <View>
+      <View style={styles.row}>
+        {item.accepted ? (
+          <View style={styles.content}>
+            <Icon icon={Check} size={22} color="success" />
+            {details}
+          </View>
+        ) : (
+          <Touchable
+            role="checkbox"
+            aria-checked={isChecked}
+            aria-label={joinPresent([`${label}: ${item.text}`, contactName, dateText], ', ')}
+            onPress={() => onToggle()}
+            style={styles.content}
+          >
+            <CheckMark isChecked={isChecked} />
+            {details}
+          </Touchable>
+        )}
+        {!closedLabel && (
+          <>
+            <IconButton
+              icon={Pencil}
+              label={`Edit: ${item.text}`}
+              variant="plain"
+              onPress={onEdit}
+            />
+            <IconButton
+              icon={Trash}
+              label={`Delete: ${item.text}`}
+              variant="plain"
+              onPress={onDelete}
+            />
+          </>
+        )}
+      </View>
+      {!closedLabel && isChecked && (
+        <View style={styles.shortcuts}>
+          <ItemShortcuts item={item} onChange={onChange} />
         </View>
-      ) : (
-        <Touchable
-          role="checkbox"
-          aria-checked={isChecked}
-          aria-label={joinPresent([`${label}: ${item.text}`, contactName, dateText], ', ')}
-          onPress={() => onToggle()}
-          style={styles.content}
-        >
-          <CheckMark isChecked={isChecked} />
-          {details}
-        </Touchable>
-      )}
-      {isEditable && (
-        <>
-          <IconButton icon={Pencil} label={`Edit: ${item.text}`} variant="plain" onPress={onEdit} />
-          <IconButton
-            icon={Trash}
-            label={`Delete: ${item.text}`}
-            variant="plain"
-            onPress={onDelete}
-          />
-        </>
       )}
     </View>
   )
@@ -92,4 +111,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flex: 1, gap: 1 },
+  shortcuts: { paddingLeft: 48, paddingRight: spacing.sm, paddingBottom: spacing.md },
 })

@@ -8,6 +8,7 @@ import { spacing } from '@/constants/theme'
 import { useAccount } from '@/hooks/session/useAccount'
 import { loadAudioUri } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
+import { formatTranscript } from '@/utils/notes/formatTranscript'
 
 import { AudioPlayer } from './AudioPlayer'
 
@@ -29,7 +30,7 @@ export function NoteCard({ note, onEditText }: NoteCardProps) {
       {note.transcript !== null && (
         <>
           <AppText color="textSecondary" selectable>
-            {note.transcript}
+            {formatTranscript(note)}
           </AppText>
           <Button
             label={isRecorded ? 'Fix the transcript' : 'Edit the text'}

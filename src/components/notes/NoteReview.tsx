@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off'
 import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
+import { EditTouchSheet } from '@/components/contacts/EditTouchSheet'
 import { NoteContactsField } from '@/components/meetings/NoteContactsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { IconButton } from '@/components/shared/buttons/IconButton'
@@ -12,10 +13,12 @@ import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { SwitchRow } from '@/components/shared/fields/SwitchRow'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
+import { useRecord } from '@/hooks/data/useRecord'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useNoteProgress } from '@/hooks/notes/useNoteProgress'
 import { useNoteReview } from '@/hooks/notes/useNoteReview'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
+import type { TouchChannel } from '@/types/contacts'
 import type { VoiceNote } from '@/types/notes'
 import { formatCount } from '@/utils/text'
 
@@ -26,12 +29,18 @@ import { NoteHeader } from './NoteHeader'
 import { getProgressLabel } from './progressLabels'
 import { TranscriptSheet } from './TranscriptSheet'
 
+const MEETING_TITLES: Partial<Record<TouchChannel, string>> = {
+  meeting: 'Log it as a meeting',
+  call: 'Log it as a call',
+}
+
 export function NoteReview({ note }: { note: VoiceNote }) {
   const goBack = useGoBack()
   const progress = useNoteProgress(note)
   const review = useNoteReview(note)
   const [isEditingText, setIsEditingText] = useState(false)
   const sheetKey = useOpenCount(isEditingText)
+  const touch = useRecord('touches', note.isTouchNote ? note.id : undefined).data
   const doneTitle = note.durationSec === null ? "Here's what we found" : "Here's what we heard"
 
   function renderProgress() {
@@ -96,29 +105,40 @@ export function NoteReview({ note }: { note: VoiceNote }) {
   )
   return (
     <Screen
-      header={<NoteHeader contactId={note.contactId} actions={deleteButton} />}
+      header={<NoteHeader contactId={note.contactId} actions={!note.isTouchNote && deleteButton} />}
       footer={renderFooter()}
     >
       <ScreenTitle title={progress.stage === 'done' ? doneTitle : getProgressLabel(progress)} />
-      <NoteCard note={note} onEditText={() => setIsEditingText(true)} />
+      <NoteCard
+        note={touch ? { ...note, transcript: touch.note } : note}
+        onEditText={() => setIsEditingText(true)}
+      />
       {renderProgress()}
       {progress.stage === 'done' && review.meeting.isOffered && (
         <RowGroup>
           <SwitchRow
-            title="Log it as a meeting"
+            title={MEETING_TITLES[review.meeting.channel] ?? 'Log it as a touch'}
             subtitle="Marks them as contacted"
             value={review.meeting.isSelected}
             onChange={review.meeting.setIsSelected}
           />
         </RowGroup>
       )}
-      <NoteContactsField note={note} />
-      <TranscriptSheet
-        key={sheetKey}
-        note={note}
-        isVisible={isEditingText}
-        onClose={() => setIsEditingText(false)}
-      />
+      {!note.isTouchNote && <NoteContactsField note={note} />}
+      {touch ? (
+        <EditTouchSheet
+          touch={touch}
+          isVisible={isEditingText}
+          onClose={() => setIsEditingText(false)}
+        />
+      ) : (
+        <TranscriptSheet
+          key={sheetKey}
+          note={note}
+          isVisible={isEditingText}
+          onClose={() => setIsEditingText(false)}
+        />
+      )}
     </Screen>
   )
 }

@@ -4,6 +4,7 @@ import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
 import { correctTranscript, noteFormSchema } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
+import { formatTranscript } from '@/utils/notes/formatTranscript'
 
 type TranscriptSheetProps = { note: VoiceNote; isVisible: boolean; onClose: () => void }
 
@@ -12,7 +13,7 @@ export function TranscriptSheet({ note, isVisible, onClose }: TranscriptSheetPro
   const form = useRecordForm({
     target: { formName: 'transcript', recordId: note.id, contactId: note.contactId },
     schema: noteFormSchema,
-    initialValues: { text: note.transcript ?? '' },
+    initialValues: { text: formatTranscript(note) },
     isOpen: isVisible,
     async save(_values, { text }) {
       if (text !== undefined) await correctTranscript(account, note.id, text)
@@ -25,7 +26,9 @@ export function TranscriptSheet({ note, isVisible, onClose }: TranscriptSheetPro
       form={form}
       isVisible={isVisible}
       title={note.transcript ? 'Edit the text' : 'Type what you said'}
-      subtitle={note.transcript ? "Items you haven't saved yet will be replaced." : undefined}
+      subtitle={
+        note.transcript ? 'Items follow the new text. Your own edits to them stay.' : undefined
+      }
       submitLabel={note.transcript ? 'Extract again' : 'Find items'}
       onClose={onClose}
     >

@@ -12,6 +12,7 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import { loadAudioUri } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
+import { formatTranscript } from '@/utils/notes/formatTranscript'
 import { joinPresent } from '@/utils/text'
 import { formatRelativeDate, toCalendarDate } from '@/utils/time/dates'
 import { formatDuration } from '@/utils/waveform'
@@ -25,7 +26,7 @@ const STAGE_COLORS: Partial<Record<NoteProgress['stage'], ColorName>> = {
 }
 
 export function VoiceNoteTimelineRow({ voiceNote }: { voiceNote: VoiceNote }) {
-  const { id, durationSec, transcript } = voiceNote
+  const { id, durationSec } = voiceNote
   const account = useAccount()
   const navigation = useNavigation()
   const progress = useNoteProgress(voiceNote)
@@ -41,7 +42,7 @@ export function VoiceNoteTimelineRow({ voiceNote }: { voiceNote: VoiceNote }) {
           ? 'Note'
           : `Voice note · ${formatDuration(playback.positionSec || durationSec)}`
       }
-      subtitle={joinPresent([date, transcript], ' · ')}
+      subtitle={joinPresent([date, formatTranscript(voiceNote)], ' · ')}
       numberOfLines={2}
       actions={durationSec !== null && <PlayButton playback={playback} />}
       onPress={() => navigation.navigate('NoteReview', { voiceNoteId: id })}

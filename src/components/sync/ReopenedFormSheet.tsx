@@ -5,8 +5,10 @@ import { ItemFormSheet } from '@/components/notes/ItemFormSheet'
 import { TranscriptSheet } from '@/components/notes/TranscriptSheet'
 import { ProfileSheets } from '@/components/settings/ProfileSheets'
 import { TagFormSheet } from '@/components/tags/TagFormSheet'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useRecord } from '@/hooks/data/useRecord'
 import { useUser } from '@/hooks/settings/useUser'
+import { buildNoteItemsQuery } from '@/services/notes/extractions'
 import type { FormTarget } from '@/types/forms'
 
 type ReopenedFormSheetProps = { target: FormTarget; onClose: () => void }
@@ -17,7 +19,8 @@ export function ReopenedFormSheet({ target, onClose }: ReopenedFormSheetProps) {
   const touch = useRecord('touches', recordId).data
   const followUp = useRecord('followUps', recordId).data
   const tag = useRecord('tags', recordId).data
-  const item = useRecord('extractions', recordId).data
+  const items = useLocalQuery(buildNoteItemsQuery(voiceNoteId ?? '')).data
+  const item = items?.find(({ id }) => id === recordId)
   const note = useRecord('voiceNotes', voiceNoteId ?? recordId).data
   const user = useUser()
   const sheetProps = { isVisible: true, onClose }

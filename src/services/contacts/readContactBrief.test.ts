@@ -26,6 +26,14 @@ it('merges touches, notes and signals into one timeline, newest first', async ()
   expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['signal', 'touch', 'voiceNote'])
 })
 
+it('shows a touch in place of the note of its text', async () => {
+  const brief = await readBrief({
+    touches: [buildTouch({ id: 'touch-1', note: 'Send the deck' })],
+    voiceNotes: [buildVoiceNote({ id: 'touch-1', isTouchNote: true })],
+  })
+  expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['touch'])
+})
+
 it('takes the last conversation from the newest touch that has a note', async () => {
   const brief = await readBrief({
     touches: [

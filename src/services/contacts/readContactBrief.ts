@@ -46,7 +46,10 @@ async function listTimelineEntries(database: Queries, contactId: string): Promis
       .select()
       .from(voiceNotes)
       .where(
-        or(eq(voiceNotes.contactId, contactId), isSharedNote(database, voiceNotes.id, contactId)),
+        and(
+          or(eq(voiceNotes.contactId, contactId), isSharedNote(database, voiceNotes.id, contactId)),
+          eq(voiceNotes.isTouchNote, false),
+        ),
       ),
     database.select().from(signals).where(eq(signals.contactId, contactId)),
   ])

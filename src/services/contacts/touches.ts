@@ -42,9 +42,8 @@ async function computeTouchTime(account: Account, time: string, date?: string): 
 export async function listTouchCreationChanges(
   account: Account,
   fields: WritableFieldsOf<'touches'>,
-  isFromCard = false,
+  { id = account.createId(), isFromCard = false } = {},
 ): Promise<Change[]> {
-  const id = account.createId()
   const { contactId, at } = fields
   return [
     ...(await listTouchEffects(account, { id, contactId, at, isFromCard })),
@@ -61,9 +60,14 @@ export async function logTouch(
 ): Promise<WriteResult> {
   const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
   const fields = { at, channel, note: note?.trim() || null, sharedFileName }
+  const id = account.createId()
+  // The server extracts the first touch's text as a note with its id, which covers the others.
+  const otherFields = fields.note ? { ...fields, voiceNoteId: id } : fields
   const changeLists = await Promise.all([
-    listTouchCreationChanges(account, { ...fields, contactId }, isFromCard),
-    ...otherContactIds.map((id) => listTouchCreationChanges(account, { ...fields, contactId: id })),
+    listTouchCreationChanges(account, { ...fields, contactId }, { id, isFromCard }),
+    ...otherContactIds.map((otherId) =>
+      listTouchCreationChanges(account, { ...otherFields, contactId: otherId }),
+    ),
   ])
   return account.records.write([...changeLists.flat(), ...otherChanges])
 }

@@ -17,7 +17,13 @@ function readAcceptedItems(database: Queries, contactIds: string[]) {
     .select({ contactId: extractions.contactId, at: voiceNotes.recordedAt, text: extractions.text })
     .from(voiceNotes)
     .innerJoin(extractions, eq(extractions.voiceNoteId, voiceNotes.id))
-    .where(and(inArray(extractions.contactId, contactIds), eq(extractions.accepted, true)))
+    .where(
+      and(
+        inArray(extractions.contactId, contactIds),
+        eq(extractions.accepted, true),
+        eq(voiceNotes.isTouchNote, false),
+      ),
+    )
     .orderBy(desc(voiceNotes.recordedAt), asc(extractions.rank))
 }
 

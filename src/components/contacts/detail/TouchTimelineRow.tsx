@@ -2,6 +2,7 @@ import Briefcase from 'lucide-react-native/icons/briefcase'
 import { useState } from 'react'
 
 import { EditTouchSheet } from '@/components/contacts/EditTouchSheet'
+import { TouchNoteButton } from '@/components/notes/TouchNoteButton'
 import { IconTile } from '@/components/shared/content/IconTile'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { SOURCES } from '@/constants/sources'
@@ -29,6 +30,7 @@ export function TouchTimelineRow({ touch }: { touch: Touch }) {
   const date = toCalendarDate(touch.at, useTimezone())
   const [isEditing, setIsEditing] = useState(false)
   const meetingTitle = useRecord('meetings', touch.meetingId ?? undefined).data?.title
+  const note = useRecord('voiceNotes', touch.note ? touch.id : undefined).data
   const { icon, color } = TOUCH_CHANNELS[touch.channel]
 
   return (
@@ -41,6 +43,7 @@ export function TouchTimelineRow({ touch }: { touch: Touch }) {
         )}
         numberOfLines={2}
         leading={<IconTile icon={touch.sharedFileName ? Briefcase : icon} color={color} />}
+        actions={note && <TouchNoteButton note={note} />}
         onPress={() => setIsEditing(true)}
       />
       <EditTouchSheet touch={touch} isVisible={isEditing} onClose={() => setIsEditing(false)} />

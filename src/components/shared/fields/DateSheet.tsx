@@ -5,6 +5,7 @@ import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { DateField } from '@/components/shared/fields/DateField'
 import { Sheet } from '@/components/shared/overlays/Sheet'
+import { DATE_PRESETS } from '@/constants/datePresets'
 import { useToday } from '@/hooks/shared/useToday'
 import { addCalendarDays, formatWeekdayDate } from '@/utils/time/dates'
 
@@ -15,13 +16,6 @@ type DateSheetProps = {
   onSelect: (date: string) => void
   onClose: () => void
 }
-
-const PRESETS = [
-  { label: 'Today', dayCount: 0 },
-  { label: 'Tomorrow', dayCount: 1 },
-  { label: 'In 3 days', dayCount: 3 },
-  { label: 'In a week', dayCount: 7 },
-]
 
 /** Chooses a date from today onwards, with one tap for the common choices. */
 export function DateSheet({ onSelect, ...sheetProps }: DateSheetProps) {
@@ -42,7 +36,7 @@ export function DateSheet({ onSelect, ...sheetProps }: DateSheetProps) {
       }
     >
       <RowGroup>
-        {PRESETS.map(({ label, dayCount }) => {
+        {DATE_PRESETS.map(({ label, dayCount }) => {
           const date = addCalendarDays(today, dayCount)
           return (
             <ListRow

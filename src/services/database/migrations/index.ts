@@ -9,6 +9,7 @@ import { addContactSearchColumns } from './007_addContactSearchColumns'
 import { addMeetings } from './008_addMeetings'
 import { addArchiveAndEvidence } from './009_addArchiveAndEvidence'
 import { addOwnersAndSharedNotes } from './010_addOwnersAndSharedNotes'
+import { addNoteReviewFields } from './011_addNoteReviewFields'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -21,4 +22,5 @@ export const MIGRATIONS: readonly string[] = [
   addMeetings,
   addArchiveAndEvidence,
   addOwnersAndSharedNotes,
+  addNoteReviewFields,
 ]

@@ -56,6 +56,9 @@ export const voiceNotes = sqliteTable(
     transcript: text(),
     errorCode: text().$type<NonNullable<RecordOf<'voiceNotes'>['errorCode']>>(),
     isReviewed: booleanColumn(),
+    isTouchNote: booleanColumn(),
+    mentionedLocation: text(),
+    mentionedBirthday: text(),
     ...searchColumns,
   },
   (table) => [index('voiceNotesByContact').on(table.contactId, table.recordedAt)],
@@ -72,6 +75,8 @@ export const extractions = sqliteTable(
     dueDate: text(),
     accepted: booleanColumn(),
     rank: integer().notNull().default(0),
+    owner: enumColumn<RecordOf<'extractions'>['owner']>().default('user'),
+    sourceText: text(),
     ...searchColumns,
   },
   (table) => [
