@@ -6,6 +6,7 @@ const APPLICATION_ID = 'com.warmlist.app'
 const BACKGROUND = { light: '#F3EFE7', dark: '#0D1614' }
 const ICON_BACKGROUND = '#14211D'
 const ACCENT = '#FF7A47'
+const MICROPHONE_PERMISSION = 'Warmlist records the voice notes you make after a meeting.'
 
 /** Builds the Expo config. `projectRoot` is the repository root, or dev/ for the dev entry. */
 module.exports = ({ projectRoot }) => {
@@ -54,7 +55,7 @@ module.exports = ({ projectRoot }) => {
       [
         'expo-audio',
         {
-          microphonePermission: 'Warmlist records the voice notes you make after a meeting.',
+          microphonePermission: MICROPHONE_PERMISSION,
           enableBackgroundPlayback: false,
         },
       ],
@@ -76,6 +77,14 @@ module.exports = ({ projectRoot }) => {
       ],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT }],
       ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+      // The app never asks for speech recognition, but the App Store requires the text of a linked API.
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE_PERMISSION,
+          speechRecognitionPermission: 'Warmlist turns your voice notes into text on this device.',
+        },
+      ],
       [
         'expo-splash-screen',
         {

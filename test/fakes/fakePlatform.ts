@@ -80,6 +80,7 @@ export function createFakePlatform(network: Network, getDeviceTime: () => number
       blobStores.set(userId, blobStore)
       return blobStore
     },
+    speech: { transcribeRecording: async () => null },
     deleteTemporaryFiles: () => undefined,
     acquireInstanceLock: async () => undefined,
     subscribeToResume(listener) {

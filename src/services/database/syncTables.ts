@@ -66,6 +66,8 @@ export type UploadRequest = {
   path: string
   formFields: Record<string, string>
   file: { fieldName: string; blobKey: string; name: string; mimeType: string }
+  /** The file is a recording that the device has not yet tried to transcribe. */
+  needsTranscript?: boolean
 }
 
 export const uploads = sqliteTable('uploads', {

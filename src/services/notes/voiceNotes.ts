@@ -56,6 +56,7 @@ export async function saveRecordedNote(
     path: '/voice-notes',
     formFields: { id, contactId, recordedAt },
     file: { fieldName: 'audio', blobKey, name: 'note', mimeType: 'application/octet-stream' },
+    needsTranscript: true,
   })
   return id
 }

@@ -6,6 +6,7 @@ import { AppState } from 'react-native'
 import { openBlobStore } from '@/services/blobs/openBlobStore'
 import { openSqliteConnection } from '@/services/database/openSqliteConnection'
 import { deleteTemporaryFiles } from '@/services/device/files/temporaryFiles'
+import { createSpeechService } from '@/services/device/speech/createSpeechService'
 
 import { acquireInstanceLock } from './acquireInstanceLock'
 import { databasePool } from './databasePool'
@@ -33,6 +34,7 @@ export function createDevicePlatform(apiBaseUrl: string): Platform {
     openConnection: openSqliteConnection,
     deleteDatabase: deleteDatabaseAsync,
     openBlobStore,
+    speech: createSpeechService(),
     deleteTemporaryFiles,
     acquireInstanceLock,
     subscribeToResume,

@@ -77,7 +77,12 @@ export async function openAccount(
     uploads.requestSend()
     await eraseDeletedData()
   })
-  const uploads: UploadQueue = createUploadQueue(context, { http, blobs, sync })
+  const uploads: UploadQueue = createUploadQueue(context, {
+    http,
+    blobs,
+    speech: platform.speech,
+    sync,
+  })
   const liveUpdates = createLiveUpdates({ ...platform, token, requestSync: sync.requestSync })
 
   function resumeSync(): void {

@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios'
 
 import type { BlobStore } from '@/services/blobs/blobStore'
 import type { SqlConnection } from '@/services/database/createDatabase'
+import type { SpeechService } from '@/services/device/speech/speechService'
 import type { LiveSocket } from '@/services/sync/liveUpdates'
 
 export type SecretStorage = {
@@ -29,6 +30,7 @@ export type Platform = {
   openConnection: (databaseName: string) => Promise<SqlConnection>
   deleteDatabase: (databaseName: string) => Promise<void>
   openBlobStore: (userId: string) => BlobStore
+  speech: SpeechService
   deleteTemporaryFiles: () => void
   /** Resolves when no other instance of the app is running. Calls `onWait` first if one is. */
   acquireInstanceLock: (onWait: () => void) => Promise<void>

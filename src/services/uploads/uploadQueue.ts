@@ -5,6 +5,7 @@ import { ApiError } from '@/services/api/ApiError'
 import { runTransfer } from '@/services/api/transfers'
 import type { BlobStore } from '@/services/blobs/blobStore'
 import { edits, type Upload, type UploadRequest, uploads } from '@/services/database/syncTables'
+import type { SpeechService } from '@/services/device/speech/speechService'
 import { type Change, createRecordLocally } from '@/services/sync/changes'
 import { startBatch, type SyncContext } from '@/services/sync/context'
 import { removeEdits } from '@/services/sync/overlay'
@@ -12,6 +13,8 @@ import { queueChanges } from '@/services/sync/queueChanges'
 import type { SyncEngine } from '@/services/sync/syncEngine'
 import type { CollectionName, RecordOf } from '@/types/records'
 import { createRetryingRunner } from '@/utils/retryingRunner'
+
+import { addTranscript } from './addTranscript'
 
 export type NewUpload<Name extends CollectionName> = UploadRequest & {
   collection: Name
@@ -32,7 +35,12 @@ export type UploadQueue = {
   stop: () => void
 }
 
-type UploadDependencies = { http: AxiosInstance; blobs: BlobStore; sync: SyncEngine }
+type UploadDependencies = {
+  http: AxiosInstance
+  blobs: BlobStore
+  speech: SpeechService
+  sync: SyncEngine
+}
 
 /** The server stores a voice note over the quota, and then still answers 402. */
 function rethrowUnlessStored(error: unknown): void {
@@ -49,7 +57,7 @@ function buildCancellation({ id, collection, contactId }: Upload): Change {
 
 export function createUploadQueue(
   context: SyncContext,
-  { http, blobs, sync }: UploadDependencies,
+  { http, blobs, speech, sync }: UploadDependencies,
 ): UploadQueue {
   const { database } = context
   let activeTransfer: { id: string; controller: AbortController } | null = null
@@ -92,7 +100,12 @@ export function createUploadQueue(
     activeTransfer = { id: upload.id, controller }
     sync.status.setState({ activeUpload: { id: upload.id, progress: 0 } })
     try {
-      await postForm(upload, controller.signal).catch(rethrowUnlessStored)
+      const readyUpload = await addTranscript(
+        { database, blobs, speech },
+        upload,
+        controller.signal,
+      )
+      await postForm(readyUpload, controller.signal).catch(rethrowUnlessStored)
       await database.delete(uploads).where(isThisUpload)
       sync.requestSync()
     } catch (error) {

@@ -11,20 +11,25 @@ import {
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake'
 import { useLayoutEffect, useMemo } from 'react'
 
+import { RECORDING_SAMPLE_RATE } from '@/constants/notes'
+
 import { audioPlatform } from './audioPlatform'
 import type { AudioService, Microphone, Player, PlayerStatus } from './audioService'
 
-const BIT_RATE = 64_000
+// The AAC encoder of iOS refuses a high bit rate at a low sample rate.
+const PHONE_BIT_RATE = 32_000
+const BROWSER_BIT_RATE = 64_000
 const SILENCE_DECIBELS = -55
 const PLAYER_UPDATE_INTERVAL_MS = 100
 const KEEP_AWAKE_TAG = 'recording'
 
 const RECORDING_OPTIONS: RecordingOptions = {
   ...RecordingPresets.HIGH_QUALITY,
+  sampleRate: RECORDING_SAMPLE_RATE,
   numberOfChannels: 1,
-  bitRate: BIT_RATE,
+  bitRate: PHONE_BIT_RATE,
   isMeteringEnabled: true,
-  web: { mimeType: 'audio/webm', bitsPerSecond: BIT_RATE },
+  web: { mimeType: 'audio/webm', bitsPerSecond: BROWSER_BIT_RATE },
 }
 
 // While recording is allowed, iOS plays through the earpiece or a headset's call profile.
