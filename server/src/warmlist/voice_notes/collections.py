@@ -52,7 +52,13 @@ VOICE_NOTES = Collection(
     can_create=True,
     can_delete=True,
     erased_values=dict.fromkeys(
-        ("transcript", "extracted_text", "mentioned_location", "mentioned_birthday")
+        (
+            "transcript",
+            "device_transcript",
+            "extracted_text",
+            "mentioned_location",
+            "mentioned_birthday",
+        )
     ),
     build_tombstone=build_note_tombstone,
     after_save=finish_note_edit,

@@ -33,7 +33,7 @@ def transcribe_note(context: AppContext[VoiceNoteServices], task: Task) -> None:
         note = _find_pending_note(session, task)
     if note and note.transcript is None and note.audio_path and note.audio_mime:
         try:
-            transcript = context.services.transcriber.transcribe_audio(
+            transcript = note.device_transcript or context.services.transcriber.transcribe_audio(
                 context.storage.get_path(note.audio_path), note.audio_mime
             )
         except TranscriptionError as error:

@@ -33,6 +33,8 @@ class VoiceNote(ContactChildRow, table=True):
     waveform: list[int] | None = Field(default=None, sa_type=ARRAY(SmallInteger))
     status: VoiceNoteStatus = Field(default="extracting", sa_type=String)
     transcript: str | None = None
+    # Uploaded with the audio. It becomes `transcript` in the job, which runs within the quota.
+    device_transcript: str | None = None
     error_code: str | None = None
     is_reviewed: bool = False
     # The note has the id and the text of a touch, which the app shows in its place.

@@ -25,6 +25,9 @@ NoteText = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TRANSCRIPT_LENGTH),
     WITHOUT_NUL,
 ]
+DeviceTranscript = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_TRANSCRIPT_LENGTH), WITHOUT_NUL
+]
 ItemText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_ITEM_TEXT_LENGTH),
@@ -92,6 +95,8 @@ class VoiceNoteUpload(ApiSchema):
     contact_id: UUID
     recorded_at: PastInstant
     audio: UploadFile
+    # From the device's recognizer. The server transcribes the audio if this is blank.
+    transcript: DeviceTranscript | None = None
     # The device's time. Edits that it made since then must not be superseded by the upload.
     created_at: PastInstant | None = None
 

@@ -51,6 +51,7 @@ def add_recorded_note(
         audio_path=audio_path,
         audio_mime=recording.mime,
         waveform=recording.waveform,
+        device_transcript=upload.transcript,
         status="failed",
         error_code=NoteError.NO_SPEECH if recording.is_silent else NoteError.OVER_QUOTA,
     )
