@@ -41,7 +41,19 @@ it('takes the last conversation from the newest touch that has a note', async ()
       buildTouch({ at: '2027-01-05T09:00:00.000Z' }),
     ],
   })
-  expect(brief?.lastConversation).toEqual({ at: '2027-01-02T09:00:00.000Z', text: 'Wants pricing' })
+  expect(brief?.lastConversation).toEqual({
+    at: '2027-01-02T09:00:00.000Z',
+    text: 'Wants pricing',
+    isLogged: true,
+  })
+})
+
+it('does not count a note long after the last touch as a logged conversation', async () => {
+  const brief = await readBrief({
+    touches: [buildTouch({ at: '2026-01-02T09:00:00.000Z' })],
+    voiceNotes: [buildVoiceNote({ durationSec: null, transcript: 'Look up her new firm' })],
+  })
+  expect(brief?.lastConversation?.isLogged).toBe(false)
 })
 
 it('sums up a recording by its accepted items', async () => {

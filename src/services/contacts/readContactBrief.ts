@@ -1,3 +1,4 @@
+import { differenceInDays } from 'date-fns'
 import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
@@ -21,7 +22,8 @@ export type TimelineEntry = { id: string; at: string } & (
 export type ContactBrief = {
   contact: Contact
   tags: Tag[]
-  lastConversation: { at: string; text: string } | null
+  /** `isLogged` is false for a note with no touch from a day before it onwards. */
+  lastConversation: { at: string; text: string; isLogged: boolean } | null
   /** By due date, with the undated ones last. */
   followUps: FollowUp[]
   /** Accepted interests and context, newest first and without repeats. */
@@ -84,9 +86,12 @@ function findLastConversation(
   timeline: TimelineEntry[],
   acceptedItems: Extraction[],
 ): ContactBrief['lastConversation'] {
+  const lastTouch = timeline.find(({ kind }) => kind === 'touch')
   for (const entry of timeline) {
     const text = getConversationText(entry, acceptedItems)
-    if (text) return { at: entry.at, text }
+    if (!text) continue
+    const isLogged = lastTouch !== undefined && differenceInDays(entry.at, lastTouch.at) < 1
+    return { at: entry.at, text, isLogged }
   }
   return null
 }

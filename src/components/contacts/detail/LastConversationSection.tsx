@@ -13,7 +13,7 @@ export function LastConversationSection({
   if (!lastConversation) return null
   const date = formatRelativeDate(toCalendarDate(lastConversation.at, timezone), today)
   return (
-    <Section label={`Last conversation · ${date}`}>
+    <Section label={`${lastConversation.isLogged ? 'Last conversation' : 'Last note'} · ${date}`}>
       <Card>
         <AppText selectable numberOfLines={8}>
           {lastConversation.text}
