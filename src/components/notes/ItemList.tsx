@@ -70,6 +70,7 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
 
   return (
     <>
+      <ContactDetailOffers note={note} />
       {items.length === 0 && (
         <RowGroup>
           <ListRow
@@ -81,7 +82,6 @@ export function ItemList({ note, items, uncheckedIds, onToggle }: ItemListProps)
       )}
       {renderSection(formatCount(pendingItems.length, 'item'), pendingItems)}
       {renderSection('Saved to the contact', savedItems)}
-      <ContactDetailOffers note={note} />
       <UnusedPassages note={note} items={items} />
       <Button
         label="Add an item"

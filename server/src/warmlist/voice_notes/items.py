@@ -161,7 +161,7 @@ def _add_items(
             )
 
 
-def _get_parts(note: VoiceNote, item: ExtractedItem, stored_text: str) -> dict[str, str | None]:
+def _get_parts(note: VoiceNote, item: ExtractedItem, stored_text: str) -> dict[str, Any]:
     is_reworded = stored_text != item.text
     return {
         "source_text": (note.transcript or "")[item.span.start : item.span.end] or None,
