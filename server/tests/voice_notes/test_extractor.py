@@ -77,7 +77,7 @@ def test_note_gives_all_four_kinds_with_or_without_punctuation(text):
         ("Told Maya she'd have the draft by the 30th", "Send Maya the draft", "2027-01-30"),
         (
             "The insurance certificate, she needs that by Monday",
-            "Insurance certificate",
+            "The insurance certificate",
             "2027-01-18",
         ),
         ("She's resending it tomorrow", "Waiting for her to resend it", "2027-01-14"),

@@ -16,6 +16,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     CONNECTOR,
     DELIVERABLE,
     DETERMINER,
+    EVENT_NOUN,
     OBJECT_PRONOUN,
     POSSESSIVE,
     PREPOSITION,
@@ -33,12 +34,17 @@ CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
 NAME = r"(?-i:[A-Z]\w+)"
 # A participle after a noun is often an adjective ("the revised quote"), so it needs an adverb.
 MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAST}|got|went|left)"
+# Never a noun, so any word before one of these is its subject.
+CERTAIN_VERB = build_alternation(
+    "is, are, was, will, wants, owes, starts, ends, expires, opens, closes, renews, arrives"
+)
 NOUN_SUBJECT = (
     rf"(?:(?:{POSSESSIVE}|the)(?: {CONTENT_WORD}){{1,3}}|{TOPIC_NOUN}|it|there|that|{NAME})"
 )
 VERB_WITHOUT_SUBJECT = build_alternation(
     """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
-    promised, said (?:he|she|they|i), told (?:her|him|them|me)"""
+    waiting (?:on|for), needs? (?:the|an?|his|her), expect to, promised, said (?:he|she|they|i|to),
+    told (?:her|him|them|me)"""
 )
 VERB_OBJECT = build_alternation(
     "the, her, his, their, our, my, some, back, over, out, up, if, whether, next"
@@ -47,7 +53,8 @@ VERB_OBJECT = build_alternation(
 USUALLY_NOUN = build_alternation(
     """do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice,
     show, set, test, scan, release, deposit, charge, credit, help, record, transfer, repair,
-    install, feature, process, source, hit, log, bug, sketch"""
+    install, feature, process, source, hit, log, bug, sketch, request, list, cost, service, paint,
+    use, screen, stage, close, hold"""
 )
 NOUN_MODIFIER = build_alternation(
     """quick, short, phone, video, zoom, sales, intro, follow[ -]up, calendar, good, great, first,
@@ -65,10 +72,13 @@ RELATIVE_VERB = build_alternation(
 
 CONNECTOR_START = compile_phrase(CONNECTOR)
 PRONOUN_START = compile_pattern(rf"{SUBJECT_PRONOUN} ")
-CONDITION_START = compile_pattern(r"if (?:i|we) (?:don't|do not|haven't|have not) hear")
+CONDITION_START = compile_phrase(
+    r"if (?:(?:i|we) (?:don't|do not|haven't|have not) hear\w*|not|so|nothing|no \w+)"
+)
+TIME_CLAUSE_START = compile_phrase(rf"(?:once|if|when|as soon as) (?:{SUBJECT_PRONOUN}|it|that)")
 # "she ...", "their budget is ...", "loves sailing", "need to call"
 CLAUSE_START = compile_pattern(
-    rf"(?:{SUBJECT_PRONOUN}|{NOUN_SUBJECT} {MAIN_VERB}"
+    rf"(?:{SUBJECT_PRONOUN}|{NOUN_SUBJECT} {MAIN_VERB}|(?!{ADVERB}\b){CONTENT_WORD} {CERTAIN_VERB}"
     rf"|{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION}))(?![\w'])"
 )
 # These start an instruction even after words that the recogniser garbled.
@@ -95,6 +105,8 @@ IMPERATIVE_START = compile_phrase(
     rf"|{ACTION} (?:him|them|an?|if|her (?:about|for|on))"
     rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
 )
+# Shorthand drops the article: "order parts", "book site visit".
+BARE_IMPERATIVE_START = compile_phrase(rf"(?!{DELIVERABLE}\b){ACTION} {CONTENT_WORD}|intro to")
 # After "and", these continue a list of things unless an object follows.
 NOUN_OR_VERB = compile_phrase(
     rf"{DELIVERABLE}|{USUALLY_NOUN}|schedule|email|brief|review|phone|text|contact|design|research"
@@ -106,28 +118,51 @@ TOPIC_FRAGMENT = compile_phrase(
     rf"|(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
     rf"(?:(?!{DELIVERABLE}|price){TOPIC_NOUN}|{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed))"
 )
+# The verb is not also a noun, or its object shows that it is a verb here.
+CERTAIN_IMPERATIVE = compile_phrase(
+    rf"(?!thank you|invite|reply){PLAIN_ACTION}|{ACTION} (?:him|them|her|an?|it|back|the)"
+    rf"|(?:check|see) if|{CONTACTING} (?:when|once)"
+)
+# After "and" or a comma: "send the deck, | quote and pricing"
+LISTED_NOUN = compile_pattern(rf"(?!intro|reply){DELIVERABLE}(?:$|,| and | to (?:him|her|them))")
+LIST_TAIL = compile_pattern(r"(?:[^ ]+ ){1,4}and ")
+QUALIFIER_START = compile_phrase(
+    rf"{PREPOSITION}|{SUBORDINATOR}|or|not|ideally|preferably|including|especially"
+    r"|\d+(?::\d+)? ?[ap]m"
+)
+REQUEST_START = compile_phrase("needs|wants|owes|will|waiting|promised|asked|don't|sending")
+# Ends the first phrase of the text after a possible boundary.
+NEXT_PHRASE = compile_pattern(
+    rf",|(?<!to)(?<!will)(?<! i)(?<!if) "
+    rf"(?=(?:{PLAIN_ACTION}|call|email|text|then|also|{SUBJECT_PRONOUN}) )"
+)
 # After a date, these words go on with the same clause.
 CONTINUATION = compile_phrase(rf"{FUNCTION_WORD}|{FINITE}|not|or|instead|(?!{DELIVERABLE})\w+ing")
 
 # Searched in the text before a possible boundary.
 
-HAS_VERB = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN} \w+")
 EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|{REPORTING_VERB})(?= |$)")
 CUE_ONLY = compile_pattern(
     rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$"
     r"|^(?:i |we )?owe \w+:$"
 )
+# An object that ends on one of these is complete, so a verb after it is no part of it.
+CLOSED_OBJECT = compile_phrase(
+    rf"(?:{DELIVERABLE}|him|them|{CONTACTING} her|it|back|asap|\d+ ?[ap]m"
+    r"|(?:day|week)s? (?:before|after|later))$"
+)
 # No clause ends on these words.
 OPEN_ENDING = compile_phrase(
     rf"(?:{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?"
     rf"|(?:i|we) (?:have|will|would)(?: {ADVERB})*"
-    rf"|the|an?|their|my|our|of|and|or|very|no|not|am|is|are|(?!that){SUBORDINATOR}"
+    rf"|the|an?|their|my|our|of|and|or|very|no|not|i am|is|are|(?!that){SUBORDINATOR}"
     r"|(?<!thank )you|might be|(?:need|have|got|going|want|me) to),?$"
 )
 # A subject after these words starts an embedded clause: "tell her | I am late".
 EMBEDDING_ENDING = compile_phrase(
     rf"(?:{REPORTING_VERB}|(?<!about )(?<!on )that|before|after|until|till|as|than|like|time"
-    r"|everything|(?<!hear )anything|something|suggested|asked)$"
+    r"|everything|(?<!hear )anything|something|suggested|asked"
+    r"|(?:^|to |and )(?:check|ensure|confirm))$"
 )
 # A verb after these words is an infinitive or a noun: "they want to | call", "a quick | call".
 IMPERATIVE_BLOCKER = compile_phrase(
@@ -137,9 +172,14 @@ IMPERATIVE_BLOCKER = compile_phrase(
 )
 # A noun after these words is an object: "ask about | the budget".
 OBJECT_EXPECTED = compile_phrase(
-    rf"(?:{PREPOSITION}|{ACTION}|{AUXILIARY}|{THIRD_PERSON}|{ADVERB}|{FREQUENCY}|{REPORTING_VERB}"
-    rf"|{OBLIGATION}|that|his|(?:{PREPOSITION}|and) her"
+    rf"(?:{PREPOSITION}|(?<!the ){ACTION}|{AUXILIARY}|{THIRD_PERSON}|{ADVERB}|{FREQUENCY}"
+    rf"|{REPORTING_VERB}|{OBLIGATION}|that|his|(?:{PREPOSITION}|and) her"
     rf"|(?:send|sent|give|get|show|email|owe) (?:{OBJECT_PRONOUN}|(?!it|th|over|out)\w+))$"
+)
+# The object has only begun: "send | order form", "ask about | test results".
+NOUN_EXPECTED = compile_phrase(
+    rf"(?:{PREPOSITION}|{ACTION}|{THIRD_PERSON}|{PAST}|{DETERMINER}|new|final|full|\w+'s|need"
+    r"|good|great|big|small|bulk|up|out)$"
 )
 # "They want to hire | and build a team": the second verb is theirs too.
 THIRD_PARTY_PLAN = compile_pattern(
@@ -152,9 +192,24 @@ THIRD_PARTY_PLAN = compile_pattern(
 
 INSIDE_OPENER = compile_pattern(
     r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean)|do\|(?:i|we) )"
+    r"|\btry\|and "
 )
 # "Maya | and her husband are ..."
 COMPOUND_SUBJECT = compile_pattern(r"(?:her |his )?[^ ,]+\|and (?:i|her|his|she|he) ")
+# "book discovery | call Friday", "send purchase | order"
+COMPOUND_NOUN = compile_pattern(
+    rf"\b(?:{NOUN_MODIFIER}|site|home|conference|team|design|annual|portfolio|strategy|planning|house"
+    r"|purchase|work|change|background|credit|reference|welcome|thank you|confirmation|road|dry)\|"
+    rf"|(?:^|\b(?:to|will) )(?:book|schedule|set up|arrange|confirm|do|plan)"
+    rf"(?: \w+){{1,2}}\|{EVENT_NOUN}\b"
+    rf"|\|(?!intro to)(?!order\b)(?:{USUALLY_NOUN}|{DELIVERABLE})\b"
+    r"|\b(?:send|give|write|drop)(?: \w+)? an?(?: [^ |]+){1,2}\|(?:text|email|call|message|ring)\b"
+    rf"|\|\w+ (?:{DELIVERABLE}$|{FINITE}\b)"
+)
+# "confirm Friday | call"
+DATED_NOUN = compile_pattern(
+    rf"(?:book|confirm|cancel|move|(?:re)?schedule|prep(?:are)?|send)\|(?:{EVENT_NOUN}|{DELIVERABLE})\b"
+)
 # "get their accounts | set up"
 PARTICIPLE_AFTER_OBJECT = compile_pattern(
     r"\b(?:get|have) [^|]+\|(?:set up|put together)(?! (?:an?|the)\b)"
@@ -168,7 +223,12 @@ REDUCED_RELATIVE = compile_pattern(
 # "Call her | and ask about pricing" and "finish the quote | and send it" are one action each.
 DEPENDENT_ACTION = compile_phrase(
     rf"(?:{CONTACTING}|give \w+ a)\b.*\|and (?:ask|see|tell|thank|let|check|find out|say|confirm)"
+    r"|think\b.*\|and (?:let|get back|tell)"
     rf"|.+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR})"
+)
+# "He will sign today | and pay on Friday"
+OMITTED_FUTURE = compile_phrase(
+    rf"(?P<lead>(?!i |we )[^ ]+ (?:will|is going to)) .*\|and {ACTION}(?! (?:him|her|them)\b)"
 )
 # "They are hiring | and want to expand": the omitted subject is not the speaker.
 OMITTED_SUBJECT = compile_phrase(

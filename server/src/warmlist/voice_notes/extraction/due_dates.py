@@ -6,17 +6,23 @@ from itertools import pairwise
 from warmlist.voice_notes.extraction.facts import is_past_tense
 from warmlist.voice_notes.extraction.mapped_text import MappedText
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
-from warmlist.voice_notes.spoken_dates.day_rules import UNIT_LENGTHS
-from warmlist.voice_notes.spoken_dates.grammar import DateMention, find_date_mentions
-from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, parse_number
+from warmlist.voice_notes.spoken_dates.combination import get_offset_length
+from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
+from warmlist.voice_notes.spoken_dates.rule import DateMention
+from warmlist.voice_notes.spoken_dates.vocabulary import COUNT
 
 DEADLINE_PREPOSITIONS = {"by", "before", "no later than", "on or before", "ahead of"}
+# Among a clause's dates the lowest rank wins, and 1 is the default: "call Monday before Friday".
+PREPOSITION_RANKS = {"by": 0, "no later than": 0, "before": 2, "ahead of": 2, "for": 3, "to": 3}
 # "They moved it to Friday" is past tense about a future day.
 RESCHEDULING_PREPOSITIONS = {"for", "to", "until", "till"}
 PLANNING = compile_phrase(
     "invited|expected|planned|booked|scheduled|arranged|agreed on|settled on|pencill?ed"
 )
-SOURCE_PREPOSITIONS = {"from", "since", "about"}
+# "Book her in for March" has a date, and "send the invoice for March" has none.
+SCHEDULING = compile_phrase("(?:re)?(?:schedule|book)|set up|arrange|pencil|plan|aim|diary|remind")
+MOVE = compile_phrase("(?:mov|reschedul|chang|push|switch|bump)(?:e|ed|ing)?")
+SOURCE_PREPOSITIONS = {"from", "since", "about", "re"}
 
 CORRECTION_WORD = build_alternation(
     "no, wait, sorry, actually, i mean, make that, make it, rather, or, scratch that"
@@ -36,21 +42,28 @@ MESSAGE_CONTENT = compile_phrase(
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
 TOPIC_LEAD = compile_pattern(
-    r"\b(?:up|in|back|notes|feedback|update(?: \w+)?|based|comments?|thoughts|report|work) $"
+    r"\b(?:(?<!it )up|in|back|notes|feedback|update(?: \w+)?|based|comments?"
+    r"|thoughts|report|work) $"
 )
 PAST_RELATIVE = compile_phrase(
     r"(?:i|we|he|she|they) (?:\w+ed|sent|met|spoke|had|saw|gave)(?: \w+)? $"
 )
 RELATIVE_OFFSET = compile_phrase(
-    rf"(?:the|(?P<count>{COUNT})) (?P<unit>day|week|month)s? "
+    rf"(?:the |(?P<count>{COUNT}) )?(?P<unit>day|week|month)s? "
     r"(?:(?P<before>before|ahead|earlier|prior)|after|later)(?: that| then)?(?=$| to\b| and\b)"
+)
+RETURN = compile_phrase("back|returns?|until|till")
+ON_RETURN = compile_phrase(
+    r"(?:when|once|after) (?:(?:he|she|they) )?(?:(?:\w+ )?(?:back|home)|returns?)"
+    r"|(?:on|after) (?:his |her |their |the )?(?:return|vacation|holiday|trip|leave)"
 )
 BACK_REFERENCE_OFFSETS = [
     (compile_phrase(pattern), day_offset)
     for pattern, day_offset in [
+        (ON_RETURN.pattern, 0),
         (r"the night before|before (?:that|then)$|beforehand|(?<!day )before$", -1),
         (r"the next day|after (?:that|then)$|afterwards?|(?<!day )after$", 1),
-        (r"then$|that (?:day|week|morning)|on the day|when (?:he|she|they) \w+ back", 0),
+        (r"then$|that (?:day|week|morning)|on the day|same day|day of$", 0),
     ]
 ]
 
@@ -70,9 +83,7 @@ def remove_retracted_dates(note: MappedText, today: date) -> MappedText:
 def select_due_mention(clause: str, mentions: list[DateMention]) -> DateMention | None:
     """Return the mention that says when to act: a deadline if there is one, else the first."""
     candidates = [mention for mention in mentions if _can_be_due_date(clause, mention)]
-    candidates.sort(
-        key=lambda item: (item.is_modifier, item.preposition not in DEADLINE_PREPOSITIONS)
-    )
+    candidates.sort(key=lambda item: (item.is_modifier, PREPOSITION_RANKS.get(item.preposition, 1)))
     return candidates[0] if candidates else None
 
 
@@ -83,6 +94,8 @@ def _can_be_due_date(clause: str, mention: DateMention) -> bool:
         return mention.preposition in DEADLINE_PREPOSITIONS | {"for", "at", "after"}
     if mention.preposition in DEADLINE_PREPOSITIONS:
         return True
+    if mention.is_vague and mention.preposition == "for":
+        return bool(SCHEDULING.search(clause, 0, mention.start))
     if MESSAGE_CONTENT.search(clause, 1, mention.start):
         return False
     if mention.has_future_marker:
@@ -95,6 +108,8 @@ def select_event_mention(
     clause: str, mentions: list[DateMention], today: date
 ) -> DateMention | None:
     """Return the mention that dates an upcoming event, if `clause` describes one."""
+    if MOVE.search(clause):
+        mentions = [mention for mention in mentions if mention.preposition == "to"] or mentions
     for mention in mentions:
         # "It won't be approved until March" does name an event.
         if NOT_AN_EVENT.search(clause) and mention.preposition != "until":
@@ -114,7 +129,7 @@ def compute_due_date(mention: DateMention) -> date:
 def resolve_back_reference(action: str, event_date: date, today: date) -> date | None:
     """Date "call her the day before" or "follow up after that" from the event just mentioned."""
     if offset := RELATIVE_OFFSET.search(action.lower()):
-        length = UNIT_LENGTHS[offset["unit"]] * parse_number(offset["count"] or "one")
+        length = get_offset_length(offset)
         return max(today, event_date - length if offset["before"] else event_date + length)
     for pattern, day_offset in BACK_REFERENCE_OFFSETS:
         if pattern.search(action):

@@ -4,10 +4,8 @@ from warmlist.voice_notes.extraction.protocol import ExtractionKind
 from warmlist.voice_notes.extraction.verbs import AUXILIARY, FINITE, PAST, THIRD_PERSON
 from warmlist.voice_notes.extraction.vocabulary import (
     ADVERBS,
-    DELIVERABLE,
     HOBBY,
     SUBJECT_PRONOUN,
-    TOPIC_NOUN,
 )
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 
@@ -32,7 +30,8 @@ COMPLETION_VERB = build_alternation(
     "had, finished, did, left, wrapped up, got out of, got back from, back from, out of"
 )
 ENCOUNTER_VERB = build_alternation(
-    """met, saw, spoke, talked, chatted, caught up, ran into, bumped into, sat down, left, leaving,
+    """met, saw, spoke, talked, chatted, caught up, ran into, bumped into, sat down,
+    left(?! (?:an? |it |voicemail|message)), leaving,
     (?:got )?off the phone"""
 )
 META_COMMENT = build_alternation(
@@ -61,13 +60,22 @@ PHATIC_CLAUSE = compile_pattern(
     rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}(?:{'|'.join(PHATIC_FORMS)})"
 )
 PERFECT_TENSE = compile_phrase(rf"(?:has|have) {ADVERBS}(?!got\b)(?:been|{PAST})")
-STATEMENT = compile_phrase(rf"{FINITE}|{SUBJECT_PRONOUN}|{TOPIC_NOUN}|{DELIVERABLE}|\w+ing")
+# "Revised quote" is a thing, and "sent quote" a report.
+ADJECTIVAL_PARTICIPLE = build_alternation(
+    "revised, updated, signed, amended, corrected, itemi[sz]ed, detailed, printed, fixed, redlined"
+)
+VERB_OR_SUBJECT = compile_phrase(rf"(?!{ADJECTIVAL_PARTICIPLE} \w){FINITE}|{SUBJECT_PRONOUN} \w+")
 FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
-MIN_CONTEXT_WORD_COUNT = 2
+# A longer clause says something, however it opens.
+MAX_PHATIC_WORD_COUNT = 7
 
 
 def is_phatic(clause: str) -> bool:
     return bool(PHATIC_CLAUSE.match(clause))
+
+
+def has_verb(clause: str) -> bool:
+    return bool(VERB_OR_SUBJECT.search(clause))
 
 
 def is_past_tense(clause: str) -> bool:
@@ -81,8 +89,5 @@ def classify_fact(clause: str) -> ExtractionKind | None:
     """Return INTEREST or CONTEXT, or None if `clause` has no content to extract."""
     if INTEREST.search(clause) and not NEGATED_INTEREST.search(clause) and not is_phatic(clause):
         return ExtractionKind.INTEREST
-    if is_phatic(clause) or len(clause.split()) < MIN_CONTEXT_WORD_COUNT:
-        return None
-    # A typed fragment ("Insurance broker") is deliberate; a recognised one is usually noise.
-    is_typed = clause[0].isupper()
-    return ExtractionKind.CONTEXT if is_typed or STATEMENT.search(clause) else None
+    is_empty = is_phatic(clause) and len(clause.split()) <= MAX_PHATIC_WORD_COUNT
+    return None if is_empty else ExtractionKind.CONTEXT

@@ -34,6 +34,11 @@ NOT_AN_INSTRUCTION = compile_phrase(
         call with, thank (?:you|god)(?! note| card), (?:do|go|let|say|see|work|price|post)$,
         (?:wish|say|see) (?:i|we|you|he|she|they), (?:contact|phone|email) (?:number|address|info),
         [a-z]+ me, book club, price point, phone call, sign[ -]off, start (?:date|up),
+        go(?! (?:to|over|through|back|see|and|round|by|out|visit|get|look)\\b),
+        (?:keep|take|play) (?:it|things) (?!to|up|out|for|back)\\w+$, keep in mind, hold off,
+        keep (?:him|her|them) (?:on|in|warm),
+        [a-z]+ (?:too|very|only|any ?time|best|preferred|ok|okay|fine|good|great|done|tight),
+        [a-z]+ (?:high|low|pending|tbd|tbc|overdue),
         work(?! (?:on|out|up|with|through) )"""
     )
 )
@@ -48,7 +53,7 @@ COMPOUND_NOUN = compile_phrase(
 LEADING_DETERMINER = compile_pattern(rf"^{DETERMINER} ")
 CONTACT_NOUN = compile_phrase(r"(?:an? )?(?:quick |phone )*(call|email|reply|text|visit)(?: back)?")
 NOT_SENDABLE = compile_phrase(
-    r"lunch|dinner|coffee|drinks?|beer|favou?r|apology|dollars|bucks|\$\d+"
+    r"(?:lunch|dinner|coffee|drinks?|beer|favou?r|apology)(?! invit)|dollars|bucks|\$\d+"
 )
 FROM_USER = compile_pattern(r" from (?:me|us)\b")
 APPOINTMENT = compile_phrase("demo|walkthrough|call ?back")
@@ -97,6 +102,10 @@ def reverse_request(match: Match[str]) -> str:
 
 def describe_awaited_action(match: Match[str]) -> str:
     return _phrase_awaited_action(match["action"], match["subject"] or "they")
+
+
+def describe_awaited_present(match: Match[str]) -> str:
+    return _phrase_awaited_action(match["verb"] + match["object"], match["subject"])
 
 
 def convert_awaited_gerund(match: Match[str]) -> str | None:

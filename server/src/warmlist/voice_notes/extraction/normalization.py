@@ -5,11 +5,16 @@ import unicodedata
 from functools import partial
 
 from warmlist.voice_notes.extraction.mapped_text import MappedText, Replacement
+from warmlist.voice_notes.extraction.shorthand import ABBREVIATIONS, SYMBOL_REWRITES, UNIT_REWRITES
 from warmlist.voice_notes.extraction.verbs import ACTION, PAST, PLAIN_ACTION
 from warmlist.voice_notes.extraction.vocabulary import ADVERBS, OBJECT_PRONOUN
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.numeric_dates import NUMERIC_DATE, spell_numeric_date
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
+
+# The two marks that a normalised note separates its parts with, besides sentence punctuation.
+BULLET = "\u2022"
+DASH = "\u2014"
 
 FILLER = build_alternation(
     "u+m+, u+h+m*, er+m*, ah+, hm+, mm+, (?<!let )(?<!do )you know(?! (?:if|who))"
@@ -20,9 +25,9 @@ ADJECTIVE = build_alternation(
 PARTICIPLE = rf"(?:been|done|gone|taken|seen|(?!{ADJECTIVE}\b){PAST})"
 # After one of these, "Maya's" means "Maya is" and is not a possessive.
 PREDICATE = build_alternation(
-    r"""a, an, the, not, on, in, into, off, out, up, away, back, due, gone, really, very, still,
-    also, interested, keen, happy, next, tomorrow, going, leaving, moving, getting, having, looking,
-    \w+ing (?:for|to|a|an|the|me|his|her|their|about)"""
+    r"""sending, a, an, the, not, on, in, into, off, out, up, away, back, due, gone, really, very,
+    still, also, interested, keen, happy, next, tomorrow, going, leaving, moving, getting, having,
+    looking, \w+ing (?:for|to|a|an|the|me|his|her|their|about)"""
 )
 OBJECT_START = build_alternation("me, us, to, a, an, the, his, her, their")
 SCHEDULED_NOUN = build_alternation(
@@ -36,17 +41,24 @@ OPENING_INSTRUCTION = build_alternation(
 PUNCTUATION_REWRITES = [
     (r"[\u2018\u2019]", "'"),
     (r"[\u201c\u201d\"]", ""),
-    (r"(?m)^[ \t]*(?:[-*\u2022]|\d+[.)]|\[ ?\])[ \t]+", ""),
-    (r"[\r\n]+|[\u2013\u2014\u2026]| -+ |\.{2,}", ". "),
-    (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc)\.|\b({MONTH})\.(?= \d)", r"\1\2"),
+    (r"[^\S\r\n]+", " "),
+    # Line breaks, bullets and list numbers all start a list item.
+    (r"(?m)^ ?(?:[-*\u2022]|\d\d?[.)]|\[ ?\]) ", f" {BULLET} "),
+    (r"[\r\n]+", f" {BULLET} "),
+    (r"(?<=\d)\u2013(?=\d)", "-"),
+    (r"[\u2013\u2014\u2192]|(?<!-)-+>|=>| -+ |(?<=[a-z])--?(?= )|--", f" {DASH} "),
+    (r"\u2026|\.{2,}| [/|]/? ", ". "),
+    (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc|appt)\.|\b({MONTH}|{WEEKDAY})\.(?= \d)", r"\1\2"),
     (r"\b([ap])\. ?m\b\.?", r"\1m"),
-    (r"\bw/ ?", "with "),
-    (r"\bre: ?", "re "),
-    (r"\s+", " "),
+    # A long aside is a sentence of its own, and a short one stays in its clause.
+    (r"\(((?:[^() ]{1,40} ){3}[^()]{1,300})\)", r". \1. "),
     (r"([,:;.!?])(?: ?[,:;.!?])+", r"\1"),
+    *SYMBOL_REWRITES,
     (rf",? ?(?<![\w'-]){FILLER}(?![\w'-]),?", " "),
 ]
 WORD_REWRITES = [
+    *UNIT_REWRITES,
+    *ABBREVIATIONS,
     ("gonna", "going to"),
     ("wanna", "want to"),
     ("gotta", "got to"),
@@ -54,22 +66,15 @@ WORD_REWRITES = [
     ("lemme", "let me"),
     ("imma|i'?mma", "I will"),
     (r"(fix|go)in'?(?= to\b)", r"\1ing"),
-    ("b-?day", "birthday"),
-    ("arvo", "afternoon"),
-    ("tmw|tmr|tmrrw|tomoz|2moro", "tomorrow"),
-    ("(next|this) wk", r"\1 week"),
-    ("nxt", "next"),
-    ("w/c|(?:the )?week (?:commencing|beginning|starting)(?: on)?", "the week of"),
-    ("(?:cob|close of (?:play|business))", "end of day"),
-    ("f/u", "follow up"),
     ("e[- ]mail", "email"),
     ("(?:set|put|add|make) (?:in )?a reminder(?: in)?(?: for)?", "remind me"),
     (r"(to|will|should|must) follow-?up", r"\1 follow up"),
     ("should i", "I should"),
-    ("pls|plz", "please"),
-    ("dont", "don't"),
+    ("(do|does|did|has|have|is|wo)nt", r"\1n't"),
+    ("(s?he)s", r"\1's"),
+    ("they(ll|re)", r"they'\1"),
     ("lets(?= (?:meet|talk|catch|set|do|get|say))", "let's"),
-    (r"(follow|check|double)-?(up|in|check)(?= (?:with|on|re|about|in|next|the)\b)", r"\1 \2"),
+    (r"(follow|check|double)-?(up|in|check)(?! (?:call|email|meeting|visit|is|was)\b|:)", r"\1 \2"),
     (r"(i|we|he|she|they|it)'ll", r"\1 will"),
     (r"(i|we|he|she|they|it)'d", r"\1 would"),
     (r"(i|we|they)'ve", r"\1 have"),
@@ -111,16 +116,28 @@ RECOGNITION_REWRITES = [
     (rf"(?:buy|bye)(?= (?:{WEEKDAY}|tomorrow|the end of)\b)", "by"),
 ]
 
+LIST_NUMBER = re.compile(r"(?<![^\s:])\(?(?P<number>[0-9][0-9]?)(?:\) ?|\. )(?=\w)")
+REPEATED_SPACE = re.compile(" {2,}")
 REWRITES: list[tuple[re.Pattern[str], Replacement]] = [
     (re.compile(r".[\u0300-\u036f]{1,4}"), lambda match: unicodedata.normalize("NFC", match[0])),
     *((compile_pattern(pattern), text) for pattern, text in PUNCTUATION_REWRITES),
-    (re.compile(" {2,}"), " "),
+    (REPEATED_SPACE, " "),
     *((compile_phrase(pattern), text) for pattern, text in WORD_REWRITES + RECOGNITION_REWRITES),
+    (REPEATED_SPACE, " "),
 ]
 
 
+def _mark_numbered_items(note: MappedText) -> MappedText:
+    """Mark "1. a 2. b" as list items. Only a count from 1 is a list: "at 3. Call" is none."""
+    edits: list[tuple[int, int, str]] = []
+    for match in LIST_NUMBER.finditer(note.text):
+        if int(match["number"]) == len(edits) + 1:
+            edits.append((*match.span(), f" {BULLET} "))
+    return note.replace_ranges(edits) if len(edits) > 1 else note
+
+
 def normalize_note(text: str, region: str) -> MappedText:
-    note = MappedText.from_source(text)
+    note = _mark_numbered_items(MappedText.from_source(text))
     note = note.replace_matches(NUMERIC_DATE, partial(spell_numeric_date, region=region))
     for pattern, replacement in REWRITES:
         note = note.replace_matches(pattern, replacement)

@@ -13,7 +13,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     OPENER,
 )
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
-from warmlist.voice_notes.spoken_dates.grammar import DateMention
+from warmlist.voice_notes.spoken_dates.rule import DateMention
 from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
 
 LEADING_FILLER = compile_pattern(rf"^(?:(?:{CONNECTOR}|{OPENER})(?:[,:]? |[,:]?$)|[,: ]+)+")
@@ -22,6 +22,11 @@ TRAILING_WORD = build_alternation(
     or something, or whatever, please, actually, maybe, probably, at some point, by the way"""
 )
 TRAILING_FILLER = compile_pattern(rf"(?:[,: ]|(?<=[,: ]){TRAILING_WORD})+$")
+LEADING_JOINER = compile_pattern(r"^(?:(?:and|but|so|also|oh|plus|okay|ok|anyway|btw|fyi),? )+")
+HESITATION = compile_phrase("(?:u+m+|u+h+),?")
+INTEREST_SUBJECT = compile_pattern(
+    r"^s?he(?:(?:['\u2019]s| is)(?= (?:\w+ing|an?|into|really|big)\b)|(?= (?!is|was|has)\w+s\b)) "
+)
 REPORTING_PREFIX = compile_pattern(
     rf"^(?!(?:i|we) )(?:[^ ]+ )?{ADVERBS}(?:said|says|mentioned|told me|tells me|confirmed)"
     rf"(?: that)? (?=(?:he|she|they|it|there|{DETERMINER}) |(?!i |we )[^ ]+ {FINITE}\b)"
@@ -56,10 +61,12 @@ def remove_mentions(clause: str, mentions: Iterable[DateMention]) -> str:
 def expand_assignment(clause: str, contact_name: str) -> str:
     """Turn "Sam to send the deck", as minutes put it, into "Sam will send the deck"."""
     first_name = re.escape(contact_name.partition(" ")[0])
-    return compile_pattern(rf"^({first_name}) to (?={ACTION}\b)").sub(r"\1 will ", clause)
+    return compile_pattern(rf"^({first_name}|he|she|they|client) to (?={ACTION}\b)").sub(
+        r"\1 will ", clause
+    )
 
 
-def strip_subject(clause: str, contact_name: str) -> str:
+def _strip_subject(clause: str, contact_name: str) -> str:
     """Drop the subject where the contact's page makes it obvious: "she is into jazz"."""
     names = [re.escape(name) for name in (contact_name, *contact_name.split()[:1]) if name]
     subject = "|".join(
@@ -73,17 +80,30 @@ def strip_subject(clause: str, contact_name: str) -> str:
 
 
 def format_event_text(clause: str, contact_name: str) -> str:
-    event = EVENT_LEAD.sub("", strip_subject(clause, contact_name))
+    event = EVENT_LEAD.sub("", _strip_subject(clause, contact_name))
     return DANGLING_VERB.sub("", event)
 
 
-def format_item_text(text: str, contact_name: str) -> str:
-    """Restore the capitals that a recogniser omits, and fit the text to an item."""
+def trim_typed_text(text: str) -> str:
+    """Drop only what joined the words to the clause before, and hesitations."""
+    return LEADING_JOINER.sub("", " ".join(HESITATION.sub("", text).split())).rstrip(",:; ")
+
+
+def strip_interest_subject(text: str) -> str:
+    """An interest is shown as a label: "she's into jazz" becomes "into jazz"."""
+    return INTEREST_SUBJECT.sub("", text)
+
+
+def fit_item_text(text: str) -> str:
+    text = textwrap.shorten(text, MAX_ITEM_TEXT_LENGTH, placeholder="…")
+    return text[:1].upper() + text[1:]
+
+
+def restore_capitals(text: str, contact_name: str) -> str:
+    """Restore the capitals that a recogniser omits."""
     first_name = contact_name.partition(" ")[0]
     if not NAME_THAT_IS_A_WORD.fullmatch(first_name):
         name_pattern = compile_pattern(rf"(?<!\S){re.escape(first_name)}(?=[ ,']|$)")
         text = name_pattern.sub(lambda _match: first_name, text)
     text = ACRONYM.sub(lambda match: match.group().upper(), text)
-    text = PROPER_DATE_WORD.sub(lambda match: match.group().capitalize(), text)
-    text = textwrap.shorten(text, MAX_ITEM_TEXT_LENGTH, placeholder="…")
-    return text[:1].upper() + text[1:]
+    return PROPER_DATE_WORD.sub(lambda match: match.group().capitalize(), text)

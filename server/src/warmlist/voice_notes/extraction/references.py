@@ -11,7 +11,7 @@ _DEMAND = build_alternation(
     rf"""(?:\w+ )?(?:needs?|wants?|would like|expects?|is expecting) {_IT}(?: \w+)?(?: \w+)?,
     (?:(?:it|that|this|which) (?:is|are) )?due(?: to (?:him|her|them))?,
     (?:the |[^ ]+'s )?deadline(?: for \w+)?(?: is)?(?: noon)?,
-    all, both, (?:all|both) (?:due|done|needed),
+    (?:all|both|everything)(?: of (?:it|them))?(?: due| done| needed)?, needed,
     {_SPEAKER}(?:do|get|sort|have|fix) {_IT}(?: done| out| sorted| ready)?,
     (?:it |that |this )?(?:has|needs) (?:to (?:be|go|happen)(?: \w+)?|\w+ing),
     (?:that|it|this) is (?:on me|mine|my job)"""
@@ -25,10 +25,20 @@ _TIMING = build_alternation(
     (?:(?:\w+ )?(?:said|says|swore|promised) )?(?:i |we )?(?:should|will|would|expect to) have
     {_IT}(?: back)?,
     (?:i |we )?told (?:him|her|them)(?: yes| sure)?, (?:i will |best to )?leave it,
+    (?:i )?promised(?: him| her| them| it)?, latest, no later, tops, max, for sure, hopefully,
     best to, (?:\w+ )?(?:said to )?give (?:him|her|them)"""
 )
+# With its date removed, the clause says when something awaited comes.
+_ARRIVAL = r"(?:it |they )?(?:should|will) (?:be (?:in|back|ready|here|done)|arrive)|eta|expected"
+ARRIVAL = compile_pattern(_ARRIVAL)
 DEMAND = compile_pattern(_DEMAND)
-DEADLINE_CLAUSE = compile_pattern(rf"(?:{_DEMAND}|{_TIMING})?")
+REQUEST = compile_pattern(
+    rf"(?:\w+ )?(?:needs?|wants?|would like|expects?) "
+    rf"(?P<object>{_IT}\b(?P<state> \w+ed| done| ready)?.*)"
+)
+EVERY_ITEM = compile_pattern("all|both|everything")
+CONDITION = compile_pattern(r"(?:if|when|once|after|before|as soon as|unless|next time) ")
+DEADLINE_CLAUSE = compile_pattern(rf"(?:{_DEMAND}|{_TIMING}|{_ARRIVAL})?")
 STATED_DEADLINE = compile_pattern(r"\b(?:due|deadline|needs?|wants?|expect)")
 # "Before that, read her proposal" counts from the previous item's date.
 LEADING_BACK_REFERENCE = compile_pattern(
@@ -43,7 +53,7 @@ RETRACTION = compile_pattern(
 # "She wants a demo. I'll set that up tomorrow." is one follow-up.
 DELIVERY = compile_pattern("(?:send|set up) ")
 PRONOUN_DELIVERY = compile_pattern(
-    r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|put|take care of"
-    r"|have something(?: ready| for (?:her|him|them))?)"
+    r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|mail|post|put"
+    r"|ship|drop off|upload|process|take care of|have something(?: ready| for (?:her|him|them))?)"
     r"(?: it| that| them| those)?(?: up| out| over| together| done)?(?: to (?:her|him|them))?"
 )

@@ -18,6 +18,8 @@ from warmlist.voice_notes.extraction.vocabulary import (
     POSSESSIVE,
     PREPOSITION,
     SUBJECT_PRONOUN,
+    SUBORDINATOR,
+    TOPIC_NOUN,
 )
 from warmlist.voice_notes.patterns import build_alternation
 
@@ -41,7 +43,8 @@ PLANNED_GERUND = build_alternation(
     drafting, ringing, texting, writing, preparing, bringing, mailing, posting, chasing, quoting"""
 )
 AWAITED_GERUND = build_alternation(
-    "(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing"
+    """(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing,
+    (?:getting|giving|bringing|calling|texting|paying|introducing|letting) (?:me|us)"""
 )
 ENCOUNTER = build_alternation(
     "call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try"
@@ -58,12 +61,15 @@ RECIPIENT = r"(?P<recipient>(?!to\b)[^ ]+)"
 IT_IS = rf"(?:it )?(?:is |(?:might|would|may) be )?{ADVERBS}"
 NOT_AN_IMPERATIVE = build_alternation(
     r"""\w+(?:ing|s|ly|en|wise), both, all, either, neither, poor, lucky, bless, trust, only, even,
-    beat, taught, shown, understood, surprise, reali[sz]e, reckon, remember, regret, respect"""
+    beat, taught, shown, understood, surprise, reali[sz]e, reckon, remember, regret, respect,
+    love, hate, half, twice, double, worth, quite, not, same, near, under, behind, off, up, down"""
 )
 # The form of an unknown first word, or its object, shows that it is a verb:
 # "diarise a call", "reset it", "badger him about it".
-UNKNOWN_IMPERATIVE = rf"(?!(?:{NOT_A_VERB}|{FINITE}|{NOT_AN_IMPERATIVE})\b)" + build_alternation(
-    r"""\w+(?:i[sz]e|ify) (?:an?|the|his|her), re\w+ it, [a-z]+ (?:him|them)(?= ),
+UNKNOWN_VERB = rf"(?!(?:{NOT_A_VERB}|{SUBORDINATOR}|{FINITE}|{TOPIC_NOUN}|{NOT_AN_IMPERATIVE})\b)"
+UNKNOWN_IMPERATIVE = UNKNOWN_VERB + build_alternation(
+    rf"""\w+(?:i[sz]e|ify) (?:an?|the|his|her), re\w+ it,
+    [a-z]+ (?:the|his|their)(?!.* {AUXILIARY}\b), [a-z]+ (?:him|them)(?= ),
     [a-z]+ her (?:about|on|for|an?|the|re|up)"""
 )
 AFFIRMATIVE_WORD = r"(?!not|never|\w+n't|if)[^ ]+"

@@ -19,25 +19,32 @@ _PLAIN_ACTIONS = split_phrases(
     renew, reorder, replace, reply, reschedule, resend, reserve, resolve, respond, resubmit,
     revise, revisit, rework, rewrite, rsvp, send, send over, set up, sign up, sort out, stop by,
     submit, suggest, summarise, summarize, swing by, tell, thank, touch base, track down,
-    translate, type up, verify, wish, work out, work up, write, write back, write up"""
+    translate, type up, verify, wish, work out, work up, write, write back, write up, recheck,
+    reprice, requote, reprint, restock, retry, reconfirm, redraft, rerun, retouch, countersign,
+    notarize, inspect, assess, evaluate, obtain, locate, identify, determine, remeasure, refill,
+    reassess, resume talks, reengage, re-engage, call back, ring back, check on, check with,
+    hit up, chase down, nail down, firm up, price up, wrap up, draft up, retrieve"""
 )
 # Verbs that are also nouns or describe facts, so they need an object or a cue.
 _AMBIGUOUS_ACTIONS = split_phrases(
-    """adjust, answer, apply, approve, bill, block, book, brief, bug, build, buzz, call, cc,
-    change, charge, check, collect, complete, connect, contact, copy, correct, courier, credit,
-    demo, deposit, dm, do, download, draft, drop, edit, email, export, extend, fax, feature,
-    file, fix, flag, flick, forward, gather, get, go, hassle, help, hit, hook, host, include,
-    install, intro, invoice, issue, join, keep, leave, let, lock in, log, look, mail, make,
-    measure, meet, mention, message, mock up, move, offer, order, pay, pester, phone, pitch,
-    plan, poke, pop, post, prep, present, price, print, process, prod, provide, pull, push, put,
-    quote, raise, read, record, redo, refund, register, release, remove, repair, request,
-    research, return, review, ring, run, say, scan, schedule, scope, see, set, settle, share,
-    ship, shoot, show, sign, sketch, slack, sort, source, speak, start, swap, sync, take, talk,
-    test, text, transfer, treat, try, tweak, update, upload, visit, walk, whatsapp, wire, work"""
+    """adjust, answer, apply, approve, bill, block, book, brief, bug, build, buzz, call, cc, change,
+    charge, check, collect, complete, connect, contact, copy, correct, courier, credit, demo,
+    deposit, dm, do, download, draft, drop, edit, email, export, extend, fax, feature, file, fix,
+    flag, flick, forward, gather, get, go, hassle, help, hit, hook, host, include, install, intro,
+    invoice, issue, join, keep, leave, let, lock in, log, look, mail, make, measure, meet, mention,
+    message, mock up, move, offer, order, pay, pester, phone, pitch, plan, poke, pop, post, prep,
+    present, price, print, process, prod, provide, pull, push, put, quote, raise, read, record,
+    redo, refund, register, release, remove, repair, request, research, return, review, ring, run,
+    say, scan, schedule, scope, see, set, settle, share, ship, shoot, show, sign, sketch, slack,
+    sort, source, speak, start, swap, sync, take, talk, test, text, transfer, treat, try, tweak,
+    update, upload, visit, walk, whatsapp, wire, work, debrief, warn, hold, patch, paint, service,
+    serve, run by, estimate, bid, list, pack, load, clean, tag, use, cut, close, open up, recall,
+    loop, link, screen, interview, shortlist, rsvp, bump, nag, zoom, venmo, comp, waive, bind,
+    lodge, stage, survey, redline, revert, enter, switch, trim, cost"""
 )
 ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
-ACTION = join_alternatives(ACTION_VERBS)
+ACTION = rf"(?:(?:re-?(?!sign|sort|serve))??{join_alternatives(ACTION_VERBS)})"
 
 CONTACTING = build_alternation(
     """call, ring, phone, email, text, message, ping, reach out, follow up, check in, write,
@@ -60,8 +67,12 @@ AWAITED_ACTION = build_alternation(
     make an intro(?:duction)?, have an answer, find out, drop (?:it |them )?(?:off|by), deliver,
     bring, set up, schedule, make a decision, submit, wire, mail, return, approve, provide,
     put together, keep (?:me|us), have \w+(?: \w+)? (?:for|to) (?:me|us),
-    (?:scan|print|post|upload|ship|finish|fill|look) (?:it|them|that)"""
+    (?!love|like|hate|need|want)\w+ (?:it|them),
+    (?:scan|print|post|upload|ship|finish|fill|look) that, decide, dig (?:out|up),
+    have \w+(?: \w+)? (?:back|ready|done|over), fill (?:in|out), draft, write, upload, fax, pull,
+    read, countersign, chase, get (?!married|a new|better|\w+ed\b)\w+"""
 )
+AWAITED_VERB = build_alternation("send, call, email, sign, pay, confirm, decide, review, deliver")
 # After "I have to" or "I will", these describe a state or fill a pause.
 NON_ACTION = build_alternation(
     r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, get better,
@@ -74,9 +85,9 @@ NON_ACTION = build_alternation(
 )
 
 AUXILIARY = build_alternation(
-    """is, are, am, was, were, has, have, had, will, would, can, could, might, should, must, does,
-    did, isn't, aren't, wasn't, weren't, hasn't, haven't, won't, wouldn't, can't, couldn't, doesn't,
-    don't, didn't, may (?:be|have|not|need|want)"""
+    """is, are, (?<=i )am, was, were, has, have, had, will, would, can, could, might, should, must,
+    does, did, isn't, aren't, wasn't, weren't, hasn't, haven't, won't, wouldn't, can't, couldn't,
+    doesn't, don't, didn't, may (?:be|have|not|need|want)"""
 )
 THIRD_PERSON = build_alternation(
     """adores, arrives, begins, closes, coaches, collects, comes, costs, covers, decides, depends,

@@ -19,19 +19,19 @@ ADVERBS = rf"(?:{ADVERB} )*"
 # Words that join clauses or fill the gap between them, and carry no content.
 CONNECTOR = build_alternation(
     """and, but, so, also, then, plus, oh, okay, ok, anyway, anyways, alright, all right, yeah, yes,
-    by the way, btw, fyi, finally, lastly, otherwise, meanwhile, in the meantime, apparently,
-    one (?:more |other |last )?thing, another thing, other than that, besides that, last thing,
-    what else, after that, before i forget, turns out, it turns out, basically, honestly, actually,
-    maybe, please, kindly"""
+    by the way, btw, fyi, finally, lastly, otherwise, (?<!thing )(?<!one )else, meanwhile,
+    in the meantime, apparently, one (?:more |other |last )?thing, another thing, other than that,
+    besides that, last thing, what else, after that, before i forget, turns out, it turns out,
+    basically, honestly, actually, maybe, please, kindly"""
 )
 # Also content words, so they are dropped only at the start of a clause.
 OPENER = build_alternation(
     """well, welp, shoot, oops, right, now, like, hey, quick one, note to self(?! to), try and,
     (?:number )?(?:one|two|three|four)(?=[, :]), firstly, secondly, first of all,
-    (?:first|second|third)(?! (?:impression|floor|time)), probably, definitely, just, fun fact,
-    for context, for the record, good news, bad news, i think, i am thinking, i would say, i guess,
-    i mean, i suppose, i reckon, i believe, looks like, sounds like, it sounds like, it looks like,
-    (?:two|three|a few|a couple of|couple of) things, let me (?:see|think),
+    (?:first|second|third)(?! (?:impression|floor|time|thing|week)), probably, definitely, just,
+    fun fact, for context, for the record, good news, bad news, i think, i am thinking, i would say,
+    i guess, i mean, i suppose, i reckon, i believe, looks like, sounds like, it sounds like,
+    it looks like, (?:two|three|a few|a couple of|couple of) things, let me (?:see|think),
     i (?:have to|must|should) (?:say|admit), to be honest, (?:note|remember|don't forget) that,
     (?:i )?(?:found out|learned|learnt)(?: that)?, keep in mind(?: that)?, side note,
     (?:(?:i )?(?:need to|must|should) )?remember(?: that)?(?= (?:he|she|they|his|her|their) ),
@@ -60,7 +60,12 @@ DELIVERABLE = build_alternation(
     brief, write-?up, spreadsheet, recording, instructions, refund, replacement, valuation,
     comparison, diagram, analysis, audit, chart, checklist, data, guide, logo, overview, prototype,
     questionnaire, roadmap, scope, video, template, terms, translation, white paper, address,
-    directions, proofs?, artwork, reply"""
+    directions, proofs?, artwork, reply, refs, certs?, coi, w-?9, w-?2s?, po, purchase order, msa,
+    loi, cma, lease, application, disclosures?, waiver, policy, illustration, returns?, financials,
+    projections, redlines?, revisions?, edits, renders?, renderings?, sketches, swatches, pics,
+    gallery, shortlist, candidates, sheet, packet, pack, kit, program(?:me)?, invite, deposit,
+    payment, retainer, change order, offer, dates, availability, writeup, memo, comments,
+    approval, sign-?off, headcount, records, x-?rays, script, wireframes, concepts?, layout"""
 )
 TOPIC_NOUN = build_alternation(
     """budget, deadline, decision, contract, renewal, launch, rollout, board, team, company,
@@ -69,6 +74,13 @@ TOPIC_NOUN = build_alternation(
     anniversary, wedding, wife, husband, partner, son, daughter, kids?, twins, baby, family, mom,
     mum, dad, mother, father, dog, cat, puppy, vegan, vegetarian, allergic, allergy, originally,
     decision maker, employees, revenue, hiring, next meeting, next call, concern"""
+)
+EVENT_NOUN = build_alternation(
+    """meeting, appointment, call, visit, lunch, dinner, coffee, drinks, breakfast, demo, session,
+    walkthrough, walk-through, inspection, showing, viewing, open house, closing, hearing, trial,
+    deposition, interview, launch, kickoff, go-live, conference, show, expo, wedding, party, event,
+    shoot, tasting, fitting, surgery, exam, audit, renewal, vacation, holiday, trip, presentation,
+    workshop, webinar, install, delivery, review, birthday, anniversary, graduation, gala, class"""
 )
 HOBBY = build_alternation(
     """marathons?, triathlons?, ironman, golf, golfer, golfing, tennis, pickleball, padel, squash,

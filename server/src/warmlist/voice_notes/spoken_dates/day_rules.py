@@ -11,12 +11,13 @@ from dateutil.rrule import DAILY, rrule
 from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
 from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups
 from warmlist.voice_notes.spoken_dates.vocabulary import (
+    BARE_DATE_LEAD,
     CARDINAL,
     COUNT,
     MONTH,
     MONTHS,
     ORDINAL,
-    SHORT_WEEKDAYS,
+    PERIOD_LEAD,
     WEEKDAY,
     WEEKDAYS,
     parse_number,
@@ -32,7 +33,6 @@ DAY_OFFSETS = {
     "close of business": 0,
     "eod": 0,
     "tomorrow": 1,
-    "tmrw": 1,
     "first thing in the morning": 1,
     "day after tomorrow": 2,
 }
@@ -40,7 +40,6 @@ UNIT_LENGTHS = {
     "hour": relativedelta(hours=1),
     "day": relativedelta(days=1),
     "week": relativedelta(days=7),
-    "wk": relativedelta(days=7),
     "fortnight": relativedelta(days=14),
     "month": relativedelta(months=1),
     "year": relativedelta(months=12),
@@ -65,7 +64,7 @@ def resolve_next_morning(_groups: Groups, today: date) -> date:
 
 
 def resolve_weekday(groups: Groups, today: date) -> date:
-    weekday = (WEEKDAYS | SHORT_WEEKDAYS)[groups["weekday"]]
+    weekday = WEEKDAYS[groups["weekday"]]
     return today + relativedelta(days=1, weekday=weekday)
 
 
@@ -131,7 +130,11 @@ def resolve_holiday(groups: Groups, today: date) -> date:
     return next(value for value in dates if value >= today)
 
 
-DAY_PART = r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing| eod)?"
+DAY_PART = (
+    r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing| eod"
+    r"| end of day| [ap]m)?"
+)
+END_OF_DAY = r"(?:(?:the )?end of (?:the )?(?:day|play)|eod)"
 NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
 LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
 UNIT = join_alternatives(UNIT_LENGTHS)
@@ -149,8 +152,10 @@ LOW_ORDINAL = build_alternation("first, second, third, fourth, forth, fifth")
 AFTER_DATE_WORD = build_alternation(
     """and, but, so, or, at, to, about, for, with, in, if, when, because, then, also, i, we, he,
     she, they, it, the, her, his, their, is, which, that, oh, remind, need, send, call, ask, stop,
-    get, make, don't, should, must, please, email, book, bring, wish, check"""
+    get, make, don't, should, must, please, email, book, bring, wish, check,
+    actually, no, sorry, wait, instead, too, before, after, once, unless, follow, confirm, text"""
 )
+PHRASE_END = rf"(?= ?(?:$|[,.;:()\u2022])| (?:{AFTER_DATE_WORD}|re)\b)"
 RANKED_NOUN = build_alternation(
     """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
     place, hire, employee, person, one, annual, hour, version, round, of (?!th|next)"""
@@ -167,15 +172,14 @@ DAY_RULES = [
             rf"(?:the |later )?(?P<name>{join_alternatives(DAY_OFFSETS)}){DAY_PART}",
             resolve_named_day,
         ),
-        (rf"(?:the )?end of (?:the )?(?:day|play) (?:on )?{NAMED_WEEKDAY}", resolve_weekday),
-        (r"(?:the )?end of (?:the )?(?:day|play) (?P<name>today|tomorrow)", resolve_named_day),
+        (rf"{END_OF_DAY} (?:on )?{NAMED_WEEKDAY}", resolve_weekday),
+        (rf"{END_OF_DAY} (?P<name>today|tomorrow)", resolve_named_day),
         (
             rf"(?:(?:this coming|this|next|the coming) )?{NAMED_WEEKDAY}(?: this week)?{DAY_PART}"
-            rf"(?: or {WEEKDAY})?",
+            rf"(?:(?: or |/|-){WEEKDAY})?",
             resolve_weekday,
         ),
         (rf"(?:later )?this week,? (?:on |by )?{NAMED_WEEKDAY}{DAY_PART}", resolve_weekday),
-        (r"(?:(?<=\bon )|(?<=\bby )|(?<=\bnext ))(?P<weekday>mon|wed|sat)", resolve_weekday),
         (rf"(?:the )?{NAMED_WEEKDAY} (?:after next|week)", resolve_weekday_after_next),
         (rf"the following {NAMED_WEEKDAY}", resolve_weekday_after_next),
         (
@@ -188,6 +192,10 @@ DAY_RULES = [
         ),
         (
             rf"(?:in|within|(?:in|within|over) the next) {DURATION}(?:'?s? time| from now)?",
+            resolve_duration,
+        ),
+        (
+            rf"{BARE_DATE_LEAD}(?!to |for |an? hour){DURATION}(?! before| after){PHRASE_END}",
             resolve_duration,
         ),
         (rf"(?:(?:give|leave) (?:it|her|him|them)|wait) {DURATION}", resolve_duration),
@@ -213,9 +221,9 @@ DAY_RULES = [
         ),
         (r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)", resolve_calendar_date),
         (rf"(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
+        (rf"(?<!the )(?<!his )(?<!their )(?=\d){DAY_OF_MONTH}{PHRASE_END}", resolve_day_of_month),
         (
-            r"(?:(?<=\bbefore )|(?<=\bafter )|(?<=\bby )|(?<=\buntil ))"
-            rf"(?P<name>easter|{join_alternatives(HOLIDAYS)})",
+            rf"{PERIOD_LEAD}(?P<name>easter|{join_alternatives(HOLIDAYS)})",
             resolve_holiday,
         ),
     ]

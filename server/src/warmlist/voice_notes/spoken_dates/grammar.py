@@ -1,34 +1,35 @@
 """Finds the date expressions of a text and resolves them from the day of the recording."""
 
 from collections import defaultdict
-from dataclasses import dataclass
 from datetime import date
 from re import Match
 
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.combination import combine_mentions
 from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
 from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES
-from warmlist.voice_notes.spoken_dates.rule import DateRule
+from warmlist.voice_notes.spoken_dates.rule import DateMention, DateRule
 
 RULES = DAY_RULES + PERIOD_RULES
 MAX_LEAD_LENGTH = 60
 
 HEDGE = build_alternation(
     """sometime, some time, probably, maybe, ideally, hopefully, realistically, definitely,
-    like, say, first thing,
+    like, say, first thing, tentatively, preferably, likely, roughly, approx, perhaps, def,
     just, right, early, later, at some point"""
 )
 PREPOSITION = build_alternation(
-    """on, by, before, after, in, at, around, about, for, to, until, till, through, from, since,
-    during, towards?, come, no later than, on or before, ahead of, as of"""
+    """on, by, before, after, in, at, around, about, re, for, to, until, till, through, from,
+    since, during, towards?, come, no later than, on or before, ahead of, as of"""
 )
+PARTICLE_IN = r"(?:(?<=check )|(?<=pop )|(?<=drop ))in "
 # The words that introduce a date, such as "sometime before" or "the week of".
 LEAD = compile_pattern(
-    rf"(?<![\w'])(?:{HEDGE} )*(?:(?!(?<=check )in )(?P<preposition>{PREPOSITION}) )?"
+    rf"(?<![\w'])(?:{HEDGE} )*(?:(?!{PARTICLE_IN})(?P<preposition>{PREPOSITION}) )?"
     rf"(?:{HEDGE} |around )*"
-    r"(?:the week of )?$"
+    r"(?:(?:the )?week of )?$"
 )
-TRAIL = compile_pattern(r"(?: (?:at the (?:very )?latest|or so|sometime|if possible)\b)?")
+TRAIL = compile_pattern(r"(?: (?:at the (?:very )?latest|latest|or so|sometime|if possible)\b)?")
 PAST_OR_RECURRING_LEAD = compile_pattern(
     rf"\b{build_alternation('last, past, every, each, every other, since, earlier, black')} $"
 )
@@ -41,20 +42,9 @@ PAST_OR_RELATIVE_TRAIL = compile_pattern(
 MODIFIER_LEAD = compile_pattern(
     rf"(?<![\w'])(?:(?P<preposition>{PREPOSITION}) )?(?:the|their|our|my|his|a|\w+'s) $"
 )
+# The "to" of "going to give it a week" is no preposition.
+WAITING_VERB = compile_phrase("give|leave|wait")
 FUTURE_MARKER = compile_phrase("next|tomorrow|coming|from now")
-
-
-@dataclass(frozen=True)
-class DateMention:
-    """A date expression. The span from `start` to `end` includes its preposition."""
-
-    start: int
-    end: int
-    value: date
-    preposition: str
-    is_vague: bool
-    is_modifier: bool
-    has_future_marker: bool
 
 
 def find_date_mentions(text: str, today: date) -> list[DateMention]:
@@ -66,7 +56,7 @@ def find_date_mentions(text: str, today: date) -> list[DateMention]:
         previous_end = mention.end if mention else match.end()
         if mention:
             mentions.append(mention)
-    return mentions
+    return combine_mentions(text, mentions, today)
 
 
 def _find_longest_matches(text: str) -> list[tuple[DateRule, Match[str]]]:
@@ -94,11 +84,15 @@ def _build_mention(
         return None
 
     modifier_lead = MODIFIER_LEAD.search(text, *lead_range)
-    lead = modifier_lead or LEAD.search(text, *lead_range)
+    is_verb_phrase = WAITING_VERB.match(match.group())
+    lead = None if is_verb_phrase else modifier_lead or LEAD.search(text, *lead_range)
     trail = TRAIL.match(text, match.end())
+    start, end = lead.start() if lead else match.start(), trail.end() if trail else match.end()
+    if text.endswith("(", previous_end, start) and text.startswith(")", end):
+        start, end = start - 1, end + 1
     return DateMention(
-        start=lead.start() if lead else match.start(),
-        end=trail.end() if trail else match.end(),
+        start=start,
+        end=end,
         value=value,
         preposition=(lead["preposition"] or "").lower() if lead else "",
         is_vague=rule.is_vague,

@@ -7,8 +7,15 @@ from datetime import date, timedelta
 from dateutil.relativedelta import SA, relativedelta
 
 from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
+from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END
 from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups
-from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, MONTHS, parse_number
+from warmlist.voice_notes.spoken_dates.vocabulary import (
+    BARE_DATE_LEAD,
+    MONTH,
+    MONTHS,
+    PERIOD_LEAD,
+    parse_number,
+)
 
 MONTH_COUNTS = {"month": 1, "quarter": 3, "year": 12}
 # Meteorological seasons of the northern hemisphere.
@@ -112,18 +119,16 @@ LATE = build_alternation(
 )
 PART = (
     rf"(?:the )?(?:very )?(?:(?P<early>{EARLY})|(?P<middle>{MIDDLE})|(?P<late>{LATE})"
-    r"|(?P<week_number>first|second|third) week (?:of|in))[ -]?"
+    r"|(?P<week_number>first|second|third|1st|2nd|3rd) week(?: of| in)?)[ -]?"
 )
 THIS_OR_NEXT = r"(?:this coming|this|the coming|(?P<next>next))"
-# A bare month or quarter is a date only after one of these words: "may" and "march" are verbs,
-# "April" and "June" are names, and "the Q2 numbers" is a topic.
-PERIOD_LEAD = join_alternatives(
-    rf"(?<=\b{word} )"
-    for word in ("in", "by", "until", "till", "before", "after", "around", "during", "come")
+RESCHEDULED_LEAD = join_alternatives(
+    f"(?<={words} )" for words in ("[^e]ed to", "ed for", "back to", "set for", r"\bdue")
 )
-RESCHEDULED_LEAD = r"(?:(?<=[^e]ed to )|(?<=ed for )|(?<=back to )|(?<=\bset for )|(?<=\bdue ))"
+# Not "send him March figures".
+BARE_MONTH_LEAD = rf"{BARE_DATE_LEAD}(?=\w+{PHRASE_END})"
 YEAR = r"(?: (?:of )?(?P<year>20\d\d|next year))?"
-NAMED_MONTH = rf"(?P<month>{MONTH})(?!'s| (?:be|have|not)\b){YEAR}"
+NAMED_MONTH = rf"(?P<month>{MONTH})(?!'s|(?<=may) (?:be|have|not)\b){YEAR}"
 QUARTER = rf"(?:q|q\.|queue|cue) ?(?P<quarter>[1-4]|one|two|to|too|three|four|for){YEAR}"
 SPELLED_QUARTER = rf"(?:the )?(?P<quarter>first|second|third|fourth) quarter{YEAR}"
 SEASON = rf"(?P<season>{join_alternatives(SEASON_FIRST_MONTHS)})"
@@ -138,15 +143,20 @@ PERIOD_RULES = [
     build_rule(rf"{PART}(?:the )?(?P<unit>month|quarter|year)", get_relative_period),
     build_rule(r"(?P<unit>month|quarter|year)[ -](?P<late>end)", get_relative_period),
     build_rule(
-        rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|(?:this|(?P<next>next)) (?!may))"
+        rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|{BARE_MONTH_LEAD}"
+        r"|(?:this|(?P<next>next)) (?!may))"
         rf"{NAMED_MONTH}",
         get_named_month,
     ),
-    build_rule(rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}){QUARTER}", get_named_quarter),
+    build_rule(
+        rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|{BARE_MONTH_LEAD}){QUARTER}",
+        get_named_quarter,
+    ),
     build_rule(rf"(?:{PART}|{PERIOD_LEAD}){SPELLED_QUARTER}", get_named_quarter),
     build_rule(
         rf"(?:(?:{PART}|{PERIOD_LEAD})(?:the )?|{THIS_OR_NEXT} ){SEASON}", get_season, is_vague=True
     ),
+    build_rule(rf"(?<=\bfor ){NAMED_MONTH}{PHRASE_END}", get_named_month, is_vague=True),
     build_rule(r"in the new year|after the (?:holidays|new year)", get_new_year, is_vague=True),
     DateRule(
         compile_phrase(r"(?:this|next|over the|at the|on the|by the) weekend"), resolve_weekend

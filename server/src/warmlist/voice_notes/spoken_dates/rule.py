@@ -18,3 +18,16 @@ class DateRule:
     resolve: Resolver
     # Too imprecise to be an event's date ("this summer"), but usable as a due date.
     is_vague: bool = False
+
+
+@dataclass(frozen=True)
+class DateMention:
+    """A date expression. The span from `start` to `end` includes its preposition."""
+
+    start: int
+    end: int
+    value: date
+    preposition: str
+    is_vague: bool
+    is_modifier: bool
+    has_future_marker: bool

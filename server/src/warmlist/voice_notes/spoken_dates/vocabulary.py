@@ -38,12 +38,10 @@ APPROXIMATE_COUNTS = _index_number_words(
     "a/an/another, a couple/a couple of/couple/couple of/to/too, a few/few/several, for", start=1
 )
 WEEKDAYS = _index_number_words(
-    """monday, tuesday/tues/tue, wednesday/weds, thursday/thurs/thur/thu, friday/fri, saturday,
-    sunday""",
+    """monday/mon, tuesday/tues/tue, wednesday/weds/wed, thursday/thurs/thur/thu, friday/fri,
+    saturday/sat, sunday/sun""",
     start=0,
 )
-# These abbreviations are also ordinary words, so they count only after a preposition.
-SHORT_WEEKDAYS = {"mon": 0, "wed": 2, "sat": 5}
 MONTHS = _index_number_words(
     """january/jan, february/feb, march/mar, april/apr, may, june/jun, july/jul, august/aug,
     september/sept/sep, october/oct, november/nov, december/dec""",
@@ -59,7 +57,27 @@ def _join_numbers(numbers: dict[str, int]) -> str:
 CARDINAL = rf"(?:{_join_numbers(CARDINALS)}|\d{{1,3}})"
 ORDINAL = rf"(?:{_join_numbers(ORDINALS)}|\d{{1,2}}(?:st|nd|rd|th))"
 COUNT = rf"(?:{_join_numbers(APPROXIMATE_COUNTS)}|{CARDINAL})"
-WEEKDAY = join_alternatives(WEEKDAYS)
+# "Sat" and "sun" are also ordinary words.
+NOT_A_WEEKDAY = (
+    r"(?:(?<=\bi )|(?<=\bwe )|(?<=he )|(?<=they )|(?<=full ))s(?:at|un)\b"
+    r"|sat (?:down|with|in|next|through|on|by|scores?|prep|nav)\b|sun (?:room|damage|valley|life)"
+)
+WEEKDAY = rf"(?:(?!{NOT_A_WEEKDAY}){join_alternatives(WEEKDAYS)})"
+# A bare month or quarter is a date only after one of these words: "may" and "march" are verbs,
+# "April" and "June" are names, and "the Q2 numbers" is a topic.
+PERIOD_LEAD = join_alternatives(
+    rf"(?<=\b{word} )"
+    for word in ("in", "by", "until", "till", "before", "after", "around", "during", "come")
+)
+# In shorthand, these verbs and particles take a date without a preposition: "check back 6 months".
+BARE_DATE_LEAD = join_alternatives(
+    rf"(?<=\b{word} )"
+    for word in split_phrases(
+        """again, back, follow up, catch up, check in, reach out, base, him, call her, ping her,
+        them, revisit, recheck, reconnect, recall, retry, review, renews, starts, opens, ends,
+        closes, expires, due"""
+    )
+)
 MONTH = join_alternatives(MONTHS)
 
 

@@ -1,0 +1,65 @@
+"""Supplies the verb that shorthand leaves out: "owe him: 1) the quote", "contract Thursday"."""
+
+from warmlist.voice_notes.extraction.cues import REMINDER, REQUEST_FOR_OBJECT
+from warmlist.voice_notes.extraction.facts import has_verb
+from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_negated
+from warmlist.voice_notes.extraction.rule_fragments import OTHER, SELF
+from warmlist.voice_notes.extraction.verbs import ACTION, CONTACTING
+from warmlist.voice_notes.extraction.vocabulary import DELIVERABLE, EVENT_NOUN, PREPOSITION
+from warmlist.voice_notes.patterns import compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.rule import DateMention
+
+LIST_HEADER = compile_pattern(
+    rf"(?P<reminder>{REMINDER}|to do|next|me|mine|{SELF}(?:need|have|promised) to)"
+    rf"|{SELF}(?:owe|promised|waiting (?:on|for))(?: [^ ]+)?(?: for)?"
+    rf"|{SELF}(?:need to |to )?"
+    r"(?:(?:send|give|get|bring)(?: to)?(?: [^ ]+)?|order|buy|prepare|prep)"
+    rf"|{OTHER}(?:{REQUEST_FOR_OBJECT}|owes(?: me| us)?|(?:will|to) send)"
+)
+# These head a list even without a colon.
+BARE_HEADER = compile_pattern(r"to ?dos?|next steps|action items|(?:i )?owe [^ ]+|waiting on")
+NOUN_PHRASE_END = rf"(?=$|,| (?:{PREPOSITION}|and|due|out|back|asap)\b)"
+MODIFIERS = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}"
+DELIVERABLE_PHRASE = compile_pattern(rf"{MODIFIERS}{DELIVERABLE}{NOUN_PHRASE_END}")
+# "Apology email", "pre-auth to the insurer"
+ADDRESSED_THING = compile_pattern(
+    rf"{MODIFIERS}(?:email|note|card|reminder|text|message|gift|flowers){NOUN_PHRASE_END}"
+    r"|(?!\w+ing |back |off |trip |flight |up |down |move |new )(?:[^ ]+ ){1,2}to (?!be )\w+$"
+)
+EVENT_PHRASE = compile_pattern(rf"{MODIFIERS}{EVENT_NOUN}(?:{NOUN_PHRASE_END}| \d)")
+# "Quote to Sam" and "intro" are things, and "quote the roof" is an instruction.
+NOUN_USE = compile_pattern(rf"(?!intro|update|reply|answer){DELIVERABLE} (?:to|due|from)\b")
+FROM_CONTACT = compile_phrase(r"(?:back )?from (?:him|her|them)|^(?:his|her|their)")
+TRANSITIVE_VERB = compile_pattern(
+    rf"(?:waiting for (?:[^ ]+ to {ACTION})?|{ACTION}(?: him| them| her(?= (?:an?|the)\b))?)"
+)
+CONTACTING_VERB = compile_phrase(CONTACTING)
+DUE = compile_pattern(r" due\b")
+
+
+def is_list_header(clause: str, has_colon: bool) -> bool:
+    header = LIST_HEADER.fullmatch(clause)
+    return bool(header and (has_colon or BARE_HEADER.fullmatch(clause)))
+
+
+def complete_fragment(
+    fragment: str, mention: DateMention | None, list_header: str, previous_action: str
+) -> str | None:
+    """Return the action of a clause without a verb, or None if it has one or implies none."""
+    is_instruction = describe_follow_up(fragment) and not NOUN_USE.match(fragment)
+    if not fragment or is_instruction or has_verb(fragment) or is_negated(fragment):
+        return None
+    if header := LIST_HEADER.fullmatch(list_header):
+        action = None if header["reminder"] else describe_follow_up(f"{list_header} {fragment}")
+        return action or fragment
+    if mention is None or mention.is_modifier or EVENT_PHRASE.match(fragment):
+        return None
+    is_deliverable = DELIVERABLE_PHRASE.match(fragment) or ADDRESSED_THING.match(fragment)
+    if is_deliverable and FROM_CONTACT.search(fragment):
+        return f"waiting for {fragment}"
+    verb = TRANSITIVE_VERB.match(previous_action)
+    if verb and not DUE.search(fragment) and not CONTACTING_VERB.match(previous_action):
+        return f"{verb.group().strip()} {fragment}"
+    if is_deliverable and " " in fragment and not DUE.search(fragment):
+        return f"send {fragment}"
+    return fragment if is_deliverable or mention.preposition == "by" else None
