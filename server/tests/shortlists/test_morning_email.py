@@ -101,3 +101,50 @@ def test_free_plan_email_holds_no_signal(set_time, context, mailer, create_accou
     run_morning_jobs(context)
 
     assert "Promoted" not in mailer.sent_mail[0].body
+
+
+def add_follow_ups(account, *field_sets):
+    contact_id = account.create_contact("Sam Reyes")["id"]
+    for fields in field_sets:
+        account.save("followUps", contactId=contact_id, **{"text": "Send the deck", **fields})
+    return contact_id
+
+
+def test_email_lists_follow_ups_due_today_or_earlier(context, mailer, subscriber):
+    add_follow_ups(
+        subscriber,
+        {"text": "Sign the order", "dueDate": "2027-01-08", "owner": "contact"},
+        {"dueDate": "2027-01-13"},
+        {"dueDate": "2027-01-13", "done": True},
+        {"dueDate": "2027-01-14"},
+        {"dueDate": None},
+    )
+
+    run_morning_jobs(context)
+
+    [mail] = mailer.sent_mail
+    assert mail.subject == "2 people to reach today, 2 follow-ups due"
+    assert (
+        "Follow-ups due:\n\n"
+        "- Sam Reyes: Send the deck (today)\n"
+        "- Waiting on Sam Reyes: Sign the order (overdue)\n\n"
+    ) in mail.body
+
+
+def test_email_counts_the_follow_ups_that_it_omits(context, mailer, subscriber):
+    add_follow_ups(subscriber, *[{"dueDate": "2027-01-13"}] * 12)
+
+    run_morning_jobs(context)
+
+    assert "(today)\nand 2 more\n" in mailer.sent_mail[0].body
+
+
+def test_due_follow_up_is_mailed_without_a_shortlist(set_time, context, mailer, account):
+    account.save("users", id=str(account.id), isMorningEmailEnabled=True)
+    contact_id = add_follow_ups(account, {"dueDate": "2027-01-13"})
+    account.save("contacts", id=contact_id, isArchived=True)
+    set_time("2027-01-13T08:00Z")
+
+    run_morning_jobs(context)
+
+    assert [mail.subject for mail in mailer.sent_mail] == ["1 follow-up due"]

@@ -1,11 +1,12 @@
-"""The optional email with the day's shortlist and new signals."""
+"""The optional email with the day's shortlist, due follow-ups and new signals."""
 
 from dataclasses import dataclass
 from datetime import date, timedelta
 
 from sqlmodel import Session, col, select
 
-from warmlist.contacts.models import Contact
+from warmlist.contacts.models import Contact, FollowUp
+from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
@@ -15,6 +16,7 @@ from warmlist.signals.service import FEED_ORDER
 
 NEW_SIGNAL_AGE = timedelta(days=1)
 MAX_SIGNAL_COUNT = 10
+MAX_FOLLOW_UP_COUNT = 10
 
 REASON_LABELS: dict[ShortlistReason, str] = {
     "signal": "has news",
@@ -31,7 +33,7 @@ class MorningEmail:
 
 
 def compose_morning_email(session: Session, user: User, list_date: date) -> MorningEmail | None:
-    """Return `None` if the email is no longer expected, or nobody is left to reach."""
+    """Return `None` if the email is no longer expected, or has no contact and no follow-up."""
     is_current = list_date == get_local_date(get_current_time(), user.timezone)
     if user.email is None or not user.is_morning_email_enabled or not is_current:
         return None
@@ -40,15 +42,34 @@ def compose_morning_email(session: Session, user: User, list_date: date) -> Morn
         for item in omit_archived_items(session, load_daily_list(session, user, list_date)).items
         if item.state == "open"
     ]
-    if not lines:
+    follow_up_lines = _describe_due_follow_ups(session, user, list_date)
+    if not lines and not follow_up_lines:
         return None
 
-    subject = f"{len(lines)} {'person' if len(lines) == 1 else 'people'} to reach today"
-    paragraphs = [f"Your list for {list_date:%A} {list_date.day} {list_date:%B}:", "\n".join(lines)]
+    subject_parts: list[str] = []
+    paragraphs: list[str] = []
+    if lines:
+        subject_parts.append(f"{_format_count(len(lines), 'person', 'people')} to reach today")
+        heading = f"Your list for {list_date:%A} {list_date.day} {list_date:%B}:"
+        paragraphs += [heading, "\n".join(lines)]
+    if follow_up_lines:
+        follow_up_count = _format_count(len(follow_up_lines), "follow-up", "follow-ups")
+        subject_parts.append(f"{follow_up_count} due")
+        paragraphs += ["Follow-ups due:", _join_first_lines(follow_up_lines, MAX_FOLLOW_UP_COUNT)]
     if signal_lines := _describe_new_signals(session, user):
         paragraphs += ["New signals:", "\n".join(signal_lines)]
     paragraphs.append("Open Warmlist to write to them. You can turn this email off in Settings.")
-    return MorningEmail(user.email, subject, "\n\n".join(paragraphs) + "\n")
+    return MorningEmail(user.email, ", ".join(subject_parts), "\n\n".join(paragraphs) + "\n")
+
+
+def _format_count(count: int, singular: str, plural: str) -> str:
+    return f"{count} {singular if count == 1 else plural}"
+
+
+def _join_first_lines(lines: list[str], max_line_count: int) -> str:
+    omitted_count = len(lines) - max_line_count
+    remainder = [f"and {omitted_count} more"] if omitted_count > 0 else []
+    return "\n".join([*lines[:max_line_count], *remainder])
 
 
 def _describe_contact(contact: Contact, reason: ShortlistReason, today: date) -> str:
@@ -62,8 +83,30 @@ def _describe_due_date(contact: Contact, today: date) -> str:
         return "not contacted yet"
     if days_overdue == 0:
         return "due today"
-    days = "1 day" if abs(days_overdue) == 1 else f"{abs(days_overdue)} days"
+    days = _format_count(abs(days_overdue), "day", "days")
     return f"{days} overdue" if days_overdue > 0 else f"due in {days}"
+
+
+def _describe_due_follow_ups(session: Session, user: User, today: date) -> list[str]:
+    """The latest date comes first, so that a backlog does not displace what is due today."""
+    rows = session.exec(
+        select(Contact.name, FollowUp)
+        .join(FollowUp)
+        .where(
+            FollowUp.user_id == user.id,
+            col(FollowUp.due_date) <= today,
+            col(FollowUp.deleted_at).is_(None),
+            ~col(FollowUp.done),
+            IS_ACTIVE_CLAUSE,
+        )
+        .order_by(col(FollowUp.due_date).desc(), col(FollowUp.created_at))
+    )
+    return [_describe_follow_up(name, follow_up, today) for name, follow_up in rows]
+
+
+def _describe_follow_up(contact_name: str, follow_up: FollowUp, today: date) -> str:
+    name = contact_name if follow_up.owner == "user" else f"Waiting on {contact_name}"
+    return f"- {name}: {follow_up.text} ({'today' if follow_up.due_date == today else 'overdue'})"
 
 
 def _describe_new_signals(session: Session, user: User) -> list[str]:
