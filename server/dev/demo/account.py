@@ -15,7 +15,7 @@ from dev.demo.sources import add_demo_sources
 from dev.demo.voice_notes import add_demo_voice_notes
 from warmlist.accounts.service import create_user, find_user
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
-from warmlist.contacts.models import Contact, FollowUp, Touch, TouchChannel
+from warmlist.contacts.models import Contact, FollowUp, FollowUpOwner, Touch, TouchChannel
 from warmlist.core.context import AppContext
 from warmlist.core.users import User
 from warmlist.services import Services
@@ -36,12 +36,18 @@ TAG_COLORS = {
     "Past client": "#85600A",
     "Supplier": "#6A45B8",
 }
-# Contact name: the follow-up's text, and the days until it is due.
-FOLLOW_UPS = {
-    "Maya Okafor": ("Call back about pricing", 3),
-    "Daniel Reyes": ("Send the rebrand case study", 1),
-    "Gabriel Costa": ("Send two references", 6),
-    "Thandi Dlamini": ("Propose dates for the workshop", 9),
+# Contact name: the follow-up's text, its owner, and the days until it is due.
+FOLLOW_UPS: dict[str, tuple[str, FollowUpOwner, int | None]] = {
+    "Camille Dubois": ("Send the revised quote", "user", -2),
+    "Daniel Reyes": ("Send the rebrand case study", "user", 1),
+    "Maya Okafor": ("Call back about pricing", "user", 3),
+    "Gabriel Costa": ("Send two references", "user", 6),
+    "Thandi Dlamini": ("Propose dates for the workshop", "user", 9),
+    "Chen Wei": ("Introduce him to Priya", "user", None),
+    "Bruno Keller": ("Sign the contract", "contact", -4),
+    "Clara Novak": ("Send the brief", "contact", 4),
+    "Emeka Obi": ("Confirm the budget", "contact", 20),
+    "Deepa Krishnan": ("Feedback on the proposal", "contact", None),
 }
 CHANNELS: tuple[TouchChannel, ...] = ("meeting", "email", "call")
 
@@ -124,5 +130,6 @@ def _build_history(
     for name in filter(None, person["tags"].split(";")):
         yield ContactTag(**owner, tag_id=tags[name].id)
     if contact.name in FOLLOW_UPS:
-        text, days_until_due = FOLLOW_UPS[contact.name]
-        yield FollowUp(**owner, text=text, due_date=write.today + timedelta(days_until_due))
+        text, follow_up_owner, days_until_due = FOLLOW_UPS[contact.name]
+        due_date = None if days_until_due is None else write.today + timedelta(days_until_due)
+        yield FollowUp(**owner, text=text, owner=follow_up_owner, due_date=due_date)
