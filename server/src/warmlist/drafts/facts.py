@@ -26,14 +26,15 @@ from warmlist.signals.milestones import UNREAD_MILESTONE_LIFETIME
 
 MAX_JOB_SIGNAL_AGE = timedelta(days=90)
 
-# One round trip. Without a requested signal, it takes the newest one not yet answered by a touch.
+# One round trip. Without a requested signal or follow-up, it takes the newest signal not yet
+# answered by a touch.
 SELECT_FACTS = text("""
     SELECT
         (SELECT to_json(signal) FROM (
             SELECT id, event, opener FROM signals
             WHERE contact_id = :contact_id AND deleted_at IS NULL AND :is_pro AND coalesce(
                 id = :signal_id,
-                NOT dismissed AND detected_at > greatest(
+                CAST(:follow_up_id AS uuid) IS NULL AND NOT dismissed AND detected_at > greatest(
                     :last_touch_at,
                     CASE type WHEN 'milestone' THEN :milestone_cutoff ELSE :job_signal_cutoff END
                 )
@@ -45,8 +46,10 @@ SELECT_FACTS = text("""
             ORDER BY at DESC LIMIT 1
         ) AS touch) AS last_touch,
         ARRAY(SELECT to_json(follow_up) FROM (
-            SELECT text, due_date FROM follow_ups
-            WHERE contact_id = :contact_id AND deleted_at IS NULL AND NOT done AND owner = 'user'
+            SELECT id, text, due_date, owner, coalesce(id = :follow_up_id, false) AS is_requested
+            FROM follow_ups
+            WHERE contact_id = :contact_id AND deleted_at IS NULL
+              AND coalesce(id = :follow_up_id, NOT done AND owner = 'user')
             ORDER BY due_date NULLS LAST, created_at DESC LIMIT 10
         ) AS follow_up) AS follow_ups,
         ARRAY(SELECT to_json(note) FROM (
@@ -112,6 +115,7 @@ def load_draft_request(
     parameters = {
         "contact_id": contact.id,
         "signal_id": creation.signal_id,
+        "follow_up_id": creation.follow_up_id,
         "is_pro": user.plan == "pro",
         "last_touch_at": contact.last_touch_at,
         "milestone_cutoff": now - UNREAD_MILESTONE_LIFETIME,
@@ -122,6 +126,8 @@ def load_draft_request(
     signal, touch, zone = facts.signal, facts.last_touch, ZoneInfo(user.timezone)
     if creation.signal_id and signal is None:
         raise NotFoundError(f"contact {contact.id} has no signal {creation.signal_id}")
+    if creation.follow_up_id and not facts.follow_ups:
+        raise NotFoundError(f"contact {contact.id} has no follow-up {creation.follow_up_id}")
     request = DraftRequest(
         channel=creation.channel,
         local_time=now.astimezone(zone),

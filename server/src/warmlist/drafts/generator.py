@@ -4,7 +4,9 @@ from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Protocol
+from uuid import UUID
 
+from warmlist.contacts.models import FollowUpOwner
 from warmlist.signals.dependencies import OpenerWriter
 from warmlist.signals.events import SignalEvent
 
@@ -32,6 +34,10 @@ class SignalFact:
 class FollowUpFact:
     text: str
     due_date: date | None = None
+    id: UUID | None = None
+    owner: FollowUpOwner = "user"
+    is_requested: bool = False
+    """The user asked for a draft about it, so it applies whatever its `due_date`."""
 
 
 @dataclass(frozen=True)
@@ -55,6 +61,8 @@ class GeneratedDraft:
     body: str
     based_on: tuple[str, ...] = ()
     """Short labels of the facts that `body` uses."""
+    follow_up_id: UUID | None = None
+    """The follow-up that `body` is about, if the generator can tell."""
 
 
 @dataclass(frozen=True)
@@ -69,7 +77,7 @@ class DraftRequest:
     signal: SignalFact | None = None
     last_touch: TouchFact | None = None
     follow_ups: tuple[FollowUpFact, ...] = ()
-    """The user's open follow-ups, earliest due date first."""
+    """The requested follow-up alone, or else the user's open ones, earliest due date first."""
     notes: tuple[NoteFact, ...] = ()
     """Newest first."""
     recent_drafts: tuple[GeneratedDraft, ...] = ()

@@ -13,6 +13,7 @@ class Draft(ContactChildRow, table=True):
     __table_args__ = (create_pull_index(),)
 
     signal_id: UUID | None = None
+    follow_up_id: UUID | None = None
     parent_draft_id: UUID | None = None
     # The draft whose quota covers this one, which may be itself. `None` if the user wrote it.
     root_draft_id: UUID | None = None

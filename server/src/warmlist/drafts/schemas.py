@@ -7,6 +7,7 @@ from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 
 class DraftFields(WritableFields):
     contact_id: UUID
+    follow_up_id: UUID | None = None
     channel: DraftChannel
     subject: ShortText | None = None
     body: LongText
@@ -15,6 +16,7 @@ class DraftFields(WritableFields):
 
 class DraftRecord(ContactChildRecord):
     signal_id: UUID | None
+    follow_up_id: UUID | None
     parent_draft_id: UUID | None
     channel: DraftChannel
     subject: str | None
@@ -29,4 +31,5 @@ class DraftCreation(ApiSchema):
     contact_id: UUID
     channel: DraftChannel
     signal_id: UUID | None = None
+    follow_up_id: UUID | None = None
     parent_draft_id: UUID | None = None

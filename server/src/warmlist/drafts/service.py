@@ -58,6 +58,7 @@ def create_generated_draft(
         user_id=user.id,
         contact_id=get_active_contact(session, contact.id, user.id).id,
         signal_id=signal_id,
+        follow_up_id=creation.follow_up_id or generated.follow_up_id,
         parent_draft_id=creation.parent_draft_id,
         root_draft_id=charge_draft(write, creation, parent),
         channel=creation.channel,

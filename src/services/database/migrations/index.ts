@@ -10,6 +10,7 @@ import { addMeetings } from './008_addMeetings'
 import { addArchiveAndEvidence } from './009_addArchiveAndEvidence'
 import { addOwnersAndSharedNotes } from './010_addOwnersAndSharedNotes'
 import { addNoteReviewFields } from './011_addNoteReviewFields'
+import { addDraftFollowUp } from './012_addDraftFollowUp'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -23,4 +24,5 @@ export const MIGRATIONS: readonly string[] = [
   addArchiveAndEvidence,
   addOwnersAndSharedNotes,
   addNoteReviewFields,
+  addDraftFollowUp,
 ]

@@ -91,6 +91,7 @@ export const drafts = sqliteTable(
     ...recordColumns,
     contactId: text().notNull(),
     signalId: text(),
+    followUpId: text(),
     parentDraftId: text(),
     channel: enumColumn<RecordOf<'drafts'>['channel']>().default('copy'),
     subject: text(),

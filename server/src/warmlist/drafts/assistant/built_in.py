@@ -31,11 +31,12 @@ class BuiltInDraftGenerator:
             for paragraph in outline.paragraphs
         ]
         subject = writer.choose_subject(outline.reason)
-        labels = [item.label for paragraph in outline.paragraphs for item in paragraph]
+        items = [item for paragraph in outline.paragraphs for item in paragraph]
         return GeneratedDraft(
             subject=subject if request.channel is DraftChannel.EMAIL else None,
             body=style.apply_case(format_body(paragraphs, style, request)),
-            based_on=tuple(label for label in labels if label),
+            based_on=tuple(item.label for item in items if item.label),
+            follow_up_id=next((item.follow_up_id for item in items if item.follow_up_id), None),
         )
 
     def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:

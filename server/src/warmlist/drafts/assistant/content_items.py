@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass, field
+from uuid import UUID
 
 _WORK_PHRASE_KEYS = ("project", "undertaking", "curiosity", "discussion", "approval")
 
@@ -16,6 +17,7 @@ class ContentItem:
     slots: Mapping[str, str] = field(default_factory=dict)
     news: str | None = None
     """The topic as a noun phrase, for the `fresh_news` phrases after a recent call or meeting."""
+    follow_up_id: UUID | None = None
 
     @property
     def is_work_related(self) -> bool:

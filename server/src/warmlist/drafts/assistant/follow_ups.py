@@ -65,19 +65,23 @@ def find_follow_up(
     *,
     has_recent_conversation: bool = False,
 ) -> ContentItem | None:
-    """Return the item of the first follow-up that matches and is due within MAX_DAYS_AHEAD."""
+    """Return the item of the first follow-up that matches, and is requested or timely."""
     for follow_up in follow_ups:
-        if follow_up.due_date and (follow_up.due_date - today).days > MAX_DAYS_AHEAD:
-            continue
-        item = _match_action(note_text.normalize_text(follow_up.text, contact_name))
-        if item and _is_applicable_today(item, follow_up.due_date, today, has_recent_conversation):
-            return _add_timing(item, follow_up.due_date, today)
+        text, due_date = note_text.normalize_text(follow_up.text, contact_name), follow_up.due_date
+        item = _match_action(text) if follow_up.owner == "user" else _match_awaited_action(text)
+        if item and (
+            follow_up.is_requested
+            or _is_applicable_today(item, due_date, today, has_recent_conversation)
+        ):
+            return replace(_add_timing(item, due_date, today), follow_up_id=follow_up.id)
     return None
 
 
 def _is_applicable_today(
     item: ContentItem, due_date: date | None, today: date, has_recent_conversation: bool
 ) -> bool:
+    if due_date and (due_date - today).days > MAX_DAYS_AHEAD:
+        return False
     if item.phrase_keys[0] == "good_luck":
         return due_date is None or due_date >= today
     if item.phrase_keys[0] in AWAITED_KEYS:
@@ -96,6 +100,15 @@ def _match_action(text: str) -> ContentItem | None:
             if item := matcher(action):
                 return item
     return None
+
+
+def _match_awaited_action(text: str) -> ContentItem:
+    """Read `text` as the contact's action, so that "Send the contract" is never promised."""
+    for candidate in (text, f"waiting for them to {text}", f"waiting for {text}"):
+        item = _match_action(candidate)
+        if item and item.phrase_keys[0] in AWAITED_KEYS:
+            return item
+    return ContentItem(("awaited_reply",))
 
 
 def _add_timing(item: ContentItem, due_date: date | None, today: date) -> ContentItem:

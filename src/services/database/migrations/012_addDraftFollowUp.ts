@@ -1,0 +1,3 @@
+export const addDraftFollowUp = `
+ALTER TABLE "drafts" ADD "followUpId" text;
+`
