@@ -47,6 +47,7 @@ const ROUTE_NAMES = [
   'TypeNote',
   'NoteReview',
   'Draft',
+  'FollowUps',
   'Paywall',
   'ActiveContacts',
 ]

@@ -6,7 +6,11 @@ import { buildContact, buildDraft, TEST_TIME } from './builders'
 import type { FakeServer } from './fakes/fakeServer'
 import { type RenderOptions, renderScreen } from './render'
 
-type DraftScreenOptions = RenderOptions & { contact?: Partial<Contact>; signalId?: string }
+type DraftScreenOptions = RenderOptions & {
+  contact?: Partial<Contact>
+  signalId?: string
+  followUpId?: string
+}
 
 export function listDraftRequests(server: FakeServer): DraftCreation[] {
   return server.getRequests('POST /drafts').map(({ body }) => body as DraftCreation)
@@ -15,10 +19,11 @@ export function listDraftRequests(server: FakeServer): DraftCreation[] {
 /** Answers each request with its channel and number, such as "email draft 1". */
 export function serveDrafts(server: FakeServer): void {
   server.on('POST /drafts', ({ body }) => {
-    const { id, channel } = body as DraftCreation
+    const { id, channel, followUpId = null } = body as DraftCreation
     const draft = buildDraft({
       id,
       channel,
+      followUpId,
       subject: channel === 'email' ? 'Hello' : null,
       body: `${channel} draft ${listDraftRequests(server).length}`,
       basedOn: ['Marathon training'],
@@ -31,12 +36,13 @@ export function serveDrafts(server: FakeServer): void {
   })
 }
 
-export function renderDraftScreen({ contact, signalId, ...options }: DraftScreenOptions = {}) {
+export function renderDraftScreen(screenOptions: DraftScreenOptions = {}) {
+  const { contact, signalId, followUpId, ...options } = screenOptions
   const addresses = { email: 'maya@example.com', phone: '+12025550100' }
   const contacts = [buildContact({ id: 'contact-1', ...addresses, ...contact })]
   return renderScreen(DraftScreen, {
     name: 'Draft',
-    params: { contactId: 'contact-1', signalId },
+    params: { contactId: 'contact-1', signalId, followUpId },
     setUpServer: serveDrafts,
     ...options,
     records: { contacts, ...options.records },

@@ -2,7 +2,7 @@ import { AxeBuilder } from '@axe-core/playwright'
 
 import type { AppPage } from '../support/appPage'
 import { expect, test } from '../support/fixtures'
-import { importRows } from '../support/networks'
+import { importRows, pushRecord } from '../support/networks'
 
 /** Each screen's path, and a text that shows when it has loaded. */
 const SCREENS: Record<string, string | RegExp> = {
@@ -15,6 +15,7 @@ const SCREENS: Record<string, string | RegExp> = {
   '/contacts/:contactId/draft': 'Regenerate',
   '/contacts/:contactId/record': 'How did it go?',
   '/contacts/:contactId/note': 'Save note',
+  '/follow-ups': "You don't owe anyone",
   '/tags': 'No tags yet',
   '/duplicates': 'Duplicates',
   '/key-people': 'Pick your key people',
@@ -85,4 +86,15 @@ test('a sheet has no serious axe violation in either theme @phone', async ({ app
   await expect(app.getButton('Save touch')).toBeVisible()
 
   await expectNoSeriousViolations(app, 'Mark contacted')
+})
+
+test('the follow-up list has no serious axe violation @phone', async ({ app, user }) => {
+  const today = new Date().toISOString().slice(0, 10)
+  for (const dueDate of ['2020-01-01', today, '2099-01-01', null]) {
+    await pushRecord(user.api, 'followUps', { contactId: user.contactId, text: 'Call', dueDate })
+  }
+  await app.openPath('/follow-ups')
+  await expect(app.getText('No date · 1')).toBeVisible()
+
+  await expectNoSeriousViolations(app, 'Follow-ups')
 })

@@ -3,6 +3,7 @@ import { billingRoutes } from '@/navigation/routes/billingRoutes'
 import { contactsRoutes } from '@/navigation/routes/contactsRoutes'
 import { draftsRoutes } from '@/navigation/routes/draftsRoutes'
 import { duplicatesRoutes } from '@/navigation/routes/duplicatesRoutes'
+import { followUpsRoutes } from '@/navigation/routes/followUpsRoutes'
 import { importsRoutes } from '@/navigation/routes/importsRoutes'
 import { meetingsRoutes } from '@/navigation/routes/meetingsRoutes'
 import { notesRoutes } from '@/navigation/routes/notesRoutes'
@@ -16,6 +17,7 @@ export const stackRoutes = Object.entries({
   ...contactsRoutes,
   ...draftsRoutes,
   ...duplicatesRoutes,
+  ...followUpsRoutes,
   ...importsRoutes,
   ...meetingsRoutes,
   ...notesRoutes,

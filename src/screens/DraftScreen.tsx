@@ -12,11 +12,12 @@ import { useGoBack } from '@/hooks/navigation/useGoBack'
 import type { RootScreenProps } from '@/types/navigation'
 
 export function DraftScreen({ route }: RootScreenProps<'Draft'>) {
-  const { contactId, signalId } = route.params
-  const sources = useDraftSources(contactId, signalId)
+  const { contactId, signalId, followUpId } = route.params
+  const sources = useDraftSources({ contactId, signalId, followUpId })
   const goBack = useGoBack()
 
-  if (sources.data) return <DraftComposer key={`${contactId}/${signalId}`} {...sources.data} />
+  if (sources.data)
+    return <DraftComposer key={`${contactId}/${signalId}/${followUpId}`} {...sources.data} />
 
   return (
     <Screen header={<StackHeader title="Draft" />}>

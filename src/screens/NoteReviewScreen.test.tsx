@@ -1,9 +1,10 @@
 import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import { followUps } from '@/services/database/tables'
 import type { VoiceNote } from '@/types/notes'
-import { buildContact, buildExtraction, buildVoiceNote } from '@test/builders'
+import { buildContact, buildExtraction, buildFollowUp, buildVoiceNote } from '@test/builders'
 import { buildErrorResponse, HttpResponse } from '@test/fakes/fakeHttp'
 import { type RenderOptions, renderScreen } from '@test/render'
 
@@ -80,6 +81,20 @@ describe('NoteReviewScreen', () => {
         { contactId: 'contact-1', channel: 'meeting' },
       ]),
     )
+  })
+
+  it('reopens a follow-up that the meeting completed on Undo', async () => {
+    const contacts = [buildContact({ id: 'contact-1' })]
+    const { server } = await renderReview(buildNote(), [], {
+      records: { contacts, voiceNotes: [buildNote()], followUps: [buildFollowUp()] },
+    })
+    await pressByRole('checkbox', 'Send the proposal')
+    await pressButton('Keep just the note')
+    await waitFor(() => expect(server.getRecords('followUps')).toMatchObject([{ done: true }]))
+
+    await pressButton('Undo')
+
+    await waitFor(() => expect(server.getRecords('followUps')).toMatchObject([{ done: false }]))
   })
 
   it('logs no meeting when the switch is off', async () => {

@@ -1,11 +1,18 @@
+import type { Contact, FollowUp } from './contacts'
 import type { RecordOf } from './records'
+import type { Signal } from './signals'
 
 export type Draft = RecordOf<'drafts'>
 
 export type DraftChannel = Draft['channel']
 
+/** To whom the user asked for a draft, and about what. */
+export type DraftContext = { contact: Contact; signal: Signal | null; followUp: FollowUp | null }
+
 export type DraftText = { subject: string; body: string }
 
 /** What the editor shows. A draft that the user writes has no record until it is first saved. */
 export type EditableDraft = DraftText &
-  Pick<Draft, 'id' | 'contactId' | 'channel' | 'basedOn' | 'isGenerated'> & { isEdited: boolean }
+  Pick<Draft, 'id' | 'contactId' | 'followUpId' | 'channel' | 'basedOn' | 'isGenerated'> & {
+    isEdited: boolean
+  }

@@ -26,11 +26,15 @@ export type ContactsParamList = {
 }
 
 export type DraftsParamList = {
-  Draft: { contactId: string; signalId?: string }
+  Draft: { contactId: string; signalId?: string; followUpId?: string }
 }
 
 export type DuplicatesParamList = {
   DuplicateReview: undefined
+}
+
+export type FollowUpsParamList = {
+  FollowUps: undefined
 }
 
 export type ImportsParamList = {
@@ -72,6 +76,7 @@ export type RootParamList = {
   ContactsParamList &
   DraftsParamList &
   DuplicatesParamList &
+  FollowUpsParamList &
   ImportsParamList &
   MeetingsParamList &
   NotesParamList &

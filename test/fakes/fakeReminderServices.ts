@@ -2,7 +2,7 @@ import type {
   MeetingPrompt,
   ReminderPermission,
   ReminderServices,
-  ReminderTime,
+  WeeklyReminder,
 } from '@/services/device/reminders/reminderServices'
 
 export type FakeReminderServices = ReminderServices & {
@@ -10,7 +10,7 @@ export type FakeReminderServices = ReminderServices & {
   /** What the user answers to the system's permission prompt. */
   promptResult: ReminderPermission
   promptCount: number
-  scheduledTime: ReminderTime | null
+  weeklyReminders: WeeklyReminder[]
   openReminder: () => void
   meetingPrompts: MeetingPrompt[]
   openMeetingPrompt: (meetingId: string) => void
@@ -23,7 +23,7 @@ export function createFakeReminderServices(): FakeReminderServices {
     permission: 'undetermined',
     promptResult: 'granted',
     promptCount: 0,
-    scheduledTime: null,
+    weeklyReminders: [],
     openReminder: () => listeners.forEach((listener) => listener()),
     meetingPrompts: [],
     openMeetingPrompt: (meetingId) => promptListeners.forEach((listener) => listener(meetingId)),
@@ -33,11 +33,11 @@ export function createFakeReminderServices(): FakeReminderServices {
       fake.permission = fake.promptResult
       return fake.permission
     },
-    scheduleReminder: async (time) => {
-      fake.scheduledTime = time
+    scheduleReminder: async (weeklyReminders) => {
+      fake.weeklyReminders = weeklyReminders
     },
     cancelReminder: async () => {
-      fake.scheduledTime = null
+      fake.weeklyReminders = []
     },
     onReminderOpened: (listener) => {
       listeners.add(listener)

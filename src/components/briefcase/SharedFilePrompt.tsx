@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import { FileErrorNotice } from '@/components/briefcase/FileErrorNotice'
 import { formatTypeAndSize, getFileType } from '@/components/briefcase/fileTypes'
+import { OpenFollowUpsField } from '@/components/followUps/OpenFollowUpsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { AppText } from '@/components/shared/content/AppText'
 import { IconTile } from '@/components/shared/content/IconTile'
@@ -10,6 +12,7 @@ import { RowGroup } from '@/components/shared/content/RowGroup'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import type { BriefcaseItem } from '@/services/briefcase/briefcaseFiles'
+import { appendCompletedCount, listCompletionChanges } from '@/services/contacts/followUps'
 import { logTouch } from '@/services/contacts/touches'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
@@ -27,12 +30,20 @@ export function SharedFilePrompt(props: SharedFilePromptProps) {
   const account = useAccount()
   const { showUndo } = useSnackbar()
   const { icon, color } = getFileType(item)
+  const [completedIds, setCompletedIds] = useState<string[]>([])
 
   const recordShare = useMutation({
-    mutationFn: () => logTouch(account, { contactId, channel: 'other', sharedFileName: item.name }),
-    onSuccess({ undo }) {
+    async mutationFn() {
+      const completions = await listCompletionChanges(account.database, [contactId], completedIds)
+      const touch = { contactId, channel: 'other', sharedFileName: item.name } as const
+      return {
+        ...(await logTouch(account, touch, completions)),
+        completedCount: completions.length,
+      }
+    },
+    onSuccess({ undo, completedCount }) {
       onDone()
-      showUndo(`Added to ${firstName}'s timeline`, undo)
+      showUndo(appendCompletedCount(`Added to ${firstName}'s timeline`, completedCount), undo)
     },
   })
 
@@ -49,6 +60,11 @@ export function SharedFilePrompt(props: SharedFilePromptProps) {
       <AppText variant="subheading" aria-live="polite">
         {`Did you send it to ${firstName}?`}
       </AppText>
+      <OpenFollowUpsField
+        contactIds={[contactId]}
+        checkedIds={completedIds}
+        onChange={setCompletedIds}
+      />
       <FileErrorNotice
         message={recordShare.error && getErrorMessage(recordShare.error)}
         onDismiss={recordShare.reset}

@@ -3,10 +3,11 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { logTouch, type NewTouch, type TouchDetails } from '@/services/contacts/touches'
+import { appendCompletedCount, listCompletionChanges } from '@/services/contacts/followUps'
+import { logTouch, type NewTouch } from '@/services/contacts/touches'
 import { formatCount, getFirstName } from '@/utils/text'
 
-import { TouchFormSheet } from './TouchFormSheet'
+import { TouchFormSheet, type TouchFormValues } from './TouchFormSheet'
 
 type LogTouchSheetProps = {
   contactId: string
@@ -25,15 +26,21 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
   const name = useRecord('contacts', contactId).data?.name
   const openCount = useOpenCount(isVisible)
 
-  async function saveTouch(details: TouchDetails) {
-    const { undo } = await logTouch(account, { contactId, isFromCard, ...details })
-    playSuccessHaptic()
-    const otherCount = details.otherContactIds?.length ?? 0
-    const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : ''
-    showUndo(
-      name ? `${getFirstName(name)}${others} marked as contacted` : 'Marked as contacted',
-      undo,
+  async function saveTouch({ completedFollowUpIds, ...details }: TouchFormValues) {
+    const contactIds = [contactId, ...details.otherContactIds]
+    const completions = await listCompletionChanges(
+      account.database,
+      contactIds,
+      completedFollowUpIds,
     )
+    const { undo } = await logTouch(account, { contactId, isFromCard, ...details }, completions)
+    playSuccessHaptic()
+    const otherCount = details.otherContactIds.length
+    const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : ''
+    const message = name
+      ? `${getFirstName(name)}${others} marked as contacted`
+      : 'Marked as contacted'
+    showUndo(appendCompletedCount(message, completions.length), undo)
   }
 
   return (

@@ -2,6 +2,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useController } from 'react-hook-form'
 import { z } from 'zod'
 
+import { OpenFollowUpsField } from '@/components/followUps/OpenFollowUpsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { DateField } from '@/components/shared/fields/DateField'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
@@ -22,7 +23,10 @@ const touchFormSchema = z.object({
   date: z.string(),
   note: z.string().trim(),
   otherContactIds: z.array(z.string()),
+  completedFollowUpIds: z.array(z.string()),
 })
+
+export type TouchFormValues = z.infer<typeof touchFormSchema>
 
 type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' | 'onClose'> & {
   contactId: string
@@ -30,7 +34,7 @@ type TouchFormSheetProps = Pick<SheetProps, 'isVisible' | 'title' | 'subtitle' |
   touchId?: string
   initialDetails: TouchDetails
   submitLabel: string
-  onSubmit: (details: TouchDetails, changedDetails: Partial<TouchDetails>) => Promise<void>
+  onSubmit: (values: TouchFormValues, changedValues: Partial<TouchFormValues>) => Promise<void>
   onDelete?: () => void
 }
 
@@ -45,6 +49,7 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
       date: initialDetails.date ?? today,
       note: initialDetails.note ?? '',
       otherContactIds: [],
+      completedFollowUpIds: [],
     },
     isOpen: sheetProps.isVisible,
     save: onSubmit,
@@ -54,6 +59,7 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
   const { field: channel } = useController({ control, name: 'channel' })
   const { field: date } = useController({ control, name: 'date' })
   const { field: otherIds } = useController({ control, name: 'otherContactIds' })
+  const { field: completedIds } = useController({ control, name: 'completedFollowUpIds' })
   const toggleContact = (id: string) => otherIds.onChange(toggleValue(otherIds.value, id))
   const dateError = date.value > today ? 'Choose today or an earlier date' : undefined
 
@@ -66,6 +72,13 @@ export function TouchFormSheet(props: TouchFormSheetProps) {
   return (
     <FormSheet {...sheetProps} form={form} isSubmitDisabled={Boolean(dateError)}>
       <ChannelPicker value={channel.value} onChange={channel.onChange} />
+      {!touchId && (
+        <OpenFollowUpsField
+          contactIds={[contactId, ...otherIds.value]}
+          checkedIds={completedIds.value}
+          onChange={completedIds.onChange}
+        />
+      )}
       <FormTextField
         control={control}
         name="note"

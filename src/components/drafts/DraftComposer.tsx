@@ -1,11 +1,13 @@
 import Copy from 'lucide-react-native/icons/copy'
 import Mail from 'lucide-react-native/icons/mail'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import MessageSquare from 'lucide-react-native/icons/message-square'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { StyleSheet, View } from 'react-native'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { Button } from '@/components/shared/buttons/Button'
+import { Notice } from '@/components/shared/feedback/Notice'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
@@ -35,11 +37,11 @@ const REPLACE_CONFIRMATION = {
 }
 
 export function DraftComposer(props: DraftSources) {
-  const { contact } = props
+  const { contact, followUp } = props
   const confirm = useConfirm()
   const editor = useDraftEditor(props)
   const { draft, isGenerating } = editor
-  const sending = useDraftSending(contact, draft, props.signal)
+  const sending = useDraftSending(props, draft)
   const hasText = draft.body.trim() !== ''
 
   async function confirmRegeneration() {
@@ -88,6 +90,14 @@ export function DraftComposer(props: DraftSources) {
         value={draft.channel}
         onChange={editor.selectChannel}
       />
+      {followUp && (
+        <Notice
+          icon={ListChecks}
+          color="textSecondary"
+          numberOfLines={3}
+          text={`Follow-up: ${followUp.text}`}
+        />
+      )}
       {editor.hasFailed && <GenerationErrorNotice onRetry={confirmRegeneration} />}
       <MissingAddressNotice contact={contact} channel={draft.channel} />
       {isGenerating ? (

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 
+import { OpenFollowUpsField } from '@/components/followUps/OpenFollowUpsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
@@ -25,17 +26,8 @@ export function SentConfirmationSheet({ contact, sending }: SentConfirmationShee
       onPress={() => openWebPage(profileUrl).catch(showError)}
     />
   )
-
-  return (
-    <Sheet
-      isVisible={sending.isConfirmationVisible}
-      title="Did you send it?"
-      subtitle={`We'll mark ${getFirstName(contact.name)} as contacted today.`}
-      onClose={sending.denySent}
-    >
-      {sending.isCopied && (
-        <Notice icon={ClipboardCheck} color="success" text="Copied" action={profileButton} />
-      )}
+  const footer = (
+    <>
       <SaveErrorNotice error={sending.confirmationError} />
       <Button
         label="Yes, I sent it"
@@ -45,6 +37,25 @@ export function SentConfirmationSheet({ contact, sending }: SentConfirmationShee
         onPress={sending.confirmSent}
       />
       <Button label="Not yet" variant="secondary" size="large" onPress={sending.denySent} />
+    </>
+  )
+
+  return (
+    <Sheet
+      isVisible={sending.isConfirmationVisible}
+      title="Did you send it?"
+      subtitle={`We'll mark ${getFirstName(contact.name)} as contacted today.`}
+      onClose={sending.denySent}
+      footer={footer}
+    >
+      {sending.isCopied && (
+        <Notice icon={ClipboardCheck} color="success" text="Copied" action={profileButton} />
+      )}
+      <OpenFollowUpsField
+        contactIds={[contact.id]}
+        checkedIds={sending.completedFollowUpIds}
+        onChange={sending.setCompletedFollowUpIds}
+      />
     </Sheet>
   )
 }

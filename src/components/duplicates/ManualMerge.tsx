@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { ContactPickerSheet, type PickedContact } from './ContactPickerSheet'
+import { ContactPickerSheet, type PickedContact } from '@/components/contacts/ContactPickerSheet'
 import { MergeSheet } from './MergeSheet'
 
 type ManualMergeProps = {
@@ -20,6 +20,7 @@ export function ManualMerge({ contact, onClose, onMerged }: ManualMergeProps) {
   return (
     <ContactPickerSheet
       key={first?.id}
+      title={first ? `Merge ${first.name} with…` : 'Pick the first contact'}
       pickedContact={first}
       onPick={(pickedContact) => setPickedContacts([...pickedContacts, pickedContact])}
       onClose={onClose}

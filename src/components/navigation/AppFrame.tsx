@@ -43,7 +43,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
 
   // Onboarding is the only flow that does not start from the tabs.
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs')
-  const isInSettings = state.routes.some((route) => route.name === 'Settings')
+  const sidebarRoute = state.routes.findLast(({ name }) => ['FollowUps', 'Settings'].includes(name))
 
   function openNewContactForm() {
     const { name, params } = state.routes[state.index] ?? {}
@@ -57,9 +57,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
     <View style={styles.frame}>
       {isDesktop && tabsRoute && (
         <Sidebar
-          selectedName={
-            isInSettings ? 'Settings' : (getFocusedRouteNameFromRoute(tabsRoute) ?? 'Today')
-          }
+          selectedName={sidebarRoute?.name ?? getFocusedRouteNameFromRoute(tabsRoute) ?? 'Today'}
           onSearch={openSearch}
           onAddContact={openNewContactForm}
         />

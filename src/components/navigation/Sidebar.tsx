@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import Settings from 'lucide-react-native/icons/settings'
@@ -12,6 +13,7 @@ import { Wordmark } from '@/components/shared/content/Wordmark'
 import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
 import { TABS } from '@/constants/tabs'
 import { layout, spacing } from '@/constants/theme'
+import { useDueFollowUpCount } from '@/hooks/followUps/useOpenFollowUps'
 import { useOpenTab } from '@/hooks/navigation/useOpenTab'
 import { useTheme } from '@/hooks/shared/useTheme'
 import { useUnreadSignalCount } from '@/hooks/signals/useUnreadSignalCount'
@@ -29,6 +31,7 @@ export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) 
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const unreadSignalCount = useUnreadSignalCount()
+  const dueCount = useDueFollowUpCount()
 
   return (
     <View
@@ -58,6 +61,14 @@ export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) 
           />
         )
       })}
+      <SidebarItem
+        label="Follow-ups"
+        accessibilityLabel={dueCount > 0 ? `Follow-ups, ${dueCount} due` : undefined}
+        icon={ListChecks}
+        isSelected={selectedName === 'FollowUps'}
+        trailing={dueCount > 0 && <Pill label={formatBadgeCount(dueCount)} color="accentText" />}
+        onPress={() => navigation.navigate('FollowUps', undefined, { pop: true })}
+      />
       <View style={styles.status}>
         <SyncBanner />
       </View>

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { useState } from 'react'
 
 import { EditTouchSheet } from '@/components/contacts/EditTouchSheet'
+import { OpenFollowUpsField } from '@/components/followUps/OpenFollowUpsField'
 import { NoteContactsField } from '@/components/meetings/NoteContactsField'
 import { Button } from '@/components/shared/buttons/Button'
 import { IconButton } from '@/components/shared/buttons/IconButton'
@@ -123,6 +124,13 @@ export function NoteReview({ note }: { note: VoiceNote }) {
             onChange={review.meeting.setIsSelected}
           />
         </RowGroup>
+      )}
+      {progress.stage === 'done' && (
+        <OpenFollowUpsField
+          contactIds={review.completions.contactIds}
+          checkedIds={review.completions.checkedIds}
+          onChange={review.completions.setCheckedIds}
+        />
       )}
       {!note.isTouchNote && <NoteContactsField note={note} />}
       {touch ? (

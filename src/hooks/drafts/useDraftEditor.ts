@@ -22,12 +22,13 @@ export type DraftEditor = {
   flushSave: () => void
 }
 
-export function useDraftEditor({ contact, signal, unsentDraft }: DraftSources): DraftEditor {
+export function useDraftEditor({ unsentDraft, ...context }: DraftSources): DraftEditor {
+  const { contact, signal, followUp } = context
   const account = useAccount()
   const plan = useUser()?.plan
   const { scheduleSave, flushSave } = useDraftAutosave(contact)
   const [draft, setDraft] = useState(
-    () => unsentDraft ?? createBlankDraft(account.createId(), contact, signal?.opener ?? ''),
+    () => unsentDraft ?? createBlankDraft(account.createId(), context),
   )
   // Lets the user switch back to a channel without another request.
   const draftsByChannel = useRef(new Map(unsentDraft ? [[unsentDraft.channel, unsentDraft]] : []))
@@ -49,6 +50,7 @@ export function useDraftEditor({ contact, signal, unsentDraft }: DraftSources): 
       contactId: contact.id,
       channel,
       signalId: signal?.id,
+      followUpId: followUp?.id,
       parentDraftId: draft.isGenerated ? draft.id : undefined,
     })
   }

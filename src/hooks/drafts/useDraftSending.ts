@@ -2,16 +2,16 @@ import { useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
 import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
+import { useRecord } from '@/hooks/data/useRecord'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { appendCompletedCount, listCompletionChanges } from '@/services/contacts/followUps'
 import { buildMailUrl, buildSmsUrl } from '@/services/drafts/composerUrls'
 import { markDraftSent } from '@/services/drafts/drafts'
 import { isSignalUnanswered } from '@/services/signals/signals'
-import type { Contact } from '@/types/contacts'
-import type { DraftChannel, EditableDraft } from '@/types/drafts'
-import type { Signal } from '@/types/signals'
+import type { DraftChannel, DraftContext, EditableDraft } from '@/types/drafts'
 import { getFirstName } from '@/utils/text'
 
 export type DraftSending = {
@@ -22,15 +22,17 @@ export type DraftSending = {
   isCopied: boolean
   isConfirming: boolean
   confirmationError: Error | null
+  /** The follow-ups that `confirmSent` completes. */
+  completedFollowUpIds: string[]
+  setCompletedFollowUpIds: (followUpIds: string[]) => void
   startSending: (channel: DraftChannel) => Promise<void>
   confirmSent: () => void
   denySent: () => void
 }
 
 export function useDraftSending(
-  contact: Contact,
+  { contact, signal, followUp }: DraftContext,
   draft: EditableDraft,
-  signal: Signal | null,
 ): DraftSending {
   const account = useAccount()
   const { openUrl, copyText, playSuccessHaptic } = useServices()
@@ -38,6 +40,11 @@ export function useDraftSending(
   const goBack = useGoBack()
   const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false)
+  const draftFollowUp = useRecord('followUps', draft.followUpId ?? followUp?.id).data
+  const [chosenIds, setChosenIds] = useState<string[]>()
+  // Asking the contact for something that they owe does not complete it.
+  const completedFollowUpIds =
+    chosenIds ?? (draftFollowUp?.owner === 'user' ? [draftFollowUp.id] : [])
 
   function openChannel(channel: DraftChannel): Promise<void> {
     if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))
@@ -58,12 +65,21 @@ export function useDraftSending(
   }
 
   const confirmation = useExclusiveMutation({
-    mutationFn: () =>
-      markDraftSent(account, draft, isSignalUnanswered(signal, contact) ? signal.id : undefined),
-    onSuccess({ undo }) {
+    async mutationFn() {
+      const completions = await listCompletionChanges(
+        account.database,
+        [contact.id],
+        completedFollowUpIds,
+      )
+      const signalId = isSignalUnanswered(signal, contact) ? signal.id : undefined
+      const { undo } = await markDraftSent(account, draft, completions, signalId)
+      return { undo, completedCount: completions.length }
+    },
+    onSuccess({ undo, completedCount }) {
       setIsConfirmationVisible(false)
       playSuccessHaptic()
-      showUndo(`${getFirstName(contact.name)} marked as contacted`, undo)
+      const message = `${getFirstName(contact.name)} marked as contacted`
+      showUndo(appendCompletedCount(message, completedCount), undo)
       goBack()
     },
   })
@@ -74,6 +90,8 @@ export function useDraftSending(
     isCopied: attempt?.channel === 'copy',
     isConfirming: confirmation.isPending || confirmation.isSuccess,
     confirmationError: confirmation.error,
+    completedFollowUpIds,
+    setCompletedFollowUpIds: setChosenIds,
     startSending,
     confirmSent: () => confirmation.mutate(),
     denySent: () => setIsConfirmationVisible(false),

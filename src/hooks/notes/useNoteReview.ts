@@ -7,12 +7,14 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { appendCompletedCount } from '@/services/contacts/followUps'
 import { buildNoteItemsQuery, confirmReview, isFollowUpKind } from '@/services/notes/extractions'
 import { deleteNote } from '@/services/notes/voiceNotes'
 import type { VoiceNote } from '@/types/notes'
 import { formatCount } from '@/utils/text'
 import { toggleValue } from '@/utils/toggleValue'
 
+import { useNoteCompletions } from './useNoteCompletions'
 import { useNoteMeeting } from './useNoteMeeting'
 
 /** A note's items, which of them are checked, and the actions that end the review. */
@@ -21,8 +23,9 @@ export function useNoteReview(note: VoiceNote) {
   const goBack = useGoBack()
   const confirm = useConfirm()
   const { playSuccessHaptic } = useServices()
-  const { showSnackbar, showError } = useSnackbar()
+  const { showSnackbar, showUndo, showError } = useSnackbar()
   const meeting = useNoteMeeting(note)
+  const completions = useNoteCompletions(note, meeting.touch)
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([])
   const itemsQuery = useLocalQuery(buildNoteItemsQuery(note.id))
   const pendingItems = itemsQuery.data?.filter((item) => !item.accepted) ?? []
@@ -31,16 +34,17 @@ export function useNoteReview(note: VoiceNote) {
 
   const confirmation = useExclusiveMutation({
     async mutationFn() {
-      await confirmReview(account, note.id, checkedItems, uncheckedItems, meeting.touch)
-      return checkedItems.filter((item) => isFollowUpKind(item.kind)).length
+      // A write of its own, so that its Undo keeps the accepted items.
+      const touchWrite = await completions.saveWithTouch()
+      await confirmReview(account, note.id, checkedItems, uncheckedItems)
+      const followUpCount = checkedItems.filter((item) => isFollowUpKind(item.kind)).length
+      return { ...touchWrite, followUpCount }
     },
-    onSuccess(followUpCount) {
+    onSuccess({ undo, completedCount, followUpCount }) {
       playSuccessHaptic()
-      showSnackbar(
-        followUpCount > 0
-          ? `Note saved with ${formatCount(followUpCount, 'follow-up')}`
-          : 'Note saved',
-      )
+      const suffix = followUpCount > 0 ? ` with ${formatCount(followUpCount, 'follow-up')}` : ''
+      if (completedCount > 0) showUndo(appendCompletedCount('Note saved', completedCount), undo)
+      else showSnackbar(`Note saved${suffix}`)
       goBack()
     },
     onError: (error) => showError(error),
@@ -59,6 +63,7 @@ export function useNoteReview(note: VoiceNote) {
   return {
     itemsQuery,
     meeting,
+    completions,
     uncheckedIds,
     checkedCount: checkedItems.length,
     canConfirm: itemsQuery.isSuccess && (!note.isReviewed || pendingItems.length > 0),

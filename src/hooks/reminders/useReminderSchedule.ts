@@ -1,5 +1,6 @@
 import { useEffect } from 'react'
 
+import { useOpenFollowUps } from '@/hooks/followUps/useOpenFollowUps'
 import { useOpenTab } from '@/hooks/navigation/useOpenTab'
 import { useReminder } from '@/hooks/reminders/useReminder'
 import { useAccount } from '@/hooks/session/useAccount'
@@ -7,9 +8,9 @@ import { useServices } from '@/hooks/session/useServices'
 import { useUser } from '@/hooks/settings/useUser'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useToday } from '@/hooks/shared/useToday'
-import { computeReminderTime } from '@/utils/time/computeReminderTime'
+import { listWeeklyReminders } from '@/services/today/listWeeklyReminders'
 
-/** Keeps the scheduled reminder in step with the settings, and opens Today when it is tapped. */
+/** Keeps the reminder in step with the settings and follow-ups, and opens Today on a tap. */
 export function useReminderSchedule(): void {
   const { reminders, getDeviceLocale, session } = useServices()
   const { clock } = useAccount()
@@ -19,17 +20,16 @@ export function useReminderSchedule(): void {
   const openTab = useOpenTab()
   // Rescheduling each day follows travel and daylight saving changes.
   const today = useToday()
+  const openFollowUps = useOpenFollowUps().data
 
   useEffect(() => {
     if (permission === undefined || shortlistHour === undefined || !userTimezone) return
+    if (!openFollowUps) return
     const deviceTimezone = getDeviceLocale().timezone
-    const time = computeReminderTime({
-      shortlistHour,
-      userTimezone,
-      deviceTimezone,
-      now: clock.now(),
-    })
-    const update = isEnabled ? reminders.scheduleReminder(time) : reminders.cancelReminder()
+    const options = { shortlistHour, userTimezone, deviceTimezone, now: clock.now() }
+    const update = isEnabled
+      ? reminders.scheduleReminder(listWeeklyReminders(options, openFollowUps))
+      : reminders.cancelReminder()
     update.catch(showError)
   }, [
     permission,
@@ -37,6 +37,7 @@ export function useReminderSchedule(): void {
     shortlistHour,
     userTimezone,
     today,
+    openFollowUps,
     reminders,
     getDeviceLocale,
     clock,

@@ -6,12 +6,13 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useUser } from '@/hooks/settings/useUser'
 import { useClockValue, useTimezone, useToday } from '@/hooks/shared/useToday'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
+import type { OpenFollowUp } from '@/services/followUps/readOpenFollowUps'
 import { describeNextList } from '@/services/today/describeNextList'
 import {
   buildCandidateStatusQuery,
   type CandidateStatus,
 } from '@/services/today/readCandidateStatus'
-import { buildDueFollowUpsQuery, type DueFollowUp } from '@/services/today/readDueFollowUps'
+import { buildDueFollowUpsQuery } from '@/services/today/readDueFollowUps'
 import { buildShortlistQuery, type Shortlist } from '@/services/today/readShortlist'
 import { refreshShortlist } from '@/services/today/shortlistActions'
 import { getMinuteOfDay } from '@/utils/time/dates'
@@ -20,7 +21,7 @@ export function useShortlist(): UseQueryResult<Shortlist | null> {
   return useLocalQuery(buildShortlistQuery(useToday()), { placeholderData: keepPreviousData })
 }
 
-export function useDueFollowUps(): DueFollowUp[] {
+export function useDueFollowUps(): OpenFollowUp[] {
   const { data } = useLocalQuery(buildDueFollowUpsQuery(useToday(), useTimezone()))
   return data ?? []
 }

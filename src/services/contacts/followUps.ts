@@ -1,12 +1,16 @@
+import { and, eq, inArray } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
+import type { Queries } from '@/services/database/createDatabase'
+import { followUps } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
-import { createRecord, deleteRecord } from '@/services/sync/changes'
+import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { FollowUp } from '@/types/contacts'
 import { zFollowUpRecord } from '@/types/generated/zod.gen'
+import { formatCount } from '@/utils/text'
 
 export const followUpFormSchema = z.object({
   text: z
@@ -38,4 +42,32 @@ export function updateFollowUp(
 
 export function deleteFollowUp({ records }: Account, followUpId: string): Promise<WriteResult> {
   return records.write([deleteRecord('followUps', followUpId)])
+}
+
+/**
+ * Completes `followUpIds`, to be written with a touch of `contactIds`. It omits those that another
+ * device has completed or deleted meanwhile, and those of a contact who is not in `contactIds`.
+ */
+export async function listCompletionChanges(
+  database: Queries,
+  contactIds: string[],
+  followUpIds: string[],
+): Promise<Change[]> {
+  const rows = await database
+    .select({ id: followUps.id })
+    .from(followUps)
+    .where(
+      and(
+        inArray(followUps.id, followUpIds),
+        inArray(followUps.contactId, contactIds),
+        eq(followUps.done, false),
+      ),
+    )
+  return rows.map(({ id }) => updateRecord('followUps', id, { done: true }))
+}
+
+export function appendCompletedCount(message: string, completedCount: number): string {
+  return completedCount > 0
+    ? `${message}, ${formatCount(completedCount, 'follow-up')} done`
+    : message
 }

@@ -3,7 +3,6 @@ import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { followUpFormSchema } from '@/services/contacts/followUps'
-import { logTouch, type NewTouch } from '@/services/contacts/touches'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { extractions, followUps } from '@/services/database/tables'
@@ -159,18 +158,16 @@ function listAcceptanceChanges({
   return [acceptance, createRecordLocally('followUps', id, { contactId, text, dueDate, owner })]
 }
 
-/** Ends the review, and logs `touch` in the same write unless it is null. */
 export async function confirmReview(
   account: Account,
   voiceNoteId: string,
   acceptedItems: Extraction[],
   declinedItems: Extraction[],
-  touch: NewTouch | null,
 ): Promise<void> {
   const changes = [
     ...acceptedItems.flatMap(listAcceptanceChanges),
     ...declinedItems.map((item) => deleteRecord('extractions', item.id)),
     updateRecord('voiceNotes', voiceNoteId, { isReviewed: true }),
   ]
-  await (touch ? logTouch(account, touch, changes) : account.records.write(changes))
+  await account.records.write(changes)
 }

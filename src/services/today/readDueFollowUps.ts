@@ -1,12 +1,8 @@
-import { and, asc, eq, isNull, lte, or } from 'drizzle-orm'
-
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
-import { contacts, followUps } from '@/services/database/tables'
+import { type OpenFollowUp, readOpenFollowUps } from '@/services/followUps/readOpenFollowUps'
 import type { FollowUp } from '@/types/contacts'
 import { addCalendarDays, toCalendarDate } from '@/utils/time/dates'
-
-export type DueFollowUp = { followUp: FollowUp; contactName: string }
 
 const LOOKAHEAD_DAYS = 2
 /** An undated follow-up is due from its third day. */
@@ -25,22 +21,19 @@ export async function readDueFollowUps(
   database: Queries,
   today: string,
   timezone: string,
-): Promise<DueFollowUp[]> {
+): Promise<OpenFollowUp[]> {
   const lastDueDate = addCalendarDays(today, LOOKAHEAD_DAYS)
-  const isUndated = isNull(followUps.dueDate)
-  const rows = await database
-    .select({ followUp: followUps, contactName: contacts.name })
-    .from(followUps)
-    .innerJoin(contacts, eq(contacts.id, followUps.contactId))
-    .where(and(eq(followUps.done, false), or(isUndated, lte(followUps.dueDate, lastDueDate))))
-    .orderBy(isUndated, asc(followUps.dueDate), asc(followUps.createdAt))
-  return rows.filter(
-    ({ followUp }) =>
-      followUp.dueDate !== null || computeFollowUpStartDate(followUp, timezone) <= today,
+  return (await readOpenFollowUps(database)).filter(({ followUp }) =>
+    followUp.dueDate === null
+      ? computeFollowUpStartDate(followUp, timezone) <= today
+      : followUp.dueDate <= lastDueDate,
   )
 }
 
-export function buildDueFollowUpsQuery(today: string, timezone: string): LocalQuery<DueFollowUp[]> {
+export function buildDueFollowUpsQuery(
+  today: string,
+  timezone: string,
+): LocalQuery<OpenFollowUp[]> {
   return {
     queryKey: ['dueFollowUps', today, timezone],
     tables: ['followUps', 'contacts'],

@@ -2,7 +2,7 @@ import { getMinuteOfDay } from '@/utils/time/dates'
 
 const MINUTES_PER_DAY = 24 * 60
 
-type ReminderTimeOptions = {
+export type ReminderTimeOptions = {
   shortlistHour: number
   userTimezone: string
   deviceTimezone: string

@@ -3,9 +3,11 @@ import { Controller } from 'react-hook-form'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { DateField } from '@/components/shared/fields/DateField'
+import { DatePresetChips } from '@/components/shared/fields/DatePresetChips'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
+import { FOLLOW_UP_OWNER_OPTIONS } from '@/constants/followUpOwners'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
@@ -15,24 +17,26 @@ import {
   createFollowUp,
   deleteFollowUp,
   followUpFormSchema,
+  type FollowUpValues,
   updateFollowUp,
 } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
 
-const OWNER_OPTIONS = [
-  { value: 'user', label: 'I owe this' },
-  { value: 'contact', label: 'Waiting on them' },
-] as const
-
 type FollowUpFormSheetProps = {
   contactId: string
+  /** Shown where the contact is not obvious. */
+  contactName?: string
   /** The follow-up to edit. Without it the sheet creates one. */
   followUp?: FollowUp
+  /** The owner that a new follow-up starts with. */
+  initialOwner?: FollowUp['owner']
   isVisible: boolean
+  onSaved?: (values: FollowUpValues) => void
   onClose: () => void
 }
 
-function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormSheetProps) {
+function FollowUpForm(props: FollowUpFormSheetProps) {
+  const { contactId, contactName, followUp, initialOwner = 'user', isVisible, onClose } = props
   const account = useAccount()
   const today = useToday()
   const writeWithUndo = useUndoableWrite()
@@ -42,14 +46,18 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
     initialValues: {
       text: followUp?.text ?? '',
       dueDate: followUp?.dueDate ?? null,
-      owner: followUp?.owner ?? 'user',
+      owner: followUp?.owner ?? initialOwner,
     },
     isOpen: isVisible,
-    save: (values, changedValues) =>
-      followUp
-        ? updateFollowUp(account, followUp, changedValues)
-        : createFollowUp(account, contactId, values),
-    onSaved: () => onClose(),
+    save: async (values, changedValues) => {
+      if (followUp) await updateFollowUp(account, followUp, changedValues)
+      else await createFollowUp(account, contactId, values)
+      return values
+    },
+    onSaved(values) {
+      props.onSaved?.(values)
+      onClose()
+    },
   })
   const { control } = form
 
@@ -64,6 +72,7 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
       form={form}
       isVisible={isVisible}
       title={followUp ? 'Edit follow-up' : 'New follow-up'}
+      subtitle={contactName}
       submitLabel="Save follow-up"
       onClose={onClose}
     >
@@ -81,7 +90,7 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
         render={({ field }) => (
           <SegmentedControl
             label="Who does it"
-            options={OWNER_OPTIONS}
+            options={FOLLOW_UP_OWNER_OPTIONS}
             value={field.value}
             onChange={field.onChange}
           />
@@ -91,15 +100,18 @@ function FollowUpForm({ contactId, followUp, isVisible, onClose }: FollowUpFormS
         control={control}
         name="dueDate"
         render={({ field, fieldState }) => (
-          <DateField
-            label="Due"
-            hint="It shows on Today from two days before."
-            error={fieldState.error?.message}
-            value={field.value}
-            minimumDate={today}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-          />
+          <>
+            <DateField
+              label="Due"
+              hint="It shows on Today from two days before."
+              error={fieldState.error?.message}
+              value={field.value}
+              minimumDate={today}
+              onChange={field.onChange}
+              onClear={() => field.onChange(null)}
+            />
+            <DatePresetChips value={field.value} onChange={field.onChange} />
+          </>
         )}
       />
       {followUp && (

@@ -4,11 +4,15 @@ import { Platform } from 'react-native'
 import type {
   ReminderPermission,
   ReminderServices,
+  WeeklyReminder,
 } from '@/services/device/reminders/reminderServices'
 
 import { onMeetingPromptOpened, scheduleMeetingPrompts } from './meetingPromptNotifications'
 
+/** Also the identifier of the daily notification that app 0.1.0 may have scheduled. */
 const REMINDER_ID = 'morning-reminder'
+const getWeekdayId = (weekday: number): string => `${REMINDER_ID}-${weekday}`
+const REMINDER_IDS = [REMINDER_ID, ...[1, 2, 3, 4, 5, 6, 7].map(getWeekdayId)]
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): ReminderPermission {
   if (status.granted) return 'granted'
@@ -24,6 +28,18 @@ async function createAndroidChannel(): Promise<void> {
   })
 }
 
+function scheduleWeeklyReminder({ body, ...time }: WeeklyReminder): Promise<string> {
+  return Notifications.scheduleNotificationAsync({
+    identifier: getWeekdayId(time.weekday),
+    content: { title: 'Your shortlist is ready', body },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
+      channelId: REMINDER_ID,
+      ...time,
+    },
+  })
+}
+
 export function createReminderServices(): ReminderServices {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
@@ -33,27 +49,24 @@ export function createReminderServices(): ReminderServices {
       return toPermission(await Notifications.requestPermissionsAsync())
     },
 
-    scheduleReminder: async ({ hour, minute }) => {
+    scheduleReminder: async (weeklyReminders) => {
       await createAndroidChannel()
-      await Notifications.scheduleNotificationAsync({
-        identifier: REMINDER_ID,
-        // Names nobody: it shows on the lock screen, and is written before the list is built.
-        content: { title: 'Your shortlist is ready', body: "See who's worth a hello today." },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DAILY,
-          channelId: REMINDER_ID,
-          hour,
-          minute,
-        },
-      })
+      await Promise.all([
+        Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+        ...weeklyReminders.map(scheduleWeeklyReminder),
+      ])
     },
 
-    cancelReminder: () => Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+    cancelReminder: async () => {
+      await Promise.all(
+        REMINDER_IDS.map((id) => Notifications.cancelScheduledNotificationAsync(id)),
+      )
+    },
 
     // A tap that launches the app needs no listener, because the app starts on Today.
     onReminderOpened: (listener) => {
       const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
-        if (response.notification.request.identifier === REMINDER_ID) listener()
+        if (REMINDER_IDS.includes(response.notification.request.identifier)) listener()
       })
       return () => subscription.remove()
     },

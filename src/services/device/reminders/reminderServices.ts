@@ -1,8 +1,8 @@
 /** `unavailable` is the desktop, where the morning email takes the reminder's place. */
 export type ReminderPermission = 'granted' | 'undetermined' | 'denied' | 'unavailable'
 
-/** A time of day on the device's clock. */
-export type ReminderTime = { hour: number; minute: number }
+/** Repeats each week by the device's clock. `weekday` is 1 for Sunday to 7 for Saturday. */
+export type WeeklyReminder = { weekday: number; hour: number; minute: number; body: string }
 
 /** "How did it go?", shown at the instant `at`. */
 export type MeetingPrompt = { meetingId: string; at: string; body: string }
@@ -18,8 +18,8 @@ export type NotificationSetting = {
 export type ReminderServices = {
   getPermission: () => Promise<ReminderPermission>
   requestPermission: () => Promise<ReminderPermission>
-  /** Replaces the daily reminder, if one is scheduled. */
-  scheduleReminder: (time: ReminderTime) => Promise<void>
+  /** Takes one reminder for each weekday, and replaces those that are scheduled. */
+  scheduleReminder: (weeklyReminders: WeeklyReminder[]) => Promise<void>
   cancelReminder: () => Promise<void>
   /** Calls `listener` when the user taps the reminder. Returns the unsubscribe function. */
   onReminderOpened: (listener: () => void) => () => void

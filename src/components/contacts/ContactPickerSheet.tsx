@@ -15,6 +15,7 @@ import { getFirstName } from '@/utils/text'
 export type PickedContact = Pick<Contact, 'id' | 'name'>
 
 type ContactPickerSheetProps = {
+  title: string
   /** The contact that is already picked. The search starts with its first name. */
   pickedContact?: PickedContact
   onPick: (contact: PickedContact) => void
@@ -23,7 +24,12 @@ type ContactPickerSheetProps = {
 
 const MAX_RESULT_COUNT = 25
 
-export function ContactPickerSheet({ pickedContact, onPick, onClose }: ContactPickerSheetProps) {
+export function ContactPickerSheet({
+  title,
+  pickedContact,
+  onPick,
+  onClose,
+}: ContactPickerSheetProps) {
   const [searchText, setSearchText] = useState(
     pickedContact ? getFirstName(pickedContact.name) : '',
   )
@@ -31,12 +37,7 @@ export function ContactPickerSheet({ pickedContact, onPick, onClose }: ContactPi
     ({ id }) => id !== pickedContact?.id,
   )
   return (
-    <Sheet
-      isVisible
-      title={pickedContact ? `Merge ${pickedContact.name} with…` : 'Pick the first contact'}
-      isScrollable={false}
-      onClose={onClose}
-    >
+    <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
       <SearchField
         label="Search contacts"
         selectTextOnFocus
@@ -45,7 +46,7 @@ export function ContactPickerSheet({ pickedContact, onPick, onClose }: ContactPi
       />
       {results?.length === 0 && (
         <AppText color="textSecondary" role="status">
-          Nobody else matches. Try another name, company or email.
+          {`${pickedContact ? 'Nobody else' : 'Nobody'} matches. Try another name, company or email.`}
         </AppText>
       )}
       {results && results.length > 0 && (
