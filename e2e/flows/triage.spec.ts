@@ -15,7 +15,7 @@ test("LinkedIn's messages tier the key people without sending their text @phone"
 
   await app.pressButton(/LinkedIn export/)
   await app.pickFile('Choose file', buildNetworkArchive(40, [12, 4, 3, 1]))
-  await expect(app.getText('40 messages with 4 people in the last two years')).toBeVisible()
+  await expect(app.getText('80 messages with 4 people in the last two years')).toBeVisible()
   await app.pressButton('Import 40 contacts')
   await app.pressButton('Done')
   await app.pressButton('Continue')
@@ -23,7 +23,7 @@ test("LinkedIn's messages tier the key people without sending their text @phone"
   await app.pressButton('Done · 1 top, 2 warm')
 
   await expect(app.cards.first()).toContainText('Person Number0')
-  await expect(app.cards.first()).toContainText('You exchanged 24 LinkedIn messages')
+  await expect(app.cards.first()).toContainText('You exchanged 48 LinkedIn messages')
   expect((await fetchRecords(api))('touches')).toHaveLength(20)
   expect(requestBodies.join()).not.toContain(MESSAGE_TEXT)
 })

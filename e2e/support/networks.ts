@@ -81,16 +81,18 @@ export function buildConnectionsFile(rowCount: number): PickedFile {
 
 export const MESSAGE_TEXT = 'Our confidential lunch'
 
-/** Builds LinkedIn's ZIP, with an exchange every 35 days for `exchangeCounts[n]` of person n. */
+/** Builds LinkedIn's ZIP, with four messages every 35 days, `exchangeCounts[n]` times for person n. */
 export function buildNetworkArchive(rowCount: number, exchangeCounts: number[]): PickedFile {
   const userUrl = 'https://www.linkedin.com/in/jo-park'
   const lines = exchangeCounts.flatMap((exchangeCount, personIndex) =>
     Array.from({ length: exchangeCount }, (_, index) => {
       const url = `https://www.linkedin.com/in/person-${personIndex}`
-      const time = new Date(Date.now() - (10 + index * 35) * DAY_MS).toISOString()
-      const cells = `${time.slice(0, 10)} ${time.slice(11, 19)} UTC,${MESSAGE_TEXT}`
-      return `${personIndex},${url},${userUrl},${cells}\n${personIndex},${userUrl},${url},${cells}`
-    }),
+      const date = new Date(Date.now() - (10 + index * 35) * DAY_MS).toISOString().slice(0, 10)
+      return ['12:00:00', '12:05:00'].flatMap((time) => [
+        `${personIndex},${url},${userUrl},${date} ${time} UTC,${MESSAGE_TEXT}`,
+        `${personIndex},${userUrl},${url},${date} ${time} UTC,${MESSAGE_TEXT}`,
+      ])
+    }).flat(),
   )
   const header = 'CONVERSATION ID,SENDER PROFILE URL,RECIPIENT PROFILE URLS,DATE,CONTENT'
   const archive = zipSync({

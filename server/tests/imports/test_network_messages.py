@@ -24,8 +24,13 @@ def build_received(days_ago, url=MAYA_URL):
     return build_sent(days_ago, url) | {"isOutgoing": False}
 
 
-def build_exchanges(*days_ago):
+def build_brief_exchanges(*days_ago):
     return [build(days) for days in days_ago for build in (build_received, build_sent)]
+
+
+def build_exchanges(*days_ago):
+    """Each side writes twice, a tenth of a second apart."""
+    return build_brief_exchanges(*days_ago, *(days + 0.1 / 86_400 for days in days_ago))
 
 
 def list_suggestions(account):
@@ -86,10 +91,29 @@ def test_unanswered_messages_are_no_evidence(account):
 def test_only_messages_near_one_of_the_other_side_are_evidence(account):
     pitches = [build_received(days) for days in (50, 100, 150)]
 
-    import_network(account, MAYA, messages=[*pitches, build_received(10), build_sent(3)])
+    import_network(account, MAYA, messages=[*pitches, *build_exchanges(3)])
 
     contact = get_only_contact(account)
-    assert (contact["evidence"], contact["messageCount"]) == (["messages"], 2)
+    assert (contact["evidence"], contact["messageCount"]) == (["messages"], 4)
+
+
+def test_declined_pitch_is_no_evidence(account):
+    import_network(account, MAYA, messages=[build_received(6), build_sent(5), build_received(4)])
+
+    assert get_only_contact(account)["evidence"] == []
+
+
+@pytest.mark.parametrize(
+    ("days_ago", "expected_tiers"),
+    [
+        pytest.param([5, 120, 240, 370, 485, 605], [], id="three greetings a year"),
+        pytest.param(range(5, 330, 35), ["warm"], id="monthly"),
+    ],
+)
+def test_brief_exchanges_suggest_a_tier_only_if_frequent(account, days_ago, expected_tiers):
+    import_network(account, MAYA, messages=build_brief_exchanges(*days_ago))
+
+    assert [tier for _, tier, _ in list_suggestions(account)] == expected_tiers
 
 
 def test_message_matches_another_spelling_of_the_profile_url(account):
@@ -101,8 +125,8 @@ def test_message_matches_another_spelling_of_the_profile_url(account):
 @pytest.mark.parametrize(
     ("days_ago", "expected_tiers"),
     [
-        pytest.param([5], [], id="one polite reply"),
-        pytest.param([5, 370], [], id="yearly greetings"),
+        pytest.param([5], [], id="one month"),
+        pytest.param([5, 370], [], id="two months"),
         pytest.param([400, 450, 500, 550], [], id="silent for a year"),
         pytest.param([5, 70, 140], ["warm"], id="three months"),
         pytest.param(range(5, 330, 35), ["top"], id="ten months"),
@@ -114,6 +138,16 @@ def test_conversations_suggest_a_tier(account, days_ago, expected_tiers):
 
     expected = [("Maya Okafor", tier, "frequent_messages") for tier in expected_tiers]
     assert list_suggestions(account) == expected
+
+
+@pytest.mark.parametrize(("end_days_ago", "expected_count"), [(5, 1), (200, 0)])
+def test_two_busy_months_are_enough_only_while_recent(account, end_days_ago, expected_count):
+    # Each burst is within one second, so that it lies in one calendar month.
+    days_ago = [end_days_ago + days + index / 3e5 for days in (0, 35) for index in range(3)]
+
+    import_network(account, MAYA, messages=build_exchanges(*days_ago))
+
+    assert len(list_suggestions(account)) == expected_count
 
 
 def test_repeated_import_changes_nothing(account):
@@ -131,7 +165,7 @@ def test_import_without_messages_keeps_the_history(account):
 
     import_network(account, MAYA)
 
-    assert get_only_contact(account)["messageCount"] == 4
+    assert get_only_contact(account)["messageCount"] == 8
 
 
 def test_undo_removes_the_history_of_an_earlier_contact(account):

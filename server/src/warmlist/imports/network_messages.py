@@ -1,7 +1,7 @@
 """Turns LinkedIn's messages into touches and into evidence of a relationship."""
 
 from bisect import bisect_left
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from datetime import UTC, datetime, timedelta
@@ -14,6 +14,9 @@ from warmlist.imports.rows import ImportRow, ImportTouch
 HISTORY_LENGTH = timedelta(days=730)
 # A message is part of a conversation if the other side wrote within this time of it.
 REPLY_WINDOW = timedelta(days=14)
+# In a brief exchange, such as a greeting or a declined pitch, one side writes only once.
+MIN_MESSAGE_COUNT_PER_SIDE = 2
+BRIEF_MONTHS_PER_CONVERSATION_MONTH = 3
 
 
 @dataclass
@@ -48,9 +51,24 @@ def _add_thread(row: ImportRow, thread: _Thread) -> None:
     two_way_sent_times = _filter_two_way_times(sent_times, received_times)
     two_way_received_times = _filter_two_way_times(received_times, sent_times)
     row.touches += tuple(ImportTouch(time, "linkedin") for time in sent_times)
-    row.message_count = len(two_way_sent_times) + len(two_way_received_times)
-    # Counting months ranks a lasting relationship above one long exchange, such as a recruiter's.
-    row.conversation_month_count = len({(time.year, time.month) for time in two_way_sent_times})
+    month_count = _count_conversation_months(two_way_sent_times, two_way_received_times)
+    if month_count > 0:
+        row.conversation_month_count = month_count
+        row.message_count = len(two_way_sent_times) + len(two_way_received_times)
+
+
+def _count_conversation_months(
+    sent_times: Iterable[datetime], received_times: Iterable[datetime]
+) -> int:
+    """Counting months ranks a lasting relationship above one long exchange, such as a job offer."""
+    sent_counts = Counter((time.year, time.month) for time in sent_times)
+    received_counts = Counter((time.year, time.month) for time in received_times)
+    full_month_count = sum(
+        min(sent_count, received_counts[month]) >= MIN_MESSAGE_COUNT_PER_SIDE
+        for month, sent_count in sent_counts.items()
+    )
+    brief_month_count = len(sent_counts) - full_month_count
+    return full_month_count + brief_month_count // BRIEF_MONTHS_PER_CONVERSATION_MONTH
 
 
 def _filter_two_way_times(

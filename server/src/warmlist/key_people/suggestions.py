@@ -17,8 +17,9 @@ MIN_TOP_MAIL_COUNT = 10
 MIN_WARM_MAIL_COUNT = 3
 MIN_TOP_MONTH_COUNT = 10
 MIN_WARM_MONTH_COUNT = 3
-# One month fewer is enough with this many messages, so that a new relationship is found too.
-MIN_NEW_MESSAGE_COUNT = 12
+# One month fewer is enough with this many messages and a recent touch: a new relationship.
+MIN_NEW_MESSAGE_COUNT = 20
+NEW_RELATIONSHIP_RECENCY = timedelta(days=60)
 MIN_TOP_MEETING_COUNT = 6
 MIN_WARM_MEETING_COUNT = 2
 TOP_RECENCY = timedelta(days=90)
@@ -37,7 +38,8 @@ _SELECT_CANDIDATES = text("""
                    AS last_other_touch_at
         FROM touches WHERE contact_id = contacts.id AND deleted_at IS NULL
     ) AS history, LATERAL (
-        SELECT conversation_month_count + (message_count >= :min_message_count)::integer
+        SELECT conversation_month_count
+                   + (message_count >= :min_message_count AND last_touch_at >= :new_cutoff)::integer
                    >= :min_month_count AS has_frequent_messages
     ) AS messages
     WHERE user_id = :user_id AND deleted_at IS NULL AND cadence_days IS NULL
@@ -64,6 +66,7 @@ def suggest_tiers(session: Session, user_id: UUID) -> list[TierSuggestion]:
         "user_id": user_id,
         "correspondence_cutoff": now - CORRESPONDENCE_RECENCY,
         "warm_cutoff": now - WARM_RECENCY,
+        "new_cutoff": now - NEW_RELATIONSHIP_RECENCY,
         "min_mail_count": MIN_WARM_MAIL_COUNT,
         "min_month_count": MIN_WARM_MONTH_COUNT,
         "min_message_count": MIN_NEW_MESSAGE_COUNT,
