@@ -72,10 +72,17 @@ function mapConnectionUrls(connectionRows: string[][]): Map<string, string> {
   return urls
 }
 
-/** The user is in every conversation, and is not one of their own connections. */
+/**
+ * The user is not one of their own connections. Conversations with strangers are ignored, because
+ * without recipient URLs "LinkedIn Member" can be in more of them than the user is.
+ */
 function findUserId(conversations: Conversation[], connectionUrls: Map<string, string>) {
   const counts = new Map<string, number>()
-  for (const id of conversations.flatMap(({ participantIds }) => [...participantIds])) {
+  const participantIds = conversations
+    .map((conversation) => [...conversation.participantIds])
+    .filter((ids) => ids.some((id) => connectionUrls.has(id)))
+    .flat()
+  for (const id of participantIds) {
     if (!connectionUrls.has(id)) counts.set(id, (counts.get(id) ?? 0) + 1)
   }
   const [mostFrequent] = [...counts].sort(([, first], [, second]) => second - first)

@@ -84,6 +84,15 @@ describe('without recipient URLs', () => {
     ])
   })
 
+  it('finds the user when adverts outnumber their conversations', async () => {
+    const adverts = ['advert-1', 'advert-2'].map((id) =>
+      buildRow('LinkedIn Member', ['Sam'], { 'CONVERSATION ID': id, 'SENDER PROFILE URL': '' }),
+    )
+    const rows = [...adverts, buildRow('Sam', ['Maya']), buildRow('Maya', ['Sam'])]
+
+    expect(await readMessages(rows.map(removeRecipientUrls))).toHaveLength(2)
+  })
+
   it('drops a group thread in which only two people wrote', async () => {
     const rows = [buildRow('Sam', ['Maya', 'Omar']), buildRow('Maya', ['Sam', 'Omar'])]
 
