@@ -15,6 +15,8 @@ import { streamCsvRows } from './streamCsvRows'
 // learning_coach_messages.csv and guide_messages.csv have the same header.
 const MESSAGES_ENTRY_PATTERN = /(^|\/)messages\.csv$/i
 const MAX_ENTRY_BYTE_COUNT = 250 * 1024 * 1024
+// Each yield costs a timer and a render, which take longer than reading a chunk does.
+const YIELD_INTERVAL_MS = 40
 
 export type MessageHistory =
   | { status: 'missing' | 'tooLarge' | 'unreadable' }
@@ -26,6 +28,7 @@ async function readConversations(
 ): Promise<Conversation[]> {
   const conversations = new Map<string, Conversation>()
   let readRow: ReturnType<typeof createRowReader> | undefined
+  let lastYieldTimeMs = performance.now()
   for (const { rows, byteCount } of streamCsvRows(chunks)) {
     if (byteCount > MAX_ENTRY_BYTE_COUNT) throw new Error('the entry exceeds its declared size')
     for (const row of rows) {
@@ -34,8 +37,10 @@ async function readConversations(
       readRow ??= createRowReader(row)
     }
     onRead(byteCount)
+    if (performance.now() - lastYieldTimeMs < YIELD_INTERVAL_MS) continue
     // A timer, unlike a resolved promise, lets the interface draw and take touches.
     await new Promise((resolve) => setTimeout(resolve))
+    lastYieldTimeMs = performance.now()
   }
   return [...conversations.values()]
 }
