@@ -16,6 +16,10 @@ it.each([
   [{ name: 'Vince Spader' }, null],
   [{ name: '王伟' }, null],
   [{ name: 'Dad office' }, null],
+  [{ name: 'Sarah (office)' }, null],
+  [{ name: 'Priya (support)' }, null],
+  [{ name: 'Tom from the gym' }, null],
+  [{ name: 'Pizza Place (downtown)' }, 'business'],
   [{ name: 'Maya Chen', email: 'info@chen.example' }, null],
   [{ name: 'Maya Chen', company: 'Maya Chen', title: 'Photographer' }, null],
 ])('classifies %j as %s', (fields, expectedKind) => {

@@ -23,6 +23,8 @@ const SERVICE_WORDS = buildWordPattern(String.raw`
   scam telemarketer do\snot\sanswer conference\s(?:line|call|bridge) kundenservice notruf`)
 // "Emergency Mom" and "ICE Dad" are people, as are "Dad office" and "Mum school".
 const FAMILY_WORDS = buildWordPattern('mom mum mama dad papa wife husband sister brother ice')
+// "Sarah (office)" and "Tom from the gym" say where the user knows a person from.
+const REMARK_PATTERN = /\s(?:\(|from\s).*/i
 // North American toll-free numbers, and the 800 ranges of most other countries.
 const TOLL_FREE_NUMBER =
   /^\+(?:18(?:00|33|44|55|66|77|88)|4480[08]|611[38]00|(?:3[1-49]|4[1389])800)/
@@ -42,10 +44,11 @@ function isMailbox({ name, email }: ClassifiedContact): boolean {
 export function classifyContact(contact: ClassifiedContact): ArchiveGroupKind | null {
   const { name, company, title, email, phone } = contact
   if (title || FAMILY_WORDS.test(name)) return null
-  if (SERVICE_WORDS.test(name) || (!email && TOLL_FREE_NUMBER.test(phone ?? ''))) {
+  const bareName = name.replace(REMARK_PATTERN, '')
+  if (SERVICE_WORDS.test(bareName) || (!email && TOLL_FREE_NUMBER.test(phone ?? ''))) {
     return 'serviceNumber'
   }
   if (name.includes('@') || !/\p{L}/u.test(name)) return isMailbox(contact) ? 'mailbox' : 'unnamed'
-  if (name === company || BUSINESS_WORDS.test(name)) return 'business'
+  if (name === company || BUSINESS_WORDS.test(bareName)) return 'business'
   return isMailbox(contact) ? 'mailbox' : null
 }
