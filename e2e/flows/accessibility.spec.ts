@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import { AxeBuilder } from '@axe-core/playwright'
 
 import type { AppPage } from '../support/appPage'
@@ -44,6 +46,16 @@ async function expectNoSeriousViolations({ page }: AppPage, screenName: string) 
   }
 }
 
+/** `screens` maps each path to a text that shows when it has loaded. */
+async function expectAccessibleScreens(app: AppPage, screens: Record<string, string>) {
+  for (const [path, loadedText] of Object.entries(screens)) {
+    await app.openPath(path)
+    await expect(app.getText(loadedText)).toBeVisible()
+
+    await expectNoSeriousViolations(app, path)
+  }
+}
+
 test('sign-in has no serious axe violation in either theme @phone', async ({ openDevice }) => {
   const app = await openDevice()
   await app.openPath('/')
@@ -73,12 +85,20 @@ test('the screens after an import have no serious axe violation @phone', async (
     '/duplicates': '1 pair to check',
   }
 
-  for (const [path, loadedText] of Object.entries(screens)) {
-    await app.openPath(path)
-    await expect(app.getText(loadedText)).toBeVisible()
+  await expectAccessibleScreens(app, screens)
+})
 
-    await expectNoSeriousViolations(app, path)
+test('the triage screens have no serious axe violation @phone', async ({ app, user }) => {
+  const contactId = randomUUID()
+  await pushRecord(user.api, 'contacts', { name: 'Pizza Place' })
+  await pushRecord(user.api, 'contacts', { id: contactId, name: 'Voicemail', isArchived: true })
+  const screens = {
+    '/sort': 'Quick sort · 1 left',
+    '/archive-groups': 'Archive 1 contact',
+    [`/contacts/${contactId}`]: 'Unarchive',
   }
+
+  await expectAccessibleScreens(app, screens)
 })
 
 test('a sheet has no serious axe violation in either theme @phone', async ({ app }) => {
