@@ -1,4 +1,5 @@
 import { buildContact } from '@test/builders'
+import { buildPlanUsage } from '@test/buildPlanUsage'
 import { pressButton } from '@test/pressButton'
 import { type RenderOptions, renderScreen } from '@test/render'
 import { act, screen, waitFor } from '@testing-library/react-native'
@@ -95,4 +96,17 @@ it('undoes the last choice after everyone is sorted', async () => {
 
   await screen.findByText('Maya Chen')
   expect(await readMaya()).toMatchObject({ tier: 'other', isCadenceDeferred: true })
+})
+
+it('leads to the waiting contacts once the active ones are sorted', async () => {
+  const { getCurrentRoute } = await renderQuickSort([], {
+    user: { plan: 'free' },
+    setUpServer: (server) =>
+      server.on('GET /billing/usage', () => buildPlanUsage({ heldCount: 12 })),
+  })
+  await screen.findByText('12 more people are waiting on the free plan.')
+
+  await pressButton("Choose who's active")
+
+  expect(getCurrentRoute()?.name).toBe('ActiveContacts')
 })

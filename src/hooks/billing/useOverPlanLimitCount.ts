@@ -1,9 +1,10 @@
-import { usePlan } from '@/hooks/billing/usePlan'
-import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useUser } from '@/hooks/settings/useUser'
 
-/** The number of contacts over the free plan's limit; 0 until the server has answered. */
+import { usePlanUsage } from './usePlanUsage'
+
+/** The number of waiting contacts, which are not on the device. It is 0 until the server answers. */
 export function useOverPlanLimitCount(): number {
-  const isFreePlan = usePlan() === 'free'
-  const { data: usage } = usePlanUsage({ enabled: isFreePlan })
-  return isFreePlan && usage ? usage.contacts.heldCount : 0
+  const isFree = useUser()?.plan === 'free'
+  const usage = usePlanUsage({ enabled: isFree }).data
+  return isFree && usage ? usage.contacts.heldCount : 0
 }

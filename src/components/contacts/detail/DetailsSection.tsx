@@ -98,7 +98,9 @@ export function DetailsSection({ contact }: { contact: Contact }) {
         <DetailRow
           icon={Repeat}
           label="Cadence"
-          value={`Keep in touch ${formatCadence(contact)}`}
+          value={
+            contact.isArchived ? 'Paused while archived' : `Keep in touch ${formatCadence(contact)}`
+          }
         />
       </RowGroup>
     </Section>

@@ -4,9 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
-import { usePlanUsage } from '@/hooks/billing/usePlanUsage'
+import { useOverPlanLimitCount } from '@/hooks/billing/useOverPlanLimitCount'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
-import { useUser } from '@/hooks/settings/useUser'
 import type { ContactCriteria } from '@/services/contacts/listContacts'
 import { formatCount } from '@/utils/text'
 
@@ -22,9 +21,8 @@ export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesS
   const hasArchivedMatch = useContactSearch({ ...criteria, isArchived: true }, 1).data?.length === 1
   const hasArchivedContact = useContactSearch({ isArchived: true }, 1).data?.length !== 0
   const navigation = useNavigation()
-  const isFree = useUser()?.plan === 'free'
-  const overPlanLimitCount = usePlanUsage({ enabled: isFree }).data?.contacts.heldCount ?? 0
-  const canSearchOverPlanLimit = isFree && overPlanLimitCount > 0 && searchText.trim() !== ''
+  const overPlanLimitCount = useOverPlanLimitCount()
+  const canSearchOverPlanLimit = overPlanLimitCount > 0 && searchText.trim() !== ''
   const message = canSearchOverPlanLimit
     ? `They may be among the ${formatCount(overPlanLimitCount, 'person', 'people')} waiting.`
     : 'Try fewer words or filters.'
