@@ -52,6 +52,14 @@ it('saves the follow-up at once when the note is already reviewed', async () => 
   )
 })
 
+it('ranks an added item after every rank that the extractor can give', async () => {
+  const { server } = await renderReview({}, { extractions: [] })
+
+  await pressButton('Make a follow-up: the lease thing')
+
+  await waitFor(() => expect(server.getRecords('extractions')).toMatchObject([{ rank: 1000 }]))
+})
+
 it('makes context a follow-up in one tap', async () => {
   await renderReview({}, { extractions: [{ ...ITEM, kind: 'context' }] })
 

@@ -20,6 +20,9 @@ import { zExtractionRecord } from '@/types/generated/zod.gen'
 import type { Extraction, ExtractionKind, NoteItem, VoiceNote } from '@/types/notes'
 import { capitalizeSentences } from '@/utils/notes/formatTranscript'
 
+// The server would take an added item with a declined item's rank for that item, reworded.
+const MIN_ADDED_RANK = 1000
+
 export function isFollowUpKind(kind: ExtractionKind): boolean {
   return kind === 'followup' || kind === 'date'
 }
@@ -93,7 +96,7 @@ export async function addItem(
   sourceText: string | null = null,
 ): Promise<WriteResult> {
   const lastItem = (await listItems(database, note.id)).at(-1)
-  const rank = (lastItem?.rank ?? -1) + 1
+  const rank = Math.max((lastItem?.rank ?? 0) + 1, MIN_ADDED_RANK)
   const fields = { ...values, voiceNoteId: note.id, rank, accepted: note.isReviewed, sourceText }
   return records.write(listCreationChanges(createId(), fields))
 }

@@ -20,6 +20,10 @@ it('lists nothing for the punctuation between items', () => {
   expect(listUnusedPassages('1) quote & 2) intro. ', ['quote', 'intro'])).toEqual([])
 })
 
+it('starts a sentence at a number', () => {
+  expect(listUnusedPassages('vegetarian. 2 boys.', [])).toEqual(['vegetarian', '2 boys'])
+})
+
 it('ignores a passage that the text no longer holds', () => {
   expect(listUnusedPassages('Call Sam', ['Send the deck'])).toEqual(['Call Sam'])
 })

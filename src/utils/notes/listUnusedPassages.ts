@@ -1,6 +1,6 @@
-const SENTENCE_END = /[.!?]+(?=\s+\D|\s*$)|\n/
+const SENTENCE_END = /[.!?](?=\s)|\n/
 const LEADING_JOINER = /^(?:[\s,;:.&+*•>–—-]|\d+\)|(?:and|but|also|then|so|plus)\b)+/i
-const TRAILING_PUNCTUATION = /[\s,;:&–—-]/
+const TRAILING_PUNCTUATION = /[\s.!?,;:&–—-]/
 
 function trimPassage(passage: string): string {
   const characters = [...passage.replace(LEADING_JOINER, '')]
