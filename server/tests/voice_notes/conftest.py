@@ -17,7 +17,7 @@ class FakeTranscriber:
 
     transcript: str | Exception = "call back friday about pricing she loves sailing"
 
-    def transcribe_audio(self, audio_path, mime):
+    def transcribe_audio(self, audio_path):
         if isinstance(self.transcript, Exception):
             raise self.transcript
         return self.transcript

@@ -36,7 +36,7 @@ def transcribe_audio(speech_server, tmp_path):
         audio_path.write_bytes(audio)
         whisper_settings = {"transcriber_url": speech_server.url, "transcriber_path": "/inference"}
         settings = Settings.model_construct(**(transcriber_settings or whisper_settings))
-        return create_transcriber(settings).transcribe_audio(audio_path, "audio/mp4")
+        return create_transcriber(settings).transcribe_audio(audio_path)
 
     return transcribe
 

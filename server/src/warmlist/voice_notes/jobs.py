@@ -31,10 +31,10 @@ logger = structlog.get_logger(__name__)
 def transcribe_note(context: AppContext[VoiceNoteServices], task: Task) -> None:
     with context.open_session() as session:
         note = _find_pending_note(session, task)
-    if note and note.transcript is None and note.audio_path and note.audio_mime:
+    if note and note.transcript is None and note.audio_path:
         try:
             transcript = note.device_transcript or context.services.transcriber.transcribe_audio(
-                context.storage.get_path(note.audio_path), note.audio_mime
+                context.storage.get_path(note.audio_path)
             )
         except TranscriptionError as error:
             logger.warning("transcription_failed", voice_note_id=str(note.id), reason=str(error))

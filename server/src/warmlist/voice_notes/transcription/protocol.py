@@ -7,6 +7,6 @@ class TranscriptionError(Exception):
 
 
 class Transcriber(Protocol):
-    def transcribe_audio(self, audio_path: Path, mime: str) -> str:
+    def transcribe_audio(self, audio_path: Path) -> str:
         """Return the words of the recording, or an empty string if it has none."""
         ...

@@ -30,7 +30,7 @@ class SpeechServerTranscriber:
     model: str | None = None
     api_key: str | None = field(default=None, repr=False)
 
-    def transcribe_audio(self, audio_path: Path, mime: str) -> str:
+    def transcribe_audio(self, audio_path: Path) -> str:
         # 16 kHz WAV is the one format that every version of whisper.cpp reads without FFmpeg.
         wav = encode_audio(decode_audio(audio_path, MAX_DURATION_SECONDS).samples, "wav")
         response = self._post_audio(wav)

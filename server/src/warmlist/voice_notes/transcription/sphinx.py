@@ -11,7 +11,7 @@ from warmlist.voice_notes.transcription.filters import NOISE_REDUCTION, apply_fi
 class SphinxTranscriber:
     """Holds the GIL while it decodes, so it must run in a worker process."""
 
-    def transcribe_audio(self, audio_path: Path, mime: str) -> str:
+    def transcribe_audio(self, audio_path: Path) -> str:
         samples = decode_audio(audio_path, MAX_DURATION_SECONDS).samples
         if is_noisy(samples):
             samples = apply_filter(samples, *NOISE_REDUCTION)
