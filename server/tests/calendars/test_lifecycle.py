@@ -108,6 +108,12 @@ def test_disconnected_phone_cannot_refresh(account, maya):
     assert send_refresh(account).json()["code"] == "calendar_not_connected"
 
 
+def test_refresh_during_the_first_import_joins_it(account, maya):
+    import_id = start_import(account, "calendar", events=[build_phone_event()])
+
+    assert send_refresh(account).json() == {"id": import_id}
+
+
 def test_disconnecting_stops_a_queued_import(account, maya, context):
     start_import(account, "calendar", events=[build_phone_event()])
 

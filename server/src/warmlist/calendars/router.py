@@ -50,10 +50,9 @@ def start_calendar_import(
     )
     write = begin_write(session, user.id)
     if body.is_refresh:
-        service.require_connected_phone(write, body.device_id)
-    else:
-        service.delete_unconnected_account(write)
-    return ImportAccepted(id=service.queue_import(write, content, is_refresh=body.is_refresh).id)
+        return ImportAccepted(id=service.queue_phone_refresh(write, content, body.device_id).id)
+    service.delete_unconnected_account(write)
+    return ImportAccepted(id=service.queue_import(write, content).id)
 
 
 @router.post(

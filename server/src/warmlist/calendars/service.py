@@ -2,6 +2,7 @@
 
 import json
 import zlib
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import Session, col, delete, func, select
@@ -27,6 +28,7 @@ from warmlist.jobs.queue import enqueue_task
 from warmlist.meetings.models import CalendarFeed, Meeting
 from warmlist.meetings.store import cancel_meetings
 from warmlist.meetings.suggestions import delete_suggestions, update_suggestion_counts
+from warmlist.sync.bulk import is_among
 from warmlist.sync.writes import WriteContext
 
 CALENDAR_IMPORT_TASK = "import-calendar"
@@ -45,11 +47,15 @@ def load_calendar(session: Session, import_id: UUID) -> StoredCalendar | None:
     return StoredCalendar.model_validate(json.loads(zlib.decompress(payload.content)))
 
 
-def require_connected_phone(write: WriteContext, device_id: str) -> None:
-    if find_feed(write, build_phone_feed_key(write.user, device_id)) is None:
-        raise ConflictError(
-            "the calendar of this device_id is not connected", code="calendar_not_connected"
-        )
+def queue_phone_refresh(write: WriteContext, content: bytes, device_id: str) -> Import:
+    if find_feed(write, build_phone_feed_key(write.user, device_id)) is not None:
+        return queue_import(write, content, is_refresh=True)
+    # This can be the phone's first import, and an error would make the phone disconnect itself.
+    if running_imports := _list_running_imports(write, is_refresh=False, is_account=False):
+        return running_imports[0]
+    raise ConflictError(
+        "the calendar of this device_id is not connected", code="calendar_not_connected"
+    )
 
 
 def delete_unconnected_account(write: WriteContext) -> None:
@@ -114,9 +120,12 @@ def undo_calendar_import(write: WriteContext, import_id: UUID) -> None:
         if feed.is_account:
             _delete_account(write)
     cancel_meetings(write, col(Meeting.import_id) == import_id)
-    meeting_ids = select(Meeting.id).filter_by(user_id=write.user.id, import_id=import_id)
+    # Not a subquery: right after the import, stale statistics make that join quadratic.
+    meeting_ids = write.session.exec(
+        select(Meeting.id).filter_by(user_id=write.user.id, import_id=import_id)
+    ).all()
     # Only the touches that the user deleted still name these meetings, whose rows go next.
-    write.update_rows(Touch, col(Touch.meeting_id).in_(meeting_ids), meeting_id=None)
+    write.update_rows(Touch, is_among(col(Touch.meeting_id), meeting_ids), meeting_id=None)
     update_suggestion_counts(write)
 
 
@@ -147,9 +156,13 @@ def _delete_account(write: WriteContext) -> None:
         write.save_row(connection)
 
 
-def _end_running_imports(write: WriteContext, **filters: object) -> None:
+def _list_running_imports(write: WriteContext, **filters: object) -> Sequence[Import]:
     statement = select(Import).filter_by(
         user_id=write.user.id, kind="calendar", status="importing", **filters
     )
-    for running_import in write.session.exec(statement).all():
+    return write.session.exec(statement).all()
+
+
+def _end_running_imports(write: WriteContext, **filters: object) -> None:
+    for running_import in _list_running_imports(write, **filters):
         end_import(write, running_import, ConnectorErrorCode.ACCOUNT_DISCONNECTED.value)
