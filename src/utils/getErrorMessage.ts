@@ -81,7 +81,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   account_disconnected: 'The account was disconnected before the import finished.',
 
   // Calendars
-  not_a_calendar: "That isn't a calendar. Use an .ics file, or an address in iCal format.",
+  not_a_calendar:
+    "That isn't a calendar. Use an .ics file (unzip Google's download first), or an address in iCal format.",
   no_events_found: 'We found no meetings in that calendar, from a year back to two weeks ahead.',
   no_attendees_found:
     "That calendar lists no guests, so we can't tell who you met. Try another way to connect it.",

@@ -25,7 +25,7 @@ export function CalendarSummaryView({ summary }: { summary: ImportSummary }) {
       <CountsCard
         counts={[
           { label: 'Meetings', count: meetingCount },
-          { label: 'People met', count: mergedCount },
+          { label: 'Contacts', count: mergedCount },
           { label: 'Touches logged', count: touchCount },
         ]}
       />

@@ -60,7 +60,7 @@ export function AccountFormStep({
     >
       <ScreenTitle
         title={provider.name}
-        description={isChange ? 'Details that work now are kept until the new ones do.' : undefined}
+        description={isChange ? 'Your connection stays until the new details work.' : undefined}
       />
       {!provider.server && (
         <FormTextField
