@@ -55,6 +55,21 @@ def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, cont
     assert [item["contactId"] for item in items] == [done_note["contactId"], contact_id]
 
 
+def test_shared_note_outlives_its_own_contact(done_note, account):
+    contact_id = account.create_contact(name="Ben Carter")["id"]
+    account.log_touch(contact_id, channel="meeting", voiceNoteId=done_note["id"])
+    item = build_item(done_note, contactId=contact_id, kind="interest", text="Sailing")
+    account.save("extractions", **item)
+    _, cursor = account.pull()
+
+    account.delete("contacts", done_note["contactId"])
+
+    changes, _ = account.pull(cursor)
+    (note,) = changes["voiceNotes"]
+    assert (note["contactId"], note["transcript"]) == (contact_id, done_note["transcript"])
+    assert [row["text"] for row in changes["extractions"] if not row["deletedAt"]] == ["Sailing"]
+
+
 def test_accepted_interest_creates_no_follow_up(done_note, account):
     account.save("extractions", id=done_note["extractions"][1]["id"], accepted=True)
 

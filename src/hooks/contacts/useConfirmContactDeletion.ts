@@ -7,7 +7,7 @@ export function useConfirmContactDeletion(): (subject: string) => Promise<boolea
     confirm({
       title: `Delete ${subject}?`,
       message:
-        "Their details, notes, recordings and follow-ups are erased on all your devices. This can't be undone.",
+        "Their details, notes, recordings and follow-ups are erased on all your devices. A note that also covers other people stays with them. This can't be undone.",
       confirmLabel: 'Yes, delete',
       isDestructive: true,
     })

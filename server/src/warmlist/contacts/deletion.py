@@ -18,6 +18,6 @@ def delete_contacts(write: WriteContext, *conditions: ColumnExpressionArgument[b
     contact_ids = [contact.id for contact in contacts]
     write.update_rows(Contact, is_among(col(Contact.id), contact_ids), deleted_at=write.now)
     update_states(write, [build_tombstone(write, contact) for contact in contacts])
-    delete_children(write, CONTACTS, contact_ids)
     erase_unsynced_rows(write, contact_ids)
+    delete_children(write, CONTACTS, contact_ids)
     return len(contact_ids)

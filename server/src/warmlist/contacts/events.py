@@ -44,7 +44,10 @@ class TouchesChanged:
 
 @dataclass(frozen=True)
 class ContactsErased:
-    """The contacts were deleted. Whatever else quotes their values must forget them."""
+    """The contacts were deleted. Whatever else quotes their values must forget them.
+
+    Their child rows are deleted after the hooks have run.
+    """
 
     contact_ids: Collection[UUID]
 

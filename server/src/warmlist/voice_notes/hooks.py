@@ -2,13 +2,14 @@
 
 from sqlmodel import col
 
-from warmlist.contacts.events import TouchTextChanged
+from warmlist.contacts.events import ContactsErased, TouchTextChanged
 from warmlist.contacts.models import Touch
 from warmlist.sync.hooks import Hook
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes.collections import VOICE_NOTES
 from warmlist.voice_notes.models import Extraction, VoiceNote
 from warmlist.voice_notes.service import queue_note
+from warmlist.voice_notes.shared_notes import reassign_shared_notes
 
 
 def update_touch_note(write: WriteContext, event: TouchTextChanged) -> None:
@@ -70,4 +71,4 @@ def _restore_note(write: WriteContext, note: VoiceNote, text: str) -> None:
     note.extracted_text = text if restored_count else None
 
 
-HOOKS = (Hook(TouchTextChanged, update_touch_note),)
+HOOKS = (Hook(TouchTextChanged, update_touch_note), Hook(ContactsErased, reassign_shared_notes))
