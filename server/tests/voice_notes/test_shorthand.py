@@ -52,6 +52,7 @@ def test_abbreviated_date_is_resolved(text, expected_follow_up):
             [("Send deck", "01-14"), ("Call about pricing", "01-15"), ("Intro to raj", "01-18")],
         ),
         ("Send deck Tues & call Fri", [("Send deck", "01-19"), ("Call", "01-15")]),
+        ("call fri and send deck", [("Call", "01-15"), ("Send deck", None)]),
         ("todo\n- call Sam\n- rate card", [("Call Sam", None), ("Rate card", None)]),
         ("mon: email the pack. wed - call", [("Email the pack", "01-18"), ("Call", "01-20")]),
         ("book discovery call friday", [("Book discovery call", "01-15")]),
@@ -87,12 +88,26 @@ def test_implied_action_or_date_is_inferred(text, expected_follow_up):
         ("call in March on the 5th", "03-05"),
         ("call two days before the 25th", "01-23"),
         ("call the Friday before February 10", "02-05"),
+        ("call 48h before the hearing on Jan 21", "01-19"),
         ("call Thursday before Monday", "01-14"),
         ("call tomorrow about Friday", "01-14"),
     ],
 )
 def test_two_date_expressions_are_resolved_together(text, expected_date):
     assert [due_date for _, due_date in extract_follow_ups(text)] == [expected_date]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "ask if the fourteenth works",
+        "confirm that the crew is coming on monday",
+        "cancel friday delivery",
+        "send invoice for march",
+    ],
+)
+def test_date_of_the_topic_is_no_due_date(text):
+    assert [due_date for _, due_date in extract_follow_ups(text)] == [None]
 
 
 @pytest.mark.parametrize(

@@ -121,10 +121,12 @@ TOPIC_FRAGMENT = compile_phrase(
 # The verb is not also a noun, or its object shows that it is a verb here.
 CERTAIN_IMPERATIVE = compile_phrase(
     rf"(?!thank you|invite|reply){PLAIN_ACTION}|{ACTION} (?:him|them|her|an?|it|back|the)"
-    rf"|(?:check|see) if|{CONTACTING} (?:when|once)"
+    rf"|(?:check|see) if|{CONTACTING} (?:when|once)|(?:talk|speak) to \w+ about"
 )
 # After "and" or a comma: "send the deck, | quote and pricing"
 LISTED_NOUN = compile_pattern(rf"(?!intro|reply){DELIVERABLE}(?:$|,| and | to (?:him|her|them))")
+# These verbs need no object, so they share none with the next verb: "call | and send the deck".
+SELF_CONTAINED = compile_phrase(rf"{CONTACTING}|re-\w+|invoice")
 LIST_TAIL = compile_pattern(r"(?:[^ ]+ ){1,4}and ")
 QUALIFIER_START = compile_phrase(
     rf"{PREPOSITION}|{SUBORDINATOR}|or|not|ideally|preferably|including|especially"

@@ -5,6 +5,7 @@ from itertools import pairwise
 
 from warmlist.voice_notes.extraction.facts import is_past_tense
 from warmlist.voice_notes.extraction.mapped_text import MappedText
+from warmlist.voice_notes.extraction.vocabulary import EVENT_NOUN
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.combination import get_offset_length
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
@@ -38,7 +39,13 @@ NOT_AN_EVENT = compile_phrase(
 # In "tell him that we can start in May", the date is part of the message.
 MESSAGE_CONTENT = compile_phrase(
     r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)(?: that)? "
-    r"(?:i|we|he|she|they) (?:can|could|will|am|is|are)"
+    r"(?:i|we|he|she|they|it|(?:the|his|her|their) \w+) (?:can|could|will|am|is|are)"
+)
+# Matched against "<text before>|<text after>". The date is what the clause is about:
+# "ask if Friday works", "cancel Friday delivery".
+TOPIC_DATE = compile_pattern(
+    r"\b(?:if|whether|that) \||\w \| (?:works|suits|is (?:ok|fine|good|gone))\b"
+    rf"|^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b"
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
 TOPIC_LEAD = compile_pattern(
@@ -94,6 +101,8 @@ def _can_be_due_date(clause: str, mention: DateMention) -> bool:
         return mention.preposition in DEADLINE_PREPOSITIONS | {"for", "at", "after"}
     if mention.preposition in DEADLINE_PREPOSITIONS:
         return True
+    if TOPIC_DATE.search(f"{clause[: mention.start]}|{clause[mention.end :]}"):
+        return False
     if mention.is_vague and mention.preposition == "for":
         return bool(SCHEDULING.search(clause, 0, mention.start))
     if MESSAGE_CONTENT.search(clause, 1, mention.start):

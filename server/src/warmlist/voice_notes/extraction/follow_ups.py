@@ -37,6 +37,7 @@ from warmlist.voice_notes.extraction.rule_fragments import (
     NAMED_DELIVERABLE,
     OTHER,
     PASSIVE_OBLIGATION,
+    PERSON,
     PLANNED_GERUND,
     RECIPIENT,
     REMINDER_LEAD,
@@ -48,6 +49,7 @@ from warmlist.voice_notes.extraction.verbs import (
     ACTION,
     AWAITED_ACTION,
     AWAITED_VERB,
+    LIFE_EVENT,
     MEETING,
     PLAIN_ACTION,
 )
@@ -71,10 +73,14 @@ NEGATION = compile_phrase(
 )
 # With a date, the present tense is a plan: "I send the scope Friday, she signs Monday".
 DATED_RULES: list[tuple[str, Describer]] = [
-    (rf"i {ADVERBS}(?!work|start|leave|go|run|get back$|do){KNOWN_ACTION}", get_action),
+    (rf"i {ADVERBS}(?!{LIFE_EVENT}\b){KNOWN_ACTION}", get_action),
     (
-        rf"(?P<subject>he|she|(?-i:[A-Z]\w+)) (?P<verb>{AWAITED_VERB})s\b(?P<object>.*)",
+        rf"(?P<subject>{PERSON}) (?P<verb>{AWAITED_VERB})s\b(?P<object>.*)",
         describe_awaited_present,
+    ),
+    (
+        rf"(?P<subject>{PERSON}) {FUTURE} {ADVERBS}(?!{LIFE_EVENT}\b){KNOWN_ACTION}",
+        describe_awaited_action,
     ),
 ]
 # With "until February" removed, these say what to do from then on.
@@ -132,7 +138,7 @@ RULES: list[tuple[str, Describer]] = [
         describe_awaited_action,
     ),
     (
-        r"(?P<subject>)(?P<action>(?:send|get|email|give|call|let) (?:me|us) (?!to |see|think).+)",
+        r"(?P<subject>)(?P<action>(?:send|get|email|call|let) (?:me|us) (?!to |see|think).+)",
         describe_awaited_action,
     ),
     # "I need to call", "We should meet", "I could introduce him", "I need a copy"

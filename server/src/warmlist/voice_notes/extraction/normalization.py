@@ -49,6 +49,7 @@ PUNCTUATION_REWRITES = [
     (r"[\u2013\u2014\u2192]|(?<!-)-+>|=>| -+ |(?<=[a-z])--?(?= )|--", f" {DASH} "),
     (r"\u2026|\.{2,}| [/|]/? ", ". "),
     (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc|appt)\.|\b({MONTH}|{WEEKDAY})\.(?= \d)", r"\1\2"),
+    (r"\b(ch|pg|apt|ste|ext|inv|est|rm|ref|vol)\.(?= #?\d)", r"\1"),
     (r"\b([ap])\. ?m\b\.?", r"\1m"),
     # A long aside is a sentence of its own, and a short one stays in its clause.
     (r"\(((?:[^() ]{1,40} ){3}[^()]{1,300})\)", r". \1. "),

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, field, replace
 from datetime import date
+from itertools import takewhile
 from typing import Any
 
 from warmlist.voice_notes.extraction import ellipsis, references
@@ -156,7 +157,7 @@ class NoteReader:
         is_heading = not remark and clause.closing_mark and clause.opening_mark != DASH
         indexes = [] if is_heading else self._find_undated_follow_ups(remark)
         for index in indexes:
-            self._extend_item(index, clause, due_date=due_date)
+            self._extend_item(index, clause, kind=ExtractionKind.FOLLOWUP, due_date=due_date)
         if indexes:
             return
         topic = self.items[-1].text if self._get_last_kind() is ExtractionKind.CONTEXT else ""
@@ -174,24 +175,25 @@ class NoteReader:
             self._extend_item(-1, clause, kind=kind, due_date=due_date, detail=None)
         elif references.STATED_DEADLINE.search(remark):
             self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", clause.span, due_date))
-        elif is_demand and (action := describe_follow_up(remark)):
-            self._add_follow_up(clause, action, due_date)
+        elif is_demand and (own_action := describe_follow_up(remark)):
+            self._add_follow_up(clause, own_action, due_date)
         else:
             self.leading_date = due_date
 
     def _find_undated_follow_ups(self, remark: str) -> list[int]:
         """Return the indexes of the follow-ups that `remark` can refer to."""
         index = len(self.items) - 1
+        if references.EVERY_ITEM.match(remark):
+            return list(takewhile(self._is_undated_list_entry, range(index, -1, -1)))
         is_context = self._get_last_kind() is ExtractionKind.CONTEXT
         if is_context and references.MENTIONS_PREVIOUS_ITEM.search(self.items[index].text):
             index -= 1
-        indexes = []
-        while index >= 0 and self._is_undated_follow_up(index):
-            indexes.append(index)
-            index = index - 1 if references.EVERY_ITEM.match(remark) else -1
-        if references.ARRIVAL.fullmatch(remark):
-            return [index for index in indexes if AWAITED.match(self.items[index].text)]
-        return indexes
+        if index < 0 or not self._is_undated_follow_up(index):
+            return []
+        is_unrelated = references.ARRIVAL.fullmatch(remark) and not AWAITED.match(
+            self.items[index].text
+        )
+        return [] if is_unrelated else [index]
 
     def _add_fact(self, clause: Clause, text: str, mentions: list[DateMention]) -> None:
         self._release_condition()
@@ -224,8 +226,10 @@ class NoteReader:
         else:
             is_relative = RELATIVE_OFFSET.search(text) and not is_past_tense(text)
             event_date = self._infer_date(text) if is_relative else None
+        if event_date is None:
+            return None
         event = format_event_text(text, self.contact_name)
-        return event_date and ExtractedItem(ExtractionKind.DATE, event, clause.span, event_date)
+        return ExtractedItem(ExtractionKind.DATE, event, clause.span, event_date)
 
     def _add_typed_item(
         self, kind: ExtractionKind, clause: Clause, detail: ContactDetail | None = None
@@ -242,6 +246,11 @@ class NoteReader:
     def _is_undated_follow_up(self, index: int) -> bool:
         item = self.items[index]
         return item.kind is ExtractionKind.FOLLOWUP and item.due_date is None
+
+    def _is_undated_list_entry(self, index: int) -> bool:
+        item = self.items[index]
+        is_thing = ellipsis.DELIVERABLE_PHRASE.match(item.text) and not has_verb(item.text)
+        return self._is_undated_follow_up(index) or bool(is_thing and not item.due_date)
 
     def _has_open_follow_up(self) -> bool:
         return self._get_last_kind() is ExtractionKind.FOLLOWUP

@@ -48,7 +48,8 @@ MENTIONS_PREVIOUS_ITEM = compile_pattern(r"\b(?:it|that)\b")
 
 RETRACTION = compile_pattern(
     r"(?:no,? )?(?:wait,? )?(?:scratch|scrap|cancel|forget|ignore) that"
-    r"|(?:never ?mind|(?:i )?(?:already )?did|already done)(?: that| it)?(?: already)?$"
+    r"|(?:never ?mind|(?:i )?(?:already )?did|already done"
+    r"|(?:already )?sent)(?: that| it)?(?: already)?$"
 )
 # "She wants a demo. I'll set that up tomorrow." is one follow-up.
 DELIVERY = compile_pattern("(?:send|set up) ")

@@ -25,6 +25,7 @@ from warmlist.voice_notes.patterns import build_alternation
 
 NAME_WORD = rf"(?!(?:{SUBJECT_PRONOUN}|{AUXILIARY}|it|that|this|nobody|no|not|never)\b)[^ ]+"
 THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME_WORD})??)"
+PERSON = r"(?:he|she|(?!i |we |they |it )(?-i:[A-Z]\w+))"
 # A subject is optional, because people leave it out: "Need to call", "Wants a quote".
 SELF = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
 OTHER = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"

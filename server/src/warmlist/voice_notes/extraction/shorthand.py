@@ -9,6 +9,7 @@ SYMBOL_REWRITES = [
     (r" [&+] ", " and "),
     (r" ?@ ?(?=\d)| @ ", " at "),
     (r"~ ?(?=\d)", "about "),
+    (r"~ ?", "around "),
     (r"(?<= )\+(?=\d+ ?[dwm])", "in "),
 ]
 # A unit is expanded only after a count or a word such as "next": "6 mo", but not "Mo said".
@@ -54,6 +55,8 @@ ABBREVIATIONS = [
     ("intro'?e?d", "introduced"),
     ("(cc|dm|ok)'d", r"\1ed"),
     ("buy in(?= from|$|[,.])", "buy-in"),
+    ("rec'd|recd|rcvd", "received"),
+    ("thank[ -]u|thank-you|ty(?= note| card)", "thank you"),
     ("r/s", "reschedule"),
     ("chk|ck", "check"),
     ("snd", "send"),

@@ -61,7 +61,7 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
         is_plan = _continues_third_party_plan(left, after) and not describe_follow_up(left)
         return not (is_action and is_plan)
     if is_action:
-        return _starts_new_action(_remove_dates(left, today), after, undated_right)
+        return _starts_new_action(left, after, undated_right, today)
     if not left.endswith(","):
         return False
     is_thing = DELIVERABLE_PHRASE.match(fragment) and not has_verb(fragment)
@@ -83,10 +83,12 @@ def _continues_clause(left: str, fragment: str, right: str, today: date) -> bool
     return not _is_dated(left, today) and bool(is_list or not _is_dated(fragment, today))
 
 
-def _starts_new_action(left: str, after: str, right: str) -> bool:
+def _starts_new_action(dated_left: str, after: str, right: str, today: date) -> bool:
+    left = _remove_dates(dated_left, today)
     left_action = describe_follow_up(left)
     # "Fix and resend", "Prep: pull the statements"
-    if " " not in left and describe_follow_up(left.rstrip(":")) and not left.endswith(","):
+    is_bare_verb = " " not in dated_left and describe_follow_up(left)
+    if is_bare_verb and not dated_left.endswith(",") and not boundaries.SELF_CONTAINED.match(left):
         return False
     if boundaries.DEPENDENT_ACTION.match(f"{left_action or ''}|{after}"):
         return False

@@ -73,6 +73,10 @@ AWAITED_ACTION = build_alternation(
     read, countersign, chase, get (?!married|a new|better|\w+ed\b)\w+"""
 )
 AWAITED_VERB = build_alternation("send, call, email, sign, pay, confirm, decide, review, deliver")
+# With a date, these tell of someone's plans and promise nothing: "she will move in May".
+LIFE_EVENT = build_alternation(
+    "work, start, leave, go, run, move, join, host, visit, speak, return, get (?:back$|married), do"
+)
 # After "I have to" or "I will", these describe a state or fill a pause.
 NON_ACTION = build_alternation(
     r"""say(?! (?:thank|hi|hello|happy|congrat|sorry|yes|no)\w*), admit, confess, get better,

@@ -220,7 +220,7 @@ DAY_RULES = [
             resolve_numbered_weekday,
         ),
         (r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)", resolve_calendar_date),
-        (rf"(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
+        (rf"(?<!with )(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
         (rf"(?<!the )(?<!his )(?<!their )(?=\d){DAY_OF_MONTH}{PHRASE_END}", resolve_day_of_month),
         (
             rf"{PERIOD_LEAD}(?P<name>easter|{join_alternatives(HOLIDAYS)})",
