@@ -135,6 +135,11 @@ def test_facts_stay_as_typed(text, expected_texts):
     assert [(item.kind, item.text) for item in extract_items(text)] == expected_items
 
 
+@pytest.mark.parametrize("text", ["Send the form to HR", "Intro her to Mo", "Order 3d renders"])
+def test_word_that_resembles_a_unit_is_not_expanded(text):
+    assert extract_follow_ups(text) == [(text, None)]
+
+
 def test_follow_up_at_the_end_survives_the_item_limit():
     facts = ". ".join(f"room {number} is empty" for number in range(80))
 

@@ -19,7 +19,10 @@ RECIPIENT = compile_pattern(
 )
 TOPIC = compile_pattern(r"(?:^| )(?:about|re|regarding|on|for) (?P<topic>.+)")
 TOPIC_VERB = compile_pattern(rf"(?:{CONTACTING}|ask|talk|speak|check back|circle back)\b")
-CONDITION = compile_pattern(r"(?:^| )(?:if|when|once|unless|because|so that|as soon as|asap)\b.*")
+CONDITION = compile_pattern(
+    r"(?:^| )(?:if|when|once|unless|because|so that|as soon as|asap)\b.*"
+    r"| (?:after|before|then)$"
+)
 
 
 @dataclass(frozen=True)

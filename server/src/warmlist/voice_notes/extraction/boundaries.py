@@ -73,7 +73,8 @@ RELATIVE_VERB = build_alternation(
 CONNECTOR_START = compile_phrase(CONNECTOR)
 PRONOUN_START = compile_pattern(rf"{SUBJECT_PRONOUN} ")
 CONDITION_START = compile_phrase(
-    r"if (?:(?:i|we) (?:don't|do not|haven't|have not) hear\w*|not|so|nothing|no \w+)"
+    r"if (?:(?:i|we) (?:don't|do not|haven't|have not) hear\w*|not|so|nothing|no \w+"
+    r"|(?:it|s?he|they) (?:is|has|does|are|have|do)(?:n't| not) \w+)"
 )
 TIME_CLAUSE_START = compile_phrase(rf"(?:once|if|when|as soon as) (?:{SUBJECT_PRONOUN}|it|that)")
 # "she ...", "their budget is ...", "loves sailing", "need to call"
@@ -143,7 +144,7 @@ CONTINUATION = compile_phrase(rf"{FUNCTION_WORD}|{FINITE}|not|or|instead|(?!{DEL
 
 # Searched in the text before a possible boundary.
 
-EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|{REPORTING_VERB})(?= |$)")
+EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|until|{REPORTING_VERB})(?= |$)")
 CUE_ONLY = compile_pattern(
     rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$"
     r"|^(?:i |we )?owe \w+:$"
@@ -226,7 +227,7 @@ REDUCED_RELATIVE = compile_pattern(
 DEPENDENT_ACTION = compile_phrase(
     rf"(?:{CONTACTING}|give \w+ a)\b.*\|and (?:ask|see|tell|thank|let|check|find out|say|confirm)"
     r"|think\b.*\|and (?:let|get back|tell)"
-    rf"|.+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR})"
+    rf"|.+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR}|cc)"
 )
 # "He will sign today | and pay on Friday"
 OMITTED_FUTURE = compile_phrase(

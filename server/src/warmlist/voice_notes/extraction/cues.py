@@ -51,6 +51,6 @@ REQUEST_FOR_OBJECT = build_alternation(
 )
 # The contact will act.
 FUTURE = build_alternation(
-    """will, would, (?:is |are )?(?:going|supposed|meant|planning) to, plans? to,
+    """will, would, (?:is |are )?(?:going|supposed|meant|planning) to, plans? to, is to,
     (?:has |have )?(?:promised|agreed|offered) to"""
 )

@@ -39,12 +39,12 @@ NOT_AN_EVENT = compile_phrase(
 # In "tell him that we can start in May", the date is part of the message.
 MESSAGE_CONTENT = compile_phrase(
     r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)(?: that)? "
-    r"(?:i|we|he|she|they|it|(?:the|his|her|their) \w+) (?:can|could|will|am|is|are)"
+    r"(?:(?:i|we|he|she|they) (?:can|could|will|am|is|are)|(?:the|his|her|their) \w+ (?:is|are))"
 )
 # Matched against "<text before>|<text after>". The date is what the clause is about:
 # "ask if Friday works", "cancel Friday delivery".
 TOPIC_DATE = compile_pattern(
-    r"\b(?:if|whether|that) \||\w \| (?:works|suits|is (?:ok|fine|good|gone))\b"
+    r"\b(?:if|whether) \||\w \| (?:works|suits|is (?:ok|fine|good|gone))\b"
     rf"|^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b"
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.

@@ -24,6 +24,7 @@ DELIVERABLE_PHRASE = compile_pattern(rf"{MODIFIERS}{DELIVERABLE}{NOUN_PHRASE_END
 # "Apology email", "pre-auth to the insurer"
 ADDRESSED_THING = compile_pattern(
     rf"{MODIFIERS}(?:email|note|card|reminder|text|message|gift|flowers){NOUN_PHRASE_END}"
+    r"|(?:revised|updated|amended) "
     r"|(?!\w+ing |back |off |trip |flight |up |down |move |new )(?:[^ ]+ ){1,2}to (?!be )\w+$"
 )
 EVENT_PHRASE = compile_pattern(rf"{MODIFIERS}{EVENT_NOUN}(?:{NOUN_PHRASE_END}| \d)")

@@ -31,6 +31,7 @@ from warmlist.voice_notes.extraction.rule_fragments import (
     DELIVERABLE_OBJECT,
     ENCOUNTER,
     GERUND_ACTION,
+    GREETING,
     IT_IS,
     KNOWN_ACTION,
     NAME_WORD,
@@ -49,6 +50,7 @@ from warmlist.voice_notes.extraction.verbs import (
     ACTION,
     AWAITED_ACTION,
     AWAITED_VERB,
+    FINITE,
     LIFE_EVENT,
     MEETING,
     PLAIN_ACTION,
@@ -202,8 +204,9 @@ RULES: list[tuple[str, Describer]] = [
         convert_awaited_gerund,
     ),
     (
-        rf"{THIRD_PARTY} {ADVERBS}(?:owes(?: me| us)?|(?:owe|(?:has )?promised) (?:me|us)) "
-        rf"(?P<object>(?!that|to |{SUBJECT_PRONOUN} ).+)",
+        rf"(?:{THIRD_PARTY} |(?=owes (?:me|us))){ADVERBS}"
+        r"(?:owes(?: me| us)?|(?:owe|(?:has )?promised) (?:me|us)) "
+        rf"(?:for )?(?P<object>(?!that|to |for |me |us |{SUBJECT_PRONOUN} ).+)",
         prefix_object("waiting for"),
     ),
     (r"(?P<subject>)(?P<action>(?:get|come) back to (?:me|us)\b.*)", describe_awaited_action),
@@ -212,6 +215,7 @@ RULES: list[tuple[str, Describer]] = [
         prefix_object("waiting for"),
     ),
     (rf"{SELF}(?:should|will|expect to) (?P<action>hear (?:back|from)\b.*)", get_action),
+    (rf"(?P<object>{GREETING} (?:note|card|gift|email|text)\b(?! {FINITE}).*)", describe_delivery),
     # "The quote needs to go out"
     (
         rf"(?!you )(?:the )?(?P<action>(?:{NAME_WORD} ){{1,5}}{PASSIVE_OBLIGATION}\b.*)",

@@ -39,6 +39,7 @@ NOT_AN_INSTRUCTION = compile_phrase(
         keep (?:him|her|them) (?:on|in|warm),
         [a-z]+ (?:too|very|only|any ?time|best|preferred|ok|okay|fine|good|great|done|tight),
         [a-z]+ (?:high|low|pending|tbd|tbc|overdue),
+        (?:intro|call|demo|quote|invoice|order)(?: (?:to|with|for) \\w+)? (?:done|sent|booked)$,
         work(?! (?:on|out|up|with|through) )"""
     )
 )
@@ -46,7 +47,7 @@ NOT_AN_INSTRUCTION = compile_phrase(
 COMPOUND_NOUN = compile_phrase(
     build_alternation(
         """test, scan, set, record, source, credit, charge, process, release, help, hit, pop, slack,
-        sort, log, bug, feature, export"""
+        log, bug, feature, export"""
     )
     + rf" (?!(?:{DETERMINER}|him|them|it|up|out|over|round|in|by|(?-i:[A-Z]\w+))\b)\w+"
 )

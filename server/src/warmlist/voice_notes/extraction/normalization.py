@@ -68,7 +68,7 @@ WORD_REWRITES = [
     ("imma|i'?mma", "I will"),
     (r"(fix|go)in'?(?= to\b)", r"\1ing"),
     ("e[- ]mail", "email"),
-    ("(?:set|put|add|make) (?:in )?a reminder(?: in)?(?: for)?", "remind me"),
+    ("(?:set|put|add|make) (?:in )?(?:a )?reminder(?: in)?(?: for)?", "remind me"),
     (r"(to|will|should|must) follow-?up", r"\1 follow up"),
     ("should i", "I should"),
     ("(do|does|did|has|have|is|wo)nt", r"\1n't"),

@@ -173,10 +173,10 @@ class NoteReader:
             is_event = not is_demand or (remark == "due" and has_verb(topic))
             kind = ExtractionKind.DATE if is_event else ExtractionKind.FOLLOWUP
             self._extend_item(-1, clause, kind=kind, due_date=due_date, detail=None)
-        elif references.STATED_DEADLINE.search(remark):
-            self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", clause.span, due_date))
         elif is_demand and (own_action := describe_follow_up(remark)):
             self._add_follow_up(clause, own_action, due_date)
+        elif references.STATED_DEADLINE.search(remark):
+            self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", clause.span, due_date))
         else:
             self.leading_date = due_date
 

@@ -9,7 +9,8 @@ _SPEAKER = rf"(?:i |we )?{ADVERBS}(?:will |should |need to |have to |got to |can
 # With its date removed, the clause says that the thing just mentioned has to be done by then.
 _DEMAND = build_alternation(
     rf"""(?:\w+ )?(?:needs?|wants?|would like|expects?|is expecting) {_IT}(?: \w+)?(?: \w+)?,
-    (?:(?:it|that|this|which) (?:is|are) )?due(?: to (?:him|her|them))?,
+    (?:\w+ )?(?:needs?|wants?) (?:an? )?(?:answer|reply|response|to know),
+    (?:(?:it|that|this|which) (?:is|are) )?due(?: back| in)?(?: to (?:him|her|them))?,
     (?:the |[^ ]+'s )?deadline(?: for \w+)?(?: is)?(?: noon)?,
     (?:all|both|everything)(?: of (?:it|them))?(?: due| done| needed)?, needed,
     {_SPEAKER}(?:do|get|sort|have|fix) {_IT}(?: done| out| sorted| ready)?,

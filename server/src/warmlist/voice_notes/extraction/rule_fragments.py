@@ -50,6 +50,7 @@ AWAITED_GERUND = build_alternation(
 ENCOUNTER = build_alternation(
     "call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try"
 )
+GREETING = build_alternation("congrats, congratulations, thank you, sympathy, get well, birthday")
 # "Has to be filed", "needs to be with him", "needs chasing"
 PASSIVE_OBLIGATION = (
     r"(?:still )?(?:(?:needs?|has|have|(?:has |have )?got) to "

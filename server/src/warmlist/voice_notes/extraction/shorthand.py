@@ -1,6 +1,6 @@
 """The abbreviations and symbols of typed notes, each with the words that it stands for."""
 
-from warmlist.voice_notes.spoken_dates.vocabulary import COUNT
+from warmlist.voice_notes.spoken_dates.vocabulary import CARDINAL
 
 SYMBOL_REWRITES = [
     (r"\bw/o\b", "without"),
@@ -13,13 +13,13 @@ SYMBOL_REWRITES = [
     (r"(?<= )\+(?=\d+ ?[dwm])", "in "),
 ]
 # A unit is expanded only after a count or a word such as "next": "6 mo", but not "Mo said".
-UNIT_LEAD = rf"(\d+ ?|(?:{COUNT}|next|nxt|this|last|of|mid|per) )"
+UNIT_LEAD = rf"(\d+ ?|(?:{CARDINAL}|in a|couple|couple of|few|next|nxt|this|last|end of|mid) )"
 UNIT_REWRITES = [
-    (rf"{UNIT_LEAD}(?:wks?)", r"\1 week"),
+    (rf"{UNIT_LEAD}wks?", r"\1 week"),
     (rf"{UNIT_LEAD}(?:mos?|mths?|mnths?)", r"\1 month"),
-    (rf"{UNIT_LEAD}(?:yrs?)", r"\1 year"),
-    (rf"{UNIT_LEAD}(?:hrs?)", r"\1 hour"),
-    (rf"{UNIT_LEAD}(?:qtr)", r"\1 quarter"),
+    (rf"{UNIT_LEAD}yrs?", r"\1 year"),
+    (r"(\d+) ?hrs?", r"\1 hour"),
+    (rf"{UNIT_LEAD}qtr", r"\1 quarter"),
     (r"(\d\d?(?:-\d\d?)?) ?(?:w|wks?)(?! [a-z]+ing)", r"\1 week"),
     (r"(\d\d?(?:-\d\d?)?)d(?! (?:print|model|render|scan|tour|draw|view|plan)\w*)", r"\1 day"),
     (r"(in \d\d?)m(?=$|[,.;]| (?:to|re|about|if)\b)", r"\1 month"),
@@ -34,7 +34,7 @@ ABBREVIATIONS = [
     ("probs?|prolly|prbly", "probably"),
     ("nxt", "next"),
     ("wknd|wkend", "weekend"),
-    ("wk", "week"),
+    ("wks?", "week"),
     ("w/c|wc(?= \\d)|(?:the )?week (?:commencing|beginning|starting)(?: on)?", "the week of"),
     ("cob|cop|eob|close of (?:play|business)", "end of day"),
     ("eom", "end of month"),
