@@ -126,6 +126,7 @@ def test_awaited_action_belongs_to_the_contact(text):
         ),
         ("he's annoyed w/ current vendor", ["He's annoyed w/ current vendor"]),
         ("maybe switching banks", ["Maybe switching banks"]),
+        ("nothing needed just had twins", ["Nothing needed just had twins"]),
         ("if the deal closes", ["If the deal closes"]),
     ],
 )

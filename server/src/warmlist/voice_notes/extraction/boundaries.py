@@ -26,7 +26,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     TOPIC_NOUN,
 )
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
-from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
+from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 FREQUENCY = build_alternation("never, always, usually, often, sometimes, rarely, mostly")
 FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
@@ -87,9 +87,10 @@ CERTAIN_START = compile_phrase(
     SUGGESTION
     + "|"
     + build_alternation(
-        """(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
+        f"""(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
         (?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
         (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
+        next (?:call|meeting|visit|session|review|appointment) (?:is|in|on|{MONTH}|{WEEKDAY}),
         no (?:need|rush), action items?, next steps?, reach out,
         (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
         send (?:an?|the|over), pass (?:along|on the), look (?:it|that) up,

@@ -16,8 +16,7 @@ REMINDER = build_alternation(
 OBLIGATION = build_alternation(
     r"""(?:do )?(?:need|have) to, (?:have (?:also |still |really |just )?)?got to, must, should,
     ought to, (?:had |would )?(?<!is )better, will,
-    (?:am |are )?(?:going|supposed|meant|planning) to,
-    want to, plan to, intend to, shall,
+    (?:am |are )?(?:going|supposed|meant|planning) to, want to, plan to, intend to, shall,
     (?:promised|agreed|offered|committed|volunteered|decided)(?: \w+)? to, would (?:like|love) to,
     (?:forgot|keep forgetting|keep meaning|(?:have )?been meaning) to, might want to, try to,
     remember to, aim to, be able to, (?:am|are) to, (?:am |are )?(?:fixing|hoping) to, hope to,

@@ -68,6 +68,8 @@ VERB_OR_SUBJECT = compile_phrase(rf"(?!{ADJECTIVAL_PARTICIPLE} \w){FINITE}|{SUBJ
 FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
 # A longer clause says something, however it opens.
 MAX_PHATIC_WORD_COUNT = 7
+# The words after the formula: "spoke | with Maya".
+MAX_PHATIC_REMAINDER_WORD_COUNT = 2
 
 
 def is_phatic(clause: str) -> bool:
@@ -89,5 +91,11 @@ def classify_fact(clause: str) -> ExtractionKind | None:
     """Return INTEREST or CONTEXT, or None if `clause` has no content to extract."""
     if INTEREST.search(clause) and not NEGATED_INTEREST.search(clause) and not is_phatic(clause):
         return ExtractionKind.INTEREST
-    is_empty = is_phatic(clause) and len(clause.split()) <= MAX_PHATIC_WORD_COUNT
-    return None if is_empty else ExtractionKind.CONTEXT
+    return None if _is_only_phatic(clause) else ExtractionKind.CONTEXT
+
+
+def _is_only_phatic(clause: str) -> bool:
+    match = PHATIC_CLAUSE.match(clause)
+    if not match or len(clause.split()) > MAX_PHATIC_WORD_COUNT:
+        return False
+    return len(clause[match.end() :].split()) <= MAX_PHATIC_REMAINDER_WORD_COUNT

@@ -81,7 +81,8 @@ DATED_RULES: list[tuple[str, Describer]] = [
         describe_awaited_present,
     ),
     (
-        rf"(?P<subject>{PERSON}) {FUTURE} {ADVERBS}(?!{LIFE_EVENT}\b){KNOWN_ACTION}",
+        rf"(?P<subject>{PERSON}|they(?= will decide)) {FUTURE} "
+        rf"{ADVERBS}(?!{LIFE_EVENT}\b){KNOWN_ACTION}",
         describe_awaited_action,
     ),
 ]

@@ -172,7 +172,8 @@ class NoteReader:
             # "The insurance certificate, he needs that by Monday", "Site visit - Thursday"
             is_event = not is_demand or (remark == "due" and has_verb(topic))
             kind = ExtractionKind.DATE if is_event else ExtractionKind.FOLLOWUP
-            self._extend_item(-1, clause, kind=kind, due_date=due_date, detail=None)
+            text = f"{topic}, due" if remark == "due" else topic
+            self._extend_item(-1, clause, kind=kind, text=text, due_date=due_date, detail=None)
         elif is_demand and (own_action := describe_follow_up(remark)):
             self._add_follow_up(clause, own_action, due_date)
         elif references.STATED_DEADLINE.search(remark):

@@ -7,23 +7,23 @@ _PLAIN_ACTIONS = split_phrases(
     """add, amend, apologise, apologize, approach, arrange, ask, assign, attach, bring, buy,
     calculate, cancel, catch up, chase, chase up, check back, check in, circle back, circulate,
     clarify, collate, come back, compare, compile, confirm, congratulate, coordinate, create,
-    deliver, dig out, dig up, discuss, double check, draw up, drop by, drop in, drop off,
-    enquire, enrol, enroll, escalate, expedite, explain, fetch, figure out, fill in, fill out,
-    finalise, finalize, find, find out, finish, fire off, flesh out, follow up, generate,
-    get back, get in touch, give, grab, hand over, inform, inquire, introduce, investigate,
-    invite, knock up, lend, line up, look into, look over, look up, loop back, loop in,
-    negotiate, nominate, notify, nudge, onboard, organise, organize, pass along, pass on,
-    pencil in, pick up, ping, pop in, pop round, prepare, prioritize, proofread, propose,
-    publish, pull together, put together, reach, reach back out, reach out, read over, rearrange,
-    rebook, recalculate, recommend, reconcile, reconnect, refer, reimburse, reissue, remind,
-    renew, reorder, replace, reply, reschedule, resend, reserve, resolve, respond, resubmit,
-    revise, revisit, rework, rewrite, rsvp, send, send over, set up, sign up, sort out, stop by,
-    submit, suggest, summarise, summarize, swing by, tell, thank, touch base, track down,
-    translate, type up, verify, wish, work out, work up, write, write back, write up, recheck,
-    reprice, requote, reprint, restock, retry, reconfirm, redraft, rerun, retouch, countersign,
-    notarize, inspect, assess, evaluate, obtain, locate, identify, determine, remeasure, refill,
-    reassess, resume talks, reengage, re-engage, call back, ring back, check on, check with,
-    hit up, chase down, nail down, firm up, price up, wrap up, draft up, retrieve"""
+    deliver, dig out, dig up, discuss, double check, draw up, drop by, drop in, drop off, enquire,
+    enrol, enroll, escalate, expedite, explain, fetch, figure out, fill in, fill out, finalise,
+    finalize, find, find out, finish, fire off, flesh out, follow up, generate, get back,
+    get in touch, give, grab, hand over, inform, inquire, introduce, investigate, invite, knock up,
+    lend, line up, look into, look over, look up, loop back, loop in, negotiate, nominate, notify,
+    nudge, onboard, organise, organize, pass along, pass on, pencil in, pick up, ping, pop in,
+    pop round, prepare, prioritize, proofread, propose, publish, pull together, put together, reach,
+    reach back out, reach out, read over, rearrange, rebook, recalculate, recommend, reconcile,
+    reconnect, refer, reimburse, reissue, remind, renew, reorder, replace, reply, reschedule,
+    resend, reserve, resolve, respond, resubmit, revise, revisit, rework, rewrite, rsvp, send,
+    send over, set up, sign up, sort out, stop by, submit, suggest, summarise, summarize, swing by,
+    tell, thank, touch base, track down, translate, type up, verify, wish, work out, work up, write,
+    write back, write up, recheck, reprice, requote, reprint, restock, retry, reconfirm, redraft,
+    rerun, retouch, countersign, notarize, inspect, assess, evaluate, obtain, locate, identify,
+    determine, remeasure, refill, reassess, resume talks, reengage, re-engage, call back, ring back,
+    check on, check with, swing back, hit up, chase down, nail down, firm up, price up, wrap up,
+    draft up, retrieve"""
 )
 # Verbs that are also nouns or describe facts, so they need an object or a cue.
 _AMBIGUOUS_ACTIONS = split_phrases(
@@ -37,10 +37,10 @@ _AMBIGUOUS_ACTIONS = split_phrases(
     redo, refund, register, release, remove, repair, request, research, return, review, ring, run,
     say, scan, schedule, scope, see, set, settle, share, ship, shoot, show, sign, sketch, slack,
     sort, source, speak, start, swap, sync, take, talk, test, text, transfer, treat, try, tweak,
-    update, upload, visit, walk, whatsapp, wire, work, debrief, warn, hold, patch, paint, service,
-    serve, run by, estimate, bid, list, pack, load, clean, tag, use, cut, close, open up, recall,
-    loop, link, screen, interview, shortlist, rsvp, bump, nag, zoom, venmo, comp, waive, bind,
-    lodge, stage, survey, redline, revert, enter, switch, trim, cost"""
+    update, upload, visit, walk, whatsapp, wire, work, decide, pick, debrief, warn, hold, patch,
+    paint, service, serve, run by, estimate, bid, list, pack, load, clean, tag, use, cut, close,
+    open up, recall, loop, link, screen, interview, shortlist, rsvp, bump, nag, zoom, venmo, comp,
+    waive, bind, lodge, stage, survey, redline, revert, enter, switch, trim, cost"""
 )
 ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
@@ -64,12 +64,11 @@ AWAITED_ACTION = build_alternation(
     reach out, be in touch, check, look (?:at|over|into), take a look, pay,
     (?:get|give|tell|update|ping|shoot|drop|loop|flick|message|invoice|contact|phone) (?:me|us),
     run (?:it|this|that|the), pass, (?:talk|speak) (?:to|with), ask, think (?:about it|it over),
-    make an intro(?:duction)?, have an? (?:answer|decision),
-    find out, drop (?:it |them )?(?:off|by), deliver,
-    bring, set up, schedule, make a decision, submit, wire, mail, return, approve, provide,
-    put together, keep (?:me|us), have \w+(?: \w+)? (?:for|to) (?:me|us),
-    (?!love|like|hate|need|want)\w+ (?:it|them),
-    (?:scan|print|post|upload|ship|finish|fill|look) that, decide, dig (?:out|up),
+    make an intro(?:duction)?, have an? (?:answer|decision), find out,
+    drop (?:it |them )?(?:off|by), deliver, bring, set up, schedule, make a decision, submit, wire,
+    mail, return, approve, provide, put together, keep (?:me|us),
+    have \w+(?: \w+)? (?:for|to) (?:me|us), (?!love|like|hate|need|want)\w+ (?:it|them),
+    (?:scan|print|post|upload|ship|finish|fill|look) that, dig (?:out|up),
     have \w+(?: \w+)? (?:back|ready|done|over), fill (?:in|out), draft, write, upload, fax, pull,
     read, countersign, chase, get (?!married|a new|better|\w+ed\b)\w+"""
 )
