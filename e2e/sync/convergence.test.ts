@@ -20,7 +20,7 @@ import {
 } from './assertions'
 import { createRandom } from './random'
 import { addFile } from './randomActions'
-import { runScenario, synchronizeAll } from './runScenario'
+import { runScenario, synchronizeAll, waitForExtractions } from './runScenario'
 import { startSimulatedDevice } from './simulatedDevice'
 
 const SEED_COUNT = Number(process.env.CONVERGENCE_SEEDS ?? 20)
@@ -51,6 +51,8 @@ describe('two devices and the server', { concurrency: 4 }, () => {
       test.after(shutDown)
 
       await runScenario(devices, api, createRandom(String(seed)))
+      await synchronizeAll(devices)
+      await waitForExtractions(api)
       await synchronizeAll(devices)
 
       await assertEqualToServer(devices, api)

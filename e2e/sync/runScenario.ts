@@ -8,7 +8,10 @@ import {
   restoreFailedEdits,
 } from '@/services/sync/unsentChanges'
 import type { WarmlistApi } from '@/types/generated'
+import type { AnyFields } from '@/types/records'
 
+import { fetchRecords } from '../support/accounts'
+import { waitUntil } from '../support/waitUntil'
 import type { Random } from './random'
 import { changeRandomFile, editRandomField } from './randomActions'
 import { buildRandomChanges } from './randomChanges'
@@ -73,6 +76,14 @@ export async function synchronizeAll(devices: SimulatedDevice[]): Promise<void> 
     device.network = 'online'
     await synchronizeWithUploads(device)
   }
+}
+
+/** The server extracts each pushed touch note in a job, which writes records after the push. */
+export async function waitForExtractions(api: WarmlistApi): Promise<void> {
+  await waitUntil('no note is extracting', async () => {
+    const notes: AnyFields[] = (await fetchRecords(api))('voiceNotes')
+    return notes.every(({ status }) => status !== 'extracting')
+  })
 }
 
 /** Plays random user actions and faults on `devices`, and leaves them offline. */
