@@ -105,7 +105,7 @@ describe('the morning reminder', () => {
 
     await act(() => createFollowUp(account, 'contact-1', values))
 
-    await waitFor(() => expect(reminders.weeklyReminders[0]?.body).toMatch(/^1 follow-up is due/))
+    await waitFor(() => expect(reminders.weeklyReminders[0]?.body).toMatch(/^1 follow-up due/))
   })
 
   it('is cancelled on sign-out', async () => {

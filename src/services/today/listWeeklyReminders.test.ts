@@ -20,8 +20,8 @@ it('counts what is due by the day of each reminder', () => {
 
   expect(reminders.slice(0, 3).map(({ body }) => body)).toEqual([
     "See who's worth a hello today.",
-    "1 follow-up is due. See who's worth a hello today.",
-    "2 follow-ups are due. See who's worth a hello today.",
+    "1 follow-up due by 13 Jan, as of 12 Jan. See who's worth a hello today.",
+    "2 follow-ups due by 14 Jan, as of 12 Jan. See who's worth a hello today.",
   ])
 })
 
@@ -38,6 +38,6 @@ it("counts by the user's date on a device whose date is earlier", () => {
     weekday: 2,
     hour: 22,
     minute: 0,
-    body: "1 follow-up is due. See who's worth a hello today.",
+    body: "1 follow-up due, as of 12 Jan. See who's worth a hello today.",
   })
 })

@@ -5,7 +5,12 @@ import { countDueFollowUps } from '@/services/followUps/dueGroups'
 import type { OpenFollowUp } from '@/services/followUps/readOpenFollowUps'
 import { formatCount } from '@/utils/text'
 import { computeReminderTime, type ReminderTimeOptions } from '@/utils/time/computeReminderTime'
-import { addCalendarDays, getMinuteOfDay, toCalendarDate } from '@/utils/time/dates'
+import {
+  addCalendarDays,
+  formatShortDate,
+  getMinuteOfDay,
+  toCalendarDate,
+} from '@/utils/time/dates'
 
 /** The first date on which a clock in `timezone` shows `minuteOfDay` after `now`. */
 function getNextDate(now: Date, timezone: string, minuteOfDay: number): string {
@@ -13,11 +18,17 @@ function getNextDate(now: Date, timezone: string, minuteOfDay: number): string {
   return addCalendarDays(toCalendarDate(now, timezone), hasPassed ? 1 : 0)
 }
 
-/** Names nobody: it shows on the lock screen, and is written before the list is built. */
-function formatBody(dueCount: number): string {
+/**
+ * Names nobody: it shows on the lock screen, and is written before the list is built. The count
+ * names both of its dates, so that it stays true while the closed app cannot update it.
+ */
+function formatBody(openFollowUps: readonly OpenFollowUp[], date: string, today: string): string {
   const invitation = "See who's worth a hello today."
+  const dueCount = countDueFollowUps(openFollowUps, date)
   if (dueCount === 0) return invitation
-  return `${formatCount(dueCount, 'follow-up is', 'follow-ups are')} due. ${invitation}`
+  const dueBy = date === today ? '' : ` by ${formatShortDate(date, today)}`
+  const asOf = formatShortDate(today, today)
+  return `${formatCount(dueCount, 'follow-up')} due${dueBy}, as of ${asOf}. ${invitation}`
 }
 
 /**
@@ -30,11 +41,12 @@ export function listWeeklyReminders(
 ): WeeklyReminder[] {
   const { shortlistHour, userTimezone, deviceTimezone, now } = options
   const time = computeReminderTime(options)
+  const today = toCalendarDate(now, userTimezone)
   const firstUserDate = getNextDate(now, userTimezone, shortlistHour * 60)
   const firstDeviceDate = getNextDate(now, deviceTimezone, time.hour * 60 + time.minute)
   return Array.from({ length: 7 }, (_, dayCount) => ({
     ...time,
     weekday: getDay(parseISO(addCalendarDays(firstDeviceDate, dayCount))) + 1,
-    body: formatBody(countDueFollowUps(openFollowUps, addCalendarDays(firstUserDate, dayCount))),
+    body: formatBody(openFollowUps, addCalendarDays(firstUserDate, dayCount), today),
   }))
 }

@@ -31,3 +31,11 @@ it('cancels the notification of every weekday', async () => {
 
   expect([...mockScheduledIds]).toEqual([])
 })
+
+it('schedules nothing after a cancellation that overlaps an update', async () => {
+  const services = createReminderServices()
+
+  await Promise.all([services.scheduleReminder(WEEKEND), services.cancelReminder()])
+
+  expect([...mockScheduledIds]).toEqual([])
+})

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
@@ -13,6 +14,9 @@ import { onMeetingPromptOpened, scheduleMeetingPrompts } from './meetingPromptNo
 const REMINDER_ID = 'morning-reminder'
 const getWeekdayId = (weekday: number): string => `${REMINDER_ID}-${weekday}`
 const REMINDER_IDS = [REMINDER_ID, ...[1, 2, 3, 4, 5, 6, 7].map(getWeekdayId)]
+
+// An earlier update that finished last would restore an old count or a cancelled reminder.
+const scheduleMutex = new Mutex()
 
 function toPermission(status: Notifications.NotificationPermissionsStatus): ReminderPermission {
   if (status.granted) return 'granted'
@@ -40,6 +44,18 @@ function scheduleWeeklyReminder({ body, ...time }: WeeklyReminder): Promise<stri
   })
 }
 
+async function replaceReminders(weeklyReminders: WeeklyReminder[]): Promise<void> {
+  await createAndroidChannel()
+  await Promise.all([
+    Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
+    ...weeklyReminders.map(scheduleWeeklyReminder),
+  ])
+}
+
+async function cancelReminders(): Promise<void> {
+  await Promise.all(REMINDER_IDS.map((id) => Notifications.cancelScheduledNotificationAsync(id)))
+}
+
 export function createReminderServices(): ReminderServices {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
@@ -49,19 +65,10 @@ export function createReminderServices(): ReminderServices {
       return toPermission(await Notifications.requestPermissionsAsync())
     },
 
-    scheduleReminder: async (weeklyReminders) => {
-      await createAndroidChannel()
-      await Promise.all([
-        Notifications.cancelScheduledNotificationAsync(REMINDER_ID),
-        ...weeklyReminders.map(scheduleWeeklyReminder),
-      ])
-    },
+    scheduleReminder: (weeklyReminders) =>
+      scheduleMutex.runExclusive(() => replaceReminders(weeklyReminders)),
 
-    cancelReminder: async () => {
-      await Promise.all(
-        REMINDER_IDS.map((id) => Notifications.cancelScheduledNotificationAsync(id)),
-      )
-    },
+    cancelReminder: () => scheduleMutex.runExclusive(cancelReminders),
 
     // A tap that launches the app needs no listener, because the app starts on Today.
     onReminderOpened: (listener) => {
