@@ -114,7 +114,6 @@ export function NoteReview({ note }: { note: VoiceNote }) {
         note={touch ? { ...note, transcript: touch.note } : note}
         onEditText={() => setIsEditingText(true)}
       />
-      {renderProgress()}
       {progress.stage === 'done' && review.meeting.isOffered && (
         <RowGroup>
           <SwitchRow
@@ -125,6 +124,7 @@ export function NoteReview({ note }: { note: VoiceNote }) {
           />
         </RowGroup>
       )}
+      {renderProgress()}
       {progress.stage === 'done' && (
         <OpenFollowUpsField
           contactIds={review.completions.contactIds}

@@ -19,6 +19,8 @@ it.each([
   'Call back Friday about pricing',
   'coffee w/ her next week',
   'lunch with him on the 25th',
+  'dinner w/ him sat',
+  'call w/ her asap',
   'Set up a quick call with her',
   'We met in 2019 at a conference',
   'He met his quota',

@@ -31,7 +31,7 @@ const PRAISE =
   '(?:(?:very|really) )?(?:good|great|nice|lovely|productive|useful|positive|tough|awkward|long)'
 const DETAIL = '(?:(?:quick|short|brief|first|intro|discovery|site|\\d+ ?min\\w*) )*'
 const PLANNED_TIME =
-  /\b(?:tomorrow|tmrw?|tonight|next|soon|sometime|later|mon|tues?|wed|thu(?:rs?)?|fri|(?:mon|tues|wednes|thurs|fri|satur|sun)day|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec|january|february|march|april|june|july|august|september|october|november|december|\d+(?:st|nd|rd|th)|\d+\/\d+|in (?:\d|an? |two|three)\w*)\b|\?/
+  /\b(?:tomorrow|tmrw?|tonight|next|soon|sometime|later|asap|tbd|in may|sat|sun|mon|tues?|wed|thu(?:rs?)?|fri|(?:mon|tues|wednes|thurs|fri|satur|sun)day|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec|january|february|march|april|june|july|august|september|october|november|december|\d+(?:st|nd|rd|th)|\d+\/\d+|in (?:\d|an? |two|three)\w*)\b|\?/
 const DISTANT_PAST = /\b(?:ago|last (?:month|year)|in (?:19|20)\d\d)\b/
 
 function isConversation(clause: string, { nouns, verbs }: ChannelWords): boolean {
