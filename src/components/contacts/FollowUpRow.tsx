@@ -26,10 +26,18 @@ export function FollowUpRow({ followUp, contactName, onPress, guardToggle }: Fol
     <View style={styles.row}>
       <DoneCheckbox followUp={followUp} guardToggle={guardToggle} />
       <Touchable onPress={onPress} style={styles.text}>
-        <AppText color={done ? 'textSecondary' : 'textPrimary'} style={done && styles.doneText}>
+        <AppText
+          color={done ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={3}
+          style={done && styles.doneText}
+        >
           {text}
         </AppText>
-        {contactName ? <AppText variant="secondary">{contactName}</AppText> : null}
+        {contactName ? (
+          <AppText variant="secondary" numberOfLines={1}>
+            {contactName}
+          </AppText>
+        ) : null}
       </Touchable>
       {!done && (
         <DueDateButton followUp={followUp} today={today} onPress={() => setIsRescheduling(true)} />
