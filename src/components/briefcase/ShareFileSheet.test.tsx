@@ -1,7 +1,8 @@
 import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import { screen, waitFor } from '@testing-library/react-native'
 
-import { buildBriefcaseFile, buildContact } from '@test/builders'
+import { buildBriefcaseFile, buildContact, buildFollowUp } from '@test/builders'
 import { renderComponent } from '@test/render'
 
 import { ShareFileSheet } from './ShareFileSheet'
@@ -14,6 +15,7 @@ async function renderSheet(briefcaseFiles = [buildBriefcaseFile({ name: 'Deck.pd
       records: {
         contacts: [buildContact({ id: 'contact-1', name: 'Maya Okafor' })],
         briefcaseFiles,
+        followUps: [buildFollowUp({ text: 'Send the deck' })],
       },
       setUpServer: (server) => server.on('GET /briefcase/{id}/content', () => new ArrayBuffer(1)),
     },
@@ -39,6 +41,16 @@ it('records who got the file once the user confirms', async () => {
       { contactId: 'contact-1', sharedFileName: 'Deck.pdf' },
     ]),
   )
+})
+
+it('completes the follow-up that the user ticks', async () => {
+  const { server } = await renderSheet()
+  await pressButton('Share Deck.pdf')
+  await pressByRole('checkbox', 'Send the deck')
+
+  await pressButton('Yes, add to timeline')
+
+  await waitFor(() => expect(server.getRecords('followUps')).toMatchObject([{ done: true }]))
 })
 
 it('closes without a touch when the file was not sent', async () => {
