@@ -30,6 +30,12 @@ it('ticks the follow-up that the assistant chose', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Send the deck' })).toBeChecked()
 })
 
+it('reminds the user to add what they owe to a reopened draft', async () => {
+  await renderDraftScreen({ records: { followUps: [DECK], drafts: [DECK_DRAFT] } })
+
+  expect(await screen.findByText(/add it before you send/)).toBeOnTheScreen()
+})
+
 it('does not tick what the contact owes', async () => {
   await renderDraftScreen({ followUpId: 'order', records: { followUps: [ORDER] } })
 

@@ -1,3 +1,4 @@
+import re
 from uuid import uuid4
 
 import pytest
@@ -18,13 +19,41 @@ def contact_id(account):
 
 
 def test_draft_names_the_follow_up_that_the_assistant_chose(account, contact_id):
-    follow_up_id = add_follow_up(account, contact_id, "Send the deck")
+    follow_up_id = add_follow_up(account, contact_id, "Follow up about the quote")
 
     assert create_draft(account, contact_id)["followUpId"] == follow_up_id
 
 
+def test_draft_names_no_follow_up_that_it_only_promises(account, contact_id):
+    add_follow_up(account, contact_id, "Send the deck")
+
+    draft = create_draft(account, contact_id)
+
+    assert (draft["followUpId"], draft["basedOn"]) == (None, ["Deck follow-up"])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_pattern"),
+    [
+        ("Send the quote", r"send.* the quote"),
+        ("Look over her proposal", r"(back to you|thoughts) .*your proposal"),
+        ("Get back to her on pricing", r"(back to you|answer) .*pricing"),
+        ("Get back to her", r"back to you|answer|reply"),
+    ],
+)
+def test_requested_follow_up_is_performed_and_not_promised(
+    account, contact_id, text, expected_pattern
+):
+    follow_up_id = add_follow_up(account, contact_id, text, dueDate="2027-01-11")
+
+    body = create_draft(account, contact_id, followUpId=follow_up_id)["body"]
+
+    assert re.search(expected_pattern, body)
+    assert not re.search(r"\b(owe|still|forgotten|soon|shortly|attached)\b", body)
+
+
 def test_draft_names_no_follow_up_that_it_does_not_mention(account, contact_id):
-    add_follow_up(account, contact_id, "Send the deck", dueDate="2027-09-01")
+    add_follow_up(account, contact_id, "Follow up about the quote", dueDate="2027-09-01")
 
     assert create_draft(account, contact_id)["followUpId"] is None
 

@@ -7,11 +7,13 @@ import { StyleSheet, View } from 'react-native'
 
 import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
 import { Button } from '@/components/shared/buttons/Button'
+import { AppText } from '@/components/shared/content/AppText'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { spacing } from '@/constants/theme'
+import { useRecord } from '@/hooks/data/useRecord'
 import { useDraftEditor } from '@/hooks/drafts/useDraftEditor'
 import { useDraftSending } from '@/hooks/drafts/useDraftSending'
 import { useConfirm } from '@/hooks/shared/useConfirm'
@@ -37,11 +39,12 @@ const REPLACE_CONFIRMATION = {
 }
 
 export function DraftComposer(props: DraftSources) {
-  const { contact, followUp } = props
+  const { contact } = props
   const confirm = useConfirm()
   const editor = useDraftEditor(props)
   const { draft, isGenerating } = editor
-  const sending = useDraftSending(props, draft)
+  const followUp = useRecord('followUps', draft.followUpId).data ?? props.followUp
+  const sending = useDraftSending({ ...props, followUp }, draft)
   const hasText = draft.body.trim() !== ''
 
   async function confirmRegeneration() {
@@ -104,6 +107,11 @@ export function DraftComposer(props: DraftSources) {
         <DraftEditorSkeleton />
       ) : (
         <DraftEditorCard key={draft.id} draft={draft} onChange={editor.editText} />
+      )}
+      {followUp?.owner === 'user' && (
+        <AppText variant="secondary">
+          If you owe a file, a link or an answer, add it before you send.
+        </AppText>
       )}
       <BasedOnSection labels={draft.basedOn} />
       <AllowanceNotice limit="drafts" />

@@ -2,7 +2,6 @@ import { useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
 import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
-import { useRecord } from '@/hooks/data/useRecord'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
@@ -40,11 +39,9 @@ export function useDraftSending(
   const goBack = useGoBack()
   const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false)
-  const draftFollowUp = useRecord('followUps', draft.followUpId ?? followUp?.id).data
   const [chosenIds, setChosenIds] = useState<string[]>()
   // Asking the contact for something that they owe does not complete it.
-  const completedFollowUpIds =
-    chosenIds ?? (draftFollowUp?.owner === 'user' ? [draftFollowUp.id] : [])
+  const completedFollowUpIds = chosenIds ?? (followUp?.owner === 'user' ? [followUp.id] : [])
 
   function openChannel(channel: DraftChannel): Promise<void> {
     if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))

@@ -49,11 +49,13 @@ export function useShortlistActions(): ShortlistActions {
   }
 
   return {
-    openDraft: ({ contact, signal }) => {
-      navigation.navigate('Draft', {
-        contactId: contact.id,
-        signalId: isSignalUnanswered(signal, contact) ? signal.id : undefined,
-      })
+    openDraft: ({ contact, signal, followUp }) => {
+      // A card lists a follow-up before its date, when it is too early to chase the contact.
+      const isAwaited = followUp?.owner === 'contact' && (followUp.dueDate ?? today) >= today
+      const topic = isSignalUnanswered(signal, contact)
+        ? { signalId: signal.id }
+        : { followUpId: isAwaited ? undefined : followUp?.id }
+      navigation.navigate('Draft', { contactId: contact.id, ...topic })
     },
     openLogSheet: (entry) => setSheet({ entry, visibleKind: 'log' }),
     openSnoozeSheet: (entry) => setSheet({ entry, visibleKind: 'snooze' }),

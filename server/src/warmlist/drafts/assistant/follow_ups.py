@@ -56,6 +56,14 @@ _MATCHERS = (
 )
 # Actions that the contact owns. They are used only after the follow-up's `due_date`.
 AWAITED_KEYS = ("awaited_task", "awaited_news", "awaited_reply")
+# Maps each phrase key that only promises an action to the key of a message that performs it.
+FULFILLMENT_KEYS = {
+    "delivery": "handover",
+    "review": "feedback",
+    "reply": "answer",
+    "investigation": "answer",
+    "late_reply": "general_answer",
+}
 
 
 def find_follow_up(
@@ -69,11 +77,17 @@ def find_follow_up(
     for follow_up in follow_ups:
         text, due_date = note_text.normalize_text(follow_up.text, contact_name), follow_up.due_date
         item = _match_action(text) if follow_up.owner == "user" else _match_awaited_action(text)
-        if item and (
-            follow_up.is_requested
-            or _is_applicable_today(item, due_date, today, has_recent_conversation)
+        if item is None:
+            continue
+        fulfillment_key = FULFILLMENT_KEYS.get(item.phrase_keys[0])
+        if follow_up.is_requested and fulfillment_key:
+            return replace(item, phrase_keys=(fulfillment_key,), follow_up_id=follow_up.id)
+        if follow_up.is_requested or _is_applicable_today(
+            item, due_date, today, has_recent_conversation
         ):
-            return replace(_add_timing(item, due_date, today), follow_up_id=follow_up.id)
+            # Sending a promise must not complete the follow-up, so the item does not name it.
+            follow_up_id = None if fulfillment_key else follow_up.id
+            return replace(_add_timing(item, due_date, today), follow_up_id=follow_up_id)
     return None
 
 

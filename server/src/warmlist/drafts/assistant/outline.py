@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 
 from warmlist.drafts.assistant import note_text, openings
 from warmlist.drafts.assistant.content_items import ContentItem
-from warmlist.drafts.assistant.follow_ups import AWAITED_KEYS, find_follow_up
+from warmlist.drafts.assistant.follow_ups import AWAITED_KEYS, FULFILLMENT_KEYS, find_follow_up
 from warmlist.drafts.assistant.style import Length
 from warmlist.drafts.assistant.topics import find_topics
 from warmlist.drafts.generator import DraftRequest
@@ -13,7 +13,7 @@ from warmlist.signals.events import SignalKind
 MAX_RECENT_TOUCH_AGE_DAYS = 14
 
 # The actions that the user owns. An outline with a sympathetic tone allows no others.
-_USER_ACTION_KEYS = ("delivery", "review", "reply", "late_reply", "investigation", "call")
+_USER_ACTION_KEYS = (*FULFILLMENT_KEYS, *FULFILLMENT_KEYS.values(), "call")
 # The actions that request something from the contact. A draft with a signal excludes them.
 _REQUEST_KEYS = (*AWAITED_KEYS, "request", "check_in")
 
