@@ -2,15 +2,13 @@ import { useState } from 'react'
 import { ScrollView } from 'react-native'
 
 import { AppText } from '@/components/shared/content/AppText'
-import { Avatar } from '@/components/shared/content/Avatar'
-import { ListRow } from '@/components/shared/content/ListRow'
-import { RowGroup } from '@/components/shared/content/RowGroup'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Sheet } from '@/components/shared/overlays/Sheet'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
 import type { Contact } from '@/types/contacts'
-import { formatPosition } from '@/utils/contacts/contactLabels'
 import { getFirstName } from '@/utils/text'
+
+import { ContactResults } from './ContactResults'
 
 export type PickedContact = Pick<Contact, 'id' | 'name'>
 
@@ -51,17 +49,7 @@ export function ContactPickerSheet({
       )}
       {results && results.length > 0 && (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <RowGroup>
-            {results.map((contact) => (
-              <ListRow
-                key={contact.id}
-                title={contact.name}
-                subtitle={formatPosition(contact) || contact.email}
-                leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
-                onPress={() => onPick(contact)}
-              />
-            ))}
-          </RowGroup>
+          <ContactResults contacts={results} onPick={onPick} />
         </ScrollView>
       )}
     </Sheet>

@@ -4,15 +4,13 @@ import { useState } from 'react'
 
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { AppText } from '@/components/shared/content/AppText'
-import { Avatar } from '@/components/shared/content/Avatar'
-import { ListRow } from '@/components/shared/content/ListRow'
-import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Field } from '@/components/shared/fields/Field'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
 import { useRecord } from '@/hooks/data/useRecord'
 import type { ContactSummary } from '@/services/contacts/listContacts'
-import { formatPosition } from '@/utils/contacts/contactLabels'
+
+import { ContactResults } from './ContactResults'
 
 const MAX_RESULT_COUNT = 4
 
@@ -32,17 +30,7 @@ function ContactSearch({ excludedIds, onPick }: ContactSearchProps) {
         </AppText>
       )}
       {searchText !== '' && results && results.length > 0 && (
-        <RowGroup>
-          {results.map((contact) => (
-            <ListRow
-              key={contact.id}
-              title={contact.name}
-              subtitle={formatPosition(contact) || contact.email}
-              leading={<Avatar name={contact.name} tier={contact.tier} size={36} />}
-              onPress={() => onPick(contact)}
-            />
-          ))}
-        </RowGroup>
+        <ContactResults contacts={results} onPick={onPick} />
       )}
     </>
   )
