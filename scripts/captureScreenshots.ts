@@ -43,6 +43,10 @@ async function captureScreens(page: Page): Promise<void> {
   await saveScreenshot(page, 'desktop')
   await page.setViewportSize(PHONE_VIEWPORT)
 
+  await pressControl(page, 'button', /Palma Travel proposal/)
+  await saveScreenshot(page, 'meeting')
+  await pressControl(page, 'button', 'Back')
+
   await leadCard.getByRole('button').first().click()
   await saveScreenshot(page, 'contact')
   await pressControl(page, 'button', 'Back')

@@ -16,6 +16,7 @@ NOTES = {
         "Good coffee with Maya. Budget is approved, and she's training for her first marathon.",
         True,
     ),
+    "Gabriel Costa": ("They are opening an office in Lisbon. He loves trail running.", True),
     "Daniel Reyes": (
         "Quick call with Daniel. I said I'd introduce him to our photographer next week. "
         "Their new studio opens next month, and he's really into sailing.",
