@@ -104,11 +104,11 @@ export function TodayScreen() {
             {entries.some(({ contact }) => contact.isCadenceDeferred) && <KeyPeoplePrompt />}
             {isCaughtUp && <CaughtUpNotice />}
             {renderLead()}
-            <NotesToReview />
             <FollowUpStrip onOpenContact={openContact} />
             {openEntries.length > 1 && (
               <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
             )}
+            <NotesToReview />
             <DoneEntries entries={doneEntries} onOpenContact={openContact} />
             <PostponedEntries
               entries={filterEntries('skipped', 'snoozed')}
