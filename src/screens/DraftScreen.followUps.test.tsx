@@ -36,6 +36,15 @@ it('reminds the user to add what they owe to a reopened draft', async () => {
   expect(await screen.findByText(/add it before you send/)).toBeOnTheScreen()
 })
 
+it('does not tick a follow-up that the draft only promises', async () => {
+  const draft = { ...DECK_DRAFT, body: 'I still owe you the deck', isPromise: true }
+  await renderDraftScreen({ records: { followUps: [DECK], drafts: [draft] } })
+
+  await sendDraft('I still owe you the deck')
+
+  expect(await screen.findByRole('checkbox', { name: 'Send the deck' })).not.toBeChecked()
+})
+
 it('does not tick what the contact owes', async () => {
   await renderDraftScreen({ followUpId: 'order', records: { followUps: [ORDER] } })
 

@@ -13,6 +13,9 @@ export type DraftText = { subject: string; body: string }
 
 /** What the editor shows. A draft that the user writes has no record until it is first saved. */
 export type EditableDraft = DraftText &
-  Pick<Draft, 'id' | 'contactId' | 'followUpId' | 'channel' | 'basedOn' | 'isGenerated'> & {
+  Pick<
+    Draft,
+    'id' | 'contactId' | 'followUpId' | 'channel' | 'basedOn' | 'isGenerated' | 'isPromise'
+  > & {
     isEdited: boolean
   }

@@ -24,12 +24,30 @@ def test_draft_names_the_follow_up_that_the_assistant_chose(account, contact_id)
     assert create_draft(account, contact_id)["followUpId"] == follow_up_id
 
 
-def test_draft_names_no_follow_up_that_it_only_promises(account, contact_id):
+def test_unrequested_delivery_is_a_promise(account, contact_id):
     add_follow_up(account, contact_id, "Send the deck")
 
-    draft = create_draft(account, contact_id)
+    assert create_draft(account, contact_id)["isPromise"] is True
 
-    assert (draft["followUpId"], draft["basedOn"]) == (None, ["Deck follow-up"])
+
+@pytest.mark.parametrize(
+    ("text", "is_expected_promise"),
+    [
+        ("Return her book", True),
+        ("Drop off the samples", True),
+        ("Introduce her to Sam", True),
+        ("Send the deck", False),
+        ("Follow up about the quote", False),
+    ],
+)
+def test_requested_action_is_a_promise_if_no_message_performs_it(
+    account, contact_id, text, is_expected_promise
+):
+    follow_up_id = add_follow_up(account, contact_id, text)
+
+    draft = create_draft(account, contact_id, followUpId=follow_up_id)
+
+    assert draft["isPromise"] is is_expected_promise
 
 
 @pytest.mark.parametrize(

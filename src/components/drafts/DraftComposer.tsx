@@ -108,7 +108,7 @@ export function DraftComposer(props: DraftSources) {
       ) : (
         <DraftEditorCard key={draft.id} draft={draft} onChange={editor.editText} />
       )}
-      {followUp?.owner === 'user' && (
+      {followUp?.owner === 'user' && !draft.isPromise && (
         <AppText variant="secondary">
           If you owe a file, a link or an answer, add it before you send.
         </AppText>

@@ -40,8 +40,9 @@ export function useDraftSending(
   const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
   const [isConfirmationVisible, setIsConfirmationVisible] = useState(false)
   const [chosenIds, setChosenIds] = useState<string[]>()
-  // Asking the contact for something that they owe does not complete it.
-  const completedFollowUpIds = chosenIds ?? (followUp?.owner === 'user' ? [followUp.id] : [])
+  // Neither asking for what the contact owes nor repeating a promise completes a follow-up.
+  const isFulfilled = followUp?.owner === 'user' && !draft.isPromise
+  const completedFollowUpIds = chosenIds ?? (isFulfilled ? [followUp.id] : [])
 
   function openChannel(channel: DraftChannel): Promise<void> {
     if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))

@@ -23,7 +23,7 @@ function getDefaultChannel(contact: Pick<Contact, 'email' | 'phone'>): DraftChan
 }
 
 function toEditableDraft(draft: Draft): EditableDraft {
-  const { id, contactId, followUpId, channel, body, basedOn, isGenerated } = draft
+  const { id, contactId, followUpId, channel, body, basedOn, isGenerated, isPromise } = draft
   const isEdited = !isGenerated || draft.updatedAt > draft.createdAt
   return {
     id,
@@ -34,6 +34,7 @@ function toEditableDraft(draft: Draft): EditableDraft {
     body,
     basedOn,
     isGenerated,
+    isPromise,
     isEdited,
   }
 }
@@ -51,6 +52,7 @@ export function createBlankDraft(
     body: signal?.opener ?? '',
     basedOn: [],
     isGenerated: false,
+    isPromise: false,
     isEdited: false,
   }
 }

@@ -63,6 +63,8 @@ class GeneratedDraft:
     """Short labels of the facts that `body` uses."""
     follow_up_id: UUID | None = None
     """The follow-up that `body` is about, if the generator can tell."""
+    is_promise: bool = False
+    """`body` only promises the follow-up's action, so sending it does not complete it."""
 
 
 @dataclass(frozen=True)

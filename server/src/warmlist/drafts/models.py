@@ -22,4 +22,5 @@ class Draft(ContactChildRow, table=True):
     body: str
     based_on: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     is_generated: bool = False
+    is_promise: bool = False
     sent: bool = False

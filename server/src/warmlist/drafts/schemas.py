@@ -23,6 +23,7 @@ class DraftRecord(ContactChildRecord):
     body: str
     based_on: list[str]
     is_generated: bool
+    is_promise: bool
     sent: bool
 
 

@@ -66,6 +66,7 @@ def create_generated_draft(
         body=generated.body,
         based_on=list(generated.based_on),
         is_generated=True,
+        is_promise=generated.is_promise,
         created_at=write.now,
         updated_at=write.now,
     )

@@ -11,6 +11,7 @@ import { addArchiveAndEvidence } from './009_addArchiveAndEvidence'
 import { addOwnersAndSharedNotes } from './010_addOwnersAndSharedNotes'
 import { addNoteReviewFields } from './011_addNoteReviewFields'
 import { addDraftFollowUp } from './012_addDraftFollowUp'
+import { addDraftPromise } from './013_addDraftPromise'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -25,4 +26,5 @@ export const MIGRATIONS: readonly string[] = [
   addOwnersAndSharedNotes,
   addNoteReviewFields,
   addDraftFollowUp,
+  addDraftPromise,
 ]

@@ -99,6 +99,7 @@ export const drafts = sqliteTable(
     sent: booleanColumn(),
     basedOn: jsonColumn<string[]>().default([]),
     isGenerated: booleanColumn(),
+    isPromise: booleanColumn(),
   },
   (table) => [index('draftsByContact').on(table.contactId, table.createdAt)],
 )

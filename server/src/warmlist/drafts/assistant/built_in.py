@@ -3,6 +3,7 @@
 from dataclasses import replace
 from datetime import date
 
+from warmlist.drafts.assistant.follow_ups import PROMISE_KEYS
 from warmlist.drafts.assistant.layout import format_body
 from warmlist.drafts.assistant.openings import build_signal_item
 from warmlist.drafts.assistant.outline import build_outline
@@ -37,6 +38,7 @@ class BuiltInDraftGenerator:
             body=style.apply_case(format_body(paragraphs, style, request)),
             based_on=tuple(item.label for item in items if item.label),
             follow_up_id=next((item.follow_up_id for item in items if item.follow_up_id), None),
+            is_promise=any(item.phrase_keys[0] in PROMISE_KEYS for item in items),
         )
 
     def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:

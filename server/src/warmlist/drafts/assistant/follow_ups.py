@@ -64,6 +64,8 @@ FULFILLMENT_KEYS = {
     "investigation": "answer",
     "late_reply": "general_answer",
 }
+# A message with one of these keys leaves its follow-up open.
+PROMISE_KEYS = (*FULFILLMENT_KEYS, "drop_off", "return", "introduction")
 
 
 def find_follow_up(
@@ -85,9 +87,7 @@ def find_follow_up(
         if follow_up.is_requested or _is_applicable_today(
             item, due_date, today, has_recent_conversation
         ):
-            # Sending a promise must not complete the follow-up, so the item does not name it.
-            follow_up_id = None if fulfillment_key else follow_up.id
-            return replace(_add_timing(item, due_date, today), follow_up_id=follow_up_id)
+            return replace(_add_timing(item, due_date, today), follow_up_id=follow_up.id)
     return None
 
 

@@ -1,0 +1,3 @@
+export const addDraftPromise = `
+ALTER TABLE "drafts" ADD "isPromise" integer DEFAULT false NOT NULL;
+`
