@@ -1,10 +1,12 @@
-import time
+import cProfile
 from datetime import date
 
 from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
+from warmlist.voice_notes.extraction.clauses import MAX_CLAUSE_LENGTH, split_clauses
 from warmlist.voice_notes.extraction.extractor import RuleBasedExtractor
+from warmlist.voice_notes.extraction.mapped_text import MappedText
 
 WEDNESDAY = date(2027, 1, 13)
 TOKENS = [
@@ -19,22 +21,39 @@ def extract_items(text):
     return RuleBasedExtractor().extract_items(text, WEDNESDAY, "Maya Okafor", "US")
 
 
-def measure_cpu_seconds(unit, length):
-    text = f"call {(unit * length)[:length]} x"
-    start_time = time.process_time()
-    extract_items(text)
-    return time.process_time() - start_time
+def build_note(unit, length):
+    return f"call {(unit * length)[:length]} x"
 
 
-@settings(deadline=None, max_examples=15)
+def count_function_calls(text):
+    extract_items(text)  # Fills the cache of compiled patterns.
+    with cProfile.Profile() as profile:
+        extract_items(text)
+    return sum(entry.callcount for entry in profile.getstats())
+
+
+@settings(deadline=None, max_examples=10, derandomize=True)
 @given(texts)
 @example(",")
 @example("also, ")
-def test_cpu_time_is_linear_in_the_length_of_the_note(unit):
-    # Eight times the length takes 8 times as long if linear, and 64 times if quadratic.
-    short_seconds = max(measure_cpu_seconds(unit, 500), 0.02)
+def test_function_call_count_is_linear_in_the_length_of_the_note(unit):
+    # Four times the length takes 4 times the calls if linear, and 16 times if quadratic.
+    short_call_count = count_function_calls(build_note(unit, 500))
 
-    assert measure_cpu_seconds(unit, 4000) < 30 * short_seconds
+    assert count_function_calls(build_note(unit, 2000)) < 8 * short_call_count
+
+
+@settings(deadline=None, max_examples=10, derandomize=True)
+@given(texts)
+@example(",")
+@example("also, ")
+def test_clause_patterns_see_a_bounded_part_of_a_long_note(unit):
+    # A call count misses backtracking inside one pattern, which this bound keeps constant.
+    note = MappedText.from_source(build_note(unit, 3990))
+
+    assert all(
+        len(clause.text) < 2 * MAX_CLAUSE_LENGTH for clause in split_clauses(note, WEDNESDAY)
+    )
 
 
 @settings(deadline=None)

@@ -146,6 +146,57 @@ def test_back_reference_counts_from_the_previous_event():
     ]
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "look up whether his LLC can elect s-corp mid year",
+        "check whether the grant closes in april",
+        "remind her rent goes up in july",
+        "ask about her trip in june",
+        "retiring in dec",
+        "workshop for 30 ppl in nov",
+    ],
+)
+def test_date_of_a_topic_or_a_circumstance_dates_nothing(text):
+    assert [due_date for _, _, due_date in extract_items(text)] == [None]
+
+
+def test_follow_up_after_another_has_no_date_of_its_own():
+    assert extract_items("file it by friday, mail her copies after") == [
+        ("followup", "File it", "2027-01-15"),
+        ("followup", "Mail her copies after", None),
+    ]
+
+
+@pytest.mark.parametrize("text", ["Invoice 1042 overdue", "Will review done", "Quote accepted"])
+def test_noun_with_its_status_is_context(text):
+    assert extract_items(text) == [("context", text, None)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("need her statements, she'll send fri", "Waiting for her to send her statements"),
+        ("draft the lease, send it to Jack by fri", "Draft the lease and send it to Jack"),
+        ("Wants a quote. Get that to him by Friday.", "Send a quote to him"),
+        ("audit report -> him by fri", "Send audit report to him"),
+    ],
+)
+def test_thing_and_its_delivery_are_one_follow_up(text, expected_text):
+    assert extract_items(text) == [("followup", expected_text, "2027-01-15")]
+
+
+def test_lone_deadline_dates_the_follow_up_before_a_remark():
+    assert extract_items("redo the estimate, he changed the cabinets. by sunday") == [
+        ("followup", "Redo the estimate", "2027-01-17"),
+        ("context", "He changed the cabinets", None),
+    ]
+
+
+def test_day_of_the_month_said_on_that_day_is_next_month():
+    assert extract_items("remind him on the 13th") == [("followup", "Remind him", "2027-02-13")]
+
+
 def test_repeated_sentence_gives_one_item():
     assert extract_items("Send the deck. Send the deck.") == [("followup", "Send the deck", None)]
 

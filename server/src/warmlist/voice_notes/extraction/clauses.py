@@ -6,12 +6,10 @@ from dataclasses import dataclass
 from datetime import date
 from itertools import accumulate, pairwise
 
-from warmlist.voice_notes.extraction import boundaries
+from warmlist.voice_notes.extraction import spanning_phrases
 from warmlist.voice_notes.extraction.mapped_text import MappedText
 from warmlist.voice_notes.extraction.normalization import BULLET, DASH
-from warmlist.voice_notes.extraction.phrasing import (
-    strip_filler,
-)
+from warmlist.voice_notes.extraction.phrasing import strip_filler
 from warmlist.voice_notes.extraction.protocol import Span
 from warmlist.voice_notes.extraction.splitting import WordGap, is_boundary
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
@@ -72,9 +70,9 @@ def _get_closing_mark(sentence: re.Match[str]) -> str:
 def _restore_subject(text: str, previous_text: str) -> str:
     """Replace the "and" of `text` with the subject that it shares with `previous_text`."""
     pair, predicate = f"{previous_text}|{text}", text.partition(" ")[2]
-    if omitted := boundaries.OMITTED_SUBJECT.match(pair):
+    if omitted := spanning_phrases.OMITTED_SUBJECT.match(pair):
         return f"{omitted['plural'] or omitted['singular']} {predicate}"
-    if omitted := boundaries.OMITTED_FUTURE.match(pair):
+    if omitted := spanning_phrases.OMITTED_FUTURE.match(pair):
         return f"{omitted['lead']} {predicate}"
     return text
 

@@ -3,14 +3,15 @@
 from datetime import date, timedelta
 from itertools import pairwise
 
-from warmlist.voice_notes.extraction.facts import is_past_tense
+from warmlist.voice_notes.extraction.facts import has_verb, is_past_tense
 from warmlist.voice_notes.extraction.mapped_text import MappedText
+from warmlist.voice_notes.extraction.protocol import ExtractedItem, ExtractionKind
 from warmlist.voice_notes.extraction.vocabulary import EVENT_NOUN
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.combination import get_offset_length
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
 from warmlist.voice_notes.spoken_dates.rule import DateMention
-from warmlist.voice_notes.spoken_dates.vocabulary import COUNT
+from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, MONTH
 
 DEADLINE_PREPOSITIONS = {"by", "before", "no later than", "on or before", "ahead of"}
 # Among a clause's dates the lowest rank wins, and 1 is the default: "call Monday before Friday".
@@ -36,16 +37,26 @@ NOT_AN_EVENT = compile_phrase(
     "^(?:he |she )?works|you|may [a-z]+ (?:us|me)|"
     "usually|always|normally|typically|every|often|never|can't|cannot|won't|isn't|cancell?ed"
 )
+WHOLE_MONTH = compile_pattern(rf"in {MONTH}")
+# Without a finite verb: "retiring", "workshop for 30". "Next review" is a plan, so it is none.
+CIRCUMSTANCE = compile_phrase(rf"^\w+ing|^(?:an? |his |her )?{EVENT_NOUN}")
 # In "tell him that we can start in May", the date is part of the message.
 MESSAGE_CONTENT = compile_phrase(
     r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)(?: that)? "
-    r"(?:(?:i|we|he|she|they) (?:can|could|will|am|is|are)|(?:the|his|her|their) \w+ (?:is|are))"
+    r"(?:(?:i|we|he|she|they) (?:can|could|will|am|is|are|wants? to)"
+    r"|(?:the|his|her|their) \w+ (?:is|are|can|could))"
+)
+# So it is in "remind her rent goes up in July" and "check whether the grant closes in April".
+REPORTED_EVENT = compile_phrase(
+    r"(?:whether|(?:ask|check|see|out) if|know|(?:tell|remind|warn) (?:him|her|them)) "
+    r"(?:(?!to |about )[^ ]+ ){1,3}(?:will|starts|ends|opens|closes|expires|renews|goes up)"
 )
 # Matched against "<text before>|<text after>". The date is what the clause is about:
-# "ask if Friday works", "cancel Friday delivery".
+# "ask if Friday works", "cancel Friday delivery", "ask about her trip in June".
 TOPIC_DATE = compile_pattern(
     r"\b(?:if|whether) \||\w \| (?:works|suits|is (?:ok|fine|good|gone))\b"
     rf"|^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b"
+    rf"|^ask (?:\w+ )?about (?:his|her|their) (?:\w+ )?{EVENT_NOUN} \|"
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
 TOPIC_LEAD = compile_pattern(
@@ -59,11 +70,14 @@ RELATIVE_OFFSET = compile_phrase(
     rf"(?:the |(?P<count>{COUNT}) )?(?P<unit>day|week|month)s? "
     r"(?:(?P<before>before|ahead|earlier|prior)|after|later)(?: that| then)?(?=$| to\b| and\b)"
 )
+EVENT = compile_phrase(EVENT_NOUN)
 RETURN = compile_phrase("back|returns?|until|till")
 ON_RETURN = compile_phrase(
     r"(?:when|once|after) (?:(?:he|she|they) )?(?:(?:\w+ )?(?:back|home)|returns?)"
     r"|(?:on|after) (?:his |her |their |the )?(?:return|vacation|holiday|trip|leave)"
 )
+# After another follow-up, these give only the order: "file by Friday, mail the copies after".
+SEQUENCE = compile_phrase(r"afterwards?|after(?: that)?$")
 BACK_REFERENCE_OFFSETS = [
     (compile_phrase(pattern), day_offset)
     for pattern, day_offset in [
@@ -107,6 +121,8 @@ def _can_be_due_date(clause: str, mention: DateMention) -> bool:
         return bool(SCHEDULING.search(clause, 0, mention.start))
     if MESSAGE_CONTENT.search(clause, 1, mention.start):
         return False
+    if REPORTED_EVENT.search(clause, 0, mention.start):
+        return False
     if mention.has_future_marker:
         return True
     is_about_past = mention.preposition == "on" and PAST_RELATIVE.search(clause[: mention.start])
@@ -125,21 +141,34 @@ def select_event_mention(
             continue
         if mention.is_vague or mention.is_modifier or mention.value == today:
             continue
+        if _is_background_month(clause, mention):
+            continue
         is_planned = mention.preposition in RESCHEDULING_PREPOSITIONS or PLANNING.search(clause)
         if mention.has_future_marker or is_planned or not is_past_tense(clause):
             return mention
     return None
 
 
+def _is_background_month(clause: str, mention: DateMention) -> bool:
+    """Tell the mere fact "retiring in Dec" from the event "the contract renews in December"."""
+    is_whole_month = WHOLE_MONTH.fullmatch(clause, mention.start, mention.end)
+    return bool(is_whole_month and CIRCUMSTANCE.match(clause) and not has_verb(clause))
+
+
 def compute_due_date(mention: DateMention) -> date:
     return mention.value + timedelta(days=1 if mention.preposition == "after" else 0)
 
 
-def resolve_back_reference(action: str, event_date: date, today: date) -> date | None:
-    """Date "call her the day before" or "follow up after that" from the event just mentioned."""
+def resolve_back_reference(action: str, antecedent: ExtractedItem, today: date) -> date | None:
+    """Date "call her the day before" or "follow up after that" from the date of `antecedent`."""
+    if (event_date := antecedent.due_date) is None:
+        return None
     if offset := RELATIVE_OFFSET.search(action.lower()):
         length = get_offset_length(offset)
         return max(today, event_date - length if offset["before"] else event_date + length)
+    is_event = antecedent.kind is ExtractionKind.DATE or EVENT.search(antecedent.text)
+    if SEQUENCE.search(action) and not is_event:
+        return None
     for pattern, day_offset in BACK_REFERENCE_OFFSETS:
         if pattern.search(action):
             return max(today, event_date + timedelta(days=day_offset))

@@ -1,9 +1,11 @@
 """Classifies the clauses that hold no commitment: interest, context or phatic (no content)."""
 
 from warmlist.voice_notes.extraction.protocol import ExtractionKind
-from warmlist.voice_notes.extraction.verbs import AUXILIARY, FINITE, PAST, THIRD_PERSON
+from warmlist.voice_notes.extraction.verbs import ACTION, AUXILIARY, FINITE, PAST, THIRD_PERSON
 from warmlist.voice_notes.extraction.vocabulary import (
     ADVERBS,
+    DELIVERABLE,
+    EVENT_NOUN,
     HOBBY,
     SUBJECT_PRONOUN,
 )
@@ -66,6 +68,14 @@ ADJECTIVAL_PARTICIPLE = build_alternation(
 )
 VERB_OR_SUBJECT = compile_phrase(rf"(?!{ADJECTIVAL_PARTICIPLE} \w){FINITE}|{SUBJECT_PRONOUN} \w+")
 FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
+STATUS = build_alternation(
+    "done, complete, finished, overdue, unpaid, outstanding, paid, sent, booked, accepted, approved"
+)
+# A noun and its state, with "is" left out: "invoice 1042 overdue", but not "get the quote done".
+STATUS_REPORT = compile_pattern(
+    rf"(?:(?!(?:{ACTION}|{THIRD_PERSON}|need|want)\b)[^ ]+ )?(?:{DELIVERABLE}|{EVENT_NOUN}) "
+    rf"(?:#?\d+ |(?:to|with|for) [^ ]+ )?{ADVERBS}{STATUS}"
+)
 # A longer clause says something, however it opens.
 MAX_PHATIC_WORD_COUNT = 7
 # The words after the formula: "spoke | with Maya".
@@ -74,6 +84,10 @@ MAX_PHATIC_REMAINDER_WORD_COUNT = 2
 
 def is_phatic(clause: str) -> bool:
     return bool(PHATIC_CLAUSE.match(clause))
+
+
+def is_status_report(clause: str) -> bool:
+    return bool(STATUS_REPORT.fullmatch(clause))
 
 
 def has_verb(clause: str) -> bool:

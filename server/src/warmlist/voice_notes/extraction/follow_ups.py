@@ -9,6 +9,7 @@ from warmlist.voice_notes.extraction.cues import (
     REQUEST_FOR_OBJECT,
     SUGGESTION,
 )
+from warmlist.voice_notes.extraction.facts import is_status_report
 from warmlist.voice_notes.extraction.instructions import (
     Describer,
     convert_awaited_gerund,
@@ -62,6 +63,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBJECT_PRONOUN,
 )
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.vocabulary import COUNT
 
 NEGATION = compile_phrase(
     rf"(?:there is |{SUBJECT_PRONOUN} )?{ADVERBS}"
@@ -128,6 +130,7 @@ RULES: list[tuple[str, Describer]] = [
     (rf"{SELF}owe (?!him|her|them)(?P<object>(?:an? )?{DELIVERABLE}\b.*)", describe_delivery),
     (rf"{SELF}owe {RECIPIENT} (?!(?:one|big time|a lot)$)(?P<object>.+)", describe_owed_item),
     (rf"{SELF}promised {RECIPIENT} (?P<object>(?!that){DETERMINER} .+)", describe_owed_item),
+    (rf"{SELF}promised (?P<recipient>him|her|them) (?P<object>{COUNT} .+)", describe_owed_item),
     (rf"{SELF}promised (?P<object>(?!to )(?:an? |some |{NAMED_DELIVERABLE}).*)", describe_delivery),
     (rf"{SELF}promised(?: \w+)? that (?P<object>.+)", prefix_object("make sure")),
     (
@@ -253,7 +256,7 @@ def describe_postponed_action(clause: str, preposition: str) -> str | None:
 
 def describe_follow_up(clause: str, *, is_dated: bool = False) -> str | None:
     """Return the action that `clause` commits to, or None. The first matching rule decides."""
-    if is_negated(clause):
+    if is_negated(clause) or is_status_report(clause):
         return None
     for pattern, describe in COMPILED_RULES + (COMPILED_DATED_RULES if is_dated else []):
         if match := pattern.fullmatch(clause):

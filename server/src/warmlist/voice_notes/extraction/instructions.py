@@ -35,11 +35,11 @@ NOT_AN_INSTRUCTION = compile_phrase(
         (?:wish|say|see) (?:i|we|you|he|she|they), (?:contact|phone|email) (?:number|address|info),
         [a-z]+ me, book club, price point, phone call, sign[ -]off, start (?:date|up),
         go(?! (?:to|over|through|back|see|and|round|by|out|visit|get|look)\\b),
-        (?:keep|take|play) (?:it|things) (?!to|up|out|for|back)\\w+$, keep in mind, hold off,
+        (?:keep|take|play) (?:it|that|things) (?!to|up|out|for|back)\\w+$, keep in mind, hold off,
         keep (?:him|her|them) (?:on|in|warm),
         [a-z]+ (?:too|very|only|any ?time|best|preferred|ok|okay|fine|good|great|done|tight),
         [a-z]+ (?:high|low|pending|tbd|tbc|overdue),
-        (?:intro|call|demo|quote|invoice|order)(?: (?:to|with|for) \\w+)? (?:done|sent|booked)$,
+        order (?:done|sent|booked)$,
         work(?! (?:on|out|up|with|through) )"""
     )
 )

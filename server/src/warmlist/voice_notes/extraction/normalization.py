@@ -46,6 +46,8 @@ PUNCTUATION_REWRITES = [
     (r"(?m)^ ?(?:[-*\u2022]|\d\d?[.)]|\[ ?\]) ", f" {BULLET} "),
     (r"[\r\n]+", f" {BULLET} "),
     (r"(?<=\d)\u2013(?=\d)", "-"),
+    # An arrow to a pronoun names the recipient.
+    (r" ?(?:\u2192|(?<!-)-+>|=>) ?(?=(?:him|them)\b|her (?:by|on|before)\b)", " to "),
     (r"[\u2013\u2014\u2192]|(?<!-)-+>|=>| -+ |(?<=[a-z])--?(?= )|--", f" {DASH} "),
     (r"\u2026|\.{2,}| [/|]/? ", ". "),
     (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc|appt)\.|\b({MONTH}|{WEEKDAY})\.(?= \d)", r"\1\2"),
@@ -97,7 +99,8 @@ RECOGNITION_REWRITES = [
     (rf"(?:reminds|reminded|remain|we mind) me to(?= {ACTION}\b)", "remind me to"),
     (rf"(?:aisle|isle|ill)(?= {ACTION}\b)", "I will"),
     (rf"I (?:oh|o)(?= {OBJECT_PRONOUN}\b)", "I owe"),
-    (rf"said (?:I|eyed|id)(?= {PLAIN_ACTION}\b)", "said I would"),
+    (rf"said I(?= {PLAIN_ACTION}\b)", "said I would"),
+    (rf"(said|(?:told|promised) \w+) (?:eyed|id)(?= {ACTION}\b)", r"\1 I would"),
     (r"(to|will|would|should|must) (?:sent|cent|scent|sand)", r"\1 send"),
     (r"(?:heal|heel|hill)(?= get back)", "he will"),
     (r"shell(?= get back| send)", "she will"),

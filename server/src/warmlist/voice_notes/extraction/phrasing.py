@@ -18,7 +18,7 @@ from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
 
 LEADING_FILLER = compile_pattern(rf"^(?:(?:{CONNECTOR}|{OPENER})(?:[,:]? |[,:]?$)|[,: ]+)+")
 TRAILING_WORD = build_alternation(
-    """and, but, so, also, oh, okay, yeah, anyway, as well, too, though, i think, i guess,
+    """and, but, (?<!or )so, also, oh, okay, yeah, anyway, as well, too, though, i think, i guess,
     or something, or whatever, please, actually, maybe, probably, at some point, by the way"""
 )
 TRAILING_FILLER = compile_pattern(rf"(?:[,: ]|(?<=[,: ]){TRAILING_WORD})+$")

@@ -110,17 +110,17 @@ class NoteReader:
         header = self.list_header if clause.opening_mark == BULLET else ""
         is_coordinated = self._has_open_follow_up() and len(self.items) > self.sentence_index
         previous_action = self.items[-1].text if is_coordinated else ""
+        # "She signs by Friday, then I send the link"
+        is_next_step = is_coordinated and self._get_typed_text(clause).lower().startswith("then ")
         return ellipsis.complete_fragment(
             text, mention, header, previous_action
-        ) or describe_follow_up(text, is_dated=mention is not None)
+        ) or describe_follow_up(text, is_dated=mention is not None or is_next_step)
 
     def _add_follow_up(self, clause: Clause, action: str, due_date: date | None) -> None:
         due_date = due_date or self._infer_date(action)
         previous_action = self.items[-1].text if self._has_open_follow_up() else ""
-        if references.DELIVERY.match(previous_action) and references.PRONOUN_DELIVERY.fullmatch(
-            action
-        ):
-            self._extend_item(-1, clause, due_date=due_date or self.items[-1].due_date)
+        if text := references.merge_actions(previous_action, action):
+            self._extend_item(-1, clause, text=text, due_date=due_date or self.items[-1].due_date)
             return
         span = clause.span
         if self.condition:
@@ -131,8 +131,8 @@ class NoteReader:
     def _infer_date(self, action: str) -> date | None:
         # An event's date takes precedence over another follow-up's.
         recent_items = sorted(self.items[-3:], key=lambda item: item.kind is ExtractionKind.DATE)
-        dates = [item.due_date for item in recent_items if item.due_date]
-        return resolve_back_reference(action, dates[-1], self.today) if dates else None
+        dated_items = [item for item in recent_items if item.due_date]
+        return resolve_back_reference(action, dated_items[-1], self.today) if dated_items else None
 
     def _release_condition(self) -> None:
         """No action followed the condition, so it ends the follow-up before it, or is a fact."""
@@ -155,7 +155,7 @@ class NoteReader:
         """Give `due_date` to the item that a clause such as "she needs it by Friday" is about."""
         # "Friday - call him" is about what follows.
         is_heading = not remark and clause.closing_mark and clause.opening_mark != DASH
-        indexes = [] if is_heading else self._find_undated_follow_ups(remark)
+        indexes = [] if is_heading else self._find_undated_follow_ups(clause, remark)
         for index in indexes:
             self._extend_item(index, clause, kind=ExtractionKind.FOLLOWUP, due_date=due_date)
         if indexes:
@@ -181,13 +181,17 @@ class NoteReader:
         else:
             self.leading_date = due_date
 
-    def _find_undated_follow_ups(self, remark: str) -> list[int]:
+    def _find_undated_follow_ups(self, clause: Clause, remark: str) -> list[int]:
         """Return the indexes of the follow-ups that `remark` can refer to."""
         index = len(self.items) - 1
         if references.EVERY_ITEM.match(remark):
             return list(takewhile(self._is_undated_list_entry, range(index, -1, -1)))
         is_context = self._get_last_kind() is ExtractionKind.CONTEXT
-        if is_context and references.MENTIONS_PREVIOUS_ITEM.search(self.items[index].text):
+        # "Redo the estimate, he changed the cabinets. By Sunday."
+        is_bare_deadline = not remark and clause.text.lower().startswith("by ")
+        if is_context and (
+            is_bare_deadline or references.MENTIONS_PREVIOUS_ITEM.search(self.items[index].text)
+        ):
             index -= 1
         if index < 0 or not self._is_undated_follow_up(index):
             return []
@@ -235,10 +239,13 @@ class NoteReader:
     def _add_typed_item(
         self, kind: ExtractionKind, clause: Clause, detail: ContactDetail | None = None
     ) -> None:
-        text = trim_typed_text(self.note[clause.span.start : clause.span.end])
+        text = trim_typed_text(self._get_typed_text(clause))
         if kind is ExtractionKind.INTEREST:
             text = strip_interest_subject(text)
         self.items.append(ExtractedItem(kind, text, clause.span, detail=detail))
+
+    def _get_typed_text(self, clause: Clause) -> str:
+        return self.note[clause.span.start : clause.span.end]
 
     def _extend_item(self, index: int, clause: Clause, **changes: Any) -> None:
         item = self.items[index]

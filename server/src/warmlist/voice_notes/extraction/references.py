@@ -57,5 +57,28 @@ DELIVERY = compile_pattern("(?:send|set up) ")
 PRONOUN_DELIVERY = compile_pattern(
     r"(?:send|set|do|get|arrange|book|schedule|sort|handle|organi[sz]e|email|mail|post|put"
     r"|ship|drop off|upload|process|take care of|have something(?: ready| for (?:her|him|them))?)"
-    r"(?: it| that| them| those)?(?: up| out| over| together| done)?(?: to (?:her|him|them))?"
+    r"(?: it| that| them| those)?(?: up| out| over| together| done)?"
+    r"(?P<recipient> to (?:her|him|them))?"
 )
+RECIPIENT = compile_pattern(r"\b(?:her|him|them|to)\b")
+OBJECT_END = compile_pattern(r"(?= (?:before|after|if|when|once) |$)")
+PREPARATION = compile_pattern(r"(?:draft|write|prepare|finish|revise|redo|put together) ")
+HANDOVER = compile_pattern(r"(?:send|email|get) (?:it|that) (?:over )?to ")
+NEEDED_THING = compile_pattern(r"(?:get|waiting (?:for|on)) (?P<object>(?!back\b)(?!.* to ).+)")
+AWAITED_DELIVERY = compile_pattern(
+    rf"(?P<lead>waiting for [^ ]+ to (?:send|email|forward|mail|bring))(?: {_IT})?(?: over)?"
+)
+
+
+def merge_actions(previous_action: str, action: str) -> str | None:
+    """Return one action for both, if `action` only says who delivers the previous object."""
+    if DELIVERY.match(previous_action) and (delivery := PRONOUN_DELIVERY.fullmatch(action)):
+        if not delivery["recipient"] or RECIPIENT.search(previous_action):
+            return previous_action
+        return OBJECT_END.sub(delivery["recipient"], previous_action, count=1)
+    # "Draft the contract, send it to Jack"
+    if PREPARATION.match(previous_action) and HANDOVER.match(action):
+        return f"{previous_action} and {action}"
+    # "Need her statements, she'll send Wednesday"
+    needed, awaited = NEEDED_THING.fullmatch(previous_action), AWAITED_DELIVERY.fullmatch(action)
+    return f"{awaited['lead']} {needed['object']}" if needed and awaited else None

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from datetime import date
 
-from warmlist.voice_notes.extraction import boundaries
+from warmlist.voice_notes.extraction import clause_endings, clause_starts, spanning_phrases
 from warmlist.voice_notes.extraction.due_dates import RELATIVE_OFFSET, select_due_mention
 from warmlist.voice_notes.extraction.ellipsis import DELIVERABLE_PHRASE
 from warmlist.voice_notes.extraction.facts import INTEREST, has_verb, is_past_tense, is_phatic
@@ -33,9 +33,9 @@ class WordGap:
 
 def is_boundary(gap: WordGap, today: date) -> bool:
     left = LEADING_FILLER.sub("", gap.before)
-    if not left or boundaries.INSIDE_OPENER.search(f"{gap.before}|{gap.after}"):
+    if not left or spanning_phrases.INSIDE_OPENER.search(f"{gap.before}|{gap.after}"):
         return False
-    if gap.before.endswith((",", ":")) or boundaries.CONNECTOR_START.match(gap.after):
+    if gap.before.endswith((",", ":")) or clause_starts.CONNECTOR_START.match(gap.after):
         is_clause_end = _is_marked_boundary(left, gap.after, today)
     else:
         is_clause_end = _is_unmarked_boundary(left, gap, today)
@@ -45,16 +45,16 @@ def is_boundary(gap: WordGap, today: date) -> bool:
 
 def _is_marked_boundary(left: str, after: str, today: date) -> bool:
     """Decide at a comma or a connector, either of which may also continue a list."""
-    if boundaries.CONDITION_START.fullmatch(left.rstrip(",")):
+    if clause_starts.CONDITION_START.fullmatch(left.rstrip(",")):
         return True
-    if boundaries.OPEN_ENDING.search(left) or boundaries.CUE_ONLY.match(left):
+    if clause_endings.OPEN_ENDING.search(left) or clause_endings.CUE_ONLY.match(left):
         return False
     right = LEADING_FILLER.sub("", after)
     undated_right = _remove_dates(right, today)
-    if boundaries.CONDITION_START.match(right):
+    if clause_starts.CONDITION_START.match(right):
         return True
-    if boundaries.CLAUSE_START.match(undated_right) or is_negated(undated_right):
-        return not boundaries.COMPOUND_SUBJECT.match(f"{left}|{after}")
+    if clause_starts.CLAUSE_START.match(undated_right) or is_negated(undated_right):
+        return not spanning_phrases.COMPOUND_SUBJECT.match(f"{left}|{after}")
     fragment = _get_first_phrase(right)
     is_action = describe_follow_up(undated_right)
     if _is_dated(left, today) and _is_dated(fragment, today):
@@ -65,7 +65,7 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
     if not left.endswith(","):
         return False
     is_thing = DELIVERABLE_PHRASE.match(fragment) and not has_verb(fragment)
-    if (boundaries.TOPIC_FRAGMENT.match(fragment) and not is_thing) or is_phatic(left[:-1]):
+    if (clause_starts.TOPIC_FRAGMENT.match(fragment) and not is_thing) or is_phatic(left[:-1]):
         return True
     if INTEREST.search(fragment):
         return not INTEREST.search(left)
@@ -75,91 +75,101 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
 def _continues_clause(left: str, fragment: str, right: str, today: date) -> bool:
     """After a comma: "send the deck, | pricing by Friday", but not "..., | closing Friday"."""
     undated_fragment = _remove_dates(fragment, today)
-    if not undated_fragment or boundaries.QUALIFIER_START.match(fragment):
+    if not undated_fragment or clause_starts.QUALIFIER_START.match(fragment):
         return True
     if not describe_follow_up(_remove_dates(left, today)):
         return not _is_dated(left, today) and not _is_dated(fragment, today)
-    is_list = DELIVERABLE_PHRASE.match(undated_fragment) or boundaries.LIST_TAIL.match(right)
+    is_list = DELIVERABLE_PHRASE.match(undated_fragment) or clause_starts.LIST_TAIL.match(right)
     return not _is_dated(left, today) and bool(is_list or not _is_dated(fragment, today))
 
 
 def _starts_new_action(dated_left: str, after: str, right: str, today: date) -> bool:
     left = _remove_dates(dated_left, today)
     left_action = describe_follow_up(left)
-    # "Fix and resend", "Prep: pull the statements"
-    is_bare_verb = " " not in dated_left and describe_follow_up(left)
-    if is_bare_verb and not dated_left.endswith(",") and not boundaries.SELF_CONTAINED.match(left):
+    if _lacks_object(dated_left):
         return False
-    if boundaries.DEPENDENT_ACTION.match(f"{left_action or ''}|{after}"):
+    if spanning_phrases.DEPENDENT_ACTION.match(f"{left_action or ''}|{after}"):
         return False
-    if left_action and boundaries.LISTED_NOUN.match(right):
+    if left_action and clause_starts.LISTED_NOUN.match(right):
         return False
-    if not after.lower().startswith("and ") or boundaries.CONNECTOR_START.match(after[4:]):
+    if not after.lower().startswith("and ") or clause_starts.CONNECTOR_START.match(after[4:]):
         return True
     if _continues_third_party_plan(left, after) or is_negated(left):
         return False
     if left_action:
-        return not boundaries.NOUN_OR_VERB.match(right) or _may_be_imperative(right)
-    return bool(boundaries.IMPERATIVE_START.match(right))
+        return not clause_starts.NOUN_OR_VERB.match(right) or _may_be_imperative(right)
+    return bool(clause_starts.IMPERATIVE_START.match(right))
+
+
+def _lacks_object(left: str) -> bool:
+    """Detect a lone verb that shares the next one's object: "fix | and resend the invoice"."""
+    is_lone_verb = (
+        " " not in left and not left.endswith(",") and describe_follow_up(left.rstrip(":"))
+    )
+    return bool(is_lone_verb and not clause_endings.SELF_CONTAINED.match(left))
 
 
 def _continues_third_party_plan(left: str, after: str) -> bool:
-    is_plan = boundaries.THIRD_PARTY_PLAN.match(strip_reporting_prefix(left))
+    is_plan = clause_endings.THIRD_PARTY_PLAN.match(strip_reporting_prefix(left))
     return bool(is_plan) and after.lower().startswith("and ")
 
 
 def _is_unmarked_boundary(left: str, gap: WordGap, today: date) -> bool:
     """Decide in run-on speech, where only the words on both sides tell."""
     after = gap.after
-    if boundaries.CONDITION_START.match(after):
+    if clause_starts.CONDITION_START.match(after):
         return gap.follows_date or _is_complete(left, today)
-    if boundaries.CONDITION_START.fullmatch(left):
+    if clause_starts.CONDITION_START.fullmatch(left):
         return bool(describe_follow_up(after))
-    if boundaries.OPEN_ENDING.search(left):
+    if clause_endings.OPEN_ENDING.search(left):
         return False
-    if boundaries.PRONOUN_START.match(after):
+    if clause_starts.PRONOUN_START.match(after):
         return not (
-            boundaries.EMBEDDING_ENDING.search(left)
-            or boundaries.REDUCED_RELATIVE.search(f"{left}|{_remove_dates(after, today)}")
-            or boundaries.CUE_ONLY.match(_remove_dates(left, today))
+            clause_endings.EMBEDDING_ENDING.search(left)
+            or spanning_phrases.REDUCED_RELATIVE.search(f"{left}|{_remove_dates(after, today)}")
+            or clause_endings.CUE_ONLY.match(_remove_dates(left, today))
         )
     if gap.next_mention and _starts_with_leading_date(left, after, gap.next_mention, today):
         return True
     if gap.follows_date and _starts_clause_after_date(left, after, today):
         return True
-    if boundaries.CERTAIN_START.match(after):
-        return not boundaries.IMPERATIVE_BLOCKER.search(left)
-    if boundaries.PARTICIPLE_AFTER_OBJECT.search(f"{left}|{after}"):
+    if clause_starts.CERTAIN_START.match(after):
+        return not clause_endings.IMPERATIVE_BLOCKER.search(left)
+    if spanning_phrases.PARTICIPLE_AFTER_OBJECT.search(f"{left}|{after}"):
         return False
     if _may_be_imperative(after):
         return _starts_imperative(left, after, today)
-    if boundaries.CLAUSE_START.match(after):
-        return not boundaries.OBJECT_EXPECTED.search(left) and _is_complete(left, today)
+    if clause_starts.CLAUSE_START.match(after):
+        return not clause_endings.OBJECT_EXPECTED.search(left) and _is_complete(left, today)
     return False
 
 
 def _may_be_imperative(text: str) -> bool:
     patterns = (
-        boundaries.IMPERATIVE_START,
-        boundaries.BARE_IMPERATIVE_START,
-        boundaries.CERTAIN_IMPERATIVE,
+        clause_starts.IMPERATIVE_START,
+        clause_starts.BARE_IMPERATIVE_START,
+        clause_starts.CERTAIN_IMPERATIVE,
     )
     return any(pattern.match(text) for pattern in patterns)
 
 
 def _starts_imperative(left: str, after: str, today: date) -> bool:
     """Tell the verb in "send deck | call Friday" from the noun in "book discovery call Friday"."""
-    if boundaries.IMPERATIVE_BLOCKER.search(left):
+    if clause_endings.IMPERATIVE_BLOCKER.search(left) or _lacks_object(left):
         return False
-    inner_clause = _remove_dates(boundaries.EMBEDDING_WORD.split(left)[-1], today)
+    inner_clause = _remove_dates(clause_endings.EMBEDDING_WORD.split(left)[-1], today)
     is_fragment = len(inner_clause.split()) >= MIN_FRAGMENT_WORD_COUNT
-    if boundaries.CUE_ONLY.match(inner_clause) or not (is_fragment or _is_complete(left, today)):
+    if clause_endings.CUE_ONLY.match(inner_clause) or not (
+        is_fragment or _is_complete(left, today)
+    ):
         return False
-    if boundaries.CERTAIN_IMPERATIVE.match(after):
+    if clause_starts.CERTAIN_IMPERATIVE.match(after):
         return True
-    if boundaries.COMPOUND_NOUN.search(f"{left}|{after}") or not describe_follow_up(after):
+    if spanning_phrases.COMPOUND_NOUN.search(f"{left}|{after}") or not describe_follow_up(after):
         return False
-    return bool(boundaries.CLOSED_OBJECT.search(left) or not boundaries.NOUN_EXPECTED.search(left))
+    return bool(
+        clause_endings.CLOSED_OBJECT.search(left) or not clause_endings.NOUN_EXPECTED.search(left)
+    )
 
 
 def _starts_with_leading_date(left: str, after: str, mention: DateMention, today: date) -> bool:
@@ -175,14 +185,14 @@ def _starts_with_leading_date(left: str, after: str, mention: DateMention, today
 def _starts_clause_after_date(left: str, after: str, today: date) -> bool:
     """Detect "deck to Abby by Thursday | pricing to her boss by Monday"."""
     undated_left = _remove_dates(left, today)
-    if boundaries.CUE_ONLY.match(undated_left) or boundaries.DATED_NOUN.match(
+    if clause_endings.CUE_ONLY.match(undated_left) or spanning_phrases.DATED_NOUN.match(
         f"{undated_left}|{after}"
     ):
         return False
-    if boundaries.TIME_CLAUSE_START.match(after):
+    if clause_starts.TIME_CLAUSE_START.match(after):
         return bool(describe_follow_up(undated_left))
-    if boundaries.CONTINUATION.match(after):
-        return bool(boundaries.REQUEST_START.match(after) and describe_follow_up(after))
+    if clause_starts.CONTINUATION.match(after):
+        return bool(clause_starts.REQUEST_START.match(after) and describe_follow_up(after))
     fragment = _get_first_phrase(after)
     return bool(describe_follow_up(after) or RELATIVE_OFFSET.search(fragment)) or _is_dated(
         fragment, today
@@ -191,13 +201,13 @@ def _starts_clause_after_date(left: str, after: str, today: date) -> bool:
 
 def _is_complete(left: str, today: date) -> bool:
     """Return whether the innermost clause of `left` already has its verb."""
-    *outer_clauses, inner_clause = boundaries.EMBEDDING_WORD.split(left)
+    *outer_clauses, inner_clause = clause_endings.EMBEDDING_WORD.split(left)
     if has_verb(inner_clause):
         return True
     if outer_clauses:
         return False
     undated_left = _remove_dates(left, today)
-    if boundaries.CUE_ONLY.match(undated_left):
+    if clause_endings.CUE_ONLY.match(undated_left):
         return False
     has_date = undated_left != left
     return has_date or is_phatic(left) or bool(describe_follow_up(left) or INTEREST.search(left))
@@ -211,7 +221,7 @@ def _is_dated(text: str, today: date) -> bool:
 
 
 def _get_first_phrase(text: str) -> str:
-    return boundaries.NEXT_PHRASE.split(text, maxsplit=1)[0]
+    return clause_starts.NEXT_PHRASE.split(text, maxsplit=1)[0]
 
 
 def _remove_dates(text: str, today: date) -> str:

@@ -45,6 +45,13 @@ _AMBIGUOUS_ACTIONS = split_phrases(
 ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
 ACTION = rf"(?:(?:re-?(?!sign|sort|serve))??{join_alternatives(ACTION_VERBS)})"
+# Before "the" or a date these are usually nouns: "the demo next week".
+USUALLY_NOUN = build_alternation(
+    """do, go, say, see, work, price, plan, start, run, post, order, talk, demo, quote, invoice,
+    show, set, test, scan, release, deposit, charge, credit, help, record, transfer, repair,
+    install, feature, process, source, hit, log, bug, sketch, request, list, cost, service, paint,
+    use, screen, stage, close, hold"""
+)
 
 CONTACTING = build_alternation(
     """call, ring, phone, email, text, message, ping, reach out, follow up, check in, write,
@@ -91,7 +98,7 @@ NON_ACTION = build_alternation(
 AUXILIARY = build_alternation(
     """is, are, (?<=i )am, was, were, has, have, had, will, would, can, could, might, should, must,
     does, did, isn't, aren't, wasn't, weren't, hasn't, haven't, won't, wouldn't, can't, couldn't,
-    doesn't, don't, didn't, may (?:be|have|not|need|want)"""
+    doesn't, don't, didn't, shouldn't, mustn't, may (?:be|have|not|need|want)"""
 )
 THIRD_PERSON = build_alternation(
     """adores, arrives, begins, closes, coaches, collects, comes, costs, covers, decides, depends,

@@ -83,6 +83,10 @@ EVENT_NOUN = build_alternation(
     shoot, tasting, fitting, surgery, exam, audit, renewal, vacation, holiday, trip, presentation,
     workshop, webinar, install, delivery, review, birthday, anniversary, graduation, gala, class"""
 )
+NOUN_MODIFIER = build_alternation(
+    """quick, short, phone, video, zoom, sales, intro, follow[ -]up, calendar, good, great, first,
+    second, next, last, kickoff, discovery"""
+)
 HOBBY = build_alternation(
     """marathons?, triathlons?, ironman, golf, golfer, golfing, tennis, pickleball, padel, squash,
     soccer, football, baseball, basketball, hockey, rugby, cricket, cycling, cyclist, biking,

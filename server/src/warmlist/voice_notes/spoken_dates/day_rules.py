@@ -107,7 +107,8 @@ def resolve_day_of_month(groups: Groups, today: date) -> date | None:
     day = parse_number(groups["day"])
     first_offset = 1 if groups["next"] else 0
     dates = (today + relativedelta(months=offset, day=day) for offset in range(first_offset, 4))
-    return next((value for value in dates if value.day == day and value >= today), None)
+    # Said on the 1st, "the 1st" is next month's, as "Monday" on a Monday is next week's.
+    return next((value for value in dates if value.day == day and value > today), None)
 
 
 def resolve_numbered_weekday(groups: Groups, today: date) -> date:

@@ -1,0 +1,124 @@
+"""How a clause can start. The patterns see the text after a gap between two words."""
+
+from warmlist.voice_notes.extraction.cues import OBLIGATION, SUGGESTION
+from warmlist.voice_notes.extraction.verbs import (
+    ACTION,
+    AUXILIARY,
+    CONTACTING,
+    FINITE,
+    PAST,
+    PLAIN_ACTION,
+    THIRD_PERSON,
+    USUALLY_NOUN,
+)
+from warmlist.voice_notes.extraction.vocabulary import (
+    ADVERB,
+    ADVERBS,
+    CONNECTOR,
+    DELIVERABLE,
+    DETERMINER,
+    POSSESSIVE,
+    PREPOSITION,
+    SUBJECT_PRONOUN,
+    SUBORDINATOR,
+    TOPIC_NOUN,
+)
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
+
+FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
+CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
+NAME = r"(?-i:[A-Z]\w+)"
+# A participle after a noun is often an adjective ("the revised quote"), so it needs an adverb.
+MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAST}|got|went|left)"
+# Never a noun, so any word before one of these is its subject.
+CERTAIN_VERB = build_alternation(
+    "is, are, was, will, wants, owes, starts, ends, expires, opens, closes, renews, arrives"
+)
+NOUN_SUBJECT = (
+    rf"(?:(?:{POSSESSIVE}|the)(?: {CONTENT_WORD}){{1,3}}|{TOPIC_NOUN}|it|there|that|{NAME})"
+)
+VERB_WITHOUT_SUBJECT = build_alternation(
+    """loves, likes, enjoys, wants, prefers, hates, plays, lives, works, thinks, seems, asked, owe,
+    waiting (?:on|for), needs? (?:the|an?|his|her), expect to, promised, said (?:he|she|they|i|to),
+    told (?:her|him|them|me)"""
+)
+VERB_OBJECT = build_alternation(
+    "the, her, his, their, our, my, some, back, over, out, up, if, whether, next"
+)
+
+CONNECTOR_START = compile_phrase(CONNECTOR)
+PRONOUN_START = compile_pattern(rf"{SUBJECT_PRONOUN} ")
+# "if I don't hear", "if not", "if it isn't signed"
+CONDITION_START = compile_phrase(
+    r"if (?:(?:i|we) (?:don't|do not|haven't|have not) hear\w*|not|so|nothing|no \w+"
+    r"|(?:it|s?he|they) (?:is|has|does|are|have|do)(?:n't| not) \w+)"
+)
+# "once she signs"
+TIME_CLAUSE_START = compile_phrase(rf"(?:once|if|when|as soon as) (?:{SUBJECT_PRONOUN}|it|that)")
+# "she ...", "their budget is ...", "loves sailing", "need to call"
+CLAUSE_START = compile_pattern(
+    rf"(?:{SUBJECT_PRONOUN}|{NOUN_SUBJECT} {MAIN_VERB}|(?!{ADVERB}\b){CONTENT_WORD} {CERTAIN_VERB}"
+    rf"|{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION}))(?![\w'])"
+)
+# These start an instruction even after words that the recogniser garbled.
+CERTAIN_START = compile_phrase(
+    SUGGESTION
+    + "|"
+    + build_alternation(
+        f"""(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
+        (?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
+        (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
+        next (?:one|call|meeting|visit|session|review|appointment) (?:is|in|on|{MONTH}|{WEEKDAY}),
+        no (?:need|rush), action items?, next steps?, reach out,
+        (?:call|email|text|ring|ping|send|ask|invite|introduce) (?:back|him|her|them), circle back,
+        send (?:an?|the|over), pass (?:along|on the), look (?:it|that) up,
+        run (?:it|that) (?:by|past), (?:follow up|check in|touch base) (?:with|on|about|in|next),
+        (?:talk|speak|try|meet) again, go back (?:this|next|on|in)"""
+    )
+)
+# "invite ...", "call maya about ...", "book the ..."
+IMPERATIVE_START = compile_phrase(
+    rf"(?!thank you){PLAIN_ACTION}"
+    rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
+    r"|(?:talk|speak) to \w+ about"
+    rf"|(?!{USUALLY_NOUN}\b){ACTION} it"
+    rf"|{ACTION} (?:him|them|an?|if|her (?:about|for|on))"
+    rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
+)
+# Shorthand drops the article: "order parts", "book site visit".
+BARE_IMPERATIVE_START = compile_phrase(rf"(?!{DELIVERABLE}\b){ACTION} {CONTENT_WORD}|intro to")
+# After "and", these continue a list of things unless an object follows.
+NOUN_OR_VERB = compile_phrase(
+    rf"{DELIVERABLE}|{USUALLY_NOUN}|schedule|email|brief|review|phone|text|contact|design|research"
+    r"|sign|book|mail|print|offer|pitch|scope"
+)
+# After a comma: "runs a bakery", "moving to Leeds", "two kids", "budget approved"
+TOPIC_FRAGMENT = compile_phrase(
+    rf"{ADVERBS}(?:{FINITE} (?!{DELIVERABLE})\w+|\w+ing (?:to|for|an?|in))"
+    rf"|(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
+    rf"(?:(?!{DELIVERABLE}|price){TOPIC_NOUN}|{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed))"
+)
+# The verb is not also a noun, or its object shows that it is a verb here.
+CERTAIN_IMPERATIVE = compile_phrase(
+    rf"(?!thank you|invite|reply){PLAIN_ACTION}|{ACTION} (?:him|them|her|an?|it|back|the)"
+    rf"|(?:check|see) if|{CONTACTING} (?:when|once)|(?:talk|speak) to \w+ about"
+)
+# After "and" or a comma: "send the deck, | quote and pricing"
+LISTED_NOUN = compile_pattern(rf"(?!intro|reply){DELIVERABLE}(?:$|,| and | to (?:him|her|them))")
+# "send the deck, | price list and terms"
+LIST_TAIL = compile_pattern(r"(?:[^ ]+ ){1,4}and ")
+# These qualify the action before a comma: "call him, | ideally at 3pm".
+QUALIFIER_START = compile_phrase(
+    rf"{PREPOSITION}|{SUBORDINATOR}|or|not|ideally|preferably|including|especially"
+    r"|\d+(?::\d+)? ?[ap]m"
+)
+# "call Friday | needs a quote"
+REQUEST_START = compile_phrase("needs|wants|owes|will|waiting|promised|asked|don't|sending")
+# Ends the first phrase of the text after a possible boundary.
+NEXT_PHRASE = compile_pattern(
+    rf",|(?<!to)(?<!will)(?<! i)(?<!if) "
+    rf"(?=(?:{PLAIN_ACTION}|call|email|text|then|also|{SUBJECT_PRONOUN}) )"
+)
+# After a date, these words go on with the same clause.
+CONTINUATION = compile_phrase(rf"{FUNCTION_WORD}|{FINITE}|not|or|instead|(?!{DELIVERABLE})\w+ing")
