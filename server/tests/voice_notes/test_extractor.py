@@ -37,6 +37,10 @@ def test_note_gives_all_four_kinds_with_or_without_punctuation(text):
     [
         ("remind me to send maya the deck tomorrow", "Send Maya the deck", "2027-01-14"),
         ("Remind me on Friday to chase the deposit", "Chase the deposit", "2027-01-15"),
+        ("sign off needed from him by fri", "Waiting for sign off", "2027-01-15"),
+        ("he needs to sign the waiver", "Waiting for him to sign the waiver", None),
+        ("call back in a month or so", "Call back", "2027-02-13"),
+        ("try fri", "Try", "2027-01-15"),
         ("I owe her the case study", "Send her the case study", None),
         ("I owe him a call about the warranty", "Call him about the warranty", None),
         ("I said I'd introduce him to Lee next week", "Introduce him to Lee", "2027-01-18"),

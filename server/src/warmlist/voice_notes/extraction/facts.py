@@ -69,7 +69,8 @@ ADJECTIVAL_PARTICIPLE = build_alternation(
 VERB_OR_SUBJECT = compile_phrase(rf"(?!{ADJECTIVAL_PARTICIPLE} \w){FINITE}|{SUBJECT_PRONOUN} \w+")
 FIRST_VERB = compile_phrase(rf"(?P<past>{PAST})|{AUXILIARY}|{THIRD_PERSON}")
 STATUS = build_alternation(
-    "done, complete, finished, overdue, unpaid, outstanding, paid, sent, booked, accepted, approved"
+    """done, complete, finished, overdue, unpaid, outstanding, paid, sent, booked, accepted,
+    approved, cancell?ed"""
 )
 # A noun and its state, with "is" left out: "invoice 1042 overdue", but not "get the quote done".
 STATUS_REPORT = compile_pattern(

@@ -37,6 +37,7 @@ from warmlist.voice_notes.extraction.rule_fragments import (
     KNOWN_ACTION,
     NAME_WORD,
     NAMED_DELIVERABLE,
+    NEEDED_OBJECT,
     OTHER,
     PASSIVE_OBLIGATION,
     PERSON,
@@ -87,6 +88,8 @@ DATED_RULES: list[tuple[str, Describer]] = [
         rf"{ADVERBS}(?!{LIFE_EVENT}\b){KNOWN_ACTION}",
         describe_awaited_action,
     ),
+    # "No answer. Try Wednesday."
+    (r"(?P<action>try)", get_action),
 ]
 # With "until February" removed, these say what to do from then on.
 POSTPONEMENT = compile_pattern(
@@ -141,6 +144,11 @@ RULES: list[tuple[str, Describer]] = [
     (
         rf"{OTHER}(?:will|to|(?:needs|has|is|going) to|should) {ADVERBS}"
         rf"(?P<action>(?:{ACTION}(?: to)?|let) (?:me|us)\b.*)",
+        describe_awaited_action,
+    ),
+    (
+        rf"(?P<subject>he|she|they) {ADVERBS}(?:needs?|has|have) to "
+        rf"(?P<action>(?:sign|send|confirm|approve|get back to (?:me|us))\b.*)",
         describe_awaited_action,
     ),
     (
@@ -220,6 +228,9 @@ RULES: list[tuple[str, Describer]] = [
     ),
     (rf"{SELF}(?:should|will|expect to) (?P<action>hear (?:back|from)\b.*)", get_action),
     (rf"(?P<object>{GREETING} (?:note|card|gift|email|text)\b(?! {FINITE}).*)", describe_delivery),
+    # "Sign-off needed from him", "Deposit needed"
+    (rf"{NEEDED_OBJECT} from (?:him|her|them)", prefix_object("waiting for")),
+    (NEEDED_OBJECT, prefix_object("get")),
     # "The quote needs to go out"
     (
         rf"(?!you )(?:the )?(?P<action>(?:{NAME_WORD} ){{1,5}}{PASSIVE_OBLIGATION}\b.*)",

@@ -59,6 +59,7 @@ PASSIVE_OBLIGATION = (
 )
 NAMED_DELIVERABLE = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}{DELIVERABLE}\b"
 DELIVERABLE_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}.*)"
+NEEDED_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}) (?:is |are )?(?:needed|required)"
 RECIPIENT = r"(?P<recipient>(?!to\b)[^ ]+)"
 IT_IS = rf"(?:it )?(?:is |(?:might|would|may) be )?{ADVERBS}"
 NOT_AN_IMPERATIVE = build_alternation(

@@ -65,7 +65,7 @@ DELIVERABLE = build_alternation(
     projections, redlines?, revisions?, edits, renders?, renderings?, sketches, swatches, pics,
     gallery, shortlist, candidates, sheet, packet, pack, kit, program(?:me)?, invite, deposit,
     payment, retainer, change order, offer, dates, availability, writeup, memo, comments,
-    (?:floor|site|meal|treatment|project|care) plan, approval, sign-?off, headcount, records,
+    (?:floor|site|meal|treatment|project|care) plan, approval, sign[ -]?off, headcount, records,
     x-?rays, script, wireframes, concepts?, layout"""
 )
 TOPIC_NOUN = build_alternation(
