@@ -28,7 +28,10 @@ _SELECT_IDS_WITH_SHARED_KEY = text("""
 
 def detect_duplicates(write: WriteContext, import_id: UUID | None = None) -> int:
     """Store the user's likely duplicates for review, and return the number of new pairs."""
-    is_candidate = is_among(col(Contact.id), _find_candidate_ids(write))
+    candidate_ids = _find_candidate_ids(write)
+    if not candidate_ids:
+        return 0
+    is_candidate = is_among(col(Contact.id), candidate_ids)
     contacts = load_states(write.session, write.user.id, is_candidate)
     import_ids = write.session.exec(select(Contact.id, Contact.import_id).where(is_candidate)).all()
     findings = find_duplicate_pairs(contacts, dict(import_ids))

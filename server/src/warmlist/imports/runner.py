@@ -110,12 +110,13 @@ def _restart_import(
     write: WriteContext, current_import: Import, parsed_import: ParsedImport, rows_digest: str
 ) -> None:
     """Begin at the first row. An account that is fetched again can give other rows."""
+    if current_import.rows_digest is not None:
+        discard_deleted_rows(write.session, current_import)
     current_import.rows_digest = rows_digest
     current_import.total_count = len(parsed_import.rows)
     current_import.processed_count = 0
     current_import.applied_count = 0
     store_report(current_import, parsed_import.report)
-    discard_deleted_rows(write.session, current_import)
     record_export_date(write, current_import, parsed_import.rows)
 
 
