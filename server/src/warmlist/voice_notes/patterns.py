@@ -9,6 +9,11 @@ def join_alternatives(phrases: Iterable[str]) -> str:
     return "(?:" + "|".join(sorted(phrases, key=lambda phrase: (-len(phrase), phrase))) + ")"
 
 
+def join_forms(*forms: str) -> str:
+    """Return a group that matches any of `forms`, trying them in the given order."""
+    return "(?:" + "|".join(forms) + ")"
+
+
 def split_phrases(comma_separated_phrases: str) -> list[str]:
     return [" ".join(phrase.split()) for phrase in comma_separated_phrases.split(",")]
 

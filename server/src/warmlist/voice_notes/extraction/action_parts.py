@@ -35,21 +35,25 @@ class ActionParts:
 def parse_action(action: str, contact_name: str) -> ActionParts:
     awaited = AWAITED.match(action)
     remainder = action[awaited.end() :] if awaited else action
-    is_verbless = awaited and (awaited["reply"] or awaited["thing"] is not None)
-    verb = None if is_verbless else VERB.match(remainder)
-    first_name = contact_name.partition(" ")[0].casefold()
+    is_reply = bool(awaited and awaited["reply"])
+    is_thing = bool(awaited and awaited["thing"] is not None)
+    verb = None if is_reply or is_thing else VERB.match(remainder)
     words = remainder[verb.end() if verb else 0 :].split()
     complement = CONDITION.sub("", " ".join(words))
-    if (awaited and awaited["reply"]) or (verb and TOPIC_VERB.match(remainder)):
-        topic = TOPIC.search(complement)
-        complement = topic["topic"] if topic else ""
+    if is_reply or (verb and TOPIC_VERB.match(remainder)):
+        complement = _find_topic(complement)
     else:
-        complement = _remove_recipient(complement, first_name)
+        complement = _remove_recipient(complement, contact_name.partition(" ")[0].casefold())
     return ActionParts(
         owner="contact" if awaited else "user",
         verb=verb.group().lower() if verb else None,
         object=complement.strip(" ,:") or None,
     )
+
+
+def _find_topic(complement: str) -> str:
+    topic = TOPIC.search(complement)
+    return topic["topic"] if topic else ""
 
 
 def _remove_recipient(complement: str, first_name: str) -> str:

@@ -3,7 +3,7 @@
 from warmlist.voice_notes.extraction.cues import REMINDER, REQUEST_FOR_OBJECT
 from warmlist.voice_notes.extraction.facts import has_verb
 from warmlist.voice_notes.extraction.follow_ups import describe_follow_up, is_negated
-from warmlist.voice_notes.extraction.rule_fragments import OTHER, SELF
+from warmlist.voice_notes.extraction.rule_fragments import MODIFIERS, OTHER, SELF
 from warmlist.voice_notes.extraction.verbs import ACTION, CONTACTING
 from warmlist.voice_notes.extraction.vocabulary import DELIVERABLE, EVENT_NOUN, PREPOSITION
 from warmlist.voice_notes.patterns import compile_pattern, compile_phrase
@@ -19,7 +19,6 @@ LIST_HEADER = compile_pattern(
 # These head a list even without a colon.
 BARE_HEADER = compile_pattern(r"to ?dos?|next steps|action items|(?:i )?owe [^ ]+|waiting on")
 NOUN_PHRASE_END = rf"(?=$|,| (?:{PREPOSITION}|and|due|out|back|asap)\b)"
-MODIFIERS = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}"
 DELIVERABLE_PHRASE = compile_pattern(rf"{MODIFIERS}{DELIVERABLE}{NOUN_PHRASE_END}")
 # "Apology email", "pre-auth to the insurer"
 ADDRESSED_THING = compile_pattern(
@@ -55,12 +54,19 @@ def complete_fragment(
         return action or fragment
     if mention is None or mention.is_modifier or EVENT_PHRASE.match(fragment):
         return None
+    return _complete_dated_fragment(fragment, mention.preposition, previous_action)
+
+
+def _complete_dated_fragment(fragment: str, preposition: str, previous_action: str) -> str | None:
+    """Supply the verb of "signed lease from her Friday" or "revised quote Friday"."""
     is_deliverable = DELIVERABLE_PHRASE.match(fragment) or ADDRESSED_THING.match(fragment)
     if is_deliverable and FROM_CONTACT.search(fragment):
         return f"waiting for {fragment}"
-    verb = TRANSITIVE_VERB.match(previous_action)
-    if verb and not DUE.search(fragment) and not CONTACTING_VERB.match(previous_action):
-        return f"{verb.group().strip()} {fragment}"
-    if is_deliverable and " " in fragment and not DUE.search(fragment):
-        return f"send {fragment}"
-    return fragment if is_deliverable or mention.preposition == "by" else None
+    if not DUE.search(fragment):
+        # "Send the deck Monday, pricing Friday"
+        verb = TRANSITIVE_VERB.match(previous_action)
+        if verb and not CONTACTING_VERB.match(previous_action):
+            return f"{verb.group().strip()} {fragment}"
+        if is_deliverable and " " in fragment:
+            return f"send {fragment}"
+    return fragment if is_deliverable or preposition == "by" else None

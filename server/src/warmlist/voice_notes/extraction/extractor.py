@@ -1,4 +1,15 @@
-"""The default extractor: normalise, split into clauses, then read each clause in its context."""
+"""The default extractor. Each stage is shown on the note "gotta send deck tmrw she's into jazz".
+
+1. `normalization` expands shorthand and contractions: "got to send deck tomorrow she is into jazz".
+2. `clauses` asks `splitting` at each gap between two words whether a clause starts there:
+   "got to send deck tomorrow" and "she is into jazz".
+3. `reader` turns each clause into items. `spoken_dates` finds "tomorrow", and `due_dates` selects
+   it. A rule of `follow_up_rules` matches the rest and gives the follow-up "send deck". No rule
+   matches the second clause, so `facts` classifies it: the interest "into jazz".
+4. This module capitalises each item, and `action_parts` reads a follow-up's owner, verb and object.
+
+`vocabulary`, `verbs`, `cues` and `rule_fragments` hold the word lists and pattern fragments.
+"""
 
 from dataclasses import replace
 from datetime import date

@@ -78,28 +78,27 @@ class NoteReader:
 
     def _read_clause(self, clause: Clause) -> None:
         text = expand_assignment(strip_reporting_prefix(clause.text), self.contact_name)
-        text = references.LEADING_BACK_REFERENCE.sub(r"\2 \1", text)
+        text = references.move_back_reference(text)
         mentions = find_date_mentions(text, self.today)
         mention = select_due_mention(text, mentions)
         due_date = compute_due_date(mention) if mention else None
-        is_removable = mention and not mention.is_modifier and mention.preposition != "for"
-        undated_text = remove_mentions(text, [mention] if mention and is_removable else [])
+        undated_text = _remove_due_mention(text, mention)
         remark = remove_mentions(text, mentions)
 
-        if references.RETRACTION.match(text):
+        if references.RETRACTION.match(text):  # "Scratch that"
             self._retract_follow_up()
-        elif ellipsis.is_list_header(undated_text, clause.closing_mark == ":"):
+        elif ellipsis.is_list_header(undated_text, clause.closing_mark == ":"):  # "Owe him:"
             self.list_header, self.leading_date = undated_text, due_date
-        elif due_date and references.DEADLINE_CLAUSE.fullmatch(remark):
+        elif due_date and references.DEADLINE_CLAUSE.fullmatch(remark):  # "Needs it by Friday"
             self._apply_deadline(clause, due_date, remark)
-        elif references.CONDITION.match(undated_text):
+        elif references.CONDITION.match(undated_text):  # "If I don't hear"
             self._release_condition()
             self.leading_date, self.condition = due_date, replace(clause, text=undated_text)
-        elif action := self._describe_action(clause, undated_text, mention):
+        elif action := self._describe_action(clause, undated_text, mention):  # "Send the deck"
             if mention and mention.start == 0:
                 self.leading_date = due_date
             self._add_follow_up(clause, action, due_date or self.leading_date)
-        else:
+        else:  # "Budget is approved"
             self._add_fact(clause, text, mentions)
 
     def _describe_action(
@@ -158,28 +157,38 @@ class NoteReader:
         indexes = [] if is_heading else self._find_undated_follow_ups(clause, remark)
         for index in indexes:
             self._extend_item(index, clause, kind=ExtractionKind.FOLLOWUP, due_date=due_date)
-        if indexes:
-            return
+        if not indexes:
+            self._add_deadline_item(clause, due_date, remark)
+
+    def _add_deadline_item(self, clause: Clause, due_date: date, remark: str) -> None:
+        """Read a deadline that no earlier follow-up takes."""
         topic = self.items[-1].text if self._get_last_kind() is ExtractionKind.CONTEXT else ""
         is_demand = references.DEMAND.fullmatch(remark)
-        request = references.REQUEST.fullmatch(remark)
-        if request and (not topic or has_verb(topic)):
+        if action := references.describe_request(remark, topic):
             # "Quoted 12k. Needs it in writing tomorrow."
-            verb = "get" if request["state"] else "send"
-            action = f"{verb} {request['object']}" + (f" ({topic})" if topic else "")
             self._add_follow_up(clause, action, due_date)
-        elif topic and (is_demand or (clause.opening_mark == DASH and not has_verb(topic))):
-            # "The insurance certificate, he needs that by Monday", "Site visit - Thursday"
-            is_event = not is_demand or (remark == "due" and has_verb(topic))
-            kind = ExtractionKind.DATE if is_event else ExtractionKind.FOLLOWUP
-            text = f"{topic}, due" if remark == "due" else topic
-            self._extend_item(-1, clause, kind=kind, text=text, due_date=due_date, detail=None)
-        elif is_demand and (own_action := describe_follow_up(remark)):
-            self._add_follow_up(clause, own_action, due_date)
+        elif topic and is_demand:
+            # "The insurance certificate, he needs that by Monday"
+            self._date_demanded_topic(clause, due_date, remark)
+        elif topic and clause.opening_mark == DASH and not has_verb(topic):
+            # "Site visit - Thursday"
+            self._extend_item(-1, clause, kind=ExtractionKind.DATE, due_date=due_date, detail=None)
+        elif is_demand and (action := describe_follow_up(remark)):
+            # "I will sort it by Friday"
+            self._add_follow_up(clause, action, due_date)
         elif references.STATED_DEADLINE.search(remark):
+            # "The deadline is Friday"
             self.items.append(ExtractedItem(ExtractionKind.DATE, "deadline", clause.span, due_date))
         else:
             self.leading_date = due_date
+
+    def _date_demanded_topic(self, clause: Clause, due_date: date, remark: str) -> None:
+        """Turn the last item from context into a follow-up, or an event if it is a statement."""
+        topic = self.items[-1].text
+        is_event = remark == "due" and has_verb(topic)
+        kind = ExtractionKind.DATE if is_event else ExtractionKind.FOLLOWUP
+        text = f"{topic}, due" if remark == "due" else topic
+        self._extend_item(-1, clause, kind=kind, text=text, due_date=due_date, detail=None)
 
     def _find_undated_follow_ups(self, clause: Clause, remark: str) -> list[int]:
         """Return the indexes of the follow-ups that `remark` can refer to."""
@@ -265,6 +274,13 @@ class NoteReader:
 
     def _get_last_kind(self) -> ExtractionKind | None:
         return self.items[-1].kind if self.items else None
+
+
+def _remove_due_mention(text: str, mention: DateMention | None) -> str:
+    """Keep a date that the action needs: "prepare for Friday's call", "book it for Friday"."""
+    if mention is None or mention.is_modifier or mention.preposition == "for":
+        return remove_mentions(text, [])
+    return remove_mentions(text, [mention])
 
 
 def _append_condition(action: str, condition: Clause) -> str:

@@ -1,5 +1,6 @@
 """Clauses that mean something only together with the item before them."""
 
+from warmlist.voice_notes.extraction.facts import has_verb
 from warmlist.voice_notes.extraction.vocabulary import ADVERBS
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern
 
@@ -68,6 +69,20 @@ NEEDED_THING = compile_pattern(r"(?:get|waiting (?:for|on)) (?P<object>(?!back\b
 AWAITED_DELIVERY = compile_pattern(
     rf"(?P<lead>waiting for [^ ]+ to (?:send|email|forward|mail|bring))(?: {_IT})?(?: over)?"
 )
+
+
+def move_back_reference(clause: str) -> str:
+    """Turn "before that, read her proposal" into "read her proposal before that"."""
+    return LEADING_BACK_REFERENCE.sub(r"\2 \1", clause)
+
+
+def describe_request(remark: str, topic: str) -> str | None:
+    """Turn "needs it in writing" into "send it in writing (<topic>)", unless `topic` is a thing."""
+    request = REQUEST.fullmatch(remark)
+    if not request or (topic and not has_verb(topic)):
+        return None
+    action = f"{'get' if request['state'] else 'send'} {request['object']}"
+    return f"{action} ({topic})" if topic else action
 
 
 def merge_actions(previous_action: str, action: str) -> str | None:

@@ -24,13 +24,26 @@ from warmlist.voice_notes.extraction.vocabulary import (
 from warmlist.voice_notes.patterns import build_alternation
 
 NAME_WORD = rf"(?!(?:{SUBJECT_PRONOUN}|{AUXILIARY}|it|that|this|nobody|no|not|never)\b)[^ ]+"
+# "she", "Maya Chen", "her accountant", and "Will" as a name
 THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME_WORD})??)"
 PERSON = r"(?:he|she|(?!i |we |they |it )(?-i:[A-Z]\w+))"
 # A subject is optional, because people leave it out: "Need to call", "Wants a quote".
 SELF = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
 OTHER = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
+# Only these cues are the user's without "I": "need to call", "promised to call".
+EXPLICIT_OR_IMPLIED_I = r"(?:i |(?=need|must|have|got|prom))"
+# An empty `subject` group, which the describers read as "they".
+NO_SUBJECT = r"(?P<subject>)"
+NOT_THE_USER = r"(?!(?:from )?(?:me|us|my|our)\b)"
+# "I owe her one"
+NOT_A_FIGURATIVE_DEBT = r"(?!(?:one|big time|a lot)$)"
+# The three parts of "she | owes me | the brief"
+DEBTOR = rf"(?:{THIRD_PARTY} |(?=owes (?:me|us)))"
+OWES_USER = r"(?:owes(?: me| us)?|(?:owe|(?:has )?promised) (?:me|us))"
+OWED_OBJECT = rf"(?P<object>(?!that|to |for |me |us |{SUBJECT_PRONOUN} ).+)"
 # Any number of cues can stack: "I said I would try to remember to call".
 CUES = rf"(?:{ADVERBS}{OBLIGATION} )*{ADVERBS}"
+# "remind me", "next step for me is", "todo:"
 REMINDER_LEAD = rf"{REMINDER}(?: is)?(?: for me)?[:,]?(?: is| are)?"
 NOT_A_VERB = rf"(?:{ADVERBS}{NON_ACTION}|{DETERMINER}|{PREPOSITION}|{SUBJECT_PRONOUN}|{OBLIGATION})"
 # Not "going to Chicago": a verb is in lower case and has an object.
@@ -57,7 +70,10 @@ PASSIVE_OBLIGATION = (
     r"(?:go (?:out|in|to|off|back)|go$|be (?:\w+ed|sent|done|paid|in$|ready|with|out$))"
     r"|needs? (?:chas|sort|send|sign|updat|do|book|fix|check|remind|call|finish|pay|order)ing)"
 )
-NAMED_DELIVERABLE = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}{DELIVERABLE}\b"
+# Up to three words before a noun.
+MODIFIERS = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}"
+# "the revised kitchen quote"
+NAMED_DELIVERABLE = rf"{MODIFIERS}{DELIVERABLE}\b"
 DELIVERABLE_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}.*)"
 NEEDED_OBJECT = rf"(?P<object>{NAMED_DELIVERABLE}) (?:is |are )?(?:needed|required)"
 RECIPIENT = r"(?P<recipient>(?!to\b)[^ ]+)"

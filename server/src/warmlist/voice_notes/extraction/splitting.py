@@ -1,4 +1,8 @@
-"""Decides whether a new clause starts between two words."""
+"""Decides whether a new clause starts between two words.
+
+In the examples, "|" marks the gap. `left` is the clause so far, `after` the text after the gap,
+and `right` that text without its leading filler.
+"""
 
 from dataclasses import dataclass
 from datetime import date
@@ -55,15 +59,19 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
         return True
     if clause_starts.CLAUSE_START.match(undated_right) or is_negated(undated_right):
         return not spanning_phrases.COMPOUND_SUBJECT.match(f"{left}|{after}")
-    fragment = _get_first_phrase(right)
     is_action = describe_follow_up(undated_right)
-    if _is_dated(left, today) and _is_dated(fragment, today):
+    # "deck by Thursday, | pricing by Monday"
+    if _is_dated(left, today) and _is_dated(_get_first_phrase(right), today):
         is_plan = _continues_third_party_plan(left, after) and not describe_follow_up(left)
         return not (is_action and is_plan)
     if is_action:
         return _starts_new_action(left, after, undated_right, today)
-    if not left.endswith(","):
-        return False
+    return left.endswith(",") and _starts_fact_after_comma(left, right, today)
+
+
+def _starts_fact_after_comma(left: str, right: str, today: date) -> bool:
+    """Detect "met Sam, | runs a bakery" and "two kids, | loves golf"."""
+    fragment = _get_first_phrase(right)
     is_thing = DELIVERABLE_PHRASE.match(fragment) and not has_verb(fragment)
     if (clause_starts.TOPIC_FRAGMENT.match(fragment) and not is_thing) or is_phatic(left[:-1]):
         return True
@@ -84,6 +92,7 @@ def _continues_clause(left: str, fragment: str, right: str, today: date) -> bool
 
 
 def _starts_new_action(dated_left: str, after: str, right: str, today: date) -> bool:
+    """Tell "send the deck | and book a demo" from "send the deck | and quote"."""
     left = _remove_dates(dated_left, today)
     left_action = describe_follow_up(left)
     if _lacks_object(dated_left):
@@ -124,15 +133,25 @@ def _is_unmarked_boundary(left: str, gap: WordGap, today: date) -> bool:
     if clause_endings.OPEN_ENDING.search(left):
         return False
     if clause_starts.PRONOUN_START.match(after):
-        return not (
-            clause_endings.EMBEDDING_ENDING.search(left)
-            or spanning_phrases.REDUCED_RELATIVE.search(f"{left}|{_remove_dates(after, today)}")
-            or clause_endings.CUE_ONLY.match(_remove_dates(left, today))
-        )
+        return not _embeds_next_clause(left, after, today)
     if gap.next_mention and _starts_with_leading_date(left, after, gap.next_mention, today):
         return True
     if gap.follows_date and _starts_clause_after_date(left, after, today):
         return True
+    return _starts_clause_without_pronoun(left, after, today)
+
+
+def _embeds_next_clause(left: str, after: str, today: date) -> bool:
+    """Detect "tell her | I am late", "the deck | we discussed" and "remind me | I owe her"."""
+    return bool(
+        clause_endings.EMBEDDING_ENDING.search(left)
+        or spanning_phrases.REDUCED_RELATIVE.search(f"{left}|{_remove_dates(after, today)}")
+        or clause_endings.CUE_ONLY.match(_remove_dates(left, today))
+    )
+
+
+def _starts_clause_without_pronoun(left: str, after: str, today: date) -> bool:
+    """Detect "went well | remind me to call" and "we met | their budget is approved"."""
     if clause_starts.CERTAIN_START.match(after):
         return not clause_endings.IMPERATIVE_BLOCKER.search(left)
     if spanning_phrases.PARTICIPLE_AFTER_OBJECT.search(f"{left}|{after}"):

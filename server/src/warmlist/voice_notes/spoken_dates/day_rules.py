@@ -9,7 +9,7 @@ from dateutil.relativedelta import MO, TH, relativedelta
 from dateutil.rrule import DAILY, rrule
 
 from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
-from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups
+from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups, Resolver
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     BARE_DATE_LEAD,
     CARDINAL,
@@ -139,6 +139,7 @@ END_OF_DAY = r"(?:(?:the )?end of (?:the )?(?:day|play)|eod)"
 NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
 LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
 UNIT = join_alternatives(UNIT_LENGTHS)
+# "about two or three more business days", "a week and a half", "a month or so"
 DURATION = (
     r"(?:about |around |roughly |like |maybe |say )?"
     rf"(?P<count>{COUNT})(?:(?: or | to |-){CARDINAL})?"
@@ -146,7 +147,9 @@ DURATION = (
     r"(?: or (?:so|two))?"
 )
 YEAR = r"(?:,? (?P<year>20\d\d|next year))?"
+# The number in "in March 20 people came" is no day.
 NOT_A_QUANTITY = rf"(?! (?:{UNIT}s?|percent|hundred|thousand|million|people|o'clock|[ap]m)\b|[%:])"
+# "We may first ask"
 NOT_MODAL_MAY = r"(?<!\bi )(?<!\bwe )(?<!\bhe )(?<!\bshe )(?<!\bthey )(?<!\bit )(?<!\byou )"
 # "The second" is a date only if no noun follows; "the fifteenth" is unless a ranked noun does.
 LOW_ORDINAL = build_alternation("first, second, third, fourth, forth, fifth")
@@ -161,77 +164,119 @@ RANKED_NOUN = build_alternation(
     """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
     place, hire, employee, person, one, annual, hour, version, round, of (?!th|next)"""
 )
+# "fifteenth", "3rd of next month", but not "second quote" or "tenth floor"
 DAY_OF_MONTH = (
     rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next) month))(?P<day>{ORDINAL})"
     rf"(?! {RANKED_NOUN}\b)(?: of (?:the|this|(?P<next>next)) month)?"
 )
 
+
+def build_day_rule(
+    example: str, pattern: str, resolve: Resolver, *, is_vague: bool = False
+) -> DateRule:
+    return DateRule(example, compile_phrase(pattern), resolve, is_vague)
+
+
 DAY_RULES = [
-    DateRule(compile_phrase(pattern), resolve)
-    for pattern, resolve in [
-        (
-            rf"(?:the |later )?(?P<name>{join_alternatives(DAY_OFFSETS)}){DAY_PART}",
-            resolve_named_day,
-        ),
-        (rf"{END_OF_DAY} (?:on )?{NAMED_WEEKDAY}", resolve_weekday),
-        (rf"{END_OF_DAY} (?P<name>today|tomorrow)", resolve_named_day),
-        (
-            rf"(?:(?:this coming|this|next|the coming) )?{NAMED_WEEKDAY}(?: this week)?{DAY_PART}"
-            rf"(?:(?: or |/|-){WEEKDAY})?",
-            resolve_weekday,
-        ),
-        (rf"(?:later )?this week,? (?:on |by )?{NAMED_WEEKDAY}{DAY_PART}", resolve_weekday),
-        (rf"(?:the )?{NAMED_WEEKDAY} (?:after next|week)", resolve_weekday_after_next),
-        (rf"the following {NAMED_WEEKDAY}", resolve_weekday_after_next),
-        (
-            rf"{NAMED_WEEKDAY}(?: or {WEEKDAY})?{DAY_PART} (?:of )?next week",
-            resolve_weekday_of_next_week,
-        ),
-        (
-            rf"next week,? (?:on |by |maybe |probably |say )?{NAMED_WEEKDAY}{DAY_PART}",
-            resolve_weekday_of_next_week,
-        ),
-        (
-            rf"(?:in|within|(?:in|within|over) the next) {DURATION}(?:'?s? time| from now)?",
-            resolve_duration,
-        ),
-        (
-            rf"{BARE_DATE_LEAD}(?!to |for |an? hour){DURATION}(?! before| after){PHRASE_END}",
-            resolve_duration,
-        ),
-        (rf"(?:(?:give|leave) (?:it|her|him|them)|wait) {DURATION}", resolve_duration),
-        (
-            rf"(?:in )?{DURATION} (?:out|away|(?:from|on) (?:now|(?P<origin>today|tomorrow)"
-            rf"|(?:this |next )?{NAMED_WEEKDAY}))",
-            resolve_duration,
-        ),
-        (
-            rf"{NOT_MODAL_MAY}{LEADING_WEEKDAY}(?P<month>{MONTH}) (?:the )?"
-            rf"(?P<day>{ORDINAL}|{CARDINAL}){NOT_A_QUANTITY}{YEAR}",
-            resolve_calendar_date,
-        ),
-        (
-            rf"{LEADING_WEEKDAY}(?:the )?(?P<day>{ORDINAL}|\d\d?) (?:of )?(?P<month>{MONTH})"
-            rf"(?! (?:be|have|not)\b){YEAR}",
-            resolve_calendar_date,
-        ),
-        (
-            rf"the (?P<number>first|second|third|fourth|last) {NAMED_WEEKDAY} (?:in|of) "
-            rf"(?P<month>{MONTH})",
-            resolve_numbered_weekday,
-        ),
-        (r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)", resolve_calendar_date),
-        (rf"(?<!with )(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}", resolve_day_of_month),
-        (rf"(?<!the )(?<!his )(?<!their )(?=\d){DAY_OF_MONTH}{PHRASE_END}", resolve_day_of_month),
-        (
-            rf"{PERIOD_LEAD}(?P<name>easter|{join_alternatives(HOLIDAYS)})",
-            resolve_holiday,
-        ),
-    ]
+    build_day_rule(
+        "tomorrow morning",
+        rf"(?:the |later )?(?P<name>{join_alternatives(DAY_OFFSETS)}){DAY_PART}",
+        resolve_named_day,
+    ),
+    build_day_rule("end of day Friday", rf"{END_OF_DAY} (?:on )?{NAMED_WEEKDAY}", resolve_weekday),
+    build_day_rule(
+        "end of day tomorrow", rf"{END_OF_DAY} (?P<name>today|tomorrow)", resolve_named_day
+    ),
+    build_day_rule(
+        "this Friday",
+        rf"(?:(?:this coming|this|next|the coming) )?{NAMED_WEEKDAY}(?: this week)?{DAY_PART}"
+        rf"(?:(?: or |/|-){WEEKDAY})?",
+        resolve_weekday,
+    ),
+    build_day_rule(
+        "this week, on Friday",
+        rf"(?:later )?this week,? (?:on |by )?{NAMED_WEEKDAY}{DAY_PART}",
+        resolve_weekday,
+    ),
+    build_day_rule(
+        "the Friday after next",
+        rf"(?:the )?{NAMED_WEEKDAY} (?:after next|week)",
+        resolve_weekday_after_next,
+    ),
+    build_day_rule(
+        "the following Friday", rf"the following {NAMED_WEEKDAY}", resolve_weekday_after_next
+    ),
+    build_day_rule(
+        "Friday of next week",
+        rf"{NAMED_WEEKDAY}(?: or {WEEKDAY})?{DAY_PART} (?:of )?next week",
+        resolve_weekday_of_next_week,
+    ),
+    build_day_rule(
+        "next week, maybe Friday",
+        rf"next week,? (?:on |by |maybe |probably |say )?{NAMED_WEEKDAY}{DAY_PART}",
+        resolve_weekday_of_next_week,
+    ),
+    build_day_rule(
+        "in two weeks",
+        rf"(?:in|within|(?:in|within|over) the next) {DURATION}(?:'?s? time| from now)?",
+        resolve_duration,
+    ),
+    build_day_rule(
+        "check back 6 months",
+        rf"{BARE_DATE_LEAD}(?!to |for |an? hour){DURATION}(?! before| after){PHRASE_END}",
+        resolve_duration,
+    ),
+    build_day_rule(
+        "give it a week",
+        rf"(?:(?:give|leave) (?:it|her|him|them)|wait) {DURATION}",
+        resolve_duration,
+    ),
+    build_day_rule(
+        "a week from Friday",
+        rf"(?:in )?{DURATION} (?:out|away|(?:from|on) (?:now|(?P<origin>today|tomorrow)"
+        rf"|(?:this |next )?{NAMED_WEEKDAY}))",
+        resolve_duration,
+    ),
+    build_day_rule(
+        "March third",
+        rf"{NOT_MODAL_MAY}{LEADING_WEEKDAY}(?P<month>{MONTH}) (?:the )?"
+        rf"(?P<day>{ORDINAL}|{CARDINAL}){NOT_A_QUANTITY}{YEAR}",
+        resolve_calendar_date,
+    ),
+    build_day_rule(
+        "the 3rd of March",
+        rf"{LEADING_WEEKDAY}(?:the )?(?P<day>{ORDINAL}|\d\d?) (?:of )?(?P<month>{MONTH})"
+        rf"(?! (?:be|have|not)\b){YEAR}",
+        resolve_calendar_date,
+    ),
+    build_day_rule(
+        "the first Monday in March",
+        rf"the (?P<number>first|second|third|fourth|last) {NAMED_WEEKDAY} (?:in|of) "
+        rf"(?P<month>{MONTH})",
+        resolve_numbered_weekday,
+    ),
+    build_day_rule(
+        "2027-03-03",
+        r"(?P<year>20\d\d)-(?P<month>0[1-9]|1[0-2])-(?P<day>\d\d)",
+        resolve_calendar_date,
+    ),
+    build_day_rule(
+        "the fifteenth",
+        rf"(?<!with )(?:{LEADING_WEEKDAY}the|{WEEKDAY}) {DAY_OF_MONTH}",
+        resolve_day_of_month,
+    ),
+    build_day_rule(
+        "due 15th",
+        rf"(?<!the )(?<!his )(?<!their )(?=\d){DAY_OF_MONTH}{PHRASE_END}",
+        resolve_day_of_month,
+    ),
+    build_day_rule(
+        "before Christmas",
+        rf"{PERIOD_LEAD}(?P<name>easter|{join_alternatives(HOLIDAYS)})",
+        resolve_holiday,
+    ),
+    # "Call him in the morning" has a due date, and "she runs in the morning" is no event.
+    build_day_rule(
+        "in the morning", r"(?<!\d )(?<!early )in the morning", resolve_next_morning, is_vague=True
+    ),
 ]
-# "Call him in the morning" has a due date, and "she runs in the morning" is no event.
-DAY_RULES.append(
-    DateRule(
-        compile_phrase(r"(?<!\d )(?<!early )in the morning"), resolve_next_morning, is_vague=True
-    )
-)

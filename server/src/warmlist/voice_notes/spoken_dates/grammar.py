@@ -76,10 +76,7 @@ def _build_mention(
 ) -> DateMention | None:
     text = match.string
     lead_range = (max(previous_end, match.start() - MAX_LEAD_LENGTH), match.start())
-    if PAST_OR_RELATIVE_TRAIL.match(text, match.end()) or _has_past_lead(text, *lead_range):
-        return None
-    groups = {name: (value or "").casefold() for name, value in match.groupdict().items()}
-    value = rule.resolve(defaultdict(str, groups), today)
+    value = None if _is_past_or_recurring(match, lead_range) else _resolve_match(rule, match, today)
     if value is None or value < today:
         return None
 
@@ -101,5 +98,13 @@ def _build_mention(
     )
 
 
-def _has_past_lead(text: str, start: int, end: int) -> bool:
-    return bool(PAST_OR_RECURRING_LEAD.search(text, start, end))
+def _is_past_or_recurring(match: Match[str], lead_range: tuple[int, int]) -> bool:
+    return bool(
+        PAST_OR_RELATIVE_TRAIL.match(match.string, match.end())
+        or PAST_OR_RECURRING_LEAD.search(match.string, *lead_range)
+    )
+
+
+def _resolve_match(rule: DateRule, match: Match[str], today: date) -> date | None:
+    groups = {name: (value or "").casefold() for name, value in match.groupdict().items()}
+    return rule.resolve(defaultdict(str, groups), today)

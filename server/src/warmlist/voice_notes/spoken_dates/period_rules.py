@@ -7,7 +7,7 @@ from datetime import date, timedelta
 from dateutil.relativedelta import SA, relativedelta
 
 from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
-from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END
+from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END, build_day_rule
 from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     BARE_DATE_LEAD,
@@ -93,13 +93,17 @@ def select_day(period: Period, groups: Groups, today: date) -> date:
     return day if day > today else period.last_day
 
 
-def build_rule(
-    pattern: str, get_period: Callable[[Groups, date], Period], *, is_vague: bool = False
+def build_period_rule(
+    example: str,
+    pattern: str,
+    get_period: Callable[[Groups, date], Period],
+    *,
+    is_vague: bool = False,
 ) -> DateRule:
     def resolve_period(groups: Groups, today: date) -> date:
         return select_day(get_period(groups, today), groups, today)
 
-    return DateRule(compile_phrase(pattern), resolve_period, is_vague)
+    return DateRule(example, compile_phrase(pattern), resolve_period, is_vague)
 
 
 def resolve_weekend(_groups: Groups, today: date) -> date:
@@ -117,16 +121,19 @@ MIDDLE = build_alternation("mid, middle of, halfway through, second half of")
 LATE = build_alternation(
     "late, late in, later, later in, end of, end, close of, last week of, last day of"
 )
+# "early", "the very end of", "the second week of"
 PART = (
     rf"(?:the )?(?:very )?(?:(?P<early>{EARLY})|(?P<middle>{MIDDLE})|(?P<late>{LATE})"
     r"|(?P<week_number>first|second|third|1st|2nd|3rd) week(?: of| in)?)[ -]?"
 )
 THIS_OR_NEXT = r"(?:this coming|this|the coming|(?P<next>next))"
+# "moved to | March", "set for | Q2"
 RESCHEDULED_LEAD = join_alternatives(
     f"(?<={words} )" for words in ("[^e]ed to", "ed for", "back to", "set for", r"\bdue")
 )
 # Not "send him March figures".
 BARE_MONTH_LEAD = rf"{BARE_DATE_LEAD}(?=\w+{PHRASE_END})"
+NAMED_PERIOD_LEAD = rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|{BARE_MONTH_LEAD})"
 YEAR = r"(?: (?:of )?(?P<year>20\d\d|next year))?"
 NAMED_MONTH = rf"(?P<month>{MONTH})(?!'s|(?<=may) (?:be|have|not)\b){YEAR}"
 QUARTER = rf"(?:q|q\.|queue|cue) ?(?P<quarter>[1-4]|one|two|to|too|three|four|for){YEAR}"
@@ -134,32 +141,55 @@ SPELLED_QUARTER = rf"(?:the )?(?P<quarter>first|second|third|fourth) quarter{YEA
 SEASON = rf"(?P<season>{join_alternatives(SEASON_FIRST_MONTHS)})"
 
 PERIOD_RULES = [
-    build_rule(rf"(?:{PART})?{THIS_OR_NEXT} week", get_work_week),
-    build_rule(rf"{PART}(?:the )?week", get_work_week),
-    build_rule(r"(?:the )?(?P<after_next>week after next)", get_work_week),
-    build_rule(r"(?P<late>eow|before the weekend|within the week)", get_work_week),
-    build_rule(rf"(?:{PART})?{THIS_OR_NEXT} (?P<unit>month|quarter)", get_relative_period),
-    build_rule(rf"(?:{PART})?{THIS_OR_NEXT} (?P<unit>year)", get_relative_period, is_vague=True),
-    build_rule(rf"{PART}(?:the )?(?P<unit>month|quarter|year)", get_relative_period),
-    build_rule(r"(?P<unit>month|quarter|year)[ -](?P<late>end)", get_relative_period),
-    build_rule(
-        rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|{BARE_MONTH_LEAD}"
-        r"|(?:this|(?P<next>next)) (?!may))"
-        rf"{NAMED_MONTH}",
+    build_period_rule("early next week", rf"(?:{PART})?{THIS_OR_NEXT} week", get_work_week),
+    build_period_rule("end of the week", rf"{PART}(?:the )?week", get_work_week),
+    build_period_rule(
+        "the week after next", r"(?:the )?(?P<after_next>week after next)", get_work_week
+    ),
+    build_period_rule(
+        "before the weekend", r"(?P<late>eow|before the weekend|within the week)", get_work_week
+    ),
+    build_period_rule(
+        "next month", rf"(?:{PART})?{THIS_OR_NEXT} (?P<unit>month|quarter)", get_relative_period
+    ),
+    build_period_rule(
+        "next year",
+        rf"(?:{PART})?{THIS_OR_NEXT} (?P<unit>year)",
+        get_relative_period,
+        is_vague=True,
+    ),
+    build_period_rule(
+        "end of the quarter", rf"{PART}(?:the )?(?P<unit>month|quarter|year)", get_relative_period
+    ),
+    build_period_rule(
+        "month end", r"(?P<unit>month|quarter|year)[ -](?P<late>end)", get_relative_period
+    ),
+    build_period_rule(
+        "mid March",
+        rf"(?:{NAMED_PERIOD_LEAD}|(?:this|(?P<next>next)) (?!may)){NAMED_MONTH}",
         get_named_month,
     ),
-    build_rule(
-        rf"(?:{PART}|{PERIOD_LEAD}|{RESCHEDULED_LEAD}|{BARE_MONTH_LEAD}){QUARTER}",
-        get_named_quarter,
+    build_period_rule("in Q2", rf"{NAMED_PERIOD_LEAD}{QUARTER}", get_named_quarter),
+    build_period_rule(
+        "in the second quarter", rf"(?:{PART}|{PERIOD_LEAD}){SPELLED_QUARTER}", get_named_quarter
     ),
-    build_rule(rf"(?:{PART}|{PERIOD_LEAD}){SPELLED_QUARTER}", get_named_quarter),
-    build_rule(
-        rf"(?:(?:{PART}|{PERIOD_LEAD})(?:the )?|{THIS_OR_NEXT} ){SEASON}", get_season, is_vague=True
+    build_period_rule(
+        "this summer",
+        rf"(?:(?:{PART}|{PERIOD_LEAD})(?:the )?|{THIS_OR_NEXT} ){SEASON}",
+        get_season,
+        is_vague=True,
     ),
-    build_rule(rf"(?<=\bfor ){NAMED_MONTH}{PHRASE_END}", get_named_month, is_vague=True),
-    build_rule(r"in the new year|after the (?:holidays|new year)", get_new_year, is_vague=True),
-    DateRule(
-        compile_phrase(r"(?:this|next|over the|at the|on the|by the) weekend"), resolve_weekend
+    build_period_rule(
+        "for March", rf"(?<=\bfor ){NAMED_MONTH}{PHRASE_END}", get_named_month, is_vague=True
     ),
-    DateRule(compile_phrase(r"after the weekend"), resolve_after_weekend),
+    build_period_rule(
+        "in the new year",
+        r"in the new year|after the (?:holidays|new year)",
+        get_new_year,
+        is_vague=True,
+    ),
+    build_day_rule(
+        "over the weekend", r"(?:this|next|over the|at the|on the|by the) weekend", resolve_weekend
+    ),
+    build_day_rule("after the weekend", r"after the weekend", resolve_after_weekend),
 ]

@@ -14,6 +14,8 @@ RECENT_PAST_DAYS = 14
 
 @dataclass(frozen=True)
 class DateRule:
+    # A phrase that `pattern` matches, which a test checks.
+    example: str
     pattern: Pattern[str]
     resolve: Resolver
     # Too imprecise to be an event's date ("this summer"), but usable as a due date.
