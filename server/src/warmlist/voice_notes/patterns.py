@@ -23,11 +23,12 @@ def build_alternation(comma_separated_phrases: str) -> str:
     return join_alternatives(split_phrases(comma_separated_phrases))
 
 
-def compile_pattern(pattern: str) -> re.Pattern[str]:
+def compile_pattern(*forms: str) -> re.Pattern[str]:
+    """Compile a pattern that matches any of `forms`, in upper or lower case."""
     # ASCII keeps case-insensitive matches and digits to the spellings that the tables hold.
-    return re.compile(pattern, re.IGNORECASE | re.ASCII)
+    return re.compile(join_forms(*forms), re.IGNORECASE | re.ASCII)
 
 
-def compile_phrase(pattern: str) -> re.Pattern[str]:
-    """Compile `pattern` so that a match starts and ends at word boundaries."""
-    return compile_pattern(rf"(?<![\w'-])(?:{pattern})(?![\w-])")
+def compile_phrase(*forms: str) -> re.Pattern[str]:
+    """Compile `forms` so that a match starts and ends at word boundaries."""
+    return compile_pattern(rf"(?<![\w'-]){join_forms(*forms)}(?![\w-])")

@@ -5,23 +5,28 @@ from dataclasses import dataclass
 from warmlist.contacts.models import FollowUpOwner
 from warmlist.voice_notes.extraction.verbs import ACTION, CONTACTING
 from warmlist.voice_notes.extraction.vocabulary import DETERMINER
-from warmlist.voice_notes.patterns import compile_pattern
+from warmlist.voice_notes.patterns import (
+    compile_pattern,
+)
 
 # The forms in which `instructions` phrases what the contact owes.
 AWAITED = compile_pattern(
-    r"(?:waiting (?:for|on) (?:[^ ]+ ){1,3}?to (?=" + ACTION + r"\b|let )"
-    r"|(?P<reply>(?:waiting to )?hear(?: back)?(?: from [^ ]+)?)|waiting (?:for|on) (?P<thing>))"
+    rf"waiting (?:for|on) (?:[^ ]+ ){{1,3}}?to (?={ACTION}\b|let )",  # "waiting for her to | sign"
+    r"(?P<reply>(?:waiting to )?hear(?: back)?(?: from [^ ]+)?)",  # "hear back from her"
+    r"waiting (?:for|on) (?P<thing>)",  # "waiting for | the brief"
 )
 VERB = compile_pattern(rf"(?:{ACTION}|let|owe)(?: (?:back|up|over|out|off))?(?![\w'-])")
 PERSON = r"(?:him|them|me|us|her(?= (?:a|an|the|some|my|our|about|re|on)\b|$))"
 RECIPIENT = compile_pattern(
-    rf"^(?:(?:with |to )?{PERSON}\b|(?-i:[A-Z]\w+)(?= {DETERMINER} ))|\b(?:to|with|for) {PERSON}$"
+    rf"^(?:with |to )?{PERSON}\b",  # "him | the deck"
+    rf"^(?-i:[A-Z]\w+)(?= {DETERMINER} )",  # "Sam | the deck"
+    rf"\b(?:to|with|for) {PERSON}$",  # "the deck | to him"
 )
 TOPIC = compile_pattern(r"(?:^| )(?:about|re|regarding|on|for) (?P<topic>.+)")
 TOPIC_VERB = compile_pattern(rf"(?:{CONTACTING}|ask|talk|speak|check back|circle back)\b")
 CONDITION = compile_pattern(
-    r"(?:^| )(?:if|when|once|unless|because|so that|as soon as|asap)\b.*"
-    r"| (?:after|before|then)$"
+    r"(?:^| )(?:if|when|once|unless|because|so that|as soon as|asap)\b.*",  # "if she signs"
+    r" (?:after|before|then)$",
 )
 
 

@@ -1,5 +1,7 @@
 """Whether a clause can end. The patterns see the text before a gap between two words."""
 
+from re import Pattern
+
 from warmlist.voice_notes.extraction.cues import OBLIGATION, REMINDER, SUGGESTION
 from warmlist.voice_notes.extraction.verbs import (
     ACTION,
@@ -19,57 +21,84 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBJECT_PRONOUN,
     SUBORDINATOR,
 )
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
+
+
+def _compile_ending(*forms: str) -> Pattern[str]:
+    return compile_phrase(f"{join_forms(*forms)}$")
+
 
 FREQUENCY = build_alternation("never, always, usually, often, sometimes, rarely, mostly")
 
 # Opens an inner clause: "ask | whether ...", "she | said ...".
 EMBEDDING_WORD = compile_phrase(rf"(?:(?!that){SUBORDINATOR}|until|{REPORTING_VERB})(?= |$)")
-# A cue whose action is still to come: "remind me", "next steps:", "owe him:".
+# A cue whose action is still to come.
 CUE_ONLY = compile_pattern(
-    rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$"
-    r"|^(?:i |we )?owe \w+:$"
+    rf"^(?:(?:i|we) )?(?:{OBLIGATION} )?{REMINDER}(?: for me)?(?: is| are)?[:,]?$",  # "remind me"
+    r"^(?:i |we )?owe \w+:$",  # "owe him:"
 )
 # An object that ends on one of these is complete, so a verb after it is no part of it.
-CLOSED_OBJECT = compile_phrase(
-    rf"(?:{DELIVERABLE}|him|them|{CONTACTING} her|it|back|asap|\d+ ?[ap]m"
-    r"|(?:day|week)s? (?:before|after|later))$"
+CLOSED_OBJECT = _compile_ending(
+    DELIVERABLE,
+    rf"him|them|{CONTACTING} her|it|back|asap",  # "call her"
+    r"\d+ ?[ap]m",  # "at 3pm"
+    r"(?:day|week)s? (?:before|after|later)",  # "two days later"
+)
+OPEN_WORD = join_forms(
+    rf"{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?",  # "she might"
+    rf"(?:i|we) (?:have|will|would)(?: {ADVERB})*",  # "I will also"
+    r"the|an?|their|my|our|of|and|or|very|no|not|i am|is|are",
+    rf"(?!that){SUBORDINATOR}",  # "because"
+    r"(?<!thank )you|might be",
+    r"(?:need|have|got|going|want|me) to",
 )
 # No clause ends on these words.
-OPEN_ENDING = compile_phrase(
-    rf"(?:{SUBJECT_PRONOUN}(?: (?:will|would|should|must|can|could|might|{ADVERB}))?"
-    rf"|(?:i|we) (?:have|will|would)(?: {ADVERB})*"
-    rf"|the|an?|their|my|our|of|and|or|very|no|not|i am|is|are|(?!that){SUBORDINATOR}"
-    r"|(?<!thank )you|might be|(?:need|have|got|going|want|me) to),?$"
+OPEN_ENDING = _compile_ending(rf"{OPEN_WORD},?")
+# A subject after these words starts an embedded clause.
+EMBEDDING_ENDING = _compile_ending(
+    REPORTING_VERB,  # "tell her | I am late"
+    r"(?<!about )(?<!on )that",  # not "call about that | she is keen"
+    r"before|after|until|till|as|than|like|time",  # "call before | she leaves"
+    r"everything|(?<!hear )anything|something|suggested|asked",  # "something | she said"
+    r"(?:^|to |and )(?:check|ensure|confirm)",  # "need to check | she has it"
 )
-# A subject after these words starts an embedded clause: "tell her | I am late".
-EMBEDDING_ENDING = compile_phrase(
-    rf"(?:{REPORTING_VERB}|(?<!about )(?<!on )that|before|after|until|till|as|than|like|time"
-    r"|everything|(?<!hear )anything|something|suggested|asked"
-    r"|(?:^|to |and )(?:check|ensure|confirm))$"
+# A verb after these words is an infinitive, a noun or someone's habit.
+IMPERATIVE_BLOCKER = _compile_ending(
+    rf"to|{AUXILIARY}|{ADVERB}|{FREQUENCY}",  # "they want to | call"
+    rf"(?!her|that){DETERMINER}",  # "the | call"
+    rf"{OBLIGATION}|{SUGGESTION}|help(?: \w+)?|let \w+|may|cannot",  # "let him | call"
+    r"you|who|people|for|per|double|prefers|likes|hates|by|via",  # "prefers | email"
+    r"(?:i|we) go",  # "I go | see him"
+    rf"(?:an?|the|our|their|next) {NOUN_MODIFIER}",  # "a quick | call"
 )
-# A verb after these words is an infinitive or a noun: "they want to | call", "a quick | call".
-IMPERATIVE_BLOCKER = compile_phrase(
-    rf"(?:to|{AUXILIARY}|{ADVERB}|{FREQUENCY}|(?!her|that){DETERMINER}|{OBLIGATION}|{SUGGESTION}"
-    r"|help(?: \w+)?|let \w+|may|cannot|you|who|people|for|per|double|prefers|likes|hates|by|via"
-    rf"|(?:i|we) go|(?:an?|the|our|their|next) {NOUN_MODIFIER})$"
+# A noun after these words is an object.
+OBJECT_EXPECTED = _compile_ending(
+    PREPOSITION,  # "ask about | the budget"
+    rf"(?<!the ){ACTION}|{AUXILIARY}|{THIRD_PERSON}",  # "review | the budget"
+    rf"{ADVERB}|{FREQUENCY}|{REPORTING_VERB}|{OBLIGATION}",  # "she said | the budget"
+    rf"that|his|(?:{PREPOSITION}|and) her",  # "about her | budget"
+    # "send Sam | the budget"
+    rf"(?:send|sent|give|get|show|email|owe) (?:{OBJECT_PRONOUN}|(?!it|th|over|out)\w+)",
 )
-# A noun after these words is an object: "ask about | the budget".
-OBJECT_EXPECTED = compile_phrase(
-    rf"(?:{PREPOSITION}|(?<!the ){ACTION}|{AUXILIARY}|{THIRD_PERSON}|{ADVERB}|{FREQUENCY}"
-    rf"|{REPORTING_VERB}|{OBLIGATION}|that|his|(?:{PREPOSITION}|and) her"
-    rf"|(?:send|sent|give|get|show|email|owe) (?:{OBJECT_PRONOUN}|(?!it|th|over|out)\w+))$"
-)
-# The object has only begun: "send | order form", "ask about | test results".
-NOUN_EXPECTED = compile_phrase(
-    rf"(?:{PREPOSITION}|{ACTION}|{THIRD_PERSON}|{PAST}|{DETERMINER}|new|final|full|\w+'s|need"
-    r"|good|great|big|small|bulk|up|out)$"
+# The object has only begun.
+NOUN_EXPECTED = _compile_ending(
+    rf"{PREPOSITION}|{ACTION}|{THIRD_PERSON}|{PAST}|{DETERMINER}",  # "ask about | test results"
+    r"new|final|full|\w+'s|need|good|great|big|small|bulk|up|out",  # "new | order form"
 )
 # These verbs need no object, so they share none with the next verb: "call | and send the deck".
 SELF_CONTAINED = compile_phrase(rf"{CONTACTING}|re-\w+|invoice")
+USER_PLAN = join_forms(
+    r"(?:i|we)\b",
+    r".*\b(?:me|us) to\b",  # "she wants me to"
+    r".*\b(?:i|we) (?:would|could|should)\b",  # "she said I should"
+    rf"{REMINDER}|{OBLIGATION}|{ACTION}\b",  # "need to", "call"
+)
 # "They want to hire | and build a team": the second verb is theirs too.
 THIRD_PARTY_PLAN = compile_pattern(
-    r"(?!(?:i|we)\b|.*\b(?:me|us) to\b|.*\b(?:i|we) (?:would|could|should)\b"
-    rf"|{REMINDER}|{OBLIGATION}|{ACTION}\b)"
-    r"(?:they\b|.*\b(?:to|will|would|can|could|might|should)\b)"
+    rf"(?!{USER_PLAN})(?:they\b|.*\b(?:to|will|would|can|could|might|should)\b)"
 )

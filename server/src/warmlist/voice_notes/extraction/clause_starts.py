@@ -23,7 +23,12 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBORDINATOR,
     TOPIC_NOUN,
 )
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
@@ -46,26 +51,28 @@ VERB_WITHOUT_SUBJECT = build_alternation(
 VERB_OBJECT = build_alternation(
     "the, her, his, their, our, my, some, back, over, out, up, if, whether, next"
 )
+TALK_ABOUT = r"(?:talk|speak) to \w+ about"
 
 CONNECTOR_START = compile_phrase(CONNECTOR)
 PRONOUN_START = compile_pattern(rf"{SUBJECT_PRONOUN} ")
-# "if I don't hear", "if not", "if it isn't signed"
 CONDITION_START = compile_phrase(
-    r"if (?:(?:i|we) (?:don't|do not|haven't|have not) hear\w*|not|so|nothing|no \w+"
-    r"|(?:it|s?he|they) (?:is|has|does|are|have|do)(?:n't| not) \w+)"
+    r"if (?:i|we) (?:don't|do not|haven't|have not) hear\w*",  # "if I don't hear"
+    r"if (?:not|so|nothing|no \w+)",  # "if no reply"
+    r"if (?:it|s?he|they) (?:is|has|does|are|have|do)(?:n't| not) \w+",  # "if it isn't signed"
 )
 # "once she signs"
 TIME_CLAUSE_START = compile_phrase(rf"(?:once|if|when|as soon as) (?:{SUBJECT_PRONOUN}|it|that)")
-# "she ...", "their budget is ...", "loves sailing", "need to call"
-CLAUSE_START = compile_pattern(
-    rf"(?:{SUBJECT_PRONOUN}|{NOUN_SUBJECT} {MAIN_VERB}|(?!{ADVERB}\b){CONTENT_WORD} {CERTAIN_VERB}"
-    rf"|{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION}))(?![\w'])"
+CLAUSE_OPENING = join_forms(
+    SUBJECT_PRONOUN,
+    rf"{NOUN_SUBJECT} {MAIN_VERB}",  # "their budget is"
+    rf"(?!{ADVERB}\b){CONTENT_WORD} {CERTAIN_VERB}",  # "permit expires"
+    rf"{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION})",  # "loves", "need to"
 )
+CLAUSE_START = compile_pattern(rf"{CLAUSE_OPENING}(?![\w'])")
 # These start an instruction even after words that the recogniser garbled.
 CERTAIN_START = compile_phrase(
-    SUGGESTION
-    + "|"
-    + build_alternation(
+    SUGGESTION,
+    build_alternation(
         f"""(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
         (?:might be )?worth (?:[a-z]+ing|a (?:call|visit|try)), remind me, note to self,
         (?:don't|do not) (?:forget|need|bother|call|email|send), remember to, (?:make|be) sure,
@@ -75,34 +82,40 @@ CERTAIN_START = compile_phrase(
         send (?:an?|the|over), pass (?:along|on the), look (?:it|that) up,
         run (?:it|that) (?:by|past), (?:follow up|check in|touch base) (?:with|on|about|in|next),
         (?:talk|speak|try|meet) again, go back (?:this|next|on|in)"""
-    )
+    ),
 )
-# "invite ...", "call maya about ...", "book the ..."
+UNAMBIGUOUS_ACTION = rf"(?!{USUALLY_NOUN}\b){ACTION}"
 IMPERATIVE_START = compile_phrase(
-    rf"(?!thank you){PLAIN_ACTION}"
-    rf"|(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)"
-    r"|(?:talk|speak) to \w+ about"
-    rf"|(?!{USUALLY_NOUN}\b){ACTION} it"
-    rf"|{ACTION} (?:him|them|an?|if|her (?:about|for|on))"
-    rf"|(?!{USUALLY_NOUN}\b){ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})"
+    rf"(?!thank you){PLAIN_ACTION}",  # "invite"
+    rf"(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)",  # "call maya about"
+    TALK_ABOUT,
+    rf"{UNAMBIGUOUS_ACTION} it",  # "book it"
+    rf"{ACTION} (?:him|them|an?|if|her (?:about|for|on))",  # "quote him"
+    rf"{UNAMBIGUOUS_ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})",  # "book the"
 )
 # Shorthand drops the article: "order parts", "book site visit".
 BARE_IMPERATIVE_START = compile_phrase(rf"(?!{DELIVERABLE}\b){ACTION} {CONTENT_WORD}|intro to")
 # After "and", these continue a list of things unless an object follows.
 NOUN_OR_VERB = compile_phrase(
-    rf"{DELIVERABLE}|{USUALLY_NOUN}|schedule|email|brief|review|phone|text|contact|design|research"
-    r"|sign|book|mail|print|offer|pitch|scope"
+    DELIVERABLE,
+    USUALLY_NOUN,
+    "schedule|email|brief|review|phone|text|contact|design|research|sign|book|mail|print|offer|pitch|scope",
 )
-# After a comma: "runs a bakery", "moving to Leeds", "two kids", "budget approved"
+SHORT_MODIFIERS = rf"(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
+# A new fact after a comma.
 TOPIC_FRAGMENT = compile_phrase(
-    rf"{ADVERBS}(?:{FINITE} (?!{DELIVERABLE})\w+|\w+ing (?:to|for|an?|in))"
-    rf"|(?:{CONTENT_WORD} |{DETERMINER} ){{0,2}}"
-    rf"(?:(?!{DELIVERABLE}|price){TOPIC_NOUN}|{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed))"
+    rf"{ADVERBS}{FINITE} (?!{DELIVERABLE})\w+",  # "runs a bakery"
+    rf"{ADVERBS}\w+ing (?:to|for|an?|in)",  # "moving to Leeds"
+    rf"{SHORT_MODIFIERS}(?!{DELIVERABLE}|price){TOPIC_NOUN}",  # "two kids"
+    rf"{SHORT_MODIFIERS}{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed)",  # "permit approved"
 )
 # The verb is not also a noun, or its object shows that it is a verb here.
 CERTAIN_IMPERATIVE = compile_phrase(
-    rf"(?!thank you|invite|reply){PLAIN_ACTION}|{ACTION} (?:him|them|her|an?|it|back|the)"
-    rf"|(?:check|see) if|{CONTACTING} (?:when|once)|(?:talk|speak) to \w+ about"
+    rf"(?!thank you|invite|reply){PLAIN_ACTION}",  # "resend"
+    rf"{ACTION} (?:him|them|her|an?|it|back|the)",  # "quote the"
+    r"(?:check|see) if",
+    rf"{CONTACTING} (?:when|once)",  # "call when"
+    TALK_ABOUT,
 )
 # After "and" or a comma: "send the deck, | quote and pricing"
 LISTED_NOUN = compile_pattern(rf"(?!intro|reply){DELIVERABLE}(?:$|,| and | to (?:him|her|them))")
@@ -115,10 +128,9 @@ QUALIFIER_START = compile_phrase(
 )
 # "call Friday | needs a quote"
 REQUEST_START = compile_phrase("needs|wants|owes|will|waiting|promised|asked|don't|sending")
-# Ends the first phrase of the text after a possible boundary.
-NEXT_PHRASE = compile_pattern(
-    rf",|(?<!to)(?<!will)(?<! i)(?<!if) "
-    rf"(?=(?:{PLAIN_ACTION}|call|email|text|then|also|{SUBJECT_PRONOUN}) )"
-)
+NOT_AFTER_CUE = r"(?<!to)(?<!will)(?<! i)(?<!if)"
+PHRASE_OPENER = rf"(?:{PLAIN_ACTION}|call|email|text|then|also|{SUBJECT_PRONOUN})"
+# Ends the first phrase of the text after a possible boundary: "deck Monday | call him".
+NEXT_PHRASE = compile_pattern(",", rf"{NOT_AFTER_CUE} (?={PHRASE_OPENER} )")
 # After a date, these words go on with the same clause.
 CONTINUATION = compile_phrase(rf"{FUNCTION_WORD}|{FINITE}|not|or|instead|(?!{DELIVERABLE})\w+ing")

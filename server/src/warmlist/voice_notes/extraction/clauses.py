@@ -13,6 +13,7 @@ from warmlist.voice_notes.extraction.phrasing import strip_filler
 from warmlist.voice_notes.extraction.protocol import Span
 from warmlist.voice_notes.extraction.splitting import WordGap, is_boundary
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
+from warmlist.voice_notes.spoken_dates.rule import DateMention
 
 SENTENCE = re.compile(
     rf"(?P<opening>[{BULLET}{DASH}]?)(?P<text>(?:[^.!?;{BULLET}{DASH}]|[.!?;](?! |$))+)"
@@ -79,11 +80,7 @@ def _restore_subject(text: str, previous_text: str) -> str:
 
 def _find_clause_starts(words: list[str], today: date) -> list[int]:
     mentions = find_date_mentions(" ".join(words), today)
-    unbreakable_ranges = [(mention.start, mention.end) for mention in mentions]
-    unbreakable_ranges += [aside.span() for aside in ASIDE.finditer(" ".join(words))]
-    inner_offsets = {
-        offset for start, end in unbreakable_ranges for offset in range(start + 1, end)
-    }
+    inner_offsets = _find_unbreakable_offsets(" ".join(words), mentions)
     mention_by_start = {mention.start: mention for mention in mentions}
     offsets_after_dates = {mention.end + 1 for mention in mentions if not mention.is_modifier}
     starts = [0]
@@ -95,3 +92,10 @@ def _find_clause_starts(words: list[str], today: date) -> list[int]:
         if is_full or (offset not in inner_offsets and is_boundary(gap, today)):
             starts.append(index)
     return starts
+
+
+def _find_unbreakable_offsets(sentence: str, mentions: list[DateMention]) -> set[int]:
+    """Return the offsets inside a date or a short aside, at which no clause starts."""
+    ranges = [(mention.start, mention.end) for mention in mentions]
+    ranges += [aside.span() for aside in ASIDE.finditer(sentence)]
+    return {offset for start, end in ranges for offset in range(start + 1, end)}

@@ -21,7 +21,7 @@ OBLIGATION = build_alternation(
     (?:forgot|keep forgetting|keep meaning|(?:have )?been meaning) to, might want to, try to,
     remember to, aim to, be able to, (?:am|are) to, (?:am |are )?(?:fixing|hoping) to, hope to,
     (?:am |are )?due to(?= (?:call|send|ring|email|meet|visit|deliver)),
-    (?:may|might) (?:as well|need to|have to), meant to"""
+    (?:may|might) (?:as well|need to|have to)"""
 )
 PROMISE = build_alternation(
     "said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered"

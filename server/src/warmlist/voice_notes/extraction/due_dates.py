@@ -7,7 +7,12 @@ from warmlist.voice_notes.extraction.facts import has_verb, is_past_tense
 from warmlist.voice_notes.extraction.mapped_text import MappedText
 from warmlist.voice_notes.extraction.protocol import ExtractedItem, ExtractionKind
 from warmlist.voice_notes.extraction.vocabulary import EVENT_NOUN
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
 from warmlist.voice_notes.spoken_dates.combination import get_offset_length
 from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
 from warmlist.voice_notes.spoken_dates.rule import DateMention
@@ -32,49 +37,56 @@ CORRECTION_WORD = build_alternation(
 CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
 NEGATION_PREFIX = compile_pattern(r"[, ]*\b(?:but )?not $")
 NOT_AN_EVENT = compile_phrase(
-    "^(?:good|great|nice|lovely)|"
-    "^(?:i|we|he|she|they) (?:am|is|are) the [a-z]+$|"
-    "^(?:he |she )?works|you|may [a-z]+ (?:us|me)|"
-    "usually|always|normally|typically|every|often|never|can't|cannot|won't|isn't|cancell?ed"
+    "^(?:good|great|nice|lovely)",  # "great chat Friday"
+    "^(?:i|we|he|she|they) (?:am|is|are) the [a-z]+$",  # "I am the second"
+    "^(?:he |she )?works",  # "she works Saturday"
+    "you|may [a-z]+ (?:us|me)",  # "see you Friday", "may join us"
+    "usually|always|normally|typically|every|often|never",  # a habit
+    "can't|cannot|won't|isn't|cancell?ed",  # a refusal
 )
 WHOLE_MONTH = compile_pattern(rf"in {MONTH}")
 # Without a finite verb: "retiring", "workshop for 30". "Next review" is a plan, so it is none.
 CIRCUMSTANCE = compile_phrase(rf"^\w+ing|^(?:an? |his |her )?{EVENT_NOUN}")
+MESSAGE_LEAD = r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)"
+STATEMENT_START = join_forms(
+    r"(?:i|we|he|she|they) (?:can|could|will|am|is|are|wants? to)",  # "we can"
+    r"(?:the|his|her|their) \w+ (?:is|are|can|could)",  # "the room is"
+)
 # In "tell him that we can start in May", the date is part of the message.
-MESSAGE_CONTENT = compile_phrase(
-    r"(?<!asked )(?<!asking )(?<!wondered )(?<!see )(?:know|tell \w+|if|whether|that)(?: that)? "
-    r"(?:(?:i|we|he|she|they) (?:can|could|will|am|is|are|wants? to)"
-    r"|(?:the|his|her|their) \w+ (?:is|are|can|could))"
-)
+MESSAGE_CONTENT = compile_phrase(rf"{MESSAGE_LEAD}(?: that)? {STATEMENT_START}")
+REPORT_LEAD = r"(?:whether|(?:ask|check|see|out) if|know|(?:tell|remind|warn) (?:him|her|them))"
+EVENT_VERB = r"(?:will|starts|ends|opens|closes|expires|renews|goes up)"
 # So it is in "remind her rent goes up in July" and "check whether the grant closes in April".
-REPORTED_EVENT = compile_phrase(
-    r"(?:whether|(?:ask|check|see|out) if|know|(?:tell|remind|warn) (?:him|her|them)) "
-    r"(?:(?!to |about )[^ ]+ ){1,3}(?:will|starts|ends|opens|closes|expires|renews|goes up)"
-)
-# Matched against "<text before>|<text after>". The date is what the clause is about:
-# "ask if Friday works", "cancel Friday delivery", "ask about her trip in June".
+REPORTED_EVENT = compile_phrase(rf"{REPORT_LEAD} (?:(?!to |about )[^ ]+ ){{1,3}}{EVENT_VERB}")
+# The date is what the clause is about. The pattern sees the clause with "|" in place of the date.
 TOPIC_DATE = compile_pattern(
-    r"\b(?:if|whether) \||\w \| (?:works|suits|is (?:ok|fine|good|gone))\b"
-    rf"|^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b"
-    rf"|^ask (?:\w+ )?about (?:his|her|their) (?:\w+ )?{EVENT_NOUN} \|"
+    r"\b(?:if|whether) \|",  # "ask if Friday is possible"
+    r"\w \| (?:works|suits|is (?:ok|fine|good|gone))\b",  # "tell her Friday works"
+    rf"^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b",  # "cancel Friday delivery"
+    rf"^ask (?:\w+ )?about (?:his|her|their) (?:\w+ )?{EVENT_NOUN} \|",  # "... her trip in June"
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
 TOPIC_LEAD = compile_pattern(
     r"\b(?:(?<!it )up|in|back|notes|feedback|update(?: \w+)?|based|comments?"
     r"|thoughts|report|work) $"
 )
+# "Follow up on the quote I sent | on Monday"
 PAST_RELATIVE = compile_phrase(
     r"(?:i|we|he|she|they) (?:\w+ed|sent|met|spoke|had|saw|gave)(?: \w+)? $"
 )
+OFFSET_DIRECTION = r"(?:(?P<before>before|ahead|earlier|prior)|after|later)"
+# "the day before", "two weeks after that"
 RELATIVE_OFFSET = compile_phrase(
-    rf"(?:the |(?P<count>{COUNT}) )?(?P<unit>day|week|month)s? "
-    r"(?:(?P<before>before|ahead|earlier|prior)|after|later)(?: that| then)?(?=$| to\b| and\b)"
+    rf"(?:the |(?P<count>{COUNT}) )?(?P<unit>day|week|month)s? {OFFSET_DIRECTION}"
+    r"(?: that| then)?(?=$| to\b| and\b)"
 )
 EVENT = compile_phrase(EVENT_NOUN)
 RETURN = compile_phrase("back|returns?|until|till")
 ON_RETURN = compile_phrase(
-    r"(?:when|once|after) (?:(?:he|she|they) )?(?:(?:\w+ )?(?:back|home)|returns?)"
-    r"|(?:on|after) (?:his |her |their |the )?(?:return|vacation|holiday|trip|leave)"
+    # "when she is back"
+    r"(?:when|once|after) (?:(?:he|she|they) )?(?:(?:\w+ )?(?:back|home)|returns?)",
+    # "after her trip"
+    r"(?:on|after) (?:his |her |their |the )?(?:return|vacation|holiday|trip|leave)",
 )
 # After another follow-up, these give only the order: "file by Friday, mail the copies after".
 SEQUENCE = compile_phrase(r"afterwards?|after(?: that)?$")
@@ -119,34 +131,50 @@ def _can_be_due_date(clause: str, mention: DateMention) -> bool:
         return False
     if mention.is_vague and mention.preposition == "for":
         return bool(SCHEDULING.search(clause, 0, mention.start))
-    if MESSAGE_CONTENT.search(clause, 1, mention.start):
+    if _is_inside_message(clause, mention):
         return False
-    if REPORTED_EVENT.search(clause, 0, mention.start):
-        return False
-    if mention.has_future_marker:
-        return True
+    return mention.has_future_marker or not _names_source(clause, mention)
+
+
+def _is_inside_message(clause: str, mention: DateMention) -> bool:
+    # The search starts at index 1, because an "if" that opens `clause` is a condition.
+    return bool(
+        MESSAGE_CONTENT.search(clause, 1, mention.start)
+        or REPORTED_EVENT.search(clause, 0, mention.start)
+    )
+
+
+def _names_source(clause: str, mention: DateMention) -> bool:
+    """Detect "the notes from Monday" and "the quote I sent on Monday"."""
     is_about_past = mention.preposition == "on" and PAST_RELATIVE.search(clause[: mention.start])
-    return mention.preposition not in SOURCE_PREPOSITIONS and not is_about_past
+    return mention.preposition in SOURCE_PREPOSITIONS or bool(is_about_past)
 
 
 def select_event_mention(
     clause: str, mentions: list[DateMention], today: date
 ) -> DateMention | None:
     """Return the mention that dates an upcoming event, if `clause` describes one."""
+    # "Moved from Monday to Friday"
     if MOVE.search(clause):
         mentions = [mention for mention in mentions if mention.preposition == "to"] or mentions
     for mention in mentions:
-        # "It won't be approved until March" does name an event.
-        if NOT_AN_EVENT.search(clause) and mention.preposition != "until":
-            continue
-        if mention.is_vague or mention.is_modifier or mention.value == today:
-            continue
-        if _is_background_month(clause, mention):
-            continue
-        is_planned = mention.preposition in RESCHEDULING_PREPOSITIONS or PLANNING.search(clause)
-        if mention.has_future_marker or is_planned or not is_past_tense(clause):
+        if _can_date_event(clause, mention, today) and _is_upcoming(clause, mention):
             return mention
     return None
+
+
+def _can_date_event(clause: str, mention: DateMention, today: date) -> bool:
+    # "It won't be approved until March" does name an event.
+    if NOT_AN_EVENT.search(clause) and mention.preposition != "until":
+        return False
+    if mention.is_vague or mention.is_modifier or mention.value == today:
+        return False
+    return not _is_background_month(clause, mention)
+
+
+def _is_upcoming(clause: str, mention: DateMention) -> bool:
+    is_planned = mention.preposition in RESCHEDULING_PREPOSITIONS or PLANNING.search(clause)
+    return bool(mention.has_future_marker or is_planned or not is_past_tense(clause))
 
 
 def _is_background_month(clause: str, mention: DateMention) -> bool:

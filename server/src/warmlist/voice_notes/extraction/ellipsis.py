@@ -9,27 +9,30 @@ from warmlist.voice_notes.extraction.vocabulary import DELIVERABLE, EVENT_NOUN, 
 from warmlist.voice_notes.patterns import compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.rule import DateMention
 
+SUPPLYING = r"(?:(?:send|give|get|bring)(?: to)?(?: [^ ]+)?|order|buy|prepare|prep)"
 LIST_HEADER = compile_pattern(
-    rf"(?P<reminder>{REMINDER}|to do|next|me|mine|{SELF}(?:need|have|promised) to)"
-    rf"|{SELF}(?:owe|promised|waiting (?:on|for))(?: [^ ]+)?(?: for)?"
-    rf"|{SELF}(?:need to |to )?"
-    r"(?:(?:send|give|get|bring)(?: to)?(?: [^ ]+)?|order|buy|prepare|prep)"
-    rf"|{OTHER}(?:{REQUEST_FOR_OBJECT}|owes(?: me| us)?|(?:will|to) send)"
+    rf"(?P<reminder>{REMINDER}|to do|next|me|mine|{SELF}(?:need|have|promised) to)",  # "todo"
+    rf"{SELF}(?:owe|promised|waiting (?:on|for))(?: [^ ]+)?(?: for)?",  # "owe him"
+    rf"{SELF}(?:need to |to )?{SUPPLYING}",  # "need to send her"
+    rf"{OTHER}(?:{REQUEST_FOR_OBJECT}|owes(?: me| us)?|(?:will|to) send)",  # "she wants"
 )
 # These head a list even without a colon.
 BARE_HEADER = compile_pattern(r"to ?dos?|next steps|action items|(?:i )?owe [^ ]+|waiting on")
 NOUN_PHRASE_END = rf"(?=$|,| (?:{PREPOSITION}|and|due|out|back|asap)\b)"
 DELIVERABLE_PHRASE = compile_pattern(rf"{MODIFIERS}{DELIVERABLE}{NOUN_PHRASE_END}")
-# "Apology email", "pre-auth to the insurer"
+MESSAGE_NOUN = r"(?:email|note|card|reminder|text|message|gift|flowers)"
+# In "trip to Leeds" and "moving to Leeds", no recipient follows "to".
+NOT_A_MOVEMENT = r"(?!\w+ing |back |off |trip |flight |up |down |move |new )"
 ADDRESSED_THING = compile_pattern(
-    rf"{MODIFIERS}(?:email|note|card|reminder|text|message|gift|flowers){NOUN_PHRASE_END}"
-    r"|(?:revised|updated|amended) "
-    r"|(?!\w+ing |back |off |trip |flight |up |down |move |new )(?:[^ ]+ ){1,2}to (?!be )\w+$"
+    rf"{MODIFIERS}{MESSAGE_NOUN}{NOUN_PHRASE_END}",  # "apology email"
+    r"(?:revised|updated|amended) ",  # "revised seating"
+    rf"{NOT_A_MOVEMENT}(?:[^ ]+ ){{1,2}}to (?!be )\w+$",  # "pre-auth to insurer"
 )
 EVENT_PHRASE = compile_pattern(rf"{MODIFIERS}{EVENT_NOUN}(?:{NOUN_PHRASE_END}| \d)")
 # "Quote to Sam" and "intro" are things, and "quote the roof" is an instruction.
 NOUN_USE = compile_pattern(rf"(?!intro|update|reply|answer){DELIVERABLE} (?:to|due|from)\b")
 FROM_CONTACT = compile_phrase(r"(?:back )?from (?:him|her|them)|^(?:his|her|their)")
+# The start of an action, up to its object: "send him", "waiting for Sam to send"
 TRANSITIVE_VERB = compile_pattern(
     rf"(?:waiting for (?:[^ ]+ to {ACTION})?|{ACTION}(?: him| them| her(?= (?:an?|the)\b))?)"
 )

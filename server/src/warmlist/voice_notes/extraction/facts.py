@@ -9,7 +9,12 @@ from warmlist.voice_notes.extraction.vocabulary import (
     HOBBY,
     SUBJECT_PRONOUN,
 )
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
 
 INTEREST_CUE = build_alternation(
     r"""(?:loves?|likes|enjoys?|adores?)(?! (?:the|our|my|it|that|us|me|what|how)\b), fan, buff,
@@ -43,23 +48,30 @@ META_COMMENT = build_alternation(
     (?:that|this) (?:was|is)(?! (?:the|a|an|his|her|their|why|because|when)\\b), give me a,
     will be honest, (?:there is )?no need, (?:don't|do not) need, no rush"""
 )
-PHATIC_FORMS = [
-    # "Had a good coffee with Maya", unless it says what about
-    rf"(?:{COMPLETION_VERB} )?(?:an? |the |my |our )?(?:really |very |pretty )?"
+# "a really good phone call"
+ENCOUNTER_PHRASE = (
+    r"(?:an? |the |my |our )?(?:really |very |pretty )?"
     rf"(?:{POSITIVE_ADJECTIVE} )*(?:voice |phone )?{ENCOUNTER}"
-    r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)?$",
+)
+# "with Maya", "this morning", but not "with Maya about pricing"
+WHO_OR_WHEN = r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)"
+PHATIC_FORMS = [
+    # "Had a good coffee with Maya"
+    rf"(?:{COMPLETION_VERB} )?{ENCOUNTER_PHRASE}{WHO_OR_WHEN}?$",
     # "Met Maya", unless it says where or what about
     rf"{ENCOUNTER_VERB}\b(?!.* about )(?!.* (?:at|through|via) (?:the|a)\b)",
+    # "Good to see her"
     rf"{POSITIVE_ADJECTIVE} (?:to (?:see|meet|catch)|seeing|meeting|catching|guy|day|stuff)\b",
     # "The call went well", "It is overdue", "I think so"
     rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
     r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
+    # "Finished the Acme call"
     rf"{COMPLETION_VERB} (?:the|my|our) \w+ {ENCOUNTER}$",
     r"(?:went|ran) (?:long|over|well|fine|great)$",
     rf"{META_COMMENT}\b",
 ]
 PHATIC_CLAUSE = compile_pattern(
-    rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}(?:{'|'.join(PHATIC_FORMS)})"
+    rf"(?:(?:\w+ and i|i|we) )?(?:have |am )?{ADVERBS}{join_forms(*PHATIC_FORMS)}"
 )
 PERFECT_TENSE = compile_phrase(rf"(?:has|have) {ADVERBS}(?!got\b)(?:been|{PAST})")
 # "Revised quote" is a thing, and "sent quote" a report.
@@ -72,10 +84,11 @@ STATUS = build_alternation(
     """done, complete, finished, overdue, unpaid, outstanding, paid, sent, booked, accepted,
     approved, cancell?ed"""
 )
+NOUN_QUALIFIER = rf"(?!(?:{ACTION}|{THIRD_PERSON}|need|want)\b)[^ ]+ "
+NUMBER_OR_PARTY = r"(?:#?\d+ |(?:to|with|for) [^ ]+ )"
 # A noun and its state, with "is" left out: "invoice 1042 overdue", but not "get the quote done".
 STATUS_REPORT = compile_pattern(
-    rf"(?:(?!(?:{ACTION}|{THIRD_PERSON}|need|want)\b)[^ ]+ )?(?:{DELIVERABLE}|{EVENT_NOUN}) "
-    rf"(?:#?\d+ |(?:to|with|for) [^ ]+ )?{ADVERBS}{STATUS}"
+    rf"(?:{NOUN_QUALIFIER})?(?:{DELIVERABLE}|{EVENT_NOUN}) {NUMBER_OR_PARTY}?{ADVERBS}{STATUS}"
 )
 # A longer clause says something, however it opens.
 MAX_PHATIC_WORD_COUNT = 7

@@ -43,7 +43,7 @@ PUNCTUATION_REWRITES = [
     (r"[\u201c\u201d\"]", ""),
     (r"[^\S\r\n]+", " "),
     # Line breaks, bullets and list numbers all start a list item.
-    (r"(?m)^ ?(?:[-*\u2022]|\d\d?[.)]|\[ ?\]) ", f" {BULLET} "),
+    (r"(?m:^) ?(?:[-*\u2022]|\d\d?[.)]|\[ ?\]) ", f" {BULLET} "),
     (r"[\r\n]+", f" {BULLET} "),
     (r"(?<=\d)\u2013(?=\d)", "-"),
     # An arrow to a pronoun names the recipient.

@@ -12,7 +12,11 @@ from warmlist.voice_notes.extraction.vocabulary import (
     DETERMINER,
     OPENER,
 )
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+)
 from warmlist.voice_notes.spoken_dates.rule import DateMention
 from warmlist.voice_notes.spoken_dates.vocabulary import WEEKDAY
 
@@ -24,13 +28,20 @@ TRAILING_WORD = build_alternation(
 TRAILING_FILLER = compile_pattern(rf"(?:[,: ]|(?<=[,: ]){TRAILING_WORD})+$")
 LEADING_JOINER = compile_pattern(r"^(?:(?:and|but|so|also|oh|plus|okay|ok|anyway|btw|fyi),? )+")
 HESITATION = compile_phrase("(?:u+m+|u+h+),?")
+# "she's | into jazz", "he | plays golf"
 INTEREST_SUBJECT = compile_pattern(
     r"^s?he(?:(?:['\u2019]s| is)(?= (?:\w+ing|an?|into|really|big)\b)|(?= (?!is|was|has)\w+s\b)) "
 )
+REPORTED = r"(?:said|says|mentioned|told me|tells me|confirmed)(?: that)?"
+THIRD_PERSON_START = rf"(?:he|she|they|it|there|{DETERMINER}) |(?!i |we )[^ ]+ {FINITE}\b"
+# "she said that | the board meets soon"
 REPORTING_PREFIX = compile_pattern(
-    rf"^(?!(?:i|we) )(?:[^ ]+ )?{ADVERBS}(?:said|says|mentioned|told me|tells me|confirmed)"
-    rf"(?: that)? (?=(?:he|she|they|it|there|{DETERMINER}) |(?!i |we )[^ ]+ {FINITE}\b)"
+    rf"^(?!(?:i|we) )(?:[^ ]+ )?{ADVERBS}{REPORTED} (?={THIRD_PERSON_START})"
 )
+# "She will retire" needs its subject, and "she is also a judge" does not.
+NO_MODAL = r"(?!(?:and|was|will|would|should|must|might|may|can|could)\b)"
+COPULA = r"(?:is|are) (?:also |an? )?"
+# What is left of "the launch is set" once its date is removed.
 DANGLING_VERB = compile_pattern(r"(?: (?:is|are|will be|is set|is scheduled|is happening|falls))+$")
 EVENT_LEAD = compile_pattern(r"^(?:her|his|it is|there is(?: an?)?|(?:has|have)(?: got)? an?) ")
 NAME_THAT_IS_A_WORD = compile_pattern(
@@ -72,10 +83,7 @@ def _strip_subject(clause: str, contact_name: str) -> str:
     subject = "|".join(
         ["he", "she", "they(?= are)", "(?:i|we)(?= (?:met|talked|discussed))", *names]
     )
-    pattern = (
-        rf"^(?:(?:{subject}) (?!(?:and|was|will|would|should|must|might|may|can|could)\b)(?:also )?"
-        r"(?:(?:is|are) (?:also |an? )?)?|(?:their|the) )"
-    )
+    pattern = rf"^(?:(?:{subject}) {NO_MODAL}(?:also )?(?:{COPULA})?|(?:their|the) )"
     return compile_pattern(pattern).sub("", clause).replace("has got ", "has ", 1)
 
 

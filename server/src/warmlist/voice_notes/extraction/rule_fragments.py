@@ -64,12 +64,11 @@ ENCOUNTER = build_alternation(
     "call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try"
 )
 GREETING = build_alternation("congrats, congratulations, thank you, sympathy, get well, birthday")
+HAS_TO = r"(?:needs?|has|have|(?:has |have )?got) to"
+BE_DELIVERED = r"(?:go (?:out|in|to|off|back)|go$|be (?:\w+ed|sent|done|paid|in$|ready|with|out$))"
+CHORE_GERUND = r"(?:chas|sort|send|sign|updat|do|book|fix|check|remind|call|finish|pay|order)ing"
 # "Has to be filed", "needs to be with him", "needs chasing"
-PASSIVE_OBLIGATION = (
-    r"(?:still )?(?:(?:needs?|has|have|(?:has |have )?got) to "
-    r"(?:go (?:out|in|to|off|back)|go$|be (?:\w+ed|sent|done|paid|in$|ready|with|out$))"
-    r"|needs? (?:chas|sort|send|sign|updat|do|book|fix|check|remind|call|finish|pay|order)ing)"
-)
+PASSIVE_OBLIGATION = rf"(?:still )?(?:{HAS_TO} {BE_DELIVERED}|needs? {CHORE_GERUND})"
 # Up to three words before a noun.
 MODIFIERS = rf"(?:(?!(?:{PREPOSITION}|no)\b)[^ ]+ ){{0,3}}"
 # "the revised kitchen quote"

@@ -19,7 +19,12 @@ from warmlist.voice_notes.extraction.vocabulary import (
     SUBJECT_PRONOUN,
     SUBORDINATOR,
 )
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
 
 COMPOUND_MODIFIER = build_alternation(
     """site, home, conference, team, design, annual, portfolio, strategy, planning, house, purchase,
@@ -34,14 +39,15 @@ RELATIVE_VERB = build_alternation(
     went over, used"""
 )
 
-# "before | I forget", "try | and call"
 INSIDE_OPENER = compile_pattern(
-    r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean)|do\|(?:i|we) )"
-    r"|\btry\|and "
+    # "before | I forget", "I | think"
+    r"(?:^|\b(?:and|so|oh|but) )(?:before\|i forget|i\|(?:think|guess|mean)|do\|(?:i|we) )",
+    # "try | and call"
+    r"\btry\|and ",
 )
 # "Maya | and her husband are ..."
 COMPOUND_SUBJECT = compile_pattern(r"(?:her |his )?[^ ,]+\|and (?:i|her|his|she|he) ")
-COMPOUND_NOUN_FORMS = [
+COMPOUND_NOUN = compile_pattern(
     # "discovery | call", "purchase | order"
     rf"\b(?:{NOUN_MODIFIER}|{COMPOUND_MODIFIER})\|",
     # "book boiler | install"
@@ -52,8 +58,7 @@ COMPOUND_NOUN_FORMS = [
     r"\b(?:send|give|write|drop)(?: \w+)? an?(?: [^ |]+){1,2}\|(?:text|email|call|message|ring)\b",
     # "client | review notes", "board | review is late"
     rf"\|\w+ (?:{DELIVERABLE}$|{FINITE}\b)",
-]
-COMPOUND_NOUN = compile_pattern("|".join(COMPOUND_NOUN_FORMS))
+)
 # "confirm Friday | call"
 DATED_NOUN = compile_pattern(
     rf"(?:book|confirm|cancel|move|(?:re)?schedule|prep(?:are)?|send)\|(?:{EVENT_NOUN}|{DELIVERABLE})\b"
@@ -62,24 +67,32 @@ DATED_NOUN = compile_pattern(
 PARTICIPLE_AFTER_OBJECT = compile_pattern(
     r"\b(?:get|have) [^|]+\|(?:set up|put together)(?! (?:an?|the)\b)"
 )
+NOUN_PHRASE = rf"\b{DETERMINER}(?: [^ |]+){{1,3}}"
+NOT_AN_OBJECT = join_forms(
+    rf"(?!to\b){PREPOSITION}|to {OBJECT_PRONOUN}|{CONNECTOR}", "he|she|they|last|earlier|yesterday"
+)
 # "the deck | we discussed": the verb has no object of its own.
 REDUCED_RELATIVE = compile_pattern(
-    rf"\b{DETERMINER}(?: [^ |]+){{1,3}}\|{SUBJECT_PRONOUN} (?:had |have |has )?{RELATIVE_VERB}"
-    rf"(?:$|,| (?:(?!to\b){PREPOSITION}|to {OBJECT_PRONOUN}|{CONNECTOR}"
-    r"|he|she|they|last|earlier|yesterday)\b)"
+    rf"{NOUN_PHRASE}\|{SUBJECT_PRONOUN} (?:had |have |has )?{RELATIVE_VERB}"
+    rf"(?:$|,| {NOT_AN_OBJECT}\b)"
 )
-# "Call her | and ask about pricing" and "finish the quote | and send it" are one action each.
+# The two verbs are one action.
 DEPENDENT_ACTION = compile_phrase(
-    rf"(?:{CONTACTING}|give \w+ a)\b.*\|and (?:ask|see|tell|thank|let|check|find out|say|confirm)"
-    r"|think\b.*\|and (?:let|get back|tell)"
-    rf"|.+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR}|cc)"
+    # "call her | and ask about pricing"
+    rf"(?:{CONTACTING}|give \w+ a)\b.*\|and (?:ask|see|tell|thank|let|check|find out|say|confirm)",
+    # "think it over | and let her know"
+    r"think\b.*\|and (?:let|get back|tell)",
+    # "finish the quote | and send it"
+    rf".+\|and (?:(?:then )?{ACTION} (?:it|that|those)|see {SUBORDINATOR}|cc)",
 )
 # "He will sign today | and pay on Friday"
 OMITTED_FUTURE = compile_phrase(
     rf"(?P<lead>(?!i |we )[^ ]+ (?:will|is going to)) .*\|and {ACTION}(?! (?:him|her|them)\b)"
 )
-# "They are hiring | and want to expand": the omitted subject is not the speaker.
+# The omitted subject is not the speaker.
 OMITTED_SUBJECT = compile_phrase(
-    rf"(?P<plural>they)\b.*\|(?:and|but) {ADVERBS}(?:{OBLIGATION}|are)"
-    rf"|(?P<singular>he|she)\b.*\|(?:and|but) {ADVERBS}(?:will|would|should|might|promised|offered)"
+    # "they are hiring | and want to expand"
+    rf"(?P<plural>they)\b.*\|(?:and|but) {ADVERBS}(?:{OBLIGATION}|are)",
+    # "she is keen | and will sign"
+    rf"(?P<singular>he|she)\b.*\|(?:and|but) {ADVERBS}(?:will|would|should|might|promised|offered)",
 )

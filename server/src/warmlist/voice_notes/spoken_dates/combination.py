@@ -12,12 +12,17 @@ from warmlist.voice_notes.spoken_dates.rule import DateMention
 from warmlist.voice_notes.spoken_dates.vocabulary import COUNT, MONTH, WEEKDAY, parse_number
 
 LEAD = r"(?:\w+ )*?"
+# "on Tuesday", "(Tuesday pm)"
 BARE_WEEKDAY = compile_pattern(rf"\(?{LEAD}(?:{WEEKDAY})(?: morning| afternoon| [ap]m)?\)?")
+# "in two weeks", but not "for two weeks"
 WEEK = compile_pattern(r"(?!.*\b(?:before|after(?! next)|until|for|about)\b).*\bweeks?\b.*")
+# "on the 5th", without a month
 BARE_DAY = compile_pattern(rf"\(?(?!.*\b{MONTH}\b){LEAD}(?:the \w+|\d\d?(?:st|nd|rd|th))\)?")
 BARE_MONTH = compile_pattern(rf"(?:in |this |next ){MONTH}|next month")
 OFFSET = rf"\b(?:the |(?P<count>{COUNT}) )?(?P<unit>{UNIT})s? "
+# "two days | before the 25th"
 OFFSET_LEAD = compile_pattern(rf"{OFFSET}$")
+# "the day after the wedding | on March 3"
 EVENT_OFFSET_LEAD = compile_pattern(
     rf"{OFFSET}(?P<direction>before|after) (?!that |then |and |to |i |s?he )(?:[^ ,.;]+ ){{1,3}}$"
 )

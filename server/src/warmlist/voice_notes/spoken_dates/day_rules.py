@@ -8,7 +8,11 @@ from dateutil.easter import easter
 from dateutil.relativedelta import MO, TH, relativedelta
 from dateutil.rrule import DAILY, rrule
 
-from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_phrase,
+    join_alternatives,
+)
 from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups, Resolver
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     BARE_DATE_LEAD,
@@ -139,13 +143,12 @@ END_OF_DAY = r"(?:(?:the )?end of (?:the )?(?:day|play)|eod)"
 NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
 LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
 UNIT = join_alternatives(UNIT_LENGTHS)
-# "about two or three more business days", "a week and a half", "a month or so"
-DURATION = (
-    r"(?:about |around |roughly |like |maybe |say )?"
-    rf"(?P<count>{COUNT})(?:(?: or | to |-){CARDINAL})?"
-    rf" (?:more )?(?P<business>business |working )?(?P<unit>{UNIT})s?(?P<half> and a half)?"
-    r"(?: or (?:so|two))?"
-)
+APPROXIMATION = r"(?:about |around |roughly |like |maybe |say )"
+# "two", "two or three", "2-3"
+COUNT_RANGE = rf"(?P<count>{COUNT})(?:(?: or | to |-){CARDINAL})?"
+# "business days", "week and a half"
+DURATION_UNIT = rf"(?P<business>business |working )?(?P<unit>{UNIT})s?(?P<half> and a half)?"
+DURATION = rf"{APPROXIMATION}?{COUNT_RANGE} (?:more )?{DURATION_UNIT}(?: or (?:so|two))?"
 YEAR = r"(?:,? (?P<year>20\d\d|next year))?"
 # The number in "in March 20 people came" is no day.
 NOT_A_QUANTITY = rf"(?! (?:{UNIT}s?|percent|hundred|thousand|million|people|o'clock|[ap]m)\b|[%:])"
@@ -164,11 +167,11 @@ RANKED_NOUN = build_alternation(
     """floor, time, hole, anniversary, birthday, century, street, avenue, grade, year, edition,
     place, hire, employee, person, one, annual, hour, version, round, of (?!th|next)"""
 )
-# "fifteenth", "3rd of next month", but not "second quote" or "tenth floor"
-DAY_OF_MONTH = (
-    rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next) month))(?P<day>{ORDINAL})"
-    rf"(?! {RANKED_NOUN}\b)(?: of (?:the|this|(?P<next>next)) month)?"
-)
+# Not "the second quote"
+NOT_A_LOW_RANK = rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next) month))"
+OF_MONTH = r"(?: of (?:the|this|(?P<next>next)) month)?"
+# "fifteenth", "3rd of next month", but not "tenth floor"
+DAY_OF_MONTH = rf"{NOT_A_LOW_RANK}(?P<day>{ORDINAL})(?! {RANKED_NOUN}\b){OF_MONTH}"
 
 
 def build_day_rule(

@@ -4,7 +4,11 @@ from collections import defaultdict
 from datetime import date
 from re import Match
 
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+)
 from warmlist.voice_notes.spoken_dates.combination import combine_mentions
 from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
 from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES
@@ -33,10 +37,12 @@ TRAIL = compile_pattern(r"(?: (?:at the (?:very )?latest|latest|or so|sometime|i
 PAST_OR_RECURRING_LEAD = compile_pattern(
     rf"\b{build_alternation('last, past, every, each, every other, since, earlier, black')} $"
 )
-# "The Monday after" counts from some other day, which the grammar does not know.
 PAST_OR_RELATIVE_TRAIL = compile_pattern(
-    r" (?:ago|(?:morning|afternoon|evening|night)s|(?:of )?last (?:week|month|year)"
-    r"|(?<=day )(?:after|before)(?=$|[,.]| and\b))\b"
+    r" ago\b",
+    r" (?:morning|afternoon|evening|night)s\b",  # "Friday mornings"
+    r" (?:of )?last (?:week|month|year)\b",  # "Friday of last week"
+    # "The Monday after" counts from some other day, which the grammar does not know.
+    r" (?<=day )(?:after|before)(?=$|[,.]| and\b)\b",
 )
 # "The Friday meeting" and "Friday's meeting" use the date as a modifier of a noun.
 MODIFIER_LEAD = compile_pattern(

@@ -6,7 +6,10 @@ from re import Match
 from babel import Locale, UnknownLocaleError
 from babel.dates import get_month_names
 
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+)
 
 MONTH_NAMES = get_month_names(locale="en")
 # Before one of these, the numbers are a fraction or a size.
@@ -15,10 +18,12 @@ MEASURE = build_alternation(
     price, baths?, cups?, lbs?, down, up ?front, deposit, paid, done, split, share, pipe, ply,
     plywood, copper, pex, drywall, thick, size, full, page, stars?, arm, time, way, now, units?"""
 )
+# Not part of a path, a price or a score ("rated 4/5"), and not "24/7".
+DATE_START = r"(?<![\w/.$#-])(?<!size )(?<!rated )(?<!pain )(?<!scored )(?<!\ba )(?!24/7\b)"
+# Not "3/4 inch"
+DATE_END = rf"(?![\w/\"\u201d%]|[ -]{MEASURE}\b)"
 NUMERIC_DATE = compile_pattern(
-    r"(?<![\w/.$#-])(?<!size )(?<!rated )(?<!pain )(?<!scored )(?<!\ba )(?!24/7\b)"
-    r"(?P<first>\d\d?)/(?P<second>\d\d?)(?:/(?:20)?(?P<year>\d\d))?"
-    rf"(?![\w/\"\u201d%]|[ -]{MEASURE}\b)"
+    rf"{DATE_START}(?P<first>\d\d?)/(?P<second>\d\d?)(?:/(?:20)?(?P<year>\d\d))?{DATE_END}"
 )
 
 

@@ -6,7 +6,11 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import SA, relativedelta
 
-from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_phrase,
+    join_alternatives,
+)
 from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END, build_day_rule
 from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups
 from warmlist.voice_notes.spoken_dates.vocabulary import (
@@ -121,11 +125,10 @@ MIDDLE = build_alternation("mid, middle of, halfway through, second half of")
 LATE = build_alternation(
     "late, late in, later, later in, end of, end, close of, last week of, last day of"
 )
+NUMBERED_WEEK = r"(?P<week_number>first|second|third|1st|2nd|3rd) week(?: of| in)?"
+PART_NAME = rf"(?:(?P<early>{EARLY})|(?P<middle>{MIDDLE})|(?P<late>{LATE})|{NUMBERED_WEEK})"
 # "early", "the very end of", "the second week of"
-PART = (
-    rf"(?:the )?(?:very )?(?:(?P<early>{EARLY})|(?P<middle>{MIDDLE})|(?P<late>{LATE})"
-    r"|(?P<week_number>first|second|third|1st|2nd|3rd) week(?: of| in)?)[ -]?"
-)
+PART = rf"(?:the )?(?:very )?{PART_NAME}[ -]?"
 THIS_OR_NEXT = r"(?:this coming|this|the coming|(?P<next>next))"
 # "moved to | March", "set for | Q2"
 RESCHEDULED_LEAD = join_alternatives(

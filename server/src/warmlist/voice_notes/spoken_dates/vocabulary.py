@@ -1,6 +1,6 @@
 """Number, weekday and month words, with their values and patterns."""
 
-from warmlist.voice_notes.patterns import join_alternatives, split_phrases
+from warmlist.voice_notes.patterns import join_alternatives, join_forms, split_phrases
 
 
 def _index_number_words(comma_separated_words: str, start: int) -> dict[str, int]:
@@ -58,9 +58,10 @@ CARDINAL = rf"(?:{_join_numbers(CARDINALS)}|\d{{1,3}})"
 ORDINAL = rf"(?:{_join_numbers(ORDINALS)}|\d{{1,2}}(?:st|nd|rd|th))"
 COUNT = rf"(?:{_join_numbers(APPROXIMATE_COUNTS)}|{CARDINAL})"
 # "Sat" and "sun" are also ordinary words.
-NOT_A_WEEKDAY = (
-    r"(?:(?<=\bi )|(?<=\bwe )|(?<=he )|(?<=they )|(?<=full ))s(?:at|un)\b"
-    r"|sat (?:down|with|in|next|through|on|by|scores?|prep|nav)\b|sun (?:room|damage|valley|life)"
+NOT_A_WEEKDAY = join_forms(
+    r"(?:(?<=\bi )|(?<=\bwe )|(?<=he )|(?<=they )|(?<=full ))s(?:at|un)\b",  # "we sat", "full sun"
+    r"sat (?:down|with|in|next|through|on|by|scores?|prep|nav)\b",
+    r"sun (?:room|damage|valley|life)",
 )
 WEEKDAY = rf"(?:(?!{NOT_A_WEEKDAY}){join_alternatives(WEEKDAYS)})"
 # A bare month or quarter is a date only after one of these words: "may" and "march" are verbs,
