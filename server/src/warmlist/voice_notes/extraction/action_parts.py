@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from warmlist.contacts.models import FollowUpOwner
 from warmlist.voice_notes.extraction.verbs import ACTION, CONTACTING
-from warmlist.voice_notes.extraction.vocabulary import DETERMINER
+from warmlist.voice_notes.extraction.vocabulary import DETERMINER, NAME
 from warmlist.voice_notes.patterns import (
     compile_pattern,
 )
@@ -16,11 +16,11 @@ AWAITED = compile_pattern(
     r"waiting (?:for|on) (?P<thing>)",  # "waiting for | the brief"
 )
 VERB = compile_pattern(rf"(?:{ACTION}|let|owe)(?: (?:back|up|over|out|off))?(?![\w'-])")
-PERSON = r"(?:him|them|me|us|her(?= (?:a|an|the|some|my|our|about|re|on)\b|$))"
+RECIPIENT_PRONOUN = r"(?:him|them|me|us|her(?= (?:a|an|the|some|my|our|about|re|on)\b|$))"
 RECIPIENT = compile_pattern(
-    rf"^(?:with |to )?{PERSON}\b",  # "him | the deck"
-    rf"^(?-i:[A-Z]\w+)(?= {DETERMINER} )",  # "Sam | the deck"
-    rf"\b(?:to|with|for) {PERSON}$",  # "the deck | to him"
+    rf"^(?:with |to )?{RECIPIENT_PRONOUN}\b",  # "him | the deck"
+    rf"^{NAME}(?= {DETERMINER} )",  # "Sam | the deck"
+    rf"\b(?:to|with|for) {RECIPIENT_PRONOUN}$",  # "the deck | to him"
 )
 TOPIC = compile_pattern(r"(?:^| )(?:about|re|regarding|on|for) (?P<topic>.+)")
 TOPIC_VERB = compile_pattern(rf"(?:{CONTACTING}|ask|talk|speak|check back|circle back)\b")

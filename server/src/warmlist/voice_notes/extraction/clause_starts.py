@@ -17,6 +17,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     CONNECTOR,
     DELIVERABLE,
     DETERMINER,
+    NAME,
     POSSESSIVE,
     PREPOSITION,
     SUBJECT_PRONOUN,
@@ -33,7 +34,6 @@ from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 FUNCTION_WORD = rf"(?:{SUBJECT_PRONOUN}|{DETERMINER}|{PREPOSITION}|{SUBORDINATOR}|{CONNECTOR})"
 CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
-NAME = r"(?-i:[A-Z]\w+)"
 # A participle after a noun is often an adjective ("the revised quote"), so it needs an adverb.
 MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAST}|got|went|left)"
 # Never a noun, so any word before one of these is its subject.

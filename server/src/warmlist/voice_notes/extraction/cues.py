@@ -2,6 +2,7 @@
 
 from warmlist.voice_notes.patterns import build_alternation
 
+# "remind me", "note to self", "todo", "the next step", "all I need to do"
 REMINDER = build_alternation(
     """(?:can you )?remind (?:me|myself)(?: that)?,
     (?:an? )?(?:reminder|note) (?:to|for) (?:my)?self, (?:an? )?reminder, follow[ -]?ups?(?=:),
@@ -13,6 +14,7 @@ REMINDER = build_alternation(
     (?:the )?(?:main|only|first|next|best) (?:thing|bet|move)(?: to do)?(?= is),
     (?:what|all|one thing|the (?:only |one )?thing) i (?:need|have|want) to do"""
 )
+# What stands between "I" and a verb: "need to", "will", "promised her to", "have been meaning to"
 OBLIGATION = build_alternation(
     r"""(?:do )?(?:need|have) to, (?:have (?:also |still |really |just )?)?got to, must, should,
     ought to, (?:had |would )?(?<!is )better, will,
@@ -23,9 +25,11 @@ OBLIGATION = build_alternation(
     (?:am |are )?due to(?= (?:call|send|ring|email|meet|visit|deliver)),
     (?:may|might) (?:as well|need to|have to)"""
 )
+# "promised her | I would call"
 PROMISE = build_alternation(
     "said, promised(?: \\w+)?, told \\w+(?: \\w+)?, agreed, mentioned, offered"
 )
+# A proposal without a subject of its own: "let's", "it would be good to"
 SUGGESTION = build_alternation(
     """let's, let me, (?:it is )?(?:time|important|best|better) to,
     (?:it )?(?:would|might|could) be (?:good|nice|great|smart|wise|best|an? \\w+ (?:idea|touch)) to,

@@ -60,10 +60,10 @@ EVENT_VERB = r"(?:will|starts|ends|opens|closes|expires|renews|goes up)"
 REPORTED_EVENT = compile_phrase(rf"{REPORT_LEAD} (?:(?!to |about )[^ ]+ ){{1,3}}{EVENT_VERB}")
 # The date is what the clause is about. The pattern sees the clause with "|" in place of the date.
 TOPIC_DATE = compile_pattern(
-    r"\b(?:if|whether) \|",  # "ask if Friday is possible"
-    r"\w \| (?:works|suits|is (?:ok|fine|good|gone))\b",  # "tell her Friday works"
-    rf"^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b",  # "cancel Friday delivery"
-    rf"^ask (?:\w+ )?about (?:his|her|their) (?:\w+ )?{EVENT_NOUN} \|",  # "... her trip in June"
+    r"\b(?:if|whether) \|",  # "ask if | is possible"
+    r"\w \| (?:works|suits|is (?:ok|fine|good|gone))\b",  # "tell her | works"
+    rf"^(?:cancel|confirm|move|reschedule) \| {EVENT_NOUN}\b",  # "cancel | delivery"
+    rf"^ask (?:\w+ )?about (?:his|her|their) (?:\w+ )?{EVENT_NOUN} \|",  # "ask about her trip |"
 )
 # "Follow up on Friday's call" names a topic, and "raise it on Friday's call" a day.
 TOPIC_LEAD = compile_pattern(

@@ -26,7 +26,7 @@ INTEREST_CUE = build_alternation(
 )
 INTEREST = compile_phrase(rf"(?<!would ){INTEREST_CUE}|{HOBBY}")
 NEGATED_INTEREST = compile_phrase(r"not|never|hates?|\w+n't|no longer")
-ENCOUNTER = build_alternation(
+PAST_ENCOUNTER = build_alternation(
     """coffee, lunch, dinner, breakfast, drinks?, chat, call, meeting, conversation, catch[ -]?up,
     talk, visit, session, demo, time, one, zoom, note, notes, update, debrief, recap"""
 )
@@ -51,7 +51,7 @@ META_COMMENT = build_alternation(
 # "a really good phone call"
 ENCOUNTER_PHRASE = (
     r"(?:an? |the |my |our )?(?:really |very |pretty )?"
-    rf"(?:{POSITIVE_ADJECTIVE} )*(?:voice |phone )?{ENCOUNTER}"
+    rf"(?:{POSITIVE_ADJECTIVE} )*(?:voice |phone )?{PAST_ENCOUNTER}"
 )
 # "with Maya", "this morning", but not "with Maya about pricing"
 WHO_OR_WHEN = r"(?: (?:with|about|on|from|for|after)\b(?!.* about ).*| today| yesterday| this \w+)"
@@ -63,10 +63,10 @@ PHATIC_FORMS = [
     # "Good to see her"
     rf"{POSITIVE_ADJECTIVE} (?:to (?:see|meet|catch)|seeing|meeting|catching|guy|day|stuff)\b",
     # "The call went well", "It is overdue", "I think so"
-    rf"(?:the )?{ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
+    rf"(?:the )?{PAST_ENCOUNTER}(?: with \w+)? (?:went|was)(?: \w+){{1,3}}$",
     r"(?:it|that|this|know|think|hope|guess|apologi[sz]ed|would rather)(?: \w+){0,3}$",
     # "Finished the Acme call"
-    rf"{COMPLETION_VERB} (?:the|my|our) \w+ {ENCOUNTER}$",
+    rf"{COMPLETION_VERB} (?:the|my|our) \w+ {PAST_ENCOUNTER}$",
     r"(?:went|ran) (?:long|over|well|fine|great)$",
     rf"{META_COMMENT}\b",
 ]

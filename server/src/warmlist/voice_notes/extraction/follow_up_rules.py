@@ -31,13 +31,15 @@ from warmlist.voice_notes.extraction.instructions import (
     reverse_request,
 )
 from warmlist.voice_notes.extraction.rule_fragments import (
+    ACTION_FOR_USER,
     AFFIRMATIVE_WORD,
     ANY_ACTION,
     AWAITED_GERUND,
+    CONTACT_DUTY,
+    CONTACT_SUBJECT,
     CUES,
     DEBTOR,
     DELIVERABLE_OBJECT,
-    ENCOUNTER,
     EXPLICIT_OR_IMPLIED_I,
     GERUND_ACTION,
     GREETING,
@@ -49,16 +51,16 @@ from warmlist.voice_notes.extraction.rule_fragments import (
     NO_SUBJECT,
     NOT_A_FIGURATIVE_DEBT,
     NOT_THE_USER,
-    OTHER,
     OWED_OBJECT,
     OWES_USER,
     PASSIVE_OBLIGATION,
     PERSON,
+    PLANNED_ENCOUNTER,
     PLANNED_GERUND,
     RECIPIENT,
     REMINDER_LEAD,
-    SELF,
     UNKNOWN_IMPERATIVE,
+    USER_SUBJECT,
 )
 from warmlist.voice_notes.extraction.verbs import (
     ACTION,
@@ -93,13 +95,13 @@ def build_rule(example: str, pattern: str, describe: Describer) -> FollowUpRule:
 REMINDER_RULES = [
     build_rule(
         "remind me to call her",
-        rf"{SELF}{CUES}{REMINDER_LEAD} (?:to|i|we) {CUES}{ANY_ACTION}",
+        rf"{USER_SUBJECT}{CUES}{REMINDER_LEAD} (?:to|i|we) {CUES}{ANY_ACTION}",
         get_action,
     ),
     build_rule("todo: call her", rf"{REMINDER_LEAD} {KNOWN_ACTION}", get_action),
     build_rule(
         "next step is a call with her boss",
-        rf"{REMINDER} is (?P<object>an? (?:\w+ )?{ENCOUNTER}\b.*)",
+        rf"{REMINDER} is (?P<object>an? (?:\w+ )?{PLANNED_ENCOUNTER}\b.*)",
         prefix_object("set up"),
     ),
     build_rule(
@@ -123,13 +125,13 @@ REMINDER_RULES = [
 USER_PROMISE_RULES = [
     build_rule(
         "I said I would call her",
-        rf"{SELF}{PROMISE}(?: that)? (?:i|we) (?:would|will|could|can) {CUES}{ANY_ACTION}",
+        rf"{USER_SUBJECT}{PROMISE}(?: that)? (?:i|we) (?:would|will|could|can) {CUES}{ANY_ACTION}",
         get_action,
     ),
     build_rule(
         "I told her she would have the deck",
-        rf"{SELF}(?:told|promised) {RECIPIENT} (?:that )?(?:he|she|they) (?:would|will|could) "
-        r"(?:have|get|see) (?P<object>.+)",
+        rf"{USER_SUBJECT}(?:told|promised) {RECIPIENT} (?:that )?(?:he|she|they) "
+        r"(?:would|will|could) (?:have|get|see) (?P<object>.+)",
         describe_owed_item,
     ),
     build_rule(
@@ -144,43 +146,43 @@ USER_PROMISE_RULES = [
     ),
     build_rule(
         "I said she would hear from me",
-        rf"{SELF}{PROMISE} (?:he|she|they) (?:would|will) hear (?:back )?from "
+        rf"{USER_SUBJECT}{PROMISE} (?:he|she|they) (?:would|will) hear (?:back )?from "
         r"(?:me|us)(?P<object>.*)",
         prefix_object("get back to them"),
     ),
     build_rule(
         "I owe a quote",
-        rf"{SELF}owe (?!him|her|them)(?P<object>(?:an? )?{DELIVERABLE}\b.*)",
+        rf"{USER_SUBJECT}owe (?!him|her|them)(?P<object>(?:an? )?{DELIVERABLE}\b.*)",
         describe_delivery,
     ),
     build_rule(
         "I owe her the deck",
-        rf"{SELF}owe {RECIPIENT} {NOT_A_FIGURATIVE_DEBT}(?P<object>.+)",
+        rf"{USER_SUBJECT}owe {RECIPIENT} {NOT_A_FIGURATIVE_DEBT}(?P<object>.+)",
         describe_owed_item,
     ),
     build_rule(
         "I promised her the deck",
-        rf"{SELF}promised {RECIPIENT} (?P<object>(?!that){DETERMINER} .+)",
+        rf"{USER_SUBJECT}promised {RECIPIENT} (?P<object>(?!that){DETERMINER} .+)",
         describe_owed_item,
     ),
     build_rule(
         "I promised her two samples",
-        rf"{SELF}promised (?P<recipient>him|her|them) (?P<object>{COUNT} .+)",
+        rf"{USER_SUBJECT}promised (?P<recipient>him|her|them) (?P<object>{COUNT} .+)",
         describe_owed_item,
     ),
     build_rule(
         "I promised a quote",
-        rf"{SELF}promised (?P<object>(?!to )(?:an? |some |{NAMED_DELIVERABLE}).*)",
+        rf"{USER_SUBJECT}promised (?P<object>(?!to )(?:an? |some |{NAMED_DELIVERABLE}).*)",
         describe_delivery,
     ),
     build_rule(
         "I promised her that parking is free",
-        rf"{SELF}promised(?: \w+)? that (?P<object>.+)",
+        rf"{USER_SUBJECT}promised(?: \w+)? that (?P<object>.+)",
         prefix_object("make sure"),
     ),
     build_rule(
         "I keep putting off calling her",
-        rf"{SELF}{CUES}(?:get a?round to|(?:have been|keep) putting off) {GERUND_ACTION}",
+        rf"{USER_SUBJECT}{CUES}(?:get a?round to|(?:have been|keep) putting off) {GERUND_ACTION}",
         convert_gerund,
     ),
 ]
@@ -189,14 +191,13 @@ USER_PROMISE_RULES = [
 CONTACT_OBLIGATION_RULES = [
     build_rule(
         "she needs to send me the recipe",
-        rf"{OTHER}(?:will|to|(?:needs|has|is|going) to|should) {ADVERBS}"
-        rf"(?P<action>(?:{ACTION}(?: to)?|let) (?:me|us)\b.*)",
+        rf"{CONTACT_SUBJECT}(?:will|to|(?:needs|has|is|going) to|should) "
+        rf"{ADVERBS}{ACTION_FOR_USER}",
         describe_awaited_action,
     ),
     build_rule(
         "she needs to sign the contract",
-        rf"(?P<subject>he|she|they) {ADVERBS}(?:needs?|has|have) to "
-        rf"(?P<action>(?:sign|send|confirm|approve|get back to (?:me|us))\b.*)",
+        rf"(?P<subject>he|she|they) {ADVERBS}(?:needs?|has|have) to {CONTACT_DUTY}",
         describe_awaited_action,
     ),
     build_rule(
@@ -215,12 +216,12 @@ USER_OBLIGATION_RULES = [
     ),
     build_rule(
         "we should meet",
-        rf"(?:{SELF}{OBLIGATION}|{SUGGESTION}|me to) {CUES}{KNOWN_ACTION}",
+        rf"(?:{USER_SUBJECT}{OBLIGATION}|{SUGGESTION}|me to) {CUES}{KNOWN_ACTION}",
         get_action,
     ),
     build_rule(
         "I could introduce him",
-        rf"{SELF}(?:can|could|might|may) {CUES}(?P<action>{PLAIN_ACTION}\b.*)",
+        rf"{USER_SUBJECT}(?:can|could|might|may) {CUES}(?P<action>{PLAIN_ACTION}\b.*)",
         get_action,
     ),
     build_rule(
@@ -228,18 +229,18 @@ USER_OBLIGATION_RULES = [
     ),
     build_rule(
         "need her tax number",
-        rf"{SELF}need (?P<object>(?:his|her|their) .+|(?!to ).+ (?:from|off) .+)",
+        rf"{USER_SUBJECT}need (?P<object>(?:his|her|their) .+|(?!to ).+ (?:from|off) .+)",
         prefix_object("get"),
     ),
     build_rule("worth checking in", rf"{IT_IS}worth {GERUND_ACTION}", convert_gerund),
     build_rule(
         "worth a call",
-        rf"{IT_IS}(?P<action>(?:worth an?|one more) (?:quick )?{ENCOUNTER}\b.*)",
+        rf"{IT_IS}(?P<action>(?:worth an?|one more) (?:quick )?{PLANNED_ENCOUNTER}\b.*)",
         get_action,
     ),
     build_rule(
         "I am sending the deck",
-        rf"{SELF}(?:am|are|will be) {ADVERBS}(?={PLANNED_GERUND}){GERUND_ACTION}",
+        rf"{USER_SUBJECT}(?:am|are|will be) {ADVERBS}(?={PLANNED_GERUND}){GERUND_ACTION}",
         convert_gerund,
     ),
     build_rule(
@@ -258,7 +259,7 @@ WAITING_RULES = [
     ),
     build_rule(
         "waiting on the brief",
-        rf"{SELF}(?:am |are )?{ADVERBS}"
+        rf"{USER_SUBJECT}(?:am |are )?{ADVERBS}"
         rf"(?P<action>waiting (?:to hear|for|on):? {NOT_THE_USER}.+)",
         get_action,
     ),
@@ -267,47 +268,55 @@ WAITING_RULES = [
 # The contact asks the user for an action or a thing.
 REQUEST_RULES = [
     build_rule(
-        "she asked me to call", rf"{OTHER}(?:has |is )?{REQUEST} {CUES}{KNOWN_ACTION}", get_action
+        "she asked me to call",
+        rf"{CONTACT_SUBJECT}(?:has |is )?{REQUEST} {CUES}{KNOWN_ACTION}",
+        get_action,
     ),
-    build_rule("she said call the office", rf"{OTHER}(?:said|says) {KNOWN_ACTION}", get_imperative),
+    build_rule(
+        "she said call the office",
+        rf"{CONTACT_SUBJECT}(?:said|says) {KNOWN_ACTION}",
+        get_imperative,
+    ),
     build_rule(
         "she asked me to laminate the menu",
-        rf"{OTHER}(?:asked|wants?|needs?) me to {ANY_ACTION}",
+        rf"{CONTACT_SUBJECT}(?:asked|wants?|needs?) me to {ANY_ACTION}",
         get_action,
     ),
     build_rule(
         "he wants to meet",
-        rf"{OTHER}(?:wants?|would like|would love|asked) to (?P<action>{MEETING}\b.*)",
+        rf"{CONTACT_SUBJECT}(?:wants?|would like|would love|asked) to (?P<action>{MEETING}\b.*)",
         get_action,
     ),
     build_rule(
         "she said can you send me the article",
-        rf"{OTHER}(?:was like|said|asked),? (?:can|could|would) you {KNOWN_ACTION}",
+        rf"{CONTACT_SUBJECT}(?:was like|said|asked),? (?:can|could|would) you {KNOWN_ACTION}",
         reverse_request,
     ),
     build_rule(
         "she asked that the invoice go to finance",
-        rf"{OTHER}(?:has )?(?:asked|requested) that (?P<object>the .+)",
+        rf"{CONTACT_SUBJECT}(?:has )?(?:asked|requested) that (?P<object>the .+)",
         prefix_object("see that"),
     ),
     build_rule(
         "she is waiting on me for the quote",
-        rf"{OTHER}(?:is |are )?waiting (?:on|for) (?:me|us) for (?P<object>.+)",
+        rf"{CONTACT_SUBJECT}(?:is |are )?waiting (?:on|for) (?:me|us) for (?P<object>.+)",
         describe_delivery,
     ),
     build_rule(
         "she needs a decision from me",
-        rf"{OTHER}(?:has )?{REQUEST_FOR_OBJECT} (?P<object>(?!to ).+ from (?:me|us)\b.*)",
+        rf"{CONTACT_SUBJECT}(?:has )?{REQUEST_FOR_OBJECT} "
+        r"(?P<object>(?!to ).+ from (?:me|us)\b.*)",
         describe_delivery,
     ),
     build_rule(
         "she expects a call",
-        rf"{OTHER}(?:needs|is expecting|expects) (?P<object>an? (?:call|reply)\b.*)",
+        rf"{CONTACT_SUBJECT}(?:needs|is expecting|expects) (?P<object>an? (?:call|reply)\b.*)",
         describe_delivery,
     ),
     build_rule(
         "she asked to be added to the newsletter",
-        rf"{OTHER}(?:has )?(?P<action>asked to be (?:taken off|added|removed|sent|put) .+)",
+        rf"{CONTACT_SUBJECT}(?:has )?"
+        r"(?P<action>asked to be (?:taken off|added|removed|sent|put) .+)",
         get_action,
     ),
     build_rule(
@@ -316,21 +325,23 @@ REQUEST_RULES = [
         describe_delivery,
     ),
     build_rule(
-        "she is owed a refund", rf"{OTHER}(?:is|are) owed (?P<object>.+)", describe_delivery
+        "she is owed a refund",
+        rf"{CONTACT_SUBJECT}(?:is|are) owed (?P<object>.+)",
+        describe_delivery,
     ),
     build_rule(
         "they need a quote",
-        rf"{OTHER}(?:has )?{REQUEST_FOR_OBJECT}:? {DELIVERABLE_OBJECT}",
+        rf"{CONTACT_SUBJECT}(?:has )?{REQUEST_FOR_OBJECT}:? {DELIVERABLE_OBJECT}",
         describe_delivery,
     ),
     build_rule(
         "he needs the keys asap",
-        rf"{OTHER}(?:needs?|wants?) (?P<object>(?!to ).+ (?:asap|urgently))",
+        rf"{CONTACT_SUBJECT}(?:needs?|wants?) (?P<object>(?!to ).+ (?:asap|urgently))",
         describe_delivery,
     ),
     build_rule(
         "she is waiting to hear from me about the lease",
-        rf"{OTHER}(?:is |are )?waiting to hear from me (?P<object>.+)",
+        rf"{CONTACT_SUBJECT}(?:is |are )?waiting to hear from me (?P<object>.+)",
         prefix_object("get back"),
     ),
 ]
@@ -339,13 +350,13 @@ REQUEST_RULES = [
 CONTACT_PROMISE_RULES = [
     build_rule(
         "he said he would get back to me",
-        rf"{OTHER}(?:{PROMISE}(?: that)? (?:he|she|they) )?{FUTURE} {ADVERBS}"
+        rf"{CONTACT_SUBJECT}(?:{PROMISE}(?: that)? (?:he|she|they) )?{FUTURE} {ADVERBS}"
         rf"(?P<action>{AWAITED_ACTION}\b.*)",
         describe_awaited_action,
     ),
     build_rule(
         "she is sending the brief",
-        rf"{OTHER}(?:is|are|will be|is supposed to be) {ADVERBS}"
+        rf"{CONTACT_SUBJECT}(?:is|are|will be|is supposed to be) {ADVERBS}"
         rf"(?={AWAITED_GERUND}){GERUND_ACTION}",
         convert_awaited_gerund,
     ),
@@ -361,12 +372,12 @@ CONTACT_PROMISE_RULES = [
     ),
     build_rule(
         "awaiting the brief",
-        rf"{SELF}(?:am |are )?(?:awaiting|expect) (?P<object>(?!to ).+)",
+        rf"{USER_SUBJECT}(?:am |are )?(?:awaiting|expect) (?P<object>(?!to ).+)",
         prefix_object("waiting for"),
     ),
     build_rule(
         "expect to hear back",
-        rf"{SELF}(?:should|will|expect to) (?P<action>hear (?:back|from)\b.*)",
+        rf"{USER_SUBJECT}(?:should|will|expect to) (?P<action>hear (?:back|from)\b.*)",
         get_action,
     ),
 ]

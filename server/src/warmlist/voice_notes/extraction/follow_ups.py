@@ -3,7 +3,7 @@
 from warmlist.voice_notes.extraction.facts import is_status_report
 from warmlist.voice_notes.extraction.follow_up_rules import DATED_RULES, RULES
 from warmlist.voice_notes.extraction.rule_fragments import (
-    SELF,
+    USER_SUBJECT,
 )
 from warmlist.voice_notes.extraction.vocabulary import (
     ADVERBS,
@@ -31,7 +31,7 @@ PROHIBITION = r"(?:don't|do not|no need to|won't|can't|not to|shouldn't|(?:said|
 PAUSE = r"(?:hold off|wait|hold|park (?:it|this)|sit tight|snooze)"
 # With "until February" removed, these say what to do from then on.
 POSTPONEMENT = compile_pattern(
-    SELF
+    USER_SUBJECT
     + join_forms(
         # "don't chase the proposal"
         rf"{PROHIBITION} (?:bother (?=\w+ing))?(?P<action>.+)",

@@ -4,7 +4,12 @@ from collections.abc import Callable
 from re import Match
 
 from warmlist.voice_notes.extraction.verbs import FINITE, VERB_BY_GERUND
-from warmlist.voice_notes.extraction.vocabulary import DETERMINER, SUBJECT_PRONOUN, SUBORDINATOR
+from warmlist.voice_notes.extraction.vocabulary import (
+    DETERMINER,
+    NAME,
+    SUBJECT_PRONOUN,
+    SUBORDINATOR,
+)
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 
 # None means that the match is not a commitment after all.
@@ -21,27 +26,32 @@ VERB_BY_PARTICIPLE = {
     "thanked": "thank",
 }
 
-NAME_WORD = rf"(?!(?:{SUBORDINATOR}|{SUBJECT_PRONOUN}|{DETERMINER})\b)[^ ]+"
+COMPLEMENT_WORD = rf"(?!(?:{SUBORDINATOR}|{SUBJECT_PRONOUN}|{DETERMINER})\b)[^ ]+"
 PARTICIPLE_BEFORE_NOUN = r"\w+ed (?!by\b|to\b|\w+ly\b)[a-z]"
 # A first word that is followed by its own verb is a noun: "call with Maya went well".
 NOUN_WITH_VERB = compile_phrase(
-    rf"\w+(?: up| in)?(?: (?:with|from|of|for)(?: {NAME_WORD}){{1,2}})?"
+    rf"\w+(?: up| in)?(?: (?:with|from|of|for)(?: {COMPLEMENT_WORD}){{1,2}})?"
     rf" (?!{PARTICIPLE_BEFORE_NOUN}){FINITE}"
 )
 NOT_AN_INSTRUCTION = compile_phrase(
-    build_alternation(
-        """(?:call|email|text|message|demo|visit|talk|request|quote|invoice|order) (?:from|of),
-        call with, thank (?:you|god)(?! note| card), (?:do|go|let|say|see|work|price|post)$,
-        (?:wish|say|see) (?:i|we|you|he|she|they), (?:contact|phone|email) (?:number|address|info),
-        [a-z]+ me, book club, price point, phone call, sign[ -]off, start (?:date|up),
-        go(?! (?:to|over|through|back|see|and|round|by|out|visit|get|look)\\b),
-        (?:keep|take|play) (?:it|that|things) (?!to|up|out|for|back)\\w+$, keep in mind, hold off,
-        keep (?:him|her|them) (?:on|in|warm),
-        [a-z]+ (?:too|very|only|any ?time|best|preferred|ok|okay|fine|good|great|done|tight),
-        [a-z]+ (?:high|low|pending|tbd|tbc|overdue),
-        order (?:done|sent|booked)$,
-        work(?! (?:on|out|up|with|through) )"""
-    )
+    # A noun phrase: "email from her", "phone number"
+    r"(?:call|email|text|message|demo|visit|talk|request|quote|invoice|order) (?:from|of)",
+    r"(?:contact|phone|email) (?:number|address|info)",
+    r"call with|book club|price point|phone call|sign[ -]off|start (?:date|up)",
+    # A noun and its state: "email preferred", "order sent"
+    r"[a-z]+ (?:too|very|only|any ?time|best|preferred|ok|okay|fine|good|great|done|tight)",
+    r"[a-z]+ (?:high|low|pending|tbd|tbc|overdue)",
+    r"order (?:done|sent|booked)$",
+    # A figure of speech: "thank god", "wish I had", "trust me", "take it easy"
+    r"thank (?:you|god)(?! note| card)",
+    r"(?:wish|say|see) (?:i|we|you|he|she|they)",
+    r"[a-z]+ me",
+    r"(?:keep|take|play) (?:it|that|things) (?!to|up|out|for|back)\w+$",
+    r"keep in mind|hold off|keep (?:him|her|them) (?:on|in|warm)",
+    # A verb without the object or particle that makes it a task: "go live", "work trip"
+    r"(?:do|go|let|say|see|work|price|post)$",
+    r"go(?! (?:to|over|through|back|see|and|round|by|out|visit|get|look)\b)",
+    r"work(?! (?:on|out|up|with|through) )",
 )
 # These open a compound noun ("test results") unless an object or a particle follows.
 COMPOUND_NOUN = compile_phrase(
@@ -49,7 +59,7 @@ COMPOUND_NOUN = compile_phrase(
         """test, scan, set, record, source, credit, charge, process, release, help, hit, pop, slack,
         log, bug, feature, export"""
     )
-    + rf" (?!(?:{DETERMINER}|him|them|it|up|out|over|round|in|by|(?-i:[A-Z]\w+))\b)\w+"
+    + rf" (?!(?:{DETERMINER}|him|them|it|up|out|over|round|in|by|{NAME})\b)\w+"
 )
 LEADING_DETERMINER = compile_pattern(rf"^{DETERMINER} ")
 CONTACT_NOUN = compile_phrase(r"(?:an? )?(?:quick |phone )*(call|email|reply|text|visit)(?: back)?")

@@ -38,75 +38,91 @@ OPENING_INSTRUCTION = build_alternation(
     (?:send|email|ask|introduce) (?:him|her), follow up (?:with|on) (?:him|her|them)"""
 )
 
+# Each rewrite is a pattern and its replacement. Rewrites apply in order, each to the whole note.
 PUNCTUATION_REWRITES = [
-    (r"[\u2018\u2019]", "'"),
-    (r"[\u201c\u201d\"]", ""),
-    (r"[^\S\r\n]+", " "),
+    (r"[\u2018\u2019]", "'"),  # curly apostrophes
+    (r"[\u201c\u201d\"]", ""),  # quotation marks
+    (r"[^\S\r\n]+", " "),  # tabs and repeated spaces
     # Line breaks, bullets and list numbers all start a list item.
     (r"(?m:^) ?(?:[-*\u2022]|\d\d?[.)]|\[ ?\]) ", f" {BULLET} "),
     (r"[\r\n]+", f" {BULLET} "),
-    (r"(?<=\d)\u2013(?=\d)", "-"),
+    (r"(?<=\d)\u2013(?=\d)", "-"),  # an en dash in a range of numbers
     # An arrow to a pronoun names the recipient.
     (r" ?(?:\u2192|(?<!-)-+>|=>) ?(?=(?:him|them)\b|her (?:by|on|before)\b)", " to "),
+    # dashes, other arrows
     (r"[\u2013\u2014\u2192]|(?<!-)-+>|=>| -+ |(?<=[a-z])--?(?= )|--", f" {DASH} "),
-    (r"\u2026|\.{2,}| [/|]/? ", ". "),
+    (r"\u2026|\.{2,}| [/|]/? ", ". "),  # an ellipsis, or a slash between phrases
+    # "Dr. Lee", "Jan. 5"
     (rf"\b(mr|mrs|ms|dr|st|vs|approx|inc|appt)\.|\b({MONTH}|{WEEKDAY})\.(?= \d)", r"\1\2"),
-    (r"\b(ch|pg|apt|ste|ext|inv|est|rm|ref|vol)\.(?= #?\d)", r"\1"),
-    (r"\b([ap])\. ?m\b\.?", r"\1m"),
+    (r"\b(ch|pg|apt|ste|ext|inv|est|rm|ref|vol)\.(?= #?\d)", r"\1"),  # "inv. 1042"
+    (r"\b([ap])\. ?m\b\.?", r"\1m"),  # "3 p.m."
     # A long aside is a sentence of its own, and a short one stays in its clause.
     (r"\(((?:[^() ]{1,40} ){3}[^()]{1,300})\)", r". \1. "),
-    (r"([,:;.!?])(?: ?[,:;.!?])+", r"\1"),
+    (r"([,:;.!?])(?: ?[,:;.!?])+", r"\1"),  # "really?!"
     *SYMBOL_REWRITES,
-    (rf",? ?(?<![\w'-]){FILLER}(?![\w'-]),?", " "),
+    (rf",? ?(?<![\w'-]){FILLER}(?![\w'-]),?", " "),  # "so, um, call"
 ]
-WORD_REWRITES = [
-    *UNIT_REWRITES,
-    *ABBREVIATIONS,
+INFORMAL_REWRITES = [
     ("gonna", "going to"),
     ("wanna", "want to"),
     ("gotta", "got to"),
     ("hafta", "have to"),
     ("lemme", "let me"),
     ("imma|i'?mma", "I will"),
-    (r"(fix|go)in'?(?= to\b)", r"\1ing"),
+    (r"(fix|go)in'?(?= to\b)", r"\1ing"),  # "fixin' to"
     ("e[- ]mail", "email"),
+    # "set a reminder"
     ("(?:set|put|add|make) (?:in )?(?:a )?reminder(?: in)?(?: for)?", "remind me"),
-    (r"(to|will|should|must) follow-?up", r"\1 follow up"),
+    (r"(to|will|should|must) follow-?up", r"\1 follow up"),  # "to follow-up"
     ("should i", "I should"),
-    ("(do|does|did|has|have|is|wo)nt", r"\1n't"),
-    ("(s?he)s", r"\1's"),
-    ("they(ll|re)", r"they'\1"),
-    ("lets(?= (?:meet|talk|catch|set|do|get|say))", "let's"),
+    ("(do|does|did|has|have|is|wo)nt", r"\1n't"),  # "dont"
+    ("(s?he)s", r"\1's"),  # "shes"
+    ("they(ll|re)", r"they'\1"),  # "theyll"
+    ("lets(?= (?:meet|talk|catch|set|do|get|say))", "let's"),  # "lets meet"
+    # "check-in Friday", but not the noun in "check-in call"
     (r"(follow|check|double)-?(up|in|check)(?! (?:call|email|meeting|visit|is|was)\b|:)", r"\1 \2"),
+]
+CONTRACTION_REWRITES = [
     (r"(i|we|he|she|they|it)'ll", r"\1 will"),
     (r"(i|we|he|she|they|it)'d", r"\1 would"),
     (r"(i|we|they)'ve", r"\1 have"),
     (r"(we|they)'re", r"\1 are"),
     (r"i'?m", "I am"),
-    (rf"(he|she)'s(?= {ADVERBS}{PARTICIPLE}\b)", r"\1 has"),
-    (rf"it's(?= {ADVERBS}(?:been|got|had|gone|taken)\b)", "it has"),
+    (rf"(he|she)'s(?= {ADVERBS}{PARTICIPLE}\b)", r"\1 has"),  # "she's moved"
+    (rf"it's(?= {ADVERBS}(?:been|got|had|gone|taken)\b)", "it has"),  # "it's been"
     (r"(he|she|it|that|there)'s", r"\1 is"),
+    # "Maya's got", "Maya's sent the"
     (rf"(?!let)(\w+)'s(?= {ADVERBS}(?:got|been|had|asked|{PAST} {OBJECT_START})\b)", r"\1 has"),
+    # "Maya's away", but not "Maya's Friday slot"
     (rf"(?!let)(\w+)'s(?= (?:{PREDICATE}|{MONTH}|{WEEKDAY}(?! {SCHEDULED_NOUN}))\b)", r"\1 is"),
-    (r"(?!let)(\w+)'ll", r"\1 will"),
+    (r"(?!let)(\w+)'ll", r"\1 will"),  # "Maya'll"
+]
+WORD_REWRITES = [
+    *UNIT_REWRITES,
+    *ABBREVIATIONS,
+    *INFORMAL_REWRITES,
+    *CONTRACTION_REWRITES,
     (r"i(?!\.e)", "I"),
     # A repeated word or pair of words is a stutter.
     (r"(?!in in\b)([a-z']+(?: [a-z']+){0,2})(?:,? \1)+", r"\1"),
 ]
 # Homophones that a speech recogniser writes for the words of a commitment.
 RECOGNITION_REWRITES = [
-    (r"(remind me|need|forget|remember|promised) (?:two|too)", r"\1 to"),
+    (r"(remind me|need|forget|remember|promised) (?:two|too)", r"\1 to"),  # "need two"
+    # "remain me to call"
     (rf"(?:reminds|reminded|remain|we mind) me to(?= {ACTION}\b)", "remind me to"),
-    (rf"(?:aisle|isle|ill)(?= {ACTION}\b)", "I will"),
-    (rf"I (?:oh|o)(?= {OBJECT_PRONOUN}\b)", "I owe"),
-    (rf"said I(?= {PLAIN_ACTION}\b)", "said I would"),
+    (rf"(?:aisle|isle|ill)(?= {ACTION}\b)", "I will"),  # "aisle send"
+    (rf"I (?:oh|o)(?= {OBJECT_PRONOUN}\b)", "I owe"),  # "I oh her"
+    (rf"said I(?= {PLAIN_ACTION}\b)", "said I would"),  # "said I send"
+    # "told her eyed call"
     (rf"(said|(?:told|promised) \w+) (?:eyed|id)(?= {ACTION}\b)", r"\1 I would"),
-    (r"(to|will|would|should|must) (?:sent|cent|scent|sand)", r"\1 send"),
-    (r"(?:heal|heel|hill)(?= get back)", "he will"),
-    (r"shell(?= get back| send)", "she will"),
-    (r"(?:call|cold|coal) (?:black|bag|bad|pack)", "call back"),
+    (r"(to|will|would|should|must) (?:sent|cent|scent|sand)", r"\1 send"),  # "to cent"
+    (r"(?:heal|heel|hill)(?= get back)", "he will"),  # "heel get back"
+    (r"shell(?= get back| send)", "she will"),  # "shell send"
+    (r"(?:call|cold|coal) (?:black|bag|bad|pack)", "call back"),  # "cold bag"
     # The recogniser often hears a short word in the breath before the first one.
     (rf"^(?:they|the|a|that|it) ({OPENING_INSTRUCTION})", r"\1"),
+    # "paul back Friday", but not "Paul back from leave"
     (r"^(?:paul|all|cole|col|cold)(?= back (?!in\b|from\b|yesterday\b|last\b|and\b))", "call"),
     # "With Maya. Call back" is heard as "with my call back".
     (r"(with (?:my|our|the|a)) (call back)", r"\1. \2"),
@@ -115,9 +131,9 @@ RECOGNITION_REWRITES = [
     (r"(?:fry|fried|freight) day", "Friday"),
     (r"(?:two|to) morrow", "tomorrow"),
     (r"to (?:a|e) male", "to email"),
-    (rf"({MONTH}) (?:heard|herd)", r"\1 third"),
+    (rf"({MONTH}) (?:heard|herd)", r"\1 third"),  # "March heard"
     (r"next weak", "next week"),
-    (rf"(?:buy|bye)(?= (?:{WEEKDAY}|tomorrow|the end of)\b)", "by"),
+    (rf"(?:buy|bye)(?= (?:{WEEKDAY}|tomorrow|the end of)\b)", "by"),  # "buy Friday"
 ]
 
 LIST_NUMBER = re.compile(r"(?<![^\s:])\(?(?P<number>[0-9][0-9]?)(?:\) ?|\. )(?=\w)")

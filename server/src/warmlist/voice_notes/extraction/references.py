@@ -81,6 +81,7 @@ PRONOUN_DELIVERY = compile_pattern(
 RECIPIENT = compile_pattern(r"\b(?:her|him|them|to)\b")
 OBJECT_END = compile_pattern(r"(?= (?:before|after|if|when|once) |$)")
 PREPARATION = compile_pattern(r"(?:draft|write|prepare|finish|revise|redo|put together) ")
+# "send it over to | Jack"
 HANDOVER = compile_pattern(r"(?:send|email|get) (?:it|that) (?:over )?to ")
 NEEDED_THING = compile_pattern(r"(?:get|waiting (?:for|on)) (?P<object>(?!back\b)(?!.* to ).+)")
 AWAITED_DELIVERY = compile_pattern(

@@ -15,6 +15,7 @@ from warmlist.voice_notes.extraction.vocabulary import (
     ADVERBS,
     DELIVERABLE,
     DETERMINER,
+    NAME,
     POSSESSIVE,
     PREPOSITION,
     SUBJECT_PRONOUN,
@@ -26,10 +27,10 @@ from warmlist.voice_notes.patterns import build_alternation
 NAME_WORD = rf"(?!(?:{SUBJECT_PRONOUN}|{AUXILIARY}|it|that|this|nobody|no|not|never)\b)[^ ]+"
 # "she", "Maya Chen", "her accountant", and "Will" as a name
 THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME_WORD})??)"
-PERSON = r"(?:he|she|(?!i |we |they |it )(?-i:[A-Z]\w+))"
+PERSON = rf"(?:he|she|(?!i |we |they |it ){NAME})"
 # A subject is optional, because people leave it out: "Need to call", "Wants a quote".
-SELF = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
-OTHER = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
+USER_SUBJECT = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
+CONTACT_SUBJECT = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
 # Only these cues are the user's without "I": "need to call", "promised to call".
 EXPLICIT_OR_IMPLIED_I = r"(?:i |(?=need|must|have|got|prom))"
 # An empty `subject` group, which the describers read as "they".
@@ -51,6 +52,9 @@ PLAUSIBLE_VERB = r"(?-i:[a-z])[\w-]* \w"
 # After an unambiguous cue any word is taken for the verb, so the lexicon is not a limit.
 ANY_ACTION = rf"(?P<action>(?!(?:{NOT_A_VERB}|it)(?!\w))(?:{ACTION}\b|{PLAUSIBLE_VERB}).*)"
 KNOWN_ACTION = rf"(?P<action>(?!{NON_ACTION}(?!\w))(?:{ACTION}|{MEETING})\b.*)"
+# "send me the recipe", "let us know"
+ACTION_FOR_USER = rf"(?P<action>(?:{ACTION}(?: to)?|let) (?:me|us)\b.*)"
+CONTACT_DUTY = r"(?P<action>(?:sign|send|confirm|approve|get back to (?:me|us))\b.*)"
 GERUND_ACTION = r"(?P<action>\w+ing\b.*)"
 PLANNED_GERUND = build_alternation(
     """sending, calling, emailing, following, introducing, getting back, dropping, putting,
@@ -60,7 +64,7 @@ AWAITED_GERUND = build_alternation(
     """(?:re)?sending, emailing, forwarding, (?:getting|coming) back to, mailing,
     (?:getting|giving|bringing|calling|texting|paying|introducing|letting) (?:me|us)"""
 )
-ENCOUNTER = build_alternation(
+PLANNED_ENCOUNTER = build_alternation(
     "call, ring, email, text, nudge, visit, chat, demo, meeting, follow[ -]up, try"
 )
 GREETING = build_alternation("congrats, congratulations, thank you, sympathy, get well, birthday")

@@ -4,27 +4,28 @@ from warmlist.voice_notes.spoken_dates.vocabulary import CARDINAL
 
 SYMBOL_REWRITES = [
     (r"\bw/o\b", "without"),
-    (r"\bw/(?!c\b) ?", "with "),
-    (r"\b(re|attn): ?", r"\1 "),
+    (r"\bw/(?!c\b) ?", "with "),  # "w/ Sam"
+    (r"\b(re|attn): ?", r"\1 "),  # "re: pricing"
     (r" [&+] ", " and "),
-    (r" ?@ ?(?=\d)| @ ", " at "),
-    (r"~ ?(?=\d)", "about "),
+    (r" ?@ ?(?=\d)| @ ", " at "),  # "@3pm"
+    (r"~ ?(?=\d)", "about "),  # "~2 weeks"
     (r"~ ?", "around "),
-    (r"(?<= )\+(?=\d+ ?[dwm])", "in "),
+    (r"(?<= )\+(?=\d+ ?[dwm])", "in "),  # "call +2w"
 ]
 # A unit is expanded only after a count or a word such as "next": "6 mo", but not "Mo said".
 UNIT_LEAD = rf"(\d+ ?|(?:{CARDINAL}|in a|couple|couple of|few|next|nxt|this|last|end of|mid) )"
 UNIT_REWRITES = [
-    (rf"{UNIT_LEAD}wks?", r"\1 week"),
-    (rf"{UNIT_LEAD}(?:mos?|mths?|mnths?)", r"\1 month"),
+    (rf"{UNIT_LEAD}wks?", r"\1 week"),  # "next wk"
+    (rf"{UNIT_LEAD}(?:mos?|mths?|mnths?)", r"\1 month"),  # "6 mo"
     (rf"{UNIT_LEAD}yrs?", r"\1 year"),
     (r"(\d+) ?hrs?", r"\1 hour"),
     (rf"{UNIT_LEAD}qtr", r"\1 quarter"),
-    (r"(\d\d?(?:-\d\d?)?) ?(?:w|wks?)(?! [a-z]+ing)", r"\1 week"),
+    (r"(\d\d?(?:-\d\d?)?) ?(?:w|wks?)(?! [a-z]+ing)", r"\1 week"),  # "2w", "2-3 wks"
+    # "10d", but not "3d printing"
     (r"(\d\d?(?:-\d\d?)?)d(?! (?:print|model|render|scan|tour|draw|view|plan)\w*)", r"\1 day"),
-    (r"(in \d\d?)m(?=$|[,.;]| (?:to|re|about|if)\b)", r"\1 month"),
+    (r"(in \d\d?)m(?=$|[,.;]| (?:to|re|about|if)\b)", r"\1 month"),  # "in 6m"
     (r"(24|48|72)h", r"\1 hours"),
-    (r"(\d+)(hour|day|week|month)s?", r"\1 \2"),
+    (r"(\d+)(hour|day|week|month)s?", r"\1 \2"),  # "2weeks"
 ]
 ABBREVIATIONS = [
     ("tmw|tmr|tmrw|tmrrw|tmro|tmoro|tomo|tomoz|tomm?orr?ow|2moro|2morrow|2mrw", "tomorrow"),
@@ -48,7 +49,7 @@ ABBREVIATIONS = [
     ("'?til|untill", "until"),
     ("thru", "through"),
     ("abt", "about"),
-    ("w(?= [a-z])", "with"),
+    ("w(?= [a-z])", "with"),  # "w her"
     ("f/u|f/up|f-u|f-up|fup|(?-i:fu|FU)|fllw up|flw up", "follow up"),
     ("c/b|cb", "call back"),
     ("lvm|l/m|lm(?=[,.]|$)|left vm", "left voicemail"),

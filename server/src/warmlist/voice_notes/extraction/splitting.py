@@ -59,14 +59,18 @@ def _is_marked_boundary(left: str, after: str, today: date) -> bool:
         return True
     if clause_starts.CLAUSE_START.match(undated_right) or is_negated(undated_right):
         return not spanning_phrases.COMPOUND_SUBJECT.match(f"{left}|{after}")
-    is_action = describe_follow_up(undated_right)
     # "deck by Thursday, | pricing by Monday"
     if _is_dated(left, today) and _is_dated(_get_first_phrase(right), today):
-        is_plan = _continues_third_party_plan(left, after) and not describe_follow_up(left)
-        return not (is_action and is_plan)
-    if is_action:
+        return not _extends_dated_plan(left, after, undated_right)
+    if describe_follow_up(undated_right):
         return _starts_new_action(left, after, undated_right, today)
     return left.endswith(",") and _starts_fact_after_comma(left, right, today)
+
+
+def _extends_dated_plan(left: str, after: str, right: str) -> bool:
+    """Detect "they will hire in May | and build a team in June"."""
+    is_plan = _continues_third_party_plan(left, after) and not describe_follow_up(left)
+    return is_plan and bool(describe_follow_up(right))
 
 
 def _starts_fact_after_comma(left: str, right: str, today: date) -> bool:

@@ -4,6 +4,8 @@ from warmlist.voice_notes.patterns import build_alternation
 
 SUBJECT_PRONOUN = build_alternation("i, we, he, she, they")
 OBJECT_PRONOUN = build_alternation("him, her, them")
+# A capitalised word. Every other pattern ignores case.
+NAME = r"(?-i:[A-Z]\w+)"
 POSSESSIVE = build_alternation("her, his, their, our, my")
 DETERMINER = rf"(?:{POSSESSIVE}|the|a|an|some|that|this|those|these|another)"
 PREPOSITION = build_alternation(

@@ -89,10 +89,7 @@ def _build_mention(
     modifier_lead = MODIFIER_LEAD.search(text, *lead_range)
     is_verb_phrase = WAITING_VERB.match(match.group())
     lead = None if is_verb_phrase else modifier_lead or LEAD.search(text, *lead_range)
-    trail = TRAIL.match(text, match.end())
-    start, end = lead.start() if lead else match.start(), trail.end() if trail else match.end()
-    if text.endswith("(", previous_end, start) and text.startswith(")", end):
-        start, end = start - 1, end + 1
+    start, end = _find_mention_range(match, lead, previous_end)
     return DateMention(
         start=start,
         end=end,
@@ -102,6 +99,17 @@ def _build_mention(
         is_modifier=bool(modifier_lead) or text.startswith("'s", match.end()),
         has_future_marker=bool(FUTURE_MARKER.search(match.group())),
     )
+
+
+def _find_mention_range(
+    match: Match[str], lead: Match[str] | None, previous_end: int
+) -> tuple[int, int]:
+    """Extend `match` by `lead`, a trailing hedge and parentheses: "(by Friday at the latest)"."""
+    text = match.string
+    trail = TRAIL.match(text, match.end())
+    start, end = (lead or match).start(), (trail or match).end()
+    is_parenthesized = text.endswith("(", previous_end, start) and text.startswith(")", end)
+    return (start - 1, end + 1) if is_parenthesized else (start, end)
 
 
 def _is_past_or_recurring(match: Match[str], lead_range: tuple[int, int]) -> bool:
