@@ -109,6 +109,19 @@ it('cannot restore an edit of a deleted contact', async () => {
   expect(failedEdits.map(({ edit }) => canRestore(edit))).toEqual([false])
 })
 
+it('cannot restore an update of a record that the server does not have', async () => {
+  const { account, server } = await createTestDevice({
+    records: { contacts: [buildContact({ id: 'contact-1' })] },
+  })
+  server.getRejectionCode = () => 'not_found'
+  await account.records.write([updateRecord('contacts', 'contact-1', { company: 'Acme' })])
+  await account.sync.synchronize()
+
+  const { failedEdits } = await listUnsentChanges(account.database)
+
+  expect(failedEdits.map(({ edit }) => canRestore(edit))).toEqual([false])
+})
+
 it('keeps a failed edit of a touch whose deletion is undone', async () => {
   const { account, server } = await createTestDevice({
     records: { touches: [buildTouch({ id: 'a' })] },

@@ -99,7 +99,10 @@ export function buildUnsentChangesQuery(): LocalQuery<UnsentChanges> {
 }
 
 /** False when the server is sure to refuse again, such as for an edit of a deleted contact. */
-export function canRestore({ collection, error }: Edit | Upload): boolean {
+export function canRestore(change: Edit | Upload): boolean {
+  const { collection, error } = change
+  // An import's Undo leaves no tombstone, so no edit can bring its records back.
+  if (error?.code === 'not_found' && 'editId' in change) return false
   if (error?.code === 'record_deleted') return getCollection(collection).canUndelete ?? false
   return !PERMANENT_ERROR_CODES.includes(error?.code ?? '')
 }
