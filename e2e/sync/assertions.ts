@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict'
+import { isDeepStrictEqual } from 'node:util'
 
 import { COLLECTION_NAMES, getCollection } from '@/services/sync/collections'
 import { listUnsentChanges } from '@/services/sync/unsentChanges'
@@ -54,6 +55,15 @@ function erasesEdits(edit: QueuedEdit, recordId: string): boolean {
   return edit.action === 'delete' && edit.recordId === recordId && !canUndo
 }
 
+function isSupersededByEqualValues({ edit, result }: EditOutcome): boolean {
+  return (
+    result.status === 'superseded' &&
+    Object.entries(edit.record).every(
+      ([field, value]) => field === 'updatedAt' || isDeepStrictEqual(value, result.record?.[field]),
+    )
+  )
+}
+
 export async function assertEditsAppliedOrListed(device: SimulatedDevice): Promise<void> {
   const { failedEdits } = await listUnsentChanges(device.account.database)
   const listedEditIds = failedEdits
@@ -61,15 +71,17 @@ export async function assertEditsAppliedOrListed(device: SimulatedDevice): Promi
     .map((edit) => edit.editId)
   const queuedEdits = await device.listQueuedEdits()
   for (const [index, { editId, recordId, action, status }] of queuedEdits.entries()) {
-    const result = device.outcomes.get(editId)?.result
+    const outcome = device.outcomes.get(editId)
+    const result = outcome?.result
     const isListed = listedEditIds.includes(editId)
     if (status === 'local' || result?.status === 'applied' || device.resolvedEditIds.has(editId)) {
       assert.ok(!isListed, `edit ${editId} is applied or resolved, and must not be listed`)
     } else {
       const isErased = queuedEdits.slice(index + 1).some((edit) => erasesEdits(edit, recordId))
       const hadNothingToDelete = action === 'delete' && result?.record === null
+      const isRedundant = outcome !== undefined && isSupersededByEqualValues(outcome)
       assert.ok(
-        isListed || isErased || hadNothingToDelete,
+        isListed || isErased || hadNothingToDelete || isRedundant,
         `edit ${editId} is neither applied nor listed`,
       )
     }

@@ -76,6 +76,32 @@ describe('pushPendingEdits', () => {
     ])
   })
 
+  it('removes a superseded edit whose values the server already has', async () => {
+    const { account, server } = await createIdleDevice()
+    await account.records.write([renameContact])
+    const newerContact = { ...contact, name: 'Maya Park', updatedAt: '2027-01-12T16:00:00.000Z' }
+    server.putRecords({ contacts: [newerContact] })
+
+    await pushPendingEdits(account)
+
+    expect(await account.database.select().from(edits)).toEqual([])
+  })
+
+  it("keeps a redundant edit that follows a record's other superseded edit", async () => {
+    const { account, server } = await createIdleDevice()
+    await account.records.write([updateRecord('contacts', 'contact-1', { name: 'Maya Prak' })])
+    await account.records.write([renameContact])
+    const newerContact = { ...contact, name: 'Maya Park', updatedAt: '2027-01-12T16:00:00.000Z' }
+    server.putRecords({ contacts: [newerContact] })
+
+    await pushPendingEdits(account)
+
+    expect(await account.database.select().from(edits)).toMatchObject([
+      { fields: { name: 'Maya Prak' } },
+      { fields: { name: 'Maya Park' } },
+    ])
+  })
+
   it('keeps a rejected creation with its error and removes its row', async () => {
     const { account, server } = await createIdleDevice()
     server.getRejectionCode = () => 'validation_failed'

@@ -7,6 +7,7 @@ import { type Edit, edits, uploads } from '@/services/database/syncTables'
 import type { EditResult } from '@/types/generated'
 import { groupBy } from '@/utils/groupBy'
 
+import { pickChangedFields } from './changedFields'
 import { findIgnoredEdit } from './compatibility/findIgnoredEdit'
 import { parseRecord } from './compatibility/parseRecords'
 import type { SyncContext } from './context'
@@ -17,6 +18,8 @@ import { markRecordsFresh } from './staleRecords'
 /** Below the server's limit of 1,000, so that a slow connection stays within the timeout. */
 const PUSH_BATCH_SIZE = 250
 const INVALID_REQUEST_STATUSES = [400, 413, 422]
+
+type Outcome = { edit: Edit; result: EditResult }
 
 function readSendableEdits({ database }: SyncContext): Promise<Edit[]> {
   // The server learns of an uploaded record from its upload, so edits of it wait until then.
@@ -37,6 +40,24 @@ function toFailedEdit(edit: Edit, { status, error, record }: EditResult): Edit |
   return { ...edit, status, error }
 }
 
+/** True if `edit` was superseded by an update that stored the same values. */
+function isRedundant({ edit, result: { status, record } }: Outcome): boolean {
+  if (status !== 'superseded' || edit.action !== 'update' || !record) return false
+  return Object.keys(pickChangedFields(record, edit.fields)).every((field) => field === 'updatedAt')
+}
+
+/** A redundant edit stays beside another failure of its record, whose value it may overwrite. */
+function listFailedEdits(outcomes: Outcome[]): Edit[] {
+  const failedRecordIds = new Set(
+    outcomes
+      .filter((outcome) => outcome.result.status !== 'applied' && !isRedundant(outcome))
+      .map(({ edit }) => edit.recordId),
+  )
+  return outcomes
+    .filter((outcome) => !isRedundant(outcome) || failedRecordIds.has(outcome.edit.recordId))
+    .flatMap(({ edit, result }) => toFailedEdit(edit, result) ?? [])
+}
+
 async function storeResults(
   { database }: SyncContext,
   sentEdits: Edit[],
@@ -48,7 +69,7 @@ async function storeResults(
     if (!result) throw new Error(`push response has no result for editId ${edit.editId}`)
     return { edit, result }
   })
-  const failedEdits = outcomes.flatMap(({ edit, result }) => toFailedEdit(edit, result) ?? [])
+  const failedEdits = listFailedEdits(outcomes)
   const outcomesByCollection = groupBy(outcomes, ({ edit }) => edit.collection)
 
   await database.runTransaction(async (transaction) => {
