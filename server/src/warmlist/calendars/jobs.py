@@ -6,7 +6,12 @@ from warmlist.calendars.feeds import FILE_FEED_KEY, build_account_feed_key, buil
 from warmlist.calendars.ics import parse_ics_text
 from warmlist.calendars.phone_events import parse_phone_events
 from warmlist.calendars.readers import read_calendar
-from warmlist.connectors.account_import import confirm_account, load_account_access, record_failure
+from warmlist.connectors.account_import import (
+    confirm_account,
+    load_account_access,
+    load_queued_import,
+    record_failure,
+)
 from warmlist.connectors.dependencies import ConnectorServices
 from warmlist.connectors.errors import ConnectorError
 from warmlist.connectors.service import get_task_name
@@ -15,7 +20,6 @@ from warmlist.core.context import AppContext
 from warmlist.core.users import User
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.jobs import fail_import_task
-from warmlist.imports.models import Import
 from warmlist.imports.service import fail_import, find_running_import
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
@@ -48,9 +52,8 @@ def import_stored_calendar(context: AppContext, task: Task) -> None:
 
 
 def import_calendar_account(context: AppContext[ConnectorServices], task: Task) -> None:
-    with context.open_session() as session:
-        queued_import = session.get(Import, UUID(task.payload["import_id"]))
-    if queued_import is None or queued_import.status != "importing":
+    queued_import = load_queued_import(context, task)
+    if queued_import is None:
         return
     account_id = UUID(task.payload["account_id"])
     try:

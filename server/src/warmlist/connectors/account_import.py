@@ -45,9 +45,8 @@ class AccountAccess:
 
 
 def run_account_import(context: AppContext[ConnectorServices], task: Task) -> None:
-    with context.open_session() as session:
-        queued_import = session.get(Import, UUID(task.payload["import_id"]))
-    if queued_import is None or queued_import.status != "importing":
+    queued_import = load_queued_import(context, task)
+    if queued_import is None:
         return
     account_id = UUID(task.payload["account_id"])
     try:
@@ -60,6 +59,15 @@ def run_account_import(context: AppContext[ConnectorServices], task: Task) -> No
         return
     run_import(context, queued_import.id, result.parsed_import)
     _save_cursor(context, queued_import, account_id, result)
+
+
+def load_queued_import(context: AppContext, task: Task) -> Import | None:
+    """Return the import of `task`, or None when it has ended."""
+    with context.open_session() as session:
+        queued_import = session.get(Import, UUID(task.payload["import_id"]))
+    if queued_import is None or queued_import.status != "importing":
+        return None
+    return queued_import
 
 
 def load_account_access(context: AppContext[ConnectorServices], account_id: UUID) -> AccountAccess:
