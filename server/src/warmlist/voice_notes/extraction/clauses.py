@@ -51,10 +51,11 @@ def _split_sentence(note: MappedText, sentence: re.Match[str], today: date) -> I
     starts = _find_clause_starts(words, today) if words else []
     previous_text = ""
     for start, end in pairwise([*starts, len(words)]):
-        text = _restore_subject(" ".join(words[start:end]), previous_text)
-        if previous_text := strip_filler(text):
+        text = strip_filler(_restore_subject(" ".join(words[start:end]), previous_text))
+        previous_text = text
+        if text:
             yield Clause(
-                text=previous_text,
+                text=text,
                 span=note.get_source_span(matches[start].start(), matches[end - 1].end()),
                 is_sentence_start=start == 0,
                 opening_mark=sentence["opening"] if start == 0 else "",

@@ -92,7 +92,7 @@ def format_event_text(clause: str, contact_name: str) -> str:
     return DANGLING_VERB.sub("", event)
 
 
-def trim_typed_text(text: str) -> str:
+def trim_source_text(text: str) -> str:
     """Drop only what joined the words to the clause before, and hesitations."""
     return LEADING_JOINER.sub("", " ".join(HESITATION.sub("", text).split())).rstrip(",:; ")
 

@@ -31,7 +31,7 @@ from warmlist.voice_notes.extraction.phrasing import (
     remove_mentions,
     strip_interest_subject,
     strip_reporting_prefix,
-    trim_typed_text,
+    trim_source_text,
 )
 from warmlist.voice_notes.extraction.protocol import (
     ContactDetail,
@@ -110,7 +110,7 @@ class NoteReader:
         is_coordinated = self._has_open_follow_up() and len(self.items) > self.sentence_index
         previous_action = self.items[-1].text if is_coordinated else ""
         # "She signs by Friday, then I send the link"
-        is_next_step = is_coordinated and self._get_typed_text(clause).lower().startswith("then ")
+        is_next_step = is_coordinated and self._get_source_text(clause).lower().startswith("then ")
         return ellipsis.complete_fragment(
             text, mention, header, previous_action
         ) or describe_follow_up(text, is_dated=mention is not None or is_next_step)
@@ -143,7 +143,7 @@ class NoteReader:
             text = _append_condition(item.text, condition)
             self._extend_item(-1, condition, text=text, due_date=item.due_date or self.leading_date)
         else:
-            self._add_typed_item(ExtractionKind.CONTEXT, condition)
+            self._add_verbatim_item(ExtractionKind.CONTEXT, condition)
         self.leading_date = None
 
     def _retract_follow_up(self) -> None:
@@ -220,7 +220,7 @@ class NoteReader:
             self._date_follow_up_on_return(event)
             self.items.append(event)
         if kind and (detail or kind is ExtractionKind.INTEREST or not event):
-            self._add_typed_item(kind, clause, detail)
+            self._add_verbatim_item(kind, clause, detail)
 
     def _date_follow_up_on_return(self, event: ExtractedItem) -> None:
         """Date "call when she's back" from a later "she returns on the 8th"."""
@@ -245,15 +245,15 @@ class NoteReader:
         event = format_event_text(text, self.contact_name)
         return ExtractedItem(ExtractionKind.DATE, event, clause.span, event_date)
 
-    def _add_typed_item(
+    def _add_verbatim_item(
         self, kind: ExtractionKind, clause: Clause, detail: ContactDetail | None = None
     ) -> None:
-        text = trim_typed_text(self._get_typed_text(clause))
+        text = trim_source_text(self._get_source_text(clause))
         if kind is ExtractionKind.INTEREST:
             text = strip_interest_subject(text)
         self.items.append(ExtractedItem(kind, text, clause.span, detail=detail))
 
-    def _get_typed_text(self, clause: Clause) -> str:
+    def _get_source_text(self, clause: Clause) -> str:
         return self.note[clause.span.start : clause.span.end]
 
     def _extend_item(self, index: int, clause: Clause, **changes: Any) -> None:
