@@ -6,6 +6,9 @@ export type Draft = RecordOf<'drafts'>
 
 export type DraftChannel = Draft['channel']
 
+export type DraftPurpose =
+  'catch_up' | 'follow_up' | 'thanks' | 'referral' | 'introduction' | 'visit' | 'sympathy'
+
 /** To whom the user asked for a draft, and about what. */
 export type DraftContext = { contact: Contact; signal: Signal | null; followUp: FollowUp | null }
 

@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
 import type { PlanLimit } from '@/types/billing'
+import type { DraftPurpose } from '@/types/drafts'
 import type { AccountKind, CalendarMethod, FileOrigin } from '@/types/sources'
 
 export type TabParamList = {
@@ -26,7 +27,16 @@ export type ContactsParamList = {
 }
 
 export type DraftsParamList = {
-  Draft: { contactId: string; signalId?: string; followUpId?: string }
+  Draft: {
+    contactId: string
+    signalId?: string
+    followUpId?: string
+    purpose?: DraftPurpose
+    /** What a `thanks` draft is for, such as a win's text. */
+    topic?: string
+    /** The second contact of an introduction, or the one whom `contactId` referred. */
+    otherContactId?: string
+  }
 }
 
 export type DuplicatesParamList = {
