@@ -15,6 +15,10 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 )
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./fakes/FakeModal').FakeModal,
+}))
 
 // FlashList renders only the rows that fit, and Jest has no layout.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

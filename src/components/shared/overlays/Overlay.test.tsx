@@ -1,5 +1,7 @@
+import { modalWindow } from '@test/fakes/FakeModal'
 import { renderComponent } from '@test/render'
 import { act, screen } from '@testing-library/react-native'
+import { useLayoutEffect } from 'react'
 import { Platform } from 'react-native'
 
 import { AppText } from '@/components/shared/content/AppText'
@@ -33,4 +35,23 @@ it('shows its content after the native modal closes', async () => {
   await closeNativeModal()
 
   expect(screen.getByText('Overlay content')).toBeVisible()
+})
+
+it("mounts its content after Android's window can take the keyboard", async () => {
+  let wasFocusableAtMount = false
+  function Field() {
+    useLayoutEffect(() => {
+      wasFocusableAtMount = modalWindow.isFocusable
+    }, [])
+    return null
+  }
+
+  await renderComponent(
+    <Overlay label="Sign in" onRequestClose={jest.fn()}>
+      <Field />
+    </Overlay>,
+  )
+
+  // iOS uses no Modal.
+  expect(wasFocusableAtMount).toBe(Platform.OS === 'android')
 })

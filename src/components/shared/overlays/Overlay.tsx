@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react'
+import { type ReactNode, useLayoutEffect, useState } from 'react'
 import { Keyboard, Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FullWindowOverlay } from 'react-native-screens'
@@ -38,6 +38,10 @@ function WindowOverlay({ onRequestClose, children }: OverlayProps) {
 }
 
 function ModalOverlay({ label, onRequestClose, children }: OverlayProps) {
+  // Android attaches a Modal's content while its window is not yet focusable, so a field with
+  // `autoFocus` would open no keyboard.
+  const [canMountContent, setCanMountContent] = useState(Platform.OS !== 'android')
+
   return (
     <Modal
       transparent
@@ -45,8 +49,11 @@ function ModalOverlay({ label, onRequestClose, children }: OverlayProps) {
       navigationBarTranslucent
       aria-label={label}
       onRequestClose={onRequestClose}
+      onShow={() => setCanMountContent(true)}
     >
-      <GestureHandlerRootView style={styles.content}>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView style={styles.content}>
+        {canMountContent && children}
+      </GestureHandlerRootView>
     </Modal>
   )
 }
