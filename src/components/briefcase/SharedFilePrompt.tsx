@@ -34,7 +34,7 @@ export function SharedFilePrompt(props: SharedFilePromptProps) {
 
   const recordShare = useMutation({
     async mutationFn() {
-      const completions = await listCompletionChanges(account.database, [contactId], completedIds)
+      const completions = await listCompletionChanges(account, [contactId], completedIds)
       const touch = { contactId, channel: 'other', sharedFileName: item.name } as const
       return {
         ...(await logTouch(account, touch, completions)),

@@ -28,11 +28,7 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
 
   async function saveTouch({ completedFollowUpIds, ...details }: TouchFormValues) {
     const contactIds = [contactId, ...details.otherContactIds]
-    const completions = await listCompletionChanges(
-      account.database,
-      contactIds,
-      completedFollowUpIds,
-    )
+    const completions = await listCompletionChanges(account, contactIds, completedFollowUpIds)
     const { undo } = await logTouch(account, { contactId, isFromCard, ...details }, completions)
     playSuccessHaptic()
     const otherCount = details.otherContactIds.length

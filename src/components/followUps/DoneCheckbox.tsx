@@ -4,7 +4,7 @@ import { Touchable } from '@/components/shared/buttons/Touchable'
 import { CheckMark } from '@/components/shared/content/CheckMark'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
-import { updateFollowUp } from '@/services/contacts/followUps'
+import { setFollowUpDone } from '@/services/contacts/followUps'
 import type { FollowUp } from '@/types/contacts'
 
 export type DoneCheckboxProps = {
@@ -21,7 +21,7 @@ export function DoneCheckbox({ followUp, guardToggle }: DoneCheckboxProps) {
 
   function toggleDone() {
     const message = done ? 'Follow-up reopened' : 'Follow-up done'
-    void writeWithUndo(updateFollowUp(account, followUp, { done: !done }), message)
+    void writeWithUndo(setFollowUpDone(account, followUp.id, !done), message)
   }
 
   return (

@@ -64,11 +64,7 @@ export function useDraftSending(
 
   const confirmation = useExclusiveMutation({
     async mutationFn() {
-      const completions = await listCompletionChanges(
-        account.database,
-        [contact.id],
-        completedFollowUpIds,
-      )
+      const completions = await listCompletionChanges(account, [contact.id], completedFollowUpIds)
       const signalId = isSignalUnanswered(signal, contact) ? signal.id : undefined
       const { undo } = await markDraftSent(account, draft, completions, signalId)
       return { undo, completedCount: completions.length }

@@ -26,7 +26,7 @@ export function useNoteCompletions(note: VoiceNote, touch: NewTouch | null): Not
   const contactIds = isOffered ? [...touchedIds, ...(touch ? [touch.contactId] : [])] : []
 
   async function saveWithTouch() {
-    const changes = await listCompletionChanges(account.database, contactIds, checkedIds)
+    const changes = await listCompletionChanges(account, contactIds, checkedIds)
     const { undo } = await (touch
       ? logTouch(account, touch, changes)
       : account.records.write(changes))

@@ -2,7 +2,6 @@ import { and, eq, inArray } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
-import type { Queries } from '@/services/database/createDatabase'
 import { followUps } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
@@ -35,9 +34,22 @@ export function createFollowUp(
 export function updateFollowUp(
   { records }: Account,
   followUp: FollowUp,
-  fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'done' | 'owner'>>,
+  fields: Partial<Pick<FollowUp, 'text' | 'dueDate' | 'owner'>>,
 ): Promise<WriteResult> {
   return records.write(updateChangedFields('followUps', followUp, fields))
+}
+
+function buildDoneChange({ clock }: Account, followUpId: string, done: boolean): Change {
+  const completedAt = done ? clock.now().toISOString() : null
+  return updateRecord('followUps', followUpId, { done, completedAt })
+}
+
+export function setFollowUpDone(
+  account: Account,
+  followUpId: string,
+  done: boolean,
+): Promise<WriteResult> {
+  return account.records.write([buildDoneChange(account, followUpId, done)])
 }
 
 export function deleteFollowUp({ records }: Account, followUpId: string): Promise<WriteResult> {
@@ -49,11 +61,11 @@ export function deleteFollowUp({ records }: Account, followUpId: string): Promis
  * device has completed or deleted meanwhile, and those of a contact who is not in `contactIds`.
  */
 export async function listCompletionChanges(
-  database: Queries,
+  account: Account,
   contactIds: string[],
   followUpIds: string[],
 ): Promise<Change[]> {
-  const rows = await database
+  const rows = await account.database
     .select({ id: followUps.id })
     .from(followUps)
     .where(
@@ -63,7 +75,7 @@ export async function listCompletionChanges(
         eq(followUps.done, false),
       ),
     )
-  return rows.map(({ id }) => updateRecord('followUps', id, { done: true }))
+  return rows.map(({ id }) => buildDoneChange(account, id, true))
 }
 
 export function appendCompletedCount(message: string, completedCount: number): string {

@@ -48,6 +48,7 @@ const FIELDS: Record<string, FieldDefinition> = {
   snoozedUntil: { label: 'Snoozed until', format: formatDate },
   owner: { label: 'Who does it', format: (owner) => (owner === 'user' ? 'You' : 'They do') },
   done: { label: 'Done' },
+  completedAt: { label: 'Done on', format: formatInstant },
   isArchived: { label: 'Archived' },
   isTierConfirmed: { label: 'Kept in quick sort' },
   tier: { label: 'Tier', format: (tier) => TIER_LABELS[tier as Tier] },

@@ -46,6 +46,15 @@ def apply_touch(write: WriteContext, change: Change[Touch]) -> None:
         publish_event(write, TouchTextChanged(change.row))
 
 
+def set_completion_time(write: WriteContext, change: Change[FollowUp]) -> None:
+    """Keep `completed_at` consistent with `done`, which earlier apps send alone."""
+    follow_up = change.row
+    if not follow_up.done:
+        follow_up.completed_at = None
+    elif follow_up.completed_at is None:
+        follow_up.completed_at = follow_up.updated_at
+
+
 CONTACTS = Collection(
     name="contacts",
     model=Contact,
@@ -79,4 +88,5 @@ FOLLOW_UPS = Collection(
     can_delete=True,
     can_undelete=True,
     erased_values={"text": ""},
+    before_save=set_completion_time,
 )

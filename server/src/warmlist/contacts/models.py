@@ -160,6 +160,7 @@ class FollowUp(ContactChildRow, table=True):
     text: str
     due_date: date | None = None
     done: bool = False
+    completed_at: datetime | None = None
     # Who has to act. With `contact`, the user is waiting on them.
     owner: FollowUpOwner = Field(
         default="user", sa_type=String, sa_column_kwargs={"server_default": "user"}

@@ -136,6 +136,7 @@ class FollowUpFields(WritableFields):
     ]
     due_date: CalendarDate | None = None
     done: bool = False
+    completed_at: PastInstant | None = None
     owner: FollowUpOwner = "user"
 
 
@@ -143,4 +144,5 @@ class FollowUpRecord(ContactChildRecord):
     text: str
     due_date: date | None
     done: bool
+    completed_at: Instant | None
     owner: FollowUpOwner

@@ -12,6 +12,7 @@ import { addOwnersAndSharedNotes } from './010_addOwnersAndSharedNotes'
 import { addNoteReviewFields } from './011_addNoteReviewFields'
 import { addDraftFollowUp } from './012_addDraftFollowUp'
 import { addDraftPromise } from './013_addDraftPromise'
+import { addCompletionAndWeekIndexes } from './014_addCompletionAndWeekIndexes'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -27,4 +28,5 @@ export const MIGRATIONS: readonly string[] = [
   addNoteReviewFields,
   addDraftFollowUp,
   addDraftPromise,
+  addCompletionAndWeekIndexes,
 ]

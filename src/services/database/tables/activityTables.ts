@@ -21,6 +21,7 @@ export const touches = sqliteTable(
   },
   (table) => [
     index('touchesByContact').on(table.contactId, table.at),
+    index('touchesByTime').on(table.at, table.contactId),
     index('touchesByVoiceNote')
       .on(table.voiceNoteId)
       .where(sql`voiceNoteId IS NOT NULL`),
@@ -35,12 +36,14 @@ export const followUps = sqliteTable(
     text: text().notNull(),
     dueDate: text(),
     done: booleanColumn(),
+    completedAt: text(),
     owner: enumColumn<RecordOf<'followUps'>['owner']>().default('user'),
     ...searchColumns,
   },
   (table) => [
     index('followUpsByContact').on(table.contactId),
     index('followUpsByDueDate').on(table.done, table.dueDate),
+    index('followUpsByCompletion').on(table.completedAt),
   ],
 )
 
@@ -61,7 +64,10 @@ export const voiceNotes = sqliteTable(
     mentionedBirthday: text(),
     ...searchColumns,
   },
-  (table) => [index('voiceNotesByContact').on(table.contactId, table.recordedAt)],
+  (table) => [
+    index('voiceNotesByContact').on(table.contactId, table.recordedAt),
+    index('voiceNotesByTime').on(table.recordedAt),
+  ],
 )
 
 export const extractions = sqliteTable(

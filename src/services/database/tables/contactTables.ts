@@ -3,7 +3,7 @@ import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { RecordOf } from '@/types/records'
 
-import { IS_UNSORTED } from '../indexConditions'
+import { IS_ARCHIVED, IS_SCHEDULED_KEY_PERSON, IS_UNSORTED } from '../indexConditions'
 import { booleanColumn, enumColumn, jsonColumn, recordColumns } from './columns'
 
 export const contacts = sqliteTable(
@@ -70,6 +70,20 @@ export const contacts = sqliteTable(
     index('unsortedContacts')
       .on(sql`relevance DESC`, sql`lastTouchAt DESC`, table.sortName)
       .where(IS_UNSORTED),
+    index('scheduledKeyPeople')
+      .on(
+        table.tier,
+        table.nextDueAt,
+        table.lastTouchAt,
+        table.snoozedUntil,
+        table.isArchived,
+        table.isCadenceDeferred,
+      )
+      .where(IS_SCHEDULED_KEY_PERSON),
+    index('archivedContacts').on(table.id).where(IS_ARCHIVED),
+    index('contactsWithBirthday')
+      .on(table.birthday)
+      .where(sql`birthday IS NOT NULL`),
     index('contactsByCompany').on(table.companyKey),
     index('contactsByLocation').on(table.location),
     index('contactsWithAbout')
