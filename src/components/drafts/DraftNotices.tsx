@@ -23,6 +23,8 @@ export function GenerationErrorNotice({ onRetry }: { onRetry: () => void }) {
 const SEND_ERRORS: Record<DraftChannel, string> = {
   email: "Couldn't open a mail app",
   sms: "Couldn't open a messaging app",
+  whatsapp: "Couldn't open WhatsApp",
+  linkedin: "Couldn't open LinkedIn",
   copy: "Couldn't copy. Select the text and copy it yourself.",
 }
 

@@ -72,6 +72,7 @@ class UserFields(WritableFields):
     timezone: Timezone
     phone_region: PhoneRegion
     is_morning_email_enabled: bool
+    allowed_assistant_host: ShortText | None
 
 
 class UserRecord(SyncedRecord):
@@ -83,4 +84,5 @@ class UserRecord(SyncedRecord):
     timezone: str
     phone_region: str
     is_morning_email_enabled: bool
+    allowed_assistant_host: str | None
     plan: Plan

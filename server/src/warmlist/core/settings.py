@@ -32,8 +32,9 @@ class Settings(DatabaseSettings):
     transcriber_api_key: SecretStr | None = None
 
     assistant_url: HttpUrl | None = None
-    assistant_model: str = "default"
+    assistant_model: str | None = None
     assistant_api_key: SecretStr | None = None
+    assistant_is_third_party: bool | None = None
 
     @field_validator("allowed_private_hosts", mode="before")
     @classmethod

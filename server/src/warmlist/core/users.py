@@ -23,6 +23,8 @@ class User(VersionedRow, table=True):
     timezone: str = "UTC"
     phone_region: str = "US"
     is_morning_email_enabled: bool = False
+    # The third party's language model that the user consented to.
+    allowed_assistant_host: str | None = None
     plan: Plan = Field(default="free", sa_type=String)
 
     next_shortlist_at: datetime = Field(default_factory=get_current_time, index=True)

@@ -17,6 +17,14 @@ DRAFTS = Collection(
     record_schema=DraftRecord,
     fields_schema=DraftFields,
     can_create=True,
-    erased_values={"subject": None, "body": "", "based_on": []},
+    erased_values={
+        "subject": None,
+        "body": "",
+        "based_on": [],
+        "facts": [],
+        "input_hash": None,
+        "topic": None,
+        "choices": {},
+    },
     before_save=validate_channel,
 )

@@ -14,7 +14,34 @@ from warmlist.signals.events import SignalEvent
 class DraftChannel(StrEnum):
     EMAIL = "email"
     SMS = "sms"
+    WHATSAPP = "whatsapp"
+    LINKEDIN = "linkedin"
     COPY = "copy"
+
+
+class DraftPurpose(StrEnum):
+    CATCH_UP = "catch_up"
+    FOLLOW_UP = "follow_up"
+    THANKS = "thanks"
+    REFERRAL = "referral"
+    INTRODUCTION = "introduction"
+    VISIT = "visit"
+    SYMPATHY = "sympathy"
+
+
+class IntroductionStep(StrEnum):
+    ASK = "ask"
+    CONNECT = "connect"
+
+
+class FactKind(StrEnum):
+    SIGNAL = "signal"
+    OWED = "owed"
+    AWAITED = "awaited"
+    NOTE = "note"
+    LAST_TOUCH = "last_touch"
+    COMPANY = "company"
+    LOCATION = "location"
 
 
 @dataclass(frozen=True)

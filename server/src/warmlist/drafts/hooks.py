@@ -24,7 +24,7 @@ def erase_derived_drafts(write: WriteContext, event: TextErased) -> None:
     )
     is_generated = (col(Draft.is_generated), col(Draft.deleted_at).is_(None), could_use_text)
     is_being_edited = ~col(Draft.sent) & (col(Draft.updated_at) > Draft.created_at)
-    write.update_rows(Draft, *is_generated, is_being_edited, based_on=[])
+    write.update_rows(Draft, *is_generated, is_being_edited, based_on=[], facts=[], input_hash=None)
     write.update_rows(
         Draft, *is_generated, ~is_being_edited, deleted_at=write.now, **DRAFTS.erased_values
     )

@@ -58,7 +58,7 @@ class _Reply(BaseModel):
 @dataclass(frozen=True)
 class LanguageModelDraftGenerator:
     base_url: str
-    model: str
+    model: str | None
     api_key: str | None = field(default=None, repr=False)
 
     def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
@@ -80,7 +80,7 @@ class LanguageModelDraftGenerator:
             f"{self.base_url.rstrip('/').removesuffix('/v1')}/v1/chat/completions",
             headers={"Authorization": f"Bearer {self.api_key}"} if self.api_key else {},
             json={
-                "model": self.model,
+                **({"model": self.model} if self.model else {}),
                 "response_format": {"type": "json_object"},
                 "messages": [
                     {"role": "system", "content": SYSTEM_PROMPT},

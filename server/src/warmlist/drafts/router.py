@@ -2,8 +2,10 @@ from fastapi import APIRouter
 
 from warmlist.auth.dependencies import CurrentUser
 from warmlist.core.dependencies import DatabaseSession
+from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
 from warmlist.drafts.dependencies import DraftContext
-from warmlist.drafts.schemas import DraftCreation, DraftRecord
+from warmlist.drafts.factory import get_third_party_host
+from warmlist.drafts.schemas import AssistantResponse, DraftCreation, DraftRecord
 from warmlist.drafts.service import create_generated_draft
 
 router = APIRouter(tags=["drafts"])
@@ -13,6 +15,16 @@ router = APIRouter(tags=["drafts"])
 def create_draft(
     creation: DraftCreation, session: DatabaseSession, user: CurrentUser, context: DraftContext
 ) -> DraftRecord:
-    """A repeated `id` returns its draft. Regenerate with a new `id` and `parentDraftId`."""
-    draft = create_generated_draft(session, context.services.draft_generator, user, creation)
-    return DraftRecord.model_validate(draft)
+    """A repeated `id` returns its draft. Regenerate or rewrite with a new `id` and `parentDraftId`.
+
+    With `isRefresh`, the parent itself is returned if it is still current.
+    """
+    is_allowed = get_third_party_host(context.settings) in (None, user.allowed_assistant_host)
+    generator = context.services.draft_generator if is_allowed else BuiltInDraftGenerator()
+    return DraftRecord.model_validate(create_generated_draft(session, generator, user, creation))
+
+
+@router.get("/assistant")
+def get_assistant(_user: CurrentUser, context: DraftContext) -> AssistantResponse:
+    """A third party's model writes only for a user whose `allowedAssistantHost` names it."""
+    return AssistantResponse(third_party_host=get_third_party_host(context.settings))

@@ -1,8 +1,15 @@
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field, StringConstraints
+
 from warmlist.core.schemas import ApiSchema, LongText, ShortText
-from warmlist.drafts.generator import DraftChannel
+from warmlist.drafts.generator import DraftChannel, DraftPurpose, FactKind, IntroductionStep
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
+
+MAX_FACT_CHOICE_COUNT = 100
+
+FactId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_:-]{1,64}$")]
 
 
 class DraftFields(WritableFields):
@@ -14,23 +21,52 @@ class DraftFields(WritableFields):
     sent: bool = False
 
 
+class DraftFact(ApiSchema):
+    """Something that the user can switch on or off. A follow-up's fact has the follow-up's id."""
+
+    id: str
+    kind: FactKind
+    label: str
+    is_used: bool
+
+
 class DraftRecord(ContactChildRecord):
     signal_id: UUID | None
     follow_up_id: UUID | None
     parent_draft_id: UUID | None
     channel: DraftChannel
+    purpose: DraftPurpose | None
+    other_contact_id: UUID | None
+    introduction_step: IntroductionStep | None
+    topic: str | None
     subject: str | None
     body: str
+    facts: list[DraftFact]
     based_on: list[str]
     is_generated: bool
     is_promise: bool
     sent: bool
 
 
-class DraftCreation(ApiSchema):
+class DraftChoices(ApiSchema):
+    """What the user chose. A field that is left out keeps the choice made for the parent draft."""
+
+    purpose: DraftPurpose | None = None
+    fact_choices: dict[FactId, bool] = Field(default_factory=dict, max_length=MAX_FACT_CHOICE_COUNT)
+    other_contact_id: UUID | None = None
+    introduction_step: IntroductionStep | None = None
+    topic: ShortText | None = None
+
+
+class DraftCreation(DraftChoices):
     id: UUID
     contact_id: UUID
     channel: DraftChannel
     signal_id: UUID | None = None
     follow_up_id: UUID | None = None
     parent_draft_id: UUID | None = None
+    is_refresh: bool = False
+
+
+class AssistantResponse(ApiSchema):
+    third_party_host: str | None

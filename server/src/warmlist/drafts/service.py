@@ -13,6 +13,7 @@ from warmlist.drafts.facts import load_draft_request
 from warmlist.drafts.generator import (
     DraftGenerationError,
     DraftGenerator,
+    DraftPurpose,
     DraftRequest,
     GeneratedDraft,
 )
@@ -62,6 +63,7 @@ def create_generated_draft(
         parent_draft_id=creation.parent_draft_id,
         root_draft_id=charge_draft(write, creation, parent),
         channel=creation.channel,
+        purpose=creation.purpose or DraftPurpose.CATCH_UP,
         subject=generated.subject,
         body=generated.body,
         based_on=list(generated.based_on),

@@ -13,6 +13,7 @@ import { addNoteReviewFields } from './011_addNoteReviewFields'
 import { addDraftFollowUp } from './012_addDraftFollowUp'
 import { addDraftPromise } from './013_addDraftPromise'
 import { addCompletionAndWeekIndexes } from './014_addCompletionAndWeekIndexes'
+import { addDraftPurpose } from './015_addDraftPurpose'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -29,4 +30,5 @@ export const MIGRATIONS: readonly string[] = [
   addDraftFollowUp,
   addDraftPromise,
   addCompletionAndWeekIndexes,
+  addDraftPurpose,
 ]

@@ -14,6 +14,7 @@ export const users = sqliteTable('users', {
   timezone: text().notNull(),
   phoneRegion: text().notNull(),
   isMorningEmailEnabled: booleanColumn(),
+  allowedAssistantHost: text(),
   plan: enumColumn<RecordOf<'users'>['plan']>().default('free'),
 })
 
