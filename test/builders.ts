@@ -57,6 +57,12 @@ export const buildFollowUp = defineBuilder('followUps', {
   text: 'Send the proposal',
 })
 
+export const buildWin = defineBuilder('wins', {
+  contactId: 'contact-1',
+  text: 'Brand refresh',
+  wonOn: TEST_DATE,
+})
+
 export const buildShortlist = defineBuilder('shortlists', { id: 'shortlist-1', date: TEST_DATE })
 
 export const buildShortlistItem = defineBuilder('shortlistItems', {
@@ -139,6 +145,7 @@ export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> }
   contactTags: buildContactTag,
   touches: buildTouch,
   followUps: buildFollowUp,
+  wins: buildWin,
   shortlists: buildShortlist,
   shortlistItems: buildShortlistItem,
   signals: buildSignal,

@@ -23,6 +23,7 @@ type WritableFieldsByCollection = {
   duplicatePairs: Api.DuplicatePairFields
   meetings: Api.MeetingFields
   contactSuggestions: Api.ContactSuggestionFields
+  wins: Api.WinFields
 }
 
 export type WritableCollectionName = keyof WritableFieldsByCollection

@@ -36,6 +36,7 @@ from warmlist.tags.collections import CONTACT_TAGS, TAGS
 from warmlist.voice_notes import hooks as voice_note_hooks
 from warmlist.voice_notes import jobs as voice_notes
 from warmlist.voice_notes.collections import EXTRACTIONS, VOICE_NOTES
+from warmlist.wins.collections import WINS
 
 # Cursors on devices hold indexes into this list, so a new collection goes at the end.
 COLLECTIONS = CollectionRegistry(
@@ -57,6 +58,7 @@ COLLECTIONS = CollectionRegistry(
         DUPLICATE_PAIRS,
         MEETINGS,
         CONTACT_SUGGESTIONS,
+        WINS,
     ]
 )
 

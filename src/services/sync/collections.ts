@@ -64,6 +64,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
   },
   meetings: { table: tables.meetings },
   contactSuggestions: { table: tables.contactSuggestions },
+  wins: { table: tables.wins, canUndelete: true, parents: { contactId: 'contacts' } },
 }
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[]

@@ -1,3 +1,4 @@
+from datetime import date
 from functools import cache
 from typing import Annotated
 from uuid import UUID
@@ -6,7 +7,7 @@ from zoneinfo import available_timezones
 import phonenumbers
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
-from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, ShortText
+from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, ShortText
 from warmlist.core.users import Plan
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
 
@@ -73,6 +74,8 @@ class UserFields(WritableFields):
     phone_region: PhoneRegion
     is_morning_email_enabled: bool
     allowed_assistant_host: ShortText | None
+    paused_since: CalendarDate | None = None
+    paused_until: CalendarDate | None = None
 
 
 class UserRecord(SyncedRecord):
@@ -85,4 +88,6 @@ class UserRecord(SyncedRecord):
     phone_region: str
     is_morning_email_enabled: bool
     allowed_assistant_host: str | None
+    paused_since: date | None
+    paused_until: date | None
     plan: Plan

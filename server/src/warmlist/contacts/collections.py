@@ -1,9 +1,10 @@
 from warmlist.contacts.deferral import apply_schedule_edit
 from warmlist.contacts.edited_values import apply_edited_values
-from warmlist.contacts.erasure import build_tombstone, erase_unsynced_rows
+from warmlist.contacts.erasure import build_tombstone, erase_references
 from warmlist.contacts.events import ContactEdited, TouchLogged, TouchTextChanged
 from warmlist.contacts.merging.state import dump_state, read_state
 from warmlist.contacts.models import Contact, FollowUp, Touch
+from warmlist.contacts.referrals import resolve_referrer
 from warmlist.contacts.schemas import (
     ContactFields,
     ContactRecord,
@@ -24,6 +25,8 @@ def prepare_contact(write: WriteContext, change: Change[Contact]) -> None:
     if change.is_new:
         require_contact_slot(write)
         require_contact_capacity(write)
+    if change.has_changed("referred_by_contact_id"):
+        resolve_referrer(write, change.row)
     apply_edited_values(write, change)
     apply_schedule_edit(write, change)
     if change.row.deleted_at is not None:
@@ -34,7 +37,7 @@ def finish_contact_edit(write: WriteContext, change: Change[Contact]) -> None:
     if change.row.deleted_at is None:
         publish_event(write, ContactEdited(change.row, change.previous_values))
     else:
-        erase_unsynced_rows(write, [change.row.id])
+        erase_references(write, [change.row.id])
 
 
 def apply_touch(write: WriteContext, change: Change[Touch]) -> None:

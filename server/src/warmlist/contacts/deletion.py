@@ -4,7 +4,7 @@ from sqlalchemy import ColumnExpressionArgument
 from sqlmodel import col
 
 from warmlist.contacts.collections import CONTACTS
-from warmlist.contacts.erasure import build_tombstone, erase_unsynced_rows
+from warmlist.contacts.erasure import build_tombstone, erase_references
 from warmlist.contacts.merging.store import load_states, update_states
 from warmlist.contacts.models import Contact
 from warmlist.sync.bulk import is_among
@@ -18,6 +18,6 @@ def delete_contacts(write: WriteContext, *conditions: ColumnExpressionArgument[b
     contact_ids = [contact.id for contact in contacts]
     write.update_rows(Contact, is_among(col(Contact.id), contact_ids), deleted_at=write.now)
     update_states(write, [build_tombstone(write, contact) for contact in contacts])
-    erase_unsynced_rows(write, contact_ids)
+    erase_references(write, contact_ids)
     delete_children(write, CONTACTS, contact_ids)
     return len(contact_ids)

@@ -58,6 +58,11 @@ class Contact(MergeableRow, table=True):
             *("user_id", "tier", "last_listed_on", text("relevance DESC"), "id"),
             postgresql_where=text(IS_UNTOUCHED_KEY_PERSON),
         ),
+        Index(
+            "ix_contacts_referred",
+            *("user_id", "referred_by_contact_id"),
+            postgresql_where=text("referred_by_contact_id IS NOT NULL"),
+        ),
     )
 
     name: str
@@ -74,6 +79,8 @@ class Contact(MergeableRow, table=True):
     # `YYYY-MM-DD`, or `--MM-DD` when the year is unknown.
     birthday: str | None = None
     connected_on: date | None = None
+    # No foreign key: its action could not stamp the row. `referrals` keeps it valid.
+    referred_by_contact_id: UUID | None = None
 
     tier: Tier = Field(default="other", sa_type=String)
     cadence_days: int | None = None

@@ -60,6 +60,7 @@ class ContactFields(WritableFields):
     profile_url: ProfileUrl | None = None
     birthday: Birthday | None = None
     connected_on: CalendarDate | None = None
+    referred_by_contact_id: UUID | None = None
     tier: Tier = "other"
     cadence_days: int | None = Field(default=None, ge=7, le=365)
     is_cadence_deferred: bool = False
@@ -80,6 +81,7 @@ class ContactRecord(SyncedRecord):
     profile_url: str | None
     birthday: str | None
     connected_on: date | None
+    referred_by_contact_id: UUID | None
     alternate_emails: list[str]
     alternate_phones: list[str]
     tier: Tier

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
@@ -25,6 +25,9 @@ class User(VersionedRow, table=True):
     is_morning_email_enabled: bool = False
     # The third party's language model that the user consented to.
     allowed_assistant_host: str | None = None
+    # The first day of a pause, and the day of the return. Both stay until its summary is read.
+    paused_since: date | None = None
+    paused_until: date | None = None
     plan: Plan = Field(default="free", sa_type=String)
 
     next_shortlist_at: datetime = Field(default_factory=get_current_time, index=True)

@@ -9,6 +9,7 @@ from warmlist.contacts.events import ContactsMerged
 from warmlist.contacts.merging.fields import append_new_lines, merge_fields
 from warmlist.contacts.merging.state import ContactState, dump_state, read_state
 from warmlist.contacts.models import MAX_ABOUT_LENGTH, Contact
+from warmlist.contacts.referrals import merge_referrals
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.core.errors import ConflictError
 from warmlist.duplicates.child_rows import move_child_rows
@@ -43,6 +44,7 @@ def finish_merges(write: WriteContext, target_ids: Mapping[UUID, UUID]) -> None:
     """Move the records of each merged contact, a key of `target_ids`, to its live target."""
     write.session.flush()
     move_child_rows(write, target_ids)
+    merge_referrals(write)
     apply_touch_effects(write, set(target_ids.values()))
     publish_event(write, ContactsMerged(set(target_ids.values())))
 

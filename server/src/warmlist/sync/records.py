@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     Column,
     ColumnElement,
+    Numeric,
     Select,
     Text,
     and_,
@@ -82,5 +83,7 @@ def _build_record_query(
 
 
 def _format_column(column: Column[Any]) -> ColumnElement[Any]:
-    """Give instants a fixed width, so that devices can sort them as text."""
+    """Give instants a fixed width, so that devices can sort them as text. Decimals are text."""
+    if isinstance(column.type, Numeric):
+        return cast(column, Text)
     return func.to_char(column, INSTANT_FORMAT) if isinstance(column.type, UTCDateTime) else column

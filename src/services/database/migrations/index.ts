@@ -14,6 +14,7 @@ import { addDraftFollowUp } from './012_addDraftFollowUp'
 import { addDraftPromise } from './013_addDraftPromise'
 import { addCompletionAndWeekIndexes } from './014_addCompletionAndWeekIndexes'
 import { addDraftPurpose } from './015_addDraftPurpose'
+import { addWinsAndTimeAway } from './016_addWinsAndTimeAway'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -31,4 +32,5 @@ export const MIGRATIONS: readonly string[] = [
   addDraftPromise,
   addCompletionAndWeekIndexes,
   addDraftPurpose,
+  addWinsAndTimeAway,
 ]

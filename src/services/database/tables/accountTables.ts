@@ -15,6 +15,8 @@ export const users = sqliteTable('users', {
   phoneRegion: text().notNull(),
   isMorningEmailEnabled: booleanColumn(),
   allowedAssistantHost: text(),
+  pausedSince: text(),
+  pausedUntil: text(),
   plan: enumColumn<RecordOf<'users'>['plan']>().default('free'),
 })
 

@@ -24,6 +24,7 @@ export const contacts = sqliteTable(
     cadenceDays: integer(),
     snoozedUntil: text(),
     connectedOn: text(),
+    referredByContactId: text(),
     alternateEmails: jsonColumn<string[]>().default([]),
     alternatePhones: jsonColumn<string[]>().default([]),
     lastTouchAt: text(),
@@ -86,6 +87,9 @@ export const contacts = sqliteTable(
       .where(sql`birthday IS NOT NULL`),
     index('contactsByCompany').on(table.companyKey),
     index('contactsByLocation').on(table.location),
+    index('contactsByReferrer')
+      .on(table.referredByContactId)
+      .where(sql`referredByContactId IS NOT NULL`),
     index('contactsWithAbout')
       .on(table.id)
       .where(sql`aboutSearchText IS NOT NULL`),

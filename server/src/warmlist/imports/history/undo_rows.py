@@ -39,6 +39,8 @@ def remove_contacts(write: WriteContext, import_id: UUID, changed_ids: Sequence[
             func.cardinality(Contact.edited_fields) == 0,
             func.cardinality(Contact.sources) <= 1,
             col(Contact.id).not_in(_select_mixed_contact_ids(write)),
+            col(Contact.referred_by_contact_id).is_(None),
+            col(Contact.id).not_in(_select_referrer_ids(write)),
             *_build_childless_filters(write, CONTACTS, import_id),
             *(
                 ~exists().where(col(log.contact_id) == Contact.id, col(log.import_id) != import_id)
@@ -95,6 +97,14 @@ def _select_mixed_contact_ids(write: WriteContext) -> Select[UUID]:
         col(source.user_id) == write.user.id,
         col(source.merged_into_id) == target.id,
         col(source.import_id).is_distinct_from(target.import_id),
+    )
+
+
+def _select_referrer_ids(write: WriteContext) -> Select[UUID | None]:
+    referred = aliased(Contact)
+    referrer_id = col(referred.referred_by_contact_id)
+    return select(referrer_id).where(
+        col(referred.user_id) == write.user.id, referrer_id.is_not(None)
     )
 
 
