@@ -46,6 +46,8 @@ export const buildContactTag = defineBuilder('contactTags', {
   tagId: 'tag-1',
 })
 
+export const buildSavedFilter = defineBuilder('savedFilters', { name: 'Clients' })
+
 export const buildTouch = defineBuilder('touches', {
   contactId: 'contact-1',
   at: CREATION_TIME,
@@ -143,6 +145,7 @@ export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> }
   contacts: buildContact,
   tags: buildTag,
   contactTags: buildContactTag,
+  savedFilters: buildSavedFilter,
   touches: buildTouch,
   followUps: buildFollowUp,
   wins: buildWin,

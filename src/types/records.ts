@@ -12,6 +12,7 @@ type WritableFieldsByCollection = {
   contacts: Api.ContactFields
   tags: Api.TagFields
   contactTags: Api.ContactTagFields
+  savedFilters: Api.SavedFilterFields
   touches: Api.TouchFields
   followUps: Api.FollowUpFields
   shortlistItems: Api.ShortlistItemFields

@@ -20,6 +20,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   field_not_supported: "Warmlist can't save this detail yet. Restore it later.",
   read_only: "This can't be changed.",
   tag_name_taken: 'You already have a tag with this name.',
+  too_many_saved_filters: 'There is no room for another saved filter. Delete one first.',
   local_file_missing: 'The file is no longer on this device.',
 
   // Account

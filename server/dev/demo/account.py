@@ -18,6 +18,7 @@ from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
 from warmlist.contacts.models import Contact, FollowUp, FollowUpOwner, Touch, TouchChannel
 from warmlist.core.context import AppContext
 from warmlist.core.users import User
+from warmlist.saved_filters.models import SavedFilter
 from warmlist.services import Services
 from warmlist.sync.writes import WriteContext, begin_write
 from warmlist.tags.models import ContactTag, Tag
@@ -79,7 +80,11 @@ def _add_network(write: WriteContext) -> dict[str, Contact]:
         for name, color in TAG_COLORS.items()
     }
     contacts = [_build_contact(write, person, index) for index, person in enumerate(people)]
-    for row in [*tags.values(), *contacts]:
+    saved_filters = [
+        SavedFilter(user_id=write.user.id, name="Key people", tiers=["top", "warm"]),
+        SavedFilter(user_id=write.user.id, name="Referrers", tag_ids=[tags["Referrer"].id]),
+    ]
+    for row in [*tags.values(), *saved_filters, *contacts]:
         write.save_row(row)
     write.session.flush()
     for person, contact in zip(people, contacts, strict=True):

@@ -23,6 +23,7 @@ from warmlist.imports.collections import SOURCE_CONNECTIONS
 from warmlist.meetings import hooks as meeting_hooks
 from warmlist.meetings import jobs as meetings
 from warmlist.meetings.collections import CONTACT_SUGGESTIONS, MEETINGS
+from warmlist.saved_filters.collections import SAVED_FILTERS
 from warmlist.services import Services
 from warmlist.shortlists import hooks as shortlist_hooks
 from warmlist.shortlists import jobs as shortlists
@@ -59,6 +60,7 @@ COLLECTIONS = CollectionRegistry(
         MEETINGS,
         CONTACT_SUGGESTIONS,
         WINS,
+        SAVED_FILTERS,
     ]
 )
 

@@ -2,20 +2,21 @@
 import { listFieldValues, SEARCHED_FIELD_NAMES } from '@/services/contacts/contactFields'
 import { buildCompanyKey } from '@/services/contacts/colleagues'
 import type { Contact } from '@/types/contacts'
+import { TIERS } from '@/utils/contacts/cadence'
 import { joinPresent } from '@/utils/text'
 
 import { buildLocationKeys } from './locations'
-import { buildSearchText, expandDigraphs, splitFoldedWords } from './searchText'
+import { buildSearchText, buildSortKey, expandDigraphs, splitFoldedWords } from './searchText'
 
 /** Increase it when a function here returns other values: devices then recompute their rows. */
-export const SEARCH_COLUMNS_VERSION = 1
+export const SEARCH_COLUMNS_VERSION = 2
 
 export function computeNoteColumns(text: string | null) {
   return { searchText: text ? buildSearchText(text) : null }
 }
 
 export function computeContactColumns(contact: Contact) {
-  const { name, nickname, company, location, about } = contact
+  const { name, nickname, company, title, location, about } = contact
   const text = SEARCHED_FIELD_NAMES.flatMap((field) => listFieldValues(contact, field)).join('\n')
   const lines = [text, expandDigraphs(text)].flatMap((form) => buildSearchText(form).split('\n'))
   return {
@@ -24,5 +25,9 @@ export function computeContactColumns(contact: Contact) {
     aboutSearchText: computeNoteColumns(about).searchText,
     locationKeys: buildLocationKeys(location),
     companyKey: buildCompanyKey(company),
+    sortCompany: buildSortKey(company ?? '') || null,
+    sortTitle: buildSortKey(title ?? '') || null,
+    sortLocation: buildSortKey(location ?? '') || null,
+    sortTier: TIERS.indexOf(contact.tier),
   }
 }

@@ -53,7 +53,8 @@ export function expandDigraphs(text: string): string {
     .replace(/[äöüøå]/g, (letter) => DIGRAPHS[letter] ?? letter)
 }
 
-function buildSortKey(text: string): string {
+/** "Studio 9" sorts before "studio 10", and "Ärzte" before "Bau". */
+export function buildSortKey(text: string): string {
   return splitFoldedWords(text)
     .join(' ')
     .replace(/\d+/g, (digits) => digits.padStart(MAX_SORTED_DIGIT_COUNT, '0'))

@@ -26,6 +26,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
     canUndelete: true,
     parents: { contactId: 'contacts', tagId: 'tags' },
   },
+  savedFilters: { table: tables.savedFilters },
   touches: {
     table: tables.touches,
     canUndelete: true,

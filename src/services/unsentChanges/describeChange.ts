@@ -41,6 +41,7 @@ const NOUNS: Partial<Record<CollectionName, string>> = {
   contacts: 'contact',
   tags: 'tag',
   contactTags: 'tag on a contact',
+  savedFilters: 'saved filter',
   touches: 'touch',
   followUps: 'follow-up',
   shortlistItems: 'shortlist card',

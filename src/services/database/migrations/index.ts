@@ -15,6 +15,7 @@ import { addDraftPromise } from './013_addDraftPromise'
 import { addCompletionAndWeekIndexes } from './014_addCompletionAndWeekIndexes'
 import { addDraftPurpose } from './015_addDraftPurpose'
 import { addWinsAndTimeAway } from './016_addWinsAndTimeAway'
+import { addSavedFiltersAndSortKeys } from './017_addSavedFiltersAndSortKeys'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -33,4 +34,5 @@ export const MIGRATIONS: readonly string[] = [
   addCompletionAndWeekIndexes,
   addDraftPurpose,
   addWinsAndTimeAway,
+  addSavedFiltersAndSortKeys,
 ]

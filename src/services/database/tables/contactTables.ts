@@ -50,6 +50,12 @@ export const contacts = sqliteTable(
     locationKeys: text(),
     /** Equal for the spellings of one company. */
     companyKey: text(),
+    /** The sort keys of the table's columns. Null if the field has no letter or digit. */
+    sortCompany: text(),
+    sortTitle: text(),
+    sortLocation: text(),
+    /** 0 for the top tier. */
+    sortTier: integer(),
   },
   (table) => [
     index('contactsBySortName').on(
@@ -68,6 +74,21 @@ export const contacts = sqliteTable(
       table.searchText,
       table.isArchived,
     ),
+    index('contactsBySortCompany').on(
+      table.sortCompany,
+      table.sortName,
+      table.id,
+      table.isArchived,
+    ),
+    index('contactsBySortTitle').on(table.sortTitle, table.sortName, table.id, table.isArchived),
+    index('contactsBySortLocation').on(
+      table.sortLocation,
+      table.sortName,
+      table.id,
+      table.isArchived,
+    ),
+    index('contactsBySortTier').on(table.sortTier, table.sortName, table.id, table.isArchived),
+    index('contactsByLastTouch').on(table.lastTouchAt, table.sortName, table.id, table.isArchived),
     index('unsortedContacts')
       .on(sql`relevance DESC`, sql`lastTouchAt DESC`, table.sortName)
       .where(IS_UNSORTED),
@@ -115,6 +136,17 @@ export const contactTags = sqliteTable(
     index('contactTagsByTag').on(table.tagId, table.contactId),
   ],
 )
+
+export const savedFilters = sqliteTable('savedFilters', {
+  ...recordColumns,
+  name: text().notNull(),
+  searchText: text().notNull().default(''),
+  tiers: jsonColumn<RecordOf<'savedFilters'>['tiers']>().default([]),
+  tagIds: jsonColumn<string[]>().default([]),
+  locationKeys: jsonColumn<string[]>().default([]),
+  sources: jsonColumn<RecordOf<'savedFilters'>['sources']>().default([]),
+  isArchived: booleanColumn(),
+})
 
 export const duplicatePairs = sqliteTable(
   'duplicatePairs',
