@@ -106,6 +106,11 @@ export const buildDraft = defineBuilder('drafts', {
   body: 'Hi Maya, how have you been?',
 })
 
+export const buildDraftTemplate = defineBuilder('draftTemplates', {
+  name: 'Check in',
+  body: 'Hi {first name}, how are things at {company}?',
+})
+
 export const buildBriefcaseFile = defineBuilder('briefcaseFiles', {
   name: 'Case study.pdf',
   mime: 'application/pdf',
@@ -155,6 +160,7 @@ export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> }
   voiceNotes: buildVoiceNote,
   extractions: buildExtraction,
   drafts: buildDraft,
+  draftTemplates: buildDraftTemplate,
   briefcaseFiles: buildBriefcaseFile,
   sourceConnections: buildSourceConnection,
   duplicatePairs: buildDuplicatePair,

@@ -5,6 +5,7 @@ import limits from '@test/fixtures/rule-cases/limits.json'
 import phoneNumberCases from '@test/fixtures/rule-cases/phone-numbers.json'
 import profileUrlCases from '@test/fixtures/rule-cases/profile-urls.json'
 import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
+import templateCases from '@test/fixtures/rule-cases/templates.json'
 
 import { MAX_RECORDING_MS } from '@/constants/notes'
 import { FREE_LIMITS } from '@/constants/plans'
@@ -15,6 +16,7 @@ import {
   MAX_MESSAGE_COUNT,
   MESSAGE_HISTORY_DAY_COUNT,
 } from '@/services/imports/importLimits'
+import { renderTemplate } from '@/services/templates/renderTemplate'
 import type { Tier } from '@/types/contacts'
 import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
 import { computeNextDueDate } from '@/utils/contacts/cadence'
@@ -42,6 +44,10 @@ it.each(profileUrlCases)('accepts the URL $text only if the server does', ({ tex
 
 it.each(searchFoldingCases)('folds $text to $expected', ({ text, expected }) => {
   expect(foldSearchText(text)).toBe(expected)
+})
+
+it.each(templateCases)('renders a template with $title', ({ text, values, expected }) => {
+  expect(renderTemplate(text, values)).toBe(expected)
 })
 
 it('has the limits that the API schema does not state', () => {

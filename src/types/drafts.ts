@@ -22,3 +22,10 @@ export type EditableDraft = DraftText &
   > & {
     isEdited: boolean
   }
+
+export type DraftTemplate = RecordOf<'draftTemplates'>
+
+export type TemplateField = 'first name' | 'full name' | 'company' | 'title' | 'city'
+
+/** A missing field is absent or null. */
+export type TemplateFieldValues = Partial<Record<TemplateField, string | null>>

@@ -20,6 +20,7 @@ type WritableFieldsByCollection = {
   voiceNotes: Api.VoiceNoteFields
   extractions: Api.ExtractionFields
   drafts: Api.DraftFields
+  draftTemplates: Api.DraftTemplateFields
   briefcaseFiles: Api.BriefcaseFileFields
   duplicatePairs: Api.DuplicatePairFields
   meetings: Api.MeetingFields

@@ -9,6 +9,7 @@ from pathlib import Path
 from typing import Any
 
 from dev.demo.briefcase import add_demo_briefcase
+from dev.demo.draft_templates import add_demo_templates
 from dev.demo.meetings import add_demo_meetings
 from dev.demo.signals import add_demo_signals
 from dev.demo.sources import add_demo_sources
@@ -66,6 +67,7 @@ def get_or_create_demo_user(context: AppContext[Services]) -> User:
         contacts = _add_network(write)
         add_demo_sources(write, contacts)
         add_demo_meetings(write)
+        add_demo_templates(write)
         add_demo_signals(context, write, contacts)
         add_demo_voice_notes(context, write, contacts)
         add_demo_briefcase(context, write, contacts)

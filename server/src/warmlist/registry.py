@@ -14,6 +14,7 @@ from warmlist.core.context import AppContext
 from warmlist.core.database import create_database_engine
 from warmlist.core.settings import Settings
 from warmlist.core.storage import FileStorage
+from warmlist.draft_templates.collections import DRAFT_TEMPLATES
 from warmlist.drafts import hooks as draft_hooks
 from warmlist.drafts.collections import DRAFTS
 from warmlist.duplicates.collections import DUPLICATE_PAIRS
@@ -61,6 +62,7 @@ COLLECTIONS = CollectionRegistry(
         CONTACT_SUGGESTIONS,
         WINS,
         SAVED_FILTERS,
+        DRAFT_TEMPLATES,
     ]
 )
 

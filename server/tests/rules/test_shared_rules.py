@@ -14,6 +14,7 @@ from warmlist.contacts.normalization import (
     normalize_profile_url,
 )
 from warmlist.core.search_text import fold_search_text
+from warmlist.draft_templates.rendering import render_template
 from warmlist.imports.input_schemas import MAX_MESSAGE_COUNT
 from warmlist.imports.network_messages import HISTORY_LENGTH
 from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT
@@ -59,6 +60,11 @@ def test_profile_url_normalization(case):
 def test_search_folding(context, case):
     with context.open_session() as session:
         assert session.scalar(select(fold_search_text(literal(case["text"])))) == case["expected"]
+
+
+@parametrize_cases("templates", id_key="title")
+def test_template_rendering(case):
+    assert render_template(case["text"], case["values"]) == case["expected"]
 
 
 def test_limits_that_the_api_schema_does_not_state():

@@ -57,6 +57,7 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
     computeColumns: ({ accepted, text }) => computeNoteColumns(accepted ? text : null),
   },
   drafts: { table: tables.drafts, parents: { contactId: 'contacts' } },
+  draftTemplates: { table: tables.draftTemplates, canUndelete: true },
   briefcaseFiles: { table: tables.briefcaseFiles },
   sourceConnections: { table: tables.sourceConnections },
   duplicatePairs: {

@@ -49,6 +49,7 @@ const NOUNS: Partial<Record<CollectionName, string>> = {
   voiceNotes: 'voice note',
   extractions: 'note item',
   drafts: 'draft',
+  draftTemplates: 'template',
   briefcaseFiles: 'file',
   duplicatePairs: 'possible duplicate',
   meetings: 'meeting',

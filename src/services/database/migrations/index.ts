@@ -16,6 +16,7 @@ import { addCompletionAndWeekIndexes } from './014_addCompletionAndWeekIndexes'
 import { addDraftPurpose } from './015_addDraftPurpose'
 import { addWinsAndTimeAway } from './016_addWinsAndTimeAway'
 import { addSavedFiltersAndSortKeys } from './017_addSavedFiltersAndSortKeys'
+import { addDraftTemplates } from './018_addDraftTemplates'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -35,4 +36,5 @@ export const MIGRATIONS: readonly string[] = [
   addDraftPurpose,
   addWinsAndTimeAway,
   addSavedFiltersAndSortKeys,
+  addDraftTemplates,
 ]

@@ -39,3 +39,10 @@ export const briefcaseFiles = sqliteTable('briefcaseFiles', {
   mime: text().notNull(),
   sizeBytes: integer().notNull(),
 })
+
+export const draftTemplates = sqliteTable('draftTemplates', {
+  ...recordColumns,
+  name: text().notNull(),
+  subject: text(),
+  body: text().notNull(),
+})
