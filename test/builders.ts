@@ -92,6 +92,12 @@ export const buildVoiceNote = defineBuilder('voiceNotes', {
   status: 'done',
 })
 
+export const buildNoteContact = defineBuilder('noteContacts', {
+  voiceNoteId: 'voice-note-1',
+  contactId: 'contact-1',
+  metAt: TEST_TIME,
+})
+
 export const buildExtraction = defineBuilder('extractions', {
   voiceNoteId: 'voice-note-1',
   contactId: 'contact-1',
@@ -158,6 +164,7 @@ export const RECORD_BUILDERS: { [Name in CollectionName]: () => RecordOf<Name> }
   shortlistItems: buildShortlistItem,
   signals: buildSignal,
   voiceNotes: buildVoiceNote,
+  noteContacts: buildNoteContact,
   extractions: buildExtraction,
   drafts: buildDraft,
   draftTemplates: buildDraftTemplate,

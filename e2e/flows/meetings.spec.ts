@@ -66,8 +66,9 @@ test('a note written offline covers a meeting without logging it twice @phone', 
 
   await app.pressButton(/^Save \d/)
   await expect(app.getButton(/^How did it go with Daniel/)).toBeHidden()
-  const linkedTouch = { meetingId: expect.any(String), voiceNoteId: expect.any(String) }
-  await expect.poll(() => user.fetchRecords('touches')).toMatchObject([linkedTouch, linkedTouch])
+  await expect.poll(() => user.fetchRecords('noteContacts')).toHaveLength(2)
+  const meetingTouch = { meetingId: expect.any(String) }
+  expect(await user.fetchRecords('touches')).toMatchObject([meetingTouch, meetingTouch])
 })
 
 test("today's meeting opens its brief", async ({ app }) => {

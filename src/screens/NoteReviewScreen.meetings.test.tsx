@@ -1,4 +1,10 @@
-import { buildContact, buildExtraction, buildTouch, buildVoiceNote } from '@test/builders'
+import {
+  buildContact,
+  buildExtraction,
+  buildNoteContact,
+  buildTouch,
+  buildVoiceNote,
+} from '@test/builders'
 import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
 import type { RecordLists } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
@@ -13,11 +19,20 @@ const NOTE = buildVoiceNote({ id: 'note', contactId: MAYA.id, durationSec: 20 })
 const NOTE_TOUCHES = [MAYA, DANIEL].map(({ id }) =>
   buildTouch({ contactId: id, channel: 'meeting', at: YESTERDAY, voiceNoteId: NOTE.id }),
 )
+const NOTE_CONTACTS = [MAYA, DANIEL].map(({ id }) =>
+  buildNoteContact({ contactId: id, metAt: YESTERDAY, voiceNoteId: NOTE.id }),
+)
 
 function renderReview(records: RecordLists = {}) {
   return renderScreen(NoteReviewScreen, {
     params: { voiceNoteId: NOTE.id },
-    records: { contacts: [MAYA, DANIEL], voiceNotes: [NOTE], touches: NOTE_TOUCHES, ...records },
+    records: {
+      contacts: [MAYA, DANIEL],
+      voiceNotes: [NOTE],
+      touches: NOTE_TOUCHES,
+      noteContacts: NOTE_CONTACTS,
+      ...records,
+    },
   })
 }
 

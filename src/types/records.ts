@@ -18,6 +18,7 @@ type WritableFieldsByCollection = {
   shortlistItems: Api.ShortlistItemFields
   signals: Api.SignalFields
   voiceNotes: Api.VoiceNoteFields
+  noteContacts: Api.NoteContactFields
   extractions: Api.ExtractionFields
   drafts: Api.DraftFields
   draftTemplates: Api.DraftTemplateFields

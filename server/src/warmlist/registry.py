@@ -37,7 +37,7 @@ from warmlist.sync.registry import COLLECTIONS_KEY, CollectionRegistry
 from warmlist.tags.collections import CONTACT_TAGS, TAGS
 from warmlist.voice_notes import hooks as voice_note_hooks
 from warmlist.voice_notes import jobs as voice_notes
-from warmlist.voice_notes.collections import EXTRACTIONS, VOICE_NOTES
+from warmlist.voice_notes.collections import EXTRACTIONS, NOTE_CONTACTS, VOICE_NOTES
 from warmlist.wins.collections import WINS
 
 # Cursors on devices hold indexes into this list, so a new collection goes at the end.
@@ -63,6 +63,7 @@ COLLECTIONS = CollectionRegistry(
         WINS,
         SAVED_FILTERS,
         DRAFT_TEMPLATES,
+        NOTE_CONTACTS,
     ]
 )
 

@@ -1,5 +1,7 @@
 """What later reads, the clock and the user's own touches do to a meeting's touch."""
 
+from uuid import uuid4
+
 import pytest
 
 from tests.calendars.builders import (
@@ -168,6 +170,30 @@ def test_touch_that_arrives_late_replaces_the_calendars(account, maya, touch):
 
     assert get_only_record(account, "touches")["id"] == own_touch["id"]
     assert own_touch["meetingId"] == touch["meetingId"]
+
+
+def test_meeting_that_two_devices_logged_has_one_touch(account, maya, touch):
+    first_touch = account.log_touch(maya["id"], at=touch["at"], channel="meeting")
+
+    account.log_touch(maya["id"], at=touch["at"], channel="meeting")
+
+    assert get_only_record(account, "touches")["id"] == first_touch["id"]
+
+
+def test_second_touch_of_a_meeting_stays_if_it_has_text(account, maya, touch):
+    account.log_touch(maya["id"], at=touch["at"], channel="meeting")
+
+    account.log_touch(maya["id"], at=touch["at"], channel="meeting", note="Went well")
+
+    assert len(account.list_records("touches")) == 2
+
+
+def test_touch_of_a_meeting_with_a_note_survives_its_cancellation(account, maya, touch):
+    account.save("noteContacts", voiceNoteId=str(uuid4()), contactId=maya["id"], metAt=touch["at"])
+
+    import_events(account, build_phone_event(isCancelled=True))
+
+    assert get_only_record(account, "touches")["id"] == touch["id"]
 
 
 def test_call_on_the_same_day_is_another_touch(account, maya, touch):

@@ -11,6 +11,12 @@ def build_item(note, **fields):
     return {"voiceNoteId": note["id"], "contactId": note["contactId"], "accepted": True, **fields}
 
 
+def link_contact(account, note, contact_id):
+    account.save(
+        "noteContacts", voiceNoteId=note["id"], contactId=contact_id, metAt=format_days_ago(0)
+    )
+
+
 def test_unaccepted_items_create_no_follow_up(done_note, account):
     assert summarize_follow_ups(account) == []
 
@@ -33,8 +39,7 @@ def test_added_date_item_becomes_a_dated_follow_up(done_note, account):
 
 def test_item_about_another_covered_contact_becomes_their_follow_up(done_note, account):
     contact_id = account.create_contact(name="Daniel Reyes")["id"]
-    touch = {"at": format_days_ago(0), "channel": "meeting", "voiceNoteId": done_note["id"]}
-    account.save("touches", contactId=contact_id, **touch)
+    link_contact(account, done_note, contact_id)
     item = build_item(done_note, contactId=contact_id, kind="followup", text="Send the deck")
 
     account.save("extractions", **item)
@@ -44,8 +49,7 @@ def test_item_about_another_covered_contact_becomes_their_follow_up(done_note, a
 
 def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, context):
     contact_id = account.create_contact(name="Ben Carter")["id"]
-    touch = {"at": format_days_ago(0), "channel": "meeting", "voiceNoteId": done_note["id"]}
-    account.save("touches", contactId=contact_id, **touch)
+    link_contact(account, done_note, contact_id)
     transcript = "Send the proposal on Friday. Ben is training for a marathon."
 
     account.save("voiceNotes", id=done_note["id"], transcript=transcript)
@@ -57,7 +61,7 @@ def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, cont
 
 def test_shared_note_outlives_its_own_contact(done_note, account):
     contact_id = account.create_contact(name="Ben Carter")["id"]
-    account.log_touch(contact_id, channel="meeting", voiceNoteId=done_note["id"])
+    link_contact(account, done_note, contact_id)
     item = build_item(done_note, contactId=contact_id, kind="interest", text="Sailing")
     account.save("extractions", **item)
     _, cursor = account.pull()

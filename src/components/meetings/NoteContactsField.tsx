@@ -1,8 +1,8 @@
 import { OtherContactsField } from '@/components/contacts/OtherContactsField'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
-import { useNoteTouches } from '@/hooks/meetings/useNoteTouches'
+import { useLinkedContacts } from '@/hooks/meetings/useNoteContacts'
 import { useAccount } from '@/hooks/session/useAccount'
-import { addContactToNote, removeContactFromNote } from '@/services/meetings/noteTouches'
+import { addContactToNote, removeContactFromNote } from '@/services/meetings/noteContacts'
 import type { VoiceNote } from '@/types/notes'
 import { getFirstName } from '@/utils/text'
 
@@ -10,21 +10,19 @@ import { getFirstName } from '@/utils/text'
 export function NoteContactsField({ note }: { note: VoiceNote }) {
   const account = useAccount()
   const writeWithUndo = useUndoableWrite()
-  const otherTouches = useNoteTouches(note.id).filter(
-    ({ contact }) => contact.id !== note.contactId,
-  )
+  const otherContacts = useLinkedContacts(note.id).filter(({ id }) => id !== note.contactId)
 
   function removeContact(contactId: string) {
-    const noteTouch = otherTouches.find(({ contact }) => contact.id === contactId)
-    if (!noteTouch) return
-    const text = `${getFirstName(noteTouch.contact.name)} removed from this note`
-    void writeWithUndo(removeContactFromNote(account, noteTouch.touch), text)
+    const contact = otherContacts.find(({ id }) => id === contactId)
+    if (!contact) return
+    const text = `${getFirstName(contact.name)} removed from this note`
+    void writeWithUndo(removeContactFromNote(account, note.id, contactId), text)
   }
 
   return (
     <OtherContactsField
       contactId={note.contactId}
-      otherContactIds={otherTouches.map(({ contact }) => contact.id)}
+      otherContactIds={otherContacts.map(({ id }) => id)}
       hint="They're marked as met, and this note shows on their timeline."
       onAdd={({ id, name }) =>
         void writeWithUndo(

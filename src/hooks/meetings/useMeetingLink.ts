@@ -3,7 +3,7 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { findMeetingForNote } from '@/services/meetings/agenda'
 import { buildMeetingQuery } from '@/services/meetings/meetings'
-import { linkNoteToMeeting } from '@/services/meetings/noteTouches'
+import { linkNoteToMeeting } from '@/services/meetings/noteContacts'
 import type { Meeting } from '@/types/meetings'
 
 import { useRecentMeetings, useTimeContext } from './useMeetings'

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import { useNoteTouches } from '@/hooks/meetings/useNoteTouches'
+import { useLinkedContacts } from '@/hooks/meetings/useNoteContacts'
 import { useAccount } from '@/hooks/session/useAccount'
 import { listCompletionChanges } from '@/services/contacts/followUps'
 import { logTouch, type NewTouch } from '@/services/contacts/touches'
@@ -20,7 +20,7 @@ type NoteCompletions = {
 export function useNoteCompletions(note: VoiceNote, touch: NewTouch | null): NoteCompletions {
   const account = useAccount()
   const [checkedIds, setCheckedIds] = useState<string[]>([])
-  const touchedIds = useNoteTouches(note.id).map(({ contact }) => contact.id)
+  const touchedIds = useLinkedContacts(note.id).map(({ id }) => id)
   // The sheet in which a touch's note was typed has already offered them.
   const isOffered = !note.isReviewed && !note.isTouchNote
   const contactIds = isOffered ? [...touchedIds, ...(touch ? [touch.contactId] : [])] : []

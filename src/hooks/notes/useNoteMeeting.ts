@@ -1,7 +1,7 @@
 import { useState } from 'react'
 
 import { useRecord } from '@/hooks/data/useRecord'
-import { useNoteTouches } from '@/hooks/meetings/useNoteTouches'
+import { useLinkedContacts } from '@/hooks/meetings/useNoteContacts'
 import { useTimezone } from '@/hooks/shared/useToday'
 import type { NewTouch } from '@/services/contacts/touches'
 import type { TouchChannel } from '@/types/contacts'
@@ -29,7 +29,7 @@ export function useNoteMeeting(note: VoiceNote): NoteMeeting {
   const isSelected = selection ?? (note.durationSec !== null || reportedChannel !== null)
   const date = toCalendarDate(note.recordedAt, timezone)
   const isTouched = lastTouchAt ? toCalendarDate(lastTouchAt, timezone) >= date : false
-  const isLogged = useNoteTouches(note.id).some(({ contact }) => contact.id === note.contactId)
+  const isLogged = useLinkedContacts(note.id).some(({ id }) => id === note.contactId)
   const isOffered = !note.isReviewed && !note.isTouchNote && !isTouched && !isLogged
   const touch: NewTouch = { contactId: note.contactId, channel, date }
 

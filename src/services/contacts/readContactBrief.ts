@@ -4,7 +4,14 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
-import { extractions, followUps, signals, touches, voiceNotes } from '@/services/database/tables'
+import {
+  extractions,
+  followUps,
+  noteContacts,
+  signals,
+  touches,
+  voiceNotes,
+} from '@/services/database/tables'
 import { readRecord } from '@/services/sync/recordRows'
 import type { Contact, FollowUp, Tag, Touch } from '@/types/contacts'
 import type { RecordOf } from '@/types/records'
@@ -32,12 +39,12 @@ export type ContactBrief = {
   timeline: TimelineEntry[]
 }
 
-/** Matches the id of a note that covers the contact through one of their touches. */
+/** Matches the id of a note that the contact is linked to. */
 function isSharedNote(database: Queries, noteId: SQLiteColumn, contactId: string): SQL {
   const noteIds = database
-    .select({ id: touches.voiceNoteId })
-    .from(touches)
-    .where(eq(touches.contactId, contactId))
+    .select({ id: noteContacts.voiceNoteId })
+    .from(noteContacts)
+    .where(eq(noteContacts.contactId, contactId))
   return inArray(noteId, noteIds)
 }
 
@@ -156,6 +163,7 @@ export function buildContactBriefQuery(contactId: string): LocalQuery<ContactBri
       'touches',
       'followUps',
       'voiceNotes',
+      'noteContacts',
       'extractions',
       'signals',
     ],

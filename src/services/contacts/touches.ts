@@ -69,7 +69,14 @@ export async function logTouch(
       listTouchCreationChanges(account, { ...otherFields, contactId: otherId }),
     ),
   ])
-  return account.records.write([...changeLists.flat(), ...otherChanges])
+  const links = (fields.note ? otherContactIds : []).map((otherId) =>
+    createRecord('noteContacts', account.createId(), {
+      voiceNoteId: id,
+      contactId: otherId,
+      metAt: at,
+    }),
+  )
+  return account.records.write([...changeLists.flat(), ...links, ...otherChanges])
 }
 
 /** Changes only the details that are given. */
@@ -89,9 +96,13 @@ export async function updateTouch(
   ])
 }
 
-export async function deleteTouch(account: Account, touch: Touch): Promise<WriteResult> {
-  return account.records.write([
+export async function listTouchDeletionChanges(account: Account, touch: Touch): Promise<Change[]> {
+  return [
     ...(await listTouchEffects(account, { ...touch, at: null })),
     deleteRecord('touches', touch.id),
-  ])
+  ]
+}
+
+export async function deleteTouch(account: Account, touch: Touch): Promise<WriteResult> {
+  return account.records.write(await listTouchDeletionChanges(account, touch))
 }

@@ -50,6 +50,11 @@ const COLLECTIONS: { [Name in CollectionName]: Collection<RecordOf<Name>> } = {
     parents: { contactId: 'contacts' },
     computeColumns: ({ transcript }) => computeNoteColumns(transcript),
   },
+  noteContacts: {
+    table: tables.noteContacts,
+    canUndelete: true,
+    parents: { contactId: 'contacts' },
+  },
   extractions: {
     table: tables.extractions,
     canUndelete: true,

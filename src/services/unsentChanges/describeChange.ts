@@ -47,6 +47,7 @@ const NOUNS: Partial<Record<CollectionName, string>> = {
   shortlistItems: 'shortlist card',
   signals: 'signal',
   voiceNotes: 'voice note',
+  noteContacts: 'person in a note',
   extractions: 'note item',
   drafts: 'draft',
   draftTemplates: 'template',

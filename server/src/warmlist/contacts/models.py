@@ -143,7 +143,7 @@ class Touch(ContactChildRow, table=True):
     channel: TouchChannel = Field(sa_type=String)
     note: str | None = None
     shared_file_name: str | None = None
-    # The note that covers this touch's contact. No foreign key: a recording is uploaded later.
+    # The note that this touch was logged with. No foreign key: a recording is uploaded later.
     voice_note_id: UUID | None = None
     # `None` when the user logged the touch.
     source: SourceKind | None = Field(default=None, sa_type=String)

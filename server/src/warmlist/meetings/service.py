@@ -12,7 +12,7 @@ from warmlist.core.clock import get_local_date
 from warmlist.meetings.models import IS_PENDING, Meeting
 from warmlist.meetings.store import load_meetings, save_meetings
 from warmlist.meetings.suggestions import load_suggestions, update_suggestion_counts
-from warmlist.meetings.touches import update_meeting_touches
+from warmlist.meetings.touches import delete_repeated_touch, update_meeting_touches
 from warmlist.sync.writes import WriteContext
 
 _SELECT_NEXT_MEETINGS = text(f"""
@@ -48,7 +48,10 @@ def list_contacts_meeting_within_cadence(write: WriteContext) -> set[UUID]:
 
 
 def adopt_logged_touch(write: WriteContext, touch: Touch) -> None:
-    """Let a meeting touch that a device logged replace the calendar's touch of that day."""
+    """Let a meeting touch that a device logged replace the calendar's touch of that day.
+
+    If the user has already logged or confirmed the meeting, as on another device, that touch stays.
+    """
     meeting_ids = write.session.exec(
         select(Meeting.id).where(
             Meeting.user_id == write.user.id,
@@ -60,6 +63,7 @@ def adopt_logged_touch(write: WriteContext, touch: Touch) -> None:
     ).all()
     if meeting_ids:
         update_meeting_touches(write, meeting_ids)
+        delete_repeated_touch(write, touch.id)
 
 
 def replace_missing_contacts(write: WriteContext, *, should_erase_titles: bool = False) -> None:

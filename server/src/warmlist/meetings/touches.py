@@ -50,6 +50,19 @@ _UPDATE_TOUCHES = text("""
     WHERE touches.id = record.id
 """)
 
+# `updated_at` stays older than any edit that a device has queued.
+_CONFIRM_TOUCH = text("""
+    UPDATE touches SET updated_at = created_at + interval '1 millisecond', version = :version
+    WHERE contact_id = :contact_id AND at = :at AND source = 'calendar' AND updated_at = created_at
+""")
+
+_DELETE_REPEATED_TOUCH = text("""
+    UPDATE touches SET deleted_at = :now, version = :version FROM touches AS other
+    WHERE touches.id = :touch_id AND touches.meeting_id IS NULL AND touches.note IS NULL
+      AND other.contact_id = touches.contact_id AND other.id <> touches.id
+      AND other.at = touches.at AND other.channel = 'meeting' AND other.deleted_at IS NULL
+""")
+
 _INSERT_TOUCHES = text("""
     INSERT INTO touches (
         meeting_id, contact_id, at, import_id,
@@ -131,6 +144,16 @@ def update_meeting_touches(
     if contact_ids := {*moved_contact_ids, *(change.contact_id for change in changes)}:
         apply_touch_effects(write, contact_ids)
     return len(new_attendances)
+
+
+def confirm_meeting_touch(write: WriteContext, contact_id: UUID, at: datetime) -> None:
+    """Make the calendar's touch count as edited, so that cancelling the event keeps it."""
+    write.execute(_CONFIRM_TOUCH, {"contact_id": contact_id, "at": at})
+
+
+def delete_repeated_touch(write: WriteContext, touch_id: UUID) -> None:
+    """Delete a touch without text if another touch of its contact logs the same meeting."""
+    write.execute(_DELETE_REPEATED_TOUCH, {"touch_id": touch_id})
 
 
 def update_meeting_counts(write: WriteContext, contact_ids: Collection[UUID]) -> None:

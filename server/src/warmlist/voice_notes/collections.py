@@ -3,6 +3,7 @@ from typing import Any
 from warmlist.contacts.events import TextErased
 from warmlist.contacts.models import Contact
 from warmlist.core.schemas import build_field_error
+from warmlist.meetings.touches import confirm_meeting_touch
 from warmlist.sync.collection import Change, Collection
 from warmlist.sync.hooks import publish_event
 from warmlist.sync.ownership import get_owned_row
@@ -10,7 +11,7 @@ from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes import schemas, service
 from warmlist.voice_notes.covered_contacts import covers_contact
 from warmlist.voice_notes.items import create_follow_up
-from warmlist.voice_notes.models import Extraction, VoiceNote
+from warmlist.voice_notes.models import Extraction, NoteContact, VoiceNote
 
 
 def finish_note_edit(write: WriteContext, change: Change[VoiceNote]) -> None:
@@ -44,6 +45,11 @@ def apply_acceptance(write: WriteContext, change: Change[Extraction]) -> None:
         create_follow_up(write, change.row)
 
 
+def confirm_meeting(write: WriteContext, change: Change[NoteContact]) -> None:
+    if change.is_new:
+        confirm_meeting_touch(write, change.row.contact_id, change.row.met_at)
+
+
 VOICE_NOTES = Collection(
     name="voiceNotes",
     model=VoiceNote,
@@ -75,4 +81,15 @@ EXTRACTIONS = Collection(
     erased_values={"text": "", "source_text": None, "verb": None, "object": None},
     before_save=prepare_extraction,
     after_save=apply_acceptance,
+)
+
+NOTE_CONTACTS = Collection(
+    name="noteContacts",
+    model=NoteContact,
+    record_schema=schemas.NoteContactRecord,
+    fields_schema=schemas.NoteContactFields,
+    can_create=True,
+    can_delete=True,
+    can_undelete=True,
+    after_save=confirm_meeting,
 )

@@ -4,23 +4,23 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
-from warmlist.contacts.models import Contact, Touch
-from warmlist.voice_notes.models import VoiceNote
+from warmlist.contacts.models import Contact
+from warmlist.voice_notes.models import NoteContact, VoiceNote
 
 
 def covers_contact(session: Session, note: VoiceNote, contact_id: UUID) -> bool:
-    """A note covers its own contact, and each contact with a touch that names it."""
+    """A note covers its own contact, and each contact that is linked to it."""
     if contact_id == note.contact_id:
         return True
-    query = select(Touch.id).where(Touch.contact_id == contact_id, Touch.voice_note_id == note.id)
+    query = select(NoteContact.id).filter_by(contact_id=contact_id, voice_note_id=note.id)
     return session.exec(query).first() is not None
 
 
 def list_covered_contacts(session: Session, note: VoiceNote) -> Sequence[Contact]:
-    touched_ids = select(Touch.contact_id).filter_by(
+    linked_ids = select(NoteContact.contact_id).filter_by(
         user_id=note.user_id, voice_note_id=note.id, deleted_at=None
     )
-    contact_ids = [note.contact_id, *session.exec(touched_ids)]
+    contact_ids = [note.contact_id, *session.exec(linked_ids)]
     return session.exec(select(Contact).where(col(Contact.id).in_(contact_ids))).all()
 
 

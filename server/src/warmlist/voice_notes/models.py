@@ -46,6 +46,18 @@ class VoiceNote(ContactChildRow, table=True):
     mentioned_birthday: str | None = None
 
 
+class NoteContact(ContactChildRow, table=True):
+    """A contact who took part in the conversation that a note is about."""
+
+    __tablename__ = "note_contacts"
+    __table_args__ = (create_pull_index(),)
+
+    # No foreign key: a recording is uploaded after its links are pushed.
+    voice_note_id: UUID = Field(index=True)
+    # The time of the contact's touch for that conversation.
+    met_at: datetime
+
+
 class Extraction(ContactChildRow, table=True):
     __tablename__ = "extractions"
     __table_args__ = (

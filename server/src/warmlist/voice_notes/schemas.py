@@ -57,6 +57,17 @@ class VoiceNoteRecord(ContactChildRecord):
     mentioned_birthday: str | None
 
 
+class NoteContactFields(WritableFields):
+    voice_note_id: UUID
+    contact_id: UUID
+    met_at: PastInstant
+
+
+class NoteContactRecord(ContactChildRecord):
+    voice_note_id: UUID
+    met_at: Instant
+
+
 class ExtractionFields(WritableFields):
     voice_note_id: UUID
     contact_id: UUID

@@ -8,12 +8,12 @@ from warmlist.voice_notes.models import Extraction
 
 # The mentioned details, and the touch of a touch note, are the deleted contact's.
 _REASSIGN_SHARED_NOTES = text("""
-    UPDATE voice_notes SET contact_id = touches.contact_id, version = :version,
+    UPDATE voice_notes SET contact_id = link.contact_id, version = :version,
         mentioned_location = NULL, mentioned_birthday = NULL, is_touch_note = false
-    FROM touches
+    FROM note_contacts AS link
     WHERE voice_notes.contact_id = ANY(:contact_ids) AND voice_notes.deleted_at IS NULL
-      AND touches.user_id = :user_id AND touches.voice_note_id = voice_notes.id
-      AND touches.deleted_at IS NULL AND touches.contact_id <> ALL(:contact_ids)
+      AND link.user_id = :user_id AND link.voice_note_id = voice_notes.id
+      AND link.deleted_at IS NULL AND link.contact_id <> ALL(:contact_ids)
     RETURNING voice_notes.id
 """)
 

@@ -17,6 +17,7 @@ import { addDraftPurpose } from './015_addDraftPurpose'
 import { addWinsAndTimeAway } from './016_addWinsAndTimeAway'
 import { addSavedFiltersAndSortKeys } from './017_addSavedFiltersAndSortKeys'
 import { addDraftTemplates } from './018_addDraftTemplates'
+import { noteContacts } from './019_noteContacts'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -37,4 +38,5 @@ export const MIGRATIONS: readonly string[] = [
   addWinsAndTimeAway,
   addSavedFiltersAndSortKeys,
   addDraftTemplates,
+  noteContacts,
 ]

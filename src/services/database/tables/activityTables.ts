@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm'
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core'
 
 import type { RecordOf } from '@/types/records'
@@ -22,9 +21,6 @@ export const touches = sqliteTable(
   (table) => [
     index('touchesByContact').on(table.contactId, table.at),
     index('touchesByTime').on(table.at, table.contactId),
-    index('touchesByVoiceNote')
-      .on(table.voiceNoteId)
-      .where(sql`voiceNoteId IS NOT NULL`),
   ],
 )
 
@@ -67,6 +63,20 @@ export const voiceNotes = sqliteTable(
   (table) => [
     index('voiceNotesByContact').on(table.contactId, table.recordedAt),
     index('voiceNotesByTime').on(table.recordedAt),
+  ],
+)
+
+export const noteContacts = sqliteTable(
+  'noteContacts',
+  {
+    ...recordColumns,
+    voiceNoteId: text().notNull(),
+    contactId: text().notNull(),
+    metAt: text().notNull(),
+  },
+  (table) => [
+    index('noteContactsByVoiceNote').on(table.voiceNoteId),
+    index('noteContactsByContact').on(table.contactId),
   ],
 )
 

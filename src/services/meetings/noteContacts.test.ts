@@ -1,4 +1,10 @@
-import { buildExtraction, buildTouch, buildVoiceNote, TEST_TIME } from '@test/builders'
+import {
+  buildExtraction,
+  buildNoteContact,
+  buildTouch,
+  buildVoiceNote,
+  TEST_TIME,
+} from '@test/builders'
 import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
 import { createTestDevice } from '@test/createTestDevice'
 import type { RecordLists } from '@test/fakes/fakeServer'
@@ -8,7 +14,7 @@ import { touches } from '@/services/database/tables'
 import type { Meeting } from '@/types/meetings'
 
 import { readMeeting } from './meetings'
-import { linkNoteToMeeting, removeContactFromNote } from './noteTouches'
+import { buildLinkedContactsQuery, linkNoteToMeeting, removeContactFromNote } from './noteContacts'
 
 const RECORD = buildMeetingAt('2027-01-12T14:00Z', { contactIds: [MAYA.id, DANIEL.id] })
 const MEETING: Meeting = { ...RECORD, attendees: [MAYA] }
@@ -27,12 +33,12 @@ async function setUpAccount(records: RecordLists = {}) {
   return { account, readTouches: () => account.database.select().from(touches) }
 }
 
-it("links the calendar's touch, and logs no second one", async () => {
+it("logs no touch beside the calendar's", async () => {
   const { account, readTouches } = await setUpAccount({ touches: [CALENDAR_TOUCH] })
 
   await linkNoteToMeeting(account, 'note', MEETING)
 
-  expect(await readTouches()).toMatchObject([{ id: CALENDAR_TOUCH.id, voiceNoteId: 'note' }])
+  expect(await readTouches()).toMatchObject([{ id: CALENDAR_TOUCH.id }])
 })
 
 it("logs the touch at the meeting's start if the calendar's has not arrived", async () => {
@@ -45,13 +51,13 @@ it("logs the touch at the meeting's start if the calendar's has not arrived", as
   ])
 })
 
-it('links a meeting touch that the user logged that day', async () => {
+it('logs no touch beside a meeting that the user logged that day', async () => {
   const touch = buildTouch({ contactId: MAYA.id, channel: 'meeting', at: TEST_TIME })
   const { account, readTouches } = await setUpAccount({ touches: [touch] })
 
   await linkNoteToMeeting(account, 'note', MEETING)
 
-  expect(await readTouches()).toMatchObject([{ id: touch.id, voiceNoteId: 'note' }])
+  expect(await readTouches()).toMatchObject([{ id: touch.id }])
 })
 
 it("leaves the touch of that day's other meeting alone", async () => {
@@ -93,14 +99,47 @@ it("shows the note to the other attendees, but not the first one's facts", async
   })
 })
 
+it("shows two notes about one meeting on another attendee's timeline, with one touch", async () => {
+  const { account } = await setUpAccount({
+    voiceNotes: ['first', 'second'].map((id) => buildVoiceNote({ id, contactId: MAYA.id })),
+  })
+
+  await linkNoteToMeeting(account, 'first', { ...MEETING, attendees: [MAYA, DANIEL] })
+  await linkNoteToMeeting(account, 'second', { ...MEETING, attendees: [MAYA, DANIEL] })
+
+  const brief = await readContactBrief(account.database, DANIEL.id)
+  expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['voiceNote', 'voiceNote', 'touch'])
+})
+
+describe('a contact who is linked twice', () => {
+  const noteContacts = ['first', 'second'].map((id) =>
+    buildNoteContact({ id, voiceNoteId: 'note', contactId: DANIEL.id }),
+  )
+  const query = buildLinkedContactsQuery('note')
+
+  it('is listed once', async () => {
+    const { account } = await setUpAccount({ noteContacts })
+
+    expect(await query.read(account.database)).toMatchObject([{ id: DANIEL.id }])
+  })
+
+  it('is removed in one step', async () => {
+    const { account } = await setUpAccount({ noteContacts })
+
+    await removeContactFromNote(account, 'note', DANIEL.id)
+
+    expect(await query.read(account.database)).toEqual([])
+  })
+})
+
 it.each([
-  ['keeps', 'meeting-1', [{ voiceNoteId: null }]],
+  ['keeps', 'meeting-1', [{ meetingId: 'meeting-1' }]],
   ['deletes', null, []],
 ])("%s a removed contact's touch whose meetingId is %s", async (_, meetingId, expectedTouches) => {
   const touch = { ...CALENDAR_TOUCH, meetingId, voiceNoteId: 'note' }
   const { account, readTouches } = await setUpAccount({ touches: [touch] })
 
-  await removeContactFromNote(account, touch)
+  await removeContactFromNote(account, 'note', MAYA.id)
 
   expect(await readTouches()).toMatchObject(expectedTouches)
 })
