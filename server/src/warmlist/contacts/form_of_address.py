@@ -1,0 +1,71 @@
+"""Derives the name that a message greets from a contact's `name`."""
+
+import re
+
+import nameparser
+
+from warmlist.contacts.name_vocabulary import (
+    LABEL_WORDS,
+    RELATIVE_WORD_GROUPS,
+    SURNAME_LIKE_LABEL_WORDS,
+)
+
+_NOT_A_PERSON = re.compile(
+    r"[@\d]|\b(inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales"
+    r"|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin)\b"
+    r"|^the\b|^\S+['\u2019]s\s|\s(guy|lady|bloke|people)$",
+    re.I,
+)
+_ANNOTATION = re.compile(r"\s[-\u2013\u2014|]\s.*|\(.*?\)|\".*?\"|[^\w\s,.'\u2019&-]")
+_COUPLE = re.compile(r"(\w+)(?: \w+)? (?:&|and) (\w+)(?: \w+)?")
+_ADDRESS_TITLES = {"dr", "prof", "professor", "mr", "mrs", "ms", "miss", "mx"}
+# Words that people put before a name in a phone's address book, as in "Plumber Mike".
+_LEADING_LABELS = LABEL_WORDS.union(
+    SURNAME_LIKE_LABEL_WORDS,
+    """agent architect big boiler broker buyer client consultant customer decorator designer estate
+    florist gas joiner lead lender little mortgage new old photographer plasterer prospect recruiter
+    seller solicitor sparky supplier surveyor tenant tiler vendor wedding""".split(),  # noqa: SIM905
+)
+
+
+def get_form_of_address(
+    name: str, company: str | None = None, *, prefers_title: bool = False
+) -> str | None:
+    """Return None if `name` names no person, such as an email address, a business or a trade."""
+    plain_name = _ANNOTATION.sub(" ", name).strip()
+    if "@" in name or _NOT_A_PERSON.search(plain_name):
+        return None
+    if name.casefold() == (company or "").casefold():
+        return None
+    if any(plain_name.lower() in group for group in RELATIVE_WORD_GROUPS):
+        return _normalize_case(plain_name)
+    couple = _COUPLE.fullmatch(plain_name)
+    if couple and couple[1].lower() in _ADDRESS_TITLES:
+        return plain_name
+    if couple:
+        return f"{_normalize_case(couple[1])} and {_normalize_case(couple[2])}"
+    return _parse_given_name(_remove_leading_labels(plain_name), prefers_title=prefers_title)
+
+
+def _remove_leading_labels(name: str) -> str:
+    words = name.split()
+    while words and words[0].lower() in _LEADING_LABELS:
+        words.pop(0)
+    return " ".join(words)
+
+
+def _parse_given_name(name: str, *, prefers_title: bool) -> str | None:
+    before_comma = name.partition(",")[0]
+    # "Okafor, Maya" puts the family name first; "Maya Okafor, Realtor" appends a description.
+    is_full_name = sum(word[0].isupper() for word in before_comma.split()) > 1
+    parts = nameparser.parse(before_comma if is_full_name else name)
+    has_title = parts.title.rstrip(".").lower() in _ADDRESS_TITLES
+    if has_title and parts.family and (prefers_title or not parts.given):
+        return f"{parts.title} {_normalize_case(parts.family)}"
+    candidates = [parts.given, parts.middle.partition(" ")[0]] if parts.given else [parts.family]
+    return next((_normalize_case(word) for word in candidates if len(word.rstrip(".")) > 1), None)
+
+
+def _normalize_case(word: str) -> str:
+    is_uniform_case = word.islower() or (word.isupper() and len(word) > 2 and "." not in word)
+    return word.title() if is_uniform_case else word
