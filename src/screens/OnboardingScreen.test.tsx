@@ -1,4 +1,4 @@
-import { buildSourceConnection } from '@test/builders'
+import { buildContact, buildSourceConnection } from '@test/builders'
 import { createFakePhoneContactsService } from '@test/fakes/fakePhoneContactsService'
 import { pressButton } from '@test/pressButton'
 import { type RenderOptions, renderScreen } from '@test/render'
@@ -22,7 +22,7 @@ it.each(['Skip', 'Continue'])('opens the tabs on %s', async (buttonName) => {
 
   await pressButton(buttonName)
 
-  expect(getCurrentRoute()?.name).toBe('Tabs')
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'))
 })
 
 it.each(['Skip', 'Continue'])('saves the typed name on %s', async (buttonName) => {
@@ -43,7 +43,17 @@ it('continues to the picker while an import runs', async () => {
 
   await pressButton('Continue')
 
-  expect(getCurrentRoute()?.name).toBe('TierPicker')
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('TierPicker'))
+})
+
+it('continues to the picker when the imported contacts have not been pulled yet', async () => {
+  const { server, getCurrentRoute } = await renderOnboarding({ user: { displayName: 'Jo Park' } })
+  await screen.findAllByText('Not connected')
+  server.putRecords({ contacts: [buildContact()] })
+
+  await pressButton('Continue')
+
+  await waitFor(() => expect(getCurrentRoute()?.name).toBe('TierPicker'))
 })
 
 it('preselects the quarterly tier', async () => {

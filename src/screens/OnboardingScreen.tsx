@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -12,19 +13,19 @@ import { DefaultTierSection } from '@/components/sources/DefaultTierSection'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
 import { SourceList } from '@/components/sources/SourceList'
 import { useFinishOnboarding } from '@/hooks/navigation/useFinishOnboarding'
+import { useAccount } from '@/hooks/session/useAccount'
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
 import { useUser } from '@/hooks/settings/useUser'
-import { useCandidateStatus } from '@/hooks/today/useShortlist'
+import { hasContactsOrImport } from '@/services/today/readCandidateStatus'
 import type { RootScreenProps } from '@/types/navigation'
 
 export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) {
+  const account = useAccount()
   const finishOnboarding = useFinishOnboarding()
   const updateUser = useUpdateUser()
   const savedName = useUser()?.displayName ?? ''
   const [typedName, setTypedName] = useState<string>()
-  const candidateStatus = useCandidateStatus()
-  const hasContacts =
-    candidateStatus && (candidateStatus.isImporting || candidateStatus.contactCount > 0)
+  const contactCheck = useMutation({ mutationFn: () => hasContactsOrImport(account) })
 
   function saveName() {
     const displayName = typedName?.trim() ?? savedName
@@ -38,8 +39,12 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) 
 
   function continueOnboarding() {
     saveName()
-    if (hasContacts) navigation.navigate('TierPicker')
-    else finishOnboarding()
+    contactCheck.mutate(undefined, {
+      onSettled(hasContacts) {
+        if (hasContacts) navigation.navigate('TierPicker')
+        else finishOnboarding()
+      },
+    })
   }
 
   return (
@@ -51,7 +56,14 @@ export function OnboardingScreen({ navigation }: RootScreenProps<'Onboarding'>) 
             <Button label="Skip" variant="quiet" onPress={skipOnboarding} />
           </View>
         }
-        footer={<Button label="Continue" hasArrow onPress={continueOnboarding} />}
+        footer={
+          <Button
+            label="Continue"
+            hasArrow
+            isLoading={contactCheck.isPending}
+            onPress={continueOnboarding}
+          />
+        }
       >
         <SyncBanner />
         <ScreenTitle
