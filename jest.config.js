@@ -1,5 +1,6 @@
 /** Packages that ship only ES modules or untranspiled source. */
 const TRANSFORMED_PACKAGES = [
+  'country-to-currency',
   'react-native',
   '@react-native',
   'expo',

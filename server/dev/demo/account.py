@@ -14,6 +14,7 @@ from dev.demo.meetings import add_demo_meetings
 from dev.demo.signals import add_demo_signals
 from dev.demo.sources import add_demo_sources
 from dev.demo.voice_notes import add_demo_voice_notes
+from dev.demo.wins import add_demo_wins
 from warmlist.accounts.service import create_user, find_user
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
 from warmlist.contacts.models import Contact, FollowUp, FollowUpOwner, Touch, TouchChannel
@@ -70,6 +71,7 @@ def get_or_create_demo_user(context: AppContext[Services]) -> User:
         add_demo_templates(write)
         add_demo_signals(context, write, contacts)
         add_demo_voice_notes(context, write, contacts)
+        add_demo_wins(write, contacts)
         add_demo_briefcase(context, write, contacts)
         return user
 

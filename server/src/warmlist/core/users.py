@@ -25,8 +25,9 @@ class User(VersionedRow, table=True):
     is_morning_email_enabled: bool = False
     # The third party's language model that the user consented to.
     allowed_assistant_host: str | None = None
-    # The first day of a pause, and the day of the return. Both stay until its summary is read.
+    # The first day of a pause. It stays until the user has read the summary of their time away.
     paused_since: date | None = None
+    # The day on which lists resume.
     paused_until: date | None = None
     plan: Plan = Field(default="free", sa_type=String)
 

@@ -17,6 +17,10 @@ _SELECT_CONTACTS = text("""
     SELECT id, name, nickname, email, alternate_emails, phone, alternate_phones, company, title,
            location, about, profile_url, birthday, connected_on, is_crm_customer, tier,
            cadence_days, is_archived, last_touch_at,
+           (
+               SELECT name FROM contacts AS referrer
+               WHERE referrer.id = contacts.referred_by_contact_id
+           ) AS referrer_name,
            ARRAY(
                SELECT tags.name FROM contact_tags AS link JOIN tags ON tags.id = link.tag_id
                WHERE link.contact_id = contacts.id AND link.deleted_at IS NULL
@@ -48,6 +52,7 @@ class ExportedContact:
     cadence_days: int | None
     is_archived: bool
     last_contacted_on: date | None
+    referrer_name: str | None
     tags: list[str]
 
 

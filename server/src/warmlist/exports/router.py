@@ -14,6 +14,7 @@ from warmlist.exports.contacts import load_exported_contacts
 from warmlist.exports.csv_export import write_contacts_csv
 from warmlist.exports.records_export import write_records_json
 from warmlist.exports.vcard_export import write_contacts_vcard
+from warmlist.exports.wins_export import write_wins_csv
 
 CHUNK_LENGTH = 256 * 1024
 EXPORT_RATE_LIMIT = RateLimit("exports", max_requests=60, window=timedelta(minutes=10))
@@ -40,6 +41,12 @@ def export_contacts_csv(session: DatabaseSession, user: CurrentUser) -> Streamin
 def export_contacts_vcard(session: DatabaseSession, user: CurrentUser) -> StreamingResponse:
     write_file = partial(write_contacts_vcard, contacts=load_exported_contacts(session, user))
     return _build_download("warmlist-contacts.vcf", "text/vcard", write_file)
+
+
+@router.get("/wins.csv", responses=_describe_file("text/csv"))
+def export_wins_csv(session: DatabaseSession, user: CurrentUser) -> StreamingResponse:
+    write_file = partial(write_wins_csv, session=session, user=user)
+    return _build_download("warmlist-wins.csv", "text/csv", write_file)
 
 
 @router.get("/records.json", responses=_describe_file("application/json"))

@@ -44,6 +44,7 @@ def _build_lines(contact: ExportedContact) -> Iterator[str]:
         ("X-WARMLIST-ARCHIVED", contact.is_archived and "yes"),
         ("X-WARMLIST-CONNECTED-ON", contact.connected_on),
         ("X-WARMLIST-LAST-CONTACTED", contact.last_contacted_on),
+        ("X-WARMLIST-REFERRED-BY", contact.referrer_name),
         ("X-WARMLIST-PROFILE-URL", contact.profile_url),
     ]
     yield from (f"{name}:{_escape_text(str(value))}" for name, value in properties if value)

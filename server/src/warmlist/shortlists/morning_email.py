@@ -10,6 +10,7 @@ from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
+from warmlist.shortlists.schedule import is_paused
 from warmlist.shortlists.service import load_daily_list, omit_archived_items
 from warmlist.signals.models import Signal
 from warmlist.signals.service import FEED_ORDER
@@ -34,7 +35,8 @@ class MorningEmail:
 
 def compose_morning_email(session: Session, user: User, list_date: date) -> MorningEmail | None:
     """Return `None` if the email is no longer expected, or has no contact and no follow-up."""
-    is_current = list_date == get_local_date(get_current_time(), user.timezone)
+    now = get_current_time()
+    is_current = list_date == get_local_date(now, user.timezone) and not is_paused(user, now)
     if user.email is None or not user.is_morning_email_enabled or not is_current:
         return None
     lines = [

@@ -10,7 +10,7 @@ router = APIRouter(tags=["shortlists"])
 
 @router.get("/shortlists/today")
 def get_today_shortlist(session: DatabaseSession, user: CurrentUser) -> ShortlistResponse:
-    """Return the list that Today shows, building it if needed."""
+    """Return the list that Today shows, building it if needed. It is empty during a pause."""
     return ShortlistResponse.model_validate(omit_archived_items(session, open_today(session, user)))
 
 

@@ -12,6 +12,10 @@ def is_before_shortlist_hour(user: User, now: datetime) -> bool:
     return now < get_shortlist_time(user, get_local_date(now, user.timezone))
 
 
+def is_paused(user: User, now: datetime) -> bool:
+    return user.paused_until is not None and get_local_date(now, user.timezone) < user.paused_until
+
+
 def schedule_next_shortlist(user: User, now: datetime) -> None:
     today = get_local_date(now, user.timezone)
     next_date = today if is_before_shortlist_hour(user, now) else today + timedelta(days=1)

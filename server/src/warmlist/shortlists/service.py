@@ -19,7 +19,11 @@ from warmlist.shortlists.building import (
 )
 from warmlist.shortlists.models import FILL_REASONS, Shortlist, ShortlistItem
 from warmlist.shortlists.ranking import MIN_SHORTLIST_SIZE
-from warmlist.shortlists.schedule import is_before_shortlist_hour, schedule_next_shortlist
+from warmlist.shortlists.schedule import (
+    is_before_shortlist_hour,
+    is_paused,
+    schedule_next_shortlist,
+)
 from warmlist.sync.writes import WriteContext, begin_write
 
 SELECT_ITEMS = (
@@ -51,6 +55,8 @@ SELECT_EARLIER_LIST = (
 def open_today(session: Session, user: User) -> DailyList:
     """Return the list that Today shows, after completing it if it is short or provisional."""
     now = get_current_time()
+    if is_paused(user, now):
+        return DailyList(get_local_date(now, user.timezone), [])
     daily_list = _load_visible_list(session, user, now)
     is_full = len(daily_list.items) >= MIN_SHORTLIST_SIZE
     if is_full and not _is_provisional(session, user, daily_list, now):
@@ -66,6 +72,8 @@ def open_today(session: Session, user: User) -> DailyList:
 
 def rebuild_today(session: Session, user: User) -> DailyList:
     """Keep the items of the visible list that are not open, and choose the rest again."""
+    if is_paused(user, get_current_time()):
+        return open_today(session, user)
     write = begin_write(session, user.id)
     daily_list = _load_visible_list(session, write.user, write.now)
     kept_items = [item for item in daily_list.items if item.state != "open"]
@@ -76,6 +84,8 @@ def rebuild_today(session: Session, user: User) -> DailyList:
 
 def replace_items_with_meetings(write: WriteContext) -> None:
     """Replace the open items that only ask for a touch with someone whom the user will meet."""
+    if is_paused(write.user, write.now):
+        return
     daily_list = _load_visible_list(write.session, write.user, write.now)
     meeting_contact_ids = list_contacts_meeting_within_cadence(write)
     kept_items = [
@@ -91,7 +101,7 @@ def replace_items_with_meetings(write: WriteContext) -> None:
 
 def build_scheduled_shortlist(write: WriteContext) -> None:
     """Build the list at the user's shortlist hour, and request its morning email once."""
-    if not is_before_shortlist_hour(write.user, write.now):
+    if not is_before_shortlist_hour(write.user, write.now) and not is_paused(write.user, write.now):
         _complete_list(write, load_daily_list(write.session, write.user, write.today))
         shortlist = get_or_create_shortlist(write, write.today)
         if shortlist.is_email_pending is None:
