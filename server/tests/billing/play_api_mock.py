@@ -62,10 +62,13 @@ class PlayApiMock(ThreadingHTTPServer):
             "kind": "androidpublisher#subscriptionPurchaseV2",
             "subscriptionState": f"SUBSCRIPTION_STATE_{state}",
             "acknowledgementState": "ACKNOWLEDGEMENT_STATE_PENDING",
-            "externalAccountIdentifiers": {"obfuscatedExternalAccountId": str(user_id)},
             "lineItems": [line_item],
             **fields,
         }
+        # A purchase made in the Play Store names no account.
+        if user_id is not None:
+            identifiers = {"obfuscatedExternalAccountId": str(user_id)}
+            self.subscriptions[purchase_token].setdefault("externalAccountIdentifiers", identifiers)
 
     def is_acknowledged(self, purchase_token):
         state = self.subscriptions[purchase_token]["acknowledgementState"]
@@ -86,6 +89,7 @@ class PlayApiHandler(BaseHTTPRequestHandler):
         subscription = self.find_subscription(ACKNOWLEDGE_PATTERN, error_status)
         if subscription is not None:
             subscription["acknowledgementState"] = "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED"
+            subscription.pop("outOfAppPurchaseContext", None)
             self.send_json(200, {})
 
     def find_subscription(self, path_pattern, error_status):

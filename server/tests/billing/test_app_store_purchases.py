@@ -17,6 +17,7 @@ def parse_milliseconds(instant):
 
 
 YESTERDAY = parse_milliseconds("2027-01-11T09:00Z")
+EXPIRY = parse_milliseconds("2027-02-11T09:00Z")
 
 
 @pytest.fixture
@@ -44,6 +45,15 @@ def subscriber(free_account, signer):
     """An account whose purchase expires on 2027-02-11 at 09:00 UTC."""
     assert submit_receipt(free_account, signer.sign_transaction(free_account.id)).status_code == 200
     return free_account
+
+
+@pytest.fixture
+def notify_renewal_info(subscriber, signer, notify):
+    def send_notification(notification_type, **renewal_info):
+        transaction = signer.sign_transaction(subscriber.id, expiresDate=EXPIRY)
+        notify(notification_type, transaction, signedRenewalInfo=signer.sign_claims(renewal_info))
+
+    return send_notification
 
 
 def test_valid_receipt_upgrades_the_account(free_account, signer):
@@ -157,12 +167,68 @@ def test_forged_notification_is_refused(client, free_account, signer):
 @pytest.mark.parametrize(
     ("instant", "expected_plan"), [("2027-02-11T08:59Z", "pro"), ("2027-02-11T09:00Z", "free")]
 )
-def test_check_downgrades_at_expiry(set_time, context, subscriber, instant, expected_plan):
+def test_check_downgrades_at_expiry_without_auto_renewal(
+    set_time, context, subscriber, notify_renewal_info, instant, expected_plan
+):
+    notify_renewal_info("DID_CHANGE_RENEWAL_STATUS", autoRenewStatus=0)
     set_time(instant)
 
     run_job(context, "purchase-check")
 
     assert get_plan(subscriber) == expected_plan
+
+
+@pytest.mark.parametrize(
+    ("instant", "expected_plan"), [("2027-02-18T08:59Z", "pro"), ("2027-02-18T09:00Z", "free")]
+)
+def test_check_waits_seven_days_for_a_renewal_notification(
+    set_time, context, subscriber, instant, expected_plan
+):
+    set_time(instant)
+
+    run_job(context, "purchase-check")
+
+    assert get_plan(subscriber) == expected_plan
+
+
+def test_repeated_receipt_keeps_auto_renewal_off(
+    set_time, context, subscriber, signer, notify_renewal_info
+):
+    notify_renewal_info("DID_CHANGE_RENEWAL_STATUS", autoRenewStatus=0)
+    submit_receipt(subscriber, signer.sign_transaction(subscriber.id))
+    set_time("2027-02-11T09:00Z")
+
+    run_job(context, "purchase-check")
+
+    assert get_plan(subscriber) == "free"
+
+
+@pytest.mark.parametrize(
+    ("notification_type", "renewal_info", "expected_plan"),
+    [
+        ("DID_CHANGE_RENEWAL_PREF", {"autoRenewStatus": 1}, "pro"),
+        ("DID_FAIL_TO_RENEW", {"autoRenewStatus": 1, "isInBillingRetryPeriod": True}, "free"),
+        ("EXPIRED", {"autoRenewStatus": 0, "expirationIntent": 1}, "free"),
+    ],
+)
+def test_notification_after_expiry_downgrades_unless_a_renewal_is_expected(
+    set_time, subscriber, notify_renewal_info, notification_type, renewal_info, expected_plan
+):
+    set_time("2027-02-12T09:00Z")
+
+    notify_renewal_info(notification_type, **renewal_info)
+
+    assert get_plan(subscriber) == expected_plan
+
+
+def test_refunded_renewal_leaves_no_allowance(set_time, context, subscriber, signer, notify):
+    set_time("2027-02-12T09:00Z")
+    renewal = {"transactionId": "2000000002", "revocationDate": EXPIRY}
+    notify("REFUND", signer.sign_transaction(subscriber.id, **renewal))
+
+    run_job(context, "purchase-check")
+
+    assert get_plan(subscriber) == "free"
 
 
 def test_renewal_outlasts_the_first_period(set_time, context, subscriber, signer, notify):
@@ -177,23 +243,22 @@ def test_renewal_outlasts_the_first_period(set_time, context, subscriber, signer
 
 def test_grace_period_survives_the_expired_receipt(set_time, context, subscriber, signer, notify):
     set_time("2027-02-11T09:05Z")
-    expiry = parse_milliseconds("2027-02-11T09:00Z")
     grace_period = {"gracePeriodExpiresDate": parse_milliseconds("2027-02-27T09:00Z")}
     notify(
         "DID_FAIL_TO_RENEW",
-        signer.sign_transaction(subscriber.id, expiresDate=expiry),
+        signer.sign_transaction(subscriber.id, expiresDate=EXPIRY),
         signedRenewalInfo=signer.sign_claims(grace_period),
     )
     set_time("2027-02-12T09:00Z")
 
-    submit_receipt(subscriber, signer.sign_transaction(subscriber.id, expiresDate=expiry))
+    submit_receipt(subscriber, signer.sign_transaction(subscriber.id, expiresDate=EXPIRY))
     run_job(context, "purchase-check")
 
     assert get_plan(subscriber) == "pro"
 
 
 def test_check_keeps_a_plan_set_by_the_operator(set_time, context, subscriber):
-    set_time("2027-02-12T09:00Z")
+    set_time("2027-02-19T09:00Z")
     run_job(context, "purchase-check")
     set_plan(context, subscriber, "pro")
 

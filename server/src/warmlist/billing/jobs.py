@@ -4,13 +4,16 @@ from datetime import datetime, timedelta
 
 import structlog
 from apscheduler.triggers.cron import CronTrigger
-from sqlmodel import Session, and_, col, delete, or_, select
+from sqlalchemy import ColumnElement, exists
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, and_, col, delete, not_, or_, select
 
 from warmlist.billing.dependencies import BillingServices
 from warmlist.billing.models import Purchase, StoreNotification
 from warmlist.billing.purchases import expire_purchase, record_purchase
 from warmlist.billing.receipts import acknowledge_if_needed
 from warmlist.billing.verification import (
+    APP_STORE_RENEWAL_ALLOWANCE,
     InvalidReceiptError,
     PurchaseState,
     ReceiptVerifier,
@@ -52,8 +55,28 @@ def check_purchases(context: AppContext[BillingServices]) -> None:
                 _end_purchase(context, purchase)
 
 
+def _build_awaits_renewal_condition(now: datetime) -> ColumnElement[bool]:
+    """Match an App Store period whose renewal may be in a notification that is still retried."""
+    later = aliased(Purchase)
+    has_later_period = exists().where(
+        col(later.user_id) == Purchase.user_id,
+        col(later.store) == Store.APP_STORE,
+        col(later.expires_at) > Purchase.expires_at,
+    )
+    return and_(
+        Purchase.store == Store.APP_STORE,
+        col(Purchase.is_renewal_expected).is_not(False),
+        Purchase.expires_at > now - APP_STORE_RENEWAL_ALLOWANCE,
+        not_(has_later_period),
+    )
+
+
 def _list_due_purchases(session: Session, now: datetime) -> Sequence[Purchase]:
-    has_expired = and_(Purchase.state == PurchaseState.ACTIVE, Purchase.expires_at <= now)
+    has_expired = and_(
+        Purchase.state == PurchaseState.ACTIVE,
+        Purchase.expires_at <= now,
+        not_(_build_awaits_renewal_condition(now)),
+    )
     needs_recheck = and_(
         Purchase.store == Store.PLAY,
         Purchase.stated_at <= now - PLAY_RECHECK_INTERVAL,

@@ -19,6 +19,8 @@ class Purchase(SQLModel, table=True):
     state: PurchaseState = Field(sa_type=String)
     expires_at: datetime
     stated_at: datetime
+    # None until a notification states it. A subscription starts with auto-renewal on.
+    is_renewal_expected: bool | None = None
 
 
 class StoreNotification(SQLModel, table=True):

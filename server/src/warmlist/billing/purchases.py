@@ -20,6 +20,20 @@ def find_active_purchase(session: Session, user_id: UUID) -> Purchase | None:
     ).first()
 
 
+def find_owner_id(session: Session, verified: VerifiedPurchase) -> UUID | None:
+    """Return the account that the store names, or else the one recorded for the subscription.
+
+    Play names a resubscription's account only until the purchase is acknowledged.
+    """
+    if verified.user_id is not None:
+        return verified.user_id
+    for purchase_id in filter(None, (verified.purchase_id, verified.previous_purchase_id)):
+        known = session.get(Purchase, (verified.store, purchase_id))
+        if known is not None:
+            return known.user_id
+    return None
+
+
 def record_purchase(write: WriteContext, verified: VerifiedPurchase) -> PurchaseState:
     """Store `verified` unless a later statement is known, and return the purchase's state.
 
@@ -29,9 +43,10 @@ def record_purchase(write: WriteContext, verified: VerifiedPurchase) -> Purchase
     known = write.session.get(Purchase, key, populate_existing=True)
     was_active = known is not None and known.state == PurchaseState.ACTIVE
     if known is None or known.stated_at <= verified.stated_at:
-        known = write.session.merge(
-            Purchase.model_validate(verified, update={"user_id": write.user.id})
-        )
+        purchase = Purchase.model_validate(verified, update={"user_id": write.user.id})
+        if known is not None and verified.is_renewal_expected is None:
+            purchase.is_renewal_expected = known.is_renewal_expected
+        known = write.session.merge(purchase)
 
     if known.state == PurchaseState.ACTIVE:
         change_plan(write, "pro")

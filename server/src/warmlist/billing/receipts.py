@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col
 
 from warmlist.billing.models import StoreNotification
-from warmlist.billing.purchases import record_purchase
+from warmlist.billing.purchases import find_owner_id, record_purchase
 from warmlist.billing.verification import (
     InvalidReceiptError,
     PurchaseState,
@@ -52,7 +52,7 @@ def redeem_receipt(
     """
     with _translate_verification_errors():
         purchase = verifier.verify_receipt(receipt, get_current_time())
-    if purchase.user_id != user_id:
+    if find_owner_id(session, purchase) != user_id:
         raise ConflictError(
             "the purchase was not made for this account", code="purchase_of_other_account"
         )

@@ -1,12 +1,14 @@
 """The protocol that every store's receipt verifier implements."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
 PRO_PRODUCT_IDS = frozenset({"warmlist.pro.monthly", "warmlist.pro.yearly"})
+# The App Store repeats a failed notification for 157 hours: after 1, 12, 24, 48 and 72.
+APP_STORE_RENEWAL_ALLOWANCE = timedelta(days=7)
 
 
 class Store(StrEnum):
@@ -29,13 +31,17 @@ class VerifiedPurchase:
     # The App Store's transactionId, or the Play purchase token.
     purchase_id: str
     product_id: str
-    # The account that the app named when it started the purchase.
+    # The account that the app named when it started this purchase or the one that it continues.
     user_id: UUID | None
     state: PurchaseState
     expires_at: datetime
     # When the store made this statement. Statements can arrive out of order or be replayed.
     stated_at: datetime
     needs_acknowledgement: bool = False
+    # The Play token that this purchase replaces or resubscribes to.
+    previous_purchase_id: str | None = None
+    # Whether the App Store will charge again at `expires_at`. Only its notifications state this.
+    is_renewal_expected: bool | None = None
 
 
 @dataclass(frozen=True)

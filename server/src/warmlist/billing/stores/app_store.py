@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 
 from warmlist.billing.stores.signed_data import decode_signed_data
 from warmlist.billing.verification import (
+    APP_STORE_RENEWAL_ALLOWANCE,
     PRO_PRODUCT_IDS,
     InvalidReceiptError,
     PurchaseState,
@@ -40,7 +41,16 @@ class _Transaction(_AppPayload):
 
 
 class _RenewalInfo(_Payload):
+    auto_renew_status: int = 0
+    is_in_billing_retry_period: bool = False
+    expiration_intent: int | None = None
     grace_period_expires_date: AwareDatetime | None = None
+
+    @property
+    def is_renewal_expected(self) -> bool:
+        """Auto-renewal stays on after a failed charge, which the other two fields report."""
+        has_failed = self.is_in_billing_retry_period or self.expiration_intent is not None
+        return self.auto_renew_status == 1 and not has_failed
 
 
 class _NotificationData(_AppPayload):
@@ -92,7 +102,7 @@ class AppStoreVerifier:
         if data.signed_renewal_info is None:
             return _build_purchase(transaction, now)
         renewal_info = self._decode_payload(data.signed_renewal_info, _RenewalInfo)
-        return _build_purchase(transaction, now, renewal_info.grace_period_expires_date)
+        return _build_purchase(transaction, now, renewal_info)
 
     def _decode_payload(self, signed_data: str, payload_type: type[PayloadT]) -> PayloadT:
         claims = decode_signed_data(signed_data, self.root_certificate_der)
@@ -111,14 +121,19 @@ class AppStoreVerifier:
 
 
 def _build_purchase(
-    transaction: _Transaction, now: datetime, grace_period_ends_at: datetime | None = None
+    transaction: _Transaction, now: datetime, renewal_info: _RenewalInfo | None = None
 ) -> VerifiedPurchase:
     if transaction.expires_date is None:
         raise InvalidReceiptError("a subscription transaction must have an expiresDate")
-    expires_at = max(transaction.expires_date, grace_period_ends_at or transaction.expires_date)
+    expires_at = transaction.expires_date
+    is_renewal_expected = None
+    if renewal_info is not None:
+        expires_at = max(expires_at, renewal_info.grace_period_expires_date or expires_at)
+        is_renewal_expected = renewal_info.is_renewal_expected
+    access_ends_at = expires_at + APP_STORE_RENEWAL_ALLOWANCE if is_renewal_expected else expires_at
     if transaction.revocation_date is not None:
         state = PurchaseState.REFUNDED
-    elif expires_at <= now:
+    elif access_ends_at <= now:
         state = PurchaseState.EXPIRED
     else:
         state = PurchaseState.ACTIVE
@@ -130,4 +145,5 @@ def _build_purchase(
         state=state,
         expires_at=expires_at,
         stated_at=transaction.signed_date,
+        is_renewal_expected=is_renewal_expected,
     )

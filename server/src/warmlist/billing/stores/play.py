@@ -20,6 +20,7 @@ from warmlist.billing.verification import (
 )
 
 PURCHASE_TOKEN_PATTERN = re.compile(r"[A-Za-z0-9_-][A-Za-z0-9._-]{0,1999}")
+MAX_LINKED_PURCHASE_COUNT = 3
 # A cancelled subscription has only stopped renewing. On hold, paused and expired give no access.
 STATES_WITH_ACCESS = frozenset(
     {
@@ -43,11 +44,21 @@ class _AccountIdentifiers(_Resource):
     obfuscated_external_account_id: str = ""
 
 
+class _OutOfAppPurchaseContext(_Resource):
+    """Describes the expired subscription that the user bought again in the Play Store."""
+
+    expired_external_account_identifiers: _AccountIdentifiers = _AccountIdentifiers()
+    expired_purchase_token: str | None = None
+
+
 class _Subscription(_Resource):
     subscription_state: str
     line_items: list[_LineItem]
     acknowledgement_state: str | None = None
     external_account_identifiers: _AccountIdentifiers = _AccountIdentifiers()
+    out_of_app_purchase_context: _OutOfAppPurchaseContext = _OutOfAppPurchaseContext()
+    # The subscription that this one replaced before it expired, as in a change of plan.
+    linked_purchase_token: str | None = None
     test_purchase: dict[str, object] | None = None
 
 
@@ -66,12 +77,16 @@ class PlayVerifier:
             store=Store.PLAY,
             purchase_id=receipt,
             product_id=line_item.product_id,
-            user_id=_parse_user_id(subscription.external_account_identifiers),
+            user_id=self._find_user_id(subscription),
             state=_compute_state(subscription.subscription_state, expires_at, now),
             expires_at=expires_at,
             stated_at=now,
             needs_acknowledgement=(
                 subscription.acknowledgement_state == "ACKNOWLEDGEMENT_STATE_PENDING"
+            ),
+            previous_purchase_id=(
+                subscription.linked_purchase_token
+                or subscription.out_of_app_purchase_context.expired_purchase_token
             ),
         )
 
@@ -80,6 +95,18 @@ class PlayVerifier:
 
     def acknowledge_purchase(self, purchase: VerifiedPurchase) -> None:
         self.api.acknowledge_subscription(purchase.product_id, purchase.purchase_id)
+
+    def _find_user_id(self, subscription: _Subscription) -> UUID | None:
+        """Follow `linkedPurchaseToken` until a subscription names an account."""
+        for _ in range(MAX_LINKED_PURCHASE_COUNT):
+            if _parse_user_id(subscription) or subscription.linked_purchase_token is None:
+                break
+            try:
+                subscription = self._fetch_subscription(subscription.linked_purchase_token)
+            except InvalidReceiptError:
+                # Play no longer answers for a token that expired more than 60 days ago.
+                break
+        return _parse_user_id(subscription)
 
     def _fetch_subscription(self, purchase_token: str) -> _Subscription:
         if not PURCHASE_TOKEN_PATTERN.fullmatch(purchase_token):
@@ -98,9 +125,13 @@ def _find_pro_line_item(subscription: _Subscription) -> _LineItem:
     raise InvalidReceiptError("lineItems contains no Pro product")
 
 
-def _parse_user_id(identifiers: _AccountIdentifiers) -> UUID | None:
+def _parse_user_id(subscription: _Subscription) -> UUID | None:
+    identifiers = subscription.external_account_identifiers
+    expired = subscription.out_of_app_purchase_context.expired_external_account_identifiers
     try:
-        return UUID(identifiers.obfuscated_external_account_id)
+        return UUID(
+            identifiers.obfuscated_external_account_id or expired.obfuscated_external_account_id
+        )
     except ValueError:
         return None
 
