@@ -4,9 +4,9 @@ from datetime import date
 from hypothesis import example, given, settings
 from hypothesis import strategies as st
 
-from warmlist.voice_notes.extraction.clauses import MAX_CLAUSE_LENGTH, split_clauses
 from warmlist.voice_notes.extraction.extractor import RuleBasedExtractor
 from warmlist.voice_notes.extraction.mapped_text import MappedText
+from warmlist.voice_notes.extraction.splitting.clauses import MAX_CLAUSE_LENGTH, split_clauses
 
 WEDNESDAY = date(2027, 1, 13)
 TOKENS = [

@@ -19,6 +19,7 @@ def extract_items(text, region="US"):
         ("Send the deck to Maya by Friday", ("user", "send", "the deck")),
         ("Call back Friday about pricing", ("user", "call back", "pricing")),
         ("Call her tomorrow", ("user", "call", None)),
+        ("todo: hearing bundle", ("user", None, "hearing bundle")),
         ("She's going to send me the brief", ("contact", "send", "the brief")),
         ("She owes me the data", ("contact", None, "the data")),
         ("He'll get back to me about the lease", ("contact", None, "the lease")),

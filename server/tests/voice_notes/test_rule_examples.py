@@ -1,7 +1,7 @@
 import pytest
 
-from warmlist.voice_notes.extraction.follow_up_rules import DATED_RULES, RULES
-from warmlist.voice_notes.extraction.follow_ups import describe_follow_up
+from warmlist.voice_notes.extraction.follow_ups.general_rules import DATED_RULES
+from warmlist.voice_notes.extraction.follow_ups.matching import RULES, describe_follow_up
 from warmlist.voice_notes.spoken_dates.grammar import RULES as DATE_RULES
 
 FOLLOW_UP_RULES = RULES + DATED_RULES

@@ -25,6 +25,9 @@ def extract_follow_ups(text):
         ("ping her in 2w", ("Ping her", "01-27")),
         ("f/u 2 wks", ("Follow up", "01-27")),
         ("circle back q2", ("Circle back", "04-01")),
+        ("invoice by EOD", ("Invoice", "01-13")),
+        ("call eod fri", ("Call", "01-15")),
+        ("send deck eow", ("Send deck", "01-15")),
         ("send gallery by eom", ("Send gallery", "01-31")),
     ],
 )
@@ -61,6 +64,13 @@ def test_abbreviated_date_is_resolved(text, expected_follow_up):
 )
 def test_each_action_of_a_list_has_its_own_date(text, expected_follow_ups):
     assert extract_follow_ups(text) == expected_follow_ups
+
+
+def test_clause_with_its_own_verb_takes_none_from_the_previous_action():
+    assert extract_follow_ups("Send the deck Thursday, Gil signs Friday") == [
+        ("Send the deck", "01-14"),
+        ("Waiting for Gil to sign", "01-15"),
+    ]
 
 
 @pytest.mark.parametrize(

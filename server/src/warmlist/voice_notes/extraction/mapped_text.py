@@ -1,4 +1,7 @@
-"""Text that remembers, through any rewriting, which part of the note each character came from."""
+"""Text that remembers, through any rewriting, which part of the note each character came from.
+
+After "tmrw" is replaced with "tomorrow", each of the eight characters has the span of "tmrw".
+"""
 
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass

@@ -1,4 +1,4 @@
-"""Resolves two date expressions together where one qualifies the other."""
+"""Resolves two dates together where one qualifies the other: "Tuesday in two weeks"."""
 
 from dataclasses import replace
 from datetime import date, timedelta
@@ -43,18 +43,31 @@ def combine_mentions(text: str, mentions: list[DateMention], today: date) -> lis
 
 
 def _resolve_pair(text: str, first: DateMention, second: DateMention) -> date | None:
-    """Resolve "Tuesday in two weeks", "in March on the 5th" and "the Friday before the 9th"."""
-    for part, whole in ((first, second), (second, first)):
-        part_text, whole_text = text[part.start : part.end], text[whole.start : whole.end]
-        is_weekday = BARE_WEEKDAY.fullmatch(part_text)
-        weekday_offset = part.value.weekday() - whole.value.weekday()
-        if is_weekday and WEEK.fullmatch(whole_text):
-            return whole.value + timedelta(days=weekday_offset)
-        if is_weekday and part.is_modifier and (direction := DIRECTIONS.get(whole.preposition)):
-            return whole.value + direction * timedelta(days=direction * weekday_offset % 7 or 7)
-        if BARE_DAY.fullmatch(part_text) and BARE_MONTH.fullmatch(whole_text):
-            return whole.value + relativedelta(day=part.value.day)
+    """Either mention may name the day: "Tuesday in two weeks" or "in two weeks on Tuesday"."""
+    return _resolve_day(text, first, second) or _resolve_day(text, second, first)
+
+
+def _resolve_day(text: str, day: DateMention, anchor: DateMention) -> date | None:
+    """Return the weekday or day of the month that `day` names, counted from `anchor`."""
+    day_text, anchor_text = text[day.start : day.end], text[anchor.start : anchor.end]
+    is_weekday = BARE_WEEKDAY.fullmatch(day_text)
+    # "Tuesday | in two weeks"
+    if is_weekday and WEEK.fullmatch(anchor_text):
+        monday = anchor.value - timedelta(days=anchor.value.weekday())
+        return monday + timedelta(days=day.value.weekday())
+    # "the Friday | before the 9th"
+    if is_weekday and day.is_modifier and anchor.preposition in DIRECTIONS:
+        return _find_weekday(day.value.weekday(), anchor.value, DIRECTIONS[anchor.preposition])
+    # "on the 5th | in March"
+    if BARE_DAY.fullmatch(day_text) and BARE_MONTH.fullmatch(anchor_text):
+        return anchor.value + relativedelta(day=day.value.day)
     return None
+
+
+def _find_weekday(weekday: int, origin: date, direction: int) -> date:
+    """Return the nearest `weekday` after `origin`, or before it if `direction` is -1."""
+    days = (origin + timedelta(days=direction * distance) for distance in range(1, 8))
+    return next(day for day in days if day.weekday() == weekday)
 
 
 def _apply_offset(text: str, mention: DateMention, previous_end: int) -> DateMention:

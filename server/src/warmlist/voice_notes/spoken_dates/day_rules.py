@@ -8,12 +8,8 @@ from dateutil.easter import easter
 from dateutil.relativedelta import MO, TH, relativedelta
 from dateutil.rrule import DAILY, rrule
 
-from warmlist.voice_notes.patterns import (
-    build_alternation,
-    compile_phrase,
-    join_alternatives,
-)
-from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, DateRule, Groups, Resolver
+from warmlist.voice_notes.patterns import build_alternation, join_alternatives
+from warmlist.voice_notes.spoken_dates.rule import RECENT_PAST_DAYS, Groups, build_day_rule
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     BARE_DATE_LEAD,
     CARDINAL,
@@ -34,8 +30,6 @@ DAY_OFFSETS = {
     "this evening": 0,
     "end of day": 0,
     "end of the day": 0,
-    "close of business": 0,
-    "eod": 0,
     "tomorrow": 1,
     "first thing in the morning": 1,
     "day after tomorrow": 2,
@@ -136,10 +130,10 @@ def resolve_holiday(groups: Groups, today: date) -> date:
 
 
 DAY_PART = (
-    r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing| eod"
-    r"| end of day| [ap]m)?"
+    r"(?: (?:in the )?(?:morning|afternoon|evening|night|lunchtime)| first thing| end of day"
+    r"| [ap]m)?"
 )
-END_OF_DAY = r"(?:(?:the )?end of (?:the )?(?:day|play)|eod)"
+END_OF_DAY = r"(?:the )?end of (?:the )?(?:day|play)"
 NAMED_WEEKDAY = rf"(?P<weekday>{WEEKDAY})"
 LEADING_WEEKDAY = rf"(?:(?:this |next )?{WEEKDAY},? )?"
 UNIT = join_alternatives(UNIT_LENGTHS)
@@ -172,12 +166,6 @@ NOT_A_LOW_RANK = rf"(?!{LOW_ORDINAL} (?!{AFTER_DATE_WORD}\b|of (?:the|this|next)
 OF_MONTH = r"(?: of (?:the|this|(?P<next>next)) month)?"
 # "fifteenth", "3rd of next month", but not "tenth floor"
 DAY_OF_MONTH = rf"{NOT_A_LOW_RANK}(?P<day>{ORDINAL})(?! {RANKED_NOUN}\b){OF_MONTH}"
-
-
-def build_day_rule(
-    example: str, pattern: str, resolve: Resolver, *, is_vague: bool = False
-) -> DateRule:
-    return DateRule(example, compile_phrase(pattern), resolve, is_vague)
 
 
 DAY_RULES = [

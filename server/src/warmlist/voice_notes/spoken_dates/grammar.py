@@ -1,14 +1,14 @@
-"""Finds the date expressions of a text and resolves them from the day of the recording."""
+"""Finds the date expressions of a text and resolves them from the day of the recording.
+
+In "call by Tuesday in two weeks", the rules match "Tuesday" and "in two weeks", the first match
+takes in its preposition, and `combination` resolves the two mentions to one.
+"""
 
 from collections import defaultdict
 from datetime import date
 from re import Match
 
-from warmlist.voice_notes.patterns import (
-    build_alternation,
-    compile_pattern,
-    compile_phrase,
-)
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
 from warmlist.voice_notes.spoken_dates.combination import combine_mentions
 from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
 from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES

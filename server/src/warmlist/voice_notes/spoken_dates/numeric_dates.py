@@ -6,10 +6,7 @@ from re import Match
 from babel import Locale, UnknownLocaleError
 from babel.dates import get_month_names
 
-from warmlist.voice_notes.patterns import (
-    build_alternation,
-    compile_pattern,
-)
+from warmlist.voice_notes.patterns import build_alternation, compile_pattern
 
 MONTH_NAMES = get_month_names(locale="en")
 # Before one of these, the numbers are a fraction or a size.

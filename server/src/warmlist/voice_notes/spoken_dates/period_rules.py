@@ -6,13 +6,9 @@ from datetime import date, timedelta
 
 from dateutil.relativedelta import SA, relativedelta
 
-from warmlist.voice_notes.patterns import (
-    build_alternation,
-    compile_phrase,
-    join_alternatives,
-)
-from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END, build_day_rule
-from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups
+from warmlist.voice_notes.patterns import build_alternation, compile_phrase, join_alternatives
+from warmlist.voice_notes.spoken_dates.day_rules import PHRASE_END
+from warmlist.voice_notes.spoken_dates.rule import DateRule, Groups, build_day_rule
 from warmlist.voice_notes.spoken_dates.vocabulary import (
     BARE_DATE_LEAD,
     MONTH,
@@ -150,7 +146,7 @@ PERIOD_RULES = [
         "the week after next", r"(?:the )?(?P<after_next>week after next)", get_work_week
     ),
     build_period_rule(
-        "before the weekend", r"(?P<late>eow|before the weekend|within the week)", get_work_week
+        "before the weekend", r"(?P<late>before the weekend|within the week)", get_work_week
     ),
     build_period_rule(
         "next month", rf"(?:{PART})?{THIS_OR_NEXT} (?P<unit>month|quarter)", get_relative_period

@@ -1,7 +1,11 @@
+"""A rule for a date expression, and the mention that a match such as "by Friday" becomes."""
+
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from datetime import date
 from re import Pattern
+
+from warmlist.voice_notes.patterns import compile_phrase
 
 # The named groups of a rule's pattern, in lower case. A group that did not match is empty.
 Groups = Mapping[str, str]
@@ -22,6 +26,12 @@ class DateRule:
     is_vague: bool = False
 
 
+def build_day_rule(
+    example: str, pattern: str, resolve: Resolver, *, is_vague: bool = False
+) -> DateRule:
+    return DateRule(example, compile_phrase(pattern), resolve, is_vague)
+
+
 @dataclass(frozen=True)
 class DateMention:
     """A date expression. The span from `start` to `end` includes its preposition."""
@@ -31,5 +41,7 @@ class DateMention:
     value: date
     preposition: str
     is_vague: bool
+    # The date qualifies a noun: "the Friday meeting".
     is_modifier: bool
+    # A word such as "next" or "tomorrow" rules out the past.
     has_future_marker: bool

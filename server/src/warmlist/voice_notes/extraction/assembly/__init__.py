@@ -1,0 +1,1 @@
+"""Stage 4: from parsed clauses to items. Start at `assembler`. No other stage has state."""

@@ -1,0 +1,1 @@
+"""Word lists. A list's order has no effect on matching, so lists of words are alphabetical."""
