@@ -66,6 +66,10 @@ def test_each_action_of_a_list_has_its_own_date(text, expected_follow_ups):
     assert extract_follow_ups(text) == expected_follow_ups
 
 
+def test_capitalized_list_entry_is_not_read_as_a_name_and_a_verb():
+    assert extract_follow_ups("order:\n- Yard signs Friday") == [("Order Yard signs", "01-15")]
+
+
 def test_clause_with_its_own_verb_takes_none_from_the_previous_action():
     assert extract_follow_ups("Send the deck Thursday, Gil signs Friday") == [
         ("Send the deck", "01-14"),

@@ -20,6 +20,7 @@ from datetime import date
 from warmlist.voice_notes.extraction.assembly.assembler import assemble_items
 from warmlist.voice_notes.extraction.finishing import finish_items
 from warmlist.voice_notes.extraction.normalization.normalizer import normalize_note
+from warmlist.voice_notes.extraction.normalization.retracted_dates import remove_retracted_dates
 from warmlist.voice_notes.extraction.parsing.parser import parse_clauses
 from warmlist.voice_notes.extraction.protocol import ExtractedItem
 from warmlist.voice_notes.extraction.splitting.clauses import split_clauses
@@ -29,7 +30,7 @@ class RuleBasedExtractor:
     def extract_items(
         self, text: str, recorded_on: date, contact_name: str, region: str
     ) -> list[ExtractedItem]:
-        normalized_note = normalize_note(text, recorded_on, region)
+        normalized_note = remove_retracted_dates(normalize_note(text, region), recorded_on)
         clauses = split_clauses(normalized_note, recorded_on)
         parsed_clauses = parse_clauses(clauses, recorded_on, contact_name)
         items = assemble_items(parsed_clauses, text, recorded_on, contact_name)

@@ -32,6 +32,7 @@ def _read_clause(state: NoteState, clause: ParsedClause) -> None:
         case ClauseRole.FOLLOW_UP:
             _add_action_or_fact(state, clause, clause.action)
         case ClauseRole.FRAGMENT:
+            # "Quote to Sam" has an action of its own, for when nothing supplies a verb.
             _add_action_or_fact(state, clause, complete_fragment(state, clause) or clause.action)
         case ClauseRole.FACT:
             add_fact(state, clause)

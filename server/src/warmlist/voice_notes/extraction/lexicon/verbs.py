@@ -1,4 +1,4 @@
-"""Verbs. Each public name but VERB_BY_GERUND is a regular expression group.
+"""Verbs. Each name but the word lists and VERB_BY_GERUND is a regular expression group.
 
 A new verb of action goes in one of the first two lists: "notarize" is only ever a verb, so it is
 in `_PLAIN_ACTIONS`, and "invoice" is also a noun, so it is in `_AMBIGUOUS_ACTIONS`.
@@ -46,9 +46,9 @@ _AMBIGUOUS_ACTIONS = split_phrases(
     survey, swap, switch, sync, tag, take, talk, test, text, transfer, treat, trim, try, tweak,
     update, upload, use, venmo, visit, waive, walk, warn, whatsapp, wire, work, zoom"""
 )
-_ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
+ACTION_VERBS = _PLAIN_ACTIONS + _AMBIGUOUS_ACTIONS
 PLAIN_ACTION = join_alternatives(_PLAIN_ACTIONS)
-ACTION = rf"(?:(?:re-?(?!sign|sort|serve))??{join_alternatives(_ACTION_VERBS)})"
+ACTION = rf"(?:(?:re-?(?!sign|sort|serve))??{join_alternatives(ACTION_VERBS)})"
 # Before "the" or a date these are usually nouns: "the demo next week".
 USUALLY_NOUN = build_alternation(
     """bug, charge, close, cost, credit, demo, deposit, do, feature, go, help, hit, hold, install,
@@ -125,6 +125,6 @@ FINITE = rf"(?:{AUXILIARY}|{THIRD_PERSON}|{PAST})"
 # Holds every candidate spelling ("sharing", "shareing"); only real ones occur in a note.
 VERB_BY_GERUND = {
     f"{stem}ing": verb
-    for verb in (phrase.split()[0] for phrase in _ACTION_VERBS)
+    for verb in (phrase.split()[0] for phrase in ACTION_VERBS)
     for stem in (verb, verb.removesuffix("e"), verb + verb[-1])
 }

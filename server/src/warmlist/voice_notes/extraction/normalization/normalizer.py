@@ -5,9 +5,7 @@ Each rewrite is a pattern and its replacement. Rewrites apply in order, each to 
 
 import re
 import unicodedata
-from datetime import date
 from functools import partial
-from itertools import pairwise
 
 from warmlist.voice_notes.extraction.mapped_text import MappedText, Replacement
 from warmlist.voice_notes.extraction.normalization.marks import BULLET, DASH
@@ -22,7 +20,6 @@ from warmlist.voice_notes.extraction.normalization.speech import (
     RECOGNITION_REWRITES,
 )
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
-from warmlist.voice_notes.spoken_dates.grammar import find_date_mentions
 from warmlist.voice_notes.spoken_dates.numeric_dates import NUMERIC_DATE, spell_numeric_date
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
@@ -74,21 +71,13 @@ REWRITES: list[tuple[re.Pattern[str], Replacement]] = [
 # "1. ", "2)", "(3)"
 LIST_NUMBER = re.compile(r"(?<![^\s:])\(?(?P<number>[0-9][0-9]?)(?:\) ?|\. )(?=\w)")
 
-# Between two dates, these retract the first: "Tuesday, no wait, Wednesday".
-CORRECTION_WORD = build_alternation(
-    "no, wait, sorry, actually, i mean, make that, make it, rather, or, scratch that"
-)
-CORRECTION = compile_pattern(rf"(?:[,. ]+{CORRECTION_WORD})+[,. ]+")
-# This retracts the second: "Wednesday, not Tuesday".
-NEGATION_PREFIX = compile_pattern(r"[, ]*\b(?:but )?not $")
 
-
-def normalize_note(text: str, today: date, region: str) -> MappedText:
+def normalize_note(text: str, region: str) -> MappedText:
     note = _mark_numbered_items(MappedText.from_source(text))
     note = note.replace_matches(NUMERIC_DATE, partial(spell_numeric_date, region=region))
     for pattern, replacement in REWRITES:
         note = note.replace_matches(pattern, replacement)
-    return _remove_retracted_dates(note, today)
+    return note
 
 
 def _mark_numbered_items(note: MappedText) -> MappedText:
@@ -98,15 +87,3 @@ def _mark_numbered_items(note: MappedText) -> MappedText:
         if int(match["number"]) == len(edits) + 1:
             edits.append((*match.span(), f" {BULLET} "))
     return note.replace_ranges(edits) if len(edits) > 1 else note
-
-
-def _remove_retracted_dates(note: MappedText, today: date) -> MappedText:
-    """Turn "Tuesday, no wait, Wednesday" and "Wednesday, not Tuesday" into "Wednesday"."""
-    edits = []
-    for first, second in pairwise(find_date_mentions(note.text, today)):
-        separator = note.text[first.end : second.start]
-        if CORRECTION.fullmatch(separator) and separator.strip(", ") != "or":
-            edits.append((first.start, second.start, ""))
-        elif NEGATION_PREFIX.fullmatch(separator):
-            edits.append((first.end, second.end, ""))
-    return note.replace_ranges(edits)

@@ -3,7 +3,12 @@
 from warmlist.voice_notes.extraction.analysis.syntax import has_verb, is_negated
 from warmlist.voice_notes.extraction.follow_ups.rule_fragments import CONTACT_SUBJECT, USER_SUBJECT
 from warmlist.voice_notes.extraction.lexicon.cues import REMINDER, REQUEST_FOR_OBJECT
-from warmlist.voice_notes.extraction.lexicon.vocabulary import ADVERBS, DELIVERABLE, THING_PRONOUN
+from warmlist.voice_notes.extraction.lexicon.vocabulary import (
+    ADVERBS,
+    DELIVERABLE,
+    NAME,
+    THING_PRONOUN,
+)
 from warmlist.voice_notes.patterns import build_alternation, compile_pattern, join_forms
 
 _WITHDRAWAL = r"(?:never ?mind|(?:i )?(?:already )?did|already done|(?:already )?sent)"
@@ -76,6 +81,8 @@ DEADLINE_CLAUSE = compile_pattern(DEMAND.pattern, _TIMING, ARRIVAL.pattern, "")
 CONDITION_CLAUSE = compile_pattern(r"(?:if|when|once|after|before|as soon as|unless|next time) ")
 
 NOUN_USE = compile_pattern(rf"(?!intro|update|reply|answer){DELIVERABLE} (?:to|due|from)\b")
+# At the start of a sentence, a capital does not make "Yard signs" a name and a verb.
+PLURAL_NOUN_USE = compile_pattern(rf"{NAME} (?:calls|emails|reviews|signs)\b")
 
 
 def is_list_header(clause: str, has_colon: bool) -> bool:
@@ -83,9 +90,10 @@ def is_list_header(clause: str, has_colon: bool) -> bool:
     return bool(header and (has_colon or BARE_HEADER.fullmatch(clause)))
 
 
-def is_verb_used_as_noun(clause: str) -> bool:
+def is_verb_used_as_noun(clause: str, is_sentence_start: bool) -> bool:
     """Tell the thing "quote to Sam" from the instruction "quote the roof"."""
-    return bool(NOUN_USE.match(clause)) and not has_verb(clause)
+    is_noun = NOUN_USE.match(clause) or (is_sentence_start and PLURAL_NOUN_USE.match(clause))
+    return bool(is_noun) and not has_verb(clause)
 
 
 def is_verbless(clause: str) -> bool:

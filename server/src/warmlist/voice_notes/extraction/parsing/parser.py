@@ -79,7 +79,7 @@ class ParsedClause:
             return ClauseRole.DEADLINE
         if CONDITION_CLAUSE.match(text):
             return ClauseRole.CONDITION
-        if self.action and not is_verb_used_as_noun(text):
+        if self.action and not is_verb_used_as_noun(text, self.source.is_sentence_start):
             return ClauseRole.FOLLOW_UP
         return ClauseRole.FRAGMENT if is_verbless(text) else ClauseRole.FACT
 
