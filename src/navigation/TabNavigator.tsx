@@ -15,7 +15,7 @@ export function TabNavigator() {
   return (
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, title: route.name })}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       tabBar={(props) => <FloatingTabBar {...props} />}
     >
