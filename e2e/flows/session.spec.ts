@@ -69,6 +69,17 @@ test('a second tab waits, and takes over when the first closes', async ({ app })
   await expect(secondTab.getByTestId('shortlist-card')).toHaveCount(5)
 })
 
+test('a reload keeps the app in its tab while a second tab waits', async ({ app }) => {
+  const secondTab = await app.page.context().newPage()
+  await secondTab.goto(app.page.url())
+  await expect(secondTab.getByText('Warmlist is open in another tab')).toBeVisible()
+
+  await app.page.reload()
+
+  await expect(app.cards).toHaveCount(5)
+  await expect(secondTab.getByText('Warmlist is open in another tab')).toBeVisible()
+})
+
 test('deleting the account on another device erases this one', async ({
   app,
   user,

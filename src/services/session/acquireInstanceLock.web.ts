@@ -1,18 +1,52 @@
 const LOCK_NAME = 'warmlist.instance'
+const UNLOAD_TIME_KEY = 'warmlist.lockOwnerUnloadTime'
+const CLOCK_TOLERANCE_MS = 1000
+/** How long a waiting tab leaves a released lock to a tab that may be reloading. */
+const TAKEOVER_DELAY_MS = 3000
 
-/** Only one tab can open the database. The lock is held until the tab closes. */
-export function acquireInstanceLock(onWait: () => void): Promise<void> {
+/**
+ * Whether this page replaced the lock's owner in the same tab. Its navigation then began before
+ * the owner unloaded, unlike that of a tab that was reopened or came back from another site.
+ */
+function hasReplacedOwner(): boolean {
+  const unloadTime = Number(sessionStorage.getItem(UNLOAD_TIME_KEY))
+  sessionStorage.removeItem(UNLOAD_TIME_KEY)
+  return performance.timeOrigin <= unloadTime + CLOCK_TOLERANCE_MS
+}
+
+function storeUnloadTime(): void {
+  sessionStorage.setItem(UNLOAD_TIME_KEY, String(Date.now()))
+}
+
+/** Resolves to whether the lock was granted. It is then held until the page unloads. */
+function requestLock(options: LockOptions): Promise<boolean> {
   return new Promise((resolve, reject) => {
-    function holdLock(): Promise<never> {
-      resolve()
-      return new Promise(() => undefined)
-    }
+    let isOwner = false
     navigator.locks
-      .request(LOCK_NAME, { ifAvailable: true }, (lock) => {
-        if (lock) return holdLock()
-        onWait()
-        return navigator.locks.request(LOCK_NAME, holdLock)
+      .request(LOCK_NAME, options, (lock) => {
+        isOwner = lock !== null
+        resolve(isOwner)
+        if (!isOwner) return undefined
+        addEventListener('pagehide', storeUnloadTime)
+        return new Promise(() => undefined)
       })
-      .catch(reject)
+      .catch((error: unknown) => {
+        if (!isOwner) return reject(error)
+        // The previous owner finished a slow reload and stole the lock. Only an unload closes the
+        // database files.
+        removeEventListener('pagehide', storeUnloadTime)
+        location.reload()
+      })
   })
+}
+
+/** Only one tab can open the database. It keeps the lock across reloads, until it closes. */
+export async function acquireInstanceLock(onWait: () => void): Promise<void> {
+  let isOwner = await requestLock(hasReplacedOwner() ? { steal: true } : { ifAvailable: true })
+  if (!isOwner) onWait()
+  while (!isOwner) {
+    await navigator.locks.request(LOCK_NAME, () => undefined)
+    await new Promise((resolve) => setTimeout(resolve, TAKEOVER_DELAY_MS))
+    isOwner = await requestLock({ ifAvailable: true })
+  }
 }
