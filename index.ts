@@ -4,6 +4,7 @@ import { createElement } from 'react'
 import { Platform } from 'react-native'
 
 import { createReleaseServices } from '@/services/createReleaseServices'
+import { startServiceWorker } from '@/services/release/startServiceWorker'
 
 import { App } from './App'
 
@@ -15,6 +16,9 @@ function getApiBaseUrl(): string {
   return apiUrl
 }
 
-const services = createReleaseServices({ apiBaseUrl: getApiBaseUrl() })
+const services = createReleaseServices({
+  apiBaseUrl: getApiBaseUrl(),
+  onLockAcquired: startServiceWorker,
+})
 
 registerRootComponent(() => createElement(App, { services }))

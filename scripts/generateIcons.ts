@@ -1,4 +1,4 @@
-// Draws the app icon, splash images and favicon into assets/.
+// Draws the app icon, splash images and favicon into assets/, and the manifest's icons into public/.
 import path from 'node:path'
 
 import { launchChromium } from './launchChromium'
@@ -9,6 +9,8 @@ const ACCENT = '#FF7A47'
 
 type IconSpec = {
   name: string
+  /** Relative to the repository. The default is assets/. */
+  directory?: string
   size: number
   stroke: string
   dot?: string
@@ -18,6 +20,8 @@ type IconSpec = {
   cornerRadius?: number
 }
 
+const MANIFEST_ICON = { directory: 'public/icons', stroke: PAPER, background: INK }
+
 const ICONS: IconSpec[] = [
   { name: 'icon', size: 1024, stroke: PAPER, background: INK },
   { name: 'favicon', size: 96, stroke: PAPER, background: INK, cornerRadius: 220, scale: 1.15 },
@@ -26,6 +30,9 @@ const ICONS: IconSpec[] = [
   { name: 'notification-icon', size: 96, stroke: '#FFFFFF', dot: '#FFFFFF', scale: 1.3 },
   { name: 'splash-light', size: 1024, stroke: INK },
   { name: 'splash-dark', size: 1024, stroke: PAPER },
+  { ...MANIFEST_ICON, name: 'icon-192', size: 192, cornerRadius: 220 },
+  { ...MANIFEST_ICON, name: 'icon-512', size: 512, cornerRadius: 220 },
+  { ...MANIFEST_ICON, name: 'maskable-512', size: 512, scale: 0.9 },
 ]
 
 /** The wordmark's "w" and dot. The last stroke of the "w" rises like a check mark. */
@@ -48,7 +55,7 @@ async function generateIcons(): Promise<void> {
   for (const icon of ICONS) {
     await page.setContent(drawIcon(icon))
     await page.locator('svg').screenshot({
-      path: path.join(__dirname, '../assets', `${icon.name}.png`),
+      path: path.join(__dirname, '..', icon.directory ?? 'assets', `${icon.name}.png`),
       // The App Store refuses an icon with an alpha channel.
       omitBackground: icon.name !== 'icon',
     })

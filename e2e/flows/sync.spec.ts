@@ -37,6 +37,7 @@ test('the queue survives a reload while the API is unreachable', async ({
 
   await app.page.reload()
   await expect(app.cards).toHaveCount(4)
+  expect(await user.fetchRecords('touches')).toEqual([])
   await app.page.unrouteAll()
 
   await expect.poll(() => user.fetchRecords('touches')).toHaveLength(1)

@@ -87,6 +87,8 @@ export class AppPage {
   async signIn(email: string): Promise<void> {
     await this.openPath('/')
     await this.submitSignIn(email)
+    // A test that goes offline must not interrupt the service worker's download.
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller)
   }
 
   /** Signs in from the sign-in screen that is already open. */

@@ -17,9 +17,17 @@ const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server')
 const PYTHON = path.join(SERVER_DIRECTORY, '.venv/bin/python')
 const WARMLIST = path.join(SERVER_DIRECTORY, '.venv/bin/warmlist')
 
+type ServerOptions = {
+  /** A free port by default. */
+  port?: string
+  /** WEB_CLIENT_DIRECTORY by default. */
+  webClientDirectory?: string
+}
+
 export type Backend = {
   /** Starts one more `warmlist serve` process on the same database, and returns its URL. */
-  startServer: () => Promise<string>
+  startServer: (options?: ServerOptions) => Promise<string>
+  stopServer: (url: string) => Promise<void>
   runCli: (...commandArguments: string[]) => Promise<string>
   /** Runs the server's Python in the server's environment, and returns its output. */
   runPython: (...commandArguments: string[]) => Promise<string>
@@ -53,9 +61,9 @@ export async function startBackend(): Promise<Backend> {
   const logFile = openSync(logPath, 'a')
   const readLog = (): string => readFileSync(logPath, 'utf8')
   const smtpServer = await startSmtpServer()
-  const children: ChildProcess[] = []
+  const childrenByUrl = new Map<string, ChildProcess>()
   // Covers a run that ends without calling `stop`.
-  process.once('exit', () => children.forEach((child) => child.kill()))
+  process.once('exit', () => childrenByUrl.forEach((child) => child.kill()))
   const env = {
     ...process.env,
     DATABASE_URL: databaseUrl,
@@ -66,27 +74,32 @@ export async function startBackend(): Promise<Backend> {
   }
 
   return {
-    async startServer() {
-      const port = String(await findFreePort())
+    async startServer(options = {}) {
+      const { webClientDirectory = process.env.WEB_CLIENT_DIRECTORY } = options
+      const port = options.port ?? String(await findFreePort())
       const url = `http://127.0.0.1:${port}`
       const child = spawn(WARMLIST, ['serve', '--port', port], {
         cwd: SERVER_DIRECTORY,
-        env,
+        env: { ...env, WEB_CLIENT_DIRECTORY: webClientDirectory },
         stdio: ['ignore', logFile, logFile],
       })
-      children.push(child)
+      childrenByUrl.set(url, child)
       await waitUntil('the server is ready', async () => {
         if (child.exitCode !== null) throw new Error(`warmlist serve exited:\n${readLog()}`)
         return (await fetch(`${url}/ready`).catch(() => null))?.ok
       })
       return url
     },
+    async stopServer(url) {
+      const child = childrenByUrl.get(url)
+      if (child) await stopProcess(child)
+    },
     runCli: (...commandArguments) => runCommand(WARMLIST, commandArguments, env),
     runPython: (...commandArguments) => runCommand(PYTHON, commandArguments, env),
     takeSignInCode: smtpServer.takeSignInCode,
     readLog,
     async stop() {
-      await Promise.all(children.map(stopProcess))
+      await Promise.all([...childrenByUrl.values()].map(stopProcess))
       await smtpServer.stop()
       await runCommand(PYTHON, ['-m', 'dev.databases', 'drop', databaseName])
       rmSync(directory, { recursive: true })

@@ -18,7 +18,7 @@ type TestFixtures = {
   /** Console errors that the test provokes; Chromium logs one for each failed request. */
   expectedErrors: RegExp[]
   /** Opens the client in a browser profile of its own, and fails the test on a console error. */
-  openDevice: () => Promise<AppPage>
+  openDevice: (serverUrl?: string) => Promise<AppPage>
   /** An account on the free plan with five overdue contacts. */
   user: User
   /** A device on which `user` is signed in, showing Today. */
@@ -49,14 +49,14 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   async openDevice({ browser, backend, serverUrl, expectedErrors }, provide) {
     const contexts: BrowserContext[] = []
     const errors: string[] = []
-    await provide(async () => {
+    await provide(async (deviceServerUrl = serverUrl) => {
       const context = await browser.newContext()
       contexts.push(context)
       context.on('weberror', (webError) => errors.push(String(webError.error().stack)))
       context.on('console', (message) => {
         if (message.type() === 'error') errors.push(`${message.text()} (${message.location().url})`)
       })
-      return new AppPage(await context.newPage(), backend, serverUrl)
+      return new AppPage(await context.newPage(), backend, deviceServerUrl)
     })
     await Promise.all(contexts.map((context) => context.close()))
     const isUnexpected = (error: string) => !expectedErrors.some((pattern) => pattern.test(error))

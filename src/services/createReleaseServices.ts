@@ -11,13 +11,13 @@ import { createPhoneCalendarService } from './device/phoneCalendar/createPhoneCa
 import { createPhoneContactsService } from './device/phoneContacts/createPhoneContactsService'
 import { playSuccessHaptic } from './device/playSuccessHaptic'
 import { createReminderServices } from './device/reminders/createReminderServices'
-import { createDevicePlatform } from './session/createDevicePlatform'
+import { createDevicePlatform, type DevicePlatformOptions } from './session/createDevicePlatform'
 import { createSession } from './session/createSession'
 import type { Services } from './types'
 
-export function createReleaseServices({ apiBaseUrl }: { apiBaseUrl: string }): Services {
+export function createReleaseServices(options: DevicePlatformOptions): Services {
   return {
-    session: createSession(createDevicePlatform(apiBaseUrl)),
+    session: createSession(createDevicePlatform(options)),
     audio: createAudioService(),
     files: createFileService(),
     phoneCalendar: createPhoneCalendarService(),

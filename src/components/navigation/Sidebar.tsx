@@ -11,6 +11,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Pill } from '@/components/shared/content/Pill'
 import { Wordmark } from '@/components/shared/content/Wordmark'
 import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
+import { UpdateNotice } from '@/components/shared/feedback/UpdateNotice'
 import { TABS } from '@/constants/tabs'
 import { layout, spacing } from '@/constants/theme'
 import { useDueFollowUpCount } from '@/hooks/followUps/useOpenFollowUps'
@@ -70,6 +71,7 @@ export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) 
         onPress={() => navigation.navigate('FollowUps', undefined, { pop: true })}
       />
       <View style={styles.status}>
+        <UpdateNotice />
         <SyncBanner />
       </View>
       <SidebarItem label="Add contact" icon={Plus} isSecondary onPress={onAddContact} />
@@ -94,5 +96,5 @@ export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) 
 const styles = StyleSheet.create({
   sidebar: { width: layout.sidebarWidth, gap: 2, paddingHorizontal: 14, borderRightWidth: 1 },
   wordmark: { flexDirection: 'row', paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
-  status: { flex: 1, justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  status: { flex: 1, justifyContent: 'flex-end', gap: spacing.sm, paddingBottom: spacing.sm },
 })

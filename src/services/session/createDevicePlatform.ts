@@ -24,7 +24,16 @@ function subscribeToResume(listener: () => void): () => void {
   }
 }
 
-export function createDevicePlatform(apiBaseUrl: string): Platform {
+export type DevicePlatformOptions = {
+  apiBaseUrl: string
+  /** Awaited once this is the only running instance, before the session starts. */
+  onLockAcquired?: () => Promise<void>
+}
+
+export function createDevicePlatform({
+  apiBaseUrl,
+  onLockAcquired,
+}: DevicePlatformOptions): Platform {
   return {
     apiBaseUrl,
     openSocket: (url) => new WebSocket(url),
@@ -36,7 +45,7 @@ export function createDevicePlatform(apiBaseUrl: string): Platform {
     openBlobStore,
     speech: createSpeechService(),
     deleteTemporaryFiles,
-    acquireInstanceLock,
+    acquireInstanceLock: (onWait) => acquireInstanceLock(onWait).then(onLockAcquired),
     subscribeToResume,
     createId: randomUUID,
     getDeviceTime: Date.now,

@@ -26,6 +26,8 @@ SECURITY_HEADERS = {
 # The files of an Expo export whose names hold a content hash.
 HASHED_ASSET_PATH = re.compile(r"^/app/(_expo/static|assets)/")
 
+SERVICE_WORKER_PATH = "/app/service-worker.js"
+
 
 class SecurityHeadersMiddleware:
     def __init__(self, app: ASGIApp) -> None:
@@ -37,6 +39,9 @@ class SecurityHeadersMiddleware:
                 headers = MutableHeaders(scope=message)
                 for name, value in SECURITY_HEADERS.items():
                     headers.setdefault(name, value)
+                if scope["path"] == SERVICE_WORKER_PATH:
+                    # Lets it answer for / and /app, which are outside its own directory.
+                    headers["Service-Worker-Allowed"] = "/"
                 is_immutable = message["status"] == 200 and HASHED_ASSET_PATH.match(scope["path"])
                 headers["Cache-Control"] = (
                     "public, max-age=31536000, immutable" if is_immutable else "no-store"

@@ -6,6 +6,7 @@ import { AccountButton } from '@/components/shared/buttons/AccountButton'
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { Wordmark } from '@/components/shared/content/Wordmark'
 import { SyncBanner } from '@/components/shared/feedback/SyncBanner'
+import { UpdateNotice } from '@/components/shared/feedback/UpdateNotice'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 
 type TabHeaderProps = {
@@ -34,6 +35,7 @@ export function TabHeader({ addLabel = 'Add contact', onAdd }: TabHeaderProps) {
         />
         <AccountButton />
       </View>
+      <UpdateNotice />
       <SyncBanner />
     </>
   )
