@@ -26,7 +26,7 @@ const SHORTCUT_HINTS = [
   { keys: 'Z', label: 'Undo' },
 ]
 
-function useSortShortcuts({ decide, undoLastDecision }: QuickSort): void {
+function useSortShortcuts({ decide, decisions, undoLastDecision }: QuickSort): void {
   const shortcuts = {
     arrowup: () => decide('top'),
     t: () => decide('top'),
@@ -36,8 +36,8 @@ function useSortShortcuts({ decide, undoLastDecision }: QuickSort): void {
     k: () => decide('keep'),
     arrowleft: () => decide('archive'),
     a: () => decide('archive'),
-    z: undoLastDecision,
-    'mod+z': undoLastDecision,
+    // Without a decision, these keys are left to the snackbar's Undo.
+    ...(decisions.length > 0 && { z: undoLastDecision, 'mod+z': undoLastDecision }),
   }
   useKeyboardShortcuts(useIsFocused() ? shortcuts : {})
 }

@@ -55,6 +55,7 @@ export function RenameFileSheet({ item, isVisible, onClose }: RenameFileSheetPro
       title="Rename file"
       hasChanges={formState.isDirty}
       onClose={closeSheet}
+      onSubmit={formState.isSubmitting ? undefined : saveName}
       footer={
         <Button label="Save" size="large" isLoading={formState.isSubmitting} onPress={saveName} />
       }

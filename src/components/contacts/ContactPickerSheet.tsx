@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Sheet } from '@/components/shared/overlays/Sheet'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import type { Contact } from '@/types/contacts'
 import { getFirstName } from '@/utils/text'
 
@@ -31,12 +32,13 @@ export function ContactPickerSheet({
   const [searchText, setSearchText] = useState(
     pickedContact ? getFirstName(pickedContact.name) : '',
   )
-  const results = useContactSearch({ searchText }, MAX_RESULT_COUNT).data?.filter(
-    ({ id }) => id !== pickedContact?.id,
-  )
+  const { data, isPlaceholderData: isStale } = useContactSearch({ searchText }, MAX_RESULT_COUNT)
+  const results = data?.filter(({ id }) => id !== pickedContact?.id)
+  const { selectedIndex, fieldProps } = useSearchSelection({ searchText, results, isStale, onPick })
   return (
     <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
       <SearchField
+        {...fieldProps}
         label="Search contacts"
         selectTextOnFocus
         value={searchText}
@@ -49,7 +51,7 @@ export function ContactPickerSheet({
       )}
       {results && results.length > 0 && (
         <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
-          <ContactResults contacts={results} onPick={onPick} />
+          <ContactResults contacts={results} selectedIndex={selectedIndex} onPick={onPick} />
         </ScrollView>
       )}
     </Sheet>

@@ -8,6 +8,7 @@ import { Field } from '@/components/shared/fields/Field'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
 import { useRecord } from '@/hooks/data/useRecord'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import type { ContactSummary } from '@/services/contacts/listContacts'
 
 import { ContactResults } from './ContactResults'
@@ -19,18 +20,33 @@ type ContactSearchProps = { excludedIds: string[]; onPick: (contact: ContactSumm
 /** Inline, because a phone cannot show a second sheet above the one that holds the field. */
 function ContactSearch({ excludedIds, onPick }: ContactSearchProps) {
   const [searchText, setSearchText] = useState('')
-  const { data } = useContactSearch({ searchText }, MAX_RESULT_COUNT + excludedIds.length)
+  const { data, isPlaceholderData } = useContactSearch(
+    { searchText },
+    MAX_RESULT_COUNT + excludedIds.length,
+  )
   const results = data?.filter(({ id }) => !excludedIds.includes(id)).slice(0, MAX_RESULT_COUNT)
+  const { selectedIndex, fieldProps } = useSearchSelection({
+    searchText,
+    results: searchText === '' ? [] : results,
+    isStale: isPlaceholderData,
+    onPick,
+  })
   return (
     <>
-      <SearchField label="Who else?" autoFocus value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        {...fieldProps}
+        label="Who else?"
+        autoFocus
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       {results?.length === 0 && (
         <AppText variant="secondary" role="status">
           Nobody else matches.
         </AppText>
       )}
       {searchText !== '' && results && results.length > 0 && (
-        <ContactResults contacts={results} onPick={onPick} />
+        <ContactResults contacts={results} selectedIndex={selectedIndex} onPick={onPick} />
       )}
     </>
   )

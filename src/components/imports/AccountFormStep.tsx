@@ -49,6 +49,7 @@ export function AccountFormStep({
       sourceName={SOURCES[kind].label}
       stepNumber={2}
       error={startImport.error}
+      onSubmit={startImport.isPending ? undefined : connect}
       footer={
         <Button
           label={startImport.isError ? 'Retry' : 'Agree and connect'}

@@ -3,13 +3,14 @@ import type { ReactNode } from 'react'
 
 import { AppText } from '@/components/shared/content/AppText'
 import { Notice } from '@/components/shared/feedback/Notice'
+import type { FormScopeProps } from '@/components/shared/forms/FormScope'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const STEP_COUNT = 3
 
-type WizardStepProps = {
+type WizardStepProps = Pick<FormScopeProps, 'onSubmit'> & {
   sourceName: string
   stepNumber?: 1 | 2 | 3
   /** Shown above the footer, so that it is visible beside the button that caused it. */
@@ -19,12 +20,14 @@ type WizardStepProps = {
 }
 
 /** The scaffold of the pick, review and result steps of an import. */
-export function WizardStep({ sourceName, stepNumber, error, footer, children }: WizardStepProps) {
+export function WizardStep(props: WizardStepProps) {
+  const { sourceName, stepNumber, error, footer, onSubmit, children } = props
   const stepLabel = stepNumber && (
     <AppText variant="label">{`Step ${stepNumber} of ${STEP_COUNT}`}</AppText>
   )
   return (
     <Screen
+      onSubmit={onSubmit}
       header={<StackHeader title={sourceName} actions={stepLabel} />}
       footer={
         footer && (

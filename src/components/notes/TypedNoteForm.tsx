@@ -37,6 +37,7 @@ export function TypedNoteForm({ contactId, meetingId }: { contactId: string; mee
 
   return (
     <Screen
+      onSubmit={form.submit}
       header={<NoteHeader contactId={contactId} />}
       footer={<Button label="Save note" hasArrow isLoading={form.isSaving} onPress={form.submit} />}
     >

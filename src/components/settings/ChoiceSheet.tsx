@@ -4,10 +4,11 @@ import { useState } from 'react'
 
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
-import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroupItem } from '@/components/shared/content/RowGroup'
+import { SearchResultRow } from '@/components/shared/content/SearchResultRow'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import { type Choice, searchChoices } from '@/services/settings/regionChoices'
 
 type ChoiceListProps = {
@@ -27,11 +28,22 @@ function ChoiceList({ searchLabel, choices, value, onSelect }: ChoiceListProps) 
     ...matches.filter((choice) => choice.value === value),
     ...matches.filter((choice) => choice.value !== value),
   ]
+  const { selectedIndex, fieldProps } = useSearchSelection({
+    searchText,
+    results: rows,
+    onPick: (choice) => onSelect(choice.value),
+  })
   return (
     <>
-      <SearchField label={searchLabel} value={searchText} onChangeText={setSearchText} />
+      <SearchField
+        {...fieldProps}
+        label={searchLabel}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
       <FlashList
         data={rows}
+        extraData={selectedIndex}
         keyExtractor={(choice) => choice.value}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -40,11 +52,12 @@ function ChoiceList({ searchLabel, choices, value, onSelect }: ChoiceListProps) 
         }
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === rows.length - 1}>
-            <ListRow
+            <SearchResultRow
               title={item.label}
               subtitle={item.description}
               accessibilityLabel={`${item.label}, ${item.description}${item.value === value ? ', current' : ''}`}
               trailing={item.value === value && <Icon icon={Check} color="success" />}
+              isSelected={index === selectedIndex}
               onPress={() => onSelect(item.value)}
             />
           </RowGroupItem>

@@ -43,6 +43,7 @@ function SnoozeForm({ isVisible, contactName, onSnooze, onClose }: SnoozeSheetPr
       title={`Snooze ${getFirstName(contactName)}`}
       subtitle="They stay off your list until then."
       onClose={onClose}
+      onSubmit={confirmSnooze}
       footer={
         <Button
           label={`Snooze until ${formatWeekdayDate(snoozedUntil, today)}`}

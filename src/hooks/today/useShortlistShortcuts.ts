@@ -18,6 +18,7 @@ export const SHORTLIST_SHORTCUT_HINTS = [
   { keys: 'S', label: 'Snooze' },
   { keys: 'X', label: 'Skip' },
   { keys: 'A', label: 'Archive' },
+  { keys: 'Z', label: 'Undo' },
 ]
 
 export function useShortlistShortcuts(options: ShortlistShortcutOptions): void {

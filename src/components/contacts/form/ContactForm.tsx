@@ -50,18 +50,17 @@ export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps
     },
   })
 
+  const isSaving = save.isPending || save.isSuccess
+  const submit = form.handleSubmit((values) => save.mutate(values))
+
   return (
     <Screen
+      onSubmit={isSaving ? undefined : submit}
       header={<StackHeader title={snapshot ? 'Edit contact' : 'New contact'} isDismissible />}
       footer={
         <>
           <SaveErrorNotice error={save.error} />
-          <Button
-            label="Save contact"
-            hasArrow
-            isLoading={save.isPending || save.isSuccess}
-            onPress={form.handleSubmit((values) => save.mutate(values))}
-          />
+          <Button label="Save contact" hasArrow isLoading={isSaving} onPress={submit} />
         </>
       }
     >

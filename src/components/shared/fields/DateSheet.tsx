@@ -31,6 +31,7 @@ export function DateSheet({ onSelect, ...sheetProps }: DateSheetProps) {
   return (
     <Sheet
       {...sheetProps}
+      onSubmit={customDate ? () => selectDate(customDate) : undefined}
       footer={
         customDate && <Button label="Set date" hasArrow onPress={() => selectDate(customDate)} />
       }

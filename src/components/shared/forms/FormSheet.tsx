@@ -5,7 +5,7 @@ import type { RecordFormState } from '@/hooks/forms/useRecordForm'
 
 import { RestoredInputNotice } from './RestoredInputNotice'
 
-type FormSheetProps = Omit<SheetProps, 'footer' | 'hasChanges'> & {
+type FormSheetProps = Omit<SheetProps, 'footer' | 'hasChanges' | 'onSubmit'> & {
   form: RecordFormState
   submitLabel: string
   isSubmitDisabled?: boolean
@@ -25,6 +25,7 @@ export function FormSheet(props: FormSheetProps) {
       {...sheetProps}
       hasChanges={form.hasChanges}
       onClose={discardAndClose}
+      onSubmit={isSubmitDisabled ? undefined : form.submit}
       footer={
         <Button
           label={submitLabel}

@@ -7,13 +7,14 @@ import {
 } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { FormScope, type FormScopeProps } from '@/components/shared/forms/FormScope'
 import { ScreenFooter } from '@/components/shared/layout/ScreenFooter'
 import { layout, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { useTheme } from '@/hooks/shared/useTheme'
 
-type ScreenProps = {
+type ScreenProps = Pick<FormScopeProps, 'onSubmit'> & {
   children: ReactNode
   /** Stays above the scrolling content. */
   header?: ReactNode
@@ -47,43 +48,45 @@ export function Screen({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}>
-      {header ? (
-        <View style={[styles.column, styles.header, topPadding, { paddingHorizontal }]}>
-          {header}
-        </View>
-      ) : null}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={footerOffset + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={[
-            styles.column,
-            styles.content,
-            !header && topPadding,
-            { paddingHorizontal, paddingBottom: footer ? spacing.lg : paddingBottom },
-            props.contentStyle,
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={footerOffset}
-          style={styles.fill}
-        >
-          <View style={[styles.fill, styles.column, !header && topPadding, props.contentStyle]}>
-            {children}
+      <FormScope onSubmit={props.onSubmit}>
+        {header ? (
+          <View style={[styles.column, styles.header, topPadding, { paddingHorizontal }]}>
+            {header}
           </View>
-        </KeyboardAvoidingView>
-      )}
-      {footer ? (
-        <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
-          {footer}
-        </ScreenFooter>
-      ) : null}
+        ) : null}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerOffset + spacing.xxl}
+            keyboardShouldPersistTaps="handled"
+            style={styles.fill}
+            contentContainerStyle={[
+              styles.column,
+              styles.content,
+              !header && topPadding,
+              { paddingHorizontal, paddingBottom: footer ? spacing.lg : paddingBottom },
+              props.contentStyle,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={footerOffset}
+            style={styles.fill}
+          >
+            <View style={[styles.fill, styles.column, !header && topPadding, props.contentStyle]}>
+              {children}
+            </View>
+          </KeyboardAvoidingView>
+        )}
+        {footer ? (
+          <ScreenFooter height={footerHeight} onHeightChange={setFooterHeight}>
+            {footer}
+          </ScreenFooter>
+        ) : null}
+      </FormScope>
     </View>
   )
 }

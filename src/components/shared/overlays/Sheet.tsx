@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { AppText } from '@/components/shared/content/AppText'
+import { FormScope, type FormScopeProps } from '@/components/shared/forms/FormScope'
 import { Overlay } from '@/components/shared/overlays/Overlay'
 import { SheetFrame } from '@/components/shared/overlays/SheetFrame'
 import { spacing } from '@/constants/theme'
@@ -13,7 +14,7 @@ import { DISCARD_CONFIRMATION } from '@/hooks/navigation/useDiscardGuard'
 import { useUnloadGuard } from '@/hooks/navigation/useUnloadGuard'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 
-export type SheetProps = {
+export type SheetProps = Pick<FormScopeProps, 'onSubmit'> & {
   isVisible: boolean
   title: string
   subtitle?: string
@@ -63,22 +64,24 @@ export function Sheet(props: SheetProps) {
 
   return (
     <Overlay label={title} onRequestClose={requestClose}>
-      <SheetFrame
-        isOpen={isVisible}
-        isTall={!isScrollable}
-        header={header}
-        onRequestClose={requestClose}
-        onClosed={() => setIsMounted(false)}
-      >
-        {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.content, styles.list]}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </SheetFrame>
+      <FormScope onSubmit={isVisible ? props.onSubmit : undefined}>
+        <SheetFrame
+          isOpen={isVisible}
+          isTall={!isScrollable}
+          header={header}
+          onRequestClose={requestClose}
+          onClosed={() => setIsMounted(false)}
+        >
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.content, styles.list]}>{children}</View>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </SheetFrame>
+      </FormScope>
     </Overlay>
   )
 }

@@ -3,6 +3,7 @@ import { AccessibilityInfo, Platform, StyleSheet } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Snackbar } from 'react-native-paper'
 
+import { UndoShortcut } from '@/components/shared/feedback/UndoShortcut'
 import { layout, radii, spacing } from '@/constants/theme'
 import { useTabBarOffset } from '@/hooks/shared/useScreenPadding'
 import {
@@ -22,18 +23,26 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   const bottom = useTabBarOffset() + Math.max(layout.tabBarHeight, footerHeight)
 
   const controls = useMemo<SnackbarControls>(() => {
-    function showSnackbar(text: string, action?: SnackbarMessage['action']) {
-      setMessage((previous) => ({ text, action, id: (previous?.id ?? 0) + 1 }))
+    function showMessage(nextMessage: SnackbarMessage) {
+      setMessage((previous) => ({ ...nextMessage, id: (previous?.id ?? 0) + 1 }))
       // VoiceOver has no live regions.
-      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text)
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(nextMessage.text)
+    }
+    function showSnackbar(text: string, action?: SnackbarMessage['action']) {
+      showMessage({ text, action })
     }
     function showError(error: unknown) {
       showSnackbar(getErrorMessage(error))
     }
     function showUndo(text: string, undo: () => unknown) {
-      showSnackbar(text, {
-        label: 'Undo',
-        onPress: () => Promise.resolve().then(undo).catch(showError),
+      const runUndo = async () => undo()
+      showMessage({
+        text,
+        action: { label: 'Undo', onPress: () => runUndo().catch(showError) },
+        onUndoKey() {
+          setMessage(null)
+          runUndo().then(() => showSnackbar(`Undone: ${text}`), showError)
+        },
       })
     }
     return { showSnackbar, showUndo, showError }
@@ -42,6 +51,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
   return (
     <SnackbarContext value={controls}>
       {children}
+      {message?.onUndoKey && <UndoShortcut onUndo={message.onUndoKey} />}
       {message && (
         <KeyboardStickyView style={[styles.host, { bottom }]}>
           <Snackbar

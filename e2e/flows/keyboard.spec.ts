@@ -1,0 +1,112 @@
+import type { AppPage } from '../support/appPage'
+import { expect, test } from '../support/fixtures'
+import { pushRecord } from '../support/networks'
+
+const SEARCH_LABEL = 'Search names, companies, notes'
+
+async function openFollowUpForm(app: AppPage, contactId: string) {
+  await app.openPath(`/contacts/${contactId}`)
+  await app.pressButton('Add a follow-up')
+}
+
+test('Enter saves the contact form from its first field', async ({ app }) => {
+  await app.pressButton('Add contact')
+  await app.getField('Name').fill('Ada Lovelace')
+
+  await app.page.keyboard.press('Enter')
+
+  await expect(app.page.getByRole('heading', { name: 'Ada Lovelace' })).toBeVisible()
+})
+
+test('Enter saves a sheet', async ({ app, user }) => {
+  await openFollowUpForm(app, user.contactId)
+  await app.getField('What to do').fill('Send the deck')
+
+  await app.page.keyboard.press('Enter')
+
+  await expect.poll(() => user.fetchRecords('followUps')).toMatchObject([{ text: 'Send the deck' }])
+})
+
+test('Enter in a sheet does not save the form behind it', async ({ app, user }) => {
+  await app.pressButton('Add contact')
+  await app.getField('Name').fill('Ada Lovelace')
+  await app.pressButton('New tag')
+  await app.getField('Tag name').fill('Client')
+
+  await app.page.keyboard.press('Enter')
+
+  await expect.poll(() => user.fetchRecords('tags')).toHaveLength(1)
+  await expect(app.getField('Name')).toHaveValue('Ada Lovelace')
+})
+
+test('Enter that ends an IME composition saves nothing', async ({ app, user }) => {
+  await openFollowUpForm(app, user.contactId)
+  const field = app.getField('What to do')
+  await field.fill('資料')
+
+  await field.dispatchEvent('keydown', { key: 'Enter', isComposing: true })
+  await field.fill('資料を送る')
+  await field.press('Enter')
+
+  await expect.poll(() => user.fetchRecords('followUps')).toMatchObject([{ text: '資料を送る' }])
+})
+
+test('in a multi-line field, Enter adds a line and Ctrl+Enter saves', async ({ app, user }) => {
+  await app.pressButton('Mark contacted')
+  const field = app.page.getByRole('dialog').locator('textarea')
+
+  await field.pressSequentially('One\nTwo')
+  await field.press('ControlOrMeta+Enter')
+
+  await expect.poll(() => user.fetchRecords('touches')).toMatchObject([{ note: 'One\nTwo' }])
+})
+
+test('Enter in a search inside a form picks the result and saves nothing', async ({ app }) => {
+  await app.pressButton('Mark contacted')
+  await app.pressButton('Add someone')
+  await app.getField('Who else?').fill('luis')
+
+  await app.page.keyboard.press('Enter')
+
+  await expect(app.getButton('Remove Luis Ortega')).toBeVisible()
+})
+
+test('Enter directly after a paste opens the match of the pasted text', async ({ app, user }) => {
+  await pushRecord(user.api, 'contacts', { name: 'Ana Adler' })
+  await pushRecord(user.api, 'contacts', { name: 'Hana Adler' })
+  await app.page.keyboard.press('ControlOrMeta+k')
+  await expect(app.getButton(/Hana Adler/)).toBeVisible()
+
+  // In one task, so that the database cannot answer between the two.
+  await app.getField(SEARCH_LABEL).evaluate(async (field) => {
+    document.execCommand('insertText', false, 'hana adler')
+    field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }))
+  })
+
+  await expect(app.page.getByRole('heading', { name: 'Hana Adler' })).toBeVisible()
+})
+
+for (const key of ['z', 'ControlOrMeta+z']) {
+  test(`${key} undoes the last action`, async ({ app }) => {
+    await app.page.keyboard.press('x')
+    await expect(app.getButton('Undo')).toBeVisible()
+
+    await app.page.keyboard.press(key)
+
+    await expect(app.getText(/^Undone: /)).toBeVisible()
+    await expect(app.cards).toHaveCount(5)
+  })
+}
+
+test('Ctrl+Z in a field undoes only its text', async ({ app }) => {
+  await app.page.keyboard.press('x')
+  await expect(app.getButton('Undo')).toBeVisible()
+  await app.pressButton('Add contact')
+  await app.getField('Name').press('z')
+
+  await app.page.keyboard.press('ControlOrMeta+z')
+
+  await expect(app.getField('Name')).toHaveValue('')
+  await app.openTab('Today')
+  await expect(app.cards).toHaveCount(4)
+})
