@@ -1,4 +1,3 @@
-import { downloadBytes } from '@/services/api/transfers'
 import type { FileService, ShareOutcome } from '@/services/device/files/fileService'
 import type { Account } from '@/services/session/openAccount'
 
@@ -18,6 +17,6 @@ export async function exportData(
 ): Promise<ShareOutcome> {
   const { name, mimeType } = EXPORT_FILES[format]
   await account.sync.synchronize()
-  const bytes = await downloadBytes(account.http, `/exports/${name}`)
-  return files.shareFile({ name: `warmlist-${name}`, mimeType, content: { bytes } })
+  const content = { http: account.http, apiPath: `/exports/${name}` }
+  return files.shareFile({ name: `warmlist-${name}`, mimeType, content })
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
+import { createApiClient } from '@/services/api/createApiClient'
 import { useNativeModalStore } from '@/stores/nativeModalStore'
 
 import { createFileService } from './createFileService'
@@ -9,7 +10,9 @@ jest.mock('expo-document-picker', () => ({}))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 function shareText(name: string, text: string) {
-  const content = { bytes: new TextEncoder().encode(text) }
+  const source = new File(Paths.document, 'source')
+  source.write(text)
+  const content = { uri: source.uri }
   return createFileService().shareFile({ name, mimeType: 'text/plain', content })
 }
 
@@ -29,6 +32,22 @@ it('shares a cached file as a copy under its real name', async () => {
 
   expect(getSharedFile().name).toBe('Deck.pdf')
   expect(await getSharedFile().text()).toBe('deck content')
+})
+
+it('streams a download to the shared file, past the HTTP client', async () => {
+  const httpAdapter = jest.fn()
+  const { http } = createApiClient({ apiBaseUrl: 'https://api.test', httpAdapter })
+  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, destination) => {
+    const file = new File(destination.uri)
+    file.write(`content of ${url}`)
+    return file
+  })
+  const content = { http, apiPath: '/exports/contacts.csv' }
+
+  await createFileService().shareFile({ name: 'contacts.csv', mimeType: 'text/csv', content })
+
+  expect(await getSharedFile().text()).toBe('content of https://api.test/exports/contacts.csv')
+  expect(httpAdapter).not.toHaveBeenCalled()
 })
 
 it('replaces the brackets that Android cannot parse in a file URI', async () => {

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
+import { downloadToFile } from '@/services/blobs/downloadToFile'
 import { presentNativeModal } from '@/stores/nativeModalStore'
 import { toSafeFileName } from '@/utils/files/fileNames'
 
@@ -23,12 +24,8 @@ async function createNamedCopy({ name, content }: OutgoingFile): Promise<File> {
   directory.create()
 
   const copy = new File(directory, replaceUriDelimiters(toSafeFileName(name)))
-  if ('uri' in content) {
-    await new File(content.uri).copy(copy)
-  } else {
-    copy.create()
-    copy.write(content.bytes)
-  }
+  if ('uri' in content) await new File(content.uri).copy(copy)
+  else await downloadToFile(content.http, content.apiPath, copy)
   return copy
 }
 

@@ -1,11 +1,16 @@
+import { createApiClient } from '@/services/api/createApiClient'
+
 import { createFileService } from './createFileService.web'
 
 jest.mock('expo-document-picker', () => ({}))
 
+const { http } = createApiClient({ apiBaseUrl: 'https://api.test' })
+jest.spyOn(http, 'get').mockResolvedValue({ data: new ArrayBuffer(3) })
+
 const FILE = {
   name: 'Q1/Q2.pdf',
   mimeType: 'application/pdf',
-  content: { bytes: new Uint8Array(3) },
+  content: { http, apiPath: '/exports/contacts.csv' },
 }
 
 function setUpBrowser(navigator: Partial<Navigator>) {

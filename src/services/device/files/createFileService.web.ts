@@ -1,3 +1,4 @@
+import { downloadBytes } from '@/services/api/transfers'
 import { toSafeFileName } from '@/utils/files/fileNames'
 
 import { pickFile, pickFiles } from './documentPicker'
@@ -16,7 +17,9 @@ async function appendToForm(form: FormData, fieldName: string, file: PickedFile)
 
 async function toBrowserFile({ name, mimeType, content }: OutgoingFile): Promise<File> {
   const part =
-    'uri' in content ? await (await fetch(content.uri)).blob() : new Uint8Array(content.bytes)
+    'uri' in content
+      ? await (await fetch(content.uri)).blob()
+      : await downloadBytes(content.http, content.apiPath)
   return new File([part], toSafeFileName(name), { type: mimeType })
 }
 

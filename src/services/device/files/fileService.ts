@@ -1,3 +1,5 @@
+import type { AxiosInstance } from 'axios'
+
 export const DEFAULT_MIME_TYPE = 'application/octet-stream'
 
 export type PickedFile = {
@@ -13,7 +15,8 @@ export type PickOptions = { mimeTypes?: string[] }
 export type OutgoingFile = {
   name: string
   mimeType: string
-  content: { uri: string } | { bytes: Uint8Array }
+  /** A stored file, or the response to a GET of `apiPath`, which a phone streams to disk. */
+  content: { uri: string } | { http: AxiosInstance; apiPath: string }
 }
 
 /** A phone does not report whether its share sheet was dismissed, so it always gives 'shared'. */

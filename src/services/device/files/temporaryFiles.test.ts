@@ -2,13 +2,16 @@ import { Directory, File, Paths } from 'expo-file-system'
 
 import { deleteTemporaryFiles } from './temporaryFiles'
 
-it.each(['shared', 'DocumentPicker'])('deletes the copies in the %s cache directory', (name) => {
-  const directory = new Directory(Paths.cache, name)
-  directory.create()
-  const copy = new File(directory, 'Connections.csv')
-  copy.write('First Name,Last Name')
+it.each(['shared', 'DocumentPicker', 'ExpoAudio', 'Audio'])(
+  'deletes the copies in the %s cache directory',
+  (name) => {
+    const directory = new Directory(Paths.cache, name)
+    directory.create()
+    const copy = new File(directory, 'Connections.csv')
+    copy.write('First Name,Last Name')
 
-  deleteTemporaryFiles()
+    deleteTemporaryFiles()
 
-  expect(copy.exists).toBe(false)
-})
+    expect(copy.exists).toBe(false)
+  },
+)
