@@ -66,6 +66,7 @@ export function createFakePlatform(network: Network, getDeviceTime: () => number
     secretStorage: createFakeSecretStorage(),
     endedSessionStorage: createFakeSecretStorage(),
     databasePool: null,
+    hasDatabase: (databaseName) => databases.has(databaseName),
     async openConnection(databaseName) {
       const database = databases.get(databaseName) ?? new (await initSqlJs()).Database()
       databases.set(databaseName, database)

@@ -1,9 +1,8 @@
 import { randomUUID } from 'expo-crypto'
-import { addNetworkStateListener } from 'expo-network'
 import { deleteDatabaseAsync } from 'expo-sqlite'
-import { AppState } from 'react-native'
 
 import { openBlobStore } from '@/services/blobs/openBlobStore'
+import { hasDatabaseFile } from '@/services/database/hasDatabaseFile'
 import { openSqliteConnection } from '@/services/database/openSqliteConnection'
 import { deleteTemporaryFiles } from '@/services/device/files/temporaryFiles'
 import { createSpeechService } from '@/services/device/speech/createSpeechService'
@@ -12,17 +11,7 @@ import { acquireInstanceLock } from './acquireInstanceLock'
 import { databasePool } from './databasePool'
 import type { Platform } from './platform'
 import { createSecretStorage } from './secretStorage'
-
-function subscribeToResume(listener: () => void): () => void {
-  const networkSubscription = addNetworkStateListener(listener)
-  const appStateSubscription = AppState.addEventListener('change', (state) => {
-    if (state === 'active') listener()
-  })
-  return () => {
-    networkSubscription.remove()
-    appStateSubscription.remove()
-  }
-}
+import { subscribeToResume } from './subscribeToResume'
 
 export type DevicePlatformOptions = {
   apiBaseUrl: string
@@ -40,6 +29,7 @@ export function createDevicePlatform({
     secretStorage: createSecretStorage('warmlist.session'),
     endedSessionStorage: createSecretStorage('warmlist.endedSessions'),
     databasePool,
+    hasDatabase: hasDatabaseFile,
     openConnection: openSqliteConnection,
     deleteDatabase: deleteDatabaseAsync,
     openBlobStore,

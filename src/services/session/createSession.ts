@@ -13,7 +13,7 @@ import {
 import type { CreateSessionData } from '@/types/generated'
 
 import { createEndedSessions } from './endedSessions'
-import { openAccount, type Account, type Credentials } from './openAccount'
+import { getDatabaseName, openAccount, type Account, type Credentials } from './openAccount'
 import type { Platform } from './platform'
 import { eraseOldestStoredAccount, eraseStoredAccount, evictSyncedAccounts } from './storedAccounts'
 
@@ -87,15 +87,26 @@ export function createSession(platform: Platform): Session {
     replaceState({ status: 'signedIn', account, needsOnboarding })
   }
 
+  /** The iOS keychain outlives an uninstall, so a token whose database is gone is revoked. */
+  async function readStoredCredentials(): Promise<Credentials | null> {
+    const storedValue = await platform.secretStorage.read()
+    if (storedValue === null) return null
+    const credentials = credentialsSchema.parse(JSON.parse(storedValue))
+    if (platform.hasDatabase(getDatabaseName(credentials.userId))) return credentials
+    await endedSessions.add({ token: credentials.token })
+    await platform.secretStorage.clear()
+    return null
+  }
+
   async function restoreSession(): Promise<void> {
     if (!hasInstanceLock) {
       await platform.acquireInstanceLock(() => replaceState({ status: 'openInAnotherTab' }))
       hasInstanceLock = true
     }
+    const credentials = await readStoredCredentials()
     endedSessions.requestRevocation()
-    const storedValue = await platform.secretStorage.read()
-    if (storedValue === null) replaceState({ status: 'signedOut' })
-    else await activateAccount(credentialsSchema.parse(JSON.parse(storedValue)), false)
+    if (credentials) await activateAccount(credentials, false)
+    else replaceState({ status: 'signedOut' })
   }
 
   function signInWithToken(token: string): Promise<void> {

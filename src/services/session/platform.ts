@@ -27,6 +27,7 @@ export type Platform = {
   secretStorage: SecretStorage
   endedSessionStorage: SecretStorage
   databasePool: DatabasePool | null
+  hasDatabase: (databaseName: string) => boolean
   openConnection: (databaseName: string) => Promise<SqlConnection>
   deleteDatabase: (databaseName: string) => Promise<void>
   openBlobStore: (userId: string) => BlobStore
