@@ -128,3 +128,11 @@ it('leaves out all-day events and those without guests', async () => {
 it('reads nothing when no calendar has a given id', async () => {
   expect(await readEvents(IOS_CALENDAR, [buildNativeEvent([GUEST])], ['removed'])).toEqual([])
 })
+
+it('names an Android calendar that has no title or account', async () => {
+  mockGetCalendars.mockResolvedValue([{ ...ANDROID_CALENDAR, title: null, source: null }])
+
+  expect(await createPhoneCalendarService().listCalendars()).toMatchObject([
+    { title: 'Calendar', accountName: 'This phone' },
+  ])
+})

@@ -3,6 +3,7 @@ import type * as ExpoCalendar from 'expo-calendar'
 
 import type { PhoneAttendee, PhoneEvent } from '@/types/generated'
 
+import { listReadableEvents } from './listReadableEvents'
 import { readAttendees, toPhoneEvent, toPhoneCalendar } from './nativeRecords'
 import type { CalendarPermission, PhoneCalendarService } from './phoneCalendarService'
 
@@ -22,12 +23,12 @@ function toPermission(response?: ExpoCalendar.PermissionResponse): CalendarPermi
 
 async function readCalendarEvents(
   calendar: ExpoCalendar.ExpoCalendar,
-  { start, end }: { start: Date; end: Date },
+  range: { start: Date; end: Date },
 ): Promise<PhoneEvent[]> {
   const events: PhoneEvent[] = []
   // The occurrences of a series share their id and attendees, except those detached on iOS.
   const attendeesByEventId = new Map<string, PhoneAttendee[]>()
-  for (const event of await calendar.listEvents(start, end)) {
+  for (const event of await listReadableEvents(calendar, range)) {
     if (event.allDay) continue
     const cachedAttendees = event.isDetached ? undefined : attendeesByEventId.get(event.id)
     const attendees = cachedAttendees ?? (await readAttendees(event, calendar))

@@ -15,12 +15,13 @@ type NativeAttendee = Partial<Pick<ExpoCalendarAttendee, 'name' | 'email' | 'url
 const CANCELLED_STATUSES = ['cancelled', 'canceled']
 const RESOURCE_TYPES = ['room', 'resource']
 
+/** Despite its types, expo-calendar gives null for an Android calendar's missing name or account. */
 export function toPhoneCalendar(calendar: ExpoCalendar): PhoneCalendar {
   const { id, title, source, accessLevel, allowsModifications } = calendar
   return {
     id,
-    title,
-    accountName: source.name,
+    title: title || 'Calendar',
+    accountName: source?.name || 'This phone',
     // Only Android reports an access level.
     isOwned: accessLevel ? accessLevel === 'owner' : allowsModifications,
   }
@@ -28,7 +29,7 @@ export function toPhoneCalendar(calendar: ExpoCalendar): PhoneCalendar {
 
 /** Android marks no attendee as the user, but names each calendar's account by its address. */
 function listUserEmails({ source, ownerAccount, accessLevel }: ExpoCalendar): string[] {
-  const emails = accessLevel === 'owner' ? [source.name, ownerAccount] : [source.name]
+  const emails = accessLevel === 'owner' ? [source?.name, ownerAccount] : [source?.name]
   return emails.flatMap((email) => email?.toLowerCase() ?? [])
 }
 

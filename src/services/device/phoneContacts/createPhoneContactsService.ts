@@ -1,6 +1,7 @@
 import {
   Contact,
   ContactField,
+  type ContactQueryOptions,
   type ContactsPermissionResponse,
   ContactsSortOrder,
   getPermissionsAsync,
@@ -73,6 +74,32 @@ function toPhoneContact(contact: NativeContact): PhoneContact {
   }
 }
 
+/**
+ * On Android, one date that is not `YYYY-MM-DD` or `--MM-DD`, such as `19780310`, fails every read
+ * that includes it. Reading the dates per contact loses only that contact's dates.
+ */
+async function readContactsWithSeparateDates(
+  options: ContactQueryOptions,
+): Promise<NativeContact[]> {
+  const fields = FIELDS.filter((field) => field !== ContactField.DATES)
+  const contacts = await Contact.getAllDetails(fields, options)
+  return Promise.all(
+    contacts.map(async (contact) => ({
+      ...contact,
+      dates: await new Contact(contact.id).getDates().catch(() => []),
+    })),
+  )
+}
+
+async function readContacts(options: ContactQueryOptions): Promise<NativeContact[]> {
+  try {
+    return await Contact.getAllDetails(FIELDS, options)
+  } catch (error) {
+    if (Platform.OS !== 'android') throw error
+    return readContactsWithSeparateDates(options)
+  }
+}
+
 async function readGroups(): Promise<ContactGroup[]> {
   // Only iOS has groups, and only with access to every contact.
   if (Platform.OS !== 'ios' || toPermission(await getPermissionsAsync()) !== 'granted') return []
@@ -94,7 +121,7 @@ export function createPhoneContactsService(): PhoneContactsService {
     readGroups,
     async readPage(page) {
       const options = { ...page, sortOrder: ContactsSortOrder.GivenName }
-      return (await Contact.getAllDetails(FIELDS, options)).map(toPhoneContact)
+      return (await readContacts(options)).map(toPhoneContact)
     },
   }
 }
