@@ -147,6 +147,22 @@ describe('purchasing', () => {
     expect(screen.queryByRole('button', { name: BUY_YEARLY })).toBeNull()
   })
 
+  it('does not offer a second purchase when it opens on an unconfirmed payment', async () => {
+    const billing = createFakeBilling()
+    billing.receipts.push('unconfirmed-receipt')
+    await renderPaywall(undefined, EXHAUSTED_USAGE, {
+      services: { createBillingService: billing.createBillingService },
+      setUpServer(server) {
+        setUpBillingRoutes(server)
+        server.on('POST /billing/receipts', () => buildErrorResponse(503, 'store_unavailable'))
+      },
+    })
+
+    await screen.findByText(/You've paid, but we couldn't confirm it yet/)
+
+    expect(screen.queryByRole('button', { name: /Get Pro/ })).toBeNull()
+  })
+
   it('confirms an upgrade that was made on another device', async () => {
     const { server } = await renderPaywall()
 

@@ -1,14 +1,20 @@
-import { useEffect, useMemo } from 'react'
+import { useEffect } from 'react'
 
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import type { BillingService } from '@/services/billing/billingService'
 import { restorePlanLimitedEdits } from '@/services/billing/restorePlanLimitedEdits'
+import type { Account } from '@/services/session/openAccount'
+
+// Shared, so that a purchase that the paywall cannot confirm is retried after it closes.
+const billingServices = new WeakMap<Account, BillingService>()
 
 export function useBillingService(): BillingService {
   const account = useAccount()
   const { createBillingService } = useServices()
-  return useMemo(() => createBillingService(account), [createBillingService, account])
+  const billing = billingServices.get(account) ?? createBillingService(account)
+  billingServices.set(account, billing)
+  return billing
 }
 
 /**

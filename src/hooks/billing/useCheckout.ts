@@ -38,6 +38,14 @@ export function useCheckout(): Checkout {
     enabled: billing.store !== null,
   })
 
+  // The paywall may have been closed on a payment that is still unconfirmed.
+  const { data: heldOutcome } = useQuery({
+    queryKey: ['heldPurchases'],
+    queryFn: billing.confirmHeldPurchases,
+    enabled: billing.store !== null,
+    gcTime: 0,
+  })
+
   const purchase = useMutation({
     mutationFn: billing.purchase,
     onMutate: () => setResult(null),
@@ -54,8 +62,8 @@ export function useCheckout(): Checkout {
 
   return {
     products,
-    result,
-    isAwaitingConfirmation: purchase.data === 'unconfirmed',
+    result: result ?? (heldOutcome ? { status: heldOutcome } : null),
+    isAwaitingConfirmation: purchase.data === 'unconfirmed' || heldOutcome === 'unconfirmed',
     isPurchasing: purchase.isPending,
     isRestoring: restore.isPending,
     purchase: (productId) => purchase.mutate(productId),

@@ -16,6 +16,9 @@ export type BillingService = {
   /** Returns the last synced plan, so it works offline. */
   getPlan: () => Promise<Plan>
   getProducts: () => Promise<StoreProduct[]>
+  /** Submits what the store already holds. Null if that is nothing, or only ended subscriptions. */
+  confirmHeldPurchases: () => Promise<PurchaseOutcome | null>
+  /** Charges only if the store holds no subscription. */
   purchase: (productId: string) => Promise<PurchaseOutcome>
   /** Submits the subscriptions of the device's store account, and returns the resulting plan. */
   restore: () => Promise<Plan>

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native'
+import { AppState } from 'react-native'
 
 import { buildUser } from '@test/builders'
 import { addCleanup } from '@test/cleanups'
@@ -56,6 +57,41 @@ it('starts no purchase for an account that is already pro', async () => {
   expect(store.receipts).toEqual([])
 })
 
+it('sells nothing while an earlier payment is unconfirmed', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  server.on('POST /billing/receipts', () => buildErrorResponse(503, 'store_unavailable'))
+  await billing.purchase(PRODUCT_ID)
+
+  expect(await billing.purchase('warmlist.pro.yearly')).toBe('unconfirmed')
+  expect(store.receipts).toHaveLength(1)
+})
+
+it('upgrades with the subscription that the store holds, and sells no other', async () => {
+  const { billing, store } = await createBillingDevice()
+  store.receipts.push('earlier-receipt')
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('purchased')
+  expect(store.receipts).toEqual(['earlier-receipt'])
+})
+
+it('sells nothing while an earlier payment awaits approval', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  store.receipts.push('pending-token')
+  server.on('POST /billing/receipts', () => buildErrorResponse(422, 'purchase_pending'))
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('pending')
+  expect(store.receipts).toEqual(['pending-token'])
+})
+
+it('sells a subscription when the held one has expired', async () => {
+  const { billing, server, store } = await createBillingDevice()
+  store.receipts.push('expired-receipt')
+  store.outcome = 'cancel'
+  server.on('POST /billing/receipts', () => buildErrorResponse(422, 'purchase_expired'))
+
+  expect(await billing.purchase(PRODUCT_ID)).toBe('cancelled')
+})
+
 it('reports a plan change and no other change of the user', async () => {
   const { account, billing, server } = await createBillingDevice()
   const listener = jest.fn()
@@ -85,6 +121,32 @@ describe('watchPurchases', () => {
     store.receipts.push('interrupted-receipt')
 
     addCleanup(billing.watchPurchases())
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+
+  it('keeps retrying a payment that the server could not verify', async () => {
+    const { billing, server } = await createBillingDevice()
+    addCleanup(billing.watchPurchases())
+    server.on('POST /billing/receipts', () => buildErrorResponse(503, 'store_unavailable'))
+    await billing.purchase(PRODUCT_ID)
+    await waitFor(() =>
+      expect(server.getRequests('POST /billing/receipts').length).toBeGreaterThan(1),
+    )
+
+    setUpBillingRoutes(server)
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+
+  it('submits a purchase that was made while the app was in the background', async () => {
+    const addEventListener = jest.spyOn(AppState, 'addEventListener')
+    const { billing, store } = await createBillingDevice()
+    addCleanup(billing.watchPurchases())
+    await billing.restore()
+    store.receipts.push('resubscription-token')
+
+    addEventListener.mock.calls.forEach(([, listener]) => listener('active'))
 
     await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
   })

@@ -1,21 +1,18 @@
 import { PRO_PRODUCT_IDS } from '@/constants/plans'
-import { ApiError, hasErrorCode } from '@/services/api/ApiError'
+import { hasErrorCode } from '@/services/api/ApiError'
 import type { Account } from '@/services/session/openAccount'
 
 import type { BillingService, Plan, PurchaseOutcome, StoreBillingModule } from './billingService'
 import { readPlan, subscribeToPlan } from './planObserver'
-
-/** The server has recorded these outcomes, so the store need not deliver the receipt again. */
-const FINAL_REFUSAL_CODES = ['purchase_expired', 'purchase_refunded']
-
-function isFinalRefusal(error: unknown): boolean {
-  return FINAL_REFUSAL_CODES.some((code) => hasErrorCode(error, code))
-}
+import { createReceiptSubmitter, isFinalRefusal, isTemporaryFailure } from './receiptSubmitter'
 
 export function createBillingService(
   storeModule: StoreBillingModule | null,
-  { api, database, sync, userId }: Account,
+  account: Account,
 ): BillingService {
+  const { api, database, sync, userId } = account
+  const submitter = createReceiptSubmitter(getStore, account)
+
   function getStore(): StoreBillingModule {
     if (!storeModule) throw new Error('the StoreBilling module is not part of this build')
     return storeModule
@@ -27,71 +24,50 @@ export function createBillingService(
     return data.plan
   }
 
-  /** Leaves the purchase unfinished on any other failure, so that the store delivers it again. */
-  async function submitReceipt(receipt: string): Promise<void> {
-    const store = getStore()
-    try {
-      await api.submitReceipt({ body: { store: store.store, receipt } })
-    } catch (error) {
-      if (isFinalRefusal(error)) await store.finishPurchase(receipt)
-      throw error
-    }
-    sync.requestSync()
-    await store.finishPurchase(receipt)
+  async function confirmHeldPurchases(): Promise<PurchaseOutcome | null> {
+    const receipts = await getStore().getReceipts()
+    const errors = await submitter.submitReceipts(receipts)
+    if (errors.length < receipts.length) return 'purchased'
+    const openErrors = errors.filter((error) => !isFinalRefusal(error))
+    return openErrors.length > 0 ? toOutcome(openErrors[0]) : null
   }
 
-  async function submitCurrentReceipts(): Promise<unknown[]> {
-    const results = await Promise.allSettled((await getStore().getReceipts()).map(submitReceipt))
-    return results.flatMap((result) => (result.status === 'rejected' ? [result.reason] : []))
+  /** Leaves an unconfirmed payment to the background retries. */
+  function toOutcome(submissionError: unknown): PurchaseOutcome {
+    if (hasErrorCode(submissionError, 'purchase_pending')) return 'pending'
+    if (!isTemporaryFailure(submissionError)) throw submissionError
+    submitter.requestRetry()
+    return 'unconfirmed'
   }
 
   async function purchase(productId: string): Promise<PurchaseOutcome> {
     // Nobody is charged while the server is unreachable, or twice after upgrading elsewhere.
     if ((await fetchPlan()) === 'pro') return 'purchased'
+    // Play would sell the other product beside the one that it already holds.
+    const heldOutcome = await confirmHeldPurchases()
+    if (heldOutcome) return heldOutcome
     const result = await getStore().purchase(productId, userId)
     if (result.status !== 'purchased') return result.status
-    try {
-      await submitReceipt(result.receipt)
-      return 'purchased'
-    } catch (error) {
-      if (hasErrorCode(error, 'purchase_pending')) return 'pending'
-      if (error instanceof ApiError && !error.isRefusal) return 'unconfirmed'
-      throw error
-    }
+    const errors = await submitter.submitReceipts([result.receipt])
+    return errors.length > 0 ? toOutcome(errors[0]) : 'purchased'
   }
 
   async function restore(): Promise<Plan> {
     await getStore().syncPurchases()
-    const errors = await submitCurrentReceipts()
+    const errors = await submitter.submitReceipts(await getStore().getReceipts())
     const plan = await fetchPlan()
     if (plan === 'free' && errors.length > 0) throw errors[0]
     return plan
-  }
-
-  function watchPurchases(): () => void {
-    if (!storeModule) return () => undefined
-    // Nobody waits for these submissions. A failed one is repeated on reconnection or next launch.
-    const submitInBackground = () => void submitCurrentReceipts().catch(() => undefined)
-    const subscription = storeModule.addListener('onReceipt', ({ receipt }) => {
-      submitReceipt(receipt).catch(() => undefined)
-    })
-    const unsubscribeFromSync = sync.status.subscribe((status, previousStatus) => {
-      if (previousStatus.isOffline && !status.isOffline) submitInBackground()
-    })
-    submitInBackground()
-    return () => {
-      subscription.remove()
-      unsubscribeFromSync()
-    }
   }
 
   return {
     store: storeModule?.store ?? null,
     getPlan: () => readPlan(database),
     getProducts: () => getStore().getProducts(Object.values(PRO_PRODUCT_IDS)),
+    confirmHeldPurchases,
     purchase,
     restore,
     onPlanChange: (listener) => subscribeToPlan(database, listener),
-    watchPurchases,
+    watchPurchases: () => (storeModule ? submitter.watchStore() : () => undefined),
   }
 }
