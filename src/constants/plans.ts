@@ -13,9 +13,3 @@ export const SUBSCRIPTION_MANAGEMENT_URLS = {
 
 /** For the paywall's text, which also shows offline. The server enforces the limits. */
 export const FREE_LIMITS = { contacts: 50, draftsPerDay: 3, voiceExtractionsPerMonth: 5 } as const
-
-/** Both stores require these links beside a subscription's price. They are build settings. */
-export const LEGAL_LINKS = [
-  { label: 'Terms', url: process.env.EXPO_PUBLIC_TERMS_URL },
-  { label: 'Privacy', url: process.env.EXPO_PUBLIC_PRIVACY_URL },
-]

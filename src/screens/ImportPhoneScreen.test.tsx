@@ -73,6 +73,25 @@ it.each([
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen()
 })
 
+it('says what is read and uploaded before it asks for permission', async () => {
+  const phoneContacts = createFakePhoneContactsService()
+  await renderWizard(phoneContacts)
+
+  await screen.findByText(
+    /reads the names, emails, phone numbers.* uploads them to your Warmlist account/,
+  )
+
+  expect(phoneContacts.permission).toBe('undetermined')
+})
+
+it('shows "Permission needed" after the user refuses the prompt', async () => {
+  await renderWizard(createFakePhoneContactsService({ promptResult: 'denied' }))
+
+  await pressButton('Continue')
+
+  expect(await screen.findByText('Permission needed')).toBeOnTheScreen()
+})
+
 it('reads again on Retry after the address book failed', async () => {
   const phoneContacts = createFakePhoneContactsService({ permission: 'granted', contacts: [MAYA] })
   jest.spyOn(phoneContacts, 'readPage').mockRejectedValueOnce(new Error('provider failure'))

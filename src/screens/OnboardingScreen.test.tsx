@@ -101,14 +101,23 @@ it('refers to the phone app where contacts are unavailable', async () => {
   expect(await screen.findByText('Connect these in Warmlist on your phone')).toBeOnTheScreen()
 })
 
+it('opens the phone contacts wizard before the system asks for permission', async () => {
+  const phoneContacts = createFakePhoneContactsService()
+  const { getCurrentRoute } = await renderOnboarding({ services: { phoneContacts } })
+
+  await pressButton('Connect: Phone contacts')
+
+  expect(getCurrentRoute()?.name).toBe('ImportPhone')
+  expect(phoneContacts.permission).toBe('undetermined')
+})
+
 describe('phone contacts refused', () => {
   async function refusePermission() {
-    const phoneContacts = createFakePhoneContactsService({ promptResult: 'denied' })
+    const phoneContacts = createFakePhoneContactsService({ permission: 'denied' })
     const device = await renderOnboarding({
       services: { phoneContacts },
       records: { sourceConnections: [buildSourceConnection({ createdCount: 42 })] },
     })
-    await pressButton('Connect: Phone contacts')
     await screen.findByText('Permission needed')
     return { ...device, phoneContacts }
   }

@@ -1,4 +1,5 @@
 import { PlanUsageSection } from '@/components/billing/PlanUsageSection'
+import { LegalLinks } from '@/components/legal/LegalLinks'
 import { AccountSection } from '@/components/settings/AccountSection'
 import { DataSection } from '@/components/settings/DataSection'
 import { PreferencesSection } from '@/components/settings/PreferencesSection'
@@ -32,6 +33,7 @@ export function SettingsScreen() {
       )}
       <DataSection />
       <AccountSection />
+      <LegalLinks />
     </Screen>
   )
 }

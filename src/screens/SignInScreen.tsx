@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { LegalLinks } from '@/components/legal/LegalLinks'
 import { Button } from '@/components/shared/buttons/Button'
 import { AppText } from '@/components/shared/content/AppText'
 import { Wordmark } from '@/components/shared/content/Wordmark'
@@ -55,6 +56,7 @@ export function SignInScreen({ accessory }: { accessory?: ReactNode }) {
           <AppText variant="caption" style={styles.footnote}>
             New here? Signing in creates your account.
           </AppText>
+          <LegalLinks />
         </View>
       </View>
       <SignInSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />

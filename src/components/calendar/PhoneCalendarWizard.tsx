@@ -42,7 +42,7 @@ export function PhoneCalendarWizard({ onChangeMethod }: { onChangeMethod: () => 
         <EmptyState
           icon={icon}
           title="Let Warmlist read your calendar"
-          message="Your phone will ask for full access. Warmlist only reads, and you choose which calendars."
+          message="Warmlist uploads the times, titles and guests of meetings in the calendars you choose to your Warmlist account. Your phone will ask for full access, but Warmlist only reads."
         >
           <Button label="Continue" onPress={requestPermission} />
         </EmptyState>

@@ -1,10 +1,13 @@
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 
 import { WizardStep } from '@/components/imports/WizardStep'
 import { Button } from '@/components/shared/buttons/Button'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { SOURCES } from '@/constants/sources'
+
+// Both stores require this text before the system's prompt.
+const DISCLOSURE = `Warmlist reads the names, emails, phone numbers, jobs, addresses, links, birthdays and ${Platform.OS === 'ios' ? 'lists' : 'notes'} in your contacts. When you tap Import, it uploads them to your Warmlist account to build your follow-up list. Nobody is messaged, and nothing on your phone changes.`
 
 type PhonePermissionStepProps = {
   permission: 'undetermined' | 'denied' | 'unavailable' | undefined
@@ -24,11 +27,7 @@ export function PhonePermissionStep({ permission, onRequest }: PhonePermissionSt
         />
       )}
       {permission === 'undetermined' && (
-        <EmptyState
-          icon={icon}
-          title="Bring in your phone contacts"
-          message="Your phone will ask whether Warmlist may read them."
-        >
+        <EmptyState icon={icon} title="Bring in your phone contacts" message={DISCLOSURE}>
           <Button label="Continue" onPress={onRequest} />
         </EmptyState>
       )}

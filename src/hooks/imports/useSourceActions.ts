@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { useMutation } from '@tanstack/react-query'
 
 import { SOURCES } from '@/constants/sources'
-import { useContactsPermission } from '@/hooks/imports/useContactsPermission'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
@@ -34,13 +33,12 @@ export function useSourceActions(): SourceActions {
   const navigation = useNavigation()
   const confirm = useConfirm()
   const { showError, showSnackbar } = useSnackbar()
-  const { requestPermission } = useContactsPermission()
 
-  async function openWizard(kind: SourceKind) {
+  function openWizard(kind: SourceKind) {
     if (kind === 'network') navigation.navigate('ImportFile', { origin: 'linkedin' })
     else if (kind === 'crm_csv') navigation.navigate('ImportFile', { origin: 'crm' })
     else if (isAccountKind(kind)) navigation.navigate('ConnectAccount', { kind })
-    else if ((await requestPermission()) !== 'denied') navigation.navigate('ImportPhone')
+    else navigation.navigate('ImportPhone')
   }
 
   const { mutate: refreshAccount } = useMutation({
@@ -55,7 +53,7 @@ export function useSourceActions(): SourceActions {
 
   function retrySource(connection: SourceConnection) {
     const accountKind = getAccountKind(connection)
-    if (!accountKind) openWizard(connection.kind).catch(showError)
+    if (!accountKind) openWizard(connection.kind)
     else if (needsNewAccountDetails(connection.error)) changeAccount(accountKind)
     else refreshAccount(accountKind)
   }
@@ -89,7 +87,7 @@ export function useSourceActions(): SourceActions {
   }
 
   return {
-    openWizard: (kind) => void openWizard(kind).catch(showError),
+    openWizard,
     openResult: (importId) => navigation.navigate('ImportResult', { importId }),
     openVcardWizard: () => navigation.navigate('ImportFile', { origin: 'vcard' }),
     changeAccount,
