@@ -3,6 +3,28 @@ const { defineConfig, globalIgnores } = require('eslint/config')
 const typescriptEslint = require('typescript-eslint')
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**']
+const APP_FILES = ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}']
+
+const DEV_FLAG = {
+  name: '__DEV__',
+  message: 'Pass fakes in from the dev entry instead of branching.',
+}
+
+// Node and browsers have these, so no test fails on them.
+const HERMES_MESSAGE = "Hermes, the phones' JavaScript engine, lacks it."
+const GLOBALS_MISSING_IN_HERMES = [{ name: 'crypto' }, { name: 'Buffer' }]
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'globalThis', property: 'crypto' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+  },
+]
+
+const addHermesMessage = (restriction) => ({ ...restriction, message: HERMES_MESSAGE })
 
 module.exports = defineConfig([
   globalIgnores(['server', 'dist', '**/.expo', 'src/types/generated', 'playwright-report']),
@@ -27,7 +49,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', 'App.tsx', 'src/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}'],
+    files: APP_FILES,
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/no-restricted-imports': [
@@ -39,10 +61,19 @@ module.exports = defineConfig([
             'Import each icon from lucide-react-native/icons/<name>: Metro does not tree-shake.',
         },
       ],
+      'no-restricted-globals': ['error', DEV_FLAG],
+    },
+  },
+  {
+    files: [...APP_FILES, 'dev/**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],
+    rules: {
       'no-restricted-globals': [
         'error',
-        { name: '__DEV__', message: 'Pass fakes in from the dev entry instead of branching.' },
+        DEV_FLAG,
+        ...GLOBALS_MISSING_IN_HERMES.map(addHermesMessage),
       ],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES.map(addHermesMessage)],
     },
   },
 ])
