@@ -6,14 +6,34 @@ const APPLICATION_ID = 'com.warmlist.app'
 const BACKGROUND = { light: '#F3EFE7', dark: '#0D1614' }
 const ICON_BACKGROUND = '#14211D'
 const ACCENT = '#FF7A47'
-const MICROPHONE_PERMISSION = 'Warmlist records the voice notes you make after a meeting.'
+const MICROPHONE_PERMISSION =
+  'Warmlist records the voice notes you make after a meeting, and uploads them to your Warmlist account to pick out follow-ups.'
+// `canOpenURL` sees the apps of these schemes only if they are declared. https needs no entry.
+const LINK_SCHEMES = ['mailto', 'sms', 'tel']
+
+/** Outside EAS, only a release build for phones sets the server's address. */
+function isPhoneRelease(projectRoot) {
+  if (projectRoot !== __dirname || process.env.EAS_BUILD_PROFILE === 'development') return false
+  return Boolean(process.env.EAS_BUILD || process.env.WARMLIST_API_URL)
+}
+
+/** Store review requires the two pages, which the app reads in src/constants/legalLinks.ts. */
+function requireReleaseUrls() {
+  const urls = {
+    WARMLIST_API_URL: process.env.WARMLIST_API_URL,
+    EXPO_PUBLIC_PRIVACY_URL: process.env.EXPO_PUBLIC_PRIVACY_URL,
+    EXPO_PUBLIC_TERMS_URL: process.env.EXPO_PUBLIC_TERMS_URL,
+  }
+  for (const [name, url] of Object.entries(urls)) {
+    if (!url?.startsWith('https://')) {
+      throw new Error(`${name} must be an https:// address, got ${url}`)
+    }
+  }
+}
 
 /** Builds the Expo config. `projectRoot` is the repository root, or dev/ for the dev entry. */
 module.exports = ({ projectRoot }) => {
-  const apiUrl = process.env.WARMLIST_API_URL
-  if (process.env.EAS_BUILD && !apiUrl?.startsWith('https://')) {
-    throw new Error(`WARMLIST_API_URL must be an https:// address, got ${apiUrl}`)
-  }
+  if (isPhoneRelease(projectRoot)) requireReleaseUrls()
   const getAssetPath = (name) => path.relative(projectRoot, path.join(__dirname, 'assets', name))
 
   return {
@@ -32,6 +52,7 @@ module.exports = ({ projectRoot }) => {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        LSApplicationQueriesSchemes: LINK_SCHEMES,
       },
     },
     android: {
@@ -52,6 +73,7 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: getAssetPath('favicon.png'), themeColor: BACKGROUND.light },
     plugins: [
+      require.resolve('./modules/backup-exclusion/app.plugin'),
       [
         'expo-audio',
         {
@@ -59,12 +81,24 @@ module.exports = ({ projectRoot }) => {
           enableBackgroundPlayback: false,
         },
       ],
+      [
+        'expo-build-properties',
+        {
+          // An app built with Xcode 27 crashes at launch without the scene life cycle.
+          ios: { enableSceneSupport: true },
+          android: {
+            manifestQueries: {
+              intent: LINK_SCHEMES.map((scheme) => ({ action: 'VIEW', data: { scheme } })),
+            },
+          },
+        },
+      ],
       // expo-calendar reports Android's permission as granted only with WRITE_CALENDAR too, so it stays.
       [
         'expo-calendar',
         {
           calendarPermission:
-            'Warmlist reads the times, titles and guests of your meetings to log them and brief you. It never changes your calendar.',
+            'Warmlist reads the times, titles and guests of your meetings, and uploads them to your Warmlist account to log them and brief you. It never changes your calendar.',
           remindersPermission: false,
         },
       ],
@@ -72,7 +106,7 @@ module.exports = ({ projectRoot }) => {
         'expo-contacts',
         {
           contactsPermission:
-            'Warmlist reads names, contact details, cities and birthdays to build your follow-up list. Nobody is messaged.',
+            'Warmlist reads names, emails, phone numbers, jobs, addresses, links, birthdays and lists, and uploads them to your Warmlist account to build your follow-up list. Nobody is messaged.',
         },
       ],
       ['expo-notifications', { icon: getAssetPath('notification-icon.png'), color: ACCENT }],
@@ -96,6 +130,6 @@ module.exports = ({ projectRoot }) => {
       ],
     ],
     experiments: { baseUrl: '/app' },
-    extra: { apiUrl },
+    extra: { apiUrl: process.env.WARMLIST_API_URL },
   }
 }

@@ -30,7 +30,7 @@ async function startDev(): Promise<void> {
   // Expo starts second, so that it cannot bury the message of a server that fails to start.
   if (!(await waitUntilListening(server, DEV_API_PORT))) return
   superviseProcess(
-    spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev'], {
+    spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev', '--dev-client'], {
       cwd: path.join(__dirname, '..'),
       stdio: 'inherit',
     }),

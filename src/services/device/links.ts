@@ -1,10 +1,19 @@
 import { openBrowserAsync } from 'expo-web-browser'
-import { Linking } from 'react-native'
+import { Linking, Platform } from 'react-native'
 
 import { presentNativeModal } from '@/stores/nativeModalStore'
 
+/** iOS asks before it dials, and reports Cancel as it reports a device that cannot call. */
+async function isCancelledCall(url: string): Promise<boolean> {
+  return Platform.OS === 'ios' && url.startsWith('tel:') && Linking.canOpenURL(url)
+}
+
 export async function openUrl(url: string): Promise<void> {
-  await Linking.openURL(url)
+  try {
+    await Linking.openURL(url)
+  } catch (error) {
+    if (!(await isCancelledCall(url))) throw error
+  }
 }
 
 export async function openWebPage(url: string): Promise<void> {
