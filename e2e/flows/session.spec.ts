@@ -189,3 +189,31 @@ test('a browser whose database pool is already full recovers', async ({
 
   await expect(app.getText('Nobody due today')).toBeVisible()
 })
+
+test('a tab takes the app back after a reload that outlasts the takeover', async ({
+  app,
+  expectedErrors,
+}) => {
+  // The other tab may still hold the database files.
+  expectedErrors.push(/Access Handle|No modification allowed|Invalid VFS state/i)
+  const secondTab = await app.page.context().newPage()
+  await secondTab.goto(app.page.url())
+  await expect(secondTab.getByText('Warmlist is open in another tab')).toBeVisible()
+  await app.page.addInitScript(() => {
+    if (sessionStorage.getItem('isResumed')) return
+    const resumed = new Promise((resolve) => addEventListener('resume', resolve))
+    navigator.locks.request = new Proxy(navigator.locks.request, {
+      apply: (...call) => resumed.then(() => Reflect.apply(...call)),
+    })
+  })
+  await app.page.reload()
+  await expect(secondTab.getByTestId('shortlist-card')).toHaveCount(5)
+
+  await app.page.evaluate(() => {
+    sessionStorage.setItem('isResumed', 'true')
+    dispatchEvent(new Event('resume'))
+  })
+
+  await expect(app.cards).toHaveCount(5)
+  await expect(secondTab.getByText('Warmlist is open in another tab')).toBeVisible()
+})
