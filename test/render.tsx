@@ -48,6 +48,7 @@ const ROUTE_NAMES = [
   'NoteReview',
   'Draft',
   'FollowUps',
+  'Week',
   'Paywall',
   'ActiveContacts',
 ]

@@ -16,6 +16,9 @@ const lightColors = {
   signal: '#6A45B8',
   success: '#0A7355',
   error: '#B3204F',
+  chartBar: '#3C9A7C',
+  chartWarning: '#C2860F',
+  chartNeutral: '#8A9791',
   tabBar: '#14211D',
   onTabBar: '#B9C4BF',
   scrim: '#0D161499',
@@ -39,6 +42,9 @@ const darkColors: Record<ColorName, string> = {
   signal: '#B9A0F2',
   success: '#4FD8AC',
   error: '#FF8FA6',
+  chartBar: '#3C9A7C',
+  chartWarning: '#E5B84E',
+  chartNeutral: '#6B7C75',
   tabBar: '#24352F',
   onTabBar: '#B9C4BF',
   scrim: '#000000B3',
@@ -78,6 +84,7 @@ export const fonts = {
 } as const
 
 export const typography = {
+  figure: { fontFamily: fonts.bold, fontSize: 44, lineHeight: 52, letterSpacing: -2 },
   title: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
   heading: { fontFamily: fonts.bold, fontSize: 21, lineHeight: 26, letterSpacing: -0.6 },
   subheading: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.3 },

@@ -9,6 +9,7 @@ import { meetingsRoutes } from '@/navigation/routes/meetingsRoutes'
 import { notesRoutes } from '@/navigation/routes/notesRoutes'
 import { settingsRoutes } from '@/navigation/routes/settingsRoutes'
 import { syncRoutes } from '@/navigation/routes/syncRoutes'
+import { weekRoutes } from '@/navigation/routes/weekRoutes'
 import type { RootParamList } from '@/types/navigation'
 
 /** The screens that open above the tabs. */
@@ -23,4 +24,5 @@ export const stackRoutes = Object.entries({
   ...notesRoutes,
   ...settingsRoutes,
   ...syncRoutes,
+  ...weekRoutes,
 }) as [keyof RootParamList, RouteDefinition][]

@@ -26,6 +26,7 @@ import { ShortlistCard } from '@/components/today/ShortlistCard'
 import { ShortlistSheets } from '@/components/today/ShortlistSheets'
 import { TodayHeading } from '@/components/today/TodayHeading'
 import { TodaySkeleton } from '@/components/today/TodaySkeleton'
+import { WeekLink } from '@/components/week/WeekLink'
 import { spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useScrollToView } from '@/hooks/shared/useScrollToView'
@@ -55,6 +56,7 @@ export function TodayScreen() {
     entries.filter(({ item }) => states.includes(item.state))
   const openEntries = filterEntries('open')
   const doneEntries = filterEntries('done')
+  const isFinished = entries.length > 0 && openEntries.length === 0
   const isCaughtUp =
     date === today &&
     openEntries.length > 0 &&
@@ -105,6 +107,7 @@ export function TodayScreen() {
             {isCaughtUp && <CaughtUpNotice />}
             {renderLead()}
             <FollowUpStrip onOpenContact={openContact} />
+            {!isFinished && <WeekLink />}
             {openEntries.length > 1 && (
               <Section label="Up next">{renderCards(openEntries.slice(1))}</Section>
             )}

@@ -78,6 +78,10 @@ export type SyncParamList = {
   UnsentChanges: undefined
 }
 
+export type WeekParamList = {
+  Week: undefined
+}
+
 export type RootParamList = {
   /** `next` is the path of the link to open after sign-in. */
   SignIn: { next?: string } | undefined
@@ -91,7 +95,8 @@ export type RootParamList = {
   MeetingsParamList &
   NotesParamList &
   SettingsParamList &
-  SyncParamList
+  SyncParamList &
+  WeekParamList
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
   RootParamList,

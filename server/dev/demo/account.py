@@ -10,14 +10,15 @@ from typing import Any
 
 from dev.demo.briefcase import add_demo_briefcase
 from dev.demo.draft_templates import add_demo_templates
+from dev.demo.history import add_demo_history
 from dev.demo.meetings import add_demo_meetings
 from dev.demo.signals import add_demo_signals
 from dev.demo.sources import add_demo_sources
 from dev.demo.voice_notes import add_demo_voice_notes
 from dev.demo.wins import add_demo_wins
 from warmlist.accounts.service import create_user, find_user
-from warmlist.contacts.due_dates import TIER_CADENCE_DAYS, compute_next_due_date
-from warmlist.contacts.models import Contact, FollowUp, FollowUpOwner, Touch, TouchChannel
+from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.models import Contact, FollowUp, FollowUpOwner, Touch
 from warmlist.core.context import AppContext
 from warmlist.core.users import User
 from warmlist.saved_filters.models import SavedFilter
@@ -52,7 +53,6 @@ FOLLOW_UPS: dict[str, tuple[str, FollowUpOwner, int | None]] = {
     "Emeka Obi": ("Confirm the budget", "contact", 20),
     "Deepa Krishnan": ("Feedback on the proposal", "contact", None),
 }
-CHANNELS: tuple[TouchChannel, ...] = ("meeting", "email", "call")
 
 
 def get_or_create_demo_user(context: AppContext[Services]) -> User:
@@ -66,6 +66,7 @@ def get_or_create_demo_user(context: AppContext[Services]) -> User:
         write = begin_write(session, user.id)
         write.save_row(user)
         contacts = _add_network(write)
+        add_demo_history(write, contacts)
         add_demo_sources(write, contacts)
         add_demo_meetings(write)
         add_demo_templates(write)
@@ -121,7 +122,9 @@ def _build_contact(write: WriteContext, person: dict[str, Any], index: int) -> C
         contact.alternate_phones = [f"+161755501{index:02d}"]
     if person["source"] == "network":
         contact.connected_on = write.today - timedelta(days=450 + 3 * index)
-    contact.last_touch_at = write.now - timedelta(days=int(person["days_since_touch"]))
+    # Touches of one instant would show as one conversation with several people.
+    touch_age = timedelta(days=int(person["days_since_touch"]), milliseconds=index)
+    contact.last_touch_at = write.now - touch_age
     contact.next_due_at = compute_next_due_date(
         contact.last_touch_at, contact.tier, None, write.user.timezone
     )
@@ -132,10 +135,7 @@ def _build_history(
     write: WriteContext, person: dict[str, str], contact: Contact, tags: dict[str, Tag]
 ) -> Iterator[Touch | FollowUp | ContactTag]:
     owner: dict[str, Any] = {"user_id": write.user.id, "contact_id": contact.id}
-    for index, channel in enumerate(CHANNELS):
-        age_days = int(person["days_since_touch"]) + index * (TIER_CADENCE_DAYS[contact.tier] + 4)
-        note = person["note"] if index == 0 else ""
-        yield Touch(**owner, at=write.now - timedelta(age_days), channel=channel, note=note or None)
+    yield Touch(**owner, at=contact.last_touch_at, channel="meeting", note=person["note"] or None)
     for name in filter(None, person["tags"].split(";")):
         yield ContactTag(**owner, tag_id=tags[name].id)
     if contact.name in FOLLOW_UPS:

@@ -43,7 +43,9 @@ export function AppFrame({ state, children }: AppFrameProps) {
 
   // Onboarding is the only flow that does not start from the tabs.
   const tabsRoute = state.routes.find((route) => route.name === 'Tabs')
-  const sidebarRoute = state.routes.findLast(({ name }) => ['FollowUps', 'Settings'].includes(name))
+  const sidebarRoute = state.routes.findLast(({ name }) =>
+    ['FollowUps', 'Week', 'Settings'].includes(name),
+  )
 
   function openNewContactForm() {
     const { name, params } = state.routes[state.index] ?? {}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import ListChecks from 'lucide-react-native/icons/list-checks'
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
@@ -69,6 +70,12 @@ export function Sidebar({ selectedName, onSearch, onAddContact }: SidebarProps) 
         isSelected={selectedName === 'FollowUps'}
         trailing={dueCount > 0 && <Pill label={formatBadgeCount(dueCount)} color="accentText" />}
         onPress={() => navigation.navigate('FollowUps', undefined, { pop: true })}
+      />
+      <SidebarItem
+        label="Your week"
+        icon={ChartColumn}
+        isSelected={selectedName === 'Week'}
+        onPress={() => navigation.navigate('Week', undefined, { pop: true })}
       />
       <View style={styles.status}>
         <UpdateNotice />

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native'
 import PartyPopper from 'lucide-react-native/icons/party-popper'
 import Sunset from 'lucide-react-native/icons/sunset'
 
+import { Button } from '@/components/shared/buttons/Button'
 import { Card } from '@/components/shared/content/Card'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { useNextListText } from '@/hooks/today/useShortlist'
@@ -8,6 +10,7 @@ import { formatCount } from '@/utils/text'
 
 /** Shown when no card of the list of `date` is open any more. */
 export function FinishedCard({ date, doneCount }: { date: string; doneCount: number }) {
+  const navigation = useNavigation()
   const nextList = useNextListText(date)
 
   return (
@@ -22,6 +25,7 @@ export function FinishedCard({ date, doneCount }: { date: string; doneCount: num
       ) : (
         <EmptyState icon={Sunset} title="Nobody left on this list" message={nextList} />
       )}
+      <Button label="See your week" hasArrow onPress={() => navigation.navigate('Week')} />
     </Card>
   )
 }

@@ -1,10 +1,9 @@
 import { addCalendarDays } from '@/utils/time/dates'
+import { DAYS_PER_WEEK } from '@/utils/time/weeks'
 
 import type { OpenFollowUp } from './readOpenFollowUps'
 
 export type DueGroup = 'overdue' | 'thisWeek' | 'later' | 'undated'
-
-const DAYS_PER_WEEK = 7
 
 /** `thisWeek` is the 7 days from `today`, so that a Friday still shows what Monday brings. */
 export function getDueGroup(dueDate: string | null, today: string): DueGroup {

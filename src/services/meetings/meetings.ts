@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns'
-import { eq, gte, inArray, sql } from 'drizzle-orm'
+import { and, eq, gte, inArray, lt, sql } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
@@ -50,6 +50,20 @@ export function buildMeetingQuery(meetingId: string): LocalQuery<Meeting | null>
     tables: ['meetings', 'contacts'],
     read: (database) => readMeeting(database, meetingId),
   }
+}
+
+/** The meetings that start at `startsAt` or later, and before `endsAt`, in order. */
+export async function readMeetingsBetween(
+  database: Queries,
+  startsAt: string,
+  endsAt: string,
+): Promise<Meeting[]> {
+  const records = await database
+    .select()
+    .from(meetings)
+    .where(and(gte(meetings.startsAt, startsAt), lt(meetings.startsAt, endsAt)))
+    .orderBy(meetings.startsAt, meetings.id)
+  return attachAttendees(database, records)
 }
 
 /** The meetings of yesterday and later, in order. A few from the day before can be among them. */

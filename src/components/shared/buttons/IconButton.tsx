@@ -14,6 +14,8 @@ export type IconButtonProps = {
   variant?: 'outlined' | 'filled' | 'plain'
   color?: ColorName
   isDisabled?: boolean
+  /** Acts on each press of a double tap, as a stepper must. */
+  isRepeatable?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -30,6 +32,7 @@ export function IconButton({
   variant = 'outlined',
   color = ICON_COLORS[variant],
   isDisabled,
+  isRepeatable,
   style,
 }: IconButtonProps) {
   const { colors } = useTheme()
@@ -42,6 +45,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, variantStyles[variant], style]}
     >
