@@ -47,6 +47,7 @@ const ROUTE_NAMES = [
   'TypeNote',
   'NoteReview',
   'Draft',
+  'Templates',
   'FollowUps',
   'Week',
   'Paywall',

@@ -3,7 +3,9 @@ import { z } from 'zod'
 
 import {
   zContactFields,
+  zDraftCreation,
   zDraftFields,
+  zDraftTemplateFields,
   zFollowUpFields,
   zTagFields,
   zTouchFields,
@@ -20,6 +22,9 @@ export const MAX_LENGTHS = {
   noteText: zVoiceNoteFields.shape.transcript.maxLength ?? Infinity,
   draftSubject: zDraftFields.shape.subject.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   draftBody: zDraftFields.shape.body.maxLength ?? Infinity,
+  draftTopic: zDraftCreation.shape.topic.unwrap().unwrap().maxLength ?? Infinity,
+  templateName: zDraftTemplateFields.shape.name.maxLength ?? Infinity,
+  templateBody: zDraftTemplateFields.shape.body.maxLength ?? Infinity,
   tagName: zTagFields.shape.name.maxLength ?? Infinity,
   displayName: zUserFields.shape.displayName.maxLength ?? Infinity,
   voiceSample: zUserFields.shape.voiceSample.maxLength ?? Infinity,

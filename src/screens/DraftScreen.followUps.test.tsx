@@ -1,15 +1,23 @@
-import { buildDraft, buildFollowUp } from '@test/builders'
+import { buildFollowUp } from '@test/builders'
 import { pressButton } from '@test/pressButton'
-import { renderDraftScreen } from '@test/renderDraftScreen'
+import { buildGeneratedDraft, renderDraftScreen, serveCurrentDrafts } from '@test/renderDraftScreen'
 import { screen, waitFor } from '@testing-library/react-native'
+
+import type { Draft } from '@/types/drafts'
 
 const DECK = buildFollowUp({ id: 'deck', text: 'Send the deck' })
 const QUOTE = buildFollowUp({ id: 'quote', text: 'Send the quote' })
 const ORDER = buildFollowUp({ id: 'order', text: 'Sign the order', owner: 'contact' })
-const DECK_DRAFT = buildDraft({ followUpId: 'deck', body: 'Here is the deck', isGenerated: true })
+const DECK_DRAFT = buildGeneratedDraft({ followUpId: 'deck', body: 'Here is the deck' })
+
+function reopenDraft(draft: Draft) {
+  const records = { followUps: [DECK], drafts: [draft] }
+  return renderDraftScreen({ records, setUpServer: serveCurrentDrafts })
+}
 
 async function sendDraft(body: string) {
   await screen.findByDisplayValue(body)
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled())
   await pressButton('Send')
 }
 
@@ -23,7 +31,7 @@ it('ticks only the follow-up that the draft is about', async () => {
 })
 
 it('ticks the follow-up that the assistant chose', async () => {
-  await renderDraftScreen({ records: { followUps: [DECK], drafts: [DECK_DRAFT] } })
+  await reopenDraft(DECK_DRAFT)
 
   await sendDraft('Here is the deck')
 
@@ -31,14 +39,14 @@ it('ticks the follow-up that the assistant chose', async () => {
 })
 
 it('reminds the user to add what they owe to a reopened draft', async () => {
-  await renderDraftScreen({ records: { followUps: [DECK], drafts: [DECK_DRAFT] } })
+  await reopenDraft(DECK_DRAFT)
 
   expect(await screen.findByText(/add it before you send/)).toBeOnTheScreen()
 })
 
 it('does not tick a follow-up that the draft only promises', async () => {
   const draft = { ...DECK_DRAFT, body: 'I still owe you the deck', isPromise: true }
-  await renderDraftScreen({ records: { followUps: [DECK], drafts: [draft] } })
+  await reopenDraft(draft)
 
   await sendDraft('I still owe you the deck')
 

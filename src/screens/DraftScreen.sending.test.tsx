@@ -6,11 +6,9 @@ import {
   buildUser,
   TEST_DATE,
 } from '@test/builders'
-import { buildErrorResponse } from '@test/fakes/fakeHttp'
-import type { FakeServer } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import { renderApp } from '@test/renderApp'
-import { renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import { refuseDrafts, renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -18,12 +16,6 @@ const TODAY_RECORDS = {
   contacts: [buildContact({ id: 'contact-1', email: 'maya@example.com' })],
   shortlists: [buildShortlist({ id: 'shortlist-1', date: TEST_DATE })],
   shortlistItems: [buildShortlistItem({ shortlistId: 'shortlist-1' })],
-}
-
-function refuseDrafts(server: FakeServer) {
-  server.on('POST /drafts', () =>
-    buildErrorResponse(402, 'plan_limit_reached', { limit: 'drafts' }),
-  )
 }
 
 it('opens the mail composer with the draft', async () => {

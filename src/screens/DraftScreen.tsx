@@ -12,12 +12,10 @@ import { useGoBack } from '@/hooks/navigation/useGoBack'
 import type { RootScreenProps } from '@/types/navigation'
 
 export function DraftScreen({ route }: RootScreenProps<'Draft'>) {
-  const { contactId, signalId, followUpId } = route.params
-  const sources = useDraftSources({ contactId, signalId, followUpId })
+  const sources = useDraftSources(route.params)
   const goBack = useGoBack()
 
-  if (sources.data)
-    return <DraftComposer key={`${contactId}/${signalId}/${followUpId}`} {...sources.data} />
+  if (sources.data) return <DraftComposer key={JSON.stringify(route.params)} {...sources.data} />
 
   return (
     <Screen header={<StackHeader title="Draft" />}>

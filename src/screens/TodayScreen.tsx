@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
+import { OutreachPrompt } from '@/components/drafts/OutreachPrompt'
 import { ContactSuggestionsSection } from '@/components/meetings/ContactSuggestionsSection'
 import { TodayMeetings } from '@/components/meetings/TodayMeetings'
 import { NotesToReview } from '@/components/notes/NotesToReview'
@@ -124,6 +125,7 @@ export function TodayScreen() {
             {expandedEntry && <ShortcutHints hints={SHORTLIST_SHORTCUT_HINTS} />}
           </View>
           <ShortlistSheets actions={actions} />
+          <OutreachPrompt />
         </Screen>
       }
       detail={

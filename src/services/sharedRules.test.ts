@@ -1,10 +1,12 @@
 // The server's tests/rules/test_shared_rules.py runs the same cases.
+import { buildContact } from '@test/builders'
 import dueDateCases from '@test/fixtures/rule-cases/due-dates.json'
 import emailCases from '@test/fixtures/rule-cases/emails.json'
 import limits from '@test/fixtures/rule-cases/limits.json'
 import phoneNumberCases from '@test/fixtures/rule-cases/phone-numbers.json'
 import profileUrlCases from '@test/fixtures/rule-cases/profile-urls.json'
 import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
+import templateFieldCases from '@test/fixtures/rule-cases/template-fields.json'
 import templateCases from '@test/fixtures/rule-cases/templates.json'
 
 import { MAX_RECORDING_MS } from '@/constants/notes'
@@ -16,8 +18,10 @@ import {
   MAX_MESSAGE_COUNT,
   MESSAGE_HISTORY_DAY_COUNT,
 } from '@/services/imports/importLimits'
+import { getFieldValues } from '@/services/templates/fieldValues'
 import { renderTemplate } from '@/services/templates/renderTemplate'
 import type { Tier } from '@/types/contacts'
+import type { TemplateField } from '@/types/drafts'
 import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
 import { computeNextDueDate } from '@/utils/contacts/cadence'
 import { normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
@@ -48,6 +52,10 @@ it.each(searchFoldingCases)('folds $text to $expected', ({ text, expected }) => 
 
 it.each(templateCases)('renders a template with $title', ({ text, values, expected }) => {
   expect(renderTemplate(text, values)).toBe(expected)
+})
+
+it.each(templateFieldCases)('fills $field from $contact', ({ contact, field, expected }) => {
+  expect(getFieldValues(buildContact(contact))[field as TemplateField]).toBe(expected)
 })
 
 it('has the limits that the API schema does not state', () => {

@@ -1,4 +1,5 @@
 import type { Contact, FollowUp } from './contacts'
+import type { DraftCreation } from './generated'
 import type { RecordOf } from './records'
 import type { Signal } from './signals'
 
@@ -6,11 +7,25 @@ export type Draft = RecordOf<'drafts'>
 
 export type DraftChannel = Draft['channel']
 
-export type DraftPurpose =
-  'catch_up' | 'follow_up' | 'thanks' | 'referral' | 'introduction' | 'visit' | 'sympathy'
+export type DraftPurpose = NonNullable<Draft['purpose']>
+
+export type DraftFact = Draft['facts'][number]
+
+export type IntroductionStep = NonNullable<Draft['introductionStep']>
+
+/** The server takes each omitted choice from the parent draft. */
+export type DraftChoices = Pick<
+  DraftCreation,
+  'purpose' | 'factChoices' | 'otherContactId' | 'introductionStep' | 'topic'
+>
 
 /** To whom the user asked for a draft, and about what. */
-export type DraftContext = { contact: Contact; signal: Signal | null; followUp: FollowUp | null }
+export type DraftContext = {
+  contact: Contact
+  signal: Signal | null
+  followUp: FollowUp | null
+  choices: DraftChoices
+}
 
 export type DraftText = { subject: string; body: string }
 
@@ -18,9 +33,20 @@ export type DraftText = { subject: string; body: string }
 export type EditableDraft = DraftText &
   Pick<
     Draft,
-    'id' | 'contactId' | 'followUpId' | 'channel' | 'basedOn' | 'isGenerated' | 'isPromise'
+    | 'id'
+    | 'contactId'
+    | 'followUpId'
+    | 'channel'
+    | 'purpose'
+    | 'otherContactId'
+    | 'introductionStep'
+    | 'facts'
+    | 'isGenerated'
+    | 'isPromise'
   > & {
     isEdited: boolean
+    /** The template that the text came from. It is not stored. */
+    template?: DraftTemplate
   }
 
 export type DraftTemplate = RecordOf<'draftTemplates'>

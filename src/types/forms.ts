@@ -10,6 +10,7 @@ export type FormName =
   | 'transcript'
   | 'item'
   | 'draft'
+  | 'template'
   | 'correction'
   | 'displayName'
   | 'voiceSample'

@@ -37,6 +37,7 @@ export type DraftsParamList = {
     /** The second contact of an introduction, or the one whom `contactId` referred. */
     otherContactId?: string
   }
+  Templates: undefined
 }
 
 export type DuplicatesParamList = {

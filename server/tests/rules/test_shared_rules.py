@@ -8,12 +8,14 @@ from sqlalchemy import literal, select
 from tests.support.rule_cases import load_rule_cases
 from warmlist.briefcase.service import MAX_FILE_BYTES
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.models import Contact
 from warmlist.contacts.normalization import (
     normalize_email,
     normalize_phone_number,
     normalize_profile_url,
 )
 from warmlist.core.search_text import fold_search_text
+from warmlist.draft_templates.field_values import get_field_values
 from warmlist.draft_templates.rendering import render_template
 from warmlist.imports.input_schemas import MAX_MESSAGE_COUNT
 from warmlist.imports.network_messages import HISTORY_LENGTH
@@ -65,6 +67,11 @@ def test_search_folding(context, case):
 @parametrize_cases("templates", id_key="title")
 def test_template_rendering(case):
     assert render_template(case["text"], case["values"]) == case["expected"]
+
+
+@parametrize_cases("template-fields", id_key="field")
+def test_template_field_value(case):
+    assert get_field_values(Contact(**case["contact"]))[case["field"]] == case["expected"]
 
 
 def test_limits_that_the_api_schema_does_not_state():

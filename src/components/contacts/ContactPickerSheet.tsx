@@ -17,6 +17,8 @@ type ContactPickerSheetProps = {
   title: string
   /** The contact that is already picked. The search starts with its first name. */
   pickedContact?: PickedContact
+  /** A contact that cannot be picked. */
+  excludedId?: string
   onPick: (contact: PickedContact) => void
   onClose: () => void
 }
@@ -26,6 +28,7 @@ const MAX_RESULT_COUNT = 25
 export function ContactPickerSheet({
   title,
   pickedContact,
+  excludedId = pickedContact?.id,
   onPick,
   onClose,
 }: ContactPickerSheetProps) {
@@ -33,7 +36,7 @@ export function ContactPickerSheet({
     pickedContact ? getFirstName(pickedContact.name) : '',
   )
   const { data, isPlaceholderData: isStale } = useContactSearch({ searchText }, MAX_RESULT_COUNT)
-  const results = data?.filter(({ id }) => id !== pickedContact?.id)
+  const results = data?.filter(({ id }) => id !== excludedId)
   const { selectedIndex, fieldProps } = useSearchSelection({ searchText, results, isStale, onPick })
   return (
     <Sheet isVisible title={title} isScrollable={false} onClose={onClose}>
@@ -46,7 +49,7 @@ export function ContactPickerSheet({
       />
       {results?.length === 0 && (
         <AppText color="textSecondary" role="status">
-          {`${pickedContact ? 'Nobody else' : 'Nobody'} matches. Try another name, company or email.`}
+          {`${excludedId ? 'Nobody else' : 'Nobody'} matches. Try another name, company or email.`}
         </AppText>
       )}
       {results && results.length > 0 && (

@@ -1,13 +1,18 @@
+import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 
 import { Avatar } from '@/components/shared/content/Avatar'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
+import { SwitchRow } from '@/components/shared/fields/SwitchRow'
+import { useAssistantConsent } from '@/hooks/drafts/useAssistantConsent'
 import type { RecordOf } from '@/types/records'
 
 import { type ProfileSheetName, ProfileSheets } from './ProfileSheets'
 
 export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
+  const navigation = useNavigation()
+  const consent = useAssistantConsent()
   const [openSheet, setOpenSheet] = useState<ProfileSheetName | null>(null)
   return (
     <>
@@ -30,6 +35,15 @@ export function ProfileSection({ user }: { user: RecordOf<'users'> }) {
           hasChevron
           onPress={() => setOpenSheet('tone')}
         />
+        <ListRow title="Templates" hasChevron onPress={() => navigation.navigate('Templates')} />
+        {consent && (
+          <SwitchRow
+            title="Write with an outside AI"
+            subtitle={`Sends what a draft is based on to ${consent.host}`}
+            value={consent.isAllowed}
+            onChange={(isOn) => (isOn ? consent.requestConsent() : consent.withdrawConsent())}
+          />
+        )}
       </RowGroup>
       <ProfileSheets user={user} openSheet={openSheet} onClose={() => setOpenSheet(null)} />
     </>

@@ -5,6 +5,7 @@ import { ItemFormSheet } from '@/components/notes/ItemFormSheet'
 import { TranscriptSheet } from '@/components/notes/TranscriptSheet'
 import { ProfileSheets } from '@/components/settings/ProfileSheets'
 import { TagFormSheet } from '@/components/tags/TagFormSheet'
+import { TemplateFormSheet } from '@/components/templates/TemplateFormSheet'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useRecord } from '@/hooks/data/useRecord'
 import { useUser } from '@/hooks/settings/useUser'
@@ -19,6 +20,7 @@ export function ReopenedFormSheet({ target, onClose }: ReopenedFormSheetProps) {
   const touch = useRecord('touches', recordId).data
   const followUp = useRecord('followUps', recordId).data
   const tag = useRecord('tags', recordId).data
+  const template = useRecord('draftTemplates', recordId).data
   const items = useLocalQuery(buildNoteItemsQuery(voiceNoteId ?? '')).data
   const item = items?.find(({ id }) => id === recordId)
   const note = useRecord('voiceNotes', voiceNoteId ?? recordId).data
@@ -37,6 +39,9 @@ export function ReopenedFormSheet({ target, onClose }: ReopenedFormSheetProps) {
     case 'tag':
       if (recordId && !tag) return null
       return <TagFormSheet {...sheetProps} tag={tag ?? undefined} />
+    case 'template':
+      if (recordId && !template) return null
+      return <TemplateFormSheet {...sheetProps} template={template ?? undefined} />
     case 'item':
       if (recordId && !item) return null
       return note && <ItemFormSheet {...sheetProps} note={note} item={item ?? null} />

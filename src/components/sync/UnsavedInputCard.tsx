@@ -20,6 +20,7 @@ const COLLECTIONS_BY_FORM: Partial<Record<FormName, CollectionName>> = {
   note: 'voiceNotes',
   transcript: 'voiceNotes',
   item: 'extractions',
+  template: 'draftTemplates',
   displayName: 'users',
   voiceSample: 'users',
 }

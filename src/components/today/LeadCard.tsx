@@ -1,12 +1,14 @@
 import Archive from 'lucide-react-native/icons/archive'
 import Check from 'lucide-react-native/icons/check'
 import Clock from 'lucide-react-native/icons/clock'
+import Phone from 'lucide-react-native/icons/phone'
 import Quote from 'lucide-react-native/icons/quote'
 import X from 'lucide-react-native/icons/x'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { IconButton } from '@/components/shared/buttons/IconButton'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Avatar } from '@/components/shared/content/Avatar'
@@ -15,6 +17,7 @@ import { Pill } from '@/components/shared/content/Pill'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { SignalBanner } from '@/components/signals/SignalBanner'
 import { radii, spacing, tierColors } from '@/constants/theme'
+import { useStartCall } from '@/hooks/drafts/useStartCall'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { ShortlistActions } from '@/hooks/today/useShortlistActions'
@@ -22,6 +25,7 @@ import type { EntryDescription } from '@/services/today/describeEntry'
 import type { ShortlistEntry } from '@/services/today/readShortlist'
 import { formatTierWithCadence } from '@/utils/contacts/cadence'
 import { formatPosition } from '@/utils/contacts/contactLabels'
+import { getFirstName } from '@/utils/text'
 
 type LeadCardProps = {
   entry: ShortlistEntry
@@ -39,6 +43,8 @@ const SECONDARY_ACTIONS = [
 /** The expanded card of the shortlist, with everything needed to act on the contact. */
 export function LeadCard({ entry, description, actions, onOpenContact }: LeadCardProps) {
   const { contact, signal, lastNote } = entry
+  const { phone } = contact
+  const startCall = useStartCall()
   const { colors } = useTheme()
   const { isCompact } = useBreakpoint()
   const tierColor = tierColors[contact.tier]
@@ -71,7 +77,22 @@ export function LeadCard({ entry, description, actions, onOpenContact }: LeadCar
       </AppText>
       {signal && <SignalBanner signal={signal} numberOfLines={3} />}
       {lastNote ? <Notice icon={Quote} text={lastNote} numberOfLines={3} /> : null}
-      <Button label="Draft a message" hasArrow onPress={() => actions.openDraft(entry)} />
+      <View style={styles.mainActions}>
+        <Button
+          label="Draft a message"
+          hasArrow
+          style={styles.draftButton}
+          onPress={() => actions.openDraft(entry)}
+        />
+        {phone ? (
+          <IconButton
+            icon={Phone}
+            label={`Call ${getFirstName(contact.name)}`}
+            style={styles.callButton}
+            onPress={() => startCall(contact.id, phone)}
+          />
+        ) : null}
+      </View>
       <ButtonRow>
         {SECONDARY_ACTIONS.map(({ label, icon, action }) => (
           <Button
@@ -112,6 +133,9 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   names: { flex: 1, gap: 1 },
+  mainActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  draftButton: { flex: 1 },
+  callButton: { width: 48, height: 48 },
   archive: { alignSelf: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
   action: { gap: spacing.xs, paddingHorizontal: 5 },
 })

@@ -18,7 +18,7 @@ export function useContactLinks(): ContactLinks {
     // iOS also rejects when the user cancels its call prompt.
     callPhone: (phone) => reportFailure(openUrl(`tel:${phone}`), "The call didn't start."),
     writeEmail: (email) =>
-      reportFailure(openUrl(buildMailUrl(email)), 'No mail app is set up on this device.'),
+      reportFailure(openUrl(buildMailUrl([email])), 'No mail app is set up on this device.'),
     openProfile: (url) => reportFailure(openWebPage(url), "Couldn't open the profile."),
   }
 }

@@ -1,91 +1,142 @@
-import { useMutation } from '@tanstack/react-query'
 import { useEffect, useEffectEvent, useRef, useState } from 'react'
 
 import { useAccount } from '@/hooks/session/useAccount'
 import { useUser } from '@/hooks/settings/useUser'
+import { useConfirm } from '@/hooks/shared/useConfirm'
+import { useToday } from '@/hooks/shared/useToday'
 import { hasErrorCode } from '@/services/api/ApiError'
-import { createBlankDraft, generateDraft } from '@/services/drafts/drafts'
+import { createBlankDraft } from '@/services/drafts/drafts'
 import type { DraftSources } from '@/services/drafts/readDraftSources'
-import type { DraftChannel, DraftText, EditableDraft } from '@/types/drafts'
-import type { DraftCreation } from '@/types/generated'
+import { fillTemplate } from '@/services/templates/templates'
+import type {
+  DraftChannel,
+  DraftChoices,
+  DraftTemplate,
+  DraftText,
+  EditableDraft,
+} from '@/types/drafts'
 
 import { useDraftAutosave } from './useDraftAutosave'
+import { type DraftRequest, useDraftGeneration } from './useDraftGeneration'
+
+const REPLACE_CONFIRMATION = {
+  title: 'Replace your edits?',
+  message: "A new draft takes the place of what you've written.",
+  confirmLabel: 'Replace',
+  cancelLabel: 'Keep mine',
+}
 
 export type DraftEditor = {
   draft: EditableDraft
   isGenerating: boolean
-  /** False for a plan limit, which opens the paywall instead. */
-  hasFailed: boolean
+  /** What the pending request asks for, so that a chip shows its new state at once. */
+  pendingChoices: DraftChoices | null
+  /** Null for a plan limit, which opens the paywall instead. */
+  error: Error | null
   editText: (text: Partial<DraftText>) => void
   selectChannel: (channel: DraftChannel) => void
-  regenerateDraft: () => void
-  flushSave: () => void
+  /** Without `choices`, it regenerates. Like the next two, it asks before it replaces edits. */
+  rewriteDraft: (choices?: DraftChoices) => Promise<void>
+  retryRequest: () => Promise<void>
+  applyTemplate: (template: DraftTemplate) => Promise<void>
+  saveNow: () => void
 }
 
-export function useDraftEditor({ unsentDraft, ...context }: DraftSources): DraftEditor {
-  const { contact, signal, followUp } = context
+export function useDraftEditor(sources: DraftSources): DraftEditor {
+  const { contact, signal, followUp } = sources
   const account = useAccount()
-  const plan = useUser()?.plan
+  const user = useUser()
+  const today = useToday()
+  const confirm = useConfirm()
   const { scheduleSave, flushSave } = useDraftAutosave(contact)
+  const [start] = useState(sources.start)
   const [draft, setDraft] = useState(
-    () => unsentDraft ?? createBlankDraft(account.createId(), context),
+    () => start.draft ?? createBlankDraft(account.createId(), sources, start.channel),
   )
+  // It outlasts a template, so that going back to the assistant uses no quota.
+  const [lastGeneratedId, setLastGeneratedId] = useState<string>()
   // Lets the user switch back to a channel without another request.
-  const draftsByChannel = useRef(new Map(unsentDraft ? [[unsentDraft.channel, unsentDraft]] : []))
-
-  const generation = useMutation({
-    mutationFn: (creation: DraftCreation) => generateDraft(account, creation),
-    onSuccess(generatedDraft) {
-      draftsByChannel.current.set(generatedDraft.channel, generatedDraft)
-      setDraft(generatedDraft)
-    },
+  const draftsByChannel = useRef(new Map<DraftChannel, EditableDraft>())
+  const generation = useDraftGeneration((generatedDraft) => {
+    setLastGeneratedId(generatedDraft.id)
+    setDraft(generatedDraft)
   })
+  const { pendingRequest, failure } = generation
+  const isOwnText = draft.isEdited || draft.template !== undefined
 
-  function requestDraft(channel: DraftChannel) {
+  function requestDraft(changes: Partial<DraftRequest>) {
     flushSave()
-    // A request that timed out may have succeeded, so its retry keeps the id and uses no quota.
-    const failedRequest = generation.isError ? generation.variables : undefined
-    generation.mutate({
-      id: failedRequest?.channel === channel ? failedRequest.id : account.createId(),
+    if (!changes.channel) draftsByChannel.current.clear()
+    generation.requestDraft({
       contactId: contact.id,
-      channel,
+      channel: draft.channel,
       signalId: signal?.id,
       followUpId: followUp?.id,
-      parentDraftId: draft.isGenerated ? draft.id : undefined,
+      parentDraftId: lastGeneratedId ?? start.parentDraftId,
+      ...(lastGeneratedId ? undefined : start.choices),
+      ...changes,
     })
   }
 
-  const isBlank = !draft.isGenerated && !draft.isEdited
-  const fillBlankDraft = useEffectEvent(() => {
-    if (isBlank && !generation.isPending) requestDraft(draft.channel)
+  const updateUntouchedDraft = useEffectEvent(() => {
+    if (user && !isOwnText) requestDraft({ isRefresh: draft.isGenerated || start.isRefresh })
   })
-  // Runs on opening, and again when the user upgrades from the paywall.
+  // Runs on opening, and when something changes that the assistant's text depends on.
   useEffect(() => {
-    if (plan) fillBlankDraft()
-  }, [plan])
+    updateUntouchedDraft()
+  }, [today, user?.plan, user?.displayName, user?.voiceSample, user?.allowedAssistantHost])
 
-  function editText(text: Partial<DraftText>) {
-    const editedDraft = { ...draft, ...text, isEdited: true }
-    setDraft(editedDraft)
-    scheduleSave(editedDraft)
+  async function canReplaceText(): Promise<boolean> {
+    if (pendingRequest) return false
+    return !draft.isEdited || draft.body.trim() === '' || confirm(REPLACE_CONFIRMATION)
   }
 
-  /** Untouched text is swapped for the channel's own form. The user's edits are never replaced. */
+  function changeDraft(changedDraft: EditableDraft) {
+    setDraft(changedDraft)
+    scheduleSave(changedDraft)
+  }
+
+  /** Untouched text is swapped for the channel's own form. The user's text is never replaced. */
   function selectChannel(channel: DraftChannel) {
-    if (channel === draft.channel || generation.isPending) return
-    const keepsText = draft.isEdited || !draft.isGenerated || channel === 'copy'
-    const knownDraft = keepsText ? undefined : draftsByChannel.current.get(channel)
+    if (channel === draft.channel || pendingRequest) return
+    if (isOwnText || !draft.isGenerated) return setDraft({ ...draft, channel })
+    draftsByChannel.current.set(draft.channel, draft)
+    const knownDraft = draftsByChannel.current.get(channel)
     setDraft(knownDraft ?? { ...draft, channel })
-    if (!keepsText && !knownDraft) requestDraft(channel)
+    if (!knownDraft && channel !== 'copy') requestDraft({ channel })
   }
+
+  // A failed refresh of a draft that is shown leaves the user with nothing to retry.
+  const isFailureShown =
+    failure !== null &&
+    !hasErrorCode(failure.error, 'plan_limit_reached') &&
+    !(failure.request.isRefresh && draft.isGenerated) &&
+    !draft.template
 
   return {
     draft,
-    isGenerating: generation.isPending || (isBlank && generation.isIdle),
-    hasFailed: generation.isError && !hasErrorCode(generation.error, 'plan_limit_reached'),
-    editText,
+    isGenerating: pendingRequest !== null || (generation.isIdle && !isOwnText),
+    pendingChoices: pendingRequest,
+    error: isFailureShown ? failure.error : null,
+    editText: (text) => changeDraft({ ...draft, ...text, isEdited: true }),
     selectChannel,
-    regenerateDraft: () => requestDraft(draft.channel),
-    flushSave,
+    async rewriteDraft(choices) {
+      if (await canReplaceText()) requestDraft({ ...choices })
+    },
+    async retryRequest() {
+      if (failure && (await canReplaceText())) {
+        generation.requestDraft({ ...failure.request, channel: draft.channel })
+      }
+    },
+    async applyTemplate(template) {
+      if (!(await canReplaceText())) return
+      flushSave()
+      const blankDraft = createBlankDraft(account.createId(), sources, draft.channel)
+      changeDraft({ ...blankDraft, ...fillTemplate(template, contact), template })
+    },
+    saveNow() {
+      scheduleSave(draft)
+      flushSave()
+    },
   }
 }

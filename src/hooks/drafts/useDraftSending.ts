@@ -1,53 +1,55 @@
 import { useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
-import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
-import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
-import { appendCompletedCount, listCompletionChanges } from '@/services/contacts/followUps'
-import { buildMailUrl, buildSmsUrl } from '@/services/drafts/composerUrls'
-import { markDraftSent } from '@/services/drafts/drafts'
+import { toTouchChannel } from '@/services/drafts/channels'
+import {
+  buildLinkedInUrl,
+  buildMailUrl,
+  buildSmsUrl,
+  buildWhatsAppUrl,
+} from '@/services/drafts/composerUrls'
+import { startOutreach } from '@/services/drafts/pendingOutreach'
 import { isSignalUnanswered } from '@/services/signals/signals'
+import type { Contact } from '@/types/contacts'
 import type { DraftChannel, DraftContext, EditableDraft } from '@/types/drafts'
-import { getFirstName } from '@/utils/text'
 
 export type DraftSending = {
-  /** The channel whose composer or clipboard refused the draft. */
+  /** The channel whose app or clipboard refused the draft. */
   failedChannel: DraftChannel | null
-  /** True from `startSending` until the user answers "Did you send it?". */
-  isConfirmationVisible: boolean
-  isCopied: boolean
-  isConfirming: boolean
-  confirmationError: Error | null
-  /** The follow-ups that `confirmSent` completes. */
-  completedFollowUpIds: string[]
-  setCompletedFollowUpIds: (followUpIds: string[]) => void
+  /** Hands the draft over. `OutreachPrompt` then asks whether it was sent. */
   startSending: (channel: DraftChannel) => Promise<void>
-  confirmSent: () => void
-  denySent: () => void
 }
 
-export function useDraftSending(
-  { contact, signal, followUp }: DraftContext,
-  draft: EditableDraft,
-): DraftSending {
+type SendingContext = Pick<DraftContext, 'contact' | 'signal' | 'followUp'> & {
+  recipients: Contact[]
+}
+
+export function useDraftSending(context: SendingContext, draft: EditableDraft): DraftSending {
+  const { contact, signal, followUp, recipients } = context
   const account = useAccount()
-  const { openUrl, copyText, playSuccessHaptic } = useServices()
-  const { showUndo } = useSnackbar()
-  const goBack = useGoBack()
-  const [attempt, setAttempt] = useState<{ channel: DraftChannel; hasFailed: boolean }>()
-  const [isConfirmationVisible, setIsConfirmationVisible] = useState(false)
-  const [chosenIds, setChosenIds] = useState<string[]>()
-  // Neither asking for what the contact owes nor repeating a promise completes a follow-up.
-  const isFulfilled = followUp?.owner === 'user' && !draft.isPromise
-  const completedFollowUpIds = chosenIds ?? (isFulfilled ? [followUp.id] : [])
+  const { openUrl, copyText } = useServices()
+  const { showError } = useSnackbar()
+  const [failedChannel, setFailedChannel] = useState<DraftChannel | null>(null)
 
   function openChannel(channel: DraftChannel): Promise<void> {
-    if (channel === 'email') return openUrl(buildMailUrl(contact.email, draft))
-    if (channel === 'sms') return openUrl(buildSmsUrl(contact.phone, draft.body, Platform.OS))
-    return copyText(draft.body)
+    const emails = recipients.flatMap(({ email }) => email ?? [])
+    const phones = recipients.flatMap(({ phone }) => phone ?? [])
+    switch (channel) {
+      case 'email':
+        return openUrl(buildMailUrl(emails, draft))
+      case 'sms':
+        return openUrl(buildSmsUrl(phones, draft.body, Platform.OS))
+      case 'whatsapp':
+        // A link cannot address a group.
+        return openUrl(buildWhatsAppUrl(recipients.length > 1 ? null : contact.phone, draft.body))
+      case 'linkedin':
+        return copyText(draft.body).then(() => openUrl(buildLinkedInUrl(contact)))
+      case 'copy':
+        return copyText(draft.body)
+    }
   }
 
   // Not a mutation: browsers allow the clipboard and new windows only directly inside the click.
@@ -55,39 +57,24 @@ export function useDraftSending(
     Keyboard.dismiss()
     try {
       await openChannel(channel)
-      setAttempt({ channel, hasFailed: false })
-      setIsConfirmationVisible(true)
     } catch {
-      setAttempt({ channel, hasFailed: true })
+      return setFailedChannel(channel)
     }
+    setFailedChannel(null)
+    // Neither asking for what the contact owes nor repeating a promise completes a follow-up.
+    const isFulfilled = followUp?.owner === 'user' && !draft.isPromise
+    const isIntroduction = draft.purpose === 'introduction'
+    await startOutreach(account, {
+      contactId: contact.id,
+      channel: toTouchChannel(draft.channel),
+      draftId: draft.id,
+      isCopied: channel === 'copy' || channel === 'linkedin',
+      signalId: isSignalUnanswered(signal, contact) ? signal.id : undefined,
+      followUpId: isFulfilled ? followUp.id : undefined,
+      otherContactId: (isIntroduction && draft.otherContactId) || undefined,
+      introductionStep: (isIntroduction && draft.introductionStep) || undefined,
+    }).catch(showError)
   }
 
-  const confirmation = useExclusiveMutation({
-    async mutationFn() {
-      const completions = await listCompletionChanges(account, [contact.id], completedFollowUpIds)
-      const signalId = isSignalUnanswered(signal, contact) ? signal.id : undefined
-      const { undo } = await markDraftSent(account, draft, completions, signalId)
-      return { undo, completedCount: completions.length }
-    },
-    onSuccess({ undo, completedCount }) {
-      setIsConfirmationVisible(false)
-      playSuccessHaptic()
-      const message = `${getFirstName(contact.name)} marked as contacted`
-      showUndo(appendCompletedCount(message, completedCount), undo)
-      goBack()
-    },
-  })
-
-  return {
-    failedChannel: attempt?.hasFailed ? attempt.channel : null,
-    isConfirmationVisible,
-    isCopied: attempt?.channel === 'copy',
-    isConfirming: confirmation.isPending || confirmation.isSuccess,
-    confirmationError: confirmation.error,
-    completedFollowUpIds,
-    setCompletedFollowUpIds: setChosenIds,
-    startSending,
-    confirmSent: () => confirmation.mutate(),
-    denySent: () => setIsConfirmationVisible(false),
-  }
+  return { failedChannel, startSending }
 }

@@ -10,7 +10,7 @@ import { sortByName, splitFoldedWords } from './searchText'
 export type LocationOption = { key: string; name: string; contactCount: number }
 
 /** LinkedIn writes "Greater Boston Area" and "New York City Metropolitan Area". */
-const AREA_QUALIFIERS = /^greater\s+|(?<!^bay)\s+(?:bay\s+|metropolitan\s+|metro\s+)?area$/gi
+export const AREA_QUALIFIERS = /^greater\s+|(?<!^bay)\s+(?:bay\s+|metropolitan\s+|metro\s+)?area$/gi
 
 /** Maps the key of each comma-separated part of `location` to its name. */
 function parseLocation(location: string): Map<string, string> {

@@ -74,6 +74,7 @@ const FORM_TITLES: Record<FormName, string> = {
   transcript: 'Text of a note',
   item: 'Note item',
   draft: 'Draft',
+  template: 'Template',
   correction: 'Edit of an unsent change',
   displayName: 'Your name',
   voiceSample: 'Tone sample',

@@ -7,6 +7,7 @@ from warmlist.drafts.dependencies import DraftContext
 from warmlist.drafts.factory import get_third_party_host
 from warmlist.drafts.schemas import AssistantResponse, DraftCreation, DraftRecord
 from warmlist.drafts.service import create_generated_draft
+from warmlist.drafts.template_drafts import create_template_draft
 
 router = APIRouter(tags=["drafts"])
 
@@ -17,8 +18,12 @@ def create_draft(
 ) -> DraftRecord:
     """A repeated `id` returns its draft. Regenerate or rewrite with a new `id` and `parentDraftId`.
 
-    With `isRefresh`, the parent itself is returned if it is still current.
+    With `isRefresh`, the parent itself is returned if it is still current. With `templateId`, the
+    user's template is filled instead, which uses no quota.
     """
+    if creation.template_id:
+        draft = create_template_draft(session, user, creation, creation.template_id)
+        return DraftRecord.model_validate(draft)
     is_allowed = get_third_party_host(context.settings) in (None, user.allowed_assistant_host)
     generator = context.services.draft_generator if is_allowed else BuiltInDraftGenerator()
     return DraftRecord.model_validate(create_generated_draft(session, generator, user, creation))

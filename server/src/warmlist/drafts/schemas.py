@@ -3,13 +3,13 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
-from warmlist.core.schemas import ApiSchema, LongText, ShortText
+from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, LongText, ShortText
 from warmlist.drafts.generator import DraftChannel, DraftPurpose, FactKind, IntroductionStep
 from warmlist.sync.base_schemas import ContactChildRecord, WritableFields
 
 MAX_FACT_CHOICE_COUNT = 100
 
-FactId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_:-]{1,64}$")]
+FactId = Annotated[str, StringConstraints(min_length=1, max_length=64), WITHOUT_NUL]
 
 
 class DraftFields(WritableFields):
@@ -66,6 +66,7 @@ class DraftCreation(DraftChoices):
     follow_up_id: UUID | None = None
     parent_draft_id: UUID | None = None
     is_refresh: bool = False
+    template_id: UUID | None = None
 
 
 class AssistantResponse(ApiSchema):

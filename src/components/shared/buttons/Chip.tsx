@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
-import { type ColorName, fonts, radii, spacing } from '@/constants/theme'
+import { type ColorName, fonts, layout, radii, spacing } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 
 type ChipProps = {
@@ -18,6 +18,8 @@ type ChipProps = {
   icon?: LucideIcon
   iconColor?: ColorName
   trailingIcon?: LucideIcon
+  /** `large` is for chips that are a screen's main controls. */
+  size?: 'regular' | 'large'
   accessibilityLabel?: string
 }
 
@@ -27,6 +29,7 @@ export function Chip(props: ChipProps) {
   const contentColor = isSelected ? 'background' : 'textPrimary'
   const style = [
     styles.chip,
+    props.size === 'large' && styles.large,
     isSelected
       ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
       : { backgroundColor: colors.surface, borderColor: colors.outline },
@@ -73,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.sheet,
   },
+  large: { minHeight: layout.touchTarget },
   label: { flexShrink: 1, fontFamily: fonts.medium },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 })

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
-import { radii, spacing } from '@/constants/theme'
+import { layout, radii, spacing } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 
 type SegmentedControlProps<Value> = {
@@ -37,7 +37,6 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-label={option.label}
             aria-checked={isSelected}
-            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && { backgroundColor: colors.textPrimary }]}
           >
@@ -53,14 +52,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', padding: 3, borderWidth: 1, borderRadius: radii.pill },
+  track: { flexDirection: 'row', padding: 2, borderWidth: 1, borderRadius: radii.pill },
   segment: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minHeight: 38,
+    minHeight: layout.touchTarget,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },

@@ -8,6 +8,8 @@ import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 
 export type MenuAction = {
+  /** Needed where two labels can be equal. */
+  key?: string
   label: string
   icon: LucideIcon
   onPress: () => void
@@ -35,14 +37,15 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
   return (
     <Sheet key={selectionCount} {...sheetProps}>
       <RowGroup>
-        {actions.map(({ label, icon, description, isDestructive, onPress }) => {
+        {actions.map(({ key, label, icon, description, isDestructive, onPress }) => {
           const color = isDestructive ? 'error' : 'textPrimary'
           return (
             <ListRow
-              key={label}
+              key={key ?? label}
               title={label}
               titleColor={color}
               subtitle={description}
+              numberOfLines={3}
               leading={<Icon icon={icon} size={20} color={color} />}
               onPress={() => selectAction(onPress)}
             />

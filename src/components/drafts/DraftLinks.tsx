@@ -1,57 +1,28 @@
 import Briefcase from 'lucide-react-native/icons/briefcase'
-import Check from 'lucide-react-native/icons/check'
-import ExternalLink from 'lucide-react-native/icons/external-link'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import Signature from 'lucide-react-native/icons/signature'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import { useState } from 'react'
 
 import { ShareFileSheet } from '@/components/briefcase/ShareFileSheet'
 import { type ProfileSheetName, ProfileSheets } from '@/components/settings/ProfileSheets'
-import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
 import { IconTile } from '@/components/shared/content/IconTile'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
-import { Section } from '@/components/shared/content/Section'
-import { useServices } from '@/hooks/session/useServices'
+import { useAssistantConsent } from '@/hooks/drafts/useAssistantConsent'
 import { useUser } from '@/hooks/settings/useUser'
-import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import type { Contact } from '@/types/contacts'
 import type { EditableDraft } from '@/types/drafts'
-import { getFirstName } from '@/utils/text'
-
-export function BasedOnSection({ labels }: { labels: readonly string[] }) {
-  if (labels.length === 0) return null
-  return (
-    <Section label="Based on">
-      <ChipRow>
-        {[...new Set(labels)].map((label) => (
-          <Chip key={label} label={label} icon={Check} iconColor="success" />
-        ))}
-      </ChipRow>
-    </Section>
-  )
-}
 
 export function DraftLinks({ contact, draft }: { contact: Contact; draft: EditableDraft }) {
-  const { openWebPage } = useServices()
-  const { showError } = useSnackbar()
   const user = useUser()
+  const consent = useAssistantConsent()
   const [openSheet, setOpenSheet] = useState<ProfileSheetName | null>(null)
   const [isSharing, setIsSharing] = useState(false)
-  const { profileUrl } = contact
 
   return (
     <>
       <RowGroup>
-        {draft.channel === 'copy' && profileUrl ? (
-          <ListRow
-            title={`Open ${getFirstName(contact.name)}'s profile`}
-            subtitle="Paste your message there"
-            leading={<IconTile icon={ExternalLink} color="signal" />}
-            hasChevron
-            onPress={() => openWebPage(profileUrl).catch(showError)}
-          />
-        ) : null}
         <ListRow
           title="Share a file"
           subtitle="From your briefcase"
@@ -62,7 +33,7 @@ export function DraftLinks({ contact, draft }: { contact: Contact; draft: Editab
         {user?.displayName === '' && draft.isGenerated && (
           <ListRow
             title="Add your name"
-            subtitle="It signs your next drafts"
+            subtitle="It signs your drafts"
             leading={<IconTile icon={Signature} color="success" />}
             hasChevron
             onPress={() => setOpenSheet('name')}
@@ -75,6 +46,15 @@ export function DraftLinks({ contact, draft }: { contact: Contact; draft: Editab
             leading={<IconTile icon={PenLine} color="accentText" />}
             hasChevron
             onPress={() => setOpenSheet('tone')}
+          />
+        )}
+        {consent?.isAllowed === false && (
+          <ListRow
+            title="Write with an outside AI"
+            subtitle={`Nothing goes to ${consent.host} until you allow it`}
+            leading={<IconTile icon={Sparkles} color="signal" />}
+            hasChevron
+            onPress={consent.requestConsent}
           />
         )}
       </RowGroup>
