@@ -79,6 +79,23 @@ test('Back asks before it leaves typed text, and then continues', async ({ app }
   await expectBackToVisit(app, ['Settings', 'Today'])
 })
 
+test('a refused Back keeps the address and the history after a reload', async ({ app }) => {
+  await visitPages(app, ['Signals'])
+  await app.pressButton('Add contact')
+  await expect(app.page).toHaveURL(/edit-contact/)
+  await app.page.reload()
+  await app.getField('Name').fill('Ada')
+
+  await app.page.goBack()
+  await app.pressButton('Keep editing')
+  await expect(app.page).toHaveURL(/app\/edit-contact/)
+  await app.page.goBack()
+  await app.pressButton('Discard')
+
+  await expectPage(app, 'Signals')
+  await expectBackToVisit(app, ['Today'])
+})
+
 test('Back returns to a form that the sidebar discarded, without its text', async ({ app }) => {
   await app.pressButton('Add contact')
   await app.getField('Name').fill('Ada')

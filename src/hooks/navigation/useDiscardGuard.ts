@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
 
+import { useRestoreAddress } from '@/hooks/navigation/useRestoreAddress'
 import { useUnloadGuard } from '@/hooks/navigation/useUnloadGuard'
 import { type ConfirmOptions, useConfirm } from '@/hooks/shared/useConfirm'
 
@@ -27,12 +28,13 @@ export function useDiscardGuard(
 ): { allowLeaving: () => void } {
   const navigation = useNavigation()
   const confirm = useConfirm()
+  const restoreAddress = useRestoreAddress()
   const isLeavingAllowed = useRef(false)
 
   useUnloadGuard(() => hasChanges && !isLeavingAllowed.current)
   usePreventRemove(hasChanges, async ({ data }) => {
     if (!isLeavingAllowed.current) {
-      if (!(await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) return
+      if (!(await confirm({ ...DISCARD_CONFIRMATION, ...confirmation }))) return restoreAddress()
       onDiscard?.()
     }
     navigation.dispatch(data.action)
