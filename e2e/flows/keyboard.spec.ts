@@ -51,6 +51,28 @@ test('Enter that ends an IME composition saves nothing', async ({ app, user }) =
   await expect.poll(() => user.fetchRecords('followUps')).toMatchObject([{ text: '資料を送る' }])
 })
 
+test('Enter on a date out of range saves nothing', async ({ app, user }) => {
+  await openFollowUpForm(app, user.contactId)
+  await app.getField('What to do').fill('Send the deck')
+  const field = app.page.getByRole('dialog').locator('input[type="date"]')
+
+  await field.fill('2201-01-01')
+  await field.press('Enter')
+  await field.fill('2200-01-01')
+  await field.press('Enter')
+
+  await expect.poll(() => user.fetchRecords('followUps')).toMatchObject([{ dueDate: '2200-01-01' }])
+})
+
+test('Ctrl+Enter saves a sheet in which no field has the focus', async ({ app }) => {
+  await app.page.keyboard.press('c')
+  await expect(app.page.getByRole('dialog').locator(':focus')).toBeAttached()
+
+  await app.page.keyboard.press('ControlOrMeta+Enter')
+
+  await expect(app.cards).toHaveCount(4)
+})
+
 test('in a multi-line field, Enter adds a line and Ctrl+Enter saves', async ({ app, user }) => {
   await app.pressButton('Mark contacted')
   const field = app.page.getByRole('dialog').locator('textarea')
@@ -78,7 +100,7 @@ test('Enter directly after a paste opens the match of the pasted text', async ({
   await expect(app.getButton(/Hana Adler/)).toBeVisible()
 
   // In one task, so that the database cannot answer between the two.
-  await app.getField(SEARCH_LABEL).evaluate(async (field) => {
+  await app.getField(SEARCH_LABEL).evaluate((field) => {
     document.execCommand('insertText', false, 'hana adler')
     field.dispatchEvent(new KeyboardEvent('keydown', { key: 'Enter', bubbles: true }))
   })

@@ -4,6 +4,10 @@ import type { DateInputProps } from '@/components/shared/fields/dateInputProps'
 import { fonts, radii, typography } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 
+// The server refuses a date outside this range.
+const MIN_DATE = '1900-01-01'
+const MAX_DATE = '2200-12-31'
+
 /** The browser's own date input. It reports only complete dates within the allowed range. */
 export function DateInput({ label, value, onChange, minimumDate, maximumDate }: DateInputProps) {
   const { colors } = useTheme()
@@ -15,9 +19,10 @@ export function DateInput({ label, value, onChange, minimumDate, maximumDate }: 
       type="date"
       required
       aria-label={label}
+      aria-invalid={Boolean(invalidValue)}
       value={invalidValue ?? value ?? ''}
-      min={minimumDate ?? '1900-01-01'}
-      max={maximumDate ?? '2999-12-31'}
+      min={minimumDate ?? MIN_DATE}
+      max={maximumDate ?? MAX_DATE}
       onChange={({ target }) => {
         setInvalidValue(target.validity.valid ? null : target.value)
         if (target.validity.valid) onChange(target.value)

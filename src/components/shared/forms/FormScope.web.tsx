@@ -14,8 +14,7 @@ function isSubmitKey(event: KeyboardEvent, target: Element): boolean {
 /** DateInput does not report such a date, so the form would save the previous one. */
 function hasInvalidDate(target: Element): target is HTMLInputElement {
   if (!(target instanceof HTMLInputElement) || target.type !== 'date') return false
-  const { badInput, rangeOverflow, rangeUnderflow } = target.validity
-  return badInput || rangeOverflow || rangeUnderflow
+  return target.validity.badInput || target.matches('[aria-invalid="true"]')
 }
 
 /** Calls `onSubmit` for Enter in a single-line field, and for Ctrl or Cmd+Enter anywhere inside. */
