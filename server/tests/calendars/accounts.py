@@ -1,11 +1,14 @@
 """Connects calendar accounts on loopback servers."""
 
+import pytest
+
 from dev.connector_servers.radicale import HOST
 from tests.calendars.builders import (
     build_ics,
     build_vevent,
 )
 from tests.connectors.builders import import_account
+from tests.connectors.stub_https import run_stub_https_server
 from tests.support.imports import complete_import
 
 SECRET_PATH = "/private-5f1c9e/basic.ics"
@@ -29,6 +32,20 @@ SERIES = build_ics(
     ),
 )
 SERIES_TOUCH_TIMES = ["2026-10-19T08:00", "2026-10-26T09:00", "2026-11-10T15:00"]
+
+
+@pytest.fixture
+def caldav(radicale_server):
+    caldav_account = radicale_server.create_account()
+    caldav_account.save_event("review", build_ics(build_vevent()))
+    return caldav_account
+
+
+@pytest.fixture
+def ics_server(certificate_authority):
+    with run_stub_https_server(certificate_authority.issue_cert(HOST, UNLISTED_HOST)) as server:
+        server.add_response(HOST, SECRET_PATH, 200, build_ics(build_vevent()))
+        yield server
 
 
 def connect_caldav(account, caldav, **overrides):

@@ -1,14 +1,5 @@
 import pytest
 
-from dev.connector_servers.radicale import HOST
-from tests.calendars.accounts import (
-    SECRET_PATH,
-    UNLISTED_HOST,
-)
-from tests.calendars.builders import (
-    build_ics,
-    build_vevent,
-)
 from tests.connectors.conftest import (  # noqa: F401 (fixtures)
     certificate_authority,
     radicale_server,
@@ -16,7 +7,6 @@ from tests.connectors.conftest import (  # noqa: F401 (fixtures)
     settings,
     trust_certificate_authority,
 )
-from tests.connectors.stub_https import run_stub_https_server
 from tests.support.jobs import run_job, run_queued_tasks
 
 
@@ -29,20 +19,6 @@ def account(set_time, create_account):
 @pytest.fixture
 def maya(account):
     return account.create_contact("Maya Okafor", email="maya@example.com")
-
-
-@pytest.fixture
-def caldav(radicale_server):
-    caldav_account = radicale_server.create_account()
-    caldav_account.save_event("review", build_ics(build_vevent()))
-    return caldav_account
-
-
-@pytest.fixture
-def ics_server(certificate_authority):
-    with run_stub_https_server(certificate_authority.issue_cert(HOST, UNLISTED_HOST)) as server:
-        server.add_response(HOST, SECRET_PATH, 200, build_ics(build_vevent()))
-        yield server
 
 
 @pytest.fixture
