@@ -61,6 +61,17 @@ it('shows when the paid period ends', async () => {
   expect(await screen.findByText('Paid until 11 Feb')).toBeOnTheScreen()
 })
 
+it('shows no past date while a renewal is unconfirmed', async () => {
+  const expiresAt = '2027-01-10T09:00:00.000Z'
+  await renderSection(
+    buildProPlanUsage({ store: 'app_store', productId: 'warmlist.pro.monthly', expiresAt }),
+  )
+
+  await screen.findByText('Manage subscription')
+
+  expect(screen.queryByText(/Paid until/)).toBeNull()
+})
+
 it('manages a subscription in the store that sold it', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true)
   await renderSection(PLAY_USAGE)

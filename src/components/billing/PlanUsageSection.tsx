@@ -31,9 +31,12 @@ function ProPlanCard() {
   const timezone = useTimezone()
   const today = useToday()
   const { showError } = useSnackbar()
-  const subtitle = subscription
-    ? `Paid until ${formatShortDate(toCalendarDate(subscription.expiresAt, timezone), today)}`
-    : 'No limits, and Signals are on'
+  const expiryDate = subscription && toCalendarDate(subscription.expiresAt, timezone)
+  // Pro outlasts the expiry while the server waits to hear of the renewal.
+  const subtitle =
+    expiryDate && expiryDate >= today
+      ? `Paid until ${formatShortDate(expiryDate, today)}`
+      : 'No limits, and Signals are on'
 
   return (
     <RowGroup>
