@@ -9,8 +9,10 @@ FIXED_OPENER = "I saw your news."
 
 
 class FixedDraftGenerator:
+    can_word_any_fact = False
+
     def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
-        subject = FIXED_SUBJECT if request.channel is DraftChannel.EMAIL else None
+        subject = FIXED_SUBJECT if request.content.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, FIXED_BODY)
 
     def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:

@@ -1,20 +1,11 @@
-"""Five voice samples and eight situations, whose 40 combinations the tests and the docs draw on."""
+"""Voice samples, and builders of drafts that need no database."""
 
-from datetime import date, datetime
+from datetime import UTC, datetime
 
-from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
-from warmlist.drafts.generator import (
-    ContactFact,
-    DraftChannel,
-    DraftRequest,
-    FollowUpFact,
-    NoteFact,
-    SignalFact,
-    TouchFact,
-)
-from warmlist.signals.events import SignalEvent, SignalKind
+from benchmarks.draft_situations import Situation, draft_situation
 
-TODAY = date(2027, 1, 12)
+# A Tuesday.
+NOW = datetime(2027, 1, 12, 9, 30, tzinfo=UTC)
 
 CASUAL_SAMPLE = (
     "Hey Sam,\n\nSo good to see you last week! I've been meaning to send this over for ages. "
@@ -26,72 +17,35 @@ FORMAL_SAMPLE = (
     "time.\n\nKind regards,\nJoanna Reyes\nPrincipal, Reyes Advisory"
 )
 TERSE_SAMPLE = "hey sam - got your note. works for me, talk thursday\n-j"
-LONG_SAMPLE = (
-    "Hi Sam,\n\nThanks so much for taking the time to walk me through the plans yesterday. I've "
-    "been turning it over since, and I think there's a good way to phase the work so that your "
-    "team isn't stretched in the spring. I'll put a few thoughts on paper this week, and we can "
-    "see what you make of them. In the meantime, say hello to everyone at the studio for me, and "
-    "good luck with the opening!\n\nWarmly,\nJo"
-)
-VOICE_SAMPLES = {
-    "none": "",
-    "casual": CASUAL_SAMPLE,
-    "formal": FORMAL_SAMPLE,
-    "terse": TERSE_SAMPLE,
-    "long": LONG_SAMPLE,
-}
+VOICE_SAMPLES = {"none": "", "casual": CASUAL_SAMPLE, "formal": FORMAL_SAMPLE, "terse": TERSE_SAMPLE}
 
-MAYA = ContactFact("Maya Okafor", "Director", "Northwind, Inc.")
+MAYA = {"name": "Maya Okafor", "title": "Director", "company": "Northwind, Inc."}
+SAM = {"name": "Sam Lee", "title": "CFO", "company": "Globex Ltd"}
 
 
-def build_request(**overrides):
-    defaults = {
-        "channel": DraftChannel.EMAIL,
-        "local_time": datetime(2027, 1, 12, 9, 30),  # noqa: DTZ001
-        "contact": MAYA,
-        "sender_name": "Jo Reyes",
-    }
-    return DraftRequest(**{**defaults, **overrides})
+def build_situation(**fields):
+    return Situation.model_validate({"contact": MAYA, "sender_name": "Jo Reyes", **fields})
 
 
-def generate_draft(**overrides):
-    return BuiltInDraftGenerator().generate_draft(build_request(**overrides))
+def select_content(**fields):
+    return draft_situation(build_situation(**fields), NOW)[0]
 
 
-def generate_body(**overrides):
-    return generate_draft(**overrides).body
+def generate_draft(earlier_drafts=(), **fields):
+    return draft_situation(build_situation(**fields), NOW, earlier_drafts)[1]
 
 
-def build_note(text, *, is_interest=False, noted_on=date(2027, 1, 2)):
-    return NoteFact(text, noted_on, is_interest)
+def generate_body(**fields):
+    return generate_draft(**fields).body
 
 
-def build_signal(kind, opener="", occurred_on=TODAY, **fields):
-    return SignalFact(SignalEvent(kind=kind, occurred_on=occurred_on, **fields), opener)
+def list_used_labels(**fields):
+    return [fact.label for fact in select_content(**fields).list_used_facts()]
 
 
-SCENARIOS = {
-    "name_only": {"contact": ContactFact("Daniel Reyes")},
-    "promotion": {
-        "signal": build_signal(SignalKind.PROMOTION, title="Director"),
-        "notes": (build_note("Training for her first marathon", is_interest=True),),
-        "follow_ups": (FollowUpFact("Call back about pricing", date(2027, 1, 15)),),
-    },
-    "new_company": {"signal": build_signal(SignalKind.NEW_COMPANY, company="Globex Ltd")},
-    "overdue_follow_up": {
-        "follow_ups": (FollowUpFact("Send her the retail case study", date(2027, 1, 5)),),
-    },
-    "recent_meeting": {
-        "last_touch": TouchFact("meeting", date(2027, 1, 7)),
-        "notes": (build_note("Coffee at her office. They're opening a second location in May."),),
-    },
-    "long_gap": {
-        "last_touch": TouchFact("email", date(2026, 8, 20)),
-        "notes": (build_note("Loves sailing", is_interest=True),),
-    },
-    "private_note": {
-        "contact": ContactFact("Ben Carter", "Head of People", "Tidewater"),
-        "notes": (build_note("Seems unhappy with his boss"),),
-    },
-    "birthday": {"signal": build_signal(SignalKind.BIRTHDAY)},
-}
+def build_note(text, age_days=10):
+    return {"text": text, "age_days": age_days}
+
+
+def build_follow_up(text, due_in_days=None, owner="user"):
+    return {"text": text, "due_in_days": due_in_days, "owner": owner}

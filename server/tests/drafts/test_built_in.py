@@ -1,114 +1,163 @@
 import re
-from datetime import date
+from collections import Counter
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.drafts.samples import (
-    SCENARIOS,
+    CASUAL_SAMPLE,
+    SAM,
     VOICE_SAMPLES,
+    build_follow_up,
     build_note,
-    build_signal,
     generate_body,
     generate_draft,
+    list_used_labels,
+    select_content,
 )
-from warmlist.drafts.assistant.style import Register
-from warmlist.drafts.assistant.writer import PHRASE_SETS, list_templates
-from warmlist.drafts.generator import ContactFact, DraftChannel, FollowUpFact, TouchFact
-from warmlist.signals.events import SignalKind
+from warmlist.drafts.assistant.vocabulary import PHRASE_SETS
+from warmlist.drafts.assistant.writer import list_templates
+from warmlist.drafts.generator import DraftChannel, DraftPurpose
 
-each_situation = pytest.mark.parametrize("scenario", SCENARIOS.values(), ids=SCENARIOS)
-each_voice_sample = pytest.mark.parametrize("sample", VOICE_SAMPLES.values(), ids=VOICE_SAMPLES)
-
-# Words from the patterns, so that random text often gets deep into a matcher.
-NOTE_WORDS = "send call ask how went her the a for about and to with loves deck Maya Sam 's , . {x}"
-random_text = st.text(max_size=60) | st.lists(st.sampled_from(NOTE_WORDS.split(" "))).map(" ".join)
-
-
-def list_sentences(body):
-    """Return the sentences after the greeting and before the sign-off."""
-    return [sentence for sentence in re.split(r"(?<=[.!?])\s|\n", body) if sentence.count(" ") > 2]
-
-
-@each_situation
-@each_voice_sample
-def test_three_regenerations_repeat_no_sentence(scenario, sample):
-    drafts = []
-    for index in range(4):
-        request = {"recent_drafts": tuple(drafts), "regeneration_index": index, **scenario}
-        drafts.insert(0, generate_draft(voice_sample=sample, **request))
-
-    sentences = [sentence for draft in drafts for sentence in list_sentences(draft.body)]
-    assert len(sentences) == len(set(sentences))
-
-
-@each_situation
-@each_voice_sample
-def test_draft_has_no_placeholder_or_third_person_reference(scenario, sample):
-    draft = generate_draft(voice_sample=sample, **scenario)
-
-    pattern = r"[{}\[\]]|  |\b(?:None|s?he|her|his|unhappy|boss|Sam|Whitfield)\b"
-    assert re.findall(pattern, f"{draft.subject} {draft.body}") == []
-
-
-@pytest.mark.parametrize("register", Register)
-def test_every_phrase_set_has_enough_phrases_for_three_regenerations(register):
-    assert [key for key in PHRASE_SETS if len(list_templates(key, register)) < 4] == []
+# Words from the patterns, so that random text often gets deep into a rule.
+WORDS = "send call ask how went her the a for about and to with loves deck Maya Sam 's , . {x} quote"
+random_text = st.text(max_size=60) | st.lists(st.sampled_from(WORDS.split(" "))).map(" ".join)
 
 
 @pytest.mark.parametrize(
-    ("scenario", "expected_subject", "expected_labels"),
+    ("fields", "expected_purpose"),
     [
-        ("name_only", "Checking in", ()),
-        ("promotion", "Congratulations!", ("Promotion", "Marathon training", "Pricing follow-up")),
-        ("overdue_follow_up", "The retail case study", ("Retail case study follow-up",)),
-        ("recent_meeting", "Good to see you", ("Meeting on Thursday", "Second location")),
-        ("long_gap", "Long overdue", ("Last in touch in August", "Sailing")),
-        ("private_note", "Checking in", ()),
+        ({}, "catch_up"),
+        ({"follow_ups": [build_follow_up("Send the deck")]}, "follow_up"),
+        ({"follow_ups": [build_follow_up("Signed contract", owner="contact")]}, "follow_up"),
+        ({"follow_ups": [build_follow_up("Thank her for the referral")]}, "thanks"),
+        ({"follow_ups": [build_follow_up("Ask for referrals")]}, "referral"),
+        ({"touches": [{"channel": "meeting", "age_days": 1}]}, "thanks"),
+        ({"touches": [{"channel": "call", "note": "Left a voicemail"}]}, "catch_up"),
+        ({"notes": [build_note("Her father passed away")]}, "catch_up"),
     ],
 )
-def test_subject_and_labels_name_the_facts_used(scenario, expected_subject, expected_labels):
-    draft = generate_draft(**SCENARIOS[scenario])
-
-    assert (draft.subject, draft.based_on) == (expected_subject, expected_labels)
+def test_likeliest_purpose_is_chosen(fields, expected_purpose):
+    assert select_content(**fields).purpose == expected_purpose
 
 
-def test_weeks_since_the_last_touch_are_a_reason_to_write():
-    draft = generate_draft(last_touch=TouchFact("email", date(2026, 12, 15)))
+@pytest.mark.parametrize("purpose", DraftPurpose)
+@pytest.mark.parametrize("sample", VOICE_SAMPLES.values(), ids=VOICE_SAMPLES)
+def test_24_contacts_share_no_subject_or_sentence_more_than_5_times(purpose, sample):
+    drafts = ()
+    for _ in range(24):
+        draft = generate_draft(drafts, purpose=purpose, tone_sample=sample, other_contact=SAM)
+        drafts = (draft, *drafts)
 
-    assert draft.based_on == ("Last in touch 4 weeks ago", "Works at Northwind")
-
-
-def test_sms_labels_exclude_the_omitted_topic():
-    draft = generate_draft(channel=DraftChannel.SMS, **SCENARIOS["promotion"])
-
-    assert (draft.subject, draft.based_on) == (None, ("Promotion", "Pricing follow-up"))
-
-
-def test_regeneration_moves_on_to_the_next_topic():
-    notes = (build_note("Loves sailing"), build_note("Learning Spanish"))
-
-    labels = [generate_draft(notes=notes, regeneration_index=index).based_on for index in (0, 1)]
-
-    assert labels == [("Sailing",), ("Learning Spanish",)]
+    counts = Counter(f"Subject: {draft.subject}" for draft in drafts)
+    for draft in drafts:
+        counts.update(re.findall(r"\w[^.!?\n😊]+[.!?😊]", draft.body))
+    assert max(counts.values()) <= 5
 
 
-@pytest.mark.parametrize("kind", [SignalKind.ROLE_CHANGE, SignalKind.BETWEEN_ROLES])
+@pytest.mark.parametrize("is_formal", [False, True])
+def test_every_phrase_set_has_enough_phrases_for_three_regenerations(is_formal):
+    assert [key for key in PHRASE_SETS if len(list_templates(key, is_formal=is_formal)) < 4] == []
+
+
+def test_sympathy_is_quiet_and_names_no_cause():
+    notes = [build_note("Her father passed away. Loves sailing")]
+
+    body = generate_body(purpose="sympathy", tone_sample=CASUAL_SAMPLE, notes=notes)
+
+    assert re.findall("!|😊|father|sailing|Cheers", body) == []
+
+
+@pytest.mark.parametrize(
+    ("location", "expected_place"),
+    [
+        ("Austin, Texas, United States", "Austin"),
+        ("14 Elm Road, Leeds", "Leeds"),
+        ("San Francisco Bay Area", "the San Francisco Bay Area"),
+        ("United States", "your area"),
+        (None, "your area"),
+    ],
+)
+def test_visit_names_the_contacts_town(location, expected_place):
+    body = generate_body(purpose="visit", contact={"name": "Ann Lee", "location": location})
+
+    assert re.search(rf"(in|to) {expected_place} [a-z]", body)
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_reason"),
+    [
+        ({"other_contact": SAM}, "for referring Sam Lee to me"),
+        ({"topic": "the Ferris rebrand"}, "for the Ferris rebrand"),
+        ({"notes": [build_note("Referred her sister")]}, "for the referral"),
+        ({"touches": [{"channel": "call"}]}, "for your time"),
+    ],
+)
+def test_thanks_says_what_for(fields, expected_reason):
+    assert expected_reason in generate_body(purpose="thanks", **fields)
+
+
+def test_introduction_describes_the_second_contact():
+    assert "Sam Lee (CFO at Globex)" in generate_body(purpose="introduction", other_contact=SAM)
+
+
+def test_message_to_both_offers_only_the_follow_up_that_it_completes():
+    content = select_content(
+        purpose="introduction",
+        introduction_step="connect",
+        other_contact=SAM,
+        follow_ups=[build_follow_up("Send the invoice"), build_follow_up("Intro to Sam")],
+        notes=[build_note("Just got engaged")],
+    )
+
+    assert [(fact.label, fact.is_promise) for fact in content.facts] == [("Intro to Sam", False)]
+
+
+def test_long_silence_is_mentioned():
+    labels = list_used_labels(touches=[{"channel": "email", "age_days": 145}])
+
+    assert labels == ["Last in touch in August 2026", "Works at Northwind"]
+
+
+def test_note_since_the_last_touch_means_no_long_silence():
+    labels = list_used_labels(
+        touches=[{"channel": "email", "age_days": 145}], notes=[build_note("Had a call", 0)]
+    )
+
+    assert labels == ["Works at Northwind"]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_words"),
+    [
+        ("Director | Helping teams grow", "your promotion to Director"),
+        ("VP OF SALES", "your promotion to VP of Sales"),
+        ("Senior I help coaches 10x their leads", "your promotion"),
+        ("Chief dream maker for you", "your promotion"),
+    ],
+)
+def test_title_is_named_only_if_it_is_a_job(title, expected_words):
+    body = generate_body(signal={"kind": "promotion", "title": title})
+
+    assert re.search(f"{expected_words}[.!]", body)
+
+
+@pytest.mark.parametrize("kind", ["role_change", "between_roles"])
 def test_possible_demotion_is_not_congratulated(kind):
-    draft = generate_draft(signal=build_signal(kind, title="Assistant Director"))
+    draft = generate_draft(signal={"kind": kind, "title": "Assistant Director"})
 
     assert re.findall("congrat|Assistant", f"{draft.subject} {draft.body}", re.I) == []
 
 
 def test_past_birthday_is_belated():
-    signal = build_signal(SignalKind.BIRTHDAY, occurred_on=date(2027, 1, 10))
+    draft = generate_draft(signal={"kind": "birthday", "occurred_on": "2027-01-10"})
 
-    assert generate_draft(signal=signal).subject == "Happy belated birthday!"
+    assert "belated" in draft.subject.lower()
 
 
 def test_move_to_self_employment_names_no_employer():
-    signal = build_signal(SignalKind.NEW_COMPANY, title="Consultant", company="Self-employed")
+    signal = {"kind": "new_company", "title": "Consultant", "company": "Self-employed"}
 
     body = generate_body(signal=signal)
 
@@ -117,16 +166,24 @@ def test_move_to_self_employment_names_no_employer():
 
 
 @given(
-    name=random_text, sample=random_text, text=random_text, channel=st.sampled_from(DraftChannel)
+    name=random_text,
+    sample=random_text,
+    text=random_text,
+    channel=st.sampled_from(DraftChannel),
+    purpose=st.sampled_from(DraftPurpose),
 )
-def test_any_text_gives_a_draft(name, sample, text, channel):
+def test_any_text_gives_a_draft(name, sample, text, channel, purpose):
+    person = {"name": name, "nickname": text, "title": text, "company": text, "location": text}
+
     body = generate_body(
         channel=channel,
-        contact=ContactFact(name, text, text),
+        purpose=purpose,
+        contact=person,
+        other_contact=person,
         sender_name=name,
-        voice_sample=sample,
-        notes=(build_note(text, is_interest=True),),
-        follow_ups=(FollowUpFact(text),),
+        tone_sample=sample,
+        notes=[build_note(text)],
+        follow_ups=[build_follow_up(text), build_follow_up(text, owner="contact")],
     )
 
     assert len(body.split()) >= 5

@@ -1,164 +1,187 @@
-from datetime import date
+import re
 
 import pytest
 
-from tests.drafts.samples import TODAY, build_note, build_signal, generate_draft
-from warmlist.drafts.assistant.follow_ups import find_follow_up
-from warmlist.drafts.generator import FollowUpFact, TouchFact
-from warmlist.signals.events import SignalKind
+from tests.drafts.samples import (
+    build_follow_up,
+    build_note,
+    generate_body,
+    list_used_labels,
+    select_content,
+)
+from warmlist.drafts.generator import DraftPurpose, FactKind
 
 
-def find_item(text, due_date=None):
-    return find_follow_up([FollowUpFact(text, due_date)], "Maya Okafor", TODAY)
+def list_phrases(text, due_in_days=None, owner="user", **fields):
+    content = select_content(follow_ups=[build_follow_up(text, due_in_days, owner)], **fields)
+    facts = content.list_used_facts(FactKind.OWED, FactKind.AWAITED)
+    return [phrase for fact in facts for phrase in fact.phrases]
 
 
 @pytest.mark.parametrize(
-    ("text", "slot", "expected_value"),
+    ("text", "expected_action"),
     [
-        ("call back Friday about pricing", "call", "a call about pricing"),
-        ("Call about her attitude", "call", "a call"),
-        ("Send proposal", "item", "the proposal"),
-        ("I need to send Maya the revised quote by Friday", "item", "the revised quote"),
-        ("Send her the Henderson case study", "item", "the Henderson case study"),
-        ("Send her the bog-standard deck", "item", "the deck"),
-        ("Send over a quote for their kitchen", "item", "the quote for your kitchen"),
-        ("Share the q3 report with her", "item", "the Q3 report"),
-        ("Send notes and slides", "pronoun", "them"),
-        ("Send the quote, she'll never pay that", "item", "the quote"),
-        ("Send her the podcast episode we discussed", "item", "the podcast episode"),
-        ("Get back to her with the numbers", "item", "the numbers"),
-        ("Get back to her on timing", "subject", "timing"),
-        ("Invite her to our client dinner", "event", "our client dinner"),
-        ("Invite her to lunch", "meeting", "lunch"),
-        ("Congratulate her on the award", "name", "award"),
-        ("Review her deck", "item", "your deck"),
-        ("Chase unpaid invoice", "subject", "the invoice"),
-        ("Follow up on the proposal", "subject", "the proposal"),
-        ("Ask about her trip to Japan", "place", "Japan"),
-        ("Ask how the marathon went", "event", "the marathon"),
-        ("Introduce her to Sam Lee", "person", "Sam Lee"),
-        ("Book demo", "meeting", "a demo"),
-        ("Coffee next week", "meeting", "coffee"),
-        ("Invite to the spring workshop", "event", "the spring workshop"),
-        ("Thank her for the referral", "favor", "the referral"),
-        ("Thank her for her time", "favor", "your time"),
-        ("Dig out the starter plan and get it over to her", "item", "the starter plan"),
-        ("Send three quotes", "item", "the quotes"),
-        ("Text her Gary's number", "item", "Gary's number"),
-        ("Forward the article on sneaky onboarding", "item", "the article"),
-        ("Drop off samples", "item", "the samples"),
-        ("Return her ladder", "item", "your ladder"),
-        ("Let her know about the start date", "subject", "the start date"),
-        ("Look into the reporting issue", "subject", "the reporting issue"),
-        ("Waiting for Maya to sign the contract", "task", "sign the contract"),
-        ("Waiting on her bank statements", "subject", "your bank statements"),
-        ("Hear back from her about the proposal", "subject", "the proposal"),
-        ("Ask her for a headshot", "task", "send me a headshot"),
-        ("Get her feedback on the prototype", "task", "send me your feedback on the prototype"),
-        ("Ask if she needs help with the migration", "subject", "the migration"),
-        ("Check whether she got the samples", "item", "the samples"),
-        ("Meet to go over the plans", "meeting", "a meeting to go over the plans"),
-        ("Walk her through the new dashboard", "subject", "the new dashboard"),
-        ("Reschedule lunch", "meeting", "our lunch"),
-        ("Play golf with her", "meeting", "a round of golf"),
-        ("Wish her luck for the marathon", "event", "the marathon"),
+        ("the Ferris case study + rate card", "send you the Ferris case study and rate card"),
+        ("new listings in Oakwood", "send you the new listings in Oakwood"),
+        ("I need to send Maya the revised quote by Friday", "send you the revised quote"),
+        ("send maya the timeline", "send you the timeline"),
+        ("Send over a quote for their kitchen", "send you a quote for your kitchen"),
+        ("Send floor plans, EPC, survey", "send you the floor plans, EPC and survey"),
+        ("Quote bathroom refit", "send you the quote for the bathroom refit"),
+        ("Text her Gary's number", "send you Gary's number"),
+        ("Get back to her with the numbers", "send you the numbers"),
+        ("Finish and send the proposal", "send you the proposal"),
+        ("Send her CV to Acme", "send your CV to Acme"),
+        ("Send Bob the deck", "send Bob the deck"),
+        ("Get back to her on timing", "get back to you on timing"),
+        ("Review her deck", "get back to you on your deck"),
+        ("Intro to Sam Lee", "introduce you to Sam Lee"),
+        ("Drop off samples", "drop off the samples"),
+        ("Descale her boiler", "descale your boiler"),
     ],
 )
-def test_follow_up_is_rephrased_for_the_contact(text, slot, expected_value):
-    assert find_item(text).slots[slot] == expected_value
+def test_what_the_user_owes_is_promised_in_its_own_words(text, expected_action):
+    assert [phrase.slots["action"] for phrase in list_phrases(text)] == [expected_action]
 
 
 @pytest.mark.parametrize(
     "text",
     [
-        "Send the deck to Bob",
-        "Send Bob the deck",
-        "Send thank you note",
-        "Send flowers",
-        "Send the quote only if she signs",
-        "Don't send the pricing",
-        "Call her boss about the contract",
-        "Call Tom about pricing",
-        "Check her references",
-        "Check in after her surgery",
-        "Get intro to their CFO",
-        "Raise our rates next time",
-        "Board meeting",
-        "She will send the contract",
-        "Forward her resume",
-        "Get her number",
-        "Find a replacement for her",
-        "Ask for a better price",
-        "Waiting for Tom to send the deck",
-        "Reschedule the dentist",
-        "Drop off the eviction letter",
-        "Let her know about the reshuffle",
-        "Send the fake numbers",
-        "...",
+        "Send the quote, she'll never pay that",
+        "Send the quote (he's a cheapskate)",
+        "Send quote - add 15% for the hassle",
+        "He's a tightwad, send the quote",
+        "Send her the bog-standard quote",
+        "Send a higher quote",
+        "Send the quote with inflated day rate",
+        "Send the quote to keep her happy",
+        "Send the quote before she forgets again",
+        "Send quote and push the premium package",
+        "Send quote, tyre kicker",
     ],
 )
-def test_follow_up_that_is_private_is_omitted(text):
-    assert find_item(text) is None
+def test_private_judgement_is_left_out(text):
+    assert [phrase.slots["action"] for phrase in list_phrases(text)] == ["send you the quote"]
 
 
 @pytest.mark.parametrize(
-    ("due_date", "expected_key", "expected_deadline"),
+    ("text", "expected_key", "slot", "expected_value"),
     [
-        (date(2027, 1, 11), "delivery_late", None),
-        (date(2027, 1, 12), "delivery_deadline", "today"),
-        (date(2027, 1, 13), "delivery_deadline", "by tomorrow"),
-        (date(2027, 1, 18), "delivery_deadline", "by Monday"),
-        (date(2027, 1, 19), "delivery_soon", None),
-        (None, "delivery_soon", None),
+        ("call back Friday about pricing", "meeting", "meeting", "a call about pricing"),
+        ("Book demo", "meeting", "meeting", "a demo"),
+        ("Coffee next week", "meeting", "meeting", "coffee"),
+        ("Chase unpaid invoice", "status", "thing", "the invoice"),
+        ("f/u re proposal", "status", "thing", "the proposal"),
+        ("Ask about her trip to Japan", "inquiry", "thing", "your trip to Japan"),
+        ("Ask if she needs help", "question", "question", "whether you need help"),
+        ("Ask her for a headshot", "request", "action", "send me a headshot"),
+        ("Invite her to our client dinner", "invitation", "thing", "our client dinner"),
+        ("Congratulate her on the award", "congratulations", "thing", "the award"),
+        ("Thank her for her time", "thanks_for", "thing", "your time"),
+        ("Wish her luck for the marathon", "good_luck", "thing", "the marathon"),
+        ("Bleed radiators", "to_do", "item", "bleed radiators"),
     ],
 )
-def test_deadline_is_named_only_within_the_coming_week(due_date, expected_key, expected_deadline):
-    item = find_item("Send the deck", due_date)
+def test_reminder_is_carried_out_by_the_message(text, expected_key, slot, expected_value):
+    (phrase,) = list_phrases(text)
 
-    assert (item.phrase_keys[1], item.slots.get("deadline")) == (
-        expected_key,
-        expected_deadline,
-    )
+    assert (phrase.key, phrase.slots[slot]) == (expected_key, expected_value)
 
 
-def test_follow_up_due_in_months_is_not_a_reason_to_write():
-    assert find_item("Send the deck", date(2027, 4, 1)) is None
+@pytest.mark.parametrize(
+    "text", ["Check in after her surgery", "See if he's actually serious", "Ask about the divorce"]
+)
+def test_private_reason_to_check_in_is_left_out(text):
+    assert [phrase.key for phrase in list_phrases(text, purpose="follow_up")] == ["follow_up"]
 
 
-def test_awaited_action_is_omitted_on_the_day_that_they_named():
-    assert find_item("Waiting for her to send the brief", TODAY) is None
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Send thank you note",
+        "Send flowers",
+        "Don't send the pricing",
+        "Call her boss about the contract",
+        "Raise our rates next time",
+        "Find a replacement for her",
+        "Ask for a better price",
+        "Drop off the eviction letter",
+        "Send the fake numbers",
+        "Her lease expires",
+        "...",
+    ],
+)
+def test_users_own_business_is_left_out(text):
+    assert list_phrases(text) == []
 
 
-def test_awaited_action_is_included_after_the_day_that_they_named():
-    item = find_item("Waiting for her to send the brief", date(2027, 1, 11))
-
-    assert item.phrase_keys == ("awaited_task",)
-
-
-def test_awaited_action_is_omitted_just_after_a_meeting():
-    draft = generate_draft(
-        follow_ups=(FollowUpFact("Waiting for her to send the brief"),),
-        last_touch=TouchFact("meeting", TODAY),
-    )
-
-    assert draft.based_on == ("Meeting today",)
-
-
-def test_awaited_action_is_omitted_in_a_birthday_message():
-    draft = generate_draft(
-        follow_ups=(FollowUpFact("Chase the invoice"),), signal=build_signal(SignalKind.BIRTHDAY)
-    )
-
-    assert draft.based_on == ("Birthday",)
+@pytest.mark.parametrize(
+    ("text", "slot", "expected_value"),
+    [
+        ("Signed contract", "thing", "the signed contract"),
+        ("Waiting on deposit (always late)", "thing", "the deposit"),
+        ("Hear back from her about the proposal", "thing", "the proposal"),
+        ("Waiting for Tom to send the deck", "thing", "the deck"),
+        ("Waiting for Maya to sign the contract", "action", "sign the contract"),
+        ("She will choose the photos", "action", "choose the photos"),
+        ("Send the contract", "action", "send the contract"),
+    ],
+)
+def test_what_the_contact_owes_is_named(text, slot, expected_value):
+    assert [phrase.slots[slot] for phrase in list_phrases(text, owner="contact")] == [expected_value]
 
 
-def test_awaited_action_is_omitted_after_a_bereavement():
-    draft = generate_draft(
-        follow_ups=(FollowUpFact("Chase the invoice"),), notes=(build_note("Her father died"),)
-    )
+@pytest.mark.parametrize(
+    ("due_in_days", "expected_key", "expected_deadline"),
+    [
+        (-1, "late_promise", " shortly"),
+        (0, "promise", " today"),
+        (1, "promise", " tomorrow"),
+        (6, "promise", " by Monday"),
+        (60, "promise", " by March 13"),
+        (None, "promise", " shortly"),
+    ],
+)
+def test_promise_names_its_date(due_in_days, expected_key, expected_deadline):
+    (phrase,) = list_phrases("Send the deck", due_in_days)
 
-    assert draft.based_on == ()
+    assert (phrase.key, phrase.slots["when"]) == (expected_key, expected_deadline)
+
+
+@pytest.mark.parametrize("purpose", DraftPurpose)
+def test_everything_owed_is_named_for_any_purpose(purpose):
+    follow_ups = [build_follow_up("Send the deck", -2), build_follow_up("Order the valve", -1)]
+
+    body = generate_body(purpose=purpose, channel="sms", follow_ups=follow_ups)
+
+    assert re.findall("the deck|the valve", body) == ["the deck", "the valve"]
+
+
+@pytest.mark.parametrize(("due_in_days", "expected_key"), [(0, "awaited_thing"), (-1, "status")])
+def test_contact_is_chased_only_after_their_date(due_in_days, expected_key):
+    assert list_phrases("The brief", due_in_days, "contact")[0].key == expected_key
+
+
+def test_contact_is_not_chased_just_after_a_meeting():
+    (phrase,) = list_phrases("The brief", owner="contact", touches=[{"channel": "meeting"}])
+
+    assert phrase.key == "awaited_thing"
+
+
+@pytest.mark.parametrize("text", ["Chase the invoice", "Call about pricing"])
+def test_reminder_due_in_months_is_off(text):
+    assert list_phrases(text, 60) == []
+
+
+def test_nothing_is_chased_in_a_birthday_message():
+    follow_ups = [build_follow_up("Chase the invoice"), build_follow_up("Deposit", -1, "contact")]
+
+    assert list_used_labels(follow_ups=follow_ups, signal={"kind": "birthday"}) == ["Birthday"]
+
+
+def test_nothing_is_chased_after_a_bereavement():
+    assert list_phrases("Chase the invoice", notes=[build_note("Her father died")]) == []
 
 
 def test_good_luck_is_not_wished_after_its_due_date():
-    assert find_item("Wish her luck for the marathon", date(2027, 1, 11)) is None
+    assert list_phrases("Wish her luck for the marathon", -1) == []

@@ -4,9 +4,9 @@ from dataclasses import replace
 import pytest
 
 from dev.fixed_draft_generator import FixedDraftGenerator
-from tests.drafts.helpers import count_used_drafts, create_draft, regenerate_draft, request_draft
+from tests.drafts.helpers import add_follow_up, count_used_drafts, create_draft, refresh_draft, regenerate_draft, request_draft
 from tests.signals.helpers import create_maya, run_check
-from warmlist.drafts.generator import DraftGenerationError
+from warmlist.drafts.generator import DraftGenerationError, FactKind
 
 
 class SpyDraftGenerator(FixedDraftGenerator):
@@ -139,4 +139,59 @@ def test_locked_signal_does_not_reach_the_generator(account, contact_id, generat
 
     create_draft(account, contact_id)
 
-    assert generator.requests[0].signal is None
+    assert generator.requests[0].content.list_used_facts(FactKind.SIGNAL) == []
+
+
+def test_changing_purpose_uses_no_draft_and_no_regeneration(account, contact_id):
+    draft = create_draft(account, contact_id)
+
+    for purpose in ("thanks", "visit", "referral", "sympathy", "catch_up", None, None, None):
+        draft = regenerate_draft(account, draft, purpose=purpose).json()
+
+    assert count_used_drafts(account) == 1
+
+
+def test_switching_a_fact_is_allowed_at_the_limit(account, contact_id):
+    follow_up_id = add_follow_up(account, contact_id, "Send the deck")
+    draft = [create_draft(account, contact_id) for _ in range(3)][-1]
+
+    for is_used in (False, True, False, True, False):
+        response = regenerate_draft(account, draft, factChoices={follow_up_id: is_used})
+        draft = response.json()
+
+    assert response.status_code == 200
+
+
+def test_rewrite_past_the_limit_is_refused_with_429(account, contact_id):
+    draft = create_draft(account, contact_id)
+
+    statuses = [regenerate_draft(account, draft, purpose="thanks").status_code for _ in range(51)]
+
+    assert statuses == [200] * 50 + [429]
+
+
+def test_draft_covers_nothing_once_one_of_its_forms_is_sent(account, contact_id):
+    draft = create_draft(account, contact_id)
+    sent_draft = regenerate_draft(account, draft, purpose="thanks").json()
+    account.save("drafts", id=sent_draft["id"], sent=True)
+
+    regenerate_draft(account, draft, purpose="visit")
+
+    assert count_used_drafts(account) == 2
+
+
+def test_both_messages_of_an_introduction_are_one_draft(account, contact_id):
+    other_id = account.create_contact("Sam Lee")["id"]
+    ask = create_draft(account, contact_id, purpose="introduction", otherContactId=other_id)
+    account.save("drafts", id=ask["id"], sent=True)
+
+    assert regenerate_draft(account, ask, introductionStep="connect").status_code == 200
+    assert count_used_drafts(account) == 1
+
+
+def test_refresh_on_a_later_day_uses_no_draft(set_time, account, contact_id):
+    draft = create_draft(account, contact_id)
+    set_time("2027-02-02T09:00Z")
+
+    assert refresh_draft(account, draft)["id"] != draft["id"]
+    assert count_used_drafts(account) == 0

@@ -62,18 +62,9 @@ def test_open_follow_up_and_touch_note_are_used(set_time, account):
     account.save("followUps", contactId=contact_id, text="Send the deck", done=True)
     account.save("followUps", contactId=contact_id, text="Call about pricing", dueDate="2027-01-15")
 
-    assert create_draft(account, contact_id)["basedOn"] == [
-        "Last in touch 3 weeks ago",
-        "Sailing",
-        "Pricing follow-up",
-    ]
+    draft = create_draft(account, contact_id, purpose="catch_up")
 
-
-def test_follow_up_that_the_contact_owns_is_not_promised(account):
-    contact_id = account.create_contact()["id"]
-    account.save("followUps", contactId=contact_id, text="Call about pricing", owner="contact")
-
-    assert "Pricing follow-up" not in create_draft(account, contact_id)["basedOn"]
+    assert draft["basedOn"] == ["Call about pricing", "Sailing"]
 
 
 def test_extraction_is_used_only_once_accepted(account):

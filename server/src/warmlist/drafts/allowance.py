@@ -1,48 +1,57 @@
 """Decides whether a request is covered by an earlier draft or uses the daily quota."""
 
 from dataclasses import dataclass
+from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel import Session, select
 
-from warmlist.drafts.generator import DraftChannel
+from warmlist.core.rate_limits import RateLimit
+from warmlist.drafts.generator import IntroductionStep
 from warmlist.drafts.models import Draft
-from warmlist.drafts.schemas import DraftCreation
 from warmlist.plans.models import QuotaKind
 from warmlist.plans.quotas import reserve_quota
 from warmlist.sync.writes import WriteContext
 
 INCLUDED_REGENERATION_COUNT = 3
+REWRITE_LIMIT = RateLimit("rewriting one draft", 50, timedelta(days=1))
 
 
 @dataclass(frozen=True)
 class DraftGroup:
-    """A draft that used quota, with its regenerations and its forms for other channels."""
+    """A draft that used quota, with its regenerations and rewrites."""
 
-    root_draft_id: UUID | None
-    channels: list[DraftChannel]
-
-    def covers_channel(self, channel: DraftChannel) -> bool:
-        regeneration_count = len(self.channels) - len(set(self.channels))
-        return channel not in self.channels or regeneration_count < INCLUDED_REGENERATION_COUNT
+    root_draft_id: UUID
+    regeneration_count: int
 
 
-def load_draft_group(session: Session, parent: Draft | None) -> DraftGroup:
+def load_open_group(
+    session: Session, parent: Draft | None, step: IntroductionStep | None
+) -> DraftGroup | None:
+    """Return the group of `parent`, unless one of its drafts was sent.
+
+    A sent request for an introduction leaves the group open for the message to both.
+    """
     if parent is None or parent.root_draft_id is None:
-        return DraftGroup(None, [])
-    channels = session.exec(
-        select(Draft.channel).where(
+        return None
+    drafts = session.exec(
+        select(Draft.is_rewrite, Draft.sent, Draft.introduction_step).where(
             Draft.contact_id == parent.contact_id, Draft.root_draft_id == parent.root_draft_id
         )
-    )
-    return DraftGroup(parent.root_draft_id, [DraftChannel(channel) for channel in channels])
+    ).all()
+    sent_steps = {sent_step for _, is_sent, sent_step in drafts if is_sent}
+    if sent_steps and (sent_steps, step) != ({IntroductionStep.ASK}, IntroductionStep.CONNECT):
+        return None
+    regeneration_count = sum(not is_rewrite for is_rewrite, _, _ in drafts) - 1
+    return DraftGroup(parent.root_draft_id, regeneration_count)
 
 
-def charge_draft(write: WriteContext, creation: DraftCreation, parent: Draft | None) -> UUID:
+def charge_draft(
+    write: WriteContext, draft_id: UUID, group: DraftGroup | None, *, is_rewrite: bool
+) -> UUID:
     """Return the new draft's `root_draft_id`, or raise `PlanLimitError`."""
-    group = load_draft_group(write.session, parent)
-    is_included = write.user.plan == "pro" or group.covers_channel(creation.channel)
-    if group.root_draft_id and is_included:
+    is_free = is_rewrite or write.user.plan == "pro"
+    if group and (is_free or group.regeneration_count < INCLUDED_REGENERATION_COUNT):
         return group.root_draft_id
-    reserve_quota(write, QuotaKind.DRAFTS, creation.id)
-    return creation.id
+    reserve_quota(write, QuotaKind.DRAFTS, draft_id)
+    return draft_id

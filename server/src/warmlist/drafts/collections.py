@@ -6,7 +6,7 @@ from warmlist.sync.writes import WriteContext
 
 
 def validate_channel(write: WriteContext, change: Change[Draft]) -> None:
-    # The allowance of regenerations is counted by channel.
+    # `input_hash` covers the channel.
     if change.row.is_generated and change.has_changed("channel"):
         raise build_field_error("channel", "cannot change in a generated draft")
 

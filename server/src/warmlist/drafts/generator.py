@@ -1,14 +1,12 @@
 """The interface between the drafts service and whatever writes the text."""
 
-from dataclasses import dataclass
+from collections.abc import Mapping
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Protocol
-from uuid import UUID
 
-from warmlist.contacts.models import FollowUpOwner
 from warmlist.signals.dependencies import OpenerWriter
-from warmlist.signals.events import SignalEvent
 
 
 class DraftChannel(StrEnum):
@@ -45,80 +43,82 @@ class FactKind(StrEnum):
 
 
 @dataclass(frozen=True)
-class ContactFact:
+class Person:
     name: str
+    nickname: str | None = None
     title: str | None = None
     company: str | None = None
+    location: str | None = None
 
 
 @dataclass(frozen=True)
-class SignalFact:
-    event: SignalEvent
-    opener: str
+class Phrase:
+    """One of the built-in assistant's phrase sets, and the values of its slots."""
+
+    key: str
+    slots: Mapping[str, str] = field(default_factory=dict)
 
 
 @dataclass(frozen=True)
-class FollowUpFact:
+class Fact:
+    """Something that a draft can mention."""
+
+    id: str
+    kind: FactKind
+    label: str
+    """Shown only to the user."""
     text: str
-    due_date: date | None = None
-    id: UUID | None = None
-    owner: FollowUpOwner = "user"
-    is_requested: bool = False
-    """The user asked for a draft about it, so it applies whatever its `due_date`."""
-
-
-@dataclass(frozen=True)
-class NoteFact:
-    """An accepted extraction or a touch note. It is private and written in the third person."""
-
-    text: str
-    noted_on: date
-    is_interest: bool = False
-
-
-@dataclass(frozen=True)
-class TouchFact:
-    channel: str
-    occurred_on: date
+    """What a language model is told, less any private remark."""
+    phrases: tuple[Phrase, ...]
+    """How the built-in assistant says it. Empty if it cannot."""
+    is_used: bool = True
+    day: date | None = None
+    """When it is due, or when it was noted."""
+    is_promise: bool = False
+    """The draft only promises this follow-up's action, so sending it does not complete it."""
 
 
 @dataclass(frozen=True)
 class GeneratedDraft:
     subject: str | None
     body: str
-    based_on: tuple[str, ...] = ()
-    """Short labels of the facts that `body` uses."""
-    follow_up_id: UUID | None = None
-    """The follow-up that `body` is about, if the generator can tell."""
-    is_promise: bool = False
-    """`body` only promises the follow-up's action, so sending it does not complete it."""
+
+
+@dataclass(frozen=True)
+class DraftContent:
+    """What a draft is to say, to whom and in which voice. Dates are in the user's time zone."""
+
+    channel: DraftChannel
+    purpose: DraftPurpose
+    today: date
+    contact: Person
+    sender_name: str = ""
+    voice_sample: str = ""
+    facts: tuple[Fact, ...] = ()
+    other_contact: Person | None = None
+    introduction_step: IntroductionStep | None = None
+    topic: str | None = None
+    is_subdued: bool = False
+    """The contact may be having a hard time, so the draft is not cheerful."""
+    has_recent_touch: bool = False
+
+    def list_used_facts(self, *kinds: FactKind) -> list[Fact]:
+        """Return the facts that are switched on, of `kinds` or else of every kind."""
+        return [fact for fact in self.facts if fact.is_used and (not kinds or fact.kind in kinds)]
 
 
 @dataclass(frozen=True)
 class DraftRequest:
-    """Everything that a draft may be based on. Dates are in the user's time zone."""
-
-    channel: DraftChannel
+    content: DraftContent
     local_time: datetime
-    contact: ContactFact
-    sender_name: str = ""
-    voice_sample: str = ""
-    signal: SignalFact | None = None
-    last_touch: TouchFact | None = None
-    follow_ups: tuple[FollowUpFact, ...] = ()
-    """The requested follow-up alone, or else the user's open ones, earliest due date first."""
-    notes: tuple[NoteFact, ...] = ()
-    """Newest first."""
-    recent_drafts: tuple[GeneratedDraft, ...] = ()
-    """Earlier drafts to this contact, newest first, whose wording must not be repeated."""
-    last_sent_labels: tuple[str, ...] = ()
-    """`based_on` of the last sent draft, so that a topic is not raised twice running."""
-    regeneration_index: int = 0
     seed: int = 0
-
-    @property
-    def today(self) -> date:
-        return self.local_time.date()
+    signal_opener: str = ""
+    contact_drafts: tuple[GeneratedDraft, ...] = ()
+    """Earlier drafts to this contact, newest first, whose wording is not to be repeated."""
+    account_drafts: tuple[GeneratedDraft, ...] = ()
+    """The same, to any contact."""
+    adjusted_draft: GeneratedDraft | None = None
+    """The draft that the user is adjusting, whose wording stays where it still applies."""
 
 
 class DraftGenerationError(Exception):
@@ -126,5 +126,9 @@ class DraftGenerationError(Exception):
 
 
 class DraftGenerator(OpenerWriter, Protocol):
+    @property
+    def can_word_any_fact(self) -> bool:
+        """Whether it can use a fact that has no `phrases`."""
+
     def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
         """Write one draft, or raise `DraftGenerationError`."""

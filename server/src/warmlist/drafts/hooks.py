@@ -3,7 +3,8 @@ from datetime import timedelta
 from sqlalchemy import exists, func
 from sqlmodel import col
 
-from warmlist.contacts.events import TextErased
+from warmlist.contacts.events import ContactsErased, ContactsMerged, TextErased
+from warmlist.contacts.models import Contact
 from warmlist.drafts.collections import DRAFTS
 from warmlist.drafts.models import Draft
 from warmlist.sync.hooks import Hook
@@ -30,4 +31,28 @@ def erase_derived_drafts(write: WriteContext, event: TextErased) -> None:
     )
 
 
-HOOKS = (Hook(TextErased, erase_derived_drafts),)
+def erase_drafts_about_contacts(write: WriteContext, event: ContactsErased) -> None:
+    """Delete the drafts to others that name an erased contact, as an introduction does."""
+    write.update_rows(
+        Draft,
+        col(Draft.other_contact_id).in_(event.contact_ids),
+        deleted_at=write.now,
+        other_contact_id=None,
+        **DRAFTS.erased_values,
+    )
+
+
+def follow_merges(write: WriteContext, event: ContactsMerged) -> None:
+    write.update_rows(
+        Draft,
+        col(Draft.other_contact_id) == Contact.id,
+        col(Contact.merged_into_id).in_(event.target_ids),
+        other_contact_id=Contact.merged_into_id,
+    )
+
+
+HOOKS = (
+    Hook(TextErased, erase_derived_drafts),
+    Hook(ContactsErased, erase_drafts_about_contacts),
+    Hook(ContactsMerged, follow_merges),
+)

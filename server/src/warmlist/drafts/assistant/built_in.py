@@ -1,46 +1,45 @@
-"""The built-in assistant: rules and phrase sets, with no language model."""
+"""The built-in assistant: phrase sets for each purpose, with no language model."""
 
 from dataclasses import replace
 from datetime import date
 
-from warmlist.drafts.assistant.follow_ups import PROMISE_KEYS
-from warmlist.drafts.assistant.layout import format_body
-from warmlist.drafts.assistant.openings import build_signal_item
-from warmlist.drafts.assistant.outline import build_outline
-from warmlist.drafts.assistant.style import Length, infer_style
+from warmlist.drafts.assistant import outline
+from warmlist.drafts.assistant.layout import CHAT_CHANNELS, format_body
+from warmlist.drafts.assistant.profile import build_signal_phrase
+from warmlist.drafts.assistant.style import Style, infer_style
 from warmlist.drafts.assistant.writer import Writer
-from warmlist.drafts.generator import DraftChannel, DraftRequest, GeneratedDraft
+from warmlist.drafts.generator import DraftChannel, DraftPurpose, DraftRequest, GeneratedDraft
 from warmlist.signals.events import SignalEvent
 
 
 class BuiltInDraftGenerator:
-    def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
-        style = infer_style(request.voice_sample)
-        is_sms = request.channel is DraftChannel.SMS
-        length = Length.BRIEF if is_sms else style.length
-        outline = build_outline(request, length)
-        if outline.has_sympathetic_tone:
-            greeting = replace(style.greeting, punctuation=",")
-            style = replace(style, greeting=greeting, max_exclamation_count=0, emoji=())
+    can_word_any_fact = False
 
-        writer = Writer(
-            style, request.seed, request.recent_drafts, prefers_short=length is Length.BRIEF
-        )
-        opener = request.signal.opener if request.signal else None
+    def generate_draft(self, request: DraftRequest) -> GeneratedDraft:
+        content = request.content
+        style = infer_style(content.voice_sample)
+        if content.is_subdued or content.purpose is DraftPurpose.SYMPATHY:
+            style = _subdue_style(style)
+        writer = Writer(style, request.seed, request)
+        is_brief = style.is_brief or content.channel in CHAT_CHANNELS
         paragraphs = [
-            " ".join(writer.render_item(item, opener) for item in paragraph)
-            for paragraph in outline.paragraphs
+            " ".join(writer.write_phrase(phrase) for phrase in paragraph)
+            for paragraph in outline.build_paragraphs(content, is_brief=is_brief)
         ]
-        subject = writer.choose_subject(outline.reason)
-        items = [item for paragraph in outline.paragraphs for item in paragraph]
-        return GeneratedDraft(
-            subject=subject if request.channel is DraftChannel.EMAIL else None,
-            body=style.apply_case(format_body(paragraphs, style, request)),
-            based_on=tuple(item.label for item in items if item.label),
-            follow_up_id=next((item.follow_up_id for item in items if item.follow_up_id), None),
-            is_promise=any(item.phrase_keys[0] in PROMISE_KEYS for item in items),
-        )
+        body = style.apply_case(format_body(paragraphs, style, request))
+        if content.channel is not DraftChannel.EMAIL:
+            return GeneratedDraft(None, body)
+        subject = outline.find_fixed_subject(content)
+        subject = subject or writer.write_subject(outline.choose_subject_phrase(content))
+        return GeneratedDraft(style.apply_case(subject[0].upper() + subject[1:]), body)
 
     def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
         writer = Writer(infer_style(voice_sample), seed)
-        return writer.render_item(build_signal_item(event, today))
+        return writer.write_phrase(build_signal_phrase(event, today))
+
+
+def _subdue_style(style: Style) -> Style:
+    greeting = replace(style.greeting, punctuation=style.greeting.punctuation.replace("!", ","))
+    closing = style.sign_off.closing and ("With best wishes," if style.is_formal else "Take care,")
+    sign_off = replace(style.sign_off, closing=closing)
+    return replace(style, greeting=greeting, sign_off=sign_off, max_exclamation_count=0, emoji=())

@@ -3,33 +3,48 @@
 import re
 from collections.abc import Sequence
 
-from warmlist.drafts.assistant.names import get_first_name, get_form_of_address
-from warmlist.drafts.assistant.style import Register, Style
-from warmlist.drafts.generator import DraftChannel, DraftRequest
+from warmlist.contacts.form_of_address import get_form_of_address
+from warmlist.contacts.names import NameRelation, compare_names
+from warmlist.drafts.assistant.salutations import DASHES
+from warmlist.drafts.assistant.style import Style
+from warmlist.drafts.generator import DraftChannel, DraftRequest, IntroductionStep, Person
 
-_DASHES = ("-", "\u2013", "\u2014")
+CHAT_CHANNELS = (DraftChannel.SMS, DraftChannel.WHATSAPP)
+
 _TIME_OF_DAY = re.compile("morning|afternoon|evening", re.I)
 
 
 def format_body(paragraphs: Sequence[str], style: Style, request: DraftRequest) -> str:
     greeting = _format_greeting(style, request)
-    if request.channel is DraftChannel.SMS:
+    if request.content.channel in CHAT_CHANNELS:
         return _join_inline(greeting, " ".join(paragraphs))
-    first, *others = paragraphs
-    opening = [_join_inline(greeting, first)] if greeting.endswith(_DASHES) else [greeting, first]
-    sections = [*opening, *others, _format_sign_off(style, request.sender_name)]
+    first, *others = [" ".join(paragraphs)] if style.is_brief else paragraphs
+    opening = [_join_inline(greeting, first)] if greeting.endswith(DASHES) else [greeting, first]
+    sections = [*opening, *others, _format_sign_off(style, request.content.sender_name)]
     return "\n\n".join(section for section in sections if section)
 
 
 def _format_greeting(style: Style, request: DraftRequest) -> str:
-    is_formal = style.register is Register.FORMAL
-    name = get_form_of_address(request.contact, is_formal=is_formal)
+    content = request.content
+    people = [content.contact]
+    if content.other_contact and content.introduction_step is IntroductionStep.CONNECT:
+        people.append(content.other_contact)
+    names = [_get_name(person, is_formal=style.is_formal) for person in people]
+    name = " and ".join(filter(None, names)) if all(names) else None
     word = _adjust_time_of_day(style.greeting.word, request.local_time.hour)
-    is_letter_only = word.lower() == "dear" and request.channel is DraftChannel.SMS
+    is_letter_only = word.lower() == "dear" and content.channel in CHAT_CHANNELS
     needs_name = word.lower() in ("", "dear")
     if is_letter_only or (needs_name and name is None):
         word = "Hello"
     return " ".join(part for part in (word, name) if part) + style.greeting.punctuation
+
+
+def _get_name(person: Person, *, is_formal: bool) -> str | None:
+    """A nickname is used only if it is a form of the name, because it may be a private label."""
+    nickname = None if is_formal else person.nickname
+    if nickname and compare_names(nickname, person.name) is NameRelation.ALIKE:
+        return get_form_of_address(nickname)
+    return get_form_of_address(person.name, person.company, prefers_title=is_formal)
 
 
 def _adjust_time_of_day(word: str, hour: int) -> str:
@@ -38,12 +53,11 @@ def _adjust_time_of_day(word: str, hour: int) -> str:
 
 
 def _format_sign_off(style: Style, sender_name: str) -> str:
-    is_formal = style.register is Register.FORMAL
-    first_name = get_first_name(sender_name) if sender_name else None
-    signature = style.sign_off.signature or (
-        sender_name if is_formal and first_name else first_name
-    )
-    closing = style.sign_off.closing
+    closing, signature = style.sign_off.closing, style.sign_off.signature
+    is_sender = compare_names(signature or "", sender_name) is NameRelation.ALIKE
+    if signature is None or (style.sign_off.may_name_recipient and not is_sender):
+        first_name = get_form_of_address(sender_name)
+        signature = sender_name if style.is_formal and first_name else first_name
     if closing and signature:
         return f"{closing}\n{signature}"
     return signature or (closing or "").removesuffix(",")

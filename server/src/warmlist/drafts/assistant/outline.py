@@ -1,127 +1,134 @@
-"""Selects and orders a draft's content items. `Writer` then chooses their wording."""
+"""Arranges a draft's purpose and chosen facts into paragraphs of phrases."""
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
-from warmlist.drafts.assistant import note_text, openings
-from warmlist.drafts.assistant.content_items import ContentItem
-from warmlist.drafts.assistant.follow_ups import AWAITED_KEYS, FULFILLMENT_KEYS, find_follow_up
-from warmlist.drafts.assistant.style import Length
-from warmlist.drafts.assistant.topics import find_topics
-from warmlist.drafts.generator import DraftRequest
-from warmlist.signals.events import SignalKind
+from warmlist.drafts.assistant import profile
+from warmlist.drafts.assistant.own_words import build_noun_phrase
+from warmlist.drafts.generator import DraftContent, DraftPurpose, FactKind, IntroductionStep, Phrase
 
-MAX_RECENT_TOUCH_AGE_DAYS = 14
+MAX_SUBJECT_LENGTH = 50
 
-# The actions that the user owns. An outline with a sympathetic tone allows no others.
-_USER_ACTION_KEYS = (*FULFILLMENT_KEYS, *FULFILLMENT_KEYS.values(), "call")
-# The actions that request something from the contact. A draft with a signal excludes them.
-_REQUEST_KEYS = (*AWAITED_KEYS, "request", "check_in")
+_NEW_JOB_KEYS = ("promotion", "new_company", "new_role", "role_change")
+_BIRTHDAY_KEYS = ("birthday", "belated_birthday")
 
-_NEW_JOB_KINDS = (
-    SignalKind.PROMOTION,
-    SignalKind.NEW_COMPANY,
-    SignalKind.NEW_ROLE,
-    SignalKind.ROLE_CHANGE,
-)
+Paragraphs = list[list[Phrase]]
 
 
-@dataclass(frozen=True)
-class Outline:
-    paragraphs: list[list[ContentItem]]
-    reason: ContentItem
-    """The highest-ranked item, which determines the subject line."""
-    has_sympathetic_tone: bool
+def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
+    """Every used fact is in the result. `is_brief` leaves out only pleasantries."""
+    opening = _list_phrases(content, FactKind.SIGNAL, FactKind.LAST_TOUCH)
+    topics = _list_phrases(content, FactKind.NOTE, FactKind.COMPANY)
+    business = _list_follow_up_phrases(content)
+    pleasantry = [] if is_brief or content.is_subdued else [Phrase("well_wishes")]
+    lead = [*(opening or pleasantry), *topics]
+    match content.purpose:
+        case DraftPurpose.CATCH_UP:
+            paragraphs = _outline_catch_up(content, opening, topics, business, is_brief=is_brief)
+        case DraftPurpose.FOLLOW_UP:
+            discussed = [phrase for phrase in topics if phrase.key == "discussed"]
+            lead = [phrase for phrase in lead if phrase not in discussed]
+            paragraphs = [lead, [*(business or [Phrase("follow_up")]), *discussed]]
+        case DraftPurpose.THANKS:
+            paragraphs = _outline_thanks(content, opening, [*topics, *business])
+        case DraftPurpose.REFERRAL:
+            business = [phrase for phrase in business if phrase.key != "referral"]
+            paragraphs = [lead, business, [Phrase("referral"), Phrase("no_pressure")]]
+        case DraftPurpose.SYMPATHY:
+            closing = Phrase("support" if content.is_subdued else "open_door")
+            paragraphs = [[Phrase("sympathy"), closing], [*opening, *topics], business]
+        case _ if content.introduction_step is IntroductionStep.CONNECT:
+            paragraphs = [[build_purpose_phrase(content)], [Phrase("hand_over")]]
+        case _:
+            paragraphs = [lead, [build_purpose_phrase(content)], business]
+    return [paragraph for paragraph in paragraphs if paragraph]
 
 
-def build_outline(request: DraftRequest, length: Length) -> Outline:
-    """Rank the content in this order: signal, follow-up, note topic, last touch."""
-    today, contact = request.today, request.contact
-    signal = openings.build_signal_item(request.signal.event, today) if request.signal else None
-    has_recent_conversation = openings.has_recent_conversation(request.last_touch, today)
-    follow_up = find_follow_up(
-        request.follow_ups, contact.name, today, has_recent_conversation=has_recent_conversation
-    )
-    if signal and follow_up and follow_up.phrase_keys[0] in _REQUEST_KEYS:
-        follow_up = None
-    is_between_roles = _get_signal_kind(request) is SignalKind.BETWEEN_ROLES
-    if is_between_roles or note_text.has_recent_adverse_event(request):
-        opening = signal or ContentItem(("thinking_of_you",))
-        user_action = (
-            follow_up if follow_up and follow_up.phrase_keys[0] in _USER_ACTION_KEYS else None
-        )
-        paragraphs = [[opening], [user_action or ContentItem(("support",))]]
-        return Outline(paragraphs, opening, has_sympathetic_tone=True)
+def build_purpose_phrase(content: DraftContent) -> Phrase:
+    if content.purpose is DraftPurpose.VISIT:
+        located_phrases = _list_phrases(content, FactKind.LOCATION)
+        return next(iter(located_phrases), Phrase("visit", {"place": "your area"}))
+    if content.introduction_step is None or content.other_contact is None:
+        return Phrase(content.purpose)
+    people = (content.contact, content.other_contact)
+    slots = {
+        "contact": profile.describe_person(content.contact),
+        "other": profile.describe_person(content.other_contact),
+        "names": " and ".join(map(profile.format_name, people)),
+    }
+    is_ask = content.introduction_step is IntroductionStep.ASK
+    return Phrase("introduction" if is_ask else "connect", slots)
 
-    opening = signal or _choose_opening(request, follow_up)
-    topic = _choose_topic(request, follow_up)
-    question = topic if topic or follow_up else _choose_question(request)
-    closing = follow_up or _choose_closing(request)
-    if length is Length.BRIEF:
-        paragraphs = [[opening, follow_up or question or closing]]
-    elif follow_up and not signal and request.regeneration_index % 2 == 1:
-        paragraphs = [[follow_up], [topic or ContentItem(("well_wishes",))]]
+
+def find_fixed_subject(content: DraftContent) -> str | None:
+    """Return the thing that a follow-up message is about, if it can be the subject line."""
+    if content.purpose is not DraftPurpose.FOLLOW_UP:
+        return None
+    phrases = _list_follow_up_phrases(content)
+    thing = phrases[0].slots.get("thing") or phrases[0].slots.get("meeting") if phrases else None
+    return thing if thing and len(thing) <= MAX_SUBJECT_LENGTH else None
+
+
+def choose_subject_phrase(content: DraftContent) -> Phrase:
+    signal_phrases = _list_phrases(content, FactKind.SIGNAL)
+    if signal_phrases and content.purpose is DraftPurpose.CATCH_UP:
+        return signal_phrases[0]
+    return build_purpose_phrase(content)
+
+
+def _outline_catch_up(
+    content: DraftContent,
+    opening: list[Phrase],
+    topics: list[Phrase],
+    business: list[Phrase],
+    *,
+    is_brief: bool,
+) -> Paragraphs:
+    key = opening[0].key if opening else None
+    if content.is_subdued:
+        return [[*(opening or [Phrase("quiet_hello")]), *topics], business or [Phrase("open_door")]]
+    if key in _BIRTHDAY_KEYS:
+        return [[*opening, Phrase("year_ahead")], topics, business]
+    if key in _NEW_JOB_KEYS and not (is_brief and (topics or business)):
+        topics = [Phrase("settling_in"), *topics]
+    elif not (topics or business or key in ("recent_conversation", "retirement")):
+        topics = [Phrase("general_question")]
+    closing = [Phrase("offer" if content.has_recent_touch else "catch_up")]
+    has_news = any(phrase.key == "congratulations" for phrase in topics)
+    greeting = opening or ([] if has_news or (is_brief and topics) else [Phrase("hello")])
+    has_enough = is_brief and opening and topics
+    return [[*greeting, *topics], business or ([] if has_enough else closing)]
+
+
+def _outline_thanks(
+    content: DraftContent, opening: list[Phrase], others: list[Phrase]
+) -> Paragraphs:
+    thanks = [phrase for phrase in others if phrase.key == "thanks_for"]
+    if content.other_contact:
+        reason = f"referring {profile.format_name(content.other_contact)} to me"
     else:
-        paragraphs = [[opening, question] if question else [opening], [closing]]
-    if length is Length.LONG and _get_signal_kind(request) is not SignalKind.BIRTHDAY:
-        paragraphs.append([ContentItem(("parting_after_business" if follow_up else "parting",))])
-    reason = signal or follow_up or (topic if topic and topic.is_work_related else opening)
-    return Outline(paragraphs, reason, has_sympathetic_tone=False)
+        reason = build_noun_phrase(content.topic or "")
+    has_conversation = any(phrase.key == "recent_conversation" for phrase in opening)
+    if reason or (has_conversation and not thanks):
+        thanks = [Phrase("thanks_for", {"thing": reason or "your time"})]
+    appreciation = [] if has_conversation else [Phrase("appreciation")]
+    remainder = [phrase for phrase in others if phrase.key != "thanks_for"]
+    first_paragraph = [*opening, *(thanks or [Phrase("thanks")]), *appreciation]
+    return [first_paragraph, remainder or [Phrase("offer")]]
 
 
-def _choose_opening(request: DraftRequest, follow_up: ContentItem | None) -> ContentItem:
-    opening = openings.build_last_touch_item(request.last_touch, request.today)
-    return opening or ContentItem(("well_wishes" if follow_up else "hello",))
+def _list_phrases(content: DraftContent, *kinds: FactKind) -> list[Phrase]:
+    return [phrase for fact in content.list_used_facts(*kinds) for phrase in fact.phrases]
 
 
-def _choose_topic(request: DraftRequest, follow_up: ContentItem | None) -> ContentItem | None:
-    """Select the topic at `regeneration_index`, modulo the number of eligible topics."""
-    follow_up_text = (
-        " ".join([follow_up.label or "", *follow_up.slots.values()]) if follow_up else ""
+def _list_follow_up_phrases(content: DraftContent) -> list[Phrase]:
+    """Put promises first, apologise at most once, and check in only if nothing else is said."""
+    phrases = _list_phrases(content, FactKind.OWED, FactKind.AWAITED)
+    phrases = [phrase for index, phrase in enumerate(phrases) if phrase not in phrases[:index]]
+    promises = [phrase for phrase in phrases if phrase.key in ("promise", "late_promise")]
+    others = [phrase for phrase in phrases if phrase not in promises and phrase.key != "follow_up"]
+    further_promises = [replace(phrase, key="further_promise") for phrase in promises[1:]]
+    ordered = sorted(
+        [*promises[:1], *further_promises, *others],
+        key=lambda phrase: phrase.key not in ("thanks_for", "congratulations", "delivery", "reply"),
     )
-    topics = [
-        topic
-        for topic in find_topics(request.notes, request.contact.name, request.today)
-        if topic.label not in request.last_sent_labels
-        and (topic.label or "").split()[-1].lower() not in follow_up_text.lower()
-    ]
-    if _get_signal_kind(request) not in (None, SignalKind.PROMOTION, SignalKind.ANNIVERSARY):
-        # Work topics are stale after a job change, and unsuitable for a birthday.
-        topics = [topic for topic in topics if not topic.is_work_related]
-    if request.signal:
-        # An achievement topic may duplicate the signal's event.
-        topics = [topic for topic in topics if topic.phrase_keys != ("good_news",)]
-    if not topics:
-        return None
-    topic = topics[request.regeneration_index % len(topics)]
-    if topic.news and openings.has_recent_conversation(request.last_touch, request.today):
-        return replace(topic, phrase_keys=("fresh_news",), slots={"news": topic.news})
-    return topic
-
-
-def _choose_question(request: DraftRequest) -> ContentItem | None:
-    kind = _get_signal_kind(request)
-    if kind in _NEW_JOB_KINDS:
-        return ContentItem(("settling_in",))
-    if kind in (SignalKind.BIRTHDAY, SignalKind.RETIREMENT) or _has_recent_touch(request):
-        return None
-    # A sensitive note may concern the job, so `contact.company` is omitted.
-    has_sensitive_note = any(note_text.is_sensitive(note.text) for note in request.notes)
-    workplace = None if has_sensitive_note else openings.build_workplace_item(request.contact)
-    return workplace or ContentItem(("general_question",))
-
-
-def _choose_closing(request: DraftRequest) -> ContentItem:
-    if _get_signal_kind(request) is SignalKind.BIRTHDAY:
-        return ContentItem(("year_ahead",))
-    if _has_recent_touch(request):
-        return ContentItem(("offer",))
-    return ContentItem(("catch_up",))
-
-
-def _has_recent_touch(request: DraftRequest) -> bool:
-    touch = request.last_touch
-    return bool(touch and (request.today - touch.occurred_on).days <= MAX_RECENT_TOUCH_AGE_DAYS)
-
-
-def _get_signal_kind(request: DraftRequest) -> SignalKind | None:
-    return request.signal.event.kind if request.signal else None
+    return ordered or (phrases[:1] if content.purpose is DraftPurpose.FOLLOW_UP else [])

@@ -3,6 +3,8 @@
 import re
 from dataclasses import dataclass
 
+DASHES = ("-", "\u2013", "\u2014")
+
 _GREETING = re.compile(
     r"(?P<word>(?:good )?(?:morning|afternoon|evening)|good day|he+y+a?|hi+(?:ya)?|hello|dear|yo"
     r"|howdy|greetings|g'day|hola|ciao|aloha|ahoy|kia ora|namaste|salaam|shalom|bonjour|hallo)\b"
@@ -20,6 +22,7 @@ _CLOSING = (
     r"|(?:talk|speak|chat|see you) soon|take care|later|ciao|peace|xo"
     r"(?:xo)?|(?:much |lots of )?love|br"
 )
+_LETTER_CLOSING = re.compile("regards|wishes|best|sincerely|yours|warmly", re.I)
 _KNOWN_CLOSING = rf"(?:^|[^\w\s,] +)(?P<closing>(?i:{_CLOSING})[.!,]*)"
 _CAPITALIZED = r"[A-ZÀ-Þ][\w'-]*\.?"
 _SIGNATURE = (
@@ -53,6 +56,8 @@ class Greeting:
 class SignOff:
     closing: str | None
     signature: str | None
+    may_name_recipient: bool = False
+    """`signature` may be the name of the sample's recipient, as in "Thanks Tom!"."""
 
 
 def split_greeting(sample: str) -> tuple[Greeting | None, str]:
@@ -72,5 +77,11 @@ def split_sign_off(sample: str) -> tuple[str, SignOff | None]:
     closing = match["closing"]
     if closing and closing[-1].isalpha():
         closing += ","
-    sign_off = SignOff(closing or None, match["signature"].removesuffix(".") or None)
+    if "!" in match[0] and "\n" not in match[0].strip() and closing.endswith(","):
+        closing = closing.removesuffix(",") + "!"
+    signature = match["signature"].removesuffix(".")
+    is_own_line = "\n" in sample[match.end("closing") : match.start("signature")]
+    is_certain = is_own_line or signature.startswith(DASHES) or _LETTER_CLOSING.search(closing)
+    is_certain = is_certain or (not closing and " " not in signature)
+    sign_off = SignOff(closing or None, signature or None, may_name_recipient=not is_certain)
     return sample[: match.start("closing")], sign_off

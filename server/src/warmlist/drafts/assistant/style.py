@@ -2,13 +2,11 @@
 
 import re
 from dataclasses import dataclass
-from enum import StrEnum
 from functools import lru_cache
 
 from warmlist.drafts.assistant.salutations import Greeting, SignOff, split_greeting, split_sign_off
 
 MAX_BRIEF_WORD_COUNT = 20
-MIN_LONG_WORD_COUNT = 65
 
 _FORMAL_MARKER = re.compile(
     r"\b(dear|sincerely|faithfully|respectfully|cordially|(?:kind|kindest|best|warm) regards"
@@ -35,32 +33,12 @@ _EMOJI = re.compile(r"[\U0001f300-\U0001faff\u2600-\u27bf]|(?<!\S)[:;]-?[)D]")
 _SUBJECT_LINE_OR_QUOTES = re.compile(r"^subject:.*\n+|^[\"\u201c]|[\"\u201d]$", re.I)
 
 
-class Register(StrEnum):
-    CASUAL = "casual"
-    NEUTRAL = "neutral"
-    FORMAL = "formal"
-
-
-class Length(StrEnum):
-    BRIEF = "brief"
-    REGULAR = "regular"
-    LONG = "long"
-
-
-_DEFAULT_GREETING_WORDS = {Register.CASUAL: "Hey", Register.NEUTRAL: "Hi", Register.FORMAL: "Dear"}
-_DEFAULT_CLOSINGS = {
-    Register.CASUAL: None,
-    Register.NEUTRAL: "Best,",
-    Register.FORMAL: "Kind regards,",
-}
-
-
 @dataclass(frozen=True)
 class Style:
     greeting: Greeting
     sign_off: SignOff
-    register: Register
-    length: Length
+    is_formal: bool
+    is_brief: bool
     uses_contractions: bool
     max_exclamation_count: int
     emoji: tuple[str, ...]
@@ -72,51 +50,32 @@ class Style:
 
 @lru_cache(maxsize=256)
 def infer_style(voice_sample: str) -> Style:
-    """An empty `voice_sample` gives the neutral register and regular length."""
+    """An empty `voice_sample` gives an informal style of regular length."""
     lines = (line.strip() for line in voice_sample.replace("\u2019", "'").strip().splitlines())
     sample = _SUBJECT_LINE_OR_QUOTES.sub("", "\n".join(lines))
     greeting, remainder = split_greeting(sample)
     body, sign_off = split_sign_off(remainder)
-    register = _detect_register(sample)
-    # A sample with a greeting and no sign-off gets no default closing, unless it is formal.
-    default_closing = (
-        None if greeting and register != Register.FORMAL else _DEFAULT_CLOSINGS[register]
-    )
+    is_formal = _is_formal(sample)
+    # A sample with no sign-off gets no default closing, unless it is formal.
+    default_closing = "Kind regards," if is_formal else None if sample else "Best,"
     return Style(
-        greeting=greeting or Greeting(_DEFAULT_GREETING_WORDS[register], ","),
+        greeting=greeting or Greeting("Dear" if is_formal else "Hi", ","),
         sign_off=sign_off or SignOff(default_closing, None),
-        register=register,
-        length=_detect_length(body) if sample else Length.REGULAR,
-        uses_contractions=_uses_contractions(sample, register),
+        is_formal=is_formal,
+        is_brief=bool(sample) and not is_formal and len(body.split()) <= MAX_BRIEF_WORD_COUNT,
+        uses_contractions=not is_formal or bool(_CONTRACTION.search(sample)),
         max_exclamation_count=min(len(re.findall("!+", sample)), 2) if sample else 1,
         emoji=tuple(dict.fromkeys(_EMOJI.findall(sample))),
         is_lowercase=_is_lowercase(sample),
     )
 
 
-def _detect_register(sample: str) -> Register:
+def _is_formal(sample: str) -> bool:
     formal_count = len(_FORMAL_MARKER.findall(sample))
     casual_count = len(_CASUAL_MARKER.findall(sample))
     formal_count += bool(_UNCONTRACTED_FORM.search(sample)) and not _CONTRACTION.search(sample)
     casual_count += bool(_EMOJI.search(sample)) + _is_lowercase(sample) + (sample.count("!") > 1)
-    if formal_count - casual_count >= 2:
-        return Register.FORMAL
-    return Register.CASUAL if casual_count - formal_count >= 2 else Register.NEUTRAL
-
-
-def _detect_length(body: str) -> Length:
-    word_count = len(body.split())
-    if word_count <= MAX_BRIEF_WORD_COUNT:
-        return Length.BRIEF
-    return Length.LONG if word_count >= MIN_LONG_WORD_COUNT else Length.REGULAR
-
-
-def _uses_contractions(sample: str, register: Register) -> bool:
-    contracted_count = len(_CONTRACTION.findall(sample))
-    uncontracted_count = len(_UNCONTRACTED_FORM.findall(sample))
-    # `bias` outweighs an isolated uncontracted form, such as "hope you are well".
-    bias = {Register.CASUAL: 2, Register.NEUTRAL: 1, Register.FORMAL: 0}[register]
-    return contracted_count + bias > uncontracted_count
+    return formal_count - casual_count >= 2
 
 
 def _is_lowercase(sample: str) -> bool:

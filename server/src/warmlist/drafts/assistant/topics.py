@@ -1,68 +1,160 @@
-"""Extracts the allowlisted topics from a contact's notes."""
+"""Finds the topics in notes that a draft can raise. A note's own sentences are never repeated."""
 
 import re
-from collections.abc import Sequence
-from datetime import date
+from collections.abc import Iterator
+from dataclasses import dataclass
 
-from warmlist.drafts.assistant import achievements, family, interests, note_text, work_topics
-from warmlist.drafts.assistant.content_items import ContentItem
-from warmlist.drafts.generator import NoteFact
+from warmlist.drafts.assistant import own_words, vocabulary
+from warmlist.drafts.generator import Fact, FactKind, Phrase
+from warmlist.drafts.records import DraftRecords, NoteRecord
 
-MAX_NEWS_AGE_DAYS = 180
+MAX_HARDSHIP_AGE_DAYS = 90
+MAX_FRESH_AGE_DAYS = 6
+MAX_TOPIC_WORD_COUNT = 5
+# By phrase key. An interest does not expire.
+MAX_AGE_DAYS = {
+    "congratulations": 45,
+    "thanks_for": 90,
+    "progress": 120,
+    "trip": 90,
+    "discussed": 60,
+}
 
-# "Said she's really", in front of "into pottery".
-_SUBJECT = re.compile(
-    r"^(?:(?:also|and|oh|said|says|mentioned|told me|that|s?he|they|is|are|(?:has|have) been|been"
-    r"|has(?= (?:just|recently|taken|won|started|opened|launched|moved|bought))"
-    r"|really|currently|just|still|now|busy|very"
-    r"|recently)(?:'s|'re|'ve)? )*"
-)
-_DISCUSSION_PREFIX = re.compile(r"^(?:we )?(?:talked|chatted) about ")
+_SUBJECT = r"(?:(?:s?he|they) )?(?:(?:is|are|has|have|just|recently|really|also|currently|an?) )*"
+# Each rule has a phrase key, a pattern, and the topic if the pattern does not capture it.
+_RULES = (
+    ("congratulations", r"got engaged(?: to \w+)?|newly engaged", "your engagement"),
+    ("congratulations", r"got married", "your wedding"),
+    ("congratulations", r"had (?:a|\w+ (?:first|second)) baby(?: boy| girl)?", "the new baby"),
+    ("congratulations", r"(?:got|been|was) promoted(?: to [\w ]+)?", "your promotion"),
+    ("congratulations", r"won an? (?:\w+ )?award(?: for [\w ]+)?", "the award"),
+    ("congratulations", r"bought (?:a|\w+ first) (?:new )?(?:house|home|flat)", "the new home"),
+    ("thanks_for", r"referred (?!to |by ).+|sent (?:me|us) (?:a|two|\d) referrals?", "the referral"),
+    ("thanks_for", r"(?:introduced|intro'?d) (?:me|us) to .+", "the introduction"),
+    ("thanks_for", r"recommended (?:me|us)\b.*", "the recommendation"),
+    ("thanks_for", r"left (?:me |us )?a (?:great|lovely|glowing|(?:5|five).star).* review", "the review"),
+    ("progress", r"getting married|planning \w+ wedding", "the wedding plans"),
+    ("progress", r"training for .*\bmarathon", "the marathon training"),
+    ("progress", r"training for .*\b(?:triathlon|ironman|10k|5k|race)", "your training"),
+    ("progress", r"moving (?:house|home|offices?)", "the move"),
+    ("progress", r"(?:got|adopted) a (?:new )?puppy(?: (?:named|called) \w+)?", "the puppy"),
+    ("progress", r"(?:renovating|remodell?ing|restoring|opening|launching|writing|learning|building"
+     r"|studying for|doing(?= an? (?:mba|phd))) (?P<project>.+)", ""),
+    ("trip", r"(?:going|off|heading|back|got back|(?:planning a )?(?:trip|holiday|vacation))"
+     r"(?: on (?:holiday|vacation))? (?:to|from) (?P<place>.+?)(?: with .+)?", ""),
+    ("discussed", r"(?:we )?(?:talked about|discussed|asked about|interested in) (?P<subject>.+)", ""),
+    ("interest", r"(?:loves|likes|enjoys|into|plays|keen on|passionate about|taken up|keen|avid"
+     r"|big on|mad about) (?P<activity>.+?)(?: (?:at|on) (?:the )?weekends)?", ""),
+)  # fmt: skip
+_COMPILED_RULES = [
+    (key, re.compile(rf"{_SUBJECT}(?:{pattern})", re.I), thing) for key, pattern, thing in _RULES
+]
+_CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and (?=\w+ \w)")
+_HEDGE = re.compile(r"\b(?:but|though|not|never|maybe|might|if|unless|think)\b|n't\b|\(", re.I)
+_NAMED_PERSON = re.compile(r"\b(?:[Ww]ith|[Mm]et) [A-Z]")
 
 
-def find_topics(notes: Sequence[NoteFact], contact_name: str, today: date) -> list[ContentItem]:
-    """Return one content item per distinct topic, in the order of `notes`."""
-    shareable_notes = note_text.select_shareable_notes(notes)
-    excluded_text = " ".join(
-        sentence.lower()
-        for note in notes
-        for sentence in note_text.split_sentences(note.text)
-        if note not in shareable_notes or note_text.is_sensitive(sentence)
+@dataclass(frozen=True)
+class _Clause:
+    note: NoteRecord
+    text: str
+    topic: Phrase | None
+
+
+def has_recent_hardship(records: DraftRecords) -> bool:
+    texts = [
+        note.text
+        for note in records.notes
+        if (records.today - note.noted_on).days <= MAX_HARDSHIP_AGE_DAYS
+    ]
+    texts += [follow_up.text for follow_up in records.follow_ups]
+    return any(vocabulary.HARDSHIP.search(text) for text in texts)
+
+
+def list_note_facts(records: DraftRecords) -> list[Fact]:
+    """Return each topic, newest first, and then each harmless note that has none.
+
+    News is on only if it is in the latest note and only other topics follow it, because any other
+    words could undo it.
+    """
+    clauses = list(_iterate_clauses(records))
+    secret_days = {note.noted_on for note in records.notes if vocabulary.SECRECY.search(note.text)}
+    facts: dict[str, Fact] = {}
+    for index, clause in reversed(list(enumerate(clauses))):
+        note, topic, later_clauses = clause.note, clause.topic, clauses[index + 1 :]
+        age_days = (records.today - note.noted_on).days
+        if not topic or note.noted_on in secret_days:
+            continue
+        if age_days > MAX_AGE_DAYS.get(topic.key, age_days):
+            continue
+        if topic.key == "interest":
+            is_used = not any(vocabulary.REVERSAL.search(later.text) for later in later_clauses)
+        elif topic.key in ("discussed", "thanks_for"):
+            is_used = not any(_is_doubtful(later.text) for later in later_clauses)
+        else:
+            is_used = all(later.topic and later.note.at == note.at for later in later_clauses)
+        is_fresh = records.has_recent_conversation and age_days <= MAX_FRESH_AGE_DAYS
+        if is_fresh and topic.key in ("interest", "progress", "trip"):
+            topic = Phrase("just_heard", topic.slots)
+        label = re.sub(r"^(?:the|your|our|an?) ", "", topic.slots["thing"])
+        label = label[0].upper() + label[1:]
+        fact_id = f"{note.id}:{sum(other.note is note for other in clauses[:index])}"
+        fact = Fact(fact_id, FactKind.NOTE, label, clause.text, (topic,), is_used, note.noted_on)
+        facts.setdefault(label, fact)
+    worded_note_ids = {clause.note.id for clause in clauses if clause.topic}
+    return [
+        *facts.values(),
+        *(
+            Fact(str(note.id), FactKind.NOTE, note.text, note.text, (), False, note.noted_on)
+            for note in reversed(records.notes)
+            if note.id not in worded_note_ids
+            and note.noted_on not in secret_days
+            and not vocabulary.PRIVATE.search(note.text)
+        ),
+    ]
+
+
+def _is_doubtful(text: str) -> bool:
+    return any(
+        pattern.search(text) for pattern in (vocabulary.PRIVATE, vocabulary.REVERSAL, _HEDGE)
     )
-    topics_by_label: dict[str | None, ContentItem] = {}
-    for note in shareable_notes:
-        text = note_text.normalize_text(note.text, contact_name)
-        for clause in note_text.iterate_shareable_clauses(text):
-            topic = match_topic(clause, (today - note.noted_on).days, is_interest=note.is_interest)
-            if topic and not _is_mentioned(topic, excluded_text):
-                topics_by_label.setdefault(topic.label, topic)
-    return list(topics_by_label.values())
 
 
-def match_topic(clause: str, age_days: int, *, is_interest: bool) -> ContentItem | None:
-    predicate = _SUBJECT.sub("", clause.lower())
-    # What follows "talked about" can be a bare interest: "talked about sailing".
-    topic_text, discussion_prefix_count = _DISCUSSION_PREFIX.subn("", predicate)
-    allows_bare_term = is_interest or bool(discussion_prefix_count)
-    persistent_interest = interests.match_persistent_interest(
-        topic_text, is_interest=allows_bare_term
-    )
-    if persistent_interest or age_days > MAX_NEWS_AGE_DAYS:
-        return persistent_interest
-    return (
-        interests.match_race(topic_text)
-        or interests.match_learning(topic_text)
-        or interests.match_trip(topic_text, age_days)
-        or family.match_family_news(topic_text)
-        or achievements.match_achievement(predicate, age_days)
-        or work_topics.match_project(predicate)
-        or work_topics.match_search(predicate)
-        or work_topics.match_approval(predicate, age_days)
-        or work_topics.match_conversation(predicate)
-    )
+def _iterate_clauses(records: DraftRecords) -> Iterator[_Clause]:
+    """Yield every clause, oldest first. One that may be about someone else has no topic."""
+    for note in records.notes:
+        has_third_party = False
+        for sentence in own_words.split_sentences(note.text, records.contact.name):
+            is_eligible = not _is_doubtful(sentence.replace("really ", ""))
+            if has_third_party and re.search(r"\b(?:s?he|they)\b", sentence, re.I):
+                is_eligible = False
+            for text in _CLAUSE_BREAK.split(sentence):
+                yield _Clause(note, text, _match_topic(text) if is_eligible else None)
+                if vocabulary.THIRD_PARTY.search(text) or _NAMED_PERSON.search(text):
+                    has_third_party, is_eligible = True, False
 
 
-def _is_mentioned(topic: ContentItem, excluded_text: str) -> bool:
-    """Return whether `excluded_text`, such as "pulled out of the marathon", names the topic."""
-    keywords = re.findall(r"\w{4,}", (topic.label or "").lower())
-    return any(keyword in excluded_text for keyword in keywords)
+def _match_topic(clause: str) -> Phrase | None:
+    plain = own_words.remove_time_expressions(clause)
+    for key, pattern, fixed_thing in _COMPILED_RULES:
+        match = pattern.fullmatch(plain)
+        if match and (thing := fixed_thing or _name_topic(match.groupdict())):
+            return Phrase(key, {"thing": thing})
+    return None
+
+
+def _name_topic(groups: dict[str, str]) -> str | None:
+    """Return the captured words as a noun phrase, if an allowlist covers them."""
+    ((group_name, text),) = groups.items()
+    if group_name == "activity":
+        return vocabulary.ACTIVITIES.get(text.lower().partition(" and ")[0])
+    if group_name == "place":
+        place = vocabulary.PLACES.get(text.lower().removeprefix("the "))
+        return place and f"your trip to {place}"
+    thing = own_words.build_noun_phrase(re.sub(r"^an? ", "the ", text))
+    nouns = vocabulary.PROJECT if group_name == "project" else vocabulary.WORK_SUBJECT
+    words = thing.split()
+    if not words or len(words) > MAX_TOPIC_WORD_COUNT or not nouns.fullmatch(words[-1]):
+        return None
+    is_language = words == ["the", text] and text.istitle()
+    return None if "'s" in thing else f"your {text}" if is_language else thing

@@ -1,4 +1,4 @@
-"""Word lists. A word from a note reaches a draft only if one of the allowlists contains it."""
+"""Loads the word lists and the phrase sets."""
 
 import re
 import tomllib
@@ -6,58 +6,45 @@ from importlib.resources import files
 from typing import Any
 
 
-def load_data_file(file_name: str) -> dict[str, Any]:
+def _load_data_file(file_name: str) -> dict[str, Any]:
     return tomllib.loads((files(__package__) / "data" / file_name).read_text(encoding="utf-8"))
 
 
-def _load_term_lists(file_name: str) -> dict[str, list[str]]:
-    return {
-        name: [term.strip() for term in re.split(r"[,\n]", terms) if term.strip()]
-        for name, terms in load_data_file(file_name).items()
-    }
+PHRASE_SETS = {
+    key: phrase_set
+    for prefix in ("purpose", "signal", "follow_up")
+    for key, phrase_set in _load_data_file(f"{prefix}_phrases.toml").items()
+}
+_TERMS = {
+    name: [term.strip() for term in re.split(r"[,\n]", terms) if term.strip()]
+    for name, terms in _load_data_file("terms.toml").items()
+}
 
 
-def _index_by_lowercase(terms: list[str]) -> dict[str, str]:
-    """Map each term as it may be typed or transcribed to the term as it is written."""
-    return {term.lower().removeprefix("the "): term for term in terms}
-
-
-def _compile_terms(terms: list[str]) -> re.Pattern[str]:
+def _compile_terms(*list_names: str) -> re.Pattern[str]:
+    terms = sorted((term for name in list_names for term in _TERMS[name]), key=len, reverse=True)
     alternatives = "|".join(re.escape(term).replace(r"\*", r"\w*") for term in terms)
-    return re.compile(rf"\b(?:{alternatives})\b")
+    return re.compile(rf"(?<![\w-])(?:{alternatives})(?![\w-])", re.I)
 
 
-_WORK = _load_term_lists("work_terms.toml")
-DELIVERABLES = frozenset(_WORK["deliverables"])
-PROJECTS = frozenset(_WORK["projects"])
-EVENTS = frozenset(_WORK["events"])
-MEETINGS = frozenset(_WORK["meetings"])
-MASS_NOUNS = frozenset(_WORK["mass_nouns"])
-WORK_SUBJECTS = DELIVERABLES | PROJECTS | EVENTS | MASS_NOUNS | frozenset(_WORK["subjects"])
-FOLLOW_UP_SUBJECTS = WORK_SUBJECTS | MEETINGS | frozenset(_WORK["follow_up_subjects"])
-VENTURES = frozenset(_WORK["ventures"])
-PROFESSIONS = frozenset(_WORK["professions"])
-BORROWED_OBJECTS = frozenset(_WORK["lendables"])
-OCCASIONS = frozenset(_WORK["occasions"])
-MODIFIERS = (FOLLOW_UP_SUBJECTS | VENTURES | PROFESSIONS | BORROWED_OBJECTS | OCCASIONS).union(
-    _WORK["modifiers"]
-)
-ACRONYMS = _index_by_lowercase(_WORK["acronyms"])
+JUDGEMENT = _compile_terms("judgement")
+JUDGEMENT_MODIFIER = _compile_terms("judgement_modifiers")
+HARDSHIP = _compile_terms("hardship")
+SECRECY = _compile_terms("secrecy")
+SENSITIVE = _compile_terms("hardship", "sensitive")
+PRIVATE = _compile_terms("judgement", "hardship", "sensitive", "secrecy")
+REVERSAL = _compile_terms("reversal")
+THIRD_PARTY = _compile_terms("third_party")
+AGENT = _compile_terms("agents")
+GESTURE = _compile_terms("gestures")
+INTERNAL_VERB = _compile_terms("internal_verbs")
+DELIVERABLE = _compile_terms("deliverables")
+MEETING = _compile_terms("meetings")
+PROJECT = _compile_terms("projects")
+WORK_SUBJECT = _compile_terms("projects", "deliverables", "meetings")
+ROLE = _compile_terms("roles")
 
-_PERSONAL = _load_term_lists("personal_terms.toml")
-ACTIVITIES = _index_by_lowercase(_PERSONAL["activities"])
-INSTRUMENTS = _index_by_lowercase(_PERSONAL["instruments"])
-TASTES = _index_by_lowercase(_PERSONAL["tastes"])
-SPECTATOR_SPORTS = _index_by_lowercase(_PERSONAL["spectator_sports"])
-TEAMS = _index_by_lowercase(_PERSONAL["teams"])
-LANGUAGES = _index_by_lowercase(_PERSONAL["languages"])
-PLACES = _index_by_lowercase(_PERSONAL["places"])
-RACES = _index_by_lowercase(_PERSONAL["races"])
-ACTIVITY_BY_SYNONYM = dict(term.split(" = ") for term in _PERSONAL["activity_synonyms"])
-
-_PRIVATE = _load_term_lists("private_terms.toml")
-SECRECY = _compile_terms(_PRIVATE["secrecy"])
-ADVERSE_EVENT = _compile_terms(_PRIVATE["adverse_events"])
-SENSITIVE = _compile_terms(_PRIVATE["adverse_events"] + _PRIVATE["sensitive"])
-REVERSAL = _compile_terms(_PRIVATE["reversal"])
-THIRD_PARTY = _compile_terms(_PRIVATE["third_party"])
+# Each maps a term as it may be typed or transcribed to the term as it is written.
+PLACES = {place.lower().removeprefix("the "): place for place in _TERMS["places"]}
+ACTIVITIES = {activity.lower(): activity for activity in _TERMS["activities"]}
+ACTIVITIES.update(synonym.split(" = ") for synonym in _TERMS["activity_synonyms"])

@@ -1,0 +1,88 @@
+"""Words what a contact's fields and signal say, leaving out a slogan or a placeholder."""
+
+import re
+from datetime import date
+
+from warmlist.contacts.form_of_address import get_form_of_address
+from warmlist.contacts.names import is_full_name
+from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.generator import Person, Phrase
+from warmlist.signals.classification.changes import Profile, find_employment_status, has_value
+from warmlist.signals.classification.companies import clean_company, is_named_employer
+from warmlist.signals.classification.titles import clean_title
+from warmlist.signals.events import SignalEvent, SignalKind
+
+MAX_NAME_WORD_COUNT = 5
+
+_SLOGAN_WORD = re.compile(r"\b(?:I|[Ww]e|[Yy]our?|[Tt]heir|[Mm]y|\d+x|[Hh]elps?)\b")
+_NOT_A_TOWN = re.compile(r"\d|^(?:united|remote|online|worldwide|global|uk$|usa?$)", re.I)
+
+
+def build_signal_phrase(event: SignalEvent, today: date) -> Phrase:
+    title, company = format_title(event.title), format_company(event.company)
+    key: str = event.kind
+    if event.kind is SignalKind.NEW_COMPANY and company is None:
+        key = SignalKind.NEW_ROLE
+    elif event.kind is SignalKind.BIRTHDAY and today > event.occurred_on:
+        key = "belated_birthday"
+    slots = {
+        "role": f"your new role as {title}" if title else "your new role",
+        "promotion": f"your promotion to {title}" if title else "your promotion",
+        "company": company or "",
+        "years": "a year" if event.year_count == 1 else f"{event.year_count} years",
+    }
+    return Phrase(key, slots)
+
+
+def format_title(title: str | None) -> str | None:
+    name = clean_title(title) if title and has_value(title) else ""
+    if not vocabulary.ROLE.search(name) or _is_slogan(name):
+        return None
+    return " ".join(map(_normalize_uppercase_word, name.split())) if name.isupper() else name
+
+
+def format_company(company: str | None) -> str | None:
+    if not company or not has_value(company) or not is_named_employer(company):
+        return None
+    name = clean_company(company)
+    return None if _is_slogan(name) else name
+
+
+def format_employer(person: Person) -> str | None:
+    has_left = find_employment_status(Profile(person.title, person.company))
+    return None if has_left or person.name == person.company else format_company(person.company)
+
+
+def format_town(location: str | None) -> str | None:
+    parts = (part.strip() for part in (location or "").split(","))
+    town = next((part for part in parts if part and not _NOT_A_TOWN.search(part)), None)
+    if town is None or _is_slogan(town):
+        return None
+    town = town.title() if town.islower() else town
+    return f"the {town}" if town.endswith((" Area", " Region", " Metroplex")) else town
+
+
+def format_name(person: Person) -> str:
+    """Return the name by which a third person can be told of `person`."""
+    name = re.split(r"[,(|]| - ", person.name)[0].strip()
+    first_name = get_form_of_address(person.name, person.company)
+    if is_full_name(name) and first_name and first_name in name:
+        return name
+    return first_name or name
+
+
+def describe_person(person: Person) -> str:
+    employer = format_employer(person)
+    role = " at ".join(filter(None, (format_title(person.title), employer)))
+    return f"{format_name(person)} ({role})" if role else format_name(person)
+
+
+def _is_slogan(name: str) -> bool:
+    return len(name.split()) > MAX_NAME_WORD_COUNT or bool(_SLOGAN_WORD.search(name))
+
+
+def _normalize_uppercase_word(word: str) -> str:
+    if word in ("OF", "AND", "FOR", "THE"):
+        return word.lower()
+    is_acronym = len(word) <= 3 or word in ("CISO", "CHRO", "EMEA", "APAC")
+    return word if is_acronym else word.title()

@@ -1,0 +1,210 @@
+"""Lists the facts that a draft can use, and applies the user's choices to the defaults."""
+
+from dataclasses import replace
+
+from warmlist.drafts.assistant import profile, topics, vocabulary
+from warmlist.drafts.assistant.follow_ups import COMMITMENT_KEYS, build_follow_up_fact
+from warmlist.drafts.generator import (
+    DraftChannel,
+    DraftContent,
+    DraftPurpose,
+    Fact,
+    FactKind,
+    IntroductionStep,
+    Phrase,
+)
+from warmlist.drafts.records import DraftRecords
+from warmlist.drafts.schemas import DraftChoices
+from warmlist.signals.events import SignalKind
+
+MAX_NOTE_FACT_COUNT = 6
+MAX_RECENT_TOUCH_AGE_DAYS = 14
+MIN_LONG_GAP_DAYS = 60
+
+_SIGNAL_LABELS = {
+    SignalKind.PROMOTION: "Promotion",
+    SignalKind.NEW_COMPANY: "New job",
+    SignalKind.NEW_ROLE: "New role",
+    SignalKind.ROLE_CHANGE: "Role change",
+    SignalKind.BETWEEN_ROLES: "Role change",
+    SignalKind.RETIREMENT: "Retirement",
+    SignalKind.BIRTHDAY: "Birthday",
+    SignalKind.ANNIVERSARY: "Connection anniversary",
+}
+# The phrase keys of the note topics that each purpose raises by itself.
+_TOPIC_KEYS = {
+    DraftPurpose.CATCH_UP: (
+        "congratulations",
+        "progress",
+        "trip",
+        "interest",
+        "just_heard",
+        "discussed",
+    ),
+    DraftPurpose.FOLLOW_UP: ("congratulations", "discussed"),
+    DraftPurpose.THANKS: ("thanks_for", "congratulations", "just_heard", "discussed"),
+    DraftPurpose.REFERRAL: ("congratulations",),
+    DraftPurpose.VISIT: ("congratulations", "progress", "trip"),
+}
+
+
+def select_content(
+    records: DraftRecords, channel: DraftChannel, choices: DraftChoices, *, can_word_any_fact: bool
+) -> DraftContent:
+    follow_ups = [build_follow_up_fact(follow_up, records) for follow_up in records.follow_ups]
+    follow_ups = [fact for fact in follow_ups if fact.phrases or (can_word_any_fact and fact.text)]
+    is_between_roles = records.signal and records.signal.event.kind is SignalKind.BETWEEN_ROLES
+    is_subdued = bool(is_between_roles) or topics.has_recent_hardship(records)
+    purpose = choices.purpose or _choose_purpose(records, follow_ups, is_subdued=is_subdued)
+    notes = [fact for fact in topics.list_note_facts(records) if fact.phrases or can_word_any_fact]
+    facts = [
+        *_list_signal_facts(records, purpose),
+        *(_apply_purpose(fact, records, purpose, is_subdued=is_subdued) for fact in follow_ups),
+        *_choose_topic(notes[:MAX_NOTE_FACT_COUNT], records, purpose, is_subdued=is_subdued),
+    ]
+    facts += _list_background_facts(records, purpose, facts, is_subdued=is_subdued)
+    step = None
+    if purpose is DraftPurpose.INTRODUCTION:
+        step = choices.introduction_step or IntroductionStep.ASK
+        facts = _adapt_to_introduction(facts, records, step)
+    touch_age_days = records.last_touch_age_days
+    return DraftContent(
+        channel=channel,
+        purpose=purpose,
+        today=records.today,
+        contact=records.contact,
+        sender_name=records.sender_name,
+        voice_sample=records.voice_sample,
+        facts=tuple(
+            replace(fact, is_used=choices.fact_choices.get(fact.id, fact.is_used)) for fact in facts
+        ),
+        other_contact=records.other_contact,
+        introduction_step=step,
+        topic=choices.topic,
+        is_subdued=is_subdued,
+        has_recent_touch=touch_age_days is not None and touch_age_days <= MAX_RECENT_TOUCH_AGE_DAYS,
+    )
+
+
+def _choose_purpose(
+    records: DraftRecords, follow_ups: list[Fact], *, is_subdued: bool
+) -> DraftPurpose:
+    """Return the likeliest purpose. Sympathy is never a guess."""
+    keys = {phrase.key for fact in follow_ups if fact.is_used for phrase in fact.phrases}
+    if records.signal or (is_subdued and keys.isdisjoint(COMMITMENT_KEYS)):
+        return DraftPurpose.CATCH_UP
+    if keys == {"referral"}:
+        return DraftPurpose.REFERRAL
+    if keys == {"thanks_for"} or (not keys and records.has_recent_conversation):
+        return DraftPurpose.THANKS
+    is_business = keys - {"congratulations", "good_luck", "inquiry", "follow_up"}
+    is_check_in = "follow_up" in keys and (records.last_touch_age_days or 0) < MIN_LONG_GAP_DAYS
+    return DraftPurpose.FOLLOW_UP if is_business or is_check_in else DraftPurpose.CATCH_UP
+
+
+def _list_signal_facts(records: DraftRecords, purpose: DraftPurpose) -> list[Fact]:
+    if records.signal is None:
+        return []
+    event = records.signal.event
+    phrases = (profile.build_signal_phrase(event, records.today),)
+    label, text = _SIGNAL_LABELS[event.kind], event.model_dump_json(exclude_none=True)
+    is_used = purpose is not DraftPurpose.SYMPATHY
+    return [Fact("signal", FactKind.SIGNAL, label, text, phrases, is_used, event.occurred_on)]
+
+
+def _apply_purpose(
+    fact: Fact, records: DraftRecords, purpose: DraftPurpose, *, is_subdued: bool
+) -> Fact:
+    """What the user owes stays on. Nothing is asked of a contact beside news or condolence."""
+    is_commitment = any(phrase.key in COMMITMENT_KEYS for phrase in fact.phrases)
+    is_requested = any(item.is_requested and str(item.id) == fact.id for item in records.follow_ups)
+    is_personal = purpose is DraftPurpose.SYMPATHY or (
+        purpose is not DraftPurpose.FOLLOW_UP and (is_subdued or records.signal is not None)
+    )
+    is_kept = is_commitment or is_requested or not is_personal
+    return fact if is_kept else replace(fact, is_used=False)
+
+
+def _choose_topic(
+    notes: list[Fact], records: DraftRecords, purpose: DraftPurpose, *, is_subdued: bool
+) -> list[Fact]:
+    """Leave one topic on: the first that suits `purpose` and was not in the last sent draft."""
+    keys = () if is_subdued else _TOPIC_KEYS.get(purpose, ())
+    if records.signal:
+        # News in a note may repeat the signal, or be outdated by it.
+        keys = tuple(key for key in keys if key == "interest")
+    follow_up_text = " ".join(follow_up.text for follow_up in records.follow_ups).lower()
+    candidates = [
+        fact
+        for key in keys
+        for fact in notes
+        if fact.is_used
+        and fact.phrases[0].key == key
+        and fact.label not in records.last_sent_labels
+        and fact.label.split()[-1].lower() not in follow_up_text
+    ]
+    return [replace(fact, is_used=fact in candidates[:1]) for fact in notes]
+
+
+def _list_background_facts(
+    records: DraftRecords, purpose: DraftPurpose, other_facts: list[Fact], *, is_subdued: bool
+) -> list[Fact]:
+    facts = []
+    used_kinds = {fact.kind for fact in other_facts if fact.is_used}
+    is_quiet = is_subdued or purpose is DraftPurpose.SYMPATHY or FactKind.SIGNAL in used_kinds
+    if touch := _build_touch_fact(records):
+        is_gap = touch.phrases[0].key == "long_gap"
+        is_business = purpose not in (DraftPurpose.CATCH_UP, DraftPurpose.VISIT)
+        facts.append(replace(touch, is_used=not is_quiet and not (is_gap and is_business)))
+    if company := profile.format_employer(records.contact):
+        # A private note may be about the job.
+        has_private_note = any(vocabulary.PRIVATE.search(note.text) for note in records.notes)
+        is_used = purpose is DraftPurpose.CATCH_UP and not (
+            is_quiet or used_kinds or has_private_note or records.has_recent_conversation
+        )
+        phrases = (Phrase("workplace", {"company": company}),)
+        label = f"Works at {company}"
+        facts.append(Fact("company", FactKind.COMPANY, label, label, phrases, is_used))
+    if purpose is DraftPurpose.VISIT and (town := profile.format_town(records.contact.location)):
+        phrases = (Phrase("visit", {"place": town}),)
+        facts.append(Fact("location", FactKind.LOCATION, f"In {town}", town, phrases))
+    return facts
+
+
+def _build_touch_fact(records: DraftRecords) -> Fact | None:
+    touch, age_days = records.last_touch, records.last_touch_age_days
+    if touch is None or age_days is None:
+        return None
+    # A later note may describe a conversation that has no touch.
+    last_day = max([touch.occurred_on, *(note.noted_on for note in records.notes)])
+    if records.has_recent_conversation:
+        when = {0: "today", 1: "yesterday"}.get(age_days, f"on {touch.occurred_on:%A}")
+        verb = "see" if touch.channel == "meeting" else "speak with"
+        label = f"{touch.channel.title()} {when}"
+        phrase = Phrase("recent_conversation", {"verb": verb, "when": when})
+    elif (records.today - last_day).days >= MIN_LONG_GAP_DAYS:
+        label, phrase = f"Last in touch in {touch.occurred_on:%B %Y}", Phrase("long_gap")
+    else:
+        return None
+    return Fact("last_touch", FactKind.LAST_TOUCH, label, label, (phrase,), day=touch.occurred_on)
+
+
+def _adapt_to_introduction(
+    facts: list[Fact], records: DraftRecords, step: IntroductionStep
+) -> list[Fact]:
+    """The message itself stands for a follow-up to make this introduction.
+
+    The message to both has no other fact, because the second person reads it too.
+    """
+    other_name = profile.format_name(records.other_contact) if records.other_contact else ""
+    first_name, is_ask = other_name.partition(" ")[0], step is IntroductionStep.ASK
+    adapted_facts = []
+    for fact in facts:
+        is_introduction = any(
+            word in fact.label.lower() for word in ("intro", "connect", "in touch")
+        )
+        if fact.kind is FactKind.OWED and is_introduction and first_name in fact.label:
+            adapted_facts.append(replace(fact, phrases=(), is_promise=is_ask))
+        elif is_ask:
+            adapted_facts.append(fact)
+    return adapted_facts
