@@ -17,7 +17,12 @@ FORMAL_SAMPLE = (
     "time.\n\nKind regards,\nJoanna Reyes\nPrincipal, Reyes Advisory"
 )
 TERSE_SAMPLE = "hey sam - got your note. works for me, talk thursday\n-j"
-VOICE_SAMPLES = {"none": "", "casual": CASUAL_SAMPLE, "formal": FORMAL_SAMPLE, "terse": TERSE_SAMPLE}
+VOICE_SAMPLES = {
+    "none": "",
+    "casual": CASUAL_SAMPLE,
+    "formal": FORMAL_SAMPLE,
+    "terse": TERSE_SAMPLE,
+}
 
 MAYA = {"name": "Maya Okafor", "title": "Director", "company": "Northwind, Inc."}
 SAM = {"name": "Sam Lee", "title": "CFO", "company": "Globex Ltd"}

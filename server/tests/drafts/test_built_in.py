@@ -21,7 +21,9 @@ from warmlist.drafts.assistant.writer import list_templates
 from warmlist.drafts.generator import DraftChannel, DraftPurpose
 
 # Words from the patterns, so that random text often gets deep into a rule.
-WORDS = "send call ask how went her the a for about and to with loves deck Maya Sam 's , . {x} quote"
+WORDS = (
+    "send call ask how went her the a for about and to with loves deck Maya Sam 's , . {x} quote"
+)
 random_text = st.text(max_size=60) | st.lists(st.sampled_from(WORDS.split(" "))).map(" ".join)
 
 

@@ -139,7 +139,9 @@ def test_introduction_needs_another_contact(account, contact_id):
         for other_id in (None, contact_id)
     ]
 
-    assert [list(item.json()["details"]["fields"]) for item in responses] == [["otherContactId"]] * 2
+    assert [list(item.json()["details"]["fields"]) for item in responses] == [
+        ["otherContactId"]
+    ] * 2
 
 
 def test_other_users_contact_cannot_be_introduced(account, other_account, contact_id):
@@ -186,7 +188,9 @@ def test_refresh_uses_a_new_tone_sample(account, contact_id):
 
 
 def test_24_contacts_share_no_subject_or_sentence_more_than_5_times(account):
-    contact_ids = [account.create_contact(f"Ann{letter} Lee")["id"] for letter in "abcdefghijklmnopqrstuvwx"]
+    contact_ids = [
+        account.create_contact(f"Ann{letter} Lee")["id"] for letter in "abcdefghijklmnopqrstuvwx"
+    ]
 
     drafts = [create_draft(account, contact_id) for contact_id in contact_ids]
 

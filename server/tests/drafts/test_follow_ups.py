@@ -3,6 +3,7 @@ import re
 import pytest
 
 from tests.drafts.samples import (
+    SAM,
     build_follow_up,
     build_note,
     generate_body,
@@ -128,7 +129,9 @@ def test_users_own_business_is_left_out(text):
     ],
 )
 def test_what_the_contact_owes_is_named(text, slot, expected_value):
-    assert [phrase.slots[slot] for phrase in list_phrases(text, owner="contact")] == [expected_value]
+    assert [phrase.slots[slot] for phrase in list_phrases(text, owner="contact")] == [
+        expected_value
+    ]
 
 
 @pytest.mark.parametrize(
@@ -152,7 +155,7 @@ def test_promise_names_its_date(due_in_days, expected_key, expected_deadline):
 def test_everything_owed_is_named_for_any_purpose(purpose):
     follow_ups = [build_follow_up("Send the deck", -2), build_follow_up("Order the valve", -1)]
 
-    body = generate_body(purpose=purpose, channel="sms", follow_ups=follow_ups)
+    body = generate_body(purpose=purpose, channel="sms", follow_ups=follow_ups, other_contact=SAM)
 
     assert re.findall("the deck|the valve", body) == ["the deck", "the valve"]
 

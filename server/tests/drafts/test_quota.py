@@ -4,7 +4,14 @@ from dataclasses import replace
 import pytest
 
 from dev.fixed_draft_generator import FixedDraftGenerator
-from tests.drafts.helpers import add_follow_up, count_used_drafts, create_draft, refresh_draft, regenerate_draft, request_draft
+from tests.drafts.helpers import (
+    add_follow_up,
+    count_used_drafts,
+    create_draft,
+    refresh_draft,
+    regenerate_draft,
+    request_draft,
+)
 from tests.signals.helpers import create_maya, run_check
 from warmlist.drafts.generator import DraftGenerationError, FactKind
 

@@ -77,12 +77,13 @@ def create_generated_draft(
     if existing := _find_existing_draft(session, user, creation.id):
         return existing
     group = load_open_group(session, parent, content.introduction_step)
+    # Either contact may have been deleted or merged meanwhile.
+    other_contact = _get_other_contact(session, user, contact, choices.other_contact_id)
     draft = Draft(
         id=creation.id,
         user_id=user.id,
         contact_id=get_active_contact(session, contact.id, user.id).id,
-        other_contact_id=other_contact
-        and get_active_contact(session, other_contact.id, user.id).id,
+        other_contact_id=other_contact.id if other_contact else None,
         parent_draft_id=creation.parent_draft_id,
         root_draft_id=charge_draft(write, creation.id, group, is_rewrite=is_rewrite),
         choices=choices.model_dump(mode="json"),

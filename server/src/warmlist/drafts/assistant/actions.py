@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from warmlist.drafts.assistant import own_words, vocabulary
 from warmlist.drafts.assistant.own_words import DETERMINER, build_noun_phrase, trim_phrase
-from warmlist.voice_notes.extraction.verbs import ACTION, AUXILIARY, THIRD_PERSON
+from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, THIRD_PERSON
 
 
 @dataclass(frozen=True)
@@ -69,7 +69,8 @@ _PREAMBLE = re.compile(
 _AWAITED_PREAMBLE = re.compile(
     r"(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase|needs?)(?: (?:for|on))? )?"
     rf"(?:(?:s?he|they|{_THEM})(?: is| are)? (?=to |will |owe|going |promised |said |sending ))?"
-    r"(?:owes? (?:me |us )?|sending |(?P<infinitive>(?:going |promised )?to |will |said \w+ would ))?",
+    r"(?:owes? (?:me |us )?|sending "
+    r"|(?P<infinitive>(?:going |promised )?to |will |said \w+ would ))?",
     re.I,
 )
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
@@ -96,7 +97,9 @@ def parse_user_actions(text: str, contact_name: str) -> list[Action]:
         for clause_index, clause in enumerate(_NEXT_ACTION.split(plain)):
             action = _parse_clause(own_words.lowercase_first_word(clause))
             # A later clause is often a tactic, so only a delivery or an appointment counts there.
-            is_plain_business = action and action.kind in ("send", "meeting") and _VERB.match(clause)
+            is_plain_business = (
+                action and action.kind in ("send", "meeting") and _VERB.match(clause)
+            )
             if action and (is_plain_business or index == clause_index == 0):
                 actions.append(action)
     return actions

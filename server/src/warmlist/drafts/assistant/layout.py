@@ -54,9 +54,12 @@ def _adjust_time_of_day(word: str, hour: int) -> str:
 
 def _format_sign_off(style: Style, sender_name: str) -> str:
     closing, signature = style.sign_off.closing, style.sign_off.signature
-    is_sender = compare_names(signature or "", sender_name) is NameRelation.ALIKE
+    first_name = get_form_of_address(sender_name)
+    is_sender = signature and (
+        compare_names(signature, sender_name) is NameRelation.ALIKE
+        or (first_name and signature.startswith(first_name))
+    )
     if signature is None or (style.sign_off.may_name_recipient and not is_sender):
-        first_name = get_form_of_address(sender_name)
         signature = sender_name if style.is_formal and first_name else first_name
     if closing and signature:
         return f"{closing}\n{signature}"

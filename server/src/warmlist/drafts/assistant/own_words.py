@@ -3,8 +3,8 @@
 import re
 
 from warmlist.drafts.assistant import vocabulary
-from warmlist.voice_notes.extraction.normalization import normalize_note
-from warmlist.voice_notes.extraction.verbs import ACTION, AUXILIARY, THIRD_PERSON
+from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, THIRD_PERSON
+from warmlist.voice_notes.extraction.normalization.normalizer import normalize_note
 
 MAX_TEXT_LENGTH = 1000
 MAX_WORD_COUNT = 18
@@ -29,9 +29,10 @@ _TIME_FORMS = (
     rf"(?<!for )(?<!of ){_MONTH}|(?<=the )\d\d?(?:st|nd|rd|th)",
     rf"end of (?:the )?(?:{_PERIOD}|{_MONTH})|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
     rf"(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?",
-    r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<=at )|(?<=by ))(?:\d\d?(?::\d\d)?|two|three|four|five)|noon|first thing",
+    r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<=at )|(?<=by ))(?:\d\d?(?::\d\d)?|two|three|four|five)",
     r"today|tonight|yesterday|asap|soon|eod|eow|again|urgent(?:ly)?|finally|already|recently|now",
     r"(?:a few|a|the|two|\d+) (?:day|week|night)s? before(?: that)?|beforehand|due|to do",
+    r"noon|first thing",
 )
 # "by the end of next month", when it ends the text or comes before a preposition.
 _TIME_EXPRESSION = re.compile(
@@ -54,7 +55,8 @@ _ASIDE = re.compile(
 )
 _LINK = re.compile(r"(?=,? (?:and|with|for|about|on|of|to|from|in|at|plus) |[,:] )", re.I)
 _NEEDS_NO_ARTICLE = re.compile(
-    rf"(?:{DETERMINER}|\d+|one|two|three|four|five|six|ten|more|several|\w+'s|\w+ing {DETERMINER})\s"
+    rf"(?:{DETERMINER}|\d+|one|two|three|four|five|six|ten|more|several|\w+'s"
+    rf"|\w+ing {DETERMINER})\s"
     r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$",
     re.I,
 )
@@ -113,7 +115,9 @@ def trim_phrase(text: str) -> str:
     if kept != head:
         kept = re.sub(r"\ban? ", "the ", kept, count=1)
     for tail in tails:
-        is_judgement = vocabulary.JUDGEMENT.search(tail) or vocabulary.JUDGEMENT_MODIFIER.search(tail)
+        is_judgement = vocabulary.JUDGEMENT.search(tail) or vocabulary.JUDGEMENT_MODIFIER.search(
+            tail
+        )
         if is_judgement or tail.startswith(":") or len((kept + tail).split()) > MAX_WORD_COUNT:
             break
         kept += _restore_article(tail)
@@ -122,9 +126,11 @@ def trim_phrase(text: str) -> str:
 
 
 def _remove_comma_remark(text: str) -> str:
-    """A comma continues a list of short items that ends in "and" or a document, or else a remark."""
+    """A comma starts a remark, unless short items follow and end in "and" or a document."""
     head, *items = text.split(", ")
-    if not items or any(len(item.partition(" and ")[0].split()) > MAX_ITEM_WORD_COUNT for item in items):
+    if not items or any(
+        len(item.partition(" and ")[0].split()) > MAX_ITEM_WORD_COUNT for item in items
+    ):
         return head
     if re.search(r"\band ", items[-1]):
         return text

@@ -10,7 +10,6 @@ from warmlist.drafts.records import DraftRecords, NoteRecord
 
 MAX_HARDSHIP_AGE_DAYS = 90
 MAX_FRESH_AGE_DAYS = 6
-MAX_TOPIC_WORD_COUNT = 5
 # By phrase key. An interest does not expire.
 MAX_AGE_DAYS = {
     "congratulations": 45,
@@ -21,34 +20,12 @@ MAX_AGE_DAYS = {
 }
 
 _SUBJECT = r"(?:(?:s?he|they) )?(?:(?:is|are|has|have|just|recently|really|also|currently|an?) )*"
-# Each rule has a phrase key, a pattern, and the topic if the pattern does not capture it.
-_RULES = (
-    ("congratulations", r"got engaged(?: to \w+)?|newly engaged", "your engagement"),
-    ("congratulations", r"got married", "your wedding"),
-    ("congratulations", r"had (?:a|\w+ (?:first|second)) baby(?: boy| girl)?", "the new baby"),
-    ("congratulations", r"(?:got|been|was) promoted(?: to [\w ]+)?", "your promotion"),
-    ("congratulations", r"won an? (?:\w+ )?award(?: for [\w ]+)?", "the award"),
-    ("congratulations", r"bought (?:a|\w+ first) (?:new )?(?:house|home|flat)", "the new home"),
-    ("thanks_for", r"referred (?!to |by ).+|sent (?:me|us) (?:a|two|\d) referrals?", "the referral"),
-    ("thanks_for", r"(?:introduced|intro'?d) (?:me|us) to .+", "the introduction"),
-    ("thanks_for", r"recommended (?:me|us)\b.*", "the recommendation"),
-    ("thanks_for", r"left (?:me |us )?a (?:great|lovely|glowing|(?:5|five).star).* review", "the review"),
-    ("progress", r"getting married|planning \w+ wedding", "the wedding plans"),
-    ("progress", r"training for .*\bmarathon", "the marathon training"),
-    ("progress", r"training for .*\b(?:triathlon|ironman|10k|5k|race)", "your training"),
-    ("progress", r"moving (?:house|home|offices?)", "the move"),
-    ("progress", r"(?:got|adopted) a (?:new )?puppy(?: (?:named|called) \w+)?", "the puppy"),
-    ("progress", r"(?:renovating|remodell?ing|restoring|opening|launching|writing|learning|building"
-     r"|studying for|doing(?= an? (?:mba|phd))) (?P<project>.+)", ""),
-    ("trip", r"(?:going|off|heading|back|got back|(?:planning a )?(?:trip|holiday|vacation))"
-     r"(?: on (?:holiday|vacation))? (?:to|from) (?P<place>.+?)(?: with .+)?", ""),
-    ("discussed", r"(?:we )?(?:talked about|discussed|asked about|interested in) (?P<subject>.+)", ""),
-    ("interest", r"(?:loves|likes|enjoys|into|plays|keen on|passionate about|taken up|keen|avid"
-     r"|big on|mad about) (?P<activity>.+?)(?: (?:at|on) (?:the )?weekends)?", ""),
-)  # fmt: skip
-_COMPILED_RULES = [
-    (key, re.compile(rf"{_SUBJECT}(?:{pattern})", re.I), thing) for key, pattern, thing in _RULES
+_RULES = [
+    (key, re.compile(rf"{_SUBJECT}(?:{pattern})", re.I), topic)
+    for key, rules in vocabulary.load_data_file("note_rules.toml").items()
+    for pattern, topic in rules.items()
 ]
+_MODIFIER = re.compile(r"the|your|our|my|for|new|first|second|third|annual|monthly|[A-Z\d]{2,4}")
 _CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and (?=\w+ \w)")
 _HEDGE = re.compile(r"\b(?:but|though|not|never|maybe|might|if|unless|think)\b|n't\b|\(", re.I)
 _NAMED_PERSON = re.compile(r"\b(?:[Ww]ith|[Mm]et) [A-Z]")
@@ -136,25 +113,25 @@ def _iterate_clauses(records: DraftRecords) -> Iterator[_Clause]:
 
 def _match_topic(clause: str) -> Phrase | None:
     plain = own_words.remove_time_expressions(clause)
-    for key, pattern, fixed_thing in _COMPILED_RULES:
+    for key, pattern, topic in _RULES:
         match = pattern.fullmatch(plain)
-        if match and (thing := fixed_thing or _name_topic(match.groupdict())):
+        if match and (thing := _name_topic(topic, match[1]) if pattern.groups else topic):
             return Phrase(key, {"thing": thing})
     return None
 
 
-def _name_topic(groups: dict[str, str]) -> str | None:
-    """Return the captured words as a noun phrase, if an allowlist covers them."""
-    ((group_name, text),) = groups.items()
-    if group_name == "activity":
+def _name_topic(list_name: str, text: str) -> str | None:
+    """Return `text` as a noun phrase, if the word list `list_name` covers it."""
+    if list_name == "activities":
         return vocabulary.ACTIVITIES.get(text.lower().partition(" and ")[0])
-    if group_name == "place":
+    if list_name == "places":
         place = vocabulary.PLACES.get(text.lower().removeprefix("the "))
         return place and f"your trip to {place}"
     thing = own_words.build_noun_phrase(re.sub(r"^an? ", "the ", text))
-    nouns = vocabulary.PROJECT if group_name == "project" else vocabulary.WORK_SUBJECT
+    nouns = vocabulary.PROJECT if list_name == "projects" else vocabulary.WORK_SUBJECT
     words = thing.split()
-    if not words or len(words) > MAX_TOPIC_WORD_COUNT or not nouns.fullmatch(words[-1]):
+    is_listed = all(nouns.fullmatch(word) or _MODIFIER.fullmatch(word) for word in words)
+    if not words or not is_listed or not nouns.fullmatch(words[-1]):
         return None
     is_language = words == ["the", text] and text.istitle()
-    return None if "'s" in thing else f"your {text}" if is_language else thing
+    return f"your {text}" if is_language else thing

@@ -6,18 +6,18 @@ from importlib.resources import files
 from typing import Any
 
 
-def _load_data_file(file_name: str) -> dict[str, Any]:
+def load_data_file(file_name: str) -> dict[str, Any]:
     return tomllib.loads((files(__package__) / "data" / file_name).read_text(encoding="utf-8"))
 
 
 PHRASE_SETS = {
     key: phrase_set
     for prefix in ("purpose", "signal", "follow_up")
-    for key, phrase_set in _load_data_file(f"{prefix}_phrases.toml").items()
+    for key, phrase_set in load_data_file(f"{prefix}_phrases.toml").items()
 }
 _TERMS = {
     name: [term.strip() for term in re.split(r"[,\n]", terms) if term.strip()]
-    for name, terms in _load_data_file("terms.toml").items()
+    for name, terms in load_data_file("terms.toml").items()
 }
 
 
@@ -47,4 +47,4 @@ ROLE = _compile_terms("roles")
 # Each maps a term as it may be typed or transcribed to the term as it is written.
 PLACES = {place.lower().removeprefix("the "): place for place in _TERMS["places"]}
 ACTIVITIES = {activity.lower(): activity for activity in _TERMS["activities"]}
-ACTIVITIES.update(synonym.split(" = ") for synonym in _TERMS["activity_synonyms"])
+ACTIVITIES |= dict(synonym.split(" = ") for synonym in _TERMS["activity_synonyms"])
