@@ -1,0 +1,3 @@
+import type { RecordOf } from './records'
+
+export type Win = RecordOf<'wins'>
