@@ -1,0 +1,31 @@
+import type { RecordOf } from '@/types/records'
+
+export const MAX_PAUSE_DAY_COUNT = 365
+
+type PauseFields = Pick<RecordOf<'users'>, 'pausedSince' | 'pausedUntil'>
+
+export type TimeAway =
+  | { status: 'active' }
+  | { status: 'paused'; since: string; until: string }
+  /** The pause is over, and no device has closed its summary yet. */
+  | { status: 'returned'; since: string }
+
+export const NO_PAUSE: PauseFields = { pausedSince: null, pausedUntil: null }
+
+/** A pause ends as `pausedUntil` begins. `today` is in the user's time zone, as on the server. */
+export function getTimeAway({ pausedSince, pausedUntil }: PauseFields, today: string): TimeAway {
+  if (pausedUntil !== null && today < pausedUntil) {
+    return { status: 'paused', since: pausedSince ?? today, until: pausedUntil }
+  }
+  return pausedSince === null ? { status: 'active' } : { status: 'returned', since: pausedSince }
+}
+
+/** A changed or renewed pause keeps its start, so that one summary covers all of it. */
+export function buildPauseFields(timeAway: TimeAway, until: string, today: string): PauseFields {
+  return { pausedSince: timeAway.status === 'active' ? today : timeAway.since, pausedUntil: until }
+}
+
+/** A pause that ends on its first day has no summary. */
+export function buildReturnFields(since: string, today: string): PauseFields {
+  return since < today ? { pausedSince: since, pausedUntil: null } : NO_PAUSE
+}
