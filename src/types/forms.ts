@@ -4,6 +4,7 @@ export type FormName =
   | 'contact'
   | 'touch'
   | 'followUp'
+  | 'win'
   | 'tag'
   | 'note'
   | 'recording'

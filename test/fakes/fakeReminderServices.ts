@@ -1,4 +1,5 @@
 import type {
+  DatedReminder,
   MeetingPrompt,
   ReminderPermission,
   ReminderServices,
@@ -11,6 +12,7 @@ export type FakeReminderServices = ReminderServices & {
   promptResult: ReminderPermission
   promptCount: number
   weeklyReminders: WeeklyReminder[]
+  datedReminders: DatedReminder[]
   openReminder: () => void
   meetingPrompts: MeetingPrompt[]
   openMeetingPrompt: (meetingId: string) => void
@@ -24,6 +26,7 @@ export function createFakeReminderServices(): FakeReminderServices {
     promptResult: 'granted',
     promptCount: 0,
     weeklyReminders: [],
+    datedReminders: [],
     openReminder: () => listeners.forEach((listener) => listener()),
     meetingPrompts: [],
     openMeetingPrompt: (meetingId) => promptListeners.forEach((listener) => listener(meetingId)),
@@ -34,10 +37,13 @@ export function createFakeReminderServices(): FakeReminderServices {
       return fake.permission
     },
     scheduleReminder: async (weeklyReminders) => {
-      fake.weeklyReminders = weeklyReminders
+      Object.assign(fake, { weeklyReminders, datedReminders: [] })
+    },
+    scheduleDatedReminders: async (datedReminders) => {
+      Object.assign(fake, { weeklyReminders: [], datedReminders })
     },
     cancelReminder: async () => {
-      fake.weeklyReminders = []
+      Object.assign(fake, { weeklyReminders: [], datedReminders: [] })
     },
     onReminderOpened: (listener) => {
       listeners.add(listener)

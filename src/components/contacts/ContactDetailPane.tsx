@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { UpcomingMeetingsSection } from '@/components/meetings/UpcomingMeetingsSection'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { WinsSection } from '@/components/wins/WinsSection'
 import { spacing } from '@/constants/theme'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { buildContactBriefQuery } from '@/services/contacts/readContactBrief'
@@ -48,7 +49,7 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
     )
   }
 
-  const { contact, tags, lastConversation, followUps, facts, timeline } = query.data
+  const { contact, tags, lastConversation, followUps, facts, timeline, contactWins } = query.data
   const toolbar = (
     <ContactToolbar
       contact={contact}
@@ -69,11 +70,12 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
       <ContactSchedule contact={contact} />
       <ContactActions contact={contact} />
       <UpcomingMeetingsSection contactId={contactId} />
-      <LastConversationSection lastConversation={lastConversation} />
+      <LastConversationSection contactId={contactId} lastConversation={lastConversation} />
       <FollowUpsSection contact={contact} followUps={followUps} />
       <FactsSection facts={facts} />
       <AboutSection about={contact.about} />
-      <TimelineSection entries={timeline} />
+      <WinsSection contact={contact} contactWins={contactWins} onOpenContact={onOpenContact} />
+      <TimelineSection brief={query.data} onOpenContact={onOpenContact} />
       <DetailsSection contact={contact} />
       <ColleaguesSection contact={contact} onOpenContact={onOpenContact} />
     </Screen>

@@ -14,6 +14,7 @@ import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { SwitchRow } from '@/components/shared/fields/SwitchRow'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
+import { WinOffer } from '@/components/wins/WinOffer'
 import { useRecord } from '@/hooks/data/useRecord'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useNoteProgress } from '@/hooks/notes/useNoteProgress'
@@ -42,6 +43,7 @@ export function NoteReview({ note }: { note: VoiceNote }) {
   const [isEditingText, setIsEditingText] = useState(false)
   const sheetKey = useOpenCount(isEditingText)
   const touch = useRecord('touches', note.isTouchNote ? note.id : undefined).data
+  const noteText = touch ? touch.note : note.transcript
   const doneTitle = note.durationSec === null ? "Here's what we found" : "Here's what we heard"
 
   function renderProgress() {
@@ -111,9 +113,10 @@ export function NoteReview({ note }: { note: VoiceNote }) {
     >
       <ScreenTitle title={progress.stage === 'done' ? doneTitle : getProgressLabel(progress)} />
       <NoteCard
-        note={touch ? { ...note, transcript: touch.note } : note}
+        note={{ ...note, transcript: noteText }}
         onEditText={() => setIsEditingText(true)}
       />
+      {noteText ? <WinOffer contactId={note.contactId} text={noteText} at={note.recordedAt} /> : null}
       {progress.stage === 'done' && review.meeting.isOffered && (
         <RowGroup>
           <SwitchRow

@@ -3,6 +3,7 @@ import BookUser from 'lucide-react-native/icons/book-user'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Database from 'lucide-react-native/icons/database'
 import Table from 'lucide-react-native/icons/table'
+import Trophy from 'lucide-react-native/icons/trophy'
 import { ActivityIndicator } from 'react-native'
 
 import { IconTile } from '@/components/shared/content/IconTile'
@@ -20,6 +21,7 @@ import { getErrorMessage } from '@/utils/getErrorMessage'
 const FORMATS = [
   { format: 'csv', title: 'Contacts as CSV', subtitle: 'For a spreadsheet or a CRM', icon: Table },
   { format: 'vcard', title: 'Contacts as vCard', subtitle: 'For an address book', icon: BookUser },
+  { format: 'wins', title: 'Wins as CSV', subtitle: 'With amounts and referrers', icon: Trophy },
   {
     format: 'json',
     title: 'All records as JSON',

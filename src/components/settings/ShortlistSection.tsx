@@ -10,6 +10,7 @@ import { OptionPicker } from '@/components/shared/fields/OptionPicker'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { SwitchRow } from '@/components/shared/fields/SwitchRow'
 import { Sheet } from '@/components/shared/overlays/Sheet'
+import { TimeAwaySettingsRow } from '@/components/timeAway/TimeAwaySettingsRow'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useSourceConnections } from '@/hooks/imports/useSourceConnections'
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
@@ -65,6 +66,7 @@ export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
           value={user.isMorningEmailEnabled}
           onChange={(isMorningEmailEnabled) => updateUser({ isMorningEmailEnabled })}
         />
+        <TimeAwaySettingsRow />
       </RowGroup>
       <Sheet
         isVisible={hourSheet.isVisible}

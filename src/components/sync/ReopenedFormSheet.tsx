@@ -6,6 +6,7 @@ import { TranscriptSheet } from '@/components/notes/TranscriptSheet'
 import { ProfileSheets } from '@/components/settings/ProfileSheets'
 import { TagFormSheet } from '@/components/tags/TagFormSheet'
 import { TemplateFormSheet } from '@/components/templates/TemplateFormSheet'
+import { WinFormSheet } from '@/components/wins/WinFormSheet'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useRecord } from '@/hooks/data/useRecord'
 import { useUser } from '@/hooks/settings/useUser'
@@ -19,6 +20,7 @@ export function ReopenedFormSheet({ target, onClose }: ReopenedFormSheetProps) {
   const { formName, recordId, voiceNoteId, contactId = '' } = target
   const touch = useRecord('touches', recordId).data
   const followUp = useRecord('followUps', recordId).data
+  const win = useRecord('wins', recordId).data
   const tag = useRecord('tags', recordId).data
   const template = useRecord('draftTemplates', recordId).data
   const items = useLocalQuery(buildNoteItemsQuery(voiceNoteId ?? '')).data
@@ -36,6 +38,9 @@ export function ReopenedFormSheet({ target, onClose }: ReopenedFormSheetProps) {
       return (
         <FollowUpFormSheet {...sheetProps} contactId={contactId} followUp={followUp ?? undefined} />
       )
+    case 'win':
+      if (recordId && !win) return null
+      return <WinFormSheet {...sheetProps} contactId={contactId} win={win ?? undefined} />
     case 'tag':
       if (recordId && !tag) return null
       return <TagFormSheet {...sheetProps} tag={tag ?? undefined} />

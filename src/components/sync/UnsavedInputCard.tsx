@@ -16,6 +16,7 @@ const COLLECTIONS_BY_FORM: Partial<Record<FormName, CollectionName>> = {
   contact: 'contacts',
   touch: 'touches',
   followUp: 'followUps',
+  win: 'wins',
   tag: 'tags',
   note: 'voiceNotes',
   transcript: 'voiceNotes',

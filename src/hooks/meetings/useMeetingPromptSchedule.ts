@@ -6,6 +6,7 @@ import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useTimezone } from '@/hooks/shared/useToday'
+import { useReturnDate } from '@/hooks/timeAway/useTimeAway'
 import { listMeetingPrompts } from '@/services/meetings/meetingPrompts'
 import { readMeeting } from '@/services/meetings/meetings'
 
@@ -22,12 +23,13 @@ export function useMeetingPromptSchedule(): void {
   const openTab = useOpenTab()
   const timezone = useTimezone()
   const meetings = useRecentMeetings()
+  const returnDate = useReturnDate()
 
   useEffect(() => {
     if (permission === undefined || !meetings) return
-    const prompts = isEnabled ? listMeetingPrompts(meetings, clock.now(), timezone) : []
+    const prompts = isEnabled ? listMeetingPrompts(meetings, clock.now(), timezone, returnDate) : []
     reminders.scheduleMeetingPrompts(prompts).catch(showError)
-  }, [permission, isEnabled, meetings, timezone, clock, reminders, showError])
+  }, [permission, isEnabled, meetings, timezone, returnDate, clock, reminders, showError])
 
   useEffect(() => {
     async function openRecorder(meetingId: string) {

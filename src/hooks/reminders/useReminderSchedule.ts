@@ -8,6 +8,8 @@ import { useServices } from '@/hooks/session/useServices'
 import { useUser } from '@/hooks/settings/useUser'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useToday } from '@/hooks/shared/useToday'
+import { useReturnDate } from '@/hooks/timeAway/useTimeAway'
+import { listReturnReminders } from '@/services/timeAway/listReturnReminders'
 import { listWeeklyReminders } from '@/services/today/listWeeklyReminders'
 
 /** Keeps the reminder in step with the settings and follow-ups, and opens Today on a tap. */
@@ -21,16 +23,17 @@ export function useReminderSchedule(): void {
   // Rescheduling each day follows travel and daylight saving changes.
   const today = useToday()
   const openFollowUps = useOpenFollowUps().data
+  const returnDate = useReturnDate()
 
   useEffect(() => {
     if (permission === undefined || shortlistHour === undefined || !userTimezone) return
     if (!openFollowUps) return
     const deviceTimezone = getDeviceLocale().timezone
     const options = { shortlistHour, userTimezone, deviceTimezone, now: clock.now() }
-    const update = isEnabled
-      ? reminders.scheduleReminder(listWeeklyReminders(options, openFollowUps))
-      : reminders.cancelReminder()
-    update.catch(showError)
+    if (!isEnabled) reminders.cancelReminder().catch(showError)
+    else if (returnDate) {
+      reminders.scheduleDatedReminders(listReturnReminders(options, returnDate)).catch(showError)
+    } else reminders.scheduleReminder(listWeeklyReminders(options, openFollowUps)).catch(showError)
   }, [
     permission,
     isEnabled,
@@ -38,6 +41,7 @@ export function useReminderSchedule(): void {
     userTimezone,
     today,
     openFollowUps,
+    returnDate,
     reminders,
     getDeviceLocale,
     clock,

@@ -13,6 +13,7 @@ import {
   voiceNotes,
 } from '@/services/database/tables'
 import { readRecord } from '@/services/sync/recordRows'
+import { type ContactWins, readContactWins } from '@/services/wins/readContactWins'
 import type { Contact, FollowUp, Tag, Touch } from '@/types/contacts'
 import type { RecordOf } from '@/types/records'
 
@@ -37,6 +38,7 @@ export type ContactBrief = {
   facts: Extraction[]
   /** Newest first. */
   timeline: TimelineEntry[]
+  contactWins: ContactWins
 }
 
 /** Matches the id of a note that the contact is linked to. */
@@ -135,12 +137,13 @@ export async function readContactBrief(
   contactId: string,
 ): Promise<ContactBrief | null> {
   // Queued together, the statements do not each wait behind a sync transaction.
-  const [contact, tags, followUpRows, timeline, acceptedItems] = await Promise.all([
+  const [contact, tags, followUpRows, timeline, acceptedItems, contactWins] = await Promise.all([
     readRecord(database, 'contacts', contactId),
     listContactTags(database, contactId),
     listFollowUps(database, contactId),
     listTimelineEntries(database, contactId),
     listAcceptedItems(database, contactId),
+    readContactWins(database, contactId),
   ])
   if (!contact) return null
   return {
@@ -150,6 +153,7 @@ export async function readContactBrief(
     followUps: followUpRows,
     facts: listFacts(acceptedItems.filter((item) => item.contactId === contactId)),
     timeline,
+    contactWins,
   }
 }
 
@@ -166,6 +170,7 @@ export function buildContactBriefQuery(contactId: string): LocalQuery<ContactBri
       'noteContacts',
       'extractions',
       'signals',
+      'wins',
     ],
     read: (database) => readContactBrief(database, contactId),
   }

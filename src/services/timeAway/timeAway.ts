@@ -1,3 +1,6 @@
+import type { Account } from '@/services/session/openAccount'
+import { updateRecord } from '@/services/sync/changes'
+import type { WriteResult } from '@/services/sync/recordWriter'
 import type { RecordOf } from '@/types/records'
 
 export const MAX_PAUSE_DAY_COUNT = 365
@@ -21,11 +24,17 @@ export function getTimeAway({ pausedSince, pausedUntil }: PauseFields, today: st
 }
 
 /** A changed or renewed pause keeps its start, so that one summary covers all of it. */
-export function buildPauseFields(timeAway: TimeAway, until: string, today: string): PauseFields {
-  return { pausedSince: timeAway.status === 'active' ? today : timeAway.since, pausedUntil: until }
+export function pauseUntil(
+  { records, userId }: Account,
+  timeAway: TimeAway,
+  pausedUntil: string,
+  today: string,
+): Promise<WriteResult> {
+  const pausedSince = timeAway.status === 'active' ? today : timeAway.since
+  return records.write([updateRecord('users', userId, { pausedSince, pausedUntil })])
 }
 
 /** A pause that ends on its first day has no summary. */
-export function buildReturnFields(since: string, today: string): PauseFields {
-  return since < today ? { pausedSince: since, pausedUntil: null } : NO_PAUSE
+export function endPause({ records, userId }: Account, since: string, today: string): Promise<WriteResult> {
+  return records.write([updateRecord('users', userId, since < today ? { pausedUntil: null } : NO_PAUSE)])
 }

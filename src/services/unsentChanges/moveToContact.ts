@@ -5,6 +5,7 @@ import { logTouch } from '@/services/contacts/touches'
 import { loadAudioUri, saveRecordedNote, saveTypedNote } from '@/services/notes/voiceNotes'
 import type { Account } from '@/services/session/openAccount'
 import { discardFailedEdits, type FailedEdit } from '@/services/sync/unsentChanges'
+import { createWin, readDefaultCurrency, toMoneyFields } from '@/services/wins/wins'
 import type { Contact, FollowUp, TouchChannel } from '@/types/contacts'
 import type { UnsavedInput } from '@/types/forms'
 import type { VoiceNote } from '@/types/notes'
@@ -22,6 +23,9 @@ type EntryFields = {
   transcript?: string | null
   owner?: FollowUp['owner']
   dueDate?: string | null
+  wonOn?: string
+  amount?: string | null
+  currency?: string | null
 }
 
 type SaveEntry = (account: Account, contactId: string, fields: EntryFields) => Promise<unknown>
@@ -40,12 +44,25 @@ const saveFollowUp: SaveEntry = (
 const saveNote: SaveEntry = (account, contactId, { transcript, text = '' }) =>
   saveTypedNote(account, contactId, transcript ?? text)
 
+const saveWin: SaveEntry = async (account, contactId, { text = '', wonOn, amount, currency }) => {
+  const today = toCalendarDate(account.clock.now(), await readTimezone(account))
+  return createWin(account, contactId, { text, wonOn: wonOn ?? today, amount, currency })
+}
+
+/** A form holds the amount as typed, and its currency only if the user changed it. */
+const saveTypedWin: SaveEntry = async (account, contactId, fields) => {
+  const currency = fields.currency ?? (await readDefaultCurrency(account.database))
+  return saveWin(account, contactId, { ...fields, ...toMoneyFields(fields.amount ?? '', currency) })
+}
+
 /** By collection for an edit, and by form name for an unsaved input. */
 const ENTRY_SAVERS: Partial<Record<string, SaveEntry>> = {
   touches: saveTouch,
   touch: saveTouch,
   followUps: saveFollowUp,
   followUp: saveFollowUp,
+  wins: saveWin,
+  win: saveTypedWin,
   voiceNotes: saveNote,
   extractions: saveNote,
   note: saveNote,

@@ -1,7 +1,6 @@
 import { desc, eq, inArray } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
-import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, wins } from '@/services/database/tables'
 import type { Contact } from '@/types/contacts'
 import type { Win } from '@/types/wins'
@@ -47,14 +46,6 @@ export async function readContactWins(database: Queries, contactId: string): Pro
       contact,
       wins: referredWins.filter((win) => win.contactId === contact.id),
     })),
-  }
-}
-
-export function buildContactWinsQuery(contactId: string): LocalQuery<ContactWins> {
-  return {
-    queryKey: ['contactWins', contactId],
-    tables: ['wins', 'contacts'],
-    read: (database) => readContactWins(database, contactId),
   }
 }
 

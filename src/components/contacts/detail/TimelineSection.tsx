@@ -1,3 +1,4 @@
+import Handshake from 'lucide-react-native/icons/handshake'
 import History from 'lucide-react-native/icons/history'
 import { useState } from 'react'
 
@@ -7,7 +8,10 @@ import { IconTile } from '@/components/shared/content/IconTile'
 import { ListRow } from '@/components/shared/content/ListRow'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { Section } from '@/components/shared/content/Section'
-import type { TimelineEntry } from '@/services/contacts/readContactBrief'
+import { WinRow } from '@/components/wins/WinRow'
+import { useTimezone } from '@/hooks/shared/useToday'
+import type { ContactBrief, TimelineEntry } from '@/services/contacts/readContactBrief'
+import { listWinTimelineEntries, type WinTimelineEntry } from '@/services/wins/readContactWins'
 
 import { SignalTimelineRow } from './SignalTimelineRow'
 import { TouchTimelineRow } from './TouchTimelineRow'
@@ -15,7 +19,13 @@ import { TouchTimelineRow } from './TouchTimelineRow'
 const INITIAL_ENTRY_COUNT = 5
 const PAGE_SIZE = 25
 
-function TimelineRow({ entry }: { entry: TimelineEntry }) {
+type TimelineSectionProps = { brief: ContactBrief; onOpenContact: (contactId: string) => void }
+
+type TimelineRowProps = Pick<TimelineSectionProps, 'onOpenContact'> & {
+  entry: TimelineEntry | WinTimelineEntry
+}
+
+function TimelineRow({ entry, onOpenContact }: TimelineRowProps) {
   switch (entry.kind) {
     case 'touch':
       return <TouchTimelineRow touch={entry.touch} />
@@ -23,10 +33,27 @@ function TimelineRow({ entry }: { entry: TimelineEntry }) {
       return <VoiceNoteTimelineRow voiceNote={entry.voiceNote} />
     case 'signal':
       return <SignalTimelineRow signal={entry.signal} />
+    case 'win':
+      return <WinRow win={entry.win} referredName={entry.referredName} />
+    case 'referrer':
+    case 'referred':
+      return (
+        <ListRow
+          title={`${entry.kind === 'referrer' ? 'Referred by' : 'Referred'} ${entry.contact.name}`}
+          numberOfLines={2}
+          leading={<IconTile icon={Handshake} color="success" />}
+          hasChevron
+          onPress={() => onOpenContact(entry.contact.id)}
+        />
+      )
   }
 }
 
-export function TimelineSection({ entries }: { entries: TimelineEntry[] }) {
+export function TimelineSection({ brief, onOpenContact }: TimelineSectionProps) {
+  const winEntries = listWinTimelineEntries(brief.contact, brief.contactWins, useTimezone())
+  const entries = [...brief.timeline, ...winEntries].sort(
+    (first, second) => Date.parse(second.at) - Date.parse(first.at),
+  )
   const [visibleCount, setVisibleCount] = useState(INITIAL_ENTRY_COUNT)
   return (
     <Section label="Timeline">
@@ -39,7 +66,7 @@ export function TimelineSection({ entries }: { entries: TimelineEntry[] }) {
           />
         )}
         {entries.slice(0, visibleCount).map((entry) => (
-          <TimelineRow key={entry.id} entry={entry} />
+          <TimelineRow key={entry.id} entry={entry} onOpenContact={onOpenContact} />
         ))}
         {entries.length > visibleCount && (
           <Button

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications'
 import { Platform } from 'react-native'
 
 import type {
+  DatedReminder,
   ReminderPermission,
   ReminderServices,
   WeeklyReminder,
@@ -12,8 +13,9 @@ import { onMeetingPromptOpened, scheduleMeetingPrompts } from './meetingPromptNo
 
 /** Also the identifier of the daily notification that app 0.1.0 may have scheduled. */
 const REMINDER_ID = 'morning-reminder'
-const getWeekdayId = (weekday: number): string => `${REMINDER_ID}-${weekday}`
-const REMINDER_IDS = [REMINDER_ID, ...[1, 2, 3, 4, 5, 6, 7].map(getWeekdayId)]
+const getReminderId = (dayNumber: number): string => `${REMINDER_ID}-${dayNumber}`
+const REMINDER_IDS = [REMINDER_ID, ...[1, 2, 3, 4, 5, 6, 7].map(getReminderId)]
+const REMINDER_TITLE = 'Your shortlist is ready'
 
 // An earlier update that finished last would restore an old count or a cancelled reminder.
 const scheduleMutex = new Mutex()
@@ -34,8 +36,8 @@ async function createAndroidChannel(): Promise<void> {
 
 function scheduleWeeklyReminder({ body, ...time }: WeeklyReminder): Promise<string> {
   return Notifications.scheduleNotificationAsync({
-    identifier: getWeekdayId(time.weekday),
-    content: { title: 'Your shortlist is ready', body },
+    identifier: getReminderId(time.weekday),
+    content: { title: REMINDER_TITLE, body },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
       channelId: REMINDER_ID,
@@ -56,6 +58,22 @@ async function cancelReminders(): Promise<void> {
   await Promise.all(REMINDER_IDS.map((id) => Notifications.cancelScheduledNotificationAsync(id)))
 }
 
+async function replaceWithDatedReminders(datedReminders: DatedReminder[]): Promise<void> {
+  await cancelReminders()
+  await createAndroidChannel()
+  for (const [index, { at, body }] of datedReminders.entries()) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: getReminderId(index + 1),
+      content: { title: REMINDER_TITLE, body },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        channelId: REMINDER_ID,
+        date: new Date(at),
+      },
+    })
+  }
+}
+
 export function createReminderServices(): ReminderServices {
   return {
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
@@ -67,6 +85,9 @@ export function createReminderServices(): ReminderServices {
 
     scheduleReminder: (weeklyReminders) =>
       scheduleMutex.runExclusive(() => replaceReminders(weeklyReminders)),
+
+    scheduleDatedReminders: (datedReminders) =>
+      scheduleMutex.runExclusive(() => replaceWithDatedReminders(datedReminders)),
 
     cancelReminder: () => scheduleMutex.runExclusive(cancelReminders),
 

@@ -4,6 +4,9 @@ export type ReminderPermission = 'granted' | 'undetermined' | 'denied' | 'unavai
 /** Repeats each week by the device's clock. `weekday` is 1 for Sunday to 7 for Saturday. */
 export type WeeklyReminder = { weekday: number; hour: number; minute: number; body: string }
 
+/** Shown once, at the instant `at`. */
+export type DatedReminder = { at: string; body: string }
+
 /** "How did it go?", shown at the instant `at`. */
 export type MeetingPrompt = { meetingId: string; at: string; body: string }
 
@@ -20,6 +23,8 @@ export type ReminderServices = {
   requestPermission: () => Promise<ReminderPermission>
   /** Takes one reminder for each weekday, and replaces those that are scheduled. */
   scheduleReminder: (weeklyReminders: WeeklyReminder[]) => Promise<void>
+  /** Takes up to 7 reminders, and replaces those that are scheduled, weekly ones included. */
+  scheduleDatedReminders: (datedReminders: DatedReminder[]) => Promise<void>
   cancelReminder: () => Promise<void>
   /** Calls `listener` when the user taps the reminder. Returns the unsubscribe function. */
   onReminderOpened: (listener: () => void) => () => void
