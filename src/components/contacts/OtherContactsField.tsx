@@ -1,64 +1,12 @@
 import UserPlus from 'lucide-react-native/icons/user-plus'
-import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
 
 import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
-import { AppText } from '@/components/shared/content/AppText'
 import { Field } from '@/components/shared/fields/Field'
-import { SearchField } from '@/components/shared/fields/SearchField'
-import { useContactSearch } from '@/hooks/contacts/useContactSearch'
-import { useRecord } from '@/hooks/data/useRecord'
-import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import type { ContactSummary } from '@/services/contacts/listContacts'
 
-import { ContactResults } from './ContactResults'
-
-const MAX_RESULT_COUNT = 4
-
-type ContactSearchProps = { excludedIds: string[]; onPick: (contact: ContactSummary) => void }
-
-/** Inline, because a phone cannot show a second sheet above the one that holds the field. */
-function ContactSearch({ excludedIds, onPick }: ContactSearchProps) {
-  const [searchText, setSearchText] = useState('')
-  const { data, isPlaceholderData } = useContactSearch(
-    { searchText },
-    MAX_RESULT_COUNT + excludedIds.length,
-  )
-  const results = data?.filter(({ id }) => !excludedIds.includes(id)).slice(0, MAX_RESULT_COUNT)
-  const { selectedIndex, fieldProps } = useSearchSelection({
-    searchText,
-    results: searchText === '' ? [] : results,
-    isStale: isPlaceholderData,
-    onPick,
-  })
-  return (
-    <>
-      <SearchField
-        {...fieldProps}
-        label="Who else?"
-        autoFocus
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      {results?.length === 0 && (
-        <AppText variant="secondary" role="status">
-          Nobody else matches.
-        </AppText>
-      )}
-      {searchText !== '' && results && results.length > 0 && (
-        <ContactResults contacts={results} selectedIndex={selectedIndex} onPick={onPick} />
-      )}
-    </>
-  )
-}
-
-function ContactChip({ contactId, onRemove }: { contactId: string; onRemove: () => void }) {
-  const name = useRecord('contacts', contactId).data?.name
-  if (!name) return null
-  return (
-    <Chip label={name} accessibilityLabel={`Remove ${name}`} trailingIcon={X} onPress={onRemove} />
-  )
-}
+import { ContactChip } from './ContactChip'
+import { InlineContactSearch } from './InlineContactSearch'
 
 type OtherContactsFieldProps = {
   contactId: string
@@ -90,7 +38,7 @@ export function OtherContactsField(props: OtherContactsFieldProps) {
         )}
       </ChipRow>
       {isSearching && (
-        <ContactSearch excludedIds={[contactId, ...otherContactIds]} onPick={addContact} />
+        <InlineContactSearch label="Who else?" excludedIds={[contactId, ...otherContactIds]} onPick={addContact} />
       )}
     </Field>
   )

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import Sparkles from 'lucide-react-native/icons/sparkles'
+import Radio from 'lucide-react-native/icons/radio'
 import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, useState } from 'react'
 
@@ -108,7 +108,7 @@ export function ReturnSummarySections({ summary, dueFollowUps }: ReturnSummarySe
       <ListRow
         key="signals"
         title={formatCount(otherSignalCount, 'new signal')}
-        leading={<IconTile icon={Sparkles} color="signal" />}
+        leading={<IconTile icon={Radio} color="signal" />}
         hasChevron
         onPress={() => openTab('Signals')}
       />

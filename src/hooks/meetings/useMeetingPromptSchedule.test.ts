@@ -1,3 +1,4 @@
+import { buildUser } from '@test/builders'
 import { buildMeetingAt, MAYA } from '@test/buildMeetings'
 import { createFakeReminderServices } from '@test/fakes/fakeReminderServices'
 import { renderScreen } from '@test/render'
@@ -40,6 +41,14 @@ it('removes the prompt of a cancelled meeting', async () => {
   const { reminders, server } = await renderScheduler()
 
   server.putRecords({ meetings: [{ ...MEETING, deletedAt: server.now }] })
+
+  await waitFor(() => expect(reminders.meetingPrompts).toEqual([]))
+})
+
+it('removes the prompts before the end of a pause', async () => {
+  const { reminders, server } = await renderScheduler()
+
+  server.putRecords({ users: [buildUser({ pausedUntil: '2027-01-13' })] })
 
   await waitFor(() => expect(reminders.meetingPrompts).toEqual([]))
 })

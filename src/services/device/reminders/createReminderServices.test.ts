@@ -39,3 +39,12 @@ it('schedules nothing after a cancellation that overlaps an update', async () =>
 
   expect([...mockScheduledIds]).toEqual([])
 })
+
+it('replaces every weekly notification with the dated ones', async () => {
+  const services = createReminderServices()
+  await services.scheduleReminder(WEEKEND)
+
+  await services.scheduleDatedReminders([{ at: '2027-01-20T08:00:00.000Z', body: 'Hello' }])
+
+  expect([...mockScheduledIds]).toEqual(['morning-reminder-1'])
+})

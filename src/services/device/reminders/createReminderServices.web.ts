@@ -6,6 +6,7 @@ export function createReminderServices(): ReminderServices {
     getPermission: async () => 'unavailable',
     requestPermission: async () => 'unavailable',
     scheduleReminder: async () => undefined,
+    scheduleDatedReminders: async () => undefined,
     cancelReminder: async () => undefined,
     onReminderOpened: () => () => undefined,
     scheduleMeetingPrompts: async () => undefined,
