@@ -19,7 +19,10 @@ const THANK_YOU_ROUTE = {
   params: { contactId: 'marcus', purpose: 'thanks', otherContactId: 'contact-1' },
 }
 
-async function renderDetail(records: RecordLists = {}, options: RenderOptions & { params?: object } = {}) {
+async function renderDetail(
+  records: RecordLists = {},
+  options: RenderOptions & { params?: object } = {},
+) {
   const device = await renderScreen(ContactDetailScreen, {
     name: 'ContactDetail',
     params: { contactId: 'contact-1' },
@@ -130,7 +133,10 @@ describe('a logged win', () => {
   })
 
   it('keeps offering the thank-you', async () => {
-    const { getCurrentRoute } = await renderDetail({ contacts: [REFERRED_ANN, MARCUS], wins: [WIN] })
+    const { getCurrentRoute } = await renderDetail({
+      contacts: [REFERRED_ANN, MARCUS],
+      wins: [WIN],
+    })
 
     await pressButton('Draft a thank-you')
 

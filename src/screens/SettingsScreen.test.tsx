@@ -106,6 +106,7 @@ describe('the profile and preferences', () => {
 describe('export', () => {
   it.each([
     ['Contacts as CSV', 'contacts.csv'],
+    ['Wins as CSV', 'wins.csv'],
     ['Contacts as vCard', 'contacts.vcf'],
     ['All records as JSON', 'records.json'],
   ])('shares %s', async (label, fileName) => {

@@ -10,4 +10,3 @@ export function ContactChip({ contactId, onRemove }: { contactId: string; onRemo
     <Chip label={name} accessibilityLabel={`Remove ${name}`} trailingIcon={X} onPress={onRemove} />
   )
 }
-

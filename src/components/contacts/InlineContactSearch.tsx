@@ -10,7 +10,11 @@ import { ContactResults } from './ContactResults'
 
 const MAX_RESULT_COUNT = 4
 
-type InlineContactSearchProps = { label: string; excludedIds: string[]; onPick: (contact: ContactSummary) => void }
+type InlineContactSearchProps = {
+  label: string
+  excludedIds: string[]
+  onPick: (contact: ContactSummary) => void
+}
 
 /** Inline, because a phone cannot show a second sheet above the one that holds the field. */
 export function InlineContactSearch({ label, excludedIds, onPick }: InlineContactSearchProps) {
@@ -46,4 +50,3 @@ export function InlineContactSearch({ label, excludedIds, onPick }: InlineContac
     </>
   )
 }
-

@@ -38,7 +38,11 @@ export function OtherContactsField(props: OtherContactsFieldProps) {
         )}
       </ChipRow>
       {isSearching && (
-        <InlineContactSearch label="Who else?" excludedIds={[contactId, ...otherContactIds]} onPick={addContact} />
+        <InlineContactSearch
+          label="Who else?"
+          excludedIds={[contactId, ...otherContactIds]}
+          onPick={addContact}
+        />
       )}
     </Field>
   )

@@ -116,7 +116,9 @@ export function NoteReview({ note }: { note: VoiceNote }) {
         note={{ ...note, transcript: noteText }}
         onEditText={() => setIsEditingText(true)}
       />
-      {noteText ? <WinOffer contactId={note.contactId} text={noteText} at={note.recordedAt} /> : null}
+      {noteText ? (
+        <WinOffer contactId={note.contactId} text={noteText} at={note.recordedAt} />
+      ) : null}
       {progress.stage === 'done' && review.meeting.isOffered && (
         <RowGroup>
           <SwitchRow

@@ -9,7 +9,12 @@ export function PauseButton() {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
-      <Button label="Take time away" variant="quiet" icon={TreePalm} onPress={() => setIsOpen(true)} />
+      <Button
+        label="Take time away"
+        variant="quiet"
+        icon={TreePalm}
+        onPress={() => setIsOpen(true)}
+      />
       <PauseSheet isVisible={isOpen} onClose={() => setIsOpen(false)} />
     </>
   )

@@ -29,7 +29,8 @@ type PauseSheetProps = Pick<SheetProps, 'isVisible' | 'onClose'>
 
 function DueBeforeReturnNotice({ returnDate }: { returnDate: string }) {
   const dueCount = useOpenFollowUps().data?.filter(
-    ({ followUp: { owner, dueDate } }) => owner === 'user' && dueDate !== null && dueDate < returnDate,
+    ({ followUp: { owner, dueDate } }) =>
+      owner === 'user' && dueDate !== null && dueDate < returnDate,
   ).length
   if (!dueCount) return null
   const text = `${formatCount(dueCount, 'follow-up')} of yours ${dueCount === 1 ? 'is' : 'are'} due before then. We'll bring ${dueCount === 1 ? 'it' : 'them'} up when you're back.`
@@ -67,20 +68,35 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
       subtitle="No lists, reminders or emails until you're back. Then, one summary."
       onClose={onClose}
       footer={
-        <Button label={isValid ? `Pause ${untilText}` : 'Pause'} hasArrow isDisabled={!isValid} onPress={savePause} />
+        <Button
+          label={isValid ? `Pause ${untilText}` : 'Pause'}
+          hasArrow
+          isDisabled={!isValid}
+          onPress={savePause}
+        />
       }
     >
       <ChipRow>
         {PRESETS.map(({ label, dayCount }) => {
           const date = addCalendarDays(today, dayCount)
           return (
-            <Chip key={label} role="radio" label={label} isSelected={date === returnDate} onPress={() => setReturnDate(date)} />
+            <Chip
+              key={label}
+              role="radio"
+              label={label}
+              isSelected={date === returnDate}
+              onPress={() => setReturnDate(date)}
+            />
           )
         })}
       </ChipRow>
       <DateField
         label="Back on"
-        hint={isDesktopClient ? 'Open Warmlist on your phone once, so that its reminders stop too.' : undefined}
+        hint={
+          isDesktopClient
+            ? 'Open Warmlist on your phone once, so that its reminders stop too.'
+            : undefined
+        }
         error={isValid ? undefined : 'Choose a date from tomorrow, up to a year ahead'}
         value={returnDate}
         minimumDate={minimumDate}

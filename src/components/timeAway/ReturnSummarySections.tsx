@@ -62,7 +62,12 @@ export function ReturnSummarySections({ summary, dueFollowUps }: ReturnSummarySe
   if (topContacts.length + dueFollowUps.length + otherDueCount + otherSignalCount === 0) {
     return (
       <Card>
-        <EmptyState icon={CircleCheck} color="success" title="Nothing slipped" message="No promise or top client is waiting for you." />
+        <EmptyState
+          icon={CircleCheck}
+          color="success"
+          title="Nothing slipped"
+          message="No promise or top client is waiting for you."
+        />
       </Card>
     )
   }
@@ -79,7 +84,9 @@ export function ReturnSummarySections({ summary, dueFollowUps }: ReturnSummarySe
         <Chip
           label="Draft"
           accessibilityLabel={`Draft to ${contact.name}`}
-          onPress={() => navigation.navigate('Draft', { contactId: contact.id, signalId: signal?.id })}
+          onPress={() =>
+            navigation.navigate('Draft', { contactId: contact.id, signalId: signal?.id })
+          }
         />
       }
       onPress={() => openContact(contact.id)}

@@ -15,7 +15,11 @@ export function TimeAwaySettingsRow() {
     <>
       <ListRow
         title="Time away"
-        subtitle={returnDate ? `Paused until ${formatWeekdayDate(returnDate, today)}` : 'Pause lists, reminders and emails'}
+        subtitle={
+          returnDate
+            ? `Paused until ${formatWeekdayDate(returnDate, today)}`
+            : 'Pause lists, reminders and emails'
+        }
         hasChevron
         onPress={() => setIsOpen(true)}
       />

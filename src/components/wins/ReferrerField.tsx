@@ -25,7 +25,11 @@ export function ReferrerField({ contactId, referrerId, onChange }: ReferrerField
   return (
     <Field label="Referred by">
       {isSearching ? (
-        <InlineContactSearch label="Who referred them?" excludedIds={[contactId]} onPick={pickReferrer} />
+        <InlineContactSearch
+          label="Who referred them?"
+          excludedIds={[contactId]}
+          onPick={pickReferrer}
+        />
       ) : (
         <ChipRow>
           {referrer ? (

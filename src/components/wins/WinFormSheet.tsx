@@ -60,7 +60,8 @@ function WinForm({ contact, win, suggestion, defaultCurrency, isVisible, onClose
     async save(values, changedValues) {
       if (win) await updateWin(account, win, values, changedValues)
       else {
-        const isReferrerSet = Boolean(suggestion?.referrer) || 'referredByContactId' in changedValues
+        const isReferrerSet =
+          Boolean(suggestion?.referrer) || 'referredByContactId' in changedValues
         await logWin(contact.id, values, isReferrerSet)
       }
     },

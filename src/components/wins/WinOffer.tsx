@@ -19,7 +19,10 @@ export function WinOffer({ contactId, text, at }: Omit<NoteSource, 'date'>) {
   const [isLogging, setIsLogging] = useState(false)
   const { money, referrer } = suggestion ?? {}
   const details = joinPresent(
-    [money && formatAmount(money.amount, money.currency), referrer && `referred by ${referrer.name}`],
+    [
+      money && formatAmount(money.amount, money.currency),
+      referrer && `referred by ${referrer.name}`,
+    ],
     ', ',
   )
 

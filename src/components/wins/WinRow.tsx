@@ -21,7 +21,10 @@ type WinRowProps = {
 export function WinRow({ win, referredName }: WinRowProps) {
   const today = useToday()
   const [isEditing, setIsEditing] = useState(false)
-  const outcome = joinPresent(['Won', formatTotals([win]), referredName && `with ${referredName}`], ' ')
+  const outcome = joinPresent(
+    ['Won', formatTotals([win]), referredName && `with ${referredName}`],
+    ' ',
+  )
   return (
     <>
       <ListRow

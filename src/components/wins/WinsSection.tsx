@@ -38,7 +38,12 @@ function describeWins(wins: Win[]): string | null {
   return joinPresent([formatCount(wins.length, 'win'), formatTotals(wins)], ' · ')
 }
 
-type SummaryGroupProps = { icon: LucideIcon; title: string; subtitle: string | null; children: ReactNode }
+type SummaryGroupProps = {
+  icon: LucideIcon
+  title: string
+  subtitle: string | null
+  children: ReactNode
+}
 
 /** A row that shows the rows behind its figure when pressed. */
 function SummaryGroup({ icon, title, subtitle, children }: SummaryGroupProps) {
@@ -81,7 +86,11 @@ export function WinsSection({ contact, contactWins, onOpenContact }: WinsSection
   return (
     <Section label="Wins and referrals">
       {wins.length > 0 && (
-        <SummaryGroup icon={Trophy} title={formatCount(wins.length, 'win')} subtitle={formatTotals(wins)}>
+        <SummaryGroup
+          icon={Trophy}
+          title={formatCount(wins.length, 'win')}
+          subtitle={formatTotals(wins)}
+        >
           {wins.map((win) => (
             <WinRow key={win.id} win={win} />
           ))}
@@ -131,7 +140,9 @@ export function WinsSection({ contact, contactWins, onOpenContact }: WinsSection
       )}
       <View style={styles.actions}>
         <Button label="Log a win" variant="text" icon={Plus} onPress={() => setOpenSheet('win')} />
-        {!referrer && <Button label="Referred by" variant="text" icon={UserPlus} onPress={openPicker} />}
+        {!referrer && (
+          <Button label="Referred by" variant="text" icon={UserPlus} onPress={openPicker} />
+        )}
       </View>
       <WinFormSheet contactId={contact.id} isVisible={openSheet === 'win'} onClose={closeSheet} />
       {openSheet === 'referrer' && (

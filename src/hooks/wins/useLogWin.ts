@@ -20,7 +20,12 @@ export function useLogWin(): LogWin {
     const { text, wonOn, amount, currency, referredByContactId: referrerId } = values
     const referrer = referrerId && (await readRecord(account.database, 'contacts', referrerId))
     const details = { text, wonOn, ...toMoneyFields(amount, currency) }
-    const { undo } = await createWin(account, contactId, details, isReferrerSet ? referrerId : undefined)
+    const { undo } = await createWin(
+      account,
+      contactId,
+      details,
+      isReferrerSet ? referrerId : undefined,
+    )
     playSuccessHaptic()
     if (!referrer) return showUndo('Win logged', undo)
     showSnackbar('Win logged', {

@@ -4,6 +4,7 @@ import type { Account } from '@/services/session/openAccount'
 const EXPORT_FILES = {
   csv: { name: 'contacts.csv', mimeType: 'text/csv' },
   vcard: { name: 'contacts.vcf', mimeType: 'text/vcard' },
+  wins: { name: 'wins.csv', mimeType: 'text/csv' },
   json: { name: 'records.json', mimeType: 'application/json' },
 } as const
 

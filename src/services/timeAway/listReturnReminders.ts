@@ -18,7 +18,10 @@ function getShortlistTime(date: string, options: ReminderTimeOptions): Date {
  * The morning reminders of the 7 days from `returnDate`. A repeating notification cannot have a
  * start date, so these stand in for it until the app is next opened.
  */
-export function listReturnReminders(options: ReminderTimeOptions, returnDate: string): DatedReminder[] {
+export function listReturnReminders(
+  options: ReminderTimeOptions,
+  returnDate: string,
+): DatedReminder[] {
   return Array.from({ length: 7 }, (_, dayCount) => ({
     at: getShortlistTime(addCalendarDays(returnDate, dayCount), options).toISOString(),
     body: 'Welcome back. See what matters from your time away.',

@@ -45,7 +45,10 @@ export async function readReturnSummary(database: Queries, period: Period): Prom
     lte(contacts.nextDueAt, period.today),
     or(isNull(contacts.snoozedUntil), lte(contacts.snoozedUntil, period.today)),
   )
-  const hasNews = inArray(contacts.id, topSignals.map(({ contactId }) => contactId))
+  const hasNews = inArray(
+    contacts.id,
+    topSignals.map(({ contactId }) => contactId),
+  )
   const [topRows, otherDue] = await Promise.all([
     database
       .select()
@@ -55,7 +58,13 @@ export async function readReturnSummary(database: Queries, period: Period): Prom
     database
       .select({ count: count() })
       .from(contacts)
-      .where(and(isDue, inArray(contacts.tier, ['warm', 'other']), gte(contacts.nextDueAt, period.since)))
+      .where(
+        and(
+          isDue,
+          inArray(contacts.tier, ['warm', 'other']),
+          gte(contacts.nextDueAt, period.since),
+        ),
+      )
       .get(),
   ])
   return {
@@ -64,7 +73,8 @@ export async function readReturnSummary(database: Queries, period: Period): Prom
       signal: topSignals.find(({ contactId }) => contactId === contact.id) ?? null,
     })),
     otherDueCount: otherDue?.count ?? 0,
-    otherSignalCount: missedSignals.filter(({ tier, signal }) => tier !== 'top' && !signal.read).length,
+    otherSignalCount: missedSignals.filter(({ tier, signal }) => tier !== 'top' && !signal.read)
+      .length,
   }
 }
 

@@ -35,6 +35,12 @@ export function pauseUntil(
 }
 
 /** A pause that ends on its first day has no summary. */
-export function endPause({ records, userId }: Account, since: string, today: string): Promise<WriteResult> {
-  return records.write([updateRecord('users', userId, since < today ? { pausedUntil: null } : NO_PAUSE)])
+export function endPause(
+  { records, userId }: Account,
+  since: string,
+  today: string,
+): Promise<WriteResult> {
+  return records.write([
+    updateRecord('users', userId, since < today ? { pausedUntil: null } : NO_PAUSE),
+  ])
 }

@@ -34,8 +34,16 @@ export async function readContactWins(database: Queries, contactId: string): Pro
     .from(contacts)
     .where(eq(id, contactId))
   const [ownWins, referredWins, referredContacts, referrer] = await Promise.all([
-    database.select().from(wins).where(eq(wins.contactId, contactId)).orderBy(...NEWEST_FIRST),
-    database.select().from(wins).where(inArray(wins.contactId, referredIds)).orderBy(...NEWEST_FIRST),
+    database
+      .select()
+      .from(wins)
+      .where(eq(wins.contactId, contactId))
+      .orderBy(...NEWEST_FIRST),
+    database
+      .select()
+      .from(wins)
+      .where(inArray(wins.contactId, referredIds))
+      .orderBy(...NEWEST_FIRST),
     database.select(CONTACT_COLUMNS).from(contacts).where(isReferred).orderBy(contacts.sortName),
     database.select(CONTACT_COLUMNS).from(contacts).where(inArray(id, referrerIds)).get(),
   ])

@@ -32,7 +32,9 @@ async function findContactByName(database: Queries, name: string, excludedId: st
   const matches = await database
     .select({ id: contacts.id, name: contacts.name })
     .from(contacts)
-    .where(and(sql`instr(' ' || ${contacts.sortName} || ' ', ${words})`, ne(contacts.id, excludedId)))
+    .where(
+      and(sql`instr(' ' || ${contacts.sortName} || ' ', ${words})`, ne(contacts.id, excludedId)),
+    )
     .limit(2)
   return matches.length === 1 ? (matches[0] ?? null) : null
 }
@@ -46,7 +48,11 @@ export async function readWinSuggestion(
   const [contact, defaultCurrency, loggedWin] = await Promise.all([
     readRecord(database, 'contacts', contactId),
     readDefaultCurrency(database),
-    database.select({ id: wins.id }).from(wins).where(and(eq(wins.contactId, contactId), isSameWin)).get(),
+    database
+      .select({ id: wins.id })
+      .from(wins)
+      .where(and(eq(wins.contactId, contactId), isSameWin))
+      .get(),
   ])
   if (!contact || loggedWin) return null
   const partyNames = [contact.name, contact.nickname ?? '', contact.company ?? '']

@@ -22,7 +22,10 @@ it.each([
   ['We won the pitch!', 'We won the pitch'],
   ['Closed a 40k deal', 'Closed a deal'],
   ['Lunch today and she accepted our proposal', 'She accepted our proposal'],
-  ['Northwind renewed the retainer for another year', 'Northwind renewed the retainer for another year'],
+  [
+    'Northwind renewed the retainer for another year',
+    'Northwind renewed the retainer for another year',
+  ],
   ["They're going with us", "They're going with us"],
 ])('finds the win in "%s"', (text, expectedText) => {
   expect(detect(text)?.text).toBe(expectedText)

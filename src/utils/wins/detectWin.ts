@@ -25,7 +25,8 @@ const AUXILIARIES = "(?:(?:has|have|had|just|finally|officially|also|now|all) |'
 const USER = `(?:(?:i|we) ?)?${AUXILIARIES}`
 /** No subject, a pronoun, or the contact, whose name `detectWin` replaces with "they". */
 const ANY_PARTY = `(?:(?:i|we|he|she|they|(?:the )?client) ?)*${AUXILIARIES}`
-const CLAUSE_END = '(?=$| (?:with|for|today|yesterday|this|last|on|at|in|after|worth|through|via)\\b)'
+const CLAUSE_END =
+  '(?=$| (?:with|for|today|yesterday|this|last|on|at|in|after|worth|through|via)\\b)'
 
 /** Each form matches from the start of a clause, so that "hope to sign" and "not signed" fail. */
 const WIN_FORMS = [
@@ -74,7 +75,10 @@ const ONLY_NAME = `${NAME}(?!\\p{L}| (?:and |or |& )?\\p{Lu})`
 const REFERRAL = '(?:referral|intro|introduction|recommendation)'
 const REFERRER_PATTERNS = [
   // A transcript may have no capitals, which this form does not need.
-  new RegExp(`\\bthanks?(?: to)? ([\\p{L}'-]+(?: [\\p{L}'-]+)?) for (?:the|his|her|their) ${REFERRAL}`, 'giu'),
+  new RegExp(
+    `\\bthanks?(?: to)? ([\\p{L}'-]+(?: [\\p{L}'-]+)?) for (?:the|his|her|their) ${REFERRAL}`,
+    'giu',
+  ),
   new RegExp(`(?:[Rr]eferred|[Ii]ntroduced|[Rr]ecommended) by ${ONLY_NAME}`, 'gu'),
   new RegExp(`(?:[Rr]eferral|[Ii]ntro|[Ii]ntroduction) (?:from|by|via) ${ONLY_NAME}`, 'gu'),
   new RegExp(`[Cc]ame (?:through|via) ${ONLY_NAME}`, 'gu'),

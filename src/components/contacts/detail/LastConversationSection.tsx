@@ -10,20 +10,27 @@ const WIN_OFFER_DAY_COUNT = 7
 
 type LastConversationSectionProps = Pick<ContactBrief, 'lastConversation'> & { contactId: string }
 
-export function LastConversationSection({ contactId, lastConversation }: LastConversationSectionProps) {
+export function LastConversationSection({
+  contactId,
+  lastConversation,
+}: LastConversationSectionProps) {
   const today = useToday()
   const timezone = useTimezone()
   if (!lastConversation) return null
   const { at, text, isLogged } = lastConversation
   const date = toCalendarDate(at, timezone)
   return (
-    <Section label={`${isLogged ? 'Last conversation' : 'Last note'} · ${formatRelativeDate(date, today)}`}>
+    <Section
+      label={`${isLogged ? 'Last conversation' : 'Last note'} · ${formatRelativeDate(date, today)}`}
+    >
       <Card>
         <AppText selectable numberOfLines={8}>
           {text}
         </AppText>
       </Card>
-      {countDaysBetween(date, today) <= WIN_OFFER_DAY_COUNT && <WinOffer contactId={contactId} text={text} at={at} />}
+      {countDaysBetween(date, today) <= WIN_OFFER_DAY_COUNT && (
+        <WinOffer contactId={contactId} text={text} at={at} />
+      )}
     </Section>
   )
 }
