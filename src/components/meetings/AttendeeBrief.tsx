@@ -44,7 +44,7 @@ export function AttendeeBrief({ contactId, meeting, time }: AttendeeBriefProps) 
         </ListRow>
       </RowGroup>
       {lastConversation ? (
-        <LastConversationSection lastConversation={lastConversation} />
+        <LastConversationSection contactId={contact.id} lastConversation={lastConversation} />
       ) : (
         <Notice
           icon={NotebookPen}
