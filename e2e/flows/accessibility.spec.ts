@@ -118,3 +118,28 @@ test('the follow-up list has no serious axe violation @phone', async ({ app, use
 
   await expectNoSeriousViolations(app, 'Follow-ups')
 })
+
+test('wins and time away have no serious axe violation @phone', async ({ app, user }) => {
+  const contactId = randomUUID()
+  const win = { text: 'Brand refresh', wonOn: '2020-01-01', amount: '60000', currency: 'USD' }
+  await pushRecord(user.api, 'contacts', {
+    id: contactId,
+    name: 'Ann Lee',
+    referredByContactId: user.contactId,
+  })
+  await pushRecord(user.api, 'wins', { contactId, ...win })
+  await expectAccessibleScreens(app, { [`/contacts/${contactId}`]: '1 win' })
+  await app.pressButton(/^Brand refresh/)
+  await expect(app.getText('Saves as $60,000')).toBeVisible()
+  await expectNoSeriousViolations(app, 'the win form')
+
+  const { id } = (await user.api.getAccount()).data
+  await pushRecord(user.api, 'users', { id, pausedSince: '2020-01-01', pausedUntil: '2199-01-01' })
+  await expectAccessibleScreens(app, { '/today': "I'm back" })
+  await app.pressButton('Change date')
+  await expect(app.getText('End the pause now')).toBeVisible()
+  await expectNoSeriousViolations(app, 'the pause sheet')
+  await app.pressButton('End the pause now')
+  await expect(app.getText('Top clients')).toBeVisible()
+  await expectNoSeriousViolations(app, 'the return summary')
+})

@@ -11,6 +11,7 @@ import {
   zTouchFields,
   zUserFields,
   zVoiceNoteFields,
+  zWinFields,
 } from '@/types/generated/zod.gen'
 
 const contactFields = zContactFields.shape
@@ -19,6 +20,7 @@ const cadenceDays = contactFields.cadenceDays.unwrap().unwrap().unwrap()
 export const MAX_LENGTHS = {
   touchNote: zTouchFields.shape.note.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   followUpText: zFollowUpFields.shape.text.maxLength ?? Infinity,
+  winText: zWinFields.shape.text.maxLength ?? Infinity,
   noteText: zVoiceNoteFields.shape.transcript.maxLength ?? Infinity,
   draftSubject: zDraftFields.shape.subject.unwrap().unwrap().unwrap().maxLength ?? Infinity,
   draftBody: zDraftFields.shape.body.maxLength ?? Infinity,

@@ -14,6 +14,9 @@ import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { SplitView } from '@/components/shared/layout/SplitView'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
+import { PauseButton } from '@/components/timeAway/PauseButton'
+import { PausedToday } from '@/components/timeAway/PausedToday'
+import { ReturnedToday } from '@/components/timeAway/ReturnedToday'
 import { CaughtUpNotice } from '@/components/today/CaughtUpNotice'
 import { DoneEntries } from '@/components/today/DoneEntries'
 import { FinishedCard } from '@/components/today/FinishedCard'
@@ -32,6 +35,7 @@ import { spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useScrollToView } from '@/hooks/shared/useScrollToView'
 import { useToday } from '@/hooks/shared/useToday'
+import { useTimeAway } from '@/hooks/timeAway/useTimeAway'
 import { useShortlist, useShortlistRefresh } from '@/hooks/today/useShortlist'
 import { useShortlistActions } from '@/hooks/today/useShortlistActions'
 import {
@@ -41,7 +45,7 @@ import {
 import { isListedEarly } from '@/services/today/describeEntry'
 import type { ShortlistEntry, ShortlistItem } from '@/services/today/readShortlist'
 
-export function TodayScreen() {
+function ActiveToday() {
   const navigation = useNavigation()
   const { isDesktop } = useBreakpoint()
   const today = useToday()
@@ -122,6 +126,7 @@ export function TodayScreen() {
             {expandedEntry && <RebuildButton entries={entries} />}
             <ContactSuggestionsSection />
             {entries.length > 0 && <ReminderPrompt />}
+            {shortlist.data && <PauseButton />}
             {expandedEntry && <ShortcutHints hints={SHORTLIST_SHORTCUT_HINTS} />}
           </View>
           <ShortlistSheets actions={actions} />
@@ -135,6 +140,18 @@ export function TodayScreen() {
       }
     />
   )
+}
+
+export function TodayScreen() {
+  const timeAway = useTimeAway()
+  switch (timeAway.status) {
+    case 'active':
+      return <ActiveToday />
+    case 'paused':
+      return <PausedToday since={timeAway.since} until={timeAway.until} />
+    case 'returned':
+      return <ReturnedToday since={timeAway.since} />
+  }
 }
 
 const styles = StyleSheet.create({

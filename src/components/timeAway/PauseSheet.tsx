@@ -67,6 +67,7 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
       title="Time away"
       subtitle="No lists, reminders or emails until you're back. Then, one summary."
       onClose={onClose}
+      onSubmit={isValid ? savePause : undefined}
       footer={
         <Button
           label={isValid ? `Pause ${untilText}` : 'Pause'}
@@ -83,6 +84,7 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
             <Chip
               key={label}
               role="radio"
+              size="large"
               label={label}
               isSelected={date === returnDate}
               onPress={() => setReturnDate(date)}

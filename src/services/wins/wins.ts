@@ -1,18 +1,16 @@
 import { desc, isNotNull } from 'drizzle-orm'
 import { z } from 'zod'
 
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { users, wins } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
-import { zWinFields } from '@/types/generated/zod.gen'
 import type { WritableFieldsOf } from '@/types/records'
 import { getRegionCurrency } from '@/utils/wins/currencies'
 import { parseAmount } from '@/utils/wins/parseAmount'
-
-const MAX_TEXT_LENGTH = zWinFields.shape.text.maxLength ?? Infinity
 
 /** `amount` is the text as typed. */
 export function createWinFormSchema(today: string) {
@@ -22,7 +20,7 @@ export function createWinFormSchema(today: string) {
         .string()
         .trim()
         .min(1, 'Say what you won')
-        .max(MAX_TEXT_LENGTH, `Use at most ${MAX_TEXT_LENGTH} characters`),
+        .max(MAX_LENGTHS.winText, `Use at most ${MAX_LENGTHS.winText} characters`),
       wonOn: z.iso
         .date('Choose a date')
         .refine((date) => date >= '1900' && date <= today, 'Choose today or an earlier date'),

@@ -19,6 +19,9 @@ it.each([
   ['They’ve signed with us', "They've signed with us"],
   ['Contract signed, kickoff in March', 'Contract signed'],
   ['Signed, need to send the invoice', 'Signed'],
+  ['signed 60k thank marcus for the referral', 'Signed'],
+  ['They signed on Friday', 'They signed on Friday'],
+  ['Signed the contract for the Leeds office', 'Signed the contract for the Leeds office'],
   ['We won the pitch!', 'We won the pitch'],
   ['Closed a 40k deal', 'Closed a deal'],
   ['Lunch today and she accepted our proposal', 'She accepted our proposal'],
@@ -59,6 +62,11 @@ it.each([
   'We won the deal last year',
   'Signed, then they pulled out',
   'Closed the account',
+  'They signed for the parcel',
+  'She signed on to the board',
+  'We won at tennis',
+  'He renewed his contract',
+  'She signed a book deal',
 ])('finds no win in "%s"', (text) => {
   expect(detect(text)).toBeNull()
 })

@@ -20,13 +20,15 @@ const WORK =
   '(?:contract|deal|agreement|retainer|sow|statement of work|engagement(?: letter)?|proposal|' +
   'quote|project|pitch|tender|bid|account|mandate|renewal|order|po|work|business|phase(?: \\w+)?)'
 /** "the rebrand contract". */
-const NAMED_WORK = `(?:(?!(?:off|up|with|for|to|at|on|in)\\b)[^\\s]+ ){0,4}?${WORK}`
+const NAMED_WORK = `(?:(?!(?:off|up|with|for|to|at|on|in|his|her|book|record)\\b)[^\\s]+ ){0,4}?${WORK}(?: for(?: \\S+){1,5})?`
 const AUXILIARIES = "(?:(?:has|have|had|just|finally|officially|also|now|all) |'ve |'s )*"
 const USER = `(?:(?:i|we) ?)?${AUXILIARIES}`
 /** No subject, a pronoun, or the contact, whose name `detectWin` replaces with "they". */
 const ANY_PARTY = `(?:(?:i|we|he|she|they|(?:the )?client) ?)*${AUXILIARIES}`
-const CLAUSE_END =
-  '(?=$| (?:with|for|today|yesterday|this|last|on|at|in|after|worth|through|via)\\b)'
+const TIME = '(?:today|yesterday|this|last|at last|after|on (?:\\w+day|(?:the )?\\d+))'
+const TERM = 'for (?:\\S+ ){0,3}(?:years?|months?|weeks?|phase|project)'
+/** What may follow a form. "Signed for the parcel" and "won at tennis" go on otherwise. */
+const CLAUSE_END = `(?=$| (?:${TIME}|${TERM}|with|through|via)\\b)`
 
 /** Each form matches from the start of a clause, so that "hope to sign" and "not signed" fail. */
 const WIN_FORMS = [
@@ -67,7 +69,7 @@ const DENIAL_PATTERN = new RegExp(
 const THIRD_PARTY_PATTERN = /\b(?:with|by) (?!(?:us|me|them|him|they)\b|her$)/i
 
 const SENTENCE_BOUNDARY = /[.!;]+(?:\s+|$)|\n/
-const CLAUSE_BOUNDARY = /[,:]\s+|\s+[-–—]\s+|\s+(?:and|but|so)\s+/i
+const CLAUSE_BOUNDARY = /[,:]\s+|\s+[-–—]\s+|\s+(?:and|but|so)\s+|\s+(?=thanks?\b)/i
 
 const NAME = "(\\p{Lu}[\\p{L}'-]*\\p{L}(?: \\p{Lu}[\\p{L}'-]+)?)"
 /** A name that no second one follows. */
