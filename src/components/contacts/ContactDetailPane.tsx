@@ -49,7 +49,7 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
     )
   }
 
-  const { contact, tags, lastConversation, followUps, facts, timeline, contactWins } = query.data
+  const { contact, tags, lastConversation, followUps, facts, contactWins } = query.data
   const toolbar = (
     <ContactToolbar
       contact={contact}
