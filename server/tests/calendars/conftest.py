@@ -1,5 +1,6 @@
 import pytest
 
+from tests.calendars.accounts import caldav, ics_server  # noqa: F401 (fixtures)
 from tests.connectors.conftest import (  # noqa: F401 (fixtures)
     certificate_authority,
     radicale_server,
