@@ -38,6 +38,8 @@ def list_phrases(text, due_in_days=None, owner="user", **fields):
         ("Review her deck", "get back to you on your deck"),
         ("Intro to Sam Lee", "introduce you to Sam Lee"),
         ("Drop off samples", "drop off the samples"),
+        ("Come back to fix the dripping tap", "fix the dripping tap"),
+        ("She wants the brochure", "send you the brochure"),
         ("Descale her boiler", "descale your boiler"),
     ],
 )
@@ -59,6 +61,8 @@ def test_what_the_user_owes_is_promised_in_its_own_words(text, expected_action):
         "Send the quote before she forgets again",
         "Send quote and push the premium package",
         "Send quote, tyre kicker",
+        "Send the quote for her tired old bungalow",
+        "SEND QUOTE ASAP BEFORE HE CHANGES HIS MIND",
     ],
 )
 def test_private_judgement_is_left_out(text):
@@ -80,6 +84,7 @@ def test_private_judgement_is_left_out(text):
         ("Congratulate her on the award", "congratulations", "thing", "the award"),
         ("Thank her for her time", "thanks_for", "thing", "your time"),
         ("Wish her luck for the marathon", "good_luck", "thing", "the marathon"),
+        ("Remind him about the session", "reminder", "thing", "the session"),
         ("Bleed radiators", "to_do", "item", "bleed radiators"),
     ],
 )
@@ -109,6 +114,9 @@ def test_private_reason_to_check_in_is_left_out(text):
         "Drop off the eviction letter",
         "Send the fake numbers",
         "Her lease expires",
+        "Offer 10% discount if she hesitates",
+        "Talk her into the premium package",
+        "Give him the bad news",
         "...",
     ],
 )
@@ -188,3 +196,10 @@ def test_nothing_is_chased_after_a_bereavement():
 
 def test_good_luck_is_not_wished_after_its_due_date():
     assert list_phrases("Wish her luck for the marathon", -1) == []
+
+
+@pytest.mark.parametrize(
+    "text", ["Waiting for him to stop dithering", "Waiting for her husband", "Hear back"]
+)
+def test_wait_that_names_no_thing_gives_a_plain_check_in(text):
+    assert [phrase.key for phrase in list_phrases(text, owner="contact")] == ["follow_up"]

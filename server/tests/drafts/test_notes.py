@@ -77,6 +77,7 @@ def test_request_for_secrecy_covers_the_other_notes_of_that_day():
         [build_note("Getting married in June. Wedding is off now.")],
         [build_note("Getting married in June"), build_note("He got cold feet")],
         [build_note("Bought a house. Gazumped.")],
+        [build_note("Bought a house." + " " * 1000 + "Gazumped.")],
         [build_note("Loves skiing", 200), build_note("Tore her knee")],
     ],
 )

@@ -20,8 +20,8 @@ class Action:
 
 _THEM = r"(?:him|her|them)"
 _TO_THEM = rf"(?: (?:with|to))?(?: {_THEM})?(?: (?:back|up))?"
-_ABOUT = r" (?:about|on|for|to (?:discuss|go over|go through|talk about|talk through))"
-_REMARK = r" (?:to|and|if|when|after|before|once|because|so|either|with an?) .*"
+_ABOUT = r"(?::| about| on| for| to (?:discuss|go over|go through|talk about|talk through))"
+_REMARK = r" (?:to|and|if|when|after|before|once|because|so|in|either|with an?) .*"
 _SEND = (
     r"(?:(?:re-?)?send|e-?mail|forward|share|text|whatsapp|dm|post|mail|pass|provide|give|owes?"
     r"|shoot|ping|flick|get(?= (?:him|them|her) (?!on )|.* to (?:him|her)$)|promised)"
@@ -41,9 +41,10 @@ _RULES = {
     r"| (?:his|her|their) (?:feedback|thoughts|input))) (?P<rest>.+?)(?: from \w+)?",
     "question": rf"(?:{_CHECK_IN}{_TO_THEM} (?:to|and) )?(?:ask|check|see){_TO_THEM} "
     r"(?P<rest>(?:if|whether|how|when|what|which|where) .+)",
+    "reminder": rf"remind(?: {_THEM})? (?:about|of) (?P<rest>.+)",
     "inquiry": rf"ask(?: {_THEM})? (?:about|after) (?P<rest>.+)",
     "reply": r"(?:(?:get|come) back|reply|respond|answer|update|let \w+ know|tell(?= \w+ about))"
-    rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)| (?:if|when|whether|what|how) .*)?",
+    rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)| (?:if|when|whether|what|how|s?he|that) .*)?",
     "call": r"(?:call|ring|phone|talk|speak|catch up|(?:give|owe) \w+ a (?:call|ring))"
     rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)|{_REMARK})?",
     "check_in": rf"{_CHECK_IN}{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)|{_REMARK})?",
@@ -63,7 +64,9 @@ _COMPILED_RULES = {kind: re.compile(pattern, re.I) for kind, pattern in _RULES.i
 _PREAMBLE = re.compile(
     r"^(?:(?:to ?do|reminder|urgent|action|for him|note):? |please |(?:i |we )?(?:still )?"
     r"(?:need to|have to|got to|must|should|will|promised(?: \w+)? to|said i would|remember to"
-    r"|don't forget to|make sure to) |(?:i|we) (?=owe|promised)|still )+",
+    r"|(?:come|go|pop) (?:back|round|over) (?:to|and)|do(?= an? | the )"
+    r"|don't forget to|make sure to) |(?:i|we) (?=owe|promised)|still "
+    rf"|(?:s?he )?(?:wants|needs|asked for) (?=(?:\w+ ){{0,2}}{vocabulary.DELIVERABLE.pattern}))+",
     re.I,
 )
 _AWAITED_PREAMBLE = re.compile(
@@ -75,9 +78,9 @@ _AWAITED_PREAMBLE = re.compile(
 )
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
 _VERB = re.compile(
-    rf"(?!(?:price|cost|plan|service|process|work|list|shoot|design|copy|brief|deposit|record|stage"
-    rf"|credit|screen|interview|offer|survey|paint|demo|contact) (?!{DETERMINER} |up ))"
-    rf"{ACTION}(?= (?!for |of |and |form\b|list\b|about ))"
+    rf"(?!(?:price|cost|plan|service(?= (?:agreement|report|plan))|process|work|list|shoot|design|copy|brief|deposit|record|stage"
+    rf"|credit|screen|interview|offer|survey|demo|contact) (?!{DETERMINER} |up ))"
+    rf"{ACTION}(?= (?!for |of |on |and |form\b|list\b|about ))"
     rf"|(?!{DETERMINER} |\w+(?:ing|ed|[^s]s) |{own_words.FUNCTION_WORD})[a-z-]+(?= {DETERMINER} )",
     re.I,
 )
@@ -119,10 +122,12 @@ def parse_awaited_action(text: str, contact_name: str) -> Action | None:
     elif delegated := re.fullmatch(rf"(?:\S+ ){{1,2}}to {ACTION}(?: over| me)* (.+)", rest):
         rest = delegated[1]
     elif rest != "payment" and (_VERB.match(rest) or (preamble and preamble["infinitive"])):
-        wording = _word_instruction(rest, "me")
+        # Any other verb may be a complaint, as in "stop dithering" or "get her act together".
+        is_favor = re.match(rf"(?!get (?!me ))(?:{ACTION}|choose|select|accept)\b", rest)
+        wording = _word_instruction(rest, "me") if is_favor else ""
         return Action("awaited", wording=wording) if wording else Action("check_in")
     thing = build_noun_phrase(rest)
-    is_person = own_words.is_name(thing) or vocabulary.AGENT.fullmatch(thing.rpartition(" ")[2])
+    is_person = own_words.is_name(thing) or vocabulary.PERSON.fullmatch(thing.rpartition(" ")[2])
     is_usable = thing and not is_person and not vocabulary.SENSITIVE.search(thing)
     return Action("awaited", thing) if is_usable else Action("check_in")
 
@@ -134,7 +139,8 @@ def _parse_clause(clause: str) -> Action | None:
         if match := rule.fullmatch(clause):
             return _build_action(kind, match["rest"] or "", clause)
     phrase = trim_phrase(clause)
-    if vocabulary.SENSITIVE.search(phrase) or vocabulary.GESTURE.search(phrase):
+    is_tactic = re.search(r" (?:if|unless) (?:s?he|they) ", clause)
+    if is_tactic or vocabulary.SENSITIVE.search(phrase) or vocabulary.GESTURE.search(phrase):
         return None
     if _VERB.match(clause) and not clause.startswith("tell"):
         return _build_task(clause)
@@ -210,7 +216,7 @@ def _build_delivery(thing: str, clause: str) -> Action | None:
 
 
 def _build_meeting(rest: str) -> Action | None:
-    thing = re.sub(r" with you\b", "", trim_phrase(rest))
+    thing = re.sub(r"^next ", "our next ", re.sub(r" with you\b(?! and)", "", trim_phrase(rest)))
     if not thing or vocabulary.SENSITIVE.search(thing) or thing.startswith(("your ", "board ")):
         return None
     if not re.match(rf"{DETERMINER} |(?:coffee|lunch|dinner|breakfast|\w+[^s]s)\b", thing):
@@ -232,6 +238,6 @@ def _word_instruction(clause: str, beneficiary: str) -> str:
     is_vague = not noun or re.match(r"\w+ (?:it|that|them(?! (?:the|an?|to)\b))\b", clause)
     if is_vague or vocabulary.SENSITIVE.search(noun):
         return ""
-    if verb in ("introduce", "connect") and noun.startswith(("to ", "with ")):
+    if re.match(r"(?:introduce to|connect with|book in for) ", f"{verb} {noun}"):
         particles = f"{beneficiary} "
     return f"{verb} {particles}{build_noun_phrase(noun) or noun}"

@@ -54,10 +54,18 @@ _ASIDE = re.compile(
     re.I,
 )
 _LINK = re.compile(r"(?=,? (?:and|with|for|about|on|of|to|from|in|at|plus) |[,:] )", re.I)
+_REMARK_PATTERNS = (
+    vocabulary.JUDGEMENT,
+    vocabulary.JUDGEMENT_MODIFIER,
+    # A description of the contact's things may be an opinion that no word list has.
+    re.compile(
+        r"^:|\b(?:her|his|their) (?:old|(?!family|property|company)\w+(?:ed|y|ous|ful|less)) "
+    ),
+)
 _NEEDS_NO_ARTICLE = re.compile(
     rf"(?:{DETERMINER}|\d+|one|two|three|four|five|six|ten|more|several|\w+'s"
     rf"|\w+ing {DETERMINER})\s"
-    r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$",
+    r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$|https?:|www\.|v\d|(?:mrs?|ms|dr) ",
     re.I,
 )
 _COMMON_WORD = rf"{ACTION}|{DETERMINER}|new|\w+ed"
@@ -76,6 +84,7 @@ _PRONOUN_RULES = (
 
 def split_sentences(text: str, contact_name: str) -> list[str]:
     """Spell out shorthand, and replace the contact's name with a pronoun."""
+    text = text.lower() if text.isupper() and " " in text else text
     lines = text[:MAX_TEXT_LENGTH].replace("\u2019", "'").splitlines()
     # The region affects only numeric dates, which no draft repeats.
     plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
@@ -108,17 +117,16 @@ def convert_to_second_person(text: str) -> str:
 
 def trim_phrase(text: str) -> str:
     """Return the start of `text`, up to its first aside or judgement. It may be empty."""
-    head, *tails = _LINK.split(_remove_comma_remark(_ASIDE.sub("", remove_time_expressions(text))))
+    plain = remove_time_expressions(_ASIDE.sub("", remove_time_expressions(text)))
+    head, *tails = _LINK.split(_remove_comma_remark(plain))
     kept = re.sub(rf"{vocabulary.JUDGEMENT_MODIFIER.pattern},? ", "", head, flags=re.I)
     if vocabulary.JUDGEMENT.search(kept) or len(kept.split()) > MAX_WORD_COUNT:
         return ""
     if kept != head:
         kept = re.sub(r"\ban? ", "the ", kept, count=1)
     for tail in tails:
-        is_judgement = vocabulary.JUDGEMENT.search(tail) or vocabulary.JUDGEMENT_MODIFIER.search(
-            tail
-        )
-        if is_judgement or tail.startswith(":") or len((kept + tail).split()) > MAX_WORD_COUNT:
+        is_remark = any(pattern.search(tail) for pattern in _REMARK_PATTERNS)
+        if is_remark or len((kept + tail).split()) > MAX_WORD_COUNT:
             break
         kept += _restore_article(tail)
     kept = re.sub(rf"(?:\s+(?:{DETERMINER}(?<!her)|and|with|for|about|on|of|to|what))+$", "", kept)
@@ -141,7 +149,11 @@ def _remove_comma_remark(text: str) -> str:
 def _restore_article(tail: str) -> str:
     """Turn " for bathroom refit" into " for the bathroom refit"."""
     match = re.fullmatch(r" (for|with|on|about|to|from) ((?:[a-z]|[A-Z]{2}).*)", tail)
-    if match is None or _NEEDS_NO_ARTICLE.match(match[2]) or re.search("(?:[^s]s|ing)$", match[2]):
+    if (
+        match is None
+        or _NEEDS_NO_ARTICLE.match(match[2])
+        or re.search(r"(?:[^s]s|ing|\d)$", match[2])
+    ):
         return tail
     is_known = vocabulary.WORK_SUBJECT.search(match[2]) or vocabulary.AGENT.search(match[2])
     is_idiom = match[2] in ("review", "lunch", "coffee", "dinner", "sale", "feedback")
@@ -170,5 +182,5 @@ def lowercase_first_word(text: str) -> str:
     first_word, _, remainder = text.partition(" ")
     is_known = vocabulary.WORK_SUBJECT.match(text) or re.fullmatch(_COMMON_WORD, first_word, re.I)
     may_be_name = first_word.endswith("'s") or re.match(r"[A-Z][a-z]|case stud|account", remainder)
-    is_common = first_word.istitle() and (is_known or not may_be_name)
+    is_common = first_word[1:].islower() and (is_known or not may_be_name)
     return text[0].lower() + text[1:] if is_common else text

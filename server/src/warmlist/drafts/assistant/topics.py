@@ -101,6 +101,10 @@ def _iterate_clauses(records: DraftRecords) -> Iterator[_Clause]:
     """Yield every clause, oldest first. One that may be about someone else has no topic."""
     for note in records.notes:
         has_third_party = False
+        if len(note.text) > own_words.MAX_TEXT_LENGTH:
+            # The part that is not read could undo the rest.
+            yield _Clause(note, note.text, None)
+            continue
         for sentence in own_words.split_sentences(note.text, records.contact.name):
             is_eligible = not _is_doubtful(sentence.replace("really ", ""))
             if has_third_party and re.search(r"\b(?:s?he|they)\b", sentence, re.I):
