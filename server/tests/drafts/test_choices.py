@@ -159,6 +159,14 @@ def test_deleted_contact_leaves_no_name_in_an_introduction(database_url, account
     assert find_in_dump(database_url, ["Quillon"]) == []
 
 
+def test_introduction_follows_a_merge_of_the_second_contact(account, introduction, sam_id):
+    target = account.create_contact("Samuel Quillon")
+
+    account.client.post(f"/contacts/{sam_id}/merge", json={"targetContactId": target["id"]})
+
+    assert account.get_record("drafts", introduction["id"])["otherContactId"] == target["id"]
+
+
 def test_current_draft_is_returned_by_a_refresh(account, contact_id):
     draft = create_draft(account, contact_id)
 
@@ -177,6 +185,15 @@ def test_refresh_three_weeks_later_drops_what_has_passed(set_time, account, cont
     pattern = "yesterday|deck|tomorrow"
     assert re.findall(pattern, draft["body"]) == ["yesterday", "deck", "tomorrow"]
     assert (refreshed["purpose"], re.findall(pattern, refreshed["body"])) == ("catch_up", [])
+
+
+def test_refresh_updates_the_time_of_day_in_the_greeting(set_time, account, contact_id):
+    (user,) = account.list_records("users")
+    account.save("users", id=user["id"], voiceSample="Good morning Sam,\nAll done.")
+    draft = create_draft(account, contact_id)
+    set_time("2027-01-12T15:00Z")
+
+    assert refresh_draft(account, draft)["body"].startswith("Good afternoon Maya,")
 
 
 def test_refresh_uses_a_new_tone_sample(account, contact_id):

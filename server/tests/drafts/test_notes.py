@@ -110,6 +110,10 @@ def test_hardship_gives_no_cheerful_topic():
     assert re.findall("!|😊|mother|sailing", body) == []
 
 
+def test_hobby_is_not_raised_beside_news_of_the_family():
+    assert list_raised_topics(build_note("Loves running. Husband has MS")) == []
+
+
 @pytest.mark.parametrize("text", ["could be a fit for the diagnostic", "We met by accident"])
 def test_harmless_word_is_no_hardship(text):
     assert not select_content(notes=[build_note(text)]).is_subdued

@@ -1,4 +1,5 @@
 import hashlib
+from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -13,6 +14,7 @@ from warmlist.core.rate_limits import enforce_rate_limit
 from warmlist.core.schemas import build_field_error
 from warmlist.core.users import User
 from warmlist.drafts.allowance import REWRITE_LIMIT, charge_draft, load_open_group
+from warmlist.drafts.assistant.layout import adjust_time_of_day
 from warmlist.drafts.assistant.selection import select_content
 from warmlist.drafts.choices import resolve_choices
 from warmlist.drafts.generator import (
@@ -55,7 +57,7 @@ def create_generated_draft(
     content = select_content(
         records, creation.channel, choices, can_word_any_fact=generator.can_word_any_fact
     )
-    input_hash = hashlib.sha256(repr((content, type(generator))).encode()).hexdigest()
+    input_hash = _hash_input(content, generator, now)
     if parent and creation.is_refresh and parent.input_hash == input_hash:
         return parent
     is_rewrite = parent is not None and parent.input_hash != input_hash
@@ -99,6 +101,12 @@ def create_generated_draft(
     _record_content(draft, content, records)
     write.save_row(draft)
     return draft
+
+
+def _hash_input(content: DraftContent, generator: DraftGenerator, now: datetime) -> str:
+    # A draft that opens with "Good morning" is out of date in the afternoon.
+    timed_sample = adjust_time_of_day(content.voice_sample, now.hour)
+    return hashlib.sha256(repr((content, timed_sample, type(generator))).encode()).hexdigest()
 
 
 def _record_content(draft: Draft, content: DraftContent, records: DraftRecords) -> None:

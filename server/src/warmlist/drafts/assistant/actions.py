@@ -78,7 +78,8 @@ _AWAITED_PREAMBLE = re.compile(
 )
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
 _VERB = re.compile(
-    rf"(?!(?:price|cost|plan|service(?= (?:agreement|report|plan))|process|work|list|shoot|design|copy|brief|deposit|record|stage"
+    rf"(?!(?:price|cost|plan|service(?= (?:agreement|report|plan))"
+    r"|process|work|list|shoot|design|copy|brief|deposit|record|stage"
     rf"|credit|screen|interview|offer|survey|demo|contact) (?!{DETERMINER} |up ))"
     rf"{ACTION}(?= (?!for |of |on |and |form\b|list\b|about ))"
     rf"|(?!{DETERMINER} |\w+(?:ing|ed|[^s]s) |{own_words.FUNCTION_WORD})[a-z-]+(?= {DETERMINER} )",

@@ -31,7 +31,7 @@ def _format_greeting(style: Style, request: DraftRequest) -> str:
         people.append(content.other_contact)
     names = [_get_name(person, is_formal=style.is_formal) for person in people]
     name = " and ".join(filter(None, names)) if all(names) else None
-    word = _adjust_time_of_day(style.greeting.word, request.local_time.hour)
+    word = adjust_time_of_day(style.greeting.word, request.local_time.hour)
     is_letter_only = word.lower() == "dear" and content.channel in CHAT_CHANNELS
     needs_name = word.lower() in ("", "dear")
     if is_letter_only or (needs_name and name is None):
@@ -47,9 +47,9 @@ def _get_name(person: Person, *, is_formal: bool) -> str | None:
     return get_form_of_address(person.name, person.company, prefers_title=is_formal)
 
 
-def _adjust_time_of_day(word: str, hour: int) -> str:
+def adjust_time_of_day(text: str, hour: int) -> str:
     period = "morning" if hour < 12 else "afternoon" if hour < 18 else "evening"
-    return _TIME_OF_DAY.sub(lambda match: period.title() if match[0].istitle() else period, word)
+    return _TIME_OF_DAY.sub(lambda match: period.title() if match[0].istitle() else period, text)
 
 
 def _format_sign_off(style: Style, sender_name: str) -> str:

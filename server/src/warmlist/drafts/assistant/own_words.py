@@ -65,7 +65,8 @@ _REMARK_PATTERNS = (
 _NEEDS_NO_ARTICLE = re.compile(
     rf"(?:{DETERMINER}|\d+|one|two|three|four|five|six|ten|more|several|\w+'s"
     rf"|\w+ing {DETERMINER})\s"
-    r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$|https?:|www\.|v\d|(?:mrs?|ms|dr) ",
+    r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$"
+    r"|https?:|www\.|v\d|(?:mrs?|ms|dr) ",
     re.I,
 )
 _COMMON_WORD = rf"{ACTION}|{DETERMINER}|new|\w+ed"

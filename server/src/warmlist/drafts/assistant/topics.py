@@ -27,7 +27,9 @@ _RULES = [
 ]
 _MODIFIER = re.compile(r"the|your|our|my|for|new|first|second|third|annual|monthly|[A-Z\d]{2,4}")
 _CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and (?=\w+ \w)")
-_HEDGE = re.compile(r"\b(?:but|though|not|never|maybe|might|if|unless|think)\b|n't\b|\(", re.I)
+_HEDGE = re.compile(
+    r"\b(?:but|though|not|never|maybe|might|if|unless|thinks?|too)\b|n't\b|\(", re.I
+)
 _NAMED_PERSON = re.compile(r"\b(?:[Ww]ith|[Mm]et) [A-Z]")
 
 
@@ -56,6 +58,12 @@ def list_note_facts(records: DraftRecords) -> list[Fact]:
     """
     clauses = list(_iterate_clauses(records))
     secret_days = {note.noted_on for note in records.notes if vocabulary.SECRECY.search(note.text)}
+    # Recent news of the family may be a hardship that no word list has.
+    has_family_news = any(
+        vocabulary.RELATIVE.search(clause.text) and not clause.topic
+        for clause in clauses
+        if (records.today - clause.note.noted_on).days <= MAX_HARDSHIP_AGE_DAYS
+    )
     facts: dict[str, Fact] = {}
     for index, clause in reversed(list(enumerate(clauses))):
         note, topic, later_clauses = clause.note, clause.topic, clauses[index + 1 :]
@@ -65,7 +73,8 @@ def list_note_facts(records: DraftRecords) -> list[Fact]:
         if age_days > MAX_AGE_DAYS.get(topic.key, age_days):
             continue
         if topic.key == "interest":
-            is_used = not any(vocabulary.REVERSAL.search(later.text) for later in later_clauses)
+            is_withdrawn = any(vocabulary.REVERSAL.search(later.text) for later in later_clauses)
+            is_used = not is_withdrawn and not has_family_news
         elif topic.key in ("discussed", "thanks_for"):
             is_used = not any(_is_doubtful(later.text) for later in later_clauses)
         else:
