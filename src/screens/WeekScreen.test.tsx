@@ -2,6 +2,7 @@ import { buildContact, buildFollowUp, buildTouch, buildWin, TEST_TIME } from '@t
 import type { RecordLists } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import { type RenderOptions, renderScreen } from '@test/render'
+import { returnToForeground } from '@test/returnToForeground'
 import { buildNamedContacts } from '@test/setUpWeek'
 import { act, screen } from '@testing-library/react-native'
 
@@ -67,6 +68,20 @@ it('counts a touch as soon as it is logged', async () => {
   await act(() => account.records.write([createRecord('touches', 'touch-1', touch)]))
 
   expect(await findButton('This week: 1 person')).toBeOnTheScreen()
+})
+
+it("starts a new week at the user's midnight", async () => {
+  const user = { phoneRegion: 'NZ', timezone: 'Pacific/Auckland' }
+  const { server } = await renderWeek(
+    { touches: [buildTouch({ at: TEST_TIME })] },
+    { user, now: '2027-01-17T10:59:00.000Z' },
+  )
+  await findButton('This week: 1 person')
+
+  server.now = '2027-01-17T11:01:00.000Z'
+  await returnToForeground()
+
+  expect(await findButton('Last week: 1 person')).toBeOnTheScreen()
 })
 
 it('opens a contact from the people behind a bar', async () => {

@@ -2,8 +2,8 @@ import { buildContact } from '@test/builders'
 import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
 import { pressButton } from '@test/pressButton'
 import { renderComponent, type RenderOptions } from '@test/render'
+import { returnToForeground } from '@test/returnToForeground'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { AppState } from 'react-native'
 
 import type { RecordOf } from '@/types/records'
 
@@ -16,11 +16,6 @@ function renderMeetings(meetings: RecordOf<'meetings'>[], options: RenderOptions
     records: { contacts: [MAYA, DANIEL], meetings },
     ...options,
   })
-}
-
-async function returnToForeground() {
-  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map(([, each]) => each)
-  await act(async () => listeners.forEach((listener) => listener('active')))
 }
 
 it('opens the brief of a meeting', async () => {

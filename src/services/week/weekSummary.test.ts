@@ -1,0 +1,26 @@
+import { buildWeekContext, createWeekDatabase } from '@test/setUpWeek'
+import { sql } from 'drizzle-orm'
+
+import { createDatabase } from '@/services/database/createDatabase'
+
+import { buildWeekSummaryQuery } from './weekSummary'
+
+it('reads contacts and touches only through indexes', async () => {
+  const database = await createWeekDatabase({})
+  const planSteps: string[] = []
+  const explainingDatabase = createDatabase({
+    async query(statement) {
+      const rows = await database.values<string[]>(sql.raw(`EXPLAIN QUERY PLAN ${statement}`))
+      planSteps.push(...rows.map((row) => String(row.at(-1))))
+      const isContactCheck = planSteps.length === 1
+      return isContactCheck ? [['contact-1']] : []
+    },
+    execute: async () => undefined,
+    close: async () => undefined,
+  })
+
+  await buildWeekSummaryQuery(buildWeekContext()).read(explainingDatabase)
+
+  const scans = new Set(planSteps.filter((step) => /^SCAN (contacts|touches)/.test(step)))
+  expect([...scans]).toEqual([])
+})
