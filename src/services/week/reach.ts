@@ -14,6 +14,9 @@ import { PERSON_COLUMNS } from './personColumns'
 
 export const WEEK_COUNT = 12
 
+// Without the hint, SQLite prefers to scan a covering index of all contacts.
+const ARCHIVED_IDS = sql`(SELECT id FROM ${contacts} INDEXED BY archivedContacts WHERE ${IS_ARCHIVED})`
+
 export type WeeklyReach = { startDate: string; personCount: number }
 
 /** `at` and `channel` are those of the person's latest touch in the week. */
@@ -35,7 +38,7 @@ function buildWeekCondition(startDate: string, timezone: string): SQL | undefine
   return and(
     gte(touches.at, findStartOfDay(startDate, timezone)),
     lt(touches.at, findStartOfDay(addCalendarDays(startDate, DAYS_PER_WEEK), timezone)),
-    notInArray(touches.contactId, sql`(SELECT id FROM ${contacts} WHERE ${IS_ARCHIVED})`),
+    notInArray(touches.contactId, ARCHIVED_IDS),
   )
 }
 
