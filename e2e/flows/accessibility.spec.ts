@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { AxeBuilder } from '@axe-core/playwright'
 
+import { addCalendarDays } from '@/utils/time/dates'
+
 import type { AppPage } from '../support/appPage'
 import { expect, test } from '../support/fixtures'
 import { importRows, pushRecord } from '../support/networks'
@@ -18,6 +20,7 @@ const SCREENS: Record<string, string | RegExp> = {
   '/contacts/:contactId/record': 'How did it go?',
   '/contacts/:contactId/note': 'Save note',
   '/follow-ups': "You don't owe anyone",
+  '/week': 'A fresh week',
   '/tags': 'No tags yet',
   '/duplicates': 'Duplicates',
   '/key-people': 'Pick your key people',
@@ -99,6 +102,22 @@ test('the triage screens have no serious axe violation @phone', async ({ app, us
   }
 
   await expectAccessibleScreens(app, screens)
+})
+
+test('Your week and its sheet have no serious axe violation @phone', async ({ app, user }) => {
+  const { api, contactId } = user
+  const at = new Date().toISOString()
+  await pushRecord(api, 'touches', { contactId, at, channel: 'call' })
+  await pushRecord(api, 'followUps', { contactId, text: 'Call', dueDate: '2020-01-01' })
+  const wonOn = addCalendarDays(at.slice(0, 10), -2)
+  const win = { text: 'Rebrand', wonOn, amount: '60000', currency: 'USD' }
+  await pushRecord(api, 'wins', { contactId, ...win })
+  await expectAccessibleScreens(app, { '/week': 'Latest win' })
+
+  await app.pressButton(/^1 person reached/)
+  await expect(app.getText('1 person reached')).toBeVisible()
+
+  await expectNoSeriousViolations(app, 'People reached')
 })
 
 test('a sheet has no serious axe violation in either theme @phone', async ({ app }) => {

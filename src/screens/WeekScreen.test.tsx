@@ -4,7 +4,7 @@ import { pressButton } from '@test/pressButton'
 import { type RenderOptions, renderScreen } from '@test/render'
 import { returnToForeground } from '@test/returnToForeground'
 import { buildNamedContacts } from '@test/setUpWeek'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { createRecord } from '@/services/sync/changes'
 
@@ -139,6 +139,17 @@ it('opens only the wins of the chosen currency', async () => {
   await pressButton('€4,000 from 1 win')
 
   expect(await screen.findByText('1 win · €4,000')).toBeOnTheScreen()
+})
+
+it('shows a win that is logged from the card', async () => {
+  await renderWeek({})
+  await pressButton('Log a win')
+  await pressButton(/Maya Chen/)
+  fireEvent.changeText(await screen.findByLabelText('What you won'), 'Rebrand')
+
+  await pressButton('Save win')
+
+  expect(await findButton('1 win with no amount')).toBeOnTheScreen()
 })
 
 it('lists the people of a group meeting', async () => {

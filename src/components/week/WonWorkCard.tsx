@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/shared/buttons/Button'
 import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
-import { useOpenTab } from '@/hooks/navigation/useOpenTab'
 import { useSheetSelection } from '@/hooks/week/useSheetSelection'
 import { type AttributedWin, rankWorkSources } from '@/services/week/wonWork'
 import type { Person } from '@/types/week'
@@ -12,8 +11,9 @@ import { formatTotals } from '@/utils/money'
 import { formatCount, joinPresent } from '@/utils/text'
 
 import { ListSheet } from './ListSheet'
+import { LogWinButton } from './LogWinButton'
 import { CARD_INSET, CardMessage, WeekCard } from './WeekCard'
-import { WinRow } from './WinRow'
+import { AttributedWinRow } from './AttributedWinRow'
 import { WinTotals } from './WinTotals'
 import { WorkSourceRow } from './WorkSourceRow'
 
@@ -26,7 +26,6 @@ type WonWorkCardProps = { wins: AttributedWin[]; today: string; isWide: boolean 
 
 export function WonWorkCard({ wins, today, isWide }: WonWorkCardProps) {
   const navigation = useNavigation()
-  const openTab = useOpenTab()
   const sheet = useSheetSelection<WinSelection>()
   const sources = rankWorkSources(wins).slice(0, SOURCE_COUNT)
   const selectedWins = sheet.selection ? wins.filter(sheet.selection.isIncluded) : []
@@ -63,7 +62,7 @@ export function WonWorkCard({ wins, today, isWide }: WonWorkCardProps) {
           <View style={isWide && styles.column}>
             <WinTotals wins={wins} onSelect={openTotal} />
             {renderSubheading('Latest win')}
-            <WinRow win={latestWin} today={today} />
+            <AttributedWinRow win={latestWin} today={today} />
           </View>
           <View style={isWide && styles.column}>
             {renderSubheading('Who brings the most work')}
@@ -80,15 +79,10 @@ export function WonWorkCard({ wins, today, isWide }: WonWorkCardProps) {
       ) : (
         <CardMessage
           title="Signed something?"
-          message="Log the win on the contact. You'll see what it adds up to, and who brings you the most work."
-        >
-          <Button
-            label="Find the contact"
-            variant="secondary"
-            onPress={() => openTab('Contacts')}
-          />
-        </CardMessage>
+          message="Log it to see what your work adds up to, and who brings you the most."
+        />
       )}
+      <LogWinButton />
       {sheet.selection && (
         <ListSheet
           {...sheet.control}
@@ -99,7 +93,7 @@ export function WonWorkCard({ wins, today, isWide }: WonWorkCardProps) {
           )}
           items={selectedWins}
           getKey={({ id }) => id}
-          renderItem={(win) => <WinRow win={win} today={today} />}
+          renderItem={(win) => <AttributedWinRow win={win} today={today} />}
           footer={
             selectedPerson && (
               <Button

@@ -6,7 +6,7 @@ import { formatRelativeDate } from '@/utils/time/dates'
 
 import { PersonRow } from './PersonRow'
 
-export function WinRow({ win, today }: { win: AttributedWin; today: string }) {
+export function AttributedWinRow({ win, today }: { win: AttributedWin; today: string }) {
   const { client, referrer } = win
   const details = [formatRelativeDate(win.wonOn, today), referrer && `Referred by ${referrer.name}`]
   return (
