@@ -3,7 +3,7 @@ import { buildMeetingAt, DANIEL, MAYA } from '@test/buildMeetings'
 import { pressButton } from '@test/pressButton'
 import { renderComponent, type RenderOptions } from '@test/render'
 import { returnToForeground } from '@test/returnToForeground'
-import { act, screen, waitFor } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 
 import type { RecordOf } from '@/types/records'
 

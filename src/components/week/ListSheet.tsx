@@ -48,6 +48,7 @@ export function ListSheet<Item>(props: ListSheetProps<Item>) {
     }
     return (
       <FlashList
+        key={props.title}
         data={items}
         keyExtractor={getKey}
         onEndReached={onEndReached}
