@@ -32,6 +32,7 @@ export type Backend = {
   /** Runs the server's Python in the server's environment, and returns its output. */
   runPython: (...commandArguments: string[]) => Promise<string>
   takeSignInCode: (email: string) => Promise<string>
+  takeBackupCode: (email: string) => Promise<string>
   readLog: () => string
   stop: () => Promise<void>
 }
@@ -70,6 +71,7 @@ export async function startBackend(): Promise<Backend> {
     SECRET_KEY: randomBytes(32).toString('hex'),
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'warmlist@example.com',
+    PUBLIC_URL: 'https://warmlist.example',
     STORAGE_DIRECTORY: path.join(directory, 'storage'),
   }
 
@@ -97,6 +99,7 @@ export async function startBackend(): Promise<Backend> {
     runCli: (...commandArguments) => runCommand(WARMLIST, commandArguments, env),
     runPython: (...commandArguments) => runCommand(PYTHON, commandArguments, env),
     takeSignInCode: smtpServer.takeSignInCode,
+    takeBackupCode: smtpServer.takeBackupCode,
     readLog,
     async stop() {
       await Promise.all([...childrenByUrl.values()].map(stopProcess))

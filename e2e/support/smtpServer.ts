@@ -10,30 +10,38 @@ export type SmtpServer = {
   url: string
   /** Waits for the next sign-in code that is mailed to `email`. */
   takeSignInCode: (email: string) => Promise<string>
+  /** Waits for the next email to `email`, and returns its backup code. */
+  takeBackupCode: (email: string) => Promise<string>
   stop: () => Promise<void>
 }
 
 export async function startSmtpServer(): Promise<SmtpServer> {
-  const codesByRecipient = new Map<string, string>()
+  const messagesByRecipient = new Map<string, string>()
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, { envelope }, acknowledge) {
-      const code = (await text(stream)).match(/^Subject: .*\b(\d{6})\b/m)?.[1]
-      if (code) envelope.rcptTo.forEach(({ address }) => codesByRecipient.set(address, code))
+      const message = await text(stream)
+      envelope.rcptTo.forEach(({ address }) => messagesByRecipient.set(address, message))
       acknowledge()
     },
   })
   const listener = server.listen(0, '127.0.0.1')
   await once(listener, 'listening')
 
+  async function takeCode(email: string, pattern: RegExp): Promise<string> {
+    const code = await waitUntil(
+      `a code reaches ${email}`,
+      () => messagesByRecipient.get(email)?.match(pattern)?.[1],
+    )
+    messagesByRecipient.delete(email)
+    return code
+  }
+
   return {
     url: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
-    async takeSignInCode(email) {
-      const code = await waitUntil(`a code reaches ${email}`, () => codesByRecipient.get(email))
-      codesByRecipient.delete(email)
-      return code
-    },
+    takeSignInCode: (email) => takeCode(email, /^Subject: .*\b(\d{6})\b/m),
+    takeBackupCode: (email) => takeCode(email, /^(\w{4}(?:-\w{4}){3})$/m),
     stop: () => new Promise((resolve) => server.close(resolve)),
   }
 }

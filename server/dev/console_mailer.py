@@ -1,5 +1,8 @@
+from warmlist.core.mail import Mail
+
+
 class ConsoleMailer:
     """Prints mail, sign-in codes included, instead of sending it."""
 
-    def send_mail(self, recipient: str, subject: str, body: str) -> None:
-        print(f"\nMail to {recipient}: {subject}\n{body}", flush=True)
+    async def send_mail(self, mail: Mail) -> None:
+        print(f"\nMail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)

@@ -1,10 +1,12 @@
 import logging
+import threading
 from dataclasses import replace
 from datetime import datetime
 
 import psycopg
 import pytest
 import time_machine
+import uvicorn
 from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 from hypothesis import HealthCheck
@@ -14,7 +16,7 @@ from sqlmodel import SQLModel
 from dev.accounts import create_signed_in_user
 from dev.databases import create_temporary_database
 from dev.demo.account import get_or_create_demo_user
-from dev.server_process import ServerProcess, find_free_port
+from dev.server_process import ServerProcess, find_free_port, wait_until
 from dev.services import create_dev_services
 from dev.settings import create_dev_settings
 from tests.support.accounts import Account
@@ -83,6 +85,19 @@ def context(app):
 def client(app):
     """A client without a token. No worker or scheduler runs behind it."""
     return TestClient(app)
+
+
+@pytest.fixture
+def base_url(app):
+    """The API on loopback, without workers or a scheduler."""
+    port = find_free_port()
+    server = uvicorn.Server(uvicorn.Config(app, port=port, lifespan="off", log_config=None))
+    thread = threading.Thread(target=server.run)
+    thread.start()
+    wait_until(lambda: server.started)
+    yield f"http://127.0.0.1:{port}"
+    server.should_exit = True
+    thread.join()
 
 
 @pytest.fixture

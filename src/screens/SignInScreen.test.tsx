@@ -90,3 +90,79 @@ it('requests another code for the same address', async () => {
     'sam@example.com',
   ])
 })
+
+describe('with a backup code', () => {
+  const buildMailLimitResponse = () =>
+    buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 1500, hasBackupCode: true })
+
+  async function enterBackupCode(code: string) {
+    await submitEmail('sam@example.com')
+    fireEvent.press(await screen.findByRole('button', { name: 'Use a backup code' }))
+    fireEvent.changeText(screen.getByLabelText('Backup code'), code)
+  }
+
+  it('signs in with a pasted code', async () => {
+    const { server } = await renderSignedOutApp()
+
+    await enterBackupCode(' 7k2m 9xqd-4hrtb6wn ')
+
+    await screen.findByText("Let's build your first list")
+    expect(server.getRequests('POST /auth/session').map(({ body }) => body.code)).toEqual([
+      '7K2M-9XQD-4HRT-B6WN',
+    ])
+  })
+
+  it('asks for the rest of an incomplete code', async () => {
+    await renderSignedOutApp()
+    await enterBackupCode('7K2M')
+
+    fireEvent.press(screen.getByRole('button', { name: 'Continue' }))
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter all 16 letters and digits')
+  })
+
+  it('asks for it when the email holds no 6-digit code', async () => {
+    await renderSignedOutApp({
+      setUpServer: (server) =>
+        server.on('POST /auth/codes', () => ({ isBackupCodeRequired: true })),
+    })
+
+    await submitEmail('sam@example.com')
+
+    expect(await screen.findByText(/6-digit codes are paused/)).toBeOnTheScreen()
+  })
+
+  it('asks for it when the server refuses 6-digit codes', async () => {
+    await renderSignedOutApp({
+      setUpServer: (server) =>
+        server.on('POST /auth/session', () => buildErrorResponse(401, 'backup_code_required')),
+    })
+
+    await signIn()
+
+    expect(await screen.findByLabelText('Backup code')).toHaveDisplayValue('')
+  })
+
+  it('points to the earlier emails when no more are sent', async () => {
+    await renderSignedOutApp({
+      setUpServer: (server) => server.on('POST /auth/codes', buildMailLimitResponse),
+    })
+
+    await submitEmail('sam@example.com')
+
+    expect(await screen.findByText(/already sent sam@example.com several/)).toBeOnTheScreen()
+  })
+
+  it('says when another email can be sent', async () => {
+    await renderSignedOutApp({
+      setUpServer: (server) => server.on('POST /auth/codes', buildMailLimitResponse),
+    })
+    await submitEmail('sam@example.com')
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Send a new code' }))
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'We can send another email in 25 min.',
+    )
+  })
+})

@@ -26,6 +26,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   // Account
   code_invalid: "That code isn't right. Check it and try again.",
   code_expired: 'That code no longer works. Send a new one.',
+  backup_code_invalid:
+    "That backup code isn't right, or it's been used. Check it, or send a new one.",
   mail_unavailable: "We couldn't send the email. Try again in a minute.",
 
   // Plans and briefcase

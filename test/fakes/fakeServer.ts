@@ -125,7 +125,7 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
   server.on('GET /account', () => {
     return { id: user.id, email: user.email, contactCount: server.getRecords('contacts').length }
   })
-  server.on('POST /auth/codes', () => new HttpResponse(202))
+  server.on('POST /auth/codes', () => new HttpResponse(202, { isBackupCodeRequired: false }))
   server.on('POST /auth/session', () => ({ token: 'test-token' }))
   server.on('POST /auth/signout', () => new HttpResponse(204))
   server.on('DELETE /account', () => new HttpResponse(204))

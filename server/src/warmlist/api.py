@@ -26,6 +26,7 @@ from warmlist.registry import COLLECTIONS
 from warmlist.shortlists import router as shortlists
 from warmlist.signals import router as signals
 from warmlist.sync import router as sync
+from warmlist.unsubscribe import router as unsubscribe
 from warmlist.voice_notes import router as voice_notes
 
 ROUTERS = (
@@ -48,6 +49,7 @@ ROUTERS = (
     briefcase.router,
     billing.router,
     exports.router,
+    unsubscribe.router,
     health.router,
 )
 

@@ -5,8 +5,8 @@ from warmlist.billing.settings import build_receipt_verifiers
 from warmlist.connectors.address_guard import resolve_host
 from warmlist.connectors.dependencies import ConnectorServices
 from warmlist.connectors.service import connect_account
-from warmlist.core.mail import SmtpMailer
 from warmlist.core.settings import Settings
+from warmlist.core.smtp import SmtpMailer
 from warmlist.drafts.dependencies import DraftServices
 from warmlist.drafts.factory import create_draft_generator
 from warmlist.signals.detector import ProfileSignalDetector
@@ -22,7 +22,7 @@ class Services(BillingServices, DraftServices, ConnectorServices, VoiceNoteServi
 
 def create_release_services(settings: Settings) -> Services:
     return Services(
-        mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
+        mailer=SmtpMailer(settings.smtp_url),
         resolver=resolve_host,
         connect_account=connect_account,
         receipt_verifiers=build_receipt_verifiers(),

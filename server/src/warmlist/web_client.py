@@ -5,7 +5,7 @@ from pathlib import Path
 from fastapi import FastAPI
 from fastapi.responses import RedirectResponse
 
-WEB_CLIENT_PATH = "/app"
+from warmlist.core.settings import WEB_CLIENT_PATH
 
 
 def add_web_client(app: FastAPI, directory: Path) -> None:

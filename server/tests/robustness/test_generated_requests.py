@@ -1,18 +1,14 @@
 """Schemathesis generates valid and invalid requests for every operation in openapi.json."""
 
 import socket
-import threading
 from dataclasses import replace
 from pathlib import Path
 
 import pytest
 import schemathesis
-import uvicorn
 from hypothesis import HealthCheck, settings
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
-
-from dev.server_process import find_free_port, wait_until
 
 schema = schemathesis.openapi.from_path(Path(__file__).parents[2] / "openapi.json")
 
@@ -24,19 +20,6 @@ def resolve_no_host(host):
 @pytest.fixture
 def services(services):
     return replace(services, resolver=resolve_no_host)
-
-
-@pytest.fixture
-def base_url(app):
-    """The API on loopback, without workers, so that no generated account is ever contacted."""
-    port = find_free_port()
-    server = uvicorn.Server(uvicorn.Config(app, port=port, lifespan="off", log_config=None))
-    thread = threading.Thread(target=server.run)
-    thread.start()
-    wait_until(lambda: server.started)
-    yield f"http://127.0.0.1:{port}"
-    server.should_exit = True
-    thread.join()
 
 
 @schema.parametrize()

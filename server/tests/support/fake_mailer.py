@@ -1,13 +1,6 @@
 from dataclasses import dataclass, field
 
-from warmlist.core.mail import MailUnavailableError
-
-
-@dataclass
-class SentMail:
-    recipient: str
-    subject: str
-    body: str
+from warmlist.core.mail import RelayFailedError
 
 
 @dataclass
@@ -15,7 +8,7 @@ class FakeMailer:
     sent_mail: list = field(default_factory=list)
     is_available: bool = True
 
-    def send_mail(self, recipient, subject, body):
+    async def send_mail(self, mail):
         if not self.is_available:
-            raise MailUnavailableError("the fake mailer is unavailable")
-        self.sent_mail.append(SentMail(recipient, subject, body))
+            raise RelayFailedError("the fake mailer is unavailable")
+        self.sent_mail.append(mail)

@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { Button } from '@/components/shared/buttons/Button'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { useServices } from '@/hooks/session/useServices'
+import { type BackupCodeReason, getBackupCodeReason } from '@/services/session/signInCodes'
 import { parseEmail } from '@/utils/contacts/addresses'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
@@ -15,9 +16,12 @@ const emailFormSchema = z.object({
     .pipe(z.string('Enter an email address, like jo@example.com')),
 })
 
-type EmailFormProps = { initialEmail: string; onCodeSent: (email: string) => void }
+type EmailFormProps = {
+  initialEmail: string
+  onCodeAvailable: (email: string, backupCodeReason?: BackupCodeReason) => void
+}
 
-export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
+export function EmailForm({ initialEmail, onCodeAvailable }: EmailFormProps) {
   const { session } = useServices()
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -26,10 +30,12 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
 
   const requestCode = handleSubmit(async ({ email }) => {
     try {
-      await session.requestCode(email)
-      onCodeSent(email)
+      const { isBackupCodeRequired } = await session.requestCode(email)
+      onCodeAvailable(email, isBackupCodeRequired ? 'guessingBlocked' : undefined)
     } catch (error) {
-      setError('email', { message: getErrorMessage(error) })
+      const reason = getBackupCodeReason(error)
+      if (reason) onCodeAvailable(email, reason)
+      else setError('email', { message: getErrorMessage(error) })
     }
   })
 

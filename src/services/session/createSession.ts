@@ -10,7 +10,7 @@ import {
   type SessionState,
   type SessionStore,
 } from '@/stores/sessionStore'
-import type { CreateSessionData } from '@/types/generated'
+import type { CreateSessionData, SignInCodeResponse } from '@/types/generated'
 
 import { createEndedSessions } from './endedSessions'
 import { getDatabaseName, openAccount, type Account, type Credentials } from './openAccount'
@@ -23,7 +23,7 @@ export type Session = {
   store: SessionStore
   /** Restores the stored session without the network. Call it again to retry after `failed`. */
   start: () => Promise<void>
-  requestCode: (email: string) => Promise<void>
+  requestCode: (email: string) => Promise<SignInCodeResponse>
   signInWithCode: (request: CreateSessionData['body']) => Promise<void>
   signInWithToken: (token: string) => Promise<void>
   /** After `storageFull`, erases the oldest other account with its unsent data, and continues. */
@@ -129,7 +129,7 @@ export function createSession(platform: Platform): Session {
         await restoreSession().catch((error: unknown) => replaceState({ status: 'failed', error }))
       }),
     async requestCode(email) {
-      await anonymousApi.requestSignInCode({ body: { email } })
+      return (await anonymousApi.requestSignInCode({ body: { email } })).data
     },
     async signInWithCode(body) {
       const { data } = await anonymousApi.createSession({ body })

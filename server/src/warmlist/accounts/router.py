@@ -1,6 +1,4 @@
-from datetime import timedelta
-
-from fastapi import APIRouter, Request, Response
+from fastapi import APIRouter
 
 from warmlist.accounts import service
 from warmlist.accounts.schemas import (
@@ -8,44 +6,42 @@ from warmlist.accounts.schemas import (
     SessionRequest,
     SessionResponse,
     SignInCodeRequest,
+    SignInCodeResponse,
 )
-from warmlist.accounts.sign_in_codes import redeem_sign_in_code, send_sign_in_code
+from warmlist.accounts.sign_in_codes import redeem_sign_in_code
+from warmlist.accounts.sign_in_email import send_sign_in_email
 from warmlist.auth.dependencies import CurrentPrincipal, CurrentUser
 from warmlist.auth.sessions import issue_token, revoke_auth_session
 from warmlist.contacts.service import count_contacts
+from warmlist.core.clients import ClientKey
 from warmlist.core.dependencies import Context, DatabaseSession
-from warmlist.core.rate_limits import RateLimit, enforce_rate_limit
 from warmlist.sync.writes import begin_write
-
-# Generous, because a mobile carrier puts many users behind one address.
-CODES_PER_CLIENT = RateLimit("sign-in codes per client", 300, timedelta(minutes=10))
-CODES_PER_EMAIL = RateLimit("sign-in codes per email", 5, timedelta(minutes=10))
-DAILY_CODES_PER_EMAIL = RateLimit("daily sign-in codes per email", 20, timedelta(days=1))
 
 router = APIRouter(tags=["accounts"])
 
 
-@router.post("/auth/codes", status_code=202, response_class=Response)
-def request_sign_in_code(
-    body: SignInCodeRequest, request: Request, context: Context, session: DatabaseSession
-) -> None:
-    """Mail a 6-digit code. The response is the same whether or not the account exists."""
-    if request.client is not None:
-        enforce_rate_limit(session, CODES_PER_CLIENT, request.client.host)
-    enforce_rate_limit(session, CODES_PER_EMAIL, body.email)
-    enforce_rate_limit(session, DAILY_CODES_PER_EMAIL, body.email)
-    send_sign_in_code(session, context.services.mailer, body.email)
+@router.post("/auth/codes", status_code=202)
+async def request_sign_in_code(
+    body: SignInCodeRequest, context: Context, client_key: ClientKey
+) -> SignInCodeResponse:
+    """Mail a 6-digit code and a backup code.
+
+    The response is the same whether or not the account exists. A 429 with
+    `details.hasBackupCode` means that the address has recent emails, whose backup codes work.
+    """
+    codes = await send_sign_in_email(context, body.email, client_key)
+    return SignInCodeResponse(is_backup_code_required=codes.code is None)
 
 
 @router.post("/auth/session")
 def create_session(
-    body: SessionRequest, context: Context, session: DatabaseSession
+    body: SessionRequest, context: Context, session: DatabaseSession, client_key: ClientKey
 ) -> SessionResponse:
-    """Exchange a code for a token.
+    """Exchange a 6-digit code or a backup code for a token.
 
     `timezone` and `phoneRegion` apply to a new account only; unknown values become UTC and US.
     """
-    redeem_sign_in_code(session, body.email, body.code)
+    redeem_sign_in_code(session, body.email, body.code, client_key)
     user = service.find_user(session, body.email) or service.create_user(
         session, body.email, body.timezone, body.phone_region
     )

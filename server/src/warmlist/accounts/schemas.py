@@ -7,9 +7,12 @@ from zoneinfo import available_timezones
 import phonenumbers
 from pydantic import AfterValidator, EmailStr, Field, StringConstraints
 
+from warmlist.accounts.backup_codes import BACKUP_CODE_PATTERN
 from warmlist.core.schemas import WITHOUT_NUL, ApiSchema, CalendarDate, ShortText
 from warmlist.core.users import Plan
 from warmlist.sync.base_schemas import SyncedRecord, WritableFields
+
+CODE_PATTERN = rf"^([0-9]{{6}}|{BACKUP_CODE_PATTERN})$"
 
 get_timezone_names = cache(available_timezones)
 
@@ -45,9 +48,13 @@ class SignInCodeRequest(ApiSchema):
     email: AccountEmail
 
 
+class SignInCodeResponse(ApiSchema):
+    is_backup_code_required: bool = Field(description="The email holds no 6-digit code.")
+
+
 class SessionRequest(ApiSchema):
     email: AccountEmail
-    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=CODE_PATTERN)]
     # A device can report a value such as "GMT+01:00" or "419", which must not block sign-in.
     timezone: Annotated[ShortText, AfterValidator(replace_unknown_timezone)]
     phone_region: Annotated[ShortText, AfterValidator(replace_unknown_phone_region)]

@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Field, Session, SQLModel, col, delete
+from sqlmodel import Field, Session, SQLModel, col, delete, select, update
 
 from warmlist.core.clock import get_current_time
 from warmlist.core.errors import RateLimitError
@@ -35,12 +35,24 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: UUID | str) 
 
     Commits `session`, so that a request that fails later still counts.
     """
+    request_count, expires_at = count_request(session, limit, subject)
+    session.commit()
+    if request_count > limit.max_requests:
+        delay = expires_at - get_current_time()
+        raise RateLimitError(
+            f"{limit.name} allows {limit.max_requests} requests per {limit.window}",
+            details={"retryAfterSeconds": max(math.ceil(delay.total_seconds()), 1)},
+        )
+
+
+def count_request(session: Session, limit: RateLimit, subject: UUID | str) -> tuple[int, datetime]:
+    """Return the new count of the current window, and the window's end."""
     now = get_current_time()
     is_expired = col(RateLimitCounter.expires_at) <= now
     statement = (
         insert(RateLimitCounter)
         .values(
-            key=hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest(),
+            key=_compute_key(limit, subject),
             user_id=subject if isinstance(subject, UUID) else None,
             request_count=1,
             expires_at=now + limit.window,
@@ -57,15 +69,35 @@ def enforce_rate_limit(session: Session, limit: RateLimit, subject: UUID | str) 
         .returning(col(RateLimitCounter.request_count), col(RateLimitCounter.expires_at))
     )
     request_count, expires_at = session.exec(statement).one()
-    session.commit()
-    if request_count > limit.max_requests:
-        raise RateLimitError(
-            f"{limit.name} allows {limit.max_requests} requests per {limit.window}",
-            details={"retryAfterSeconds": math.ceil((expires_at - now).total_seconds())},
+    return request_count, expires_at
+
+
+def refund_request(session: Session, limit: RateLimit, subject: str) -> None:
+    session.exec(
+        update(RateLimitCounter)
+        .where(
+            col(RateLimitCounter.key) == _compute_key(limit, subject),
+            col(RateLimitCounter.request_count) > 0,
         )
+        .values(request_count=RateLimitCounter.request_count - 1)
+    )
+
+
+def is_limit_reached(session: Session, limit: RateLimit, subject: str) -> bool:
+    request_count = session.exec(
+        select(RateLimitCounter.request_count).where(
+            RateLimitCounter.key == _compute_key(limit, subject),
+            RateLimitCounter.expires_at > get_current_time(),
+        )
+    ).first()
+    return (request_count or 0) >= limit.max_requests
 
 
 def delete_expired_counters(session: Session) -> None:
     session.exec(
         delete(RateLimitCounter).where(col(RateLimitCounter.expires_at) <= get_current_time())
     )
+
+
+def _compute_key(limit: RateLimit, subject: UUID | str) -> str:
+    return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()

@@ -4,6 +4,8 @@ from typing import Annotated
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
+WEB_CLIENT_PATH = "/app"
+
 
 class DatabaseSettings(BaseSettings):
     """The settings of the commands that only need PostgreSQL."""
@@ -23,6 +25,8 @@ class Settings(DatabaseSettings):
     mail_from: str
     storage_directory: Path
 
+    public_url: HttpUrl | None = None
+    morning_mail_from: str | None = None
     web_client_directory: Path | None = None
     allowed_private_hosts: Annotated[tuple[str, ...], NoDecode] = ()
 
@@ -35,6 +39,14 @@ class Settings(DatabaseSettings):
     assistant_model: str | None = None
     assistant_api_key: SecretStr | None = None
     assistant_is_third_party: bool | None = None
+
+    @field_validator("public_url")
+    @classmethod
+    def validate_public_url(cls, url: HttpUrl | None) -> HttpUrl | None:
+        # RFC 8058 requires HTTPS.
+        if url and (url.scheme != "https" or url.username or url.query or url.fragment):
+            raise ValueError("must be an https:// URL without credentials, query or fragment")
+        return url
 
     @field_validator("allowed_private_hosts", mode="before")
     @classmethod

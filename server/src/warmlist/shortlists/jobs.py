@@ -1,3 +1,4 @@
+import asyncio
 from uuid import UUID
 
 import structlog
@@ -6,7 +7,12 @@ from sqlmodel import Session, col, func, select, update
 
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
-from warmlist.core.mail import MailUnavailableError, RecipientRefusedError
+from warmlist.core.mail import (
+    MessageDeferredError,
+    MessageRejectedError,
+    RecipientRefusedError,
+    RelayFailedError,
+)
 from warmlist.core.models import get_table
 from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob
@@ -33,15 +39,17 @@ def send_morning_emails(context: AppContext) -> None:
         shortlists = session.exec(
             select(Shortlist)
             .where(get_table(Shortlist).c.is_email_pending)
-            # A run stops at the first failure, which must not be the same recipient every time.
+            # A failure that is mistaken for the relay's must not block the same users every run.
             .order_by(func.random())
         ).all()
+    if shortlists and context.settings.public_url is None:
+        logger.warning("unsubscribe_link_omitted", message="PUBLIC_URL is not set")
     for shortlist in shortlists:
         if context.shutdown_event.is_set():
             return
         try:
             _send_morning_email(context, shortlist)
-        except MailUnavailableError as error:
+        except RelayFailedError as error:
             logger.warning("morning_emails_postponed", message=error.message)
             return
 
@@ -52,17 +60,24 @@ def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
         if not _set_email_pending(session, shortlist.id, is_pending=False):
             return
         user = session.get_one(User, shortlist.user_id)
-        email = compose_morning_email(session, user, shortlist.date)
+        email = compose_morning_email(session, context.settings, user, shortlist.date)
     if email is None:
         return
     try:
-        context.services.mailer.send_mail(email.recipient, email.subject, email.body)
-    except RecipientRefusedError:
-        logger.warning("morning_email_refused", user_id=str(user.id))
-    except MailUnavailableError:
-        with context.open_session() as session:
-            _set_email_pending(session, shortlist.id, is_pending=True)
+        asyncio.run(context.services.mailer.send_mail(email))
+    except (RecipientRefusedError, MessageRejectedError) as error:
+        logger.warning("morning_email_refused", user_id=str(user.id), message=error.message)
+    except MessageDeferredError as error:
+        logger.warning("morning_email_deferred", user_id=str(user.id), message=error.message)
+        _requeue_email(context, shortlist.id)
+    except RelayFailedError:
+        _requeue_email(context, shortlist.id)
         raise
+
+
+def _requeue_email(context: AppContext, shortlist_id: UUID) -> None:
+    with context.open_session() as session:
+        _set_email_pending(session, shortlist_id, is_pending=True)
 
 
 def _set_email_pending(session: Session, shortlist_id: UUID, *, is_pending: bool) -> bool:

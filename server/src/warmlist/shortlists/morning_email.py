@@ -1,6 +1,5 @@
 """The optional email with the day's shortlist, due follow-ups and new signals."""
 
-from dataclasses import dataclass
 from datetime import date, timedelta
 
 from sqlmodel import Session, col, select
@@ -8,12 +7,15 @@ from sqlmodel import Session, col, select
 from warmlist.contacts.models import Contact, FollowUp
 from warmlist.contacts.visibility import IS_ACTIVE_CLAUSE
 from warmlist.core.clock import get_current_time, get_local_date
+from warmlist.core.mail import Mail
+from warmlist.core.settings import Settings
 from warmlist.core.users import User
 from warmlist.shortlists.models import ShortlistReason
 from warmlist.shortlists.schedule import is_paused
 from warmlist.shortlists.service import load_daily_list, omit_archived_items
 from warmlist.signals.models import Signal
 from warmlist.signals.service import FEED_ORDER
+from warmlist.unsubscribe.links import build_unsubscribe_headers, build_unsubscribe_url
 
 NEW_SIGNAL_AGE = timedelta(days=1)
 MAX_SIGNAL_COUNT = 10
@@ -26,14 +28,9 @@ REASON_LABELS: dict[ShortlistReason, str] = {
 }
 
 
-@dataclass(frozen=True)
-class MorningEmail:
-    recipient: str
-    subject: str
-    body: str
-
-
-def compose_morning_email(session: Session, user: User, list_date: date) -> MorningEmail | None:
+def compose_morning_email(
+    session: Session, settings: Settings, user: User, list_date: date
+) -> Mail | None:
     """Return `None` if the email is no longer expected, or has no contact and no follow-up."""
     now = get_current_time()
     is_current = list_date == get_local_date(now, user.timezone) and not is_paused(user, now)
@@ -61,7 +58,16 @@ def compose_morning_email(session: Session, user: User, list_date: date) -> Morn
     if signal_lines := _describe_new_signals(session, user):
         paragraphs += ["New signals:", "\n".join(signal_lines)]
     paragraphs.append("Open Warmlist to write to them. You can turn this email off in Settings.")
-    return MorningEmail(user.email, ", ".join(subject_parts), "\n\n".join(paragraphs) + "\n")
+    unsubscribe_url = build_unsubscribe_url(settings, user.id)
+    if unsubscribe_url:
+        paragraphs.append(f"Or unsubscribe here:\n{unsubscribe_url}")
+    return Mail(
+        sender=settings.morning_mail_from or settings.mail_from,
+        recipient=user.email,
+        subject=", ".join(subject_parts),
+        body="\n\n".join(paragraphs) + "\n",
+        headers=build_unsubscribe_headers(unsubscribe_url) if unsubscribe_url else {},
+    )
 
 
 def _format_count(count: int, singular: str, plural: str) -> str:
