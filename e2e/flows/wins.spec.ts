@@ -1,4 +1,5 @@
 import { expect, OFFLINE_ERROR, test } from '../support/fixtures'
+import { pushRecord } from '../support/networks'
 
 test('a win and its referrer are logged offline, and show on both timelines @phone', async ({
   app,
@@ -23,4 +24,17 @@ test('a win and its referrer are logged offline, and show on both timelines @pho
   await expect
     .poll(() => user.fetchRecords('wins'))
     .toMatchObject([{ text: 'Brand refresh', amount: '1200.5', currency: 'EUR' }])
+})
+
+test('a note that tells of a win leads to a thank-you draft', async ({ app, user }) => {
+  await pushRecord(user.api, 'contacts', { name: 'Marcus Webb' })
+  await app.openPath(`/contacts/${user.contactId}/note`)
+  await app.getField('Note').fill('Signed! 60k, thank Marcus for the referral')
+  await app.pressButton('Save note')
+  await app.pressButton('Log this win')
+  await app.pressButton('Save win')
+
+  await app.pressButton('Thank Marcus')
+
+  await expect(app.getField('Message')).toHaveValue(/Marcus[^]*Maya/)
 })

@@ -33,6 +33,12 @@ function renderFailedNote(errorCode: string, options?: RenderOptions) {
 }
 
 describe('NoteReviewScreen', () => {
+  it('offers to log a win that the note tells of, before its items arrive', async () => {
+    await renderReview(buildNote({ status: 'extracting', transcript: 'Signed! 60k' }), [])
+
+    expect(await screen.findByText('Sounds like a win: $60,000.')).toBeOnTheScreen()
+  })
+
   it('shows "Extracting…" until the items arrive', async () => {
     const { server } = await renderReview(buildNote({ status: 'extracting' }), [])
     await screen.findByText('Extracting…')

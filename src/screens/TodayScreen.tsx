@@ -130,7 +130,6 @@ function ActiveToday() {
             {expandedEntry && <ShortcutHints hints={SHORTLIST_SHORTCUT_HINTS} />}
           </View>
           <ShortlistSheets actions={actions} />
-          <OutreachPrompt />
         </Screen>
       }
       detail={
@@ -144,14 +143,16 @@ function ActiveToday() {
 
 export function TodayScreen() {
   const timeAway = useTimeAway()
-  switch (timeAway.status) {
-    case 'active':
-      return <ActiveToday />
-    case 'paused':
-      return <PausedToday since={timeAway.since} until={timeAway.until} />
-    case 'returned':
-      return <ReturnedToday since={timeAway.since} />
-  }
+  return (
+    <>
+      {timeAway.status === 'active' && <ActiveToday />}
+      {timeAway.status === 'paused' && (
+        <PausedToday since={timeAway.since} until={timeAway.until} />
+      )}
+      {timeAway.status === 'returned' && <ReturnedToday since={timeAway.since} />}
+      <OutreachPrompt />
+    </>
+  )
 }
 
 const styles = StyleSheet.create({

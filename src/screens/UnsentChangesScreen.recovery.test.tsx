@@ -11,6 +11,7 @@ import { saveRecordedNote, saveTypedNote } from '@/services/notes/voiceNotes'
 import type { Account } from '@/services/session/openAccount'
 import { createRecord, updateRecord } from '@/services/sync/changes'
 import type { UnsavedInput } from '@/types/forms'
+import { createWin } from '@/services/wins/wins'
 
 import { UnsentChangesScreen } from './UnsentChangesScreen'
 
@@ -85,6 +86,17 @@ describe('a change to a contact that another device deleted', () => {
     expect(server.getRecords('voiceNotes')).toMatchObject([
       { contactId: 'daniel', transcript: 'Wants a quote' },
     ])
+  })
+
+  it('moves a win to another contact, with its amount', async () => {
+    const win = { text: 'Rebrand', wonOn: '2027-01-08', amount: '1200.5', currency: 'EUR' }
+    const { server } = await renderAfterDeletion((account) => createWin(account, 'maya', win))
+
+    await pressButton(/^Move to a contact/)
+    await pressButton(/Daniel Okafor/)
+
+    await screen.findByText('Everything is synced')
+    expect(server.getRecords('wins')).toMatchObject([{ contactId: 'daniel', ...win }])
   })
 
   it('offers no Restore for an edited touch', async () => {

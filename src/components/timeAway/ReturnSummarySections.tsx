@@ -22,13 +22,15 @@ import type { ReturnSummary } from '@/services/timeAway/readReturnSummary'
 import { formatDueLabel } from '@/utils/contacts/dueLabels'
 import { formatCount, formatNumber } from '@/utils/text'
 
-const INITIAL_ROW_COUNT = 4
+const INITIAL_ROW_COUNT = 3
 const PAGE_SIZE = 25
 
 /** Shows nothing without rows. */
 function PagedSection({ label, rows }: { label: string; rows: ReactElement[] }) {
-  const [visibleCount, setVisibleCount] = useState(INITIAL_ROW_COUNT)
+  const [limit, setLimit] = useState(INITIAL_ROW_COUNT)
   if (rows.length === 0) return null
+  // "Show more" would take the room of the one row that it hides.
+  const visibleCount = rows.length === limit + 1 ? rows.length : limit
   return (
     <Section label={label}>
       <RowGroup>
@@ -39,7 +41,7 @@ function PagedSection({ label, rows }: { label: string; rows: ReactElement[] }) 
             titleColor="accentText"
             accessibilityLabel={`Show more: ${label}`}
             trailing={formatNumber(rows.length - visibleCount)}
-            onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+            onPress={() => setLimit(limit + PAGE_SIZE)}
           />
         )}
       </RowGroup>
@@ -105,7 +107,7 @@ export function ReturnSummarySections({ summary, dueFollowUps }: ReturnSummarySe
     awaitedCount > 0 && (
       <ListRow
         key="awaited"
-        title={`Waiting on others for ${formatCount(awaitedCount, 'thing')}`}
+        title={`${formatCount(awaitedCount, 'follow-up')} owed to you`}
         leading={<IconTile icon={Hourglass} />}
         hasChevron
         onPress={() => navigation.navigate('FollowUps')}

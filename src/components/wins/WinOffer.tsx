@@ -7,7 +7,7 @@ import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useTimezone } from '@/hooks/shared/useToday'
 import { buildWinSuggestionQuery, type NoteSource } from '@/services/wins/winOffers'
 import { formatAmount } from '@/utils/money'
-import { joinPresent } from '@/utils/text'
+import { getFirstName, joinPresent } from '@/utils/text'
 import { toCalendarDate } from '@/utils/time/dates'
 
 import { WinFormSheet } from './WinFormSheet'
@@ -21,7 +21,7 @@ export function WinOffer({ contactId, text, at }: Omit<NoteSource, 'date'>) {
   const details = joinPresent(
     [
       money && formatAmount(money.amount, money.currency),
-      referrer && `referred by ${referrer.name}`,
+      referrer && `through ${getFirstName(referrer.name)}`,
     ],
     ', ',
   )

@@ -22,6 +22,7 @@ it.each([
   ['signed 60k thank marcus for the referral', 'Signed'],
   ['They signed on Friday', 'They signed on Friday'],
   ['Signed the contract for the Leeds office', 'Signed the contract for the Leeds office'],
+  ['She hired me for the workshop, 5k', 'She hired me for the workshop'],
   ['We won the pitch!', 'We won the pitch'],
   ['Closed a 40k deal', 'Closed a deal'],
   ['Lunch today and she accepted our proposal', 'She accepted our proposal'],

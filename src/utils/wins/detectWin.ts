@@ -47,7 +47,7 @@ const WIN_FORMS = [
   `${ANY_PARTY}(?:accepted|approved|said yes to) (?:our|my|the) (?:\\S+ )?(?:proposal|quote|bid)`,
   `${ANY_PARTY}renewed ${NAMED_WORK}`,
   // "They hired us", "They're going with us"
-  `${ANY_PARTY}(?:hired|chose|picked|retained|went with|(?:are |is |'re )?going with) (?:us|me)`,
+  `${ANY_PARTY}(?:hired|chose|picked|retained|went with|(?:are |is |'re )?going with) (?:us|me)(?: (?:for|to) .+)?`,
 ]
 const WIN_PATTERN = new RegExp(`^(?:${WIN_FORMS.join('|')})${CLAUSE_END}`, 'i')
 
