@@ -7,6 +7,7 @@ import {
   zDraftFields,
   zDraftTemplateFields,
   zFollowUpFields,
+  zSavedFilterFields,
   zTagFields,
   zTouchFields,
   zUserFields,
@@ -28,6 +29,8 @@ export const MAX_LENGTHS = {
   templateName: zDraftTemplateFields.shape.name.maxLength ?? Infinity,
   templateBody: zDraftTemplateFields.shape.body.maxLength ?? Infinity,
   tagName: zTagFields.shape.name.maxLength ?? Infinity,
+  savedFilterName: zSavedFilterFields.shape.name.maxLength ?? Infinity,
+  searchText: zSavedFilterFields.shape.searchText.unwrap().unwrap().maxLength ?? Infinity,
   displayName: zUserFields.shape.displayName.maxLength ?? Infinity,
   voiceSample: zUserFields.shape.voiceSample.maxLength ?? Infinity,
 }
@@ -46,5 +49,7 @@ export function getContactFieldMaxLength(name: keyof typeof contactFields): numb
 
 export const MAX_ALTERNATE_COUNT =
   z.toJSONSchema(contactFields.alternateEmails).maxItems ?? Infinity
+export const MAX_FILTER_VALUE_COUNT =
+  z.toJSONSchema(zSavedFilterFields.shape.tagIds).maxItems ?? Infinity
 export const MIN_CADENCE_DAYS = cadenceDays.minValue ?? 1
 export const MAX_CADENCE_DAYS = cadenceDays.maxValue ?? Infinity

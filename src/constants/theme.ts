@@ -68,6 +68,7 @@ export const layout = {
   contentMaxWidth: 640,
   sidebarBreakpoint: 768,
   splitViewBreakpoint: 1024,
+  tableBreakpoint: 1100,
 } as const
 
 /** Browsers need an explicit fallback for scripts that the bundled fonts do not cover. */

@@ -2,35 +2,28 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs'
 import { useNavigation } from '@react-navigation/native'
 import { useCallback } from 'react'
 
-import { ContactDetailPane } from '@/components/contacts/ContactDetailPane'
-import { ContactList } from '@/components/contacts/list/ContactList'
-import { ContactListHeader } from '@/components/contacts/list/ContactListHeader'
+import { ContactListView } from '@/components/contacts/list/ContactListView'
 import { NoContactsState } from '@/components/contacts/list/NoContactsState'
-import { NoMatchesState } from '@/components/contacts/list/NoMatchesState'
-import { SelectionBar } from '@/components/contacts/list/SelectionBar'
-import { ErrorState } from '@/components/shared/feedback/ErrorState'
-import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
+import { ContactTableView } from '@/components/contacts/table/ContactTableView'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
-import { SplitView } from '@/components/shared/layout/SplitView'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
 import { ImportDropZone } from '@/components/sources/ImportDropZone'
-import { useContactList } from '@/hooks/contacts/useContactList'
+import { useContactCriteria } from '@/hooks/contacts/useContactCriteria'
 import { useContactSelection } from '@/hooks/contacts/useContactSelection'
+import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
-import { DEFAULT_CRITERIA } from '@/services/contacts/listContacts'
+import { ALL_CONTACTS_CRITERIA, buildContactCountQuery } from '@/services/contacts/listContacts'
 import type { TabParamList } from '@/types/navigation'
 
 type ContactsScreenProps = BottomTabScreenProps<TabParamList, 'Contacts'>
 
 function ContactsContent({ route, navigation }: ContactsScreenProps) {
   const rootNavigation = useNavigation()
-  const { isDesktop, isSplit } = useBreakpoint()
-  const list = useContactList()
+  const { isDesktop, isSplit, isWide } = useBreakpoint()
+  const state = useContactCriteria()
   const selection = useContactSelection()
-  const { criteria, contacts } = list
-  const { selectedIds, setSelectedIds } = selection
-  const openContactId = isSplit ? (route.params?.contactId ?? contacts?.[0]?.id) : undefined
+  const totalCount = useLocalQuery(buildContactCountQuery(ALL_CONTACTS_CRITERIA)).data
 
   const openContact = useCallback(
     (contactId: string) => {
@@ -39,65 +32,28 @@ function ContactsContent({ route, navigation }: ContactsScreenProps) {
     },
     [isSplit, navigation, rootNavigation],
   )
+  const closeContact = useCallback(
+    () => navigation.setParams({ contactId: undefined }),
+    [navigation],
+  )
 
-  function renderEmptyState() {
-    if (list.error) return <ErrorState error={list.error} onRetry={list.reload} />
-    if (!contacts) return <SkeletonRows />
+  if (totalCount === 0) {
     return (
-      <NoMatchesState
-        criteria={criteria}
-        onShowArchived={() => list.updateCriteria({ isArchived: true })}
-        onClear={() => list.updateCriteria({ ...DEFAULT_CRITERIA, sortKey: criteria.sortKey })}
-      />
-    )
-  }
-
-  const tabHeader = !isDesktop && <TabHeader />
-
-  if (list.totalCount === 0) {
-    return (
-      <Screen header={tabHeader}>
+      <Screen header={!isDesktop && <TabHeader />}>
         <ScreenTitle title="Contacts" />
         <NoContactsState />
       </Screen>
     )
   }
 
-  const selectionBar = selectedIds && (
-    <SelectionBar selectedIds={selectedIds} criteria={criteria} onChange={setSelectedIds} />
-  )
-
+  const ContactsView = isWide ? ContactTableView : ContactListView
   return (
-    <SplitView
-      list={
-        <Screen header={selectionBar ?? tabHeader} isScrollable={false}>
-          <ContactList
-            list={list}
-            selection={selection}
-            openContactId={openContactId}
-            onOpenContact={openContact}
-            emptyState={renderEmptyState()}
-            header={
-              <ContactListHeader
-                list={list}
-                isSelecting={selectedIds !== null}
-                onStartSelection={() => setSelectedIds(new Set())}
-              />
-            }
-          />
-        </Screen>
-      }
-      detail={
-        openContactId ? (
-          <ContactDetailPane
-            contactId={openContactId}
-            onOpenContact={openContact}
-            onDeleted={() => navigation.setParams({ contactId: undefined })}
-          />
-        ) : (
-          <Screen>{null}</Screen>
-        )
-      }
+    <ContactsView
+      state={state}
+      selection={selection}
+      openContactId={route.params?.contactId}
+      onOpenContact={openContact}
+      onCloseContact={closeContact}
     />
   )
 }

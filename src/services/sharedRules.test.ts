@@ -12,6 +12,7 @@ import templateCases from '@test/fixtures/rule-cases/templates.json'
 import { MAX_RECORDING_MS } from '@/constants/notes'
 import { FREE_LIMITS } from '@/constants/plans'
 import { MAX_FILE_SIZE_BYTES } from '@/services/briefcase/briefcaseFiles'
+import { MAX_SAVED_FILTER_COUNT } from '@/services/contacts/savedFilters'
 import {
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_ROW_COUNT,
@@ -68,6 +69,7 @@ it('has the limits that the API schema does not state', () => {
     maxImportRowCount: MAX_IMPORT_ROW_COUNT,
     maxImportMessageCount: MAX_MESSAGE_COUNT,
     messageHistoryDayCount: MESSAGE_HISTORY_DAY_COUNT,
+    maxSavedFilterCount: MAX_SAVED_FILTER_COUNT,
     maxRecordingSeconds: MAX_RECORDING_MS / 1000,
   }).toEqual(limits)
 })

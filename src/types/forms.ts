@@ -6,6 +6,7 @@ export type FormName =
   | 'followUp'
   | 'win'
   | 'tag'
+  | 'savedFilter'
   | 'note'
   | 'recording'
   | 'transcript'

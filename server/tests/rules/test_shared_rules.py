@@ -23,6 +23,7 @@ from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_ROW_COUNT
 from warmlist.plans.limits import FREE_CONTACT_LIMIT
 from warmlist.plans.models import QuotaKind
 from warmlist.plans.quotas import FREE_QUOTA_LIMITS
+from warmlist.saved_filters.models import MAX_SAVED_FILTER_COUNT
 from warmlist.voice_notes.recordings import MAX_DURATION_SEC
 
 
@@ -84,5 +85,6 @@ def test_limits_that_the_api_schema_does_not_state():
         "maxImportRowCount": MAX_IMPORT_ROW_COUNT,
         "maxImportMessageCount": MAX_MESSAGE_COUNT,
         "messageHistoryDayCount": HISTORY_LENGTH.days,
+        "maxSavedFilterCount": MAX_SAVED_FILTER_COUNT,
         "maxRecordingSeconds": MAX_DURATION_SEC,
     }

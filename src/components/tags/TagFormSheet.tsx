@@ -2,12 +2,16 @@ import { Controller } from 'react-hook-form'
 
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { FormSheet } from '@/components/shared/forms/FormSheet'
-import { TAG_COLORS } from '@/constants/tagColors'
 import { useTags } from '@/hooks/contacts/useTags'
 import { useRecordForm } from '@/hooks/forms/useRecordForm'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
-import { createTag, createTagFormSchema, updateTag } from '@/services/contacts/tags'
+import {
+  createTag,
+  createTagFormSchema,
+  pickUnusedColor,
+  updateTag,
+} from '@/services/contacts/tags'
 import type { Tag } from '@/types/contacts'
 
 import { TagColorPicker } from './TagColorPicker'
@@ -23,12 +27,10 @@ type TagFormSheetProps = {
 function TagForm({ isVisible, tag, onCreated, onClose }: TagFormSheetProps) {
   const account = useAccount()
   const otherTags = (useTags().data ?? []).filter(({ id }) => id !== tag?.id)
-  const unusedColor =
-    TAG_COLORS.find(({ hex }) => otherTags.every(({ color }) => color !== hex)) ?? TAG_COLORS[0]
   const form = useRecordForm({
     target: { formName: 'tag', recordId: tag?.id },
     schema: createTagFormSchema(otherTags),
-    initialValues: { name: tag?.name ?? '', color: tag?.color ?? unusedColor.hex },
+    initialValues: { name: tag?.name ?? '', color: tag?.color ?? pickUnusedColor(otherTags) },
     isOpen: isVisible,
     async save(values, changedValues) {
       if (tag) return updateTag(account, tag, changedValues)

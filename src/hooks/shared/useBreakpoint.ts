@@ -7,6 +7,8 @@ type Breakpoint = {
   isDesktop: boolean
   /** A list and its detail fit side by side. */
   isSplit: boolean
+  /** Long lists are tables. */
+  isWide: boolean
   /** A narrow phone or a large font: rows of controls should wrap or stack. */
   isCompact: boolean
 }
@@ -18,6 +20,7 @@ export function useBreakpoint(): Breakpoint {
   return {
     isDesktop: width >= layout.sidebarBreakpoint,
     isSplit: width >= layout.splitViewBreakpoint,
+    isWide: width >= layout.tableBreakpoint,
     isCompact: width / fontScale < COMPACT_WIDTH,
   }
 }

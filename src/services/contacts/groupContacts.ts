@@ -1,5 +1,6 @@
 import { countDaysBetween } from '@/utils/time/dates'
 
+import { SORT_LABELS } from './contactOrder'
 import type { ContactCriteria, ContactSummary } from './listContacts'
 
 export type ContactListItem =
@@ -24,6 +25,7 @@ function getDueLabel({ isCadenceDeferred, nextDueAt }: ContactSummary, today: st
 function getGroupLabel(contact: ContactSummary, criteria: ContactCriteria, today: string): string {
   if (criteria.sortKey === 'dueDate' && contact.isArchived) return 'Archived'
   if (criteria.sortKey === 'dueDate') return getDueLabel(contact, today)
+  if (criteria.sortKey !== 'name') return `By ${SORT_LABELS[criteria.sortKey].toLowerCase()}`
   return criteria.searchText.trim() ? 'Matches' : getInitialLabel(contact)
 }
 

@@ -8,11 +8,13 @@ import { hasLocation } from '@/services/search/locations'
 import { buildSearchConditions } from '@/services/search/searchConditions'
 import type { Contact, SourceKind, Tier } from '@/types/contacts'
 
+import { buildOrderTerms, type ContactOrder } from './contactOrder'
+
 /** `manual` selects the contacts that no import has touched. */
 export type SourceFilter = SourceKind | 'manual'
 
 /** A contact matches any value of each non-empty list, and all of the lists. */
-export type ContactCriteria = {
+export type ContactFilter = {
   searchText: string
   tiers: Tier[]
   tagIds: string[]
@@ -20,8 +22,9 @@ export type ContactCriteria = {
   sources: SourceFilter[]
   /** Null matches both. */
   isArchived: boolean | null
-  sortKey: 'name' | 'dueDate'
 }
+
+export type ContactCriteria = ContactFilter & ContactOrder
 
 export const NO_FILTERS = {
   tiers: [],
@@ -31,7 +34,9 @@ export const NO_FILTERS = {
   isArchived: false,
 }
 
-export const DEFAULT_CRITERIA: ContactCriteria = { ...NO_FILTERS, searchText: '', sortKey: 'name' }
+const DEFAULT_ORDER: ContactOrder = { sortKey: 'name', isDescending: false }
+
+export const DEFAULT_CRITERIA: ContactCriteria = { ...NO_FILTERS, ...DEFAULT_ORDER, searchText: '' }
 
 export const ALL_CONTACTS_CRITERIA: ContactCriteria = { ...DEFAULT_CRITERIA, isArchived: null }
 
@@ -53,16 +58,33 @@ const SUMMARY_COLUMNS = {
 }
 
 export type ContactSummary = Pick<typeof contacts.$inferSelect, keyof typeof SUMMARY_COLUMNS> & {
+  tagIds: string[]
   /** The search text occurs in a note, and not in the contact's own fields. */
   isNoteMatch: boolean
   /** The search text or the location filter selected the contact by its location. */
   isLocationMatch: boolean
 }
 
-const SORT_COLUMNS = {
-  name: [contacts.sortName, contacts.id],
-  dueDate: [contacts.isCadenceDeferred, contacts.nextDueAt, contacts.sortName, contacts.id],
+export type ContactPage = {
+  offset: number
+  contacts: ContactSummary[]
+  /** The page ends with the last match, so it tells their number. */
+  isLast: boolean
 }
+
+const TAG_IDS = sql`(
+  SELECT json_group_array(tagId) FROM ${contactTags} WHERE contactId = ${contacts}.id)`.mapWith(
+  (json: string): string[] => JSON.parse(json),
+)
+
+const FILTERED_TABLES = ['contacts', 'contactTags'] as const
+const SEARCHED_TABLES = [
+  ...FILTERED_TABLES,
+  'touches',
+  'extractions',
+  'followUps',
+  'voiceNotes',
+] as const
 
 function hasSource(source: SourceFilter): SQL {
   if (source === 'manual') return eq(contacts.sources, [])
@@ -74,7 +96,7 @@ function hasTag(tagIds: string[]): SQL {
     SELECT ${contactTags.contactId} FROM ${contactTags} WHERE ${isOneOf(contactTags.tagId, tagIds)})`
 }
 
-function buildFilterCondition(criteria: ContactCriteria): SQL | undefined {
+function buildFilterCondition(criteria: ContactFilter): SQL | undefined {
   const { tiers, tagIds, locationKeys, sources, isArchived } = criteria
   return and(
     isArchived === null ? undefined : eq(contacts.isArchived, isArchived),
@@ -85,37 +107,55 @@ function buildFilterCondition(criteria: ContactCriteria): SQL | undefined {
   )
 }
 
-export function hasFilters(criteria: ContactCriteria): boolean {
+export function hasFilters(criteria: ContactFilter): boolean {
   const condition = buildFilterCondition({ ...criteria, isArchived: criteria.isArchived || null })
   return condition !== undefined
 }
 
-/** Returns the first `limit` matches. In a search sorted by name, matching names come first. */
+/** Returns `limit` matches from `offset` on. In a search sorted by name, matching names come first. */
 export async function listContacts(
   database: Queries,
   criteria: ContactCriteria,
   limit: number,
+  offset = 0,
 ): Promise<ContactSummary[]> {
   const search = await buildSearchConditions(database, criteria.searchText)
   const isNoteMatch = (search ? not(search.matchesFields) : sql`0`).mapWith(Boolean)
   const matchesLocation = criteria.locationKeys.length > 0 ? sql`1` : search?.matchesLocation
   const isLocationMatch = sql`coalesce(${matchesLocation ?? 0}, 0)`.mapWith(Boolean)
-  const selectContacts = (condition: SQL | undefined, rowCount: number) =>
-    database
-      .select({ ...SUMMARY_COLUMNS, isNoteMatch, isLocationMatch })
-      .from(contacts)
-      .where(and(buildFilterCondition(criteria), condition))
-      .orderBy(...SORT_COLUMNS[criteria.sortKey])
-      .limit(rowCount)
+  const filterCondition = buildFilterCondition(criteria)
+  const orderTerms = buildOrderTerms(criteria)
 
-  if (!search || criteria.sortKey === 'dueDate')
-    return selectContacts(search?.matchesContact, limit)
+  function selectContacts(condition: SQL | undefined, rowCount: number, skippedCount: number) {
+    // Sorting and skipping read only an index. The table is read for the returned rows alone.
+    const rowIds = database
+      .select({ rowId: sql`rowid` })
+      .from(contacts)
+      .where(and(filterCondition, condition))
+      .orderBy(...orderTerms)
+      .limit(rowCount)
+      .offset(skippedCount)
+    return database
+      .select({ ...SUMMARY_COLUMNS, tagIds: TAG_IDS, isNoteMatch, isLocationMatch })
+      .from(contacts)
+      .where(inArray(sql`rowid`, rowIds))
+      .orderBy(...orderTerms)
+  }
+
+  if (!search || criteria.sortKey !== 'name') {
+    return selectContacts(search?.matchesContact, limit, offset)
+  }
 
   // Both queries follow an index and stop at their limit; ranking in one would read every match.
-  const nameMatches = await selectContacts(search.matchesName, limit)
+  const nameMatches = await selectContacts(search.matchesName, limit, offset)
   if (nameMatches.length === limit) return nameMatches
+  const startsAfterNames = offset > 0 && nameMatches.length === 0
+  const otherOffset = startsAfterNames
+    ? offset - (await database.$count(contacts, and(filterCondition, search.matchesName)))
+    : 0
   const otherCondition = and(search.matchesContact, not(search.matchesName))
-  return [...nameMatches, ...(await selectContacts(otherCondition, limit - nameMatches.length))]
+  const otherMatches = await selectContacts(otherCondition, limit - nameMatches.length, otherOffset)
+  return [...nameMatches, ...otherMatches]
 }
 
 export function buildContactListQuery(
@@ -124,8 +164,24 @@ export function buildContactListQuery(
 ): LocalQuery<ContactSummary[]> {
   return {
     queryKey: ['contactList', criteria, limit],
-    tables: ['contacts', 'contactTags', 'touches', 'extractions', 'followUps', 'voiceNotes'],
+    tables: SEARCHED_TABLES,
     read: (database) => listContacts(database, criteria, limit),
+  }
+}
+
+export function buildContactPageQuery(
+  criteria: ContactCriteria,
+  limit: number,
+  offset: number,
+): LocalQuery<ContactPage> {
+  return {
+    queryKey: ['contactPage', criteria, limit, offset],
+    tables: SEARCHED_TABLES,
+    async read(database) {
+      const rows = await listContacts(database, criteria, limit, offset)
+      const isPastEnd = offset > 0 && rows.length === 0
+      return { offset, contacts: rows, isLast: rows.length < limit && !isPastEnd }
+    },
   }
 }
 
@@ -141,18 +197,18 @@ export async function listContactIds(
   return rows.map(({ id }) => id)
 }
 
-/** Counts the contacts that pass the filters. It ignores the search text. */
-export function countContacts(
+export async function countContacts(
   database: Queries,
   criteria = ALL_CONTACTS_CRITERIA,
 ): Promise<number> {
-  return database.$count(contacts, buildFilterCondition(criteria))
+  const search = await buildSearchConditions(database, criteria.searchText)
+  return database.$count(contacts, and(buildFilterCondition(criteria), search?.matchesContact))
 }
 
 export function buildContactCountQuery(criteria: ContactCriteria): LocalQuery<number> {
   return {
-    queryKey: ['contactCount', { ...criteria, searchText: '', sortKey: 'name' }],
-    tables: ['contacts', 'contactTags'],
+    queryKey: ['contactCount', { ...criteria, ...DEFAULT_ORDER }],
+    tables: criteria.searchText ? SEARCHED_TABLES : FILTERED_TABLES,
     read: (database) => countContacts(database, criteria),
   }
 }

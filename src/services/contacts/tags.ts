@@ -2,6 +2,7 @@ import { countDistinct, eq, getTableColumns } from 'drizzle-orm'
 import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
+import { TAG_COLORS } from '@/constants/tagColors'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contactTags, tags } from '@/services/database/tables'
@@ -55,6 +56,20 @@ export async function listContactTags(database: Queries, contactId: string): Pro
     .innerJoin(tags, eq(tags.id, contactTags.tagId))
     .where(eq(contactTags.contactId, contactId))
   return sortByName(rows)
+}
+
+export function buildContactTagsQuery(contactId: string): LocalQuery<Tag[]> {
+  return {
+    queryKey: ['contactTags', contactId],
+    tables: ['tags', 'contactTags'],
+    read: (database) => listContactTags(database, contactId),
+  }
+}
+
+/** Returns the first colour that none of `otherTags` has, or the first of all. */
+export function pickUnusedColor(otherTags: readonly Tag[]): string {
+  const unusedColor = TAG_COLORS.find(({ hex }) => otherTags.every(({ color }) => color !== hex))
+  return (unusedColor ?? TAG_COLORS[0]).hex
 }
 
 /** Returns the id of the new tag. */

@@ -25,6 +25,11 @@ export function buildLocationKeys(location: string | null): string | null {
   return location && `|${[...parseLocation(location).keys()].join('|')}|`
 }
 
+/** Names a location that no contact has any more: "portland|or" gives "Portland, Or". */
+export function formatLocationKey(key: string): string {
+  return key.replaceAll('|', ', ').replace(/(^| )\S/g, (initial) => initial.toUpperCase())
+}
+
 export function hasLocation(key: string): SQL {
   return sql`instr(${contacts.locationKeys}, ${`|${key}|`}) > 0`
 }

@@ -1,6 +1,7 @@
 import { and, isNotNull, or, type SQL, sql } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
+import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
 import { contactNotes } from '@/services/database/syncTables'
 import { contacts, users } from '@/services/database/tables'
@@ -8,7 +9,6 @@ import { contacts, users } from '@/services/database/tables'
 import { isPhoneQuery, listPhoneQueryDigits } from './phoneQueries'
 import { splitSearchTerms } from './searchText'
 
-const MAX_SEARCH_TEXT_LENGTH = 200
 /** One or two ASCII characters occur in nearly every note; two CJK characters are a word. */
 const SHORT_TERM = /^[!-~]{1,2}$/
 
@@ -25,7 +25,7 @@ export type SearchConditions = {
 
 /** Longest first: a row is then usually rejected after one comparison. */
 function parseTerms(searchText: string): string[] {
-  return splitSearchTerms(searchText.slice(0, MAX_SEARCH_TEXT_LENGTH)).sort(
+  return splitSearchTerms(searchText.slice(0, MAX_LENGTHS.searchText)).sort(
     (first, second) => second.length - first.length,
   )
 }
@@ -48,7 +48,7 @@ async function containsPhoneNumber(
   database: Queries,
   searchText: string,
 ): Promise<SQL | undefined> {
-  if (searchText.length > MAX_SEARCH_TEXT_LENGTH || !isPhoneQuery(searchText)) return undefined
+  if (searchText.length > MAX_LENGTHS.searchText || !isPhoneQuery(searchText)) return undefined
   const user = await database.select({ phoneRegion: users.phoneRegion }).from(users).get()
   const candidates = listPhoneQueryDigits(searchText, user?.phoneRegion ?? '')
   return or(...candidates.map((digits) => containsAll(contacts.searchText, [digits])))

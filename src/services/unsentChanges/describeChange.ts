@@ -71,6 +71,7 @@ const FORM_TITLES: Record<FormName, string> = {
   followUp: 'Follow-up',
   win: 'Win',
   tag: 'Tag',
+  savedFilter: 'Saved filter',
   note: 'Note',
   recording: 'Voice note',
   transcript: 'Text of a note',

@@ -1,132 +1,82 @@
-import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
-import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import type { ReactNode } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { memo } from 'react'
 
-import { Chip, ChipRow } from '@/components/shared/buttons/Chip'
-import { IconButton } from '@/components/shared/buttons/IconButton'
-import { SOURCE_KINDS, SOURCES } from '@/constants/sources'
-import { spacing } from '@/constants/theme'
-import { useTags } from '@/hooks/contacts/useTags'
-import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
-import {
-  type ContactCriteria,
-  hasFilters,
-  NO_FILTERS,
-  type SourceFilter,
-} from '@/services/contacts/listContacts'
-import type { LocationOption } from '@/services/search/locations'
-import { TIER_LABELS, TIERS } from '@/utils/contacts/cadence'
+import { SavedFiltersChip } from '@/components/contacts/savedFilters/SavedFiltersChip'
+import { Chip } from '@/components/shared/buttons/Chip'
+import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
+import { useFilterOptions } from '@/hooks/contacts/useFilterOptions'
+import { type ContactFilter, hasFilters, NO_FILTERS } from '@/services/contacts/listContacts'
 
 import { FilterChip } from './FilterChip'
 
-type ContactFiltersProps = {
-  criteria: ContactCriteria
-  locations: LocationOption[]
-  onChange: (changes: Partial<ContactCriteria>) => void
+type FieldChipsProps = Omit<ContactFilter, 'searchText'> & {
+  onChange: (changes: Partial<ContactFilter>) => void
 }
 
-const TIER_FILTERS = TIERS.map((tier) => ({ value: tier, label: TIER_LABELS[tier] }))
-
-const SOURCE_FILTERS: { value: SourceFilter; label: string }[] = [
-  ...SOURCE_KINDS.map((kind) => ({ value: kind, label: SOURCES[kind].label })),
-  { value: 'manual', label: 'Added by you' },
-]
-
-/** On a phone the chips scroll, since a second line would push the list down. */
-function FilterChipRow({ children }: { children: ReactNode }) {
-  const { isDesktop } = useBreakpoint()
-  if (isDesktop) return <ChipRow>{children}</ChipRow>
+/** Takes no search text, so that a keystroke does not render it. */
+const FieldChips = memo(function FieldChips({ onChange, ...filter }: FieldChipsProps) {
+  const options = useFilterOptions(filter)
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.scrolledChips}
-    >
-      {children}
-    </ScrollView>
-  )
-}
-
-export function ContactFilters({ criteria, locations, onChange }: ContactFiltersProps) {
-  const tags = useTags().data ?? []
-  const isFiltered = hasFilters(criteria)
-  const isSortedByName = criteria.sortKey === 'name'
-  return (
-    <View style={styles.row}>
-      <View style={styles.chips}>
-        <FilterChipRow>
-          {isFiltered && (
-            <Chip
-              label="All"
-              accessibilityLabel="Show all contacts"
-              onPress={() => onChange(NO_FILTERS)}
-            />
-          )}
-          <FilterChip
-            label="Tier"
-            options={TIER_FILTERS}
-            values={criteria.tiers}
-            onChange={(tiers) => onChange({ tiers })}
-          />
-          <FilterChip
-            label="Tag"
-            options={tags.map(({ id, name, contactCount }) => ({
-              value: id,
-              label: name,
-              count: contactCount,
-            }))}
-            values={criteria.tagIds}
-            emptyText="No tags yet. Add one when you edit a contact."
-            onChange={(tagIds) => onChange({ tagIds })}
-          />
-          <FilterChip
-            label="Location"
-            options={locations.map(({ key, name, contactCount }) => ({
-              value: key,
-              label: name,
-              count: contactCount,
-            }))}
-            values={criteria.locationKeys}
-            emptyText="No locations yet. They come with imports, or add one when you edit a contact."
-            onChange={(locationKeys) => onChange({ locationKeys })}
-          />
-          <FilterChip
-            label="Source"
-            options={SOURCE_FILTERS}
-            values={criteria.sources}
-            onChange={(sources) => onChange({ sources })}
-          />
-          <Chip
-            role="checkbox"
-            label="Archived"
-            isSelected={criteria.isArchived === true}
-            onPress={() => onChange({ isArchived: !criteria.isArchived })}
-          />
-        </FilterChipRow>
-      </View>
-      <IconButton
-        icon={isSortedByName ? CalendarClock : ArrowDownAZ}
-        label={isSortedByName ? 'Sort by due date' : 'Sort by name'}
-        variant="plain"
-        color="textPrimary"
-        onPress={() => onChange({ sortKey: isSortedByName ? 'dueDate' : 'name' })}
+    <>
+      <FilterChip
+        label="Tier"
+        options={options.tiers}
+        values={filter.tiers}
+        onChange={(tiers) => onChange({ tiers })}
       />
-    </View>
+      <FilterChip
+        label="Tag"
+        options={options.tagIds}
+        values={filter.tagIds}
+        emptyText="No tags yet. Add one when you edit a contact."
+        onChange={(tagIds) => onChange({ tagIds })}
+      />
+      <FilterChip
+        label="Location"
+        options={options.locationKeys}
+        values={filter.locationKeys}
+        emptyText="No locations yet. They come with imports, or add one when you edit a contact."
+        onChange={(locationKeys) => onChange({ locationKeys })}
+      />
+      <FilterChip
+        label="Source"
+        options={options.sources}
+        values={filter.sources}
+        onChange={(sources) => onChange({ sources })}
+      />
+      <Chip
+        role="checkbox"
+        label="Archived"
+        isSelected={filter.isArchived === true}
+        onPress={() => onChange({ isArchived: !filter.isArchived })}
+      />
+    </>
+  )
+})
+
+/** The filter chips, for the caller to lay out in a row. */
+export function ContactFilters({ state }: { state: ContactCriteriaState }) {
+  const { criteria, updateCriteria, savedFilter } = state
+
+  function clearFilters() {
+    const isSearchSaved = savedFilter?.searchText === criteria.searchText
+    updateCriteria({ ...NO_FILTERS, searchText: isSearchSaved ? '' : criteria.searchText })
+    state.setSavedFilterId(null)
+  }
+
+  return (
+    <>
+      {(hasFilters(criteria) || savedFilter) && (
+        <Chip label="All" accessibilityLabel="Show all contacts" onPress={clearFilters} />
+      )}
+      <SavedFiltersChip state={state} />
+      <FieldChips
+        tiers={criteria.tiers}
+        tagIds={criteria.tagIds}
+        locationKeys={criteria.locationKeys}
+        sources={criteria.sources}
+        isArchived={criteria.isArchived}
+        onChange={updateCriteria}
+      />
+    </>
   )
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    marginVertical: -spacing.xs,
-    marginRight: -spacing.sm,
-  },
-  // The padding keeps the chips' hit slop inside the scroll view, which clips it.
-  scroller: { marginVertical: -spacing.xs },
-  scrolledChips: { gap: spacing.sm, paddingVertical: spacing.xs },
-  chips: { flex: 1, paddingVertical: spacing.xs },
-})

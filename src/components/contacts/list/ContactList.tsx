@@ -11,10 +11,12 @@ import { useTabListRef } from '@/hooks/navigation/useTabListRef'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { useToday } from '@/hooks/shared/useToday'
 import { type ContactListItem, groupContacts } from '@/services/contacts/groupContacts'
+import type { ContactCriteria } from '@/services/contacts/listContacts'
 
 import { ContactRow } from './ContactRow'
 
 type ContactListProps = {
+  criteria: ContactCriteria
   list: ContactListState
   selection: ContactSelection
   /** The contact that is shown beside the list. */
@@ -24,8 +26,8 @@ type ContactListProps = {
   emptyState: ReactElement
 }
 
-export function ContactList({ list, selection, ...props }: ContactListProps) {
-  const { contacts, criteria } = list
+export function ContactList({ criteria, list, selection, ...props }: ContactListProps) {
+  const { contacts } = list
   const { selectedIds, toggleContact } = selection
   const today = useToday()
   const padding = useScreenPadding()

@@ -1,96 +1,50 @@
-import { useNavigation } from '@react-navigation/native'
-import Archive from 'lucide-react-native/icons/archive'
-import Download from 'lucide-react-native/icons/download'
-import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end'
-import ListChecks from 'lucide-react-native/icons/list-checks'
-import Merge from 'lucide-react-native/icons/merge'
-import Tags from 'lucide-react-native/icons/tags'
 import { StyleSheet, View } from 'react-native'
 
-import { AllowanceNotice } from '@/components/billing/AllowanceNotice'
-import { SearchField } from '@/components/shared/fields/SearchField'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
-import { ActionMenu } from '@/components/shared/overlays/ActionMenu'
-import { UnsortedNotice } from '@/components/triage/UnsortedNotice'
 import { spacing } from '@/constants/theme'
+import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import type { ContactListState } from '@/hooks/contacts/useContactList'
-import { formatCount } from '@/utils/text'
+import type { ContactFilter } from '@/services/contacts/listContacts'
 
-import { ContactFilters } from './ContactFilters'
-import { DuplicatesNotice } from './DuplicatesNotice'
+import { ContactFilterRow } from './ContactFilterRow'
+import { ContactListMenu } from './ContactListMenu'
+import { ContactNotices } from './ContactNotices'
+import { ContactSearchField } from './ContactSearchField'
+import { formatResultCount } from './formatResultCount'
 
 type ContactListHeaderProps = {
+  state: ContactCriteriaState
   list: ContactListState
   isSelecting: boolean
   onStartSelection: () => void
 }
 
-function formatResultCount(list: ContactListState): string | undefined {
-  const { criteria, contacts, filteredCount, hasMore } = list
+function formatListCount(list: ContactListState, filter: ContactFilter): string | undefined {
+  const { contacts, filteredCount, hasMore } = list
   if (!contacts || filteredCount === undefined) return undefined
-  if (!criteria.searchText.trim()) {
-    return criteria.isArchived
-      ? formatCount(filteredCount, 'archived', 'archived')
-      : formatCount(filteredCount, 'person', 'people')
-  }
-  return hasMore ? `${contacts.length}+ matches` : formatCount(contacts.length, 'match', 'matches')
+  if (!filter.searchText.trim()) return formatResultCount(filteredCount, filter)
+  return hasMore ? `${contacts.length}+ matches` : formatResultCount(contacts.length, filter)
 }
 
-export function ContactListHeader({ list, isSelecting, onStartSelection }: ContactListHeaderProps) {
-  const navigation = useNavigation()
-  const { criteria, updateCriteria } = list
-  const menuActions = [
-    { label: 'Select contacts', icon: ListChecks, onPress: onStartSelection },
-    {
-      label: 'Quick sort',
-      icon: GalleryVerticalEnd,
-      onPress: () => navigation.navigate('QuickSort'),
-    },
-    {
-      label: 'Archive businesses and more',
-      icon: Archive,
-      onPress: () => navigation.navigate('ArchiveGroups'),
-    },
-    { label: 'Manage tags', icon: Tags, onPress: () => navigation.navigate('Tags') },
-    {
-      label: 'Merge duplicates',
-      icon: Merge,
-      onPress: () => navigation.navigate('DuplicateReview'),
-    },
-    { label: 'Import contacts', icon: Download, onPress: () => navigation.navigate('Sources') },
-  ]
-
+export function ContactListHeader(props: ContactListHeaderProps) {
+  const { state, list, isSelecting, onStartSelection } = props
+  const { criteria } = state
   return (
     <View style={styles.header}>
       {!isSelecting && (
         <ScreenTitle
           title="Contacts"
-          detail={formatResultCount(list)}
+          detail={formatListCount(list, criteria)}
           actions={
             <View style={styles.menu}>
-              <ActionMenu
-                title="Contacts"
-                label="Contact list actions"
-                variant="plain"
-                actions={menuActions}
-              />
+              <ContactListMenu onStartSelection={onStartSelection} />
             </View>
           }
         />
       )}
-      <SearchField
-        label="Search names, companies, notes"
-        value={criteria.searchText}
-        onChangeText={(searchText) => updateCriteria({ searchText })}
-      />
-      <ContactFilters criteria={criteria} locations={list.locations} onChange={updateCriteria} />
-      {!isSelecting && !criteria.searchText && !criteria.isArchived && (
-        <>
-          <UnsortedNotice />
-          <DuplicatesNotice />
-          <AllowanceNotice limit="contacts" />
-        </>
-      )}
+      <ContactSearchField state={state} />
+      <ContactFilterRow state={state} />
+      {!isSelecting && !criteria.searchText && !criteria.isArchived && <ContactNotices />}
     </View>
   )
 }

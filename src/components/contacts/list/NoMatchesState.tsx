@@ -1,23 +1,23 @@
 import { useNavigation } from '@react-navigation/native'
 import Archive from 'lucide-react-native/icons/archive'
 import SearchX from 'lucide-react-native/icons/search-x'
+import Tags from 'lucide-react-native/icons/tags'
 
 import { Button } from '@/components/shared/buttons/Button'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { useOverPlanLimitCount } from '@/hooks/billing/useOverPlanLimitCount'
+import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
-import type { ContactCriteria } from '@/services/contacts/listContacts'
+import { useTags } from '@/hooks/contacts/useTags'
+import { NO_FILTERS } from '@/services/contacts/listContacts'
 import { formatCount } from '@/utils/text'
 
-type NoMatchesStateProps = {
-  criteria: ContactCriteria
-  onShowArchived: () => void
-  onClear: () => void
-}
-
 /** Contacts that the free plan holds are not on the device, so the search can continue there. */
-export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesStateProps) {
-  const { searchText } = criteria
+export function NoMatchesState({ state }: { state: ContactCriteriaState }) {
+  const { criteria, updateCriteria } = state
+  const { searchText, tagIds } = criteria
+  const tags = useTags().data
+  const areTagsDeleted = tagIds.length > 0 && tags?.every(({ id }) => !tagIds.includes(id))
   const hasArchivedMatch = useContactSearch({ ...criteria, isArchived: true }, 1).data?.length === 1
   const hasArchivedContact = useContactSearch({ isArchived: true }, 1).data?.length !== 0
   const navigation = useNavigation()
@@ -27,6 +27,23 @@ export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesS
     ? `They may be among the ${formatCount(overPlanLimitCount, 'person', 'people')} waiting.`
     : 'Try fewer words or filters.'
 
+  function clearCriteria() {
+    updateCriteria({ ...NO_FILTERS, searchText: '' })
+    state.setSavedFilterId(null)
+  }
+
+  if (areTagsDeleted) {
+    return (
+      <EmptyState
+        icon={Tags}
+        title="This filter's tag was deleted"
+        message="Choose another tag and update the filter, or delete it."
+      >
+        <Button label="Show everyone" variant="secondary" onPress={clearCriteria} />
+      </EmptyState>
+    )
+  }
+
   if (criteria.isArchived && !hasArchivedContact) {
     return (
       <EmptyState
@@ -34,7 +51,7 @@ export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesS
         title="Nobody is archived"
         message="Archived contacts keep everything, and are never suggested."
       >
-        <Button label="Show everyone" variant="secondary" onPress={onClear} />
+        <Button label="Show everyone" variant="secondary" onPress={clearCriteria} />
       </EmptyState>
     )
   }
@@ -46,7 +63,7 @@ export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesS
           label="Show archived matches"
           variant="secondary"
           icon={Archive}
-          onPress={onShowArchived}
+          onPress={() => updateCriteria({ isArchived: true })}
         />
       )}
       {canSearchOverPlanLimit && (
@@ -56,7 +73,7 @@ export function NoMatchesState({ criteria, onShowArchived, onClear }: NoMatchesS
           onPress={() => navigation.navigate('ActiveContacts', { query: searchText })}
         />
       )}
-      <Button label="Show everyone" variant="secondary" onPress={onClear} />
+      <Button label="Show everyone" variant="secondary" onPress={clearCriteria} />
     </EmptyState>
   )
 }

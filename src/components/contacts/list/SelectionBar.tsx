@@ -6,6 +6,7 @@ import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
+import { useSelectAllContacts } from '@/hooks/contacts/useSelectAllContacts'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
@@ -15,7 +16,7 @@ import {
   setContactsArchived,
   setContactTier,
 } from '@/services/contacts/bulkEdits'
-import { type ContactCriteria, listContactIds } from '@/services/contacts/listContacts'
+import type { ContactCriteria } from '@/services/contacts/listContacts'
 import { eraseContacts } from '@/services/erasure/eraseContacts'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
@@ -27,15 +28,18 @@ import { TierSheet } from './TierSheet'
 type SelectionBarProps = {
   selectedIds: ReadonlySet<string>
   criteria: ContactCriteria
+  /** Puts the actions beside the count instead of below it. */
+  isSingleLine?: boolean
   /** Null leaves selection mode. */
   onChange: (ids: ReadonlySet<string> | null) => void
 }
 
 type BulkEdit = { write: () => Promise<WriteResult | void>; message: string }
 
-export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarProps) {
+export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: SelectionBarProps) {
   const account = useAccount()
   const { isCompact } = useBreakpoint()
+  const selectAll = useSelectAllContacts(criteria, onChange)
   const confirmDeletion = useConfirmContactDeletion()
   const { showSnackbar, showUndo, showError } = useSnackbar()
   const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | 'merge' | null>(null)
@@ -58,10 +62,6 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
     isDisabled: contactIds.length === 0 || edit.isPending,
   } as const
 
-  function selectAll() {
-    listContactIds(account.database, criteria).then((ids) => onChange(new Set(ids)), showError)
-  }
-
   function toggleArchived() {
     edit.mutate({
       write: () => setContactsArchived(account, contactIds, !criteria.isArchived),
@@ -76,6 +76,19 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
       message: `${countText} deleted`,
     })
   }
+
+  const actionButtons = (
+    <ButtonRow>
+      <Button {...buttonProps} label="Set tier" onPress={() => setOpenSheet('tier')} />
+      <Button {...buttonProps} label="Set tag" onPress={() => setOpenSheet('tag')} />
+      <Button
+        {...buttonProps}
+        label={criteria.isArchived ? 'Unarchive' : 'Archive'}
+        onPress={toggleArchived}
+      />
+      <Button {...buttonProps} label="Delete" onPress={deleteSelection} />
+    </ButtonRow>
+  )
 
   return (
     <>
@@ -94,19 +107,11 @@ export function SelectionBar({ selectedIds, criteria, onChange }: SelectionBarPr
               variant="text"
               onPress={selectAll}
             />
+            {isSingleLine && actionButtons}
           </>
         }
       />
-      <ButtonRow>
-        <Button {...buttonProps} label="Set tier" onPress={() => setOpenSheet('tier')} />
-        <Button {...buttonProps} label="Set tag" onPress={() => setOpenSheet('tag')} />
-        <Button
-          {...buttonProps}
-          label={criteria.isArchived ? 'Unarchive' : 'Archive'}
-          onPress={toggleArchived}
-        />
-        <Button {...buttonProps} label="Delete" onPress={deleteSelection} />
-      </ButtonRow>
+      {!isSingleLine && actionButtons}
       {pairIds && openSheet === 'merge' && (
         <MergeSheet
           contactIds={pairIds}

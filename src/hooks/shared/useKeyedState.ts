@@ -1,0 +1,17 @@
+import { useState } from 'react'
+
+/** State that returns to `initialValue` when `key` changes, without remounting the component. */
+export function useKeyedState<Value>(
+  key: string,
+  initialValue: Value,
+): [Value, (value: Value) => void] {
+  const [state, setState] = useState<{ key: string; value: Value } | null>(null)
+  if (state && state.key !== key) setState(null)
+  const value = state?.key === key ? state.value : initialValue
+  return [
+    value,
+    (nextValue) => {
+      if (nextValue !== value) setState({ key, value: nextValue })
+    },
+  ]
+}
