@@ -1,0 +1,169 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { buildContact, buildContactTag, buildTag } from '@test/builders'
+import { addCleanup } from '@test/cleanups'
+import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
+import { type RenderOptions, renderScreen } from '@test/render'
+import { Dimensions } from 'react-native'
+
+import { getRowHeight } from '@/components/contacts/table/columns'
+
+import { ContactsScreen } from './ContactsScreen'
+
+const records = {
+  contacts: [
+    buildContact({ id: 'aisha', name: 'Aisha Rahman', company: 'Zunft', tier: 'top' }),
+    buildContact({ id: 'ben', name: 'Ben Carter', lastTouchAt: '2027-01-11T09:00:00.000Z' }),
+    buildContact({ id: 'cleo', name: 'Cleo Marsh', company: 'Ärzte', nextDueAt: '2025-02-03' }),
+  ],
+  tags: [buildTag({ id: 'client', name: 'Client' })],
+  contactTags: [buildContactTag({ contactId: 'ben', tagId: 'client' })],
+}
+
+const manyContacts = Array.from({ length: 300 }, (_, index) =>
+  buildContact({ name: `Person ${String(index).padStart(3, '0')}` }),
+)
+
+async function renderTable(options: RenderOptions = {}) {
+  const window = Dimensions.get('window')
+  Dimensions.set({ window: { ...window, width: 1280, height: 800, fontScale: 1 } })
+  addCleanup(() => act(() => Dimensions.set({ window })))
+  const result = await renderScreen(ContactsScreen, { name: 'Contacts', records, ...options })
+  await screen.findByRole('button', { name: 'Company' })
+  return result
+}
+
+function listFirstNames() {
+  const names = screen.queryAllByText(/^(Aisha|Ben|Cleo) \w+$/)
+  return names.map((text) => text.props.children.split(' ')[0])
+}
+
+function scrollToRow(rowIndex: number) {
+  const contentOffset = { y: rowIndex * getRowHeight(1) }
+  fireEvent.scroll(screen.getByLabelText('Contacts'), { nativeEvent: { contentOffset } })
+}
+
+async function shiftClick(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }), { nativeEvent: { shiftKey: true } })
+}
+
+describe('rows', () => {
+  it('sorts by the pressed column', async () => {
+    await renderTable()
+    await pressButton('Company')
+    await waitFor(() => expect(listFirstNames()).toEqual(['Cleo', 'Aisha', 'Ben']))
+  })
+
+  it('reverses the order on a second press', async () => {
+    await renderTable()
+    await pressButton('Name')
+    await waitFor(() => expect(listFirstNames()).toEqual(['Cleo', 'Ben', 'Aisha']))
+  })
+
+  it('shows the date of the last touch', async () => {
+    await renderTable()
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen()
+  })
+
+  it('names the month of a due date that is long past', async () => {
+    await renderTable()
+    expect(screen.getByText('Since Feb 2025')).toBeOnTheScreen()
+  })
+
+  it('renders only the rows around the scroll position', async () => {
+    await renderTable({ records: { contacts: manyContacts } })
+    scrollToRow(200)
+    expect(await screen.findByText('Person 200')).toBeOnTheScreen()
+    expect(screen.queryByText('Person 000')).toBeNull()
+  })
+
+  it('counts every match of a search', async () => {
+    await renderTable({ records: { contacts: manyContacts } })
+    fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), 'person')
+    expect(await screen.findByText('300 matches')).toBeOnTheScreen()
+  })
+
+  it('shows the first matches of a search that starts while scrolled', async () => {
+    await renderTable({ records: { contacts: manyContacts } })
+    scrollToRow(200)
+    await screen.findByText('Person 200')
+    fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), '007')
+    expect(await screen.findByText('Person 007')).toBeOnTheScreen()
+  })
+
+  it('closes the side panel', async () => {
+    await renderTable()
+    await pressButton('Ben Carter')
+    await screen.findByRole('heading', { name: 'Ben Carter' })
+    await pressButton('Close contact')
+    expect(screen.queryByRole('heading', { name: 'Ben Carter' })).toBeNull()
+  })
+})
+
+describe('editing in place', () => {
+  it('changes the tier', async () => {
+    await renderTable()
+    await pressButton('Top. Change the tier of Aisha Rahman')
+    await pressByRole('radio', 'Warm')
+    expect(await screen.findByLabelText('Warm. Change the tier of Aisha Rahman')).toBeOnTheScreen()
+  })
+
+  it('undoes a change of tier', async () => {
+    await renderTable()
+    await pressButton('Top. Change the tier of Aisha Rahman')
+    await pressByRole('radio', 'Warm')
+    await screen.findByLabelText('Warm. Change the tier of Aisha Rahman')
+    await pressButton('Undo')
+    expect(await screen.findByLabelText('Top. Change the tier of Aisha Rahman')).toBeOnTheScreen()
+  })
+
+  it('removes a tag', async () => {
+    await renderTable()
+    await pressButton('Client. Change the tags of Ben Carter')
+    await pressByRole('checkbox', 'Client')
+    await screen.findByRole('checkbox', { name: 'Client', checked: false })
+    await pressButton('Close')
+    expect(await screen.findByLabelText('No tags. Change the tags of Ben Carter')).toBeOnTheScreen()
+  })
+
+  it('creates a tag and assigns it', async () => {
+    await renderTable()
+    await pressButton('No tags. Change the tags of Cleo Marsh')
+    fireEvent.changeText(screen.getByLabelText('Find or create a tag'), 'Book club')
+    await pressButton('Create "Book club"')
+    expect(await screen.findByRole('checkbox', { name: 'Book club', checked: true })).toBeChecked()
+  })
+})
+
+describe('selecting', () => {
+  it('selects the range between a click and a shift-click', async () => {
+    await renderTable()
+    await pressByRole('checkbox', 'Select Aisha Rahman')
+    await shiftClick('Cleo Marsh')
+    expect(await screen.findByText('3 selected')).toBeOnTheScreen()
+  })
+
+  it('shrinks the range on a nearer shift-click', async () => {
+    await renderTable()
+    await pressByRole('checkbox', 'Select Aisha Rahman')
+    await shiftClick('Cleo Marsh')
+    await screen.findByText('3 selected')
+    await shiftClick('Ben Carter')
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen()
+  })
+
+  it('includes the rows of a range that were never on screen', async () => {
+    await renderTable({ records: { contacts: manyContacts } })
+    await pressByRole('checkbox', 'Select Person 001')
+    scrollToRow(200)
+    await shiftClick('Person 200')
+    expect(await screen.findByText('200 selected')).toBeOnTheScreen()
+  })
+
+  it('applies a bulk action to all contacts', async () => {
+    await renderTable()
+    await pressByRole('checkbox', 'Select all contacts')
+    await pressButton('Archive')
+    expect(await screen.findByText('3 contacts archived')).toBeOnTheScreen()
+  })
+})
