@@ -162,3 +162,23 @@ test('wins and time away have no serious axe violation @phone', async ({ app, us
   await expect(app.getText('Top clients')).toBeVisible()
   await expectNoSeriousViolations(app, 'the return summary')
 })
+
+test('the table, its editors and the side panel have no serious axe violation', async ({ app }) => {
+  await app.openTab('Contacts')
+  await app.pressButton('Maya Chen')
+  await app.getField('Select Anita Rao').click()
+  await expect(app.getButton('Log touch')).toBeVisible()
+  await expectNoSeriousViolations(app, 'Side panel and selection')
+
+  for (const buttonName of [
+    /Change the tier of Luis/,
+    /Change the tags of Luis/,
+    'Saved filters',
+  ]) {
+    await app.pressButton(buttonName)
+    await expect(app.page.getByRole('dialog')).toBeVisible()
+    await expectNoSeriousViolations(app, String(buttonName))
+    await app.page.keyboard.press('Escape')
+    await expect(app.page.getByRole('dialog')).toBeHidden()
+  }
+})

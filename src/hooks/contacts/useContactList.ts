@@ -17,6 +17,8 @@ export type ContactListState = {
   contacts: ContactSummary[] | undefined
   /** The number of contacts that pass the filters, whatever the search text. */
   filteredCount: number | undefined
+  /** True while `contacts` still belong to earlier criteria or a lower limit. */
+  isStale: boolean
   hasMore: boolean
   loadMore: () => void
   error: Error | null
@@ -36,6 +38,7 @@ export function useContactList(criteria: ContactCriteria): ContactListState {
   return {
     contacts: search.data,
     filteredCount,
+    isStale: search.isPlaceholderData,
     hasMore,
     // Doubling keeps the rows read in total proportional to the distance scrolled.
     loadMore: () => {

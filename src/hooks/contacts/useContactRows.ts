@@ -16,6 +16,8 @@ export type ContactRows = {
   rowCount: number | undefined
   /** Undefined for a row that is not read yet. */
   getContact: (rowIndex: number) => ContactSummary | undefined
+  /** True while the rows still belong to earlier criteria or another scroll position. */
+  isStale: boolean
   error: Error | null
   reload: () => void
 }
@@ -47,6 +49,7 @@ export function useContactRows(
   return {
     rowCount: countRows(),
     getContact: (rowIndex) => page?.contacts[rowIndex - page.offset],
+    isStale: pageQuery.isPlaceholderData,
     error: pageQuery.error,
     reload: () => void pageQuery.refetch(),
   }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, type TextInputProps, View } from 'react-native'
 
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { spacing } from '@/constants/theme'
@@ -15,6 +15,7 @@ import { formatResultCount } from './formatResultCount'
 type ContactListHeaderProps = {
   state: ContactCriteriaState
   list: ContactListState
+  searchFieldProps: TextInputProps
   isSelecting: boolean
   onStartSelection: () => void
 }
@@ -42,7 +43,7 @@ export function ContactListHeader(props: ContactListHeaderProps) {
           }
         />
       )}
-      <ContactSearchField state={state} />
+      <ContactSearchField state={state} fieldProps={props.searchFieldProps} />
       <ContactFilterRow state={state} />
       {!isSelecting && !criteria.searchText && !criteria.isArchived && <ContactNotices />}
     </View>

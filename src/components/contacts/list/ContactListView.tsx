@@ -8,6 +8,7 @@ import { SplitView } from '@/components/shared/layout/SplitView'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
 import { useContactList } from '@/hooks/contacts/useContactList'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 
 import { ContactList } from './ContactList'
 import { ContactListHeader } from './ContactListHeader'
@@ -21,6 +22,13 @@ export function ContactListView({ state, selection, onOpenContact, ...props }: C
   const { selectedIds, setSelectedIds } = selection
   const { isDesktop, isSplit } = useBreakpoint()
   const list = useContactList(criteria)
+  const search = useSearchSelection({
+    searchText: criteria.searchText,
+    // The list shows no cursor, so Enter takes the best match.
+    results: list.contacts?.slice(0, 1),
+    isStale: list.isStale,
+    onPick: ({ id }) => (selectedIds ? selection.toggleContact(id) : onOpenContact(id)),
+  })
   const openContactId = isSplit ? (props.openContactId ?? list.contacts?.[0]?.id) : undefined
   const startSelection = useCallback(() => setSelectedIds(new Set()), [setSelectedIds])
 
@@ -48,6 +56,7 @@ export function ContactListView({ state, selection, onOpenContact, ...props }: C
               <ContactListHeader
                 state={state}
                 list={list}
+                searchFieldProps={search.fieldProps}
                 isSelecting={selectedIds !== null}
                 onStartSelection={startSelection}
               />

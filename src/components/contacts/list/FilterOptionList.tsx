@@ -7,7 +7,10 @@ import { CheckMark } from '@/components/shared/content/CheckMark'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { spacing } from '@/constants/theme'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { filterByText } from '@/services/search/searchText'
+import { resolveTone } from '@/utils/colors'
 import { formatNumber } from '@/utils/text'
 import { toggleValue } from '@/utils/toggleValue'
 
@@ -29,24 +32,36 @@ export function FilterOptionList<Value extends string>(props: FilterOptionListPr
     ({ value }, index) => index < MAX_VISIBLE_OPTION_COUNT || values.includes(value),
   )
   const hiddenCount = matches.length - visibleOptions.length
+  const search = useSearchSelection({
+    searchText,
+    results: searchText ? visibleOptions : [],
+    onPick: ({ value }) => onChange(toggleValue(values, value)),
+  })
+  const cursorIndex = searchText ? search.selectedIndex : undefined
+  const cursorStyle = { backgroundColor: resolveTone(useTheme(), 'primary').background }
 
   return (
     <>
       {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
-        <SearchField label="Search this list" value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          {...search.fieldProps}
+          label="Search this list"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
       )}
       {matches.length === 0 ? (
         <AppText color="textSecondary" role="status">{`Nothing matches "${searchText}".`}</AppText>
       ) : (
         <RowGroup>
-          {visibleOptions.map(({ value, label, count }) => (
+          {visibleOptions.map(({ value, label, count }, index) => (
             <Touchable
               key={value}
               role="checkbox"
               aria-label={label}
               aria-checked={values.includes(value)}
               onPress={() => onChange(toggleValue(values, value))}
-              style={styles.option}
+              style={[styles.option, index === cursorIndex && cursorStyle]}
             >
               <AppText variant="row" style={styles.label}>
                 {label}

@@ -21,6 +21,8 @@ type ContactTableProps = ContactsViewProps & {
   rows: ContactRows
   viewport: TableViewport
   scrollRef: RefObject<ScrollView | null>
+  /** The row that Enter in the search field opens. */
+  searchRowIndex: number | undefined
 }
 
 /** Rows that are rendered above the visible ones. `visibleRowCount` includes some below. */
@@ -35,7 +37,7 @@ function focusGrid(scrollRef: RefObject<ScrollView | null>) {
  * A WAI-ARIA grid. The focus stays on the grid, which names its active cell, because a row leaves
  * the page when it scrolls out of view.
  */
-export function ContactTable({ width, scrollRef, ...props }: ContactTableProps) {
+export function ContactTable({ width, scrollRef, searchRowIndex, ...props }: ContactTableProps) {
   const { state, selection, rows, viewport, openContactId } = props
   const { sortKey, isDescending } = state.criteria
   const { rowHeight, firstRowIndex, visibleRowCount } = viewport
@@ -84,7 +86,8 @@ export function ContactTable({ width, scrollRef, ...props }: ContactTableProps) 
   const selectedCount = selection.selectedIds?.size ?? 0
   const isAllSelected = selectedCount >= rowCount && renderedRows.every((row) => row.isSelected)
   const isActiveCellRendered = renderedRows.some((row) => row.rowIndex === activeCell.rowIndex)
-  const highlightedCell = hasFocus || editedCell ? activeCell : undefined
+  const searchCell = { rowIndex: searchRowIndex, columnKey: 'name' } as const
+  const highlightedCell = hasFocus || editedCell ? activeCell : searchCell
   const Editor = editedCell?.columnKey === 'tier' ? TierEditor : TagsEditor
 
   return (
@@ -128,7 +131,7 @@ export function ContactTable({ width, scrollRef, ...props }: ContactTableProps) 
               context={context}
               isOpen={row.contact.id === openContactId}
               activeColumnKey={
-                row.rowIndex === highlightedCell?.rowIndex ? highlightedCell.columnKey : undefined
+                row.rowIndex === highlightedCell.rowIndex ? highlightedCell.columnKey : undefined
               }
             />
           ))}

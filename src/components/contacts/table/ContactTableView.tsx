@@ -9,6 +9,7 @@ import { ShortcutHints } from '@/components/shared/content/ShortcutHints'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { layout, radii, spacing } from '@/constants/theme'
 import { useContactRows } from '@/hooks/contacts/useContactRows'
+import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import { useTheme } from '@/hooks/shared/useTheme'
 
 import { ContactSidePanel, SIDE_PANEL_WIDTH } from './ContactSidePanel'
@@ -19,6 +20,8 @@ import { useTableViewport } from './useTableViewport'
 
 const GUTTER = spacing.lg
 const PANEL_GAP = spacing.md
+/** The arrow keys in the search field reach this many rows, which are on screen without scrolling. */
+const PICKABLE_ROW_COUNT = 10
 
 const KEY_HINTS = (
   <ShortcutHints
@@ -28,6 +31,7 @@ const KEY_HINTS = (
       { keys: 'Space', label: 'Select' },
       { keys: 'Shift', label: 'Select a range' },
       { keys: 'Esc', label: 'Close' },
+      { keys: 'Z', label: 'Undo' },
     ]}
   />
 )
@@ -42,6 +46,14 @@ export function ContactTableView(props: ContactsViewProps) {
   const scrollRef = useRef<ScrollView>(null)
   const viewport = useTableViewport(scrollRef, JSON.stringify(criteria))
   const rows = useContactRows(criteria, viewport.firstRowIndex, viewport.visibleRowCount)
+  const search = useSearchSelection({
+    searchText: criteria.searchText,
+    results: Array.from({ length: PICKABLE_ROW_COUNT }).flatMap(
+      (_, rowIndex) => rows.getContact(rowIndex) ?? [],
+    ),
+    isStale: rows.isStale,
+    onPick: ({ id }) => props.onOpenContact(id),
+  })
   // Computed, because a measured width would arrive a frame after the panel.
   const contentWidth = useWindowDimensions().width - layout.sidebarWidth - 2 * GUTTER
   const tableWidth = contentWidth - (openContactId ? SIDE_PANEL_WIDTH + PANEL_GAP : 0)
@@ -57,6 +69,7 @@ export function ContactTableView(props: ContactsViewProps) {
         rows={rows}
         viewport={viewport}
         scrollRef={scrollRef}
+        searchRowIndex={criteria.searchText.trim() ? search.selectedIndex : undefined}
       />
     )
   }
@@ -72,7 +85,7 @@ export function ContactTableView(props: ContactsViewProps) {
         },
       ]}
     >
-      <TableToolbar state={state} rowCount={rows.rowCount} />
+      <TableToolbar state={state} rowCount={rows.rowCount} searchFieldProps={search.fieldProps} />
       <View style={styles.body}>
         <View
           style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.outline }]}

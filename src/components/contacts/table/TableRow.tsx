@@ -8,7 +8,7 @@ import { resolveTone } from '@/utils/colors'
 import { isContactDue } from '@/utils/contacts/dueLabels'
 import { pickWebProps } from '@/utils/webProps'
 
-import { formatLastTouch, formatNextDue } from './cellLabels'
+import { formatLastTouch, formatNextDue, formatShortLocation } from './cellLabels'
 import { type Column, type ColumnKey, getCellId, getColumnStyle } from './columns'
 import { CellText, NameButton, TagsButton, TierButton } from './TableCellContent'
 import { TableCheckbox } from './TableCheckbox'
@@ -82,10 +82,12 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
         const color = isContactDue(contact, today) ? 'accentText' : undefined
         return <CellText text={formatNextDue(contact, today)} color={color} />
       }
-      default:
-        return (
-          <CellText text={contact[key]} color={key === 'company' ? 'textPrimary' : undefined} />
-        )
+      case 'company':
+        return <CellText text={contact.company} color="textPrimary" />
+      case 'title':
+        return <CellText text={contact.title} />
+      case 'location':
+        return <CellText text={formatShortLocation(contact)} />
     }
   }
 

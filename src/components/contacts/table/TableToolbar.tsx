@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, type TextInputProps, View } from 'react-native'
 
 import { ContactFilters } from '@/components/contacts/list/ContactFilters'
 import { ContactListMenu } from '@/components/contacts/list/ContactListMenu'
@@ -9,9 +9,13 @@ import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
 import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 
-type TableToolbarProps = { state: ContactCriteriaState; rowCount: number | undefined }
+type TableToolbarProps = {
+  state: ContactCriteriaState
+  rowCount: number | undefined
+  searchFieldProps: TextInputProps
+}
 
-export function TableToolbar({ state, rowCount }: TableToolbarProps) {
+export function TableToolbar({ state, rowCount, searchFieldProps }: TableToolbarProps) {
   return (
     <>
       <View style={styles.titleRow}>
@@ -28,7 +32,7 @@ export function TableToolbar({ state, rowCount }: TableToolbarProps) {
       </View>
       <View style={styles.wrappingRow}>
         <View style={styles.search}>
-          <ContactSearchField state={state} />
+          <ContactSearchField state={state} fieldProps={searchFieldProps} />
         </View>
         <ContactFilters state={state} />
       </View>

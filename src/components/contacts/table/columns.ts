@@ -13,16 +13,16 @@ export type Column = {
   flexGrow: number
 }
 
-const POINTER_ROW_HEIGHT = 31
+const POINTER_ROW_HEIGHT = 30
 
 export const COLUMNS: readonly Column[] = [
   { key: 'selection', label: 'Select', minWidth: Platform.OS === 'web' ? 34 : 44, flexGrow: 0 },
   { key: 'name', label: SORT_LABELS.name, minWidth: 156, flexGrow: 3 },
   { key: 'company', label: SORT_LABELS.company, minWidth: 98, flexGrow: 3 },
   { key: 'title', label: SORT_LABELS.title, minWidth: 86, flexGrow: 3 },
-  { key: 'location', label: SORT_LABELS.location, minWidth: 96, flexGrow: 1 },
+  { key: 'location', label: SORT_LABELS.location, minWidth: 96, flexGrow: 2 },
   { key: 'tier', label: SORT_LABELS.tier, minWidth: 68, flexGrow: 0 },
-  { key: 'tags', label: 'Tags', minWidth: 88, flexGrow: 3 },
+  { key: 'tags', label: 'Tags', minWidth: 88, flexGrow: 2 },
   { key: 'lastTouch', label: SORT_LABELS.lastTouch, minWidth: 108, flexGrow: 0 },
   { key: 'dueDate', label: SORT_LABELS.dueDate, minWidth: 118, flexGrow: 0 },
 ]
