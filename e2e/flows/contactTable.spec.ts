@@ -143,6 +143,7 @@ test('a filter that is saved offline reaches another device @phone', async ({
   await app.pressButton('Show contacts')
   await app.pressButton('Saved filters')
   await app.pressButton('Save this filter')
+  await expect(app.getField('Filter name')).toBeFocused()
   await app.getField('Filter name').fill('Warm people')
   await app.pressButton('Save filter')
   await expect(app.getButton('Saved filters: Warm people')).toBeVisible()

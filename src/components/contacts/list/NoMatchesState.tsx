@@ -37,7 +37,7 @@ export function NoMatchesState({ state }: { state: ContactCriteriaState }) {
       <EmptyState
         icon={Tags}
         title="This filter's tag was deleted"
-        message="Choose another tag and update the filter, or delete it."
+        message="Choose another tag, or delete the filter."
       >
         <Button label="Show everyone" variant="secondary" onPress={clearCriteria} />
       </EmptyState>

@@ -58,7 +58,11 @@ export function SaveFilterActions(props: SaveFilterActionsProps) {
         />
       )}
       {savedFilterCount < MAX_SAVED_FILTER_COUNT ? (
-        <Button label="Save this filter" hasArrow onPress={props.onSaveNew} />
+        <Button
+          label={savedFilter ? 'Save as a new filter' : 'Save this filter'}
+          hasArrow
+          onPress={props.onSaveNew}
+        />
       ) : (
         renderHint(`You can keep ${MAX_SAVED_FILTER_COUNT} filters. Delete one to save another.`)
       )}

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { Sheet } from '@/components/shared/overlays/Sheet'
 import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import { useSavedFilters } from '@/hooks/contacts/useSavedFilters'
+import { useSheetTransition } from '@/hooks/shared/useSheetTransition'
 import { DEFAULT_CRITERIA } from '@/services/contacts/listContacts'
 import { areFiltersEqual, pickFilterFields } from '@/services/contacts/savedFilters'
 import type { SavedFilter } from '@/types/contacts'
@@ -27,6 +28,7 @@ export function SavedFiltersChip({ state }: { state: ContactCriteriaState }) {
   const isEdited = savedFilter !== undefined && !areFiltersEqual(criteria, savedFilter)
   const appliedLabel = savedFilter && `${savedFilter.name}${isEdited ? ' (edited)' : ''}`
   const closeSheet = () => setIsOpen(false)
+  const { sheetKey, closeAndRun } = useSheetTransition(closeSheet)
 
   function applyFilter(filter: SavedFilter) {
     updateCriteria(pickFilterFields(filter))
@@ -35,8 +37,7 @@ export function SavedFiltersChip({ state }: { state: ContactCriteriaState }) {
   }
 
   function openForm(filter?: SavedFilter) {
-    closeSheet()
-    setForm({ isVisible: true, savedFilter: filter })
+    closeAndRun(() => setForm({ isVisible: true, savedFilter: filter }))
   }
 
   return (
@@ -49,6 +50,7 @@ export function SavedFiltersChip({ state }: { state: ContactCriteriaState }) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet
+        key={sheetKey}
         isVisible={isOpen}
         title="Saved filters"
         onClose={closeSheet}

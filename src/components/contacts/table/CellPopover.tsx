@@ -43,7 +43,9 @@ function moveFocus(event: KeyboardEvent<HTMLElement>) {
 
 /** A small dialog below a table cell, or above it near the bottom of the window. */
 export function CellPopover({ label, anchorRef, onClose, children }: CellPopoverProps) {
-  const { colors } = useTheme()
+  const { colors, isDark } = useTheme()
+  // A shadow alone does not show on the dark table.
+  const backgroundColor = isDark ? colors.surfaceMuted : colors.surface
   const window = useWindowDimensions()
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null)
 
@@ -64,11 +66,7 @@ export function CellPopover({ label, anchorRef, onClose, children }: CellPopover
       <View
         // In the capture phase, because react-native-web's TextInput stops keydown from bubbling.
         {...pickWebProps({ onKeyDownCapture: moveFocus })}
-        style={[
-          styles.popover,
-          { backgroundColor: colors.surface, borderColor: colors.outline },
-          getPosition(),
-        ]}
+        style={[styles.popover, { backgroundColor, borderColor: colors.outline }, getPosition()]}
       >
         {children}
       </View>

@@ -6,6 +6,7 @@ import type { ContactRows } from '@/hooks/contacts/useContactRows'
 import { useTags } from '@/hooks/contacts/useTags'
 import { useStableCallback } from '@/hooks/shared/useStableCallback'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
+import type { SortKey } from '@/services/contacts/contactOrder'
 import { pickWebProps } from '@/utils/webProps'
 
 import { fitColumns, getCellId } from './columns'
@@ -29,6 +30,10 @@ type ContactTableProps = ContactsViewProps & {
 const OVERSCAN_ROW_COUNT = 5
 const MIN_WIDTH_FOR_TWO_PILLS = 1300
 
+function useColumns(width: number, sortKey: SortKey) {
+  return useMemo(() => fitColumns(width, sortKey), [width, sortKey])
+}
+
 function focusGrid(scrollRef: RefObject<ScrollView | null>) {
   scrollRef.current?.getNativeScrollRef()?.focus()
 }
@@ -39,10 +44,10 @@ function focusGrid(scrollRef: RefObject<ScrollView | null>) {
  */
 export function ContactTable({ width, scrollRef, searchRowIndex, ...props }: ContactTableProps) {
   const { state, selection, rows, viewport, openContactId } = props
-  const { sortKey, isDescending } = state.criteria
+  const { criteria } = state
   const { rowHeight, firstRowIndex, visibleRowCount } = viewport
   const rowCount = rows.rowCount ?? 0
-  const columns = useMemo(() => fitColumns(width, sortKey), [width, sortKey])
+  const columns = useColumns(width, criteria.sortKey)
   const navigation = useTableNavigation({ ...props, columns })
   const { activeCell, editedCell } = navigation
   const [hasFocus, setHasFocus] = useState(false)
@@ -116,8 +121,8 @@ export function ContactTable({ width, scrollRef, searchRowIndex, ...props }: Con
         <TableHeaderRow
           columns={columns}
           height={rowHeight}
-          sortKey={sortKey}
-          isDescending={isDescending}
+          sortKey={criteria.sortKey}
+          isDescending={criteria.isDescending}
           isAllSelected={selectedCount > 0 && (isAllSelected || 'mixed')}
           onToggleAll={toggleAll}
           onSort={state.updateCriteria}
