@@ -160,6 +160,16 @@ describe('selecting', () => {
     expect(await screen.findByText('200 selected')).toBeOnTheScreen()
   })
 
+  it('shows the first rows when Undo refills a table that was scrolled', async () => {
+    await renderTable({ records: { contacts: manyContacts } })
+    scrollToRow(200)
+    await pressByRole('checkbox', 'Select all contacts')
+    await pressButton('Archive')
+    await screen.findByText('Nobody matches')
+    await pressButton('Undo')
+    expect(await screen.findByText('Person 000')).toBeOnTheScreen()
+  })
+
   it('applies a bulk action to all contacts', async () => {
     await renderTable()
     await pressByRole('checkbox', 'Select all contacts')

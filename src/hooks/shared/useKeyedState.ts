@@ -7,11 +7,12 @@ export function useKeyedState<Value>(
 ): [Value, (value: Value) => void] {
   const [state, setState] = useState<{ key: string; value: Value } | null>(null)
   if (state && state.key !== key) setState(null)
-  const value = state?.key === key ? state.value : initialValue
-  return [
-    value,
-    (nextValue) => {
-      if (nextValue !== value) setState({ key, value: nextValue })
-    },
-  ]
+
+  function setValue(value: Value) {
+    setState((current) =>
+      current?.key === key && current.value === value ? current : { key, value },
+    )
+  }
+
+  return [state?.key === key ? state.value : initialValue, setValue]
 }

@@ -45,7 +45,7 @@ function focusGrid(scrollRef: RefObject<ScrollView | null>) {
 export function ContactTable({ width, scrollRef, searchRowIndex, ...props }: ContactTableProps) {
   const { state, selection, rows, viewport, openContactId } = props
   const { criteria } = state
-  const { rowHeight, firstRowIndex, visibleRowCount } = viewport
+  const { rowHeight, firstRowIndex, visibleRowCount, scrollToTop } = viewport
   const rowCount = rows.rowCount ?? 0
   const columns = useColumns(width, criteria.sortKey)
   const navigation = useTableNavigation({ ...props, columns })
@@ -74,6 +74,9 @@ export function ContactTable({ width, scrollRef, searchRowIndex, ...props }: Con
     }),
     [columns, rowHeight, tags, maxPillCount, today, timezone, onPressCell],
   )
+
+  // An empty state replaces the table, whose next scroll view starts at the top.
+  useEffect(() => scrollToTop, [scrollToTop])
 
   useEffect(() => {
     if (editedCell) return () => focusGrid(scrollRef)

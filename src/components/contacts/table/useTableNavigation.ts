@@ -53,6 +53,7 @@ export function useTableNavigation(options: TableNavigationOptions) {
 
   function pressCell(cell: CellPosition, event?: GestureResponderEvent) {
     const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as ModifierKeys
+    // Before any click or key, a range has no earlier row to start from.
     const startIndex = chosenCell === FIRST_CELL ? cell.rowIndex : activeCell.rowIndex
     setChosenCell(cell)
     if (shiftKey) extendRange(startIndex, cell.rowIndex)

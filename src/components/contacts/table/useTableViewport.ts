@@ -3,6 +3,7 @@ import { type RefObject, useEffect, useRef } from 'react'
 import { type ScrollView, type ScrollViewProps, useWindowDimensions } from 'react-native'
 
 import { useKeyedState } from '@/hooks/shared/useKeyedState'
+import { useStableCallback } from '@/hooks/shared/useStableCallback'
 
 import { getRowHeight } from './columns'
 
@@ -14,6 +15,7 @@ export type TableViewport = {
   /** The number of whole rows below the header. */
   countPageRows: () => number
   revealRow: (rowIndex: number) => void
+  scrollToTop: () => void
   scrollProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout'>
 }
 
@@ -28,20 +30,22 @@ export function useTableViewport(
   const bodyRef = useRef({ top: 0, height })
   useScrollToTop(scrollRef)
 
-  useEffect(() => {
+  function scrollTo(top: number) {
     // Scrolling forces a layout, which would delay every search keystroke.
-    if (bodyRef.current.top > 0) scrollRef.current?.scrollTo({ y: 0, animated: false })
-  }, [criteriaKey, scrollRef])
+    if (top === bodyRef.current.top) return
+    bodyRef.current.top = top
+    setFirstRowIndex(Math.floor(top / rowHeight))
+    scrollRef.current?.scrollTo({ y: top, animated: false })
+  }
 
   function revealRow(rowIndex: number) {
     const body = bodyRef.current
     const rowTop = rowIndex * rowHeight
-    const top = Math.min(rowTop, Math.max(body.top, rowTop + rowHeight - body.height))
-    if (top === body.top) return
-    body.top = top
-    setFirstRowIndex(Math.floor(top / rowHeight))
-    scrollRef.current?.scrollTo({ y: top, animated: false })
+    scrollTo(Math.min(rowTop, Math.max(body.top, rowTop + rowHeight - body.height)))
   }
+
+  const scrollToTop = useStableCallback(() => scrollTo(0))
+  useEffect(scrollToTop, [criteriaKey, scrollToTop])
 
   return {
     rowHeight,
@@ -49,6 +53,7 @@ export function useTableViewport(
     visibleRowCount: Math.ceil(height / rowHeight),
     countPageRows: () => Math.floor(bodyRef.current.height / rowHeight),
     revealRow,
+    scrollToTop,
     scrollProps: {
       onScroll({ nativeEvent }) {
         bodyRef.current.top = Math.max(0, nativeEvent.contentOffset.y)
