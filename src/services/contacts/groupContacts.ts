@@ -1,11 +1,13 @@
 import { countDaysBetween } from '@/utils/time/dates'
 
-import { SORT_LABELS } from './contactOrder'
-import type { ContactCriteria, ContactSummary } from './listContacts'
+import { SORT_LABELS, type SortKey } from './contactOrder'
+import type { ContactSummary } from './listContacts'
 
 export type ContactListItem =
   | { kind: 'heading'; key: string; label: string }
   | { kind: 'contact'; key: string; contact: ContactSummary; isFirst: boolean; isLast: boolean }
+
+type Grouping = { sortKey: SortKey; isSearch: boolean }
 
 const DAYS_PER_WEEK = 7
 
@@ -22,20 +24,20 @@ function getDueLabel({ isCadenceDeferred, nextDueAt }: ContactSummary, today: st
   return countDaysBetween(today, nextDueAt) <= DAYS_PER_WEEK ? 'Next 7 days' : 'Later'
 }
 
-function getGroupLabel(contact: ContactSummary, criteria: ContactCriteria, today: string): string {
-  if (criteria.sortKey === 'dueDate' && contact.isArchived) return 'Archived'
-  if (criteria.sortKey === 'dueDate') return getDueLabel(contact, today)
-  if (criteria.sortKey !== 'name') return `By ${SORT_LABELS[criteria.sortKey].toLowerCase()}`
-  return criteria.searchText.trim() ? 'Matches' : getInitialLabel(contact)
+function getGroupLabel(contact: ContactSummary, grouping: Grouping, today: string): string {
+  if (grouping.sortKey === 'dueDate' && contact.isArchived) return 'Archived'
+  if (grouping.sortKey === 'dueDate') return getDueLabel(contact, today)
+  if (grouping.sortKey !== 'name') return `By ${SORT_LABELS[grouping.sortKey].toLowerCase()}`
+  return grouping.isSearch ? 'Matches' : getInitialLabel(contact)
 }
 
 /** Inserts a heading before each run of contacts with the same initial or due period. */
 export function groupContacts(
   contacts: readonly ContactSummary[],
-  criteria: ContactCriteria,
+  grouping: Grouping,
   today: string,
 ): ContactListItem[] {
-  const labels = contacts.map((contact) => getGroupLabel(contact, criteria, today))
+  const labels = contacts.map((contact) => getGroupLabel(contact, grouping, today))
   return contacts.flatMap((contact, index): ContactListItem[] => {
     const label = labels[index] ?? ''
     const isFirst = label !== labels[index - 1]

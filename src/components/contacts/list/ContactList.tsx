@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, useMemo } from 'react'
+import { type ReactElement, useCallback, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { RowGroupItem } from '@/components/shared/content/RowGroup'
@@ -26,39 +26,49 @@ type ContactListProps = {
   emptyState: ReactElement
 }
 
+/** FlashList's default on a phone. In a browser it is 500, and a search renders all those rows. */
+const DRAW_DISTANCE = 250
+
 export function ContactList({ criteria, list, selection, ...props }: ContactListProps) {
+  const { openContactId, onOpenContact } = props
   const { contacts } = list
   const { selectedIds, toggleContact } = selection
   const today = useToday()
   const padding = useScreenPadding()
   const listRef = useTabListRef<ContactListItem>()
+  const { sortKey } = criteria
+  const isSearch = criteria.searchText.trim() !== ''
+  // Neither this nor `renderItem` changes on a keystroke, so the rows render only with its results.
   const items = useMemo(
-    () => groupContacts(contacts ?? [], criteria, today),
-    [contacts, criteria, today],
+    () => groupContacts(contacts ?? [], { sortKey, isSearch }, today),
+    [contacts, sortKey, isSearch, today],
   )
 
-  function renderItem({ item }: { item: ContactListItem }) {
-    if (item.kind === 'heading') {
+  const renderItem = useCallback(
+    ({ item }: { item: ContactListItem }) => {
+      if (item.kind === 'heading') {
+        return (
+          <View style={styles.heading}>
+            <SectionLabel>{item.label}</SectionLabel>
+          </View>
+        )
+      }
+      const { id } = item.contact
       return (
-        <View style={styles.heading}>
-          <SectionLabel>{item.label}</SectionLabel>
-        </View>
+        <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
+          <ContactRow
+            contact={item.contact}
+            today={today}
+            isSelecting={selectedIds !== null}
+            isSelected={selectedIds ? selectedIds.has(id) : id === openContactId}
+            onPress={selectedIds ? toggleContact : onOpenContact}
+            onLongPress={toggleContact}
+          />
+        </RowGroupItem>
       )
-    }
-    const { id } = item.contact
-    return (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <ContactRow
-          contact={item.contact}
-          today={today}
-          isSelecting={selectedIds !== null}
-          isSelected={selectedIds ? selectedIds.has(id) : id === props.openContactId}
-          onPress={selectedIds ? toggleContact : props.onOpenContact}
-          onLongPress={toggleContact}
-        />
-      </RowGroupItem>
-    )
-  }
+    },
+    [today, selectedIds, openContactId, onOpenContact, toggleContact],
+  )
 
   return (
     <FlashList
@@ -71,6 +81,7 @@ export function ContactList({ criteria, list, selection, ...props }: ContactList
       ListEmptyComponent={<View style={styles.empty}>{props.emptyState}</View>}
       onEndReached={list.loadMore}
       onEndReachedThreshold={2}
+      drawDistance={DRAW_DISTANCE}
       // Anchoring on a row would scroll the search field away when the results change.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
