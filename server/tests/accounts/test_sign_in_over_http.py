@@ -80,6 +80,15 @@ def test_only_an_unknown_address_is_reported_as_invalid(
     assert (response.status_code, response.json()["code"]) == expected_error
 
 
+def test_unacknowledged_emails_count_towards_the_limit(http_client, use_relay, smtp_server):
+    use_relay(smtp_server.port)
+    smtp_server.handler.is_acknowledging = False
+
+    statuses = [request_code(http_client).status_code for _ in range(6)]
+
+    assert statuses == [503] * 5 + [429]
+
+
 @pytest.mark.parametrize(
     ("forwarded_for", "expected_status"),
     [

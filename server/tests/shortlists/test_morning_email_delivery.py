@@ -67,6 +67,15 @@ def test_permanent_refusal_is_not_retried(context, inbox, recipients, stage, rep
     assert (len(inbox.attempted_recipients), len(inbox.messages)) == (3, 2)
 
 
+def test_unacknowledged_email_is_not_sent_twice(context, inbox, recipients):
+    inbox.is_acknowledging = False
+
+    run_job(context, "morning-email")
+    run_job(context, "morning-email")
+
+    assert sorted(message["To"] for message in inbox.messages) == sorted(recipients)
+
+
 def test_fault_of_the_relay_ends_the_run(context, inbox, recipients):
     refuse_all(inbox, recipients, "RCPT", "554 5.7.1 Relay access denied")
 

@@ -11,6 +11,7 @@ class SmtpInbox:
         self.messages = []
         self.attempted_recipients = []
         self.replies = {}
+        self.is_acknowledging = True
 
     async def handle_MAIL(self, server, session, envelope, address, options):  # noqa: N802
         if reply := self.replies.get(("MAIL", address)):
@@ -29,4 +30,6 @@ class SmtpInbox:
         if reply := self.replies.get(("DATA", envelope.rcpt_tos[0])):
             return reply
         self.messages.append(message_from_bytes(envelope.content))
+        if not self.is_acknowledging:
+            server.transport.close()
         return "250 OK"

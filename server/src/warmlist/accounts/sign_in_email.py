@@ -6,7 +6,12 @@ from sqlmodel import Session
 
 from warmlist.accounts.sign_in_codes import IssuedCodes, delete_unsent_codes, issue_sign_in_codes
 from warmlist.core.context import AppContext
-from warmlist.core.mail import Mail, MailUnavailableError, RecipientRefusedError
+from warmlist.core.mail import (
+    DeliveryUnconfirmedError,
+    Mail,
+    MailUnavailableError,
+    RecipientRefusedError,
+)
 
 T = TypeVar("T")
 
@@ -20,6 +25,9 @@ async def send_sign_in_email(context: AppContext, email: str, client_key: str) -
         await context.services.mailer.send_mail(
             _compose_sign_in_email(context.settings.mail_from, email, codes)
         )
+    except DeliveryUnconfirmedError:
+        # The email may arrive, so its codes stay valid and it counts towards the limits.
+        raise
     except (MailUnavailableError, RecipientRefusedError):
         await _run_transaction(context, lambda session: delete_unsent_codes(session, codes))
         raise

@@ -8,7 +8,7 @@ from warmlist.core.errors import InvalidInputError, UnavailableError
 
 
 class MailUnavailableError(UnavailableError):
-    """The message was not sent, and nothing shows that the recipient's address is wrong."""
+    """The relay did not accept the message, and nothing shows that the address is wrong."""
 
     code = "mail_unavailable"
 
@@ -23,6 +23,10 @@ class MessageDeferredError(MailUnavailableError):
 
 class MessageRejectedError(MailUnavailableError):
     """The relay refuses this message permanently, for a cause that its reply does not identify."""
+
+
+class DeliveryUnconfirmedError(MailUnavailableError):
+    """The relay did not answer DATA, so it may deliver the message all the same."""
 
 
 class RecipientRefusedError(InvalidInputError):

@@ -7,7 +7,7 @@ from urllib.parse import unquote
 import aiosmtplib
 from pydantic import AnyUrl
 
-from warmlist.core.mail import Mail
+from warmlist.core.mail import DeliveryUnconfirmedError, Mail, MessageRejectedError
 from warmlist.core.smtp_failures import classify_smtp_failure
 
 # RFC 5322's maximum. At the default of 78, a long URL in a header becomes RFC 2047 encoded
@@ -21,27 +21,42 @@ class SmtpMailer:
     timeout_seconds: float = 10
 
     async def send_mail(self, mail: Mail) -> None:
+        sender_address = parseaddr(mail.sender)[1]
+        try:
+            async with self._create_client() as client:
+                await _submit_message(client, mail, sender_address)
+        except (aiosmtplib.SMTPException, OSError) as error:
+            raise classify_smtp_failure(error, sender_address) from error
+
+    def _create_client(self) -> aiosmtplib.SMTP:
         url = self.smtp_url
         is_implicit_tls = url.scheme == "smtps"
-        sender_address = parseaddr(mail.sender)[1]
-        is_utf8_required = not (sender_address + mail.recipient).isascii()
-        try:
-            await aiosmtplib.send(
-                _encode_message(mail, sender_address, is_utf8_required=is_utf8_required),
-                sender=sender_address,
-                recipients=[mail.recipient],
-                mail_options=["SMTPUTF8"] if is_utf8_required else [],
-                hostname=url.host,
-                port=url.port,
-                username=unquote(url.username) if url.username else None,
-                password=unquote(url.password) if url.password else None,
-                use_tls=is_implicit_tls,
-                # Credentials require STARTTLS; `None` uses it whenever the server offers it.
-                start_tls=True if url.password and not is_implicit_tls else None,
-                timeout=self.timeout_seconds,
-            )
-        except (aiosmtplib.SMTPException, OSError) as error:
-            raise classify_smtp_failure(error, sender_address, mail.recipient) from error
+        return aiosmtplib.SMTP(
+            hostname=url.host,
+            port=url.port,
+            username=unquote(url.username) if url.username else None,
+            password=unquote(url.password) if url.password else None,
+            use_tls=is_implicit_tls,
+            # Credentials require STARTTLS; `None` uses it whenever the server offers it.
+            start_tls=True if url.password and not is_implicit_tls else None,
+            timeout=self.timeout_seconds,
+        )
+
+
+async def _submit_message(client: aiosmtplib.SMTP, mail: Mail, sender_address: str) -> None:
+    is_utf8_required = not (sender_address + mail.recipient).isascii()
+    if is_utf8_required:
+        await client.ehlo()
+        if not client.supports_extension("smtputf8"):
+            raise MessageRejectedError("an address requires SMTPUTF8, which the relay lacks")
+    content = _encode_message(mail, sender_address, is_utf8_required=is_utf8_required)
+    options = ["SMTPUTF8"] if is_utf8_required else []
+    await client.mail(sender_address, options=options, encoding="utf-8")
+    await client.rcpt(mail.recipient, encoding="utf-8")
+    try:
+        await client.data(content)
+    except OSError as error:
+        raise DeliveryUnconfirmedError(f"no SMTP reply to DATA: {type(error).__name__}") from error
 
 
 def _encode_message(mail: Mail, sender_address: str, *, is_utf8_required: bool) -> bytes:

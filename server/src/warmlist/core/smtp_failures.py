@@ -39,13 +39,11 @@ RECIPIENT_FAULT_TEXT = re.compile(
 ADDRESS = re.compile(r"[^\s<>,]+@[^\s<>,]+")
 
 
-def classify_smtp_failure(error: Exception, sender: str, recipient: str) -> ApiError:
-    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return _classify_reply("RCPT", error.recipients[0], sender)
+def classify_smtp_failure(error: Exception, sender: str) -> ApiError:
+    if isinstance(error, aiosmtplib.SMTPRecipientRefused):
+        return _classify_reply("RCPT", error, sender)
     if isinstance(error, aiosmtplib.SMTPDataError):
         return _classify_reply("DATA", error, sender)
-    if isinstance(error, aiosmtplib.SMTPNotSupported) and not recipient.isascii():
-        return MessageRejectedError("the recipient requires SMTPUTF8, which the relay lacks")
     # Nothing before RCPT depends on the recipient.
     code = f" {error.code}" if isinstance(error, aiosmtplib.SMTPResponseException) else ""
     return RelayFailedError(f"SMTP delivery failed: {type(error).__name__}{code}")

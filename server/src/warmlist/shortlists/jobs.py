@@ -8,6 +8,7 @@ from sqlmodel import Session, col, func, select, update
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
 from warmlist.core.mail import (
+    DeliveryUnconfirmedError,
     MessageDeferredError,
     MessageRejectedError,
     RecipientRefusedError,
@@ -67,6 +68,8 @@ def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
         asyncio.run(context.services.mailer.send_mail(email))
     except (RecipientRefusedError, MessageRejectedError) as error:
         logger.warning("morning_email_refused", user_id=str(user.id), message=error.message)
+    except DeliveryUnconfirmedError as error:
+        logger.warning("morning_email_unconfirmed", user_id=str(user.id), message=error.message)
     except MessageDeferredError as error:
         logger.warning("morning_email_deferred", user_id=str(user.id), message=error.message)
         _requeue_email(context, shortlist.id)
