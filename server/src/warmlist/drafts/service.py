@@ -116,7 +116,7 @@ def _record_content(draft: Draft, content: DraftContent, records: DraftRecords) 
     ]
     draft.purpose, draft.topic = content.purpose, content.topic
     draft.introduction_step = content.introduction_step
-    draft.facts = [fact.model_dump(mode="json") for fact in facts]
+    draft.facts = [fact.model_dump(mode="json", by_alias=True) for fact in facts]
     draft.based_on = [fact.label for fact in facts if fact.is_used]
     if records.signal and content.list_used_facts(FactKind.SIGNAL):
         draft.signal_id = records.signal.id

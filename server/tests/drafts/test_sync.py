@@ -1,0 +1,11 @@
+from tests.drafts.helpers import add_follow_up, create_draft
+
+
+def test_pulled_draft_equals_the_response_that_created_it(account):
+    contact_id = account.create_contact()["id"]
+    follow_up_id = add_follow_up(account, contact_id, "Send the proposal")
+
+    draft = create_draft(account, contact_id, followUpId=follow_up_id)
+
+    assert draft["facts"][0]["isUsed"] is True
+    assert account.get_record("drafts", draft["id"]) == draft
