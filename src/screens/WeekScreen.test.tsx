@@ -38,7 +38,7 @@ it('offers an import to an account without contacts', async () => {
   expect(getCurrentRoute()?.name).toBe('Sources')
 })
 
-it('shows no percentage before any key person is contacted', async () => {
+it('shows no percentage while nobody is on cadence', async () => {
   await renderWeek({ contacts: [{ ...MAYA, tier: 'top' }] })
 
   await findButton('Not contacted yet: 1')

@@ -27,7 +27,7 @@ export function CadenceCard({ counts, today }: { counts: CadenceCounts; today: s
   }))
 
   function renderContent() {
-    if (counts.onCadence + counts.overdue > 0) {
+    if (counts.onCadence > 0) {
       return (
         <ShareChart
           shape="ring"
@@ -37,12 +37,12 @@ export function CadenceCard({ counts, today }: { counts: CadenceCounts; today: s
         />
       )
     }
-    if (counts.untouched > 0) {
+    if (counts.overdue + counts.untouched > 0) {
       return (
         <>
           <CardMessage
             title="Start with a hello"
-            message="Once you've been in touch, you'll see how many of your top and warm contacts are on cadence."
+            message="One message puts a top or warm contact on cadence, and starts this chart."
           />
           <ChartLegend segments={segments} onSelect={sheet.open} />
         </>

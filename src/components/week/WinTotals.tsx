@@ -18,10 +18,12 @@ type WinTotalsProps = {
 }
 
 const MAX_FIGURE_LENGTH = 9
+const MAX_HEADING_LENGTH = 17
 
 /** A longer amount would break across lines on a small phone. */
 function getLeadVariant(value: string): TextVariant {
-  return value.length <= MAX_FIGURE_LENGTH ? 'figure' : 'heading'
+  if (value.length <= MAX_FIGURE_LENGTH) return 'figure'
+  return value.length <= MAX_HEADING_LENGTH ? 'heading' : 'row'
 }
 
 /** A total for each currency, and the number of wins without an amount. */
@@ -76,5 +78,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 })
