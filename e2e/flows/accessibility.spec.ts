@@ -16,11 +16,12 @@ const SCREENS: Record<string, string | RegExp> = {
   '/briefcase': 'No files yet',
   '/contacts/:contactId': 'Timeline',
   '/edit-contact/:contactId': 'Save contact',
-  '/contacts/:contactId/draft': 'Regenerate',
+  '/contacts/:contactId/draft': /^\d free drafts left today$/,
   '/contacts/:contactId/record': 'How did it go?',
   '/contacts/:contactId/note': 'Save note',
   '/follow-ups': "You don't owe anyone",
   '/week': 'A fresh week',
+  '/templates': 'No templates yet',
   '/tags': 'No tags yet',
   '/duplicates': 'Duplicates',
   '/key-people': 'Pick your key people',
@@ -181,4 +182,21 @@ test('the table, its editors and the side panel have no serious axe violation', 
     await app.page.keyboard.press('Escape')
     await expect(app.page.getByRole('dialog')).toBeHidden()
   }
+})
+
+test("a draft's choices and sheets have no serious axe violation @phone", async ({ app, user }) => {
+  await pushRecord(user.api, 'followUps', { contactId: user.contactId, text: 'Send the deck' })
+  await app.pressButton('Draft a message')
+  await expect(app.getText('Based on')).toBeVisible()
+  await expectNoSeriousViolations(app, 'Draft with facts')
+
+  await app.selectRadio('Introduce')
+  await app.getText('Luis Ortega').click()
+  await expect(app.getButton('Change who to introduce')).toBeVisible()
+  await expectNoSeriousViolations(app, 'Introduction')
+
+  await app.pressButton('Templates')
+  await app.getText('Save this draft as a template').click()
+  await expect(app.getButton('Save template')).toBeVisible()
+  await expectNoSeriousViolations(app, 'New template')
 })

@@ -32,6 +32,7 @@ test('sending the draft about a follow-up completes it', async ({ app, user }) =
   await app.openTab('Follow-ups')
   await app.pressButton('Draft to Maya Chen: Send the proposal')
   await expect(app.getField('Message')).toHaveValue(/proposal/)
+  await app.selectRadio('Copy')
   await app.pressButton('Copy to send')
 
   await app.pressButton('Yes, I sent it')

@@ -37,6 +37,7 @@ test('a double click on Save touch logs one touch', async ({ app, user }) => {
 test('a double click on "Yes, I sent it" logs one touch', async ({ app, user }) => {
   await app.pressButton('Draft a message')
   await expect(app.getField('Message')).toHaveValue(/Maya/)
+  await app.selectRadio('Copy')
   await app.pressButton('Copy to send')
 
   await app.getButton('Yes, I sent it').dblclick()

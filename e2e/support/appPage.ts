@@ -40,6 +40,10 @@ export class AppPage {
     return this.getButton(name).click()
   }
 
+  selectRadio(name: string): Promise<void> {
+    return AppPage.getTopmost(this.page.getByRole('radio', { name, exact: true })).click()
+  }
+
   async openPath(path: string): Promise<void> {
     await this.page.goto(`${this.serverUrl}/app${path}`)
   }

@@ -13,8 +13,6 @@ import { getFirstName } from '@/utils/text'
 
 import { PurposeChips } from './PurposeChips'
 
-const NO_DETAILS = { otherContactId: null, introductionStep: null, topic: null }
-
 type PurposeSectionProps = {
   contact: Contact
   /** The second contact, while the draft is an introduction. */
@@ -34,13 +32,12 @@ export function PurposeSection(props: PurposeSectionProps) {
   function selectPurpose(newPurpose: DraftPurpose) {
     if (newPurpose === 'introduction') return setIsPicking(true)
     const details = newPurpose === initialChoices.purpose ? initialChoices : undefined
-    void rewriteDraft({ ...NO_DETAILS, ...details, purpose: newPurpose })
+    void rewriteDraft({ ...details, purpose: newPurpose })
   }
 
   function introduceTo({ id }: PickedContact) {
     setIsPicking(false)
-    const details = { ...NO_DETAILS, otherContactId: id, introductionStep: 'ask' } as const
-    void rewriteDraft({ ...details, purpose: 'introduction' })
+    void rewriteDraft({ purpose: 'introduction', otherContactId: id, introductionStep: 'ask' })
   }
 
   return (
