@@ -73,7 +73,7 @@ test('an introduction goes from the ask to both timelines', async ({ app, user }
   await expect(app.cards).toHaveCount(4)
 
   await app.openPath(`/contacts/${user.contactId}/draft`)
-  await expect(app.getText('Draft to Maya and Luis')).toBeVisible()
+  await expect(app.getText('To Maya and Luis')).toBeVisible()
   await app.pressButton('Copy to send')
   await app.pressButton('Yes, I sent it')
 

@@ -1,4 +1,5 @@
 import { buildFollowUp } from '@test/builders'
+import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import type { FakeServer } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
 import {
@@ -7,6 +8,7 @@ import {
   renderDraftScreen,
   serveDrafts,
 } from '@test/renderDraftScreen'
+import { returnToForeground } from '@test/returnToForeground'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 const DECEMBER_TIME = '2026-12-22T10:00:00.000Z'
@@ -184,6 +186,18 @@ describe('a reopened draft', () => {
 
     expect(await screen.findByLabelText('Message')).toHaveDisplayValue(expectedText)
   })
+})
+
+it('drops untouched text when the screen stays open overnight, even if the request fails', async () => {
+  const { server, account } = await openDraft()
+  server.on('POST /drafts', () => buildErrorResponse(503, 'assistant_unavailable'))
+  server.now = '2027-01-13T08:00:00.000Z'
+  await act(account.sync.synchronize)
+
+  await returnToForeground()
+
+  await screen.findByText("Couldn't draft, try again")
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
 })
 
 describe('saving a tone sample', () => {

@@ -40,7 +40,7 @@ export function DraftComposer(sources: DraftSources) {
     <Screen
       header={
         <StackHeader
-          title={`Draft to ${names}`}
+          title={recipients.length > 1 ? `To ${names}` : `Draft to ${names}`}
           actions={<TemplateButton contact={contact} editor={editor} />}
         />
       }
@@ -53,7 +53,7 @@ export function DraftComposer(sources: DraftSources) {
         editor={editor}
       />
       {editor.error && <GenerationErrorNotice error={editor.error} onRetry={editor.retryRequest} />}
-      {!editor.isGenerating && draft.body === '' && (
+      {!editor.isGenerating && !draft.isGenerated && !draft.template && (
         <TemplateSuggestions onSelect={editor.applyTemplate} />
       )}
       <DraftEditorCard

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Chip } from '@/components/shared/buttons/Chip'
 import { DRAFT_PURPOSES } from '@/constants/drafts'
@@ -10,23 +10,21 @@ import type { DraftPurpose } from '@/types/drafts'
 
 const PURPOSES = Object.keys(DRAFT_PURPOSES) as DraftPurpose[]
 
-/** How much of the previous chip stays in view, to show that the row scrolls that way too. */
-const SCROLL_MARGIN = 56
-
 type PurposeChipsProps = { value: DraftPurpose | null; onChange: (purpose: DraftPurpose) => void }
 
-/** One scrolling row on a phone, so that the message stays on the first screen. */
+/** On a phone, one row that scrolls to the selected chip, so that the message stays in view. */
 export function PurposeChips({ value, onChange }: PurposeChipsProps) {
   const { isDesktop } = useBreakpoint()
   const { paddingHorizontal } = useScreenPadding()
+  const { width } = useWindowDimensions()
   const scrollView = useRef<ScrollView>(null)
-  const [offsets, setOffsets] = useState<Partial<Record<DraftPurpose, number>>>({})
-  const selectedOffset = value ? offsets[value] : undefined
+  const [centers, setCenters] = useState<Partial<Record<DraftPurpose, number>>>({})
+  const selectedCenter = (value && centers[value]) ?? 0
+  const scrollOffset = Math.max(0, paddingHorizontal + selectedCenter - width / 2)
 
   useEffect(() => {
-    if (selectedOffset === undefined) return
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN) })
-  }, [selectedOffset])
+    scrollView.current?.scrollTo({ x: scrollOffset })
+  }, [scrollOffset])
 
   const chips = (
     <View role="radiogroup" aria-label="Purpose" style={[styles.row, isDesktop && styles.wrapped]}>
@@ -34,7 +32,7 @@ export function PurposeChips({ value, onChange }: PurposeChipsProps) {
         <View
           key={purpose}
           onLayout={({ nativeEvent: { layout } }) =>
-            setOffsets((current) => ({ ...current, [purpose]: layout.x }))
+            setCenters((current) => ({ ...current, [purpose]: layout.x + layout.width / 2 }))
           }
         >
           <Chip

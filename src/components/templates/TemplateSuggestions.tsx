@@ -8,7 +8,7 @@ import type { DraftTemplate } from '@/types/drafts'
 
 const MAX_SUGGESTION_COUNT = 3
 
-/** For a blank editor, as it is offline or after the day's free drafts. */
+/** For when the assistant wrote nothing, as offline or after the day's free drafts. */
 export function TemplateSuggestions({ onSelect }: { onSelect: (template: DraftTemplate) => void }) {
   const templates = useLocalQuery(TEMPLATES_QUERY).data ?? []
   if (templates.length === 0) return null

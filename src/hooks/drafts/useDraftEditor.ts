@@ -64,6 +64,13 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
   const { pendingRequest, failure } = generation
   const isOwnText = draft.isEdited || draft.template !== undefined
 
+  // The screen may stay open overnight, and yesterday's text must go even if the device is offline.
+  const [shownDate, setShownDate] = useState(today)
+  if (shownDate !== today) {
+    setShownDate(today)
+    if (!isOwnText) setDraft(createBlankDraft(account.createId(), sources, draft.channel))
+  }
+
   function requestDraft(changes: Partial<DraftRequest>) {
     flushSave()
     if (!changes.channel) draftsByChannel.current.clear()
@@ -73,7 +80,7 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
       signalId: signal?.id,
       followUpId: followUp?.id,
       parentDraftId: lastGeneratedId ?? start.parentDraftId,
-      ...(lastGeneratedId ? undefined : start.choices),
+      ...(lastGeneratedId || changes.purpose ? undefined : start.choices),
       ...changes,
     })
   }
