@@ -151,7 +151,7 @@ test('a filter that is saved offline reaches another device @phone', async ({
 
   const otherDevice = await openDevice()
   await otherDevice.signIn(user.email)
-  await otherDevice.openTab('Contacts')
+  await openTable(otherDevice, '6 people')
   await otherDevice.pressButton('Saved filters')
   await otherDevice.pressButton('Show Warm people: Warm')
   await expect(otherDevice.getText('1 person')).toBeVisible()
