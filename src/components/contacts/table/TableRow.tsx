@@ -1,5 +1,7 @@
+import { replaceEqualDeep } from '@tanstack/react-query'
 import { memo, type Ref, useState } from 'react'
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native'
+import { shallow } from 'zustand/shallow'
 
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { ContactSummary } from '@/services/contacts/listContacts'
@@ -35,6 +37,11 @@ type TableRowProps = {
   isOpen: boolean
   /** The column of the cell that keys act on, if it is in this row. */
   activeColumnKey: ColumnKey | undefined
+}
+
+/** Scrolling reads overlapping pages, so most rows receive an equal contact in a new object. */
+function arePropsEqual(previous: TableRowProps, next: TableRowProps): boolean {
+  return shallow(previous, { ...next, contact: replaceEqualDeep(previous.contact, next.contact) })
 }
 
 export const TableRow = memo(function TableRow(props: TableRowProps) {
@@ -132,7 +139,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
       })}
     </Pressable>
   )
-})
+}, arePropsEqual)
 
 const styles = StyleSheet.create({
   row: {
