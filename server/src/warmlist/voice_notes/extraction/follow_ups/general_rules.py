@@ -10,11 +10,11 @@ from warmlist.voice_notes.extraction.follow_ups.instructions import (
 )
 from warmlist.voice_notes.extraction.follow_ups.rule import build_rule
 from warmlist.voice_notes.extraction.follow_ups.rule_fragments import (
-    CUES,
     KNOWN_ACTION,
     NAME_WORD,
     NAMED_DELIVERABLE,
     NOT_A_VERB,
+    STACKED_CUES,
 )
 from warmlist.voice_notes.extraction.lexicon.cues import FUTURE, OBLIGATION
 from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, FINITE, LIFE_EVENT
@@ -42,8 +42,10 @@ NOT_AN_IMPERATIVE = build_alternation(
 )
 # The form of an unknown first word, or its object, shows that it is a verb:
 # "diarise a call", "reset it", "badger him about it".
-UNKNOWN_VERB = rf"(?!(?:{NOT_A_VERB}|{SUBORDINATOR}|{FINITE}|{TOPIC_NOUN}|{NOT_AN_IMPERATIVE})\b)"
-UNKNOWN_IMPERATIVE = UNKNOWN_VERB + build_alternation(
+NOT_ANOTHER_WORD_CLASS = (
+    rf"(?!(?:{NOT_A_VERB}|{SUBORDINATOR}|{FINITE}|{TOPIC_NOUN}|{NOT_AN_IMPERATIVE})\b)"
+)
+UNKNOWN_IMPERATIVE = NOT_ANOTHER_WORD_CLASS + build_alternation(
     rf"""\w+(?:i[sz]e|ify) (?:an?|the|his|her), re\w+ it,
     [a-z]+ (?:the|his|their)(?!.* {AUXILIARY}\b), [a-z]+ (?:him|them)(?= ),
     [a-z]+ her (?:about|on|for|an?|the|re|up)"""
@@ -80,7 +82,7 @@ FALLBACK_RULES = [
     build_rule(
         "we left it that I would call",
         rf"(?:i|we|the \w+ is) (?:{AFFIRMATIVE_WORD} ){{0,4}}?(?:i|we) (?:would|{OBLIGATION}) "
-        rf"{CUES}{KNOWN_ACTION}",
+        rf"{STACKED_CUES}{KNOWN_ACTION}",
         get_action,
     ),
     build_rule("call her", rf"(?={ACTION}\b){KNOWN_ACTION}", get_imperative),

@@ -51,7 +51,7 @@ NOT_AN_INSTRUCTION = compile_phrase(
     r"work(?! (?:on|out|up|with|through) )",
 )
 # These open a compound noun ("test results") unless an object or a particle follows.
-COMPOUND_NOUN = compile_phrase(
+COMPOUND_NOUN_START = compile_phrase(
     build_alternation(
         """test, scan, set, record, source, credit, charge, process, release, help, hit, pop, slack,
         log, bug, feature, export"""
@@ -74,7 +74,7 @@ def get_action(match: Match[str]) -> str:
 
 def get_imperative(match: Match[str]) -> str | None:
     action = match["action"]
-    exclusions = (NOUN_WITH_VERB, COMPOUND_NOUN, NOT_AN_INSTRUCTION)
+    exclusions = (NOUN_WITH_VERB, COMPOUND_NOUN_START, NOT_AN_INSTRUCTION)
     return None if any(pattern.match(action) for pattern in exclusions) else action
 
 

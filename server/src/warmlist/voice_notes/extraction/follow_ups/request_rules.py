@@ -11,10 +11,10 @@ from warmlist.voice_notes.extraction.follow_ups.rule import build_rule
 from warmlist.voice_notes.extraction.follow_ups.rule_fragments import (
     ANY_ACTION,
     CONTACT_SUBJECT,
-    CUES,
     DELIVERABLE_OBJECT,
     KNOWN_ACTION,
     NAMED_DELIVERABLE,
+    STACKED_CUES,
 )
 from warmlist.voice_notes.extraction.lexicon.cues import REQUEST, REQUEST_FOR_OBJECT
 from warmlist.voice_notes.extraction.lexicon.verbs import MEETING
@@ -22,7 +22,7 @@ from warmlist.voice_notes.extraction.lexicon.verbs import MEETING
 REQUEST_RULES = [
     build_rule(
         "she asked me to call",
-        rf"{CONTACT_SUBJECT}(?:has |is )?{REQUEST} {CUES}{KNOWN_ACTION}",
+        rf"{CONTACT_SUBJECT}(?:has |is )?{REQUEST} {STACKED_CUES}{KNOWN_ACTION}",
         get_action,
     ),
     build_rule(

@@ -19,7 +19,7 @@ THIRD_PARTY = rf"(?:he|she|they|will|(?:{POSSESSIVE} |the )?{NAME_WORD}(?: {NAME
 USER_SUBJECT = rf"(?:(?:(?:\w+ and )?i|we) )?{ADVERBS}(?:have (?=\w+ed\b|told|said))?"
 CONTACT_SUBJECT = rf"(?:(?P<subject>{THIRD_PARTY}) )??{ADVERBS}"
 # Any number of cues can stack: "I said I would try to remember to call".
-CUES = rf"(?:{ADVERBS}{OBLIGATION} )*{ADVERBS}"
+STACKED_CUES = rf"(?:{ADVERBS}{OBLIGATION} )*{ADVERBS}"
 NOT_A_VERB = rf"(?:{ADVERBS}{NON_ACTION}|{DETERMINER}|{PREPOSITION}|{SUBJECT_PRONOUN}|{OBLIGATION})"
 # Not "going to Chicago": a verb is in lower case and has an object.
 PLAUSIBLE_VERB = r"(?-i:[a-z])[\w-]* \w"

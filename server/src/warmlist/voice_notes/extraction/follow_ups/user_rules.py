@@ -11,11 +11,11 @@ from warmlist.voice_notes.extraction.follow_ups.instructions import (
 from warmlist.voice_notes.extraction.follow_ups.rule import build_rule
 from warmlist.voice_notes.extraction.follow_ups.rule_fragments import (
     ANY_ACTION,
-    CUES,
     DELIVERABLE_OBJECT,
     GERUND_ACTION,
     KNOWN_ACTION,
     NAMED_DELIVERABLE,
+    STACKED_CUES,
     USER_SUBJECT,
 )
 from warmlist.voice_notes.extraction.lexicon.cues import OBLIGATION, PROMISE, REMINDER, SUGGESTION
@@ -45,7 +45,7 @@ PLANNED_GERUND = build_alternation(
 REMINDER_RULES = [
     build_rule(
         "remind me to call her",
-        rf"{USER_SUBJECT}{CUES}{REMINDER_LEAD} (?:to|i|we) {CUES}{ANY_ACTION}",
+        rf"{USER_SUBJECT}{STACKED_CUES}{REMINDER_LEAD} (?:to|i|we) {STACKED_CUES}{ANY_ACTION}",
         get_action,
     ),
     build_rule("todo: call her", rf"{REMINDER_LEAD} {KNOWN_ACTION}", get_action),
@@ -75,7 +75,8 @@ REMINDER_RULES = [
 USER_PROMISE_RULES = [
     build_rule(
         "I said I would call her",
-        rf"{USER_SUBJECT}{PROMISE}(?: that)? (?:i|we) (?:would|will|could|can) {CUES}{ANY_ACTION}",
+        rf"{USER_SUBJECT}{PROMISE}(?: that)? (?:i|we) (?:would|will|could|can) "
+        rf"{STACKED_CUES}{ANY_ACTION}",
         get_action,
     ),
     build_rule(
@@ -132,7 +133,8 @@ USER_PROMISE_RULES = [
     ),
     build_rule(
         "I keep putting off calling her",
-        rf"{USER_SUBJECT}{CUES}(?:get a?round to|(?:have been|keep) putting off) {GERUND_ACTION}",
+        rf"{USER_SUBJECT}{STACKED_CUES}(?:get a?round to|(?:have been|keep) putting off) "
+        rf"{GERUND_ACTION}",
         convert_gerund,
     ),
 ]
@@ -141,17 +143,17 @@ USER_PROMISE_RULES = [
 USER_OBLIGATION_RULES = [
     build_rule(
         "I need to call her",
-        rf"{EXPLICIT_OR_IMPLIED_I}{ADVERBS}{OBLIGATION} {CUES}{ANY_ACTION}",
+        rf"{EXPLICIT_OR_IMPLIED_I}{ADVERBS}{OBLIGATION} {STACKED_CUES}{ANY_ACTION}",
         get_action,
     ),
     build_rule(
         "we should meet",
-        rf"(?:{USER_SUBJECT}{OBLIGATION}|{SUGGESTION}|me to) {CUES}{KNOWN_ACTION}",
+        rf"(?:{USER_SUBJECT}{OBLIGATION}|{SUGGESTION}|me to) {STACKED_CUES}{KNOWN_ACTION}",
         get_action,
     ),
     build_rule(
         "I could introduce him",
-        rf"{USER_SUBJECT}(?:can|could|might|may) {CUES}(?P<action>{PLAIN_ACTION}\b.*)",
+        rf"{USER_SUBJECT}(?:can|could|might|may) {STACKED_CUES}(?P<action>{PLAIN_ACTION}\b.*)",
         get_action,
     ),
     build_rule(

@@ -1,7 +1,8 @@
 """Verbs. Each name but the word lists and VERB_BY_GERUND is a regular expression group.
 
 A new verb of action goes in one of the first two lists: "notarize" is only ever a verb, so it is
-in `_PLAIN_ACTIONS`, and "invoice" is also a noun, so it is in `_AMBIGUOUS_ACTIONS`.
+in `_PLAIN_ACTIONS`, and "invoice" is also a noun, so it is in `_AMBIGUOUS_ACTIONS`. If the noun is
+the more common use, as for "invoice", the word also goes in `USUALLY_NOUN`.
 """
 
 from warmlist.voice_notes.patterns import build_alternation, join_alternatives, split_phrases

@@ -1,7 +1,9 @@
 """The abbreviations and symbols of typed notes, each with the words that it stands for.
 
 A new abbreviation is one row of ABBREVIATIONS, such as `("mtg", "meeting")`. It matches whole
-words in any case, and the later stages see only the replacement.
+words in any case, and the later stages see only the replacement. A symbol ("w/") goes in
+SYMBOL_REWRITES, a unit after a count ("6 mo") in UNIT_REWRITES, and a short weekday or month name
+("thurs") in `spoken_dates.vocabulary`.
 """
 
 from warmlist.voice_notes.spoken_dates.vocabulary import CARDINAL

@@ -12,6 +12,7 @@ from enum import Enum, auto
 from warmlist.voice_notes.extraction.analysis.due_dates import compute_due_date, select_due_mention
 from warmlist.voice_notes.extraction.analysis.trimming import (
     remove_mentions,
+    strip_filler,
     strip_reporting_prefix,
 )
 from warmlist.voice_notes.extraction.follow_ups.matching import (
@@ -134,5 +135,5 @@ def _move_back_reference(clause: str) -> str:
 def _remove_due_mention(text: str, mention: DateMention | None) -> str:
     """Keep a date that the action needs: "prepare for Friday's call", "book it for Friday"."""
     if mention is None or mention.is_modifier or mention.preposition == "for":
-        return remove_mentions(text, [])
+        return strip_filler(text.strip())
     return remove_mentions(text, [mention])

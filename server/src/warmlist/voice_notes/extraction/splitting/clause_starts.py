@@ -37,7 +37,7 @@ CONTENT_WORD = rf"(?!(?:{FUNCTION_WORD}|{FINITE})\b)[^ ,]+"
 # A participle after a noun is often an adjective ("the revised quote"), so it needs an adverb.
 MAIN_VERB = rf"(?:{ADVERBS}(?:{AUXILIARY}|{THIRD_PERSON})|(?:just|recently) {PAST}|got|went|left)"
 # Never a noun, so any word before one of these is its subject.
-CERTAIN_VERB = build_alternation(
+UNAMBIGUOUS_FINITE_VERB = build_alternation(
     "is, are, was, will, wants, owes, starts, ends, expires, opens, closes, renews, arrives"
 )
 NOUN_SUBJECT = (
@@ -65,12 +65,12 @@ TIME_CLAUSE_START = compile_phrase(rf"(?:once|if|when|as soon as) (?:{SUBJECT_PR
 CLAUSE_OPENING = join_forms(
     SUBJECT_PRONOUN,
     rf"{NOUN_SUBJECT} {MAIN_VERB}",  # "their budget is"
-    rf"(?!{ADVERB}\b){CONTENT_WORD} {CERTAIN_VERB}",  # "permit expires"
+    rf"(?!{ADVERB}\b){CONTENT_WORD} {UNAMBIGUOUS_FINITE_VERB}",  # "permit expires"
     rf"{ADVERBS}(?:{VERB_WITHOUT_SUBJECT}|{OBLIGATION})",  # "loves", "need to"
 )
 CLAUSE_START = compile_pattern(rf"{CLAUSE_OPENING}(?![\w'])")
 # These start an instruction even after words that the recogniser garbled.
-CERTAIN_START = compile_phrase(
+UNAMBIGUOUS_OPENING = compile_phrase(
     SUGGESTION,
     build_alternation(
         f"""(?:good|great|nice) (?:coffee|chat|call|lunch|meeting) with,
@@ -84,17 +84,30 @@ CERTAIN_START = compile_phrase(
         (?:talk|speak|try|meet) again, go back (?:this|next|on|in)"""
     ),
 )
-UNAMBIGUOUS_ACTION = rf"(?!{USUALLY_NOUN}\b){ACTION}"
-IMPERATIVE_START = compile_phrase(
+
+# Three strengths of evidence that an instruction starts, strongest first. They overlap, and
+# `word_gap.may_be_imperative` accepts any of them.
+# 1. The word is a verb whatever precedes it.
+UNAMBIGUOUS_IMPERATIVE = compile_phrase(
+    rf"(?!thank you|invite|reply){PLAIN_ACTION}",  # "resend"
+    rf"{ACTION} (?:him|them|her|an?|it|back|the)",  # "quote the"
+    r"(?:check|see) if",
+    rf"{CONTACTING} (?:when|once)",  # "call when"
+    TALK_ABOUT,
+)
+USUALLY_VERB = rf"(?!{USUALLY_NOUN}\b){ACTION}"
+# 2. Enough after "and". In run-on text, the words before the gap must not expect a noun.
+PROBABLE_IMPERATIVE = compile_phrase(
     rf"(?!thank you){PLAIN_ACTION}",  # "invite"
     rf"(?:call|email) \w+ (?:about|back|on|{WEEKDAY}|tomorrow)",  # "call maya about"
     TALK_ABOUT,
-    rf"{UNAMBIGUOUS_ACTION} it",  # "book it"
+    rf"{USUALLY_VERB} it",  # "book it"
     rf"{ACTION} (?:him|them|an?|if|her (?:about|for|on))",  # "quote him"
-    rf"{UNAMBIGUOUS_ACTION} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})",  # "book the"
+    rf"{USUALLY_VERB} (?:{VERB_OBJECT}|{WEEKDAY}|tomorrow|{NAME})",  # "book the"
 )
-# Shorthand drops the article: "order parts", "book site visit".
-BARE_IMPERATIVE_START = compile_phrase(rf"(?!{DELIVERABLE}\b){ACTION} {CONTENT_WORD}|intro to")
+# 3. Shorthand drops the article: "order parts". After "and", an action must precede it.
+POSSIBLE_IMPERATIVE = compile_phrase(rf"(?!{DELIVERABLE}\b){ACTION} {CONTENT_WORD}|intro to")
+
 # After "and", these continue a list of things unless an object follows.
 NOUN_OR_VERB = compile_phrase(
     DELIVERABLE,
@@ -108,14 +121,6 @@ TOPIC_FRAGMENT = compile_phrase(
     rf"{ADVERBS}\w+ing (?:to|for|an?|in)",  # "moving to Leeds"
     rf"{SHORT_MODIFIERS}(?!{DELIVERABLE}|price){TOPIC_NOUN}",  # "two kids"
     rf"{SHORT_MODIFIERS}{CONTENT_WORD} (?:{MAIN_VERB}|due|approved|signed)",  # "permit approved"
-)
-# The verb is not also a noun, or its object shows that it is a verb here.
-CERTAIN_IMPERATIVE = compile_phrase(
-    rf"(?!thank you|invite|reply){PLAIN_ACTION}",  # "resend"
-    rf"{ACTION} (?:him|them|her|an?|it|back|the)",  # "quote the"
-    r"(?:check|see) if",
-    rf"{CONTACTING} (?:when|once)",  # "call when"
-    TALK_ABOUT,
 )
 # After "and" or a comma: "send the deck, | quote and pricing"
 LISTED_NOUN = compile_pattern(rf"(?!intro|reply){DELIVERABLE}(?:$|,| and | to (?:him|her|them))")

@@ -70,9 +70,8 @@ def _starts_new_action(gap: WordGap) -> bool:
     if current_action and clause_starts.LISTED_NOUN.match(next_clause):
         return False
     # Only a lone "and" is still in doubt: not a comma, "then" or "and also".
-    if not _is_at_and(gap) or clause_starts.CONNECTOR_START.match(
-        gap.following_text[len("and ") :]
-    ):
+    text_after_and = gap.following_text[len("and ") :]
+    if not _is_at_and(gap) or clause_starts.CONNECTOR_START.match(text_after_and):
         return True
     # "they want to hire | and build a team", "no need to call | and explain"
     if _is_third_party_plan(gap.undated_clause) or is_negated(gap.undated_clause):
@@ -80,7 +79,7 @@ def _starts_new_action(gap: WordGap) -> bool:
     # "send the deck | and schedule a demo", but not "send the deck | and schedule"
     if current_action:
         return not clause_starts.NOUN_OR_VERB.match(next_clause) or may_be_imperative(next_clause)
-    return bool(clause_starts.IMPERATIVE_START.match(next_clause))
+    return bool(clause_starts.PROBABLE_IMPERATIVE.match(next_clause))
 
 
 def _starts_new_fact(gap: WordGap, next_phrase: str) -> bool:

@@ -91,7 +91,7 @@ def _starts_clause_after_date(gap: WordGap) -> bool:
 
 def _starts_clause_with_verb_or_noun(gap: WordGap) -> bool:
     # "went well | remind me to call"
-    if clause_starts.CERTAIN_START.match(gap.following_text):
+    if clause_starts.UNAMBIGUOUS_OPENING.match(gap.following_text):
         return not clause_endings.IMPERATIVE_BLOCKER.search(gap.clause)
     # "get their accounts | set up"
     if spanning_phrases.PARTICIPLE_AFTER_OBJECT.search(f"{gap.clause}|{gap.following_text}"):
@@ -117,7 +117,7 @@ def _may_precede_imperative(gap: WordGap) -> bool:
 
 def _is_next_word_verb(gap: WordGap) -> bool:
     """Tell the verb in "send deck | call Friday" from the noun in "book discovery | call"."""
-    if clause_starts.CERTAIN_IMPERATIVE.match(gap.following_text):
+    if clause_starts.UNAMBIGUOUS_IMPERATIVE.match(gap.following_text):
         return True
     if spanning_phrases.COMPOUND_NOUN.search(f"{gap.clause}|{gap.following_text}"):
         return False

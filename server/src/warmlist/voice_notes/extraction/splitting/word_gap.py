@@ -71,9 +71,9 @@ def get_first_phrase(text: str) -> str:
 def may_be_imperative(text: str) -> bool:
     """Accept "book the room", "order parts" and "resend"."""
     return bool(
-        clause_starts.IMPERATIVE_START.match(text)
-        or clause_starts.BARE_IMPERATIVE_START.match(text)
-        or clause_starts.CERTAIN_IMPERATIVE.match(text)
+        clause_starts.PROBABLE_IMPERATIVE.match(text)
+        or clause_starts.POSSIBLE_IMPERATIVE.match(text)
+        or clause_starts.UNAMBIGUOUS_IMPERATIVE.match(text)
     )
 
 
