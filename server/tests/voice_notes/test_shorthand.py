@@ -35,6 +35,11 @@ def test_abbreviated_date_is_resolved(text, expected_follow_up):
     assert extract_follow_ups(text) == [expected_follow_up]
 
 
+@pytest.mark.parametrize("verb", ["Stop by", "Swing by", "Drop by", "Check in"])
+def test_particle_before_a_date_stays_with_its_verb(verb):
+    assert extract_follow_ups(f"{verb} friday") == [(verb, "01-15")]
+
+
 @pytest.mark.parametrize(
     ("text", "expected_follow_ups"),
     [

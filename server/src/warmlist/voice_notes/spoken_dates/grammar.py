@@ -8,7 +8,12 @@ from collections import defaultdict
 from datetime import date
 from re import Match
 
-from warmlist.voice_notes.patterns import build_alternation, compile_pattern, compile_phrase
+from warmlist.voice_notes.patterns import (
+    build_alternation,
+    compile_pattern,
+    compile_phrase,
+    join_forms,
+)
 from warmlist.voice_notes.spoken_dates.combination import combine_mentions
 from warmlist.voice_notes.spoken_dates.day_rules import DAY_RULES
 from warmlist.voice_notes.spoken_dates.period_rules import PERIOD_RULES
@@ -26,10 +31,14 @@ PREPOSITION = build_alternation(
     """on, by, before, after, in, at, around, about, re, for, to, until, till, through, from,
     since, during, towards?, come, no later than, on or before, ahead of, as of"""
 )
-PARTICLE_IN = r"(?:(?<=check )|(?<=pop )|(?<=drop ))in "
+# Part of the verb, not of the date.
+PARTICLE = join_forms(
+    r"(?:(?<=check )|(?<=pop )|(?<=drop ))in ",  # "check in Friday"
+    r"(?:(?<=swing )|(?<=stop )|(?<=pop )|(?<=drop ))by ",  # "stop by Friday"
+)
 # The words that introduce a date, such as "sometime before" or "the week of".
 LEAD = compile_pattern(
-    rf"(?<![\w'])(?:{HEDGE} )*(?:(?!{PARTICLE_IN})(?P<preposition>{PREPOSITION}) )?"
+    rf"(?<![\w'])(?:{HEDGE} )*(?:(?!{PARTICLE})(?P<preposition>{PREPOSITION}) )?"
     rf"(?:{HEDGE} |around )*"
     r"(?:(?:the )?week of )?$"
 )
