@@ -172,6 +172,17 @@ describe('on the free plan', () => {
     )
   })
 
+  it('opens no paywall if the server no longer has waiting contacts at Done', async () => {
+    const { server, session, getCurrentRoute } = await renderPicker([], { user })
+    await act(async () => session.store.setState({ needsOnboarding: true }))
+    await screen.findByText('Wanda Lee')
+    server.on('GET /billing/usage', () => buildPlanUsage({ contactCount: 50, heldCount: 0 }))
+
+    await pressButton(/^Done/)
+
+    await waitFor(() => expect(getCurrentRoute()?.name).toBe('Tabs'))
+  })
+
   it('keeps the picks when saving fails', async () => {
     const { server } = await renderPicker([], { user })
     await pressByRole('checkbox', 'Top: Wanda Lee')

@@ -7,11 +7,13 @@ import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
+import { usePlan } from '@/hooks/billing/usePlan'
 import { useLeavePicker } from '@/hooks/keyPeople/useLeavePicker'
 import { useTierPicks } from '@/hooks/keyPeople/useTierPicks'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
+import { fetchOverPlanLimitCount } from '@/services/billing/fetchOverPlanLimitCount'
 import type { KeyPeopleCounts } from '@/services/keyPeople/keyPeople'
 import { savePicks, type TierPick } from '@/services/keyPeople/savePicks'
 import { formatCount, formatNumber } from '@/utils/text'
@@ -34,20 +36,27 @@ export function TierPickerScreen() {
   const { showSnackbar } = useSnackbar()
   const [searchText, setSearchText] = useState('')
   const deferredSearchText = useDeferredValue(searchText.trim())
-  const save = useMutation({ mutationFn: (picks: TierPick[]) => savePicks(account, picks) })
+  const isFreePlan = usePlan() === 'free'
+  const save = useMutation({
+    mutationFn: async (picks: TierPick[]) => ({
+      overPlanLimitPickCount: await savePicks(account, picks),
+      // Not the cached usage, which can still be loading or predate the import.
+      overPlanLimitCount: isFreePlan ? await fetchOverPlanLimitCount(account.api) : 0,
+    }),
+  })
   const tierPicks = useTierPicks(save.isPending || save.isSuccess)
   const { allowLeaving } = useDiscardGuard(tierPicks.picks.length > 0, DISCARD_PICKS_CONFIRMATION)
 
   function submitPicks() {
     save.mutate(tierPicks.picks, {
-      onSuccess(overPlanLimitPickCount) {
+      onSuccess({ overPlanLimitPickCount, overPlanLimitCount }) {
         if (overPlanLimitPickCount > 0) {
           showSnackbar(
             `${formatCount(overPlanLimitPickCount, 'pick is', 'picks are')} saved and waiting for room on your plan`,
           )
         }
         allowLeaving()
-        leavePicker()
+        leavePicker(overPlanLimitCount)
       },
     })
   }

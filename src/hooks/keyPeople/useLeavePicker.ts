@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 
-import { useOverPlanLimitCount } from '@/hooks/billing/useOverPlanLimitCount'
 import { useFinishOnboarding } from '@/hooks/navigation/useFinishOnboarding'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
 import { useSession } from '@/hooks/session/useSession'
 
 /** Leaves the picker, for Today during onboarding. The paywall opens on top if contacts wait. */
-export function useLeavePicker(): () => void {
+export function useLeavePicker(): (overPlanLimitCount: number) => void {
   const navigation = useNavigation()
   const goBack = useGoBack()
   const finishOnboarding = useFinishOnboarding()
   const { needsOnboarding } = useSession()
-  const overPlanLimitCount = useOverPlanLimitCount()
 
-  return () => {
+  return (overPlanLimitCount) => {
     if (needsOnboarding) finishOnboarding()
     else goBack()
     if (overPlanLimitCount > 0) {
