@@ -1,3 +1,5 @@
+import { useState } from 'react'
+
 import { useRecord } from '@/hooks/data/useRecord'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useServices } from '@/hooks/session/useServices'
@@ -19,17 +21,23 @@ type LogTouchSheetProps = {
 
 /** Logs a touch, with haptic feedback and a snackbar that offers Undo. */
 export function LogTouchSheet(props: LogTouchSheetProps) {
+  const openCount = useOpenCount(props.isVisible)
+  return <LogTouchForm key={openCount} {...props} />
+}
+
+function LogTouchForm(props: LogTouchSheetProps) {
   const { contactId, isVisible, onClose, isFromCard, title = 'Log touch' } = props
   const account = useAccount()
   const { playSuccessHaptic } = useServices()
   const { showUndo } = useSnackbar()
   const name = useRecord('contacts', contactId).data?.name
-  const openCount = useOpenCount(isVisible)
+  const [startedAt] = useState(() => account.clock.now().toISOString())
 
   async function saveTouch({ completedFollowUpIds, ...details }: TouchFormValues) {
     const contactIds = [contactId, ...details.otherContactIds]
     const completions = await listCompletionChanges(account, contactIds, completedFollowUpIds)
-    const { undo } = await logTouch(account, { contactId, isFromCard, ...details }, completions)
+    const touch = { contactId, isFromCard, startedAt, ...details }
+    const { undo } = await logTouch(account, touch, completions)
     playSuccessHaptic()
     const otherCount = details.otherContactIds.length
     const others = otherCount > 0 ? ` and ${formatCount(otherCount, 'other')}` : ''
@@ -41,7 +49,6 @@ export function LogTouchSheet(props: LogTouchSheetProps) {
 
   return (
     <TouchFormSheet
-      key={openCount}
       contactId={contactId}
       isVisible={isVisible}
       title={title}

@@ -31,7 +31,7 @@ export function useNoteMeeting(note: VoiceNote): NoteMeeting {
   const isTouched = lastTouchAt ? toCalendarDate(lastTouchAt, timezone) >= date : false
   const isLogged = useLinkedContacts(note.id).some(({ id }) => id === note.contactId)
   const isOffered = !note.isReviewed && !note.isTouchNote && !isTouched && !isLogged
-  const touch: NewTouch = { contactId: note.contactId, channel, date }
+  const touch: NewTouch = { contactId: note.contactId, channel, date, startedAt: note.recordedAt }
 
   return {
     isOffered,

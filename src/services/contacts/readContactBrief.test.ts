@@ -1,6 +1,7 @@
 import {
   buildContact,
   buildExtraction,
+  buildNoteContact,
   buildFollowUp,
   buildSignal,
   buildTouch,
@@ -54,6 +55,17 @@ it('does not count a note long after the last touch as a logged conversation', a
     voiceNotes: [buildVoiceNote({ durationSec: null, transcript: 'Look up her new firm' })],
   })
   expect(brief?.lastConversation?.isLogged).toBe(false)
+})
+
+it("dates the last conversation by the note's meeting", async () => {
+  const metAt = '2027-01-11T20:00:00.000Z'
+  const recordedAt = '2027-01-12T00:10:00.000Z'
+  const brief = await readBrief({
+    touches: [buildTouch({ at: metAt })],
+    voiceNotes: [buildVoiceNote({ id: 'note', recordedAt, durationSec: null, transcript: 'Fine' })],
+    noteContacts: [buildNoteContact({ voiceNoteId: 'note', metAt })],
+  })
+  expect(brief?.lastConversation).toEqual({ at: metAt, text: 'Fine', isLogged: true })
 })
 
 it('sums up a recording by its accepted items', async () => {

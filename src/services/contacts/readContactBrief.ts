@@ -94,13 +94,16 @@ function getConversationText(entry: TimelineEntry, acceptedItems: Extraction[]):
 function findLastConversation(
   timeline: TimelineEntry[],
   acceptedItems: Extraction[],
+  noteLinks: RecordOf<'noteContacts'>[],
 ): ContactBrief['lastConversation'] {
   const lastTouch = timeline.find(({ kind }) => kind === 'touch')
   for (const entry of timeline) {
     const text = getConversationText(entry, acceptedItems)
     if (!text) continue
-    const isLogged = lastTouch !== undefined && differenceInDays(entry.at, lastTouch.at) < 1
-    return { at: entry.at, text, isLogged }
+    // A note can be written the day after its meeting.
+    const at = noteLinks.find(({ voiceNoteId }) => voiceNoteId === entry.id)?.metAt ?? entry.at
+    const isLogged = lastTouch !== undefined && differenceInDays(at, lastTouch.at) < 1
+    return { at, text, isLogged }
   }
   return null
 }
@@ -137,19 +140,21 @@ export async function readContactBrief(
   contactId: string,
 ): Promise<ContactBrief | null> {
   // Queued together, the statements do not each wait behind a sync transaction.
-  const [contact, tags, followUpRows, timeline, acceptedItems, contactWins] = await Promise.all([
-    readRecord(database, 'contacts', contactId),
-    listContactTags(database, contactId),
-    listFollowUps(database, contactId),
-    listTimelineEntries(database, contactId),
-    listAcceptedItems(database, contactId),
-    readContactWins(database, contactId),
-  ])
+  const [contact, tags, followUpRows, timeline, acceptedItems, contactWins, noteLinks] =
+    await Promise.all([
+      readRecord(database, 'contacts', contactId),
+      listContactTags(database, contactId),
+      listFollowUps(database, contactId),
+      listTimelineEntries(database, contactId),
+      listAcceptedItems(database, contactId),
+      readContactWins(database, contactId),
+      database.select().from(noteContacts).where(eq(noteContacts.contactId, contactId)),
+    ])
   if (!contact) return null
   return {
     contact,
     tags,
-    lastConversation: findLastConversation(timeline, acceptedItems),
+    lastConversation: findLastConversation(timeline, acceptedItems, noteLinks),
     followUps: followUpRows,
     facts: listFacts(acceptedItems.filter((item) => item.contactId === contactId)),
     timeline,

@@ -137,3 +137,12 @@ describe('deleteTouch', () => {
     expect(await readItem()).toMatchObject({ state: 'open' })
   })
 })
+
+it("gives a touch that is saved after midnight the previous evening's time", async () => {
+  const { account, readContact } = await createDevice()
+  const startedAt = '2027-01-11T23:58:00.000Z'
+
+  await logTouch(account, { ...call, date: '2027-01-11', startedAt })
+
+  expect((await readContact())?.lastTouchAt).toBe(startedAt)
+})

@@ -28,6 +28,8 @@ export type TouchDetails = {
 export type NewTouch = TouchDetails & {
   contactId: string
   sharedFileName?: string
+  /** When the user began to log it. The touch takes this time of day, even if saved after midnight. */
+  startedAt?: string
   /** Logged on the contact's shortlist card, which it settles whatever its date. */
   isFromCard?: boolean
 }
@@ -55,10 +57,12 @@ export async function listTouchCreationChanges(
 /** Logs a touch. `otherChanges` are written, and undone, together with it. */
 export async function logTouch(
   account: Account,
-  { contactId, otherContactIds = [], channel, date, note, sharedFileName, isFromCard }: NewTouch,
+  touch: NewTouch,
   otherChanges: readonly Change[] = [],
 ): Promise<WriteResult> {
-  const at = await computeTouchTime(account, account.clock.now().toISOString(), date)
+  const { contactId, otherContactIds = [], channel, date, note, sharedFileName, isFromCard } = touch
+  const startedAt = touch.startedAt ?? account.clock.now().toISOString()
+  const at = await computeTouchTime(account, startedAt, date)
   const fields = { at, channel, note: note?.trim() || null, sharedFileName }
   const id = account.createId()
   // The server extracts the first touch's text as a note with its id, which covers the others.
