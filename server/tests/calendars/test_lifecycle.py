@@ -1,5 +1,7 @@
 """Meetings through merges, erasure, export, disconnecting and Undo."""
 
+from uuid import uuid4
+
 from tests.calendars.builders import (
     BEN,
     MAYA,
@@ -43,6 +45,29 @@ def test_merged_contacts_share_one_touch(account, maya):
 
     assert get_only_record(account, "meetings")["contactIds"] == [maya["id"]]
     assert list_touch_times(account) == ["2027-01-05T15:00"]
+
+
+def test_merged_contacts_of_a_note_share_one_touch(account, maya):
+    duplicate = account.create_contact("Maya O", email="maya@home.example")
+    import_events(account, build_phone_event(attendees=[MAYA, {"email": "maya@home.example"}]))
+    link = {"voiceNoteId": str(uuid4()), "metAt": "2027-01-05T15:00:00Z"}
+    for contact in (maya, duplicate):
+        account.save("noteContacts", contactId=contact["id"], **link)
+
+    account.client.post(f"/contacts/{duplicate['id']}/merge", json={"targetContactId": maya["id"]})
+
+    assert list_touch_times(account) == ["2027-01-05T15:00"]
+
+
+def test_merge_keeps_the_text_of_both_touches_of_a_meeting(account, maya):
+    duplicate = account.create_contact("Maya O", email="maya@home.example")
+    import_events(account, build_phone_event(attendees=[MAYA, {"email": "maya@home.example"}]))
+    for touch, note in zip(account.list_records("touches"), ["Deck", "Quote"], strict=True):
+        account.save("touches", id=touch["id"], note=note)
+
+    account.client.post(f"/contacts/{duplicate['id']}/merge", json={"targetContactId": maya["id"]})
+
+    assert {touch["note"] for touch in account.list_records("touches")} == {"Deck", "Quote"}
 
 
 def test_deleted_contact_leaves_no_text_even_after_a_refresh(account, maya, database_url):

@@ -74,6 +74,14 @@ def test_shared_note_outlives_its_own_contact(done_note, account):
     assert [row["text"] for row in changes["extractions"] if not row["deletedAt"]] == ["Sailing"]
 
 
+def test_deleted_note_loses_its_links(done_note, account):
+    link_contact(account, done_note, account.create_contact(name="Ben Carter")["id"])
+
+    account.delete("voiceNotes", done_note["id"])
+
+    assert account.list_records("noteContacts") == []
+
+
 def test_accepted_interest_creates_no_follow_up(done_note, account):
     account.save("extractions", id=done_note["extractions"][1]["id"], accepted=True)
 

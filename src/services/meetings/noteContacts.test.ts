@@ -137,9 +137,38 @@ it.each([
   ['deletes', null, []],
 ])("%s a removed contact's touch whose meetingId is %s", async (_, meetingId, expectedTouches) => {
   const touch = { ...CALENDAR_TOUCH, meetingId, voiceNoteId: 'note' }
-  const { account, readTouches } = await setUpAccount({ touches: [touch] })
+  const { account, readTouches } = await setUpAccount({
+    touches: [touch],
+    noteContacts: [buildNoteContact({ voiceNoteId: 'note', contactId: MAYA.id })],
+  })
 
   await removeContactFromNote(account, 'note', MAYA.id)
 
   expect(await readTouches()).toMatchObject(expectedTouches)
+})
+
+describe('the touch of a contact whom two notes cover', () => {
+  async function setUpTwoNotes() {
+    const setup = await setUpAccount()
+    await linkNoteToMeeting(setup.account, 'first', MEETING)
+    await linkNoteToMeeting(setup.account, 'second', MEETING)
+    return setup
+  }
+
+  it('stays when the contact leaves the note that logged it', async () => {
+    const { account, readTouches } = await setUpTwoNotes()
+
+    await removeContactFromNote(account, 'first', MAYA.id)
+
+    expect(await readTouches()).toHaveLength(1)
+  })
+
+  it('is deleted when the contact has left both', async () => {
+    const { account, readTouches } = await setUpTwoNotes()
+    await removeContactFromNote(account, 'first', MAYA.id)
+
+    await removeContactFromNote(account, 'second', MAYA.id)
+
+    expect(await readTouches()).toEqual([])
+  })
 })

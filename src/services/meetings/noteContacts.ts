@@ -1,6 +1,6 @@
 /** A note covers everyone who is linked to it, besides the contact that it belongs to. */
 import { min } from 'date-fns'
-import { and, eq, isNull } from 'drizzle-orm'
+import { and, eq, isNotNull, isNull } from 'drizzle-orm'
 
 import { readTimezone } from '@/services/contacts/readTimezone'
 import { listTouchCreationChanges, listTouchDeletionChanges } from '@/services/contacts/touches'
@@ -10,8 +10,10 @@ import { contacts, noteContacts, touches } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
+import type { Touch } from '@/types/contacts'
 import type { Attendee, Meeting } from '@/types/meetings'
 import type { VoiceNote } from '@/types/notes'
+import type { RecordOf } from '@/types/records'
 import { toCalendarDate } from '@/utils/time/dates'
 
 import { ATTENDEE_COLUMNS } from './meetings'
@@ -36,28 +38,31 @@ function listLinkedContacts(database: Queries, voiceNoteId: string): Promise<Att
 
 type NoteLink = { voiceNoteId: string; contactId: string; at: string; meetingId?: string }
 
-/** Whether one of the contact's meeting touches of that day stands for this meeting. */
-async function isMeetingLogged(account: Account, link: NoteLink): Promise<boolean> {
+/** The contact's meeting touch of that day that stands for this meeting. */
+async function findMeetingTouch(account: Account, link: NoteLink): Promise<Touch | undefined> {
   const { contactId, at, meetingId } = link
   const timezone = await readTimezone(account)
   const meetingTouches = await account.database
     .select()
     .from(touches)
     .where(and(eq(touches.contactId, contactId), eq(touches.channel, 'meeting')))
-  return meetingTouches
+  const candidates = meetingTouches
     .filter((touch) => toCalendarDate(touch.at, timezone) === toCalendarDate(at, timezone))
-    .some((touch) => !meetingId || !touch.meetingId || touch.meetingId === meetingId)
+    .filter((touch) => !meetingId || !touch.meetingId || touch.meetingId === meetingId)
+  return candidates.find((touch) => touch.at === at) ?? candidates[0]
 }
 
 /** Links the contact, and logs the meeting unless a touch already does. */
 async function listLinkChanges(account: Account, link: NoteLink): Promise<Change[]> {
   const { voiceNoteId, contactId, at } = link
-  const touchChanges = (await isMeetingLogged(account, link))
+  const touch = await findMeetingTouch(account, link)
+  const touchChanges = touch
     ? []
     : await listTouchCreationChanges(account, { contactId, channel: 'meeting', at, voiceNoteId })
+  const metAt = touch?.at ?? at
   return [
     ...touchChanges,
-    createRecord('noteContacts', account.createId(), { voiceNoteId, contactId, metAt: at }),
+    createRecord('noteContacts', account.createId(), { voiceNoteId, contactId, metAt }),
   ]
 }
 
@@ -95,29 +100,44 @@ export async function addContactToNote(
   )
 }
 
-/** Deletes the touch that the note logged too, unless the calendar or its own text confirms it. */
+/**
+ * Deletes the touch that a note logged too, unless the calendar, its own text or another note
+ * confirms it.
+ */
 export async function removeContactFromNote(
   account: Account,
   voiceNoteId: string,
   contactId: string,
 ): Promise<WriteResult> {
-  const links = await account.database
+  const { database } = account
+  const links = await database
     .select()
     .from(noteContacts)
-    .where(and(eq(noteContacts.contactId, contactId), eq(noteContacts.voiceNoteId, voiceNoteId)))
-  const [loggedTouch] = await account.database
+    .where(eq(noteContacts.contactId, contactId))
+  const removedLinks = links.filter((link) => link.voiceNoteId === voiceNoteId)
+  const otherLinks = links.filter((link) => link.voiceNoteId !== voiceNoteId)
+  const noteTouches = await database
     .select()
     .from(touches)
     .where(
       and(
         eq(touches.contactId, contactId),
-        eq(touches.voiceNoteId, voiceNoteId),
+        isNotNull(touches.voiceNoteId),
         isNull(touches.meetingId),
         isNull(touches.note),
       ),
     )
+  const unconfirmedTouch = noteTouches.find(
+    (touch) =>
+      removedLinks.some((link) => isLinkedTouch(link, touch)) &&
+      !otherLinks.some((link) => isLinkedTouch(link, touch)),
+  )
   return account.records.write([
-    ...links.map(({ id }) => deleteRecord('noteContacts', id)),
-    ...(loggedTouch ? await listTouchDeletionChanges(account, loggedTouch) : []),
+    ...removedLinks.map(({ id }) => deleteRecord('noteContacts', id)),
+    ...(unconfirmedTouch ? await listTouchDeletionChanges(account, unconfirmedTouch) : []),
   ])
+}
+
+function isLinkedTouch(link: RecordOf<'noteContacts'>, touch: Touch): boolean {
+  return link.voiceNoteId === touch.voiceNoteId || link.metAt === touch.at
 }

@@ -1,6 +1,7 @@
 """A meeting that has ended has one touch for each of its contacts, and any other has none.
 
-A touch that the user logged or edited is never removed. One that the user deleted never returns.
+A touch that the user logged or edited is removed only if it has no text and another touch logs the
+same meeting. One that the user deleted never returns.
 """
 
 from collections import defaultdict
@@ -24,7 +25,7 @@ _SELECT_ATTENDANCES = text("""
 """)
 
 _SELECT_TOUCHES = """
-    SELECT id, meeting_id, contact_id, at, deleted_at IS NOT NULL,
+    SELECT id, meeting_id, contact_id, at, deleted_at IS NOT NULL, note IS NOT NULL,
            coalesce(source = 'calendar' AND updated_at = created_at AND note IS NULL, false)
     FROM touches WHERE
 """
@@ -96,6 +97,7 @@ class _Touch(NamedTuple):
     contact_id: UUID
     at: datetime
     is_deleted: bool
+    has_text: bool
     # The calendar logged it, and no device has edited it.
     is_automatic: bool
 
@@ -127,7 +129,7 @@ def update_meeting_touches(
         touch for touch in linked_touches if touch.id not in kept_ids and not touch.is_deleted
     ]
     updates = [
-        {"id": touch.id, "meeting_id": None, "is_removed": touch.is_automatic}
+        {"id": touch.id, "meeting_id": None, "is_removed": _is_redundant(touch, settled_touches)}
         for touch in dropped_touches
     ] + [
         {"id": touch.id, "meeting_id": meeting_id, "is_removed": False}
@@ -160,10 +162,17 @@ def update_meeting_counts(write: WriteContext, contact_ids: Collection[UUID]) ->
     write.execute(_UPDATE_MEETING_COUNTS, {"contact_ids": list(contact_ids)})
 
 
+def _is_redundant(dropped_touch: _Touch, settled_touches: _TouchesByAttendance) -> bool:
+    """Return whether the touch is only the calendar's, or repeats its contact's settled touch."""
+    settled_touch = settled_touches[dropped_touch.meeting_id, dropped_touch.contact_id]
+    is_repeated = settled_touch.id != dropped_touch.id and settled_touch.at == dropped_touch.at
+    return dropped_touch.is_automatic or (is_repeated and not dropped_touch.has_text)
+
+
 def _choose_linked_touches(touches: list[_Touch]) -> _TouchesByAttendance:
-    """A merge of two contacts can leave two touches. The user's wins, and then a live one."""
+    """A merge of two contacts can leave two touches. A live one wins, then the user's."""
     ranked_touches = sorted(
-        touches, key=lambda touch: (not touch.is_deleted, not touch.is_automatic)
+        touches, key=lambda touch: (not touch.is_deleted, not touch.is_automatic, touch.has_text)
     )
     return {(touch.meeting_id, touch.contact_id): touch for touch in ranked_touches}
 

@@ -18,6 +18,9 @@ def finish_note_edit(write: WriteContext, change: Change[VoiceNote]) -> None:
     if change.row.deleted_at is not None:
         is_of_note = EXTRACTIONS.table.c.voice_note_id == change.row.id
         publish_event(write, TextErased(EXTRACTIONS.table, is_of_note))
+        links = NOTE_CONTACTS.table.c
+        is_live_link = (links.voice_note_id == change.row.id) & links.deleted_at.is_(None)
+        write.update_rows(NoteContact, is_live_link, deleted_at=write.now)
     elif change.has_changed("transcript"):
         service.queue_note(write, change.row)
 
