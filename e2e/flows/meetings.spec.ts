@@ -47,6 +47,13 @@ async function importCalendar(app: AppPage): Promise<void> {
   await expect(app.getText(/meetings found$/)).toBeVisible()
 }
 
+async function typeNote(app: AppPage, text: string): Promise<void> {
+  await app.pressButton('Type a note instead')
+  await app.getField('Note').fill(text)
+  await app.pressButton('Save note')
+  await expect(app.getButton('Remove Maya Chen')).toBeVisible()
+}
+
 test('a note written offline covers a meeting without logging it twice @phone', async ({
   app,
   user,
@@ -57,10 +64,7 @@ test('a note written offline covers a meeting without logging it twice @phone', 
   await app.openPath('/')
   await app.pressButton(/^How did it go with Daniel and Maya/)
   await app.page.context().setOffline(true)
-  await app.pressButton('Type a note instead')
-  await app.getField('Note').fill('Send the proposal on Friday')
-  await app.pressButton('Save note')
-  await expect(app.getButton('Remove Maya Chen')).toBeVisible()
+  await typeNote(app, 'Send the proposal on Friday')
 
   await app.page.context().setOffline(false)
 
@@ -69,6 +73,33 @@ test('a note written offline covers a meeting without logging it twice @phone', 
   await expect.poll(() => user.fetchRecords('noteContacts')).toHaveLength(2)
   const meetingTouch = { meetingId: expect.any(String) }
   expect(await user.fetchRecords('touches')).toMatchObject([meetingTouch, meetingTouch])
+})
+
+test('two devices that answer one prompt give each attendee one touch and both notes', async ({
+  app,
+  user,
+  openDevice,
+  expectedErrors,
+}) => {
+  expectedErrors.push(OFFLINE_ERROR)
+  await importCalendar(app)
+  await app.openPath('/')
+  const offlineApp = await openDevice()
+  await offlineApp.signIn(user.email)
+  await offlineApp.pressButton(/^How did it go with Daniel and Maya/)
+  await offlineApp.page.context().setOffline(true)
+  await typeNote(offlineApp, 'They liked the demo')
+  await app.pressButton(/^How did it go with Daniel and Maya/)
+  await typeNote(app, 'Budget is approved')
+  await expect.poll(() => user.fetchRecords('noteContacts')).toHaveLength(2)
+
+  await offlineApp.page.context().setOffline(false)
+
+  await expect.poll(() => user.fetchRecords('noteContacts')).toHaveLength(4)
+  expect(await user.fetchRecords('touches')).toHaveLength(2)
+  await offlineApp.openPath(`/contacts/${user.contactId}`)
+  await expect(offlineApp.getButton(/They liked the demo/)).toBeVisible()
+  await expect(offlineApp.getButton(/Budget is approved/)).toBeVisible()
 })
 
 test("today's meeting opens its brief", async ({ app }) => {
