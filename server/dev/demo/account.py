@@ -135,7 +135,8 @@ def _build_history(
     write: WriteContext, person: dict[str, str], contact: Contact, tags: dict[str, Tag]
 ) -> Iterator[Touch | FollowUp | ContactTag]:
     owner: dict[str, Any] = {"user_id": write.user.id, "contact_id": contact.id}
-    yield Touch(**owner, at=contact.last_touch_at, channel="meeting", note=person["note"] or None)
+    at = contact.last_touch_at or write.now
+    yield Touch(**owner, at=at, channel="meeting", note=person["note"] or None)
     for name in filter(None, person["tags"].split(";")):
         yield ContactTag(**owner, tag_id=tags[name].id)
     if contact.name in FOLLOW_UPS:
