@@ -1,5 +1,6 @@
 import {
   buildContact,
+  buildDraft,
   buildShortlist,
   buildShortlistItem,
   buildTouch,
@@ -36,12 +37,19 @@ describe('the default channel', () => {
     [[], 'Email'],
     [['whatsapp', 'email'], 'WhatsApp'],
     [['call', 'meeting', 'linkedin'], 'LinkedIn'],
-    [['other', 'sms'], 'Copy'],
+    [['other', 'sms'], 'SMS'],
   ])('after the touches %j is %s', async (channels, expectedLabel) => {
     await renderDraftScreen({ records: { touches: buildTouches(channels) } })
 
     await screen.findByLabelText('Message')
     expect(screen.getByRole('radio', { name: expectedLabel })).toBeChecked()
+  })
+
+  it('is Copy after a copied draft', async () => {
+    const drafts = [buildDraft({ sent: true, updatedAt: '2026-12-20T10:01:00.000Z' })]
+    await renderDraftScreen({ records: { touches: buildTouches(['other', 'sms']), drafts } })
+
+    expect(await screen.findByDisplayValue('copy draft 1')).toBeOnTheScreen()
   })
 
   it('is not one whose address the contact lacks', async () => {

@@ -33,7 +33,7 @@ export function useAssistantConsent(): AssistantConsent | null {
     async requestConsent() {
       const isConfirmed = await confirm({
         title: 'Let an outside AI write your drafts?',
-        message: `For each draft, ${host} would get the person's name, job and city, the notes and follow-ups that it is based on, and your name and tone sample. You can turn this off in Settings.`,
+        message: `For each draft, ${host} would get the name and details of whoever it is for or about, the notes and follow-ups that it is based on, your recent drafts to them, and your name and tone sample. You can turn this off in Settings.`,
         confirmLabel: 'Allow',
         cancelLabel: 'Not now',
       })

@@ -1,7 +1,7 @@
-import { and, desc, eq, inArray, isNull, or } from 'drizzle-orm'
+import { and, desc, eq, exists, gte, inArray, or } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
-import { touches } from '@/services/database/tables'
+import { drafts, touches } from '@/services/database/tables'
 import type { Contact, TouchChannel } from '@/types/contacts'
 import type { DraftChannel } from '@/types/drafts'
 
@@ -27,12 +27,18 @@ export async function readDefaultChannel(
   const usableChannels = (Object.keys(ADDRESS_FIELDS) as AddressedChannel[]).filter(
     (channel) => channel === 'linkedin' || contact[ADDRESS_FIELDS[channel]],
   )
-  const isCopiedDraft = and(
-    eq(touches.channel, 'other'),
-    isNull(touches.source),
-    isNull(touches.note),
-    isNull(touches.sharedFileName),
-  )
+  // A copied draft is logged as `other`, and marked sent at or after the time of that touch.
+  const laterSentDrafts = database
+    .select({ id: drafts.id })
+    .from(drafts)
+    .where(
+      and(
+        eq(drafts.contactId, contact.id),
+        eq(drafts.sent, true),
+        gte(drafts.updatedAt, touches.at),
+      ),
+    )
+  const isCopiedDraft = and(eq(touches.channel, 'other'), exists(laterSentDrafts))
   const touch = await database
     .select({ channel: touches.channel })
     .from(touches)
