@@ -27,6 +27,14 @@ it('merges touches, notes and signals into one timeline, newest first', async ()
   expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['signal', 'touch', 'voiceNote'])
 })
 
+it("shows a group touch's text once after its note has passed to this contact", async () => {
+  const brief = await readBrief({
+    touches: [buildTouch({ note: 'Lunch', voiceNoteId: 'note' })],
+    voiceNotes: [buildVoiceNote({ id: 'note', transcript: 'Lunch', durationSec: null })],
+  })
+  expect(brief?.timeline.map(({ kind }) => kind)).toEqual(['touch'])
+})
+
 it('shows a touch in place of the note of its text', async () => {
   const brief = await readBrief({
     touches: [buildTouch({ id: 'touch-1', note: 'Send the deck' })],

@@ -64,9 +64,14 @@ async function listTimelineEntries(database: Queries, contactId: string): Promis
       ),
     database.select().from(signals).where(eq(signals.contactId, contactId)),
   ])
+  // The note of a group's touches becomes an ordinary one when its own contact is deleted.
+  const separateNotes = noteRows.filter(
+    ({ id, transcript }) =>
+      !touchRows.some(({ voiceNoteId, note }) => voiceNoteId === id && note && note === transcript),
+  )
   const entries: TimelineEntry[] = [
     ...touchRows.map((touch) => ({ kind: 'touch' as const, id: touch.id, at: touch.at, touch })),
-    ...noteRows.map((voiceNote) => ({
+    ...separateNotes.map((voiceNote) => ({
       kind: 'voiceNote' as const,
       id: voiceNote.id,
       at: voiceNote.recordedAt,
