@@ -7,6 +7,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   request_cancelled: 'Cancelled.',
   unauthorized: 'Please sign in again.',
   rate_limited: 'Too many tries. Wait a few minutes, then try again.',
+  account_busy: 'Your account is busy with another change. Try again in a moment.',
   payload_too_large: "That's too large to send.",
   validation_failed: "Some details weren't accepted. Check them and try again.",
   service_unavailable: 'Warmlist is having trouble. Try again in a minute.',

@@ -3,11 +3,12 @@
 from importlib.metadata import version
 from typing import Any
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from pydantic.json_schema import models_json_schema
 
 from warmlist import health
 from warmlist.accounts import router as accounts
+from warmlist.auth.request_slots import hold_request_slot
 from warmlist.billing import router as billing
 from warmlist.briefcase import router as briefcase
 from warmlist.calendars import router as calendars
@@ -60,6 +61,7 @@ class WarmlistApi(FastAPI):
             title="Warmlist",
             version=version("warmlist"),
             lifespan=run_background_work,
+            dependencies=[Depends(hold_request_slot, scope="function")],
             generate_unique_id_function=lambda route: route.name,
             responses={
                 "4XX": {"model": ErrorResponse, "description": "The request was refused."},

@@ -12,7 +12,12 @@ from sqlmodel import Session
 from warmlist.accounts.service import find_user
 from warmlist.app import create_app
 from warmlist.billing.plan_changes import change_plan
-from warmlist.core.database import create_database_engine, describe_connection_error, open_session
+from warmlist.core.database import (
+    JOB_TIMEOUTS,
+    create_database_engine,
+    describe_connection_error,
+    open_session,
+)
 from warmlist.core.logging import configure_logging
 from warmlist.core.settings import DatabaseSettings, Settings
 from warmlist.core.users import Plan
@@ -54,7 +59,7 @@ def run_job(name: str) -> None:
     if name not in JOBS_BY_NAME:
         sys.exit(f"NAME must be one of {', '.join(JOBS_BY_NAME)}, got {name!r}")
     settings = Settings()
-    context = create_context(settings, create_release_services(settings))
+    context = create_context(settings, create_release_services(settings), JOB_TIMEOUTS)
     if not run_scheduled_job(context, JOBS_BY_NAME[name]):
         sys.exit(f"{name} is already running in another process")
 
@@ -79,7 +84,8 @@ def rotate_sync_epoch() -> None:
 
 
 def open_database_session() -> AbstractContextManager[Session]:
-    return open_session(create_database_engine(DatabaseSettings().database_url), SESSION_INFO)
+    engine = create_database_engine(DatabaseSettings().database_url, JOB_TIMEOUTS)
+    return open_session(engine, SESSION_INFO)
 
 
 def main() -> None:

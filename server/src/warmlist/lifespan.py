@@ -7,6 +7,7 @@ from typing import Any
 from fastapi import FastAPI
 
 from warmlist.core.context import AppContext
+from warmlist.core.database import JOB_TIMEOUTS
 from warmlist.core.notifications import NotificationListener
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.dispatcher import TaskDispatcher
@@ -19,7 +20,9 @@ from warmlist.services import Services
 def create_dispatcher(
     context: AppContext[Services], definitions: Iterable[TaskDefinition]
 ) -> TaskDispatcher:
-    create_worker_context = partial(create_context, context.settings, context.services)
+    create_worker_context = partial(
+        create_context, context.settings, context.services, JOB_TIMEOUTS
+    )
     return TaskDispatcher(context, definitions, create_worker_context, "warmlist.worker_preload")
 
 

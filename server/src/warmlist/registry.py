@@ -11,7 +11,7 @@ from warmlist.connectors import jobs as connectors
 from warmlist.contacts import jobs as contacts
 from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
 from warmlist.core.context import AppContext
-from warmlist.core.database import create_database_engine
+from warmlist.core.database import REQUEST_TIMEOUTS, DatabaseTimeouts, create_database_engine
 from warmlist.core.settings import Settings
 from warmlist.core.storage import FileStorage
 from warmlist.draft_templates.collections import DRAFT_TEMPLATES
@@ -101,7 +101,9 @@ SCHEDULED_JOBS = (
 SESSION_INFO = {COLLECTIONS_KEY: COLLECTIONS, HOOKS_KEY: HOOKS}
 
 
-def create_context(settings: Settings, services: Services) -> AppContext[Services]:
-    engine = create_database_engine(settings.database_url)
+def create_context(
+    settings: Settings, services: Services, timeouts: DatabaseTimeouts = REQUEST_TIMEOUTS
+) -> AppContext[Services]:
+    engine = create_database_engine(settings.database_url, timeouts)
     storage = FileStorage(settings.storage_directory)
     return AppContext(settings, services, engine, storage, SESSION_INFO)

@@ -2,6 +2,7 @@ import uvicorn
 from fastapi import FastAPI
 
 from warmlist.core.garbage_collection import tune_garbage_collector
+from warmlist.core.http_protocol import ReadTimeoutProtocol
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -14,6 +15,7 @@ def serve_app(app: FastAPI, host: str, port: int) -> None:
         app,
         host=host,
         port=port,
+        http=ReadTimeoutProtocol,
         log_config=None,
         access_log=False,
         server_header=False,

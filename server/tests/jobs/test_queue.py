@@ -1,6 +1,6 @@
 import pytest
 
-from warmlist.jobs.queue import LEASE_DURATION, claim_task, enqueue_task, postpone_task
+from warmlist.jobs.queue import LEASE_DURATION, claim_task, delete_task, enqueue_task, postpone_task
 
 pytestmark = pytest.mark.usefixtures("set_time")
 
@@ -49,3 +49,16 @@ def test_one_users_backlog_does_not_delay_another_user(context, account, other_a
     enqueue(context, other_account)
 
     assert [claim(context).user_id, claim(context).user_id] == [account.id, other_account.id]
+
+
+def test_users_take_turns_on_one_worker(set_time, context, account, other_account):
+    for _ in range(3):
+        enqueue(context, account)
+    enqueue(context, other_account)
+    set_time("2027-01-12T09:00:01Z")
+
+    first_task = claim(context)
+    with context.open_session() as session:
+        delete_task(session, first_task)
+
+    assert [first_task.user_id, claim(context).user_id] == [account.id, other_account.id]

@@ -5,11 +5,13 @@ from warmlist.accounts.service import PURGE_ACCOUNT_TASK, purge_account
 from warmlist.accounts.sign_in_codes import delete_expired_codes
 from warmlist.auth.sessions import delete_expired_auth_sessions
 from warmlist.core.context import AppContext
+from warmlist.core.database import JOB_TIMEOUTS, set_transaction_timeouts
 from warmlist.core.rate_limits import delete_expired_counters
 from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.models import Task
 from warmlist.sync.edit_log import delete_old_edit_outcomes
+from warmlist.sync.stored_files import delete_orphaned_files
 
 
 def run_account_purge(context: AppContext, task: Task) -> None:
@@ -23,10 +25,16 @@ def delete_expired_data(context: AppContext) -> None:
         delete_expired_auth_sessions(session)
         delete_expired_counters(session)
         delete_old_edit_outcomes(session)
-        # Covers the accounts whose purge task ran out of attempts.
-        for user_id in session.exec(select(User.id).where(col(User.deleted_at).is_not(None))):
+        deleted_user_ids = session.exec(
+            select(User.id).where(col(User.deleted_at).is_not(None))
+        ).all()
+    # Covers the accounts whose purge task ran out of attempts.
+    for user_id in deleted_user_ids:
+        with context.open_session() as session:
+            set_transaction_timeouts(session, JOB_TIMEOUTS)
             purge_account(session, context.storage, user_id)
     context.storage.delete_abandoned_files()
+    delete_orphaned_files(context)
 
 
 TASKS = [TaskDefinition(PURGE_ACCOUNT_TASK, run_account_purge, timeout_seconds=600)]

@@ -22,7 +22,7 @@ from warmlist.billing.verification import (
 )
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
-from warmlist.core.errors import AccountDeletedError
+from warmlist.core.errors import AccountBusyError, AccountDeletedError
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.sync.writes import begin_write
 
@@ -48,7 +48,7 @@ def check_purchases(context: AppContext[BillingServices]) -> None:
     for purchase in purchases:
         if context.shutdown_event.is_set():
             return
-        with suppress(AccountDeletedError):
+        with suppress(AccountBusyError, AccountDeletedError):
             if purchase.store == Store.PLAY and play_verifier is not None:
                 _recheck_play_purchase(context, play_verifier, purchase)
             elif purchase.expires_at <= now:

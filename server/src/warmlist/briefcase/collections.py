@@ -48,6 +48,7 @@ BRIEFCASE_FILES = Collection(
     fields_schema=BriefcaseFileFields,
     can_delete=True,
     erased_values={"name": ""},
+    storage_key_field="storage_path",
     build_tombstone=build_file_tombstone,
     before_save=update_sharing_touches,
     after_save=queue_content_deletion,

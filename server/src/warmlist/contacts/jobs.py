@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, and_, or_, select
 from warmlist.contacts.events import TextErased
 from warmlist.core.clock import get_current_time
 from warmlist.core.context import AppContext
-from warmlist.core.errors import AccountDeletedError
+from warmlist.core.errors import AccountBusyError, AccountDeletedError
 from warmlist.core.models import ContactChildRow
 from warmlist.jobs.definitions import ScheduledJob
 from warmlist.sync.collection import Collection
@@ -32,7 +32,7 @@ def erase_deleted_records(context: AppContext) -> None:
             )
         ]
     for collection, user_id in pending_erasures:
-        with suppress(AccountDeletedError), context.open_session() as session:
+        with suppress(AccountBusyError, AccountDeletedError), context.open_session() as session:
             write, needs_erasure = begin_write(session, user_id), _needs_erasure(collection)
             if issubclass(collection.model, ContactChildRow):
                 publish_event(write, TextErased(collection.table, needs_erasure))

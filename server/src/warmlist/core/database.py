@@ -1,12 +1,35 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from dataclasses import asdict, dataclass
 from typing import Any
 
-from sqlalchemy import Engine, make_url
+from sqlalchemy import Engine, func, make_url, select
 from sqlmodel import Session, create_engine
 
 
-def create_database_engine(database_url: str) -> Engine:
+@dataclass(frozen=True)
+class DatabaseTimeouts:
+    """PostgreSQL's settings of the same names."""
+
+    lock_timeout: str
+    statement_timeout: str
+    # Ends the session of a frozen process, which releases its locks.
+    idle_in_transaction_session_timeout: str
+
+
+# The app abandons a request after 15 s.
+REQUEST_TIMEOUTS = DatabaseTimeouts("10s", "60s", "30s")
+# A worker has a low CPU priority, so on a busy machine it pauses between statements.
+JOB_TIMEOUTS = DatabaseTimeouts("2min", "15min", "5min")
+NO_TIMEOUTS = DatabaseTimeouts("0", "0", "0")
+
+
+def create_database_engine(
+    database_url: str, timeouts: DatabaseTimeouts = REQUEST_TIMEOUTS
+) -> Engine:
+    # JIT compilation takes longer than any of the server's queries.
+    parameters = {"timezone": "UTC", "jit": "off", **asdict(timeouts)}
+    options = " ".join(f"-c {name}={value}" for name, value in parameters.items())
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=10,
@@ -14,9 +37,14 @@ def create_database_engine(database_url: str) -> Engine:
         pool_timeout=10,
         pool_pre_ping=True,
         hide_parameters=True,
-        # JIT compilation takes longer than any of the server's queries.
-        connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+        connect_args={"connect_timeout": 5, "options": options},
     )
+
+
+def set_transaction_timeouts(session: Session, timeouts: DatabaseTimeouts) -> None:
+    """Replace the engine's timeouts until `session` commits."""
+    settings = (func.set_config(name, value, True) for name, value in asdict(timeouts).items())
+    session.connection().execute(select(*settings))
 
 
 @contextmanager

@@ -61,6 +61,15 @@ class RateLimitError(ApiError):
     code = "rate_limited"
 
 
+class AccountBusyError(RateLimitError):
+    """The account's other work is in the way. Nothing was changed, so a retry is safe."""
+
+    code = "account_busy"
+
+    def __init__(self, message: str) -> None:
+        super().__init__(message, details={"retryAfterSeconds": 1})
+
+
 class UnavailableError(ApiError):
     status_code = 503
     code = "service_unavailable"

@@ -1,6 +1,8 @@
 import os
+import re
 import shutil
 import time
+from collections.abc import Container, Iterable
 from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -16,7 +18,9 @@ from warmlist.core.errors import PayloadTooLargeError, UnavailableError
 CHUNK_SIZE_BYTES = 1024 * 1024
 # What an upload's body may hold beside the file: boundaries, headers and other fields.
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
-STAGED_FILE_LIFETIME_SECONDS = 3600
+UNCOMMITTED_FILE_LIFETIME_SECONDS = 3600
+
+_USER_DIRECTORY_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
 sync_file = wrap(os.fsync)
 
@@ -74,11 +78,24 @@ class FileStorage:
 
     def delete_abandoned_files(self) -> None:
         """Delete the staged files that a killed process left behind."""
-        cutoff = time.time() - STAGED_FILE_LIFETIME_SECONDS
-        for path in self.staging_directory.glob("*"):
-            with suppress(FileNotFoundError):
-                if path.stat().st_mtime < cutoff:
-                    path.unlink()
+        _delete_old_files(self.staging_directory.glob("*"))
+
+    def list_user_ids(self) -> list[UUID]:
+        names = (path.name for path in self.directory.glob("*"))
+        return [UUID(name) for name in names if _USER_DIRECTORY_PATTERN.fullmatch(name)]
+
+    def delete_unreferenced_files(self, user_id: UUID, referenced_keys: Container[str]) -> None:
+        paths = (self.directory / str(user_id)).glob("*")
+        _delete_old_files(path for path in paths if f"{user_id}/{path.name}" not in referenced_keys)
+
+
+def _delete_old_files(paths: Iterable[Path]) -> None:
+    """Spare recent files, whose upload may be about to commit."""
+    cutoff = time.time() - UNCOMMITTED_FILE_LIFETIME_SECONDS
+    for path in paths:
+        with suppress(FileNotFoundError):
+            if path.is_file() and path.stat().st_mtime < cutoff:
+                path.unlink()
 
 
 async def _copy_stream(source: AsyncReader, path: Path, max_bytes: int) -> int:

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,6 +8,7 @@ from sqlmodel import col, delete, exists, select
 
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.context import AppContext
+from warmlist.core.errors import AccountBusyError
 from warmlist.core.users import User
 from warmlist.imports.dependencies import ImportServices
 from warmlist.imports.errors import ImportInputError
@@ -83,7 +85,8 @@ def sweep_imports(context: AppContext) -> None:
         )
         delete_expired_history(session)
     for user_id, import_id in abandoned_imports:
-        _record_failure(context, user_id, import_id, "import_interrupted")
+        with suppress(AccountBusyError):
+            _record_failure(context, user_id, import_id, "import_interrupted")
 
 
 def _parse_stored_request(context: AppContext, import_id: UUID) -> ParsedImport | None:

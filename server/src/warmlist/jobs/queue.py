@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy.orm import aliased
-from sqlmodel import Session, col, delete, exists, select, update
+from sqlmodel import Session, col, delete, exists, func, select, update
 
 from warmlist.core.clock import get_current_time
 from warmlist.core.notifications import notify_topic
@@ -25,7 +25,7 @@ def enqueue_task(
 
 
 def claim_task(session: Session, names: Iterable[str]) -> Task | None:
-    """Lease the oldest available task.
+    """Lease the task that has been available for longest.
 
     A user's tasks of one name run one at a time and in order, so no user fills the workers.
     """
@@ -39,7 +39,7 @@ def claim_task(session: Session, names: Iterable[str]) -> Task | None:
     task = session.exec(
         select(Task)
         .where(col(Task.name).in_(names), Task.available_at <= now, ~has_earlier_task)
-        .order_by(col(Task.id))
+        .order_by(col(Task.available_at), col(Task.id))
         .limit(1)
         .with_for_update(skip_locked=True)
     ).first()
@@ -70,4 +70,11 @@ def release_task(session: Session, task: Task) -> None:
 
 
 def delete_task(session: Session, task: Task) -> None:
+    """Delete `task`, and put its user's next task of that name behind those of other users."""
     session.exec(delete(Task).where(col(Task.id) == task.id))
+    next_id = select(func.min(Task.id)).where(Task.user_id == task.user_id, Task.name == task.name)
+    session.exec(
+        update(Task)
+        .where(col(Task.id) == next_id.scalar_subquery(), col(Task.attempt_count) == 0)
+        .values(available_at=get_current_time())
+    )

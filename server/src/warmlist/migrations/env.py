@@ -5,7 +5,7 @@ from sqlalchemy import func, select
 from sqlmodel import AutoString, SQLModel, UTCDateTime
 
 import warmlist.registry  # noqa: F401 - imports every model
-from warmlist.core.database import create_database_engine
+from warmlist.core.database import NO_TIMEOUTS, create_database_engine
 from warmlist.core.settings import DatabaseSettings
 
 
@@ -19,7 +19,7 @@ def render_column_type(kind: str, item: Any, _context: Any) -> str | Literal[Fal
 
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
-engine = create_database_engine(database_url)
+engine = create_database_engine(database_url, NO_TIMEOUTS)
 with engine.begin() as connection:
     # Servers that are deployed together migrate one after another.
     connection.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))

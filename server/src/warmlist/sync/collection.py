@@ -44,6 +44,8 @@ class Collection(Generic[RowT]):
     # Replaces the user's text in a deleted row, since tombstones are kept. With `can_undelete`,
     # a job does so later, unless the row went with its parent.
     erased_values: Mapping[str, Any] = field(default_factory=dict)
+    # The column that holds a key of `FileStorage`. A file that no live row names is deleted.
+    storage_key_field: str | None = None
     # Returns the row that a deletion of an unknown id stores, or `None` to reject the deletion.
     # The tombstone makes an upload of that id, which may still be running, a repetition.
     build_tombstone: Callable[[WriteContext, dict[str, Any]], RowT | None] | None = None

@@ -2,16 +2,18 @@
 
 import asyncio
 from contextlib import suppress
+from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from warmlist.auth.sessions import authenticate_token
+from warmlist.auth.sessions import authenticate_token, decode_token
 from warmlist.core.context import AppContext
-from warmlist.core.errors import AccountDeletedError, UnauthorizedError
+from warmlist.core.errors import AccountBusyError, AccountDeletedError, UnauthorizedError
 from warmlist.core.notifications import NotificationListener
+from warmlist.core.user_slots import UserSlots
 from warmlist.core.users import User
 from warmlist.sync.schemas import SocketAuthentication
 
@@ -19,6 +21,10 @@ AUTHENTICATION_TIMEOUT_SECONDS = 10
 CLOSE_CODE_UNAUTHORIZED = 4401
 CLOSE_CODE_ACCOUNT_DELETED = 4410
 CLOSE_CODE_TRY_AGAIN_LATER = 1013
+
+SOCKET_SLOTS = UserSlots("sockets", capacity=20, max_waiting_count=0)
+# One change wakes all of a user's sockets, which must not take a connection each.
+SOCKET_CHECK_SLOTS = UserSlots("socket checks", capacity=1)
 
 
 async def serve_live_updates(
@@ -29,12 +35,14 @@ async def serve_live_updates(
     with suppress(WebSocketDisconnect):
         try:
             token = await _receive_token(websocket)
-            await _send_versions(websocket, context, listener, token)
+            user_id = decode_token(context.settings.secret_key, token).user_id
+            async with SOCKET_SLOTS.hold_slot(user_id):
+                await _send_versions(websocket, context, listener, token, user_id)
         except AccountDeletedError:
             await websocket.close(CLOSE_CODE_ACCOUNT_DELETED)
         except (UnauthorizedError, ValidationError):
             await websocket.close(CLOSE_CODE_UNAUTHORIZED)
-        except (TimeoutError, OperationalError):
+        except (AccountBusyError, TimeoutError, OperationalError):
             await websocket.close(CLOSE_CODE_TRY_AGAIN_LATER)
 
 
@@ -46,18 +54,22 @@ async def _receive_token(websocket: WebSocket) -> str:
 
 
 async def _send_versions(
-    websocket: WebSocket, context: AppContext, listener: NotificationListener, token: str
+    websocket: WebSocket,
+    context: AppContext,
+    listener: NotificationListener,
+    token: str,
+    user_id: UUID,
 ) -> None:
-    user = await run_in_threadpool(_load_user, context, token)
     wake_event = asyncio.Event()
     disconnection = asyncio.create_task(_wait_for_disconnection(websocket))
     disconnection.add_done_callback(lambda _: wake_event.set())
     try:
-        with listener.subscribe(str(user.id), wake_event.set):
+        with listener.subscribe(str(user_id), wake_event.set):
             while not disconnection.done():
                 wake_event.clear()
                 # Authenticating again is what closes the socket of a revoked token.
-                user = await run_in_threadpool(_load_user, context, token)
+                async with SOCKET_CHECK_SLOTS.hold_slot(user_id):
+                    user = await run_in_threadpool(_load_user, context, token)
                 if not disconnection.done():
                     await websocket.send_json({"version": user.sync_version})
                 await wake_event.wait()

@@ -4,11 +4,13 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
 
+from psycopg.errors import LockNotAvailable
 from sqlalchemy import ColumnExpressionArgument, CursorResult, TextClause, bindparam
+from sqlalchemy.exc import OperationalError
 from sqlmodel import Session, col, func, update
 
 from warmlist.core.clock import get_current_time, get_local_date
-from warmlist.core.errors import AccountDeletedError
+from warmlist.core.errors import AccountBusyError, AccountDeletedError
 from warmlist.core.models import SyncedRow, VersionedRow
 from warmlist.core.notifications import notify_devices
 from warmlist.core.users import User
@@ -75,7 +77,12 @@ def begin_write(session: Session, user_id: UUID) -> WriteContext:
     The lock makes versions commit in order, so a pull can never skip a slower transaction.
     Read the rows to change after this call, and make no network call before the commit.
     """
-    user = session.scalars(INCREMENT_VERSION, {"user_id": user_id}).first()
+    try:
+        user = session.scalars(INCREMENT_VERSION, {"user_id": user_id}).first()
+    except OperationalError as error:
+        if isinstance(error.orig, LockNotAvailable):
+            raise AccountBusyError(f"another write holds the lock of user {user_id}") from error
+        raise
     if user is None:
         raise AccountDeletedError(f"user {user_id} is deleted")
     notify_devices(session, user_id)

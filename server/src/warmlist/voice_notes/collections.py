@@ -69,6 +69,7 @@ VOICE_NOTES = Collection(
             "mentioned_birthday",
         )
     ),
+    storage_key_field="audio_path",
     build_tombstone=build_note_tombstone,
     after_save=finish_note_edit,
 )
