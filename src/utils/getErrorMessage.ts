@@ -21,8 +21,22 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   field_not_supported: "Warmlist can't save this detail yet. Restore it later.",
   read_only: "This can't be changed.",
   tag_name_taken: 'You already have a tag with this name.',
-  too_many_saved_filters: 'There is no room for another saved filter. Delete one first.',
   local_file_missing: 'The file is no longer on this device.',
+
+  // Storage limits
+  text_limit_reached: 'Your account has no room for more notes. Delete or shorten some first.',
+  too_many_tags: 'You have reached the limit of 1,000 tags. Delete one first.',
+  too_many_contact_tags: 'There is no room to tag more people. Delete a tag first.',
+  too_many_touches: 'There is no room to log another touch. Delete some old ones first.',
+  too_many_follow_ups: 'There is no room for another follow-up. Delete some old ones first.',
+  too_many_wins: 'There is no room for another win. Delete an old one first.',
+  too_many_drafts: 'There is no room for another draft. Deleting a contact removes theirs.',
+  too_many_draft_templates: 'You have reached the limit of 200 templates. Delete one first.',
+  too_many_saved_filters: 'There is no room for another saved filter. Delete one first.',
+  too_many_voice_notes: 'There is no room for another note. Delete some old ones first.',
+  too_many_extractions: 'There is no room for another item. Delete some old notes first.',
+  too_many_note_contacts: 'There is no room to add people to notes. Delete some old notes first.',
+  too_many_briefcase_files: 'Your briefcase is full at 5,000 files. Delete one to make room.',
 
   // Account
   code_invalid: "That code isn't right. Check it and try again.",

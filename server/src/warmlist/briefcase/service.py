@@ -13,6 +13,7 @@ from warmlist.sync.writes import WriteContext
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
 MAX_BRIEFCASE_BYTES = 2 * 1024 * 1024 * 1024
+MAX_FILE_COUNT = 5000
 DELETE_CONTENT_TASK = "delete-briefcase-content"
 
 
@@ -46,11 +47,17 @@ def add_file(write: WriteContext, upload: BriefcaseUpload, stored: StoredFile) -
 
 
 def _require_free_space(write: WriteContext, size_bytes: int) -> None:
-    used_bytes = write.session.exec(
-        select(func.coalesce(func.sum(BriefcaseFile.size_bytes), 0)).where(
+    file_count, used_bytes = write.session.exec(
+        select(func.count(), func.coalesce(func.sum(BriefcaseFile.size_bytes), 0)).where(
             BriefcaseFile.user_id == write.user.id, col(BriefcaseFile.deleted_at).is_(None)
         )
     ).one()
+    if file_count >= MAX_FILE_COUNT:
+        raise ConflictError(
+            f"a briefcase holds at most {MAX_FILE_COUNT} files",
+            code="too_many_briefcase_files",
+            details={"limit": MAX_FILE_COUNT},
+        )
     if used_bytes + size_bytes > MAX_BRIEFCASE_BYTES:
         raise ConflictError(
             f"a briefcase holds at most {MAX_BRIEFCASE_BYTES} bytes, and {used_bytes} are used",

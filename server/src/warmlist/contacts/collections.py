@@ -78,6 +78,8 @@ TOUCHES = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=2_000_000,
+    text_field="note",
     erased_values={"note": None, "shared_file_name": None},
     after_save=apply_touch,
 )
@@ -90,6 +92,8 @@ FOLLOW_UPS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=200_000,
+    text_field="text",
     erased_values={"text": ""},
     before_save=set_completion_time,
 )

@@ -33,6 +33,10 @@ class User(VersionedRow, table=True):
 
     next_shortlist_at: datetime = Field(default_factory=get_current_time, index=True)
     sync_version: int = Field(default=0, sa_type=BigInteger)
+    # The text that devices have sent since the account was last measured well within its limits.
+    unmeasured_length: int = Field(
+        default=0, sa_type=BigInteger, sa_column_kwargs={"server_default": "0"}
+    )
     # Keys the hashes that stay of the account's deleted contacts and removed addresses.
     match_key_secret: UUID = Field(
         default_factory=uuid4, sa_column_kwargs={"server_default": func.gen_random_uuid()}

@@ -10,5 +10,7 @@ DRAFT_TEMPLATES = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=200,
+    text_field="body",
     erased_values={"name": "", "subject": None, "body": ""},
 )

@@ -17,6 +17,8 @@ DRAFTS = Collection(
     record_schema=DraftRecord,
     fields_schema=DraftFields,
     can_create=True,
+    max_count=200_000,
+    text_field="body",
     erased_values={
         "subject": None,
         "body": "",

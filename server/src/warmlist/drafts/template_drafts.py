@@ -11,6 +11,7 @@ from warmlist.drafts.generator import DraftChannel
 from warmlist.drafts.models import Draft
 from warmlist.drafts.schemas import DraftCreation
 from warmlist.sync.ownership import get_owned_row
+from warmlist.sync.storage_limits import require_text_capacity
 from warmlist.sync.writes import begin_write
 
 
@@ -35,5 +36,6 @@ def create_template_draft(
         created_at=write.now,
         updated_at=write.now,
     )
+    require_text_capacity(write, draft.body)
     write.save_row(draft)
     return draft

@@ -1,8 +1,7 @@
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
-from warmlist.core.errors import ConflictError
 from warmlist.saved_filters.models import MAX_SAVED_FILTER_COUNT, SavedFilter
 from warmlist.saved_filters.schemas import SavedFilterFields, SavedFilterRecord
 from warmlist.sync.collection import Change, Collection
@@ -12,23 +11,8 @@ from warmlist.tags.models import Tag
 
 
 def prepare_saved_filter(write: WriteContext, change: Change[SavedFilter]) -> None:
-    if change.is_new:
-        _enforce_count_limit(write)
     if change.has_changed("tag_ids"):
         change.row.tag_ids = _replace_merged_tag_ids(write, change.row.tag_ids)
-
-
-def _enforce_count_limit(write: WriteContext) -> None:
-    filter_count = write.session.exec(
-        select(func.count()).where(
-            SavedFilter.user_id == write.user.id, col(SavedFilter.deleted_at).is_(None)
-        )
-    ).one()
-    if filter_count >= MAX_SAVED_FILTER_COUNT:
-        raise ConflictError(
-            f"an account holds at most {MAX_SAVED_FILTER_COUNT} saved filters",
-            code="too_many_saved_filters",
-        )
 
 
 def _replace_merged_tag_ids(write: WriteContext, tag_ids: list[UUID]) -> list[UUID]:
@@ -47,6 +31,7 @@ SAVED_FILTERS = Collection(
     fields_schema=SavedFilterFields,
     can_create=True,
     can_delete=True,
+    max_count=MAX_SAVED_FILTER_COUNT,
     erased_values={"name": "", "search_text": "", "location_keys": []},
     before_save=prepare_saved_filter,
 )

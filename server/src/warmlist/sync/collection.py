@@ -44,6 +44,12 @@ class Collection(Generic[RowT]):
     # Replaces the user's text in a deleted row, since tombstones are kept. With `can_undelete`,
     # a job does so later, unless the row went with its parent.
     erased_values: Mapping[str, Any] = field(default_factory=dict)
+    # The live rows of one account. A creation past it is refused as `too_many_<name>`.
+    max_count: int | None = None
+    # The column that counts toward the account's text limit. It needs `max_count`.
+    text_field: str | None = None
+    # The rows whose text is a copy of another record's, which is counted instead.
+    is_text_copied: ColumnElement[bool] | None = None
     # The column that holds a key of `FileStorage`. A file that no live row names is deleted.
     storage_key_field: str | None = None
     # Returns the row that a deletion of an unknown id stores, or `None` to reject the deletion.

@@ -12,6 +12,7 @@ from warmlist.sync.models import EditStatus
 from warmlist.sync.ownership import follow_merges, is_owned_by
 from warmlist.sync.references import delete_children, resolve_parent_ids
 from warmlist.sync.schemas import Edit, EditHeader
+from warmlist.sync.storage_limits import enforce_storage_limits
 from warmlist.sync.writes import WriteContext
 
 
@@ -128,9 +129,10 @@ def _update_row(
 
 
 def _save_change(write: WriteContext, collection: Collection[Any], change: Change[Any]) -> None:
-    if collection.before_save:
-        with write.session.no_autoflush:
+    with write.session.no_autoflush:
+        if collection.before_save:
             collection.before_save(write, change)
+        enforce_storage_limits(write, collection, change)
     if change.row.deleted_at is not None and not collection.can_undelete:
         change.row.sqlmodel_update(dict(collection.erased_values))
     write.save_row(change.row)

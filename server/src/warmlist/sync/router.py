@@ -29,7 +29,8 @@ def pull_changes(session: DatabaseSession, user: CurrentUser, since: str = "") -
 
 def push_edits(body: PushRequest, session: DatabaseSession, user: CurrentUser) -> PushResponse:
     """Apply up to 1,000 queued edits. The latest `updatedAt` of a record wins."""
-    results = push.push_edits(begin_write(session, user.id), body.edits)
+    write = begin_write(session, user.id, body.measure_text_length())
+    results = push.push_edits(write, body.edits)
     return PushResponse(results=results, server_time=get_current_time())
 
 

@@ -34,6 +34,10 @@ class EditHeader(ApiSchema):
 class PushRequest(ApiSchema):
     edits: list[Edit] = Field(max_length=MAX_EDITS_PER_PUSH)
 
+    def measure_text_length(self) -> int:
+        values = (value for edit in self.edits for value in edit.record.values())
+        return sum(len(value) for value in values if isinstance(value, str))
+
 
 class EditResult(ApiSchema):
     edit_id: UUID

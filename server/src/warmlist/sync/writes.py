@@ -1,5 +1,5 @@
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID, uuid4
@@ -18,7 +18,10 @@ from warmlist.core.users import User
 INCREMENT_VERSION = (
     update(User)
     .where(col(User.id) == bindparam("user_id"), col(User.deleted_at).is_(None))
-    .values(sync_version=User.sync_version + 1)
+    .values(
+        sync_version=User.sync_version + 1,
+        unmeasured_length=User.unmeasured_length + bindparam("pushed_length"),
+    )
     .returning(User)
     .execution_options(populate_existing=True, synchronize_session=False)
 )
@@ -32,6 +35,9 @@ class WriteContext:
     user: User
     version: int
     now: datetime
+    pushed_length: int = 0
+    # What `storage_limits` has measured in this transaction.
+    usage: dict[str, int] = field(default_factory=dict)
 
     @property
     def today(self) -> date:
@@ -71,14 +77,16 @@ class WriteContext:
         )
 
 
-def begin_write(session: Session, user_id: UUID) -> WriteContext:
+def begin_write(session: Session, user_id: UUID, pushed_length: int = 0) -> WriteContext:
     """Increment the user's version, which locks their row until `session` commits.
 
     The lock makes versions commit in order, so a pull can never skip a slower transaction.
     Read the rows to change after this call, and make no network call before the commit.
+    `pushed_length` is the length of the text in a push, for the storage limits.
     """
+    parameters = {"user_id": user_id, "pushed_length": pushed_length}
     try:
-        user = session.scalars(INCREMENT_VERSION, {"user_id": user_id}).first()
+        user = session.scalars(INCREMENT_VERSION, parameters).first()
     except OperationalError as error:
         if isinstance(error.orig, LockNotAvailable):
             raise AccountBusyError(f"another write holds the lock of user {user_id}") from error
@@ -86,7 +94,7 @@ def begin_write(session: Session, user_id: UUID) -> WriteContext:
     if user is None:
         raise AccountDeletedError(f"user {user_id} is deleted")
     notify_devices(session, user_id)
-    return WriteContext(session, user, user.sync_version, get_current_time())
+    return WriteContext(session, user, user.sync_version, get_current_time(), pushed_length)
 
 
 def reset_sync_epoch(write: WriteContext) -> None:

@@ -58,6 +58,7 @@ TAGS = Collection(
     fields_schema=TagFields,
     can_create=True,
     can_delete=True,
+    max_count=1000,
     erased_values={"name": ""},
     before_save=deduplicate_tag,
 )
@@ -70,5 +71,6 @@ CONTACT_TAGS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=1_000_000,
     before_save=deduplicate_contact_tag,
 )

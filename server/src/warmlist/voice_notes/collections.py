@@ -1,5 +1,7 @@
 from typing import Any
 
+from sqlmodel import col
+
 from warmlist.contacts.events import TextErased
 from warmlist.contacts.models import Contact
 from warmlist.core.schemas import build_field_error
@@ -60,6 +62,9 @@ VOICE_NOTES = Collection(
     fields_schema=schemas.VoiceNoteFields,
     can_create=True,
     can_delete=True,
+    max_count=500_000,
+    text_field="transcript",
+    is_text_copied=col(VoiceNote.is_touch_note).is_(True),
     erased_values=dict.fromkeys(
         (
             "transcript",
@@ -82,6 +87,8 @@ EXTRACTIONS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=1_000_000,
+    text_field="text",
     erased_values={"text": "", "source_text": None, "verb": None, "object": None},
     before_save=prepare_extraction,
     after_save=apply_acceptance,
@@ -95,5 +102,6 @@ NOTE_CONTACTS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=200_000,
     after_save=confirm_meeting,
 )

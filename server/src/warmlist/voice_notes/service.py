@@ -11,6 +11,7 @@ from warmlist.jobs.queue import enqueue_task
 from warmlist.plans.models import QuotaKind
 from warmlist.plans.quotas import release_quota, reserve_quota
 from warmlist.sync.ownership import get_owned_row
+from warmlist.sync.storage_limits import require_text_capacity
 from warmlist.sync.writes import WriteContext
 from warmlist.voice_notes.extraction.protocol import ExtractedItem, Extractor
 from warmlist.voice_notes.items import list_extractions, merge_items
@@ -63,6 +64,7 @@ def add_typed_note(
     write: WriteContext, request: TypedNoteRequest, items: list[ExtractedItem]
 ) -> VoiceNote:
     contact = get_owned_row(write.session, Contact, request.contact_id, write.user.id)
+    require_text_capacity(write, request.text)
     note = VoiceNote(
         id=request.id,
         user_id=write.user.id,

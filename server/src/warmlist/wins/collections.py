@@ -18,6 +18,8 @@ WINS = Collection(
     can_create=True,
     can_delete=True,
     can_undelete=True,
+    max_count=20_000,
+    text_field="text",
     erased_values={"text": "", "amount": None},
     before_save=require_currency,
 )
