@@ -2,7 +2,6 @@ from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from warmlist.api import WarmlistApi
-from warmlist.auth.upload_guard import UploadGuardMiddleware
 from warmlist.core.error_handlers import add_error_handlers
 from warmlist.core.middleware import BodyLimitErrorMiddleware, RequestLogMiddleware
 from warmlist.core.security_headers import SecurityHeadersMiddleware
@@ -11,7 +10,7 @@ from warmlist.registry import create_context
 from warmlist.services import Services
 from warmlist.web_client import add_web_client
 
-# A route that takes more declares its own `max_body_size`.
+# A route that takes more declares its own `max_body_size`, on a router of `auth.large_bodies`.
 DEFAULT_MAX_BODY_BYTES = 256 * 1024
 
 
@@ -20,7 +19,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.state.context = create_context(settings, services)
     add_error_handlers(app)
     # Each middleware wraps the ones added before it.
-    app.add_middleware(UploadGuardMiddleware, settings.secret_key, DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(RequestBodyLimitMiddleware, max_body_size=DEFAULT_MAX_BODY_BYTES)
     app.add_middleware(BodyLimitErrorMiddleware)
     app.add_middleware(RequestLogMiddleware)

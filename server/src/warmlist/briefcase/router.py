@@ -6,6 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from warmlist.auth.dependencies import CurrentUser
+from warmlist.auth.large_bodies import UploadRoute
 from warmlist.briefcase import service
 from warmlist.briefcase.models import BriefcaseFile
 from warmlist.briefcase.schemas import BriefcaseFileRecord, BriefcaseUpload
@@ -19,7 +20,7 @@ from warmlist.sync.writes import begin_write
 # The desktop client has the same origin, so uploaded HTML or SVG must never run as a page.
 DOWNLOAD_HEADERS = {"Content-Security-Policy": "default-src 'none'; sandbox"}
 
-router = APIRouter(prefix="/briefcase", tags=["briefcase"])
+router = APIRouter(prefix="/briefcase", tags=["briefcase"], route_class=UploadRoute)
 
 
 @router.get("")

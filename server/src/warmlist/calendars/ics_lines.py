@@ -7,11 +7,13 @@ from dataclasses import dataclass, field
 from warmlist.calendars.events import require_event_count_within_limit
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.parsing.encodings import detect_encoding, get_codec_name
+from warmlist.imports.parsing.folded_lines import split_into_chunks
 
 # Counts the events outside the read range too.
 MAX_COMPONENT_COUNT = 100_000
+MAX_LINE_COUNT = 1_000_000
 
-_FOLD_PATTERN = re.compile(rb"\r?\n[ \t]")
+_FOLDS = (b"\r\n ", b"\r\n\t", b"\n ", b"\n\t")
 _CALENDAR_START_PATTERN = re.compile(rb"(?i)BEGIN:VCALENDAR")
 _USED_LINE_PATTERN = re.compile(
     rb"(?im)^(?:BEGIN|END|UID|SUMMARY|STATUS|SEQUENCE|DTSTART|DTEND|DURATION|RRULE|RDATE|EXDATE"
@@ -35,12 +37,28 @@ def compact_ics_file(content: bytes, region: str) -> str:
     """Return the unfolded lines that Warmlist reads. Descriptions and locations go no further."""
     if not _CALENDAR_START_PATTERN.search(content, endpos=1000):
         raise ImportInputError("not_a_calendar", "the content does not start with BEGIN:VCALENDAR")
-    lines = b"\n".join(_USED_LINE_PATTERN.findall(_FOLD_PATTERN.sub(b"", content)))
-    require_event_count_within_limit(lines.upper().count(b"BEGIN:VEVENT"), MAX_COMPONENT_COUNT)
+    chunks: list[bytes] = []
+    line_count = event_count = 0
+    for chunk in split_into_chunks(content):
+        used_lines = _USED_LINE_PATTERN.findall(_unfold_lines(chunk))
+        chunks.append(b"\n".join(used_lines))
+        line_count += len(used_lines)
+        event_count += chunks[-1].upper().count(b"BEGIN:VEVENT")
+        require_event_count_within_limit(event_count, MAX_COMPONENT_COUNT)
+        if line_count > MAX_LINE_COUNT:
+            message = f"the events must have at most {MAX_LINE_COUNT} lines that are read"
+            raise ImportInputError("too_many_events", message, MAX_LINE_COUNT)
+    lines = b"\n".join(filter(None, chunks))
     try:
         return lines.decode()
     except UnicodeDecodeError:
         return lines.decode(get_codec_name(detect_encoding(lines, region)), errors="replace")
+
+
+def _unfold_lines(content: bytes) -> bytes:
+    for fold in _FOLDS:
+        content = content.replace(fold, b"")
+    return content
 
 
 def split_components(compact_text: str) -> IcsComponents:

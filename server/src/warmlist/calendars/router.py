@@ -4,8 +4,8 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, File
 
 from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.large_bodies import ImportRoute
 from warmlist.calendars import service
-from warmlist.calendars.events import require_event_count_within_limit
 from warmlist.calendars.ics_lines import compact_ics_file
 from warmlist.calendars.schemas import CalendarImportRequest, CalendarUpload, StoredCalendar
 from warmlist.connectors.service import connect_account
@@ -20,7 +20,7 @@ from warmlist.sync.writes import begin_write
 
 MAX_REQUEST_BYTE_COUNT = 20 * 1024 * 1024
 
-router = APIRouter(tags=["calendars"])
+router = APIRouter(tags=["calendars"], route_class=ImportRoute)
 
 
 @router.post(
@@ -43,11 +43,9 @@ def start_calendar_import(
             tier="other",
         )
         return ImportAccepted(id=account_import.id)
-    events = body.events or []
-    require_event_count_within_limit(len(events))
-    content = service.serialize_calendar(
-        StoredCalendar.model_construct(events=events, device_id=body.device_id)
-    )
+    content = StoredCalendar.model_construct(
+        events=body.events, device_id=body.device_id
+    ).compress()
     write = begin_write(session, user.id)
     if body.is_refresh:
         return ImportAccepted(id=service.queue_phone_refresh(write, content, body.device_id).id)
@@ -67,7 +65,7 @@ def start_calendar_file_import(
     """Queue the import of an .ics file."""
     require_size_within_limit(upload.file)
     ics_text = compact_ics_file(upload.file.file.read(), user.phone_region)
-    content = service.serialize_calendar(StoredCalendar(ics_text=ics_text))
+    content = StoredCalendar(ics_text=ics_text).compress()
     label = clean_text(upload.file_name or upload.file.filename or "")[:MAX_FILE_NAME_LENGTH]
     write = begin_write(session, user.id)
     return ImportAccepted(id=service.queue_import(write, content, label=label or None).id)

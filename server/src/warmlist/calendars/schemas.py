@@ -1,9 +1,12 @@
-from typing import Self
+from collections.abc import Sequence
+from typing import ClassVar, Self
 
 from fastapi import UploadFile
-from pydantic import Field, SecretStr, field_validator, model_validator
+from pydantic import Field, SecretStr, TypeAdapter, field_validator, model_validator
 
+from warmlist.calendars.events import require_event_count_within_limit
 from warmlist.core.schemas import ApiSchema
+from warmlist.core.streamed_schemas import StreamedArray, StreamedSchema
 from warmlist.imports.account_credentials import AccountCredentials, parse_feed_url
 from warmlist.imports.input_schemas import MAX_FILE_NAME_LENGTH
 
@@ -33,15 +36,20 @@ class PhoneEvent(ApiSchema):
     )
 
 
-class CalendarImportRequest(ApiSchema):
+_STREAMED_EVENTS = StreamedArray(TypeAdapter(PhoneEvent), require_event_count_within_limit)
+
+
+class CalendarImportRequest(StreamedSchema):
     """Takes exactly one of `account` (CalDAV), `url` (a secret ICS address) and `events`."""
+
+    streamed_arrays: ClassVar = {"events": _STREAMED_EVENTS}
 
     account: AccountCredentials | None = None
     url: SecretStr | None = Field(
         default=None, max_length=2000, description="An https or webcal URL."
     )
-    events: list[PhoneEvent] | None = Field(
-        default=None, fail_fast=True, description="All events from a year back to two weeks ahead."
+    events: Sequence[PhoneEvent] | None = Field(
+        default=None, description="All events from a year back to two weeks ahead."
     )
     device_id: str = Field(
         default="", max_length=100, description="Keeps the `events` of two phones apart."
@@ -65,11 +73,13 @@ class CalendarImportRequest(ApiSchema):
         return self
 
 
-class StoredCalendar(ApiSchema):
+class StoredCalendar(StreamedSchema):
     """A file's or a phone's events, as the import job reads them."""
 
+    streamed_arrays: ClassVar = {"events": _STREAMED_EVENTS}
+
     ics_text: str | None = None
-    events: list[PhoneEvent] = Field(default_factory=list)
+    events: Sequence[PhoneEvent] = Field(default_factory=list)
     device_id: str = ""
 
 

@@ -1,7 +1,5 @@
 """Starts, completes and ends the imports of calendars."""
 
-import json
-import zlib
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -34,17 +32,12 @@ from warmlist.sync.writes import WriteContext
 CALENDAR_IMPORT_TASK = "import-calendar"
 
 
-def serialize_calendar(calendar: StoredCalendar) -> bytes:
-    # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
-    return zlib.compress(json.dumps(calendar.model_dump(exclude_defaults=True)).encode(), level=1)
-
-
 def load_calendar(session: Session, import_id: UUID) -> StoredCalendar | None:
     """Return None when the import has ended."""
     payload = session.get(ImportPayload, import_id)
     if payload is None:
         return None
-    return StoredCalendar.model_validate(json.loads(zlib.decompress(payload.content)))
+    return StoredCalendar.decompress(payload.content)
 
 
 def queue_phone_refresh(write: WriteContext, content: bytes, device_id: str) -> Import:

@@ -8,6 +8,7 @@ from fastapi import APIRouter, Depends, File
 from sqlmodel import Session
 
 from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.large_bodies import ImportRoute
 from warmlist.contacts.models import SourceKind
 from warmlist.core.clock import get_current_time, get_local_date
 from warmlist.core.dependencies import DatabaseSession
@@ -40,7 +41,7 @@ MAX_UPLOAD_BYTE_COUNT = MAX_IMPORT_BYTE_COUNT + MULTIPART_OVERHEAD_BYTES
 IMPORT_RATE_LIMIT = RateLimit("imports", max_requests=120, window=timedelta(minutes=10))
 PREVIEW_RATE_LIMIT = RateLimit("import previews", max_requests=120, window=timedelta(minutes=10))
 
-router = APIRouter(prefix="/imports", tags=["imports"])
+router = APIRouter(prefix="/imports", tags=["imports"], route_class=ImportRoute)
 
 
 @router.post(
@@ -117,7 +118,7 @@ def _queue_import(
     import_input = open_input(kind, request, user.phone_region, today)
     if import_input.row_count <= MAX_PRECHECKED_ROW_COUNT:
         require_contacts(import_input.parse())
-    serialized_request = service.serialize_request(request)
+    serialized_request = request.compress()
     write = begin_write(session, user.id)
     label = clean_text(request.file_name or "") or None
     new_import = service.start_payload_import(write, kind, request.tier, serialized_request, label)

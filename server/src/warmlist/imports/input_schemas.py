@@ -1,28 +1,34 @@
 """What starts an import, and the preview of it."""
 
-from typing import Annotated, Literal
+from collections.abc import Sequence
+from typing import Annotated, ClassVar, Literal, TypeVar
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import AwareDatetime, Field, Json, RootModel
+from pydantic import AwareDatetime, FailFast, Field, Json, RootModel, TypeAdapter
 
 from warmlist.contacts.models import Tier
 from warmlist.contacts.normalization import MAX_PROFILE_URL_LENGTH
-from warmlist.core.schemas import ApiSchema
+from warmlist.core.schemas import ApiSchema, build_field_error
+from warmlist.core.streamed_schemas import StreamedArray, StreamedSchema
 from warmlist.imports.account_credentials import AccountCredentials
+from warmlist.imports.errors import require_row_count_within_limit
 from warmlist.imports.parsing.columns import ContactField
 from warmlist.imports.parsing.dates import DateOrder
 from warmlist.imports.parsing.encodings import TextEncoding
-from warmlist.imports.parsing.table_layout import MAX_COLUMN_COUNT
+from warmlist.imports.parsing.table_layout import MAX_COLUMN_COUNT, require_line_count_within_limit
 
 MAX_FILE_NAME_LENGTH = 255
 MAX_MESSAGE_COUNT = 200_000
 
+ItemT = TypeVar("ItemT")
+# Without it, each invalid item costs an error object.
+FailFastList = Annotated[list[ItemT], FailFast()]
 TableKind = Literal["network", "crm_csv"]
 FileKind = Literal["network", "crm_csv", "addressbook"]
+TableRow = Annotated[list[str], Field(max_length=MAX_COLUMN_COUNT, fail_fast=True)]
 TableRows = Annotated[
-    list[Annotated[list[str], Field(max_length=MAX_COLUMN_COUNT, fail_fast=True)]],
-    Field(fail_fast=True, description="The cells of each row, as in the file."),
+    Sequence[TableRow], Field(description="The cells of each row, as in the file.")
 ]
 
 
@@ -31,7 +37,9 @@ class MappedColumn(ApiSchema):
     field: ContactField
 
 
-ColumnMappingList = Annotated[list[MappedColumn], Field(max_length=MAX_COLUMN_COUNT)]
+ColumnMappingList = Annotated[
+    list[MappedColumn], Field(max_length=MAX_COLUMN_COUNT, fail_fast=True)
+]
 
 
 class LabeledValue(ApiSchema):
@@ -62,11 +70,11 @@ class PhoneContact(ApiSchema):
     company: str | None = None
     title: str | None = None
     note: str | None = None
-    emails: list[LabeledValue | str] | None = None
-    phones: list[LabeledValue | str] | None = None
-    addresses: list[PhoneAddress] | None = None
-    urls: list[str] | None = None
-    groups: list[str] | None = None
+    emails: FailFastList[LabeledValue | str] | None = None
+    phones: FailFastList[LabeledValue | str] | None = None
+    addresses: FailFastList[PhoneAddress] | None = None
+    urls: FailFastList[str] | None = None
+    groups: FailFastList[str] | None = None
     birthday: PhoneBirthday | None = None
 
 
@@ -78,6 +86,14 @@ class NetworkMessage(ApiSchema):
     is_outgoing: bool
 
 
+def _require_message_count_within_limit(message_count: int) -> None:
+    if message_count > MAX_MESSAGE_COUNT:
+        raise build_field_error("body.messages", f"must have at most {MAX_MESSAGE_COUNT} items")
+
+
+_STREAMED_ROWS = StreamedArray(TypeAdapter(TableRow), require_line_count_within_limit)
+
+
 class ImportOptions(ApiSchema):
     tier: Tier = "other"
     file_name: str | None = Field(default=None, max_length=MAX_FILE_NAME_LENGTH)
@@ -86,16 +102,20 @@ class ImportOptions(ApiSchema):
     )
 
 
-class ImportRequest(ImportOptions):
+class ImportRequest(ImportOptions, StreamedSchema):
     """`network` and `crm_csv` take `rows`; `phone` takes `contacts`; `mail` and `addressbook`
     take `account`. `network` also takes `messages`."""
 
+    streamed_arrays: ClassVar = {
+        "rows": _STREAMED_ROWS,
+        "messages": StreamedArray(TypeAdapter(NetworkMessage), _require_message_count_within_limit),
+        "contacts": StreamedArray(TypeAdapter(PhoneContact), require_row_count_within_limit),
+    }
+
     rows: TableRows | None = None
     column_mapping: ColumnMappingList | None = None
-    messages: list[NetworkMessage] | None = Field(
-        default=None, max_length=MAX_MESSAGE_COUNT, fail_fast=True
-    )
-    contacts: list[PhoneContact] | None = Field(default=None, fail_fast=True)
+    messages: Sequence[NetworkMessage] | None = Field(default=None, max_length=MAX_MESSAGE_COUNT)
+    contacts: Sequence[PhoneContact] | None = None
     account: AccountCredentials | None = None
     has_notes_consent: bool | None = Field(
         default=None, description="An address book's `account` also gives notes and cities."
@@ -130,7 +150,9 @@ class ImportAccepted(ApiSchema):
     id: UUID
 
 
-class ImportPreviewRequest(ApiSchema):
+class ImportPreviewRequest(StreamedSchema):
+    streamed_arrays: ClassVar = {"rows": _STREAMED_ROWS}
+
     rows: TableRows
 
 

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable, Sequence
-from itertools import chain, islice
+from itertools import chain, compress, count, islice
 
 from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError
@@ -21,6 +21,8 @@ from warmlist.imports.parsing.vcard_properties import read_cards
 SAMPLE_VALUE_COUNT = 3
 MAX_PREVIEW_TEXT_LENGTH = 80
 MAX_ACCENTED_LINE_COUNT = 200
+# Bounds the memory of one pass over the table.
+MAX_COLLECTED_CELL_COUNT = 500_000
 
 _NAME_FIELDS = (ContactField.NAME, ContactField.FIRST_NAME, ContactField.LAST_NAME)
 _GROUP_CARD_PATTERN = re.compile(rb"\n(?:X-ADDRESSBOOKSERVER-)?KIND:group", re.IGNORECASE)
@@ -34,10 +36,7 @@ def build_table_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> Impor
     return ImportPreview(
         header_row_index=layout.header_row_index,
         data_row_count=len(layout.data_rows),
-        columns=[
-            _describe_column(layout, index, mapping.get(index))
-            for index in range(len(layout.headers))
-        ],
+        columns=_describe_columns(layout, mapping),
         accented_names=_find_accented_names(layout, mapping),
         encoding=None,
         sheet_name=None,
@@ -46,10 +45,10 @@ def build_table_preview(kind: TableKind, rows: Sequence[Sequence[str]]) -> Impor
 
 
 def build_vcard_preview(content: bytes, phone_region: str, encoding: str | None) -> ImportPreview:
-    person_count = count_cards(content) - len(_GROUP_CARD_PATTERN.findall(content))
+    person_count = count_cards(content) - sum(1 for _ in _GROUP_CARD_PATTERN.finditer(content))
     decoded = decode_vcard_lines(content, phone_region, encoding)
     sample_card = next(
-        read_cards(["BEGIN:VCARD", *decoded.accented_lines[:MAX_ACCENTED_LINE_COUNT]])
+        read_cards(["BEGIN:VCARD", *islice(decoded.accented_lines, MAX_ACCENTED_LINE_COUNT)])
     )
     properties = sample_card.get("FN") or chain.from_iterable(sample_card.values())
     return ImportPreview(
@@ -65,7 +64,7 @@ def build_vcard_preview(content: bytes, phone_region: str, encoding: str | None)
 
 def _find_accented_names(layout: TableLayout, mapping: ColumnMapping) -> list[str]:
     """Return other cells if no name has an accent, because a wrong encoding garbles them too."""
-    rows = (row.cells for row in layout.data_rows if not "".join(row.cells).isascii())
+    rows = (cells for cells in layout.iterate_cells() if not "".join(cells).isascii())
     accented_rows = list(islice(rows, MAX_ACCENTED_LINE_COUNT))
     name_columns = {index: field for index, field in mapping.items() if field in _NAME_FIELDS}
     names = (
@@ -82,23 +81,52 @@ def _select_accented_texts(texts: Iterable[str]) -> list[str]:
     return [text for text in distinct_texts if not text.isascii()][:SAMPLE_VALUE_COUNT]
 
 
-def _describe_column(layout: TableLayout, index: int, field: ContactField | None) -> ColumnPreview:
-    # A sparse column, such as the notes, can be empty in the first rows.
-    values = (read_cell(row.cells, index) for row in layout.data_rows)
-    distinct_values = dict.fromkeys(islice(filter(None, values), SAMPLE_ROW_COUNT))
-    may_hold_dates = field in DATE_FIELDS or any(map(is_ambiguous_date, distinct_values))
-    return ColumnPreview(
-        index=index,
-        header=_shorten_text(layout.headers[index]),
-        sample_values=[_shorten_text(text) for text in islice(distinct_values, SAMPLE_VALUE_COUNT)],
-        field=field,
-        is_date_order_ambiguous=may_hold_dates and _is_date_order_ambiguous(layout, index),
-    )
+def _describe_columns(layout: TableLayout, mapping: ColumnMapping) -> list[ColumnPreview]:
+    samples = _collect_samples(layout)
+    date_indexes = [
+        index
+        for index, values in enumerate(samples)
+        if mapping.get(index) in DATE_FIELDS or any(map(is_ambiguous_date, values))
+    ]
+    ambiguous_indexes = _find_ambiguous_date_columns(layout, date_indexes)
+    return [
+        ColumnPreview(
+            index=index,
+            header=_shorten_text(layout.headers[index]),
+            sample_values=list(
+                map(_shorten_text, islice(dict.fromkeys(values), SAMPLE_VALUE_COUNT))
+            ),
+            field=mapping.get(index),
+            is_date_order_ambiguous=index in ambiguous_indexes,
+        )
+        for index, values in enumerate(samples)
+    ]
 
 
-def _is_date_order_ambiguous(layout: TableLayout, index: int) -> bool:
-    values = collect_column_values(layout, index)
-    return any(map(is_ambiguous_date, values)) and detect_date_order(values) is None
+def _collect_samples(layout: TableLayout) -> list[list[str]]:
+    """Return the first values of each column. A sparse one can be empty in the first rows."""
+    samples: list[list[str]] = [[] for _ in layout.headers]
+    open_indexes = set(range(len(samples)))
+    for cells in layout.iterate_cells():
+        for index in open_indexes.intersection(compress(count(), cells)):
+            if text := read_cell(cells, index):
+                samples[index].append(text)
+            if len(samples[index]) == SAMPLE_ROW_COUNT:
+                open_indexes.remove(index)
+        if not open_indexes:
+            break
+    return samples
+
+
+def _find_ambiguous_date_columns(layout: TableLayout, indexes: Sequence[int]) -> set[int]:
+    group_size = max(1, MAX_COLLECTED_CELL_COUNT // len(layout.data_rows))
+    groups = (indexes[start : start + group_size] for start in range(0, len(indexes), group_size))
+    return {
+        index
+        for group in groups
+        for index, values in collect_column_values(layout, group).items()
+        if any(map(is_ambiguous_date, values)) and detect_date_order(values) is None
+    }
 
 
 def _shorten_text(text: str) -> str:

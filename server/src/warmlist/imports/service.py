@@ -1,7 +1,5 @@
 """The life cycle of an import and of its source connection."""
 
-import json
-import zlib
 from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
@@ -61,12 +59,6 @@ def assign_source_connection(write: WriteContext, new_import: Import) -> None:
     update_source_connection(write, new_import)
 
 
-def serialize_request(request: StoredImportRequest) -> bytes:
-    # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
-    content = json.dumps(request.model_dump(exclude_none=True), default=str)
-    return zlib.compress(content.encode(), level=1)
-
-
 def start_payload_import(
     write: WriteContext,
     kind: SourceKind,
@@ -86,7 +78,7 @@ def load_request(session: Session, import_id: UUID) -> StoredImportRequest | Non
     payload = session.get(ImportPayload, import_id)
     if payload is None:
         return None
-    return StoredImportRequest.model_validate(json.loads(zlib.decompress(payload.content)))
+    return StoredImportRequest.decompress(payload.content)
 
 
 def get_owned_import(session: Session, import_id: UUID, user_id: UUID) -> Import:

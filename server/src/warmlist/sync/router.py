@@ -1,6 +1,7 @@
 from fastapi import APIRouter, Response, WebSocket
 
 from warmlist.auth.dependencies import CurrentUser
+from warmlist.auth.large_bodies import UploadRoute
 from warmlist.core.clock import get_current_time
 from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.sync import pull, push
@@ -14,7 +15,7 @@ MAX_PUSH_BYTES = 16 * 1024 * 1024
 
 
 def create_router(collections: CollectionRegistry) -> APIRouter:
-    router = APIRouter(tags=["sync"])
+    router = APIRouter(tags=["sync"], route_class=UploadRoute)
     router.get("/sync", response_model=create_pull_response_schema(collections))(pull_changes)
     router.post("/sync", max_body_size=MAX_PUSH_BYTES)(push_edits)
     router.websocket("/sync/live")(open_live_updates)

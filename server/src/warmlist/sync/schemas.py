@@ -32,7 +32,7 @@ class EditHeader(ApiSchema):
 
 
 class PushRequest(ApiSchema):
-    edits: list[Edit] = Field(max_length=MAX_EDITS_PER_PUSH)
+    edits: list[Edit] = Field(max_length=MAX_EDITS_PER_PUSH, fail_fast=True)
 
     def measure_text_length(self) -> int:
         values = (value for edit in self.edits for value in edit.record.values())

@@ -6,6 +6,7 @@ from fastapi import APIRouter, Depends, File, Response
 from fastapi.concurrency import run_in_threadpool
 
 from warmlist.auth.dependencies import CurrentUser, limit_user_requests
+from warmlist.auth.large_bodies import UploadRoute
 from warmlist.contacts.models import Contact
 from warmlist.core.context import AppContext
 from warmlist.core.dependencies import DatabaseSession
@@ -34,7 +35,7 @@ TRANSCRIPTION_LIMIT = RateLimit("voice note transcription", 120, timedelta(hours
 EXTRACTION_LIMIT = RateLimit("typed note extraction", 600, timedelta(minutes=1))
 DOWNLOAD_LIMIT = RateLimit("voice note download", 60, timedelta(minutes=1))
 
-router = APIRouter(tags=["voice-notes"])
+router = APIRouter(tags=["voice-notes"], route_class=UploadRoute)
 
 
 @router.post(

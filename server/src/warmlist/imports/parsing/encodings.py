@@ -1,5 +1,6 @@
 """The text encodings of imported files, by their WHATWG labels."""
 
+from contextlib import suppress
 from enum import StrEnum
 
 import chardetng_py
@@ -38,6 +39,10 @@ _CODEC_NAMES = {
 
 
 def detect_encoding(content: bytes, region: str) -> str:
+    # Valid UTF-8 is the detector's answer too, but it scores every other encoding first.
+    with suppress(UnicodeDecodeError):
+        if not content.decode().isascii():
+            return TextEncoding.UTF_8.value
     name: str = chardetng_py.detect(content, allow_utf8=True, tld=region.lower().encode())
     return name.lower()
 

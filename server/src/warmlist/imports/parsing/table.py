@@ -5,6 +5,7 @@ from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
+from itertools import compress, count
 
 from warmlist.core.text import fold_text
 from warmlist.imports.parsing import dates
@@ -69,37 +70,35 @@ def parse_table(layout: TableLayout, mapping: ColumnMapping, options: TableOptio
     collector_class = NetworkRowCollector if options.is_network_export else RowCollector
     collector = collector_class(options.phone_region)
     reader = _RowReader(layout, mapping, options, collector)
-    for row_number, cells in layout.data_rows:
-        collector.start_row(row_number)
+    # The columns that hold a value, those past the last header too.
+    filled_indexes: set[int] = set()
+    for row in layout.data_rows:
+        cells = row.read_cells()
+        collector.start_row(row.row_number)
         collector.add_contact(reader.read_contact(cells))
-    for name in _list_unused_columns(layout, reader.used_indexes):
+        filled_indexes.update(compress(count(), map(str.strip, cells)))
+    for index in sorted(filled_indexes - reader.used_indexes):
+        name = read_cell(layout.headers, index) or f"Column {index + 1}"
         collector.parsed_import.report.add_unused_name(IssueCode.UNUSED_COLUMN, name)
     return collector.parsed_import
 
 
-def collect_column_values(layout: TableLayout, index: int) -> set[str]:
-    return {read_cell(row.cells, index) for row in layout.data_rows}
-
-
-def _list_unused_columns(layout: TableLayout, used_indexes: set[int | None]) -> list[str]:
-    """Name the columns that hold a value and are not read, those past the last header too."""
-    column_count = max((len(row.cells) for row in layout.data_rows), default=0)
-    return [
-        read_cell(layout.headers, index) or f"Column {index + 1}"
-        for index in range(column_count)
-        if index not in used_indexes
-        and any(index < len(cells) and cells[index].strip() for _, cells in layout.data_rows)
-    ]
+def collect_column_values(layout: TableLayout, indexes: Iterable[int]) -> dict[int, set[str]]:
+    values_by_index: dict[int, set[str]] = {index: set() for index in indexes}
+    for cells in layout.iterate_cells() if values_by_index else ():
+        for index, values in values_by_index.items():
+            values.add(read_cell(cells, index))
+    return values_by_index
 
 
 def _choose_date_orders(
     layout: TableLayout, mapping: ColumnMapping, requested_order: DateOrder | None
 ) -> dict[ContactField, DateOrder | None]:
     """Prefer a column's own evidence, then `requested_order`, then the other date columns."""
+    indexes = {field: index for index, field in mapping.items() if field in DATE_FIELDS}
+    values_by_index = collect_column_values(layout, indexes.values())
     proven_orders = {
-        field: dates.detect_date_order(collect_column_values(layout, index))
-        for index, field in mapping.items()
-        if field in DATE_FIELDS
+        field: dates.detect_date_order(values_by_index[index]) for field, index in indexes.items()
     }
     distinct_orders = set(proven_orders.values()) - {None}
     file_order = distinct_orders.pop() if len(distinct_orders) == 1 else None

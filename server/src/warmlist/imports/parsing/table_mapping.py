@@ -18,7 +18,7 @@ _NETWORK_DETAIL_FIELDS = frozenset(
 
 
 def suggest_table_mapping(layout: TableLayout, *, is_network_export: bool) -> ColumnMapping:
-    sample_rows = [row.cells for row in layout.data_rows[:SAMPLE_ROW_COUNT]]
+    sample_rows = [row.read_cells() for row in layout.data_rows[:SAMPLE_ROW_COUNT]]
     mapping = suggest_column_mapping(layout.headers, sample_rows)
     if is_network_export:
         _require_network_columns(set(mapping.values()))

@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from datetime import date
+from itertools import pairwise
 
 from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
@@ -17,6 +18,9 @@ from warmlist.imports.parsing.stages import is_customer_stage
 from warmlist.imports.parsing.vcard_lines import decode_vcard_lines
 from warmlist.imports.parsing.vcard_properties import Card, Property, read_cards
 from warmlist.imports.rows import ImportRow, ImportTouch, IssueCode, ParsedImport, RawContact
+
+# A group card has a line for each member.
+MAX_CARD_LINE_COUNT = 100_000
 
 _CARD_START_PATTERN = re.compile(rb"BEGIN: ?VCARD", re.IGNORECASE)
 _MEMBER_SCHEME_PATTERN = re.compile("^(?:urn:uuid|mailto):")
@@ -46,13 +50,19 @@ _PROPERTY_LABELS = {
 
 
 def count_cards(content: bytes) -> int:
-    """Raise `ImportInputError` if the file has no card or too many."""
-    card_count = len(_CARD_START_PATTERN.findall(content))
-    if card_count == 0:
+    """Raise `ImportInputError` if the file has no card, too many, or one with too many lines."""
+    start_indexes: list[int] = []
+    for card_start in _CARD_START_PATTERN.finditer(content):
+        start_indexes.append(card_start.start())
+        require_row_count_within_limit(len(start_indexes))
+    if not start_indexes:
         code = "not_vcard" if content.strip() else "empty_file"
         raise ImportInputError(code, "file has no BEGIN:VCARD line")
-    require_row_count_within_limit(card_count)
-    return card_count
+    for start_index, end_index in pairwise([0, *start_indexes, len(content)]):
+        if content.count(b"\n", start_index, end_index) > MAX_CARD_LINE_COUNT:
+            message = f"a card must have at most {MAX_CARD_LINE_COUNT} lines"
+            raise ImportInputError("not_vcard", message, MAX_CARD_LINE_COUNT)
+    return len(start_indexes)
 
 
 def parse_vcard_file(

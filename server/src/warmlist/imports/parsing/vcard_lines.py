@@ -6,12 +6,16 @@ its line is decoded, a byte above 127 is held as a surrogate escape.
 
 import binascii
 import codecs
+import io
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator
 from contextlib import suppress
 from dataclasses import dataclass
+from functools import partial
+from itertools import filterfalse, islice
 
 from warmlist.imports.parsing.encodings import detect_encoding, get_codec_name
+from warmlist.imports.parsing.folded_lines import split_into_chunks
 
 # Files that are joined without a line break give "END:VCARDBEGIN:VCARD".
 MARKER_PATTERN = re.compile(
@@ -39,11 +43,13 @@ _MAX_SAMPLE_LINE_COUNT = 2000
 
 @dataclass(frozen=True)
 class DecodedLines:
-    lines: list[str]
+    """Both iterators decode the file as they advance."""
+
+    lines: Iterator[str]
     # The encoding of the lines that declare none. None if no line depends on it.
     encoding: str | None
     # The lines that depend on `encoding`, or else all that have non-ASCII text.
-    accented_lines: list[str]
+    accented_lines: Iterator[str]
 
 
 def compact_vcard_file(content: bytes) -> bytes:
@@ -52,6 +58,10 @@ def compact_vcard_file(content: bytes) -> bytes:
         content = content.decode(utf16_codec, errors="replace").encode()
     for line_end in (b"\r\r\n", b"\r\n", b"\r"):
         content = content.replace(line_end, b"\n")
+    return b"".join(map(_compact_chunk, split_into_chunks(content)))
+
+
+def _compact_chunk(content: bytes) -> bytes:
     # Indented properties would read as continuations of the BEGIN line.
     content = _INDENTED_CARD_PATTERN.sub(lambda card: card[0].replace(card[1], b"\n"), content)
     return _MEDIA_PATTERN.sub(rb"\n\1:omitted", content)
@@ -59,25 +69,35 @@ def compact_vcard_file(content: bytes) -> bytes:
 
 def decode_vcard_lines(content: bytes, region: str, encoding: str | None = None) -> DecodedLines:
     """Decode a compacted file. `encoding` replaces the detection, not a line's own CHARSET."""
-    lines = list(_unfold_lines(_escape_bytes(content)))
     # An editor that saves the file as UTF-8 leaves its CHARSET parameters as they were.
-    if _detect_line_encoding(lines, region) == "utf-8":
-        lines = [_restore_bytes(line).decode(errors="replace") for line in lines]
-    if _ENCODING_PARAMETER_PATTERN.search(content):
-        lines = [_apply_declared_encoding(line) for line in lines]
-    detected_encoding = _detect_line_encoding(lines, region)
+    is_utf8 = content.isascii() or _detect_line_encoding(_unfold_lines(content), region) == "utf-8"
+    has_parameters = any(map(_ENCODING_PARAMETER_PATTERN.search, split_into_chunks(content)))
+
+    def read_lines() -> Iterator[str]:
+        lines = _unfold_lines(content)
+        if is_utf8:
+            lines = (_restore_bytes(line).decode(errors="replace") for line in lines)
+        return map(_apply_declared_encoding, lines) if has_parameters else lines
+
+    is_decoded = is_utf8 and not has_parameters
+    detected_encoding = None if is_decoded else _detect_line_encoding(read_lines(), region)
     if detected_encoding is None:
-        return DecodedLines(lines, None, [line for line in lines if not line.isascii()])
+        return DecodedLines(read_lines(), None, filterfalse(str.isascii, read_lines()))
     encoding = encoding or detected_encoding
-    decoded_lines = [_decode_runs(line, encoding) for line in lines]
-    changed_lines = [new for old, new in zip(lines, decoded_lines, strict=True) if new != old]
-    return DecodedLines(decoded_lines, encoding, changed_lines)
+    decode_line = partial(_decode_runs, encoding=encoding)
+    undecoded_lines = filter(_has_undecoded_byte, read_lines())
+    return DecodedLines(map(decode_line, read_lines()), encoding, map(decode_line, undecoded_lines))
 
 
-def _unfold_lines(text: str) -> Iterator[str]:
+def _split_lines(content: bytes) -> Iterator[str]:
+    for line in io.TextIOWrapper(io.BytesIO(content), "ascii", "surrogateescape", newline="\n"):
+        yield line.removesuffix("\n")
+
+
+def _unfold_lines(content: bytes) -> Iterator[str]:
     parts: list[str] = []
     is_quoted_printable = False
-    for line in text.split("\n"):
+    for line in _split_lines(content):
         has_soft_break = is_quoted_printable and parts[-1].rstrip().endswith("=")
         if has_soft_break and not MARKER_PATTERN.fullmatch(line):
             parts[-1] = parts[-1].rstrip().removesuffix("=")
@@ -110,10 +130,9 @@ def _apply_declared_encoding(line: str) -> str:
     return f"{head}:{value}"
 
 
-def _detect_line_encoding(lines: Sequence[str], region: str) -> str | None:
+def _detect_line_encoding(lines: Iterable[str], region: str) -> str | None:
     """Return None if no line has an undecoded byte."""
-    undecoded_lines = [line for line in lines if _has_undecoded_byte(line)]
-    sample = "\n".join(undecoded_lines[:_MAX_SAMPLE_LINE_COUNT])
+    sample = "\n".join(islice(filter(_has_undecoded_byte, lines), _MAX_SAMPLE_LINE_COUNT))
     return detect_encoding(sample.encode(errors="surrogateescape"), region) if sample else None
 
 

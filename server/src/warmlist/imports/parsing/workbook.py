@@ -2,19 +2,34 @@
 
 import re
 import zlib
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from itertools import islice
 from typing import IO
 from zipfile import BadZipFile, ZipFile
 
-from python_calamine import CalamineError, CalamineWorkbook, SheetTypeEnum, SheetVisibleEnum
+from pydantic_core import to_json
+from python_calamine import (
+    CalamineError,
+    CalamineSheet,
+    CalamineWorkbook,
+    SheetTypeEnum,
+    SheetVisibleEnum,
+)
 
+from warmlist.core.packed_lists import PackedList
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
-from warmlist.imports.parsing.table_layout import MAX_COLUMN_COUNT, MAX_HEADER_SEARCH_ROW_COUNT
+from warmlist.imports.parsing.table_layout import (
+    MAX_COLUMN_COUNT,
+    MAX_HEADER_SEARCH_ROW_COUNT,
+    require_line_count_within_limit,
+)
 
 MAX_UNPACKED_BYTE_COUNT = 200 * 1024 * 1024
 MAX_WORKBOOK_CELL_COUNT = 5_000_000
+MAX_TEXT_BYTE_COUNT = 100 * 1024 * 1024
 
 _SCAN_CHUNK_BYTE_COUNT = 1024 * 1024
 # The start tag of a cell that has content. A cell with only a style closes its own tag.
@@ -24,7 +39,7 @@ _FILLED_CELL_PATTERN = re.compile(rb' r="([A-Z]{1,3})(\d{1,7})"[^>/]{0,200}>')
 @dataclass(frozen=True)
 class Sheet:
     name: str
-    rows: list[list[str]]
+    rows: Sequence[list[str]]
     # Every visible sheet of the workbook that has cells, this one included.
     sheet_names: list[str]
 
@@ -50,20 +65,36 @@ def _read_workbook(workbook: CalamineWorkbook, requested_name: str | None) -> Sh
     if not sheets:
         raise ImportInputError("empty_file", "file has no visible sheet with cells")
 
-    def read_rows(name: str, row_count: int | None = None) -> list[list[str]]:
-        # The empty rows above the data stay, so that row numbers match the spreadsheet's.
-        rows = sheets[name].to_python(skip_empty_area=False, nrows=row_count)
-        return [[_format_cell(value) for value in row] for row in rows]
-
-    name = requested_name or max(
-        sheets, key=lambda name: _count_contact_fields(read_rows(name, MAX_HEADER_SEARCH_ROW_COUNT))
-    )
+    name = requested_name or max(sheets, key=lambda name: _count_contact_fields(sheets[name]))
     if name not in sheets:
         raise ImportInputError("unknown_sheet", f"sheetName must be one of {list(sheets)}")
-    return Sheet(name, read_rows(name), list(sheets))
+    return Sheet(name, _pack_rows(sheets[name]), list(sheets))
 
 
-def _count_contact_fields(rows: list[list[str]]) -> int:
+def _read_rows(sheet: CalamineSheet) -> Iterator[list[str]]:
+    """The empty rows and columns before the data stay, so that numbers match the spreadsheet's."""
+    _, column_index = sheet.start or (0, 0)
+    for row in sheet.iter_rows():
+        yield [""] * column_index + [_format_cell(value) for value in row]
+
+
+def _pack_rows(sheet: CalamineSheet) -> PackedList[list[str]]:
+    rows = PackedList[list[str]](list)
+    byte_count = 0
+    for cells in _read_rows(sheet):
+        row_json = to_json(cells)
+        rows.append_json(row_json)
+        byte_count += len(row_json)
+        require_line_count_within_limit(len(rows))
+        # Many cells can share one long string.
+        if byte_count > MAX_TEXT_BYTE_COUNT:
+            message = f"a sheet must hold at most {MAX_TEXT_BYTE_COUNT} bytes of text"
+            raise ImportInputError("workbook_too_large", message, limit=MAX_TEXT_BYTE_COUNT)
+    return rows
+
+
+def _count_contact_fields(sheet: CalamineSheet) -> int:
+    rows = islice(_read_rows(sheet), MAX_HEADER_SEARCH_ROW_COUNT)
     field_sets = (set(map_headers(row).values()) for row in rows)
     return max((len(fields) for fields in field_sets if fields & IDENTITY_FIELDS), default=0)
 
