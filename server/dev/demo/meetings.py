@@ -3,7 +3,7 @@ from datetime import datetime, timedelta
 from warmlist.calendars.feeds import FILE_FEED_KEY
 from warmlist.calendars.phone_events import parse_phone_events
 from warmlist.calendars.schemas import PhoneAttendee, PhoneEvent
-from warmlist.calendars.service import complete_import
+from warmlist.calendars.snapshot_writer import SnapshotWriter
 from warmlist.core.clock import get_utc_instant
 from warmlist.imports.service import create_import
 from warmlist.sync.writes import WriteContext
@@ -38,7 +38,10 @@ def add_demo_meetings(write: WriteContext) -> None:
     ]
     demo_import = create_import(write, "calendar", "other")
     demo_import.label = "Work.ics"
-    complete_import(write, demo_import, parse_phone_events(events, "", write.now), FILE_FEED_KEY)
+    snapshot = parse_phone_events(events, "", write.now)
+    SnapshotWriter(write.session, write.user, snapshot, FILE_FEED_KEY).write_batch(
+        write, demo_import
+    )
 
 
 def _build_event(title: str, starts_at: datetime, names: list[str]) -> PhoneEvent:

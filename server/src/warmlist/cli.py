@@ -1,4 +1,7 @@
-"""The `warmlist` command, which is the release entry point."""
+"""The `warmlist` command, which is the release entry point.
+
+Every worker process imports this module, so the commands import the API and Alembic themselves.
+"""
 
 import sys
 from contextlib import AbstractContextManager
@@ -10,7 +13,6 @@ from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
 from warmlist.accounts.service import find_user
-from warmlist.app import create_app
 from warmlist.billing.plan_changes import change_plan
 from warmlist.core.database import (
     JOB_TIMEOUTS,
@@ -22,10 +24,8 @@ from warmlist.core.logging import configure_logging
 from warmlist.core.settings import DatabaseSettings, Settings
 from warmlist.core.users import Plan
 from warmlist.jobs.scheduler import run_scheduled_job
-from warmlist.migrations.runner import migrate_database
 from warmlist.registry import SCHEDULED_JOBS, SESSION_INFO, create_context
 from warmlist.services import create_release_services
-from warmlist.serving import serve_app
 from warmlist.sync.writes import begin_write, reset_all_sync_epochs
 
 JOBS_BY_NAME = {job.name: job for job in SCHEDULED_JOBS}
@@ -41,6 +41,8 @@ cli = typer.Typer(
 @cli.command("migrate")
 def migrate_schema() -> None:
     """Bring the database schema up to date."""
+    from warmlist.migrations.runner import migrate_database
+
     migrate_database(DatabaseSettings().database_url)
     print("The database is up to date.")
 
@@ -50,6 +52,9 @@ def serve_api(
     port: Annotated[int, typer.Option(min=1, max=65535)] = 8000, host: str = "127.0.0.1"
 ) -> None:
     """Serve the API and run the background jobs."""
+    from warmlist.app import create_app
+    from warmlist.serving import serve_app
+
     settings = Settings()
     serve_app(create_app(settings, create_release_services(settings)), host, port)
 

@@ -6,6 +6,7 @@ from warmlist.calendars.feeds import FILE_FEED_KEY, build_account_feed_key, buil
 from warmlist.calendars.ics import parse_ics_text
 from warmlist.calendars.phone_events import parse_phone_events
 from warmlist.calendars.readers import read_calendar
+from warmlist.calendars.snapshot_writer import SnapshotWriter
 from warmlist.connectors.account_import import (
     confirm_account,
     load_account_access,
@@ -71,9 +72,13 @@ def _apply_snapshot(
     context: AppContext, task: Task, snapshot: CalendarSnapshot, feed_key: str
 ) -> None:
     with context.open_session() as session:
-        write = begin_write(session, task.user_id)
-        if running_import := find_running_import(write, UUID(task.payload["import_id"])):
-            service.complete_import(write, running_import, snapshot, feed_key)
+        writer = SnapshotWriter(session, session.get_one(User, task.user_id), snapshot, feed_key)
+    while True:
+        with context.open_session() as session:
+            write = begin_write(session, task.user_id)
+            running_import = find_running_import(write, UUID(task.payload["import_id"]))
+            if running_import is None or writer.write_batch(write, running_import):
+                return
 
 
 TASKS = [

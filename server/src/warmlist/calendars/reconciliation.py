@@ -4,58 +4,52 @@ from collections import defaultdict
 from copy import copy
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from operator import attrgetter
 from uuid import UUID
 
 from sqlmodel import col
 
-from warmlist.calendars.attendance import Attendance, hash_value, list_attendances
+from warmlist.calendars.attendance import Attendance, hash_value
 from warmlist.calendars.events import CalendarEvent, CalendarSnapshot, TimeRange
 from warmlist.calendars.feeds import FILE_FEED_KEY, list_feeds
-from warmlist.calendars.strangers import choose_suggested_emails, save_suggestions
+from warmlist.calendars.strangers import choose_suggested_emails
 from warmlist.core.text import fold_text
-from warmlist.meetings.events import MeetingsChanged
-from warmlist.meetings.matching import ContactMatcher
 from warmlist.meetings.models import Meeting
-from warmlist.meetings.store import MeetingState, load_meetings, save_meetings
-from warmlist.meetings.suggestions import resolve_suggestions
-from warmlist.sync.hooks import publish_event
+from warmlist.meetings.store import MeetingState, load_meetings
 from warmlist.sync.writes import WriteContext
 
 # A feed was read a moment ago, when the read range began a little earlier.
 MAX_READ_DELAY = timedelta(days=1)
 
 
-@dataclass(frozen=True)
-class ReconciliationResult:
-    meeting_count: int
-    contact_count: int
-    new_touch_count: int
+@dataclass
+class ReconciliationPlan:
+    # Those that are not stored yet, in order of start.
+    changed_meetings: list[MeetingState]
+    attended_meetings: list[tuple[Attendance, MeetingState]]
+    suggested_emails: set[str]
+
+    def take_changed_meetings(self, max_count: int) -> list[MeetingState]:
+        batch = self.changed_meetings[:max_count]
+        del self.changed_meetings[:max_count]
+        return batch
 
 
-def reconcile_snapshot(
-    write: WriteContext, snapshot: CalendarSnapshot, feed_key: str, import_id: UUID
-) -> ReconciliationResult:
+def plan_reconciliation(
+    write: WriteContext,
+    snapshot: CalendarSnapshot,
+    attendances: list[Attendance],
+    feed_key: str,
+    import_id: UUID,
+) -> ReconciliationPlan:
     """New rows belong to `import_id`. A snapshot that was applied before changes nothing."""
-    matcher = ContactMatcher.load(write)
-    resolve_suggestions(write, matcher)
-    attendances = list_attendances(snapshot, write.user, matcher)
     suggested_emails = choose_suggested_emails(write, attendances)
     reconciler = _Reconciler(write, feed_key, import_id, suggested_emails)
     reconciler.compare_sequences(snapshot.events)
     attended_meetings = reconciler.apply_attendances(attendances)
     reconciler.cancel_other_meetings(snapshot)
-    changed_meetings = reconciler.list_changed_meetings()
-    new_touch_count = save_meetings(write, changed_meetings)
-    save_suggestions(write, attended_meetings, suggested_emails, import_id)
-    if changed_meetings:
-        publish_event(write, MeetingsChanged())
-    return ReconciliationResult(
-        meeting_count=len(attended_meetings),
-        contact_count=len(
-            {item for _, meeting in attended_meetings for item in meeting.contact_ids}
-        ),
-        new_touch_count=new_touch_count,
-    )
+    changed_meetings = sorted(reconciler.list_changed_meetings(), key=attrgetter("starts_at"))
+    return ReconciliationPlan(changed_meetings, attended_meetings, suggested_emails)
 
 
 class _Reconciler:

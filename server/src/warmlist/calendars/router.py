@@ -43,9 +43,8 @@ def start_calendar_import(
             tier="other",
         )
         return ImportAccepted(id=account_import.id)
-    content = StoredCalendar.model_construct(
-        events=body.events, device_id=body.device_id
-    ).compress()
+    calendar = StoredCalendar.model_construct(events=body.events or [], device_id=body.device_id)
+    content = calendar.compress()
     write = begin_write(session, user.id)
     if body.is_refresh:
         return ImportAccepted(id=service.queue_phone_refresh(write, content, body.device_id).id)

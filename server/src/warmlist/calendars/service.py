@@ -5,22 +5,17 @@ from uuid import UUID
 
 from sqlmodel import Session, col, delete, func, select
 
-from warmlist.calendars.events import CalendarSnapshot
 from warmlist.calendars.feeds import (
-    FILE_FEED_KEY,
     build_phone_feed_key,
     find_feed,
     list_feeds,
-    remove_feed,
 )
-from warmlist.calendars.reconciliation import reconcile_snapshot
 from warmlist.calendars.schemas import StoredCalendar
 from warmlist.connectors.errors import ConnectorErrorCode
 from warmlist.connectors.service import delete_accounts
 from warmlist.contacts.models import Touch
 from warmlist.core.errors import ConflictError
 from warmlist.imports.models import Import, ImportPayload
-from warmlist.imports.reports import store_report
 from warmlist.imports.service import create_import, end_import, find_source_connection
 from warmlist.jobs.queue import enqueue_task
 from warmlist.meetings.models import CalendarFeed, Meeting
@@ -70,28 +65,6 @@ def queue_import(
     return new_import
 
 
-def complete_import(
-    write: WriteContext,
-    running_import: Import,
-    snapshot: CalendarSnapshot,
-    feed_key: str,
-) -> None:
-    """Apply `snapshot` and end the import, in one transaction."""
-    feed = find_feed(write, feed_key)
-    if feed is None and feed_key != FILE_FEED_KEY:
-        _add_feed(write, feed_key, running_import)
-    owner_id = feed.import_id if feed and running_import.is_refresh else running_import.id
-    result = reconcile_snapshot(write, snapshot, feed_key, owner_id)
-
-    store_report(running_import, snapshot.report)
-    running_import.total_count = running_import.processed_count = len(snapshot.events)
-    running_import.meeting_count = result.meeting_count
-    running_import.applied_count = result.contact_count
-    running_import.touch_count = result.new_touch_count
-    is_first_read = feed is None and not running_import.is_refresh
-    end_import(write, running_import, _find_empty_cause(snapshot) if is_first_read else None)
-
-
 def disconnect_calendars(write: WriteContext) -> None:
     """Erase the credentials, the upcoming meetings and the suggestions. History stays."""
     _end_running_imports(write)
@@ -120,26 +93,6 @@ def undo_calendar_import(write: WriteContext, import_id: UUID) -> None:
     # Only the touches that the user deleted still name these meetings, whose rows go next.
     write.update_rows(Touch, is_among(col(Touch.meeting_id), meeting_ids), meeting_id=None)
     update_suggestion_counts(write)
-
-
-def _add_feed(write: WriteContext, feed_key: str, first_import: Import) -> None:
-    if first_import.is_account:
-        for replaced_feed in list_feeds(write, col(CalendarFeed.is_account)):
-            remove_feed(write, replaced_feed)
-    write.session.add(
-        CalendarFeed(
-            user_id=write.user.id,
-            key=feed_key,
-            is_account=first_import.is_account,
-            import_id=first_import.id,
-        )
-    )
-
-
-def _find_empty_cause(snapshot: CalendarSnapshot) -> str | None:
-    if any(event.attendees for event in snapshot.events):
-        return None
-    return "no_attendees_found" if snapshot.has_events else "no_events_found"
 
 
 def _delete_account(write: WriteContext) -> None:

@@ -5,7 +5,7 @@ from typing import Annotated, ClassVar, Literal, TypeVar
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import AwareDatetime, FailFast, Field, Json, RootModel, TypeAdapter
+from pydantic import AwareDatetime, Field, Json, RootModel, TypeAdapter
 
 from warmlist.contacts.models import Tier
 from warmlist.contacts.normalization import MAX_PROFILE_URL_LENGTH
@@ -23,7 +23,7 @@ MAX_MESSAGE_COUNT = 200_000
 
 ItemT = TypeVar("ItemT")
 # Without it, each invalid item costs an error object.
-FailFastList = Annotated[list[ItemT], FailFast()]
+FailFastList = Annotated[list[ItemT], Field(fail_fast=True)]
 TableKind = Literal["network", "crm_csv"]
 FileKind = Literal["network", "crm_csv", "addressbook"]
 TableRow = Annotated[list[str], Field(max_length=MAX_COLUMN_COUNT, fail_fast=True)]

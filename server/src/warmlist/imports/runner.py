@@ -94,6 +94,7 @@ def _run_batches(
             if current_import is None:
                 return
             if not merge_next_batch(write, current_import):
+                merger.release_index()
                 if current_import.created_count > 0 or merger.has_updated_contacts:
                     detect_duplicates(write, current_import.id)
                 _finish_import(context, write, current_import)

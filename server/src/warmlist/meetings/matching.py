@@ -6,10 +6,11 @@ from typing import NamedTuple, Self
 from uuid import UUID
 
 from sqlalchemy import text
+from sqlmodel import Session
 
 from warmlist.contacts.match_keys import build_full_name_key, hash_key
 from warmlist.contacts.names import ParsedName, parse_name
-from warmlist.sync.writes import WriteContext
+from warmlist.core.users import User
 
 _SELECT_CONTACTS = text("""
     SELECT id, name, array_remove(email || alternate_emails, NULL) FROM contacts
@@ -45,12 +46,13 @@ class ContactMatcher:
                 self._ids_by_name[parsed_name].add(contact_id)
 
     @classmethod
-    def load(cls, write: WriteContext) -> Self:
+    def load(cls, session: Session, user: User) -> Self:
         """Load the user's contacts, also those over the plan limit."""
-        write.session.flush()
-        people = [KnownPerson(*row) for row in write.execute(_SELECT_CONTACTS)]
-        removed_hashes = write.execute(_SELECT_REMOVED_HASHES).all()
-        return cls(people, write.user.match_key_secret, map(tuple, removed_hashes))
+        session.flush()
+        connection, parameters = session.connection(), {"user_id": user.id}
+        people = [KnownPerson(*row) for row in connection.execute(_SELECT_CONTACTS, parameters)]
+        removed_hashes = connection.execute(_SELECT_REMOVED_HASHES, parameters).all()
+        return cls(people, user.match_key_secret, map(tuple, removed_hashes))
 
     def find_contact_id(self, name: str, email: str | None) -> UUID | None:
         """Match by email, or else by a full name that only one contact has."""

@@ -70,7 +70,7 @@ def resolve_suggestions(write: WriteContext, matcher: ContactMatcher | None = No
     suggestions = load_suggestions(write)
     if not suggestions:
         return
-    matcher = matcher or ContactMatcher.load(write)
+    matcher = matcher or ContactMatcher.load(write.session, write.user)
     contact_ids_by_meeting: dict[UUID, set[UUID]] = {}
     resolved_ids = []
     for suggestion in suggestions:

@@ -22,6 +22,14 @@ class MergeRule(Enum):
     APPEND_LINES = auto()
 
 
+# One list for every empty field: an import holds a state for each of the user's contacts.
+NO_VALUES: list[str] = []
+
+
+def _get_no_values() -> list[str]:
+    return NO_VALUES
+
+
 @dataclass(slots=True)
 class ContactState:
     """Each field is a column of `contacts`. Lists and dicts are replaced, never changed."""
@@ -30,8 +38,8 @@ class ContactState:
     name: str = ""
     email: str | None = None
     phone: str | None = None
-    alternate_emails: list[str] = field(default_factory=list)
-    alternate_phones: list[str] = field(default_factory=list)
+    alternate_emails: list[str] = field(default_factory=_get_no_values)
+    alternate_phones: list[str] = field(default_factory=_get_no_values)
 
     # A detail has a rule, and imports read it from the `ImportRow` field of the same name.
     nickname: str | None = field(default=None, metadata={"rule": MergeRule.CORRECT})
@@ -44,12 +52,12 @@ class ContactState:
     birthday: str | None = field(default=None, metadata={"rule": MergeRule.KEEP})
     connected_on: date | None = field(default=None, metadata={"rule": MergeRule.KEEP})
 
-    sources: list[str] = field(default_factory=list)
+    sources: list[str] = field(default_factory=_get_no_values)
     external_ids: dict[str, list[str]] = field(default_factory=dict)
-    alternate_names: list[str] = field(default_factory=list)
-    alternate_profile_urls: list[str] = field(default_factory=list)
-    removed_key_hashes: list[str] = field(default_factory=list)
-    edited_fields: list[str] = field(default_factory=list)
+    alternate_names: list[str] = field(default_factory=_get_no_values)
+    alternate_profile_urls: list[str] = field(default_factory=_get_no_values)
+    removed_key_hashes: list[str] = field(default_factory=_get_no_values)
+    edited_fields: list[str] = field(default_factory=_get_no_values)
     sent_mail_count: int = 0
     message_count: int = 0
     conversation_month_count: int = 0

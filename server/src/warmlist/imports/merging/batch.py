@@ -47,6 +47,11 @@ class BatchMerger:
             self._index.add_tombstone(tombstone)
         self._indexed_version = user.sync_version
 
+    def release_index(self) -> None:
+        """Free the memory for the steps after the last batch."""
+        self._index = ContactIndex(self._index.source, self._index.match_key_secret)
+        self._indexed_version = -1
+
     def merge_batch(
         self, write: WriteContext, current_import: Import, rows: Sequence[ImportRow]
     ) -> MergePlan:

@@ -47,7 +47,7 @@ class ContactIndex:
         # The contacts that earlier rows of this import created or joined.
         self.imported_ids: set[UUID] = set()
         self._contacts: dict[UUID, ContactState] = {}
-        self._contacts_by_key: dict[str, list[ContactState]] = {}
+        self._contacts_by_key: dict[str, tuple[ContactState, ...]] = {}
         self._merge_target_ids: dict[UUID, UUID | None] = {}
         self._deletion_hashes: set[str] = set()
         self._ids_by_removed_hash: dict[str, UUID] = {}
@@ -125,14 +125,14 @@ class ContactIndex:
     def _add_key(self, key: str, contact: ContactState) -> bool:
         """Return False if `key` is full."""
         if key not in self._contacts_by_key:
-            self._contacts_by_key[key] = [contact]
+            self._contacts_by_key[key] = (contact,)
             return True
         candidates = [
             candidate for candidate in self._list_contacts(key) if candidate is not contact
         ]
         if len(candidates) >= MAX_CONTACTS_PER_KEY:
             return False
-        self._contacts_by_key[key] = [*candidates, contact]
+        self._contacts_by_key[key] = (*candidates, contact)
         return True
 
     def _list_contacts(self, key: str) -> list[ContactState]:

@@ -9,6 +9,7 @@ from warmlist.contacts.merging.fields import append_new_lines, merge_fields
 from warmlist.contacts.merging.state import (
     ALTERNATE_FIELDS,
     DETAIL_RULES,
+    NO_VALUES,
     ContactState,
     get_key_values,
     set_key_values,
@@ -26,8 +27,8 @@ def build_contact(row: ImportRow, source: str) -> ContactState:
         name=row.name,
         email=row.emails[0] if row.emails else None,
         phone=row.phones[0] if row.phones else None,
-        alternate_emails=list(row.emails[1:]),
-        alternate_phones=list(row.phones[1:]),
+        alternate_emails=list(row.emails[1:]) or NO_VALUES,
+        alternate_phones=list(row.phones[1:]) or NO_VALUES,
         sources=[source],
         external_ids={source: [row.external_id]},
         sent_mail_count=row.sent_mail_count,

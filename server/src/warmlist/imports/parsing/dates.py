@@ -41,6 +41,7 @@ _LEAP_YEAR = 2000
 _SPREADSHEET_EPOCH = date(1899, 12, 30)
 _MAX_DATE_LENGTH = 60
 
+_ENGLISH_LOCALES = ("en",)
 # Croatian is excluded: its "listopad" is October, and the Polish and Czech one is November.
 _MONTH_NAME_LOCALES = (
     *("en", "en_GB", "de", "de_AT", "fr", "es", "es_MX", "it", "pt", "nl", "sv", "da", "nb", "fi"),
@@ -157,7 +158,10 @@ def _order_month_and_day(first: int, second: int, order: DateOrder | None) -> tu
 
 def _split_day_with_month_name(text: str, today: date) -> DateParts:
     words = split_folded_words(re.sub(r"\d+", " ", text))
-    months_by_name = _load_months_by_name()
+    # The other locales' data takes 20 MB, so it is loaded only for a word that needs it.
+    months_by_name = _load_months_by_name(_ENGLISH_LOCALES)
+    if not all(word in months_by_name for word in words):
+        months_by_name = _load_months_by_name(_MONTH_NAME_LOCALES)
     months = [months_by_name[word] for word in words if word in months_by_name]
     numbers = re.findall(r"\d+", text)
     if numbers and len(numbers[0]) == 4:
@@ -169,10 +173,10 @@ def _split_day_with_month_name(text: str, today: date) -> DateParts:
 
 
 @cache
-def _load_months_by_name() -> dict[str, int]:
+def _load_months_by_name(locales: tuple[str, ...]) -> dict[str, int]:
     return _SPREADSHEET_MONTHS | {
         fold_text(name): month
-        for locale in _MONTH_NAME_LOCALES
+        for locale in locales
         for width in _NAME_WIDTHS
         for context in _NAME_CONTEXTS
         for month, name in get_month_names(width, context, locale).items()
