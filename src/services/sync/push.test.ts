@@ -50,6 +50,16 @@ describe('pushPendingEdits', () => {
     expect(secondRequest?.body.edits).toEqual([firstRequest?.body.edits[0]])
   })
 
+  it('keeps an edit pending while the account is busy', async () => {
+    const { account, server } = await createIdleDevice()
+    server.on('POST /sync', () => buildErrorResponse(429, 'account_busy'))
+    await account.records.write([renameContact])
+
+    await expect(pushPendingEdits(account)).rejects.toMatchObject({ code: 'account_busy' })
+
+    expect(await account.database.select().from(edits)).toMatchObject([{ status: 'pending' }])
+  })
+
   it('splits a long queue into requests and keeps the order', async () => {
     const { account, server } = await createIdleDevice()
     const ids = Array.from({ length: 600 }, (_, index) => `new-${index}`)

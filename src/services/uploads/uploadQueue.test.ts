@@ -97,6 +97,16 @@ it('sends the uploads behind one that fails', async () => {
   ])
 })
 
+it('keeps an upload pending while the account is busy', async () => {
+  const { account, server } = await createTestDevice()
+  server.on('POST /voice-notes', () => buildErrorResponse(429, 'account_busy'))
+  await enqueueVoiceNote(account)
+
+  await sendEverything(account)
+
+  expect(await account.database.select().from(uploads)).toMatchObject([{ status: 'pending' }])
+})
+
 it('rejects an upload whose blob is missing', async () => {
   const { account } = await createTestDevice({ isOffline: true })
   await enqueueVoiceNote(account)
