@@ -56,3 +56,13 @@ def run_concurrently(action, call_count):
 
     with ThreadPoolExecutor(call_count) as executor:
         return list(executor.map(run_action, range(call_count)))
+
+
+def submit_token(account, token):
+    return account.client.post("/billing/receipts", json={"store": "play", "receipt": token})
+
+
+def set_resubscription(play_api, expired_user_id):
+    identifiers = {"obfuscatedExternalAccountId": str(expired_user_id)}
+    context = {"expiredExternalAccountIdentifiers": identifiers}
+    play_api.set_subscription("new", None, outOfAppPurchaseContext=context)

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 import pytest
 
-from tests.billing.support import get_plan
+from tests.billing.support import get_plan, set_resubscription, submit_token
 from warmlist.billing.verification import Store
 
 pytestmark = pytest.mark.usefixtures("set_time")
@@ -13,16 +13,6 @@ pytestmark = pytest.mark.usefixtures("set_time")
 @pytest.fixture
 def services(services, play_api):
     return replace(services, receipt_verifiers={Store.PLAY: play_api.build_verifier()})
-
-
-def submit_token(account, token):
-    return account.client.post("/billing/receipts", json={"store": "play", "receipt": token})
-
-
-def set_resubscription(play_api, expired_user_id):
-    identifiers = {"obfuscatedExternalAccountId": str(expired_user_id)}
-    context = {"expiredExternalAccountIdentifiers": identifiers}
-    play_api.set_subscription("new", None, outOfAppPurchaseContext=context)
 
 
 def test_resubscription_upgrades_the_expired_account(free_account, play_api):

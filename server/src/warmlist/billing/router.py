@@ -7,6 +7,11 @@ from fastapi import APIRouter, Depends, Query
 from warmlist.auth.dependencies import CurrentUser, limit_user_requests
 from warmlist.billing import receipts
 from warmlist.billing.dependencies import BillingContext
+from warmlist.billing.play_notifications import (
+    PubSubPush,
+    process_play_notification,
+    require_notification_secret,
+)
 from warmlist.billing.schemas import (
     AppStoreNotification,
     ContactSwap,
@@ -54,6 +59,20 @@ def receive_app_store_notification(
     """Apply an App Store Server Notification V2. Its signature is its authentication."""
     verifier = receipts.get_verifier(context.services.receipt_verifiers, Store.APP_STORE)
     receipts.process_notification(session, verifier, body.signed_payload)
+
+
+@router.post(
+    "/play-notifications",
+    status_code=HTTPStatus.NO_CONTENT,
+    dependencies=[Depends(require_notification_secret)],
+    # Only Cloud Pub/Sub calls it, with a body that Google defines.
+    include_in_schema=False,
+)
+def receive_play_notification(
+    body: PubSubPush, context: BillingContext, session: DatabaseSession
+) -> None:
+    verifier = receipts.get_verifier(context.services.receipt_verifiers, Store.PLAY)
+    process_play_notification(session, verifier, body)
 
 
 @router.get("/contacts")

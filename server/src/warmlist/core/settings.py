@@ -29,6 +29,7 @@ class Settings(DatabaseSettings):
     morning_mail_from: str | None = None
     web_client_directory: Path | None = None
     allowed_private_hosts: Annotated[tuple[str, ...], NoDecode] = ()
+    play_notification_secret: SecretStr | None = Field(default=None, min_length=32)
 
     transcriber_url: HttpUrl | None = None
     transcriber_path: str = "/v1/audio/transcriptions"

@@ -91,7 +91,7 @@ class PlayVerifier:
         )
 
     def verify_notification(self, signed_payload: str, now: datetime) -> VerifiedNotification:
-        raise InvalidReceiptError("Play sends no signed notifications; purchases are rechecked")
+        raise InvalidReceiptError("Play does not sign notifications; call verify_receipt")
 
     def acknowledge_purchase(self, purchase: VerifiedPurchase) -> None:
         self.api.acknowledge_subscription(purchase.product_id, purchase.purchase_id)
