@@ -1,8 +1,14 @@
 import { Platform } from 'react-native'
 
 import { createPhoneContactsService } from './createPhoneContactsService'
+import { readAndroidBirthday } from './readAndroidBirthday'
 
 const mockProvider = { birthdays: {} as Record<string, string>, hasPermission: true }
+const mockGetLegacyContacts = jest.fn()
+
+jest.mock('expo-contacts/legacy', () => ({
+  getContactsAsync: (query: unknown) => mockGetLegacyContacts(query),
+}))
 
 // Follows expo-contacts on Android: ContactDate.kt throws while the cursor is read.
 jest.mock('expo-contacts', () => {
@@ -37,20 +43,37 @@ jest.mock('expo-contacts', () => {
 
 const PAGE = { offset: 0, limit: 500 }
 
-it.each(['19780310', '1978-03-10T00:00:00.000Z', 'March 10', ''])(
-  'loses only the date "%s"',
-  async (value) => {
-    mockProvider.hasPermission = true
-    mockProvider.birthdays = { maya: '--03-09', omar: value }
-    // iOS reads no `dates` field.
-    const expectedBirthday = Platform.OS === 'android' ? { month: 3, day: 9 } : undefined
+it.each(['19780310', 'March 10', ''])('loses only the date "%s"', async (value) => {
+  mockProvider.hasPermission = true
+  mockGetLegacyContacts.mockResolvedValue({ data: [{ id: 'omar' }] })
+  mockProvider.birthdays = { maya: '--03-09', omar: value }
+  // iOS reads no `dates` field.
+  const expectedBirthday = Platform.OS === 'android' ? { month: 3, day: 9 } : undefined
 
-    expect(await createPhoneContactsService().readPage(PAGE)).toEqual([
-      { id: 'maya', birthday: expectedBirthday },
-      { id: 'omar' },
-    ])
-  },
-)
+  expect(await createPhoneContactsService().readPage(PAGE)).toEqual([
+    { id: 'maya', birthday: expectedBirthday },
+    { id: 'omar' },
+  ])
+})
+
+describe('a contact whose dates the current API cannot read', () => {
+  function setLegacyBirthday(birthday: object) {
+    mockProvider.birthdays = { omar: 'malformed' }
+    mockGetLegacyContacts.mockResolvedValue({ data: [{ id: 'omar', birthday }] })
+  }
+
+  it('keeps a valid birthday, whose legacy month starts at 0', async () => {
+    setLegacyBirthday({ year: 1978, month: 2, day: 10, format: 'gregorian' })
+
+    expect(await readAndroidBirthday('omar')).toEqual({ year: 1978, month: 3, day: 10 })
+  })
+
+  it('drops the legacy misreading of "10-03-1978"', async () => {
+    setLegacyBirthday({ year: 15, month: 6, day: 30, format: 'gregorian' })
+
+    expect(await readAndroidBirthday('omar')).toBeUndefined()
+  })
+})
 
 it('reports a failure that no date caused', async () => {
   mockProvider.hasPermission = false

@@ -15,6 +15,7 @@ jest.mock('expo-contacts', () => ({
   getPermissionsAsync: () => mockRequestPermissions(),
   requestPermissionsAsync: () => mockRequestPermissions(),
 }))
+jest.mock('expo-contacts/legacy', () => ({}))
 
 const PAGE = { offset: 0, limit: 500 }
 const BIRTHDAY = { month: 3, day: 9 }

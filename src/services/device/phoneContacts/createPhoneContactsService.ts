@@ -14,6 +14,7 @@ import { Platform } from 'react-native'
 import type { PhoneContact } from '@/types/generated'
 
 import type { ContactGroup, ContactsPermission, PhoneContactsService } from './phoneContactsService'
+import { readAndroidBirthday } from './readAndroidBirthday'
 
 const COMMON_FIELDS = [
   ContactField.FULL_NAME,
@@ -76,7 +77,7 @@ function toPhoneContact(contact: NativeContact): PhoneContact {
 
 /**
  * On Android, one date that is not `YYYY-MM-DD` or `--MM-DD`, such as `19780310`, fails every read
- * that includes it. Reading the dates per contact loses only that contact's dates.
+ * that includes it. Reading the birthdays per contact loses only that date.
  */
 async function readContactsWithSeparateDates(
   options: ContactQueryOptions,
@@ -86,7 +87,7 @@ async function readContactsWithSeparateDates(
   return Promise.all(
     contacts.map(async (contact) => ({
       ...contact,
-      dates: await new Contact(contact.id).getDates().catch(() => []),
+      birthday: await readAndroidBirthday(contact.id),
     })),
   )
 }
