@@ -4,7 +4,7 @@ import Calendar from 'lucide-react-native/icons/calendar'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 
-import type { DateInputProps } from '@/components/shared/fields/dateInputProps'
+import { type DateInputProps, MAX_DATE, MIN_DATE } from '@/components/shared/fields/dateInputProps'
 import { FieldButton } from '@/components/shared/fields/FieldButton'
 import { useTheme } from '@/hooks/shared/useTheme'
 import { useToday } from '@/hooks/shared/useToday'
@@ -49,8 +49,8 @@ export function DateInput({ label, value, onChange, minimumDate, maximumDate }: 
           mode="date"
           display={Platform.OS === 'ios' ? 'inline' : 'default'}
           value={parseISO(value ?? today)}
-          minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-          maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+          minimumDate={parseISO(minimumDate ?? MIN_DATE)}
+          maximumDate={parseISO(maximumDate ?? MAX_DATE)}
           accentColor={colors.accentText}
           themeVariant={isDark ? 'dark' : 'light'}
           onValueChange={selectDate}

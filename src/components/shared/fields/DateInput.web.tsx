@@ -1,12 +1,8 @@
 import { useState } from 'react'
 
-import type { DateInputProps } from '@/components/shared/fields/dateInputProps'
+import { type DateInputProps, MAX_DATE, MIN_DATE } from '@/components/shared/fields/dateInputProps'
 import { fonts, radii, typography } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
-
-// The server refuses a date outside this range.
-const MIN_DATE = '1900-01-01'
-const MAX_DATE = '2200-12-31'
 
 /** The browser's own date input. It reports only complete dates within the allowed range. */
 export function DateInput({ label, value, onChange, minimumDate, maximumDate }: DateInputProps) {

@@ -24,6 +24,15 @@ it("counts presets from today in the user's time zone", async () => {
   expect(onSelect).toHaveBeenCalledWith('2027-01-14')
 })
 
+it('offers no year that the server refuses', async () => {
+  await renderSheet()
+
+  fireEvent.press(screen.getByRole('button', { name: /^Another date/ }))
+
+  const calendar = screen.getByTestId('calendar-Another date')
+  expect(calendar).toHaveProp('maximumDate', new Date(2200, 11, 31))
+})
+
 it('selects the date chosen in the calendar', async () => {
   const onSelect = await renderSheet()
 
