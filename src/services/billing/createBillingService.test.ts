@@ -139,6 +139,18 @@ describe('watchPurchases', () => {
     await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
   })
 
+  it('retries a payment that the store does not list', async () => {
+    const { billing, server, store } = await createBillingDevice()
+    server.on('POST /billing/receipts', () => buildErrorResponse(503, 'store_unavailable'))
+    await billing.purchase(PRODUCT_ID)
+    store.receipts = []
+    setUpBillingRoutes(server)
+
+    addCleanup(billing.watchPurchases())
+
+    await waitFor(async () => expect(await billing.getPlan()).toBe('pro'))
+  })
+
   it('submits a purchase that was made while the app was in the background', async () => {
     const addEventListener = jest.spyOn(AppState, 'addEventListener')
     const { billing, store } = await createBillingDevice()

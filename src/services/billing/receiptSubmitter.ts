@@ -32,8 +32,8 @@ export function createReceiptSubmitter(
   { api, database, sync }: Account,
 ): ReceiptSubmitter {
   const acceptedReceipts = new Set<string>()
-  // Kept until the server answers, because the store does not list a refunded purchase.
-  const announcedReceipts = new Set<string>()
+  // Kept until the server answers: the store omits a refunded purchase, and its query can fail.
+  const unconfirmedReceipts = new Set<string>()
   let runner: RetryingRunner | null = null
 
   /** Leaves the purchase unfinished on any other failure, so that the store delivers it again. */
@@ -42,11 +42,12 @@ export function createReceiptSubmitter(
     try {
       await api.submitReceipt({ body: { store: store.store, receipt } })
     } catch (error) {
-      if (!isTemporaryFailure(error)) announcedReceipts.delete(receipt)
+      if (isTemporaryFailure(error)) unconfirmedReceipts.add(receipt)
+      else unconfirmedReceipts.delete(receipt)
       if (isFinalRefusal(error)) await store.finishPurchase(receipt)
       throw error
     }
-    announcedReceipts.delete(receipt)
+    unconfirmedReceipts.delete(receipt)
     acceptedReceipts.add(receipt)
     sync.requestSync()
     await store.finishPurchase(receipt)
@@ -67,7 +68,7 @@ export function createReceiptSubmitter(
   async function submitOutstandingReceipts(): Promise<void> {
     // A device without a store always fails here, so the query waits for the next resume.
     const newReceipts = await listNewReceipts().catch(() => [])
-    const errors = await submitReceipts([...new Set([...announcedReceipts, ...newReceipts])])
+    const errors = await submitReceipts([...new Set([...unconfirmedReceipts, ...newReceipts])])
     const temporaryError = errors.find(isTemporaryFailure)
     if (temporaryError) throw temporaryError
   }
@@ -76,7 +77,7 @@ export function createReceiptSubmitter(
     runner = createRetryingRunner(submitOutstandingReceipts)
     const { requestRun, stop } = runner
     const storeSubscription = getStore().addListener('onReceipt', ({ receipt }) => {
-      announcedReceipts.add(receipt)
+      unconfirmedReceipts.add(receipt)
       requestRun()
     })
     // Play announces no purchase that was made or approved while the app was in the background.
