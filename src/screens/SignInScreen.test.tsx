@@ -91,6 +91,15 @@ it('requests another code for the same address', async () => {
   ])
 })
 
+it("suggests another network when this network's limit is reached", async () => {
+  const { server } = await renderSignedOutApp()
+  server.on('POST /auth/codes', () => buildErrorResponse(429, 'rate_limited'))
+
+  await submitEmail('sam@example.com')
+
+  expect(await screen.findByText(/Try another, such as mobile data/)).toBeOnTheScreen()
+})
+
 describe('with a backup code', () => {
   const buildMailLimitResponse = () =>
     buildErrorResponse(429, 'rate_limited', { retryAfterSeconds: 1500, hasBackupCode: true })

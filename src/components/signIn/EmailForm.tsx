@@ -5,6 +5,7 @@ import { z } from 'zod'
 import { Button } from '@/components/shared/buttons/Button'
 import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { useServices } from '@/hooks/session/useServices'
+import { hasErrorCode } from '@/services/api/ApiError'
 import { type BackupCodeReason, getBackupCodeReason } from '@/services/session/signInCodes'
 import { parseEmail } from '@/utils/contacts/addresses'
 import { getErrorMessage } from '@/utils/getErrorMessage'
@@ -15,6 +16,14 @@ const emailFormSchema = z.object({
     .transform(parseEmail)
     .pipe(z.string('Enter an email address, like jo@example.com')),
 })
+
+// A rate limit without a backup code is the client's, which anyone on the same network can use up.
+const CLIENT_LIMIT_MESSAGE =
+  'Too many codes were requested from this network. Try another, such as mobile data, or wait 10 minutes.'
+
+function describeError(error: unknown): string {
+  return hasErrorCode(error, 'rate_limited') ? CLIENT_LIMIT_MESSAGE : getErrorMessage(error)
+}
 
 type EmailFormProps = {
   initialEmail: string
@@ -35,7 +44,7 @@ export function EmailForm({ initialEmail, onCodeAvailable }: EmailFormProps) {
     } catch (error) {
       const reason = getBackupCodeReason(error)
       if (reason) onCodeAvailable(email, reason)
-      else setError('email', { message: getErrorMessage(error) })
+      else setError('email', { message: describeError(error) })
     }
   })
 
