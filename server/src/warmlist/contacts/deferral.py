@@ -1,6 +1,6 @@
 """How a contact's touches and edits end or restore its deferred cadence."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -10,7 +10,7 @@ from sqlmodel import col, exists, select
 
 from warmlist.contacts.due_dates import compute_next_due_date
 from warmlist.contacts.models import Contact, Tier, Touch
-from warmlist.sync.bulk import execute_with_records
+from warmlist.sync.bulk import execute_with_records, is_among
 from warmlist.sync.collection import Change
 from warmlist.sync.writes import WriteContext
 
@@ -44,10 +44,18 @@ _UPDATE_DEFERRALS = text("""
 """)
 
 
-def apply_schedule_edit(write: WriteContext, change: Change[Contact]) -> None:
-    """Derive the deferral and due date after a device's edit. An explicit deferral flag wins."""
-    if not change.has_changed(*SCHEDULE_FIELDS, "is_cadence_deferred"):
-        return
+def apply_schedule_edits(write: WriteContext, changes: Sequence[Change[Contact]]) -> None:
+    """Derive deferrals and due dates after a device's edits. An explicit deferral flag wins."""
+    field_names = (*SCHEDULE_FIELDS, "is_cadence_deferred")
+    changes = [change for change in changes if change.has_changed(*field_names)]
+    deferrable_ids = _find_deferrable_ids(write, [change.row for change in changes])
+    for change in changes:
+        _apply_schedule_edit(write, change, is_deferrable=change.row.id in deferrable_ids)
+
+
+def _apply_schedule_edit(
+    write: WriteContext, change: Change[Contact], *, is_deferrable: bool
+) -> None:
     contact = change.row
     contact.next_due_at = compute_next_due_date(
         contact.last_touch_at or contact.created_at,
@@ -57,9 +65,7 @@ def apply_schedule_edit(write: WriteContext, change: Change[Contact]) -> None:
     )
     contact.is_deferral_suspended = False
     if not change.has_changed("is_cadence_deferred"):
-        contact.is_cadence_deferred = _is_quarterly_and_due(
-            write, contact.tier, contact.cadence_days, contact.last_touch_at
-        ) and not _has_logged_touch(write, contact.id)
+        contact.is_cadence_deferred = is_deferrable
     edited_fields = set(contact.edited_fields) - {"is_cadence_deferred"}
     if contact.is_cadence_deferred:
         # The pick is undone, so the import's switch applies to the contact again.
@@ -105,6 +111,13 @@ def _is_quarterly_and_due(
     return compute_next_due_date(touch_time, tier, None, write.user.timezone) <= write.today
 
 
-def _has_logged_touch(write: WriteContext, contact_id: UUID) -> bool:
-    statement = select(Contact.id).where(Contact.id == contact_id, HAS_LOGGED_TOUCH)
-    return write.session.exec(statement).first() is not None
+def _find_deferrable_ids(write: WriteContext, contacts: Sequence[Contact]) -> set[UUID]:
+    due_ids = [
+        contact.id
+        for contact in contacts
+        if _is_quarterly_and_due(write, contact.tier, contact.cadence_days, contact.last_touch_at)
+    ]
+    if not due_ids:
+        return set()
+    statement = select(Contact.id).where(is_among(col(Contact.id), due_ids), ~HAS_LOGGED_TOUCH)
+    return set(write.session.exec(statement))

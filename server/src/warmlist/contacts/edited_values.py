@@ -27,7 +27,7 @@ _TRACKED_FIELDS = ContactFields.model_fields.keys() - {"is_archived", "is_tier_c
 
 def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
     contact = change.row
-    edited_fields = [name for name in _TRACKED_FIELDS if _is_edited(change, name)]
+    edited_fields = [name for name in change.previous_values if _is_edited(change, name)]
     for name in change.previous_values:
         if getattr(contact, name) == "":
             setattr(contact, name, None)
@@ -38,7 +38,8 @@ def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
     if not change.is_new:
         _keep_source_name(change)
         _hash_removed_values(change, write.user.match_key_secret)
-    contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
+    if edited_fields:
+        contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
 
 
 def _keep_source_name(change: Change[Contact]) -> None:
@@ -52,8 +53,10 @@ def _keep_source_name(change: Change[Contact]) -> None:
 
 def _hash_removed_values(change: Change[Contact], secret: UUID) -> None:
     """Remember that the user removed an email or a phone, without keeping the value."""
-    current = read_state(change.row)
     names = (*ALTERNATE_FIELDS, *ALTERNATE_FIELDS.values())
+    if not change.has_changed(*names):
+        return
+    current = read_state(change.row)
     previous = replace(
         current, **{name: value for name, value in change.previous_values.items() if name in names}
     )
@@ -66,13 +69,15 @@ def _hash_removed_values(change: Change[Contact], secret: UUID) -> None:
 
 def _is_edited(change: Change[Contact], name: str) -> bool:
     is_left_blank = change.is_new and getattr(change.row, name) in ("", [])
-    return change.has_changed(name) and not is_left_blank
+    return name in _TRACKED_FIELDS and not is_left_blank
 
 
 def _normalize_key_values(
     change: Change[Contact], name: str, list_name: str, normalize: Normalizer
 ) -> None:
     """Normalize the emails or the phones, and keep each value once."""
+    if not change.has_changed(name, list_name):
+        return
     contact = change.row
     _normalize_primary_value(change, name, normalize)
     alternates = getattr(contact, list_name)

@@ -1,27 +1,25 @@
 """What `contacts` publishes to the hooks of the packages above it."""
 
-from collections.abc import Collection, Mapping
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Table
 
 from warmlist.contacts.models import Contact, Touch
+from warmlist.sync.collection import Change
 
 
 @dataclass(frozen=True)
-class ContactEdited:
-    """A device created or changed `contact`."""
+class ContactsEdited:
+    """A device created or changed contacts, in one batch."""
 
-    contact: Contact
-    # The earlier value of each changed field.
-    previous_values: Mapping[str, Any]
+    changes: Sequence[Change[Contact]]
 
 
 @dataclass(frozen=True)
-class TouchLogged:
-    """A device created `touch`."""
+class MeetingTouchLogged:
+    """A device created `touch`, whose channel is `meeting`."""
 
     touch: Touch
 

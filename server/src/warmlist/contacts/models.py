@@ -35,6 +35,8 @@ MAX_ALTERNATE_COUNT = 50
 
 class Contact(MergeableRow, table=True):
     __tablename__ = "contacts"
+    # Returning the computed columns would make each insert of a push several times as slow.
+    __mapper_args__ = {"eager_defaults": False}  # noqa: RUF012
     __table_args__ = (
         create_pull_index(),
         Index(
@@ -69,8 +71,9 @@ class Contact(MergeableRow, table=True):
     nickname: str | None = None
     email: str | None = None
     phone: str | None = None
-    alternate_emails: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
-    alternate_phones: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    # Pydantic copies a mutable default, where it would inspect a factory for each new object.
+    alternate_emails: list[str] = Field(default=[], sa_type=ARRAY(Text))
+    alternate_phones: list[str] = Field(default=[], sa_type=ARRAY(Text))
     company: str | None = None
     title: str | None = None
     location: str | None = None
@@ -98,21 +101,21 @@ class Contact(MergeableRow, table=True):
         default=NEVER_LISTED, sa_column_kwargs={"server_default": NEVER_LISTED.isoformat()}
     )
 
-    sources: list[SourceKind] = Field(default_factory=list, sa_type=ARRAY(Text))
+    sources: list[SourceKind] = Field(default=[], sa_type=ARRAY(Text))
     # The ids under which each source knows this contact.
-    external_ids: dict[str, list[str]] = Field(default_factory=dict, sa_type=JSONB)
+    external_ids: dict[str, list[str]] = Field(default={}, sa_type=JSONB)
     # The other names that sources have given it, which only matching reads.
-    alternate_names: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    alternate_names: list[str] = Field(default=[], sa_type=ARRAY(Text))
     # The profile URLs of the contacts that were merged into it, which only matching reads.
     alternate_profile_urls: list[str] = Field(
-        default_factory=list, sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
+        default=[], sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
     )
     # Keyed hashes of the emails and phones that the user removed. A tombstone's cover all its keys.
     removed_key_hashes: list[str] = Field(
-        default_factory=list, sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
+        default=[], sa_type=ARRAY(Text), sa_column_kwargs={"server_default": "{}"}
     )
     # The columns that the user has set, which imports leave alone.
-    edited_fields: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    edited_fields: list[str] = Field(default=[], sa_type=ARRAY(Text))
     sent_mail_count: int = 0
     # The LinkedIn messages in two-way conversations, and the months that had such a conversation.
     message_count: int = Field(default=0, sa_column_kwargs={"server_default": "0"})

@@ -32,8 +32,9 @@ def count_free_contact_slots(write: WriteContext) -> int | None:
     return max(0, FREE_CONTACT_LIMIT - count_active_contacts(write.session, write.user.id))
 
 
-def require_contact_slot(write: WriteContext) -> None:
-    if count_free_contact_slots(write) == 0:
+def require_contact_slots(write: WriteContext, added_count: int) -> None:
+    free_count = count_free_contact_slots(write)
+    if free_count is not None and added_count > free_count:
         raise build_contact_limit_error()
 
 
@@ -45,9 +46,9 @@ def get_active_contact(session: Session, contact_id: UUID, user_id: UUID) -> Con
     return contact
 
 
-def require_contact_capacity(write: WriteContext) -> None:
-    """Raise if the user cannot store one more contact, whatever their plan."""
-    if count_contacts(write.session, write.user.id) >= MAX_CONTACTS_PER_USER:
+def require_contact_capacity(write: WriteContext, added_count: int) -> None:
+    """Raise if the user cannot store `added_count` more contacts, whatever their plan."""
+    if count_contacts(write.session, write.user.id) + added_count > MAX_CONTACTS_PER_USER:
         raise InvalidInputError(
             f"an account holds at most {MAX_CONTACTS_PER_USER} contacts",
             code="contact_limit_reached",

@@ -1,31 +1,35 @@
 from warmlist.contacts.events import (
-    ContactEdited,
+    ContactsEdited,
     ContactsErased,
     ContactsMerged,
+    MeetingTouchLogged,
     TouchesChanged,
-    TouchLogged,
 )
 from warmlist.meetings.service import adopt_logged_touch, replace_missing_contacts
-from warmlist.meetings.suggestions import resolve_suggestions_of_contact
+from warmlist.meetings.suggestions import is_any_contact_suggested, resolve_suggestions
 from warmlist.meetings.touches import update_meeting_counts
+from warmlist.sync.collection import require_single_edit
 from warmlist.sync.hooks import Hook
 from warmlist.sync.writes import WriteContext
 
-MATCHED_FIELDS = {"name", "email", "alternate_emails"}
+MATCHED_FIELDS = ("name", "email", "alternate_emails")
 
 
 def count_meetings(write: WriteContext, event: TouchesChanged) -> None:
     update_meeting_counts(write, event.contact_ids)
 
 
-def link_touch(write: WriteContext, event: TouchLogged) -> None:
-    if event.touch.channel == "meeting":
-        adopt_logged_touch(write, event.touch)
+def link_touch(write: WriteContext, event: MeetingTouchLogged) -> None:
+    adopt_logged_touch(write, event.touch)
 
 
-def link_suggested_person(write: WriteContext, event: ContactEdited) -> None:
-    if not MATCHED_FIELDS.isdisjoint(event.previous_values):
-        resolve_suggestions_of_contact(write, event.contact)
+def link_suggested_person(write: WriteContext, event: ContactsEdited) -> None:
+    """Load all contacts, to rule out namesakes, only if an edited one matches a suggestion."""
+    contacts = [change.row for change in event.changes if change.has_changed(*MATCHED_FIELDS)]
+    if contacts and is_any_contact_suggested(write, contacts):
+        # A later edit of the batch may add a namesake.
+        require_single_edit(event.changes)
+        resolve_suggestions(write)
 
 
 def follow_merges(write: WriteContext, _event: ContactsMerged) -> None:
@@ -39,8 +43,8 @@ def forget_contacts(write: WriteContext, _event: ContactsErased) -> None:
 
 HOOKS = (
     Hook(TouchesChanged, count_meetings),
-    Hook(TouchLogged, link_touch),
-    Hook(ContactEdited, link_suggested_person),
+    Hook(MeetingTouchLogged, link_touch),
+    Hook(ContactsEdited, link_suggested_person),
     Hook(ContactsMerged, follow_merges),
     Hook(ContactsErased, forget_contacts),
 )

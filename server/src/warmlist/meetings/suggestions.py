@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import ColumnExpressionArgument, text
 from sqlmodel import col, select
 
+from warmlist.contacts.merging.state import read_state
 from warmlist.contacts.models import Contact
 from warmlist.meetings.collections import CONTACT_SUGGESTIONS
 from warmlist.meetings.matching import ContactMatcher, KnownPerson
@@ -55,14 +56,14 @@ def delete_suggestions(write: WriteContext, *conditions: ColumnExpressionArgumen
     )
 
 
-def resolve_suggestions_of_contact(write: WriteContext, contact: Contact) -> None:
-    """Load all contacts, to rule out namesakes, only if `contact` matches a suggestion."""
-    emails = [email for email in (contact.email, *contact.alternate_emails) if email]
-    matcher = ContactMatcher(
-        [KnownPerson(contact.id, contact.name, emails)], write.user.match_key_secret
-    )
-    if any(matcher.find_contact_id(item.name, item.email) for item in load_suggestions(write)):
-        resolve_suggestions(write)
+def is_any_contact_suggested(write: WriteContext, contacts: Sequence[Contact]) -> bool:
+    """Return whether one of `contacts` has the email or the full name of a suggested person."""
+    suggestions = load_suggestions(write)
+    if not suggestions:
+        return False
+    people = (KnownPerson(item.id, item.name, read_state(item).emails) for item in contacts)
+    matcher = ContactMatcher(people, write.user.match_key_secret)
+    return not all(matcher.is_stranger(item.name, item.email) for item in suggestions)
 
 
 def resolve_suggestions(write: WriteContext, matcher: ContactMatcher | None = None) -> None:

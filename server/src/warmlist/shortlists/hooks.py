@@ -1,5 +1,5 @@
 from warmlist.accounts.events import UserScheduleChanged
-from warmlist.contacts.events import ContactEdited, TouchesChanged
+from warmlist.contacts.events import ContactsEdited, TouchesChanged
 from warmlist.meetings.events import MeetingsChanged
 from warmlist.shortlists.building import delete_future_lists
 from warmlist.shortlists.schedule import schedule_next_shortlist
@@ -18,9 +18,9 @@ def apply_touches(write: WriteContext, event: TouchesChanged) -> None:
     settle_touched_items(write, items, event.reverted_contact_ids)
 
 
-def apply_contact_snooze(write: WriteContext, event: ContactEdited) -> None:
-    if "snoozed_until" in event.previous_values:
-        items = [item for item in load_current_items(write) if item.contact_id == event.contact.id]
+def apply_contact_snoozes(write: WriteContext, event: ContactsEdited) -> None:
+    if contact_ids := {item.row.id for item in event.changes if item.has_changed("snoozed_until")}:
+        items = [item for item in load_current_items(write) if item.contact_id in contact_ids]
         settle_postponed_items(write, items)
 
 
@@ -40,6 +40,6 @@ def apply_meetings(write: WriteContext, _event: MeetingsChanged) -> None:
 HOOKS = (
     Hook(MeetingsChanged, apply_meetings),
     Hook(TouchesChanged, apply_touches),
-    Hook(ContactEdited, apply_contact_snooze),
+    Hook(ContactsEdited, apply_contact_snoozes),
     Hook(UserScheduleChanged, apply_schedule_change),
 )

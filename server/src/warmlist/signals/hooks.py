@@ -1,7 +1,7 @@
 from sqlalchemy import text
 
-from warmlist.contacts.events import ContactEdited, TouchesChanged
-from warmlist.signals.observations import record_user_profile
+from warmlist.contacts.events import ContactsEdited, TouchesChanged
+from warmlist.signals.observations import record_user_profiles
 from warmlist.sync.hooks import Hook
 from warmlist.sync.writes import WriteContext
 
@@ -14,8 +14,8 @@ UPDATE_READ_FLAGS = text("""
 """)
 
 
-def record_edited_profile(write: WriteContext, event: ContactEdited) -> None:
-    record_user_profile(write, event.contact, event.previous_values)
+def record_edited_profiles(write: WriteContext, event: ContactsEdited) -> None:
+    record_user_profiles(write, event.changes)
 
 
 def update_read_flags(write: WriteContext, event: TouchesChanged) -> None:
@@ -24,6 +24,6 @@ def update_read_flags(write: WriteContext, event: TouchesChanged) -> None:
 
 
 HOOKS = (
-    Hook(ContactEdited, record_edited_profile),
+    Hook(ContactsEdited, record_edited_profiles),
     Hook(TouchesChanged, update_read_flags),
 )

@@ -1,15 +1,16 @@
 """Records each title and company with its source, and what the signal check compares it with."""
 
-from collections.abc import Mapping, Sequence
-from typing import Any, NamedTuple
+from collections.abc import Sequence
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import text
+from sqlalchemy import insert, text
 
 from warmlist.contacts.models import Contact, SourceKind
 from warmlist.signals.classification.changes import Profile
 from warmlist.signals.models import ProfileObservation
 from warmlist.sync.bulk import execute_with_records
+from warmlist.sync.collection import Change
 from warmlist.sync.writes import WriteContext
 
 USER_SOURCE = "user"
@@ -66,24 +67,26 @@ def record_imported_profiles(
     )
 
 
-def record_user_profile(
-    write: WriteContext, contact: Contact, previous_values: Mapping[str, Any]
-) -> None:
-    """Record a device's edit. `previous_values` holds the earlier value of each changed field."""
-    current = Profile(contact.title, contact.company)
-    previous = Profile(
-        previous_values.get("title", contact.title), previous_values.get("company", contact.company)
-    )
-    if previous == current:
-        return
-    write.session.add(
-        ProfileObservation(
-            contact_id=contact.id,
-            source=USER_SOURCE,
-            title=current.title,
-            company=current.company,
-            previous_title=previous.title,
-            previous_company=previous.company,
-            is_pending=any(previous),
+def record_user_profiles(write: WriteContext, changes: Sequence[Change[Contact]]) -> None:
+    """Record the titles and companies that a device's edits changed."""
+    observations = []
+    for change in changes:
+        current = Profile(change.row.title, change.row.company)
+        previous = Profile(
+            change.previous_values.get("title", current.title),
+            change.previous_values.get("company", current.company),
         )
-    )
+        if previous != current:
+            observations.append(
+                {
+                    "contact_id": change.row.id,
+                    "source": USER_SOURCE,
+                    "title": current.title,
+                    "company": current.company,
+                    "previous_title": previous.title,
+                    "previous_company": previous.company,
+                    "is_pending": any(previous),
+                }
+            )
+    if observations:
+        write.session.connection().execute(insert(ProfileObservation), observations)

@@ -14,7 +14,9 @@ from sqlalchemy import (
     any_,
     literal,
 )
+from sqlalchemy.orm.attributes import flag_modified, instance_state
 
+from warmlist.core.models import VersionedRow
 from warmlist.sync.writes import WriteContext
 
 
@@ -33,6 +35,19 @@ def execute_with_records(
         return 0
     all_parameters = {"records": to_json(records).decode(), **(parameters or {})}
     return write.execute(statement, all_parameters).rowcount
+
+
+def save_rows(write: WriteContext, rows: Sequence[VersionedRow]) -> None:
+    """Stamp and flush new or changed objects of one table, in one statement of each kind."""
+    for row in rows:
+        write.save_row(row)
+    # SQLAlchemy joins only the updates that set the same columns.
+    states = [state for state in map(instance_state, rows) if state.persistent]
+    changed_names = {name for state in states for name in state.dict.keys() - state.unmodified}
+    for state in states:
+        for name in changed_names & type(rows[0]).model_fields.keys():
+            flag_modified(state.object, name)
+    write.session.flush()
 
 
 def is_among(column: ColumnExpressionArgument[Any], ids: Collection[UUID]) -> ColumnElement[bool]:

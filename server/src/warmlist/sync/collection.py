@@ -1,4 +1,4 @@
-from collections.abc import Callable, Mapping
+from collections.abc import Callable, Mapping, Sequence, Sized
 from dataclasses import dataclass, field
 from typing import Any, Generic, TypeVar
 
@@ -22,6 +22,15 @@ class Change(Generic[RowT]):
 
     def has_changed(self, *field_names: str) -> bool:
         return any(name in self.previous_values for name in field_names)
+
+
+class DependentEditsError(Exception):
+    """The edits of a batch can affect each other, so the push splits the batch."""
+
+
+def require_single_edit(batch: Sized) -> None:
+    if len(batch) > 1:
+        raise DependentEditsError
 
 
 @dataclass(frozen=True, eq=False)
@@ -57,6 +66,12 @@ class Collection(Generic[RowT]):
     build_tombstone: Callable[[WriteContext, dict[str, Any]], RowT | None] | None = None
     before_save: Callable[[WriteContext, Change[RowT]], None] | None = None
     after_save: Callable[[WriteContext, Change[RowT]], None] | None = None
+    # Consecutive edits of different rows and contacts are saved together: all deletions, or none.
+    # A callback whose result could then depend on another edit calls `require_single_edit`.
+    can_batch: bool = False
+    # These take a batch's changes at once, and run after their counterparts above.
+    before_batch_save: Callable[[WriteContext, Sequence[Change[RowT]]], None] | None = None
+    after_batch_save: Callable[[WriteContext, Sequence[Change[RowT]]], None] | None = None
 
     @property
     def table(self) -> Table:

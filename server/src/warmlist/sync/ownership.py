@@ -1,7 +1,10 @@
-from typing import TypeVar
+from collections.abc import Collection
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlmodel import Session
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlmodel import Session, col
 
 from warmlist.core.errors import NotFoundError
 from warmlist.core.models import MergeableRow, SyncedRow, VersionedRow
@@ -11,6 +14,20 @@ RowT = TypeVar("RowT", bound=VersionedRow)
 
 def is_owned_by(row: VersionedRow, user_id: UUID) -> bool:
     return (row.user_id if isinstance(row, SyncedRow) else row.id) == user_id
+
+
+def load_rows(session: Session, model: type[RowT], row_ids: Collection[UUID]) -> dict[UUID, RowT]:
+    """Return the rows by id, whoever owns them. Objects that `session` holds are refreshed."""
+    if not row_ids:
+        return {}
+    rows = session.scalars(_build_row_query(model), {"row_ids": list(row_ids)})
+    return {row.id: row for row in rows}
+
+
+@cache
+def _build_row_query(model: type[VersionedRow]) -> Select[Any]:
+    is_requested = col(model.id) == any_(bindparam("row_ids", type_=ARRAY(Uuid)))
+    return select(model).where(is_requested).execution_options(populate_existing=True)
 
 
 def follow_merges(session: Session, row: RowT) -> RowT:

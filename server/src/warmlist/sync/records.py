@@ -8,12 +8,15 @@ from uuid import UUID
 
 from pydantic.alias_generators import to_camel
 from sqlalchemy import (
+    ARRAY,
     Column,
     ColumnElement,
     Numeric,
     Select,
     Text,
+    Uuid,
     and_,
+    any_,
     bindparam,
     cast,
     exists,
@@ -75,7 +78,7 @@ def _build_record_query(
 ) -> Select[str]:
     return select_record_json(
         select_record_columns(collection).where(
-            collection.table.c.id.in_(bindparam("record_ids", expanding=True)),
+            collection.table.c.id == any_(bindparam("record_ids", type_=ARRAY(Uuid))),
             collection.owner_column == bindparam("user_id"),
             build_visibility_filter(collections, collection, plan),
         )

@@ -1,6 +1,6 @@
 """Foreign keys between synced tables: checking parents and cascading deletions."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -9,7 +9,7 @@ from warmlist.core.models import VersionedRow
 from warmlist.core.schemas import build_field_error
 from warmlist.sync.bulk import is_among
 from warmlist.sync.collection import Collection
-from warmlist.sync.ownership import follow_merges, is_owned_by
+from warmlist.sync.ownership import follow_merges, is_owned_by, load_rows
 from warmlist.sync.registry import get_collections
 from warmlist.sync.writes import WriteContext
 
@@ -17,22 +17,18 @@ from warmlist.sync.writes import WriteContext
 def resolve_parent_ids(
     write: WriteContext,
     collection: Collection[Any],
-    row: VersionedRow | None,
-    values: dict[str, Any],
-) -> dict[str, UUID]:
-    """Return the ids of the live parents that `values` name, after following merges."""
-    parent_ids = {}
-    parents = get_collections(write.session).get_parents(collection)
-    for column_name, parent_collection in parents.items():
-        current_id = getattr(row, column_name, None)
-        requested_id = values.get(column_name, current_id)
-        if requested_id is None:
-            continue
-        parent_id = _get_live_parent_id(write, parent_collection, requested_id)
-        if row is not None and parent_id != current_id:
-            raise build_field_error(column_name, "cannot change after creation")
-        parent_ids[column_name] = parent_id
-    return parent_ids
+    edited_rows: Sequence[tuple[VersionedRow | None, dict[str, Any]]],
+) -> None:
+    """Set each parent column in the values of each row to a live parent, after following merges."""
+    for name, parent_collection in get_collections(write.session).get_parents(collection).items():
+        requested_ids = [values.get(name, getattr(row, name, None)) for row, values in edited_rows]
+        parents = load_rows(write.session, parent_collection.model, set(requested_ids) - {None})
+        for (row, values), requested_id in zip(edited_rows, requested_ids, strict=True):
+            if requested_id is None:
+                continue
+            values[name] = _get_live_parent_id(write, parent_collection, parents, requested_id)
+            if row is not None and values[name] != getattr(row, name):
+                raise build_field_error(name, "cannot change after creation")
 
 
 def delete_children(
@@ -48,8 +44,13 @@ def delete_children(
                 )
 
 
-def _get_live_parent_id(write: WriteContext, collection: Collection[Any], row_id: UUID) -> UUID:
-    parent: VersionedRow | None = write.session.get(collection.model, row_id)
+def _get_live_parent_id(
+    write: WriteContext,
+    collection: Collection[Any],
+    parents: Mapping[UUID, VersionedRow],
+    row_id: UUID,
+) -> UUID:
+    parent = parents.get(row_id)
     if parent is None or not is_owned_by(parent, write.user.id):
         raise ApiError(f"{collection.name} has no record {row_id}", code="parent_not_found")
     parent = follow_merges(write.session, parent)

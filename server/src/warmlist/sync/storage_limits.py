@@ -4,6 +4,8 @@ Measuring reads all of an account's rows, so it happens once per `MEASUREMENT_IN
 text, and on every write while a limit is near. Only growth is refused.
 """
 
+from collections import Counter
+from collections.abc import Sequence
 from typing import Any
 
 from pydantic.alias_generators import to_snake
@@ -29,9 +31,26 @@ TEXT_KEY = "text"
 
 
 def enforce_storage_limits(
-    write: WriteContext, collection: Collection[Any], change: Change[Any]
+    write: WriteContext, collection: Collection[Any], changes: Sequence[Change[Any]]
+) -> Counter[str]:
+    """Raise `ConflictError` if `changes`, which are not flushed yet, would pass a limit.
+
+    Return their growth, for `add_usage` once they can no longer be rolled back.
+    """
+    growth: Counter[str] = Counter()
+    for change in changes:
+        _admit_change(write, collection, change, growth)
+    return growth
+
+
+def add_usage(write: WriteContext, growth: Counter[str]) -> None:
+    for key in growth.keys() & write.usage.keys():
+        write.usage[key] += growth[key]
+
+
+def _admit_change(
+    write: WriteContext, collection: Collection[Any], change: Change[Any], growth: Counter[str]
 ) -> None:
-    """Raise `ConflictError` if `change`, which is not flushed yet, would pass a limit."""
     row, previous_values = change.row, change.previous_values
     was_live = not change.is_new and previous_values.get("deleted_at", row.deleted_at) is None
     is_live = row.deleted_at is None
@@ -40,17 +59,19 @@ def enforce_storage_limits(
         previous_size = was_live * _count_bytes(previous_values.get(name, getattr(row, name)))
         size = is_live * _count_bytes(getattr(row, name))
     added_count, added_size = is_live - was_live, size - previous_size
+    growth[collection.name] += added_count
+    growth[TEXT_KEY] += added_size
 
     if added_count > 0 or added_size > 0:
         _measure_account_if_due(write)
     if added_count > 0:
-        _require_record_capacity(write, collection, 1 if change.is_new else EXISTING_RECORD_FACTOR)
+        factor = 1 if change.is_new else EXISTING_RECORD_FACTOR
+        _require_record_capacity(write, collection, growth[collection.name], factor)
     if added_size > 0:
         is_new_text = change.is_new or (was_live and previous_size == 0)
-        _require_text_capacity(write, added_size, 1 if is_new_text else EXISTING_RECORD_FACTOR)
-    for key, amount in ((collection.name, added_count), (TEXT_KEY, added_size)):
-        if key in write.usage:
-            write.usage[key] += amount
+        _require_text_capacity(
+            write, growth[TEXT_KEY], 1 if is_new_text else EXISTING_RECORD_FACTOR
+        )
 
 
 def require_text_capacity(write: WriteContext, text: str) -> None:
@@ -60,13 +81,15 @@ def require_text_capacity(write: WriteContext, text: str) -> None:
     _require_text_capacity(write, _count_bytes(text), 1)
 
 
-def _require_record_capacity(write: WriteContext, collection: Collection[Any], factor: int) -> None:
+def _require_record_capacity(
+    write: WriteContext, collection: Collection[Any], added_count: int, factor: int
+) -> None:
     if collection.max_count is None:
         return
     if collection.name not in write.usage and collection.max_count <= MAX_EXACT_COUNT:
         statement = select(func.count()).where(_is_live_row(write, collection))
         write.usage[collection.name] = write.session.scalars(statement).one()
-    if write.usage.get(collection.name, 0) >= collection.max_count * factor:
+    if write.usage.get(collection.name, 0) + added_count > collection.max_count * factor:
         raise ConflictError(
             f"an account holds at most {collection.max_count} records of {collection.name}",
             code=f"too_many_{to_snake(collection.name)}",

@@ -1,9 +1,11 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlmodel import col, func, select
 
 from warmlist.core.errors import ConflictError
 from warmlist.core.models import MergeableRow
+from warmlist.sync.bulk import is_among
 from warmlist.sync.collection import Change, Collection
 from warmlist.sync.writes import WriteContext
 from warmlist.tags.models import ContactTag, Tag
@@ -32,18 +34,21 @@ def deduplicate_tag(write: WriteContext, change: Change[Tag]) -> None:
     _mark_merged(write, tag, existing_id)
 
 
-def deduplicate_contact_tag(write: WriteContext, change: Change[ContactTag]) -> None:
-    link = change.row
-    existing_id = write.session.exec(
-        select(ContactTag.id).where(
-            ContactTag.contact_id == link.contact_id,
-            ContactTag.tag_id == link.tag_id,
-            col(ContactTag.deleted_at).is_(None),
-            ContactTag.id != link.id,
-        )
-    ).first()
-    if existing_id is not None:
-        _mark_merged(write, link, existing_id)
+def deduplicate_contact_tags(write: WriteContext, changes: Sequence[Change[ContactTag]]) -> None:
+    links = [change.row for change in changes]
+    statement = select(ContactTag.contact_id, ContactTag.tag_id, ContactTag.id).where(
+        is_among(col(ContactTag.contact_id), [link.contact_id for link in links]),
+        is_among(col(ContactTag.tag_id), {link.tag_id for link in links}),
+        col(ContactTag.deleted_at).is_(None),
+    )
+    live_ids = {
+        (contact_id, tag_id): link_id
+        for contact_id, tag_id, link_id in write.session.exec(statement)
+    }
+    for link in links:
+        existing_id = live_ids.get((link.contact_id, link.tag_id), link.id)
+        if existing_id != link.id:
+            _mark_merged(write, link, existing_id)
 
 
 def _mark_merged(write: WriteContext, row: MergeableRow, target_id: UUID) -> None:
@@ -72,5 +77,6 @@ CONTACT_TAGS = Collection(
     can_delete=True,
     can_undelete=True,
     max_count=1_000_000,
-    before_save=deduplicate_contact_tag,
+    can_batch=True,
+    before_batch_save=deduplicate_contact_tags,
 )
