@@ -22,7 +22,9 @@ def resolve_parent_ids(
     """Set each parent column in the values of each row to a live parent, after following merges."""
     for name, parent_collection in get_collections(write.session).get_parents(collection).items():
         requested_ids = [values.get(name, getattr(row, name, None)) for row, values in edited_rows]
-        parents = load_rows(write.session, parent_collection.model, set(requested_ids) - {None})
+        parents = load_rows(
+            write.session, parent_collection.model, set(filter(None, requested_ids))
+        )
         for (row, values), requested_id in zip(edited_rows, requested_ids, strict=True):
             if requested_id is None:
                 continue
