@@ -130,3 +130,12 @@ def test_every_collection_that_devices_fill_has_a_limit_and_a_message_in_the_app
 
     assert [item.name for item in collections if item.max_count is None] == []
     assert {f"too_many_{to_snake(item.name)}" for item in collections} - app_codes == set()
+
+
+def test_text_of_a_batch_that_was_rolled_back_does_not_count(account, limit_text):
+    contacts = [account.create_contact(name) for name in ("Ann", "Ben", "Cy")]
+    limit_text(10)
+
+    results = account.push(*(build_touch(contact, "four") for contact in contacts))
+
+    assert list_codes(results) == [None, None, "text_limit_reached"]
