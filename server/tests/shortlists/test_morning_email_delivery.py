@@ -107,12 +107,12 @@ def test_one_click_headers_arrive_unencoded_and_match_the_link(context, inbox, r
     assert message["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"
 
 
-def test_email_without_a_public_url_is_sent_with_a_warning(context, inbox, recipients):
+def test_email_without_any_known_server_url_is_sent_with_a_warning(context, inbox, recipients):
     with capture_logs() as log_entries:
         run_job(context, "morning-email")
 
     assert [message["List-Unsubscribe"] for message in inbox.messages] == [None] * 3
-    assert [entry["message"] for entry in log_entries] == ["PUBLIC_URL is not set"]
+    assert [entry["message"] for entry in log_entries] == ["PUBLIC_URL is not set"] * 3
 
 
 def test_morning_sender_does_not_apply_to_sign_in_codes(context, client, inbox, recipients):

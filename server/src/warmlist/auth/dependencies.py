@@ -1,9 +1,10 @@
 from collections.abc import Callable
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from warmlist.auth.server_urls import record_server_url
 from warmlist.auth.sessions import Principal, authenticate_token
 from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.core.errors import UnauthorizedError
@@ -14,6 +15,7 @@ bearer_scheme = HTTPBearer(auto_error=False)
 
 
 def get_principal(
+    request: Request,
     context: Context,
     session: DatabaseSession,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
@@ -21,6 +23,8 @@ def get_principal(
     if credentials is None:
         raise UnauthorizedError("Authorization header must hold a bearer token")
     principal = authenticate_token(session, context.settings.secret_key, credentials.credentials)
+    if context.settings.public_url is None:
+        record_server_url(principal.user, request)
     # Returns the connection to the pool: requests that held one while waiting for a thread
     # would deadlock with threads that wait for a connection.
     session.commit()

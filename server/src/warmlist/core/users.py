@@ -23,6 +23,8 @@ class User(VersionedRow, table=True):
     timezone: str = "UTC"
     phone_region: str = "US"
     is_morning_email_enabled: bool = False
+    # The address at which the user's devices reach this server. Set only without PUBLIC_URL.
+    server_url: str | None = None
     # The third party's language model that the user consented to.
     allowed_assistant_host: str | None = None
     # The first day of a pause. It stays until the user has read the summary of their time away.

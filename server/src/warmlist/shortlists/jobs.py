@@ -43,8 +43,6 @@ def send_morning_emails(context: AppContext) -> None:
             # A failure that is mistaken for the relay's must not block the same users every run.
             .order_by(func.random())
         ).all()
-    if shortlists and context.settings.public_url is None:
-        logger.warning("unsubscribe_link_omitted", message="PUBLIC_URL is not set")
     for shortlist in shortlists:
         if context.shutdown_event.is_set():
             return
@@ -64,6 +62,10 @@ def _send_morning_email(context: AppContext, shortlist: Shortlist) -> None:
         email = compose_morning_email(session, context.settings, user, shortlist.date)
     if email is None:
         return
+    if context.settings.public_url is None and user.server_url is None:
+        logger.warning(
+            "unsubscribe_link_omitted", user_id=str(user.id), message="PUBLIC_URL is not set"
+        )
     try:
         asyncio.run(context.services.mailer.send_mail(email))
     except (RecipientRefusedError, MessageRejectedError) as error:

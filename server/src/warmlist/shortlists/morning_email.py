@@ -58,7 +58,7 @@ def compose_morning_email(
     if signal_lines := _describe_new_signals(session, user):
         paragraphs += ["New signals:", "\n".join(signal_lines)]
     paragraphs.append("Open Warmlist to write to them. You can turn this email off in Settings.")
-    unsubscribe_url = build_unsubscribe_url(settings, user.id)
+    unsubscribe_url = build_unsubscribe_url(settings, user.id, user.server_url)
     if unsubscribe_url:
         paragraphs.append(f"Or unsubscribe here:\n{unsubscribe_url}")
     return Mail(

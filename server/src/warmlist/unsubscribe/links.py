@@ -10,14 +10,17 @@ from warmlist.core.settings import Settings
 UNSUBSCRIBE_PATH = "/unsubscribe"
 
 
-def build_unsubscribe_url(settings: Settings, user_id: UUID) -> str | None:
-    """Return `None` without PUBLIC_URL. A request's Host header could be a stranger's."""
-    if settings.public_url is None:
+def build_unsubscribe_url(
+    settings: Settings, user_id: UUID, user_server_url: str | None = None
+) -> str | None:
+    """Return `None` if neither PUBLIC_URL nor `user_server_url` is set."""
+    server_url = settings.public_url or user_server_url
+    if server_url is None:
         return None
     # Mail clients leave a final "=" out of a link.
     token = _create_token_cipher(settings).encrypt(user_id.bytes).decode().rstrip("=")
     # In the query, because the path is logged.
-    return f"{str(settings.public_url).rstrip('/')}{UNSUBSCRIBE_PATH}?token={token}"
+    return f"{str(server_url).rstrip('/')}{UNSUBSCRIBE_PATH}?token={token}"
 
 
 def build_unsubscribe_headers(unsubscribe_url: str) -> dict[str, str]:
