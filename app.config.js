@@ -53,6 +53,9 @@ module.exports = ({ projectRoot }) => {
       infoPlist: {
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         LSApplicationQueriesSchemes: LINK_SCHEMES,
+        // Without this, Save Image in the share sheet of a briefcase file terminates the app.
+        NSPhotoLibraryAddUsageDescription:
+          'Warmlist adds the briefcase picture or video that you choose to save to Photos.',
       },
     },
     android: {

@@ -75,6 +75,10 @@ describe('iOS', () => {
     expect(infoPlist[key]).toContain('uploads them to your Warmlist account')
   })
 
+  it("declares the purpose that the share sheet's Save Image requires", () => {
+    expect(infoPlist.NSPhotoLibraryAddUsageDescription).toContain('save to Photos')
+  })
+
   it('declares the schemes of the links that it opens', () => {
     expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['mailto', 'sms', 'tel'])
   })
