@@ -11,7 +11,6 @@ import { type RenderOptions, renderScreen } from './render'
 
 type DraftScreenOptions = RenderOptions & Partial<DraftParams> & { contact?: Partial<Contact> }
 
-/** Before `TEST_TIME`, since a draft counts as edited only if it changed after its creation. */
 const GENERATION_TIME = `${TEST_DATE}T14:59:00.000Z`
 const MARATHON: DraftFact = { id: 'marathon', kind: 'note', label: 'Marathon', isUsed: true }
 

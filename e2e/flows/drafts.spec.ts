@@ -78,13 +78,13 @@ test('an introduction goes from the ask to both timelines', async ({ app, user }
   await app.pressButton('Yes, I sent it')
 
   await expect(app.cards).toHaveCount(3)
+  await app.openPath(`/contacts/${user.contactId}`)
+  await expect(app.getText('Offered an introduction to Luis Ortega')).toBeVisible()
+  await expect(app.getText('Introduced to Luis Ortega')).toBeVisible()
   await expect
     .poll(() => user.fetchRecords('touches'))
-    .toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({ note: 'Introduced to Luis Ortega' }),
-        expect.objectContaining({ note: 'Introduced to Maya Chen' }),
-      ]),
+    .toContainEqual(
+      expect.objectContaining({ introductionStep: 'connect', otherContactId: user.contactId }),
     )
   expect((await user.api.getPlanUsage()).data.drafts.used).toBe(1)
 })

@@ -102,7 +102,7 @@ describe('an introduction', () => {
 
     await waitFor(() =>
       expect(server.getRecords('touches')).toMatchObject([
-        { contactId: 'contact-1', note: 'Offered an introduction to Daniel Reyes' },
+        { contactId: 'contact-1', introductionStep: 'ask', otherContactId: 'daniel' },
       ]),
     )
   })
@@ -120,8 +120,8 @@ describe('an introduction', () => {
     )
     await waitFor(() =>
       expect(server.getRecords('touches')).toMatchObject([
-        { contactId: 'contact-1', note: 'Introduced to Daniel Reyes' },
-        { contactId: 'daniel', note: 'Introduced to Maya Chen' },
+        { contactId: 'contact-1', introductionStep: 'connect', otherContactId: 'daniel' },
+        { contactId: 'daniel', introductionStep: 'connect', otherContactId: 'contact-1' },
       ]),
     )
   })
@@ -159,8 +159,15 @@ describe('a reopened draft', () => {
     ])
   })
 
-  it('stays as the user edited it, however old', async () => {
+  it('is refreshed after "Yes, I sent it" was undone', async () => {
     const draft = { ...OLD_DRAFT, updatedAt: '2026-12-22T11:00:00.000Z' }
+    const { server } = await openDraft({ records: { drafts: [draft] } })
+
+    expect(listDraftRequests(server)).toMatchObject([{ isRefresh: true }])
+  })
+
+  it('stays as the user edited it, however old', async () => {
+    const draft = { ...OLD_DRAFT, isEdited: true }
     const { server } = await renderDraftScreen({ records: { drafts: [draft] } })
 
     expect(await screen.findByDisplayValue('See you tomorrow')).toBeOnTheScreen()
@@ -198,6 +205,35 @@ it('drops untouched text when the screen stays open overnight, even if the reque
 
   await screen.findByText("Couldn't draft, try again")
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('')
+})
+
+describe('a draft that was handed over before midnight', () => {
+  async function sendAndReturnNextDay() {
+    const device = await openDraft()
+    await pressButton('Send')
+    await screen.findByText('Did you send it?')
+    device.server.now = '2027-01-13T08:00:00.000Z'
+    await act(device.account.sync.synchronize)
+    await returnToForeground()
+    return device
+  }
+
+  it('is not rewritten if it was sent', async () => {
+    const { server } = await sendAndReturnNextDay()
+
+    await pressButton('Yes, I sent it')
+
+    await waitFor(() => expect(server.getRecords('drafts')).toMatchObject([{ sent: true }]))
+    expect(listDraftRequests(server)).toHaveLength(1)
+  })
+
+  it('is rewritten if it was not sent', async () => {
+    await sendAndReturnNextDay()
+
+    await pressButton('Not yet')
+
+    expect(await screen.findByDisplayValue('email draft 2')).toBeOnTheScreen()
+  })
 })
 
 describe('saving a tone sample', () => {

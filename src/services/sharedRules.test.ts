@@ -3,6 +3,7 @@ import { buildContact } from '@test/builders'
 import dueDateCases from '@test/fixtures/rule-cases/due-dates.json'
 import emailCases from '@test/fixtures/rule-cases/emails.json'
 import limits from '@test/fixtures/rule-cases/limits.json'
+import nameWords from '@test/fixtures/rule-cases/name-words.json'
 import phoneNumberCases from '@test/fixtures/rule-cases/phone-numbers.json'
 import profileUrlCases from '@test/fixtures/rule-cases/profile-urls.json'
 import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
@@ -25,6 +26,7 @@ import type { Tier } from '@/types/contacts'
 import type { TemplateField } from '@/types/drafts'
 import { parseEmail, parseProfileUrl } from '@/utils/contacts/addresses'
 import { computeNextDueDate } from '@/utils/contacts/cadence'
+import { LEADING_LABELS, RELATIVES, SKIPPED_TITLES } from '@/utils/contacts/formOfAddress'
 import { normalizePhoneNumber } from '@/utils/contacts/phoneNumbers'
 import { foldSearchText } from '@/utils/foldSearchText'
 
@@ -57,6 +59,14 @@ it.each(templateCases)('renders a template with $title', ({ text, values, expect
 
 it.each(templateFieldCases)('fills $field from $contact', ({ contact, field, expected }) => {
   expect(getFieldValues(buildContact(contact))[field as TemplateField]).toBe(expected)
+})
+
+it.each([
+  ['relatives', RELATIVES],
+  ['leadingLabels', LEADING_LABELS],
+  ['skippedTitles', SKIPPED_TITLES],
+] as const)("has the server's %s", (listName, words) => {
+  expect(words).toEqual(new Set(nameWords[listName].split(' ')))
 })
 
 it('has the limits that the API schema does not state', () => {

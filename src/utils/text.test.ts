@@ -19,6 +19,8 @@ it.each([
   ['🚀 Dr. Sam Lee', 'Sam'],
   ['Drew Barry', 'Drew'],
   ['🚀', '🚀'],
+  ['Plumber Mike', 'Mike'],
+  ['Okafor, Maya', 'Maya'],
 ])('takes the first name of "%s" as "%s"', (name, expectedFirstName) => {
   expect(getFirstName(name)).toBe(expectedFirstName)
 })

@@ -1,3 +1,5 @@
+import { getFormOfAddress } from './contacts/formOfAddress'
+
 /** "2,500". */
 export function formatNumber(value: number): string {
   return value.toLocaleString('en-US')
@@ -25,8 +27,9 @@ export function getInitials(name: string): string {
   return initials.join('').toUpperCase() || '?'
 }
 
+/** What the app calls someone: the name that a message greets, or else the first word. */
 export function getFirstName(name: string): string {
-  return listNameWords(name)[0] ?? name
+  return getFormOfAddress(name, null) ?? listNameWords(name)[0] ?? name
 }
 
 /** Joins the parts that are present: "Director, Northwind". */

@@ -196,9 +196,46 @@ def test_both_messages_of_an_introduction_are_one_draft(account, contact_id):
     assert count_used_drafts(account) == 1
 
 
-def test_refresh_on_a_later_day_uses_no_draft(set_time, account, contact_id):
+def test_message_to_both_on_a_later_day_uses_no_draft(set_time, account, contact_id):
+    other_id = account.create_contact("Sam Lee")["id"]
+    ask = create_draft(account, contact_id, purpose="introduction", otherContactId=other_id)
+    account.save("drafts", id=ask["id"], sent=True)
+    set_time("2027-02-02T09:00Z")
+
+    assert regenerate_draft(account, ask, introductionStep="connect").status_code == 200
+    assert count_used_drafts(account) == 0
+
+
+def test_refresh_on_the_same_day_uses_no_draft(account, contact_id):
+    draft = create_draft(account, contact_id)
+    add_follow_up(account, contact_id, "Send the deck")
+
+    assert refresh_draft(account, draft)["id"] != draft["id"]
+    assert count_used_drafts(account) == 1
+
+
+def test_refresh_on_a_later_day_uses_one_draft_of_that_day(set_time, account, contact_id):
     draft = create_draft(account, contact_id)
     set_time("2027-02-02T09:00Z")
 
-    assert refresh_draft(account, draft)["id"] != draft["id"]
-    assert count_used_drafts(account) == 0
+    regenerate_draft(account, refresh_draft(account, draft), purpose="thanks")
+
+    assert count_used_drafts(account) == 1
+
+
+def test_draft_of_an_earlier_day_is_not_refreshed_at_the_limit(set_time, account, contact_id):
+    draft = create_draft(account, contact_id)
+    set_time("2027-02-02T09:00Z")
+    for _ in range(3):
+        create_draft(account, contact_id)
+
+    assert regenerate_draft(account, draft, isRefresh=True).status_code == 402
+
+
+def test_erased_draft_can_still_be_regenerated_at_no_cost(account, contact_id):
+    other_id = account.create_contact("Sam Lee")["id"]
+    ask = create_draft(account, contact_id, purpose="introduction", otherContactId=other_id)
+    account.delete("contacts", other_id)
+
+    assert regenerate_draft(account, ask).json()["purpose"] == "catch_up"
+    assert count_used_drafts(account) == 1

@@ -9,3 +9,16 @@ def test_pulled_draft_equals_the_response_that_created_it(account):
 
     assert draft["facts"][0]["isUsed"] is True
     assert account.get_record("drafts", draft["id"]) == draft
+
+
+def test_changing_the_text_marks_the_draft_edited(account):
+    draft = create_draft(account, account.create_contact()["id"])
+
+    assert account.save("drafts", id=draft["id"], body="My own words")["isEdited"] is True
+
+
+def test_undoing_sent_leaves_the_draft_unedited(account):
+    draft = create_draft(account, account.create_contact()["id"])
+    account.save("drafts", id=draft["id"], sent=True)
+
+    assert account.save("drafts", id=draft["id"], sent=False)["isEdited"] is False

@@ -8,7 +8,9 @@ from sqlalchemy import literal, select
 from tests.support.rule_cases import load_rule_cases
 from warmlist.briefcase.service import MAX_FILE_BYTES
 from warmlist.contacts.due_dates import compute_next_due_date
+from warmlist.contacts.form_of_address import LEADING_LABELS, get_form_of_address
 from warmlist.contacts.models import Contact
+from warmlist.contacts.name_vocabulary import RELATIVE_WORD_GROUPS
 from warmlist.contacts.normalization import (
     normalize_email,
     normalize_phone_number,
@@ -73,6 +75,24 @@ def test_template_rendering(case):
 @parametrize_cases("template-fields", id_key="field")
 def test_template_field_value(case):
     assert get_field_values(Contact(**case["contact"]))[case["field"]] == case["expected"]
+
+
+def load_name_words(list_name):
+    return set(load_rule_cases("name-words")[list_name].split())
+
+
+def test_app_has_the_same_relatives():
+    assert load_name_words("relatives") == set().union(*RELATIVE_WORD_GROUPS)
+
+
+def test_app_has_the_same_leading_labels():
+    assert load_name_words("leadingLabels") | load_name_words("relatives") == LEADING_LABELS
+
+
+def test_name_parser_skips_the_titles_that_the_app_skips():
+    names = [f"{title.title()} Amy Lee" for title in load_name_words("skippedTitles")]
+
+    assert [name for name in names if get_form_of_address(name) != "Amy"] == []
 
 
 def test_limits_that_the_api_schema_does_not_state():

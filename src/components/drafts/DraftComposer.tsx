@@ -65,7 +65,7 @@ export function DraftComposer(sources: DraftSources) {
       <FactChips editor={editor} />
       <AllowanceNotice limit="drafts" />
       <DraftLinks contact={contact} draft={draft} />
-      <OutreachPrompt contactId={contact.id} onConfirmed={goBack} />
+      <OutreachPrompt contactId={contact.id} onConfirmed={goBack} onDenied={editor.cancelSending} />
     </Screen>
   )
 }

@@ -31,9 +31,9 @@ export function DraftFooter({ editor, sending }: DraftFooterProps) {
     onPress: () => editor.rewriteDraft(),
   }
 
-  function sendDraft(channel: DraftChannel) {
-    void sending.startSending(channel)
-    editor.saveNow()
+  async function sendDraft(channel: DraftChannel) {
+    editor.holdForSending()
+    if (!(await sending.startSending(channel))) editor.cancelSending()
   }
 
   return (

@@ -34,9 +34,10 @@ type OutreachSheetProps = {
   outreach: PendingOutreach
   isVisible: boolean
   onConfirmed?: () => void
+  onDenied?: () => void
 }
 
-function OutreachSheet({ outreach, isVisible, onConfirmed }: OutreachSheetProps) {
+function OutreachSheet({ outreach, isVisible, onConfirmed, onDenied }: OutreachSheetProps) {
   const { contact, channel, followUpId } = outreach
   const account = useAccount()
   const queryClient = useQueryClient()
@@ -59,7 +60,7 @@ function OutreachSheet({ outreach, isVisible, onConfirmed }: OutreachSheetProps)
       onConfirmed?.()
     },
   })
-  const denyOutreach = () => clearOutreach(account).catch(showError)
+  const denyOutreach = () => clearOutreach(account).then(onDenied, showError)
 
   const profileButton = (channel === 'linkedin' || contact.profileUrl) && (
     <Button
@@ -109,13 +110,13 @@ function OutreachSheet({ outreach, isVisible, onConfirmed }: OutreachSheetProps)
   )
 }
 
-type OutreachPromptProps = Pick<OutreachSheetProps, 'onConfirmed'> & {
+type OutreachPromptProps = Pick<OutreachSheetProps, 'onConfirmed' | 'onDenied'> & {
   /** Limits the prompt to outreach to this contact. */
   contactId?: string
 }
 
 /** Opens as the other app does, so that it is waiting when the user comes back or restarts. */
-export function OutreachPrompt({ contactId, onConfirmed }: OutreachPromptProps) {
+export function OutreachPrompt({ contactId, onConfirmed, onDenied }: OutreachPromptProps) {
   const { data } = useLocalQuery(PENDING_OUTREACH_QUERY)
   const outreach = data && (!contactId || data.contactId === contactId) ? data : null
   // Keeps the text during the closing animation.
@@ -129,6 +130,7 @@ export function OutreachPrompt({ contactId, onConfirmed }: OutreachPromptProps) 
       outreach={shownOutreach}
       isVisible={outreach !== null}
       onConfirmed={onConfirmed}
+      onDenied={onDenied}
     />
   )
 }

@@ -46,7 +46,7 @@ export function PurposeSection(props: PurposeSectionProps) {
       {purpose === 'introduction' && otherContact && (
         <View>
           <View style={styles.pair}>
-            <AppText variant="secondary" style={styles.names}>
+            <AppText variant="secondary" numberOfLines={2} style={styles.names}>
               {`${firstName} meets `}
               <AppText variant="control">{otherContact.name}</AppText>
             </AppText>

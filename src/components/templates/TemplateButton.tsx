@@ -8,6 +8,7 @@ import { Button } from '@/components/shared/buttons/Button'
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { ActionSheet, type MenuAction } from '@/components/shared/overlays/ActionSheet'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
+import { useRecord } from '@/hooks/data/useRecord'
 import type { DraftEditor } from '@/hooks/drafts/useDraftEditor'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { insertFields } from '@/services/templates/insertFields'
@@ -23,14 +24,16 @@ export function TemplateButton({ contact, editor }: { contact: Contact; editor: 
   const navigation = useNavigation()
   const { isCompact } = useBreakpoint()
   const templates = useLocalQuery(TEMPLATES_QUERY).data ?? []
+  const otherContact = useRecord('contacts', draft.otherContactId).data
   const [isListVisible, setIsListVisible] = useState(false)
   const [form, setForm] = useState<{ isVisible: boolean; initialText?: DraftText }>({
     isVisible: false,
   })
 
   function openForm() {
-    const subject = draft.channel === 'email' ? insertFields(draft.subject, contact) : ''
-    setForm({ isVisible: true, initialText: { subject, body: insertFields(draft.body, contact) } })
+    const toTemplateText = (text: string) => insertFields(text, contact, otherContact)
+    const subject = draft.channel === 'email' ? toTemplateText(draft.subject) : ''
+    setForm({ isVisible: true, initialText: { subject, body: toTemplateText(draft.body) } })
   }
 
   function listActions(): MenuAction[] {

@@ -39,14 +39,18 @@ export type DraftEditor = {
   rewriteDraft: (choices?: DraftChoices) => Promise<void>
   retryRequest: () => Promise<void>
   applyTemplate: (template: DraftTemplate) => Promise<void>
-  saveNow: () => void
+  /** Saves the draft and keeps its text, overnight too, until `cancelSending`. */
+  holdForSending: () => void
+  cancelSending: () => void
 }
 
 export function useDraftEditor(sources: DraftSources): DraftEditor {
   const { contact, signal, followUp } = sources
   const account = useAccount()
   const user = useUser()
-  const today = useToday()
+  const currentDate = useToday()
+  const [sendingDate, setSendingDate] = useState<string | null>(null)
+  const today = sendingDate ?? currentDate
   const confirm = useConfirm()
   const { scheduleSave, flushSave } = useDraftAutosave(contact)
   const [start] = useState(sources.start)
@@ -141,9 +145,11 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
       const blankDraft = createBlankDraft(account.createId(), sources, draft.channel)
       changeDraft({ ...blankDraft, ...fillTemplate(template, contact), template })
     },
-    saveNow() {
+    holdForSending() {
+      setSendingDate(today)
       scheduleSave(draft)
       flushSave()
     },
+    cancelSending: () => setSendingDate(null),
   }
 }

@@ -19,8 +19,8 @@ import type { DraftChannel, DraftContext, EditableDraft } from '@/types/drafts'
 export type DraftSending = {
   /** The channel whose app or clipboard refused the draft. */
   failedChannel: DraftChannel | null
-  /** Hands the draft over. `OutreachPrompt` then asks whether it was sent. */
-  startSending: (channel: DraftChannel) => Promise<void>
+  /** Resolves to whether the draft was handed over. If so, `OutreachPrompt` asks if it was sent. */
+  startSending: (channel: DraftChannel) => Promise<boolean>
 }
 
 type SendingContext = Pick<DraftContext, 'contact' | 'signal' | 'followUp'> & {
@@ -58,7 +58,8 @@ export function useDraftSending(context: SendingContext, draft: EditableDraft): 
     try {
       await openChannel(channel)
     } catch {
-      return setFailedChannel(channel)
+      setFailedChannel(channel)
+      return false
     }
     setFailedChannel(null)
     // Neither asking for what the contact owes nor repeating a promise completes a follow-up.
@@ -74,6 +75,7 @@ export function useDraftSending(context: SendingContext, draft: EditableDraft): 
       otherContactId: (isIntroduction && draft.otherContactId) || undefined,
       introductionStep: (isIntroduction && draft.introductionStep) || undefined,
     }).catch(showError)
+    return true
   }
 
   return { failedChannel, startSending }

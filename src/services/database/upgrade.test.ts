@@ -101,6 +101,15 @@ describe('a schema 3 device, offline after the upgrade', () => {
     expect(Buffer.from(bytes).includes('secret')).toBe(false)
   })
 
+  it('marks a draft as edited if it changed after its creation', async () => {
+    const { platform, connection } = await createReleasedDevice()
+    await connection.execute("UPDATE drafts SET updatedAt = '2026-12-01T09:05:00.000Z'")
+
+    const { database } = getAccount(await startSession(platform))
+
+    expect(await readRecord(database, 'drafts', 'draft-1')).toMatchObject({ isEdited: true })
+  })
+
   it('keeps the blobs of its queued uploads', async () => {
     const { account } = await upgradeOffline()
 

@@ -7,7 +7,7 @@ import type { Draft, DraftChannel, DraftContext, EditableDraft } from '@/types/d
 import type { DraftCreation } from '@/types/generated'
 
 export function toEditableDraft(draft: Draft): EditableDraft {
-  const isEdited = !draft.isGenerated || draft.updatedAt > draft.createdAt
+  const isEdited = !draft.isGenerated || draft.isEdited
   return { ...draft, subject: draft.subject ?? '', isEdited }
 }
 
@@ -49,7 +49,7 @@ export async function saveDraft(account: Account, draft: EditableDraft): Promise
   const { id, contactId, channel, body } = draft
   const text = { subject: draft.subject || null, body }
   const storedDraft = await readRecord(account.database, 'drafts', id)
-  const fields = draft.isGenerated ? text : { ...text, channel }
+  const fields = draft.isGenerated ? { ...text, isEdited: draft.isEdited } : { ...text, channel }
   await account.records.write(
     storedDraft
       ? updateChangedFields('drafts', storedDraft, fields)

@@ -72,11 +72,11 @@ export function listReachedContacts(outreach: PendingOutreach): Contact[] {
   return otherContact && introductionStep === 'connect' ? [contact, otherContact] : [contact]
 }
 
-function describeIntroduction(outreach: PendingOutreach, { id }: Contact): string | null {
+/** A touch refers to the other person by id, so that deleting them leaves no name behind. */
+function getIntroductionFields(outreach: PendingOutreach, { id }: Contact) {
   const { contact, otherContact, introductionStep } = outreach
-  if (!otherContact) return null
-  if (introductionStep === 'ask') return `Offered an introduction to ${otherContact.name}`
-  return `Introduced to ${(id === contact.id ? otherContact : contact).name}`
+  const otherContactId = id === contact.id ? otherContact?.id : contact.id
+  return introductionStep && { introductionStep, otherContactId }
 }
 
 async function listTouchChanges(account: Account, outreach: PendingOutreach): Promise<Change[]> {
@@ -85,7 +85,7 @@ async function listTouchChanges(account: Account, outreach: PendingOutreach): Pr
     listReachedContacts(outreach).map((contact, index) =>
       listTouchCreationChanges(
         account,
-        { contactId: contact.id, at, channel, note: describeIntroduction(outreach, contact) },
+        { contactId: contact.id, at, channel, ...getIntroductionFields(outreach, contact) },
         { id: index === 0 ? touchId : undefined },
       ),
     ),

@@ -2,8 +2,7 @@
 import { AREA_QUALIFIERS } from '@/services/search/locations'
 import type { Contact } from '@/types/contacts'
 import type { TemplateFieldValues } from '@/types/drafts'
-
-import { getFormOfAddress } from './formOfAddress'
+import { getFormOfAddress } from '@/utils/contacts/formOfAddress'
 
 const MAX_TITLE_WORD_COUNT = 6
 

@@ -35,3 +35,19 @@ it("treats a company's punctuation as text", () => {
 
   expect(insertFields('How is A+B [Studio] * doing?', contact)).toBe('How is {company} doing?')
 })
+
+it('replaces a nickname', () => {
+  const contact = buildContact({ name: 'Robert Hart', nickname: 'Bob' })
+
+  expect(insertFields('Hi Bob, lunch?', contact)).toBe('Hi {first name}, lunch?')
+})
+
+it.each([
+  ['Hi Maya, meet Luis Ortega (CFO at Acme).', 'Hi {first name}, meet someone I know.'],
+  ['Hi Maya and Luis,', 'Hi {first name},'],
+  ['Thanks for referring Mr. Ortega.', 'Thanks for referring someone I know.'],
+])('keeps nothing of the second contact in %j', (text, expectedText) => {
+  const luis = buildContact({ name: 'Luis Ortega' })
+
+  expect(insertFields(text, buildContact(MAYA), luis)).toBe(expectedText)
+})

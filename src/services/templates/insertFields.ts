@@ -1,43 +1,81 @@
 import type { Contact } from '@/types/contacts'
-import type { TemplateField } from '@/types/drafts'
 
 import { getFieldValues } from './fieldValues'
 
+type Substitution = { pattern: string; replacement: string }
+
 const LEGAL_SUFFIX = /,? (?:inc|llc|llp|ltd|plc|gmbh|corp|co)\.?$/i
+const HONORIFIC = '(?:Dr|Prof|Professor|Mrs?|Ms|Mx)\\.? '
+/** The "(Director at Acme)" after a name. */
+const DESCRIPTION = '(?: \\([^()\\n]*\\))?'
+const ANONYMOUS_PERSON = 'someone I know'
 
 const escapePattern = (text: string): string => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
 
-/** Each way in which a draft may name the contact, longest first where one contains another. */
-function listFieldPatterns(contact: Contact): [TemplateField, string][] {
-  const values = getFieldValues(contact)
-  const patterns: [TemplateField, string][] = []
-  function addPattern(field: TemplateField, text?: string | null, prefix = '', suffix = '') {
-    if (text) patterns.push([field, `${prefix}${escapePattern(text)}${suffix}`])
-  }
+function substitute(
+  replacement: string,
+  text?: string | null,
+  prefix = '',
+  suffix = '',
+): Substitution[] {
+  return text ? [{ pattern: `${prefix}${escapePattern(text)}${suffix}`, replacement }] : []
+}
 
-  const firstName = values['first name']
-  const fullName = values['full name']
-  addPattern('company', values.company?.replace(/\.$/, ''), '', '(?:\\.(?![\\n ]+\\p{Lu}|$))?')
-  addPattern('company', values.company?.replace(LEGAL_SUFFIX, ''))
-  addPattern('first name', fullName?.split(' ').at(-1), '(?:Dr|Prof|Professor|Mrs?|Ms|Mx)\\.? ')
-  if (fullName !== firstName) addPattern('full name', fullName)
-  // "Will you" and "May I" are no names, and a name alone on the last line is the user's own.
-  addPattern('first name', firstName, `(?!(?<=\\n)\\S+$)`, '(?! (?:I|we|you)\\b)')
-  // In a message without capitals, only the greeting tells "mark" the name from the verb.
-  addPattern('first name', firstName?.toLowerCase(), '(?<=^\\p{L}+,? )', '(?= ?[,!.:–—-]|\\n|$)')
-  addPattern('title', values.title)
-  addPattern('city', values.city)
-  return patterns
+/** Each way in which a draft may name the contact, longest first where one contains another. */
+function listFieldSubstitutions(contact: Contact): Substitution[] {
+  const values = getFieldValues(contact)
+  const { 'first name': firstName, 'full name': fullName, company } = values
+  return [
+    ...substitute('{company}', company?.replace(/\.$/, ''), '', '(?:\\.(?![\\n ]+\\p{Lu}|$))?'),
+    ...substitute('{company}', company?.replace(LEGAL_SUFFIX, '')),
+    ...substitute('{first name}', fullName?.split(' ').at(-1), HONORIFIC),
+    ...substitute('{full name}', fullName === firstName ? null : fullName),
+    ...[firstName, contact.nickname].flatMap((name) => [
+      // "Will you" and "May I" are no names, and a name alone on the last line is the user's own.
+      ...substitute('{first name}', name, `(?!(?<=\\n)\\S+$)`, '(?! (?:I|we|you)\\b)'),
+      // In a message without capitals, only the greeting tells "mark" the name from the verb.
+      ...substitute(
+        '{first name}',
+        name?.toLowerCase(),
+        '(?<=^\\p{L}+,? )',
+        '(?= ?[,!.:–—-]|\\n|$)',
+      ),
+    ]),
+    ...substitute('{title}', values.title),
+    ...substitute('{city}', values.city),
+  ]
+}
+
+/** A template is for anyone, so it keeps nothing of the person who was introduced or referred. */
+function listAnonymizingSubstitutions(otherContact: Contact, contact: Contact): Substitution[] {
+  const { 'first name': firstName, 'full name': fullName } = getFieldValues(otherContact)
+  const contactFirstName = getFieldValues(contact)['first name']
+  const shortNames = [firstName, otherContact.nickname].filter((name) => name !== contactFirstName)
+  return [
+    ...[otherContact.name, fullName, ...shortNames].flatMap((name) =>
+      substitute(ANONYMOUS_PERSON, name, `(?:${HONORIFIC})?`, DESCRIPTION),
+    ),
+    ...substitute(ANONYMOUS_PERSON, fullName?.split(' ').at(-1), HONORIFIC, DESCRIPTION),
+  ]
 }
 
 /** Turns a message to `contact` into a template's text, with fields in place of their details. */
-export function insertFields(text: string, contact: Contact): string {
-  const patterns = listFieldPatterns(contact)
-  if (patterns.length === 0) return text
-  const alternatives = patterns.map(([, pattern]) => `(${pattern})`).join('|')
+export function insertFields(
+  text: string,
+  contact: Contact,
+  otherContact?: Contact | null,
+): string {
+  const substitutions = [
+    ...(otherContact ? listAnonymizingSubstitutions(otherContact, contact) : []),
+    ...listFieldSubstitutions(contact),
+  ]
+  if (substitutions.length === 0) return text
+  const alternatives = substitutions.map(({ pattern }) => `(${pattern})`).join('|')
   const wholeWords = new RegExp(`(?<![\\p{L}\\p{N}])(?:${alternatives})(?![\\p{L}\\p{N}])`, 'gu')
-  return text.replace(wholeWords, (_match, ...groups) => {
-    const [field] = patterns.find((_pattern, index) => groups[index] !== undefined) ?? []
-    return `{${field}}`
+  const templateText = text.replace(wholeWords, (match, ...groups) => {
+    const substitution = substitutions.find((_substitution, index) => groups[index] !== undefined)
+    return substitution?.replacement ?? match
   })
+  // The greeting of a message to both.
+  return templateText.replace(`{first name} and ${ANONYMOUS_PERSON}`, '{first name}')
 }

@@ -1,4 +1,7 @@
-"""Derives the name that a message greets from a contact's `name`."""
+"""Derives the name that a message greets from a contact's `name`.
+
+The app repeats this, on `name-words.json` and `template-fields.json` in `rule-cases`.
+"""
 
 import re
 
@@ -20,7 +23,7 @@ _ANNOTATION = re.compile(r"\s[-\u2013\u2014|]\s.*|\(.*?\)|\".*?\"|[^\w\s,.'\u201
 _COUPLE = re.compile(r"(\w+)(?: \w+)? (?:&|and) (\w+)(?: \w+)?")
 _ADDRESS_TITLES = {"dr", "prof", "professor", "mr", "mrs", "ms", "miss", "mx"}
 # Words that people put before a name in a phone's address book, as in "Plumber Mike".
-_LEADING_LABELS = LABEL_WORDS.union(
+LEADING_LABELS = LABEL_WORDS.union(
     SURNAME_LIKE_LABEL_WORDS,
     """agent architect big boiler broker buyer client consultant customer decorator designer estate
     florist gas joiner lead lender little mortgage new old photographer plasterer prospect recruiter
@@ -49,7 +52,7 @@ def get_form_of_address(
 
 def _remove_leading_labels(name: str) -> str:
     words = name.split()
-    while words and words[0].lower() in _LEADING_LABELS:
+    while words and words[0].lower() in LEADING_LABELS:
         words.pop(0)
     return " ".join(words)
 

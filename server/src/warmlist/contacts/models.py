@@ -18,6 +18,7 @@ from warmlist.core.models import (
 Tier = Literal["top", "warm", "other"]
 SourceKind = Literal["network", "mail", "addressbook", "phone", "crm_csv", "calendar"]
 TouchChannel = Literal["email", "sms", "call", "meeting", "linkedin", "whatsapp", "other"]
+TouchIntroductionStep = Literal["ask", "connect"]
 FollowUpOwner = Literal["user", "contact"]
 
 # The predicates of the partial indexes. A query must contain one literally to use its index.
@@ -140,6 +141,7 @@ class Touch(ContactChildRow, table=True):
         create_pull_index(),
         create_erasure_index("note IS NOT NULL OR shared_file_name IS NOT NULL"),
         Index(None, "meeting_id", postgresql_where=text("meeting_id IS NOT NULL")),
+        Index(None, "other_contact_id", postgresql_where=text("other_contact_id IS NOT NULL")),
     )
 
     at: datetime
@@ -148,6 +150,9 @@ class Touch(ContactChildRow, table=True):
     shared_file_name: str | None = None
     # The note that this touch was logged with. No foreign key: a recording is uploaded later.
     voice_note_id: UUID | None = None
+    introduction_step: TouchIntroductionStep | None = Field(default=None, sa_type=String)
+    # The second person of the introduction, until they are deleted.
+    other_contact_id: UUID | None = None
     # `None` when the user logged the touch.
     source: SourceKind | None = Field(default=None, sa_type=String)
     import_id: UUID | None = None

@@ -11,6 +11,7 @@ from warmlist.contacts.models import (
     SourceKind,
     Tier,
     TouchChannel,
+    TouchIntroductionStep,
 )
 from warmlist.contacts.relevance import Evidence
 from warmlist.core.schemas import (
@@ -119,6 +120,8 @@ class TouchFields(WritableFields):
     note: LongText | None = None
     shared_file_name: ShortText | None = None
     voice_note_id: UUID | None = None
+    introduction_step: TouchIntroductionStep | None = None
+    other_contact_id: UUID | None = None
 
 
 class TouchRecord(ContactChildRecord):
@@ -127,6 +130,8 @@ class TouchRecord(ContactChildRecord):
     note: str | None
     shared_file_name: str | None
     voice_note_id: UUID | None
+    introduction_step: TouchIntroductionStep | None
+    other_contact_id: UUID | None
     source: SourceKind | None
     meeting_id: UUID | None
 

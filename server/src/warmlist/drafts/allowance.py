@@ -6,8 +6,10 @@ from uuid import UUID
 
 from sqlmodel import Session, select
 
+from warmlist.core.clock import get_local_date
 from warmlist.core.rate_limits import RateLimit
-from warmlist.drafts.generator import IntroductionStep
+from warmlist.core.users import User
+from warmlist.drafts.generator import DraftContent, IntroductionStep
 from warmlist.drafts.models import Draft
 from warmlist.plans.models import QuotaKind
 from warmlist.plans.quotas import reserve_quota
@@ -26,24 +28,28 @@ class DraftGroup:
 
 
 def load_open_group(
-    session: Session, parent: Draft | None, step: IntroductionStep | None
+    session: Session, user: User, parent: Draft | None, content: DraftContent
 ) -> DraftGroup | None:
-    """Return the group of `parent`, unless one of its drafts was sent.
+    """Return the group of `parent`, on the day of its root and until one of its drafts is sent.
 
-    A sent request for an introduction leaves the group open for the message to both.
+    A sent request for an introduction leaves the group open for the message to both, on any day.
     """
     if parent is None or parent.root_draft_id is None:
         return None
     drafts = session.exec(
-        select(Draft.is_rewrite, Draft.sent, Draft.introduction_step).where(
+        select(Draft.is_rewrite, Draft.sent, Draft.introduction_step, Draft.created_at).where(
             Draft.contact_id == parent.contact_id, Draft.root_draft_id == parent.root_draft_id
         )
     ).all()
-    sent_steps = {sent_step for _, is_sent, sent_step in drafts if is_sent}
-    if sent_steps and (sent_steps, step) != ({IntroductionStep.ASK}, IntroductionStep.CONNECT):
-        return None
-    regeneration_count = sum(not is_rewrite for is_rewrite, _, _ in drafts) - 1
-    return DraftGroup(parent.root_draft_id, regeneration_count)
+    sent_steps = {step for _, is_sent, step, _ in drafts if is_sent}
+    if sent_steps:
+        is_connecting = content.introduction_step is IntroductionStep.CONNECT
+        is_open = is_connecting and sent_steps == {IntroductionStep.ASK}
+    else:
+        charged_at = min(created_at for *_, created_at in drafts)
+        is_open = get_local_date(charged_at, user.timezone) >= content.today
+    regeneration_count = sum(not is_rewrite for is_rewrite, *_ in drafts) - 1
+    return DraftGroup(parent.root_draft_id, regeneration_count) if is_open else None
 
 
 def charge_draft(

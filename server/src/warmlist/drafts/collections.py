@@ -5,10 +5,13 @@ from warmlist.sync.collection import Change, Collection
 from warmlist.sync.writes import WriteContext
 
 
-def validate_channel(write: WriteContext, change: Change[Draft]) -> None:
+def prepare_draft(write: WriteContext, change: Change[Draft]) -> None:
     # `input_hash` covers the channel.
     if change.row.is_generated and change.has_changed("channel"):
         raise build_field_error("channel", "cannot change in a generated draft")
+    # Earlier apps send the text without `is_edited`.
+    if not change.is_new and change.has_changed("subject", "body"):
+        change.row.is_edited = True
 
 
 DRAFTS = Collection(
@@ -28,5 +31,5 @@ DRAFTS = Collection(
         "topic": None,
         "choices": {},
     },
-    before_save=validate_channel,
+    before_save=prepare_draft,
 )

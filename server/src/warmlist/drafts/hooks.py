@@ -4,7 +4,7 @@ from sqlalchemy import exists, func
 from sqlmodel import col
 
 from warmlist.contacts.events import ContactsErased, ContactsMerged, TextErased
-from warmlist.contacts.models import Contact
+from warmlist.contacts.models import Contact, Touch
 from warmlist.drafts.collections import DRAFTS
 from warmlist.drafts.models import Draft
 from warmlist.sync.hooks import Hook
@@ -24,7 +24,7 @@ def erase_derived_drafts(write: WriteContext, event: TextErased) -> None:
         col(Draft.created_at) <= func.coalesce(source.deleted_at, write.now) + MAX_CLOCK_SKEW,
     )
     is_generated = (col(Draft.is_generated), col(Draft.deleted_at).is_(None), could_use_text)
-    is_being_edited = ~col(Draft.sent) & (col(Draft.updated_at) > Draft.created_at)
+    is_being_edited = ~col(Draft.sent) & col(Draft.is_edited)
     write.update_rows(Draft, *is_generated, is_being_edited, based_on=[], facts=[], input_hash=None)
     write.update_rows(
         Draft, *is_generated, ~is_being_edited, deleted_at=write.now, **DRAFTS.erased_values
@@ -32,7 +32,10 @@ def erase_derived_drafts(write: WriteContext, event: TextErased) -> None:
 
 
 def erase_drafts_about_contacts(write: WriteContext, event: ContactsErased) -> None:
-    """Delete the drafts to others that name an erased contact, as an introduction does."""
+    """Delete the drafts to others that name an erased contact, and unlink their introductions."""
+    write.update_rows(
+        Touch, col(Touch.other_contact_id).in_(event.contact_ids), other_contact_id=None
+    )
     write.update_rows(
         Draft,
         col(Draft.other_contact_id).in_(event.contact_ids),
@@ -43,12 +46,13 @@ def erase_drafts_about_contacts(write: WriteContext, event: ContactsErased) -> N
 
 
 def follow_merges(write: WriteContext, event: ContactsMerged) -> None:
-    write.update_rows(
-        Draft,
-        col(Draft.other_contact_id) == Contact.id,
-        col(Contact.merged_into_id).in_(event.target_ids),
-        other_contact_id=Contact.merged_into_id,
-    )
+    for model in (Draft, Touch):
+        write.update_rows(
+            model,
+            col(model.other_contact_id) == Contact.id,
+            col(Contact.merged_into_id).in_(event.target_ids),
+            other_contact_id=Contact.merged_into_id,
+        )
 
 
 HOOKS = (

@@ -44,5 +44,7 @@ class Draft(ContactChildRow, table=True):
     )
     based_on: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
     is_generated: bool = False
+    # The user changed the text after the draft's creation.
+    is_edited: bool = Field(default=False, sa_column_kwargs={"server_default": "false"})
     is_promise: bool = False
     sent: bool = False

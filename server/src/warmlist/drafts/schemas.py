@@ -18,6 +18,7 @@ class DraftFields(WritableFields):
     channel: DraftChannel
     subject: ShortText | None = None
     body: LongText
+    is_edited: bool = False
     sent: bool = False
 
 
@@ -44,6 +45,7 @@ class DraftRecord(ContactChildRecord):
     facts: list[DraftFact]
     based_on: list[str]
     is_generated: bool
+    is_edited: bool
     is_promise: bool
     sent: bool
 

@@ -47,7 +47,7 @@ def create_generated_draft(
     if creation.signal_id:
         require_pro_plan(user, "signals")
     contact = get_active_contact(session, creation.contact_id, user.id)
-    parent = _get_parent(session, user, contact, creation.parent_draft_id)
+    parent = _get_parent(session, contact, creation.parent_draft_id)
     choices = resolve_choices(creation, parent)
     other_contact = _get_other_contact(session, user, contact, choices.other_contact_id)
     now = get_current_time().astimezone(ZoneInfo(user.timezone))
@@ -78,7 +78,7 @@ def create_generated_draft(
     write = begin_write(session, user.id)
     if existing := _find_existing_draft(session, user, creation.id):
         return existing
-    group = load_open_group(session, parent, content.introduction_step)
+    group = load_open_group(session, user, parent, content)
     # Either contact may have been deleted or merged meanwhile.
     other_contact = _get_other_contact(session, user, contact, choices.other_contact_id)
     draft = Draft(
@@ -138,13 +138,12 @@ def _find_existing_draft(session: Session, user: User, draft_id: UUID) -> Draft 
     return get_owned_row(session, Draft, draft_id, user.id)
 
 
-def _get_parent(
-    session: Session, user: User, contact: Contact, parent_draft_id: UUID | None
-) -> Draft | None:
+def _get_parent(session: Session, contact: Contact, parent_draft_id: UUID | None) -> Draft | None:
     if parent_draft_id is None:
         return None
-    parent = get_owned_row(session, Draft, parent_draft_id, user.id)
-    if parent.contact_id != contact.id:
+    # An open editor may name a parent that was erased with a note or contact that it mentioned.
+    parent = session.get(Draft, parent_draft_id)
+    if parent is None or parent.contact_id != contact.id:
         raise NotFoundError(f"contact {contact.id} has no draft {parent_draft_id}")
     return parent
 
@@ -164,7 +163,7 @@ def _find_adjusted_draft(
     parent: Draft | None, creation: DraftCreation, choices: DraftChoices
 ) -> GeneratedDraft | None:
     """Return the text of `parent` if the request changes one of its choices or its channel."""
-    if parent is None or not parent.is_generated:
+    if parent is None or not parent.is_generated or parent.deleted_at:
         return None
     has_same_choices = DraftChoices.model_validate(parent.choices) == choices
     if has_same_choices and parent.channel == creation.channel:
@@ -182,7 +181,7 @@ def _check_allowance(
     is_rewrite: bool,
 ) -> None:
     """Make a trial charge, so that a request over a limit never reaches the generator."""
-    group = load_open_group(session, parent, content.introduction_step)
+    group = load_open_group(session, user, parent, content)
     if group and is_rewrite:
         enforce_rate_limit(session, REWRITE_LIMIT, str(group.root_draft_id))
     elif user.plan != "pro":

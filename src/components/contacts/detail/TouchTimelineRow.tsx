@@ -13,8 +13,11 @@ import type { Touch } from '@/types/contacts'
 import { joinPresent } from '@/utils/text'
 import { formatRelativeDate, toCalendarDate } from '@/utils/time/dates'
 
-function formatTouchTitle({ sharedFileName, channel }: Touch): string {
+function formatTouchTitle(touch: Touch, otherContactName = 'someone'): string {
+  const { sharedFileName, introductionStep, channel } = touch
   if (sharedFileName) return `Shared ${sharedFileName}`
+  if (introductionStep === 'ask') return `Offered an introduction to ${otherContactName}`
+  if (introductionStep === 'connect') return `Introduced to ${otherContactName}`
   return channel === 'other' ? 'Got in touch' : TOUCH_CHANNELS[channel].label
 }
 
@@ -31,12 +34,13 @@ export function TouchTimelineRow({ touch }: { touch: Touch }) {
   const [isEditing, setIsEditing] = useState(false)
   const meetingTitle = useRecord('meetings', touch.meetingId ?? undefined).data?.title
   const note = useRecord('voiceNotes', touch.note ? touch.id : undefined).data
+  const otherContact = useRecord('contacts', touch.otherContactId).data
   const { icon, color } = TOUCH_CHANNELS[touch.channel]
 
   return (
     <>
       <ListRow
-        title={meetingTitle || formatTouchTitle(touch)}
+        title={meetingTitle || formatTouchTitle(touch, otherContact?.name)}
         subtitle={joinPresent(
           [formatRelativeDate(date, today), touch.note ?? formatTouchSource(touch)],
           ' · ',

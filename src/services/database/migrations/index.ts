@@ -18,6 +18,7 @@ import { addWinsAndTimeAway } from './016_addWinsAndTimeAway'
 import { addSavedFiltersAndSortKeys } from './017_addSavedFiltersAndSortKeys'
 import { addDraftTemplates } from './018_addDraftTemplates'
 import { noteContacts } from './019_noteContacts'
+import { addIntroductionsAndEditedDrafts } from './020_addIntroductionsAndEditedDrafts'
 
 export const MIGRATIONS: readonly string[] = [
   createRecordTables,
@@ -39,4 +40,5 @@ export const MIGRATIONS: readonly string[] = [
   addSavedFiltersAndSortKeys,
   addDraftTemplates,
   noteContacts,
+  addIntroductionsAndEditedDrafts,
 ]

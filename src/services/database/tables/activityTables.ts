@@ -16,6 +16,8 @@ export const touches = sqliteTable(
     source: text().$type<NonNullable<RecordOf<'touches'>['source']>>(),
     meetingId: text(),
     voiceNoteId: text(),
+    otherContactId: text(),
+    introductionStep: text().$type<RecordOf<'touches'>['introductionStep']>(),
     ...searchColumns,
   },
   (table) => [
@@ -120,6 +122,7 @@ export const drafts = sqliteTable(
     facts: jsonColumn<RecordOf<'drafts'>['facts']>().default([]),
     basedOn: jsonColumn<string[]>().default([]),
     isGenerated: booleanColumn(),
+    isEdited: booleanColumn(),
     isPromise: booleanColumn(),
   },
   (table) => [index('draftsByContact').on(table.contactId, table.createdAt)],
