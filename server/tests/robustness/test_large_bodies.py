@@ -1,17 +1,20 @@
+import io
 import json
 import tracemalloc
+from zipfile import ZipFile
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.support import workbooks
 from tests.support.imports import upload_file
 from warmlist.api import ROUTERS
 from warmlist.auth.large_bodies import UploadRoute
 from warmlist.calendars import ics_lines
 from warmlist.core.json_stream import JsonReader
 from warmlist.imports.input_schemas import StoredImportRequest
-from warmlist.imports.parsing import folded_lines, table_layout
+from warmlist.imports.parsing import folded_lines, table_layout, workbook
 from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 
 JSON_VALUES = st.recursive(
@@ -85,6 +88,26 @@ def test_vcard_of_endless_lines_is_refused(account):
         "not_vcard",
         {"limit": 100_000},
     )
+
+
+def test_vcard_file_of_too_many_lines_is_refused_before_it_is_read(account):
+    response = upload_file(account, "/imports/addressbook/file", b"\n" * 2_500_001)
+
+    assert response.json()["details"] == {"limit": 2_500_000}
+
+
+def test_workbook_that_repeats_a_long_shared_string_is_refused(account, monkeypatch):
+    monkeypatch.setattr(workbook, "MAX_MEMORY_BYTE_COUNT", 50_000_000)
+    monkeypatch.setattr(
+        workbooks, "build_cell", lambda name, _: f'<c r="{name}" t="s"><v>0</v></c>'
+    )
+    file = io.BytesIO(workbooks.build_workbook(People=[[0] * 20] * 100))
+    with ZipFile(file, "a") as archive:
+        archive.writestr("xl/sharedStrings.xml", f"<sst><si><t>{'x' * 32_000}</t></si></sst>")
+
+    response = upload_file(account, "/imports/crm_csv/file/preview", file.getvalue())
+
+    assert response.json()["code"] == "workbook_too_large"
 
 
 def test_calendar_of_endless_lines_is_refused(account, monkeypatch):

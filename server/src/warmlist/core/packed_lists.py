@@ -11,7 +11,7 @@ _decoder = json.JSONDecoder()
 class PackedList(Sequence[ItemT]):
     """Holds items as JSON text, in a tenth of their objects' memory, and decodes one per access."""
 
-    def __init__(self, convert_item: Callable[[Any], ItemT]) -> None:
+    def __init__(self, convert_item: Callable[[Any], ItemT] = lambda item: item) -> None:
         self._convert_item = convert_item
         # A comma follows each item.
         self._content = bytearray()

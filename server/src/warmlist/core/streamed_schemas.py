@@ -25,6 +25,8 @@ class StreamedArray:
     item_adapter: TypeAdapter[Any]
     # Raises an `ApiError` for too many items. It is called with each count in turn.
     require_count: Callable[[int], None]
+    # Validation returns an item as it is, so an access need not repeat it.
+    is_plain_json: bool = False
 
 
 class StreamedSchema(ApiSchema):
@@ -88,7 +90,7 @@ def _read_array(
     reader: JsonReader, key: str, array: StreamedArray, is_trusted: bool
 ) -> PackedList[Any]:
     validate_item = array.item_adapter.validator.validate_python
-    items = PackedList(validate_item)
+    items = PackedList[Any]() if array.is_plain_json else PackedList(validate_item)
     for index, (item, text) in enumerate(reader.read_items()):
         item_json = text.encode(errors="surrogatepass")
         if not is_trusted:

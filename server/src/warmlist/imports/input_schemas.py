@@ -91,7 +91,9 @@ def _require_message_count_within_limit(message_count: int) -> None:
         raise build_field_error("body.messages", f"must have at most {MAX_MESSAGE_COUNT} items")
 
 
-_STREAMED_ROWS = StreamedArray(TypeAdapter(TableRow), require_line_count_within_limit)
+_STREAMED_ROWS = StreamedArray(
+    TypeAdapter(TableRow), require_line_count_within_limit, is_plain_json=True
+)
 
 
 class ImportOptions(ApiSchema):

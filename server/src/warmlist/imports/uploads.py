@@ -3,6 +3,7 @@
 from fastapi import UploadFile
 
 from warmlist.core.errors import PayloadTooLargeError
+from warmlist.imports.errors import ImportInputError
 from warmlist.imports.input_schemas import (
     MAX_FILE_NAME_LENGTH,
     FileKind,
@@ -15,6 +16,8 @@ from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 from warmlist.imports.parsing.workbook import read_sheet
 from warmlist.imports.preview import build_table_preview, build_vcard_preview
 from warmlist.imports.rows import MAX_IMPORT_BYTE_COUNT
+
+MAX_VCARD_LINE_COUNT = 2_500_000
 
 
 def preview_upload(kind: FileKind, upload: FilePreviewUpload, phone_region: str) -> ImportPreview:
@@ -43,7 +46,11 @@ def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
 
 
 def _read_vcards(upload: FilePreviewUpload) -> bytes:
-    return compact_vcard_file(upload.file.file.read())
+    content = upload.file.file.read()
+    if max(content.count(b"\n"), content.count(b"\r")) > MAX_VCARD_LINE_COUNT:
+        message = f"file must have at most {MAX_VCARD_LINE_COUNT} lines"
+        raise ImportInputError("too_many_rows", message, MAX_VCARD_LINE_COUNT)
+    return compact_vcard_file(content)
 
 
 def require_size_within_limit(file: UploadFile) -> None:

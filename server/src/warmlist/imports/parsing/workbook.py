@@ -1,25 +1,20 @@
 """Reads one sheet of an .xlsx workbook as the rows that a CSV export of it would have."""
 
+import json
+import os
 import re
+import subprocess
+import sys
 import zlib
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
-from itertools import islice
+from tempfile import TemporaryFile
 from typing import IO
 from zipfile import BadZipFile, ZipFile
 
-from pydantic_core import to_json
-from python_calamine import (
-    CalamineError,
-    CalamineSheet,
-    CalamineWorkbook,
-    SheetTypeEnum,
-    SheetVisibleEnum,
-)
-
 from warmlist.core.packed_lists import PackedList
 from warmlist.imports.errors import ImportInputError
+from warmlist.imports.parsing import workbook_process
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 from warmlist.imports.parsing.table_layout import (
     MAX_COLUMN_COUNT,
@@ -30,6 +25,9 @@ from warmlist.imports.parsing.table_layout import (
 MAX_UNPACKED_BYTE_COUNT = 200 * 1024 * 1024
 MAX_WORKBOOK_CELL_COUNT = 5_000_000
 MAX_TEXT_BYTE_COUNT = 100 * 1024 * 1024
+# Reserved memory counts too. The largest workbook uses about half.
+MAX_MEMORY_BYTE_COUNT = 700 * 1024 * 1024
+TIMEOUT_SECONDS = 120
 
 _SCAN_CHUNK_BYTE_COUNT = 1024 * 1024
 # The start tag of a cell that has content. A cell with only a style closes its own tag.
@@ -48,61 +46,56 @@ def read_sheet(file: IO[bytes], sheet_name: str | None) -> Sheet:
     """Without `sheet_name`, read the sheet whose header names the most contact fields."""
     try:
         _require_size_within_limits(file)
-        file.seek(0)
-        with CalamineWorkbook.from_filelike(file) as workbook:
-            return _read_workbook(workbook, sheet_name)
-    except (BadZipFile, CalamineError, zlib.error, EOFError, RuntimeError) as error:
+    except (BadZipFile, zlib.error, EOFError, RuntimeError) as error:
         raise ImportInputError("not_workbook", f"file is no readable workbook: {error}") from None
-
-
-def _read_workbook(workbook: CalamineWorkbook, requested_name: str | None) -> Sheet:
-    sheets = {
-        entry.name: sheet
-        for entry in workbook.sheets_metadata
-        if (entry.typ, entry.visible) == (SheetTypeEnum.WorkSheet, SheetVisibleEnum.Visible)
-        and (sheet := workbook.get_sheet_by_name(entry.name, load_merged_cells=False)).height > 0
-    }
+    with TemporaryFile() as output:
+        _convert_workbook(file, output)
+        sheets = _read_sheets(output)
     if not sheets:
         raise ImportInputError("empty_file", "file has no visible sheet with cells")
-
-    name = requested_name or max(sheets, key=lambda name: _count_contact_fields(sheets[name]))
+    name = sheet_name or max(sheets, key=lambda name: _count_contact_fields(sheets[name]))
     if name not in sheets:
         raise ImportInputError("unknown_sheet", f"sheetName must be one of {list(sheets)}")
-    return Sheet(name, _pack_rows(sheets[name]), list(sheets))
+    require_line_count_within_limit(len(sheets[name]))
+    return Sheet(name, sheets[name], list(sheets))
 
 
-def _read_rows(sheet: CalamineSheet) -> Iterator[list[str]]:
-    """The empty rows and columns before the data stay, so that numbers match the spreadsheet's."""
-    _, column_index = sheet.start or (0, 0)
-    for row in sheet.iter_rows():
-        yield [""] * column_index + [_format_cell(value) for value in row]
+def _convert_workbook(file: IO[bytes], output: IO[bytes]) -> None:
+    limits = (str(MAX_MEMORY_BYTE_COUNT), str(MAX_TEXT_BYTE_COUNT))
+    command = [sys.executable, "-P", workbook_process.__file__, *limits]
+    # A buffered `seek` may leave the descriptor, which the process reads, where it was.
+    os.lseek(file.fileno(), 0, os.SEEK_SET)
+    try:
+        exit_code = subprocess.call(  # noqa: S603 - the arguments are constants
+            command, stdin=file, stdout=output, stderr=subprocess.DEVNULL, timeout=TIMEOUT_SECONDS
+        )
+    except subprocess.TimeoutExpired:
+        exit_code = None
+    if exit_code == workbook_process.EXIT_CODE_UNREADABLE:
+        raise ImportInputError("not_workbook", "file is no readable workbook")
+    if exit_code != 0:
+        raise ImportInputError(
+            "workbook_too_large",
+            f"file must give at most {MAX_TEXT_BYTE_COUNT} bytes of text, within "
+            f"{MAX_MEMORY_BYTE_COUNT} bytes of memory and {TIMEOUT_SECONDS} s",
+            limit=MAX_TEXT_BYTE_COUNT,
+        )
+    output.seek(0)
 
 
-def _pack_rows(sheet: CalamineSheet) -> PackedList[list[str]]:
-    rows = PackedList[list[str]](list)
-    byte_count = 0
-    for cells in _read_rows(sheet):
-        row_json = to_json(cells)
-        rows.append_json(row_json)
-        byte_count += len(row_json)
-        require_line_count_within_limit(len(rows))
-        # Many cells can share one long string.
-        if byte_count > MAX_TEXT_BYTE_COUNT:
-            message = f"a sheet must hold at most {MAX_TEXT_BYTE_COUNT} bytes of text"
-            raise ImportInputError("workbook_too_large", message, limit=MAX_TEXT_BYTE_COUNT)
-    return rows
+def _read_sheets(lines: Iterable[bytes]) -> dict[str, PackedList[list[str]]]:
+    sheets = {}
+    for line in lines:
+        if line.startswith(b'"'):
+            rows = sheets[json.loads(line)] = PackedList[list[str]]()
+        else:
+            rows.append_json(line.rstrip())
+    return sheets
 
 
-def _count_contact_fields(sheet: CalamineSheet) -> int:
-    rows = islice(_read_rows(sheet), MAX_HEADER_SEARCH_ROW_COUNT)
-    field_sets = (set(map_headers(row).values()) for row in rows)
+def _count_contact_fields(rows: Sequence[list[str]]) -> int:
+    field_sets = (set(map_headers(row).values()) for row in rows[:MAX_HEADER_SEARCH_ROW_COUNT])
     return max((len(fields) for fields in field_sets if fields & IDENTITY_FIELDS), default=0)
-
-
-def _format_cell(value: object) -> str:
-    if isinstance(value, float) and value.is_integer():
-        return str(int(value))
-    return value.isoformat(" ", "minutes") if isinstance(value, datetime) else str(value)
 
 
 def _require_size_within_limits(file: IO[bytes]) -> None:
