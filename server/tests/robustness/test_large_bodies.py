@@ -1,19 +1,24 @@
 import io
 import json
 import tracemalloc
+import zlib
 from zipfile import ZipFile
 
 import pytest
 from hypothesis import given
 from hypothesis import strategies as st
+from sqlalchemy import event
 
+from tests.imports.parsers import TODAY
 from tests.support import workbooks
-from tests.support.imports import upload_file
+from tests.support.imports import build_vcard, import_crm, upload_file
 from warmlist.api import ROUTERS
 from warmlist.auth.large_bodies import UploadRoute
 from warmlist.calendars import ics_lines
 from warmlist.core.json_stream import JsonReader
+from warmlist.imports import payloads
 from warmlist.imports.input_schemas import StoredImportRequest
+from warmlist.imports.inputs import open_input
 from warmlist.imports.parsing import folded_lines, table_layout, workbook
 from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 
@@ -159,6 +164,25 @@ def test_stored_request_keeps_an_unpaired_surrogate():
     stored_request = StoredImportRequest.decompress(request.compress())
 
     assert (list(stored_request.rows), stored_request.tier) == ([["Zo\ud83d"], []], "warm")
+
+
+def test_large_payload_is_imported_over_connections_that_are_then_closed(account, monkeypatch):
+    monkeypatch.setattr(payloads, "MAX_POOLED_BYTE_COUNT", 0)
+    closed_connections = []
+    engine = account.client.app.state.context.engine
+    event.listen(engine, "close_detached", closed_connections.append)
+
+    summary = import_crm(account, "Name", "Ann Lee")
+
+    assert (summary["createdCount"], len(closed_connections)) == (1, 2)
+
+
+def test_vcard_request_that_version_0_2_queued_is_read():
+    content = zlib.compress(json.dumps({"vcard_text": build_vcard("FN:Zoë")}).encode())
+
+    import_input = open_input("addressbook", StoredImportRequest.decompress(content), "US", TODAY)
+
+    assert [row.name for row in import_input.parse().rows] == ["Zoë"]
 
 
 def test_every_route_with_a_large_body_is_guarded():

@@ -15,7 +15,8 @@ from warmlist.connectors.errors import ConnectorErrorCode
 from warmlist.connectors.service import delete_accounts
 from warmlist.contacts.models import Touch
 from warmlist.core.errors import ConflictError
-from warmlist.imports.models import Import, ImportPayload
+from warmlist.imports.models import Import
+from warmlist.imports.payloads import load_payload, store_payload
 from warmlist.imports.service import create_import, end_import, find_source_connection
 from warmlist.jobs.queue import enqueue_task
 from warmlist.meetings.models import CalendarFeed, Meeting
@@ -29,10 +30,8 @@ CALENDAR_IMPORT_TASK = "import-calendar"
 
 def load_calendar(session: Session, import_id: UUID) -> StoredCalendar | None:
     """Return None when the import has ended."""
-    payload = session.get(ImportPayload, import_id)
-    if payload is None:
-        return None
-    return StoredCalendar.decompress(payload.content)
+    content = load_payload(session, import_id)
+    return None if content is None else StoredCalendar.decompress(content)
 
 
 def queue_phone_refresh(write: WriteContext, content: bytes, device_id: str) -> Import:
@@ -59,7 +58,7 @@ def queue_import(
 ) -> Import:
     new_import = create_import(write, "calendar", "other", is_refresh=is_refresh)
     new_import.label = label
-    write.session.add(ImportPayload(import_id=new_import.id, content=content))
+    store_payload(write.session, new_import.id, content)
     payload = {"import_id": str(new_import.id)}
     enqueue_task(write.session, CALENDAR_IMPORT_TASK, write.user.id, payload)
     return new_import

@@ -29,6 +29,20 @@ class StreamedArray:
     is_plain_json: bool = False
 
 
+# For `pack_text`. No client sends it, so its count has no limit.
+STREAMED_TEXT = StreamedArray(TypeAdapter(str), lambda _count: None, is_plain_json=True)
+
+
+def pack_text(parts: Iterable[str]) -> PackedList[str]:
+    """Hold a long text as an array, which is stored and read without copies of the whole."""
+    packed_parts = PackedList[str]()
+    for part in parts:
+        packed_parts.append_json(
+            json.dumps(part, ensure_ascii=False).encode(errors="surrogatepass")
+        )
+    return packed_parts
+
+
 class StreamedSchema(ApiSchema):
     """Each field in `streamed_arrays` is a `Sequence` that is read into a `PackedList`."""
 

@@ -10,7 +10,7 @@ from pydantic import AwareDatetime, Field, Json, RootModel, TypeAdapter
 from warmlist.contacts.models import Tier
 from warmlist.contacts.normalization import MAX_PROFILE_URL_LENGTH
 from warmlist.core.schemas import ApiSchema, build_field_error
-from warmlist.core.streamed_schemas import StreamedArray, StreamedSchema
+from warmlist.core.streamed_schemas import STREAMED_TEXT, StreamedArray, StreamedSchema
 from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.errors import require_row_count_within_limit
 from warmlist.imports.parsing.columns import ContactField
@@ -127,7 +127,11 @@ class ImportRequest(ImportOptions, StreamedSchema):
 class StoredImportRequest(ImportRequest):
     """A request as its job reads it, with the content of an uploaded file."""
 
-    # The bytes of a .vcf file as UTF-8, with a surrogate escape for each byte that is not.
+    streamed_arrays: ClassVar = {**ImportRequest.streamed_arrays, "vcard_parts": STREAMED_TEXT}
+
+    # The bytes of a compacted .vcf file as UTF-8, with a surrogate escape for each that is not.
+    vcard_parts: Sequence[str] | None = None
+    # The same in one string, as version 0.2.0 queued it.
     vcard_text: str | None = None
     encoding: TextEncoding | None = None
 

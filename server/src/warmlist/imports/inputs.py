@@ -1,5 +1,6 @@
 """Checks and parses the body of an import request."""
 
+import io
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date
@@ -57,8 +58,8 @@ def open_input(
     if request.rows is not None:
         options = TableOptions(kind == "network", phone_region, today, request.date_order)
         import_input = _open_table(request, options)
-    elif request.vcard_text is not None:
-        content = compact_vcard_file(request.vcard_text.encode(errors="surrogateescape"))
+    elif request.vcard_parts is not None or request.vcard_text is not None:
+        content = _join_vcard_parts(request)
         parse_cards = partial(parse_vcard_file, content, phone_region, today, request.encoding)
         import_input = ImportInput(count_cards(content), parse_cards)
     else:
@@ -74,6 +75,14 @@ def require_contacts(parsed_import: ParsedImport) -> None:
         raise ImportInputError(
             "no_contacts_found", "no row has a name, a company, an email or a phone"
         )
+
+
+def _join_vcard_parts(request: StoredImportRequest) -> bytes:
+    if request.vcard_text is not None:
+        return compact_vcard_file(request.vcard_text.encode(errors="surrogateescape"))
+    content = io.BytesIO()
+    content.writelines(part.encode(errors="surrogateescape") for part in request.vcard_parts or ())
+    return content.getvalue()
 
 
 def _open_table(request: ImportRequest, options: TableOptions) -> ImportInput:

@@ -97,10 +97,14 @@ def _parse_stored_request(context: AppContext, import_id: UUID) -> ParsedImport 
         stored_import = session.get_one(Import, import_id)
         user = session.get_one(User, stored_import.user_id)
     today = get_local_date(get_current_time(), user.timezone)
-    parsed_import = open_input(stored_import.kind, request, user.phone_region, today).parse()
+    import_input = open_input(stored_import.kind, request, user.phone_region, today)
+    messages = request.messages
+    # Frees the stored copy of a vCard file before the parse.
+    del request
+    parsed_import = import_input.parse()
     require_contacts(parsed_import)
-    if request.messages:
-        add_message_history(parsed_import.rows, request.messages, get_current_time())
+    if messages:
+        add_message_history(parsed_import.rows, messages, get_current_time())
     return parsed_import
 
 

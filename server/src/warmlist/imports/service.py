@@ -11,6 +11,7 @@ from warmlist.contacts.models import Contact, SourceKind, Tier
 from warmlist.core.errors import NotFoundError
 from warmlist.imports.input_schemas import StoredImportRequest
 from warmlist.imports.models import Import, ImportMerge, ImportPayload, SourceConnection
+from warmlist.imports.payloads import load_payload, store_payload
 from warmlist.jobs.queue import enqueue_task
 from warmlist.sync.writes import WriteContext
 
@@ -68,17 +69,15 @@ def start_payload_import(
 ) -> Import:
     new_import = create_import(write, kind, tier)
     new_import.label = label
-    write.session.add(ImportPayload(import_id=new_import.id, content=serialized_request))
+    store_payload(write.session, new_import.id, serialized_request)
     enqueue_task(write.session, IMPORT_TASK, write.user.id, {"import_id": str(new_import.id)})
     return new_import
 
 
 def load_request(session: Session, import_id: UUID) -> StoredImportRequest | None:
     """Return the stored request, or None when the import has ended."""
-    payload = session.get(ImportPayload, import_id)
-    if payload is None:
-        return None
-    return StoredImportRequest.decompress(payload.content)
+    content = load_payload(session, import_id)
+    return None if content is None else StoredImportRequest.decompress(content)
 
 
 def get_owned_import(session: Session, import_id: UUID, user_id: UUID) -> Import:

@@ -3,6 +3,7 @@
 from fastapi import UploadFile
 
 from warmlist.core.errors import PayloadTooLargeError
+from warmlist.core.streamed_schemas import pack_text
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.input_schemas import (
     MAX_FILE_NAME_LENGTH,
@@ -12,6 +13,7 @@ from warmlist.imports.input_schemas import (
     ImportPreview,
     StoredImportRequest,
 )
+from warmlist.imports.parsing.folded_lines import split_into_chunks
 from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 from warmlist.imports.parsing.workbook import read_sheet
 from warmlist.imports.preview import build_table_preview, build_vcard_preview
@@ -39,7 +41,8 @@ def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
         encoding=upload.encoding,
     )
     if kind == "addressbook":
-        request.vcard_text = _read_vcards(upload).decode(errors="surrogateescape")
+        chunks = split_into_chunks(_read_vcards(upload))
+        request.vcard_parts = pack_text(chunk.decode(errors="surrogateescape") for chunk in chunks)
     else:
         request.rows = read_sheet(upload.file.file, upload.sheet_name).rows
     return request
