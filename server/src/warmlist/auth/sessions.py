@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -45,6 +46,8 @@ def issue_token(session: Session, secret_key: SecretStr, user_id: UUID) -> str:
     return jwt.encode(claims, _load_signing_key(secret_key), TOKEN_ALGORITHM)
 
 
+# A request decodes its token twice, and a socket once for each change.
+@lru_cache(maxsize=1024)
 def decode_token(secret_key: SecretStr, token: str) -> TokenClaims:
     """Verify only the signature. The token may have expired or been revoked."""
     try:

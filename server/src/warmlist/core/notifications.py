@@ -8,10 +8,13 @@ from uuid import UUID
 
 import psycopg
 import structlog
-from sqlmodel import Session, func, select
+from sqlalchemy import text
+from sqlmodel import Session
 
 CHANNEL = "warmlist"
 RECONNECT_DELAY_SECONDS = 1
+
+_NOTIFY = text("SELECT pg_notify(:channel, :topic)")
 
 logger = structlog.get_logger(__name__)
 
@@ -58,7 +61,7 @@ class NotificationListener:
 
 
 def notify_topic(session: Session, topic: str) -> None:
-    session.exec(select(func.pg_notify(CHANNEL, topic)))
+    session.scalar(_NOTIFY, {"channel": CHANNEL, "topic": topic})
 
 
 def notify_devices(session: Session, user_id: UUID) -> None:

@@ -40,6 +40,10 @@ SELECT_ITEMS = (
     .execution_options(populate_existing=True)
 )
 
+SELECT_ARCHIVED_IDS = select(Contact.id).where(
+    col(Contact.id).in_(bindparam("contact_ids", expanding=True)), Contact.is_archived
+)
+
 SELECT_EARLIER_LIST = (
     select(Shortlist.id)
     .where(
@@ -117,9 +121,7 @@ def load_daily_list(session: Session, user: User, list_date: date) -> DailyList:
 def omit_archived_items(session: Session, daily_list: DailyList) -> DailyList:
     """An archived contact's item stays stored, so that Undo returns it to its rank, offline too."""
     contact_ids = [item.contact_id for item in daily_list.items]
-    archived_ids = session.exec(
-        select(Contact.id).where(col(Contact.id).in_(contact_ids), Contact.is_archived)
-    ).all()
+    archived_ids = session.exec(SELECT_ARCHIVED_IDS, params={"contact_ids": contact_ids}).all()
     items = [item for item in daily_list.items if item.contact_id not in archived_ids]
     return DailyList(daily_list.date, items)
 
