@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { LastActionShortcut } from '@/components/navigation/LastActionShortcut'
 import { SearchDialog } from '@/components/navigation/SearchDialog'
 import { Sidebar } from '@/components/navigation/Sidebar'
 import { SignalAlerts } from '@/components/signals/SignalAlerts'
@@ -68,6 +69,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
         {children}
       </View>
       <SignalAlerts />
+      <LastActionShortcut />
       <SearchDialog isVisible={isSearchVisible} onClose={() => setIsSearchVisible(false)} />
     </View>
   )

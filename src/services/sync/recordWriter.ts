@@ -12,6 +12,8 @@ export type WriteResult = {
 export type RecordWriter = {
   /** Applies and queues all of `changes` or none. Resolves without waiting for the network. */
   write: (changes: readonly Change[]) => Promise<WriteResult>
+  /** Calls `listener` after each write, before it resolves. Returns the function that unsubscribes. */
+  subscribe: (listener: () => void) => () => void
 }
 
 function invertEdit(edit: NewEdit): Change[] {
@@ -32,6 +34,7 @@ function invertEdit(edit: NewEdit): Change[] {
 
 export function createRecordWriter(context: SyncContext, requestSync: () => void): RecordWriter {
   const { database } = context
+  const listeners = new Set<() => void>()
 
   async function write(changes: readonly Change[]): Promise<WriteResult> {
     const newEdits = await database.runTransaction((transaction) =>
@@ -39,6 +42,7 @@ export function createRecordWriter(context: SyncContext, requestSync: () => void
     )
     database.notifyChanged(['edits', ...newEdits.map((edit) => edit.collection)])
     requestSync()
+    listeners.forEach((listener) => listener())
     return {
       async undo() {
         await write(newEdits.slice(0, changes.length).reverse().flatMap(invertEdit))
@@ -46,5 +50,10 @@ export function createRecordWriter(context: SyncContext, requestSync: () => void
     }
   }
 
-  return { write }
+  function subscribe(listener: () => void): () => void {
+    listeners.add(listener)
+    return () => listeners.delete(listener)
+  }
+
+  return { write, subscribe }
 }

@@ -12,6 +12,7 @@ import {
   type SnackbarMessage,
 } from '@/hooks/shared/useSnackbar'
 import { useFooterStore } from '@/stores/footerStore'
+import { clearLastAction, useUndoStore } from '@/stores/undoStore'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
 const DURATION_MS = 4000
@@ -35,14 +36,19 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
       showSnackbar(getErrorMessage(error))
     }
     function showUndo(text: string, undo: () => unknown) {
-      const runUndo = async () => undo()
+      async function runUndo() {
+        clearLastAction()
+        await undo()
+      }
+      function onUndoKey() {
+        setMessage(null)
+        runUndo().then(() => showSnackbar(`Undone: ${text}`), showError)
+      }
+      useUndoStore.setState({ undoLastAction: onUndoKey })
       showMessage({
         text,
         action: { label: 'Undo', onPress: () => runUndo().catch(showError) },
-        onUndoKey() {
-          setMessage(null)
-          runUndo().then(() => showSnackbar(`Undone: ${text}`), showError)
-        },
+        onUndoKey,
       })
     }
     return { showSnackbar, showUndo, showError }
