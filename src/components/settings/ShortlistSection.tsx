@@ -73,6 +73,7 @@ export function ShortlistSection({ user }: { user: RecordOf<'users'> }) {
         title="Shortlist time"
         subtitle="When each day's list is ready."
         onClose={closeHourSheet}
+        onSubmit={saveHour}
         footer={<Button label="Save" hasArrow onPress={saveHour} />}
       >
         <OptionPicker

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native'
 
 import { layout } from '@/constants/theme'
+import { useSheetStore } from '@/stores/sheetStore'
 
 type Breakpoint = {
   /** The sidebar replaces the tab bar, and dialogs replace sheets. */
@@ -17,10 +18,17 @@ const COMPACT_WIDTH = 360
 
 export function useBreakpoint(): Breakpoint {
   const { width, fontScale } = useWindowDimensions()
+  // An open sheet keeps the panes, because replacing the one that rendered it would close it.
+  const isSplit = useSheetStore(
+    ({ initialWindowWidth }) => (initialWindowWidth ?? width) >= layout.splitViewBreakpoint,
+  )
+  const isWide = useSheetStore(
+    ({ initialWindowWidth }) => (initialWindowWidth ?? width) >= layout.tableBreakpoint,
+  )
   return {
     isDesktop: width >= layout.sidebarBreakpoint,
-    isSplit: width >= layout.splitViewBreakpoint,
-    isWide: width >= layout.tableBreakpoint,
+    isSplit,
+    isWide,
     isCompact: width / fontScale < COMPACT_WIDTH,
   }
 }

@@ -3,6 +3,7 @@ import { Keyboard, Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { FullWindowOverlay } from 'react-native-screens'
 
+import { useFocusReturn } from '@/hooks/shared/useFocusReturn'
 import { useNativeModalStore } from '@/stores/nativeModalStore'
 
 type OverlayProps = {
@@ -41,6 +42,7 @@ function ModalOverlay({ label, onRequestClose, children }: OverlayProps) {
   // Android attaches a Modal's content while its window is not yet focusable, so a field with
   // `autoFocus` would open no keyboard.
   const [canMountContent, setCanMountContent] = useState(Platform.OS !== 'android')
+  useFocusReturn()
 
   return (
     <Modal

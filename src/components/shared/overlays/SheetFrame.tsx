@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Dimensions, StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, {
@@ -14,6 +14,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { radii, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
+import { registerOpenSheet } from '@/stores/sheetStore'
 
 type SheetFrameProps = {
   isOpen: boolean
@@ -38,6 +39,8 @@ export function SheetFrame(props: SheetFrameProps) {
   const openProgress = useSharedValue(0)
   const dragOffset = useSharedValue(0)
   const reportClosed = useEffectEvent(props.onClosed)
+
+  useEffect(() => registerOpenSheet(Dimensions.get('window').width), [])
 
   useEffect(() => {
     const endTransition = () => {
