@@ -9,9 +9,11 @@ import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { usePlan } from '@/hooks/billing/usePlan'
 import { useLeavePicker } from '@/hooks/keyPeople/useLeavePicker'
+import { usePickerContacts } from '@/hooks/keyPeople/usePickerContacts'
 import { useTierPicks } from '@/hooks/keyPeople/useTierPicks'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useSearchSelection, VISIBLE_RESULT_COUNT } from '@/hooks/shared/useSearchSelection'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { fetchOverPlanLimitCount } from '@/services/billing/fetchOverPlanLimitCount'
 import type { KeyPeopleCounts } from '@/services/keyPeople/keyPeople'
@@ -19,6 +21,9 @@ import { savePicks, type TierPick } from '@/services/keyPeople/savePicks'
 import { formatCount, formatNumber } from '@/utils/text'
 
 const MAX_SEARCH_LENGTH = 100
+
+/** Enter in the search field steps a match through the tiers. */
+const NEXT_TIERS = { other: 'top', top: 'warm', warm: 'other' } as const
 
 const DISCARD_PICKS_CONFIRMATION = {
   title: 'Discard your picks?',
@@ -46,6 +51,13 @@ export function TierPickerScreen() {
   })
   const tierPicks = useTierPicks(save.isPending || save.isSuccess)
   const { allowLeaving } = useDiscardGuard(tierPicks.picks.length > 0, DISCARD_PICKS_CONFIRMATION)
+  const search = usePickerContacts(deferredSearchText)
+  const { selectedIndex, fieldProps } = useSearchSelection({
+    searchText,
+    results: searchText.trim() ? search.contacts?.slice(0, VISIBLE_RESULT_COUNT) : [],
+    isStale: search.isStale || deferredSearchText !== searchText.trim(),
+    onPick: (contact) => tierPicks.setTier([contact], NEXT_TIERS[tierPicks.getTier(contact)]),
+  })
 
   function submitPicks() {
     save.mutate(tierPicks.picks, {
@@ -68,6 +80,7 @@ export function TierPickerScreen() {
         <>
           <StackHeader title="Pick your key people" />
           <SearchField
+            {...fieldProps}
             label="Search name or company"
             value={searchText}
             maxLength={MAX_SEARCH_LENGTH}
@@ -87,7 +100,12 @@ export function TierPickerScreen() {
         </>
       }
     >
-      <PickerList searchText={deferredSearchText} tierPicks={tierPicks} />
+      <PickerList
+        searchText={deferredSearchText}
+        search={search}
+        tierPicks={tierPicks}
+        highlightedIndex={deferredSearchText ? selectedIndex : undefined}
+      />
     </Screen>
   )
 }

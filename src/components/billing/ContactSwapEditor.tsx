@@ -10,10 +10,15 @@ import { SearchField } from '@/components/shared/fields/SearchField'
 import { SegmentedControl } from '@/components/shared/fields/SegmentedControl'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
-import { useContactSwap, useDeleteOverPlanLimitContacts } from '@/hooks/billing/useActiveContacts'
+import {
+  useContactSwap,
+  useDeleteOverPlanLimitContacts,
+  useSlotContacts,
+} from '@/hooks/billing/useActiveContacts'
 import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
 import { useDiscardGuard } from '@/hooks/navigation/useDiscardGuard'
 import { useGoBack } from '@/hooks/navigation/useGoBack'
+import { useSearchSelection, VISIBLE_RESULT_COUNT } from '@/hooks/shared/useSearchSelection'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { formatCount, formatNumber } from '@/utils/text'
 
@@ -41,6 +46,13 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
   const deferredQuery = useDeferredValue(query.trim())
 
   const isOverPlanLimit = list === 'overPlanLimit'
+  const search = useSlotContacts(isOverPlanLimit, deferredQuery)
+  const { selectedIndex, fieldProps } = useSearchSelection({
+    searchText: query,
+    results: query.trim() ? search.data?.slice(0, VISIBLE_RESULT_COUNT) : [],
+    isStale: search.isPlaceholderData || deferredQuery !== query.trim(),
+    onPick: ({ id }) => toggleContact(id, isOverPlanLimit),
+  })
   // After a downgrade, more contacts than the plan allows stay active.
   const slotCount = Math.max(planLimit, activeCount)
   const selectedCount = activeCount + (saveSwap.isSuccess ? 0 : activeCountChange)
@@ -105,6 +117,7 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
         onChange={selectList}
       />
       <SearchField
+        {...fieldProps}
         label="Search names, companies"
         value={query}
         maxLength={MAX_QUERY_LENGTH}
@@ -148,6 +161,8 @@ export function ContactSwapEditor(props: ContactSwapEditorProps) {
         key={list}
         isOverPlanLimit={isOverPlanLimit}
         query={deferredQuery}
+        search={search}
+        highlightedIndex={deferredQuery ? selectedIndex : undefined}
         header={isOverPlanLimit && deferredQuery === '' ? deleteAllButton : undefined}
         onDelete={isOverPlanLimit ? ({ id, name }) => deleteContacts(name, [id]) : undefined}
         isChosen={(contactId) => isChosen(contactId, isOverPlanLimit)}

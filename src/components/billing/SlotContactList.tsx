@@ -16,7 +16,7 @@ import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { spacing } from '@/constants/theme'
-import { useSlotContacts } from '@/hooks/billing/useActiveContacts'
+import type { useSlotContacts } from '@/hooks/billing/useActiveContacts'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { formatPosition } from '@/utils/contacts/contactLabels'
 import { joinPresent } from '@/utils/text'
@@ -24,6 +24,9 @@ import { joinPresent } from '@/utils/text'
 type SlotContactListProps = {
   isOverPlanLimit: boolean
   query: string
+  search: ReturnType<typeof useSlotContacts>
+  /** The row that Enter in the search field toggles. */
+  highlightedIndex: number | undefined
   isChosen: (contactId: string) => boolean
   onToggle: (contactId: string) => void
   /** Gives each row a Delete button. */
@@ -34,13 +37,14 @@ type SlotContactListProps = {
 export function SlotContactList({
   isOverPlanLimit,
   query,
+  search,
+  highlightedIndex,
   isChosen,
   onToggle,
   onDelete,
   header,
 }: SlotContactListProps) {
   const { paddingHorizontal } = useScreenPadding()
-  const search = useSlotContacts(isOverPlanLimit, query)
   const contacts = search.data ?? []
 
   function renderEmptyState() {
@@ -84,6 +88,7 @@ export function SlotContactList({
             >
               <ListRow
                 title={contact.name}
+                isSelected={index === highlightedIndex}
                 subtitle={formatPosition(contact)}
                 leading={<Avatar name={contact.name} tier={contact.tier} />}
                 trailing={<CheckMark isChecked={isChosen(contact.id)} />}

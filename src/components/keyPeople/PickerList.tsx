@@ -18,13 +18,19 @@ import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { FREE_LIMITS } from '@/constants/plans'
 import { spacing } from '@/constants/theme'
 import { usePlan } from '@/hooks/billing/usePlan'
-import { usePickerContacts } from '@/hooks/keyPeople/usePickerContacts'
+import type { PickerContacts } from '@/hooks/keyPeople/usePickerContacts'
 import type { TierPicks } from '@/hooks/keyPeople/useTierPicks'
 import { useTierSuggestions } from '@/hooks/keyPeople/useTierSuggestions'
 import { useScreenPadding } from '@/hooks/shared/useScreenPadding'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 
-type PickerListProps = { searchText: string; tierPicks: TierPicks }
+type PickerListProps = {
+  searchText: string
+  search: PickerContacts
+  tierPicks: TierPicks
+  /** The row that Enter in the search field acts on. */
+  highlightedIndex: number | undefined
+}
 
 const SUGGESTED_TIERS = ['top', 'warm'] as const
 
@@ -40,11 +46,10 @@ function RetryNotice({ text, onRetry }: { text: string; onRetry: () => void }) {
 }
 
 /** The suggestions and everyone else, or the matches of `searchText`. */
-export function PickerList({ searchText, tierPicks }: PickerListProps) {
+export function PickerList({ searchText, search, tierPicks, highlightedIndex }: PickerListProps) {
   const screenPadding = useScreenPadding()
   const isFreePlan = usePlan() === 'free'
   const isSyncing = useSyncStatus((status) => status.isSyncing)
-  const search = usePickerContacts(searchText)
   const suggestionQuery = useTierSuggestions()
   const suggestions = searchText ? [] : (suggestionQuery.data ?? [])
   // Suggestions that arrived later would move the rows under the user's finger.
@@ -103,6 +108,7 @@ export function PickerList({ searchText, tierPicks }: PickerListProps) {
         <RowGroupItem isFirst={index === 0} isLast={index === contacts.length - 1}>
           <TierChoiceRow
             contact={item}
+            isHighlighted={index === highlightedIndex}
             tier={tierPicks.getTier(item)}
             onChange={(tier) => tierPicks.setTier([item], tier)}
           />

@@ -3,28 +3,36 @@ import { StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/shared/buttons/Chip'
 import { AppText } from '@/components/shared/content/AppText'
 import { spacing } from '@/constants/theme'
+import { useTheme } from '@/hooks/shared/useTheme'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import type { PickerContact } from '@/services/keyPeople/keyPeople'
 import type { Tier } from '@/types/contacts'
+import { resolveTone } from '@/utils/colors'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
 import { formatPosition } from '@/utils/contacts/contactLabels'
 import { formatLastTouch, listEvidenceLabels } from '@/utils/contacts/evidenceLabels'
 import { joinPresent } from '@/utils/text'
 
-type TierChoiceRowProps = { contact: PickerContact; tier: Tier; onChange: (tier: Tier) => void }
+type TierChoiceRowProps = {
+  contact: PickerContact
+  tier: Tier
+  isHighlighted?: boolean
+  onChange: (tier: Tier) => void
+}
 
 const CHOICES = ['top', 'warm'] as const
 
 /** Pressing the selected tier again returns the contact to the `other` tier. */
-export function TierChoiceRow({ contact, tier, onChange }: TierChoiceRowProps) {
+export function TierChoiceRow({ contact, tier, isHighlighted, onChange }: TierChoiceRowProps) {
   const today = useToday()
   const timezone = useTimezone()
+  const backgroundColor = resolveTone(useTheme(), 'primary').background
   const position = formatPosition(contact)
   const lastTouch = contact.lastTouchAt && formatLastTouch(contact.lastTouchAt, today, timezone)
   const reason = joinPresent([...listEvidenceLabels(contact), lastTouch], ' · ')
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isHighlighted && { backgroundColor }]}>
       <View style={styles.heading}>
         <View style={styles.identity}>
           <AppText variant="row">{contact.name}</AppText>

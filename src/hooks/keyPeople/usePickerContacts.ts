@@ -13,6 +13,8 @@ import {
 export type PickerContacts = {
   /** Undefined while the first page loads. */
   contacts: PickerContact[] | undefined
+  /** True while `contacts` still belong to an earlier search text. */
+  isStale: boolean
   error: Error | null
   /** True if the server's search failed, so that `contacts` lacks the waiting ones. */
   isActiveOnly: boolean
@@ -54,6 +56,7 @@ export function usePickerContacts(searchText: string): PickerContacts {
   if (isFreePlan && !serverSearch.isError) {
     return {
       contacts: serverSearch.data,
+      isStale: serverSearch.isPlaceholderData,
       error: null,
       isActiveOnly: false,
       loadMore() {
@@ -64,6 +67,7 @@ export function usePickerContacts(searchText: string): PickerContacts {
   }
   return {
     contacts: localSearch.data,
+    isStale: localSearch.isPlaceholderData,
     error: localSearch.error,
     isActiveOnly: isFreePlan,
     loadMore() {

@@ -3,6 +3,9 @@ import { Platform, type TextInputKeyPressEvent, type TextInputProps } from 'reac
 
 const SELECTION_OFFSETS: Record<string, number> = { ArrowDown: 1, ArrowUp: -1 }
 
+/** For a list that does not scroll to the selection: this many results are on screen. */
+export const VISIBLE_RESULT_COUNT = 5
+
 type SearchSelectionOptions<Result> = {
   searchText: string
   /** Undefined while the first results load. */
