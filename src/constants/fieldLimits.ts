@@ -53,3 +53,7 @@ export const MAX_FILTER_VALUE_COUNT =
   z.toJSONSchema(zSavedFilterFields.shape.tagIds).maxItems ?? Infinity
 export const MIN_CADENCE_DAYS = cadenceDays.minValue ?? 1
 export const MAX_CADENCE_DAYS = cadenceDays.maxValue ?? Infinity
+
+// The server refuses a date outside this range, which the schemas do not state.
+export const MIN_DATE = '1900-01-01'
+export const MAX_DATE = '2200-12-31'

@@ -10,6 +10,7 @@ import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
 import templateFieldCases from '@test/fixtures/rule-cases/template-fields.json'
 import templateCases from '@test/fixtures/rule-cases/templates.json'
 
+import { MAX_DATE, MIN_DATE } from '@/constants/fieldLimits'
 import { MAX_RECORDING_MS } from '@/constants/notes'
 import { FREE_LIMITS } from '@/constants/plans'
 import { MAX_FILE_SIZE_BYTES } from '@/services/briefcase/briefcaseFiles'
@@ -80,6 +81,8 @@ it('has the limits that the API schema does not state', () => {
     maxImportMessageCount: MAX_MESSAGE_COUNT,
     messageHistoryDayCount: MESSAGE_HISTORY_DAY_COUNT,
     maxSavedFilterCount: MAX_SAVED_FILTER_COUNT,
+    minDate: MIN_DATE,
+    maxDate: MAX_DATE,
     maxRecordingSeconds: MAX_RECORDING_MS / 1000,
   }).toEqual(limits)
 })

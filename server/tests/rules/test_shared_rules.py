@@ -16,6 +16,7 @@ from warmlist.contacts.normalization import (
     normalize_phone_number,
     normalize_profile_url,
 )
+from warmlist.core.schemas import MAX_YEAR, MIN_YEAR
 from warmlist.core.search_text import fold_search_text
 from warmlist.draft_templates.field_values import get_field_values
 from warmlist.draft_templates.rendering import render_template
@@ -106,5 +107,7 @@ def test_limits_that_the_api_schema_does_not_state():
         "maxImportMessageCount": MAX_MESSAGE_COUNT,
         "messageHistoryDayCount": HISTORY_LENGTH.days,
         "maxSavedFilterCount": MAX_SAVED_FILTER_COUNT,
+        "minDate": f"{MIN_YEAR}-01-01",
+        "maxDate": f"{MAX_YEAR}-12-31",
         "maxRecordingSeconds": MAX_DURATION_SEC,
     }

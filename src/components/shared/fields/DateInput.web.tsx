@@ -1,6 +1,7 @@
 import { useState } from 'react'
 
-import { type DateInputProps, MAX_DATE, MIN_DATE } from '@/components/shared/fields/dateInputProps'
+import type { DateInputProps } from '@/components/shared/fields/dateInputProps'
+import { MAX_DATE, MIN_DATE } from '@/constants/fieldLimits'
 import { fonts, radii, typography } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
 
