@@ -155,3 +155,16 @@ describe('with a value that has ceased to exist', () => {
     expect(await screen.findByText('Nobody matches')).toBeOnTheScreen()
   })
 })
+
+it('treats a search after an emptied saved search as a new filter', async () => {
+  await renderContacts([{ name: 'Bens', searchText: 'ben' }])
+  await applyFilter('Bens')
+  await screen.findByText('1 match')
+  const searchField = screen.getByLabelText('Search names, companies, notes')
+
+  fireEvent.changeText(searchField, '')
+  fireEvent.changeText(searchField, 'cleo')
+
+  await screen.findByText('Cleo Marsh')
+  expect(screen.getByRole('button', { name: 'Saved filters' })).toBeOnTheScreen()
+})

@@ -7,6 +7,7 @@ import { type RenderOptions, renderScreen } from '@test/render'
 import { Dimensions } from 'react-native'
 
 import { getRowHeight } from '@/components/contacts/table/columns'
+import { deleteContacts } from '@/services/contacts/bulkEdits'
 
 import { ContactsScreen } from './ContactsScreen'
 
@@ -23,6 +24,14 @@ const records = {
 const manyContacts = Array.from({ length: 300 }, (_, index) =>
   buildContact({ name: `Person ${String(index).padStart(3, '0')}` }),
 )
+
+function resizeWindow(width: number) {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), width } }))
+}
+
+function searchContacts(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), text)
+}
 
 async function renderTable(options: RenderOptions = {}) {
   const window = Dimensions.get('window')
@@ -79,7 +88,7 @@ describe('rows', () => {
 
   it('counts every match of a search', async () => {
     await renderTable({ records: { contacts: manyContacts } })
-    fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), 'person')
+    searchContacts('person')
     expect(await screen.findByText('300 matches')).toBeOnTheScreen()
   })
 
@@ -87,7 +96,7 @@ describe('rows', () => {
     await renderTable({ records: { contacts: manyContacts } })
     scrollToRow(200)
     await screen.findByText('Person 200')
-    fireEvent.changeText(screen.getByLabelText('Search names, companies, notes'), '007')
+    searchContacts('007')
     expect(await screen.findByText('Person 007')).toBeOnTheScreen()
   })
 
@@ -124,6 +133,25 @@ describe('editing in place', () => {
     await screen.findByRole('checkbox', { name: 'Client', checked: false })
     await pressButton('Close')
     expect(await screen.findByLabelText('No tags. Change the tags of Ben Carter')).toBeOnTheScreen()
+  })
+
+  it('undoes the removal of a tag', async () => {
+    await renderTable()
+    await pressButton('Client. Change the tags of Ben Carter')
+    await pressByRole('checkbox', 'Client')
+    await screen.findByRole('checkbox', { name: 'Client', checked: false })
+    await pressButton('Close')
+    await pressButton('Undo')
+    expect(await screen.findByLabelText('Client. Change the tags of Ben Carter')).toBeOnTheScreen()
+  })
+
+  it('assigns a tag that is pressed while the previous one saves', async () => {
+    const tags = [...records.tags, buildTag({ id: 'lead', name: 'Lead' })]
+    await renderTable({ records: { ...records, tags } })
+    await pressButton('No tags. Change the tags of Cleo Marsh')
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Client' }))
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Lead' }))
+    expect(await screen.findByRole('checkbox', { name: 'Lead', checked: true })).toBeChecked()
   })
 
   it('creates a tag and assigns it', async () => {
@@ -175,5 +203,66 @@ describe('selecting', () => {
     await pressByRole('checkbox', 'Select all contacts')
     await pressButton('Archive')
     expect(await screen.findByText('3 contacts archived')).toBeOnTheScreen()
+  })
+})
+
+describe('a selection that the rows no longer match', () => {
+  async function renderSelection() {
+    const result = await renderTable()
+    await pressByRole('checkbox', 'Select all contacts')
+    await screen.findByText('3 selected')
+    return result
+  }
+
+  it('drops a contact that is deleted', async () => {
+    const { account } = await renderSelection()
+    await act(() => deleteContacts(account, ['ben']))
+    expect(await screen.findByText('2 selected')).toBeOnTheScreen()
+  })
+
+  it('counts the hidden contacts before it deletes them', async () => {
+    await renderSelection()
+    searchContacts('cleo')
+    await screen.findByText('2 hidden by your search or filters')
+    await pressButton('Delete')
+    expect(
+      await screen.findByText('Delete 3 contacts (2 hidden by your search or filters)?'),
+    ).toBeOnTheScreen()
+  })
+
+  it('archives active contacts while the Archived filter is on', async () => {
+    await renderSelection()
+    await pressByRole('checkbox', 'Archived')
+    await screen.findByText('3 hidden by your search or filters')
+    await pressButton('Archive')
+    expect(await screen.findByText('3 contacts archived')).toBeOnTheScreen()
+  })
+})
+
+describe('a window that becomes too narrow for the table', () => {
+  it('keeps the selection', async () => {
+    await renderTable()
+    await pressByRole('checkbox', 'Select Ben Carter')
+    resizeWindow(700)
+    expect(await screen.findByText('1 selected')).toBeOnTheScreen()
+  })
+
+  it("keeps the side panel's open form", async () => {
+    await renderTable()
+    await pressButton('Ben Carter')
+    await pressButton('Add a follow-up')
+    fireEvent.changeText(await screen.findByLabelText('What to do'), 'Send the')
+    resizeWindow(700)
+    expect(await screen.findByDisplayValue('Send the')).toBeOnTheScreen()
+  })
+
+  it('shows the list once the open sheet has closed', async () => {
+    await renderTable()
+    await pressButton('Saved filters')
+    await screen.findByText('No saved filters yet')
+    resizeWindow(700)
+    await pressButton('Close')
+    await waitFor(() => expect(screen.queryByText('No saved filters yet')).toBeNull())
+    expect(screen.queryByRole('button', { name: 'Company' })).toBeNull()
   })
 })

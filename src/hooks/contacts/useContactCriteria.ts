@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react'
 
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { type ContactCriteria, DEFAULT_CRITERIA } from '@/services/contacts/listContacts'
+import { areFiltersEqual } from '@/services/contacts/savedFilters'
 import { buildLocationsQuery } from '@/services/search/locations'
 import type { SavedFilter } from '@/types/contacts'
 
@@ -34,6 +35,8 @@ function keepExisting(
 export function useContactCriteria(): ContactCriteriaState {
   const [chosenCriteria, setChosenCriteria] = useState(DEFAULT_CRITERIA)
   const [savedFilterId, setSavedFilterId] = useState<string | null>(null)
+  // Otherwise the next, unrelated search would offer to overwrite the saved filter.
+  if (savedFilterId && areFiltersEqual(chosenCriteria, DEFAULT_CRITERIA)) setSavedFilterId(null)
   const savedFilter = useSavedFilters().data?.find(({ id }) => id === savedFilterId)
   const tags = useTags().data
   const locations = useLocalQuery(buildLocationsQuery()).data

@@ -77,7 +77,13 @@ export function addTagToContacts(
   return writeInBatches(account, contactIds, async (batchIds) => {
     const links = await selectTagLinks(account, batchIds, tagId)
     const taggedIds = new Set(links.map((link) => link.contactId))
-    return batchIds
+    // Another device may have deleted a contact since the user chose it.
+    const rows = await account.database
+      .select({ id: contacts.id })
+      .from(contacts)
+      .where(isOneOf(contacts.id, batchIds))
+    return rows
+      .map(({ id }) => id)
       .filter((contactId) => !taggedIds.has(contactId))
       .map((contactId) => createRecord('contactTags', account.createId(), { contactId, tagId }))
   })

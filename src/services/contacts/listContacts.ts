@@ -78,7 +78,7 @@ const TAG_IDS = sql`(
 )
 
 const FILTERED_TABLES = ['contacts', 'contactTags'] as const
-const SEARCHED_TABLES = [
+export const SEARCHED_TABLES = [
   ...FILTERED_TABLES,
   'touches',
   'extractions',
@@ -185,15 +185,17 @@ export function buildContactPageQuery(
   }
 }
 
+/** Returns the ids of all matches that also meet `condition`, in no order. */
 export async function listContactIds(
   database: Queries,
   criteria: ContactCriteria,
+  condition?: SQL,
 ): Promise<string[]> {
   const search = await buildSearchConditions(database, criteria.searchText)
   const rows = await database
     .select({ id: contacts.id })
     .from(contacts)
-    .where(and(buildFilterCondition(criteria), search?.matchesContact))
+    .where(and(condition, buildFilterCondition(criteria), search?.matchesContact))
   return rows.map(({ id }) => id)
 }
 

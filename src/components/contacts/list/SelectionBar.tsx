@@ -4,9 +4,11 @@ import { useState } from 'react'
 import { MergeSheet } from '@/components/duplicates/MergeSheet'
 import { Button } from '@/components/shared/buttons/Button'
 import { ButtonRow } from '@/components/shared/buttons/ButtonRow'
+import { AppText } from '@/components/shared/content/AppText'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { useConfirmContactDeletion } from '@/hooks/contacts/useConfirmContactDeletion'
 import { useSelectAllContacts } from '@/hooks/contacts/useSelectAllContacts'
+import { useSelectionStatus } from '@/hooks/contacts/useSelectionStatus'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
@@ -20,7 +22,7 @@ import type { ContactCriteria } from '@/services/contacts/listContacts'
 import { eraseContacts } from '@/services/erasure/eraseContacts'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
-import { formatCount } from '@/utils/text'
+import { formatCount, formatNumber } from '@/utils/text'
 
 import { BulkTagSheet } from './BulkTagSheet'
 import { TierSheet } from './TierSheet'
@@ -42,11 +44,17 @@ export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: 
   const selectAll = useSelectAllContacts(criteria, onChange)
   const confirmDeletion = useConfirmContactDeletion()
   const { showSnackbar, showUndo, showError } = useSnackbar()
-  const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | 'merge' | null>(null)
+  const [openSheet, setOpenSheet] = useState<'tier' | 'tag' | null>(null)
+  // Not derived from the selection, which loses a contact to the merge before the sheet closes.
+  const [mergedIds, setMergedIds] = useState<readonly [string, string] | null>(null)
   const contactIds = [...selectedIds]
+  const { hiddenCount, isAllArchived } = useSelectionStatus(selectedIds, criteria, onChange)
   const [firstId, secondId, thirdId] = contactIds
   const pairIds = firstId && secondId && !thirdId ? ([firstId, secondId] as const) : null
   const countText = formatCount(contactIds.length, 'contact')
+  const hiddenText =
+    hiddenCount > 0 && `${formatNumber(hiddenCount)} hidden by your search or filters`
+  const description = hiddenText ? `${countText} (${hiddenText})` : countText
   const edit = useMutation({
     mutationFn: ({ write }: BulkEdit) => write(),
     onMutate: () => setOpenSheet(null),
@@ -64,26 +72,31 @@ export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: 
 
   function toggleArchived() {
     edit.mutate({
-      write: () => setContactsArchived(account, contactIds, !criteria.isArchived),
-      message: `${countText} ${criteria.isArchived ? 'unarchived' : 'archived'}`,
+      write: () => setContactsArchived(account, contactIds, !isAllArchived),
+      message: `${countText} ${isAllArchived ? 'unarchived' : 'archived'}`,
     })
   }
 
   async function deleteSelection() {
-    if (!(await confirmDeletion(countText))) return
+    if (!(await confirmDeletion(description))) return
     edit.mutate({
       write: () => eraseContacts(account, contactIds),
       message: `${countText} deleted`,
     })
   }
 
+  const hiddenNotice = hiddenText && (
+    <AppText variant="secondary" color="accentText" role="status">
+      {hiddenText}
+    </AppText>
+  )
   const actionButtons = (
     <ButtonRow>
       <Button {...buttonProps} label="Set tier" onPress={() => setOpenSheet('tier')} />
       <Button {...buttonProps} label="Set tag" onPress={() => setOpenSheet('tag')} />
       <Button
         {...buttonProps}
-        label={criteria.isArchived ? 'Unarchive' : 'Archive'}
+        label={isAllArchived ? 'Unarchive' : 'Archive'}
         onPress={toggleArchived}
       />
       <Button {...buttonProps} label="Delete" onPress={deleteSelection} />
@@ -98,8 +111,9 @@ export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: 
         onBack={() => onChange(null)}
         actions={
           <>
+            {isSingleLine && hiddenNotice}
             {pairIds && (
-              <Button label="Merge" variant="text" onPress={() => setOpenSheet('merge')} />
+              <Button label="Merge" variant="text" onPress={() => setMergedIds(pairIds)} />
             )}
             <Button
               label={pairIds && isCompact ? 'All' : 'Select all'}
@@ -112,16 +126,17 @@ export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: 
         }
       />
       {!isSingleLine && actionButtons}
-      {pairIds && openSheet === 'merge' && (
+      {!isSingleLine && hiddenNotice}
+      {mergedIds && (
         <MergeSheet
-          contactIds={pairIds}
-          onClose={() => setOpenSheet(null)}
+          contactIds={mergedIds}
+          onClose={() => setMergedIds(null)}
           onMerged={() => onChange(null)}
         />
       )}
       <TierSheet
         isVisible={openSheet === 'tier'}
-        subtitle={countText}
+        subtitle={description}
         onClose={() => setOpenSheet(null)}
         onSelect={(tier) =>
           edit.mutate({
@@ -132,7 +147,7 @@ export function SelectionBar({ selectedIds, criteria, isSingleLine, onChange }: 
       />
       <BulkTagSheet
         isVisible={openSheet === 'tag'}
-        subtitle={countText}
+        subtitle={description}
         onClose={() => setOpenSheet(null)}
         onAdd={({ id, name }) =>
           edit.mutate({

@@ -12,11 +12,13 @@ type TierSheetProps = Pick<SheetProps, 'isVisible' | 'subtitle' | 'onClose'> & {
 
 export function TierSheet({ onSelect, ...sheetProps }: TierSheetProps) {
   const [tier, setTier] = useState<Tier>('warm')
+  const submitTier = () => onSelect(tier)
   return (
     <Sheet
       {...sheetProps}
       title="Change tier"
-      footer={<Button label="Save tier" hasArrow onPress={() => onSelect(tier)} />}
+      onSubmit={submitTier}
+      footer={<Button label="Save tier" hasArrow onPress={submitTier} />}
     >
       <OptionPicker label="Tier" options={TIER_OPTIONS} value={tier} onChange={setTier} />
     </Sheet>

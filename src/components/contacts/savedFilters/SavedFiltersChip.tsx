@@ -8,7 +8,6 @@ import { Sheet } from '@/components/shared/overlays/Sheet'
 import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import { useSavedFilters } from '@/hooks/contacts/useSavedFilters'
 import { useSheetTransition } from '@/hooks/shared/useSheetTransition'
-import { DEFAULT_CRITERIA } from '@/services/contacts/listContacts'
 import { areFiltersEqual, pickFilterFields } from '@/services/contacts/savedFilters'
 import type { SavedFilter } from '@/types/contacts'
 
@@ -20,11 +19,10 @@ type FormState = { isVisible: boolean; savedFilter?: SavedFilter }
 
 /** A chip that names the applied saved filter, and opens the list of them. */
 export function SavedFiltersChip({ state }: { state: ContactCriteriaState }) {
-  const { criteria, updateCriteria, setSavedFilterId } = state
+  const { criteria, updateCriteria, savedFilter, setSavedFilterId } = state
   const savedFilters = useSavedFilters().data ?? []
   const [isOpen, setIsOpen] = useState(false)
   const [form, setForm] = useState<FormState | null>(null)
-  const savedFilter = areFiltersEqual(criteria, DEFAULT_CRITERIA) ? undefined : state.savedFilter
   const isEdited = savedFilter !== undefined && !areFiltersEqual(criteria, savedFilter)
   const appliedLabel = savedFilter && `${savedFilter.name}${isEdited ? ' (edited)' : ''}`
   const closeSheet = () => setIsOpen(false)

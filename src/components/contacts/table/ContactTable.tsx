@@ -14,6 +14,7 @@ import { TableHeaderRow } from './TableHeaderRow'
 import { type RowContext, TableRow } from './TableRow'
 import { TagsEditor } from './TagsEditor'
 import { TierEditor } from './TierEditor'
+import { focusGrid } from './useTableFocus'
 import { type CellPressHandler, useTableNavigation } from './useTableNavigation'
 import type { TableViewport } from './useTableViewport'
 
@@ -32,10 +33,6 @@ const MIN_WIDTH_FOR_TWO_PILLS = 1300
 
 function useColumns(width: number, sortKey: SortKey) {
   return useMemo(() => fitColumns(width, sortKey), [width, sortKey])
-}
-
-function focusGrid(scrollRef: RefObject<ScrollView | null>) {
-  scrollRef.current?.getNativeScrollRef()?.focus()
 }
 
 /**

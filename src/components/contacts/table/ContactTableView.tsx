@@ -11,11 +11,13 @@ import { layout, radii, spacing } from '@/constants/theme'
 import { useContactRows } from '@/hooks/contacts/useContactRows'
 import { useSearchSelection } from '@/hooks/shared/useSearchSelection'
 import { useTheme } from '@/hooks/shared/useTheme'
+import { pickWebProps } from '@/utils/webProps'
 
 import { ContactSidePanel, SIDE_PANEL_WIDTH } from './ContactSidePanel'
 import { ContactTable } from './ContactTable'
 import { TableSkeleton } from './TableSkeleton'
 import { TableToolbar } from './TableToolbar'
+import { useTableFocus } from './useTableFocus'
 import { useTableViewport } from './useTableViewport'
 
 const GUTTER = spacing.lg
@@ -44,6 +46,7 @@ export function ContactTableView(props: ContactsViewProps) {
   const { colors } = useTheme()
   const insets = useSafeAreaInsets()
   const scrollRef = useRef<ScrollView>(null)
+  const { handleKeyDown, bulkActionsRef } = useTableFocus(scrollRef, props)
   const viewport = useTableViewport(scrollRef, JSON.stringify(criteria))
   const rows = useContactRows(criteria, viewport.firstRowIndex, viewport.visibleRowCount)
   const search = useSearchSelection({
@@ -76,6 +79,7 @@ export function ContactTableView(props: ContactsViewProps) {
 
   return (
     <View
+      {...pickWebProps({ onKeyDown: handleKeyDown })}
       style={[
         styles.screen,
         {
@@ -102,12 +106,14 @@ export function ContactTableView(props: ContactsViewProps) {
       </View>
       {/* Below the table, so that no row moves between the two clicks of a range. */}
       {selectedIds?.size ? (
-        <SelectionBar
-          selectedIds={selectedIds}
-          criteria={criteria}
-          isSingleLine
-          onChange={setSelectedIds}
-        />
+        <View ref={bulkActionsRef}>
+          <SelectionBar
+            selectedIds={selectedIds}
+            criteria={criteria}
+            isSingleLine
+            onChange={setSelectedIds}
+          />
+        </View>
       ) : (
         KEY_HINTS
       )}

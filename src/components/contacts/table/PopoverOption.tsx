@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { Touchable } from '@/components/shared/buttons/Touchable'
 import { Icon } from '@/components/shared/content/Icon'
 import { radii, spacing } from '@/constants/theme'
+import { useTheme } from '@/hooks/shared/useTheme'
+import { resolveTone } from '@/utils/colors'
 
 import { getRowHeight } from './columns'
 
@@ -13,6 +15,8 @@ type PopoverOptionProps = {
   label: string
   isChecked?: boolean
   hasInitialFocus?: boolean
+  /** Enter in the popover's search field presses this option. */
+  isHighlighted?: boolean
   onPress: () => void
   children: ReactNode
 }
@@ -20,6 +24,7 @@ type PopoverOptionProps = {
 export function PopoverOption(props: PopoverOptionProps) {
   const { role, label, isChecked, hasInitialFocus, onPress, children } = props
   const ref = useRef<View>(null)
+  const backgroundColor = resolveTone(useTheme(), 'primary').background
 
   useEffect(() => {
     if (hasInitialFocus) ref.current?.focus()
@@ -32,7 +37,7 @@ export function PopoverOption(props: PopoverOptionProps) {
       aria-label={label}
       aria-checked={isChecked}
       onPress={() => onPress()}
-      style={styles.option}
+      style={[styles.option, props.isHighlighted && { backgroundColor }]}
     >
       <View style={styles.content}>{children}</View>
       {isChecked && <Icon icon={Check} size={16} color="success" />}

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query'
 import Plus from 'lucide-react-native/icons/plus'
 import { useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
@@ -13,6 +14,7 @@ import { useTags } from '@/hooks/contacts/useTags'
 import { useExclusiveMutation } from '@/hooks/data/useExclusiveMutation'
 import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useAccount } from '@/hooks/session/useAccount'
+import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { addTagToContacts, removeTagFromContacts } from '@/services/contacts/bulkEdits'
 import { buildContactTagsQuery, createTag, pickUnusedColor } from '@/services/contacts/tags'
 import { filterByText } from '@/services/search/searchText'
@@ -30,29 +32,38 @@ export function TagsEditor({ contact, ...popoverProps }: CellEditorProps) {
     useLocalQuery(buildContactTagsQuery(contact.id), { gcTime: 0 }).data?.map(({ id }) => id) ??
     contact.tagIds
   const [searchText, setSearchText] = useState('')
-  const edit = useExclusiveMutation({ mutationFn: (write: () => Promise<unknown>) => write() })
+  const { showUndo } = useSnackbar()
   const name = searchText.trim()
   const matches = filterByText(tags, name, (tag) => tag.name)
   const exactMatch = tags.find((tag) => tag.name.toLowerCase() === name.toLowerCase())
+  const highlightedTag = name === '' ? undefined : (exactMatch ?? matches[0])
 
-  function toggleTag({ id }: Tag) {
-    const write = assignedIds.includes(id) ? removeTagFromContacts : addTagToContacts
-    edit.mutate(() => write(account, [contact.id], id))
-  }
-
-  function addNewTag() {
-    edit.mutate(async () => {
+  const toggle = useMutation({
+    // In series, so that a tag that is typed while the previous one saves is not dropped.
+    scope: { id: 'toggleTag' },
+    async mutationFn({ tag, isAssigned }: { tag: Tag; isAssigned: boolean }) {
+      const write = isAssigned ? removeTagFromContacts : addTagToContacts
+      const { undo } = await write(account, [contact.id], tag.id)
+      showUndo(`${tag.name} ${isAssigned ? 'removed from' : 'added to'} ${contact.name}`, undo)
+    },
+  })
+  const creation = useExclusiveMutation({
+    async mutationFn() {
       const tagId = await createTag(account, { name, color: pickUnusedColor(tags) })
       setSearchText((currentText) => (currentText === searchText ? '' : currentText))
-      await addTagToContacts(account, [contact.id], tagId)
-    })
+      const { undo } = await addTagToContacts(account, [contact.id], tagId)
+      showUndo(`${name} added to ${contact.name}`, undo)
+    },
+  })
+
+  function toggleTag(tag: Tag) {
+    toggle.mutate({ tag, isAssigned: assignedIds.includes(tag.id) })
   }
 
   function submitSearch() {
     if (name === '') return popoverProps.onClose()
-    const tag = exactMatch ?? matches[0]
-    if (!tag) return addNewTag()
-    toggleTag(tag)
+    if (!highlightedTag) return creation.mutate()
+    toggleTag(highlightedTag)
     setSearchText('')
   }
 
@@ -74,13 +85,19 @@ export function TagsEditor({ contact, ...popoverProps }: CellEditorProps) {
             role="checkbox"
             label={tag.name}
             isChecked={assignedIds.includes(tag.id)}
+            isHighlighted={tag === highlightedTag}
             onPress={() => toggleTag(tag)}
           >
             <Pill label={tag.name} color={tag.color as ToneColor} />
           </PopoverOption>
         ))}
         {name !== '' && !exactMatch && (
-          <PopoverOption role="button" label={`Create "${name}"`} onPress={addNewTag}>
+          <PopoverOption
+            role="button"
+            label={`Create "${name}"`}
+            isHighlighted={!highlightedTag}
+            onPress={() => creation.mutate()}
+          >
             <Icon icon={Plus} size={16} />
             <AppText variant="control" style={styles.createLabel}>{`Create "${name}"`}</AppText>
           </PopoverOption>
@@ -91,7 +108,7 @@ export function TagsEditor({ contact, ...popoverProps }: CellEditorProps) {
           </AppText>
         )}
       </ScrollView>
-      <SaveErrorNotice error={edit.error} />
+      <SaveErrorNotice error={toggle.error ?? creation.error} />
     </CellPopover>
   )
 }

@@ -29,7 +29,7 @@ const FIRST_CELL: CellPosition = { rowIndex: 0, columnKey: 'name' }
 
 /** What clicks and keys do in the table. */
 export function useTableNavigation(options: TableNavigationOptions) {
-  const { state, selection, columns, rows, viewport, openContactId } = options
+  const { state, selection, columns, rows, viewport } = options
   const rowCount = rows.rowCount ?? 0
   const [chosenCell, setChosenCell] = useKeyedState(JSON.stringify(state.criteria), FIRST_CELL)
   const [editedCell, setEditedCell] = useState<EditedCell | null>(null)
@@ -82,7 +82,6 @@ export function useTableNavigation(options: TableNavigationOptions) {
     if (nextCell) moveToCell(nextCell, shiftKey)
     else if (key.toLowerCase() === 'a' && (ctrlKey || metaKey)) setAllSelected(true)
     else if (key === 'Escape' && hasSelection) setAllSelected(false)
-    else if (key === 'Escape' && openContactId) options.onCloseContact()
     else if (key === 'Enter' || key === ' ') {
       moveToCell(activeCell, false)
       activateCell(key === ' ' ? { ...activeCell, columnKey: 'selection' } : activeCell)
