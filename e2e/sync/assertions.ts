@@ -18,6 +18,7 @@ const CHECKED_FIELDS = [
   ['touches', 'channel'],
   ['followUps', 'text'],
   ['followUps', 'dueDate', null],
+  ['savedFilters', 'name'],
   ['briefcaseFiles', 'name', UPLOADED_FILE_NAME],
 ] as const
 

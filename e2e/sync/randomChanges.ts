@@ -14,7 +14,14 @@ import { pickRecord } from './randomActions'
 const DAY_MS = 86_400_000
 /** Few names, so that the two devices often create or rename to the same one. */
 const TAG_NAMES = ['Client', 'client', 'Investor', 'Friend']
-const DELETABLE_COLLECTIONS = ['contacts', 'touches', 'followUps', 'tags', 'contactTags'] as const
+const DELETABLE_COLLECTIONS = [
+  'contacts',
+  'touches',
+  'followUps',
+  'tags',
+  'contactTags',
+  'savedFilters',
+] as const
 
 /** Returns the changes of one user action on the records that the device shows. */
 export async function buildRandomChanges(account: Account, random: Random): Promise<Change[]> {
@@ -62,6 +69,11 @@ export async function buildRandomChanges(account: Account, random: Random): Prom
     () =>
       changeRandomRecord('shortlistItems', (id) => [
         updateRecord('shortlistItems', id, { state: 'snoozed', snoozedUntil: '2099-01-01' }),
+      ]),
+    () => [createRecord('savedFilters', newId, { name: text, tagIds: tagId ? [tagId] : [] })],
+    () =>
+      changeRandomRecord('savedFilters', (id) => [
+        updateRecord('savedFilters', id, { name: text, tagIds: tagId ? [tagId] : [] }),
       ]),
     () => [updateRecord('users', account.userId, { displayName: text })],
     () => changeRandomRecord(deletedCollection, (id) => [deleteRecord(deletedCollection, id)]),
