@@ -93,6 +93,32 @@ test('Enter opens the side panel, and Escape closes it', async ({ app }) => {
   await expect(panel).toBeHidden()
 })
 
+test("Escape on the side panel's button closes it and focuses the table", async ({ app }) => {
+  await openTable(app)
+  await app.pressButton('Daniel Okafor')
+
+  await app.getButton('Open as a page').press('Escape')
+
+  await expect(app.page.getByRole('complementary', { name: 'Contact' })).toBeHidden()
+  await expect(getTable(app)).toBeFocused()
+})
+
+test('Tab leads from a selection to its actions, which return the focus', async ({ app }) => {
+  await openTable(app)
+  await getTable(app).focus()
+  await pressKeys(app, 'Space')
+  await expect(app.getText('1 selected')).toBeVisible()
+
+  await pressKeys(app, 'Tab', 'Tab', 'Tab')
+  await expect(app.getButton('Set tier')).toBeFocused()
+  await pressKeys(app, 'Enter')
+  await expect(app.page.getByRole('dialog').locator(':focus')).toBeAttached()
+  await pressKeys(app, 'ControlOrMeta+Enter')
+
+  await expect(app.getButton('Warm. Change the tier of Anita Rao')).toBeVisible()
+  await expect(getTable(app)).toBeFocused()
+})
+
 test('Enter in the search field opens the match of the typed text @phone', async ({ app }) => {
   await openTable(app)
 

@@ -1,6 +1,6 @@
 import type { AppPage } from '../support/appPage'
 import { expect, test } from '../support/fixtures'
-import { pushRecord } from '../support/networks'
+import { importRows, pushRecord } from '../support/networks'
 
 const SEARCH_LABEL = 'Search names, companies, notes'
 
@@ -25,6 +25,16 @@ test('Enter saves a sheet', async ({ app, user }) => {
   await app.page.keyboard.press('Enter')
 
   await expect.poll(() => user.fetchRecords('followUps')).toMatchObject([{ text: 'Send the deck' }])
+})
+
+test('a sheet with a focused field returns the focus to its button', async ({ app, user }) => {
+  await openFollowUpForm(app, user.contactId)
+  await expect(app.getField('What to do')).toBeFocused()
+  await expect(app.page.getByRole('dialog')).toBeVisible()
+
+  await app.page.keyboard.press('Escape')
+
+  await expect(app.getButton('Add a follow-up')).toBeFocused()
 })
 
 test('Enter in a sheet does not save the form behind it', async ({ app, user }) => {
@@ -119,6 +129,58 @@ for (const key of ['z', 'ControlOrMeta+z']) {
     await expect(app.cards).toHaveCount(5)
   })
 }
+
+test.describe('after the Undo message has gone', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.page.keyboard.press('x')
+    await expect(app.cards).toHaveCount(4)
+    await expect(app.getButton('Undo')).toBeVisible()
+    await expect(app.getButton('Undo')).toBeHidden()
+  })
+
+  test('Ctrl+Z undoes the last action', async ({ app }) => {
+    await app.page.keyboard.press('ControlOrMeta+z')
+
+    await expect(app.cards).toHaveCount(5)
+  })
+
+  test('Ctrl+Z does not skip a later action that has no Undo', async ({ app }) => {
+    await app.pressButton('Add contact')
+    await app.getField('Name').fill('Ada Lovelace')
+    await app.page.keyboard.press('Enter')
+    await expect(app.page.getByRole('heading', { name: 'Ada Lovelace' })).toBeVisible()
+
+    await app.page.keyboard.press('ControlOrMeta+z')
+
+    await app.openTab('Today')
+    await expect(app.cards).toHaveCount(4)
+  })
+})
+
+test('Enter in the key-people search steps its match to the next tier', async ({ app }) => {
+  await app.openPath('/key-people')
+  await app.getField('Search name or company').fill('luis')
+
+  await app.page.keyboard.press('Enter')
+
+  await expect(app.getField('Warm: Luis Ortega')).toBeChecked()
+})
+
+test('Enter in the contact-swap search ticks its match', async ({ app, user }) => {
+  const rows = Array.from({ length: 50 }, (_, index) => [
+    `Person Number${index + 10}`,
+    `person${index}@example.com`,
+  ])
+  await importRows(user.api, 'crm_csv', [['Name', 'Email'], ...rows])
+  const { data } = await user.api.listSlotContacts({ query: { isHeld: true } })
+  const name = data.contacts.at(-1)?.name ?? ''
+  await app.openPath('/active-contacts')
+  await app.getField('Search names, companies').fill(name)
+
+  await app.page.keyboard.press('Enter')
+
+  await expect(app.page.getByRole('checkbox', { name, exact: true })).toBeChecked()
+})
 
 test('Ctrl+Z in a field undoes only its text', async ({ app }) => {
   await app.page.keyboard.press('x')

@@ -111,7 +111,13 @@ test("the service worker caches only the client's files", async ({ app }) => {
   expect(cachedPaths.filter((path) => !path.startsWith('/app/'))).toEqual([])
 })
 
-test('a navigation outside the client reaches the server', async ({ app, server }) => {
+test('a navigation outside the client reaches the server', async ({
+  app,
+  server,
+  expectedErrors,
+}) => {
+  // Chromium asks for the default icon of a page that names none.
+  expectedErrors.push(/404.*favicon\.ico/)
   const response = await app.page.goto(`${server.url}/ready`)
 
   expect(response?.headers()['content-type']).toBe('application/json')
