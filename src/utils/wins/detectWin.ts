@@ -2,6 +2,7 @@
 import type { Money } from '@/utils/money'
 
 import { findAmounts, removeAmounts } from './findAmounts'
+import { AMBIGUOUS_WIN_PATTERN, SUBJECTLESS_PATTERN, WIN_PATTERN, WORK_PATTERN } from './winForms'
 
 export type DetectedWin = {
   /** The clause that tells of the win, without its amount. */
@@ -16,60 +17,29 @@ type NoteContext = {
   defaultCurrency: string
 }
 
-const WORK =
-  '(?:contract|deal|agreement|retainer|sow|statement of work|engagement(?: letter)?|proposal|' +
-  'quote|project|pitch|tender|bid|account|mandate|renewal|order|po|work|business|phase(?: \\w+)?)'
-/** "the rebrand contract". */
-const NAMED_WORK = `(?:(?!(?:off|up|with|for|to|at|on|in|his|her|book|record)\\b)[^\\s]+ ){0,4}?${WORK}(?: for(?: \\S+){1,5})?`
-const AUXILIARIES = "(?:(?:has|have|had|just|finally|officially|also|now|all) |'ve |'s )*"
-const USER = `(?:(?:i|we) ?)?${AUXILIARIES}`
-/** No subject, a pronoun, or the contact, whose name `detectWin` replaces with "they". */
-const ANY_PARTY = `(?:(?:i|we|he|she|they|(?:the )?client) ?)*${AUXILIARIES}`
-const TIME = '(?:today|yesterday|this|last|at last|after|on (?:\\w+day|(?:the )?\\d+))'
-const TERM = 'for (?:\\S+ ){0,3}(?:years?|months?|weeks?|phase|project)'
-/** What may follow a form. "Signed for the parcel" and "won at tennis" go on otherwise. */
-const CLAUSE_END = `(?=$| (?:${TIME}|${TERM}|with|through|via)\\b)`
-
-/** Each form matches from the start of a clause, so that "hope to sign" and "not signed" fail. */
-const WIN_FORMS = [
-  // "Signed!", "They signed the contract"
-  `${ANY_PARTY}(?:counter)?signed(?: ${NAMED_WORK})?`,
-  // "Contract signed", "The deal is closed"
-  `${NAMED_WORK} (?:(?:is|was|has been|got|finally|now) )*(?:signed|won)`,
-  '(?:the )?deal (?:(?:is|was) )?(?:closed|done)',
-  'closed[ -]won',
-  // "We won the pitch". A contact who wins a pitch has news of their own.
-  `${USER}(?:won|landed|secured) (?:it|${NAMED_WORK})`,
-  `${USER}closed (?:\\S+ ){0,3}deal`,
-  `${USER}got the (?:contract|deal|gig|project|go-ahead)`,
-  'we won',
-  // "She accepted our proposal"
-  `${ANY_PARTY}(?:accepted|approved|said yes to) (?:our|my|the) (?:\\S+ )?(?:proposal|quote|bid)`,
-  `${ANY_PARTY}renewed ${NAMED_WORK}`,
-  // "They hired us", "They're going with us"
-  `${ANY_PARTY}(?:hired|chose|picked|retained|went with|(?:are |is |'re )?going with) (?:us|me)(?: (?:for|to) .+)?`,
-]
-const WIN_PATTERN = new RegExp(`^(?:${WIN_FORMS.join('|')})${CLAUSE_END}`, 'i')
-
 /** Words that make a win a wish, a condition or untrue, if they come before the end of its clause. */
 const DOUBT_PATTERN = new RegExp(
   "n't\\b|\\b(?:if|once|when|until|unless|whether|hop(?:e|es|ing|efully)|expect\\w*|maybe|" +
-    'probably|almost|nearly|will|should|would|could|might|not|never|no|nothing|wants?|needs?|' +
+    'probably|almost|nearly|will|should|would|could|might|not|never|nothing|wants?|needs?|' +
     'get|have the|be|wait\\w*|chase|ask|check)\\b',
   'i',
 )
-/** Words that make a whole sentence a question, a loss or old news. */
+/** Words that make a whole sentence a question, a loss, a private matter or old news. */
 const DENIAL_PATTERN = new RegExp(
-  '\\?|\\b(?:yet|competitors?|rivals?|another (?:firm|agency|vendor|supplier)|elsewhere|' +
+  '\\?|\\b(?:yet|(?<!beat (?:\\S+ ){0,2})(?:competitor|rival)s?|elsewhere|' +
+    'another (?:firm|agency|vendor|supplier)|(?:his|her|their) (?:new )?(?:house|flat|apartment)|' +
     '(?:someone|somebody) else|instead|lost|cancell?ed|pulled out|fell through|last year|' +
     'years ago)\\b',
   'i',
 )
 /** "with Globex" or "with her old agency", as opposed to "with us" or with the contact. */
-const THIRD_PARTY_PATTERN = /\b(?:with|by) (?!(?:us|me|them|him|they)\b|her$)/i
+const THIRD_PARTY_PATTERN =
+  /\b(?:with|by) (?!(?:us|me|them|him|they)\b|her$|\S+ (?:months?|years?)\b)/i
+const CONTACT_SUBJECT_PATTERN = /^(?:he|she|they|his|her|their)\b/i
 
 const SENTENCE_BOUNDARY = /[.!;]+(?:\s+|$)|\n/
-const CLAUSE_BOUNDARY = /[,:]\s+|\s+[-–—]\s+|\s+(?:and|but|so)\s+|\s+(?=thanks?\b)/i
+const CLAUSE_BOUNDARY =
+  /[,:]\s+(?:(?:and|but|so)\s+)?|\s+[-–—]\s+|\s+(?:and|but|so)\s+|\s+(?=thanks?\b)/i
 
 const NAME = "(\\p{Lu}[\\p{L}'-]*\\p{L}(?: \\p{Lu}[\\p{L}'-]+)?)"
 /** A name that no second one follows. */
@@ -84,7 +54,10 @@ const REFERRER_PATTERNS = [
   new RegExp(`(?:[Rr]eferred|[Ii]ntroduced|[Rr]ecommended) by ${ONLY_NAME}`, 'gu'),
   new RegExp(`(?:[Rr]eferral|[Ii]ntro|[Ii]ntroduction) (?:from|by|via) ${ONLY_NAME}`, 'gu'),
   new RegExp(`[Cc]ame (?:through|via) ${ONLY_NAME}`, 'gu'),
-  new RegExp(`${NAME}(?:'s ${REFERRAL}| referred (?:him|her|them|us|me))`, 'gu'),
+  new RegExp(
+    `${NAME}(?:'s ${REFERRAL}| (?:referred|introduced|recommended) (?:him|her|them|us|me)\\b(?! to ))`,
+    'gu',
+  ),
 ]
 const PRONOUN_PATTERN = /^(?:he|she|him|her|them|they|you)$/i
 
@@ -97,13 +70,19 @@ function replaceParties(text: string, partyNames: string[]): string {
     .join(' ')
 }
 
-function findWinClause(sentence: string, partyNames: string[]): string | undefined {
+/** `isAboutWork` admits the forms of `AMBIGUOUS_WIN_PATTERN`. */
+function findWinClause(sentence: string, partyNames: string[], isAboutWork: boolean) {
   if (DENIAL_PATTERN.test(sentence)) return undefined
+  let isContactSubject = false
   for (const part of sentence.split(CLAUSE_BOUNDARY)) {
     if (DOUBT_PATTERN.test(part)) return undefined
     const clause = removeAmounts(part).replace(/^[^\p{L}]+|[^\p{L}\d]+$/gu, '')
-    const words = replaceParties(clause, partyNames)
-    if (WIN_PATTERN.test(words) && !THIRD_PARTY_PATTERN.test(words)) return clause
+    let words = replaceParties(clause, partyNames)
+    // In "She had a good year and won the Nike account", the second clause keeps the subject.
+    if (isContactSubject && SUBJECTLESS_PATTERN.test(words)) words = `they ${words}`
+    isContactSubject = CONTACT_SUBJECT_PATTERN.test(words)
+    const isWin = WIN_PATTERN.test(words) || (isAboutWork && AMBIGUOUS_WIN_PATTERN.test(words))
+    if (isWin && !THIRD_PARTY_PATTERN.test(words)) return clause
   }
   return undefined
 }
@@ -119,8 +98,10 @@ function findReferrerName(text: string): string | null {
 export function detectWin(noteText: string, context: NoteContext): DetectedWin | null {
   const text = noteText.replace(/’/g, "'").replace(/\?/g, '?\n')
   const sentences = text.split(SENTENCE_BOUNDARY)
+  const isAboutWork =
+    WORK_PATTERN.test(text) || findAmounts(sentences, context.defaultCurrency).some(Boolean)
   for (const [index, sentence] of sentences.entries()) {
-    const clause = findWinClause(sentence, context.partyNames)
+    const clause = findWinClause(sentence, context.partyNames, isAboutWork)
     if (!clause) continue
     const amounts = findAmounts(sentences.slice(index, index + 2), context.defaultCurrency)
     return {

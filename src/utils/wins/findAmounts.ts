@@ -18,7 +18,7 @@ const AMOUNT_PATTERN = new RegExp(`(\\d ?(?:-|–|to|or) ?)?(${AMOUNT})`, 'gi')
 const WORDED_AMOUNT_PATTERN = new RegExp(`(?:\\b(?:for|at|worth) )?(?:${AMOUNT})`, 'gi')
 /** What may follow a total. "5k a month" is a rate, and "10k run" is no money. */
 const TOTAL_END_PATTERN =
-  /^\s*(?:$|[,):]|[-–—] |(?:for|and|but|over|in|with|today|total|thanks?|deal|contract|project)\b)/i
+  /^\s*(?:$|[,):+]|[-–—] |(?:for|and|but|over|in|with|plus|today|total|thanks?|deal|contract|project)\b)/i
 const RACE_PATTERN = /\b(?:ran|runs?|running|walk\w*|swam|cycled|training)\b/i
 
 /** Returns each distinct total, and null for an amount that may be something else. */
