@@ -36,6 +36,16 @@ it('counts a meeting with several people as one entry of the limit', async () =>
   ])
 })
 
+it("does not give one person's note to the others of an entry", async () => {
+  const contacts = buildNamedContacts('Ann', 'Ben')
+  const touches = [
+    buildTouch({ contactId: 'Ann', at: TEST_TIME, note: 'Introduced to Ben' }),
+    buildTouch({ contactId: 'Ben', at: TEST_TIME, note: 'Introduced to Ann' }),
+  ]
+
+  expect(await readActivity({ contacts, touches })).toMatchObject([{ text: null }])
+})
+
 it('shows a note that was typed into a touch once', async () => {
   const activity = await readActivity({
     touches: [buildTouch({ note: 'Wants a quote' })],

@@ -1,5 +1,5 @@
 /** Touches, notes, completed follow-ups and wins of every contact, in one list. */
-import { desc, eq, inArray, isNotNull, lte, max, not, sql } from 'drizzle-orm'
+import { desc, eq, inArray, isNotNull, lte, not, sql } from 'drizzle-orm'
 
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
@@ -35,7 +35,10 @@ async function readTouches(database: Queries, limit: number): Promise<UndatedAct
       id: sql<string>`min(${touches.id})`,
       at: touches.at,
       channel: touches.channel,
-      text: max(touches.note),
+      // A note that differs between the people, as an introduction's does, is not the entry's.
+      text: sql<
+        string | null
+      >`CASE WHEN count(DISTINCT ${touches.note}) = 1 THEN max(${touches.note}) END`,
       people: sql`json_group_array(DISTINCT json_object(
         'id', ${contacts.id}, 'name', ${contacts.name}, 'tier', ${contacts.tier}
       ))`.mapWith((json: string): Person[] => JSON.parse(json)),
