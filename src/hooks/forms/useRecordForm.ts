@@ -40,11 +40,9 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
   })
   const input = useUnsavedInput(form, options.target, options.isOpen)
   const mutation = useExclusiveMutation({
-    mutationFn: (values: Output) => options.save(values, pickChangedFields(initialValues, values)),
-    onSuccess(result) {
-      input.clear()
-      options.onSaved(result)
-    },
+    mutationFn: (values: Output) =>
+      input.runSave(() => options.save(values, pickChangedFields(initialValues, values))),
+    onSuccess: (result) => options.onSaved(result),
   })
 
   function saveValues(values: Output): void {

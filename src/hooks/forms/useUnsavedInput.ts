@@ -12,8 +12,10 @@ export type UnsavedInputControls = {
   isRestored: boolean
   /** Returns the form to its default values. */
   revert: () => void
-  /** Deletes the stored input and stops storing. Call it after a save or a discard. */
+  /** Deletes the stored input and stops storing. Call it after a discard. */
   clear: () => void
+  /** Runs `save`, and clears the input together with the record that it writes. */
+  runSave: <Result>(save: () => Promise<Result>) => Promise<Result>
 }
 
 /**
@@ -59,6 +61,11 @@ export function useUnsavedInput<Values extends FieldValues, Output>(
     }
   }, [form, formKey, isOpen, unsavedInputs])
 
+  function clear() {
+    isCleared.current = true
+    unsavedInputs.remove(target)
+  }
+
   return {
     isRestored,
     revert() {
@@ -66,9 +73,11 @@ export function useUnsavedInput<Values extends FieldValues, Output>(
       unsavedInputs.remove(target)
       setIsRestored(false)
     },
-    clear() {
-      isCleared.current = true
-      unsavedInputs.remove(target)
+    clear,
+    async runSave(save) {
+      const result = await unsavedInputs.runSave(target, save)
+      clear()
+      return result
     },
   }
 }

@@ -2,7 +2,10 @@ import { createTestDevice, getAccount, startSession } from '@test/createTestDevi
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import { waitFor } from '@testing-library/react-native'
 
+import { createRecord } from '@/services/sync/changes'
 import type { UnsavedInput } from '@/types/forms'
+
+import { readUnsavedInputs } from './unsavedInputs'
 
 const input: UnsavedInput = { formName: 'note', contactId: 'contact-1', values: { text: 'Wants' } }
 
@@ -23,6 +26,35 @@ it('keeps an input when the app is terminated', async () => {
   const session = await startSession(platform)
 
   expect(getAccount(session).unsavedInputs.get(input)).toEqual(input)
+})
+
+it('deletes a stored input in the transaction that saves it, and no other', async () => {
+  const { account } = await createTestDevice()
+  const { unsavedInputs, records, database } = account
+  const tagInput: UnsavedInput = { formName: 'tag', values: { name: 'Client' } }
+  unsavedInputs.set(input)
+  unsavedInputs.set(tagInput)
+
+  const inputsAfterCommit = await unsavedInputs.runSave(tagInput, async () => {
+    await records.write([createRecord('tags', 'tag-1', { name: 'Client', color: '#3F668C' })])
+    return readUnsavedInputs(database)
+  })
+
+  expect(inputsAfterCommit).toEqual([input])
+})
+
+it('stores an input again if its save fails after a write', async () => {
+  const { account } = await createTestDevice()
+  const { unsavedInputs, records, database } = account
+  unsavedInputs.set(input)
+
+  const save = unsavedInputs.runSave(input, async () => {
+    await records.write([createRecord('tags', 'tag-1', { name: 'Client', color: '#3F668C' })])
+    throw new Error('disk is full')
+  })
+
+  await expect(save).rejects.toThrow('disk is full')
+  await waitFor(async () => expect(await readUnsavedInputs(database)).toEqual([input]))
 })
 
 it('keeps an input for the same user after a 401', async () => {

@@ -20,6 +20,13 @@ export type UnsavedInputs = {
   set: (input: UnsavedInput) => void
   remove: (target: FormTarget) => void
   removeForContacts: (contactIds: readonly string[]) => void
+  /**
+   * Runs `save`, whose record write deletes the stored input of `target` in its own transaction.
+   * An app that ends right after that write then does not offer to save the input again.
+   */
+  runSave: <Result>(target: FormTarget, save: () => Promise<Result>) => Promise<Result>
+  /** The record writer calls this in each transaction, for `runSave`. */
+  deleteSavingInputs: (transaction: Queries) => Promise<void>
   /** Marks the form as open, and returns the function that marks it as closed. */
   registerOpenForm: (formKey: string) => () => void
   /**
@@ -51,6 +58,7 @@ export async function loadUnsavedInputs(queries: Queries): Promise<UnsavedInputs
   store.setState({ inputs: await readUnsavedInputs(queries) })
   const getInputs = (): UnsavedInput[] => store.getState().inputs
   const captureFlushes = new Set<() => Promise<void>>()
+  const savingFormKeys = new Set<string>()
   // Keystrokes during a write share the next one, so no debounce delays the last of them.
   const writer = createRetryingRunner(() =>
     writeValue(queries, STORAGE_KEY, JSON.stringify(getInputs())),
@@ -78,6 +86,24 @@ export async function loadUnsavedInputs(queries: Queries): Promise<UnsavedInputs
     },
     removeForContacts(contactIds) {
       setInputs(getInputs().filter(({ contactId }) => !contactIds.includes(contactId ?? '')))
+    },
+    async runSave(target, save) {
+      // A write that is still queued would store the input again after the save.
+      await writer.run().catch(() => undefined)
+      savingFormKeys.add(getFormKey(target))
+      try {
+        return await save()
+      } catch (error) {
+        writer.requestRun()
+        throw error
+      } finally {
+        savingFormKeys.delete(getFormKey(target))
+      }
+    },
+    async deleteSavingInputs(transaction) {
+      if (savingFormKeys.size === 0) return
+      const inputs = getInputs().filter((input) => !savingFormKeys.has(getFormKey(input)))
+      await writeValue(transaction, STORAGE_KEY, JSON.stringify(inputs))
     },
     registerOpenForm(formKey) {
       store.setState(({ openFormKeys }) => ({ openFormKeys: [...openFormKeys, formKey] }))

@@ -97,7 +97,7 @@ export async function openAccount(
     userId,
     email,
     http,
-    records: createRecordWriter(context, sync.requestSync),
+    records: createRecordWriter(context, sync.requestSync, unsavedInputs.deleteSavingInputs),
     sync,
     uploads,
     blobs,

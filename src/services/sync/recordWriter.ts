@@ -1,3 +1,4 @@
+import type { Queries } from '@/services/database/createDatabase'
 import type { NewEdit } from '@/services/database/syncTables'
 
 import type { Change } from './changes'
@@ -32,14 +33,21 @@ function invertEdit(edit: NewEdit): Change[] {
   return [{ ...target, action: 'delete', fields: {} }]
 }
 
-export function createRecordWriter(context: SyncContext, requestSync: () => void): RecordWriter {
+/** What `beforeCommit` writes is committed or rolled back with the changes. */
+export function createRecordWriter(
+  context: SyncContext,
+  requestSync: () => void,
+  beforeCommit: (transaction: Queries) => Promise<void>,
+): RecordWriter {
   const { database } = context
   const listeners = new Set<() => void>()
 
   async function write(changes: readonly Change[]): Promise<WriteResult> {
-    const newEdits = await database.runTransaction((transaction) =>
-      queueChanges(transaction, changes, startBatch(context)),
-    )
+    const newEdits = await database.runTransaction(async (transaction) => {
+      const queuedEdits = await queueChanges(transaction, changes, startBatch(context))
+      await beforeCommit(transaction)
+      return queuedEdits
+    })
     database.notifyChanged(['edits', ...newEdits.map((edit) => edit.collection)])
     requestSync()
     listeners.forEach((listener) => listener())

@@ -37,14 +37,16 @@ export function ContactForm({ snapshot, phoneRegion, onSaved }: ContactFormProps
   const contactId = snapshot?.contact.id
   const input = useUnsavedInput(form, { formName: 'contact', recordId: contactId, contactId })
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty, { onDiscard: input.clear })
+
+  async function saveContact(values: ContactFormOutput): Promise<string> {
+    if (!snapshot) return createContact(account, values)
+    await updateContact(account, snapshot, values)
+    return snapshot.contact.id
+  }
+
   const save = useExclusiveMutation({
-    async mutationFn(values: ContactFormOutput) {
-      if (!snapshot) return createContact(account, values)
-      await updateContact(account, snapshot, values)
-      return snapshot.contact.id
-    },
+    mutationFn: (values: ContactFormOutput) => input.runSave(() => saveContact(values)),
     onSuccess(savedId) {
-      input.clear()
       allowLeaving()
       onSaved(savedId)
     },
