@@ -19,6 +19,10 @@ const CHECKED_FIELDS = [
   ['followUps', 'text'],
   ['followUps', 'dueDate', null],
   ['savedFilters', 'name'],
+  ['followUps', 'done', false],
+  ['wins', 'text'],
+  ['wins', 'amount'],
+  ['wins', 'currency'],
   ['briefcaseFiles', 'name', UPLOADED_FILE_NAME],
 ] as const
 
@@ -107,6 +111,12 @@ export async function assertLastAppliedValuesStored(
       const lastEdit = appliedEdits.findLast((edit) => edit.id === record.id && field in edit)
       assert.equal(record[field], lastEdit ? lastEdit[field] : initialValue)
     }
+  }
+}
+
+export async function assertCompletionTimesMatchDone(api: WarmlistApi): Promise<void> {
+  for (const { id, done, completedAt } of (await fetchRecords(api))('followUps')) {
+    assert.deepEqual({ id, done }, { id, done: completedAt !== null })
   }
 }
 

@@ -12,6 +12,7 @@ import { createRecord } from '@/services/sync/changes'
 import { fetchRecords, signInOverHttp } from '../support/accounts'
 import { type Backend, startBackend } from '../support/backend'
 import {
+  assertCompletionTimesMatchDone,
   assertEditsAppliedOrListed,
   assertEqualToServer,
   assertFilesStoredUnlessDeleted,
@@ -58,6 +59,7 @@ describe('two devices and the server', { concurrency: 4 }, () => {
       await assertEqualToServer(devices, api)
       for (const device of devices) await assertEditsAppliedOrListed(device)
       await assertLastAppliedValuesStored(devices, api)
+      await assertCompletionTimesMatchDone(api)
       await assertFilesStoredUnlessDeleted(devices, api)
       assertUploadsSupersedeNoEdit(devices)
     })

@@ -4,11 +4,12 @@ import {
   deleteBriefcaseFile,
   renameBriefcaseFile,
 } from '@/services/briefcase/briefcaseFiles'
-import { updateFollowUp } from '@/services/contacts/followUps'
+import { setFollowUpDone, updateFollowUp } from '@/services/contacts/followUps'
 import { updateTag } from '@/services/contacts/tags'
 import { updateTouch } from '@/services/contacts/touches'
 import type { Account } from '@/services/session/openAccount'
 import { getCollection } from '@/services/sync/collections'
+import { createWin, deleteWin, setReferrer, toMoneyFields, updateWin } from '@/services/wins/wins'
 import type { CollectionName, RecordOf } from '@/types/records'
 
 import type { Random } from './random'
@@ -41,8 +42,30 @@ export async function editRandomField({ account }: SimulatedDevice, random: Rand
     () => touch && updateTouch(account, touch, { channel, note: touch.note }),
     () => followUp && updateFollowUp(account, followUp, { text, dueDate: followUp.dueDate }),
     () => followUp && updateFollowUp(account, followUp, { text: followUp.text, dueDate }),
+    () => followUp && setFollowUpDone(account, followUp.id, !followUp.done),
     () => tag && updateTag(account, tag, { name: text, color: tag.color }),
     () => tag && updateTag(account, tag, { name: tag.name, color }),
+  ]
+  await random.pickItem(actions)?.()
+}
+
+/** Logs, edits or deletes a win, or changes a referrer. */
+export async function changeRandomWin({ account }: SimulatedDevice, random: Random): Promise<void> {
+  const contact = await pickRecord(account, 'contacts', random)
+  const referrer = await pickRecord(account, 'contacts', random)
+  const win = await pickRecord(account, 'wins', random)
+  const text = `Text ${random.nextInteger(1_000_000)}`
+  const amount = random.pickItem(['60k', '1.200,50 €', '']) ?? ''
+  const details = { text, wonOn: '2026-01-01', ...toMoneyFields(amount, 'USD') }
+  const values = { ...details, amount, currency: 'USD', referredByContactId: null }
+
+  const actions = [
+    () => contact && createWin(account, contact.id, details),
+    () => contact && createWin(account, contact.id, details, referrer?.id),
+    () => contact && setReferrer(account, contact.id, referrer?.id ?? null),
+    () => win && updateWin(account, win, values, { text }),
+    () => win && updateWin(account, win, values, { amount }),
+    () => win && deleteWin(account, win.id),
   ]
   await random.pickItem(actions)?.()
 }

@@ -13,7 +13,7 @@ import type { AnyFields } from '@/types/records'
 import { fetchRecords } from '../support/accounts'
 import { waitUntil } from '../support/waitUntil'
 import type { Random } from './random'
-import { changeRandomFile, editRandomField } from './randomActions'
+import { changeRandomFile, changeRandomWin, editRandomField } from './randomActions'
 import { buildRandomChanges } from './randomChanges'
 import type { SimulatedDevice } from './simulatedDevice'
 
@@ -32,8 +32,9 @@ async function writeRandomChanges(device: SimulatedDevice, random: Random): Prom
 
 function performRandomAction(device: SimulatedDevice, random: Random): Promise<void> {
   const roll = random.nextInteger(100)
-  if (roll < 60) return writeRandomChanges(device, random)
-  return roll < 80 ? editRandomField(device, random) : changeRandomFile(device, random)
+  if (roll < 50) return writeRandomChanges(device, random)
+  if (roll < 65) return changeRandomWin(device, random)
+  return roll < 83 ? editRandomField(device, random) : changeRandomFile(device, random)
 }
 
 /** The second push sends the edits that waited for an upload. */
