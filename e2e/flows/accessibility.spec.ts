@@ -164,6 +164,15 @@ test('wins and time away have no serious axe violation @phone', async ({ app, us
   await expectNoSeriousViolations(app, 'the return summary')
 })
 
+test("a note's win offer has no serious axe violation @phone", async ({ app, user }) => {
+  await app.openPath(`/contacts/${user.contactId}/note`)
+  await app.getField('Note').fill('Signed! 60k, thank Anita for the referral')
+  await app.pressButton('Save note')
+  await expect(app.getButton('Log this win')).toBeVisible()
+
+  await expectNoSeriousViolations(app, 'the win offer')
+})
+
 test('the table, its editors and the side panel have no serious axe violation', async ({ app }) => {
   await app.openTab('Contacts')
   await app.pressButton('Maya Chen')

@@ -2,7 +2,7 @@ import { buildContact, buildFollowUp, buildSignal } from '@test/builders'
 import { pressButton } from '@test/pressButton'
 import { pressByRole } from '@test/pressByRole'
 import { buildShortlistRecords, renderToday } from '@test/today/renderToday'
-import { screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { readRecord } from '@/services/sync/recordRows'
 
@@ -50,6 +50,24 @@ it.each([
   await renderToday({ user: { ...PAUSED, timezone: 'Pacific/Auckland' }, now })
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen()
+})
+
+it('leads to Your week during a pause', async () => {
+  const { getCurrentRoute } = await renderToday({ user: PAUSED })
+  await screen.findByText('Back on Wednesday 20 January')
+
+  await pressButton('Your week')
+
+  expect(getCurrentRoute()?.name).toBe('Week')
+})
+
+it('claims nothing about the time away until the first sync has finished', async () => {
+  const { account } = await renderToday({ user: RETURNED, isOffline: true })
+  await screen.findByText('Nothing slipped')
+
+  await act(() => account.sync.status.setState({ hasCompletedFirstSync: false }))
+
+  expect(screen.queryByText('Nothing slipped')).toBeNull()
 })
 
 it('shows the summary after an early return', async () => {

@@ -128,6 +128,14 @@ it('lists the follow-ups that slipped', async () => {
   expect(await screen.findByText('Due 8 Jan · Done 12 Jan')).toBeOnTheScreen()
 })
 
+it('shows no share while no follow-up is kept', async () => {
+  await renderWeek({ followUps: [buildFollowUp({ dueDate: '2027-01-08' })] })
+
+  await findButton('Slipped, still open: 1')
+
+  expect(screen.queryByText('0 of 1')).toBeNull()
+})
+
 it('opens only the wins of the chosen currency', async () => {
   await renderWeek({
     wins: [

@@ -39,7 +39,7 @@ export function WeekScreen() {
       {query.data ? (
         <WeekCards summary={query.data} isWide={isWide} />
       ) : (
-        <MissingRecordState query={query} skeleton={<WeekSkeleton />}>
+        <MissingRecordState query={query} skeleton={<WeekSkeleton isWide={isWide} />}>
           <EmptyState
             icon={ChartColumn}
             title="Your week starts with people"

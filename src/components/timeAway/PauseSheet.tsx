@@ -8,7 +8,6 @@ import { DateField } from '@/components/shared/fields/DateField'
 import { Sheet, type SheetProps } from '@/components/shared/overlays/Sheet'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useOpenFollowUps } from '@/hooks/followUps/useOpenFollowUps'
-import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useOpenCount } from '@/hooks/shared/useOpenCount'
 import { useToday } from '@/hooks/shared/useToday'
@@ -16,6 +15,8 @@ import { useTimeAway } from '@/hooks/timeAway/useTimeAway'
 import { endPause, MAX_PAUSE_DAY_COUNT, pauseUntil } from '@/services/timeAway/timeAway'
 import { formatCount } from '@/utils/text'
 import { addCalendarDays, formatWeekdayDate } from '@/utils/time/dates'
+
+import { PhoneReminderNotice } from './PhoneReminderNotice'
 
 const PRESETS = [
   { label: '3 days', dayCount: 3 },
@@ -42,7 +43,6 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
   const today = useToday()
   const timeAway = useTimeAway()
   const writeWithUndo = useUndoableWrite()
-  const isDesktopClient = useNotificationPermission().permission === 'unavailable'
   const [returnDate, setReturnDate] = useState(
     timeAway.status === 'paused' ? timeAway.until : addCalendarDays(today, INITIAL_DAY_COUNT),
   )
@@ -94,11 +94,6 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
       </ChipRow>
       <DateField
         label="Back on"
-        hint={
-          isDesktopClient
-            ? 'Open Warmlist on your phone once, so that its reminders stop too.'
-            : undefined
-        }
         error={isValid ? undefined : 'Choose a date from tomorrow, up to a year ahead'}
         value={returnDate}
         minimumDate={minimumDate}
@@ -106,6 +101,7 @@ function PauseForm({ isVisible, onClose }: PauseSheetProps) {
         onChange={setReturnDate}
       />
       {isValid && <DueBeforeReturnNotice returnDate={returnDate} />}
+      <PhoneReminderNotice />
       {timeAway.status === 'paused' && (
         <Button label="End the pause now" variant="quiet" onPress={() => resume(timeAway.since)} />
       )}

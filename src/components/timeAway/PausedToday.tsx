@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
 import { TabHeader } from '@/components/shared/layout/TabHeader'
+import { WeekLink } from '@/components/week/WeekLink'
 import { useUndoableWrite } from '@/hooks/data/useUndoableWrite'
 import { useAccount } from '@/hooks/session/useAccount'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
@@ -15,6 +16,7 @@ import { endPause } from '@/services/timeAway/timeAway'
 import { formatLongDate } from '@/utils/time/dates'
 
 import { PauseSheet } from './PauseSheet'
+import { PhoneReminderNotice } from './PhoneReminderNotice'
 
 /** Today during a pause. It names nobody, so that there is nothing to catch up on. */
 export function PausedToday({ since, until }: { since: string; until: string }) {
@@ -42,6 +44,8 @@ export function PausedToday({ since, until }: { since: string; until: string }) 
           <Button label="Change date" variant="quiet" onPress={() => setIsChangingDate(true)} />
         </EmptyState>
       </Card>
+      <PhoneReminderNotice />
+      <WeekLink />
       <PauseSheet isVisible={isChangingDate} onClose={() => setIsChangingDate(false)} />
     </Screen>
   )

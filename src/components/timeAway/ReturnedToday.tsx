@@ -9,6 +9,7 @@ import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 import { useShortlistRefresh } from '@/hooks/today/useShortlist'
 import { buildReturnSummaryQuery } from '@/services/timeAway/readReturnSummary'
 import { NO_PAUSE } from '@/services/timeAway/timeAway'
@@ -23,6 +24,7 @@ export function ReturnedToday({ since }: { since: string }) {
   const timezone = useTimezone()
   const { isDesktop } = useBreakpoint()
   const { mutate: updateUser } = useUpdateUser()
+  const hasCompletedFirstSync = useSyncStatus((status) => status.hasCompletedFirstSync)
   const summary = useLocalQuery(buildReturnSummaryQuery({ since, today, timezone }))
   const dueFollowUps = useLocalQuery(buildDueFollowUpsQuery(today, timezone))
   // The day's list is then ready, in place of the one from before the pause.
@@ -31,7 +33,10 @@ export function ReturnedToday({ since }: { since: string }) {
   function renderSummary() {
     const failedQuery = [summary, dueFollowUps].find(({ isError }) => isError)
     if (failedQuery) return <ErrorState error={failedQuery.error} onRetry={failedQuery.refetch} />
-    if (!summary.data || !dueFollowUps.data) return <SkeletonRows rowCount={4} />
+    // A new device learns of the pause before it has the contacts.
+    if (!hasCompletedFirstSync || !summary.data || !dueFollowUps.data) {
+      return <SkeletonRows rowCount={4} />
+    }
     return <ReturnSummarySections summary={summary.data} dueFollowUps={dueFollowUps.data} />
   }
 

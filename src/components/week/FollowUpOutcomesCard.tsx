@@ -12,6 +12,7 @@ import {
 import { formatFollowUpDates } from '@/services/week/weekLabels'
 import { formatCount } from '@/utils/text'
 
+import { ChartLegend } from './ChartLegend'
 import { ListSheet } from './ListSheet'
 import { PersonRow } from './PersonRow'
 import { ShareChart } from './ShareChart'
@@ -29,9 +30,9 @@ const OUTCOME_COLORS: [FollowUpOutcome, ColorName][] = [
   ['overdue', 'chartWarning'],
 ]
 
-type FollowUpOutcomesCardProps = { outcomes: FollowUpOutcomes; today: string }
+type FollowUpOutcomesCardProps = { outcomes: FollowUpOutcomes; today: string; isWide: boolean }
 
-export function FollowUpOutcomesCard({ outcomes, today }: FollowUpOutcomesCardProps) {
+export function FollowUpOutcomesCard({ outcomes, today, isWide }: FollowUpOutcomesCardProps) {
   const navigation = useNavigation()
   const sheet = useSheetSelection<FollowUpOutcome>()
   const segments = OUTCOME_COLORS.map(([key, color]) => ({
@@ -41,27 +42,46 @@ export function FollowUpOutcomesCard({ outcomes, today }: FollowUpOutcomesCardPr
     count: outcomes[key].length,
   }))
 
-  return (
-    <WeekCard label="Follow-ups" period={`Last ${OUTCOME_DAY_COUNT} days`}>
-      {segments.some(({ count }) => count > 0) ? (
+  function renderContent() {
+    if (outcomes.kept.length > 0) {
+      return (
         <ShareChart
-          shape="bar"
+          // A grid row is as tall as its tallest card, which a bar does not fill.
+          shape={isWide ? 'ring' : 'bar'}
           segments={segments}
           caption="follow-ups kept on time"
           onSelect={sheet.open}
         />
-      ) : (
-        <CardMessage
-          title="Nothing has come due"
-          message="Note what you promise people, and see here what you've kept."
-        >
-          <Button
-            label="Open follow-ups"
-            variant="secondary"
-            onPress={() => navigation.navigate('FollowUps')}
+      )
+    }
+    if (segments.some(({ count }) => count > 0)) {
+      return (
+        <>
+          <CardMessage
+            title="Late still counts"
+            message="People are glad to hear back. The next one you keep on time starts this chart."
           />
-        </CardMessage>
-      )}
+          <ChartLegend segments={segments} onSelect={sheet.open} />
+        </>
+      )
+    }
+    return (
+      <CardMessage
+        title="Nothing has come due"
+        message="Note what you promise people, and see here what you've kept."
+      >
+        <Button
+          label="Open follow-ups"
+          variant="secondary"
+          onPress={() => navigation.navigate('FollowUps')}
+        />
+      </CardMessage>
+    )
+  }
+
+  return (
+    <WeekCard label="Follow-ups" period={`Last ${OUTCOME_DAY_COUNT} days`}>
+      {renderContent()}
       {sheet.selection && (
         <ListSheet
           {...sheet.control}

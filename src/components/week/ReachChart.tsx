@@ -27,11 +27,11 @@ function formatBarCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.round(count / 1000)}k`
 }
 
-/** Every bar's date where there is room, and otherwise the month under its first week. */
+/** The month stands under its first week. Where there is room, each bar also has its day. */
 function formatAxisLabel(startDate: string, isWide: boolean): string {
   const date = parseISO(startDate)
-  if (isWide) return format(date, 'd MMM')
-  return date.getDate() <= DAYS_PER_WEEK ? format(date, 'MMM') : ' '
+  if (date.getDate() <= DAYS_PER_WEEK) return format(date, isWide ? 'd MMM' : 'MMM')
+  return isWide ? format(date, 'd') : ' '
 }
 
 /** One bar for each week. Each is a button that names its week and count. */

@@ -50,12 +50,11 @@ export function ShareChart<Key extends string>(props: ShareChartProps<Key>) {
 const styles = StyleSheet.create({
   figure: {
     flexGrow: 1,
-    justifyContent: 'space-between',
     gap: spacing.lg,
     paddingHorizontal: CARD_INSET,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   caption: { flexShrink: 1, gap: 2 },
 })

@@ -22,7 +22,9 @@ export function WeekCards({ summary, isWide }: { summary: WeekSummary; isWide: b
         cold: (
           <GoingColdCard people={coldPeople} totalCount={cadenceCounts.goingCold} today={today} />
         ),
-        followUps: <FollowUpOutcomesCard outcomes={summary.followUpOutcomes} today={today} />,
+        followUps: (
+          <FollowUpOutcomesCard outcomes={summary.followUpOutcomes} today={today} isWide={isWide} />
+        ),
         ahead: <WeekAheadCard agenda={summary.agenda} context={context} />,
         activity: <ActivityCard activity={summary.activity} context={context} />,
       }}

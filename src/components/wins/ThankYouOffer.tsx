@@ -13,13 +13,13 @@ type ThankYouOfferProps = { contactId: string; contactWins: ContactWins }
 export function ThankYouOffer({ contactId, contactWins }: ThankYouOfferProps) {
   const today = useToday()
   const thankReferrer = useThankReferrer()
-  const { referrer } = contactWins
+  const { referrer, wins } = contactWins
   if (!referrer || !shouldOfferThanks(contactWins, today)) return null
   return (
     <Notice
       icon={HeartHandshake}
       color="success"
-      text={`This win came through ${getFirstName(referrer.name)}.`}
+      text={`${wins.length > 1 ? 'The latest' : 'This'} win came through ${getFirstName(referrer.name)}.`}
       action={
         <Button
           label="Draft a thank-you"

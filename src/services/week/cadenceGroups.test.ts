@@ -17,7 +17,7 @@ it.each<[string, Partial<Contact>, string[]]>([
   ['snoozed until tomorrow', { snoozedUntil: '2027-01-13' }, ['overdue']],
   ['snoozed until today', { snoozedUntil: '2027-01-12' }, ['overdue', 'goingCold']],
   ['never touched and new', { lastTouchAt: null, nextDueAt: '2027-01-19' }, ['untouched']],
-  ['never touched and past due', { lastTouchAt: null }, ['untouched']],
+  ['never touched and past due', { lastTouchAt: null }, ['untouched', 'goingCold']],
   ['in the other tier', { tier: 'other' }, []],
   ['archived', { isArchived: true }, []],
   ['deferred', { isCadenceDeferred: true }, []],

@@ -12,7 +12,7 @@ import { PERSON_COLUMNS } from './personColumns'
 /** Each contact has one status. */
 export type CadenceStatus = 'onCadence' | 'overdue' | 'untouched'
 
-/** `goingCold` is `overdue` without the snoozed contacts. */
+/** `goingCold` is everyone past their due date and not snoozed, as on Today, even if untouched. */
 export type CadenceGroup = CadenceStatus | 'goingCold'
 
 export type CadenceCounts = Record<CadenceGroup, number>
@@ -28,12 +28,12 @@ const KEY_PERSON_COLUMNS = {
 export type KeyPerson = Pick<Contact, keyof typeof KEY_PERSON_COLUMNS>
 
 function buildGroupConditions(today: string): Record<CadenceGroup, SQL | undefined> {
-  const overdue = and(isNotNull(contacts.lastTouchAt), lt(contacts.nextDueAt, today))
+  const isPastDue = lt(contacts.nextDueAt, today)
   return {
     onCadence: and(isNotNull(contacts.lastTouchAt), gte(contacts.nextDueAt, today)),
-    overdue,
+    overdue: and(isNotNull(contacts.lastTouchAt), isPastDue),
     untouched: isNull(contacts.lastTouchAt),
-    goingCold: and(overdue, or(isNull(contacts.snoozedUntil), lte(contacts.snoozedUntil, today))),
+    goingCold: and(isPastDue, or(isNull(contacts.snoozedUntil), lte(contacts.snoozedUntil, today))),
   }
 }
 
