@@ -14,7 +14,8 @@ test('a win and its referrer are logged offline, and show on both timelines @pho
   await app.getField('Amount').fill('1.200,50 €')
   await app.pressButton('Add referrer')
   await app.getField('Who referred them?').fill('anita')
-  await app.pressButton(/Anita Rao/)
+  // The screen behind the dialog also lists her, as a colleague.
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Anita Rao' }).click()
   await app.pressButton('Save win')
   await app.pressButton('Referred by Anita Rao')
   await expect(app.getText('Today · Won €1,200.50 with Maya Chen')).toBeVisible()

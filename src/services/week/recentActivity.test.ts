@@ -39,8 +39,8 @@ it('counts a meeting with several people as one entry of the limit', async () =>
 it("does not give one person's note to the others of an entry", async () => {
   const contacts = buildNamedContacts('Ann', 'Ben')
   const touches = [
-    buildTouch({ contactId: 'Ann', at: TEST_TIME, note: 'Introduced to Ben' }),
-    buildTouch({ contactId: 'Ben', at: TEST_TIME, note: 'Introduced to Ann' }),
+    buildTouch({ contactId: 'Ann', at: TEST_TIME, note: 'Wants a quote' }),
+    buildTouch({ contactId: 'Ben', at: TEST_TIME, note: 'Moving to Leeds' }),
   ]
 
   expect(await readActivity({ contacts, touches })).toMatchObject([{ text: null }])

@@ -35,7 +35,7 @@ async function readTouches(database: Queries, limit: number): Promise<UndatedAct
       id: sql<string>`min(${touches.id})`,
       at: touches.at,
       channel: touches.channel,
-      // A note that differs between the people, as an introduction's does, is not the entry's.
+      // A note that differs between the people is not the entry's.
       text: sql<
         string | null
       >`CASE WHEN count(DISTINCT ${touches.note}) = 1 THEN max(${touches.note}) END`,
