@@ -133,6 +133,11 @@ def export_csv_record(account):
     [
         ("Ann van der Berg, PhD", "N:van der Berg;Ann;;;PhD"),
         ("Ann Lee, CFA®", "N:Lee;Ann;;;CFA"),
+        ("Ann Lee, Realtor", "N:Lee;Ann;;;"),
+        ("Michael Lee, Sommelier", "N:Lee;Michael;;;"),
+        ("Priya Shah, Senior Mortgage Advisor, CFA", "N:Shah;Priya;;;CFA"),
+        ("García López, Pilar", "N:García López;Pilar;;;"),
+        ("Dr. Lee, Ann", "N:Lee;Ann;;Dr.;"),
         ("Ann Lee | We are hiring", "N:Lee;Ann;;;"),
         ("Robert King Jr.", "N:King;Robert;;;Jr."),
         ("Dr. Mary Jo Smith", "N:Smith;Mary;Jo;Dr.;"),
