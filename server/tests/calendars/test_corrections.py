@@ -278,3 +278,35 @@ def test_old_file_does_not_restore_a_cancelled_meeting(account):
     import_ics(account, build_vevent())
 
     assert list_touch_times(account) == []
+
+
+def test_old_file_does_not_add_a_meeting_that_moved_on_the_phone(account):
+    import_events(account, build_phone_event("2027-01-06T15:00Z"))
+
+    import_ics(account, build_vevent(start="20270105T150000Z"))
+
+    assert list_touch_times(account) == ["2027-01-06T15:00"]
+
+
+def test_file_adds_an_occurrence_beside_the_one_that_the_phone_has(account):
+    import_events(account, build_phone_event("2027-01-06T15:00Z"))
+
+    import_ics(account, build_vevent("RRULE:FREQ=DAILY;COUNT=2"))
+
+    assert list_touch_times(account) == ["2027-01-05T15:00", "2027-01-06T15:00"]
+
+
+def test_file_adds_a_meeting_with_another_title_beside_the_phones(account):
+    import_events(account, build_phone_event("2027-01-06T15:00Z"))
+
+    import_ics(account, build_vevent("SUMMARY:Lunch"))
+
+    assert list_touch_times(account) == ["2027-01-05T15:00", "2027-01-06T15:00"]
+
+
+def test_file_adds_a_meeting_from_before_the_phones_history(account):
+    import_events(account, build_phone_event("2027-01-06T15:00Z"))
+
+    import_ics(account, build_vevent(start="20261220T150000Z"))
+
+    assert list_touch_times(account) == ["2026-12-20T15:00", "2027-01-06T15:00"]

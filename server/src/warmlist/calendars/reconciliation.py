@@ -12,6 +12,7 @@ from sqlmodel import col
 from warmlist.calendars.attendance import Attendance, hash_value
 from warmlist.calendars.events import CalendarEvent, CalendarSnapshot, TimeRange
 from warmlist.calendars.feeds import FILE_FEED_KEY, list_feeds
+from warmlist.calendars.moved_events import MovedEventIndex
 from warmlist.calendars.strangers import choose_suggested_emails
 from warmlist.core.text import fold_text
 from warmlist.meetings.models import Meeting
@@ -46,6 +47,8 @@ def plan_reconciliation(
     suggested_emails = choose_suggested_emails(write, attendances)
     reconciler = _Reconciler(write, feed_key, import_id, suggested_emails)
     reconciler.compare_sequences(snapshot.events)
+    if feed_key == FILE_FEED_KEY:
+        attendances = reconciler.exclude_moved_events(attendances)
     attended_meetings = reconciler.apply_attendances(attendances)
     reconciler.cancel_other_meetings(snapshot)
     changed_meetings = sorted(reconciler.list_changed_meetings(), key=attrgetter("starts_at"))
@@ -89,6 +92,18 @@ class _Reconciler:
                 self._protected_ids.discard(meeting.id)
             elif meeting is not None and event.sequence < meeting.sequence and is_file:
                 self._protected_ids.add(meeting.id)
+
+    def exclude_moved_events(self, attendances: list[Attendance]) -> list[Attendance]:
+        """Leave out a file's events that would add a phone's meeting again at another time."""
+        phone_feed_keys = {feed.key for feed in list_feeds(self._write) if not feed.is_account}
+        index = MovedEventIndex(self._meetings, phone_feed_keys, attendances, self._write.now)
+        return [
+            item
+            for item in attendances
+            if not index.has_moved(item)
+            or self._build_event_key(item.event) in self._meetings_by_key
+            or self._find_equal_meeting(item, None)
+        ]
 
     def apply_attendances(
         self, attendances: list[Attendance]
