@@ -104,6 +104,42 @@ def test_introduction_describes_the_second_contact():
     assert "Sam Lee (CFO at Globex)" in generate_body(purpose="introduction", other_contact=SAM)
 
 
+def test_message_to_both_gives_each_role_once():
+    draft = generate_draft(purpose="introduction", introduction_step="connect", other_contact=SAM)
+
+    assert "Maya Okafor is Director at Northwind. Sam Lee is CFO at Globex." in draft.body
+    assert f"{draft.subject} {draft.body}".count("Sam Lee") == 1
+
+
+def test_message_to_two_people_with_one_first_name_greets_them_in_full():
+    body = generate_body(
+        purpose="introduction",
+        introduction_step="connect",
+        contact={"name": "Sam Ortiz"},
+        other_contact=SAM,
+    )
+
+    assert body.startswith("Hi Sam Ortiz and Sam Lee,")
+
+
+def test_visit_names_no_town_after_a_move():
+    contact = {"name": "Ann Lee", "location": "Austin, TX"}
+
+    body = generate_body(purpose="visit", contact=contact, notes=[build_note("Moved to Tulsa")])
+
+    assert "your area" in body
+
+
+def test_referral_request_does_not_lead_with_personal_news():
+    assert list_used_labels(purpose="referral", notes=[build_note("Just had a baby")]) == []
+
+
+def test_placeholder_employer_is_not_congratulated():
+    body = generate_body(signal={"kind": "new_company", "company": "Open to Work"})
+
+    assert re.findall("congrat|Open to Work", body, re.I) == []
+
+
 def test_message_to_both_offers_only_the_follow_up_that_it_completes():
     content = select_content(
         purpose="introduction",
@@ -134,7 +170,8 @@ def test_note_since_the_last_touch_means_no_long_silence():
     ("title", "expected_words"),
     [
         ("Director | Helping teams grow", "your promotion to Director"),
-        ("VP OF SALES", "your promotion to VP of Sales"),
+        ("CFO", "your promotion to CFO"),
+        ("VP OF SALES", "your promotion"),
         ("Senior I help coaches 10x their leads", "your promotion"),
         ("Chief dream maker for you", "your promotion"),
     ],

@@ -41,6 +41,21 @@ def list_phrases(text, due_in_days=None, owner="user", **fields):
         ("Come back to fix the dripping tap", "fix the dripping tap"),
         ("She wants the brochure", "send you the brochure"),
         ("Descale her boiler", "descale your boiler"),
+        ("NDA + SOW", "send you the NDA and SOW"),
+        ("send the nda", "send you the NDA"),
+        ("Send competitor analysis", "send you the competitor analysis"),
+        ("Prepare cash flow forecast", "prepare the cash flow forecast"),
+        ("Send birthday party quote", "send you the birthday party quote"),
+        ("Send the signed monthly report", "send you the signed monthly report"),
+        ("Send the dumbed-down version of the roadmap", "send you the roadmap"),
+        ("Research mortgage rates for her", "get back to you on the mortgage rates"),
+        ("Let her know the part has arrived", "get back to you"),
+        ("Sow the lawn", "sow the lawn"),
+        ("Send the early bird pricing", "send you the early bird pricing"),
+        ("Do her tax return", "do your tax return"),
+        ("Raise the invoice", "send you the invoice"),
+        ("Remove the scaffolding", "remove the scaffolding"),
+        ("Double-check figures", "check the figures"),
     ],
 )
 def test_what_the_user_owes_is_promised_in_its_own_words(text, expected_action):
@@ -56,6 +71,11 @@ def test_what_the_user_owes_is_promised_in_its_own_words(text, expected_action):
         "He's a tightwad, send the quote",
         "Send her the bog-standard quote",
         "Send a higher quote",
+        "Send the ghastly quote",
+        "Send the preposterous quote",
+        "Send the half-baked quote",
+        "Send the bloated, shameless quote",
+        "Send the quote and beat the competitor",
         "Send the quote with inflated day rate",
         "Send the quote to keep her happy",
         "Send the quote before she forgets again",
@@ -78,6 +98,9 @@ def test_private_judgement_is_left_out(text):
         ("Chase unpaid invoice", "status", "thing", "the invoice"),
         ("f/u re proposal", "status", "thing", "the proposal"),
         ("Ask about her trip to Japan", "inquiry", "thing", "your trip to Japan"),
+        ("Check in after her board meeting", "inquiry", "thing", "your board meeting"),
+        ("Check she got the deck", "question", "question", "whether you got the deck"),
+        ("Drinks when back from leave", "meeting", "meeting", "drinks"),
         ("Ask if she needs help", "question", "question", "whether you need help"),
         ("Ask her for a headshot", "request", "action", "send me a headshot"),
         ("Invite her to our client dinner", "invitation", "thing", "our client dinner"),
@@ -128,6 +151,8 @@ def test_users_own_business_is_left_out(text):
     ("text", "slot", "expected_value"),
     [
         ("Signed contract", "thing", "the signed contract"),
+        ("Feedback on the draft report", "thing", "your feedback on the draft report"),
+        ("Overdue invoice 1042", "thing", "invoice 1042"),
         ("Waiting on deposit (always late)", "thing", "the deposit"),
         ("Hear back from her about the proposal", "thing", "the proposal"),
         ("Waiting for Tom to send the deck", "thing", "the deck"),
@@ -159,8 +184,8 @@ def test_promise_names_its_date(due_in_days, expected_key, expected_deadline):
     assert (phrase.key, phrase.slots["when"]) == (expected_key, expected_deadline)
 
 
-@pytest.mark.parametrize("purpose", DraftPurpose)
-def test_everything_owed_is_named_for_any_purpose(purpose):
+@pytest.mark.parametrize("purpose", sorted(set(DraftPurpose) - {DraftPurpose.SYMPATHY}))
+def test_everything_owed_is_named_for_any_purpose_but_sympathy(purpose):
     follow_ups = [build_follow_up("Send the deck", -2), build_follow_up("Order the valve", -1)]
 
     body = generate_body(purpose=purpose, channel="sms", follow_ups=follow_ups, other_contact=SAM)
@@ -192,6 +217,31 @@ def test_nothing_is_chased_in_a_birthday_message():
 
 def test_nothing_is_chased_after_a_bereavement():
     assert list_phrases("Chase the invoice", notes=[build_note("Her father died")]) == []
+
+
+def test_nothing_is_chased_beside_a_promise_after_a_bereavement():
+    follow_ups = [build_follow_up("Send the deck"), build_follow_up("Chase the invoice")]
+
+    labels = list_used_labels(follow_ups=follow_ups, notes=[build_note("Her father died")])
+
+    assert labels == ["Send the deck"]
+
+
+def test_follow_up_is_offered_but_off_in_a_sympathy_message():
+    content = select_content(purpose="sympathy", follow_ups=[build_follow_up("Send the invoice")])
+
+    assert (content.facts[0].label, content.facts[0].is_used) == ("Send the invoice", False)
+
+
+@pytest.mark.parametrize("purpose", ["thanks", "referral", "visit"])
+def test_nothing_is_chased_beside_thanks_or_a_request(purpose):
+    assert list_phrases("Invoice 1042", -3, "contact", purpose=purpose) == []
+
+
+def test_event_is_over_once_the_reminder_is_due():
+    (phrase,) = list_phrases("Check in after her board meeting", 0)
+
+    assert (phrase.key, phrase.slots["question"]) == ("question", "how your board meeting went")
 
 
 def test_good_luck_is_not_wished_after_its_due_date():

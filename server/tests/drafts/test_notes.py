@@ -21,6 +21,7 @@ def list_offered_labels(*notes):
         ("Training for her first marathon", "the marathon training"),
         ("Great chat, she's really into pottery", "pottery"),
         ("Seems unhappy with his boss. Loves fly fishing.", "fly fishing"),
+        ("Training for the Lisbon half marathon", "your training"),
         ("Avid cyclist", "cycling"),
         ("Plays golf every Saturday", "golf"),
         ("Learning Spanish", "your Spanish"),
@@ -78,6 +79,7 @@ def test_request_for_secrecy_covers_the_other_notes_of_that_day():
         [build_note("Getting married in June"), build_note("He got cold feet")],
         [build_note("Bought a house. Gazumped.")],
         [build_note("Bought a house." + " " * 1000 + "Gazumped.")],
+        [build_note("Loves golf. Can barely walk now")],
         [build_note("Loves skiing", 200), build_note("Tore her knee")],
     ],
 )

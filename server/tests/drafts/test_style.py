@@ -19,6 +19,7 @@ from tests.drafts.samples import (
         (FORMAL_SAMPLE, "Dear Maya,\n\n"),
         (TERSE_SAMPLE, "hey maya - "),
         ("Hiya Tom! Lovely to see you.", "Hiya Maya!\n\n"),
+        ("HEY BOB, CALL ME WHEN YOU CAN", "Hey Maya,\n\n"),
         ("Sam,\n\nGot it. Will do.", "Maya,\n\n"),
         ("Hello [Name], good to meet you.", "Hello Maya,\n\n"),
         ("Good evening Ms. Lee,\nThe report is ready.", "Good morning Maya,\n\n"),
@@ -61,6 +62,20 @@ def test_casual_sample_gives_its_exclamation_and_emoji():
     body = generate_body(tone_sample=CASUAL_SAMPLE, signal={"kind": "birthday"})
 
     assert (body.count("!"), body.count("😊")) == (1, 1)
+
+
+def test_friendly_emoji_is_in_one_draft_of_five():
+    drafts = ()
+    for _ in range(10):
+        drafts = (generate_draft(drafts, tone_sample=CASUAL_SAMPLE, purpose="thanks"), *drafts)
+
+    assert sum("😊" in draft.body for draft in drafts) == 2
+
+
+def test_emoticon_replaces_the_exclamation_mark():
+    body = generate_body(tone_sample="Hey Sam! Great to see you! :)", purpose="thanks")
+
+    assert re.search(r"\w :\)", body)
 
 
 def test_emoji_that_may_not_suit_is_replaced():

@@ -22,7 +22,7 @@ export const SKIPPED_TITLES = toWordSet(`
   reverend senator sergeant sgt sir sister sr sra`)
 
 const NOT_A_PERSON =
-  /\d|\b(?:inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin)\b|^the\b|^\S+['’]s\s|\s(?:guy|lady|bloke|people)$/i
+  /\d|\b(?:inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin|bakery|cafe|desk|garage|hotel|realty|restaurant|roofing|salon|do not|dog walker)\b|^\S+\s(?:of|cleaner|instructor|lead|sitter|teacher)\s|^ex\s|^the\b|^\S+['’]s\s|\s(?:guy|lady|bloke|people)$/i
 const ANNOTATION = /\s[-–—|]\s.*|\(.*?\)|".*?"|[^\p{L}\p{M}\p{N}\s,.'’&-]|\uFE0F/gu
 const COUPLE = /^(\p{L}+)(?: \p{L}+)? (?:&|and) (\p{L}+)(?: \p{L}+)?$/u
 const TITLE = /^(?:dr|prof|professor|mr|mrs|ms|miss|mx)\.?$/i

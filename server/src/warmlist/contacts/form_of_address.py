@@ -15,7 +15,10 @@ from warmlist.contacts.name_vocabulary import (
 
 _NOT_A_PERSON = re.compile(
     r"[@\d]|\b(inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales"
-    r"|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin)\b"
+    r"|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin"
+    r"|bakery|cafe|desk|garage|hotel|realty|restaurant|roofing|salon|do not|dog walker)\b"
+    # The name may come before or after the description: "Mum of Ella", "Piano teacher Anna".
+    r"|^\S+\s(of|cleaner|instructor|lead|sitter|teacher)\s|^ex\s"
     r"|^the\b|^\S+['\u2019]s\s|\s(guy|lady|bloke|people)$",
     re.I,
 )

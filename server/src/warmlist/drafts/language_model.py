@@ -11,6 +11,7 @@ from pydantic import BaseModel, Field
 
 from warmlist.core.schemas import WITHOUT_NUL, ShortText
 from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
+from warmlist.drafts.assistant.profile import format_employer, format_name, format_title
 from warmlist.drafts.generator import (
     DraftChannel,
     DraftGenerationError,
@@ -85,13 +86,21 @@ class LanguageModelDraftGenerator:
         return BuiltInDraftGenerator().write_opener(event, today, voice_sample, seed)
 
     def _request_completion(self, request: DraftRequest) -> str:
-        response = httpx.post(
+        response = self._post_request(request, response_format={"type": "json_object"})
+        # LM Studio refuses `json_object`. SYSTEM_PROMPT asks for JSON too.
+        if response.status_code == httpx.codes.BAD_REQUEST:
+            response = self._post_request(request)
+        response.raise_for_status()
+        return _Completion.model_validate_json(response.content).choices[0].message.content
+
+    def _post_request(self, request: DraftRequest, **options: object) -> httpx.Response:
+        return httpx.post(
             f"{self.base_url.rstrip('/').removesuffix('/v1')}/v1/chat/completions",
             headers={"Authorization": f"Bearer {self.api_key}"} if self.api_key else {},
             json={
                 **({"model": self.model} if self.model else {}),
                 "max_tokens": MAX_TOKEN_COUNT,
-                "response_format": {"type": "json_object"},
+                **options,
                 "messages": [
                     {"role": "system", "content": SYSTEM_PROMPT},
                     {"role": "user", "content": _serialize_request(request)},
@@ -99,8 +108,6 @@ class LanguageModelDraftGenerator:
             },
             timeout=TIMEOUT_SECONDS,
         )
-        response.raise_for_status()
-        return _Completion.model_validate_json(response.content).choices[0].message.content
 
 
 def _parse_reply(completion: str) -> _Reply:
@@ -138,5 +145,6 @@ def _serialize_request(request: DraftRequest) -> str:
 def _serialize_person(person: Person | None, *, has_role: bool) -> dict[str, str | None] | None:
     if person is None:
         return None
-    role = {"title": person.title, "company": person.company} if has_role else {}
-    return {"name": person.name, **role}
+    # The stored fields can hold a private label, as in "Dave (slow payer)", or a slogan.
+    role = {"title": format_title(person.title), "company": format_employer(person)}
+    return {"name": format_name(person), **(role if has_role else {})}

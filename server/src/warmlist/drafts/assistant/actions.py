@@ -11,7 +11,7 @@ from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, THI
 @dataclass(frozen=True)
 class Action:
     kind: str
-    """`send`, `reply`, `task`, `check_in`, `awaited`, or else the key of a phrase set."""
+    """`send`, `reply`, `task`, `check_in`, `awaited`, `event`, or else the key of a phrase set."""
     thing: str = ""
     """A noun phrase."""
     wording: str = ""
@@ -40,10 +40,13 @@ _RULES = {
     "ask_for": rf"(?:ask(?: {_THEM})? for|request|get(?= (?:his|her|their) \w+$|.* from {_THEM}$"
     r"| (?:his|her|their) (?:feedback|thoughts|input))) (?P<rest>.+?)(?: from \w+)?",
     "question": rf"(?:{_CHECK_IN}{_TO_THEM} (?:to|and) )?(?:ask|check|see){_TO_THEM} "
-    r"(?P<rest>(?:if|whether|how|when|what|which|where) .+)",
+    r"(?:that )?(?P<rest>(?:if|whether|how|when|what|which|where|s?he|they) .+)",
+    "event": rf"(?:{_CHECK_IN}|call|ring){_TO_THEM} after "
+    rf"(?P<rest>(?:{DETERMINER} )?(?:\w+ ){{0,2}}{vocabulary.EVENT.pattern})",
     "reminder": rf"remind(?: {_THEM})? (?:about|of) (?P<rest>.+)",
     "inquiry": rf"ask(?: {_THEM})? (?:about|after) (?P<rest>.+)",
-    "reply": r"(?:(?:get|come) back|reply|respond|answer|update|let \w+ know|tell(?= \w+ about))"
+    "reply": r"(?:(?:get|come) back|reply|respond|answer|update|tell(?= \w+ about)"
+    r"|let \w+ know(?: (?!about |on ).*)?)"
     rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)| (?:if|when|whether|what|how|s?he|that) .*)?",
     "call": r"(?:call|ring|phone|talk|speak|catch up|(?:give|owe) \w+ a (?:call|ring))"
     rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)|{_REMARK})?",
@@ -58,14 +61,16 @@ _RULES = {
     "meeting": r"(?:(?:book|schedule|set up|arrange|organi[sz]e|grab|plan|have|get|meet)(?: in)?"
     rf"{_TO_THEM}(?: for)? |take \w+ (?:out )?(?:to|for) )?"
     rf"(?P<rest>(?:(?:an?|the) )?(?:(?!{ACTION} )[\w-]+ ){{0,2}}?{vocabulary.MEETING.pattern}"
-    rf"(?: call| meeting| session)?(?:(?:{_ABOUT}| with| of| at) .+)?)",
+    rf"(?: call| meeting| session)?(?:(?:{_ABOUT}| with| of| at) .+)?)"
+    r"(?: (?:when|once|after|before) .+)?",
 }
 _COMPILED_RULES = {kind: re.compile(pattern, re.I) for kind, pattern in _RULES.items()}
+_RESEARCH_FAVOR = re.compile(rf"(?:research|look up|find out about) (?P<rest>.+) for {_THEM}", re.I)
 _PREAMBLE = re.compile(
     r"^(?:(?:to ?do|reminder|urgent|action|for him|note):? |please |(?:i |we )?(?:still )?"
     r"(?:need to|have to|got to|must|should|will|promised(?: \w+)? to|said i would|remember to"
-    r"|(?:come|go|pop) (?:back|round|over) (?:to|and)|do(?= an? | the )"
-    r"|don't forget to|make sure to) |(?:i|we) (?=owe|promised)|still "
+    r"|(?:come|go|pop) (?:back|round|over) (?:to|and)|do(?= an? | the )|raise(?= \w* ?invoice)"
+    r"|don't forget to|make sure to|double(?= check)) |(?:i|we) (?=owe|promised)|still "
     rf"|(?:s?he )?(?:wants|needs|asked for) (?=(?:\w+ ){{0,2}}{vocabulary.DELIVERABLE.pattern}))+",
     re.I,
 )
@@ -126,14 +131,23 @@ def parse_awaited_action(text: str, contact_name: str) -> Action | None:
         # Any other verb may be a complaint, as in "stop dithering" or "get her act together".
         is_favor = re.match(rf"(?!get (?!me ))(?:{ACTION}|choose|select|accept)\b", rest)
         wording = _word_instruction(rest, "me") if is_favor else ""
-        return Action("awaited", wording=wording) if wording else Action("check_in")
-    thing = build_noun_phrase(rest)
+        return Action("request", wording=wording) if wording else Action("check_in")
+    thing = _word_expected_thing(rest)
     is_person = own_words.is_name(thing) or vocabulary.PERSON.fullmatch(thing.rpartition(" ")[2])
     is_usable = thing and not is_person and not vocabulary.SENSITIVE.search(thing)
     return Action("awaited", thing) if is_usable else Action("check_in")
 
 
+def _word_expected_thing(text: str) -> str:
+    thing = re.sub(
+        r"^(?:the|an) (?:news|update|word) on ", "your update on ", build_noun_phrase(text)
+    )
+    return re.sub(r"^the (?=feedback|thoughts|input|decision|comments)", "your ", thing)
+
+
 def _parse_clause(clause: str) -> Action | None:
+    if favor := _RESEARCH_FAVOR.fullmatch(clause):
+        return _build_action("reply", favor["rest"], clause)
     if vocabulary.INTERNAL_VERB.match(clause):
         return None
     for kind, rule in _COMPILED_RULES.items():
@@ -177,16 +191,17 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
         case "reply" | "review":
             return Action("reply", thing)
         case "ask_for" if thing:
-            return _build_request(thing)
+            return _build_request(_word_expected_thing(rest))
     return Action("status" if kind == "check_in" else kind, thing) if thing else Action("check_in")
 
 
 def _build_question(clause: str) -> Action:
     question = re.split(r",| (?:but|because|so|before|and|or) ", clause)[0]
+    question = re.sub(r"^if |^(?=s?he |they )", "whether ", question)
     is_private = vocabulary.JUDGEMENT.search(question) or vocabulary.SENSITIVE.search(question)
     if is_private or re.search(r"\b(?:it|I|we|much|budget|pay|paid)\b", question):
         return Action("check_in")
-    wording = re.sub(r"^if\b", "whether", own_words.convert_to_second_person(question))
+    wording = own_words.convert_to_second_person(question)
     return Action("question", wording=re.sub(r"^how (?=[a-z]+ went)", "how the ", wording))
 
 
@@ -195,13 +210,14 @@ def _build_request(thing: str) -> Action | None:
         return Action("referral")
     if praise := re.search(r"\b(?:Google )?(?:review|testimonial|recommendation)\b", thing, re.I):
         return Action("request", wording=f"write me a short {praise[0]}")
-    thing = re.sub(r"^the (?=feedback|thoughts|input)", "your ", thing)
     is_bargaining = re.search(r"\b(?:better|more|lower|discount|raise)\b", thing)
     return None if is_bargaining else Action("request", wording=f"send me {thing}")
 
 
 def _build_delivery(thing: str, clause: str) -> Action | None:
-    if not thing or vocabulary.GESTURE.search(thing) or re.fullmatch(r"\w+ (?:card|note)", thing):
+    is_work = re.search(r" (?:quote|invoice|estimate|proposal|menu|album|photos|gallery)\b", thing)
+    is_gesture = vocabulary.GESTURE.search(thing) and not is_work
+    if not thing or is_gesture or re.fullmatch(r"\w+ (?:card|note)", thing):
         return None
     if re.fullmatch(r"an? (?:quick )?(?:e-?mail|text|message|line)", thing):
         return Action("check_in")

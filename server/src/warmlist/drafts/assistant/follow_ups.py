@@ -28,13 +28,15 @@ def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fa
     if "good_luck" in keys and days_left is not None and days_left < 0:
         is_current = False
     safe_words = "; ".join(f"{item.kind}: {item.wording or item.thing}" for item in actions)
+    is_safe = not vocabulary.PRIVATE.search(follow_up.text)
+    is_due = bool(keys) and (is_current or not keys.isdisjoint(COMMITMENT_KEYS))
     return Fact(
         id=str(follow_up.id),
         kind=FactKind.AWAITED if follow_up.owner == "contact" else FactKind.OWED,
         label=follow_up.text,
-        text=safe_words if vocabulary.PRIVATE.search(follow_up.text) else follow_up.text,
+        text=safe_words or (follow_up.text if is_safe else ""),
         phrases=phrases,
-        is_used=follow_up.is_requested or is_current or not keys.isdisjoint(COMMITMENT_KEYS),
+        is_used=follow_up.is_requested or is_due,
         day=follow_up.due_date,
         is_promise=not keys.isdisjoint(_PROMISE_KEYS),
     )
@@ -57,9 +59,15 @@ def _word_action(
     if action.kind == "awaited":
         # The contact is not chased before their date, nor just after a conversation.
         is_early = records.has_recent_conversation if days_left is None else days_left >= 0
-        if is_early and not follow_up.is_requested:
-            return Phrase("awaited_thing" if thing else "awaited_action", slots)
-        return Phrase("status" if thing else "late_action", slots)
+        return Phrase(
+            "awaited_thing" if is_early and not follow_up.is_requested else "status", slots
+        )
+    if action.kind == "event":
+        # Only a due date that has come shows that the event is over.
+        is_over = days_left is not None and days_left <= 0
+        return Phrase(
+            "question" if is_over else "inquiry", {**slots, "question": f"how {thing} went"}
+        )
     if action.kind == "meeting":
         # The date of "book a viewing" is when to book it, and the date of a call is when to call.
         is_call = thing.startswith(("a call", "a quick call"))

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 from warmlist.contacts.form_of_address import get_form_of_address
 from warmlist.contacts.names import NameRelation, compare_names
+from warmlist.drafts.assistant.profile import format_name
 from warmlist.drafts.assistant.salutations import DASHES
 from warmlist.drafts.assistant.style import Style
 from warmlist.drafts.generator import DraftChannel, DraftRequest, IntroductionStep, Person
@@ -30,7 +31,9 @@ def _format_greeting(style: Style, request: DraftRequest) -> str:
     if content.other_contact and content.introduction_step is IntroductionStep.CONNECT:
         people.append(content.other_contact)
     names = [_get_name(person, is_formal=style.is_formal) for person in people]
-    name = " and ".join(filter(None, names)) if all(names) else None
+    if len(people) > 1 and (len(set(names)) == 1 or None in names):
+        names = [format_name(person) for person in people]
+    name = " and ".join(filter(None, names)) or None
     word = adjust_time_of_day(style.greeting.word, request.local_time.hour)
     is_letter_only = word.lower() == "dear" and content.channel in CHAT_CHANNELS
     needs_name = word.lower() in ("", "dear")

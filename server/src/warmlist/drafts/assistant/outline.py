@@ -34,8 +34,7 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
             business = [phrase for phrase in business if phrase.key != "referral"]
             paragraphs = [lead, business, [Phrase("referral"), Phrase("no_pressure")]]
         case DraftPurpose.SYMPATHY:
-            closing = Phrase("support" if content.is_subdued else "open_door")
-            paragraphs = [[Phrase("sympathy"), closing], [*opening, *topics], business]
+            paragraphs = [[Phrase("sympathy"), Phrase("open_door")], [*opening, *topics], business]
         case _ if content.introduction_step is IntroductionStep.CONNECT:
             paragraphs = [[build_purpose_phrase(content)], [Phrase("hand_over")]]
         case _:
@@ -49,14 +48,10 @@ def build_purpose_phrase(content: DraftContent) -> Phrase:
         return next(iter(located_phrases), Phrase("visit", {"place": "your area"}))
     if content.introduction_step is None or content.other_contact is None:
         return Phrase(content.purpose)
-    people = (content.contact, content.other_contact)
-    slots = {
-        "contact": profile.describe_person(content.contact),
-        "other": profile.describe_person(content.other_contact),
-        "names": " and ".join(map(profile.format_name, people)),
-    }
-    is_ask = content.introduction_step is IntroductionStep.ASK
-    return Phrase("introduction" if is_ask else "connect", slots)
+    if content.introduction_step is IntroductionStep.ASK:
+        return Phrase("introduction", {"other": profile.describe_person(content.other_contact)})
+    roles = map(profile.build_role_sentence, (content.contact, content.other_contact))
+    return Phrase("connect", {"roles": "".join(f" {role}" for role in roles if role)})
 
 
 def find_fixed_subject(content: DraftContent) -> str | None:
@@ -87,14 +82,14 @@ def _outline_catch_up(
     if content.is_subdued:
         return [[*(opening or [Phrase("quiet_hello")]), *topics], business or [Phrase("open_door")]]
     if key in _BIRTHDAY_KEYS:
-        return [[*opening, Phrase("year_ahead")], topics, business]
+        return [opening, topics, business]
     if key in _NEW_JOB_KEYS and not (is_brief and (topics or business)):
         topics = [Phrase("settling_in"), *topics]
     elif not (topics or business or key in ("recent_conversation", "retirement")):
         topics = [Phrase("general_question")]
     closing = [Phrase("offer" if content.has_recent_touch else "catch_up")]
     has_news = any(phrase.key == "congratulations" for phrase in topics)
-    greeting = opening or ([] if has_news or (is_brief and topics) else [Phrase("hello")])
+    greeting = opening or ([] if has_news or (is_brief and topics) else [Phrase("well_wishes")])
     has_enough = is_brief and opening and topics
     return [[*greeting, *topics], business or ([] if has_enough else closing)]
 
@@ -113,7 +108,7 @@ def _outline_thanks(
     appreciation = [] if has_conversation else [Phrase("appreciation")]
     remainder = [phrase for phrase in others if phrase.key != "thanks_for"]
     first_paragraph = [*opening, *(thanks or [Phrase("thanks")]), *appreciation]
-    return [first_paragraph, remainder or [Phrase("offer")]]
+    return [first_paragraph, remainder or ([] if reason else [Phrase("offer")])]
 
 
 def _list_phrases(content: DraftContent, *kinds: FactKind) -> list[Phrase]:

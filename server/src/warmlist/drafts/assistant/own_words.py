@@ -54,19 +54,23 @@ _ASIDE = re.compile(
     re.I,
 )
 _LINK = re.compile(r"(?=,? (?:and|with|for|about|on|of|to|from|in|at|plus) |[,:] )", re.I)
-_REMARK_PATTERNS = (
-    vocabulary.JUDGEMENT,
-    vocabulary.JUDGEMENT_MODIFIER,
-    # A description of the contact's things may be an opinion that no word list has.
-    re.compile(
-        r"^:|\b(?:her|his|their) (?:old|(?!family|property|company)\w+(?:ed|y|ous|ful|less)) "
-    ),
+# A listed judgement, or a modifier that has the form of an adjective: "ghastly", "rip-off".
+_OPINION_MODIFIER = re.compile(
+    rf"{vocabulary.JUDGEMENT_MODIFIER.pattern},? |(?<![\w'-])"
+    rf"(?!{vocabulary.NEUTRAL_MODIFIER.pattern}|{vocabulary.WORK_SUBJECT.pattern})"
+    rf"(?!(?:pre|re|e)-|(?:\w+-)?{ACTION} )"
+    r"(?-i:[a-z]{2,}(?:ous|ful|less|[a-df-z]ed|(?:[bdgklmpsz]|tt|ff|[cst]h)y)|[a-z]+(?:-[a-z]+)+)"
+    rf",? (?=\w)(?!{FUNCTION_WORD}|{DETERMINER} )",
+    re.I,
+)
+_REMARK = re.compile(
+    rf"^:|\b(?:her|his|their) old |{vocabulary.JUDGEMENT.pattern}|{_OPINION_MODIFIER.pattern}", re.I
 )
 _NEEDS_NO_ARTICLE = re.compile(
-    rf"(?:{DETERMINER}|\d+|one|two|three|four|five|six|ten|more|several|\w+'s"
+    rf"(?:{DETERMINER}|(?!20\d\d)\d+|one|two|three|four|five|six|ten|more|several|\w+'s"
     rf"|\w+ing {DETERMINER})\s"
     r"|(?:pricing|timing|availability|next steps|payment|progress|everything|things|legal)$"
-    r"|https?:|www\.|v\d|(?:mrs?|ms|dr) ",
+    r"|(?:invoice|order|PO) #?\d+$|https?:|www\.|v\d|(?:mrs?|ms|dr) ",
     re.I,
 )
 _COMMON_WORD = rf"{ACTION}|{DETERMINER}|new|\w+ed"
@@ -85,7 +89,9 @@ _PRONOUN_RULES = (
 
 def split_sentences(text: str, contact_name: str) -> list[str]:
     """Spell out shorthand, and replace the contact's name with a pronoun."""
-    text = text.lower() if text.isupper() and " " in text else text
+    is_all_caps = text.isupper() and re.search(rf"[a-z]{{5}}|^{ACTION} ", text.lower())
+    text = text.lower() if is_all_caps else text
+    text = vocabulary.ACRONYM.sub(lambda match: match[0].upper().replace("CVS", "CVs"), text)
     lines = text[:MAX_TEXT_LENGTH].replace("\u2019", "'").splitlines()
     # The region affects only numeric dates, which no draft repeats.
     plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
@@ -120,22 +126,26 @@ def trim_phrase(text: str) -> str:
     """Return the start of `text`, up to its first aside or judgement. It may be empty."""
     plain = remove_time_expressions(_ASIDE.sub("", remove_time_expressions(text)))
     head, *tails = _LINK.split(_remove_comma_remark(plain))
-    kept = re.sub(rf"{vocabulary.JUDGEMENT_MODIFIER.pattern},? ", "", head, flags=re.I)
+    kept = _OPINION_MODIFIER.sub("", head)
     if vocabulary.JUDGEMENT.search(kept) or len(kept.split()) > MAX_WORD_COUNT:
         return ""
     if kept != head:
         kept = re.sub(r"\ban? ", "the ", kept, count=1)
     for tail in tails:
-        is_remark = any(pattern.search(tail) for pattern in _REMARK_PATTERNS)
-        if is_remark or len((kept + tail).split()) > MAX_WORD_COUNT:
+        if _REMARK.search(tail) or len((kept + tail).split()) > MAX_WORD_COUNT:
             break
         kept += _restore_article(tail)
-    kept = re.sub(rf"(?:\s+(?:{DETERMINER}(?<!her)|and|with|for|about|on|of|to|what))+$", "", kept)
+    kept = re.sub(
+        rf"(?:\s+(?:{DETERMINER}(?<!her)|and|with|for|about|on|of|to|what|incl))+$", "", kept
+    )
+    kept = re.sub(r"^(?:the )?version of ", "", kept)
     return convert_to_second_person(kept).strip(" ,:")
 
 
 def _remove_comma_remark(text: str) -> str:
     """A comma starts a remark, unless short items follow and end in "and" or a document."""
+    # The comma of "the bloated, shameless quote" only separates modifiers.
+    text = re.sub(rf"\b({DETERMINER} (?={_OPINION_MODIFIER.pattern})[\w-]+),", r"\1", text)
     head, *items = text.split(", ")
     if not items or any(
         len(item.partition(" and ")[0].split()) > MAX_ITEM_WORD_COUNT for item in items

@@ -20,8 +20,8 @@ _NOT_A_TOWN = re.compile(r"\d|^(?:united|remote|online|worldwide|global|uk$|usa?
 
 def build_signal_phrase(event: SignalEvent, today: date) -> Phrase:
     title, company = format_title(event.title), format_company(event.company)
-    key: str = event.kind
-    if event.kind is SignalKind.NEW_COMPANY and company is None:
+    key: str = find_employment_status(Profile(event.title, event.company)) or event.kind
+    if key == SignalKind.NEW_COMPANY and company is None:
         key = SignalKind.NEW_ROLE
     elif event.kind is SignalKind.BIRTHDAY and today > event.occurred_on:
         key = "belated_birthday"
@@ -36,9 +36,8 @@ def build_signal_phrase(event: SignalEvent, today: date) -> Phrase:
 
 def format_title(title: str | None) -> str | None:
     name = clean_title(title) if title and has_value(title) else ""
-    if not vocabulary.ROLE.search(name) or _is_slogan(name):
-        return None
-    return " ".join(map(_normalize_uppercase_word, name.split())) if name.isupper() else name
+    is_all_caps = name.isupper() and len(name) > len("CISO")
+    return name if vocabulary.ROLE.search(name) and not (is_all_caps or _is_slogan(name)) else None
 
 
 def format_company(company: str | None) -> str | None:
@@ -77,12 +76,13 @@ def describe_person(person: Person) -> str:
     return f"{format_name(person)} ({role})" if role else format_name(person)
 
 
+def build_role_sentence(person: Person) -> str | None:
+    title, employer = format_title(person.title), format_employer(person)
+    if title and not employer:
+        title = f"an {title}" if title[0] in "AEIO" else f"a {title}"
+    role = " ".join(filter(None, (title, employer and f"at {employer}")))
+    return f"{format_name(person)} is {role}." if role else None
+
+
 def _is_slogan(name: str) -> bool:
     return len(name.split()) > MAX_NAME_WORD_COUNT or bool(_SLOGAN_WORD.search(name))
-
-
-def _normalize_uppercase_word(word: str) -> str:
-    if word in ("OF", "AND", "FOR", "THE"):
-        return word.lower()
-    is_acronym = len(word) <= 3 or word in ("CISO", "CHRO", "EMEA", "APAC")
-    return word if is_acronym else word.title()

@@ -1,5 +1,6 @@
 """Lists the facts that a draft can use, and applies the user's choices to the defaults."""
 
+import re
 from dataclasses import replace
 
 from warmlist.drafts.assistant import profile, topics, vocabulary
@@ -21,6 +22,7 @@ MAX_NOTE_FACT_COUNT = 6
 MAX_RECENT_TOUCH_AGE_DAYS = 14
 MIN_LONG_GAP_DAYS = 60
 
+_RELOCATION = re.compile(r"\b(?:mov(?:ed|ing)|relocat\w+) (?:back )?to\b", re.I)
 _SIGNAL_LABELS = {
     SignalKind.PROMOTION: "Promotion",
     SignalKind.NEW_COMPANY: "New job",
@@ -31,20 +33,14 @@ _SIGNAL_LABELS = {
     SignalKind.BIRTHDAY: "Birthday",
     SignalKind.ANNIVERSARY: "Connection anniversary",
 }
+_CHASING_KEYS = ("status", "awaited_thing", "reminder", "request")
+_NEWS_KEYS = ("congratulations", "progress", "inquiry")
 # The phrase keys of the note topics that each purpose raises by itself.
 _TOPIC_KEYS = {
-    DraftPurpose.CATCH_UP: (
-        "congratulations",
-        "progress",
-        "trip",
-        "interest",
-        "just_heard",
-        "discussed",
-    ),
+    DraftPurpose.CATCH_UP: (*_NEWS_KEYS, "interest", "just_heard", "discussed"),
     DraftPurpose.FOLLOW_UP: ("congratulations", "discussed"),
     DraftPurpose.THANKS: ("thanks_for", "congratulations", "just_heard", "discussed"),
-    DraftPurpose.REFERRAL: ("congratulations",),
-    DraftPurpose.VISIT: ("congratulations", "progress", "trip"),
+    DraftPurpose.VISIT: _NEWS_KEYS,
 }
 
 
@@ -57,9 +53,12 @@ def select_content(
     is_subdued = bool(is_between_roles) or topics.has_recent_hardship(records)
     purpose = choices.purpose or _choose_purpose(records, follow_ups, is_subdued=is_subdued)
     notes = [fact for fact in topics.list_note_facts(records) if fact.phrases or can_word_any_fact]
+    is_personal = (
+        bool(is_subdued or records.signal) and choices.purpose is not DraftPurpose.FOLLOW_UP
+    )
     facts = [
         *_list_signal_facts(records, purpose),
-        *(_apply_purpose(fact, records, purpose, is_subdued=is_subdued) for fact in follow_ups),
+        *(_apply_purpose(fact, records, purpose, is_personal=is_personal) for fact in follow_ups),
         *_choose_topic(notes[:MAX_NOTE_FACT_COUNT], records, purpose, is_subdued=is_subdued),
     ]
     facts += _list_background_facts(records, purpose, facts, is_subdued=is_subdued)
@@ -97,7 +96,7 @@ def _choose_purpose(
         return DraftPurpose.REFERRAL
     if keys == {"thanks_for"} or (not keys and records.has_recent_conversation):
         return DraftPurpose.THANKS
-    is_business = keys - {"congratulations", "good_luck", "inquiry", "follow_up"}
+    is_business = keys - {"congratulations", "good_luck", "follow_up"}
     is_check_in = "follow_up" in keys and (records.last_touch_age_days or 0) < MIN_LONG_GAP_DAYS
     return DraftPurpose.FOLLOW_UP if is_business or is_check_in else DraftPurpose.CATCH_UP
 
@@ -113,16 +112,17 @@ def _list_signal_facts(records: DraftRecords, purpose: DraftPurpose) -> list[Fac
 
 
 def _apply_purpose(
-    fact: Fact, records: DraftRecords, purpose: DraftPurpose, *, is_subdued: bool
+    fact: Fact, records: DraftRecords, purpose: DraftPurpose, *, is_personal: bool
 ) -> Fact:
-    """What the user owes stays on. Nothing is asked of a contact beside news or condolence."""
-    is_commitment = any(phrase.key in COMMITMENT_KEYS for phrase in fact.phrases)
+    """Sympathy has no business. Otherwise a commitment stays on, and a chase only where it fits."""
+    keys = {phrase.key for phrase in fact.phrases}
     is_requested = any(item.is_requested and str(item.id) == fact.id for item in records.follow_ups)
-    is_personal = purpose is DraftPurpose.SYMPATHY or (
-        purpose is not DraftPurpose.FOLLOW_UP and (is_subdued or records.signal is not None)
+    can_chase = purpose in (DraftPurpose.FOLLOW_UP, DraftPurpose.CATCH_UP)
+    is_suitable = not is_personal and (can_chase or keys.isdisjoint(_CHASING_KEYS))
+    is_kept = is_requested or is_suitable or not keys.isdisjoint(COMMITMENT_KEYS)
+    return (
+        fact if is_kept and purpose is not DraftPurpose.SYMPATHY else replace(fact, is_used=False)
     )
-    is_kept = is_commitment or is_requested or not is_personal
-    return fact if is_kept else replace(fact, is_used=False)
 
 
 def _choose_topic(
@@ -167,7 +167,10 @@ def _list_background_facts(
         facts.append(Fact("company", FactKind.COMPANY, label, label, phrases, is_used))
     if purpose is DraftPurpose.VISIT and (town := profile.format_town(records.contact.location)):
         phrases = (Phrase("visit", {"place": town}),)
-        facts.append(Fact("location", FactKind.LOCATION, f"In {town}", town, phrases))
+        has_moved = any(_RELOCATION.search(note.text) for note in records.notes)
+        facts.append(
+            Fact("location", FactKind.LOCATION, f"In {town}", town, phrases, not has_moved)
+        )
     return facts
 
 

@@ -53,6 +53,7 @@ def infer_style(voice_sample: str) -> Style:
     """An empty `voice_sample` gives an informal style of regular length."""
     lines = (line.strip() for line in voice_sample.replace("\u2019", "'").strip().splitlines())
     sample = _SUBJECT_LINE_OR_QUOTES.sub("", "\n".join(lines))
+    sample = sample.title() if sample.isupper() else sample
     greeting, remainder = split_greeting(sample)
     body, sign_off = split_sign_off(remainder)
     is_formal = _is_formal(sample)

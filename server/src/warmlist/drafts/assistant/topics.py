@@ -15,7 +15,7 @@ MAX_AGE_DAYS = {
     "congratulations": 45,
     "thanks_for": 90,
     "progress": 120,
-    "trip": 90,
+    "inquiry": 90,
     "discussed": 60,
 }
 
@@ -73,14 +73,18 @@ def list_note_facts(records: DraftRecords) -> list[Fact]:
         if age_days > MAX_AGE_DAYS.get(topic.key, age_days):
             continue
         if topic.key == "interest":
-            is_withdrawn = any(vocabulary.REVERSAL.search(later.text) for later in later_clauses)
+            is_withdrawn = any(
+                vocabulary.REVERSAL.search(later.text)
+                or (later.note.at == note.at and not later.topic)
+                for later in later_clauses
+            )
             is_used = not is_withdrawn and not has_family_news
         elif topic.key in ("discussed", "thanks_for"):
             is_used = not any(_is_doubtful(later.text) for later in later_clauses)
         else:
             is_used = all(later.topic and later.note.at == note.at for later in later_clauses)
         is_fresh = records.has_recent_conversation and age_days <= MAX_FRESH_AGE_DAYS
-        if is_fresh and topic.key in ("interest", "progress", "trip"):
+        if is_fresh and topic.key in ("interest", "progress", "inquiry"):
             topic = Phrase("just_heard", topic.slots)
         label = re.sub(r"^(?:the|your|our|an?) ", "", topic.slots["thing"])
         label = label[0].upper() + label[1:]

@@ -27,12 +27,19 @@ def _compile_terms(*list_names: str) -> re.Pattern[str]:
     return re.compile(rf"(?<![\w-])(?:{alternatives})(?![\w-])", re.I)
 
 
-JUDGEMENT = _compile_terms("judgement")
+def _compile_private_terms(*list_names: str) -> re.Pattern[str]:
+    trade_term = rf"{_compile_terms('trade_terms').pattern}(?! (?:\w+ )?{WORK_SUBJECT.pattern})"
+    return re.compile(f"{_compile_terms(*list_names).pattern}|{trade_term}", re.I)
+
+
+WORK_SUBJECT = _compile_terms("projects", "deliverables", "document_acronyms", "meetings")
+JUDGEMENT = _compile_private_terms("judgement")
 JUDGEMENT_MODIFIER = _compile_terms("judgement_modifiers")
+NEUTRAL_MODIFIER = _compile_terms("neutral_modifiers")
 HARDSHIP = _compile_terms("hardship")
 SECRECY = _compile_terms("secrecy")
-SENSITIVE = _compile_terms("hardship", "sensitive")
-PRIVATE = _compile_terms("judgement", "hardship", "sensitive", "secrecy")
+SENSITIVE = _compile_private_terms("hardship", "sensitive")
+PRIVATE = _compile_private_terms("judgement", "hardship", "sensitive", "secrecy")
 REVERSAL = _compile_terms("reversal")
 RELATIVE = _compile_terms("relatives")
 THIRD_PARTY = _compile_terms("relatives", "associates")
@@ -40,10 +47,11 @@ AGENT = _compile_terms("agents")
 PERSON = _compile_terms("agents", "relatives", "associates")
 GESTURE = _compile_terms("gestures")
 INTERNAL_VERB = _compile_terms("internal_verbs")
-DELIVERABLE = _compile_terms("deliverables")
+DELIVERABLE = _compile_terms("deliverables", "document_acronyms")
+ACRONYM = re.compile(rf"{_compile_terms('document_acronyms').pattern}(?! the )", re.I)
+EVENT = _compile_terms("events", "meetings", "projects")
 MEETING = _compile_terms("meetings")
 PROJECT = _compile_terms("projects")
-WORK_SUBJECT = _compile_terms("projects", "deliverables", "meetings")
 ROLE = _compile_terms("roles")
 
 # Each maps a term as it may be typed or transcribed to the term as it is written.

@@ -8,6 +8,8 @@ from warmlist.drafts.assistant.style import Style
 from warmlist.drafts.assistant.vocabulary import PHRASE_SETS
 from warmlist.drafts.generator import DraftRequest, GeneratedDraft, Phrase
 
+EMOJI_GAP_DRAFT_COUNT = 4
+
 _EXPANSIONS = {
     "can't": "cannot",
     "n't": " not",
@@ -37,10 +39,12 @@ class Writer:
         self._contact_texts = _fold_drafts(request.contact_drafts if request else ())
         self._account_texts = _fold_drafts(request.account_drafts if request else ())
         self._signal_opener = _fold_text(request.signal_opener if request else "")
-        self._used_words: set[str] = set()
         self._used_templates: set[str] = set()
         self._remaining_exclamation_count = style.max_exclamation_count
-        self._has_emoji = False
+        # A friendly phrase gets an emoji only if the latest drafts have none.
+        recent_drafts = request.account_drafts[:EMOJI_GAP_DRAFT_COUNT] if request else ()
+        is_due = _has_emoji(adjusted_drafts) if adjusted_drafts else not _has_emoji(recent_drafts)
+        self._emoji_moods = {"celebratory", "friendly"} if is_due else {"celebratory"}
 
     def write_phrase(self, phrase: Phrase) -> str:
         templates = list_templates(phrase.key, is_formal=self._style.is_formal)
@@ -49,9 +53,9 @@ class Writer:
         renderings = {self._render_template(item, phrase, mood): item for item in templates}
         text = self._choose_text(list(renderings))
         self._used_templates.add(renderings[text])
-        self._used_words |= _get_content_words(text)
         self._remaining_exclamation_count -= renderings[text].count("!")
-        self._has_emoji = self._has_emoji or mood is not None
+        if mood in self._emoji_moods:
+            self._emoji_moods = set()
         return text
 
     def write_subject(self, phrase: Phrase) -> str:
@@ -72,7 +76,6 @@ class Writer:
             _get_recency(folded_text, self._contact_texts),
             folded_text != self._signal_opener,
             _get_recency(folded_text, self._account_texts),
-            len(self._used_words & _get_content_words(text)),
         )
 
     def _render_template(self, template: str, phrase: Phrase, mood: str | None) -> str:
@@ -80,11 +83,13 @@ class Writer:
             template = _CONTRACTION.sub(lambda match: _EXPANSIONS[match.group()], template)
         excess_count = template.count("!") - self._remaining_exclamation_count
         template = template[::-1].replace("!", ".", max(excess_count, 0))[::-1]
-        if mood and self._style.emoji and not self._has_emoji:
-            template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}"
+        if mood in self._emoji_moods and self._style.emoji:
+            template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}".replace(
+                "! :", " :"
+            )
         return self._style.apply_case(template.format_map(phrase.slots))
 
-    def _choose_emoji(self, mood: str) -> str:
+    def _choose_emoji(self, mood: str | None) -> str:
         allowed_emoji = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
         return next(
             (emoji for emoji in allowed_emoji if emoji in self._style.emoji), allowed_emoji[0]
@@ -94,6 +99,10 @@ class Writer:
 def list_templates(key: str, *, is_formal: bool) -> list[str]:
     groups = ("formal" if is_formal else "informal", "any")
     return [template for group in groups for template in PHRASE_SETS[key].get(group, [])]
+
+
+def _has_emoji(drafts: Sequence[GeneratedDraft]) -> bool:
+    return any(emoji in draft.body for draft in drafts for emoji in _CELEBRATORY_EMOJI)
 
 
 def _fold_drafts(drafts: Sequence[GeneratedDraft]) -> list[str]:
@@ -113,8 +122,3 @@ def _get_recency(folded_text: str, recent_texts: Sequence[str]) -> int:
         if folded_text in recent_text:
             return len(recent_texts) - index
     return 0
-
-
-def _get_content_words(text: str) -> set[str]:
-    words = set(re.findall(r"\b(?:\w{4,}|how)\b", text.lower()))
-    return words - {"your", "that", "with", "have", "about"}
