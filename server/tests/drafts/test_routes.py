@@ -49,6 +49,16 @@ def test_signal_before_the_last_touch_is_not_used(account):
     assert create_draft(account, signal["contactId"])["signalId"] is None
 
 
+def test_note_with_no_accepted_item_means_no_long_silence(account):
+    contact_id = account.create_contact()["id"]
+    account.log_touch(contact_id, channel="email", at=format_days_ago(145))
+    add_typed_note(account, contact_id, "Had a good call")
+
+    draft = create_draft(account, contact_id)
+
+    assert "last_touch" not in [fact["kind"] for fact in draft["facts"]]
+
+
 def test_dismissed_signal_is_not_used(account):
     signal = promote_maya(account)
     account.save("signals", id=signal["id"], dismissed=True)

@@ -61,6 +61,9 @@ SELECT_RECORDS = text("""
                 ORDER BY at DESC, rank DESC LIMIT 30
             ) AS latest_note
         ) AS note ORDER BY at, rank, id) AS notes,
+        (SELECT CAST(timezone(:timezone, max(recorded_at)) AS date) FROM voice_notes
+            WHERE contact_id = :contact_id AND deleted_at IS NULL
+        ) AS last_noted_on,
         coalesce((
             SELECT based_on FROM drafts
             WHERE contact_id = :contact_id AND deleted_at IS NULL AND sent

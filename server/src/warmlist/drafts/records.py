@@ -66,6 +66,8 @@ class DraftRecords:
     """The open ones: the requested one first, then by due date."""
     notes: tuple[NoteRecord, ...] = ()
     """Oldest first."""
+    last_noted_on: date | None = None
+    """The day of the latest note, even one that has no accepted item."""
     last_sent_labels: tuple[str, ...] = ()
     """`based_on` of the last sent draft, so that a topic is not raised twice running."""
     contact_drafts: tuple[GeneratedDraft, ...] = ()

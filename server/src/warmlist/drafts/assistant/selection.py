@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import replace
+from datetime import date
 
 from warmlist.drafts.assistant import profile, topics, vocabulary
 from warmlist.drafts.assistant.follow_ups import COMMITMENT_KEYS, build_follow_up_fact
@@ -179,7 +180,7 @@ def _build_touch_fact(records: DraftRecords) -> Fact | None:
     if touch is None or age_days is None:
         return None
     # A later note may describe a conversation that has no touch.
-    last_day = max([touch.occurred_on, *(note.noted_on for note in records.notes)])
+    last_day = max(touch.occurred_on, records.last_noted_on or date.min)
     if records.has_recent_conversation:
         when = {0: "today", 1: "yesterday"}.get(age_days, f"on {touch.occurred_on:%A}")
         verb = "see" if touch.channel == "meeting" else "speak with"
