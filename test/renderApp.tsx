@@ -3,9 +3,9 @@ import { createSignedOutDevice, createTestDevice, type SignedOutDevice } from '.
 import { createFakeServices } from './fakes/createFakeServices'
 import { renderAndSettle, type RenderOptions } from './render'
 
-async function renderOnDevice<Device extends SignedOutDevice>(
+export async function renderOnDevice<Device extends SignedOutDevice>(
   device: Device,
-  options: RenderOptions,
+  options: RenderOptions = {},
 ) {
   const services = Object.assign(createFakeServices(device.session), options.services)
   await renderAndSettle(<App services={services} />)

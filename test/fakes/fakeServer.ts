@@ -19,6 +19,9 @@ export type FakeServer = FakeHttp &
   Network & {
     now: string
     pageSize: number
+    /** What a first sync receives ahead of its pages. Null acts as a server without previews. */
+    previewRecords: RecordLists | null
+    readPage: (query: Record<string, string>) => unknown
     receivedEdits: ReceivedEdit[]
     /** Returns the error code with which to reject an edit, or undefined to accept it. */
     getRejectionCode: (edit: ReceivedEdit) => string | undefined
@@ -72,9 +75,17 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
     return { editId, status: 'applied', record: storeRecord(collection, newRecord), error: null }
   }
 
-  function readPage(cursor = '') {
-    const [cursorEpoch, cursorVersion = 0] = cursor.split(':').map(Number)
+  function buildPreviewPage(changes: RecordLists) {
+    const contactIds = changes.contacts?.map(({ id }) => id) ?? []
+    const preview = { recordCount: storedRecords.size, contactIds }
+    const cursor = `${epoch}:0`
+    return { cursor, hasMore: true, isReset: true, serverTime: server.now, preview, changes }
+  }
+
+  function readPage({ since = '', preview }: Record<string, string>) {
+    const [cursorEpoch, cursorVersion = 0] = since.split(':').map(Number)
     const isReset = cursorEpoch !== epoch
+    if (isReset && preview && server.previewRecords) return buildPreviewPage(server.previewRecords)
     const sinceVersion = isReset ? 0 : cursorVersion
     const remaining = [...storedRecords.values()].filter((row) => row.record.version > sinceVersion)
     const page = remaining.slice(0, server.pageSize)
@@ -96,6 +107,8 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
     openSocket,
     now: TEST_TIME,
     pageSize: 1000,
+    previewRecords: null,
+    readPage,
     receivedEdits: [],
     getRejectionCode: () => undefined,
     refusedFields: [],
@@ -117,7 +130,7 @@ export function createFakeServer(user: RecordOf<'users'>): FakeServer {
   })
 
   server.putRecords({ users: [user] })
-  server.on('GET /sync', ({ query }) => readPage(query.since))
+  server.on('GET /sync', ({ query }) => readPage(query))
   server.on('POST /sync', ({ body }) => {
     server.receivedEdits.push(...body.edits)
     return { results: body.edits.map(applyEdit), serverTime: server.now }

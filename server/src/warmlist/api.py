@@ -18,6 +18,7 @@ from warmlist.core.schemas import ErrorResponse
 from warmlist.drafts import router as drafts
 from warmlist.duplicates import router as duplicates
 from warmlist.exports import router as exports
+from warmlist.first_sync import PREVIEW_SCOPE
 from warmlist.imports import input_router as import_inputs
 from warmlist.imports import router as imports
 from warmlist.imports.history import router as import_history
@@ -31,7 +32,7 @@ from warmlist.unsubscribe import router as unsubscribe
 from warmlist.voice_notes import router as voice_notes
 
 ROUTERS = (
-    sync.create_router(COLLECTIONS),
+    sync.create_router(COLLECTIONS, PREVIEW_SCOPE),
     shortlists.router,
     accounts.router,
     drafts.router,

@@ -4,6 +4,7 @@ import { AppState } from 'react-native'
 import { ApiError } from '@/services/api/ApiError'
 import type { TableName } from '@/services/database/createDatabase'
 import type { Account } from '@/services/session/openAccount'
+import { COLLECTION_NAMES } from '@/services/sync/collections'
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -47,13 +48,24 @@ export function subscribeQueries(
   queryClient: QueryClient,
   { database, sync }: Account,
 ): () => void {
-  let isDatabaseNew = !sync.status.getState().hasCompletedFirstSync
-  return database.subscribe((changedTables) => {
+  const { hasCompletedFirstSync, firstSyncProgress } = sync.status.getState()
+  let isDatabaseNew = !hasCompletedFirstSync && !firstSyncProgress
+  const unsubscribeFromTables = database.subscribe((changedTables) => {
     // Results from before the first records would show empty states while the queries reload.
     if (isDatabaseNew) void queryClient.resetQueries(matchTables(changedTables))
     else void reloadQueries(queryClient, changedTables)
     isDatabaseNew = false
   })
+  const unsubscribeFromPreviews = sync.status.subscribe((status, previousStatus) => {
+    const contactIds = status.firstSyncProgress?.previewContactIds
+    if (!contactIds || contactIds === previousStatus.firstSyncProgress?.previewContactIds) return
+    void queryClient.resetQueries(matchTables(new Set(COLLECTION_NAMES)))
+    isDatabaseNew = false
+  })
+  return () => {
+    unsubscribeFromTables()
+    unsubscribeFromPreviews()
+  }
 }
 
 /** Refetches stale queries on a return to the foreground, as React Query does in a browser. */

@@ -2,19 +2,24 @@ import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/r
 
 import { useAccount } from '@/hooks/session/useAccount'
 import type { LocalQuery } from '@/services/database/localQuery'
+import { waitForRecords } from '@/services/sync/firstSync'
 
 type LocalQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>
 
-/** Reads from the device's database, and never waits for the network. */
+/** Reads from the device's database. It stays pending while a first sync has only part of its rows. */
 export function useLocalQuery<Data>(
-  { queryKey, tables, read }: LocalQuery<Data>,
+  query: LocalQuery<Data>,
   options?: LocalQueryOptions<Data>,
 ): UseQueryResult<Data> {
-  const { database } = useAccount()
+  const { queryKey, tables, read } = query
+  const { database, sync } = useAccount()
   return useQuery({
     ...options,
     queryKey,
-    queryFn: async () => read(database),
+    queryFn: async () => {
+      await waitForRecords(sync.status, query)
+      return read(database)
+    },
     meta: { tables },
     staleTime: Infinity,
   })

@@ -182,6 +182,7 @@ export function buildContactBriefQuery(contactId: string): LocalQuery<ContactBri
       'signals',
       'wins',
     ],
+    previewContactIds: [contactId],
     read: (database) => readContactBrief(database, contactId),
   }
 }

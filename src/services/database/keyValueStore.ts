@@ -36,6 +36,10 @@ export async function writeValue(queries: Queries, key: string, value: string): 
     })
 }
 
+export async function deleteValue(queries: Queries, key: string): Promise<void> {
+  await queries.delete(keyValues).where(eq(keyValues.key, key))
+}
+
 export function createKeyValueStore(database: Database): KeyValueStore {
   return {
     get: (key) => readValue(database, key),
@@ -44,7 +48,7 @@ export function createKeyValueStore(database: Database): KeyValueStore {
       database.notifyChanged(['keyValues'])
     },
     async remove(key) {
-      await database.delete(keyValues).where(eq(keyValues.key, key))
+      await deleteValue(database, key)
       database.notifyChanged(['keyValues'])
     },
   }

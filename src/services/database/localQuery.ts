@@ -6,6 +6,11 @@ export type LocalQuery<Data> = {
   queryKey: readonly unknown[]
   /** The tables that `read` selects from. The query reloads when one of them changes. */
   tables: readonly TableName[]
+  /**
+   * Set if `read` needs only Today's list and the records of these contacts. During a long first
+   * sync it then runs if the preview holds them; other queries wait for the last page.
+   */
+  previewContactIds?: readonly string[]
   /** Must not resolve to undefined; use null for a missing row. */
   read: (database: Queries) => PromiseLike<Data>
 }

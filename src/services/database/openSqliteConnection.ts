@@ -6,12 +6,15 @@ import { createStatementCache } from './statementCache'
 
 /** Holds the search indexes of a large network in memory. */
 const PAGE_CACHE_KIB = 32_000
+/** Each page is a write call, which costs more than its bytes. An existing file keeps its size. */
+const PAGE_SIZE_BYTES = 16_384
 
 export async function openSqliteConnection(databaseName: string): Promise<SqlConnection> {
   const database = await openDatabaseFile(databaseName)
   // The browser's file system has no shared memory, so WAL works there only with an exclusive lock.
   if (Platform.OS === 'web') await database.execAsync('PRAGMA locking_mode = EXCLUSIVE')
   await database.execAsync(`
+    PRAGMA page_size = ${PAGE_SIZE_BYTES};
     PRAGMA journal_mode = WAL;
     PRAGMA temp_store = MEMORY;
     PRAGMA cache_size = -${PAGE_CACHE_KIB}`)

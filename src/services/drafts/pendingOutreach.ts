@@ -63,6 +63,7 @@ async function readPendingOutreach(database: Queries): Promise<PendingOutreach |
 export const PENDING_OUTREACH_QUERY: LocalQuery<PendingOutreach | null> = {
   queryKey: ['pendingOutreach'],
   tables: ['keyValues', 'contacts', 'drafts'],
+  previewContactIds: [],
   read: readPendingOutreach,
 }
 

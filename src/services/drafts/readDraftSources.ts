@@ -49,6 +49,7 @@ export function buildDraftSourcesQuery(
   return {
     queryKey: ['draftSources', params],
     tables: ['contacts', 'signals', 'followUps'],
+    previewContactIds: [params.contactId, params.otherContactId ?? params.contactId],
     read: () => readDraftSources(account, params),
   }
 }

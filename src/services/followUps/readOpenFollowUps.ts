@@ -24,6 +24,7 @@ export function buildOpenFollowUpsQuery(contactIds?: string[]): LocalQuery<OpenF
   return {
     queryKey: ['openFollowUps', contactIds],
     tables: ['followUps', 'contacts'],
+    previewContactIds: contactIds,
     read: (database) => readOpenFollowUps(database, contactIds),
   }
 }

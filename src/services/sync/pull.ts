@@ -3,9 +3,9 @@ import { z } from 'zod'
 
 import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
-import { readValue, writeValue } from '@/services/database/keyValueStore'
 import { edits, uploads } from '@/services/database/syncTables'
-import type { PullResponse, WarmlistApi } from '@/types/generated'
+import type { FirstSyncProgress } from '@/stores/syncStatusStore'
+import type { PullResponse } from '@/types/generated'
 import { zPullResponse } from '@/types/generated/zod.gen'
 import type { CollectionName } from '@/types/records'
 
@@ -13,22 +13,26 @@ import { COLLECTION_NAMES } from './collections'
 import { readCursor, writeCursor } from './compatibility/cursor'
 import { parseRecords } from './compatibility/parseRecords'
 import type { SyncContext } from './context'
+import {
+  completeFirstSync,
+  hasCompletedFirstSync,
+  readFirstSyncProgress,
+  writeFirstSyncProgress,
+} from './firstSync'
 import { removeEdits, storeServerRecords } from './overlay'
 import type { RecordStates } from './recordRows'
 import { markAllRecordsStale, markRecordsFresh, sweepStaleRecords } from './staleRecords'
+import { restoreIndexes, suspendIndexes } from './suspendedIndexes'
 
-const FIRST_SYNC_KEY = 'sync.firstSyncCompletedAt'
 /** Screens reload their queries on each notification, so a long pull spaces them out. */
 const NOTIFICATION_INTERVAL_MS = 2000
 
 /** `parseRecords` validates the changes, since the generated schema refuses another release's. */
-const pageEnvelopeSchema = zPullResponse.extend({ changes: z.object({}) })
+const pageEnvelopeSchema = zPullResponse
+  .extend({ changes: z.object({}) })
+  .partial({ preview: true })
 
 type Page = Omit<PullResponse, 'changes'> & { changes: Map<CollectionName, RecordStates> }
-
-export async function hasCompletedFirstSync(queries: Queries): Promise<boolean> {
-  return (await readValue(queries, FIRST_SYNC_KEY)) !== null
-}
 
 /** Lists the batches that the server has received in full, and that still have local edits. */
 async function listDeliveredBatchIds(queries: Queries): Promise<string[]> {
@@ -63,11 +67,16 @@ async function removeLocalEdits(
   return localEdits.map((edit) => edit.collection)
 }
 
-async function fetchPage(api: WarmlistApi, cursor: string | null): Promise<Page> {
+async function fetchPage(
+  { api, clock }: SyncContext,
+  cursor: string | null,
+  isFirstSync: boolean,
+): Promise<Page> {
   const { data } = await api.pullChanges({
-    query: { since: cursor ?? undefined },
+    query: { since: cursor ?? undefined, preview: isFirstSync || undefined },
     responseValidator: (body) => pageEnvelopeSchema.parseAsync(body),
   })
+  await clock.calibrate(data.serverTime)
   const changes: Page['changes'] = new Map()
   for (const name of COLLECTION_NAMES) {
     // An older server omits the collections that it does not have.
@@ -92,32 +101,69 @@ async function storePage(
   await writeCursor(transaction, page.cursor)
   if (page.hasMore) return pulledNames
 
-  if (!(await hasCompletedFirstSync(transaction))) {
-    await writeValue(transaction, FIRST_SYNC_KEY, page.serverTime)
-  }
   const sweptNames = await sweepStaleRecords(transaction)
   const revertedNames = await removeLocalEdits(transaction, deliveredBatchIds)
   return [...pulledNames, ...sweptNames, ...revertedNames]
 }
 
-export async function pullChanges({ api, database, clock }: SyncContext): Promise<void> {
+/** Returns the progress of a first sync after `page`, or null after its last page. */
+function advanceProgress(progress: FirstSyncProgress | null, page: Page): FirstSyncProgress | null {
+  const { hasMore, isReset, preview, changes } = page
+  if (!hasMore) return null
+  if (preview) {
+    return {
+      storedCount: 0,
+      totalCount: preview.recordCount,
+      previewContactIds: preview.contactIds,
+    }
+  }
+  const recordCount = [...changes.values()].reduce((count, states) => count + states.size, 0)
+  if (!progress || isReset) {
+    return { storedCount: recordCount, totalCount: null, previewContactIds: [] }
+  }
+  return { ...progress, storedCount: progress.storedCount + recordCount }
+}
+
+async function storeProgress(
+  transaction: Queries,
+  page: Page,
+  progress: FirstSyncProgress | null,
+): Promise<void> {
+  if (!progress) return completeFirstSync(transaction, page.serverTime)
+  // The preview is small, and Today waits for it.
+  if (!page.preview) await suspendIndexes(transaction)
+  await writeFirstSyncProgress(transaction, progress)
+}
+
+/** `onProgress` is called after each page of a first sync but the last. */
+export async function pullChanges(
+  context: SyncContext,
+  onProgress?: (progress: FirstSyncProgress) => void,
+): Promise<void> {
+  const { database, clock } = context
   // Only a pull that starts after a batch was delivered is sure to contain what it caused.
   const deliveredBatchIds = await listDeliveredBatchIds(database)
+  const isFirstSync = !(await hasCompletedFirstSync(database))
   const changedNames = new Set<CollectionName>()
-  let cursor = await readCursor(database)
+  let progress = isFirstSync ? await readFirstSyncProgress(database) : null
   let nextNotificationTime = 0
-  let hasMore = true
+  let nextPage: Promise<Page> | null = fetchPage(context, await readCursor(database), isFirstSync)
   try {
-    while (hasMore) {
-      const page = await fetchPage(api, cursor)
-      await clock.calibrate(page.serverTime)
-      const names = await database.runTransaction((transaction) =>
-        storePage(transaction, page, deliveredBatchIds),
-      )
+    while (nextPage) {
+      const page: Page = await nextPage
+      // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
+      nextPage = page.hasMore ? fetchPage(context, page.cursor, isFirstSync) : null
+      nextPage?.catch(() => undefined)
+      if (isFirstSync) progress = advanceProgress(progress, page)
+      if (isFirstSync && !page.hasMore) await restoreIndexes(database)
+      const names = await database.runTransaction(async (transaction) => {
+        if (isFirstSync) await storeProgress(transaction, page, progress)
+        return storePage(transaction, page, deliveredBatchIds)
+      })
       names.forEach((name) => changedNames.add(name))
-      cursor = page.cursor
-      hasMore = page.hasMore
-      if (clock.now().getTime() >= nextNotificationTime) {
+      if (progress) {
+        onProgress?.(progress)
+      } else if (clock.now().getTime() >= nextNotificationTime) {
         database.notifyChanged(changedNames)
         changedNames.clear()
         nextNotificationTime = clock.now().getTime() + NOTIFICATION_INTERVAL_MS

@@ -39,6 +39,7 @@ export function buildRecordQuery<Name extends CollectionName>(
   return {
     queryKey: ['record', name, id],
     tables: [name],
+    previewContactIds: [],
     read: async (database) => (id ? readRecord(database, name, id) : null),
   }
 }

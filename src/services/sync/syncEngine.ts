@@ -4,7 +4,8 @@ import { createRetryingRunner } from '@/utils/retryingRunner'
 
 import { discardOutdatedCursor } from './compatibility/cursor'
 import type { SyncContext } from './context'
-import { hasCompletedFirstSync, pullChanges } from './pull'
+import { hasCompletedFirstSync, readFirstSyncProgress } from './firstSync'
+import { pullChanges } from './pull'
 import { pushPendingEdits } from './push'
 import { countUnsentChanges } from './unsentCounts'
 
@@ -25,6 +26,7 @@ export async function createSyncEngine(
   await discardOutdatedCursor(database)
   const status = createSyncStatusStore({
     hasCompletedFirstSync: await hasCompletedFirstSync(database),
+    firstSyncProgress: await readFirstSyncProgress(database),
     ...(await countUnsentChanges(database)),
   })
 
@@ -40,7 +42,7 @@ export async function createSyncEngine(
     status.setState({ isSyncing: true })
     try {
       await pushPendingEdits(context)
-      await pullChanges(context)
+      await pullChanges(context, (firstSyncProgress) => status.setState({ firstSyncProgress }))
     } catch (error) {
       const isOffline = error instanceof ApiError && error.isUnavailable
       status.setState({ isSyncing: false, isOffline, error })
@@ -50,6 +52,7 @@ export async function createSyncEngine(
       isSyncing: false,
       isOffline: false,
       hasCompletedFirstSync: true,
+      firstSyncProgress: null,
       error: null,
     })
     await onSynchronized()

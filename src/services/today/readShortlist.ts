@@ -116,6 +116,7 @@ export function buildShortlistQuery(today: string): LocalQuery<Shortlist | null>
       'voiceNotes',
       'followUps',
     ],
+    previewContactIds: [],
     read: (database) => readShortlist(database, today),
   }
 }

@@ -1,7 +1,7 @@
 import json
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from functools import cache
-from typing import Any
+from typing import Any, TypeGuard
 
 from sqlalchemy import (
     BigInteger,
@@ -40,14 +40,22 @@ _REUSE_INDEX_PLAN = text("""
 """)
 
 
+def is_cursor_valid(user: User, cursor: Cursor | None) -> TypeGuard[Cursor]:
+    # A cursor ahead of the server was issued before the database was restored.
+    return (
+        cursor is not None
+        and cursor.epoch == user.sync_epoch
+        and cursor.version <= user.sync_version
+    )
+
+
 def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
     """Return the page after `cursor` as the JSON text of a `PullResponse`."""
     latest_cursor = Cursor(user.sync_epoch, user.sync_version)
-    # A cursor ahead of the server was issued before the database was restored.
-    if cursor is None or cursor.epoch != user.sync_epoch or cursor.version > user.sync_version:
-        cursor, is_reset = Cursor(user.sync_epoch, version=0), True
-    else:
+    if is_cursor_valid(user, cursor):
         is_reset = False
+    else:
+        cursor, is_reset = Cursor(user.sync_epoch, version=0), True
 
     collections = get_collections(session)
     rows = [] if cursor == latest_cursor else _load_page(session, user, cursor)
@@ -67,9 +75,16 @@ def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
         is_reset=is_reset,
         server_time=get_current_time(),
     )
+    return format_page(collections, metadata, ((index, text) for _, index, _, text in rows))
+
+
+def format_page(
+    collections: CollectionRegistry, metadata: PullMetadata, records: Iterable[tuple[int, str]]
+) -> str:
+    """Return the JSON text of a `PullResponse`. `records` holds (collection index, JSON text)."""
     metadata_values = metadata.model_dump(mode="json", by_alias=True)
     members = {name: json.dumps(value) for name, value in metadata_values.items()}
-    return _join_json_object({**members, "changes": _join_records(collections, rows)})
+    return _join_json_object({**members, "changes": _join_records(collections, records)})
 
 
 def _load_page(session: Session, user: User, cursor: Cursor) -> list[Any]:
@@ -84,10 +99,10 @@ def _load_page(session: Session, user: User, cursor: Cursor) -> list[Any]:
     return list(connection.execute(_build_page_query(collections, user.plan), parameters).all())
 
 
-def _join_records(collections: CollectionRegistry, rows: list[Any]) -> str:
-    """Group the rows' JSON texts by collection, without parsing them."""
+def _join_records(collections: CollectionRegistry, records: Iterable[tuple[int, str]]) -> str:
+    """Group the records' JSON texts by collection, without parsing them."""
     groups: list[list[str]] = [[] for _ in collections]
-    for _, collection_index, _, record_json in rows:
+    for collection_index, record_json in records:
         groups[collection_index].append(record_json)
     arrays = {
         collection.name: "[" + ",".join(group) + "]"

@@ -51,11 +51,21 @@ class PushResponse(ApiSchema):
     server_time: Instant
 
 
+class PullPreview(ApiSchema):
+    """Describes a page that holds Today's records, ahead of a full pull that repeats them."""
+
+    # The number of records in the pages that follow.
+    record_count: int
+    # The contacts whose records are all in this page.
+    contact_ids: list[UUID]
+
+
 class PullMetadata(ApiSchema):
     cursor: str
     has_more: bool
     is_reset: bool
     server_time: Instant
+    preview: PullPreview | None = None
 
 
 def create_pull_response_schema(collections: CollectionRegistry) -> type[PullMetadata]:

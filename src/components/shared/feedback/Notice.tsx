@@ -17,10 +17,12 @@ type NoticeProps = {
   numberOfLines?: number
   /** A control at the end of the notice. */
   action?: ReactNode
+  /** Spans the notice below the text. */
+  footer?: ReactNode
 }
 
 /** A tinted line of information with an icon: a signal, a quoted note, a warning or an error. */
-export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps) {
+export function Notice({ icon, text, color, numberOfLines, action, footer }: NoticeProps) {
   const theme = useTheme()
   useAnnouncement(color === 'error' ? text : undefined)
   const tone = color && resolveTone(theme, color)
@@ -42,6 +44,7 @@ export function Notice({ icon, text, color, numberOfLines, action }: NoticeProps
         </AppText>
       </View>
       {action}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   )
 }
@@ -66,4 +69,5 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   text: { flex: 1 },
+  footer: { width: '100%', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 })

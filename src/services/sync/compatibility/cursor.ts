@@ -1,9 +1,7 @@
-import { eq } from 'drizzle-orm'
 import { z } from 'zod'
 
 import type { Database, Queries } from '@/services/database/createDatabase'
-import { readValue, writeValue } from '@/services/database/keyValueStore'
-import { keyValues } from '@/services/database/syncTables'
+import { deleteValue, readValue, writeValue } from '@/services/database/keyValueStore'
 import { zSyncChanges } from '@/types/generated/zod.gen'
 
 const CURSOR_KEY = 'sync.cursor'
@@ -29,7 +27,7 @@ export async function discardOutdatedCursor(
   const schemaVersion = JSON.stringify(z.toJSONSchema(schema))
   if ((await readValue(database, SCHEMA_KEY)) === schemaVersion) return
   await database.runTransaction(async (transaction) => {
-    await transaction.delete(keyValues).where(eq(keyValues.key, CURSOR_KEY))
+    await deleteValue(transaction, CURSOR_KEY)
     await writeValue(transaction, SCHEMA_KEY, schemaVersion)
   })
 }

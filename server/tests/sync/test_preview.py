@@ -1,0 +1,101 @@
+import pytest
+
+from tests.shortlists.builders import add_contact
+from warmlist.registry import COLLECTIONS
+from warmlist.sync import preview, pull
+from warmlist.sync.schemas import create_pull_response_schema
+from warmlist.sync.writes import reset_all_sync_epochs
+
+
+@pytest.fixture
+def maya(account, monkeypatch):
+    """The only contact on Today, in an account of more than three records."""
+    contact = add_contact(account, "Maya Okafor", 2)
+    account.open_today()
+    monkeypatch.setattr(pull, "PAGE_SIZE", 3)
+    return contact
+
+
+def get_preview(account, cursor=""):
+    return account.client.get("/sync", params={"since": cursor, "preview": True}).json()
+
+
+def list_values(page, collection, field):
+    return sorted(record[field] for record in page["changes"][collection])
+
+
+def test_preview_holds_only_the_records_of_todays_contacts(account, maya):
+    account.log_touch(account.create_contact("Ben Carter")["id"])
+
+    page = get_preview(account)
+
+    assert page["preview"]["contactIds"] == [maya["id"]]
+    assert list_values(page, "users", "id") == [str(account.id)]
+    assert list_values(page, "contacts", "name") == ["Maya Okafor"]
+    assert list_values(page, "touches", "contactId") == [maya["id"]]
+    assert list_values(page, "shortlistItems", "contactId") == [maya["id"]]
+
+
+def test_preview_matches_the_documented_schema(account, maya):
+    page = get_preview(account)
+
+    schema = create_pull_response_schema(COLLECTIONS)
+    assert schema.model_validate(page).model_dump(mode="json", by_alias=True) == page
+
+
+def test_preview_holds_referred_contacts_and_their_wins(account, maya):
+    ben = account.create_contact("Ben Carter", referredByContactId=maya["id"])
+    account.save("wins", contactId=ben["id"], text="Rebrand", wonOn="2027-01-05")
+
+    page = get_preview(account)
+
+    assert list_values(page, "contacts", "name") == ["Ben Carter", "Maya Okafor"]
+    assert list_values(page, "wins", "text") == ["Rebrand"]
+
+
+def test_pages_after_the_preview_hold_every_record(account, maya):
+    page = get_preview(account)
+
+    records, _ = account.pull(page["cursor"])
+
+    assert (page["isReset"], page["hasMore"]) == (True, True)
+    assert records == account.pull()[0]
+    assert page["preview"]["recordCount"] == sum(map(len, records.values())) == 5
+
+
+def test_preview_omits_other_accounts(account, create_account, maya):
+    other_account = create_account()
+    other_account.save("tags", name="Client", color="#3F668C")
+
+    page = get_preview(account)
+
+    assert page["changes"]["tags"] == []
+    assert list_values(page, "users", "id") == [str(account.id)]
+
+
+def test_account_of_one_page_has_no_preview(account):
+    page = get_preview(account)
+
+    assert (page["preview"], page["hasMore"]) == (None, False)
+
+
+def test_valid_cursor_continues_without_a_preview(account, maya):
+    page = get_preview(account, get_preview(account)["cursor"])
+
+    assert (page["preview"], page["isReset"]) == (None, False)
+
+
+def test_new_epoch_starts_with_another_preview(account, context, maya):
+    cursor = get_preview(account)["cursor"]
+    with context.open_session() as session:
+        reset_all_sync_epochs(session)
+
+    assert get_preview(account, cursor)["preview"]["contactIds"] == [maya["id"]]
+
+
+def test_preview_over_the_size_limit_is_empty(account, maya, monkeypatch):
+    monkeypatch.setattr(preview, "MAX_PREVIEW_SIZE", 4)
+
+    page = get_preview(account)
+
+    assert (page["preview"]["contactIds"], page["changes"]["contacts"]) == ([], [])
