@@ -1,8 +1,11 @@
 import { getFormOfAddress } from './contacts/formOfAddress'
 
+// `toLocaleString` builds a formatter on each call, which a long list pays for each row.
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US')
+
 /** "2,500". */
 export function formatNumber(value: number): string {
-  return value.toLocaleString('en-US')
+  return NUMBER_FORMAT.format(value)
 }
 
 /** "1 day", "1,284 people". */

@@ -17,6 +17,7 @@ export function EditTouchSheet({ touch, isVisible, onClose }: EditTouchSheetProp
   const { showUndo } = useSnackbar()
   const writeWithUndo = useUndoableWrite()
   const openCount = useOpenCount(isVisible)
+  if (openCount === 0) return null
 
   async function saveTouch(changedDetails: Partial<TouchDetails>) {
     const { undo } = await updateTouch(account, touch, changedDetails)

@@ -22,7 +22,7 @@ type LogTouchSheetProps = {
 /** Logs a touch, with haptic feedback and a snackbar that offers Undo. */
 export function LogTouchSheet(props: LogTouchSheetProps) {
   const openCount = useOpenCount(props.isVisible)
-  return <LogTouchForm key={openCount} {...props} />
+  return openCount > 0 ? <LogTouchForm key={openCount} {...props} /> : null
 }
 
 function LogTouchForm(props: LogTouchSheetProps) {

@@ -117,6 +117,6 @@ export function WinFormSheet(props: WinFormSheetProps) {
   const openCount = useOpenCount(props.isVisible)
   const contact = useRecord('contacts', props.contactId).data
   const defaultCurrency = useLocalQuery(buildDefaultCurrencyQuery()).data
-  if (!contact || !defaultCurrency) return null
+  if (openCount === 0 || !contact || !defaultCurrency) return null
   return <WinForm key={openCount} {...props} contact={contact} defaultCurrency={defaultCurrency} />
 }

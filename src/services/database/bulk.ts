@@ -29,7 +29,10 @@ export async function insertRows<Table extends SQLiteTable>(
   )
   const columnNames = columns.map(([, column]) => `"${column.name}"`).join(', ')
   const selectedValues = columns.map((_, index) => `value ->> ${index}`).join(', ')
+  // Unless a row is materialized as JSONB, json_each formats its text again for each column.
   await queries.run(sql`
+    WITH newRows AS MATERIALIZED (
+      SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(valueArrays)}))
     INSERT OR ${sql.raw(onConflict)} INTO ${table} (${sql.raw(columnNames)})
-    SELECT ${sql.raw(selectedValues)} FROM json_each(${JSON.stringify(valueArrays)})`)
+    SELECT ${sql.raw(selectedValues)} FROM newRows`)
 }
