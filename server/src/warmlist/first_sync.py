@@ -11,6 +11,7 @@ from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
 from warmlist.core.users import User
 from warmlist.draft_templates.collections import DRAFT_TEMPLATES
 from warmlist.drafts.collections import DRAFTS
+from warmlist.saved_filters.collections import SAVED_FILTERS
 from warmlist.shortlists.collections import SHORTLIST_ITEMS, SHORTLISTS
 from warmlist.signals.collections import SIGNALS
 from warmlist.sync.collection import Collection
@@ -76,6 +77,7 @@ def _build_conditions() -> dict[Collection[Any], ColumnElement[bool]]:
         USERS: true(),
         TAGS: true(),
         DRAFT_TEMPLATES: true(),
+        SAVED_FILTERS: true(),
         SHORTLISTS: SHORTLISTS.table.c.id.in_(SELECT_SHORTLIST_IDS),
         CONTACTS: _is_selected(contacts.id, *related_contact_ids),
         WINS: _is_selected(WINS.table.c.contact_id, *related_contact_ids),

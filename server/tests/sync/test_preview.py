@@ -53,6 +53,23 @@ def test_preview_holds_referred_contacts_and_their_wins(account, maya):
     assert list_values(page, "wins", "text") == ["Rebrand"]
 
 
+def test_preview_holds_a_note_that_is_shared_with_todays_contact(account, maya):
+    ben = account.create_contact("Ben Carter")
+    shared_touch = account.log_touch(ben["id"], days_ago=60, note="Loves sailing.")
+    account.log_touch(ben["id"], note="Plays the cello.")
+    account.save(
+        "noteContacts",
+        voiceNoteId=shared_touch["id"],
+        contactId=maya["id"],
+        metAt=shared_touch["at"],
+    )
+
+    page = get_preview(account)
+
+    assert list_values(page, "voiceNotes", "id") == [shared_touch["id"]]
+    assert list_values(page, "noteContacts", "contactId") == [maya["id"]]
+
+
 def test_pages_after_the_preview_hold_every_record(account, maya):
     page = get_preview(account)
 

@@ -1,5 +1,5 @@
 /** The state of the first sync. It is stored with each page, so it survives a restart. */
-import type { Queries } from '@/services/database/createDatabase'
+import type { Queries, TableName } from '@/services/database/createDatabase'
 import { deleteValue, readValue, writeValue } from '@/services/database/keyValueStore'
 import type { LocalQuery } from '@/services/database/localQuery'
 import type { FirstSyncProgress, SyncStatusStore } from '@/stores/syncStatusStore'
@@ -8,7 +8,15 @@ const COMPLETION_KEY = 'sync.firstSyncCompletedAt'
 const PROGRESS_KEY = 'sync.firstSyncProgress'
 
 /** The tables that are complete once the preview is stored. */
-const PREVIEWED_TABLES = ['users', 'tags', 'draftTemplates', 'edits', 'uploads', 'keyValues']
+const PREVIEWED_TABLES: readonly TableName[] = [
+  'users',
+  'tags',
+  'draftTemplates',
+  'savedFilters',
+  'edits',
+  'uploads',
+  'keyValues',
+]
 
 export async function hasCompletedFirstSync(queries: Queries): Promise<boolean> {
   return (await readValue(queries, COMPLETION_KEY)) !== null

@@ -54,7 +54,7 @@ def load_preview_page(session: Session, user: User, scope: PreviewScope) -> str 
     contact_ids = scope.list_contact_ids(session, user)
     parameters = {"user_id": user.id, "contact_ids": contact_ids, "row_limit": MAX_PREVIEW_SIZE + 1}
     record_query = _build_record_query(collections, scope, user.plan)
-    records = connection.execute(record_query, parameters).tuples().all()
+    records = connection.execute(record_query, parameters).all()
     if len(records) > MAX_PREVIEW_SIZE:
         contact_ids, records = [], []
 

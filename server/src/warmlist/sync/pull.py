@@ -1,7 +1,7 @@
 import json
 from collections.abc import Iterable, Mapping
 from functools import cache
-from typing import Any, TypeGuard
+from typing import Any
 
 from sqlalchemy import (
     BigInteger,
@@ -40,7 +40,7 @@ _REUSE_INDEX_PLAN = text("""
 """)
 
 
-def is_cursor_valid(user: User, cursor: Cursor | None) -> TypeGuard[Cursor]:
+def is_cursor_valid(user: User, cursor: Cursor | None) -> bool:
     # A cursor ahead of the server was issued before the database was restored.
     return (
         cursor is not None
@@ -52,10 +52,9 @@ def is_cursor_valid(user: User, cursor: Cursor | None) -> TypeGuard[Cursor]:
 def pull_changes(session: Session, user: User, cursor: Cursor | None) -> str:
     """Return the page after `cursor` as the JSON text of a `PullResponse`."""
     latest_cursor = Cursor(user.sync_epoch, user.sync_version)
-    if is_cursor_valid(user, cursor):
-        is_reset = False
-    else:
-        cursor, is_reset = Cursor(user.sync_epoch, version=0), True
+    is_reset = not is_cursor_valid(user, cursor)
+    if cursor is None or is_reset:
+        cursor = Cursor(user.sync_epoch, version=0)
 
     collections = get_collections(session)
     rows = [] if cursor == latest_cursor else _load_page(session, user, cursor)

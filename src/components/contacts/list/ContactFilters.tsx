@@ -4,9 +4,12 @@ import { SavedFiltersChip } from '@/components/contacts/savedFilters/SavedFilter
 import { Chip } from '@/components/shared/buttons/Chip'
 import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import { useFilterOptions } from '@/hooks/contacts/useFilterOptions'
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 import { type ContactFilter, hasFilters, NO_FILTERS } from '@/services/contacts/listContacts'
 
 import { FilterChip } from './FilterChip'
+
+const SYNCING_TEXT = 'These appear once your contacts have synced.'
 
 type FieldChipsProps = Omit<ContactFilter, 'searchText'> & {
   onChange: (changes: Partial<ContactFilter>) => void
@@ -15,6 +18,7 @@ type FieldChipsProps = Omit<ContactFilter, 'searchText'> & {
 /** Takes no search text, so that a keystroke does not render it. */
 const FieldChips = memo(function FieldChips({ onChange, ...filter }: FieldChipsProps) {
   const options = useFilterOptions(filter)
+  const isSyncing = useSyncStatus((status) => status.firstSyncProgress !== null)
   return (
     <>
       <FilterChip
@@ -27,14 +31,18 @@ const FieldChips = memo(function FieldChips({ onChange, ...filter }: FieldChipsP
         label="Tag"
         options={options.tagIds}
         values={filter.tagIds}
-        emptyText="No tags yet. Add one when you edit a contact."
+        emptyText={isSyncing ? SYNCING_TEXT : 'No tags yet. Add one when you edit a contact.'}
         onChange={(tagIds) => onChange({ tagIds })}
       />
       <FilterChip
         label="Location"
         options={options.locationKeys}
         values={filter.locationKeys}
-        emptyText="No locations yet. They come with imports, or add one when you edit a contact."
+        emptyText={
+          isSyncing
+            ? SYNCING_TEXT
+            : 'No locations yet. They come with imports, or add one when you edit a contact.'
+        }
         onChange={(locationKeys) => onChange({ locationKeys })}
       />
       <FilterChip

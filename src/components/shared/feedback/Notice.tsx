@@ -63,11 +63,12 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     // With less room than this, the action moves below the text.
     flexBasis: 160,
+    minWidth: 0,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: 9,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
   footer: { width: '100%', paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 })
