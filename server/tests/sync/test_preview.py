@@ -2,17 +2,17 @@ import pytest
 
 from tests.shortlists.builders import add_contact
 from warmlist.registry import COLLECTIONS
-from warmlist.sync import preview, pull
+from warmlist.sync import preview
 from warmlist.sync.schemas import create_pull_response_schema
 from warmlist.sync.writes import reset_all_sync_epochs
 
 
 @pytest.fixture
 def maya(account, monkeypatch):
-    """The only contact on Today, in an account of more than three records."""
+    """The only contact on Today, in an account that counts as large enough for a preview."""
     contact = add_contact(account, "Maya Okafor", 2)
     account.open_today()
-    monkeypatch.setattr(pull, "PAGE_SIZE", 3)
+    monkeypatch.setattr(preview, "MIN_ACCOUNT_SIZE", 1)
     return contact
 
 

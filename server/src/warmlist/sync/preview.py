@@ -31,6 +31,8 @@ from warmlist.sync.records import (
 from warmlist.sync.registry import CollectionRegistry, get_collections
 from warmlist.sync.schemas import PullMetadata, PullPreview
 
+# A smaller account arrives whole in its first page.
+MIN_ACCOUNT_SIZE = pull.PAGE_SIZE + 1
 MAX_PREVIEW_SIZE = 5000
 
 
@@ -48,7 +50,7 @@ def load_preview_page(session: Session, user: User, scope: PreviewScope) -> str 
     connection = session.connection()
     count_query = _build_count_query(collections, user.plan)
     record_count = connection.execute(count_query, {"user_id": user.id}).scalar_one()
-    if record_count <= pull.PAGE_SIZE:
+    if record_count < MIN_ACCOUNT_SIZE:
         return None
 
     contact_ids = scope.list_contact_ids(session, user)
