@@ -35,7 +35,7 @@ export function createDevicePlatform({
     openBlobStore,
     speech: createSpeechService(),
     deleteTemporaryFiles,
-    acquireInstanceLock: (onWait) => acquireInstanceLock(onWait).then(onLockAcquired),
+    acquireInstanceLock: (onWait) => acquireInstanceLock(onWait, onLockAcquired),
     subscribeToResume,
     createId: randomUUID,
     getDeviceTime: Date.now,
