@@ -52,6 +52,8 @@ def list_phrases(text, due_in_days=None, owner="user", **fields):
         ("Let her know the part has arrived", "get back to you"),
         ("Sow the lawn", "sow the lawn"),
         ("Send the early bird pricing", "send you the early bird pricing"),
+        ("Talk to my accountant about her lease", "talk to my accountant about your lease"),
+        ("Samples to their warehouse", "send the samples to your warehouse"),
         ("Do her tax return", "do your tax return"),
         ("Raise the invoice", "send you the invoice"),
         ("Remove the scaffolding", "remove the scaffolding"),
@@ -211,6 +213,12 @@ def test_reminder_due_in_months_is_off(text):
 
 def test_nothing_is_chased_in_a_birthday_message():
     follow_ups = [build_follow_up("Chase the invoice"), build_follow_up("Deposit", -1, "contact")]
+
+    assert list_used_labels(follow_ups=follow_ups, signal={"kind": "birthday"}) == ["Birthday"]
+
+
+def test_birthday_message_announces_no_invoice():
+    follow_ups = [build_follow_up("Send the invoice")]
 
     assert list_used_labels(follow_ups=follow_ups, signal={"kind": "birthday"}) == ["Birthday"]
 

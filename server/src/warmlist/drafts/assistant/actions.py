@@ -21,7 +21,11 @@ class Action:
 _THEM = r"(?:him|her|them)"
 _TO_THEM = rf"(?: (?:with|to))?(?: {_THEM})?(?: (?:back|up))?"
 _ABOUT = r"(?::| about| on| for| to (?:discuss|go over|go through|talk about|talk through))"
-_REMARK = r" (?:to|and|if|when|after|before|once|because|so|in|either|with an?) .*"
+# "to my accountant" and "to Sam" name a third party, and begin no remark.
+_REMARK = (
+    rf" (?:to(?! {DETERMINER} | (?-i:[A-Z]))|and|if|when|after|before|once|because|so|in|either"
+    r"|with an?) .*"
+)
 _SEND = (
     r"(?:(?:re-?)?send|e-?mail|forward|share|text|whatsapp|dm|post|mail|pass|provide|give|owes?"
     r"|shoot|ping|flick|get(?= (?:him|them|her) (?!on )|.* to (?:him|her)$)|promised)"
@@ -163,7 +167,7 @@ def _parse_clause(clause: str) -> Action | None:
     if not re.search(r"\w{3}", thing) or _STATEMENT.match(clause):
         return None
     if vocabulary.DELIVERABLE.search(thing):
-        return Action("send", thing)
+        return _build_delivery(thing, f"send {clause}")
     if vocabulary.WORK_SUBJECT.fullmatch(thing.rpartition(" ")[2]):
         return Action("reply", thing)
     is_vague = re.fullmatch(ACTION, phrase) or re.search(r"\b(?:it|you)\b", phrase)

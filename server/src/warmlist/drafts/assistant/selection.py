@@ -24,6 +24,7 @@ MAX_RECENT_TOUCH_AGE_DAYS = 14
 MIN_LONG_GAP_DAYS = 60
 
 _RELOCATION = re.compile(r"\b(?:mov(?:ed|ing)|relocat\w+) (?:back )?to\b", re.I)
+_BILLING = re.compile(r"\b(?:invoice|bill|payment)s?\b", re.I)
 _SIGNAL_LABELS = {
     SignalKind.PROMOTION: "Promotion",
     SignalKind.NEW_COMPANY: "New job",
@@ -120,7 +121,9 @@ def _apply_purpose(
     is_requested = any(item.is_requested and str(item.id) == fact.id for item in records.follow_ups)
     can_chase = purpose in (DraftPurpose.FOLLOW_UP, DraftPurpose.CATCH_UP)
     is_suitable = not is_personal and (can_chase or keys.isdisjoint(_CHASING_KEYS))
-    is_kept = is_requested or is_suitable or not keys.isdisjoint(COMMITMENT_KEYS)
+    is_bill_beside_signal = bool(records.signal and _BILLING.search(fact.text))
+    is_commitment = not keys.isdisjoint(COMMITMENT_KEYS) and not is_bill_beside_signal
+    is_kept = is_requested or is_suitable or is_commitment
     return (
         fact if is_kept and purpose is not DraftPurpose.SYMPATHY else replace(fact, is_used=False)
     )
