@@ -173,6 +173,15 @@ def test_current_draft_is_returned_by_a_refresh(account, contact_id):
     assert refresh_draft(account, draft) == draft
 
 
+def test_regeneration_after_a_change_of_channel_has_other_wording(account, contact_id):
+    sms_draft = create_draft(account, contact_id, channel="sms", purpose="thanks")
+    email_draft = regenerate_draft(account, sms_draft, channel="email").json()
+
+    response = regenerate_draft(account, email_draft, channel="sms", isRegeneration=True)
+
+    assert response.json()["body"] != sms_draft["body"]
+
+
 def test_refresh_three_weeks_later_drops_what_has_passed(set_time, account, contact_id):
     account.log_touch(contact_id, days_ago=1, channel="call")
     follow_up_id = add_follow_up(account, contact_id, "Send the deck", dueDate="2027-01-13")

@@ -132,7 +132,7 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
     editText: (text) => changeDraft({ ...draft, ...text, isEdited: true }),
     selectChannel,
     async rewriteDraft(choices) {
-      if (await canReplaceText()) requestDraft({ ...choices })
+      if (await canReplaceText()) requestDraft(choices ?? { isRegeneration: true })
     },
     async retryRequest() {
       if (failure && (await canReplaceText())) {

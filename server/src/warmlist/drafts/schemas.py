@@ -68,6 +68,8 @@ class DraftCreation(DraftChoices):
     follow_up_id: UUID | None = None
     parent_draft_id: UUID | None = None
     is_refresh: bool = False
+    # Asks for other wording, even if the channel differs from that of the parent draft.
+    is_regeneration: bool = False
     template_id: UUID | None = None
 
 

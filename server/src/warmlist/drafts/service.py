@@ -163,7 +163,7 @@ def _find_adjusted_draft(
     parent: Draft | None, creation: DraftCreation, choices: DraftChoices
 ) -> GeneratedDraft | None:
     """Return the text of `parent` if the request changes one of its choices or its channel."""
-    if parent is None or not parent.is_generated or parent.deleted_at:
+    if parent is None or not parent.is_generated or parent.deleted_at or creation.is_regeneration:
         return None
     has_same_choices = DraftChoices.model_validate(parent.choices) == choices
     if has_same_choices and parent.channel == creation.channel:
