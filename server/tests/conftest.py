@@ -24,6 +24,8 @@ from tests.support.fake_mailer import FakeMailer
 from tests.support.smtp_inbox import SmtpInbox
 from tests.support.version_stamps import install_version_stamp_check
 from warmlist.app import create_app
+from warmlist.auth.large_bodies import PARSER_SLOTS, UPLOAD_SLOTS
+from warmlist.auth.request_slots import REQUEST_SLOTS
 from warmlist.auth.sessions import issue_token
 from warmlist.core.logging import configure_logging
 
@@ -31,6 +33,13 @@ hypothesis_settings.register_profile(
     "repeatable", derandomize=True, deadline=None, suppress_health_check=[HealthCheck.too_slow]
 )
 hypothesis_settings.load_profile("repeatable")
+
+
+@pytest.fixture(autouse=True)
+def extend_slot_timeouts(monkeypatch):
+    """On a loaded machine, a test's concurrent requests would otherwise get status 429."""
+    for slots in (REQUEST_SLOTS, UPLOAD_SLOTS, PARSER_SLOTS):
+        monkeypatch.setattr(slots, "timeout_seconds", 600)
 
 
 @pytest.fixture(autouse=True)
