@@ -99,3 +99,18 @@ def test_superseded_edit_leaves_the_others_of_its_batch_applied(account):
         ("superseded", "other"),
         ("applied", "top"),
     ]
+
+
+def test_deletion_with_a_snake_case_key_leaves_the_next_contact_its_referrals(account):
+    ann, ben = account.create_contact("Ann"), account.create_contact("Ben")
+    account.save("contacts", name="Cy", referredByContactId=ben["id"])
+
+    account.push(
+        build_edit("contacts", id=ann["id"], deleted_at=NOW),
+        build_edit("contacts", id=ben["id"], tier="top"),
+    )
+
+    assert {item["referredByContactId"] for item in account.list_records("contacts")} == {
+        None,
+        ben["id"],
+    }

@@ -45,6 +45,8 @@ def apply_edits(
     headers = [EditHeader.model_validate(edit.record) for edit in edits]
     row_ids = [header.id for header in headers]
     _require_distinct_ids(row_ids)
+    if len({header.deleted_at is None for header in headers}) > 1:
+        raise DependentEditsError
     rows = load_rows(write.session, collection.model, row_ids)
     if any(getattr(row, "merged_into_id", None) for row in rows.values()):
         require_single_edit(edits)
