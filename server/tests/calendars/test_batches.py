@@ -1,7 +1,12 @@
+from unittest.mock import Mock
+
 import pytest
 
-from tests.calendars.builders import MAYA, build_weekly_events, import_events
+from tests.calendars.builders import MAYA, build_weekly_events, get_only_record, import_events
+from tests.support.jobs import run_queued_tasks
 from warmlist.calendars import jobs, snapshot_writer
+from warmlist.core.clock import get_current_time
+from warmlist.jobs.queue import LEASE_DURATION
 
 EVENTS = build_weekly_events(5, [MAYA])
 
@@ -47,3 +52,17 @@ def test_contact_deleted_between_batches_gets_no_meeting(account, maya, run_afte
     import_events(account, *EVENTS)
 
     assert [item for item in account.list_records("meetings") if item["contactIds"]] == []
+
+
+def test_import_that_dies_between_batches_stores_each_meeting_once_when_retried(
+    account, context, maya, run_after_first_batch, set_time
+):
+    run_after_first_batch(Mock(side_effect=SystemExit))
+    with pytest.raises(SystemExit):
+        import_events(account, *EVENTS)
+
+    set_time((get_current_time() + LEASE_DURATION).isoformat())
+    run_queued_tasks(context)
+
+    assert [len(account.list_records(name)) for name in ("meetings", "touches")] == [5, 5]
+    assert get_only_record(account, "sourceConnections")["status"] == "done"

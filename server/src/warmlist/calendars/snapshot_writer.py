@@ -35,7 +35,6 @@ class SnapshotWriter:
         self._snapshot = snapshot
         self._feed_key = feed_key
         self._plan: ReconciliationPlan | None = None
-        self._has_changed_meetings = False
         self._known_version, self._known_epoch = user.sync_version, user.sync_epoch
         self._matcher, self._attendances = self._match_attendees(session, user)
 
@@ -57,12 +56,11 @@ class SnapshotWriter:
 
         batch = self._plan.take_changed_meetings(BATCH_SIZE)
         running_import.touch_count += save_meetings(write, batch)
-        self._has_changed_meetings |= bool(batch)
+        if batch:
+            publish_event(write, MeetingsChanged())
         if self._plan.changed_meetings:
             return False
         save_suggestions(write, self._plan.attended_meetings, self._plan.suggested_emails, owner_id)
-        if self._has_changed_meetings:
-            publish_event(write, MeetingsChanged())
         self._store_counts(running_import, self._plan)
         is_first_read = feed is None and not running_import.is_refresh
         end_import(write, running_import, self._find_empty_cause() if is_first_read else None)
