@@ -39,6 +39,22 @@ it('fails after 15 s without progress', async () => {
   expect(await outcome).toMatchObject({ code: 'network_unreachable' })
 })
 
+it('waits 60 s for the response to a complete upload', async () => {
+  const outcome = runTransfer(
+    'upload',
+    ({ signal, onUploadProgress }) =>
+      new Promise((_resolve, reject) => {
+        signal.addEventListener('abort', () => reject(new Error('cancelled')))
+        onUploadProgress?.({ progress: 1 })
+      }),
+  ).catch(() => jest.now())
+  const startTime = jest.now()
+
+  await jest.runAllTimersAsync()
+
+  expect(await outcome).toBe(startTime + 60_000)
+})
+
 it('reports progress as a fraction', async () => {
   const onProgress = jest.fn()
   void startUpload([6000, 15_000], { onProgress })

@@ -3,6 +3,9 @@ import type { AxiosInstance, AxiosProgressEvent } from 'axios'
 import { ApiError } from './ApiError'
 import { REQUEST_TIMEOUT_MS } from './createApiClient'
 
+/** After an upload's last byte, the server may queue an import and then reads its file. */
+const RESPONSE_TIMEOUT_MS = 60_000
+
 export type TransferOptions = {
   /** Receives the transferred fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void
@@ -19,7 +22,8 @@ type TransferConfig = {
 }
 
 /**
- * Runs a request that may take any time, but fails after REQUEST_TIMEOUT_MS without progress.
+ * Runs a request that may take any time, but fails after REQUEST_TIMEOUT_MS without progress, or
+ * RESPONSE_TIMEOUT_MS once every byte is transferred.
  * `sendRequest` must spread the given config into its request.
  */
 export async function runTransfer<Result>(
@@ -29,13 +33,15 @@ export async function runTransfer<Result>(
 ): Promise<Result> {
   const controller = new AbortController()
   const abort = (): void => controller.abort()
-  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS)
+  let timeoutMs = REQUEST_TIMEOUT_MS
+  let timer = setTimeout(abort, timeoutMs)
 
   function handleProgress(event: Pick<AxiosProgressEvent, 'progress'>): void {
     // axios throttles progress events, so the last one can arrive after the response.
     if (controller.signal.aborted) return
     clearTimeout(timer)
-    timer = setTimeout(abort, REQUEST_TIMEOUT_MS)
+    timeoutMs = event.progress === 1 ? RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS
+    timer = setTimeout(abort, timeoutMs)
     onProgress?.(event.progress ?? 0)
   }
 
@@ -50,7 +56,7 @@ export async function runTransfer<Result>(
     })
   } catch (error) {
     if (!controller.signal.aborted || signal?.aborted) throw error
-    const message = `${direction} made no progress for ${REQUEST_TIMEOUT_MS} ms`
+    const message = `${direction} made no progress for ${timeoutMs} ms`
     throw new ApiError(null, { code: 'network_unreachable', message })
   } finally {
     clearTimeout(timer)
