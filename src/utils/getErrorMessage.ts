@@ -25,6 +25,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
 
   // Storage limits
   text_limit_reached: 'Your account has no room for more notes. Delete or shorten some first.',
+  audio_limit_reached: 'There is no room for another recording. Delete some old voice notes first.',
   too_many_tags: 'You have reached the limit of 1,000 tags. Delete one first.',
   too_many_contact_tags: 'There is no room to tag more people. Delete a tag first.',
   too_many_touches: 'There is no room to log another touch. Delete some old ones first.',
@@ -64,7 +65,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   spreadsheet_file:
     "We can't open that spreadsheet. Save it as .xlsx without a password, or as CSV.",
   not_workbook: "That workbook won't open. Save it again, or as CSV.",
-  workbook_too_large: 'That workbook spans over 5 million cells. Save its contacts sheet as CSV.',
+  workbook_too_large: 'That workbook spans over 3 million cells. Save its contacts sheet as CSV.',
   connections_file_missing: 'That ZIP has no Connections.csv. Request an export with Connections.',
   unreadable_archive: "That ZIP won't open. Download it again.",
   not_text_file: "That isn't a contacts file. Choose a CSV, Excel or .vcf export.",

@@ -177,7 +177,7 @@ def test_large_payload_is_imported_over_connections_that_are_then_closed(account
     assert (summary["createdCount"], len(closed_connections)) == (1, 2)
 
 
-def test_vcard_request_that_version_0_2_queued_is_read():
+def test_vcard_request_that_version_0_1_queued_is_read():
     content = zlib.compress(json.dumps({"vcard_text": build_vcard("FN:Zoë")}).encode())
 
     import_input = open_input("addressbook", StoredImportRequest.decompress(content), "US", TODAY)

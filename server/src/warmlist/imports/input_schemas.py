@@ -131,7 +131,7 @@ class StoredImportRequest(ImportRequest):
 
     # The bytes of a compacted .vcf file as UTF-8, with a surrogate escape for each that is not.
     vcard_parts: Sequence[str] | None = None
-    # The same in one string, as version 0.2.0 queued it.
+    # The same in one string, as version 0.1.0 queued it.
     vcard_text: str | None = None
     encoding: TextEncoding | None = None
 

@@ -30,6 +30,8 @@ class VoiceNote(ContactChildRow, table=True):
     duration_sec: int | None = None
     audio_path: str | None = None
     audio_mime: str | None = None
+    # `None` for a typed note, and for a recording that version 0.1.0 stored.
+    audio_size_bytes: int | None = None
     waveform: list[int] | None = Field(default=None, sa_type=ARRAY(SmallInteger))
     status: VoiceNoteStatus = Field(default="extracting", sa_type=String)
     transcript: str | None = None

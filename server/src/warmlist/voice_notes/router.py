@@ -12,7 +12,7 @@ from warmlist.core.context import AppContext
 from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.errors import NotFoundError, PlanLimitError
 from warmlist.core.rate_limits import RateLimit
-from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES
+from warmlist.core.storage import MULTIPART_OVERHEAD_BYTES, StoredFile
 from warmlist.sync.ownership import find_repeated_row, get_owned_row
 from warmlist.sync.writes import begin_write
 from warmlist.voice_notes import service
@@ -52,7 +52,7 @@ async def upload_voice_note(
     Over the quota the note is stored as failed, and the 402 has `details.isStored`.
     """
     stored = await context.storage.save_file(user.id, upload.audio, MAX_AUDIO_BYTES)
-    note = await run_in_threadpool(_commit_upload, context, user.id, upload, stored.key)
+    note = await run_in_threadpool(_commit_upload, context, user.id, upload, stored)
     return VoiceNoteRecord.model_validate(note)
 
 
@@ -116,20 +116,20 @@ def extract_typed_note(
 
 
 def _commit_upload(
-    context: AppContext, user_id: UUID, upload: VoiceNoteUpload, audio_path: str
+    context: AppContext, user_id: UUID, upload: VoiceNoteUpload, stored: StoredFile
 ) -> VoiceNote:
     """Record the note, and delete the new file if the upload is refused or is a repetition."""
     with context.open_session() as session:
         try:
-            recording = inspect_recording(context.storage.get_path(audio_path))
+            recording = inspect_recording(context.storage.get_path(stored.key))
             write = begin_write(session, user_id)
             earlier_note = find_repeated_row(session, VoiceNote, upload.id, user_id)
-            note = earlier_note or service.add_recorded_note(write, upload, audio_path, recording)
+            note = earlier_note or service.add_recorded_note(write, upload, stored, recording)
         except Exception:
-            context.storage.delete_file(audio_path)
+            context.storage.delete_file(stored.key)
             raise
         if earlier_note:
-            context.storage.delete_file(audio_path)
+            context.storage.delete_file(stored.key)
         if note.error_code == service.NoteError.OVER_QUOTA and note.deleted_at is None:
             try:
                 service.queue_note(write, note)

@@ -2,11 +2,13 @@ from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 
-from sqlmodel import Session
+from sqlmodel import Session, col, func, select
 
 from warmlist.contacts.models import Contact
 from warmlist.core.clock import get_local_date
-from warmlist.core.users import User
+from warmlist.core.errors import ConflictError
+from warmlist.core.storage import StoredFile
+from warmlist.core.users import Plan, User
 from warmlist.jobs.queue import enqueue_task
 from warmlist.plans.models import QuotaKind
 from warmlist.plans.quotas import release_quota, reserve_quota
@@ -27,6 +29,7 @@ from warmlist.voice_notes.schemas import (
 
 TRANSCRIBE_TASK = "transcribe-voice-note"
 EXTRACT_TASK = "extract-voice-note"
+MAX_TOTAL_AUDIO_BYTES: dict[Plan, int] = {"free": 1_000_000_000, "pro": 20_000_000_000}
 
 
 class NoteError(StrEnum):
@@ -37,10 +40,11 @@ class NoteError(StrEnum):
 
 
 def add_recorded_note(
-    write: WriteContext, upload: VoiceNoteUpload, audio_path: str, recording: Recording
+    write: WriteContext, upload: VoiceNoteUpload, stored: StoredFile, recording: Recording
 ) -> VoiceNote:
     """Add the note as over quota, which it stays unless `queue_note` reserves a unit."""
     contact = get_owned_row(write.session, Contact, upload.contact_id, write.user.id)
+    _require_audio_capacity(write, stored.size_bytes)
     note = VoiceNote(
         id=upload.id,
         user_id=write.user.id,
@@ -49,7 +53,8 @@ def add_recorded_note(
         contact_id=contact.id,
         recorded_at=upload.recorded_at,
         duration_sec=recording.duration_sec,
-        audio_path=audio_path,
+        audio_path=stored.key,
+        audio_size_bytes=stored.size_bytes,
         audio_mime=recording.mime,
         waveform=recording.waveform,
         device_transcript=upload.transcript,
@@ -125,3 +130,18 @@ def build_note_detail(session: Session, note: VoiceNote) -> VoiceNoteDetail:
         ExtractionRecord.model_validate(row) for row in list_extractions(session, note.id)
     ]
     return VoiceNoteDetail(**dict(VoiceNoteRecord.model_validate(note)), extractions=extractions)
+
+
+def _require_audio_capacity(write: WriteContext, size_bytes: int) -> None:
+    max_bytes = MAX_TOTAL_AUDIO_BYTES[write.user.plan]
+    used_bytes = write.session.exec(
+        select(func.sum(VoiceNote.audio_size_bytes)).where(
+            VoiceNote.user_id == write.user.id, col(VoiceNote.deleted_at).is_(None)
+        )
+    ).one()
+    if (used_bytes or 0) + size_bytes > max_bytes:
+        raise ConflictError(
+            f"an account on the {write.user.plan} plan holds at most {max_bytes} bytes of audio",
+            code="audio_limit_reached",
+            details={"maxBytes": max_bytes},
+        )

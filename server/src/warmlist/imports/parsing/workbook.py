@@ -12,6 +12,8 @@ from tempfile import TemporaryFile
 from typing import IO
 from zipfile import BadZipFile, ZipFile
 
+import structlog
+
 from warmlist.core.packed_lists import PackedList
 from warmlist.imports.errors import ImportInputError
 from warmlist.imports.parsing import workbook_process
@@ -23,15 +25,17 @@ from warmlist.imports.parsing.table_layout import (
 )
 
 MAX_UNPACKED_BYTE_COUNT = 200 * 1024 * 1024
-MAX_WORKBOOK_CELL_COUNT = 5_000_000
+MAX_WORKBOOK_CELL_COUNT = 3_000_000
 MAX_TEXT_BYTE_COUNT = 100 * 1024 * 1024
-# Reserved memory counts too. The largest workbook uses about half.
+# Reserved memory counts too. The largest workbook uses less than half.
 MAX_MEMORY_BYTE_COUNT = 700 * 1024 * 1024
 TIMEOUT_SECONDS = 120
 
 _SCAN_CHUNK_BYTE_COUNT = 1024 * 1024
 # The start tag of a cell that has content. A cell with only a style closes its own tag.
 _FILLED_CELL_PATTERN = re.compile(rb' r="([A-Z]{1,3})(\d{1,7})"[^>/]{0,200}>')
+
+logger = structlog.get_logger(__name__)
 
 
 @dataclass(frozen=True)
@@ -74,6 +78,7 @@ def _convert_workbook(file: IO[bytes], output: IO[bytes]) -> None:
     if exit_code == workbook_process.EXIT_CODE_UNREADABLE:
         raise ImportInputError("not_workbook", "file is no readable workbook")
     if exit_code != 0:
+        logger.warning("workbook_process_failed", exit_code=exit_code)
         raise ImportInputError(
             "workbook_too_large",
             f"file must give at most {MAX_TEXT_BYTE_COUNT} bytes of text, within "
