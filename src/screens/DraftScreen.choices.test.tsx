@@ -109,7 +109,7 @@ describe('an introduction', () => {
 
   it('addresses the second message to both, and logs it on both', async () => {
     const { server, services } = await pickDaniel()
-    fireEvent.press(getRadio('2. Write to both'))
+    fireEvent.press(await screen.findByRole('radio', { name: '2. Write to both' }))
     await screen.findByDisplayValue('email draft 3')
 
     await pressButton('Send')

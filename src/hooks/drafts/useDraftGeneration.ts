@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
 
 import { useAccount } from '@/hooks/session/useAccount'
 import { generateDraft } from '@/services/drafts/drafts'
@@ -18,14 +19,20 @@ export type DraftGeneration = {
 
 export function useDraftGeneration(onGenerated: (draft: EditableDraft) => void): DraftGeneration {
   const account = useAccount()
+  // `mutation.isPending` ends a render after the text shows, which would ignore a tap on that text.
+  const [pendingRequest, setPendingRequest] = useState<DraftRequest | null>(null)
   const mutation = useMutation({
     mutationFn: ({ id, request }: { id: string; request: DraftRequest }) =>
       generateDraft(account, { ...request, id }),
-    onSuccess: (draft) => onGenerated(draft),
+    onSettled(draft) {
+      if (draft) onGenerated(draft)
+      setPendingRequest(null)
+    },
   })
 
   function requestDraft(request: DraftRequest) {
-    if (mutation.isPending) return
+    if (pendingRequest) return
+    setPendingRequest(request)
     // A request that timed out may have succeeded, so its retry keeps the id and uses no quota.
     const isRetry =
       mutation.isError && JSON.stringify(mutation.variables.request) === JSON.stringify(request)
@@ -34,7 +41,7 @@ export function useDraftGeneration(onGenerated: (draft: EditableDraft) => void):
 
   return {
     isIdle: mutation.isIdle,
-    pendingRequest: mutation.isPending ? mutation.variables.request : null,
+    pendingRequest,
     failure: mutation.isError
       ? { request: mutation.variables.request, error: mutation.error }
       : null,
