@@ -1,6 +1,7 @@
 import pytest
 
-from tests.shortlists.builders import add_contact
+from tests.billing.support import insert_contacts, set_plan
+from tests.shortlists.builders import add_contact, add_signal
 from warmlist.registry import COLLECTIONS
 from warmlist.sync import preview
 from warmlist.sync.schemas import create_pull_response_schema
@@ -88,6 +89,21 @@ def test_preview_omits_other_accounts(account, create_account, maya):
 
     assert page["changes"]["tags"] == []
     assert list_values(page, "users", "id") == [str(account.id)]
+
+
+@pytest.mark.parametrize(("plan", "expected_count"), [("free", 0), ("pro", 1)])
+def test_preview_holds_signals_only_on_pro(account, context, maya, plan, expected_count):
+    set_plan(context, account, plan)
+    add_signal(context, account, maya)
+
+    assert len(get_preview(account)["changes"]["signals"]) == expected_count
+
+
+def test_preview_omits_a_referred_contact_over_the_plan_limit(account, context, maya):
+    set_plan(context, account, "free")
+    insert_contacts(context, account, 1, is_over_plan_limit=True, referred_by_contact_id=maya["id"])
+
+    assert list_values(get_preview(account), "contacts", "name") == ["Maya Okafor"]
 
 
 def test_account_of_one_page_has_no_preview(account):

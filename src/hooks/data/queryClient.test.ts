@@ -1,4 +1,6 @@
+import { buildContact } from '@test/builders'
 import { createTestDevice } from '@test/createTestDevice'
+import { interruptLongFirstSync } from '@test/interruptLongFirstSync'
 import { QueryObserver } from '@tanstack/react-query'
 
 import { createQueryClient, reloadQueries, subscribeQueries } from './queryClient'
@@ -45,3 +47,19 @@ it.each([
     expect(queryClient.getQueryData(['contacts'])).toBe(expected)
   },
 )
+
+it('keeps the results on screen when an interrupted first sync resumes', async () => {
+  const { account, server } = await interruptLongFirstSync(
+    { contacts: [buildContact({ id: 'maya' })] },
+    { contacts: [buildContact({ id: 'ben' }), buildContact({ id: 'cleo' })] },
+    1,
+  )
+  const queryClient = observeContactsQuery(() => new Promise(() => {}))
+  queryClient.setQueryData(['contacts'], 'old')
+  subscribeQueries(queryClient, account)
+  server.isReachable = true
+
+  await account.sync.synchronize()
+
+  expect(queryClient.getQueryData(['contacts'])).toBe('old')
+})

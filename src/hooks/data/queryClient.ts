@@ -58,7 +58,9 @@ export function subscribeQueries(
   })
   const unsubscribeFromPreviews = sync.status.subscribe((status, previousStatus) => {
     const contactIds = status.firstSyncProgress?.previewContactIds
-    if (!contactIds || contactIds === previousStatus.firstSyncProgress?.previewContactIds) return
+    const previousContactIds = previousStatus.firstSyncProgress?.previewContactIds
+    // Compared by value, because a resumed pull parses the same ids into a new array.
+    if (!contactIds || contactIds.join() === previousContactIds?.join()) return
     void queryClient.resetQueries(matchTables(new Set(COLLECTION_NAMES)))
     isDatabaseNew = false
   })

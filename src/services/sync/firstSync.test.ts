@@ -5,11 +5,15 @@ import { sql } from 'drizzle-orm'
 
 import { DEFAULT_CRITERIA, listContacts } from '@/services/contacts/listContacts'
 import type { Queries } from '@/services/database/createDatabase'
+import { buildValueQuery } from '@/services/database/keyValueStore'
 import { MIGRATIONS } from '@/services/database/migrations'
 import { contacts } from '@/services/database/tables'
+import { buildDefaultCurrencyQuery } from '@/services/wins/wins'
 
 import { createRecord, updateRecord } from './changes'
+import { waitForRecords } from './firstSync'
 import { readRecord } from './recordRows'
+import { buildUnsentChangesQuery } from './unsentChanges'
 
 const PREVIEW_RECORDS = { contacts: [buildContact({ id: 'maya', name: 'Maya' })] }
 const OTHER_RECORDS = {
@@ -105,6 +109,21 @@ it('removes a previewed contact that a new epoch does not deliver', async () => 
   await account.sync.synchronize()
 
   expect(await account.database.select().from(contacts)).toMatchObject([{ id: 'ben' }])
+})
+
+it.each([buildUnsentChangesQuery(), buildDefaultCurrencyQuery()])(
+  'runs the query $queryKey before the last page',
+  async (query) => {
+    const { account } = await interruptSync()
+
+    await expect(waitForRecords(account.sync.status, query)).resolves.toBeUndefined()
+  },
+)
+
+it('runs a query of device tables after a preview without contacts', async () => {
+  const { account } = await interruptLongFirstSync({}, OTHER_RECORDS, 1)
+
+  await expect(waitForRecords(account.sync.status, buildValueQuery('key'))).resolves.toBeUndefined()
 })
 
 it('completes against a server without previews', async () => {

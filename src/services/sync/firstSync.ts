@@ -7,15 +7,16 @@ import type { FirstSyncProgress, SyncStatusStore } from '@/stores/syncStatusStor
 const COMPLETION_KEY = 'sync.firstSyncCompletedAt'
 const PROGRESS_KEY = 'sync.firstSyncProgress'
 
+/** The tables that no pull fills. */
+const DEVICE_TABLES: readonly TableName[] = ['edits', 'uploads', 'keyValues']
+
 /** The tables that are complete once the preview is stored. */
 const PREVIEWED_TABLES: readonly TableName[] = [
   'users',
   'tags',
   'draftTemplates',
   'savedFilters',
-  'edits',
-  'uploads',
-  'keyValues',
+  ...DEVICE_TABLES,
 ]
 
 export async function hasCompletedFirstSync(queries: Queries): Promise<boolean> {
@@ -39,7 +40,7 @@ export function writeFirstSyncProgress(
 }
 
 function hasCompleteRecords(query: LocalQuery<unknown>, progress: FirstSyncProgress | null) {
-  if (!progress) return true
+  if (!progress || query.tables.every((table) => DEVICE_TABLES.includes(table))) return true
   const { previewContactIds } = progress
   if (previewContactIds.length === 0) return false
   return (

@@ -94,6 +94,7 @@ export function buildUnsentChangesQuery(): LocalQuery<UnsentChanges> {
   return {
     queryKey: ['unsentChanges'],
     tables: ['edits', 'uploads', ...COLLECTION_NAMES],
+    previewContactIds: [],
     read: listUnsentChanges,
   }
 }

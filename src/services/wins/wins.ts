@@ -104,5 +104,11 @@ export async function readDefaultCurrency(database: Queries): Promise<string> {
 }
 
 export function buildDefaultCurrencyQuery(): LocalQuery<string> {
-  return { queryKey: ['defaultCurrency'], tables: ['wins', 'users'], read: readDefaultCurrency }
+  return {
+    queryKey: ['defaultCurrency'],
+    tables: ['wins', 'users'],
+    // The win form cannot open without a currency, so a first sync uses the wins stored so far.
+    previewContactIds: [],
+    read: readDefaultCurrency,
+  }
 }
