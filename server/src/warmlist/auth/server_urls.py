@@ -13,5 +13,5 @@ DOMAIN_AND_PORT = re.compile(r"([a-z0-9-]{1,63}\.){1,8}[a-z][a-z0-9-]{0,62}(:[0-
 def record_server_url(user: User, request: Request) -> None:
     """`request` must be authenticated as `user`, so a forged Host misleads only its sender."""
     host = request.headers.get("host", "").lower()
-    if request.scope["scheme"] == "https" and DOMAIN_AND_PORT.fullmatch(host):
+    if request.scope.get("scheme") == "https" and DOMAIN_AND_PORT.fullmatch(host):
         user.server_url = f"https://{host}"
