@@ -54,9 +54,13 @@ _RULES = {
     rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)| (?:if|when|whether|what|how|s?he|that) .*)?",
     "call": r"(?:call|ring|phone|talk|speak|catch up|(?:give|owe) \w+ a (?:call|ring))"
     rf"{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)|{_REMARK})?",
-    "check_in": rf"{_CHECK_IN}{_TO_THEM}(?:{_ABOUT} (?P<rest>.+)|{_REMARK})?",
-    "status": rf"(?:chase(?: up)?|follow[ -]?up) (?!(?:\w+ )?{vocabulary.AGENT.pattern})"
-    r"(?P<rest>(?-i:[a-z]).+)",
+    "check_in": rf"{_CHECK_IN}{_TO_THEM}"
+    rf"(?:{_ABOUT} (?P<rest>.+)|{_REMARK}| \d+ (?:day|week|month)s?)?",
+    "status": rf"(?:chase(?: up)?|follow[ -]?up) (?!(?:[a-z]+ )?{vocabulary.AGENT.pattern})"
+    rf"(?!(?!{vocabulary.WORK_SUBJECT.pattern})(?-i:[A-Z][a-z]+ ){{1,2}}(?:for|about|on) )"
+    r"(?P<rest>.+)",
+    "talk_request": rf"(?:tell|inform) {_THEM} (?!nothing|.*{vocabulary.GESTURE.pattern})"
+    r"(?P<rest>.+)",
     "price": rf"(?:quote|invoice|estimate)(?: {_THEM})?(?: (?:for|on))?(?: (?P<rest>[a-z].*))?",
     "send": rf"(?:{_SEND}|(?:get|come) back{_TO_THEM} with)"
     r"(?: (?:him|them|her(?! .* to (?-i:[A-Z]))))?(?: (?:over|out|on|along|across|through|back))?"
@@ -88,6 +92,7 @@ _AWAITED_PREAMBLE = re.compile(
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
 _VERB = re.compile(
     rf"(?!(?:price|cost|plan|service(?= (?:agreement|report|plan))"
+    r"|(?:invoice|order|quote)(?= #?\d+$)"
     r"|process|work|list|shoot|design|copy|brief|deposit|record|stage"
     rf"|credit|screen|interview|offer|survey|demo|contact) (?!{DETERMINER} |up ))"
     rf"{ACTION}(?= (?!for |of |on |and |form\b|list\b|about ))"
@@ -98,6 +103,13 @@ _NEXT_ACTION = re.compile(rf"(?:,? (?:and|then|and then) |, |: )(?={_VERB.patter
 _STATEMENT = re.compile(
     rf"(?:s?he|they|it|no|not|never|don't|maybe|tell)\b|\w+ed (?:{DETERMINER} |{_THEM}|to |about )"
     rf"|[^,]*\b(?:{AUXILIARY}|(?!costs|works|covers|needs \w+s\b){THIRD_PERSON})\b",
+    re.I,
+)
+# The predicate of "invoice 2291 still unpaid" or "cheque bounced".
+_PREDICATE = re.compile(
+    r"(?<!\bthe) still\b.*| (?:\d+ (?:day|week|month)s? |way |very )?"
+    r"(?:unpaid|overdue|outstanding|late|missing|pending|owing|(?-i:[a-z]{2,}[a-df-z]ed))"
+    r"(?:$|,.*| (?:since|from|after|for|by|despite) .*)",
     re.I,
 )
 
@@ -124,22 +136,25 @@ def parse_awaited_action(text: str, contact_name: str) -> Action | None:
     preamble = _AWAITED_PREAMBLE.match(plain)
     rest = own_words.lowercase_first_word(plain[preamble.end() if preamble else 0 :])
     rest = re.sub(r"^pay(?: up| me)?(?=$|,| on | by )", "payment", rest)
+    is_instruction = _VERB.match(_PREDICATE.sub("", rest)) or (preamble and preamble["infinitive"])
     reply = r"(?:hear|get back|come back|let me know|decide|think|have a think|make up|reply|call"
-    if re.match(rf"{reply}|talk|speak|ask|check with|contact)\b", rest):
+    is_reply = re.match(rf"{reply}|talk|speak|ask|check with|contact)\b", rest)
+    if is_reply:
         topic = re.search(rf"{_ABOUT} (.+)", rest)
         rest = topic[1] if topic else ""
     # Someone else is to act for the contact, as in "her solicitor to send the contract".
     elif delegated := re.fullmatch(rf"(?:\S+ ){{1,2}}to {ACTION}(?: over| me)* (.+)", rest):
         rest = delegated[1]
-    elif rest != "payment" and (_VERB.match(rest) or (preamble and preamble["infinitive"])):
+    elif rest != "payment" and is_instruction:
         # Any other verb may be a complaint, as in "stop dithering" or "get her act together".
         is_favor = re.match(rf"(?!get (?!me ))(?:{ACTION}|choose|select|accept)\b", rest)
         wording = _word_instruction(rest, "me") if is_favor else ""
         return Action("request", wording=wording) if wording else Action("check_in")
-    thing = _word_expected_thing(rest)
+    thing = _word_expected_thing(_PREDICATE.sub("", rest))
     is_person = own_words.is_name(thing) or vocabulary.PERSON.fullmatch(thing.rpartition(" ")[2])
-    is_usable = thing and not is_person and not vocabulary.SENSITIVE.search(thing)
-    return Action("awaited", thing) if is_usable else Action("check_in")
+    if not thing or is_person or vocabulary.SENSITIVE.search(thing) or _STATEMENT.match(thing):
+        return Action("check_in")
+    return Action("awaited_reply" if is_reply else "awaited", thing)
 
 
 def _word_expected_thing(text: str) -> str:
@@ -192,6 +207,11 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
             return _build_meeting(rest)
         case "call":
             return Action("meeting", f"a call about {thing}" if thing else "a quick call")
+        case "talk_request":
+            return Action(kind)
+        case "status":
+            thing = thing and build_noun_phrase(_PREDICATE.sub("", rest))
+            thing = "" if own_words.is_name(thing) else thing
         case "reply" | "review":
             return Action("reply", thing)
         case "ask_for" if thing:

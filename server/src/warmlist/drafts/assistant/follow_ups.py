@@ -10,9 +10,10 @@ from warmlist.drafts.records import DraftRecords, FollowUpRecord
 MAX_WEEKDAY_DISTANCE_DAYS = 6
 # A reminder to call, ask or chase that is due later than this is no reason to write today.
 MAX_REMINDER_DISTANCE_DAYS = 21
+MAX_CANCELLATION_AGE_DAYS = 14
 
 COMMITMENT_KEYS = ("promise", "late_promise", "to_do", "delivery", "reply")
-_PROMISE_KEYS = ("promise", "late_promise", "to_do")
+_PROMISE_KEYS = ("promise", "late_promise", "to_do", "talk_request")
 
 
 def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fact:
@@ -36,9 +37,19 @@ def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fa
         label=follow_up.text,
         text=safe_words or (follow_up.text if is_safe else ""),
         phrases=phrases,
-        is_used=follow_up.is_requested or is_due,
+        is_used=follow_up.is_requested or (is_due and not _is_cancelled(follow_up, records)),
         day=follow_up.due_date,
         is_promise=not keys.isdisjoint(_PROMISE_KEYS),
+    )
+
+
+def _is_cancelled(follow_up: FollowUpRecord, records: DraftRecords) -> bool:
+    """`follow_up` has no creation date, so a note is newer if recent or later than `due_date`."""
+    return any(
+        vocabulary.CANCELLATION.search(note.text)
+        for note in records.notes
+        if (records.today - note.noted_on).days <= MAX_CANCELLATION_AGE_DAYS
+        or note.noted_on > (follow_up.due_date or date.max)
     )
 
 
@@ -56,12 +67,11 @@ def _word_action(
         deadline = _format_deadline(follow_up.due_date, records.today)
         slots |= {"action": wordings.get(action.kind, wording), "when": deadline}
         return Phrase("late_promise" if is_late else "promise", slots)
-    if action.kind == "awaited":
+    if action.kind in ("awaited", "awaited_reply"):
         # The contact is not chased before their date, nor just after a conversation.
         is_early = records.has_recent_conversation if days_left is None else days_left >= 0
-        return Phrase(
-            "awaited_thing" if is_early and not follow_up.is_requested else "status", slots
-        )
+        early_key = "awaited_thing" if action.kind == "awaited" else action.kind
+        return Phrase(early_key if is_early and not follow_up.is_requested else "status", slots)
     if action.kind == "event":
         # Only a due date that has come shows that the event is over.
         is_over = days_left is not None and days_left <= 0

@@ -32,9 +32,16 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
             paragraphs = _outline_thanks(content, opening, [*topics, *business])
         case DraftPurpose.REFERRAL:
             business = [phrase for phrase in business if phrase.key != "referral"]
+            lead = lead or ([Phrase("quiet_hello")] if content.is_subdued else [])
             paragraphs = [lead, business, [Phrase("referral"), Phrase("no_pressure")]]
         case DraftPurpose.SYMPATHY:
-            paragraphs = [[Phrase("sympathy"), Phrase("open_door")], [*opening, *topics], business]
+            condolence = [phrase for phrase in topics if phrase.key == "condolence"]
+            others = [phrase for phrase in (*opening, *topics) if phrase not in condolence]
+            paragraphs = [
+                [*(condolence or [Phrase("sympathy")]), Phrase("open_door")],
+                others,
+                business,
+            ]
         case _ if content.introduction_step is IntroductionStep.CONNECT:
             paragraphs = [[build_purpose_phrase(content)], [Phrase("hand_over")]]
         case _:

@@ -29,7 +29,7 @@ _TIME_FORMS = (
     rf"(?<!for )(?<!of ){_MONTH}|(?<=the )\d\d?(?:st|nd|rd|th)",
     rf"end of (?:the )?(?:{_PERIOD}|{_MONTH})|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
     rf"(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?",
-    r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<=at )|(?<=by ))(?:\d\d?(?::\d\d)?|two|three|four|five)",
+    r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<= at )|(?<= by ))(?:\d\d?(?::\d\d)?|two|three|four|five)",
     r"today|tonight|yesterday|asap|soon|eod|eow|again|urgent(?:ly)?|finally|already|recently|now",
     r"(?:a few|a|the|two|\d+) (?:day|week|night)s? before(?: that)?|beforehand|due|to do",
     r"noon|first thing",
@@ -41,6 +41,7 @@ _TIME_EXPRESSION = re.compile(
     r"(?=$|,| (?:about|re|regarding|to|with|and|on|for|at|in|by)\b)",
     re.I,
 )
+_ABBREVIATION = re.compile(rf"\b(?:{'|'.join(vocabulary.ABBREVIATIONS)})\b")
 _SENTENCE_BREAK = re.compile(r"[.!?;]+(?:\s+|$)|\n|\s[-\u2013\u2014]+\s|\u2014")
 _PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]?")
 # Begins a reason, a condition or a remark, which is for the user alone.
@@ -92,6 +93,8 @@ def split_sentences(text: str, contact_name: str) -> list[str]:
     is_all_caps = text.isupper() and re.search(rf"[a-z]{{5}}|^{ACTION} ", text.lower())
     text = text.lower() if is_all_caps else text
     text = vocabulary.ACRONYM.sub(lambda match: match[0].upper().replace("CVS", "CVs"), text)
+    text = _ABBREVIATION.sub(lambda match: vocabulary.ABBREVIATIONS[match[0]], text)
+    text = re.sub(r"\binv\.? ?(?=#?\d)", "invoice ", text, flags=re.I)
     lines = text[:MAX_TEXT_LENGTH].replace("\u2019", "'").splitlines()
     # The region affects only numeric dates, which no draft repeats.
     plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")

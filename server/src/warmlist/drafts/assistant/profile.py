@@ -15,6 +15,10 @@ from warmlist.signals.events import SignalEvent, SignalKind
 MAX_NAME_WORD_COUNT = 5
 
 _SLOGAN_WORD = re.compile(r"\b(?:I|[Ww]e|[Yy]our?|[Tt]heir|[Mm]y|\d+x|[Hh]elps?)\b")
+# A title with one holder needs no article before "at": "is CFO at Globex".
+_UNIQUE_TITLE = re.compile(
+    r"\b(?:C\wO|[ES]?VP|chief|chair|director|founder|head|owner|president)\b", re.I
+)
 _NOT_A_TOWN = re.compile(r"\d|^(?:united|remote|online|worldwide|global|uk$|usa?$)", re.I)
 
 
@@ -32,6 +36,21 @@ def build_signal_phrase(event: SignalEvent, today: date) -> Phrase:
         "years": "a year" if event.year_count == 1 else f"{event.year_count} years",
     }
     return Phrase(key, slots)
+
+
+def subdue_signal_phrase(phrase: Phrase) -> Phrase:
+    """Return the quiet equivalent of a cheerful `phrase`, or else `phrase` itself."""
+    news_by_key = {
+        "promotion": phrase.slots["promotion"],
+        "new_company": f"your move to {phrase.slots['company']}",
+        "new_role": phrase.slots["role"],
+        "retirement": "your retirement",
+    }
+    if phrase.key in news_by_key:
+        return Phrase("quiet_work_news", {"news": news_by_key[phrase.key]})
+    if phrase.key in ("birthday", "belated_birthday"):
+        return Phrase("quiet_birthday")
+    return Phrase("quiet_hello") if phrase.key == "anniversary" else phrase
 
 
 def format_title(title: str | None) -> str | None:
@@ -78,8 +97,8 @@ def describe_person(person: Person) -> str:
 
 def build_role_sentence(person: Person) -> str | None:
     title, employer = format_title(person.title), format_employer(person)
-    if title and not employer:
-        title = f"an {title}" if title[0] in "AEIO" else f"a {title}"
+    if title and not (employer and _UNIQUE_TITLE.search(title)):
+        title = f"an {title}" if re.match(r"[AEIO]|Un[^i]|[FHLMNRS][A-Z]", title) else f"a {title}"
     role = " ".join(filter(None, (title, employer and f"at {employer}")))
     return f"{format_name(person)} is {role}." if role else None
 

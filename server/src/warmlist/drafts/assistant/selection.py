@@ -35,7 +35,7 @@ _SIGNAL_LABELS = {
     SignalKind.BIRTHDAY: "Birthday",
     SignalKind.ANNIVERSARY: "Connection anniversary",
 }
-_CHASING_KEYS = ("status", "awaited_thing", "reminder", "request")
+_CHASING_KEYS = ("status", "awaited_thing", "awaited_reply", "reminder", "request")
 _NEWS_KEYS = ("congratulations", "progress", "inquiry")
 # The phrase keys of the note topics that each purpose raises by itself.
 _TOPIC_KEYS = {
@@ -50,16 +50,17 @@ def select_content(
     records: DraftRecords, channel: DraftChannel, choices: DraftChoices, *, can_word_any_fact: bool
 ) -> DraftContent:
     follow_ups = [build_follow_up_fact(follow_up, records) for follow_up in records.follow_ups]
-    follow_ups = [fact for fact in follow_ups if fact.phrases or (can_word_any_fact and fact.text)]
     is_between_roles = records.signal and records.signal.event.kind is SignalKind.BETWEEN_ROLES
     is_subdued = bool(is_between_roles) or topics.has_recent_hardship(records)
     purpose = choices.purpose or _choose_purpose(records, follow_ups, is_subdued=is_subdued)
+    follow_ups = [fact for fact in follow_ups if fact.phrases or (can_word_any_fact and fact.text)]
     notes = [fact for fact in topics.list_note_facts(records) if fact.phrases or can_word_any_fact]
     is_personal = (
         bool(is_subdued or records.signal) and choices.purpose is not DraftPurpose.FOLLOW_UP
     )
     facts = [
-        *_list_signal_facts(records, purpose),
+        *_list_signal_facts(records, purpose, is_subdued=is_subdued),
+        *(topics.list_bereavement_facts(records) if purpose is DraftPurpose.SYMPATHY else ()),
         *(_apply_purpose(fact, records, purpose, is_personal=is_personal) for fact in follow_ups),
         *_choose_topic(notes[:MAX_NOTE_FACT_COUNT], records, purpose, is_subdued=is_subdued),
     ]
@@ -96,18 +97,29 @@ def _choose_purpose(
         return DraftPurpose.CATCH_UP
     if keys == {"referral"}:
         return DraftPurpose.REFERRAL
-    if keys == {"thanks_for"} or (not keys and records.has_recent_conversation):
+    if keys == {"thanks_for"}:
         return DraftPurpose.THANKS
+    if not keys and records.has_recent_conversation:
+        # A due follow-up with no phrases may be bad news.
+        has_unworded_follow_up = any(
+            not fact.phrases and not vocabulary.GESTURE.search(fact.label)
+            for fact in follow_ups
+            if fact.day and fact.day <= records.today
+        )
+        return DraftPurpose.FOLLOW_UP if has_unworded_follow_up else DraftPurpose.THANKS
     is_business = keys - {"congratulations", "good_luck", "follow_up"}
     is_check_in = "follow_up" in keys and (records.last_touch_age_days or 0) < MIN_LONG_GAP_DAYS
     return DraftPurpose.FOLLOW_UP if is_business or is_check_in else DraftPurpose.CATCH_UP
 
 
-def _list_signal_facts(records: DraftRecords, purpose: DraftPurpose) -> list[Fact]:
+def _list_signal_facts(
+    records: DraftRecords, purpose: DraftPurpose, *, is_subdued: bool
+) -> list[Fact]:
     if records.signal is None:
         return []
     event = records.signal.event
-    phrases = (profile.build_signal_phrase(event, records.today),)
+    phrase = profile.build_signal_phrase(event, records.today)
+    phrases = (profile.subdue_signal_phrase(phrase) if is_subdued else phrase,)
     label, text = _SIGNAL_LABELS[event.kind], event.model_dump_json(exclude_none=True)
     is_used = purpose is not DraftPurpose.SYMPATHY
     return [Fact("signal", FactKind.SIGNAL, label, text, phrases, is_used, event.occurred_on)]

@@ -9,6 +9,7 @@ from warmlist.drafts.generator import Fact, FactKind, Phrase
 from warmlist.drafts.records import DraftRecords, NoteRecord
 
 MAX_HARDSHIP_AGE_DAYS = 90
+MAX_BEREAVEMENT_AGE_DAYS = 30
 MAX_FRESH_AGE_DAYS = 6
 # By phrase key. An interest does not expire.
 MAX_AGE_DAYS = {
@@ -31,6 +32,17 @@ _HEDGE = re.compile(
     r"\b(?:but|though|not|never|maybe|might|if|unless|thinks?|too)\b|n't\b|\(", re.I
 )
 _NAMED_PERSON = re.compile(r"\b(?:[Ww]ith|[Mm]et) [A-Z]")
+# A clause that cannot undo the news before it: "all well", or the names "Ivy and Max".
+_HARMLESS_DETAIL = re.compile(
+    r"(?i:(?:all|both) (?:doing )?(?:well|healthy))|(?:[Nn]amed|[A-Z][a-z]+ and) [A-Z][a-z]+"
+)
+_DEATH = re.compile(
+    rf"(?<!my )(?<!our )(?:{vocabulary.RELATIVE.pattern}|\b(?:grand[mpfd]\w+|friend|dog|cat))"
+    r"(?: (?-i:[A-Z][a-z]+))?(?: (?:has|was|just|sadly))*"
+    r" (?:died|passed away|passed(?= last)|(?:put down|put to sleep)(?! (?:an?|the|\d+) ))\b"
+    r"(?![^.]*(?:years? ago|last year|in \d{4}))",
+    re.I,
+)
 
 
 @dataclass(frozen=True)
@@ -48,6 +60,19 @@ def has_recent_hardship(records: DraftRecords) -> bool:
     ]
     texts += [follow_up.text for follow_up in records.follow_ups]
     return any(vocabulary.HARDSHIP.search(text) for text in texts)
+
+
+def list_bereavement_facts(records: DraftRecords) -> list[Fact]:
+    """Return one fact if a recent note records a death and no recent note asks for secrecy."""
+    texts = [
+        note.text
+        for note in records.notes
+        if (records.today - note.noted_on).days <= MAX_BEREAVEMENT_AGE_DAYS
+    ]
+    if not any(map(_DEATH.search, texts)) or any(map(vocabulary.SECRECY.search, texts)):
+        return []
+    phrases = (Phrase("condolence"),)
+    return [Fact("bereavement", FactKind.NOTE, "Their loss", "A recent bereavement", phrases)]
 
 
 def list_note_facts(records: DraftRecords) -> list[Fact]:
@@ -82,7 +107,10 @@ def list_note_facts(records: DraftRecords) -> list[Fact]:
         elif topic.key in ("discussed", "thanks_for"):
             is_used = not any(_is_doubtful(later.text) for later in later_clauses)
         else:
-            is_used = all(later.topic and later.note.at == note.at for later in later_clauses)
+            is_used = all(
+                (later.topic or _HARMLESS_DETAIL.fullmatch(later.text)) and later.note.at == note.at
+                for later in later_clauses
+            )
         is_fresh = records.has_recent_conversation and age_days <= MAX_FRESH_AGE_DAYS
         if is_fresh and topic.key in ("interest", "progress", "inquiry"):
             topic = Phrase("just_heard", topic.slots)

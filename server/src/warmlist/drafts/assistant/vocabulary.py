@@ -36,7 +36,8 @@ WORK_SUBJECT = _compile_terms("projects", "deliverables", "document_acronyms", "
 JUDGEMENT = _compile_private_terms("judgement")
 JUDGEMENT_MODIFIER = _compile_terms("judgement_modifiers")
 NEUTRAL_MODIFIER = _compile_terms("neutral_modifiers")
-HARDSHIP = _compile_terms("hardship")
+HARDSHIP = re.compile(f"(?!dying (?:to|for) ){_compile_terms('hardship').pattern}", re.I)
+CANCELLATION = _compile_terms("cancellation")
 SECRECY = _compile_terms("secrecy")
 SENSITIVE = _compile_private_terms("hardship", "sensitive")
 PRIVATE = _compile_private_terms("judgement", "hardship", "sensitive", "secrecy")
@@ -56,5 +57,6 @@ ROLE = _compile_terms("roles")
 
 # Each maps a term as it may be typed or transcribed to the term as it is written.
 PLACES = {place.lower().removeprefix("the "): place for place in _TERMS["places"]}
+ABBREVIATIONS = dict(entry.split(" = ") for entry in _TERMS["abbreviations"])
 ACTIVITIES = {activity.lower(): activity for activity in _TERMS["activities"]}
 ACTIVITIES |= dict(synonym.split(" = ") for synonym in _TERMS["activity_synonyms"])

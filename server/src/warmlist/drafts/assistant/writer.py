@@ -22,6 +22,7 @@ _EXPANSIONS = {
     "'d": " would",
 }
 _CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
+_HOPE = re.compile(r"\b(?:hope|trust)\b", re.I)
 
 # The allowlists of emoji that may be copied from the voice sample, by phrase mood.
 _FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)")
@@ -40,6 +41,7 @@ class Writer:
         self._account_texts = _fold_drafts(request.account_drafts if request else ())
         self._signal_opener = _fold_text(request.signal_opener if request else "")
         self._used_templates: set[str] = set()
+        self._previous_template = ""
         self._remaining_exclamation_count = style.max_exclamation_count
         # A friendly phrase gets an emoji only if the latest drafts have none.
         recent_drafts = request.account_drafts[:EMOJI_GAP_DRAFT_COUNT] if request else ()
@@ -49,10 +51,13 @@ class Writer:
     def write_phrase(self, phrase: Phrase) -> str:
         templates = list_templates(phrase.key, is_formal=self._style.is_formal)
         templates = [item for item in templates if item not in self._used_templates] or templates
+        if _HOPE.search(self._previous_template):
+            templates = [item for item in templates if not _HOPE.search(item)] or templates
         mood = PHRASE_SETS[phrase.key].get("mood")
         renderings = {self._render_template(item, phrase, mood): item for item in templates}
         text = self._choose_text(list(renderings))
         self._used_templates.add(renderings[text])
+        self._previous_template = renderings[text]
         self._remaining_exclamation_count -= renderings[text].count("!")
         if mood in self._emoji_moods:
             self._emoji_moods = set()

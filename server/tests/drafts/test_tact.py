@@ -1,0 +1,161 @@
+import re
+
+import pytest
+
+from tests.drafts.samples import (
+    SAM,
+    build_follow_up,
+    build_note,
+    generate_body,
+    generate_draft,
+    list_used_labels,
+    select_content,
+)
+
+RECENT_CALL = {"channel": "call", "age_days": 1}
+
+
+def get_follow_up_phrase(text, due_in_days=-1, owner="user"):
+    content = select_content(follow_ups=[build_follow_up(text, due_in_days, owner)])
+    (phrase,) = content.facts[0].phrases
+    return phrase
+
+
+@pytest.mark.parametrize(
+    ("text", "owner", "expected_thing"),
+    [
+        ("chase P60s + bank stmts for yr end", "user", "the P60s and bank statements for year end"),
+        ("Chase 2026 accounts", "user", "the 2026 accounts"),
+        ("Chase Ferris invoice", "user", "the Ferris invoice"),
+        ("inv 2291 still unpaid!!", "contact", "invoice 2291"),
+        ("Deposit 3 weeks overdue", "contact", "the deposit"),
+        ("Invoice still outstanding", "contact", "the invoice"),
+        ("Deposit still due", "contact", "the deposit"),
+        ("Cheque bounced", "contact", "the cheque"),
+    ],
+)
+def test_chase_asks_for_the_status_of_the_thing_only(text, owner, expected_thing):
+    phrase = get_follow_up_phrase(text, owner=owner)
+
+    assert (phrase.key, phrase.slots["thing"]) == ("status", expected_thing)
+
+
+def test_chase_of_a_third_party_is_a_promise():
+    phrase = get_follow_up_phrase("Chase Acme for the survey", 0)
+
+    assert (phrase.key, phrase.slots["action"]) == ("promise", "chase Acme for the survey")
+
+
+def test_follow_up_interval_is_no_topic():
+    assert get_follow_up_phrase("Follow up 2 weeks").key == "follow_up"
+
+
+def test_awaited_statement_gives_a_plain_check_in():
+    assert get_follow_up_phrase("Payment keeps bouncing", owner="contact").key == "follow_up"
+
+
+def test_awaited_reply_does_not_ask_for_its_topic():
+    phrase = get_follow_up_phrase("he will come back to me re engagement letter", 5, "contact")
+
+    assert (phrase.key, phrase.slots["thing"]) == ("awaited_reply", "the engagement letter")
+
+
+@pytest.mark.parametrize("unit", ["flat 2", "unit 4", "flat 12"])
+def test_unit_number_is_kept(unit):
+    assert get_follow_up_phrase(f"quote for boiler swap {unit}").slots["thing"].endswith(unit)
+
+
+@pytest.mark.parametrize("kind", ["birthday", "promotion", "retirement", "anniversary"])
+def test_signal_greeting_is_quiet_after_a_bereavement(kind):
+    content = select_content(signal={"kind": kind}, notes=[build_note("dad died on sunday")])
+
+    assert content.facts[0].phrases[0].key.startswith("quiet_")
+
+
+def test_news_to_give_becomes_a_request_to_talk():
+    assert get_follow_up_phrase("tell her offer was rejected").key == "talk_request"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_purpose"),
+    [("Give him the bad news", "follow_up"), ("Send flowers", "thanks")],
+)
+def test_unworded_due_follow_up_prevents_thanks_unless_it_is_a_gesture(text, expected_purpose):
+    content = select_content(follow_ups=[build_follow_up(text, 0)], touches=[RECENT_CALL])
+
+    assert content.purpose == expected_purpose
+
+
+@pytest.mark.parametrize(("age_days", "expected_is_used"), [(2, False), (60, True)])
+def test_only_a_newer_cancellation_switches_a_follow_up_off(age_days, expected_is_used):
+    content = select_content(
+        follow_ups=[build_follow_up("send case study", -6)],
+        notes=[build_note("project cancelled, dont send anything", age_days)],
+    )
+
+    assert content.facts[0].is_used is expected_is_used
+
+
+def test_referral_request_after_a_complaint_first_asks_how_they_are():
+    body = generate_body(purpose="referral", notes=[build_note("Still a bit frosty")])
+
+    assert re.search(r"how you.*\n\n.*\b(?:know|anyone|someone)\b", body)
+
+
+def test_common_job_title_has_an_article():
+    contact = {"name": "Phil Jarvis", "title": "Mortgage Broker", "company": "Jarvis Finance"}
+
+    body = generate_body(
+        purpose="introduction", introduction_step="connect", contact=contact, other_contact=SAM
+    )
+
+    assert "is a Mortgage Broker at" in body
+
+
+def test_consecutive_sentences_do_not_both_hope():
+    drafts = ()
+    for _ in range(24):
+        drafts = (generate_draft(drafts), *drafts)
+
+    assert [draft.body for draft in drafts if draft.body.lower().count("hope") > 1] == []
+
+
+def test_dying_to_is_no_hardship():
+    assert not select_content(notes=[build_note("dying to do another Ironman")]).is_subdued
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_is_used"),
+    [("had twins! Ivy + Max, all well", True), ("had twins! Very premature", False)],
+)
+def test_birth_is_congratulated_if_only_harmless_details_follow(text, expected_is_used):
+    assert ("Twins" in list_used_labels(notes=[build_note(text)])) is expected_is_used
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "mum passed last wk, funeral fri",
+        "had to have their dog Rolo put down tues",
+        "her brother David passed away after long illness",
+    ],
+)
+def test_sympathy_after_a_death_offers_condolences(text):
+    assert "your loss" in generate_body(purpose="sympathy", notes=[build_note(text)])
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Her mother is dying",
+        "Dad nearly died",
+        "The deal died",
+        "Son passed his exams",
+        "Dad put down a deposit",
+        "Told her my dad died",
+        "Mum died ten years ago",
+        "Her dad died, don't mention it",
+    ],
+)
+def test_sympathy_with_no_plain_recent_death_offers_no_condolences(text):
+    assert "loss" not in generate_body(purpose="sympathy", notes=[build_note(text)])
