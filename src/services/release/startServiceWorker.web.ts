@@ -23,10 +23,16 @@ async function activateDownloadedRelease(container: ServiceWorkerContainer): Pro
   })
 }
 
-function watchReleases(): void {
+/** Activation waits for the old worker's requests, so an idle page switches sooner than a loading one. */
+async function loadDownloadedRelease(container: ServiceWorkerContainer): Promise<void> {
+  await activateDownloadedRelease(container)
+  location.reload()
+}
+
+function watchReleases(container: ServiceWorkerContainer): void {
   const workbox = new Workbox(SCRIPT_URL, { scope: SCOPE })
   workbox.addEventListener('waiting', () =>
-    useReleaseStore.setState({ loadUpdate: () => location.reload() }),
+    useReleaseStore.setState({ loadUpdate: () => void loadDownloadedRelease(container) }),
   )
   // The app works without the cache, and the next page load or check repeats a failed request.
   workbox.register().catch(() => undefined)
@@ -42,7 +48,7 @@ function watchReleases(): void {
  * Switches to a downloaded release, which reloads the page, or else starts watching for one.
  *
  * Activation deletes the previous release's files. Call this with the instance lock held and the
- * database still closed, so that no running app can need them.
+ * database still closed, so that no other running app can need them.
  */
 export async function startServiceWorker(): Promise<void> {
   if (!container) return
@@ -52,5 +58,5 @@ export async function startServiceWorker(): Promise<void> {
     location.reload()
     return new Promise(() => undefined)
   }
-  watchReleases()
+  watchReleases(container)
 }
