@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@/constants/theme'
@@ -15,6 +15,9 @@ const PHONE_ORDER: CardName[] = [
   'activity',
 ]
 
+/** The cards that fill a phone's screen. The others render after the first paint. */
+const FIRST_PHONE_CARDS = PHONE_ORDER.slice(0, 3)
+
 const GRID_ROWS: CardName[][] = [
   ['reach', 'cadence'],
   ['wins', 'followUps'],
@@ -27,7 +30,8 @@ type WeekLayoutProps = { cards: Record<CardName, ReactNode>; isWide: boolean }
 
 /** One column, or a grid of three. */
 export function WeekLayout({ cards, isWide }: WeekLayoutProps) {
-  if (!isWide) return PHONE_ORDER.map((name) => <View key={name}>{cards[name]}</View>)
+  const phoneCardNames = useDeferredValue(PHONE_ORDER, FIRST_PHONE_CARDS)
+  if (!isWide) return phoneCardNames.map((name) => <View key={name}>{cards[name]}</View>)
   return GRID_ROWS.map((names) => (
     <View key={names[0]} style={styles.row}>
       {names.map((name) => (
