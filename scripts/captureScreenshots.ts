@@ -56,6 +56,10 @@ async function captureScreens(page: Page): Promise<void> {
   await saveScreenshot(page, 'draft')
   await pressControl(page, 'button', 'Back')
 
+  await pressControl(page, 'button', 'Your week')
+  await saveScreenshot(page, 'week')
+  await pressControl(page, 'button', 'Back')
+
   for (const tabName of ['Signals', 'Contacts', 'Briefcase']) {
     await pressControl(page, 'tab', new RegExp(`^${tabName}`))
     await saveScreenshot(page, tabName.toLowerCase())
