@@ -4,10 +4,6 @@ import { expect, test } from '../support/fixtures'
 async function expectPage(app: AppPage, name: string) {
   await expect(app.page).toHaveURL(new RegExp(`/app/${name.toLowerCase()}$`))
   await expect(app.page).toHaveTitle(`${name} · Warmlist`)
-  // React Navigation writes the history entry in an effect, which can run after the title changes.
-  await app.page.evaluate(
-    () => new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve))),
-  )
 }
 
 async function visitPages(app: AppPage, names: string[]) {

@@ -27,6 +27,7 @@ export function SidebarItem({ label, icon, isSelected, isSecondary, ...props }: 
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
       aria-current={isSelected ? 'page' : undefined}
+      isRepeatable
       onPress={props.onPress}
       style={[styles.item, isSelected && { backgroundColor: tone.background }]}
     >
