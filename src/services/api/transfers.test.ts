@@ -55,6 +55,28 @@ it('waits 60 s for the response to a complete upload', async () => {
   expect(await outcome).toBe(startTime + 60_000)
 })
 
+it.each([
+  { progressTimeMs: 50_000, expectedTimeMs: 65_000 },
+  { progressTimeMs: 70_000, expectedTimeMs: 60_000 },
+])(
+  'ends a download at $expectedTimeMs ms if its only bytes are due at $progressTimeMs ms',
+  async ({ progressTimeMs, expectedTimeMs }) => {
+    const startTime = jest.now()
+    const outcome = runTransfer(
+      'download',
+      ({ signal, onDownloadProgress }) =>
+        new Promise((_resolve, reject) => {
+          signal.addEventListener('abort', () => reject(new Error('cancelled')))
+          setTimeout(() => onDownloadProgress?.({ progress: 0.1 }), progressTimeMs)
+        }),
+    ).catch(() => jest.now())
+
+    await jest.runAllTimersAsync()
+
+    expect(await outcome).toBe(startTime + expectedTimeMs)
+  },
+)
+
 it('reports progress as a fraction', async () => {
   const onProgress = jest.fn()
   void startUpload([6000, 15_000], { onProgress })

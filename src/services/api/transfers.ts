@@ -3,7 +3,10 @@ import type { AxiosInstance, AxiosProgressEvent } from 'axios'
 import { ApiError } from './ApiError'
 import { REQUEST_TIMEOUT_MS } from './createApiClient'
 
-/** After an upload's last byte, the server may queue an import and then reads its file. */
+/**
+ * The server reads an import's file after its last byte, and writes a whole export before its
+ * first. iOS and Android end a download that is silent for longer.
+ */
 const RESPONSE_TIMEOUT_MS = 60_000
 
 export type TransferOptions = {
@@ -23,7 +26,7 @@ type TransferConfig = {
 
 /**
  * Runs a request that may take any time, but fails after REQUEST_TIMEOUT_MS without progress, or
- * RESPONSE_TIMEOUT_MS once every byte is transferred.
+ * RESPONSE_TIMEOUT_MS before a download's first byte or after an upload's last.
  * `sendRequest` must spread the given config into its request.
  */
 export async function runTransfer<Result>(
@@ -33,7 +36,7 @@ export async function runTransfer<Result>(
 ): Promise<Result> {
   const controller = new AbortController()
   const abort = (): void => controller.abort()
-  let timeoutMs = REQUEST_TIMEOUT_MS
+  let timeoutMs = direction === 'download' ? RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS
   let timer = setTimeout(abort, timeoutMs)
 
   function handleProgress(event: Pick<AxiosProgressEvent, 'progress'>): void {

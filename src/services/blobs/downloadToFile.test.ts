@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system'
+import { DownloadTask, File, Paths } from 'expo-file-system'
 
 import { createApiClient } from '@/services/api/createApiClient'
 
@@ -6,14 +6,15 @@ import { downloadToFile } from './downloadToFile'
 
 const { http } = createApiClient({ apiBaseUrl: 'https://api.test', token: 'token-1' })
 const destination = new File(Paths.document, 'file-1')
-const downloadFileAsync = jest.spyOn(File, 'downloadFileAsync')
+const createDownloadTask = jest.spyOn(File, 'createDownloadTask')
+const downloadAsync = jest.spyOn(DownloadTask.prototype, 'downloadAsync')
 
 it("requests the API path with the session's token", async () => {
-  downloadFileAsync.mockResolvedValueOnce(destination)
+  downloadAsync.mockResolvedValueOnce(destination)
 
   await downloadToFile(http, '/briefcase/file-1/content', destination)
 
-  expect(downloadFileAsync).toHaveBeenLastCalledWith(
+  expect(createDownloadTask).toHaveBeenLastCalledWith(
     'https://api.test/briefcase/file-1/content',
     destination,
     expect.objectContaining({ headers: { Authorization: 'Bearer token-1' } }),
@@ -22,8 +23,8 @@ it("requests the API path with the session's token", async () => {
 
 it('reports the downloaded fraction', async () => {
   const onProgress = jest.fn()
-  downloadFileAsync.mockImplementationOnce(async (_url, _destination, options) => {
-    options?.onProgress?.({ bytesWritten: 50, totalBytes: 200 })
+  downloadAsync.mockImplementationOnce(async () => {
+    createDownloadTask.mock.lastCall?.[2]?.onProgress?.({ bytesWritten: 50, totalBytes: 200 })
     return destination
   })
 
@@ -32,12 +33,22 @@ it('reports the downloaded fraction', async () => {
   expect(onProgress).toHaveBeenCalledWith(0.25)
 })
 
+it('rejects on a cancellation that the native task does not answer', async () => {
+  downloadAsync.mockReturnValueOnce(new Promise(() => {}))
+  const controller = new AbortController()
+  const download = downloadToFile(http, '/content', destination, { signal: controller.signal })
+
+  controller.abort()
+
+  await expect(download).rejects.toThrow('download was aborted')
+})
+
 it.each([
-  ['Unable to download a file: response has status 404', 404, 'http_404'],
-  ['Unable to download a file: response has status: 503', 503, 'http_503'],
+  ['Unable to download a file: server returned HTTP 404', 404, 'http_404'],
+  ['Unable to download a file: HTTP 503', 503, 'http_503'],
   ['The Internet connection appears to be offline.', null, 'network_unreachable'],
 ])('converts the failure "%s" to an ApiError', async (message, status, code) => {
-  downloadFileAsync.mockRejectedValueOnce(new Error(message))
+  downloadAsync.mockRejectedValueOnce(new Error(message))
 
   await expect(downloadToFile(http, '/content', destination)).rejects.toMatchObject({
     status,

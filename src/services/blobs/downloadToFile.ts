@@ -5,7 +5,7 @@ import { ApiError } from '@/services/api/ApiError'
 import { runTransfer, type TransferOptions } from '@/services/api/transfers'
 
 /** expo-file-system reports a response's status only in its error message. */
-const STATUS_PATTERN = /response has status:? (\d{3})/
+const STATUS_PATTERN = /HTTP (\d{3})/
 
 function toDownloadError(error: unknown): ApiError {
   const message = String(error)
@@ -16,7 +16,7 @@ function toDownloadError(error: unknown): ApiError {
 
 /**
  * Streams the response to disk. Through axios, React Native would hold it in memory as base64 and
- * decode that on the JavaScript thread.
+ * decode that on the JavaScript thread. `File.downloadFileAsync` has a 10 s timeout on Android.
  */
 export async function downloadToFile(
   http: AxiosInstance,
@@ -27,15 +27,21 @@ export async function downloadToFile(
   await runTransfer(
     'download',
     ({ signal, onDownloadProgress }) =>
-      File.downloadFileAsync(http.getUri({ url: path }), destination, {
-        headers: { Authorization: String(http.defaults.headers.Authorization) },
-        idempotent: true,
-        signal,
-        // totalBytes is -1 without a Content-Length header.
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onDownloadProgress?.({ progress: totalBytes > 0 ? bytesWritten / totalBytes : 0 }),
-      }).catch((error: unknown) => {
-        throw toDownloadError(error)
+      new Promise((resolve, reject) => {
+        const rejectWithApiError = (error: unknown): void => reject(toDownloadError(error))
+        // On Android, a task that is cancelled between two reads never settles.
+        signal.addEventListener('abort', () => rejectWithApiError('download was aborted'))
+        File.createDownloadTask(http.getUri({ url: path }), destination, {
+          headers: { Authorization: String(http.defaults.headers.Authorization) },
+          // A background session waits for a connection instead of failing.
+          sessionType: 'foreground',
+          signal,
+          // totalBytes is -1 without a Content-Length header.
+          onProgress: ({ bytesWritten, totalBytes }) =>
+            onDownloadProgress?.({ progress: totalBytes > 0 ? bytesWritten / totalBytes : 0 }),
+        })
+          .downloadAsync()
+          .then(resolve, rejectWithApiError)
       }),
     options,
   )

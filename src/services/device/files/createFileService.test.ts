@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system'
+import { Directory, DownloadTask, File, Paths } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
 
 import { createApiClient } from '@/services/api/createApiClient'
@@ -37,10 +37,9 @@ it('shares a cached file as a copy under its real name', async () => {
 it('streams a download to the shared file, past the HTTP client', async () => {
   const httpAdapter = jest.fn()
   const { http } = createApiClient({ apiBaseUrl: 'https://api.test', httpAdapter })
-  jest.spyOn(File, 'downloadFileAsync').mockImplementationOnce(async (url, destination) => {
-    const file = new File(destination.uri)
-    file.write(`content of ${url}`)
-    return file
+  jest.spyOn(File, 'createDownloadTask').mockImplementationOnce((url, destination) => {
+    new File(destination.uri).write(`content of ${url}`)
+    return new DownloadTask(url, destination)
   })
   const content = { http, apiPath: '/exports/contacts.csv' }
 
