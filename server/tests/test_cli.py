@@ -72,3 +72,10 @@ def test_unreachable_database_is_one_line_that_names_the_setting(run_cli):
 
 def test_release_server_has_no_demo_login(client):
     assert client.post("/dev/session").status_code == 404
+
+
+@pytest.mark.usefixtures("account")
+def test_reset_match_secrets_replaces_only_unreadable_secrets(run_cli):
+    outputs = [run_cli("reset-match-secrets", SECRET_KEY="n" * 32).stdout for _ in range(2)]
+
+    assert outputs == ["Reset the secret of 1 accounts.\n", "Reset the secret of 0 accounts.\n"]

@@ -12,8 +12,9 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 from sqlmodel import Session
 
-from warmlist.accounts.service import find_user
+from warmlist.accounts.service import find_user, replace_match_key_secret
 from warmlist.billing.plan_changes import change_plan
+from warmlist.core.context import AppContext
 from warmlist.core.database import (
     JOB_TIMEOUTS,
     create_database_engine,
@@ -21,9 +22,10 @@ from warmlist.core.database import (
     open_session,
 )
 from warmlist.core.logging import configure_logging
+from warmlist.core.match_key_secrets import list_users_with_lost_secret
 from warmlist.core.settings import DatabaseSettings, Settings
 from warmlist.core.users import Plan
-from warmlist.jobs.scheduler import run_scheduled_job
+from warmlist.jobs.scheduler import run_scheduled_job, write_for_each_user
 from warmlist.registry import SCHEDULED_JOBS, SESSION_INFO, create_context
 from warmlist.services import create_release_services
 from warmlist.sync.writes import begin_write, reset_all_sync_epochs
@@ -63,9 +65,7 @@ def serve_api(
 def run_job(name: str) -> None:
     if name not in JOBS_BY_NAME:
         sys.exit(f"NAME must be one of {', '.join(JOBS_BY_NAME)}, got {name!r}")
-    settings = Settings()
-    context = create_context(settings, create_release_services(settings), JOB_TIMEOUTS)
-    if not run_scheduled_job(context, JOBS_BY_NAME[name]):
+    if not run_scheduled_job(create_job_context(), JOBS_BY_NAME[name]):
         sys.exit(f"{name} is already running in another process")
 
 
@@ -86,6 +86,21 @@ def rotate_sync_epoch() -> None:
     with open_database_session() as session:
         user_count = reset_all_sync_epochs(session)
     print(f"Rotated the sync epoch of {user_count} accounts.")
+
+
+@cli.command("reset-match-secrets")
+def reset_match_secrets() -> None:
+    """Recover from a lost SECRET_KEY. Imports then no longer skip contacts deleted earlier."""
+    context = create_job_context()
+    with context.open_session() as session:
+        user_ids = list_users_with_lost_secret(session)
+    write_for_each_user(context, user_ids, replace_match_key_secret)
+    print(f"Reset the secret of {len(user_ids)} accounts.")
+
+
+def create_job_context() -> AppContext:
+    settings = Settings()
+    return create_context(settings, create_release_services(settings), JOB_TIMEOUTS)
 
 
 def open_database_session() -> AbstractContextManager[Session]:

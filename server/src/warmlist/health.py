@@ -4,6 +4,7 @@ from fastapi import APIRouter
 
 from warmlist.core.dependencies import DatabaseSession
 from warmlist.core.errors import UnavailableError
+from warmlist.core.match_key_secrets import require_matching_secret_key
 from warmlist.core.schemas import ApiSchema
 from warmlist.migrations.runner import has_pending_migrations
 
@@ -25,4 +26,5 @@ def get_readiness(session: DatabaseSession) -> HealthResponse:
     """Succeed when PostgreSQL answers and is migrated."""
     if has_pending_migrations(session.connection()):
         raise UnavailableError("the database has pending migrations: run `warmlist migrate`")
+    require_matching_secret_key(session)
     return HealthResponse()

@@ -12,6 +12,7 @@ from warmlist.contacts import jobs as contacts
 from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
 from warmlist.core.context import AppContext
 from warmlist.core.database import REQUEST_TIMEOUTS, DatabaseTimeouts, create_database_engine
+from warmlist.core.encryption import SERVER_KEYS_KEY, ServerKeys
 from warmlist.core.settings import Settings
 from warmlist.core.storage import FileStorage
 from warmlist.draft_templates.collections import DRAFT_TEMPLATES
@@ -106,4 +107,5 @@ def create_context(
 ) -> AppContext[Services]:
     engine = create_database_engine(settings.database_url, timeouts)
     storage = FileStorage(settings.storage_directory)
-    return AppContext(settings, services, engine, storage, SESSION_INFO)
+    session_info = {**SESSION_INFO, SERVER_KEYS_KEY: ServerKeys.from_settings(settings)}
+    return AppContext(settings, services, engine, storage, session_info)

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.calendars.accounts import caldav, ics_server  # noqa: F401 (fixtures)
+from tests.calendars.builders import build_phone_event, get_only_record, import_events
 from tests.connectors.conftest import (  # noqa: F401 (fixtures)
     certificate_authority,
     radicale_server,
@@ -20,6 +21,12 @@ def account(set_time, create_account):
 @pytest.fixture
 def maya(account):
     return account.create_contact("Maya Okafor", email="maya@example.com")
+
+
+@pytest.fixture
+def touch(account, maya):
+    import_events(account, build_phone_event())
+    return get_only_record(account, "touches")
 
 
 @pytest.fixture

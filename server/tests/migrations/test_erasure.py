@@ -5,6 +5,7 @@ import pytest
 
 from tests.support.database_dump import find_in_dump
 from tests.support.imports import get_summary, import_crm, import_network
+from tests.support.jobs import run_job
 from warmlist.migrations.runner import migrate_database
 
 RELEASED_CHANGES = """
@@ -63,6 +64,21 @@ def test_contact_deleted_before_the_upgrade_is_still_skipped(open_account):
     summary = import_crm(open_account("pro"), "Name,Email", "Ann Lee,ann@example.org")
 
     assert (summary["createdCount"], summary["restorableContactCount"]) == (0, 1)
+
+
+def test_deleted_contact_is_still_skipped_once_the_secret_is_encrypted(context, open_account):
+    run_job(context, "encrypt-match-secrets")
+
+    summary = import_crm(open_account("pro"), "Name,Email", "Ann Lee,ann@example.org")
+
+    assert (summary["createdCount"], summary["restorableContactCount"]) == (0, 1)
+
+
+def test_job_removes_every_plain_secret(context, database_url):
+    run_job(context, "encrypt-match-secrets")
+
+    with psycopg.connect(database_url) as connection:
+        assert connection.execute("SELECT count(match_key_secret) FROM users").fetchone() == (0,)
 
 
 def test_profile_url_of_a_contact_merged_before_the_upgrade_still_matches(open_account):

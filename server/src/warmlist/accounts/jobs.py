@@ -1,15 +1,17 @@
 from apscheduler.triggers.cron import CronTrigger
 from sqlmodel import col, select
 
-from warmlist.accounts.service import PURGE_ACCOUNT_TASK, purge_account
+from warmlist.accounts.service import PURGE_ACCOUNT_TASK, encrypt_match_key_secret, purge_account
 from warmlist.accounts.sign_in_codes import delete_expired_codes
 from warmlist.auth.sessions import delete_expired_auth_sessions
 from warmlist.core.context import AppContext
 from warmlist.core.database import JOB_TIMEOUTS, set_transaction_timeouts
+from warmlist.core.match_key_secrets import list_users_to_encrypt
 from warmlist.core.rate_limits import delete_expired_counters
 from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
 from warmlist.jobs.models import Task
+from warmlist.jobs.scheduler import write_for_each_user
 from warmlist.sync.edit_log import delete_old_edit_outcomes
 from warmlist.sync.stored_files import delete_orphaned_files
 
@@ -37,5 +39,14 @@ def delete_expired_data(context: AppContext) -> None:
     delete_orphaned_files(context)
 
 
+def encrypt_match_key_secrets(context: AppContext) -> None:
+    with context.open_session() as session:
+        user_ids = list_users_to_encrypt(session)
+    write_for_each_user(context, user_ids, encrypt_match_key_secret)
+
+
 TASKS = [TaskDefinition(PURGE_ACCOUNT_TASK, run_account_purge, timeout_seconds=600)]
-SCHEDULED_JOBS = [ScheduledJob("cleanup", delete_expired_data, CronTrigger(minute=40))]
+SCHEDULED_JOBS = [
+    ScheduledJob("cleanup", delete_expired_data, CronTrigger(minute=40)),
+    ScheduledJob("encrypt-match-secrets", encrypt_match_key_secrets, CronTrigger(minute="*/15")),
+]

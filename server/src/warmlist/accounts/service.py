@@ -1,10 +1,11 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlmodel import Session, col, delete, select
 
 from warmlist.accounts.events import UserScheduleChanged
 from warmlist.accounts.models import SignInCode
 from warmlist.auth.deleted_accounts import record_account_deletion
+from warmlist.core.match_key_secrets import read_match_key_secret, store_match_key_secret
 from warmlist.core.storage import FileStorage
 from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
@@ -20,6 +21,7 @@ def find_user(session: Session, email: str) -> User | None:
 
 def create_user(session: Session, email: str, timezone: str, phone_region: str) -> User:
     user = User(email=email, timezone=timezone, phone_region=phone_region)
+    store_match_key_secret(session, user, uuid4())
     session.add(user)
     session.flush()
     write = begin_write(session, user.id)
@@ -42,3 +44,14 @@ def purge_account(session: Session, storage: FileStorage, user_id: UUID) -> None
     """Delete the user's files, then the user, whose foreign keys cascade to every table."""
     storage.delete_user_files(user_id)
     session.exec(delete(User).where(col(User.id) == user_id))
+
+
+def encrypt_match_key_secret(write: WriteContext) -> None:
+    """Store the user's secret under the current SECRET_KEY."""
+    secret = read_match_key_secret(write.session, write.user)
+    store_match_key_secret(write.session, write.user, secret)
+
+
+def replace_match_key_secret(write: WriteContext) -> None:
+    """Give the user a new secret, with which no stored hash matches."""
+    store_match_key_secret(write.session, write.user, uuid4())

@@ -1,6 +1,5 @@
 """Decides which events are meetings, and with whom."""
 
-import hashlib
 import re
 from collections import Counter
 from collections.abc import Iterable
@@ -11,6 +10,7 @@ from uuid import UUID
 
 from warmlist.calendars.events import MAX_PERSON_COUNT, Attendee, CalendarEvent, CalendarSnapshot
 from warmlist.connectors.mail_addresses import build_mailbox_key, is_automated_address
+from warmlist.contacts.match_keys import hash_key
 from warmlist.contacts.names import parse_name
 from warmlist.contacts.shared_addresses import is_shared_address
 from warmlist.core.text import split_folded_words
@@ -68,7 +68,7 @@ def list_attendances(
         has_mailing_list = any(MAILING_LIST_PATTERN.search(guest.email or "") for guest in guests)
         if is_declined or has_mailing_list or len(guests) + 1 > MAX_PERSON_COUNT:
             return None
-        return _match_guests([guest for guest in guests if not guest.is_declined], user, matcher)
+        return _match_guests([guest for guest in guests if not guest.is_declined], matcher)
 
     attendances = []
     for event in snapshot.events:
@@ -94,7 +94,7 @@ class _Guests:
     digest: str
 
 
-def _match_guests(guests: list[Attendee], user: User, matcher: ContactMatcher) -> _Guests:
+def _match_guests(guests: list[Attendee], matcher: ContactMatcher) -> _Guests:
     contact_ids, stranger_names, deleted_words = set(), {}, set()
     for guest in guests:
         if contact_id := matcher.find_contact_id(guest.name, guest.email):
@@ -109,12 +109,7 @@ def _match_guests(guests: list[Attendee], user: User, matcher: ContactMatcher) -
         ):
             stranger_names[guest.email] = guest.name
     keys = "\n".join(sorted(guest.email or guest.name for guest in guests))
-    return _Guests(contact_ids, stranger_names, deleted_words, hash_value(user, keys))
-
-
-def hash_value(user: User, value: str) -> str:
-    content = value.encode(errors="surrogatepass")
-    return hashlib.blake2b(content, key=user.match_key_secret.bytes, digest_size=12).hexdigest()
+    return _Guests(contact_ids, stranger_names, deleted_words, hash_key(matcher.secret, keys))
 
 
 def _merge_repeated_attendees(attendees: Iterable[Attendee]) -> list[Attendee]:

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnExpressionArgument
-from sqlmodel import col, select
+from sqlmodel import Session, col, select
 
-from warmlist.calendars.attendance import hash_value
+from warmlist.contacts.match_keys import hash_key
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.core.users import User
 from warmlist.imports.account_credentials import Credentials, SecretAddress
 from warmlist.meetings.models import CalendarFeed, Meeting
@@ -16,14 +17,16 @@ from warmlist.sync.writes import WriteContext
 FILE_FEED_KEY = "file"
 
 
-def build_account_feed_key(user: User, credentials: Credentials) -> str:
+def build_account_feed_key(session: Session, user: User, credentials: Credentials) -> str:
     """A new password keeps the key."""
     username = "" if isinstance(credentials, SecretAddress) else credentials.username
-    return hash_value(user, f"account {credentials.server_url} {username}")
+    return hash_key(
+        read_match_key_secret(session, user), f"account {credentials.server_url} {username}"
+    )
 
 
-def build_phone_feed_key(user: User, device_id: str) -> str:
-    return hash_value(user, f"phone {device_id}")
+def build_phone_feed_key(session: Session, user: User, device_id: str) -> str:
+    return hash_key(read_match_key_secret(session, user), f"phone {device_id}")
 
 
 def find_feed(write: WriteContext, feed_key: str) -> CalendarFeed | None:

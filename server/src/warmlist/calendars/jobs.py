@@ -39,7 +39,9 @@ def import_stored_calendar(context: AppContext, task: Task) -> None:
     now = get_current_time()
     if calendar.ics_text is None:
         snapshot = parse_phone_events(calendar.events, calendar.device_id, now)
-        _apply_snapshot(context, task, snapshot, build_phone_feed_key(user, calendar.device_id))
+        with context.open_session() as session:
+            feed_key = build_phone_feed_key(session, user, calendar.device_id)
+        _apply_snapshot(context, task, snapshot, feed_key)
         return
     try:
         snapshot = parse_ics_text(
@@ -64,7 +66,8 @@ def import_calendar_account(context: AppContext[ConnectorServices], task: Task) 
     except ConnectorError as error:
         record_failure(context, queued_import, account_id, error)
     else:
-        feed_key = build_account_feed_key(access.user, access.credentials)
+        with context.open_session() as session:
+            feed_key = build_account_feed_key(session, access.user, access.credentials)
         _apply_snapshot(context, task, snapshot, feed_key)
 
 

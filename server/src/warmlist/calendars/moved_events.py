@@ -42,11 +42,11 @@ class MovedEventIndex:
             if phone_feed_keys.issuperset(meeting.event_keys) and not is_in_file:
                 self._start_times[match_key].append(meeting.starts_at)
 
-    def has_moved(self, attendance: Attendance) -> bool:
-        starts_at = attendance.event.starts_at
-        if starts_at < self._history_start or not (attendance.title and attendance.contact_ids):
+    def has_moved(self, item: MeetingState | Attendance, starts_at: datetime) -> bool:
+        """`item` is a file's event, which starts at `starts_at`."""
+        if starts_at < self._history_start or not (item.title and item.contact_ids):
             return False
-        start_times = self._start_times.get(_build_match_key(attendance), [])
+        start_times = self._start_times.get(_build_match_key(item), [])
         index = bisect_left(start_times, starts_at - MAX_MOVE_DISTANCE)
         return index < len(start_times) and start_times[index] <= starts_at + MAX_MOVE_DISTANCE
 

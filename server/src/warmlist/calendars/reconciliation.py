@@ -9,11 +9,13 @@ from uuid import UUID
 
 from sqlmodel import col
 
-from warmlist.calendars.attendance import Attendance, hash_value
+from warmlist.calendars.attendance import Attendance
 from warmlist.calendars.events import CalendarEvent, CalendarSnapshot, TimeRange
 from warmlist.calendars.feeds import FILE_FEED_KEY, list_feeds
 from warmlist.calendars.moved_events import MovedEventIndex
 from warmlist.calendars.strangers import choose_suggested_emails
+from warmlist.contacts.match_keys import hash_key
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.core.text import fold_text
 from warmlist.meetings.models import Meeting
 from warmlist.meetings.store import MeetingState, load_meetings
@@ -42,6 +44,8 @@ def plan_reconciliation(
     attendances: list[Attendance],
     feed_key: str,
     import_id: UUID,
+    *,
+    is_phone_connection: bool,
 ) -> ReconciliationPlan:
     """New rows belong to `import_id`. A snapshot that was applied before changes nothing."""
     suggested_emails = choose_suggested_emails(write, attendances)
@@ -51,6 +55,8 @@ def plan_reconciliation(
         attendances = reconciler.exclude_moved_events(attendances)
     attended_meetings = reconciler.apply_attendances(attendances)
     reconciler.cancel_other_meetings(snapshot)
+    if is_phone_connection:
+        reconciler.cancel_moved_file_meetings()
     changed_meetings = sorted(reconciler.list_changed_meetings(), key=attrgetter("starts_at"))
     return ReconciliationPlan(changed_meetings, attended_meetings, suggested_emails)
 
@@ -60,6 +66,7 @@ class _Reconciler:
         self, write: WriteContext, feed_key: str, import_id: UUID, suggested_emails: set[str]
     ) -> None:
         self._write = write
+        self._secret = read_match_key_secret(write.session, write.user)
         self._feed_key = feed_key
         self._import_id = import_id
         self._suggested_emails = suggested_emails
@@ -100,7 +107,7 @@ class _Reconciler:
         return [
             item
             for item in attendances
-            if not index.has_moved(item)
+            if not index.has_moved(item, item.event.starts_at)
             or self._build_event_key(item.event) in self._meetings_by_key
             or self._find_equal_meeting(item, None)
         ]
@@ -140,6 +147,19 @@ class _Reconciler:
                 not listed_keys.isdisjoint(meeting.event_keys.values()) or is_missing(meeting)
             ):
                 meeting.cancel(self._write.now)
+
+    def cancel_moved_file_meetings(self) -> None:
+        """Cancel the meetings of earlier files that this phone has at another time.
+
+        A refresh must not do this: its new events are new meetings, even with an old title.
+        """
+        index = MovedEventIndex(self._meetings, {self._feed_key}, (), self._write.now)
+        for meeting in self._meetings:
+            is_unconfirmed = set(meeting.event_keys) == {FILE_FEED_KEY} and not meeting.is_reviewed
+            if is_unconfirmed and index.has_moved(meeting, meeting.starts_at):
+                meeting.cancel(self._write.now)
+                # With its key, the same file would restore it.
+                meeting.event_keys = {}
 
     def list_changed_meetings(self) -> list[MeetingState]:
         return [item for item in self._meetings if item != self._stored_meetings.get(item.id)]
@@ -200,7 +220,7 @@ class _Reconciler:
         return f"{self._hash_series_id(event.series_id)} {event.occurrence_id}"
 
     def _hash_series_id(self, series_id: str) -> str:
-        return hash_value(self._write.user, series_id)
+        return hash_key(self._secret, series_id)
 
 
 def _is_equal(meeting: MeetingState, attendance: Attendance) -> bool:

@@ -35,7 +35,7 @@ def load_calendar(session: Session, import_id: UUID) -> StoredCalendar | None:
 
 
 def queue_phone_refresh(write: WriteContext, content: bytes, device_id: str) -> Import:
-    if find_feed(write, build_phone_feed_key(write.user, device_id)) is not None:
+    if find_feed(write, build_phone_feed_key(write.session, write.user, device_id)) is not None:
         return queue_import(write, content, is_refresh=True)
     # This can be the phone's first import, and an error would make the phone disconnect itself.
     if running_imports := _list_running_imports(write, is_refresh=False, is_account=False):

@@ -49,8 +49,14 @@ class SnapshotWriter:
             if feed is None and self._feed_key != FILE_FEED_KEY:
                 _add_feed(write, self._feed_key, running_import)
             resolve_suggestions(write, self._matcher)
+            is_phone = self._feed_key != FILE_FEED_KEY and not running_import.is_account
             self._plan = plan_reconciliation(
-                write, self._snapshot, self._attendances, self._feed_key, owner_id
+                write,
+                self._snapshot,
+                self._attendances,
+                self._feed_key,
+                owner_id,
+                is_phone_connection=is_phone and not running_import.is_refresh,
             )
         self._known_version, self._known_epoch = write.version, write.user.sync_epoch
 

@@ -15,6 +15,7 @@ from warmlist.contacts.normalization import (
     normalize_profile_url,
 )
 from warmlist.contacts.schemas import ContactFields
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.core.schemas import build_validation_error
 from warmlist.sync.collection import Change
 from warmlist.sync.writes import WriteContext
@@ -37,7 +38,7 @@ def apply_edited_values(write: WriteContext, change: Change[Contact]) -> None:
     _normalize_key_values(change, "phone", "alternate_phones", normalize_phone)
     if not change.is_new:
         _keep_source_name(change)
-        _hash_removed_values(change, write.user.match_key_secret)
+        _hash_removed_values(change, read_match_key_secret(write.session, write.user))
     if edited_fields:
         contact.edited_fields = sorted({*contact.edited_fields, *edited_fields})
 

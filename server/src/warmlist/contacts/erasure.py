@@ -9,13 +9,14 @@ from warmlist.contacts.events import ContactsErased
 from warmlist.contacts.match_keys import build_deletion_hashes
 from warmlist.contacts.merging.state import ContactState
 from warmlist.contacts.referrals import erase_referrals
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.sync.bulk import is_among
 from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 
 def build_tombstone(write: WriteContext, contact: ContactState) -> ContactState:
-    hashes = build_deletion_hashes(write.user.match_key_secret, contact)
+    hashes = build_deletion_hashes(read_match_key_secret(write.session, write.user), contact)
     return ContactState(contact.id, removed_key_hashes=hashes)
 
 

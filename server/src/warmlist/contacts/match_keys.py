@@ -67,7 +67,7 @@ def build_id_key(source: str, external_id: str) -> MatchKey:
 
 def hash_key(secret: UUID, value: str) -> str:
     return hashlib.blake2b(
-        value.encode(), key=secret.bytes, digest_size=HASH_BYTE_COUNT
+        value.encode(errors="surrogatepass"), key=secret.bytes, digest_size=HASH_BYTE_COUNT
     ).hexdigest()
 
 

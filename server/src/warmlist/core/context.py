@@ -31,7 +31,7 @@ class AppContext(Generic[ServicesT]):
     services: ServicesT
     engine: Engine
     storage: FileStorage
-    # The `Session.info` of every session, through which a write finds the collections and hooks.
+    # The `Session.info` of every session, which holds the collections, hooks and server keys.
     session_info: dict[str, Any]
     shutdown_event: threading.Event = field(default_factory=threading.Event)
 

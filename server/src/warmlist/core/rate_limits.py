@@ -1,6 +1,5 @@
 """Fixed-window rate limits, counted in PostgreSQL so that all server processes share them."""
 
-import hashlib
 import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -11,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Field, Session, SQLModel, col, delete, select, update
 
 from warmlist.core.clock import get_current_time
+from warmlist.core.encryption import get_server_keys
 from warmlist.core.errors import RateLimitError
 
 
@@ -52,7 +52,7 @@ def count_request(session: Session, limit: RateLimit, subject: UUID | str) -> tu
     statement = (
         insert(RateLimitCounter)
         .values(
-            key=_compute_key(limit, subject),
+            key=_compute_key(session, limit, subject),
             user_id=subject if isinstance(subject, UUID) else None,
             request_count=1,
             expires_at=now + limit.window,
@@ -76,7 +76,7 @@ def refund_request(session: Session, limit: RateLimit, subject: str) -> None:
     session.exec(
         update(RateLimitCounter)
         .where(
-            col(RateLimitCounter.key) == _compute_key(limit, subject),
+            col(RateLimitCounter.key) == _compute_key(session, limit, subject),
             col(RateLimitCounter.request_count) > 0,
         )
         .values(request_count=RateLimitCounter.request_count - 1)
@@ -86,7 +86,7 @@ def refund_request(session: Session, limit: RateLimit, subject: str) -> None:
 def is_limit_reached(session: Session, limit: RateLimit, subject: str) -> bool:
     request_count = session.exec(
         select(RateLimitCounter.request_count).where(
-            RateLimitCounter.key == _compute_key(limit, subject),
+            RateLimitCounter.key == _compute_key(session, limit, subject),
             RateLimitCounter.expires_at > get_current_time(),
         )
     ).first()
@@ -99,5 +99,5 @@ def delete_expired_counters(session: Session) -> None:
     )
 
 
-def _compute_key(limit: RateLimit, subject: UUID | str) -> str:
-    return hashlib.sha256(f"{limit.name}:{subject}".encode()).hexdigest()
+def _compute_key(session: Session, limit: RateLimit, subject: UUID | str) -> str:
+    return get_server_keys(session).compute_digest(f"{limit.name}:{subject}")

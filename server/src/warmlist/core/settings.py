@@ -19,6 +19,7 @@ class Settings(DatabaseSettings):
     """Read from environment variables of the same names, in upper case."""
 
     secret_key: SecretStr = Field(min_length=32)
+    previous_secret_key: SecretStr | None = None
     smtp_url: Annotated[
         AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
     ] = Field(repr=False)

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, String, func
+from sqlalchemy import BigInteger, String
 from sqlmodel import Field
 
 from warmlist.core.clock import get_current_time
@@ -39,8 +39,8 @@ class User(VersionedRow, table=True):
     unmeasured_length: int = Field(
         default=0, sa_type=BigInteger, sa_column_kwargs={"server_default": "0"}
     )
-    # Keys the hashes that stay of the account's deleted contacts and removed addresses.
-    match_key_secret: UUID = Field(
-        default_factory=uuid4, sa_column_kwargs={"server_default": func.gen_random_uuid()}
-    )
+    # Read both with `read_match_key_secret`. The plain one is set only until a job has encrypted
+    # the secret of an account from before schema 0030.
+    match_key_secret: UUID | None = None
+    encrypted_match_key_secret: bytes | None = None
     sync_epoch: UUID = Field(default_factory=uuid4)

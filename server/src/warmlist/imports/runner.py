@@ -46,7 +46,7 @@ def run_import(
     with context.open_session() as session:
         started_import = session.get_one(Import, import_id)
         user = session.get_one(User, started_import.user_id)
-        merger = BatchMerger(user, started_import.kind)
+        merger = BatchMerger(session, user, started_import.kind)
         if parsed_import.rows:
             # The slow first load runs without the lock; each batch catches up on later changes.
             merger.refresh_index(session, user)
@@ -70,7 +70,7 @@ def run_restoration(context: AppContext[SignalServices], import_id: UUID) -> Non
     with context.open_session() as session:
         started_import = session.get_one(Import, import_id)
         user = session.get_one(User, started_import.user_id)
-    merger = BatchMerger(user, started_import.kind, should_skip_deleted=False)
+        merger = BatchMerger(session, user, started_import.kind, should_skip_deleted=False)
 
     def merge_next_batch(write: WriteContext, current_import: Import) -> bool:
         if batch := take_deleted_rows(write.session, context.settings, current_import):

@@ -10,6 +10,7 @@ from sqlmodel import Session
 
 from warmlist.contacts.match_keys import build_full_name_key, hash_key
 from warmlist.contacts.names import ParsedName, parse_name
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.core.users import User
 
 _SELECT_CONTACTS = text("""
@@ -35,7 +36,7 @@ class ContactMatcher:
         secret: UUID,
         removed_hashes: Iterable[tuple[str, bool]] = (),
     ) -> None:
-        self._secret = secret
+        self.secret = secret
         self._is_deleted_by_hash = dict(removed_hashes)
         self._ids_by_email: dict[str, set[UUID]] = defaultdict(set)
         self._ids_by_name: dict[ParsedName, set[UUID]] = defaultdict(set)
@@ -52,7 +53,7 @@ class ContactMatcher:
         connection, parameters = session.connection(), {"user_id": user.id}
         people = [KnownPerson(*row) for row in connection.execute(_SELECT_CONTACTS, parameters)]
         removed_hashes = connection.execute(_SELECT_REMOVED_HASHES, parameters).all()
-        return cls(people, user.match_key_secret, map(tuple, removed_hashes))
+        return cls(people, read_match_key_secret(session, user), map(tuple, removed_hashes))
 
     def find_contact_id(self, name: str, email: str | None) -> UUID | None:
         """Match by email, or else by a full name that only one contact has."""
@@ -78,8 +79,8 @@ class ContactMatcher:
         return not (
             email in self._ids_by_email
             or parse_name(name) in self._ids_by_name
-            or hash_key(self._secret, email) in self._is_deleted_by_hash
+            or hash_key(self.secret, email) in self._is_deleted_by_hash
         )
 
     def _is_deleted_key(self, key: str) -> bool:
-        return self._is_deleted_by_hash.get(hash_key(self._secret, key), False)
+        return self._is_deleted_by_hash.get(hash_key(self.secret, key), False)

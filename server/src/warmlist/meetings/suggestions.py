@@ -8,6 +8,7 @@ from sqlmodel import col, select
 
 from warmlist.contacts.merging.state import read_state
 from warmlist.contacts.models import Contact
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.meetings.collections import CONTACT_SUGGESTIONS
 from warmlist.meetings.matching import ContactMatcher, KnownPerson
 from warmlist.meetings.models import ContactSuggestion, Meeting
@@ -62,7 +63,7 @@ def is_any_contact_suggested(write: WriteContext, contacts: Sequence[Contact]) -
     if not suggestions:
         return False
     people = (KnownPerson(item.id, item.name, read_state(item).emails) for item in contacts)
-    matcher = ContactMatcher(people, write.user.match_key_secret)
+    matcher = ContactMatcher(people, read_match_key_secret(write.session, write.user))
     return not all(matcher.is_stranger(item.name, item.email) for item in suggestions)
 
 

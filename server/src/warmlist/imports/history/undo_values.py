@@ -16,6 +16,7 @@ from warmlist.contacts.merging.state import (
 )
 from warmlist.contacts.merging.store import load_states, update_states
 from warmlist.contacts.models import Contact
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.imports.models import ImportMerge
 from warmlist.sync.bulk import is_among
 from warmlist.sync.writes import WriteContext
@@ -40,7 +41,7 @@ def revert_merges(write: WriteContext, import_id: UUID) -> list[UUID]:
         if contact := contacts.get(contact_id):
             _revert_values(contact, previous_values, written_values)
     for contact in changed_contacts:
-        _repair_contact(contact, write.user.match_key_secret)
+        _repair_contact(contact, read_match_key_secret(write.session, write.user))
     update_states(write, changed_contacts)
     return list(contacts)
 

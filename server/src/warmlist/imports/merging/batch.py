@@ -8,6 +8,7 @@ from warmlist.contacts.merging.store import load_states, update_states
 from warmlist.contacts.models import Contact
 from warmlist.contacts.service import MAX_CONTACTS_PER_USER
 from warmlist.contacts.touch_effects import apply_touch_effects
+from warmlist.core.match_key_secrets import read_match_key_secret
 from warmlist.core.users import User
 from warmlist.duplicates.pairs import Finding, add_duplicate_pairs
 from warmlist.imports.deferred_cadence import defer_created_contacts, is_large_import
@@ -28,9 +29,11 @@ class BatchMerger:
     After a failed batch the index is ahead of the database, and the merger must be discarded.
     """
 
-    def __init__(self, user: User, source: str, *, should_skip_deleted: bool = True) -> None:
+    def __init__(
+        self, session: Session, user: User, source: str, *, should_skip_deleted: bool = True
+    ) -> None:
         self._should_skip_deleted = should_skip_deleted
-        self._index = ContactIndex(source, user.match_key_secret)
+        self._index = ContactIndex(source, read_match_key_secret(session, user))
         self._indexed_epoch = user.sync_epoch
         self._indexed_version = -1
         self.has_updated_contacts = False
@@ -39,7 +42,7 @@ class BatchMerger:
         """Index the contacts that changed up to the current version of `user`."""
         if user.sync_epoch != self._indexed_epoch:
             # An Undo removes contacts without leaving tombstones.
-            self._index = ContactIndex(self._index.source, user.match_key_secret)
+            self._index = ContactIndex(self._index.source, self._index.match_key_secret)
             self._indexed_epoch, self._indexed_version = user.sync_epoch, -1
         for contact in load_states(session, user.id, col(Contact.version) > self._indexed_version):
             self._index.add_contact(contact)
