@@ -146,6 +146,8 @@ def test_equally_senior_title_is_a_new_role(previous_title, title):
         ("Office Manager", "Executive Assistant to the CEO"),
         ("Product Manager", "Product Owner"),
         ("HR Manager", "HR Business Partner"),
+        ("HR Director", "Talent Acquisition Partner"),
+        ("Sales Director", "Partner Marketing Specialist"),
     ],
 )
 def test_less_senior_title_is_a_role_change(previous_title, title):

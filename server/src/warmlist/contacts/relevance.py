@@ -10,16 +10,33 @@ Evidence = Literal[
     "crm_customer", "meetings", "messages", "mail", "multiple_sources", "senior_title"
 ]
 
-_NOT_SENIOR = "assistant|intern|student|former|aspiring|product owner|business partner"
 _EXECUTIVE = "(co)?founder|owner|proprietor|c[efimort]o|chief|president|partner|chair(wo)?(man)?"
-_DIRECTOR = "[se]?vp|director|head|principal"
+_DIRECTOR = "[se]?vp|vice|director|head|principal|chief"
 _MANAGER = "manager|lead"
-
+_JUNIOR = "intern|trainee|student (body|council|union)|(executive|personal) assistant"
+# In these phrases a word of rank says nothing about the contact's own rank.
+_MISLEADING_PHRASES = "|".join(
+    [
+        # Someone else's title, or one that the contact does not hold now.
+        "(former|formerly|ex|aspiring|future|office of|(assistant|[ep]a|advis[eo]r|staff) to)"
+        "[ -][^,|;]*",
+        "(ceo|founder|president)(.?s)? (office|associate|assistant|club)",
+        "(product|process|service|system|data|platform) owner",
+        "(business|people|talent|acquisition|hr|resources|recruit[a-z]+|sourcing|client|channel"
+        "|delivery|success|learning) partner",
+        r"partner (?!(at|in|of|with|and)\M)(?=[a-z])",
+        "head (hunter|office)|lead gen[a-z]*",
+        "principal (?=([a-z]+ )?(engineer|developer|scientist|designer|analyst))",
+    ]
+)
+_OWN_TITLE = rf"regexp_replace(title, '\m({_MISLEADING_PHRASES})', '', 'gi')"
+# Each rank tests `title` first, because `_OWN_TITLE` costs five times as much.
 _SENIORITY = rf"""CASE
-    WHEN title IS NULL OR title ~* '\m({_NOT_SENIOR})\M' THEN 0
-    WHEN title ~* '\m({_EXECUTIVE})\M' AND title !~* '\mvice\M' THEN 3
-    WHEN title ~* '\m({_DIRECTOR}|vice)\M' THEN 2
-    WHEN title ~* '\m({_MANAGER})\M' THEN 1
+    WHEN title IS NULL OR title ~* '\m({_JUNIOR})\M' THEN 0
+    WHEN title ~* '\m({_EXECUTIVE})\M'
+        AND {_OWN_TITLE} ~* '(?<!vice[ -])\m(?!chief of)({_EXECUTIVE})\M' THEN 3
+    WHEN title ~* '\m({_DIRECTOR})\M' AND {_OWN_TITLE} ~* '\m({_DIRECTOR})\M' THEN 2
+    WHEN title ~* '\m({_MANAGER})\M' AND {_OWN_TITLE} ~* '\m({_MANAGER})\M' THEN 1
     ELSE 0
 END"""
 

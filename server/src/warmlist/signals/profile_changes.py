@@ -1,7 +1,7 @@
 """Compares pending observations with their previous values, in a fixed number of statements."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from itertools import groupby
 from typing import NamedTuple
 from uuid import UUID
@@ -18,6 +18,7 @@ from warmlist.signals.classification.changes import (
 )
 from warmlist.signals.events import DetectedSignal, SignalEvent, SignalKind
 from warmlist.signals.observations import NETWORK_SOURCE, USER_SOURCE
+from warmlist.signals.renames import Move, find_renames
 from warmlist.sync.bulk import execute_with_records
 from warmlist.sync.writes import WriteContext
 
@@ -100,7 +101,27 @@ def consume_profile_changes(write: WriteContext) -> list[DetectedSignal]:
     histories = groupby(observations, key=lambda row: row.contact_id)
     changes = [change for _, history in histories for change in _find_changes(list(history))]
     _follow_imports(write, observations, changes)
+    changes = _discount_renames(write, changes)
     return [_create_signal(write, change) for change in changes if change.is_announced]
+
+
+def _discount_renames(write: WriteContext, changes: Sequence[ProfileChange]) -> list[ProfileChange]:
+    """At a renamed company, only a new title is news."""
+    moves = [
+        Move(change.observation.contact_id, change.previous, change.observation.current)
+        for change in changes
+        if change.kind is SignalKind.NEW_COMPANY
+    ]
+    renamed_moves = find_renames(write, moves)
+    remaining_changes = []
+    for change in changes:
+        current = change.observation.current
+        previous = change.previous._replace(company=current.company)
+        if Move(change.observation.contact_id, change.previous, current) not in renamed_moves:
+            remaining_changes.append(change)
+        elif kind := classify_change(previous, current):
+            remaining_changes.append(replace(change, previous=previous, kind=kind))
+    return remaining_changes
 
 
 def _find_changes(history: Sequence[Observation]) -> Iterator[ProfileChange]:
