@@ -84,6 +84,7 @@ module.exports = ({ projectRoot }) => {
           enableBackgroundPlayback: false,
         },
       ],
+      'expo-background-task',
       [
         'expo-build-properties',
         {

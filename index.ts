@@ -5,6 +5,7 @@ import { Platform } from 'react-native'
 
 import { createReleaseServices } from '@/services/createReleaseServices'
 import { startServiceWorker } from '@/services/release/startServiceWorker'
+import { refreshNotifications } from '@/services/reminders/refreshNotifications'
 
 import { App } from './App'
 
@@ -21,4 +22,5 @@ const services = createReleaseServices({
   onLockAcquired: startServiceWorker,
 })
 
+services.backgroundTask.defineTask(() => refreshNotifications(services))
 registerRootComponent(() => createElement(App, { services }))

@@ -5,6 +5,7 @@ import Constants from 'expo-constants'
 import { Platform } from 'react-native'
 
 import { createReleaseServices } from '@/services/createReleaseServices'
+import { refreshNotifications } from '@/services/reminders/refreshNotifications'
 
 import { App } from '../App'
 import { DemoSignInButton } from './DemoSignInButton'
@@ -28,6 +29,7 @@ const services = {
   createBillingService: fakeBilling.createBillingService,
 }
 
+services.backgroundTask.defineTask(() => refreshNotifications(services))
 registerRootComponent(() => (
   <App services={services} signInAccessory={<DemoSignInButton apiBaseUrl={apiBaseUrl} />} />
 ))

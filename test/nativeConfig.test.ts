@@ -83,8 +83,12 @@ describe('iOS', () => {
     expect(infoPlist.LSApplicationQueriesSchemes).toEqual(['mailto', 'sms', 'tel'])
   })
 
-  it('declares no background mode', () => {
-    expect(infoPlist.UIBackgroundModes).toBeUndefined()
+  it('declares the background task, and no background audio', () => {
+    // Prebuild applies the plugin of expo-task-manager, which adds `fetch`.
+    expect(infoPlist.UIBackgroundModes?.sort()).toEqual(['fetch', 'processing'])
+    expect(infoPlist.BGTaskSchedulerPermittedIdentifiers).toEqual([
+      'com.expo.modules.backgroundtask.processing',
+    ])
   })
 
   it('links the backup exclusion and the store module', () => {

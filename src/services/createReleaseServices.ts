@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { storeBillingModule } from '../../modules/store-billing'
 import { createBillingService } from './billing/createBillingService'
 import { createAudioService } from './device/audio/createAudioService'
+import { createBackgroundTaskService } from './device/background/createBackgroundTaskService'
 import { copyText } from './device/copyText'
 import { createFileService } from './device/files/createFileService'
 import { getDeviceLocale } from './device/getDeviceLocale'
@@ -19,6 +20,7 @@ export function createReleaseServices(options: DevicePlatformOptions): Services 
   return {
     session: createSession(createDevicePlatform(options)),
     audio: createAudioService(),
+    backgroundTask: createBackgroundTaskService(),
     files: createFileService(),
     phoneCalendar: createPhoneCalendarService(),
     phoneContacts: createPhoneContactsService(),

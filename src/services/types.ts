@@ -1,5 +1,6 @@
 import type { BillingService } from './billing/billingService'
 import type { AudioService } from './device/audio/audioService'
+import type { BackgroundTaskService } from './device/background/backgroundTaskService'
 import type { FileService } from './device/files/fileService'
 import type { DeviceLocale } from './device/getDeviceLocale'
 import type { PhoneCalendarService } from './device/phoneCalendar/phoneCalendarService'
@@ -12,6 +13,7 @@ import type { Account } from './session/openAccount'
 export type Services = {
   session: Session
   audio: AudioService
+  backgroundTask: BackgroundTaskService
   files: FileService
   phoneCalendar: PhoneCalendarService
   phoneContacts: PhoneContactsService

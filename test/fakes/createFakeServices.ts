@@ -3,6 +3,7 @@ import type { Services } from '@/services/types'
 
 import { createFakeBilling } from '../../dev/fakeBilling'
 import { createFakeAudioService } from './fakeAudioService'
+import { createFakeBackgroundTaskService } from './fakeBackgroundTaskService'
 import { createFakeFileService } from './fakeFileService'
 import { createFakePhoneCalendarService } from './fakePhoneCalendarService'
 import { createFakePhoneContactsService } from './fakePhoneContactsService'
@@ -15,6 +16,7 @@ export function createFakeServices(session: Session) {
   const services = {
     session,
     audio: createFakeAudioService(),
+    backgroundTask: createFakeBackgroundTaskService(),
     files: createFakeFileService(),
     phoneCalendar: createFakePhoneCalendarService(),
     phoneContacts: createFakePhoneContactsService(),

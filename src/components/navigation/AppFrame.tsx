@@ -15,6 +15,7 @@ import { useWatchPurchases } from '@/hooks/billing/useBillingService'
 import { usePlanLimitListener } from '@/hooks/billing/usePlanLimitListener'
 import { usePhoneCalendarRefresh } from '@/hooks/imports/usePhoneCalendarRefresh'
 import { useMeetingPromptSchedule } from '@/hooks/meetings/useMeetingPromptSchedule'
+import { useBackgroundRefresh } from '@/hooks/reminders/useBackgroundRefresh'
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useConfirmDialog } from '@/hooks/shared/useConfirm'
@@ -34,6 +35,7 @@ export function AppFrame({ state, children }: AppFrameProps) {
   useMeetingPromptSchedule()
   usePhoneCalendarRefresh()
   useReminderSchedule()
+  useBackgroundRefresh()
   useWatchPurchases()
   usePlanLimitListener((limit) => {
     // These dialogs belong to no screen, so they do not hide by themselves.

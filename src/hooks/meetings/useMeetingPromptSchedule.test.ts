@@ -4,12 +4,15 @@ import { createFakeReminderServices } from '@test/fakes/fakeReminderServices'
 import { renderScreen } from '@test/render'
 import { act, waitFor } from '@testing-library/react-native'
 
+import { useBackgroundRefresh } from '@/hooks/reminders/useBackgroundRefresh'
+
 import { useMeetingPromptSchedule } from './useMeetingPromptSchedule'
 
 const MEETING = buildMeetingAt('2027-01-12T16:00Z', { id: 'review' })
 
 function Scheduler() {
   useMeetingPromptSchedule()
+  useBackgroundRefresh()
   return null
 }
 

@@ -15,7 +15,7 @@ import { useRecentMeetings } from './useMeetings'
 
 /** Keeps a notification scheduled for the end of each meeting, and opens Record note on a tap. */
 export function useMeetingPromptSchedule(): void {
-  const { reminders, session } = useServices()
+  const { reminders } = useServices()
   const { clock, database } = useAccount()
   const { permission, isEnabled } = useMeetingPromptSetting()
   const { showError } = useSnackbar()
@@ -42,13 +42,4 @@ export function useMeetingPromptSchedule(): void {
       openRecorder(meetingId).catch(showError)
     })
   }, [reminders, database, navigation, openTab, showError])
-
-  // Not in an effect's clean-up: Android unmounts the app when the user backs out of it.
-  useEffect(
-    () =>
-      session.store.subscribe(({ status }) => {
-        if (status === 'signedOut') void reminders.scheduleMeetingPrompts([])
-      }),
-    [session, reminders],
-  )
 }

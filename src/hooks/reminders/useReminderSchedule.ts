@@ -9,12 +9,11 @@ import { useUser } from '@/hooks/settings/useUser'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useToday } from '@/hooks/shared/useToday'
 import { useReturnDate } from '@/hooks/timeAway/useTimeAway'
-import { listReturnReminders } from '@/services/timeAway/listReturnReminders'
-import { listWeeklyReminders } from '@/services/today/listWeeklyReminders'
+import { scheduleMorningReminders } from '@/services/reminders/scheduleMorningReminders'
 
 /** Keeps the reminder in step with the settings and follow-ups, and opens Today on a tap. */
 export function useReminderSchedule(): void {
-  const { reminders, getDeviceLocale, session } = useServices()
+  const { reminders, getDeviceLocale } = useServices()
   const { clock } = useAccount()
   const { permission, isEnabled } = useReminder()
   const { shortlistHour, timezone: userTimezone } = useUser() ?? {}
@@ -28,12 +27,15 @@ export function useReminderSchedule(): void {
   useEffect(() => {
     if (permission === undefined || shortlistHour === undefined || !userTimezone) return
     if (!openFollowUps) return
-    const deviceTimezone = getDeviceLocale().timezone
-    const options = { shortlistHour, userTimezone, deviceTimezone, now: clock.now() }
-    if (!isEnabled) reminders.cancelReminder().catch(showError)
-    else if (returnDate) {
-      reminders.scheduleDatedReminders(listReturnReminders(options, returnDate)).catch(showError)
-    } else reminders.scheduleReminder(listWeeklyReminders(options, openFollowUps)).catch(showError)
+    scheduleMorningReminders(reminders, {
+      isEnabled,
+      returnDate,
+      openFollowUps,
+      shortlistHour,
+      userTimezone,
+      deviceTimezone: getDeviceLocale().timezone,
+      now: clock.now(),
+    }).catch(showError)
   }, [
     permission,
     isEnabled,
@@ -49,13 +51,4 @@ export function useReminderSchedule(): void {
   ])
 
   useEffect(() => reminders.onReminderOpened(() => openTab('Today')), [reminders, openTab])
-
-  // Not in an effect's clean-up: Android unmounts the app when the user backs out of it.
-  useEffect(
-    () =>
-      session.store.subscribe(({ status }) => {
-        if (status === 'signedOut') void reminders.cancelReminder()
-      }),
-    [session, reminders],
-  )
 }

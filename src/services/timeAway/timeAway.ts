@@ -23,6 +23,12 @@ export function getTimeAway({ pausedSince, pausedUntil }: PauseFields, today: st
   return pausedSince === null ? { status: 'active' } : { status: 'returned', since: pausedSince }
 }
 
+/** The day on which the current pause ends, or null outside a pause. */
+export function getReturnDate(pause: PauseFields, today: string): string | null {
+  const timeAway = getTimeAway(pause, today)
+  return timeAway.status === 'paused' ? timeAway.until : null
+}
+
 /** A changed or renewed pause keeps its start, so that one summary covers all of it. */
 export function pauseUntil(
   { records, userId }: Account,
