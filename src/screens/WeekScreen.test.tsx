@@ -170,3 +170,13 @@ it('lists the people of a group meeting', async () => {
 
   expect(getCurrentRoute()?.params).toEqual({ contactId: 'Ben' })
 })
+
+it('shows a change to a card below the first three', async () => {
+  const { account } = await renderWeek({})
+  await screen.findByText('Recent activity')
+  const followUp = { contactId: MAYA.id, text: 'Send the quote', dueDate: '2027-01-08' }
+
+  await act(() => account.records.write([createRecord('followUps', 'follow-up-1', followUp)]))
+
+  expect(await findButton('Slipped, still open: 1')).toBeOnTheScreen()
+})

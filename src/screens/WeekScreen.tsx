@@ -36,7 +36,7 @@ export function WeekScreen() {
   return (
     <Screen header={!isDesktop && phoneHeader} contentStyle={isWide && styles.grid}>
       {isDesktop && <ScreenTitle overline={range} title="Your week" />}
-      {query.data ? (
+      {query.data && !query.error ? (
         <WeekCards summary={query.data} isWide={isWide} />
       ) : (
         <MissingRecordState query={query} skeleton={<WeekSkeleton isWide={isWide} />}>

@@ -46,8 +46,7 @@ function isColorName(color: ToneColor): color is ColorName {
   return !color.startsWith('#')
 }
 
-/** Returns a tint of `color` and the nearest shade of `color` that is readable on that tint. */
-export function resolveTone({ colors }: Theme, color: ToneColor): Tone {
+function computeTone({ colors }: Theme, color: ToneColor): Tone {
   const value = isColorName(color) ? colors[color] : color
   const background = mixColors(colors.surface, value, TINT_RATIO)
   const ratio = DARKENING_RATIOS.find(
@@ -60,4 +59,14 @@ export function resolveTone({ colors }: Theme, color: ToneColor): Tone {
     background,
     overlay: `${value}${TINT_ALPHA}`,
   }
+}
+
+const tonesByKey = new Map<string, Tone>()
+
+/** Returns a tint of `color` and the nearest shade of `color` that is readable on that tint. */
+export function resolveTone(theme: Theme, color: ToneColor): Tone {
+  const key = `${theme.isDark}:${color}`
+  const tone = tonesByKey.get(key) ?? computeTone(theme, color)
+  tonesByKey.set(key, tone)
+  return tone
 }

@@ -28,10 +28,16 @@ export function formatPlainAmount(amount: string): string {
   return Number(amount).toLocaleString('en-US', getFractionOptions(amount))
 }
 
+// `toLocaleString` builds a formatter on each call, which a list pays for each amount.
+const currencyFormatsByKey = new Map<string, Intl.NumberFormat>()
+
 /** "$60,000", "€1,200.50" or "CHF 900". */
 export function formatAmount(amount: string, currency: string): string {
   const options = { style: 'currency', currency, ...getFractionOptions(amount) } as const
-  return Number(amount).toLocaleString('en-US', options)
+  const key = `${currency}:${options.maximumFractionDigits}`
+  const currencyFormat = currencyFormatsByKey.get(key) ?? new Intl.NumberFormat('en-US', options)
+  currencyFormatsByKey.set(key, currencyFormat)
+  return currencyFormat.format(Number(amount))
 }
 
 type OptionalMoney = { amount: string | null; currency: string | null }

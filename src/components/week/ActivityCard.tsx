@@ -5,7 +5,7 @@ import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { type SheetControl, useSheetSelection } from '@/hooks/week/useSheetSelection'
 import { type Activity, buildActivityQuery } from '@/services/week/recentActivity'
 import { formatPersonCount } from '@/services/week/weekLabels'
-import { PREVIEW_ROW_COUNT, type WeekSummary } from '@/services/week/weekSummary'
+import { PREVIEW_ROW_COUNT, type WeekDetails } from '@/services/week/weekSummary'
 import type { WeekContext } from '@/types/week'
 import { formatLongDate } from '@/utils/time/dates'
 
@@ -45,7 +45,7 @@ function ActivitySheet({ context, onOpenGroup, ...control }: ActivitySheetProps)
   )
 }
 
-export function ActivityCard({ activity, context }: Pick<WeekSummary, 'activity' | 'context'>) {
+export function ActivityCard({ activity, context }: Pick<WeekDetails, 'activity' | 'context'>) {
   const listSheet = useSheetSelection<'all'>()
   const groupSheet = useSheetSelection<Activity>()
   const group = groupSheet.selection

@@ -7,7 +7,7 @@ import { useTimeContext } from '@/hooks/meetings/useMeetings'
 import { useTheme } from '@/hooks/shared/useTheme'
 import { useSheetSelection } from '@/hooks/week/useSheetSelection'
 import { type AgendaEntry, omitEndedMeetings } from '@/services/week/weekAhead'
-import { PREVIEW_ROW_COUNT, type WeekSummary } from '@/services/week/weekSummary'
+import { PREVIEW_ROW_COUNT, type WeekDetails } from '@/services/week/weekSummary'
 import { formatCount, formatNumber } from '@/utils/text'
 
 import { AgendaRow } from './AgendaRow'
@@ -27,7 +27,7 @@ const ROW_COUNT = PREVIEW_ROW_COUNT - 1
 
 const getEntryKey = ({ kind, id }: AgendaEntry) => `${kind} ${id}`
 
-export function WeekAheadCard({ agenda, context }: Pick<WeekSummary, 'agenda' | 'context'>) {
+export function WeekAheadCard({ agenda, context }: Pick<WeekDetails, 'agenda' | 'context'>) {
   const { colors } = useTheme()
   const sheet = useSheetSelection<AgendaKind | 'all'>()
   const entries = omitEndedMeetings(agenda, useTimeContext().now)

@@ -1,9 +1,9 @@
-import { type ReactNode, useDeferredValue } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@/constants/theme'
 
-export type CardName = 'reach' | 'wins' | 'cadence' | 'cold' | 'followUps' | 'ahead' | 'activity'
+type CardName = 'reach' | 'wins' | 'cadence' | 'cold' | 'followUps' | 'ahead' | 'activity'
 
 const PHONE_ORDER: CardName[] = [
   'reach',
@@ -15,9 +15,6 @@ const PHONE_ORDER: CardName[] = [
   'activity',
 ]
 
-/** The cards that fill a phone's screen. The others render after the first paint. */
-const FIRST_PHONE_CARDS = PHONE_ORDER.slice(0, 3)
-
 const GRID_ROWS: CardName[][] = [
   ['reach', 'cadence'],
   ['wins', 'followUps'],
@@ -26,17 +23,22 @@ const GRID_ROWS: CardName[][] = [
 
 const DOUBLE_WIDTH_CARDS: CardName[] = ['reach', 'wins']
 
-type WeekLayoutProps = { cards: Record<CardName, ReactNode>; isWide: boolean }
+type WeekLayoutProps = {
+  cards?: Partial<Record<CardName, ReactNode>>
+  /** Stands in for each card that `cards` lacks. */
+  placeholder: ReactNode
+  isWide: boolean
+}
 
 /** One column, or a grid of three. */
-export function WeekLayout({ cards, isWide }: WeekLayoutProps) {
-  const phoneCardNames = useDeferredValue(PHONE_ORDER, FIRST_PHONE_CARDS)
-  if (!isWide) return phoneCardNames.map((name) => <View key={name}>{cards[name]}</View>)
+export function WeekLayout({ cards, placeholder, isWide }: WeekLayoutProps) {
+  const getCard = (name: CardName) => cards?.[name] ?? placeholder
+  if (!isWide) return PHONE_ORDER.map((name) => <View key={name}>{getCard(name)}</View>)
   return GRID_ROWS.map((names) => (
     <View key={names[0]} style={styles.row}>
       {names.map((name) => (
         <View key={name} style={DOUBLE_WIDTH_CARDS.includes(name) ? styles.double : styles.single}>
-          {cards[name]}
+          {getCard(name)}
         </View>
       ))}
     </View>

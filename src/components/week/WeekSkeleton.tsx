@@ -3,8 +3,12 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/shared/content/Card'
 import { Skeleton } from '@/components/shared/feedback/Skeleton'
 import { spacing } from '@/constants/theme'
+import { useHasElapsed } from '@/hooks/shared/useHasElapsed'
 
 import { WeekLayout } from './WeekLayout'
+
+/** A shorter wait shows no skeleton, which would only flash and delay the figures. */
+const SKELETON_DELAY_MS = 200
 
 function CardSkeleton() {
   return (
@@ -17,21 +21,10 @@ function CardSkeleton() {
 }
 
 export function WeekSkeleton({ isWide }: { isWide: boolean }) {
-  const card = <CardSkeleton />
+  const isShown = useHasElapsed(SKELETON_DELAY_MS)
   return (
     <View accessible role="progressbar" aria-label="Loading" style={styles.cards}>
-      <WeekLayout
-        isWide={isWide}
-        cards={{
-          reach: card,
-          wins: card,
-          cadence: card,
-          cold: card,
-          followUps: card,
-          ahead: card,
-          activity: card,
-        }}
-      />
+      {isShown && <WeekLayout isWide={isWide} placeholder={<CardSkeleton />} />}
     </View>
   )
 }

@@ -59,5 +59,8 @@ export function useContactCriteria(): ContactCriteriaState {
     [],
   )
 
-  return { criteria, updateCriteria, savedFilter, setSavedFilterId }
+  return useMemo(
+    () => ({ criteria, updateCriteria, savedFilter, setSavedFilterId }),
+    [criteria, updateCriteria, savedFilter],
+  )
 }

@@ -4,7 +4,12 @@ import { useLocalQuery } from '@/hooks/data/useLocalQuery'
 import { usePhoneRegion } from '@/hooks/settings/usePhoneRegion'
 import { useTimezone, useToday } from '@/hooks/shared/useToday'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
-import { buildWeekSummaryQuery, type WeekSummary } from '@/services/week/weekSummary'
+import {
+  buildWeekDetailsQuery,
+  buildWeekSummaryQuery,
+  type WeekDetails,
+  type WeekSummary,
+} from '@/services/week/weekSummary'
 import type { WeekContext } from '@/types/week'
 import { getWeekStartDate } from '@/utils/time/weeks'
 
@@ -15,11 +20,15 @@ export function useWeekContext(): WeekContext {
   return { today, timezone, weekStartDate: getWeekStartDate(today, usePhoneRegion()) }
 }
 
-/** Waits for the first sync, and is not cached after use: partial or old figures never show. */
+/** Nothing is cached after use, so that old figures never show. */
+const QUERY_OPTIONS = { placeholderData: keepPreviousData, gcTime: 0 }
+
+/** Waits for the first sync, so that partial figures never show. */
 export function useWeekSummary(context: WeekContext): UseQueryResult<WeekSummary | null> {
-  return useLocalQuery(buildWeekSummaryQuery(context), {
-    enabled: useSyncStatus((status) => status.hasCompletedFirstSync),
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  })
+  const enabled = useSyncStatus((status) => status.hasCompletedFirstSync)
+  return useLocalQuery(buildWeekSummaryQuery(context), { ...QUERY_OPTIONS, enabled })
+}
+
+export function useWeekDetails(context: WeekContext): UseQueryResult<WeekDetails> {
+  return useLocalQuery(buildWeekDetailsQuery(context), QUERY_OPTIONS)
 }

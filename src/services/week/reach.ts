@@ -34,10 +34,14 @@ export function listWeekStartDates(currentStartDate: string): string[] {
   )
 }
 
-function buildWeekCondition(startDate: string, timezone: string): SQL | undefined {
+function findEndOfWeek(startDate: string, timezone: string): string {
+  return findStartOfDay(addCalendarDays(startDate, DAYS_PER_WEEK), timezone)
+}
+
+function buildWeekCondition(startsAt: string, endsAt: string): SQL | undefined {
   return and(
-    gte(touches.at, findStartOfDay(startDate, timezone)),
-    lt(touches.at, findStartOfDay(addCalendarDays(startDate, DAYS_PER_WEEK), timezone)),
+    gte(touches.at, startsAt),
+    lt(touches.at, endsAt),
     notInArray(touches.contactId, ARCHIVED_IDS),
   )
 }
@@ -47,10 +51,11 @@ export async function readWeeklyReach(
   { weekStartDate, timezone }: WeekContext,
 ): Promise<WeeklyReach[]> {
   const startDates = listWeekStartDates(weekStartDate)
-  const subqueries = startDates.map(
-    (startDate) =>
-      sql`(SELECT count(DISTINCT contactId) FROM ${touches} WHERE ${buildWeekCondition(startDate, timezone)})`,
-  )
+  const startTimes = startDates.map((startDate) => findStartOfDay(startDate, timezone))
+  const subqueries = startTimes.map((startsAt, index) => {
+    const endsAt = startTimes[index + 1] ?? findEndOfWeek(weekStartDate, timezone)
+    return sql`(SELECT count(DISTINCT contactId) FROM ${touches} WHERE ${buildWeekCondition(startsAt, endsAt)})`
+  })
   const [counts] = await database.values<number[]>(sql`SELECT ${sql.join(subqueries, sql`, `)}`)
   return startDates.map((startDate, index) => ({ startDate, personCount: counts?.[index] ?? 0 }))
 }
@@ -86,7 +91,12 @@ export function buildReachedPeopleQuery(
         })
         .from(touches)
         .innerJoin(contacts, eq(contacts.id, touches.contactId))
-        .where(buildWeekCondition(startDate, timezone))
+        .where(
+          buildWeekCondition(
+            findStartOfDay(startDate, timezone),
+            findEndOfWeek(startDate, timezone),
+          ),
+        )
         .groupBy(contacts.id)
         .orderBy(desc(max(touches.at)), contacts.sortName),
   }

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm'
 
 import { createDatabase } from '@/services/database/createDatabase'
 
-import { buildWeekSummaryQuery } from './weekSummary'
+import { buildWeekDetailsQuery, buildWeekSummaryQuery } from './weekSummary'
 
 it('never scans all contacts or all touches', async () => {
   const database = await createWeekDatabase({})
@@ -12,21 +12,21 @@ it('never scans all contacts or all touches', async () => {
     async query(statement) {
       const rows = await database.values<string[]>(sql.raw(`EXPLAIN QUERY PLAN ${statement}`))
       planSteps.push(...rows.map((row) => String(row.at(-1))))
-      const isContactCheck = planSteps.length === 1
-      return isContactCheck ? [['contact-1']] : []
+      return []
     },
     execute: async () => undefined,
     close: async () => undefined,
   })
 
   await buildWeekSummaryQuery(buildWeekContext()).read(explainingDatabase)
+  await buildWeekDetailsQuery(buildWeekContext()).read(explainingDatabase)
 
   const scans = new Set(planSteps.filter((step) => /^SCAN (contacts|touches)/.test(step)))
   expect([...scans]).toEqual([
-    // Stops at the first contact.
-    expect.stringMatching(/^SCAN contacts USING COVERING INDEX/),
     'SCAN contacts USING INDEX archivedContacts',
     'SCAN contacts USING COVERING INDEX scheduledKeyPeople',
+    // Stops at the first contact.
+    expect.stringMatching(/^SCAN contacts USING COVERING INDEX/),
     'SCAN contacts USING INDEX scheduledKeyPeople',
     // Stops at the limit of the recent activity.
     'SCAN touches USING COVERING INDEX touchesByTime',

@@ -65,8 +65,11 @@ export function rankWorkSources(attributedWins: AttributedWin[]): WorkSource[] {
     Number(
       sumByCurrency(source.wins).find(({ currency }) => currency === mainCurrency)?.amount ?? 0,
     )
-  return [...sources.values()].sort(
-    (first, second) =>
-      second.wins.length - first.wins.length || getMainTotal(second) - getMainTotal(first),
-  )
+  return [...sources.values()]
+    .map((source) => ({ source, total: getMainTotal(source) }))
+    .sort(
+      (first, second) =>
+        second.source.wins.length - first.source.wins.length || second.total - first.total,
+    )
+    .map(({ source }) => source)
 }

@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns'
+import { addDays, format, formatISO, parseISO } from 'date-fns'
+import { millisecondsInDay } from 'date-fns/constants'
 
 // A calendar date is a `YYYY-MM-DD` string with no time zone; an instant is an ISO 8601 timestamp.
 
@@ -46,7 +47,7 @@ export function getMinuteOfDay(instant: Date, timezone: string): number {
 
 /** Returns the calendar date of `date` in the device's time zone, as date pickers report it. */
 export function formatIsoDate(date: Date): string {
-  return format(date, 'yyyy-MM-dd')
+  return formatISO(date, { representation: 'date' })
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
@@ -55,7 +56,8 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 /** Positive when `endDate` is after `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate))
+  // A date without a time parses as midnight in UTC, whose days are equally long.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay
 }
 
 function formatDate(date: string, pattern: string, today: string): string {

@@ -1,6 +1,6 @@
 import { type Day, parseISO, startOfWeek } from 'date-fns'
 
-import { addCalendarDays, formatIsoDate, toCalendarDate } from './dates'
+import { formatIsoDate, toCalendarDate } from './dates'
 
 export const DAYS_PER_WEEK = 7
 
@@ -23,14 +23,16 @@ export function getWeekStartDate(date: string, region: string): string {
 
 /** Every UTC offset is a multiple of this. */
 const QUARTER_HOUR_MS = 15 * 60_000
+const QUARTER_HOURS_PER_DAY = 96
 
 /**
  * Returns the first instant of `date` in `timezone`. It bisects instead of applying an offset,
  * because daylight saving skips or repeats midnight in some time zones.
  */
 export function findStartOfDay(date: string, timezone: string): string {
-  let beforeIndex = Date.parse(addCalendarDays(date, -1)) / QUARTER_HOUR_MS
-  let startIndex = Date.parse(addCalendarDays(date, 1)) / QUARTER_HOUR_MS
+  const utcStartIndex = Date.parse(date) / QUARTER_HOUR_MS
+  let beforeIndex = utcStartIndex - QUARTER_HOURS_PER_DAY
+  let startIndex = utcStartIndex + QUARTER_HOURS_PER_DAY
   while (startIndex - beforeIndex > 1) {
     const middleIndex = Math.floor((beforeIndex + startIndex) / 2)
     if (toCalendarDate(middleIndex * QUARTER_HOUR_MS, timezone) < date) beforeIndex = middleIndex

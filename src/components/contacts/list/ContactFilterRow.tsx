@@ -1,6 +1,6 @@
 import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { ChipRow } from '@/components/shared/buttons/Chip'
@@ -29,7 +29,11 @@ function FilterChipRow({ children }: { children: ReactNode }) {
 }
 
 /** The list's filters and its sort button. */
-export function ContactFilterRow({ state }: { state: ContactCriteriaState }) {
+export const ContactFilterRow = memo(function ContactFilterRow({
+  state,
+}: {
+  state: ContactCriteriaState
+}) {
   const isSortedByName = state.criteria.sortKey === 'name'
   const sortKey = isSortedByName ? 'dueDate' : 'name'
   return (
@@ -48,7 +52,7 @@ export function ContactFilterRow({ state }: { state: ContactCriteriaState }) {
       />
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   row: {

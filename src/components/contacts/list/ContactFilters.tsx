@@ -62,7 +62,11 @@ const FieldChips = memo(function FieldChips({ onChange, ...filter }: FieldChipsP
 })
 
 /** The filter chips, for the caller to lay out in a row. */
-export function ContactFilters({ state }: { state: ContactCriteriaState }) {
+export const ContactFilters = memo(function ContactFilters({
+  state,
+}: {
+  state: ContactCriteriaState
+}) {
   const { criteria, updateCriteria, savedFilter } = state
 
   function clearFilters() {
@@ -87,4 +91,4 @@ export function ContactFilters({ state }: { state: ContactCriteriaState }) {
       />
     </>
   )
-}
+})

@@ -5,7 +5,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Avatar } from '@/components/shared/content/Avatar'
 import { Icon } from '@/components/shared/content/Icon'
 import { Pill } from '@/components/shared/content/Pill'
-import { type ColorName, spacing, tierColors } from '@/constants/theme'
+import { spacing, tierColors } from '@/constants/theme'
 import type { ContactSummary } from '@/services/contacts/listContacts'
 import type { Tag } from '@/types/contacts'
 import type { ToneColor } from '@/utils/colors'
@@ -16,14 +16,6 @@ type CellButtonProps = { contact: ContactSummary; onPress: (event: GestureRespon
 
 /** The table has one tab stop, and its arrow keys reach these buttons. */
 const BUTTON_PROPS = { role: 'button', tabIndex: -1 } as const
-
-export function CellText({ text, color }: { text: string | null; color?: ColorName }) {
-  return (
-    <AppText variant="caption" color={color} numberOfLines={1} style={styles.text}>
-      {text}
-    </AppText>
-  )
-}
 
 export function NameButton({ contact, onPress }: CellButtonProps) {
   return (
@@ -89,7 +81,6 @@ export function TagsButton({ contact, onPress, maxPillCount, ...props }: TagsBut
 }
 
 const styles = StyleSheet.create({
-  text: { paddingLeft: spacing.sm, paddingRight: spacing.xs },
   button: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Minus from 'lucide-react-native/icons/minus'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Touchable, type TouchableProps } from '@/components/shared/buttons/Touchable'
@@ -11,11 +12,21 @@ type TableCheckboxProps = Pick<TouchableProps, 'onPress' | 'tabIndex'> & {
   isChecked: boolean | 'mixed'
 }
 
-export function TableCheckbox({ label, isChecked, ...touchableProps }: TableCheckboxProps) {
+const Box = memo(function Box({ isChecked }: Pick<TableCheckboxProps, 'isChecked'>) {
   const { colors } = useTheme()
   const boxColors = isChecked
     ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
     : { borderColor: colors.textSecondary }
+  return (
+    <View style={[styles.box, boxColors]}>
+      {isChecked && (
+        <Icon icon={isChecked === 'mixed' ? Minus : Check} size={12} color="background" />
+      )}
+    </View>
+  )
+})
+
+export function TableCheckbox({ label, isChecked, ...touchableProps }: TableCheckboxProps) {
   return (
     <Touchable
       role="checkbox"
@@ -24,11 +35,7 @@ export function TableCheckbox({ label, isChecked, ...touchableProps }: TableChec
       style={styles.target}
       {...touchableProps}
     >
-      <View style={[styles.box, boxColors]}>
-        {isChecked && (
-          <Icon icon={isChecked === 'mixed' ? Minus : Check} size={12} color="background" />
-        )}
-      </View>
+      <Box isChecked={isChecked} />
     </Touchable>
   )
 }

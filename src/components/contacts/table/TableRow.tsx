@@ -1,6 +1,6 @@
 import { replaceEqualDeep } from '@tanstack/react-query'
 import { memo, type Ref, useState } from 'react'
-import { type GestureResponderEvent, Pressable, StyleSheet, View } from 'react-native'
+import { type GestureResponderEvent, Pressable, StyleSheet, type View } from 'react-native'
 import { shallow } from 'zustand/shallow'
 
 import { useTheme } from '@/hooks/shared/useTheme'
@@ -11,8 +11,9 @@ import { isContactDue } from '@/utils/contacts/dueLabels'
 import { pickWebProps } from '@/utils/webProps'
 
 import { formatLastTouch, formatNextDue, formatShortLocation } from './cellLabels'
-import { type Column, type ColumnKey, getCellId, getColumnStyle } from './columns'
-import { CellText, NameButton, TagsButton, TierButton } from './TableCellContent'
+import type { Column, ColumnKey } from './columns'
+import { ControlCell, TextCell } from './TableCell'
+import { NameButton, TagsButton, TierButton } from './TableCellContent'
 import { TableCheckbox } from './TableCheckbox'
 import type { CellPressHandler } from './useTableNavigation'
 
@@ -58,7 +59,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
     return isHovered ? theme.colors.surfaceMuted : theme.colors.surface
   }
 
-  function renderContent(key: ColumnKey) {
+  function renderControl(key: 'selection' | 'name' | 'tier' | 'tags') {
     switch (key) {
       case 'selection':
         return (
@@ -83,18 +84,33 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
             onPress={createPressHandler(key)}
           />
         )
+    }
+  }
+
+  function renderCell(column: Column) {
+    const { key } = column
+    const cell = { rowIndex, column, isActive: key === activeColumnKey }
+    switch (key) {
       case 'lastTouch':
-        return <CellText text={formatLastTouch(contact, today, context.timezone)} />
+        return (
+          <TextCell key={key} {...cell} text={formatLastTouch(contact, today, context.timezone)} />
+        )
       case 'dueDate': {
         const color = isContactDue(contact, today) ? 'accentText' : undefined
-        return <CellText text={formatNextDue(contact, today)} color={color} />
+        return <TextCell key={key} {...cell} text={formatNextDue(contact, today)} color={color} />
       }
       case 'company':
-        return <CellText text={contact.company} color="textPrimary" />
+        return <TextCell key={key} {...cell} text={contact.company} color="textPrimary" />
       case 'title':
-        return <CellText text={contact.title} />
+        return <TextCell key={key} {...cell} text={contact.title} />
       case 'location':
-        return <CellText text={formatShortLocation(contact)} />
+        return <TextCell key={key} {...cell} text={formatShortLocation(contact)} />
+      default:
+        return (
+          <ControlCell key={key} {...cell} ref={cell.isActive ? context.activeCellRef : undefined}>
+            {renderControl(key)}
+          </ControlCell>
+        )
     }
   }
 
@@ -119,24 +135,7 @@ export const TableRow = memo(function TableRow(props: TableRowProps) {
         },
       ]}
     >
-      {context.columns.map((column) => {
-        const isActive = column.key === activeColumnKey
-        return (
-          <View
-            key={column.key}
-            ref={isActive ? context.activeCellRef : undefined}
-            id={getCellId(rowIndex, column.key)}
-            {...pickWebProps({ role: column.key === 'name' ? 'rowheader' : 'gridcell' })}
-            style={[
-              styles.cell,
-              getColumnStyle(column),
-              isActive && [styles.activeCell, { outlineColor: theme.colors.accentText }],
-            ]}
-          >
-            {renderContent(column.key)}
-          </View>
-        )
-      })}
+      {context.columns.map(renderCell)}
     </Pressable>
   )
 }, arePropsEqual)
@@ -151,6 +150,4 @@ const styles = StyleSheet.create({
     // Otherwise a shift-click selects the text between two rows.
     userSelect: 'none',
   },
-  cell: { justifyContent: 'center' },
-  activeCell: { borderRadius: 6, outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
 })

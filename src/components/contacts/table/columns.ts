@@ -1,4 +1,4 @@
-import { Platform, type ViewStyle } from 'react-native'
+import { Platform, StyleSheet, type ViewStyle } from 'react-native'
 
 import { layout } from '@/constants/theme'
 import { SORT_LABELS, type SortKey } from '@/services/contacts/contactOrder'
@@ -39,8 +39,17 @@ export function fitColumns(width: number, sortKey: SortKey): readonly Column[] {
   return columns
 }
 
-export function getColumnStyle({ minWidth, flexGrow }: Column): ViewStyle {
-  return { flexBasis: minWidth, flexGrow, flexShrink: flexGrow }
+const COLUMN_STYLES = StyleSheet.create(
+  Object.fromEntries(
+    COLUMNS.map(({ key, minWidth, flexGrow }) => [
+      key,
+      { flexBasis: minWidth, flexGrow, flexShrink: flexGrow },
+    ]),
+  ),
+)
+
+export function getColumnStyle({ key }: Column): ViewStyle | undefined {
+  return COLUMN_STYLES[key]
 }
 
 /** A tablet's rows are touch targets. */

@@ -13,6 +13,7 @@ import {
 
 import { useRepeatedPressCheck } from '@/hooks/shared/useRepeatedPressCheck'
 import { useTheme } from '@/hooks/shared/useTheme'
+import { createThemedStyles } from '@/utils/createThemedStyles'
 
 export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
   children: ReactNode
@@ -48,9 +49,8 @@ export function Touchable(props: TouchableProps) {
     ...pressableProps
   } = props
   const isRepeatedPress = useRepeatedPressCheck(props['aria-label'])
-  const { colors } = useTheme()
+  const themedStyles = getThemedStyles(useTheme())
   const [isHovered, setIsHovered] = useState(false)
-  const borderRadius = StyleSheet.flatten(style)?.borderRadius
 
   return (
     <Pressable
@@ -63,7 +63,7 @@ export function Touchable(props: TouchableProps) {
       onHoverOut={() => setIsHovered(false)}
       style={({ pressed }) => [
         styles.base,
-        { outlineColor: colors.accentText },
+        themedStyles.base,
         style,
         pressed && styles.pressed,
         disabled && styles.disabled,
@@ -76,7 +76,11 @@ export function Touchable(props: TouchableProps) {
           {children}
           {(pressed || isHovered) && !disabled && (
             <View
-              style={[styles.stateLayer, { backgroundColor: colors.textSecondary, borderRadius }]}
+              style={[
+                styles.stateLayer,
+                themedStyles.stateLayer,
+                { borderRadius: StyleSheet.flatten(style)?.borderRadius },
+              ]}
             />
           )}
         </>
@@ -84,6 +88,11 @@ export function Touchable(props: TouchableProps) {
     </Pressable>
   )
 }
+
+const getThemedStyles = createThemedStyles(({ colors }) => ({
+  base: { outlineColor: colors.accentText },
+  stateLayer: { backgroundColor: colors.textSecondary },
+}))
 
 const styles = StyleSheet.create({
   // Inset, so that a card's clipped corners do not hide the keyboard focus ring.

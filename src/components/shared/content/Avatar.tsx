@@ -16,7 +16,7 @@ export function Avatar({ name, tier = 'other', size = 42 }: AvatarProps) {
     >
       <Text
         allowFontScaling={false}
-        style={{ color: tone.foreground, fontFamily: fonts.bold, fontSize: size / 3 }}
+        style={[styles.initials, { color: tone.foreground, fontSize: size / 3 }]}
       >
         {getInitials(name)}
       </Text>
@@ -26,4 +26,5 @@ export function Avatar({ name, tier = 'other', size = 42 }: AvatarProps) {
 
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  initials: { fontFamily: fonts.bold },
 })

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '@/components/shared/content/AppText'
@@ -8,7 +9,7 @@ import { resolveTone, type ToneColor } from '@/utils/colors'
 type PillProps = { label: string; color?: ToneColor }
 
 /** A small static status or tag, such as "3 days overdue". */
-export function Pill({ label, color = 'textSecondary' }: PillProps) {
+export const Pill = memo(function Pill({ label, color = 'textSecondary' }: PillProps) {
   const tone = resolveTone(useTheme(), color)
   return (
     <View style={[styles.pill, { backgroundColor: tone.background }]}>
@@ -17,7 +18,7 @@ export function Pill({ label, color = 'textSecondary' }: PillProps) {
       </AppText>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   pill: { maxWidth: '100%', paddingHorizontal: 9, paddingVertical: 3.5, borderRadius: radii.pill },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/shared/content/Card'
 import { radii } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
+import { createThemedStyles } from '@/utils/createThemedStyles'
 
 /** A card of rows with a divider between each pair of children. */
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -24,20 +25,24 @@ type RowGroupItemProps = { isFirst: boolean; isLast: boolean; children: ReactNod
 
 /** One row of a virtualised list, drawn as its slice of a RowGroup. */
 export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps) {
-  const { colors } = useTheme()
+  const themedStyles = getThemedStyles(useTheme())
   return (
     <View
       style={[
         styles.item,
         isFirst && styles.firstItem,
         isLast && styles.lastItem,
-        { backgroundColor: colors.surface, borderColor: colors.outline },
+        themedStyles.item,
       ]}
     >
       {children}
     </View>
   )
 }
+
+const getThemedStyles = createThemedStyles(({ colors }) => ({
+  item: { backgroundColor: colors.surface, borderColor: colors.outline },
+}))
 
 const styles = StyleSheet.create({
   divider: { borderTopWidth: 1 },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import Plus from 'lucide-react-native/icons/plus'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { AccountButton } from '@/components/shared/buttons/AccountButton'
@@ -16,7 +17,10 @@ type TabHeaderProps = {
 }
 
 /** The wordmark, Add and Settings. On the desktop the sidebar takes its place. */
-export function TabHeader({ addLabel = 'Add contact', onAdd }: TabHeaderProps) {
+export const TabHeader = memo(function TabHeader({
+  addLabel = 'Add contact',
+  onAdd,
+}: TabHeaderProps) {
   const navigation = useNavigation()
   const { isDesktop } = useBreakpoint()
   if (isDesktop) return null
@@ -39,7 +43,7 @@ export function TabHeader({ addLabel = 'Add contact', onAdd }: TabHeaderProps) {
       <SyncBanner />
     </>
   )
-}
+})
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 10 },
