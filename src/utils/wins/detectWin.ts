@@ -21,20 +21,23 @@ type NoteContext = {
 const DOUBT_PATTERN = new RegExp(
   "n't\\b|\\b(?:if|once|when|until|unless|whether|hop(?:e|es|ing|efully)|expect\\w*|maybe|" +
     'probably|almost|nearly|will|should|would|could|might|not|never|nothing|wants?|needs?|' +
-    'get|have the|be|wait\\w*|chase|ask|check)\\b',
+    'get|(?<!\\b(?:i|we) )have the|be|wait\\w*|chase|ask|check)\\b',
   'i',
 )
+/** An opening that has a word of doubt and only expresses surprise. */
+const SURPRISE_PATTERN =
+  /^\s*(?:i |we )?(?:can't believe(?: it)?|(?:didn't|never) (?:expect|think) .*?\bbut)\b[,:]?/i
 /** Words that make a whole sentence a question, a loss, a private matter or old news. */
 const DENIAL_PATTERN = new RegExp(
   '\\?|\\b(?:yet|(?<!beat (?:\\S+ ){0,2})(?:competitor|rival)s?|elsewhere|' +
-    'another (?:firm|agency|vendor|supplier)|(?:his|her|their) (?:new )?(?:house|flat|apartment)|' +
+    'another (?:firm|agency|vendor|supplier)|(?:his|her|their|an?) (?:new )?(?:house|flat|apartment)|' +
     '(?:someone|somebody) else|instead|lost|cancell?ed|pulled out|fell through|last year|' +
     'years ago)\\b',
   'i',
 )
 /** "with Globex" or "with her old agency", as opposed to "with us" or with the contact. */
 const THIRD_PARTY_PATTERN =
-  /\b(?:with|by) (?!(?:us|me|them|him|they)\b|her$|\S+ (?:months?|years?)\b)/i
+  /\b(?:with|by) (?!(?:us|me|them|him|they)\b|(?:our|my) (?:\S+ )?(?:proposal|quote|bid|estimate)\b|her$|\S+ (?:months?|years?)\b)/i
 const CONTACT_SUBJECT_PATTERN = /^(?:he|she|they|his|her|their)\b/i
 
 const SENTENCE_BOUNDARY = /[.!;]+(?:\s+|$)|\n/
@@ -64,17 +67,17 @@ const PRONOUN_PATTERN = /^(?:he|she|him|her|them|they|you)$/i
 function replaceParties(text: string, partyNames: string[]): string {
   const partyWords = new Set(partyNames.flatMap((name) => name.toLowerCase().split(/\s+/)))
   for (const word of ['the', 'and', 'of', 'for', 'with']) partyWords.delete(word)
-  return text
-    .split(' ')
-    .map((word) => (partyWords.has(word.toLowerCase()) ? 'they' : word))
-    .join(' ')
+  // Keeps the "'s" of "Ann's board" and "Ann's hiring us".
+  return text.replace(/[^ ]+?(?=(?:'s)?(?: |$))/g, (word) =>
+    partyWords.has(word.toLowerCase()) ? 'they' : word,
+  )
 }
 
 /** `isAboutWork` admits the forms of `AMBIGUOUS_WIN_PATTERN`. */
 function findWinClause(sentence: string, partyNames: string[], isAboutWork: boolean) {
   if (DENIAL_PATTERN.test(sentence)) return undefined
   let isContactSubject = false
-  for (const part of sentence.split(CLAUSE_BOUNDARY)) {
+  for (const part of sentence.replace(SURPRISE_PATTERN, '').split(CLAUSE_BOUNDARY)) {
     if (DOUBT_PATTERN.test(part)) return undefined
     const clause = removeAmounts(part).replace(/^[^\p{L}]+|[^\p{L}\d]+$/gu, '')
     let words = replaceParties(clause, partyNames)
