@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
+import { RadioGroup } from '@/components/shared/fields/RadioGroup'
 import { fonts, radii, spacing } from '@/constants/theme'
 import { TOUCH_CHANNELS } from '@/constants/touchChannels'
 import { useTheme } from '@/hooks/shared/useTheme'
@@ -10,38 +10,38 @@ import type { TouchChannel } from '@/types/contacts'
 
 type ChannelPickerProps = { value: TouchChannel; onChange: (channel: TouchChannel) => void }
 
-const CHANNELS = Object.keys(TOUCH_CHANNELS) as TouchChannel[]
+const OPTIONS = (Object.keys(TOUCH_CHANNELS) as TouchChannel[]).map((value) => ({
+  value,
+  ...TOUCH_CHANNELS[value],
+}))
 
 export function ChannelPicker({ value, onChange }: ChannelPickerProps) {
   const { colors } = useTheme()
   return (
-    <View role="radiogroup" aria-label="How you were in touch" style={styles.row}>
-      {CHANNELS.map((channel) => {
-        const { label, icon } = TOUCH_CHANNELS[channel]
-        const isSelected = channel === value
-        const contentColor = isSelected ? 'background' : 'textPrimary'
+    <RadioGroup
+      label="How you were in touch"
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
+      style={styles.row}
+      getOptionStyle={(isSelected) => [
+        styles.option,
+        isSelected
+          ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
+          : { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+      renderOption={({ label, icon }, isSelected) => {
+        const color = isSelected ? 'background' : 'textPrimary'
         return (
-          <Touchable
-            key={channel}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            onPress={() => onChange(channel)}
-            style={[
-              styles.option,
-              isSelected
-                ? { backgroundColor: colors.textPrimary, borderColor: colors.textPrimary }
-                : { backgroundColor: colors.surface, borderColor: colors.outline },
-            ]}
-          >
-            <Icon icon={icon} size={20} color={contentColor} />
-            <AppText variant="caption" color={contentColor} style={styles.label}>
+          <>
+            <Icon icon={icon} size={20} color={color} />
+            <AppText variant="caption" color={color} style={styles.label}>
               {label}
             </AppText>
-          </Touchable>
+          </>
         )
-      })}
-    </View>
+      }}
+    />
   )
 }
 

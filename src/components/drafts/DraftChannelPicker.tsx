@@ -1,15 +1,18 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
+import { RadioGroup } from '@/components/shared/fields/RadioGroup'
 import { DRAFT_CHANNELS } from '@/constants/drafts'
 import { fonts, layout, radii, spacing } from '@/constants/theme'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useTheme } from '@/hooks/shared/useTheme'
 import type { DraftChannel } from '@/types/drafts'
 
-const CHANNELS = Object.keys(DRAFT_CHANNELS) as DraftChannel[]
+const OPTIONS = (Object.keys(DRAFT_CHANNELS) as DraftChannel[]).map((value) => ({
+  value,
+  ...DRAFT_CHANNELS[value],
+}))
 
 type DraftChannelPickerProps = { value: DraftChannel; onChange: (channel: DraftChannel) => void }
 
@@ -18,28 +21,21 @@ export function DraftChannelPicker({ value, onChange }: DraftChannelPickerProps)
   const { colors } = useTheme()
   const { isDesktop } = useBreakpoint()
   return (
-    <View
-      role="radiogroup"
-      aria-label="Send by"
+    <RadioGroup
+      label="Send by"
+      options={OPTIONS}
+      value={value}
+      onChange={onChange}
       style={[styles.row, { backgroundColor: colors.surfaceMuted, borderColor: colors.outline }]}
-    >
-      {CHANNELS.map((channel) => {
-        const { label, icon } = DRAFT_CHANNELS[channel]
-        const isSelected = channel === value
+      getOptionStyle={(isSelected) => [
+        styles.option,
+        isDesktop && styles.wideOption,
+        isSelected && { backgroundColor: colors.textPrimary },
+      ]}
+      renderOption={({ label, icon }, isSelected) => {
         const color = isSelected ? 'background' : 'textSecondary'
         return (
-          <Touchable
-            key={channel}
-            role="radio"
-            aria-label={label}
-            aria-checked={isSelected}
-            onPress={() => onChange(channel)}
-            style={[
-              styles.option,
-              isDesktop && styles.wideOption,
-              isSelected && { backgroundColor: colors.textPrimary },
-            ]}
-          >
+          <>
             <Icon icon={icon} size={16} color={color} />
             <AppText
               variant={isDesktop ? 'control' : 'caption'}
@@ -48,10 +44,10 @@ export function DraftChannelPicker({ value, onChange }: DraftChannelPickerProps)
             >
               {label}
             </AppText>
-          </Touchable>
+          </>
         )
-      })}
-    </View>
+      }}
+    />
   )
 }
 

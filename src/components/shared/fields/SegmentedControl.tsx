@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 
-import { Touchable } from '@/components/shared/buttons/Touchable'
 import { AppText } from '@/components/shared/content/AppText'
 import { Icon } from '@/components/shared/content/Icon'
 import { layout, radii, spacing } from '@/constants/theme'
 import { useTheme } from '@/hooks/shared/useTheme'
+
+import { RadioGroup } from './RadioGroup'
 
 type SegmentedControlProps<Value> = {
   /** Names the group for screen readers. */
@@ -15,39 +16,30 @@ type SegmentedControlProps<Value> = {
   onChange: (value: Value) => void
 }
 
-export function SegmentedControl<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string | number>(
+  props: SegmentedControlProps<Value>,
+) {
   const { colors } = useTheme()
   return (
-    <View
-      role="radiogroup"
-      aria-label={label}
+    <RadioGroup
+      {...props}
       style={[styles.track, { backgroundColor: colors.surface, borderColor: colors.outline }]}
-    >
-      {options.map((option) => {
-        const isSelected = option.value === value
+      getOptionStyle={(isSelected) => [
+        styles.segment,
+        isSelected && { backgroundColor: colors.textPrimary },
+      ]}
+      renderOption={({ label, icon }, isSelected) => {
         const color = isSelected ? 'background' : 'textSecondary'
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.textPrimary }]}
-          >
-            {option.icon && <Icon icon={option.icon} size={16} color={color} />}
+          <>
+            {icon && <Icon icon={icon} size={16} color={color} />}
             <AppText variant="control" color={color} style={styles.label}>
-              {option.label}
+              {label}
             </AppText>
-          </Touchable>
+          </>
         )
-      })}
-    </View>
+      }}
+    />
   )
 }
 
