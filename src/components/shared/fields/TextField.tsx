@@ -1,5 +1,5 @@
 import type { Ref } from 'react'
-import { type TextInput as NativeTextInput, StyleSheet } from 'react-native'
+import { TextInput as NativeTextInput, StyleSheet } from 'react-native'
 import { TextInput, type TextInputProps } from 'react-native-paper'
 
 import { Field, type FieldProps } from '@/components/shared/fields/Field'
@@ -9,7 +9,8 @@ import { useTheme } from '@/hooks/shared/useTheme'
 export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'label' | 'error' | 'mode' | 'ref'> & { ref?: Ref<NativeTextInput> }
 
-export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, hint, error, placeholder, style, ...inputProps } = props
   const { colors, isDark } = useTheme()
   return (
     <Field label={label} hint={hint} error={error}>
@@ -24,10 +25,17 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
         activeOutlineColor={colors.textPrimary}
         cursorColor={colors.accentText}
         selectionColor={colors.primary}
-        placeholderTextColor={colors.textSecondary}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline ? styles.multilineContent : styles.content}
         style={[styles.input, { backgroundColor: colors.surface }, style]}
+        // Paper would show the placeholder late, after the animation of a label that is not used.
+        render={(nativeProps) => (
+          <NativeTextInput
+            {...nativeProps}
+            placeholder={placeholder}
+            placeholderTextColor={colors.textSecondary}
+          />
+        )}
         {...inputProps}
       />
     </Field>
