@@ -7,6 +7,7 @@ import nameWords from '@test/fixtures/rule-cases/name-words.json'
 import phoneNumberCases from '@test/fixtures/rule-cases/phone-numbers.json'
 import profileUrlCases from '@test/fixtures/rule-cases/profile-urls.json'
 import searchFoldingCases from '@test/fixtures/rule-cases/search-folding.json'
+import searchMatchCases from '@test/fixtures/rule-cases/search-matches.json'
 import templateFieldCases from '@test/fixtures/rule-cases/template-fields.json'
 import templateCases from '@test/fixtures/rule-cases/templates.json'
 
@@ -21,6 +22,8 @@ import {
   MAX_MESSAGE_COUNT,
   MESSAGE_HISTORY_DAY_COUNT,
 } from '@/services/imports/importLimits'
+import { computeContactColumns } from '@/services/search/searchColumns'
+import { splitSearchTerms } from '@/services/search/searchText'
 import { getFieldValues } from '@/services/templates/fieldValues'
 import { renderTemplate } from '@/services/templates/renderTemplate'
 import type { Tier } from '@/types/contacts'
@@ -52,6 +55,12 @@ it.each(profileUrlCases)('accepts the URL $text only if the server does', ({ tex
 
 it.each(searchFoldingCases)('folds $text to $expected', ({ text, expected }) => {
   expect(foldSearchText(text)).toBe(expected)
+})
+
+it.each(searchMatchCases)('matches $query against $name', ({ query, name, expected }) => {
+  const { searchText } = computeContactColumns(buildContact({ name }))
+
+  expect(splitSearchTerms(query).every((term) => searchText.includes(term))).toBe(expected)
 })
 
 it.each(templateCases)('renders a template with $title', ({ text, values, expected }) => {

@@ -17,7 +17,7 @@ from warmlist.contacts.normalization import (
     normalize_profile_url,
 )
 from warmlist.core.schemas import MAX_YEAR, MIN_YEAR
-from warmlist.core.search_text import fold_search_text
+from warmlist.core.search_text import build_search_filter, fold_search_text
 from warmlist.draft_templates.field_values import get_field_values
 from warmlist.draft_templates.rendering import render_template
 from warmlist.imports.input_schemas import MAX_MESSAGE_COUNT
@@ -66,6 +66,14 @@ def test_profile_url_normalization(case):
 def test_search_folding(context, case):
     with context.open_session() as session:
         assert session.scalar(select(fold_search_text(literal(case["text"])))) == case["expected"]
+
+
+@parametrize_cases("search-matches", id_key="query")
+def test_search_matching(context, case):
+    is_match = build_search_filter(case["query"], literal(case["name"]))
+
+    with context.open_session() as session:
+        assert session.scalar(select(is_match)) is case["expected"]
 
 
 @parametrize_cases("templates", id_key="title")
