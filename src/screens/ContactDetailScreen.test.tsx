@@ -36,6 +36,12 @@ function renderDetail(records: RecordLists = {}, options: RenderOptions = {}) {
 }
 
 describe('the brief', () => {
+  it('says that a deferred cadence has not started', async () => {
+    await renderDetail({ contacts: [{ ...contact, tier: 'other', isCadenceDeferred: true }] })
+
+    expect(await screen.findByText(/and quarterly once you log a touch$/)).toBeOnTheScreen()
+  })
+
   it('says that a missing contact is gone', async () => {
     await renderDetail({ contacts: [] })
     expect(await screen.findByText('This contact is gone')).toBeOnTheScreen()

@@ -105,3 +105,15 @@ it('orders follow-ups by due date, with undated ones last', async () => {
   })
   expect(brief?.followUps.map(({ dueDate }) => dueDate)).toEqual(['2027-01-15', '2027-02-01', null])
 })
+
+it("sums up a recording in the order of its items' ranks", async () => {
+  const item = { voiceNoteId: 'note', accepted: true }
+  const brief = await readBrief({
+    voiceNotes: [buildVoiceNote({ id: 'note', durationSec: 30 })],
+    extractions: [
+      buildExtraction({ ...item, text: 'First', rank: 0, createdAt: '2027-01-05T09:00:00.001Z' }),
+      buildExtraction({ ...item, text: 'Second', rank: 1, createdAt: '2027-01-05T09:00:00.002Z' }),
+    ],
+  })
+  expect(brief?.lastConversation?.text).toBe('First · Second')
+})

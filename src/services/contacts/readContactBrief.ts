@@ -1,5 +1,5 @@
 import { differenceInDays } from 'date-fns'
-import { and, desc, eq, inArray, isNull, or, type SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, isNull, or, type SQL } from 'drizzle-orm'
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core'
 
 import type { Queries } from '@/services/database/createDatabase'
@@ -125,10 +125,11 @@ function listAcceptedItems(database: Queries, contactId: string): Promise<Extrac
     isSharedNote(database, extractions.voiceNoteId, contactId),
   )
   return database
-    .select()
+    .select(getTableColumns(extractions))
     .from(extractions)
+    .leftJoin(voiceNotes, eq(voiceNotes.id, extractions.voiceNoteId))
     .where(and(isRelated, eq(extractions.accepted, true)))
-    .orderBy(desc(extractions.createdAt), extractions.rank)
+    .orderBy(desc(voiceNotes.recordedAt), extractions.rank)
 }
 
 function listFollowUps(database: Queries, contactId: string): Promise<FollowUp[]> {

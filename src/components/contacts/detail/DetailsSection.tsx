@@ -45,6 +45,13 @@ const DETAIL_FIELD_NAMES = CONTACT_FIELD_NAMES.filter(
   (name) => CONTACT_FIELDS[name].group !== 'heading' && CONTACT_FIELDS[name].type !== 'paragraph',
 )
 
+function describeCadence(contact: Contact): string {
+  if (contact.isArchived) return 'Paused while archived'
+  return contact.isCadenceDeferred
+    ? `Suggested when Today has room, and ${formatCadence(contact)} once you log a touch`
+    : `Keep in touch ${formatCadence(contact)}`
+}
+
 type DetailRowProps = { icon: LucideIcon; label: string; value: string; onPress?: () => void }
 
 function DetailRow({ icon, label, value, onPress }: DetailRowProps) {
@@ -95,13 +102,7 @@ export function DetailsSection({ contact }: { contact: Contact }) {
     <Section label="Details" footnote={sourceLabels ? `From: ${sourceLabels}` : 'Added by you'}>
       <RowGroup>
         {DETAIL_FIELD_NAMES.flatMap(renderRows)}
-        <DetailRow
-          icon={Repeat}
-          label="Cadence"
-          value={
-            contact.isArchived ? 'Paused while archived' : `Keep in touch ${formatCadence(contact)}`
-          }
-        />
+        <DetailRow icon={Repeat} label="Cadence" value={describeCadence(contact)} />
       </RowGroup>
     </Section>
   )
