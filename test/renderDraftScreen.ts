@@ -1,3 +1,5 @@
+import { fireEvent, screen } from '@testing-library/react-native'
+
 import { DraftScreen } from '@/screens/DraftScreen'
 import type { DraftParams } from '@/services/drafts/readDraftSources'
 import type { Contact } from '@/types/contacts'
@@ -77,4 +79,10 @@ export function renderDraftScreen(screenOptions: DraftScreenOptions = {}) {
     ...options,
     records: { contacts, ...options.records },
   })
+}
+
+/** Not `pressButton`: the draft would arrive while its `act` ends, which React reports. */
+export async function openDraftFromToday(): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name: 'Draft a message' }))
+  await screen.findByLabelText('Message', { includeHiddenElements: true })
 }

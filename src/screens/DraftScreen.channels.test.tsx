@@ -11,7 +11,7 @@ import { createFakeServices } from '@test/fakes/createFakeServices'
 import { pressButton } from '@test/pressButton'
 import { renderAndSettle } from '@test/render'
 import { renderApp } from '@test/renderApp'
-import { renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import { openDraftFromToday, renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 import type { TouchChannel } from '@/types/contacts'
@@ -93,7 +93,7 @@ describe('sending', () => {
   it('asks again on Today after the app was closed', async () => {
     const device = await createTestDevice({ records: TODAY_RECORDS, setUpServer: serveDrafts })
     await renderAndSettle(<App services={createFakeServices(device.session)} />)
-    await pressButton('Draft a message')
+    await openDraftFromToday()
     await screen.findByDisplayValue('sms draft 1')
     await pressButton('Send')
     await screen.findByText('Did you send it?')

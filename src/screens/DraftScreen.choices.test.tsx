@@ -2,6 +2,7 @@ import { buildFollowUp } from '@test/builders'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
 import type { FakeServer } from '@test/fakes/fakeServer'
 import { pressButton } from '@test/pressButton'
+import { pressByRole } from '@test/pressByRole'
 import {
   buildGeneratedDraft,
   listDraftRequests,
@@ -70,7 +71,7 @@ it('switches a fact off', async () => {
 describe.each([
   ['radio', 'Thanks'],
   ['checkbox', 'Marathon'],
-])('the %s %s over edited text', (role, name) => {
+] as const)('the %s %s over edited text', (role, name) => {
   it.each([
     ['Keep mine', 'My own words'],
     ['Replace', 'email draft 2'],
@@ -78,7 +79,7 @@ describe.each([
     await openDraft()
     typeMessage('My own words')
 
-    fireEvent.press(screen.getByRole(role, { name }))
+    await pressByRole(role, name)
     await pressButton(answer)
 
     expect(await screen.findByDisplayValue(expectedText)).toBeOnTheScreen()

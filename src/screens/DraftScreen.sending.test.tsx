@@ -8,7 +8,12 @@ import {
 } from '@test/builders'
 import { pressButton } from '@test/pressButton'
 import { renderApp } from '@test/renderApp'
-import { refuseDrafts, renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import {
+  openDraftFromToday,
+  refuseDrafts,
+  renderDraftScreen,
+  serveDrafts,
+} from '@test/renderDraftScreen'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
@@ -72,7 +77,7 @@ it('logs nothing when the answer is Not yet', async () => {
 it('takes a card from Today to sent in three taps', async () => {
   const { server } = await renderApp({ records: TODAY_RECORDS, setUpServer: serveDrafts })
 
-  await pressButton('Draft a message')
+  await openDraftFromToday()
   await screen.findByDisplayValue('email draft 1')
   await pressButton('Send')
   await pressButton('Yes, I sent it')
@@ -87,7 +92,7 @@ it.each([false, true])(
   async (read) => {
     const records = { ...TODAY_RECORDS, signals: [buildSignal({ read })] }
     const { server } = await renderApp({ records, setUpServer: serveDrafts })
-    await pressButton('Draft a message')
+    await openDraftFromToday()
     await screen.findByDisplayValue('email draft 1')
     await pressButton('Send')
     await pressButton('Yes, I sent it')
@@ -106,7 +111,7 @@ it.each([false, true])(
 it('opens the paywall at the draft limit, then lets the user write', async () => {
   await renderApp({ records: TODAY_RECORDS, user: { plan: 'free' }, setUpServer: refuseDrafts })
 
-  await pressButton('Draft a message')
+  await openDraftFromToday()
   await pressButton('Write it myself')
 
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('')

@@ -9,7 +9,7 @@ const FILLED_TEXT = 'Hi Maya, how are things at Northwind?'
 
 async function pickTemplate() {
   await pressButton('Templates')
-  fireEvent.press(await screen.findByText('Check in'))
+  await pressButton(/^Check in/)
 }
 
 it("saves a draft as a template, with fields for the contact's details", async () => {

@@ -1,6 +1,12 @@
 import { buildDraft, buildSignal } from '@test/builders'
 import { buildErrorResponse } from '@test/fakes/fakeHttp'
-import { listDraftRequests, renderDraftScreen, serveDrafts } from '@test/renderDraftScreen'
+import { pressButton } from '@test/pressButton'
+import {
+  buildGeneratedDraft,
+  listDraftRequests,
+  renderDraftScreen,
+  serveDrafts,
+} from '@test/renderDraftScreen'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }))
@@ -131,6 +137,45 @@ describe('reopening', () => {
 
     expect(await screen.findByDisplayValue('email draft 1')).toBeOnTheScreen()
   })
+})
+
+describe('unsent text that a touch has overtaken', () => {
+  const contact = { lastTouchAt: '2027-01-05T10:00:00.000Z' }
+  const unsentDraft = buildDraft({ body: 'My own words', updatedAt: '2027-01-04T10:00:00.000Z' })
+
+  it('can take the place of the new draft', async () => {
+    await renderDraftScreen({ contact, records: { drafts: [unsentDraft] } })
+    await screen.findByDisplayValue('email draft 1')
+
+    await pressButton('Use what you wrote earlier')
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('My own words')
+  })
+
+  it('is still offered after a newer draft was generated', async () => {
+    await renderDraftScreen({ contact, records: { drafts: [unsentDraft, buildGeneratedDraft()] } })
+    await screen.findByDisplayValue('email draft 1')
+
+    expect(screen.getByText('You wrote earlier: My own words')).toBeOnTheScreen()
+  })
+
+  it('is not offered after a later draft was sent', async () => {
+    const drafts = [unsentDraft, buildGeneratedDraft({ sent: true })]
+    await renderDraftScreen({ contact, records: { drafts } })
+    await screen.findByDisplayValue('email draft 1')
+
+    expect(screen.queryByText(/You wrote earlier/)).toBeNull()
+  })
+})
+
+it.each([
+  ['The signed contract', 'Waiting on: The signed contract'],
+  ['Waiting for the signed contract', 'Waiting for the signed contract'],
+])('labels the awaited follow-up "%s"', async (label, expected) => {
+  const facts = [{ id: 'contract', kind: 'awaited' as const, label, isUsed: true }]
+  await renderDraftScreen({ records: { drafts: [buildGeneratedDraft({ isEdited: true, facts })] } })
+
+  expect(await screen.findByRole('checkbox', { name: expected })).toBeOnTheScreen()
 })
 
 describe('without the assistant', () => {

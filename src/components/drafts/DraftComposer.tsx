@@ -18,6 +18,7 @@ import {
   FollowUpNotice,
   GenerationErrorNotice,
   MissingFieldsNotice,
+  UnsentDraftNotice,
 } from './DraftNotices'
 import { FactChips } from './FactChips'
 import { OutreachPrompt } from './OutreachPrompt'
@@ -53,6 +54,7 @@ export function DraftComposer(sources: DraftSources) {
         editor={editor}
       />
       {editor.error && <GenerationErrorNotice error={editor.error} onRetry={editor.retryRequest} />}
+      <UnsentDraftNotice editor={editor} />
       {!editor.isGenerating && !draft.isGenerated && !draft.template && (
         <TemplateSuggestions onSelect={editor.applyTemplate} />
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Info from 'lucide-react-native/icons/info'
 import ListChecks from 'lucide-react-native/icons/list-checks'
+import PenLine from 'lucide-react-native/icons/pen-line'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/shared/buttons/Button'
@@ -9,6 +10,7 @@ import { AppText } from '@/components/shared/content/AppText'
 import { Notice } from '@/components/shared/feedback/Notice'
 import { DRAFT_CHANNELS } from '@/constants/drafts'
 import { spacing } from '@/constants/theme'
+import type { DraftEditor } from '@/hooks/drafts/useDraftEditor'
 import { hasErrorCode } from '@/services/api/ApiError'
 import { ADDRESS_FIELDS } from '@/services/drafts/channels'
 import { getFieldValues } from '@/services/templates/fieldValues'
@@ -29,6 +31,26 @@ export function GenerationErrorNotice({ error, onRetry }: { error: Error; onRetr
       color="error"
       text={getErrorMessage('assistant_unavailable')}
       action={<Button label="Retry" variant="text" onPress={onRetry} />}
+    />
+  )
+}
+
+export function UnsentDraftNotice({ editor }: { editor: DraftEditor }) {
+  if (!editor.unsentDraft) return null
+  return (
+    <Notice
+      icon={PenLine}
+      numberOfLines={2}
+      text={`You wrote earlier: ${editor.unsentDraft.body.replace(/\s+/g, ' ')}`}
+      action={
+        <Button
+          label="Use it"
+          accessibilityLabel="Use what you wrote earlier"
+          variant="text"
+          isDisabled={editor.isGenerating}
+          onPress={editor.restoreUnsentDraft}
+        />
+      }
     />
   )
 }

@@ -13,9 +13,10 @@ import { useTheme } from '@/hooks/shared/useTheme'
 import type { DraftFact } from '@/types/drafts'
 import { resolveTone } from '@/utils/colors'
 
-const LABEL_PREFIXES: Partial<Record<DraftFact['kind'], string>> = {
-  owed: 'You owe: ',
-  awaited: 'Waiting on: ',
+function formatFactLabel({ kind, label }: DraftFact): string {
+  if (kind === 'owed') return `You owe: ${label}`
+  // A follow-up from a note already reads "Waiting for her to send the contract".
+  return kind === 'awaited' && !/^waiting\b/i.test(label) ? `Waiting on: ${label}` : label
 }
 
 type FactChipProps = { fact: DraftFact; isUsed: boolean; onToggle: () => void }
@@ -24,7 +25,7 @@ type FactChipProps = { fact: DraftFact; isUsed: boolean; onToggle: () => void }
 function FactChip({ fact, isUsed, onToggle }: FactChipProps) {
   const theme = useTheme()
   const tone = resolveTone(theme, 'success')
-  const label = `${LABEL_PREFIXES[fact.kind] ?? ''}${fact.label}`
+  const label = formatFactLabel(fact)
   return (
     <Touchable
       role="checkbox"

@@ -5,10 +5,11 @@ import { useUser } from '@/hooks/settings/useUser'
 import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useToday } from '@/hooks/shared/useToday'
 import { hasErrorCode } from '@/services/api/ApiError'
-import { createBlankDraft } from '@/services/drafts/drafts'
+import { createBlankDraft, toEditableDraft } from '@/services/drafts/drafts'
 import type { DraftSources } from '@/services/drafts/readDraftSources'
 import { fillTemplate } from '@/services/templates/templates'
 import type {
+  Draft,
   DraftChannel,
   DraftChoices,
   DraftTemplate,
@@ -39,6 +40,9 @@ export type DraftEditor = {
   rewriteDraft: (choices?: DraftChoices) => Promise<void>
   retryRequest: () => Promise<void>
   applyTemplate: (template: DraftTemplate) => Promise<void>
+  /** The user's earlier, unsent text. Null once the editor holds text of theirs. */
+  unsentDraft: Draft | null
+  restoreUnsentDraft: () => void
   /** Saves the draft and keeps its text, overnight too, until `cancelSending`. */
   holdForSending: () => void
   cancelSending: () => void
@@ -54,6 +58,9 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
   const confirm = useConfirm()
   const { scheduleSave, flushSave } = useDraftAutosave(contact)
   const [start] = useState(sources.start)
+  const [unsentDraft] = useState(
+    sources.unsentDraft?.id === start.draft?.id ? null : sources.unsentDraft,
+  )
   const [draft, setDraft] = useState(
     () => start.draft ?? createBlankDraft(account.createId(), sources, start.channel),
   )
@@ -144,6 +151,10 @@ export function useDraftEditor(sources: DraftSources): DraftEditor {
       flushSave()
       const blankDraft = createBlankDraft(account.createId(), sources, draft.channel)
       changeDraft({ ...blankDraft, ...fillTemplate(template, contact), template })
+    },
+    unsentDraft: isOwnText ? null : unsentDraft,
+    restoreUnsentDraft() {
+      if (unsentDraft && !pendingRequest) setDraft(toEditableDraft(unsentDraft))
     },
     holdForSending() {
       setSendingDate(today)

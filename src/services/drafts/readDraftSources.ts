@@ -3,16 +3,20 @@ import { readTimezone } from '@/services/contacts/readTimezone'
 import type { LocalQuery } from '@/services/database/localQuery'
 import type { Account } from '@/services/session/openAccount'
 import { readRecord } from '@/services/sync/recordRows'
-import type { DraftChoices, DraftContext } from '@/types/drafts'
+import type { Draft, DraftChoices, DraftContext } from '@/types/drafts'
 import { zDraftPurpose } from '@/types/generated/zod.gen'
 import type { DraftsParamList } from '@/types/navigation'
 import { toCalendarDate } from '@/utils/time/dates'
 
-import { type DraftStart, readDraftStart } from './readDraftStart'
+import { type DraftStart, readDraftStart, readUnsentDraft } from './readDraftStart'
 
 export type DraftParams = DraftsParamList['Draft']
 
-export type DraftSources = DraftContext & { start: DraftStart }
+export type DraftSources = DraftContext & {
+  start: DraftStart
+  /** The user's own unsent text, which stays on offer when `start` is another draft. */
+  unsentDraft: Draft | null
+}
 
 /** `params` may come from a link, so a choice that the server would refuse is ignored. */
 async function readChoices({ database }: Account, params: DraftParams): Promise<DraftChoices> {
@@ -38,7 +42,8 @@ async function readDraftSources(
   const context = { contact, signal, followUp, choices: await readChoices(account, params) }
   const timezone = await readTimezone(account)
   const today = toCalendarDate(account.clock.now(), timezone)
-  return { ...context, start: await readDraftStart(database, context, { today, timezone }) }
+  const start = await readDraftStart(database, context, { today, timezone })
+  return { ...context, start, unsentDraft: await readUnsentDraft(database, contactId) }
 }
 
 /** Omits `drafts` from its tables, because the editor's own saves must not reload it. */

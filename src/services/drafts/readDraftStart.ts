@@ -77,6 +77,22 @@ function isIntroductionOpen(draft: Draft, context: DraftContext, date: UserDate)
   )
 }
 
+/** The latest draft that the user wrote or edited, unless it or a later one was sent. */
+export async function readUnsentDraft(database: Queries, contactId: string): Promise<Draft | null> {
+  const isEditedOrSent = or(
+    eq(drafts.isGenerated, false),
+    eq(drafts.isEdited, true),
+    eq(drafts.sent, true),
+  )
+  const draft = await database
+    .select()
+    .from(drafts)
+    .where(and(eq(drafts.contactId, contactId), isEditedOrSent))
+    .orderBy(desc(drafts.updatedAt))
+    .get()
+  return draft && !draft.sent && draft.body.trim() ? draft : null
+}
+
 export async function readDraftStart(
   database: Queries,
   context: DraftContext,
