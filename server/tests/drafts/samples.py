@@ -52,5 +52,5 @@ def build_note(text, age_days=10):
     return {"text": text, "age_days": age_days}
 
 
-def build_follow_up(text, due_in_days=None, owner="user"):
-    return {"text": text, "due_in_days": due_in_days, "owner": owner}
+def build_follow_up(text, due_in_days=None, owner="user", age_days=0):
+    return {"text": text, "due_in_days": due_in_days, "owner": owner, "age_days": age_days}

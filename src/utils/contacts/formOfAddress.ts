@@ -22,9 +22,10 @@ export const SKIPPED_TITLES = toWordSet(`
   reverend senator sergeant sgt sir sister sr sra`)
 
 const NOT_A_PERSON =
-  /\d|\b(?:inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin|bakery|cafe|desk|garage|hotel|realty|restaurant|roofing|salon|do not|dog walker)\b|^\S+\s(?:of|cleaner|instructor|lead|sitter|teacher)\s|^ex\s|^the\b|^\S+['’]s\s|\s(?:guy|lady|bloke|people)$/i
+  /\d|\b(?:inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin|family|bakery|cafe|desk|garage|hotel|realty|restaurant|roofing|salon|do not|dog walker)\b|^\S+\s(?:of|cleaner|instructor|lead|sitter|teacher)\s|^ex\s|^the\b|^\S+['’]s\s|\s(?:guy|lady|bloke|people)$/i
 const ANNOTATION = /\s[-–—|]\s.*|\(.*?\)|".*?"|[^\p{L}\p{M}\p{N}\s,.'’&-]|\uFE0F/gu
 const COUPLE = /^(\p{L}+)(?: \p{L}+)? (?:&|and) (\p{L}+)(?: \p{L}+)?$/u
+const UNPARSED_TITLE = /^(?:CA|CS|[Ii]mam|[Mm]ajor|[Mm]ohd|[Ss]hri|[Zz]z+) (?=\S+ \S)/
 const TITLE = /^(?:dr|prof|professor|mr|mrs|ms|miss|mx)\.?$/i
 
 /** "MAYA" and "maya" give "Maya". "JJ" and "McKay" stay. */
@@ -50,12 +51,12 @@ function listNameWords(name: string): string[] {
   const words = isFullName ? beforeComma : [...afterComma, ...beforeComma]
   const isLabel = (word: string) => LEADING_LABELS.has(word) || RELATIVES.has(word)
   const firstIndex = words.findIndex((word) => !isLabel(word.toLowerCase()))
-  return firstIndex < 0 ? [] : words.slice(firstIndex)
+  return firstIndex < 0 ? [] : words.slice(firstIndex).filter((word) => !LEADING_LABELS.has(word))
 }
 
 /** Returns null if `name` names no person, such as an email address, a business or a trade. */
 export function getFormOfAddress(name: string, company: string | null): string | null {
-  const plainName = name.replace(ANNOTATION, ' ').trim()
+  const plainName = name.replace(ANNOTATION, ' ').trim().replace(UNPARSED_TITLE, '')
   if (name.includes('@') || NOT_A_PERSON.test(plainName)) return null
   if (name.toLowerCase() === company?.toLowerCase()) return null
   if (RELATIVES.has(plainName.toLowerCase())) return normalizeCase(plainName)

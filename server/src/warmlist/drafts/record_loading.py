@@ -37,7 +37,8 @@ SELECT_RECORDS = text("""
             WHERE contact_id = :contact_id AND deleted_at IS NULL ORDER BY at DESC LIMIT 1
         ) AS touch) AS last_touch,
         ARRAY(SELECT to_json(follow_up) FROM (
-            SELECT id, text, due_date, owner, coalesce(id = :follow_up_id, false) AS is_requested
+            SELECT id, text, created_at, due_date, owner,
+                coalesce(id = :follow_up_id, false) AS is_requested
             FROM follow_ups
             WHERE contact_id = :contact_id AND deleted_at IS NULL AND NOT done
               -- A date from a note, such as "Lease expires", is nothing that the user owes.

@@ -29,6 +29,7 @@ class SignalRecord:
 class FollowUpRecord:
     id: UUID
     text: str
+    created_at: datetime
     due_date: date | None = None
     owner: FollowUpOwner = "user"
     is_requested: bool = False

@@ -3,31 +3,32 @@
 from datetime import date
 
 from warmlist.drafts.assistant import vocabulary
-from warmlist.drafts.assistant.actions import Action, parse_awaited_action, parse_user_actions
+from warmlist.drafts.assistant.actions import Action, parse_user_actions
+from warmlist.drafts.assistant.awaited import parse_awaited_action
 from warmlist.drafts.generator import Fact, FactKind, Phrase
 from warmlist.drafts.records import DraftRecords, FollowUpRecord
 
 MAX_WEEKDAY_DISTANCE_DAYS = 6
 # A reminder to call, ask or chase that is due later than this is no reason to write today.
 MAX_REMINDER_DISTANCE_DAYS = 21
-MAX_CANCELLATION_AGE_DAYS = 14
 
-COMMITMENT_KEYS = ("promise", "late_promise", "to_do", "delivery", "reply")
+COMMITMENT_KEYS = ("promise", "late_promise", "to_do", "delivery", "reply", "apology", "news")
 _PROMISE_KEYS = ("promise", "late_promise", "to_do", "talk_request")
 
 
 def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fact:
-    name, today = records.contact.name, records.today
     if follow_up.owner == "contact":
-        actions = list(filter(None, [parse_awaited_action(follow_up.text, name)]))
+        actions = [parse_awaited_action(follow_up.text, records.contact)]
     else:
-        actions = parse_user_actions(follow_up.text, name)
-    days_left = (follow_up.due_date - today).days if follow_up.due_date else None
+        actions = parse_user_actions(follow_up.text, records.contact)
+    days_left = (follow_up.due_date - records.today).days if follow_up.due_date else None
     phrases = tuple(_word_action(action, follow_up, records, days_left) for action in actions)
     keys = {phrase.key for phrase in phrases}
     is_current = days_left is None or days_left <= MAX_REMINDER_DISTANCE_DAYS
     if "good_luck" in keys and days_left is not None and days_left < 0:
         is_current = False
+    if "recovery_check" in keys:
+        is_current = days_left is not None and days_left <= 0
     safe_words = "; ".join(f"{item.kind}: {item.wording or item.thing}" for item in actions)
     is_safe = not vocabulary.PRIVATE.search(follow_up.text)
     is_due = bool(keys) and (is_current or not keys.isdisjoint(COMMITMENT_KEYS))
@@ -37,19 +38,17 @@ def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fa
         label=follow_up.text,
         text=safe_words or (follow_up.text if is_safe else ""),
         phrases=phrases,
-        is_used=follow_up.is_requested or (is_due and not _is_cancelled(follow_up, records)),
+        is_used=follow_up.is_requested or (is_due and not is_cancelled(follow_up, records)),
         day=follow_up.due_date,
         is_promise=not keys.isdisjoint(_PROMISE_KEYS),
     )
 
 
-def _is_cancelled(follow_up: FollowUpRecord, records: DraftRecords) -> bool:
-    """`follow_up` has no creation date, so a note is newer if recent or later than `due_date`."""
+def is_cancelled(follow_up: FollowUpRecord, records: DraftRecords) -> bool:
     return any(
         vocabulary.CANCELLATION.search(note.text)
         for note in records.notes
-        if (records.today - note.noted_on).days <= MAX_CANCELLATION_AGE_DAYS
-        or note.noted_on > (follow_up.due_date or date.max)
+        if note.at > follow_up.created_at
     )
 
 
@@ -58,7 +57,7 @@ def _word_action(
 ) -> Phrase:
     thing, wording = action.thing, action.wording
     about = f" on {thing}" if thing else ""
-    slots = {"thing": thing, "action": wording, "item": wording, "question": wording}
+    slots = {"thing": thing, "action": wording, "clause": wording}
     if action.kind in ("send", "reply") and follow_up.is_requested:
         return Phrase("delivery" if action.kind == "send" else "reply", {**slots, "about": about})
     if action.kind in ("send", "reply", "task"):
@@ -76,14 +75,15 @@ def _word_action(
         # Only a due date that has come shows that the event is over.
         is_over = days_left is not None and days_left <= 0
         return Phrase(
-            "question" if is_over else "inquiry", {**slots, "question": f"how {thing} went"}
+            "question" if is_over else "inquiry", {**slots, "clause": f"how {thing} went"}
         )
-    if action.kind == "meeting":
-        # The date of "book a viewing" is when to book it, and the date of a call is when to call.
-        is_call = thing.startswith(("a call", "a quick call"))
-        has_day = is_call and days_left is not None and 0 <= days_left <= MAX_WEEKDAY_DISTANCE_DAYS
+    if action.kind == "call":
+        is_near = days_left is not None and 0 <= days_left <= MAX_WEEKDAY_DISTANCE_DAYS
         day = _format_deadline(follow_up.due_date, records.today).replace(" by ", " on ")
-        return Phrase("meeting", {"meeting": thing, "when": day if has_day else ""})
+        call = f"a quick call{day if is_near else ''}{thing and f' about {thing}'}"
+        return Phrase("meeting", {**slots, "meeting": call})
+    if action.kind == "meeting":
+        return Phrase("meeting", {**slots, "meeting": thing})
     return Phrase("follow_up" if action.kind == "check_in" else action.kind, slots)
 
 

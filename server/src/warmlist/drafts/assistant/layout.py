@@ -8,10 +8,13 @@ from warmlist.contacts.names import NameRelation, compare_names
 from warmlist.drafts.assistant.profile import format_name
 from warmlist.drafts.assistant.salutations import DASHES
 from warmlist.drafts.assistant.style import Style
+from warmlist.drafts.assistant.vocabulary import PRIVATE
 from warmlist.drafts.generator import DraftChannel, DraftRequest, IntroductionStep, Person
 
 CHAT_CHANNELS = (DraftChannel.SMS, DraftChannel.WHATSAPP)
 
+# 'Robert "Bob" Tindall', "Philippa (Pip) Crane"
+_INNER_NICKNAME = re.compile(r"\w+ [\"(\u201c]([A-Z][a-z]+)[\")\u201d] [A-Z]")
 _TIME_OF_DAY = re.compile("morning|afternoon|evening", re.I)
 
 
@@ -43,7 +46,10 @@ def _format_greeting(style: Style, request: DraftRequest) -> str:
 
 
 def _get_name(person: Person, *, is_formal: bool) -> str | None:
-    """A nickname is used only if it is a form of the name, because it may be a private label."""
+    """A nickname may be a private label, unless it is a form of the name or stands inside it."""
+    inner_nickname = _INNER_NICKNAME.match(person.name)
+    if inner_nickname and not is_formal and not PRIVATE.search(inner_nickname[1]):
+        return get_form_of_address(inner_nickname[1]) or get_form_of_address(person.name)
     nickname = None if is_formal else person.nickname
     if nickname and compare_names(nickname, person.name) is NameRelation.ALIKE:
         return get_form_of_address(nickname)

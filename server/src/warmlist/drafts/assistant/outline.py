@@ -8,8 +8,12 @@ from warmlist.drafts.generator import DraftContent, DraftPurpose, FactKind, Intr
 
 MAX_SUBJECT_LENGTH = 50
 
-_NEW_JOB_KEYS = ("promotion", "new_company", "new_role", "role_change")
-_BIRTHDAY_KEYS = ("birthday", "belated_birthday")
+_NEW_JOB_KEYS = ("promotion", "new_company", "new_role")
+_BIRTHDAY_KEYS = ("birthday", "belated_birthday", "quiet_birthday")
+_SYMPATHY_KEYS = ("condolence", "recovery", "setback")
+_THANKS_KEYS = ("thanks_for", "favor")
+# Said before any promise or request.
+_LEADING_KEYS = ("apology", "thanks_for", "congratulations", "news", "delivery", "reply")
 
 Paragraphs = list[list[Phrase]]
 
@@ -25,9 +29,7 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
         case DraftPurpose.CATCH_UP:
             paragraphs = _outline_catch_up(content, opening, topics, business, is_brief=is_brief)
         case DraftPurpose.FOLLOW_UP:
-            discussed = [phrase for phrase in topics if phrase.key == "discussed"]
-            lead = [phrase for phrase in lead if phrase not in discussed]
-            paragraphs = [lead, [*(business or [Phrase("follow_up")]), *discussed]]
+            paragraphs = _outline_follow_up(lead, business)
         case DraftPurpose.THANKS:
             paragraphs = _outline_thanks(content, opening, [*topics, *business])
         case DraftPurpose.REFERRAL:
@@ -35,7 +37,7 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
             lead = lead or ([Phrase("quiet_hello")] if content.is_subdued else [])
             paragraphs = [lead, business, [Phrase("referral"), Phrase("no_pressure")]]
         case DraftPurpose.SYMPATHY:
-            condolence = [phrase for phrase in topics if phrase.key == "condolence"]
+            condolence = [phrase for phrase in topics if phrase.key in _SYMPATHY_KEYS]
             others = [phrase for phrase in (*opening, *topics) if phrase not in condolence]
             paragraphs = [
                 [*(condolence or [Phrase("sympathy")]), Phrase("open_door")],
@@ -43,7 +45,7 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
                 business,
             ]
         case _ if content.introduction_step is IntroductionStep.CONNECT:
-            paragraphs = [[build_purpose_phrase(content)], [Phrase("hand_over")]]
+            paragraphs = [[build_purpose_phrase(content), *business], [Phrase("hand_over")]]
         case _:
             paragraphs = [lead, [build_purpose_phrase(content)], business]
     return [paragraph for paragraph in paragraphs if paragraph]
@@ -66,7 +68,7 @@ def find_fixed_subject(content: DraftContent) -> str | None:
     if content.purpose is not DraftPurpose.FOLLOW_UP:
         return None
     phrases = _list_follow_up_phrases(content)
-    thing = phrases[0].slots.get("thing") or phrases[0].slots.get("meeting") if phrases else None
+    thing = phrases[0].slots.get("thing") if phrases and phrases[0].key != "apology" else None
     return thing if thing and len(thing) <= MAX_SUBJECT_LENGTH else None
 
 
@@ -86,13 +88,13 @@ def _outline_catch_up(
     is_brief: bool,
 ) -> Paragraphs:
     key = opening[0].key if opening else None
-    if content.is_subdued:
-        return [[*(opening or [Phrase("quiet_hello")]), *topics], business or [Phrase("open_door")]]
-    if key in _BIRTHDAY_KEYS:
+    if key in _BIRTHDAY_KEYS or any(phrase.key == "on_hold" for phrase in topics):
         return [opening, topics, business]
+    if content.is_subdued:
+        return [[*(opening or [Phrase("quiet_hello")]), *topics], business or [Phrase("offer")]]
     if key in _NEW_JOB_KEYS and not (is_brief and (topics or business)):
         topics = [Phrase("settling_in"), *topics]
-    elif not (topics or business or key in ("recent_conversation", "retirement")):
+    elif not (topics or business or key in ("recent_conversation", "retirement", "role_change")):
         topics = [Phrase("general_question")]
     closing = [Phrase("offer" if content.has_recent_touch else "catch_up")]
     has_news = any(phrase.key == "congratulations" for phrase in topics)
@@ -101,10 +103,20 @@ def _outline_catch_up(
     return [[*greeting, *topics], business or ([] if has_enough else closing)]
 
 
+def _outline_follow_up(lead: list[Phrase], business: list[Phrase]) -> Paragraphs:
+    """With no follow-up to name, the message is about the last work or conversation."""
+    work = [phrase for phrase in lead if phrase.key in ("discussed", "finished_work", "on_hold")]
+    opening = [phrase for phrase in lead if phrase not in work]
+    if work and all(phrase.key == "follow_up" for phrase in business):
+        keys = {"discussed": "earlier_topic"}
+        return [opening, [replace(item, key=keys.get(item.key, item.key)) for item in work]]
+    return [opening, [*(business or [Phrase("follow_up")]), *work]]
+
+
 def _outline_thanks(
     content: DraftContent, opening: list[Phrase], others: list[Phrase]
 ) -> Paragraphs:
-    thanks = [phrase for phrase in others if phrase.key == "thanks_for"]
+    thanks = [replace(item, key="thanks_for") for item in others if item.key in _THANKS_KEYS]
     if content.other_contact:
         reason = f"referring {profile.format_name(content.other_contact)} to me"
     else:
@@ -113,9 +125,12 @@ def _outline_thanks(
     if reason or (has_conversation and not thanks):
         thanks = [Phrase("thanks_for", {"thing": reason or "your time"})]
     appreciation = [] if has_conversation else [Phrase("appreciation")]
-    remainder = [phrase for phrase in others if phrase.key != "thanks_for"]
+    remainder = [phrase for phrase in others if phrase.key not in _THANKS_KEYS]
     first_paragraph = [*opening, *(thanks or [Phrase("thanks")]), *appreciation]
-    return [first_paragraph, remainder or ([] if reason else [Phrase("offer")])]
+    return [
+        first_paragraph,
+        remainder or ([] if thanks and not has_conversation else [Phrase("offer")]),
+    ]
 
 
 def _list_phrases(content: DraftContent, *kinds: FactKind) -> list[Phrase]:
@@ -129,8 +144,10 @@ def _list_follow_up_phrases(content: DraftContent) -> list[Phrase]:
     promises = [phrase for phrase in phrases if phrase.key in ("promise", "late_promise")]
     others = [phrase for phrase in phrases if phrase not in promises and phrase.key != "follow_up"]
     further_promises = [replace(phrase, key="further_promise") for phrase in promises[1:]]
+    if promises and promises[0].key == "promise" and content.purpose is not DraftPurpose.FOLLOW_UP:
+        promises[0] = replace(promises[0], key="passing_promise")
     ordered = sorted(
         [*promises[:1], *further_promises, *others],
-        key=lambda phrase: phrase.key not in ("thanks_for", "congratulations", "delivery", "reply"),
+        key=lambda phrase: phrase.key not in _LEADING_KEYS,
     )
     return ordered or (phrases[:1] if content.purpose is DraftPurpose.FOLLOW_UP else [])

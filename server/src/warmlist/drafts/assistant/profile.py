@@ -19,6 +19,8 @@ _SLOGAN_WORD = re.compile(r"\b(?:I|[Ww]e|[Yy]our?|[Tt]heir|[Mm]y|\d+x|[Hh]elps?)
 _UNIQUE_TITLE = re.compile(
     r"\b(?:C\wO|[ES]?VP|chief|chair|director|founder|head|owner|president)\b", re.I
 )
+# "Concreter", "Wedding Florist"
+_OCCUPATION = re.compile(r"(?:\w+ )?(?![SJ][eu]nior|Former|Other)\w{3,}(?:er|or|ist|ian)")
 _NOT_A_TOWN = re.compile(r"\d|^(?:united|remote|online|worldwide|global|uk$|usa?$)", re.I)
 
 
@@ -56,7 +58,8 @@ def subdue_signal_phrase(phrase: Phrase) -> Phrase:
 def format_title(title: str | None) -> str | None:
     name = clean_title(title) if title and has_value(title) else ""
     is_all_caps = name.isupper() and len(name) > len("CISO")
-    return name if vocabulary.ROLE.search(name) and not (is_all_caps or _is_slogan(name)) else None
+    is_role = vocabulary.ROLE.search(name) or _OCCUPATION.fullmatch(name)
+    return name if is_role and not (is_all_caps or _is_slogan(name)) else None
 
 
 def format_company(company: str | None) -> str | None:
@@ -86,7 +89,7 @@ def format_name(person: Person) -> str:
     first_name = get_form_of_address(person.name, person.company)
     if is_full_name(name) and first_name and first_name in name:
         return name
-    return first_name or name
+    return first_name or re.sub(r"^The ", "the ", name)
 
 
 def describe_person(person: Person) -> str:
@@ -98,7 +101,8 @@ def describe_person(person: Person) -> str:
 def build_role_sentence(person: Person) -> str | None:
     title, employer = format_title(person.title), format_employer(person)
     if title and not (employer and _UNIQUE_TITLE.search(title)):
-        title = f"an {title}" if re.match(r"[AEIO]|Un[^i]|[FHLMNRS][A-Z]", title) else f"a {title}"
+        article = "an" if re.match(r"[AEIO]|Un[^i]|[FHLMNRS][A-Z]", title) else "a"
+        title = " ".join([article, *(w.lower() if w.istitle() else w for w in title.split())])
     role = " ".join(filter(None, (title, employer and f"at {employer}")))
     return f"{format_name(person)} is {role}." if role else None
 

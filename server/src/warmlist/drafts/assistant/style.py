@@ -7,6 +7,7 @@ from functools import lru_cache
 from warmlist.drafts.assistant.salutations import Greeting, SignOff, split_greeting, split_sign_off
 
 MAX_BRIEF_WORD_COUNT = 20
+MAX_BRIEF_SENTENCE_WORD_COUNT = 8
 
 _FORMAL_MARKER = re.compile(
     r"\b(dear|sincerely|faithfully|respectfully|cordially|(?:kind|kindest|best|warm) regards"
@@ -63,12 +64,18 @@ def infer_style(voice_sample: str) -> Style:
         greeting=greeting or Greeting("Dear" if is_formal else "Hi", ","),
         sign_off=sign_off or SignOff(default_closing, None),
         is_formal=is_formal,
-        is_brief=bool(sample) and not is_formal and len(body.split()) <= MAX_BRIEF_WORD_COUNT,
+        is_brief=bool(sample) and not is_formal and _is_brief(body),
         uses_contractions=not is_formal or bool(_CONTRACTION.search(sample)),
         max_exclamation_count=min(len(re.findall("!+", sample)), 2) if sample else 1,
         emoji=tuple(dict.fromkeys(_EMOJI.findall(sample))),
         is_lowercase=_is_lowercase(sample),
     )
+
+
+def _is_brief(body: str) -> bool:
+    word_counts = [len(sentence.split()) for sentence in re.split(r"[.!?\n]", body)]
+    is_short = sum(word_counts) <= MAX_BRIEF_WORD_COUNT
+    return is_short and max(word_counts) <= MAX_BRIEF_SENTENCE_WORD_COUNT
 
 
 def _is_formal(sample: str) -> bool:

@@ -36,11 +36,20 @@ WORK_SUBJECT = _compile_terms("projects", "deliverables", "document_acronyms", "
 JUDGEMENT = _compile_private_terms("judgement")
 JUDGEMENT_MODIFIER = _compile_terms("judgement_modifiers")
 NEUTRAL_MODIFIER = _compile_terms("neutral_modifiers")
-HARDSHIP = re.compile(f"(?!dying (?:to|for) ){_compile_terms('hardship').pattern}", re.I)
-CANCELLATION = _compile_terms("cancellation")
+HARDSHIP = re.compile(
+    "(?!dying (?:to|for) |sick of )" + _compile_terms("hardship", "medical_procedures").pattern,
+    re.I,
+)
+# "Cancelled lunch" calls off no work.
+CANCELLATION = re.compile(
+    rf"{_compile_terms('cancellation').pattern}(?! (?:\w+ )?{_compile_terms('meetings').pattern})",
+    re.I,
+)
 SECRECY = _compile_terms("secrecy")
-SENSITIVE = _compile_private_terms("hardship", "sensitive")
-PRIVATE = _compile_private_terms("judgement", "hardship", "sensitive", "secrecy")
+SENSITIVE = _compile_private_terms("hardship", "medical_procedures", "sensitive")
+PRIVATE = _compile_private_terms(
+    "judgement", "hardship", "medical_procedures", "sensitive", "secrecy"
+)
 REVERSAL = _compile_terms("reversal")
 RELATIVE = _compile_terms("relatives")
 THIRD_PARTY = _compile_terms("relatives", "associates")
@@ -52,11 +61,16 @@ DELIVERABLE = _compile_terms("deliverables", "document_acronyms")
 ACRONYM = re.compile(rf"{_compile_terms('document_acronyms').pattern}(?! the )", re.I)
 EVENT = _compile_terms("events", "meetings", "projects")
 MEETING = _compile_terms("meetings")
+APPOINTMENT = _compile_terms("appointments")
+MEDICAL_PROCEDURE = _compile_terms("medical_procedures")
+INTERNAL_WORK = _compile_terms("internal_work")
+TRADE_VERB = _compile_terms("trade_verbs")
 PROJECT = _compile_terms("projects")
 ROLE = _compile_terms("roles")
 
 # Each maps a term as it may be typed or transcribed to the term as it is written.
 PLACES = {place.lower().removeprefix("the "): place for place in _TERMS["places"]}
 ABBREVIATIONS = dict(entry.split(" = ") for entry in _TERMS["abbreviations"])
+GERUNDS_BY_FAVOR_VERB = dict(entry.split(" = ") for entry in _TERMS["favor_verbs"])
 ACTIVITIES = {activity.lower(): activity for activity in _TERMS["activities"]}
 ACTIVITIES |= dict(synonym.split(" = ") for synonym in _TERMS["activity_synonyms"])

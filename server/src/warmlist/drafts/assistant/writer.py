@@ -81,6 +81,7 @@ class Writer:
             _get_recency(folded_text, self._contact_texts),
             folded_text != self._signal_opener,
             _get_recency(folded_text, self._account_texts),
+            len(text) if self._style.is_brief else 0,
         )
 
     def _render_template(self, template: str, phrase: Phrase, mood: str | None) -> str:

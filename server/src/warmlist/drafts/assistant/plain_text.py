@@ -1,0 +1,133 @@
+"""Normalises a note or a follow-up, so that the rules see full words and pronouns, and no dates."""
+
+import re
+
+from warmlist.contacts.form_of_address import get_form_of_address
+from warmlist.contacts.names import list_given_name_forms
+from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.generator import Person
+from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, PAST
+from warmlist.voice_notes.extraction.normalization.normalizer import normalize_note
+
+MAX_TEXT_LENGTH = 1000
+
+DETERMINER = r"(?:an?|the|my|our|your|her|his|their|some|any|this|these|those|both|all|another)"
+# A word that no article can precede.
+FUNCTION_WORD = (
+    r"(?:to|with|for|from|at|on|in|by|about|and|over|round|it|me|you|what|how|why|where|either"
+    r"|something|anything|everything|sure|know|whether|when)\b(?!-)"
+)
+_WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
+_MONTH = (
+    r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?"
+    r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
+)
+_PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
+_DAY_OF_MONTH = r"\d\d?(?:st|nd|rd|th)"
+_TIME_FORMS = (
+    rf"(?:(?:this|next|last|every) )?(?:{_WEEKDAY}|tomorrow)(?: morning| afternoon| [ap]m)?",
+    rf"(?:this|next|last|every) (?:{_PERIOD}|{_MONTH}|time|morning|afternoon)",
+    rf"{_MONTH} (?:{_DAY_OF_MONTH}|\d\d?)|(?:{_DAY_OF_MONTH}|\d\d?)(?: of)? {_MONTH}",
+    rf"(?<!of ){_MONTH}|(?<=the ){_DAY_OF_MONTH}",
+    rf"end of (?:the )?(?:{_PERIOD}|{_MONTH})|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
+    rf"(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?",
+    r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<= at )|(?<= by ))(?:\d\d?(?::\d\d)?|two|three|four|five|nine)",
+    r"today|tonight|yesterday|asap|soon|again|urgent(?:ly)?|finally|already|recently|now",
+    r"(?:a few|a|the|two|\d+) (?:day|week|night)s? before(?: that)?|beforehand|due|to do",
+    r"noon|first thing|(?:at the )?latest|at some point|ages ago",
+)
+# "by the end of next month", when it ends the text or comes before a preposition.
+_TIME_EXPRESSION = re.compile(
+    r"\s+(?:(?:on|by|before|in|at|for|from|to|since|until|around|over|due) )?(?:the )?"
+    rf"(?:(?:early|late|mid|end of) )?(?:{'|'.join(_TIME_FORMS)})"
+    r"(?=$|,| (?:about|re|regarding|to|with|and|on|for|at|in|by)\b)",
+    re.I,
+)
+# The date in "cancel the skip for the 21st" is no deadline, and it never goes stale.
+_NAMED_DATE = re.compile(rf" (?:for|to|from|ending) (?:the \d|\d\d? {_MONTH}|{_MONTH}\b)", re.I)
+_ABBREVIATION = re.compile(rf"\b(?:{'|'.join(vocabulary.ABBREVIATIONS)})\b(?:\.(?= for))?")
+_SENTENCE_BREAK = re.compile(r"[.!?;]+(?:\s+|$)|\n|\s[-\u2013\u2014>]+\s|\u2014")
+_PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]?")
+_FILLER = re.compile(
+    r"^(?:(?:oh|ok|okay|so|yeah|yep|right|hey|and|basically|also|note to self|please)(?:,? |$))+",
+    re.I,
+)
+_ORDINARY_WORD = re.compile(
+    rf"{ACTION}|{AUXILIARY}|{DETERMINER}|{FUNCTION_WORD}|s?he|we|no|re|may|art|rose|grant|max", re.I
+)
+_PRONOUN_RULES = (
+    (rf"\bher(?=$|,| (?:{DETERMINER}|to|with|about|on|for|and|in|at|by|up|back|know)\b)", "you"),
+    (r"\b(?:her|his|their)\b", "your"),
+    (r"\b(?:hers|theirs)\b", "yours"),
+    (r"\b(?:him|them|s?he|they)\b", "you"),
+    (r"\b(?:him|her)self\b", "yourself"),
+    (r"\byou is\b", "you are"),
+    (r"\byou was\b", "you were"),
+    (r"\byou has\b", "you have"),
+    (r"\byou does", "you do"),
+    (r"\byou ((?:still )?(?:want|need|like|know|prefer|plan|think|feel|own|use))s\b", r"you \1"),
+)
+
+
+def split_sentences(text: str, contact: Person) -> list[str]:
+    """Spell out shorthand, and replace the name of `contact` with a pronoun."""
+    is_all_caps = text.isupper() and re.search(rf"[a-z]{{5}}|^{ACTION} ", text.lower())
+    text = text.lower() if is_all_caps else text
+    text = vocabulary.ACRONYM.sub(lambda match: match[0].upper().replace("CVS", "CVs"), text)
+    text = _ABBREVIATION.sub(lambda match: vocabulary.ABBREVIATIONS[match[0].rstrip(".")], text)
+    text = re.sub(r"\binv\.? ?(?=#?\d)", "invoice ", text, flags=re.I)
+    lines = text[:MAX_TEXT_LENGTH].replace("\u2019", "'").splitlines()
+    # The region affects only numeric dates, which no draft repeats.
+    plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
+    plain = re.sub(r"(?<= )(?:re:?|regarding)(?= )", "about", plain)
+    for name in _list_name_spellings(plain, contact):
+        plain = _replace_name(plain, name)
+    sentences = (" ".join(part.split()).strip(" ,:•*-") for part in _SENTENCE_BREAK.split(plain))
+    sentences = (_FILLER.sub("", sentence) for sentence in sentences)
+    return [sentence for sentence in sentences if sentence not in ("", "him")]
+
+
+def _list_name_spellings(text: str, contact: Person) -> list[str]:
+    """Return the full name and the given names of `contact`, and their short forms in `text`."""
+    given_name = get_form_of_address(contact.name) or contact.name.partition(" ")[0]
+    names = [contact.name, *given_name.split(" and "), contact.nickname or ""]
+    names += re.findall(r"[\"(\u201c]([A-Z][a-z]+)[\")\u201d]", contact.name)
+    names += [
+        word for word in re.findall(r"\b[A-Z][a-z]+", text) if _is_short_for(word, given_name)
+    ]
+    return [name for name in dict.fromkeys(names) if name]
+
+
+def _is_short_for(word: str, given_name: str) -> bool:
+    """Return True for "Bob" and "Robert", "Soph" and "Sophie", or "Lachie" and "Lachlan"."""
+    short_name, name = word.lower(), given_name.lower()
+    stem = re.sub(r"(?<=\w{3})(?:ie|y|o)$", "", short_name)
+    is_known_form = not list_given_name_forms(short_name).isdisjoint(list_given_name_forms(name))
+    return (is_known_form or name.startswith(stem)) and not _ORDINARY_WORD.fullmatch(word)
+
+
+def _replace_name(text: str, name: str) -> str:
+    # Dictation leaves a name in lower case, but "bill" and "will" are then ordinary words.
+    is_word = _ORDINARY_WORD.fullmatch(name)
+    spelling = re.escape(name.title()) if is_word else f"(?i:{re.escape(name)})"
+    pattern = rf"(?<![\w-]){spelling}(?: (?:ji|garu|sir|bhai)\b)?"
+    text = re.sub(rf"{pattern}'s\b", "their", text)
+    is_subject = rf"(?:^|(?<=[.,] )|(?<=if )|(?<=so )){pattern}(?= [a-z])(?! him| her)"
+    text = re.sub(
+        rf"{is_subject}|{pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)", "she", text
+    )
+    return re.sub(rf"{pattern}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "him", text)
+
+
+def remove_time_expressions(text: str) -> str:
+    def keep_named_date(match: re.Match[str]) -> str:
+        return match[0] if _NAMED_DATE.match(match[0]) else ""
+
+    plain = _TIME_EXPRESSION.sub(keep_named_date, _PARENTHETICAL.sub("", text))
+    return _TIME_EXPRESSION.sub(keep_named_date, plain)
+
+
+def convert_to_second_person(text: str) -> str:
+    for pattern, replacement in _PRONOUN_RULES:
+        text = re.sub(pattern, replacement, text, flags=re.I)
+    return text
