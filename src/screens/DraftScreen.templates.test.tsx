@@ -28,6 +28,17 @@ it("saves a draft as a template, with fields for the contact's details", async (
   )
 })
 
+it("leaves the contact's address out of a new template", async () => {
+  await renderDraftScreen({ contact: { email: 'maya@example.com' } })
+  const text = 'Hi Maya! Is maya@example.com right? Lunch?'
+  fireEvent.changeText(await screen.findByDisplayValue('email draft 1'), text)
+
+  await pressButton('Templates')
+  fireEvent.press(await screen.findByText('Save this draft as a template'))
+
+  expect(await screen.findByDisplayValue('Hi {first name}! Lunch?')).toBeOnTheScreen()
+})
+
 it('fills a template without a request', async () => {
   const { server } = await renderDraftScreen({ contact, records })
   await screen.findByDisplayValue('email draft 1')

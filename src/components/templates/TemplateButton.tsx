@@ -12,6 +12,7 @@ import { useRecord } from '@/hooks/data/useRecord'
 import type { DraftEditor } from '@/hooks/drafts/useDraftEditor'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { insertFields } from '@/services/templates/insertFields'
+import { omitPersonalSentences } from '@/services/templates/omitPersonalSentences'
 import { fillTemplate, TEMPLATES_QUERY } from '@/services/templates/templates'
 import type { Contact } from '@/types/contacts'
 import type { DraftText } from '@/types/drafts'
@@ -31,7 +32,9 @@ export function TemplateButton({ contact, editor }: { contact: Contact; editor: 
   })
 
   function openForm() {
-    const toTemplateText = (text: string) => insertFields(text, contact, otherContact)
+    const details = { contact, otherContact, facts: draft.facts }
+    const toTemplateText = (text: string) =>
+      omitPersonalSentences(insertFields(text, contact, otherContact), details)
     const subject = draft.channel === 'email' ? toTemplateText(draft.subject) : ''
     setForm({ isVisible: true, initialText: { subject, body: toTemplateText(draft.body) } })
   }

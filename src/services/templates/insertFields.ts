@@ -4,7 +4,7 @@ import { getFieldValues } from './fieldValues'
 
 type Substitution = { pattern: string; replacement: string }
 
-const LEGAL_SUFFIX = /,? (?:inc|llc|llp|ltd|plc|gmbh|corp|co)\.?$/i
+export const LEGAL_SUFFIX = /,? (?:inc|llc|llp|ltd|plc|gmbh|corp|co)\.?$/i
 const HONORIFIC = '(?:Dr|Prof|Professor|Mrs?|Ms|Mx)\\.? '
 /** The "(Director at Acme)" after a name. */
 const DESCRIPTION = '(?: \\([^()\\n]*\\))?'
