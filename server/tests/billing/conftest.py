@@ -1,10 +1,7 @@
-from threading import Thread
-
 import pytest
-from cryptography.hazmat.primitives.asymmetric import rsa
 
-from tests.billing.app_store_signer import AppStoreSigner
-from tests.billing.play_api_mock import PlayApiMock
+from dev.stores.app_store_signer import AppStoreSigner
+from dev.stores.play_api_mock import generate_service_account_key, run_play_api
 
 
 @pytest.fixture(scope="session")
@@ -14,15 +11,13 @@ def signer():
 
 @pytest.fixture(scope="session")
 def service_account_key():
-    return rsa.generate_private_key(public_exponent=65537, key_size=2048)
+    return generate_service_account_key()
 
 
 @pytest.fixture
 def play_api(service_account_key):
-    with PlayApiMock(service_account_key) as server:
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}, daemon=True).start()
+    with run_play_api(service_account_key) as server:
         yield server
-        server.shutdown()
 
 
 @pytest.fixture

@@ -4,7 +4,7 @@ from uuid import UUID
 import jwt
 import pytest
 
-from tests.billing.app_store_signer import AppStoreSigner, to_milliseconds
+from dev.stores.app_store_signer import AppStoreSigner, to_milliseconds
 from warmlist.billing.verification import (
     InvalidReceiptError,
     PurchaseState,

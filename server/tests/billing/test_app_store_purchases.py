@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.billing.app_store_signer import AppStoreSigner, to_milliseconds
+from dev.stores.app_store_signer import AppStoreSigner, to_milliseconds
 from tests.billing.support import get_plan, set_plan
 from tests.support.jobs import run_job
 from warmlist.billing.verification import Store

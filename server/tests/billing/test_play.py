@@ -3,8 +3,8 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 import pytest
-from cryptography.hazmat.primitives.asymmetric import rsa
 
+from dev.stores.play_api_mock import generate_service_account_key
 from warmlist.billing.verification import (
     InvalidReceiptError,
     PurchaseState,
@@ -117,7 +117,7 @@ def test_malformed_response_makes_store_unavailable(play_api):
 
 
 def test_refused_service_account_makes_store_unavailable(play_api):
-    other_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
+    other_key = generate_service_account_key()
 
     with pytest.raises(StoreUnavailableError, match="OAuth token request returned status 400"):
         play_api.build_verifier(key=other_key).verify_receipt(TOKEN, NOW)

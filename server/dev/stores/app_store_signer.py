@@ -1,8 +1,10 @@
 """Signs transactions and notifications as the App Store does, with a generated chain."""
 
 from base64 import b64encode
+from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
-from uuid import uuid4
+from typing import Any
+from uuid import UUID, uuid4
 
 import jwt
 from cryptography import x509
@@ -15,11 +17,20 @@ BUNDLE_ID = "app.warmlist.test"
 DER_NULL = b"\x05\x00"
 
 
-def to_milliseconds(instant):
+def to_milliseconds(instant: datetime) -> int:
     return int(instant.timestamp() * 1000)
 
 
-def build_certificate(*, name, key, issuer_name, issuer_key, is_ca, marker_oid, expires_at):
+def build_certificate(
+    *,
+    name: str,
+    key: ec.EllipticCurvePrivateKey,
+    issuer_name: str,
+    issuer_key: ec.EllipticCurvePrivateKey,
+    is_ca: bool,
+    marker_oid: str | None,
+    expires_at: datetime,
+) -> bytes:
     key_usage = x509.KeyUsage(
         digital_signature=not is_ca,
         key_cert_sign=is_ca,
@@ -51,10 +62,10 @@ def build_certificate(*, name, key, issuer_name, issuer_key, is_ca, marker_oid, 
 class AppStoreSigner:
     def __init__(
         self,
-        leaf_oid="1.2.840.113635.100.6.11.1",
-        intermediate_oid="1.2.840.113635.100.6.2.1",
-        expires_at=datetime(2099, 1, 1, tzinfo=UTC),
-    ):
+        leaf_oid: str | None = "1.2.840.113635.100.6.11.1",
+        intermediate_oid: str | None = "1.2.840.113635.100.6.2.1",
+        expires_at: datetime = datetime(2099, 1, 1, tzinfo=UTC),
+    ) -> None:
         root_key = ec.generate_private_key(ec.SECP384R1())
         intermediate_key = ec.generate_private_key(ec.SECP384R1())
         self.leaf_key = ec.generate_private_key(ec.SECP256R1())
@@ -90,15 +101,15 @@ class AppStoreSigner:
             for der in (leaf_der, intermediate_der, self.root_certificate_der)
         ]
 
-    def build_verifier(self, environments=("Production",)):
+    def build_verifier(self, environments: Iterable[str] = ("Production",)) -> AppStoreVerifier:
         return AppStoreVerifier(BUNDLE_ID, self.root_certificate_der, frozenset(environments))
 
-    def sign_claims(self, claims):
+    def sign_claims(self, claims: dict[str, Any]) -> str:
         signed_claims = {"signedDate": to_milliseconds(datetime.now(UTC)), **claims}
         signing_key = jwt.Key.load(self.leaf_key, "ES256")
         return jwt.encode(signed_claims, signing_key, "ES256", {"x5c": self.encoded_chain})
 
-    def sign_transaction(self, user_id, **claims):
+    def sign_transaction(self, user_id: UUID, **claims: object) -> str:
         return self.sign_claims(
             {
                 "transactionId": "2000000001",
@@ -113,7 +124,9 @@ class AppStoreSigner:
             }
         )
 
-    def sign_notification(self, notification_type, notification_id=None, **data):
+    def sign_notification(
+        self, notification_type: str, notification_id: UUID | None = None, **data: object
+    ) -> str:
         return self.sign_claims(
             {
                 "notificationType": notification_type,
