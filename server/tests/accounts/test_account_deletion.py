@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
+import psycopg
 from sqlalchemy import inspect, text
 
 from dev.demo.account import DEMO_EMAIL
+from dev.server_process import wait_until
 from tests.support.jobs import run_job, run_queued_tasks
 from warmlist.accounts.service import create_user
 
@@ -125,3 +129,17 @@ def test_email_is_free_for_a_new_account_before_the_purge(context, demo_account)
 
     with context.open_session() as session:
         assert create_user(session, DEMO_EMAIL, "UTC", "US").id != demo_account.id
+
+
+def test_lease_of_a_purge_can_be_renewed_while_it_deletes_records(account, context, database_url):
+    account.log_touch(account.create_contact()["id"])
+    account.client.delete("/account")
+    select_waiting = "SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+
+    with ThreadPoolExecutor() as executor, psycopg.connect(database_url) as connection:
+        connection.execute("SELECT FROM touches FOR UPDATE")
+        executor.submit(run_job, context, "cleanup")
+        wait_until(lambda: connection.execute(select_waiting).fetchone())
+        unlocked_tasks = connection.execute("SELECT name FROM tasks FOR UPDATE SKIP LOCKED")
+
+        assert unlocked_tasks.fetchall() == [("purge-account",)]

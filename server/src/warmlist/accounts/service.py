@@ -5,6 +5,7 @@ from sqlmodel import Session, col, delete, select
 from warmlist.accounts.events import UserScheduleChanged
 from warmlist.accounts.models import SignInCode
 from warmlist.auth.deleted_accounts import record_account_deletion
+from warmlist.contacts.models import Contact
 from warmlist.core.match_key_secrets import read_match_key_secret, store_match_key_secret
 from warmlist.core.storage import FileStorage
 from warmlist.core.users import User
@@ -43,6 +44,9 @@ def delete_account(write: WriteContext) -> None:
 def purge_account(session: Session, storage: FileStorage, user_id: UUID) -> None:
     """Delete the user's files, then the user, whose foreign keys cascade to every table."""
     storage.delete_user_files(user_id)
+    # The contacts take longest. The user's cascade locks this task's row, whose lease cannot be
+    # renewed meanwhile.
+    session.exec(delete(Contact).where(col(Contact.user_id) == user_id))
     session.exec(delete(User).where(col(User.id) == user_id))
 
 
