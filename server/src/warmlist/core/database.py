@@ -47,6 +47,11 @@ def set_transaction_timeouts(session: Session, timeouts: DatabaseTimeouts) -> No
     session.connection().execute(select(*settings))
 
 
+def begin_snapshot(session: Session) -> None:
+    """Start a transaction whose statements all see the same rows."""
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+
+
 @contextmanager
 def open_session(engine: Engine, info: dict[str, Any] | None = None) -> Iterator[Session]:
     """Yield a session that commits on exit and rolls back on an exception."""

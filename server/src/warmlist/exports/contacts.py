@@ -31,6 +31,13 @@ _SELECT_CONTACTS = text("""
 """).execution_options(yield_per=FETCH_SIZE)
 
 
+_SELECT_ALTERNATE_COUNTS = text("""
+    SELECT coalesce(max(cardinality(alternate_emails)), 0),
+           coalesce(max(cardinality(alternate_phones)), 0)
+    FROM contacts WHERE user_id = :user_id AND deleted_at IS NULL
+""")
+
+
 @dataclass(frozen=True, slots=True)
 class ExportedContact:
     id: UUID
@@ -63,3 +70,10 @@ def load_exported_contacts(session: Session, user: User) -> Iterator[ExportedCon
         last_touch_at = values.pop("last_touch_at")
         last_contacted_on = last_touch_at and get_local_date(last_touch_at, user.timezone)
         yield ExportedContact(**values, last_contacted_on=last_contacted_on)
+
+
+def count_alternate_columns(session: Session, user: User) -> tuple[int, int]:
+    """Return the most further emails, and the most further phones, that one contact has."""
+    result = session.connection().execute(_SELECT_ALTERNATE_COUNTS, {"user_id": user.id})
+    email_count, phone_count = result.one()
+    return email_count, phone_count

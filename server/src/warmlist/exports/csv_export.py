@@ -1,9 +1,17 @@
 """Writes contacts as a CSV file that a CRM reads, a spreadsheet shows as text, and imports back."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from typing import TextIO
 
-from warmlist.exports.contacts import ExportedContact
+from sqlmodel import Session
+
+from warmlist.core.database import begin_snapshot
+from warmlist.core.users import User
+from warmlist.exports.contacts import (
+    ExportedContact,
+    count_alternate_columns,
+    load_exported_contacts,
+)
 from warmlist.exports.csv_format import create_csv_writer, escape_cells
 from warmlist.exports.names import split_name
 from warmlist.imports.parsing.emails_and_phones import LIST_SEPARATOR
@@ -16,16 +24,16 @@ _HEADERS = (
 )
 
 
-def write_contacts_csv(output: TextIO, contacts: Iterable[ExportedContact]) -> None:
+def write_contacts_csv(output: TextIO, session: Session, user: User) -> None:
     """Give each further email and phone a column, because a CRM takes one value from a cell."""
-    contacts = list(contacts)
-    email_count = max((len(contact.alternate_emails) for contact in contacts), default=0)
-    phone_count = max((len(contact.alternate_phones) for contact in contacts), default=0)
+    begin_snapshot(session)
+    email_count, phone_count = count_alternate_columns(session, user)
     headers = [
         *_HEADERS,
         *_number_columns("Email", [""] * email_count),
         *_number_columns("Phone", [""] * phone_count),
     ]
+    contacts = load_exported_contacts(session, user)
     create_csv_writer(output, headers).writerows(map(_build_row, contacts))
 
 

@@ -4,6 +4,7 @@ from typing import TextIO
 
 from sqlmodel import Session
 
+from warmlist.core.database import begin_snapshot
 from warmlist.core.users import User
 from warmlist.exports.contacts import FETCH_SIZE
 from warmlist.sync.records import select_record_columns, select_record_json
@@ -13,7 +14,7 @@ from warmlist.sync.registry import get_collections
 def write_records_json(output: TextIO, session: Session, user: User) -> None:
     """Contacts over the plan limit are included. Signals stay locked on the free plan."""
     # One snapshot, so that no record refers to one that is missing.
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    begin_snapshot(session)
     output.write("{")
     for collection_index, collection in enumerate(get_collections(session)):
         output.write(f'{"," if collection_index else ""}\n"{collection.name}": [')

@@ -33,7 +33,7 @@ def _describe_file(media_type: str) -> dict[int | str, dict[str, Any]]:
 
 @router.get("/contacts.csv", responses=_describe_file("text/csv"))
 def export_contacts_csv(session: DatabaseSession, user: CurrentUser) -> StreamingResponse:
-    write_file = partial(write_contacts_csv, contacts=load_exported_contacts(session, user))
+    write_file = partial(write_contacts_csv, session=session, user=user)
     return _build_download("warmlist-contacts.csv", "text/csv", write_file)
 
 
