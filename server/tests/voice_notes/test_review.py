@@ -47,8 +47,9 @@ def test_item_about_another_covered_contact_becomes_their_follow_up(done_note, a
     assert [row["contactId"] for row in account.list_records("followUps")] == [contact_id]
 
 
-def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, context):
-    contact_id = account.create_contact(name="Ben Carter")["id"]
+@pytest.mark.parametrize("name", ["Ben Carter", "Dr Ben Carter", "Carter, Ben", "BEN CARTER"])
+def test_item_goes_to_the_covered_contact_that_it_names(done_note, account, context, name):
+    contact_id = account.create_contact(name=name)["id"]
     link_contact(account, done_note, contact_id)
     transcript = "Send the proposal on Friday. Ben is training for a marathon."
 

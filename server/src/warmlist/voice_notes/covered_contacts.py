@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from warmlist.contacts.form_of_address import get_form_of_address
 from warmlist.contacts.models import Contact
 from warmlist.voice_notes.models import NoteContact, VoiceNote
 
@@ -27,5 +28,5 @@ def list_covered_contacts(session: Session, note: VoiceNote) -> Sequence[Contact
 def find_named_contact_id(text: str, contacts: Sequence[Contact]) -> UUID | None:
     """Return the id of the only contact whose first name is a word of `text`."""
     words = set(re.findall(r"[\w-]+", text))
-    named_ids = [contact.id for contact in contacts if contact.name.partition(" ")[0] in words]
+    named_ids = [contact.id for contact in contacts if get_form_of_address(contact.name) in words]
     return named_ids[0] if len(named_ids) == 1 else None
