@@ -1,7 +1,9 @@
 """An HTTP client for the two Google Play Developer API calls that subscriptions need."""
 
+import ssl
 import time
 from dataclasses import dataclass, field
+from functools import cache
 from http import HTTPStatus
 from urllib.parse import quote
 
@@ -96,9 +98,15 @@ class PlayApiClient:
             raise StoreUnavailableError("the OAuth token response is malformed") from None
 
 
+# Loading the certificate store takes longer than the rest of a purchase's check.
+@cache
+def _get_tls_context() -> ssl.SSLContext:
+    return httpx.create_ssl_context()
+
+
 def _send_request(request: httpx.Request) -> httpx.Response:
     try:
-        with httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS) as client:
+        with httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS, verify=_get_tls_context()) as client:
             return client.send(request)
     except httpx.HTTPError as error:
         raise StoreUnavailableError(
