@@ -16,6 +16,8 @@ def classify_company_change(previous_company, company):
     [
         ("Sr. Manager", "Senior Manager"),
         ("manager", "MANAGER"),
+        ("Makler", "Makler für Familien in ganz Bayern"),
+        ("Realtor your neighbourhood home expert", "Realtor"),
         ("TPM", "Technical Program Manager"),
         ("Project Manager", "PM"),
         ("L&D Specialist", "Learning and Development Specialist"),

@@ -10,6 +10,8 @@ from warmlist.signals.classification.titles import clean_title, is_same_title
 from warmlist.signals.classification.tokens import split_tokens
 from warmlist.signals.events import SignalKind
 
+MIN_DESCRIPTION_WORD_COUNT = 4
+
 _PLACEHOLDER = re.compile(r"^(n ?a|none|null|unknown|tbd|tbc|not (specified|provided))?$")
 _RETIREMENT = re.compile(r"^((semi|happily) )?retired\b|\b(retired|emeritus|emerita)$")
 _FORMER_ROLE = re.compile(r"(former|ex)\b", re.I)
@@ -91,4 +93,16 @@ def _has_title_changed(previous: Profile, current: Profile) -> bool:
     if before == after:
         return False
     has_both = has_value(clean_title(before)) and has_value(clean_title(after))
-    return has_both and not is_same_title(before, after)
+    return has_both and not is_same_title(before, after) and not _adds_description(before, after)
+
+
+def _adds_description(first: str, second: str) -> bool:
+    """Recognise a slogan without a symbol or an English opening: many words, and no new rank."""
+    # "Analyst, Office of the CEO" names a department.
+    if "," in first + second:
+        return False
+    shorter, longer = sorted((split_tokens(first), split_tokens(second)), key=len)
+    is_extended = longer[: len(shorter)] == shorter
+    is_long = len(longer) - len(shorter) >= MIN_DESCRIPTION_WORD_COUNT
+    is_job = not any(find_employment_status(Profile(title, None)) for title in (first, second))
+    return is_extended and is_long and is_job and compare_seniority(first, second) == 0
