@@ -107,7 +107,7 @@ def test_introduction_describes_the_second_contact():
 def test_message_to_both_gives_each_role_once():
     draft = generate_draft(purpose="introduction", introduction_step="connect", other_contact=SAM)
 
-    assert "Maya Okafor is Director at Northwind. Sam Lee is CFO at Globex." in draft.body
+    assert "Maya Okafor is a director at Northwind. Sam Lee is the CFO at Globex." in draft.body
     assert f"{draft.subject} {draft.body}".count("Sam Lee") == 1
 
 

@@ -27,7 +27,18 @@ _ANNOTATION = re.compile(r"\s[-\u2013\u2014|]\s.*|\(.*?\)|\".*?\"")
 _COUPLE = re.compile(r"(\w+)(?: \w+)? (?:&|and) (\w+)(?: \w+)?")
 _ADDRESS_TITLES = {"dr", "prof", "professor", "mr", "mrs", "ms", "miss", "mx"}
 # Kept in a formal greeting only.
-_FORMAL_TITLES = {*_ADDRESS_TITLES, "adv", "capt", "cllr", "col", "fr", "judge", "lady", "lord"}
+_FORMAL_TITLES = {
+    *_ADDRESS_TITLES,
+    "adv",
+    "canon",
+    "capt",
+    "cllr",
+    "col",
+    "fr",
+    "judge",
+    "lady",
+    "lord",
+}
 _FORMAL_TITLES |= {"pastor", "rabbi", "rev", "reverend"}
 # Titles that the name parser takes for a given name.
 _UNPARSED_TITLE = re.compile(r"^(?:CA|CS|(?i:imam|major|md\.|mohd\.?|shri|zz+)) (?=\S+ \S)")
@@ -82,7 +93,9 @@ def _parse_given_name(name: str, *, prefers_title: bool) -> str | None:
     # "Okafor, Maya" puts the family name first; "Maya Okafor, Realtor" appends a description.
     is_full_name = sum(word[0].isupper() for word in before_comma.split()) > 1
     parts = nameparser.parse(before_comma if is_full_name else name)
-    title = parts.title.rstrip(".").lower()
+    title = parts.title.rpartition(" ")[2].rstrip(".").lower()
+    if prefers_title and title in ("sir", "dame") and parts.given:
+        return f"{title.title()} {_normalize_case(parts.given)}"
     has_given_name = len(f"{parts.given}{parts.middle}".replace(".", "")) > 1
     is_title_kept = title in _FORMAL_TITLES if prefers_title else title in _ADDRESS_TITLES
     if is_title_kept and parts.family and (prefers_title or not has_given_name):

@@ -3,8 +3,9 @@
 import re
 
 from warmlist.drafts.assistant import vocabulary
+from warmlist.drafts.assistant.own_words import FINITE_AUXILIARY
 from warmlist.drafts.assistant.plain_text import DETERMINER, FUNCTION_WORD
-from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, THIRD_PERSON
+from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, THIRD_PERSON
 
 THEM = r"(?:him|her|them)"
 ABOUT = r"(?::| about| on| for| to (?:discuss|go over|go through|talk about|talk through))"
@@ -20,10 +21,11 @@ _SEND = (
 )
 _CHECK_IN = (
     r"(?:follow[ -]?up|check (?:in|back)|chase(?: up)?|nudge|ping|touch base|circle back|reach out"
+    r"|(?:send|shoot|drop) \w+ an? (?:quick )?(?:e-?mail|text|message|line|reminder|note)"
     r"|get in touch|e-?mail|text|message|contact|revisit|remind|check(?= on | with))"
 )
 _TELL = rf"(?:(?:tell|inform) {THEM}|let {THEM} know)"
-_QUESTION = r"(?:if|whether|how|when|what|which|where|who|s?he|they) .+"
+_QUESTION = r"(?:if|whether|how|when|what|which|where|who|does|s?he|they) .+"
 
 # By kind of action. The first rule that matches a clause decides.
 _RULES = {
@@ -46,7 +48,8 @@ _RULES = {
     # "check in after her board meeting"
     "event": rf"(?:{_CHECK_IN}|call|ring){_TO_THEM} after "
     rf"(?P<rest>(?:{DETERMINER} )?(?:\w+ ){{0,2}}{vocabulary.EVENT.pattern})",
-    "reminder": rf"remind(?: {THEM})? (?:about|of) (?P<rest>.+)",
+    "reminder": rf"(?:remind(?: {THEM})? (?:about|of)|send(?: {THEM})?(?= .+ reminder\b))"
+    r" (?P<rest>.+?)(?: reminder\b.*)?",
     "inquiry": rf"ask(?: {THEM})? (?:about|after) (?P<rest>.+)",
     "reply": rf"(?:(?:get|come) back|reply|respond|revert|answer|update|{_TELL}){_TO_THEM}"
     rf"(?: (?:e-?mail|message|text|question|query))?(?:{ABOUT} (?P<rest>.+)"
@@ -54,6 +57,7 @@ _RULES = {
     # "let her know the tiles have arrived"
     "news": rf"(?:{_TELL}|remind {THEM})(?: straight)?(?: that)? (?!nothing)(?P<rest>.+)",
     "call": r"(?:call|ring|phone|talk|speak|catch up|return \w+ call"
+    r"|(?:get in touch|reach out)(?=(?: \w+){0,2} about )"
     rf"|(?:give|owe) \w+ a (?:call|ring|bell|buzz)){_TO_THEM}(?:{ABOUT} (?P<rest>.+)|{_REMARK})?",
     "check_in": rf"{_CHECK_IN}{_TO_THEM}"
     rf"(?:{ABOUT} (?P<rest>.+)|{_REMARK}| \d+ (?:day|week|month)s?)?",
@@ -100,19 +104,21 @@ CONTACT_REQUEST = re.compile(
 )
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
 VERB = re.compile(
-    r"(?!(?:price|cost|plan|service(?= (?:agreement|report|plan))"
+    r"(?!(?-i:[A-Z]{2})|(?:price|cost|plan|service(?= (?:agreement|report|plan))"
     r"|(?:invoice|order|quote)(?= #?\d+$)"
     r"|process|work|list|shoot|design|copy|brief|deposit|record|stage|credit|screen|interview"
     rf"|offer|survey|demo|contact|start|go) (?!{DETERMINER} |up |through ))"
-    rf"(?:{ACTION}|{vocabulary.TRADE_VERB.pattern})(?= (?!for |of |on |and |form\b|list\b|about ))"
+    rf"(?:{ACTION}|{vocabulary.SERVICE_VERB.pattern})(?= (?!for |of |on |and |form\b|list\b|about ))"
     rf"|(?!{DETERMINER} |\w+(?:ing|ed|[^s]s) |{FUNCTION_WORD}|once|less|last)"
     rf"[a-z-]+(?= (?:up )?{DETERMINER} )",
     re.I,
 )
-NEXT_ACTION = re.compile(rf"(?:,? (?:and|then|and then) |, |: )(?={VERB.pattern})", re.I)
+NEXT_ACTION = re.compile(
+    rf"(?:,? (?:and|then|and then) |, |: )(?={VERB.pattern}|apologi[sz]e|say sorry)", re.I
+)
 STATEMENT = re.compile(
     rf"(?:s?he|they|it|no|not|never|don't|maybe|tell)\b|\w+ed (?:{DETERMINER} |{THEM}|to |about )"
-    rf"|[^,]*\b(?:{AUXILIARY}|(?!costs|works|covers|needs \w+s\b){THIRD_PERSON}"
+    rf"|[^,]*\b(?:{FINITE_AUXILIARY}|(?!costs|works|covers|needs \w+s\b){THIRD_PERSON}"
     r"|\w+'s (?:at|too))\b",
     re.I,
 )
@@ -123,5 +129,9 @@ PREDICATE = re.compile(
     r"(?:$|,.*| (?:since|from|after|for|by|despite) .*)",
     re.I,
 )
+# "send the invoice | once the deposit is in"
+CONDITION = re.compile(r" (?:once|when|as soon as) (.+)", re.I)
 # After one of these, the remaining clauses are not to be acted on yet.
-PROHIBITION = re.compile(r"(?:only |once |if |unless |don't |do not |never |hold off|wait )", re.I)
+PROHIBITION = re.compile(
+    r"(?:only |once |if |unless |don't |do not |never |hold off|wait |think |decide )", re.I
+)

@@ -1,7 +1,8 @@
 """Reads what a follow-up of the user's asks for. Text that fits no rule keeps a neutral frame."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import takewhile
 
 from warmlist.drafts.assistant import action_rules as rules
 from warmlist.drafts.assistant import own_words, plain_text, vocabulary
@@ -12,7 +13,7 @@ from warmlist.drafts.generator import Person
 MAX_CLAUSE_WORD_COUNT = 14
 
 # Only these count after the first clause, since a later clause is often a tactic.
-_PLAIN_BUSINESS_KINDS = ("send", "meeting", "appointment", "apology")
+_PLAIN_BUSINESS_KINDS = ("send", "meeting", "appointment", "apology", "question")
 
 
 @dataclass(frozen=True)
@@ -23,26 +24,52 @@ class Action:
     """A noun phrase."""
     wording: str = ""
     """A verb phrase, the clause of a question or of news, or the text of a `to_do`."""
+    condition: str = ""
+    """Replaces the deadline of an undated promise: " once the deposit is in"."""
 
 
 def parse_user_actions(text: str, contact: Person) -> list[Action]:
+    """Return the first action, and any later one that is plain business."""
     clauses = [
         own_words.lowercase_first_word(clause)
         for sentence in plain_text.split_sentences(text, contact)
         for clause in rules.NEXT_ACTION.split(_remove_preamble(sentence))
     ]
     actions: list[Action] = []
-    for index, clause in enumerate(clauses):
-        if rules.PROHIBITION.match(clause):
-            break
+    has_instruction = False
+    for clause in takewhile(lambda clause: not rules.PROHIBITION.match(clause), clauses):
         action = _parse_clause(clause)
-        is_instruction = (
-            action and action.kind in _PLAIN_BUSINESS_KINDS and rules.VERB.match(clause)
-        )
-        is_remedy = actions and actions[0].kind == "apology"
-        if action and (index == 0 or is_instruction or is_remedy):
-            actions.append(action)
+        is_instruction = bool(rules.VERB.match(clause) or (action and action.kind == "apology"))
+        if action and action.kind == "to_do":
+            # Beside another clause, words that no rule knows are often the remark: "Drama queen".
+            is_kept = len(clauses) == 1
+        elif has_instruction or actions:
+            is_kept = bool(action and is_instruction and action.kind in _PLAIN_BUSINESS_KINDS)
+        else:
+            is_kept = clause is clauses[0] or is_instruction
+        if action and is_kept:
+            actions.append(replace(action, condition=_word_condition(clause)))
+        has_instruction = has_instruction or is_instruction
     return actions
+
+
+def _word_condition(clause: str) -> str:
+    """Return the event that the action waits for, if the clause names one."""
+    match = rules.CONDITION.search(clause)
+    if match is None:
+        return ""
+    wording = _word_clause(match[1])
+    is_about_work = vocabulary.WORK_SUBJECT.search(wording) or re.search(
+        r"\b(?:date|slot|part)", wording
+    )
+    if not is_about_work or re.search(r"\b(?:I|we)\b", wording):
+        return " as soon as I can"
+    return f" once {_add_article(wording)}"
+
+
+def _add_article(clause: str) -> str:
+    has_subject = re.match(rf"{DETERMINER} |(?:I|we|it|you|there)\b|[A-Z][a-z]", clause)
+    return clause if has_subject else f"the {clause}"
 
 
 def _remove_preamble(sentence: str) -> str:
@@ -69,7 +96,9 @@ def _parse_clause(clause: str) -> Action | None:
     if request := rules.CONTACT_REQUEST.fullmatch(clause):
         thing = build_noun_phrase(request["rest"])
         return Action("send", thing) if vocabulary.DELIVERABLE.search(thing) else None
-    return _build_task(clause) if rules.VERB.match(clause) else _parse_noun_clause(clause)
+    if not rules.VERB.match(clause):
+        return _parse_noun_clause(clause)
+    return _build_task(clause) if vocabulary.SERVICE_VERB.match(clause) else None
 
 
 def _parse_noun_clause(clause: str) -> Action | None:
@@ -84,7 +113,8 @@ def _parse_noun_clause(clause: str) -> Action | None:
         return _build_delivery(thing, f"send {plain}")
     if vocabulary.WORK_SUBJECT.fullmatch(thing.rpartition(" ")[2]):
         return Action("reply", thing)
-    is_vague = " " not in phrase or re.search(r"\b(?:it|you|your|me)\b|\d\w\w$", phrase)
+    has_pronoun = re.search(r"\b(?:it|you|your|me)\b|\d\w\w$|^left ", phrase)
+    is_vague = has_pronoun or " " not in phrase
     return None if is_vague else Action("to_do", wording=phrase)
 
 
@@ -110,6 +140,7 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
             return _build_delivery(thing, clause)
         case "price":
             document = clause.split()[0].lower().replace("price", "quote")
+            thing = "" if re.match(r"the (?:high|low|up)\b", thing) else thing
             return Action("send", f"the {document}{thing and f' for {thing}'}")
         case "meeting" | "appointment":
             return _build_meeting(kind, rest)
@@ -130,7 +161,7 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
 
 def _word_clause(clause: str) -> str:
     """Return the first part of `clause` in the second person, or "" if it may be private."""
-    first_part = re.split(r",| (?:but|because|cos|so|before|and|or) ", clause)[0]
+    first_part = re.split(r",| (?:but|because|cos|so|before|and|or not|or else)\b", clause)[0]
     is_too_long = len(first_part.split()) > MAX_CLAUSE_WORD_COUNT
     if (
         is_too_long
@@ -144,7 +175,7 @@ def _word_clause(clause: str) -> str:
 def _build_question(clause: str) -> Action:
     if re.match(rf"how .*{vocabulary.MEDICAL_PROCEDURE.pattern} went", clause):
         return Action("recovery_check")
-    wording = _word_clause(re.sub(r"^if |^(?=s?he |they )", "whether ", clause))
+    wording = _word_clause(re.sub(r"^if |^does |^(?=s?he |they )", "whether ", clause))
     if not wording or re.search(r"\b(?:it|I|we|much|budget|pay|paid)\b", wording):
         return Action("check_in")
     wording = re.sub(r"^whether (?=ok|okay|happy)", "whether you are ", wording)
@@ -163,8 +194,7 @@ def _build_news(clause: str) -> Action | None:
     if not is_statement or is_unwelcome or may_be_stale:
         return Action("talk_request")
     wording = re.sub(r" has (?=pushed|delayed|booked|postponed)", " has been ", wording)
-    has_subject = re.match(rf"{DETERMINER} |(?:I|we|it|there)\b|[A-Z]", wording)
-    return Action("news", wording=wording if has_subject else f"the {wording}")
+    return Action("news", wording=_add_article(wording))
 
 
 def _build_request(text: str) -> Action | None:
@@ -183,7 +213,9 @@ def _build_request(text: str) -> Action | None:
 def word_expected_thing(text: str) -> str:
     thing = re.sub(r"^(?:the|an) (?:news|update|word) on ", "", build_noun_phrase(text))
     thing = re.sub(r"^the yes/no ", "the decision ", thing)
-    return re.sub(r"^the (?=feedback|thoughts|input|decision|comments)", "your ", thing)
+    return re.sub(
+        r"^(?:the|an?) (?=feedback|thoughts|input|decision|comments|answer)", "your ", thing
+    )
 
 
 def _build_delivery(thing: str, clause: str) -> Action | None:
@@ -191,15 +223,13 @@ def _build_delivery(thing: str, clause: str) -> Action | None:
     is_gesture = vocabulary.GESTURE.search(thing) and not is_work
     if not thing or is_gesture or re.fullmatch(r"\w+ (?:card|note)", thing):
         return None
-    if re.fullmatch(r"an? (?:quick )?(?:e-?mail|text|message|line)", thing):
-        return Action("check_in")
     is_shared = clause.startswith("share") and re.search(r" with (?:[A-Z]|your )", thing)
     is_link = re.search(r"\b(?:links?|access|changes|answers|keys?|guide|intro\w*) to ", thing)
     is_returned = clause.startswith("give") and thing.endswith(" back")
     if own_words.is_name(thing) or is_shared or is_returned or (" to " in thing and not is_link):
         return _build_task(clause)
-    if treat := re.match(r"an? (?:coffee|lunch|drink|beer|pint)\b", thing):
-        return Action("meeting", treat[0])
+    if treat := re.match(r"(?:an? |the )(coffee|lunch|dinner|drink|beer|pint)(?=$| for)", thing):
+        return _build_meeting("meeting", treat[1])
     if reply := re.fullmatch(r"an? (?:answer|reply|response|update)(?: (?:on|about) (.+))?", thing):
         return Action("reply", build_noun_phrase(reply[1] or ""))
     return Action("send", thing)
@@ -229,10 +259,16 @@ def word_instruction(clause: str, beneficiary: str) -> str:
     verb = "introduce" if verb == "intro" else verb
     noun = re.sub(r"^(?:(?:you|me|up|off|out|over|into|through|together|back)(?: |$))+", "", rest)
     particles = rest.removesuffix(noun)
-    is_vague = not noun or re.match(r"\w+ (?:it|that|them(?! (?:the|an?|to)\b))\b", clause)
-    is_cut_short = verb in ("ask", "tell") and " " not in noun
-    if is_vague or is_cut_short or vocabulary.SENSITIVE.search(noun):
+    is_vague = not noun or re.match(r"\w+ (?:it|that|one|them(?! (?:the|an?|to)\b))\b", clause)
+    # Whoever is asked or chased must be a known third party, or else it may be an epithet.
+    has_unknown_person = verb in ("ask", "chase") and not (
+        own_words.is_name(noun) or vocabulary.PERSON.search(noun) or noun.endswith(" for you")
+    )
+    is_cut_short = verb == "ask" and own_words.is_name(noun) and " " not in noun
+    if is_vague or has_unknown_person or is_cut_short or vocabulary.SENSITIVE.search(noun):
         return ""
     if re.match(r"(?:introduce to|connect with|book in for) ", f"{verb} {noun}"):
         particles = f"{beneficiary} "
+    if verb == "help":
+        return f"{verb} {rest}"
     return f"{verb} {particles}{build_noun_phrase(noun) or noun}"

@@ -13,7 +13,7 @@ _PREAMBLE = re.compile(
     r"(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase|needs?)(?: (?:for|on))? )?"
     rf"(?:(?:s?he|they|{rules.THEM})(?: is| are)? "
     r"(?=to |will |owe|going |promised |said |sending |meant |supposed ))?"
-    r"(?:owes? (?:me |us )?|sending (?:me |over )*"
+    r"(?:owes? |sending (?:me |over )*"
     r"|(?P<infinitive>(?:going |promised |meant |supposed )?to |will |said \w+ would ))?",
     re.I,
 )
@@ -30,10 +30,11 @@ _REPLY = re.compile(
 
 def parse_awaited_action(text: str, contact: Person) -> Action:
     sentence = next(iter(plain_text.split_sentences(text, contact)), "")
-    plain = plain_text.remove_time_expressions(sentence)
+    plain = re.sub(r"^.*\bowes? (?:me|us) ", "", plain_text.remove_time_expressions(sentence))
     preamble = _PREAMBLE.match(plain)
     rest = own_words.lowercase_first_word(plain[preamble.end() if preamble else 0 :])
-    rest = re.sub(r"^pay(?: up| me)?(?=$|,| on | by )", "payment", rest)
+    if re.match(r"pay(?: up\b|(?: me)?(?=$|,| on | by ))", rest):
+        return Action("awaited", "payment")
     if payment := re.match(r"(?:pay|settle)(?: me)? (.+)", rest):
         return _build_awaited("awaited", f"payment of {own_words.build_noun_phrase(payment[1])}")
     if delivery := _DELIVERY.match(rest):

@@ -1,5 +1,6 @@
 """Builds the fact of an open follow-up: how to word it, and whether it is on by default."""
 
+import re
 from datetime import date
 
 from warmlist.drafts.assistant import vocabulary
@@ -12,6 +13,12 @@ MAX_WEEKDAY_DISTANCE_DAYS = 6
 # A reminder to call, ask or chase that is due later than this is no reason to write today.
 MAX_REMINDER_DISTANCE_DAYS = 21
 
+# "Cancelled lunch" and "Meeting was postponed" call off no work.
+_MOVED_MEETING = re.compile(
+    rf"{vocabulary.CANCELLATION.pattern} (?:\w+ )?{vocabulary.MEETING.pattern}"
+    rf"|{vocabulary.MEETING.pattern} (?:\w+ )?{vocabulary.CANCELLATION.pattern}",
+    re.I,
+)
 COMMITMENT_KEYS = ("promise", "late_promise", "to_do", "delivery", "reply", "apology", "news")
 _PROMISE_KEYS = ("promise", "late_promise", "to_do", "talk_request")
 
@@ -46,7 +53,7 @@ def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fa
 
 def is_cancelled(follow_up: FollowUpRecord, records: DraftRecords) -> bool:
     return any(
-        vocabulary.CANCELLATION.search(note.text)
+        vocabulary.CANCELLATION.search(_MOVED_MEETING.sub("", note.text))
         for note in records.notes
         if note.at > follow_up.created_at
     )
@@ -64,6 +71,8 @@ def _word_action(
         wordings = {"send": f"send you {thing}", "reply": f"get back to you{about}"}
         is_late = days_left is not None and days_left < 0
         deadline = _format_deadline(follow_up.due_date, records.today)
+        if action.condition and days_left is None:
+            deadline = action.condition
         slots |= {"action": wordings.get(action.kind, wording), "when": deadline}
         return Phrase("late_promise" if is_late else "promise", slots)
     if action.kind in ("awaited", "awaited_reply"):

@@ -53,7 +53,9 @@ def _get_name(person: Person, *, is_formal: bool) -> str | None:
     nickname = None if is_formal else person.nickname
     if nickname and compare_names(nickname, person.name) is NameRelation.ALIKE:
         return get_form_of_address(nickname)
-    return get_form_of_address(person.name, person.company, prefers_title=is_formal)
+    # "DJ Kofi" with the title "DJ"
+    name = person.name if is_formal else person.name.removeprefix(f"{person.title} ")
+    return get_form_of_address(name, person.company, prefers_title=is_formal)
 
 
 def adjust_time_of_day(text: str, hour: int) -> str:

@@ -52,7 +52,10 @@ def iterate_clauses(records: DraftRecords) -> Iterator[Clause]:
             if has_third_party and re.search(r"\b(?:s?he|they)\b", sentence, re.I):
                 is_eligible = False
             for text in _CLAUSE_BREAK.split(sentence):
-                yield Clause(note, text, _match_topic(text) if is_eligible else None)
+                topic = _match_topic(text)
+                # Thanks repeat no word of the note, so a remark beside them does no harm.
+                is_thanks = topic and topic.key == "thanks_for" and not has_third_party
+                yield Clause(note, text, topic if is_eligible or is_thanks else None)
                 if vocabulary.THIRD_PARTY.search(text) or _NAMED_PERSON.search(text):
                     has_third_party, is_eligible = True, False
 

@@ -34,8 +34,10 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
             paragraphs = _outline_thanks(content, opening, [*topics, *business])
         case DraftPurpose.REFERRAL:
             business = [phrase for phrase in business if phrase.key != "referral"]
-            lead = lead or ([Phrase("quiet_hello")] if content.is_subdued else [])
-            paragraphs = [lead, business, [Phrase("referral"), Phrase("no_pressure")]]
+            lead = lead or ([Phrase("quiet_hello")] if content.is_subdued and not business else [])
+            is_awkward = content.is_subdued or any(item.key == "late_promise" for item in business)
+            request = [Phrase("referral"), Phrase("no_pressure")]
+            paragraphs = [lead, business, [Phrase("later_referral")] if is_awkward else request]
         case DraftPurpose.SYMPATHY:
             condolence = [phrase for phrase in topics if phrase.key in _SYMPATHY_KEYS]
             others = [phrase for phrase in (*opening, *topics) if phrase not in condolence]
@@ -76,7 +78,8 @@ def choose_subject_phrase(content: DraftContent) -> Phrase:
     signal_phrases = _list_phrases(content, FactKind.SIGNAL)
     if signal_phrases and content.purpose is DraftPurpose.CATCH_UP:
         return signal_phrases[0]
-    return build_purpose_phrase(content)
+    is_on_hold = any(fact.id == "on_hold" for fact in content.list_used_facts())
+    return Phrase("quiet_hello") if is_on_hold else build_purpose_phrase(content)
 
 
 def _outline_catch_up(
@@ -143,9 +146,15 @@ def _list_follow_up_phrases(content: DraftContent) -> list[Phrase]:
     phrases = [phrase for index, phrase in enumerate(phrases) if phrase not in phrases[:index]]
     promises = [phrase for phrase in phrases if phrase.key in ("promise", "late_promise")]
     others = [phrase for phrase in phrases if phrase not in promises and phrase.key != "follow_up"]
+    if promises and any(phrase.key == "apology" for phrase in others):
+        promises[0] = replace(promises[0], key="promise")
     further_promises = [replace(phrase, key="further_promise") for phrase in promises[1:]]
     if promises and promises[0].key == "promise" and content.purpose is not DraftPurpose.FOLLOW_UP:
         promises[0] = replace(promises[0], key="passing_promise")
+        if content.purpose is DraftPurpose.VISIT and promises[0].slots["action"].startswith(
+            "bring"
+        ):
+            promises[0] = Phrase("further_promise", {**promises[0].slots, "when": ""})
     ordered = sorted(
         [*promises[:1], *further_promises, *others],
         key=lambda phrase: phrase.key not in _LEADING_KEYS,

@@ -6,21 +6,30 @@ from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.assistant.plain_text import (
     DETERMINER,
     FUNCTION_WORD,
+    MONTH,
     convert_to_second_person,
     remove_time_expressions,
 )
-from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, THIRD_PERSON
+from warmlist.voice_notes.extraction.lexicon.verbs import (
+    ACTION,
+    AUXILIARY,
+    PLAIN_ACTION,
+    THIRD_PERSON,
+)
 
 MAX_WORD_COUNT = 18
 MAX_ITEM_WORD_COUNT = 4
 
 _AMOUNT = r"[£$€₹][\d,.]+k?"
+# "The will" is a document.
+FINITE_AUXILIARY = rf"(?!will (?:back|and|to|for)\b|will$){AUXILIARY}"
 # Begins a reason, a condition or a remark, which is for the user alone.
 _ASIDE = re.compile(
     r"(?:^|,?\s)(?:because|cos|since|as|so|but|though|although|before|after|until|till|while|when"
     r"|once|if|unless|even|only|which|who|that|whether|without|otherwise|then|or else|in case"
-    r"|s?he|they|we|i|not|no|never|nothing|maybe|probably|hopefully|apparently|frankly|tbh|lol"
-    rf"|pending|(?!will (?:back|and|to|for)\b|will$){AUXILIARY})(?![\w-]).*"
+    r"|s?he|they|we|i|not|no|never|nothing|maybe|probably|hopefully|apparently|frankly|tbh|lol|god|anyway"
+    r"|slowest|worst|anything|whatever|like(?= \w+ (?:point|hundred))"
+    rf"|pending|{FINITE_AUXILIARY})(?![\w-]).*"
     # An infinitive of purpose, as in "to keep her sweet".
     rf"|\sto (?!{DETERMINER} |me\b|us\b|him\b|her\b|them\b|(?-i:[A-Z\d])|\w+ \d"
     rf"|{vocabulary.AGENT.pattern}).*|, {THIRD_PERSON}\b.*| (?:on|about) (?:what|how|why) .*",
@@ -32,7 +41,7 @@ _OPINION_MODIFIER = re.compile(
     rf"{vocabulary.JUDGEMENT_MODIFIER.pattern},? |(?<![\w'-])"
     rf"(?!{vocabulary.NEUTRAL_MODIFIER.pattern}|{vocabulary.WORK_SUBJECT.pattern})"
     rf"(?!(?:pre|re|e|in|on|non|co|sub)-|(?:\w+-)?{ACTION}\w?e?d? |{ACTION}-\w+ "
-    r"|\w+-(?:free|year|month|week|day|bed|page|party|term|time|end) )"
+    r"|\w+-to-\w+ |\w+-(?:free|year|month|week|day|bed|page|party|term|time|end) )"
     r"(?-i:[a-z]{2,}(?:ous|ful|less|[a-df-z]ed|(?:[bdgklmpsz]|tt|ff|[cst]h)y)|[a-z]+(?:-[a-z]+)+)"
     rf",? (?=\w)(?!{FUNCTION_WORD}|{DETERMINER} )",
     re.I,
@@ -48,8 +57,15 @@ _NEEDS_NO_ARTICLE = re.compile(
     r"|(?:payment|access|approval|confirmation|permission|proof|notice|sign-off)"
     r"(?:$| (?:of|to|on|for) )"
     r"|(?:invoice|order|PO|clause|section|form|flat|unit|phase) #?\d"
-    r"|https?:|www\.|v\d|(?:mrs?|ms|dr) |\w+ing (?:me|us|you)\b",
+    r"|https?:|www\.|v\d|(?:mrs?|ms|dr) |\w+ing (?:me|us|you|partner)\b",
     re.I,
+)
+# Where a dictated noun phrase runs on into another clause: "the plans | her taste is awful".
+_RUN_ON = re.compile(
+    rf" (?!(?:{FUNCTION_WORD}|or|of|plus|into|near|under|via|per|all|both|half|between|during"
+    r"|against|through|across|off|up|out|behind|outside|inside|around|\w+ing) )(\S+)"
+    rf" (?:{DETERMINER}|also) .*|,?(?: and)? (?:{ACTION}|let|brace)(?: (?:you|me|it|back to)\b.*)"
+    rf"|,? (?:\w+ )?and {PLAIN_ACTION}$| things?$(?<!the thing)",
 )
 _COMMON_WORD = rf"{ACTION}|{DETERMINER}|new|\w+ed"
 
@@ -107,6 +123,8 @@ def _restore_article(tail: str) -> str:
 def build_noun_phrase(text: str) -> str:
     """Return `text` trimmed and with an article, or "" if nothing of it names a thing."""
     phrase = trim_phrase(re.sub(r"^that ", "the ", text, flags=re.I))
+    if not is_name(phrase):
+        phrase = _RUN_ON.sub(lambda match: f" {match[1]}" if match[1] else "", f" {phrase}").strip()
     phrase = re.sub(
         rf"^(?!{DETERMINER} )([a-z ]*[a-z])(?<! of)(?<! for)(?<!the) ({_AMOUNT})$", r"\2 \1", phrase
     )
@@ -120,7 +138,7 @@ def build_noun_phrase(text: str) -> str:
 def is_name(phrase: str) -> bool:
     """Return True for "Sam", "HMRC" and "Sam the quote", and False for "Ferris case study"."""
     pattern = (
-        rf"(?:[A-Z][a-z]+(?: [A-Z][a-z]+)?|HMRC)"
+        rf"(?:[A-Z][a-z]*(?: [A-Z][a-z]+)?|HMRC)"
         rf"(?=$| (?:{DETERMINER} |{FUNCTION_WORD}|two|three))"
     )
     match = re.match(pattern, phrase)
@@ -132,5 +150,7 @@ def lowercase_first_word(text: str) -> str:
     first_word, _, remainder = text.partition(" ")
     is_known = vocabulary.WORK_SUBJECT.match(text) or re.fullmatch(_COMMON_WORD, first_word, re.I)
     may_be_name = first_word.endswith("'s") or re.match(r"[A-Z][a-z]|case stud|account", remainder)
+    may_be_name = may_be_name or re.fullmatch(MONTH, first_word, re.I)
     is_common = re.fullmatch(r"\w[a-z'-]+,?", first_word) and (is_known or not may_be_name)
-    return text[0].lower() + text[1:] if is_common else text
+    is_brand = first_word in vocabulary.ABBREVIATIONS.values() and first_word.istitle()
+    return text[0].lower() + text[1:] if is_common and not is_brand else text

@@ -18,7 +18,7 @@ FUNCTION_WORD = (
     r"|something|anything|everything|sure|know|whether|when)\b(?!-)"
 )
 _WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
-_MONTH = (
+MONTH = (
     r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?"
     r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
 )
@@ -26,10 +26,10 @@ _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|win
 _DAY_OF_MONTH = r"\d\d?(?:st|nd|rd|th)"
 _TIME_FORMS = (
     rf"(?:(?:this|next|last|every) )?(?:{_WEEKDAY}|tomorrow)(?: morning| afternoon| [ap]m)?",
-    rf"(?:this|next|last|every) (?:{_PERIOD}|{_MONTH}|time|morning|afternoon)",
-    rf"{_MONTH} (?:{_DAY_OF_MONTH}|\d\d?)|(?:{_DAY_OF_MONTH}|\d\d?)(?: of)? {_MONTH}",
-    rf"(?<!of ){_MONTH}|(?<=the ){_DAY_OF_MONTH}",
-    rf"end of (?:the )?(?:{_PERIOD}|{_MONTH})|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
+    rf"(?:this|next|last|every) (?:{_PERIOD}|{MONTH}|time|morning|afternoon)",
+    rf"{MONTH} (?:{_DAY_OF_MONTH}|\d\d?)|(?:{_DAY_OF_MONTH}|\d\d?)(?: of)? {MONTH}",
+    rf"(?<!of ){MONTH}|(?<=the ){_DAY_OF_MONTH}",
+    rf"end of (?:the )?(?:{_PERIOD}|{MONTH})|(?<=in )(?:the )?(?:{_PERIOD}|q[1-4])",
     rf"(?<=in )(?:a|a few|a couple of|\d+|two|three|four|six) {_PERIOD}s?",
     r"\d\d?(?::\d\d)? ?[ap]m|(?:(?<= at )|(?<= by ))(?:\d\d?(?::\d\d)?|two|three|four|five|nine)",
     r"today|tonight|yesterday|asap|soon|again|urgent(?:ly)?|finally|already|recently|now",
@@ -44,10 +44,20 @@ _TIME_EXPRESSION = re.compile(
     re.I,
 )
 # The date in "cancel the skip for the 21st" is no deadline, and it never goes stale.
-_NAMED_DATE = re.compile(rf" (?:for|to|from|ending) (?:the \d|\d\d? {_MONTH}|{_MONTH}\b)", re.I)
-_ABBREVIATION = re.compile(rf"\b(?:{'|'.join(vocabulary.ABBREVIATIONS)})\b(?:\.(?= for))?")
+_NAMED_DATE = re.compile(rf" (?:for|to|from|ending) (?:the \d|\d\d? {MONTH}|{MONTH}\b)", re.I)
+_ABBREVIATION = re.compile(
+    rf"(?<![\w'/-])(?:{'|'.join(vocabulary.ABBREVIATIONS)})(?![\w'/-])(?:\.(?= for))?"
+)
 _SENTENCE_BREAK = re.compile(r"[.!?;]+(?:\s+|$)|\n|\s[-\u2013\u2014>]+\s|\u2014")
 _PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]?")
+_DICTATED_MARK = re.compile(r" (?:comma|full stop|question mark|new line)\b")
+_POSSESSIVE_MARK = "\u02bc"
+# "the slippery sod"
+_EPITHET = re.compile(
+    rf"(?:^|\b(?:the|that|this) )(?:(?!{ACTION} |{FUNCTION_WORD})\w+ )?"
+    rf"{vocabulary.EPITHET.pattern}",
+    re.I,
+)
 _FILLER = re.compile(
     r"^(?:(?:oh|ok|okay|so|yeah|yep|right|hey|and|basically|also|note to self|please)(?:,? |$))+",
     re.I,
@@ -55,9 +65,13 @@ _FILLER = re.compile(
 _ORDINARY_WORD = re.compile(
     rf"{ACTION}|{AUXILIARY}|{DETERMINER}|{FUNCTION_WORD}|s?he|we|no|re|may|art|rose|grant|max", re.I
 )
+# A capitalised word, or the dictated recipient in "get lachie the report".
+_NAME_CANDIDATE = re.compile(rf"\b[A-Z][a-z]+|(?<= )[a-z]{{3,}}(?= {DETERMINER} )")
 _PRONOUN_RULES = (
     (rf"\bher(?=$|,| (?:{DETERMINER}|to|with|about|on|for|and|in|at|by|up|back|know)\b)", "you"),
+    (r"\b(help|let) her\b", r"\1 you"),
     (r"\b(?:her|his|their)\b", "your"),
+    (r"\b((?:from|with) your (?:legal|finance|procurement|HR|IT))$", r"\1 team"),
     (r"\b(?:hers|theirs)\b", "yours"),
     (r"\b(?:him|them|s?he|they)\b", "you"),
     (r"\b(?:him|her)self\b", "yourself"),
@@ -76,12 +90,16 @@ def split_sentences(text: str, contact: Person) -> list[str]:
     text = vocabulary.ACRONYM.sub(lambda match: match[0].upper().replace("CVS", "CVs"), text)
     text = _ABBREVIATION.sub(lambda match: vocabulary.ABBREVIATIONS[match[0].rstrip(".")], text)
     text = re.sub(r"\binv\.? ?(?=#?\d)", "invoice ", text, flags=re.I)
-    lines = text[:MAX_TEXT_LENGTH].replace("\u2019", "'").splitlines()
+    text = _DICTATED_MARK.sub(",", text[:MAX_TEXT_LENGTH].replace("\u2019", "'"))
+    # The normaliser would read "Kevin's SAT" as "Kevin is Saturday".
+    lines = re.sub(r"'(?=s [A-Z])", _POSSESSIVE_MARK, text).splitlines()
     # The region affects only numeric dates, which no draft repeats.
     plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
-    plain = re.sub(r"(?<= )(?:re:?|regarding)(?= )", "about", plain)
+    plain = re.sub(r"(?<= )(?:re:?|reg\.|regarding)(?= )", "about", plain)
+    plain = _EPITHET.sub("him", plain.replace(_POSSESSIVE_MARK, "'")).replace("him's", "his")
     for name in _list_name_spellings(plain, contact):
         plain = _replace_name(plain, name)
+    plain = re.sub(r" 2 (?=him\b|her\b|his\b)", " to ", plain)
     sentences = (" ".join(part.split()).strip(" ,:•*-") for part in _SENTENCE_BREAK.split(plain))
     sentences = (_FILLER.sub("", sentence) for sentence in sentences)
     return [sentence for sentence in sentences if sentence not in ("", "him")]
@@ -92,9 +110,7 @@ def _list_name_spellings(text: str, contact: Person) -> list[str]:
     given_name = get_form_of_address(contact.name) or contact.name.partition(" ")[0]
     names = [contact.name, *given_name.split(" and "), contact.nickname or ""]
     names += re.findall(r"[\"(\u201c]([A-Z][a-z]+)[\")\u201d]", contact.name)
-    names += [
-        word for word in re.findall(r"\b[A-Z][a-z]+", text) if _is_short_for(word, given_name)
-    ]
+    names += [word for word in _NAME_CANDIDATE.findall(text) if _is_short_for(word, given_name)]
     return [name for name in dict.fromkeys(names) if name]
 
 
@@ -114,7 +130,9 @@ def _replace_name(text: str, name: str) -> str:
     text = re.sub(rf"{pattern}'s\b", "their", text)
     is_subject = rf"(?:^|(?<=[.,] )|(?<=if )|(?<=so )){pattern}(?= [a-z])(?! him| her)"
     text = re.sub(
-        rf"{is_subject}|{pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)", "she", text
+        rf"{is_subject}|(?<!ask ){pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)",
+        "she",
+        text,
     )
     return re.sub(rf"{pattern}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "him", text)
 

@@ -15,9 +15,9 @@ from warmlist.signals.events import SignalEvent, SignalKind
 MAX_NAME_WORD_COUNT = 5
 
 _SLOGAN_WORD = re.compile(r"\b(?:I|[Ww]e|[Yy]our?|[Tt]heir|[Mm]y|\d+x|[Hh]elps?)\b")
-# A title with one holder needs no article before "at": "is CFO at Globex".
+# A title with one holder in a company: "is the CFO at Globex".
 _UNIQUE_TITLE = re.compile(
-    r"\b(?:C\wO|[ES]?VP|chief|chair|director|founder|head|owner|president)\b", re.I
+    r"(?:C\wO|chief|chair\w*|(?:managing|finance) director|founder|head|owner|president)\b", re.I
 )
 # "Concreter", "Wedding Florist"
 _OCCUPATION = re.compile(r"(?:\w+ )?(?![SJ][eu]nior|Former|Other)\w{3,}(?:er|or|ist|ian)")
@@ -65,7 +65,10 @@ def format_title(title: str | None) -> str | None:
 def format_company(company: str | None) -> str | None:
     if not company or not has_value(company) or not is_named_employer(company):
         return None
-    name = clean_company(company)
+    name = re.sub(r",? P\.?C\.?$", "", clean_company(company))
+    if name.isupper() and re.search(r"[A-Z]{6}|[A-Z]{4} [A-Z]{4}", name):
+        # An export in capitals. A word of up to three letters may be initials.
+        name = re.sub(r"[A-Z']{4,}|\b(?:THE|AND|OF)\b", lambda match: match[0].capitalize(), name)
     return None if _is_slogan(name) else name
 
 
@@ -100,8 +103,9 @@ def describe_person(person: Person) -> str:
 
 def build_role_sentence(person: Person) -> str | None:
     title, employer = format_title(person.title), format_employer(person)
-    if title and not (employer and _UNIQUE_TITLE.search(title)):
-        article = "an" if re.match(r"[AEIO]|Un[^i]|[FHLMNRS][A-Z]", title) else "a"
+    if title:
+        article = "an" if re.match(r"[AEIO]|U(?:n[^i]|[pr])|[FHLMNRS][A-Z]", title) else "a"
+        article = "the" if employer and _UNIQUE_TITLE.match(title) else article
         title = " ".join([article, *(w.lower() if w.istitle() else w for w in title.split())])
     role = " ".join(filter(None, (title, employer and f"at {employer}")))
     return f"{format_name(person)} is {role}." if role else None

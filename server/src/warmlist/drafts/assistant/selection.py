@@ -62,7 +62,9 @@ def select_content(
     is_personal = (
         bool(is_subdued or records.signal) and choices.purpose is not DraftPurpose.FOLLOW_UP
     )
-    topic_keys = () if is_subdued else _TOPIC_KEYS.get(purpose, ())
+    topic_keys = _TOPIC_KEYS.get(purpose, ())
+    if is_subdued:
+        topic_keys = tuple(key for key in topic_keys if key in ("thanks_for", "favor"))
     if choices.purpose is None:
         topic_keys = tuple(key for key in topic_keys if key != "favor")
     if any(

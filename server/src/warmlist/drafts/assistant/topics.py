@@ -17,14 +17,14 @@ MAX_AGE_DAYS = {
     "favor": 30,
     "progress": 120,
     "inquiry": 90,
-    "discussed": 60,
+    "discussed": 90,
     "finished_work": 60,
 }
 
 # A clause that cannot undo the news before it: "all well", "so happy", or the names "Ivy and Max".
 _HARMLESS_DETAIL = re.compile(
     r"(?i:(?:all|both) (?:doing )?(?:well|healthy)|(?:very |so |v |really )?"
-    r"(?:excited|happy|thrilled|proud|chuffed|delighted))"
+    r"(?:excited|happy|thrilled|proud|chuffed|delighted)|moved in\b.*)"
     r"|(?:[Nn]amed|[A-Z][a-z]+ and) [A-Z][a-z]+"
 )
 

@@ -33,22 +33,18 @@ def _compile_private_terms(*list_names: str) -> re.Pattern[str]:
 
 
 WORK_SUBJECT = _compile_terms("projects", "deliverables", "document_acronyms", "meetings")
-JUDGEMENT = _compile_private_terms("judgement")
+JUDGEMENT = _compile_private_terms("judgement", "epithets")
 JUDGEMENT_MODIFIER = _compile_terms("judgement_modifiers")
 NEUTRAL_MODIFIER = _compile_terms("neutral_modifiers")
 HARDSHIP = re.compile(
     "(?!dying (?:to|for) |sick of )" + _compile_terms("hardship", "medical_procedures").pattern,
     re.I,
 )
-# "Cancelled lunch" calls off no work.
-CANCELLATION = re.compile(
-    rf"{_compile_terms('cancellation').pattern}(?! (?:\w+ )?{_compile_terms('meetings').pattern})",
-    re.I,
-)
+CANCELLATION = _compile_terms("cancellation")
 SECRECY = _compile_terms("secrecy")
 SENSITIVE = _compile_private_terms("hardship", "medical_procedures", "sensitive")
 PRIVATE = _compile_private_terms(
-    "judgement", "hardship", "medical_procedures", "sensitive", "secrecy"
+    "judgement", "epithets", "hardship", "medical_procedures", "sensitive", "secrecy"
 )
 REVERSAL = _compile_terms("reversal")
 RELATIVE = _compile_terms("relatives")
@@ -64,7 +60,8 @@ MEETING = _compile_terms("meetings")
 APPOINTMENT = _compile_terms("appointments")
 MEDICAL_PROCEDURE = _compile_terms("medical_procedures")
 INTERNAL_WORK = _compile_terms("internal_work")
-TRADE_VERB = _compile_terms("trade_verbs")
+SERVICE_VERB = _compile_terms("service_verbs")
+EPITHET = _compile_terms("epithets")
 PROJECT = _compile_terms("projects")
 ROLE = _compile_terms("roles")
 
