@@ -48,29 +48,15 @@ function listFieldSubstitutions(contact: Contact): Substitution[] {
 
 /** A template is for anyone, so it keeps nothing of the person who was introduced or referred. */
 function listAnonymizingSubstitutions(otherContact: Contact, contact: Contact): Substitution[] {
-  const { 'first name': firstName, 'full name': fullName, company } = getFieldValues(otherContact)
-  const { 'first name': contactFirstName, company: contactCompany } = getFieldValues(contact)
-  const companyNames =
-    company === contactCompany
-      ? []
-      : [company?.replace(/\.$/, ''), company?.replace(LEGAL_SUFFIX, '')]
+  const { 'first name': firstName, 'full name': fullName } = getFieldValues(otherContact)
+  const contactFirstName = getFieldValues(contact)['first name']
   const shortNames = [firstName, otherContact.nickname].filter((name) => name !== contactFirstName)
   return [
     ...[otherContact.name, fullName, ...shortNames].flatMap((name) =>
       substitute(ANONYMOUS_PERSON, name, `(?:${HONORIFIC})?`, DESCRIPTION),
     ),
     ...substitute(ANONYMOUS_PERSON, fullName?.split(' ').at(-1), HONORIFIC, DESCRIPTION),
-    ...companyNames.flatMap((name) => substitute('their company', name)),
   ]
-}
-
-/** Drops "Luis Ortega is CFO at Initech.", which says nothing without the name and the job. */
-function removeJobSentence(text: string, otherContact: Contact): string {
-  const { 'first name': firstName, title, company } = getFieldValues(otherContact)
-  const jobs = [title, company].flatMap((job) => (job ? escapePattern(job.replace(/\.$/, '')) : []))
-  if (!firstName || jobs.length === 0) return text
-  const sentence = `(?:${HONORIFIC})?${escapePattern(firstName)}[^.!?\\n]* (?:is|works) [^.!?\\n]*(?:${jobs.join('|')})[^.!?\\n]*\\.`
-  return text.replace(new RegExp(`(?<=[.!?]) ${sentence}|^${sentence} ?`, 'gm'), '')
 }
 
 /** Turns a message to `contact` into a template's text, with fields in place of their details. */
@@ -86,8 +72,7 @@ export function insertFields(
   if (substitutions.length === 0) return text
   const alternatives = substitutions.map(({ pattern }) => `(${pattern})`).join('|')
   const wholeWords = new RegExp(`(?<![\\p{L}\\p{N}])(?:${alternatives})(?![\\p{L}\\p{N}])`, 'gu')
-  const sourceText = otherContact ? removeJobSentence(text, otherContact) : text
-  const templateText = sourceText.replace(wholeWords, (match, ...groups) => {
+  const templateText = text.replace(wholeWords, (match, ...groups) => {
     const substitution = substitutions.find((_substitution, index) => groups[index] !== undefined)
     return substitution?.replacement ?? match
   })
