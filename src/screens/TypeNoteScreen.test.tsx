@@ -33,7 +33,7 @@ describe('TypeNoteScreen', () => {
 
   it.each([
     ['blank', '  ', 'Write a few words first'],
-    ['overlong', 'a'.repeat(4001), 'Keep it under 4,000 characters'],
+    ['overlong', 'a'.repeat(4001), 'Use at most 4,000 characters'],
   ])('refuses a %s note', async (_name, text, expectedError) => {
     await renderWithText(text)
 

@@ -7,6 +7,7 @@ import { FormTextField } from '@/components/shared/fields/FormTextField'
 import { Sheet } from '@/components/shared/overlays/Sheet'
 import { useAccount } from '@/hooks/session/useAccount'
 import { type BriefcaseItem, renameBriefcaseFile } from '@/services/briefcase/briefcaseFiles'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import { splitFileName } from '@/utils/files/fileNames'
 import { getErrorMessage } from '@/utils/getErrorMessage'
 
@@ -14,11 +15,8 @@ import { getErrorMessage } from '@/utils/getErrorMessage'
 const MAX_BASE_NAME_LENGTH = 240
 
 const renameSchema = z.object({
-  baseName: z
-    .string()
-    .trim()
+  baseName: createTextSchema(MAX_BASE_NAME_LENGTH)
     .min(1, 'Give the file a name')
-    .max(MAX_BASE_NAME_LENGTH, `Use up to ${MAX_BASE_NAME_LENGTH} characters`)
     .transform((name) => name.replace(/\p{Cc}/gu, ' ')),
 })
 

@@ -21,7 +21,7 @@ export type BriefcaseItem = RecordOf<'briefcaseFiles'> & {
   uploadError: ErrorBody | null
 }
 
-export async function listBriefcaseItems({ database, blobs }: Account): Promise<BriefcaseItem[]> {
+async function listBriefcaseItems({ database, blobs }: Account): Promise<BriefcaseItem[]> {
   const cachedIds = new Set(await blobs.listKeys())
   const rows = await database
     .select({

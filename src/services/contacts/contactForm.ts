@@ -6,9 +6,9 @@ import {
   MAX_CADENCE_DAYS,
   MIN_CADENCE_DAYS,
 } from '@/constants/fieldLimits'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import type { Contact } from '@/types/contacts'
 import { TIERS } from '@/utils/contacts/cadence'
-import { formatNumber } from '@/utils/text'
 
 import {
   CONTACT_FIELD_NAMES,
@@ -23,14 +23,6 @@ function mapFields<Value>(getValue: (name: ContactFieldName) => Value) {
   return Object.fromEntries(entries) as Record<ContactFieldName, Value>
 }
 
-function createTextSchema(name: ContactFieldName) {
-  const maxLength = getContactFieldMaxLength(name)
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`)
-}
-
 /**
  * Blank text gives null. A value that `contact` already has is kept as it is stored, even if the
  * parser would change or refuse it: an imported value must not block the edit of another field.
@@ -38,7 +30,7 @@ function createTextSchema(name: ContactFieldName) {
 function createFieldSchema(name: ContactFieldName, phoneRegion: string, contact: Contact | null) {
   const { parser } = CONTACT_FIELDS[name]
   const storedValues = contact ? listFieldValues(contact, name) : []
-  return createTextSchema(name).transform((text, context) => {
+  return createTextSchema(getContactFieldMaxLength(name)).transform((text, context) => {
     if (text === '') return null
     const storedValue = storedValues.find(
       (value) => formatFieldValue(name, value, phoneRegion).trim() === text,
@@ -74,7 +66,7 @@ export function createContactFormSchema(phoneRegion: string, contact: Contact | 
   return z
     .object({
       ...fieldSchemas,
-      name: createTextSchema('name').min(1, 'Enter a name'),
+      name: createTextSchema(getContactFieldMaxLength('name')).min(1, 'Enter a name'),
       alternateEmails: z.array(z.object({ text: fieldSchemas.email })),
       alternatePhones: z.array(z.object({ text: fieldSchemas.phone })),
       tier: z.enum(TIERS),

@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import { followUps } from '@/services/database/tables'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
 import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
@@ -12,11 +13,7 @@ import { zFollowUpRecord } from '@/types/generated/zod.gen'
 import { formatCount } from '@/utils/text'
 
 export const followUpFormSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, 'Say what you need to do')
-    .max(MAX_LENGTHS.followUpText, `Use at most ${MAX_LENGTHS.followUpText} characters`),
+  text: createTextSchema(MAX_LENGTHS.followUpText).min(1, 'Say what you need to do'),
   dueDate: z.iso.date('Choose a date').nullable(),
   owner: zFollowUpRecord.shape.owner,
 })

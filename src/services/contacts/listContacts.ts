@@ -6,7 +6,7 @@ import type { LocalQuery } from '@/services/database/localQuery'
 import { contacts, contactTags } from '@/services/database/tables'
 import { hasLocation } from '@/services/search/locations'
 import { buildSearchConditions } from '@/services/search/searchConditions'
-import type { Contact, SourceKind, Tier } from '@/types/contacts'
+import type { SourceKind, Tier } from '@/types/contacts'
 
 import { buildOrderTerms, type ContactOrder } from './contactOrder'
 
@@ -212,13 +212,5 @@ export function buildContactCountQuery(criteria: ContactCriteria): LocalQuery<nu
     queryKey: ['contactCount', { ...criteria, ...DEFAULT_ORDER }],
     tables: criteria.searchText ? SEARCHED_TABLES : FILTERED_TABLES,
     read: (database) => countContacts(database, criteria),
-  }
-}
-
-export function buildContactsByIdQuery(contactIds: string[]): LocalQuery<Contact[]> {
-  return {
-    queryKey: ['contactsById', contactIds],
-    tables: ['contacts'],
-    read: (database) => database.select().from(contacts).where(isOneOf(contacts.id, contactIds)),
   }
 }

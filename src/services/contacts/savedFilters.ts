@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { savedFilters } from '@/services/database/tables'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import { sortByName } from '@/services/search/searchText'
 import type { Account } from '@/services/session/openAccount'
 import { pickChangedFields, updateChangedFields } from '@/services/sync/changedFields'
@@ -35,11 +36,8 @@ export function areFiltersEqual(first: ContactFilter, second: ContactFilter): bo
 export function createSavedFilterFormSchema(otherFilters: readonly SavedFilter[]) {
   const usedNames = new Set(otherFilters.map(({ name }) => name.toLowerCase()))
   return z.object({
-    name: z
-      .string()
-      .trim()
+    name: createTextSchema(MAX_LENGTHS.savedFilterName)
       .min(1, 'Enter a name')
-      .max(MAX_LENGTHS.savedFilterName, `Use at most ${MAX_LENGTHS.savedFilterName} characters`)
       .refine(
         (name) => !usedNames.has(name.toLowerCase()),
         'You already have a filter with this name',

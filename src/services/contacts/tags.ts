@@ -6,6 +6,7 @@ import { TAG_COLORS } from '@/constants/tagColors'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { contactTags, tags } from '@/services/database/tables'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import { sortByName } from '@/services/search/searchText'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
@@ -19,11 +20,8 @@ export type TagValues = Pick<Tag, 'name' | 'color'>
 export function createTagFormSchema(otherTags: readonly Tag[]) {
   const usedNames = new Set(otherTags.map((tag) => tag.name.toLowerCase()))
   return z.object({
-    name: z
-      .string()
-      .trim()
+    name: createTextSchema(MAX_LENGTHS.tagName)
       .min(1, 'Enter a name')
-      .max(MAX_LENGTHS.tagName, `Use at most ${MAX_LENGTHS.tagName} characters`)
       .refine(
         (name) => !usedNames.has(name.toLowerCase()),
         'You already have a tag with this name',

@@ -10,14 +10,10 @@ import { deleteUploadedRecord } from '@/services/uploads/deleteUploadedRecord'
 import type { Contact } from '@/types/contacts'
 import type { Recording } from '@/types/notes'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
-import { formatNumber } from '@/utils/text'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 
 export const noteFormSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, 'Write a few words first')
-    .max(MAX_LENGTHS.noteText, `Keep it under ${formatNumber(MAX_LENGTHS.noteText)} characters`),
+  text: createTextSchema(MAX_LENGTHS.noteText).min(1, 'Write a few words first'),
 })
 
 export type NoteValues = z.infer<typeof noteFormSchema>
@@ -27,7 +23,7 @@ export function getBlobKey(voiceNoteId: string): string {
   return `${voiceNoteId}.m4a`
 }
 
-export async function readUpload(database: Queries, voiceNoteId: string): Promise<Upload | null> {
+async function readUpload(database: Queries, voiceNoteId: string): Promise<Upload | null> {
   return (await database.select().from(uploads).where(eq(uploads.id, voiceNoteId)).get()) ?? null
 }
 

@@ -7,7 +7,7 @@ import { getCadenceDays } from '@/utils/contacts/cadence'
 import { formatCount } from '@/utils/text'
 
 /** The touches a day that keep every cadence. Deferred and archived contacts ask for none. */
-export async function computeDailyTouchRate(database: Queries): Promise<number> {
+async function computeDailyTouchRate(database: Queries): Promise<number> {
   const groups = await database
     .select({ tier: contacts.tier, cadenceDays: contacts.cadenceDays, contactCount: count() })
     .from(contacts)

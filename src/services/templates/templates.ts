@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { draftTemplates } from '@/services/database/tables'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import { sortByName } from '@/services/search/searchText'
 import type { Account } from '@/services/session/openAccount'
 import { updateChangedFields } from '@/services/sync/changedFields'
@@ -10,16 +11,9 @@ import { createRecord, deleteRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Contact } from '@/types/contacts'
 import type { DraftTemplate, DraftText } from '@/types/drafts'
-import { formatNumber } from '@/utils/text'
 
 import { getFieldValues } from './fieldValues'
 import { findUnknownField, renderTemplate } from './renderTemplate'
-
-const createTextSchema = (maxLength: number) =>
-  z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`)
 
 function rejectUnknownField(text: string, context: z.RefinementCtx): void {
   const field = findUnknownField(text)

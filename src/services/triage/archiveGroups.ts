@@ -40,7 +40,7 @@ function selectCandidates(database: Queries) {
 }
 
 /** The non-empty groups of contacts that do not look like people. */
-export async function listArchiveGroups(database: Queries): Promise<ArchiveGroup[]> {
+async function listArchiveGroups(database: Queries): Promise<ArchiveGroup[]> {
   const candidates = await selectCandidates(database)
   const kinds = candidates.map(classifyContact)
   return ARCHIVE_GROUP_KINDS.map((kind) => ({

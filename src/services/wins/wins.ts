@@ -5,6 +5,7 @@ import { MAX_LENGTHS } from '@/constants/fieldLimits'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import { users, wins } from '@/services/database/tables'
+import { createTextSchema } from '@/services/forms/createTextSchema'
 import type { Account } from '@/services/session/openAccount'
 import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
@@ -16,11 +17,7 @@ import { parseAmount } from '@/utils/wins/parseAmount'
 export function createWinFormSchema(today: string) {
   return z
     .object({
-      text: z
-        .string()
-        .trim()
-        .min(1, 'Say what you won')
-        .max(MAX_LENGTHS.winText, `Use at most ${MAX_LENGTHS.winText} characters`),
+      text: createTextSchema(MAX_LENGTHS.winText).min(1, 'Say what you won'),
       wonOn: z.iso
         .date('Choose a date')
         .refine((date) => date >= '1900' && date <= today, 'Choose today or an earlier date'),
