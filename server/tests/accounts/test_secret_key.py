@@ -2,6 +2,7 @@
 
 import hashlib
 
+import psycopg
 import pytest
 from pydantic import SecretStr
 
@@ -62,6 +63,13 @@ def test_database_holds_no_unkeyed_hash_of_a_sign_in(owner, hasher, database_url
     guesses = ["192.0.2.1", f"wrong codes per email:{EMAIL}"]
     hashes = [hashlib.sha256(guess.encode()).hexdigest() for guess in guesses]
     assert find_in_dump(database_url, hashes) == []
+
+
+def test_ended_import_keeps_no_digest_of_its_rows(account, database_url):
+    import_crm(account, "Name,Phone", "Bo Chen,+12025550102")
+
+    with psycopg.connect(database_url) as connection:
+        assert connection.execute("SELECT rows_digest FROM imports").fetchall() == [(None,)]
 
 
 def test_previous_key_keeps_a_deleted_contact_skipped(settings, restart_with_new_key):

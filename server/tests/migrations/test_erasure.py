@@ -74,6 +74,12 @@ def test_deleted_contact_is_still_skipped_once_the_secret_is_encrypted(context, 
     assert (summary["createdCount"], summary["restorableContactCount"]) == (0, 1)
 
 
+def test_upgrade_erases_the_digests_of_ended_imports(database_url):
+    with psycopg.connect(database_url) as connection:
+        digests = connection.execute("SELECT rows_digest FROM imports WHERE status = 'done'")
+        assert set(digests) == {(None,)}
+
+
 def test_job_removes_every_plain_secret(context, database_url):
     run_job(context, "encrypt-match-secrets")
 

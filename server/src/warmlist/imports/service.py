@@ -119,6 +119,8 @@ def end_import(write: WriteContext, ended_import: Import, error_code: str | None
     ended_import.status = "failed" if error_code else "done"
     ended_import.error = error_code
     ended_import.progressed_at = write.now
+    # The digest of a small file could confirm a guess at a contact who is later deleted.
+    ended_import.rows_digest = None
     write.session.exec(delete(ImportPayload).where(col(ImportPayload.import_id) == ended_import.id))
     update_source_connection(write, ended_import)
 
