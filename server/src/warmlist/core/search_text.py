@@ -31,7 +31,11 @@ def fold_search_text(text: ColumnElement[str]) -> ColumnElement[str]:
 
 def build_search_filter(query: str, *columns: Any) -> ColumnElement[bool]:
     """Return the condition for rows that have each word of `query` in one of `columns`."""
-    searched_text = _build_search_text(_append_digraph_spelling(func.concat_ws(" ", *columns)))
+    text = func.concat_ws(" ", *columns)
+    searched_text = case(
+        (_is_ascii(text), _build_ascii_search_text(text)),
+        else_=_build_search_text(_append_digraph_spelling(text)),
+    )
     words = (_build_search_text(literal(word, String)) for word in _WORD_PATTERN.findall(query))
     return and_(true(), *(func.strpos(searched_text, word) > 0 for word in words))
 
@@ -44,10 +48,17 @@ def _build_search_text(text: ColumnElement[str]) -> ColumnElement[str]:
     return fold_search_text(func.translate(text, _OMITTED_CHARACTERS + _HYPHENS, ""))
 
 
+def _build_ascii_search_text(text: ColumnElement[str]) -> ColumnElement[str]:
+    """Equal to `_build_search_text` for ASCII, at a fraction of the cost of `translate`."""
+    for character in filter(str.isascii, _OMITTED_CHARACTERS + _HYPHENS):
+        text = func.replace(text, character, "")
+    return func.lower(text)
+
+
 def _append_digraph_spelling(text: ColumnElement[str]) -> ColumnElement[str]:
     """Turn "Müller" into "Müller Mueller", so that both spellings find it."""
     expanded_text = text
     for letter, digraph in _DIGRAPHS.items():
         for cased_letter in (letter, letter.upper()):
             expanded_text = func.replace(expanded_text, cased_letter, digraph)
-    return case((_is_ascii(text), text), else_=func.concat_ws(" ", text, expanded_text))
+    return func.concat_ws(" ", text, expanded_text)
