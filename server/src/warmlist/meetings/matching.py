@@ -16,7 +16,7 @@ from warmlist.core.users import User
 _SELECT_CONTACTS = text("""
     SELECT id, name, array_remove(email || alternate_emails, NULL) FROM contacts
     WHERE user_id = :user_id AND deleted_at IS NULL
-""")
+""").execution_options(yield_per=2000)
 _SELECT_REMOVED_HASHES = text("""
     SELECT unnest(removed_key_hashes), deleted_at IS NOT NULL FROM contacts
     WHERE user_id = :user_id AND removed_key_hashes <> '{}'
@@ -38,28 +38,29 @@ class ContactMatcher:
     ) -> None:
         self.secret = secret
         self._is_deleted_by_hash = dict(removed_hashes)
-        self._ids_by_email: dict[str, set[UUID]] = defaultdict(set)
-        self._ids_by_name: dict[ParsedName, set[UUID]] = defaultdict(set)
+        # Lists, which take a third of a set's memory.
+        self._ids_by_email: dict[str, list[UUID]] = defaultdict(list)
+        self._ids_by_name: dict[ParsedName, list[UUID]] = defaultdict(list)
         for contact_id, name, emails in people:
             for email in emails:
-                self._ids_by_email[email].add(contact_id)
+                self._ids_by_email[email].append(contact_id)
             if (parsed_name := parse_name(name)).is_full:
-                self._ids_by_name[parsed_name].add(contact_id)
+                self._ids_by_name[parsed_name].append(contact_id)
 
     @classmethod
     def load(cls, session: Session, user: User) -> Self:
         """Load the user's contacts, also those over the plan limit."""
         session.flush()
         connection, parameters = session.connection(), {"user_id": user.id}
-        people = [KnownPerson(*row) for row in connection.execute(_SELECT_CONTACTS, parameters)]
         removed_hashes = connection.execute(_SELECT_REMOVED_HASHES, parameters).all()
+        people = map(KnownPerson._make, connection.execute(_SELECT_CONTACTS, parameters))
         return cls(people, read_match_key_secret(session, user), map(tuple, removed_hashes))
 
     def find_contact_id(self, name: str, email: str | None) -> UUID | None:
         """Match by email, or else by a full name that only one contact has."""
-        name_ids = self._ids_by_name.get(parse_name(name), set())
+        name_ids = set(self._ids_by_name.get(parse_name(name), ()))
         if email in self._ids_by_email:
-            email_ids = self._ids_by_email[email]
+            email_ids = set(self._ids_by_email[email])
             contact_ids = email_ids if len(email_ids) == 1 else email_ids & name_ids
         else:
             contact_ids = set() if email and self._is_deleted_key(email) else name_ids
