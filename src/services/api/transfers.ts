@@ -13,6 +13,8 @@ export type TransferOptions = {
   /** Receives the transferred fraction, from 0 to 1. */
   onProgress?: (fraction: number) => void
   signal?: AbortSignal
+  /** For a download. RESPONSE_TIMEOUT_MS by default. */
+  firstByteTimeoutMs?: number
 }
 
 type ProgressHandler = (event: Pick<AxiosProgressEvent, 'progress'>) => void
@@ -32,11 +34,11 @@ type TransferConfig = {
 export async function runTransfer<Result>(
   direction: 'upload' | 'download',
   sendRequest: (config: TransferConfig) => Promise<Result>,
-  { onProgress, signal }: TransferOptions = {},
+  { onProgress, signal, firstByteTimeoutMs = RESPONSE_TIMEOUT_MS }: TransferOptions = {},
 ): Promise<Result> {
   const controller = new AbortController()
   const abort = (): void => controller.abort()
-  let timeoutMs = direction === 'download' ? RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS
+  let timeoutMs = direction === 'download' ? firstByteTimeoutMs : REQUEST_TIMEOUT_MS
   let timer = setTimeout(abort, timeoutMs)
 
   function handleProgress(event: Pick<AxiosProgressEvent, 'progress'>): void {

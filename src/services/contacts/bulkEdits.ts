@@ -1,33 +1,30 @@
 import { and, eq } from 'drizzle-orm'
 
 import { listCadenceUpdates } from '@/services/contacts/contactUpdates'
-import { isOneOf } from '@/services/database/bulk'
+import { isOneOf, selectRows } from '@/services/database/bulk'
 import { contacts, contactTags } from '@/services/database/tables'
 import type { Account } from '@/services/session/openAccount'
 import { type Change, createRecord, deleteRecord, updateRecord } from '@/services/sync/changes'
 import type { WriteResult } from '@/services/sync/recordWriter'
 import type { Tier } from '@/types/contacts'
+import { splitIntoChunks } from '@/utils/splitIntoChunks'
 
 import { readTimezone } from './readTimezone'
 
-/** Bounds the memory of one write, and lets the interface respond between writes. */
-const BATCH_SIZE = 500
+/** Bounds the memory of one read, and lets the interface respond between reads. */
+const BATCH_SIZE = 1000
 
-async function writeInBatches(
+/** Makes one write, so that the screens reload once, and a failure changes nobody. */
+async function writeForContacts(
   account: Account,
   contactIds: readonly string[],
-  listChanges: (batchIds: string[]) => Promise<Change[]> | Change[],
+  listChanges: (batchIds: string[]) => Promise<Change[]>,
 ): Promise<WriteResult> {
-  const results: WriteResult[] = []
-  for (let index = 0; index < contactIds.length; index += BATCH_SIZE) {
-    const changes = await listChanges(contactIds.slice(index, index + BATCH_SIZE))
-    results.push(await account.records.write(changes))
+  const changes: Change[] = []
+  for (const batchIds of splitIntoChunks(contactIds, BATCH_SIZE)) {
+    changes.push(...(await listChanges(batchIds)))
   }
-  return {
-    async undo() {
-      for (const result of results) await result.undo()
-    },
-  }
+  return account.records.write(changes)
 }
 
 export async function setContactTier(
@@ -36,11 +33,8 @@ export async function setContactTier(
   tier: Tier,
 ): Promise<WriteResult> {
   const timezone = await readTimezone(account)
-  return writeInBatches(account, contactIds, async (batchIds) => {
-    const rows = await account.database
-      .select()
-      .from(contacts)
-      .where(isOneOf(contacts.id, batchIds))
+  return writeForContacts(account, contactIds, async (batchIds) => {
+    const rows = await selectRows(account.database, contacts, isOneOf(contacts.id, batchIds))
     // Picking the top or warm tier that an import assigned starts the deferred cadence.
     return rows
       .filter((contact) => contact.tier !== tier || (contact.isCadenceDeferred && tier !== 'other'))
@@ -53,7 +47,7 @@ export function setContactsArchived(
   contactIds: readonly string[],
   isArchived: boolean,
 ): Promise<WriteResult> {
-  return writeInBatches(account, contactIds, async (batchIds) => {
+  return writeForContacts(account, contactIds, async (batchIds) => {
     const rows = await account.database
       .select({ id: contacts.id })
       .from(contacts)
@@ -74,7 +68,7 @@ export function addTagToContacts(
   contactIds: readonly string[],
   tagId: string,
 ): Promise<WriteResult> {
-  return writeInBatches(account, contactIds, async (batchIds) => {
+  return writeForContacts(account, contactIds, async (batchIds) => {
     const links = await selectTagLinks(account, batchIds, tagId)
     const taggedIds = new Set(links.map((link) => link.contactId))
     // Another device may have deleted a contact since the user chose it.
@@ -94,7 +88,7 @@ export function removeTagFromContacts(
   contactIds: readonly string[],
   tagId: string,
 ): Promise<WriteResult> {
-  return writeInBatches(account, contactIds, async (batchIds) => {
+  return writeForContacts(account, contactIds, async (batchIds) => {
     const links = await selectTagLinks(account, batchIds, tagId)
     return links.map((link) => deleteRecord('contactTags', link.id))
   })
@@ -105,7 +99,5 @@ export async function deleteContacts(
   account: Account,
   contactIds: readonly string[],
 ): Promise<void> {
-  await writeInBatches(account, contactIds, (batchIds) =>
-    batchIds.map((id) => deleteRecord('contacts', id)),
-  )
+  await account.records.write(contactIds.map((id) => deleteRecord('contacts', id)))
 }

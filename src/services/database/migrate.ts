@@ -24,10 +24,7 @@ export async function migrateDatabase(
   if (appliedCount > migrations.length) {
     throw new Error(`user_version must be at most ${migrations.length}, got ${appliedCount}`)
   }
-  for (const [index, script] of migrations.entries()) {
-    if (index < appliedCount) continue
-    await runInTransaction(connection, () =>
-      connection.execute(`${script}; PRAGMA user_version = ${index + 1}`),
-    )
-  }
+  if (appliedCount === migrations.length) return
+  const scripts = [...migrations.slice(appliedCount), `PRAGMA user_version = ${migrations.length}`]
+  await runInTransaction(connection, () => connection.execute(scripts.join(';\n')))
 }

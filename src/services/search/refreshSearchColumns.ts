@@ -7,7 +7,7 @@ import { SEARCH_COLUMNS_VERSION } from './searchColumns'
 import type { AnyRecord, CollectionName } from '@/types/records'
 
 import { COLLECTION_NAMES, getCollection } from '@/services/sync/collections'
-import { writeRecords } from '@/services/sync/recordRows'
+import { replaceRecords } from '@/services/sync/writeRecords'
 
 const VERSION_KEY = 'search.columnsVersion'
 const BATCH_SIZE = 2000
@@ -22,7 +22,7 @@ async function rewriteRows(transaction: Queries, name: CollectionName): Promise<
       .where(gt(table.id, lastId))
       .orderBy(table.id)
       .limit(BATCH_SIZE)) as AnyRecord[]
-    await writeRecords(transaction, name, new Map(rows.map((row) => [row.id, row])))
+    await replaceRecords(transaction, name, new Map(rows.map((row) => [row.id, row])))
     lastId = rows.at(-1)?.id
   }
 }

@@ -1,8 +1,10 @@
 /** The state of the first sync. It is stored with each page, so it survives a restart. */
-import type { Queries, TableName } from '@/services/database/createDatabase'
+import type { Database, Queries, TableName } from '@/services/database/createDatabase'
 import { deleteValue, readValue, writeValue } from '@/services/database/keyValueStore'
 import type { LocalQuery } from '@/services/database/localQuery'
 import type { FirstSyncProgress, SyncStatusStore } from '@/stores/syncStatusStore'
+
+import { restoreIndexes } from './suspendedIndexes'
 
 const COMPLETION_KEY = 'sync.firstSyncCompletedAt'
 const PROGRESS_KEY = 'sync.firstSyncProgress'
@@ -23,9 +25,12 @@ export async function hasCompletedFirstSync(queries: Queries): Promise<boolean> 
   return (await readValue(queries, COMPLETION_KEY)) !== null
 }
 
-export async function completeFirstSync(transaction: Queries, time: string): Promise<void> {
-  await writeValue(transaction, COMPLETION_KEY, time)
-  await deleteValue(transaction, PROGRESS_KEY)
+export async function completeFirstSync(database: Database, time: string): Promise<void> {
+  await restoreIndexes(database)
+  await database.runTransaction(async (transaction) => {
+    await writeValue(transaction, COMPLETION_KEY, time)
+    await deleteValue(transaction, PROGRESS_KEY)
+  })
 }
 
 export async function readFirstSyncProgress(queries: Queries): Promise<FirstSyncProgress | null> {
@@ -39,25 +44,27 @@ export function writeFirstSyncProgress(
   return writeValue(transaction, PROGRESS_KEY, JSON.stringify(progress))
 }
 
-function hasCompleteRecords(query: LocalQuery<unknown>, progress: FirstSyncProgress | null) {
-  if (!progress || query.tables.every((table) => DEVICE_TABLES.includes(table))) return true
-  const { previewContactIds } = progress
+function hasCompleteRecords(query: LocalQuery<unknown>, progress: FirstSyncProgress): boolean {
+  const { totalCount, previewContactIds } = progress
+  const completeTables = totalCount === null ? DEVICE_TABLES : PREVIEWED_TABLES
+  if (query.tables.every((table) => completeTables.includes(table))) return true
   if (previewContactIds.length === 0) return false
-  return (
-    query.previewContactIds?.every((id) => previewContactIds.includes(id)) ??
-    query.tables.every((table) => PREVIEWED_TABLES.includes(table))
-  )
+  return query.previewContactIds?.every((id) => previewContactIds.includes(id)) ?? false
 }
 
-/** Resolves once the device holds every record that `query` reads. */
+/**
+ * Resolves once the device holds every record that `query` reads, or the first sync is interrupted.
+ * The records that have arrived are then better than a wait without an end.
+ */
 export function waitForRecords(status: SyncStatusStore, query: LocalQuery<unknown>): Promise<void> {
   return new Promise((resolve) => {
-    const unsubscribe = status.subscribe(resolveIfComplete)
-    function resolveIfComplete(): void {
-      if (!hasCompleteRecords(query, status.getState().firstSyncProgress)) return
+    const unsubscribe = status.subscribe(resolveIfReadable)
+    function resolveIfReadable(): void {
+      const { firstSyncProgress: progress, error } = status.getState()
+      if (progress && error === null && !hasCompleteRecords(query, progress)) return
       unsubscribe()
       resolve()
     }
-    resolveIfComplete()
+    resolveIfReadable()
   })
 }

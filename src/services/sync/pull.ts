@@ -1,14 +1,17 @@
-import { and, eq, notInArray } from 'drizzle-orm'
+import { and, eq, notInArray, sql } from 'drizzle-orm'
 import { z } from 'zod'
 
+import { REQUEST_TIMEOUT_MS } from '@/services/api/createApiClient'
+import { runTransfer } from '@/services/api/transfers'
 import { isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
-import { edits, uploads } from '@/services/database/syncTables'
+import { edits, serverRecords, staleRecords, uploads } from '@/services/database/syncTables'
 import type { FirstSyncProgress } from '@/stores/syncStatusStore'
-import type { PullResponse } from '@/types/generated'
+import type { PullResponse as Page } from '@/types/generated'
 import { zPullResponse } from '@/types/generated/zod.gen'
 import type { CollectionName } from '@/types/records'
 
+import { createChangeNotifier } from './changeNotifier'
 import { COLLECTION_NAMES } from './collections'
 import { readCursor, writeCursor } from './compatibility/cursor'
 import { parseRecords } from './compatibility/parseRecords'
@@ -20,19 +23,15 @@ import {
   writeFirstSyncProgress,
 } from './firstSync'
 import { removeEdits, storeServerRecords } from './overlay'
-import type { RecordStates } from './recordRows'
+import { createPageBuffer } from './pageBuffer'
 import { markAllRecordsStale, markRecordsFresh, sweepStaleRecords } from './staleRecords'
-import { restoreIndexes, suspendIndexes } from './suspendedIndexes'
-
-/** Screens reload their queries on each notification, so a long pull spaces them out. */
-const NOTIFICATION_INTERVAL_MS = 2000
+import { suspendIndexes } from './suspendedIndexes'
+import { replaceRecords } from './writeRecords'
 
 /** `parseRecords` validates the changes, since the generated schema refuses another release's. */
 const pageEnvelopeSchema = zPullResponse
   .extend({ changes: z.object({}) })
   .partial({ preview: true })
-
-type Page = Omit<PullResponse, 'changes'> & { changes: Map<CollectionName, RecordStates> }
 
 /** Lists the batches that the server has received in full, and that still have local edits. */
 async function listDeliveredBatchIds(queries: Queries): Promise<string[]> {
@@ -59,57 +58,79 @@ async function removeLocalEdits(
   batchIds: string[],
 ): Promise<CollectionName[]> {
   if (batchIds.length === 0) return []
-  const localEdits = await transaction
-    .select()
-    .from(edits)
-    .where(and(eq(edits.status, 'local'), isOneOf(edits.batchId, batchIds)))
-  await removeEdits(transaction, localEdits)
-  return localEdits.map((edit) => edit.collection)
+  const isDelivered = and(eq(edits.status, 'local'), isOneOf(edits.batchId, batchIds))
+  return (await removeEdits(transaction, isDelivered)).map(({ collection }) => collection)
 }
 
+/** A page of long notes can outlast any fixed timeout on a slow connection. */
 async function fetchPage(
   { api, clock }: SyncContext,
   cursor: string | null,
   isFirstSync: boolean,
 ): Promise<Page> {
-  const { data } = await api.pullChanges({
-    query: { since: cursor ?? undefined, preview: isFirstSync || undefined },
-    responseValidator: (body) => pageEnvelopeSchema.parseAsync(body),
-  })
+  const { data } = await runTransfer(
+    'download',
+    (config) =>
+      api.pullChanges({
+        ...config,
+        query: { since: cursor ?? undefined, preview: isFirstSync || undefined },
+        responseValidator: (body) => pageEnvelopeSchema.parseAsync(body),
+      }),
+    { firstByteTimeoutMs: REQUEST_TIMEOUT_MS },
+  )
   await clock.calibrate(data.serverTime)
-  const changes: Page['changes'] = new Map()
-  for (const name of COLLECTION_NAMES) {
-    // An older server omits the collections that it does not have.
-    const records = data.changes[name] ?? []
-    if (records.length > 0) changes.set(name, parseRecords(name, records))
-  }
-  return { ...data, changes }
+  return data
 }
 
-/** Stores a page with its cursor, and returns the collections that changed. */
-async function storePage(
+/** An older server omits the collections that it does not have. */
+function listPulledNames({ changes }: Page): CollectionName[] {
+  return COLLECTION_NAMES.filter((name) => (changes[name]?.length ?? 0) > 0)
+}
+
+/** True if no record has edits or is stale. */
+async function hasOnlyServerRows(transaction: Queries): Promise<boolean> {
+  const [row] = await transaction.values<[number]>(sql`
+    SELECT EXISTS (SELECT 1 FROM ${serverRecords}) OR EXISTS (SELECT 1 FROM ${staleRecords})`)
+  return row?.[0] === 0
+}
+
+async function storeRecords(transaction: Queries, page: Page, isFirstSync: boolean): Promise<void> {
+  if (page.isReset) await markAllRecordsStale(transaction)
+  // The records of a first sync are new, so comparing them with the stored rows would save nothing.
+  const canReplace = isFirstSync && (await hasOnlyServerRows(transaction))
+  for (const name of listPulledNames(page)) {
+    const states = parseRecords(name, page.changes[name])
+    if (canReplace) {
+      await replaceRecords(transaction, name, states)
+    } else {
+      await storeServerRecords(transaction, name, states)
+      await markRecordsFresh(transaction, name, states.keys())
+    }
+  }
+}
+
+/** Stores `pages` with the cursor after them, and returns the collections that changed. */
+async function storePages(
   transaction: Queries,
-  page: Page,
+  pages: Page[],
+  isFirstSync: boolean,
   deliveredBatchIds: string[],
 ): Promise<CollectionName[]> {
-  if (page.isReset) await markAllRecordsStale(transaction)
-  const pulledNames = [...page.changes.keys()]
-  for (const [name, states] of page.changes) {
-    await storeServerRecords(transaction, name, states)
-    await markRecordsFresh(transaction, name, states.keys())
-  }
-  await writeCursor(transaction, page.cursor)
-  if (page.hasMore) return pulledNames
+  for (const page of pages) await storeRecords(transaction, page, isFirstSync)
+  const pulledNames = pages.flatMap(listPulledNames)
+  const lastPage = pages.at(-1)
+  if (lastPage) await writeCursor(transaction, lastPage.cursor)
+  if (!lastPage || lastPage.hasMore) return pulledNames
 
   const sweptNames = await sweepStaleRecords(transaction)
   const revertedNames = await removeLocalEdits(transaction, deliveredBatchIds)
   return [...pulledNames, ...sweptNames, ...revertedNames]
 }
 
-/** Returns the progress of a first sync after `page`, or null after its last page. */
+/** Returns the progress of a first sync after `page`. A sync of a single page has none. */
 function advanceProgress(progress: FirstSyncProgress | null, page: Page): FirstSyncProgress | null {
   const { hasMore, isReset, preview, changes } = page
-  if (!hasMore) return null
+  if (!progress && !hasMore) return null
   if (preview) {
     return {
       storedCount: 0,
@@ -117,25 +138,14 @@ function advanceProgress(progress: FirstSyncProgress | null, page: Page): FirstS
       previewContactIds: preview.contactIds,
     }
   }
-  const recordCount = [...changes.values()].reduce((count, states) => count + states.size, 0)
+  const recordCount = listPulledNames(page).reduce((count, name) => count + changes[name].length, 0)
   if (!progress || isReset) {
     return { storedCount: recordCount, totalCount: null, previewContactIds: [] }
   }
   return { ...progress, storedCount: progress.storedCount + recordCount }
 }
 
-async function storeProgress(
-  transaction: Queries,
-  page: Page,
-  progress: FirstSyncProgress | null,
-): Promise<void> {
-  if (!progress) return completeFirstSync(transaction, page.serverTime)
-  // The preview is small, and Today waits for it.
-  if (!page.preview) await suspendIndexes(transaction)
-  await writeFirstSyncProgress(transaction, progress)
-}
-
-/** `onProgress` is called after each page of a first sync but the last. */
+/** `onProgress` is called after each transaction of a first sync that has several pages. */
 export async function pullChanges(
   context: SyncContext,
   onProgress?: (progress: FirstSyncProgress) => void,
@@ -144,32 +154,37 @@ export async function pullChanges(
   // Only a pull that starts after a batch was delivered is sure to contain what it caused.
   const deliveredBatchIds = await listDeliveredBatchIds(database)
   const isFirstSync = !(await hasCompletedFirstSync(database))
-  const changedNames = new Set<CollectionName>()
+  const notifier = createChangeNotifier(context)
   let progress = isFirstSync ? await readFirstSyncProgress(database) : null
-  let nextNotificationTime = 0
-  let nextPage: Promise<Page> | null = fetchPage(context, await readCursor(database), isFirstSync)
-  try {
-    while (nextPage) {
-      const page: Page = await nextPage
-      // The next page downloads while this one is stored. Its failure is thrown when it is awaited.
-      nextPage = page.hasMore ? fetchPage(context, page.cursor, isFirstSync) : null
-      nextPage?.catch(() => undefined)
-      if (isFirstSync) progress = advanceProgress(progress, page)
-      if (isFirstSync && !page.hasMore) await restoreIndexes(database)
-      const names = await database.runTransaction(async (transaction) => {
-        if (isFirstSync) await storeProgress(transaction, page, progress)
-        return storePage(transaction, page, deliveredBatchIds)
-      })
-      names.forEach((name) => changedNames.add(name))
-      if (progress) {
-        onProgress?.(progress)
-      } else if (clock.now().getTime() >= nextNotificationTime) {
-        database.notifyChanged(changedNames)
-        changedNames.clear()
-        nextNotificationTime = clock.now().getTime() + NOTIFICATION_INTERVAL_MS
+  const buffer = createPageBuffer(
+    (cursor) => fetchPage(context, cursor, isFirstSync),
+    await readCursor(database),
+  )
+
+  async function commitPages(pages: Page[]): Promise<void> {
+    if (isFirstSync) progress = pages.reduce(advanceProgress, progress)
+    const names = await database.runTransaction(async (transaction) => {
+      if (progress) await writeFirstSyncProgress(transaction, progress)
+      // The preview is small, and Today waits for it.
+      if (isFirstSync && pages.some(({ hasMore, preview }) => hasMore && !preview)) {
+        await suspendIndexes(transaction)
       }
+      return storePages(transaction, pages, isFirstSync, deliveredBatchIds)
+    })
+    notifier.add(names)
+    if (progress) onProgress?.(progress)
+    else if (!isFirstSync) notifier.notifyIfDue()
+  }
+
+  try {
+    let pages = await buffer.takePages()
+    while (pages.length > 0) {
+      await commitPages(pages)
+      pages = await buffer.takePages()
     }
+    if (isFirstSync) await completeFirstSync(database, clock.now().toISOString())
   } finally {
-    database.notifyChanged(changedNames)
+    buffer.stop()
+    notifier.notify()
   }
 }

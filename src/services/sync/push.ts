@@ -8,6 +8,7 @@ import type { EditResult } from '@/types/generated'
 import { groupBy } from '@/utils/groupBy'
 
 import { pickChangedFields } from './changedFields'
+import { createChangeNotifier } from './changeNotifier'
 import { findIgnoredEdit } from './compatibility/findIgnoredEdit'
 import { parseRecord } from './compatibility/parseRecords'
 import type { SyncContext } from './context'
@@ -87,7 +88,6 @@ async function storeResults(
       await markRecordsFresh(transaction, name, states.keys())
     }
   })
-  database.notifyChanged(['edits', ...outcomesByCollection.keys()])
 }
 
 async function rejectEdit({ database }: SyncContext, edit: Edit, error: ApiError): Promise<void> {
@@ -96,7 +96,6 @@ async function rejectEdit({ database }: SyncContext, edit: Edit, error: ApiError
     await insertRows(transaction, edits, await addContactNames(transaction, [rejectedEdit]))
     await rebuildRecords(transaction, [edit])
   })
-  database.notifyChanged(['edits', edit.collection])
 }
 
 async function sendEdits(context: SyncContext, sentEdits: Edit[]): Promise<void> {
@@ -134,9 +133,16 @@ async function sendOrBisect(context: SyncContext, batch: Edit[]): Promise<void> 
 }
 
 export async function pushPendingEdits(context: SyncContext): Promise<void> {
-  let batch = await readSendableEdits(context)
-  while (batch.length > 0) {
-    await sendOrBisect(context, batch)
-    batch = await readSendableEdits(context)
+  const notifier = createChangeNotifier(context)
+  try {
+    let batch = await readSendableEdits(context)
+    while (batch.length > 0) {
+      notifier.add(['edits', ...batch.map((edit) => edit.collection)])
+      await sendOrBisect(context, batch)
+      notifier.notifyIfDue()
+      batch = await readSendableEdits(context)
+    }
+  } finally {
+    notifier.notify()
   }
 }

@@ -1,14 +1,14 @@
 import { and, inArray } from 'drizzle-orm'
 
-import { isOneOf } from '@/services/database/bulk'
+import { insertRows, isOneOf } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
 import { edits, type NewEdit } from '@/services/database/syncTables'
-import type { AnyFields, AnyRecord } from '@/types/records'
+import type { AnyFields, AnyRecord, CollectionName } from '@/types/records'
 
 import type { Change } from './changes'
 import { COLLECTION_NAMES, getCollection } from './collections'
-import { addEdits, applyEdit, groupIdsByCollection } from './overlay'
-import { buildDefaultRecord, readRecords } from './recordRows'
+import { applyEdit, applyNewEdits, groupIdsByCollection } from './overlay'
+import { buildDefaultRecord, listRecordIds, readRecordsById } from './recordRows'
 
 export type Batch = { batchId: string; now: string; createId: () => string }
 
@@ -23,7 +23,7 @@ async function listCascadedChanges(
     for (const collection of COLLECTION_NAMES) {
       for (const [field, name] of Object.entries(getCollection(collection).parents ?? {})) {
         if (name !== parentName) continue
-        for (const { id } of await readRecords(transaction, collection, parentIds, field)) {
+        for (const id of await listRecordIds(transaction, collection, field, parentIds)) {
           children.set(id, {
             action: 'delete',
             collection,
@@ -87,6 +87,12 @@ async function removeFailedEdits(transaction: Queries, changes: readonly Change[
     )
 }
 
+/** A local edit never fails, so its snapshot is read only if it creates the row. */
+function omitUnusedSnapshot(edit: NewEdit): NewEdit {
+  const isUnused = edit.status === 'local' && ['update', 'delete'].includes(edit.action)
+  return isUnused ? { ...edit, snapshot: null } : edit
+}
+
 /** Queues `changes` and updates their rows. Returns their edits, followed by the cascaded ones. */
 export async function queueChanges(
   transaction: Queries,
@@ -94,18 +100,24 @@ export async function queueChanges(
   batch: Batch,
 ): Promise<NewEdit[]> {
   const allChanges = [...changes, ...(await listCascadedChanges(transaction, changes))]
-  const rows = new Map<string, AnyRecord | null>()
+  const rowsByCollection = new Map<CollectionName, Map<string, AnyRecord>>()
   for (const [name, ids] of groupIdsByCollection(allChanges)) {
-    for (const row of await readRecords(transaction, name, ids)) rows.set(`${name}/${row.id}`, row)
+    rowsByCollection.set(name, await readRecordsById(transaction, name, ids))
   }
+  const editedRows = new Map<string, AnyRecord | null>()
   const newEdits = allChanges.map((change) => {
-    const key = `${change.collection}/${change.recordId}`
-    const row = rows.get(key) ?? null
+    const { collection, recordId } = change
+    const key = `${collection}/${recordId}`
+    const row = editedRows.get(key) ?? rowsByCollection.get(collection)?.get(recordId) ?? null
     const edit = buildEdit(change, row, batch)
-    rows.set(key, applyEdit(row, edit))
+    editedRows.set(key, applyEdit(row, edit))
     return edit
   })
   await removeFailedEdits(transaction, allChanges)
-  await addEdits(transaction, newEdits)
+  await insertRows(transaction, edits, newEdits.map(omitUnusedSnapshot))
+  for (const [name, rows] of rowsByCollection) {
+    const collectionEdits = newEdits.filter((edit) => edit.collection === name)
+    await applyNewEdits(transaction, name, collectionEdits, rows)
+  }
   return newEdits
 }

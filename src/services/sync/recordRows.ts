@@ -1,7 +1,7 @@
-/** Reads and writes the rows of any collection's table. */
+/** Reads the rows of any collection's table. */
 import { getTableColumns } from 'drizzle-orm'
 
-import { insertRows, isOneOf } from '@/services/database/bulk'
+import { isOneOf, selectRows } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
 import type { LocalQuery } from '@/services/database/localQuery'
 import type { AnyFields, AnyRecord, CollectionName, RecordOf } from '@/types/records'
@@ -14,13 +14,33 @@ export type RecordStates = Map<string, AnyRecord | null>
 export async function readRecords(
   queries: Queries,
   name: CollectionName,
-  values: Iterable<string>,
-  field = 'id',
+  ids: readonly string[],
 ): Promise<AnyRecord[]> {
+  if (ids.length === 0) return []
+  const { table } = getCollection(name)
+  return (await selectRows(queries, table, isOneOf(table.id, ids))) as AnyRecord[]
+}
+
+export async function readRecordsById(
+  queries: Queries,
+  name: CollectionName,
+  ids: readonly string[],
+): Promise<Map<string, AnyRecord>> {
+  return new Map((await readRecords(queries, name, ids)).map((record) => [record.id, record]))
+}
+
+/** Lists the records whose `field` has one of `values`. */
+export async function listRecordIds(
+  queries: Queries,
+  name: CollectionName,
+  field: string,
+  values: readonly string[],
+): Promise<string[]> {
   const { table } = getCollection(name)
   const column = getTableColumns(table)[field]
   if (!column) throw new Error(`collection ${name} has no field ${field}`)
-  return (await queries.select().from(table).where(isOneOf(column, values))) as AnyRecord[]
+  const rows = await queries.select({ id: table.id }).from(table).where(isOneOf(column, values))
+  return rows.map(({ id }) => String(id))
 }
 
 export async function readRecord<Name extends CollectionName>(
@@ -47,28 +67,6 @@ export function buildRecordQuery<Name extends CollectionName>(
 export function getColumnDefaults(name: CollectionName): AnyFields {
   const columns = Object.entries(getTableColumns(getCollection(name).table))
   return Object.fromEntries(columns.map(([key, column]) => [key, column.default ?? null]))
-}
-
-export async function writeRecords(
-  queries: Queries,
-  name: CollectionName,
-  states: RecordStates,
-): Promise<void> {
-  const { table, computeColumns } = getCollection(name)
-  const defaults = getColumnDefaults(name)
-  const rows: AnyFields[] = []
-  const deletedIds: string[] = []
-  for (const [id, record] of states) {
-    if (record && !record.deletedAt) {
-      // A snapshot that an earlier release queued lacks the fields that were added since.
-      const row = { ...defaults, ...record }
-      rows.push(Object.assign(row, computeColumns?.(row)))
-    } else {
-      deletedIds.push(id)
-    }
-  }
-  await insertRows(queries, table, rows)
-  if (deletedIds.length > 0) await queries.delete(table).where(isOneOf(table.id, deletedIds))
 }
 
 /** Returns a record that has each column's default value. */

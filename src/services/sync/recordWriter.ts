@@ -1,8 +1,10 @@
-import type { Queries } from '@/services/database/createDatabase'
+import type { Queries, TableName } from '@/services/database/createDatabase'
 import type { NewEdit } from '@/services/database/syncTables'
+import { splitIntoChunks } from '@/utils/splitIntoChunks'
 
 import type { Change } from './changes'
 import { startBatch, type SyncContext } from './context'
+import { RECORD_CHUNK_SIZE } from './overlay'
 import { queueChanges } from './queueChanges'
 
 export type WriteResult = {
@@ -43,17 +45,23 @@ export function createRecordWriter(
   const listeners = new Set<() => void>()
 
   async function write(changes: readonly Change[]): Promise<WriteResult> {
-    const newEdits = await database.runTransaction(async (transaction) => {
-      const queuedEdits = await queueChanges(transaction, changes, startBatch(context))
+    const changedNames = new Set<TableName>(['edits'])
+    const inverseChanges: Change[] = []
+    await database.runTransaction(async (transaction) => {
+      const batch = startBatch(context)
+      for (const chunk of splitIntoChunks(changes, RECORD_CHUNK_SIZE)) {
+        const newEdits = await queueChanges(transaction, chunk, batch)
+        newEdits.forEach((edit) => changedNames.add(edit.collection))
+        inverseChanges.push(...newEdits.slice(0, chunk.length).flatMap(invertEdit))
+      }
       await beforeCommit(transaction)
-      return queuedEdits
     })
-    database.notifyChanged(['edits', ...newEdits.map((edit) => edit.collection)])
+    database.notifyChanged(changedNames)
     requestSync()
     listeners.forEach((listener) => listener())
     return {
       async undo() {
-        await write(newEdits.slice(0, changes.length).reverse().flatMap(invertEdit))
+        await write([...inverseChanges].reverse())
       },
     }
   }

@@ -7,6 +7,7 @@ import type { SyncContext } from './context'
 import { hasCompletedFirstSync, readFirstSyncProgress } from './firstSync'
 import { pullChanges } from './pull'
 import { pushPendingEdits } from './push'
+import { restoreIndexes } from './suspendedIndexes'
 import { countUnsentChanges } from './unsentCounts'
 
 export type SyncEngine = {
@@ -42,8 +43,13 @@ export async function createSyncEngine(
     status.setState({ isSyncing: true })
     try {
       await pushPendingEdits(context)
-      await pullChanges(context, (firstSyncProgress) => status.setState({ firstSyncProgress }))
+      await pullChanges(context, (firstSyncProgress) =>
+        status.setState({ firstSyncProgress, isOffline: false, error: null }),
+      )
     } catch (error) {
+      // The error lets queries read what a first sync has stored, and they need the indexes. If
+      // those cannot be created, the next attempt reports why.
+      if (status.getState().firstSyncProgress) await restoreIndexes(database).catch(() => undefined)
       const isOffline = error instanceof ApiError && error.isUnavailable
       status.setState({ isSyncing: false, isOffline, error })
       throw error

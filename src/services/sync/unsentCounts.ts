@@ -10,6 +10,7 @@ export async function countUnsentChanges(
   const [counts] = await queries.values<[number, number]>(sql`
     SELECT count(*) FILTER (WHERE status = 'pending'),
            count(*) FILTER (WHERE status IN ('rejected', 'superseded'))
-    FROM (SELECT status FROM ${edits} UNION ALL SELECT status FROM ${uploads})`)
+    FROM (SELECT status FROM ${edits} WHERE status IN ('pending', 'rejected', 'superseded')
+          UNION ALL SELECT status FROM ${uploads})`)
   return { pendingCount: counts?.[0] ?? 0, failedCount: counts?.[1] ?? 0 }
 }

@@ -167,10 +167,7 @@ export function createUploadQueue(
           .where(eq(uploads.id, id))
           .returning()
         if (!deletedUpload) return null
-        await removeEdits(
-          transaction,
-          await transaction.select().from(edits).where(eq(edits.recordId, id)),
-        )
+        await removeEdits(transaction, eq(edits.recordId, id))
         if (deletedUpload.status === 'pending') {
           await queueChanges(transaction, [buildCancellation(deletedUpload)], startBatch(context))
         }
