@@ -4,6 +4,7 @@ import { useState } from 'react'
 import { Button } from '@/components/shared/buttons/Button'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { Screen } from '@/components/shared/layout/Screen'
@@ -60,7 +61,12 @@ export function ArchiveGroupsScreen() {
     )
   }
 
-  const header = <StackHeader title="Archive in one step" />
+  const header = (
+    <>
+      <StackHeader title="Archive in one step" />
+      <InterruptedSyncNotice />
+    </>
+  )
   if (groups.length === 0) return <Screen header={header}>{renderEmptyState()}</Screen>
 
   return (

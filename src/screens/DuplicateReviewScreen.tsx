@@ -8,6 +8,7 @@ import { NoDuplicates } from '@/components/duplicates/NoDuplicates'
 import { PairList } from '@/components/duplicates/PairList'
 import { Button } from '@/components/shared/buttons/Button'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
@@ -53,7 +54,12 @@ export function DuplicateReviewScreen() {
   return (
     <>
       <Screen
-        header={<StackHeader title="Duplicates" actions={hasPairs && pickButton} />}
+        header={
+          <>
+            <StackHeader title="Duplicates" actions={hasPairs && pickButton} />
+            <InterruptedSyncNotice />
+          </>
+        }
         isScrollable={!hasPairs}
         footer={
           hasPairs && (

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 import { IconButton } from '@/components/shared/buttons/IconButton'
 import { ShortcutHints } from '@/components/shared/content/ShortcutHints'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
@@ -79,6 +80,7 @@ export function QuickSortScreen() {
           )
         }
       />
+      <InterruptedSyncNotice />
       {decisions.length === 0 && <ArchiveGroupsNotice />}
     </>
   )

@@ -19,6 +19,7 @@ import { SignalFilterRow } from '@/components/signals/SignalFilterRow'
 import { SignalSelectionBar } from '@/components/signals/SignalSelectionBar'
 import { spacing } from '@/constants/theme'
 import { useContactSelection } from '@/hooks/contacts/useContactSelection'
+import { useAccount } from '@/hooks/session/useAccount'
 import { useUser } from '@/hooks/settings/useUser'
 import { useBreakpoint } from '@/hooks/shared/useBreakpoint'
 import { useNetworkDataAge } from '@/hooks/signals/useNetworkDataAge'
@@ -30,9 +31,11 @@ import { hasSignalFilters, NO_SIGNAL_FILTERS, type SignalFilters } from '@/servi
 const PAGE_SIZE = 100
 
 export function SignalsScreen() {
+  const { sync } = useAccount()
   const { isSplit } = useBreakpoint()
   const isLocked = useUser()?.plan === 'free'
   const hasSynced = useSyncStatus((status) => status.hasCompletedFirstSync)
+  const syncError = useSyncStatus((status) => status.error)
   const unreadCount = useUnreadSignalCount()
   const dataAgeDays = useNetworkDataAge()
   const [limit, setLimit] = useState(PAGE_SIZE)
@@ -54,6 +57,7 @@ export function SignalsScreen() {
   function renderState() {
     if (isLocked) return <LockedSignals />
     if (error) return <ErrorState error={error} onRetry={refetch} />
+    if (!hasSynced && syncError) return <ErrorState error={syncError} onRetry={sync.requestSync} />
     if (!signals || !hasSynced || dataAgeDays === undefined) return <SkeletonRows rowCount={4} />
     return (
       <>

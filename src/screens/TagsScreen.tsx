@@ -8,6 +8,7 @@ import { IconButton } from '@/components/shared/buttons/IconButton'
 import { RowGroup } from '@/components/shared/content/RowGroup'
 import { EmptyState } from '@/components/shared/feedback/EmptyState'
 import { ErrorState } from '@/components/shared/feedback/ErrorState'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { SkeletonRows } from '@/components/shared/feedback/Skeleton'
 import { Screen } from '@/components/shared/layout/Screen'
 import { ScreenTitle } from '@/components/shared/layout/ScreenTitle'
@@ -88,6 +89,7 @@ export function TagsScreen() {
         title="Tags"
         description={tags?.length ? 'Choose a tag to rename or recolour it.' : undefined}
       />
+      <InterruptedSyncNotice />
       {renderContent()}
       <TagFormSheet {...form} onClose={() => setForm({ ...form, isVisible: false })} />
     </Screen>

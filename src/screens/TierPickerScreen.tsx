@@ -3,6 +3,7 @@ import { useDeferredValue, useState } from 'react'
 
 import { PickerList } from '@/components/keyPeople/PickerList'
 import { Button } from '@/components/shared/buttons/Button'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { SaveErrorNotice } from '@/components/shared/feedback/SaveErrorNotice'
 import { SearchField } from '@/components/shared/fields/SearchField'
 import { Screen } from '@/components/shared/layout/Screen'
@@ -79,6 +80,7 @@ export function TierPickerScreen() {
       header={
         <>
           <StackHeader title="Pick your key people" />
+          <InterruptedSyncNotice />
           <SearchField
             {...fieldProps}
             label="Search name or company"

@@ -126,9 +126,15 @@ def test_new_epoch_starts_with_another_preview(account, context, maya):
     assert get_preview(account, cursor)["preview"]["contactIds"] == [maya["id"]]
 
 
-def test_preview_over_the_size_limit_is_empty(account, maya, monkeypatch):
+def test_preview_over_the_size_limit_has_no_contacts(account, maya, monkeypatch):
     monkeypatch.setattr(preview, "MAX_PREVIEW_SIZE", 4)
 
     page = get_preview(account)
 
     assert (page["preview"]["contactIds"], page["changes"]["contacts"]) == ([], [])
+
+
+def test_preview_over_the_size_limit_keeps_the_user(account, maya, monkeypatch):
+    monkeypatch.setattr(preview, "MAX_PREVIEW_SIZE", 4)
+
+    assert list_values(get_preview(account), "users", "id") == [str(account.id)]

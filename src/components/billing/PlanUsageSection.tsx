@@ -23,7 +23,9 @@ import { formatCount } from '@/utils/text'
 import { formatShortDate, toCalendarDate } from '@/utils/time/dates'
 
 export function PlanUsageSection() {
-  return <Section label="Plan">{usePlan() === 'pro' ? <ProPlanCard /> : <FreePlanCard />}</Section>
+  const plan = usePlan()
+  if (!plan) return null
+  return <Section label="Plan">{plan === 'pro' ? <ProPlanCard /> : <FreePlanCard />}</Section>
 }
 
 function ProPlanCard() {

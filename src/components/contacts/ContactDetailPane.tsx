@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { StyleSheet, View } from 'react-native'
 
 import { UpcomingMeetingsSection } from '@/components/meetings/UpcomingMeetingsSection'
+import { InterruptedSyncNotice } from '@/components/shared/feedback/InterruptedSyncNotice'
 import { Screen } from '@/components/shared/layout/Screen'
 import { StackHeader } from '@/components/shared/layout/StackHeader'
 import { WinsSection } from '@/components/wins/WinsSection'
@@ -61,6 +62,7 @@ export function ContactDetailPane(props: ContactDetailPaneProps) {
 
   return (
     <Screen key={contactId} header={isFullScreen && <StackHeader actions={toolbar} />}>
+      <InterruptedSyncNotice />
       <View style={styles.heading}>
         <View style={styles.identity}>
           <ContactIdentity contact={contact} tags={tags} />

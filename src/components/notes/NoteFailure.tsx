@@ -28,7 +28,7 @@ type NoteFailureProps = { note: VoiceNote; errorCode: string | null; onTypeText:
 export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
   const account = useAccount()
   const navigation = useNavigation()
-  const isFree = usePlan() === 'free'
+  const isPro = usePlan() === 'pro'
   const { showError } = useSnackbar()
   const confirm = useConfirm()
   const isContactMissing = useRecord('contacts', note.contactId).data === null
@@ -58,9 +58,9 @@ export function NoteFailure({ note, errorCode, onTypeText }: NoteFailureProps) {
     if (!isOverQuota) {
       return <Notice icon={CircleAlert} color="error" text={getErrorMessage(errorCode)} />
     }
-    const text = isFree
-      ? 'This one is past your free voice notes. Retry with Pro or next month, or type it for free.'
-      : "You're on Pro now, so we can go through this recording."
+    const text = isPro
+      ? "You're on Pro now, so we can go through this recording."
+      : 'This one is past your free voice notes. Retry with Pro or next month, or type it for free.'
     return <Notice icon={Lock} color="tierWarm" text={text} />
   }
 

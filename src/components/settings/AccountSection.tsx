@@ -48,7 +48,7 @@ export function AccountSection() {
       message: joinPresent(
         [
           `Every contact, note and file of ${email} is erased, on all devices. This can't be undone.`,
-          plan === 'pro' ? 'It does not cancel a subscription: do that in your app store.' : null,
+          plan === 'free' ? null : 'It does not cancel a subscription: do that in your app store.',
         ],
         ' ',
       ),

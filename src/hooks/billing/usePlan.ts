@@ -1,6 +1,7 @@
 import { useUser } from '@/hooks/settings/useUser'
 import type { Plan } from '@/services/billing/billingService'
 
-export function usePlan(): Plan {
-  return useUser()?.plan ?? 'free'
+/** Undefined until the user's record is on the device. */
+export function usePlan(): Plan | undefined {
+  return useUser()?.plan
 }

@@ -6,7 +6,7 @@ import { waitForRecords } from '@/services/sync/firstSync'
 
 type LocalQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData' | 'gcTime'>
 
-/** Reads from the device's database. It stays pending while a first sync has only part of its rows. */
+/** Reads from the device's database. It stays pending while a running first sync lacks some of its rows. */
 export function useLocalQuery<Data>(
   query: LocalQuery<Data>,
   options?: LocalQueryOptions<Data>,

@@ -4,7 +4,12 @@ import { createTestDevice } from '@test/createTestDevice'
 import { readRecord } from '@/services/sync/recordRows'
 import type { Tier } from '@/types/contacts'
 
-import { addTagToContacts, removeTagFromContacts, setContactTier } from './bulkEdits'
+import {
+  addTagToContacts,
+  removeTagFromContacts,
+  setContactsArchived,
+  setContactTier,
+} from './bulkEdits'
 import { countContacts, DEFAULT_CRITERIA } from './listContacts'
 
 const taggedRecords = {
@@ -32,7 +37,7 @@ it('queues no edit for a contact that has the tier', async () => {
 })
 
 it('changes and restores more contacts than one batch holds', async () => {
-  const contacts = Array.from({ length: 501 }, () => buildContact())
+  const contacts = Array.from({ length: 1001 }, () => buildContact())
   const { account } = await createTestDevice({ records: { contacts }, isOffline: true })
   const countTop = () => countContacts(account.database, { ...DEFAULT_CRITERIA, tiers: ['top'] })
 
@@ -41,9 +46,25 @@ it('changes and restores more contacts than one batch holds', async () => {
     contacts.map(({ id }) => id),
     'top',
   )
-  expect(await countTop()).toBe(501)
+  expect(await countTop()).toBe(1001)
   await undo()
   expect(await countTop()).toBe(0)
+})
+
+it('reloads the screens once for more contacts than one batch holds', async () => {
+  const contacts = Array.from({ length: 1001 }, () => buildContact())
+  const { account } = await createTestDevice({ records: { contacts } })
+  account.sync.stop()
+  const listener = jest.fn()
+  account.database.subscribe(listener)
+
+  await setContactsArchived(
+    account,
+    contacts.map(({ id }) => id),
+    true,
+  )
+
+  expect(listener.mock.calls).toEqual([[new Set(['edits', 'contacts'])]])
 })
 
 it('adds a tag only to the contacts that lack it', async () => {

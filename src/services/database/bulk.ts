@@ -21,16 +21,21 @@ function formatJsonValue({ name, dataType }: SQLiteColumn): string {
   return dataType === 'json' ? `json("${name}")` : `"${name}"`
 }
 
+/** A row of `table` as a JSON object, with the values that Drizzle would select. */
+export function formatRowJson(table: SQLiteTable): SQL {
+  const members = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => `'${key}', ${formatJsonValue(column)}`,
+  )
+  return sql.raw(`json_object(${members.join(', ')})`)
+}
+
 /** Equals `select().from(table).where(condition)`, which converts each cell separately. */
 export async function selectRows<Table extends SQLiteTable>(
   queries: Queries,
   table: Table,
   condition: SQL | undefined,
 ): Promise<Table['$inferSelect'][]> {
-  const members = Object.entries(getTableColumns(table)).map(
-    ([key, column]) => `'${key}', ${formatJsonValue(column)}`,
-  )
-  const rowsJson = sql<string>`json_group_array(json_object(${sql.raw(members.join(', '))}))`
+  const rowsJson = sql<string>`json_group_array(${formatRowJson(table)})`
   const [result] = await queries.select({ rowsJson }).from(table).where(condition)
   return JSON.parse(result?.rowsJson ?? '[]')
 }

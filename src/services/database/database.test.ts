@@ -1,8 +1,9 @@
+import { buildContact } from '@test/builders'
 import { openMemoryConnection } from '@test/fakes/fakePlatform'
 import { getTableColumns, getTableName } from 'drizzle-orm'
 import { getTableConfig } from 'drizzle-orm/sqlite-core'
 
-import { insertRows, isOneOf } from './bulk'
+import { insertRows, isOneOf, selectRows } from './bulk'
 import { createDatabase } from './createDatabase'
 import { readValue, writeValue } from './keyValueStore'
 import { migrateDatabase } from './migrate'
@@ -113,6 +114,23 @@ describe('runTransaction', () => {
 
     expect(await concurrentRead).toBeNull()
   })
+})
+
+it('selects as JSON the same rows as Drizzle does', async () => {
+  const database = await openDatabase()
+  const { contacts } = recordTables
+  const contact = {
+    name: '["not JSON"] \\ 李 🙂',
+    company: '007',
+    isArchived: true,
+    alternateEmails: ['bob@example.com'],
+  }
+  await insertRows(database, contacts, [{ ...buildContact(contact), sortName: '', searchText: '' }])
+
+  const rows = await selectRows(database, contacts, undefined)
+
+  expect(rows).toEqual(await database.select().from(contacts))
+  expect(rows).toMatchObject([contact])
 })
 
 it("handles more rows than SQLite's parameter limit", async () => {

@@ -4,13 +4,14 @@
  */
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm'
 
-import { insertRows, isOneOf, selectRows } from '@/services/database/bulk'
+import { formatRowJson, insertRows, isOneOf, selectRows } from '@/services/database/bulk'
 import type { Queries } from '@/services/database/createDatabase'
 import { edits, serverRecords, type Edit, type NewEdit } from '@/services/database/syncTables'
 import type { AnyRecord, CollectionName } from '@/types/records'
 import { groupBy } from '@/utils/groupBy'
 import { splitIntoChunks } from '@/utils/splitIntoChunks'
 
+import { getCollection } from './collections'
 import { readRecordsById, type RecordStates } from './recordRows'
 import { writeRecords } from './writeRecords'
 
@@ -101,6 +102,15 @@ export async function rebuildRecords(
   }
 }
 
+/** Call it before a record's first edit is applied, while its row is still the server's state. */
+async function keepServerRecords(transaction: Queries, name: CollectionName, ids: string[]) {
+  if (ids.length === 0) return
+  const { table } = getCollection(name)
+  await transaction.run(sql`
+    INSERT OR IGNORE INTO ${serverRecords} (collection, id, record)
+    SELECT ${name}, id, ${formatRowJson(table)} FROM ${table} WHERE ${isOneOf(table.id, ids)}`)
+}
+
 /** `rows` holds the stored rows of the edited records, which all belong to the collection `name`. */
 export async function applyNewEdits(
   transaction: Queries,
@@ -113,8 +123,7 @@ export async function applyNewEdits(
   for (const edit of newEdits.filter(({ recordId }) => rows.has(recordId))) {
     states.set(edit.recordId, applyEdit(states.get(edit.recordId) ?? null, edit))
   }
-  const entries = [...rows].map(([id, record]) => ({ collection: name, id, record }))
-  await insertRows(transaction, serverRecords, entries, 'IGNORE')
+  await keepServerRecords(transaction, name, [...rows.keys()])
   await writeRecords(transaction, name, states, rows)
   await rebuildRecords(
     transaction,

@@ -106,6 +106,26 @@ describe('pullChanges', () => {
     expect(await listContactIds()).toEqual([])
   })
 
+  it('updates records in which different fields have changed', async () => {
+    const { account, server } = await createIdleDevice({ contacts: buildContacts('a', 'b') })
+    const fields = {
+      isArchived: true,
+      alternateEmails: [],
+      about: null,
+      sources: ['phone' as const],
+    }
+    server.putRecords({
+      contacts: [buildContact({ id: 'a', ...fields }), buildContact({ id: 'b', tier: 'top' })],
+    })
+
+    await pullChanges(account)
+
+    expect(await account.database.select().from(contacts).orderBy(contacts.id)).toMatchObject([
+      fields,
+      { isArchived: false, tier: 'top', sortTier: 0 },
+    ])
+  })
+
   it('notifies twice for a fast pull of many pages', async () => {
     const { account, server } = await createIdleDevice()
     server.pageSize = 1

@@ -58,7 +58,9 @@ def load_preview_page(session: Session, user: User, scope: PreviewScope) -> str 
     record_query = _build_record_query(collections, scope, user.plan)
     records = connection.execute(record_query, parameters).all()
     if len(records) > MAX_PREVIEW_SIZE:
-        contact_ids, records = [], []
+        # What remains is the user, tags and the like, whose own limits keep them below the size.
+        contact_ids = []
+        records = connection.execute(record_query, {**parameters, "contact_ids": []}).all()
 
     metadata = PullMetadata(
         cursor=Cursor(user.sync_epoch, version=0).encode(),
