@@ -51,12 +51,11 @@ function defineNewRows(columns: ColumnEntry[], rows: readonly Row[]): SQL {
     SELECT jsonb(value) AS value FROM json_each(${JSON.stringify(valueArrays)}))`
 }
 
-/** Inserts `rows`. A row whose primary key exists replaces the stored one, or is ignored. */
+/** Inserts `rows`. A row whose primary key exists replaces the stored one. */
 export async function insertRows<Table extends SQLiteTable>(
   queries: Queries,
   table: Table,
   rows: readonly Table['$inferInsert'][],
-  onConflict: 'REPLACE' | 'IGNORE' = 'REPLACE',
 ): Promise<void> {
   if (rows.length === 0) return
   const columns: ColumnEntry[] = Object.entries(getTableColumns(table))
@@ -64,7 +63,7 @@ export async function insertRows<Table extends SQLiteTable>(
   const selectedValues = columns.map((_, index) => `value ->> ${index}`).join(', ')
   await queries.run(sql`
     ${defineNewRows(columns, rows)}
-    INSERT OR ${sql.raw(onConflict)} INTO ${table} (${sql.raw(columnNames)})
+    INSERT OR REPLACE INTO ${table} (${sql.raw(columnNames)})
     SELECT ${sql.raw(selectedValues)} FROM newRows`)
 }
 

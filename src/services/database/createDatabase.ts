@@ -26,6 +26,11 @@ export type Database = Queries & {
    * `work` must query through its argument; a query on the Database itself would deadlock.
    */
   runTransaction: <Result>(work: (transaction: Queries) => Promise<Result>) => Promise<Result>
+  /**
+   * Like `runTransaction`, without waiting for the disk. A power cut can undo the transaction, as
+   * a whole and until the next durable one, so it is for work that can be repeated.
+   */
+  runRepeatableTransaction: Database['runTransaction']
   notifyChanged: (tableNames: Iterable<TableName>) => void
   subscribe: (listener: (tableNames: ReadonlySet<TableName>) => void) => () => void
   close: () => Promise<void>
@@ -75,6 +80,15 @@ export function createDatabase(connection: SqlConnection): Database {
   const methods: Omit<Database, keyof Queries> = {
     runTransaction: (work) =>
       runExclusive(() => runInTransaction(connection, () => work(transaction))),
+    runRepeatableTransaction: (work) =>
+      runExclusive(async () => {
+        await connection.execute('PRAGMA synchronous = NORMAL')
+        try {
+          return await runInTransaction(connection, () => work(transaction))
+        } finally {
+          await connection.execute('PRAGMA synchronous = FULL')
+        }
+      }),
     notifyChanged(tableNames) {
       const uniqueNames = new Set(tableNames)
       if (uniqueNames.size > 0) emitter.emit('changed', uniqueNames)

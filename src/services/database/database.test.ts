@@ -1,6 +1,6 @@
 import { buildContact } from '@test/builders'
 import { openMemoryConnection } from '@test/fakes/fakePlatform'
-import { getTableColumns, getTableName } from 'drizzle-orm'
+import { getTableColumns, getTableName, sql } from 'drizzle-orm'
 import { getTableConfig } from 'drizzle-orm/sqlite-core'
 
 import { insertRows, isOneOf, selectRows } from './bulk'
@@ -99,6 +99,16 @@ describe('runTransaction', () => {
     await Promise.all([append('a'), append('b'), append('c')])
 
     expect(await readValue(database, 'key')).toBe('abc')
+  })
+
+  it('waits for the disk again after a repeatable transaction that fails', async () => {
+    const database = await openDatabase()
+
+    await expect(
+      database.runRepeatableTransaction(() => Promise.reject(new Error('failed'))),
+    ).rejects.toThrow('failed')
+
+    expect(await database.values(sql`PRAGMA synchronous`)).toEqual([[2]])
   })
 
   it('hides a transaction that rolls back from a concurrent read', async () => {

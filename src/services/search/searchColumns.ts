@@ -18,7 +18,9 @@ export function computeNoteColumns(text: string | null) {
 export function computeContactColumns(contact: Contact) {
   const { name, nickname, company, title, location, about } = contact
   const text = SEARCHED_FIELD_NAMES.flatMap((field) => listFieldValues(contact, field)).join('\n')
-  const lines = [text, expandDigraphs(text)].flatMap((form) => buildSearchText(form).split('\n'))
+  const expandedText = expandDigraphs(text)
+  const forms = expandedText === text.toLowerCase() ? [text] : [text, expandedText]
+  const lines = forms.flatMap((form) => buildSearchText(form).split('\n'))
   return {
     sortName: splitFoldedWords(joinPresent([name, nickname], ' ')).join(' '),
     searchText: [...new Set(lines)].join('\n'),

@@ -94,10 +94,8 @@ async function hasOnlyServerRows(transaction: Queries): Promise<boolean> {
   return row?.[0] === 0
 }
 
-async function storeRecords(transaction: Queries, page: Page, isFirstSync: boolean): Promise<void> {
+async function storeRecords(transaction: Queries, page: Page, canReplace: boolean): Promise<void> {
   if (page.isReset) await markAllRecordsStale(transaction)
-  // The records of a first sync are new, so comparing them with the stored rows would save nothing.
-  const canReplace = isFirstSync && (await hasOnlyServerRows(transaction))
   for (const name of listPulledNames(page)) {
     const states = parseRecords(name, page.changes[name])
     if (canReplace) {
@@ -116,7 +114,10 @@ async function storePages(
   isFirstSync: boolean,
   deliveredBatchIds: string[],
 ): Promise<CollectionName[]> {
-  for (const page of pages) await storeRecords(transaction, page, isFirstSync)
+  // The records of a first sync are new, so comparing them with the stored rows would save nothing.
+  const canReplace =
+    isFirstSync && !pages.some(({ isReset }) => isReset) && (await hasOnlyServerRows(transaction))
+  for (const page of pages) await storeRecords(transaction, page, canReplace)
   const pulledNames = pages.flatMap(listPulledNames)
   const lastPage = pages.at(-1)
   if (lastPage) await writeCursor(transaction, lastPage.cursor)
@@ -152,18 +153,20 @@ export async function pullChanges(
 ): Promise<void> {
   const { database, clock } = context
   // Only a pull that starts after a batch was delivered is sure to contain what it caused.
-  const deliveredBatchIds = await listDeliveredBatchIds(database)
-  const isFirstSync = !(await hasCompletedFirstSync(database))
+  const [deliveredBatchIds, hasCompleted, storedProgress, storedCursor] = await Promise.all([
+    listDeliveredBatchIds(database),
+    hasCompletedFirstSync(database),
+    readFirstSyncProgress(database),
+    readCursor(database),
+  ])
+  const isFirstSync = !hasCompleted
   const notifier = createChangeNotifier(context)
-  let progress = isFirstSync ? await readFirstSyncProgress(database) : null
-  const buffer = createPageBuffer(
-    (cursor) => fetchPage(context, cursor, isFirstSync),
-    await readCursor(database),
-  )
+  let progress = storedProgress
+  const buffer = createPageBuffer((cursor) => fetchPage(context, cursor, isFirstSync), storedCursor)
 
   async function commitPages(pages: Page[]): Promise<void> {
     if (isFirstSync) progress = pages.reduce(advanceProgress, progress)
-    const names = await database.runTransaction(async (transaction) => {
+    const names = await database.runRepeatableTransaction(async (transaction) => {
       if (progress) await writeFirstSyncProgress(transaction, progress)
       // The preview is small, and Today waits for it.
       if (isFirstSync && pages.some(({ hasMore, preview }) => hasMore && !preview)) {

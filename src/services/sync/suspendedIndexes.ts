@@ -51,7 +51,7 @@ export async function suspendIndexes(transaction: Queries): Promise<void> {
 export async function restoreIndexes(database: Database): Promise<void> {
   const statements = await readStatements(database)
   for (const [index, statement] of statements.entries()) {
-    await database.runTransaction(async (transaction) => {
+    await database.runRepeatableTransaction(async (transaction) => {
       await transaction.run(sql.raw(statement))
       await writeValue(transaction, STATEMENTS_KEY, JSON.stringify(statements.slice(index + 1)))
     })

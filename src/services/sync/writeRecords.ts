@@ -21,10 +21,10 @@ async function deleteRows(queries: Queries, name: CollectionName, states: Record
   if (deletedIds.length > 0) await queries.delete(table).where(isOneOf(table.id, deletedIds))
 }
 
-function buildRows(name: CollectionName, records: AnyRecord[]): AnyRecord[] {
+/** Changes `records` in place, which spares a first sync a copy of each. */
+function addComputedColumns(name: CollectionName, records: AnyRecord[]): AnyRecord[] {
   const { computeColumns } = getCollection(name)
-  if (!computeColumns) return records
-  return records.map((record) => ({ ...record, ...computeColumns(record) }))
+  return records.map((record) => Object.assign(record, computeColumns?.(record)))
 }
 
 function isEqualValue(first: unknown, second: unknown): boolean {
@@ -32,13 +32,13 @@ function isEqualValue(first: unknown, second: unknown): boolean {
   return typeof first === 'object' && JSON.stringify(first) === JSON.stringify(second)
 }
 
-/** Writes whole rows, whatever is stored. Each record must have every field. */
+/** Writes whole rows, whatever is stored. Each record must have every field, and gains the computed ones. */
 export async function replaceRecords(
   queries: Queries,
   name: CollectionName,
   states: RecordStates,
 ): Promise<void> {
-  const rows = buildRows(name, [...states.values()].filter(isLive))
+  const rows = addComputedColumns(name, [...states.values()].filter(isLive))
   await insertRows(queries, getCollection(name).table, rows)
   await deleteRows(queries, name, states)
 }
@@ -64,7 +64,7 @@ export async function writeRecords(
   const insertedRows: AnyFields[] = []
   const updatedRows: AnyFields[] = []
   const updatedKeys = new Set<string>()
-  for (const row of buildRows(name, records)) {
+  for (const row of addComputedColumns(name, records)) {
     const storedRow = storedRows.get(row.id)
     const changedKeys = storedRow && keys.filter((key) => !isEqualValue(row[key], storedRow[key]))
     if (!changedKeys || changedKeys.some((key) => TRIGGER_KEYS.includes(key))) {
