@@ -8,20 +8,19 @@ import type { BlobStore } from '@/services/blobs/blobStore'
 import { removeOrphanedBlobs } from '@/services/blobs/removeOrphanedBlobs'
 import { createDatabase } from '@/services/database/createDatabase'
 import { createKeyValueStore, type KeyValueStore } from '@/services/database/keyValueStore'
-import { migrateDatabase, needsUpgrade } from '@/services/database/migrate'
-import { createEraser, enableSecureDeletion } from '@/services/erasure/eraser'
+import { createEraser } from '@/services/erasure/eraser'
 import { loadUnsavedInputs, type UnsavedInputs } from '@/services/forms/unsavedInputs'
 import { loadClock } from '@/services/sync/clock'
 import { refreshSearchColumns } from '@/services/search/refreshSearchColumns'
 import type { SyncContext } from '@/services/sync/context'
 import { createLiveUpdates } from '@/services/sync/liveUpdates'
 import { createRecordWriter, type RecordWriter } from '@/services/sync/recordWriter'
-import { restoreIndexes } from '@/services/sync/suspendedIndexes'
 import { createSyncEngine, type SyncEngine } from '@/services/sync/syncEngine'
 import { createUploadQueue, type UploadQueue } from '@/services/uploads/uploadQueue'
 import type { PlanLimit } from '@/types/billing'
 
 import type { Platform } from './platform'
+import { upgradeDatabase } from './upgradeDatabase'
 
 export type Credentials = { token: string; userId: string; email: string }
 
@@ -52,11 +51,8 @@ export async function openAccount(
   onUnauthorized: (error: ApiError) => void,
 ): Promise<Account> {
   const connection = await platform.openConnection(getDatabaseName(userId))
-  await enableSecureDeletion(connection)
   const database = createDatabase(connection)
-  // A migration may alter an index that an interrupted first sync has dropped.
-  if (await needsUpgrade(connection)) await restoreIndexes(database)
-  await migrateDatabase(connection)
+  await upgradeDatabase(connection, database)
   await refreshSearchColumns(database)
   const blobs = platform.openBlobStore(userId)
   await removeOrphanedBlobs(database, blobs)

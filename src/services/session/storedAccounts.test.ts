@@ -1,5 +1,8 @@
 import { createSignedOutDevice } from '@test/createTestDevice'
 
+import { MIGRATIONS } from '@/services/database/migrations'
+import { suspendIndexes } from '@/services/sync/suspendedIndexes'
+
 import { openAccount } from './openAccount'
 import { evictSyncedAccounts } from './storedAccounts'
 
@@ -49,6 +52,19 @@ it('erases no account whose database does not open', async () => {
   await evictSyncedAccounts(platform, 'new')
 
   expect(platform.databases.size).toBe(3)
+})
+
+it('upgrades and erases an account that was closed during its first sync', async () => {
+  const platform = await createPlatformWithAccounts(['a', 'b', 'c'], ['b', 'c'])
+  const account = await openAccount(platform, { token: '', userId: 'a', email: '' }, jest.fn())
+  await account.database.runTransaction(suspendIndexes)
+  await account.close()
+  const migrations = MIGRATIONS as string[]
+  migrations.push('DROP INDEX touchesByTime')
+
+  await evictSyncedAccounts(platform, 'new').finally(() => migrations.pop())
+
+  expect([...platform.databases.keys()]).toEqual(['warmlist-b.db', 'warmlist-c.db'])
 })
 
 it('does not count the account that is being opened', async () => {

@@ -1,11 +1,11 @@
 /** Manages the data of accounts that are stored on this device and not open. */
 import { createDatabase } from '@/services/database/createDatabase'
-import { migrateDatabase } from '@/services/database/migrate'
 import { readUnsavedInputs } from '@/services/forms/unsavedInputs'
 import { countUnsentChanges } from '@/services/sync/unsentCounts'
 
 import { getDatabaseName } from './openAccount'
 import type { Platform } from './platform'
+import { upgradeDatabase } from './upgradeDatabase'
 
 export async function eraseStoredAccount(platform: Platform, userId: string): Promise<void> {
   await platform.deleteDatabase(getDatabaseName(userId))
@@ -17,7 +17,7 @@ async function hasUnsentData(platform: Platform, userId: string): Promise<boolea
   const connection = await platform.openConnection(getDatabaseName(userId))
   const database = createDatabase(connection)
   try {
-    await migrateDatabase(connection)
+    await upgradeDatabase(connection, database)
     const { pendingCount, failedCount } = await countUnsentChanges(database)
     return pendingCount + failedCount + (await readUnsavedInputs(database)).length > 0
   } finally {
