@@ -7,7 +7,7 @@ import pytest
 from pydantic import SecretStr
 
 from tests.accounts.conftest import EMAIL, WRONG_CODE
-from tests.support.accounts import Account
+from tests.support.accounts import Account, build_edit, format_days_ago
 from tests.support.database_dump import find_in_dump
 from tests.support.imports import import_crm
 from tests.support.jobs import run_job
@@ -89,3 +89,13 @@ def test_server_without_the_previous_key_is_not_ready(restart_with_new_key):
 
     assert response.status_code == 503
     assert "PREVIOUS_SECRET_KEY" in response.json()["message"]
+
+
+def test_deletion_without_the_previous_key_is_postponed_and_not_rejected(
+    account, restart_with_new_key
+):
+    edit = build_edit("contacts", id=account.create_contact()["id"], deletedAt=format_days_ago(0))
+
+    response = restart_with_new_key().client.post("/sync", json={"edits": [edit]})
+
+    assert response.status_code == 503

@@ -11,7 +11,7 @@ import structlog
 from pydantic import ValidationError
 from sqlalchemy.exc import DataError, IntegrityError
 
-from warmlist.core.errors import ApiError, ConflictError, InvalidInputError
+from warmlist.core.errors import ApiError, ConflictError, InvalidInputError, UnavailableError
 from warmlist.core.schemas import ErrorResponse, build_validation_error
 from warmlist.sync.collection import DependentEditsError
 from warmlist.sync.edit_log import Outcome, load_edit_outcomes, save_edit_outcomes
@@ -68,6 +68,9 @@ def _apply_batch(write: WriteContext, edits: list[Edit]) -> dict[UUID, Outcome]:
     """An edit is rejected only on its own: a larger batch that fails is retried in parts."""
     try:
         return _apply_in_savepoint(write, edits)
+    except UnavailableError:
+        # The edit is not at fault, so the device must keep it and send it again.
+        raise
     except (*REJECTIONS, DependentEditsError) as error:
         if len(edits) == 1:
             return {edits[0].edit_id: _build_rejection(edits[0], error)}
