@@ -1,7 +1,5 @@
-from datetime import date
-
 from warmlist.drafts.generator import DraftChannel, DraftRequest, GeneratedDraft
-from warmlist.signals.events import SignalEvent
+from warmlist.signals.dependencies import OpenerRequest
 
 FIXED_SUBJECT = "Catching up"
 FIXED_BODY = "Hello! It has been a while. Do you have time for a call next week?"
@@ -15,5 +13,5 @@ class FixedDraftGenerator:
         subject = FIXED_SUBJECT if request.content.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, FIXED_BODY)
 
-    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
+    def write_opener(self, request: OpenerRequest) -> str:
         return FIXED_OPENER

@@ -30,6 +30,10 @@ def list_offered_labels(*notes):
         ("Opening a second shop next year", "the second shop"),
         ("Interested in our SEO package", "our SEO package"),
         ("Just got engaged", "your engagement"),
+        ("Had a baby girl, Isla! Back in the cafe from April", "the new baby"),
+        ("Just won a James Beard award!", "the award"),
+        ("Sent quote $14,800", "the $14,800 quote"),
+        ("Fitted the EV charger, showed her the app", "the EV charger"),
         ("Getting married in June. Loves sailing", "the wedding plans"),
     ],
 )
@@ -85,6 +89,22 @@ def test_request_for_secrecy_covers_the_other_notes_of_that_day():
 )
 def test_topic_that_later_words_could_undo_is_not_raised(notes):
     assert list_raised_topics(*notes) == []
+
+
+def test_favor_is_named_if_the_user_asks_for_thanks():
+    note = build_note("She hosted me for lunch")
+
+    assert list_raised_topics(note, purpose="thanks") == ["hosting me for lunch"]
+
+
+def test_favor_is_not_guessed_after_a_meeting():
+    assert list_raised_topics(touches=[{"channel": "meeting", "note": "Gave me a lecture"}]) == []
+
+
+def test_referral_request_acknowledges_praise():
+    note = build_note("Kitchen done, loves it")
+
+    assert list_raised_topics(note, purpose="referral") == ["happy with the work"]
 
 
 def test_earlier_news_is_offered():

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from tests.drafts.samples import (
+    FORMAL_SAMPLE,
     SAM,
     build_follow_up,
     build_note,
@@ -57,7 +58,7 @@ def test_awaited_statement_gives_a_plain_check_in():
 def test_awaited_reply_does_not_ask_for_its_topic():
     phrase = get_follow_up_phrase("he will come back to me re engagement letter", 5, "contact")
 
-    assert (phrase.key, phrase.slots["thing"]) == ("awaited_reply", "the engagement letter")
+    assert (phrase.key, phrase.slots["thing"]) == ("earlier_topic", "the engagement letter")
 
 
 @pytest.mark.parametrize("unit", ["flat 2", "unit 4", "flat 12"])
@@ -159,3 +160,68 @@ def test_sympathy_after_a_death_offers_condolences(text):
 )
 def test_sympathy_with_no_plain_recent_death_offers_no_condolences(text):
     assert "loss" not in generate_body(purpose="sympathy", notes=[build_note(text)])
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_key"),
+    [
+        ("Mother expired on Monday", "condolence"),
+        ("Came off a ladder, broke her ankle", "recovery"),
+        ("Her son broke his ankle", "setback"),
+        ("Shop flooded", "setback"),
+    ],
+)
+def test_sympathy_suits_the_news(text, expected_key):
+    content = select_content(purpose="sympathy", notes=[build_note(text)])
+
+    assert content.facts[0].phrases[0].key == expected_key
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_labels"),
+    [
+        ("Townhouses cancelled. Don't bother quoting", ["Their update"]),
+        ("Meeting was postponed", ["Send the quote"]),
+    ],
+)
+def test_only_work_that_is_called_off_replaces_the_follow_up(text, expected_labels):
+    follow_ups = [build_follow_up("Send the quote", age_days=9)]
+
+    assert list_used_labels(follow_ups=follow_ups, notes=[build_note(text, 1)]) == expected_labels
+
+
+def test_angry_call_is_not_called_great():
+    touches = [{"channel": "call", "note": "She was fuming"}]
+
+    assert list_used_labels(touches=touches) == []
+
+
+def test_referral_request_beside_a_late_promise_is_for_later():
+    body = generate_body(purpose="referral", follow_ups=[build_follow_up("Send the deck", -3)])
+
+    assert re.search("When the time is right|There's no rush", body)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_greeting"),
+    [
+        ("CA Ramesh Iyer", "Dear Ramesh,"),
+        ("Rev. Thomas Greer", "Dear Rev. Greer,"),
+        ("Her Honour Judge Ruth Ellery", "Dear Judge Ellery,"),
+        ("Sir Nigel Fanshawe", "Dear Sir Nigel,"),
+    ],
+)
+def test_formal_greeting_follows_the_title(name, expected_greeting):
+    body = generate_body(contact={"name": name}, tone_sample=FORMAL_SAMPLE)
+
+    assert body.startswith(expected_greeting)
+
+
+def test_nickname_inside_the_name_is_greeted():
+    assert generate_body(contact={"name": 'William "Trey" Caldwell'}).startswith("Hi Trey,")
+
+
+def test_company_in_capitals_is_written_as_a_name():
+    body = generate_body(contact={"name": "Mike Donnelly", "company": "DONNELLY MOTORS"})
+
+    assert "at Donnelly Motors" in body

@@ -1,3 +1,4 @@
+import re
 from dataclasses import replace
 
 from dev.fixed_draft_generator import FixedDraftGenerator
@@ -44,6 +45,16 @@ def test_deleting_the_contact_hides_its_signal(account):
     account.delete("contacts", promote_maya(account)["contactId"])
 
     assert list_signals(account) == []
+
+
+def test_opener_does_not_celebrate_after_a_bereavement(account):
+    contact_id = create_maya(account)
+    account.log_touch(contact_id, note="Her father died")
+    account.save("contacts", id=contact_id, title="Director")
+
+    run_check(account)
+
+    assert re.findall("!|congrat", list_signals(account)[0]["opener"], re.I) == []
 
 
 def test_opener_is_written_in_the_users_voice(account):

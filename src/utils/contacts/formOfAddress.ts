@@ -25,7 +25,8 @@ const NOT_A_PERSON =
   /\d|\b(?:inc|llc|llp|ltd|plc|gmbh|corp|company|group|team|services|office|support|sales|accounts|reception|info|admin|studio|agency|clinic|dental|plumbing|unknown|linkedin|family|bakery|cafe|desk|garage|hotel|realty|restaurant|roofing|salon|do not|dog walker)\b|^\S+\s(?:of|cleaner|instructor|lead|sitter|teacher)\s|^ex\s|^the\b|^\S+['’]s\s|\s(?:guy|lady|bloke|people)$/i
 const ANNOTATION = /\s[-–—|]\s.*|\(.*?\)|".*?"|[^\p{L}\p{M}\p{N}\s,.'’&-]|\uFE0F/gu
 const COUPLE = /^(\p{L}+)(?: \p{L}+)? (?:&|and) (\p{L}+)(?: \p{L}+)?$/u
-const UNPARSED_TITLE = /^(?:CA|CS|[Ii]mam|[Mm]ajor|[Mm]ohd|[Ss]hri|[Zz]z+) (?=\S+ \S)/
+const UNPARSED_TITLE =
+  /^(?:CA|CS|H(?:er|is) Honou?r|[Ii]mam|[Mm]ajor|[Mm]ohd|[Ss]hri|[Zz]z+) (?=\S+ \S)/
 const TITLE = /^(?:dr|prof|professor|mr|mrs|ms|miss|mx)\.?$/i
 
 /** "MAYA" and "maya" give "Maya". "JJ" and "McKay" stay. */
@@ -39,6 +40,7 @@ function normalizeCase(word: string): string {
 function removeLeadingTitle(words: string[]): string[] {
   const [firstWord = '', ...otherWords] = words
   const isTitle = SKIPPED_TITLES.has(firstWord.toLowerCase()) || /^\p{L}{2,}\.$/u.test(firstWord)
+  if (isTitle && otherWords.length === 1) return [words.join(' ')]
   return isTitle && otherWords.length > 0 ? otherWords : words
 }
 

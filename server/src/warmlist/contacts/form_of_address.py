@@ -26,7 +26,7 @@ _NOT_A_PERSON = re.compile(
 _ANNOTATION = re.compile(r"\s[-\u2013\u2014|]\s.*|\(.*?\)|\".*?\"")
 _COUPLE = re.compile(r"(\w+)(?: \w+)? (?:&|and) (\w+)(?: \w+)?")
 _ADDRESS_TITLES = {"dr", "prof", "professor", "mr", "mrs", "ms", "miss", "mx"}
-# Kept in a formal greeting only.
+# Kept in a formal greeting, and where no given name follows.
 _FORMAL_TITLES = {
     *_ADDRESS_TITLES,
     "adv",
@@ -41,7 +41,9 @@ _FORMAL_TITLES = {
 }
 _FORMAL_TITLES |= {"pastor", "rabbi", "rev", "reverend"}
 # Titles that the name parser takes for a given name.
-_UNPARSED_TITLE = re.compile(r"^(?:CA|CS|(?i:imam|major|md\.|mohd\.?|shri|zz+)) (?=\S+ \S)")
+_UNPARSED_TITLE = re.compile(
+    r"^(?:CA|CS|(?i:(?:her|his) honou?r|imam|major|md\.|mohd\.?|shri|zz+)) (?=\S+ \S)"
+)
 # Words that people put before a name in a phone's address book, as in "Plumber Mike".
 LEADING_LABELS = LABEL_WORDS.union(
     SURNAME_LIKE_LABEL_WORDS,
@@ -97,8 +99,7 @@ def _parse_given_name(name: str, *, prefers_title: bool) -> str | None:
     if prefers_title and title in ("sir", "dame") and parts.given:
         return f"{title.title()} {_normalize_case(parts.given)}"
     has_given_name = len(f"{parts.given}{parts.middle}".replace(".", "")) > 1
-    is_title_kept = title in _FORMAL_TITLES if prefers_title else title in _ADDRESS_TITLES
-    if is_title_kept and parts.family and (prefers_title or not has_given_name):
+    if title in _FORMAL_TITLES and parts.family and (prefers_title or not has_given_name):
         return f"{_normalize_case(parts.title)} {_normalize_case(parts.family)}"
     candidates = [parts.given, parts.middle.partition(" ")[0]] if parts.given else [parts.family]
     return next((_normalize_case(word) for word in candidates if len(word.rstrip(".")) > 1), None)

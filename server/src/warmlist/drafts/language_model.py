@@ -3,7 +3,6 @@
 import json
 import re
 from dataclasses import dataclass, field
-from datetime import date
 from typing import Annotated
 
 import httpx
@@ -19,7 +18,7 @@ from warmlist.drafts.generator import (
     GeneratedDraft,
     Person,
 )
-from warmlist.signals.events import SignalEvent
+from warmlist.signals.dependencies import OpenerRequest
 
 # Below the app's 15 s request timeout, so that the app receives the error.
 TIMEOUT_SECONDS = 12.0
@@ -81,9 +80,9 @@ class LanguageModelDraftGenerator:
         subject = reply.subject if request.content.channel is DraftChannel.EMAIL else None
         return GeneratedDraft(subject, reply.body.strip())
 
-    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
+    def write_opener(self, request: OpenerRequest) -> str:
         """Use the built-in phrases, because an opener is written under the user's write lock."""
-        return BuiltInDraftGenerator().write_opener(event, today, voice_sample, seed)
+        return BuiltInDraftGenerator().write_opener(request)
 
     def _request_completion(self, request: DraftRequest) -> str:
         response = self._post_request(request, response_format={"type": "json_object"})

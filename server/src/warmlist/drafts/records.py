@@ -10,6 +10,7 @@ from warmlist.drafts.generator import GeneratedDraft, Person
 from warmlist.signals.events import SignalEvent
 
 MAX_RECENT_CONVERSATION_AGE_DAYS = 6
+MAX_RECENT_NOTE_AGE_DAYS = 30
 
 _UNANSWERED = re.compile(
     r"voice ?mail|\bvm\b|\blvm\b|left (?:a )?(?:message|msg)|no (?:answer|reply)|no.show|missed"
@@ -73,6 +74,11 @@ class DraftRecords:
     """`based_on` of the last sent draft, so that a topic is not raised twice running."""
     contact_drafts: tuple[GeneratedDraft, ...] = ()
     account_drafts: tuple[GeneratedDraft, ...] = ()
+
+    def list_note_texts(self, max_age_days: int) -> list[str]:
+        return [
+            note.text for note in self.notes if (self.today - note.noted_on).days <= max_age_days
+        ]
 
     @property
     def last_touch_age_days(self) -> int | None:

@@ -25,7 +25,7 @@ _CHECK_IN = (
     r"|get in touch|e-?mail|text|message|contact|revisit|remind|check(?= on | with))"
 )
 _TELL = rf"(?:(?:tell|inform) {THEM}|let {THEM} know)"
-_QUESTION = r"(?:if|whether|how|when|what|which|where|who|does|s?he|they) .+"
+EMBEDDED_QUESTION = r"(?:if|whether|how|when|what|which|where|who) .+"
 
 # By kind of action. The first rule that matches a clause decides.
 _RULES = {
@@ -42,24 +42,27 @@ _RULES = {
     "ask_for": rf"(?:ask(?: {THEM})? for|request|(?:get|need)(?= (?:his|her|their) \w+$"
     rf"|.* (?:from|off) {THEM}\b| (?:his|her|their) (?:feedback|thoughts|input))) (?P<rest>.+)",
     # "check whether her policy covers floods"
-    "verification": r"(?:check|confirm|find out) (?P<rest>(?:if|whether|that) (?!s?he |they ).+)",
+    "verification": r"(?:(?:check|confirm|find out)(?! \w+ (?:s?he|they) )|look into)"
+    r" (?P<rest>(?:if|whether|that) .+)",
+    # "let her know if I can do Thursdays"
+    "answer": rf"(?:{_TELL}|get back to {THEM} (?:on|about|with)) (?P<rest>{EMBEDDED_QUESTION})",
     "question": rf"(?:(?:{_CHECK_IN}|call|ring){_TO_THEM} (?:to|and) )?(?:ask|check(?: in)?|see)"
-    rf"{_TO_THEM}(?: on)? (?:that )?(?P<rest>{_QUESTION})",
+    rf"{_TO_THEM}(?: on)? (?:that )?(?P<rest>{EMBEDDED_QUESTION}|(?:does|s?he|they) .+)",
     # "check in after her board meeting"
     "event": rf"(?:{_CHECK_IN}|call|ring){_TO_THEM} after "
-    rf"(?P<rest>(?:{DETERMINER} )?(?:\w+ ){{0,2}}{vocabulary.EVENT.pattern})",
+    rf"(?P<rest>(?:{DETERMINER} )?(?:\w+ ){{0,2}}{vocabulary.EVENT.pattern})"
+    r"(?: (?:at|with|in) .+)?",
     "reminder": rf"(?:remind(?: {THEM})? (?:about|of)|send(?: {THEM})?(?= .+ reminder\b))"
     r" (?P<rest>.+?)(?: reminder\b.*)?",
     "inquiry": rf"ask(?: {THEM})? (?:about|after) (?P<rest>.+)",
     "reply": rf"(?:(?:get|come) back|reply|respond|revert|answer|update|{_TELL}){_TO_THEM}"
-    rf"(?: (?:e-?mail|message|text|question|query))?(?:{ABOUT} (?P<rest>.+)"
-    r"| (?:if|when|whether|what|how) .*)?",
+    rf"(?: (?:e-?mail|message|text|question|query))?(?:{ABOUT} (?P<rest>.+)|{_REMARK})?",
     # "let her know the tiles have arrived"
     "news": rf"(?:{_TELL}|remind {THEM})(?: straight)?(?: that)? (?!nothing)(?P<rest>.+)",
     "call": r"(?:call|ring|phone|talk|speak|catch up|return \w+ call"
     r"|(?:get in touch|reach out)(?=(?: \w+){0,2} about )"
     rf"|(?:give|owe) \w+ a (?:call|ring|bell|buzz)){_TO_THEM}(?:{ABOUT} (?P<rest>.+)|{_REMARK})?",
-    "check_in": rf"{_CHECK_IN}{_TO_THEM}"
+    "check_in": rf"(?:\d+[ -](?:day|week|month) )?{_CHECK_IN}{_TO_THEM}"
     rf"(?:{ABOUT} (?P<rest>.+)|{_REMARK}| \d+ (?:day|week|month)s?)?",
     # "chase the invoice", but not "chase the lender" or "chase Acme for the survey"
     "status": rf"(?:chase(?: up)?|follow[ -]?up) (?!(?:[a-z]+ )?{vocabulary.AGENT.pattern})"
@@ -108,7 +111,8 @@ VERB = re.compile(
     r"|(?:invoice|order|quote)(?= #?\d+$)"
     r"|process|work|list|shoot|design|copy|brief|deposit|record|stage|credit|screen|interview"
     rf"|offer|survey|demo|contact|start|go) (?!{DETERMINER} |up |through ))"
-    rf"(?:{ACTION}|{vocabulary.SERVICE_VERB.pattern})(?= (?!for |of |on |and |form\b|list\b|about ))"
+    rf"(?:{ACTION}|{vocabulary.SERVICE_VERB.pattern})"
+    r"(?= (?!for |of |on |and |form\b|list\b|about ))"
     rf"|(?!{DETERMINER} |\w+(?:ing|ed|[^s]s) |{FUNCTION_WORD}|once|less|last)"
     rf"[a-z-]+(?= (?:up )?{DETERMINER} )",
     re.I,
@@ -129,8 +133,6 @@ PREDICATE = re.compile(
     r"(?:$|,.*| (?:since|from|after|for|by|despite) .*)",
     re.I,
 )
-# "send the invoice | once the deposit is in"
-CONDITION = re.compile(r" (?:once|when|as soon as) (.+)", re.I)
 # After one of these, the remaining clauses are not to be acted on yet.
 PROHIBITION = re.compile(
     r"(?:only |once |if |unless |don't |do not |never |hold off|wait |think |decide )", re.I

@@ -5,12 +5,10 @@ from dataclasses import dataclass, replace
 from itertools import takewhile
 
 from warmlist.drafts.assistant import action_rules as rules
-from warmlist.drafts.assistant import own_words, plain_text, vocabulary
+from warmlist.drafts.assistant import own_words, plain_text, statements, vocabulary
 from warmlist.drafts.assistant.own_words import build_noun_phrase, trim_phrase
 from warmlist.drafts.assistant.plain_text import DETERMINER
 from warmlist.drafts.generator import Person
-
-MAX_CLAUSE_WORD_COUNT = 14
 
 # Only these count after the first clause, since a later clause is often a tactic.
 _PLAIN_BUSINESS_KINDS = ("send", "meeting", "appointment", "apology", "question")
@@ -19,13 +17,13 @@ _PLAIN_BUSINESS_KINDS = ("send", "meeting", "appointment", "apology", "question"
 @dataclass(frozen=True)
 class Action:
     kind: str
-    """`send`, `reply`, `task`, `check_in`, `awaited`, `event`, or else the key of a phrase set."""
+    """`send`, `reply`, `task`, `check_in`, `call`, `event`, or else the key of a phrase set."""
     thing: str = ""
     """A noun phrase."""
     wording: str = ""
     """A verb phrase, the clause of a question or of news, or the text of a `to_do`."""
-    condition: str = ""
-    """Replaces the deadline of an undated promise: " once the deposit is in"."""
+    condition: str | None = None
+    """For an undated promise: " once the deposit is in". "" omits the deadline of any promise."""
 
 
 def parse_user_actions(text: str, contact: Person) -> list[Action]:
@@ -48,28 +46,12 @@ def parse_user_actions(text: str, contact: Person) -> list[Action]:
         else:
             is_kept = clause is clauses[0] or is_instruction
         if action and is_kept:
-            actions.append(replace(action, condition=_word_condition(clause)))
+            is_timed = re.search(r" (?:when|next (?:delivery|visit))\b", action.wording)
+            actions.append(
+                replace(action, condition="" if is_timed else statements.word_condition(clause))
+            )
         has_instruction = has_instruction or is_instruction
     return actions
-
-
-def _word_condition(clause: str) -> str:
-    """Return the event that the action waits for, if the clause names one."""
-    match = rules.CONDITION.search(clause)
-    if match is None:
-        return ""
-    wording = _word_clause(match[1])
-    is_about_work = vocabulary.WORK_SUBJECT.search(wording) or re.search(
-        r"\b(?:date|slot|part)", wording
-    )
-    if not is_about_work or re.search(r"\b(?:I|we)\b", wording):
-        return " as soon as I can"
-    return f" once {_add_article(wording)}"
-
-
-def _add_article(clause: str) -> str:
-    has_subject = re.match(rf"{DETERMINER} |(?:I|we|it|you|there)\b|[A-Z][a-z]", clause)
-    return clause if has_subject else f"the {clause}"
 
 
 def _remove_preamble(sentence: str) -> str:
@@ -82,15 +64,13 @@ def _remove_preamble(sentence: str) -> str:
 def _parse_clause(clause: str) -> Action | None:
     if favor := re.fullmatch(rf"(?:research|look up|find out about) (.+) for {rules.THEM}", clause):
         return _build_action("reply", favor[1], clause)
-    if vocabulary.INTERNAL_VERB.match(clause) or vocabulary.INTERNAL_WORK.search(
-        trim_phrase(clause)
-    ):
+    phrase = trim_phrase(clause)
+    if vocabulary.INTERNAL_VERB.match(clause) or vocabulary.INTERNAL_WORK.search(phrase):
         return None
     for kind, rule in rules.RULES.items():
         if match := rule.fullmatch(clause):
             return _build_action(kind, match["rest"] or "", clause)
-    phrase = trim_phrase(clause)
-    is_tactic = re.search(r" (?:if|unless) (?:s?he|they|no|nothing) ", clause)
+    is_tactic = re.search(r" (?:if|unless|whether) (?:s?he|his|her|they|no|nothing) ", clause)
     if is_tactic or vocabulary.SENSITIVE.search(phrase) or vocabulary.GESTURE.search(phrase):
         return None
     if request := rules.CONTACT_REQUEST.fullmatch(clause):
@@ -109,7 +89,7 @@ def _parse_noun_clause(clause: str) -> Action | None:
         return None
     if rules.PREDICATE.search(plain) and re.search(r"unpaid|overdue|\bnot\b|owing", plain):
         return _build_action("status", plain, clause)
-    if vocabulary.DELIVERABLE.search(thing):
+    if vocabulary.DELIVERABLE.search(thing) or thing.startswith("the price "):
         return _build_delivery(thing, f"send {plain}")
     if vocabulary.WORK_SUBJECT.fullmatch(thing.rpartition(" ")[2]):
         return Action("reply", thing)
@@ -124,12 +104,19 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
         thing = ""
     match kind:
         case "question":
-            return _build_question(rest)
+            return build_question(rest)
         case "verification":
-            wording = _word_clause(rest) if vocabulary.WORK_SUBJECT.search(rest) else ""
+            is_about_work = vocabulary.WORK_SUBJECT.search(rest) or "qualif" in rest
+            wording = statements.word_clause(rest) if is_about_work else ""
             return Action("task", wording=f"check {wording}") if wording else None
+        case "answer":
+            wording = statements.word_clause(rest)
+            return Action("task", wording=f"let you know {wording}") if wording else Action("reply")
+        case "news" if not vocabulary.GESTURE.search(rest):
+            wording = statements.word_news(rest)
+            return Action(kind if wording else "talk_request", wording=wording)
         case "news":
-            return _build_news(rest)
+            return None
         case "apology":
             cause = trim_phrase(rest) if re.match(r"\w+ing ", rest) else build_noun_phrase(rest)
             return Action(kind, cause or "what happened")
@@ -159,42 +146,11 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
     return Action("status" if kind == "check_in" else kind, thing) if thing else Action("check_in")
 
 
-def _word_clause(clause: str) -> str:
-    """Return the first part of `clause` in the second person, or "" if it may be private."""
-    first_part = re.split(r",| (?:but|because|cos|so|before|and|or not|or else)\b", clause)[0]
-    is_too_long = len(first_part.split()) > MAX_CLAUSE_WORD_COUNT
-    if (
-        is_too_long
-        or vocabulary.JUDGEMENT.search(first_part)
-        or vocabulary.SENSITIVE.search(first_part)
-    ):
-        return ""
-    return plain_text.convert_to_second_person(first_part)
-
-
-def _build_question(clause: str) -> Action:
+def build_question(clause: str) -> Action:
     if re.match(rf"how .*{vocabulary.MEDICAL_PROCEDURE.pattern} went", clause):
         return Action("recovery_check")
-    wording = _word_clause(re.sub(r"^if |^does |^(?=s?he |they )", "whether ", clause))
-    if not wording or re.search(r"\b(?:it|I|we|much|budget|pay|paid)\b", wording):
-        return Action("check_in")
-    wording = re.sub(r"^whether (?=ok|okay|happy)", "whether you are ", wording)
-    wording = re.sub(r"^whether you are (?=ok(?:ay)? to use)", "whether it is ", wording)
-    return Action("question", wording=re.sub(r"^how (?=[a-z]+ went)", "how the ", wording))
-
-
-def _build_news(clause: str) -> Action | None:
-    """Pass on a plain statement. Anything that may be unwelcome becomes a request to talk."""
-    if vocabulary.GESTURE.search(clause):
-        return None
-    wording = _word_clause(clause)
-    is_statement = rules.STATEMENT.match(wording) or re.search(r" \w+ed\b", wording)
-    is_unwelcome = re.search(r"n't\b|\b(?:no|not|never)\b|^you\b|\bup\b", wording)
-    may_be_stale = re.search(r"\b(?:today|tonight|tomorrow|yesterday|next|this|last)\b", wording)
-    if not is_statement or is_unwelcome or may_be_stale:
-        return Action("talk_request")
-    wording = re.sub(r" has (?=pushed|delayed|booked|postponed)", " has been ", wording)
-    return Action("news", wording=_add_article(wording))
+    wording = statements.word_question(clause)
+    return Action("question" if wording else "check_in", wording=wording)
 
 
 def _build_request(text: str) -> Action | None:

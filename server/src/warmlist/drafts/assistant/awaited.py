@@ -4,7 +4,12 @@ import re
 
 from warmlist.drafts.assistant import action_rules as rules
 from warmlist.drafts.assistant import own_words, plain_text, vocabulary
-from warmlist.drafts.assistant.actions import Action, word_expected_thing, word_instruction
+from warmlist.drafts.assistant.actions import (
+    Action,
+    build_question,
+    word_expected_thing,
+    word_instruction,
+)
 from warmlist.drafts.generator import Person
 from warmlist.voice_notes.extraction.lexicon.verbs import ACTION
 
@@ -22,6 +27,10 @@ _DELIVERY = re.compile(
     r"(?:(?:\S+ ){1,2}to )?(?:send|e-?mail|forward|share|(?:revert|get back to me|come back) with)"
     r"(?: over| me| us)* (?!it\b|them\b)"
 )
+_QUESTION = re.compile(
+    r"(?:(?:to )?(?:hear|confirm|decide|let me know|tell me|get back to me)"
+    rf"(?: (?:with|about|on))? )?({rules.EMBEDDED_QUESTION})"
+)
 _REPLY = re.compile(
     r"(?:hear|get back|come back|revert|let me know|decide|think|have a think|make up|reply|call"
     r"|a call|talk|speak|ask|check with|contact)\b"
@@ -34,27 +43,32 @@ def parse_awaited_action(text: str, contact: Person) -> Action:
     preamble = _PREAMBLE.match(plain)
     rest = own_words.lowercase_first_word(plain[preamble.end() if preamble else 0 :])
     if re.match(r"pay(?: up\b|(?: me)?(?=$|,| on | by ))", rest):
-        return Action("awaited", "payment")
+        return Action("awaited_thing", "payment")
     if payment := re.match(r"(?:pay|settle)(?: me)? (.+)", rest):
-        return _build_awaited("awaited", f"payment of {own_words.build_noun_phrase(payment[1])}")
+        return _build_awaited(
+            "awaited_thing", f"payment of {own_words.build_noun_phrase(payment[1])}"
+        )
+    if question := _QUESTION.fullmatch(rest):
+        return build_question(question[1])
     if delivery := _DELIVERY.match(rest):
-        return _build_awaited("awaited", rest[delivery.end() :])
+        return _build_awaited("awaited_thing", rest[delivery.end() :])
     if _REPLY.match(rest):
         topic = re.search(rf"{rules.ABOUT} (.+)", rest)
-        return _build_awaited("awaited_reply", topic[1] if topic else "")
+        return _build_awaited("earlier_topic", topic[1] if topic else "")
     # Someone else is to act for the contact, as in "her solicitor to approve the contract".
     if delegated := re.fullmatch(rf"[^\s\d]+(?: \w+)? to {ACTION} (.+)", rest):
-        return _build_awaited("awaited", delegated[1])
+        return _build_awaited("awaited_thing", delegated[1])
     if rules.VERB.match(rules.PREDICATE.sub("", rest)) or (preamble and preamble["infinitive"]):
         # Any other verb may be a complaint, as in "stop dithering" or "get her act together".
         is_favor = re.match(rf"(?!get (?!me ))(?:{ACTION}|choose|select|accept)\b", rest)
         wording = word_instruction(rest, "me") if is_favor else ""
         return Action("request", wording=wording) if wording else Action("check_in")
-    return _build_awaited("awaited", rest)
+    return _build_awaited("awaited_thing", rest)
 
 
 def _build_awaited(kind: str, text: str) -> Action:
     thing = word_expected_thing(rules.PREDICATE.sub("", text))
+    thing = re.sub(r"^(the .*) back\b", r"\1", thing).removesuffix(" from you")
     is_person = own_words.is_name(thing) or re.fullmatch(rf"\w+ {vocabulary.PERSON.pattern}", thing)
     is_private = vocabulary.SENSITIVE.search(thing) and not vocabulary.DELIVERABLE.search(thing)
     if not thing or is_person or is_private or "apolog" in thing or rules.STATEMENT.match(thing):

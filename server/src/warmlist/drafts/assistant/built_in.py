@@ -1,15 +1,16 @@
 """The built-in assistant: phrase sets for each purpose, with no language model."""
 
 from dataclasses import replace
-from datetime import date
 
 from warmlist.drafts.assistant import outline
 from warmlist.drafts.assistant.layout import CHAT_CHANNELS, format_body
-from warmlist.drafts.assistant.profile import build_signal_phrase
+from warmlist.drafts.assistant.profile import build_signal_phrase, subdue_signal_phrase
+from warmlist.drafts.assistant.salutations import Greeting
 from warmlist.drafts.assistant.style import Style, infer_style
+from warmlist.drafts.assistant.vocabulary import HARDSHIP
 from warmlist.drafts.assistant.writer import Writer
 from warmlist.drafts.generator import DraftChannel, DraftPurpose, DraftRequest, GeneratedDraft
-from warmlist.signals.events import SignalEvent
+from warmlist.signals.dependencies import OpenerRequest
 
 
 class BuiltInDraftGenerator:
@@ -33,13 +34,21 @@ class BuiltInDraftGenerator:
         subject = subject or writer.write_subject(outline.choose_subject_phrase(content))
         return GeneratedDraft(style.apply_case(subject[0].upper() + subject[1:]), body)
 
-    def write_opener(self, event: SignalEvent, today: date, voice_sample: str, seed: int) -> str:
-        writer = Writer(infer_style(voice_sample), seed)
-        return writer.write_phrase(build_signal_phrase(event, today))
+    def write_opener(self, request: OpenerRequest) -> str:
+        style = infer_style(request.voice_sample)
+        phrase = build_signal_phrase(request.event, request.today)
+        if HARDSHIP.search(request.recent_notes):
+            style, phrase = _subdue_style(style), subdue_signal_phrase(phrase)
+        return Writer(style, request.seed).write_phrase(phrase)
 
 
 def _subdue_style(style: Style) -> Style:
-    greeting = replace(style.greeting, punctuation=style.greeting.punctuation.replace("!", ","))
+    word = (
+        "Hi"
+        if style.greeting.word.lower().startswith(("hiy", "hey", "yo", "howdy"))
+        else style.greeting.word
+    )
+    greeting = Greeting(word, style.greeting.punctuation.replace("!", ","))
     closing = style.sign_off.closing and ("With best wishes," if style.is_formal else "Take care,")
     sign_off = replace(style.sign_off, closing=closing)
     return replace(style, greeting=greeting, sign_off=sign_off, max_exclamation_count=0, emoji=())

@@ -1,6 +1,7 @@
 """Builds the fact of an open follow-up: how to word it, and whether it is on by default."""
 
 import re
+from dataclasses import replace
 from datetime import date
 
 from warmlist.drafts.assistant import vocabulary
@@ -29,6 +30,8 @@ def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fa
     else:
         actions = parse_user_actions(follow_up.text, records.contact)
     days_left = (follow_up.due_date - records.today).days if follow_up.due_date else None
+    # The promises of one follow-up share its deadline, which is said once.
+    actions[1:] = [replace(action, condition="") for action in actions[1:]]
     phrases = tuple(_word_action(action, follow_up, records, days_left) for action in actions)
     keys = {phrase.key for phrase in phrases}
     is_current = days_left is None or days_left <= MAX_REMINDER_DISTANCE_DAYS
@@ -64,35 +67,31 @@ def _word_action(
 ) -> Phrase:
     thing, wording = action.thing, action.wording
     about = f" on {thing}" if thing else ""
-    slots = {"thing": thing, "action": wording, "clause": wording}
+    slots = {"thing": thing, "meeting": thing, "action": wording, "clause": wording}
     if action.kind in ("send", "reply") and follow_up.is_requested:
         return Phrase("delivery" if action.kind == "send" else "reply", {**slots, "about": about})
     if action.kind in ("send", "reply", "task"):
         wordings = {"send": f"send you {thing}", "reply": f"get back to you{about}"}
         is_late = days_left is not None and days_left < 0
         deadline = _format_deadline(follow_up.due_date, records.today)
-        if action.condition and days_left is None:
+        if action.condition == "" or (action.condition and days_left is None):
             deadline = action.condition
         slots |= {"action": wordings.get(action.kind, wording), "when": deadline}
         return Phrase("late_promise" if is_late else "promise", slots)
-    if action.kind in ("awaited", "awaited_reply"):
+    if action.kind in ("awaited_thing", "earlier_topic"):
         # The contact is not chased before their date, nor just after a conversation.
         is_early = records.has_recent_conversation if days_left is None else days_left >= 0
-        early_key = "awaited_thing" if action.kind == "awaited" else action.kind
-        return Phrase(early_key if is_early and not follow_up.is_requested else "status", slots)
+        return Phrase(action.kind if is_early and not follow_up.is_requested else "status", slots)
     if action.kind == "event":
         # Only a due date that has come shows that the event is over.
         is_over = days_left is not None and days_left <= 0
-        return Phrase(
-            "question" if is_over else "inquiry", {**slots, "clause": f"how {thing} went"}
-        )
+        slots["clause"] = f"how {thing} went"
+        return Phrase("question" if is_over else "inquiry", slots)
     if action.kind == "call":
         is_near = days_left is not None and 0 <= days_left <= MAX_WEEKDAY_DISTANCE_DAYS
         day = _format_deadline(follow_up.due_date, records.today).replace(" by ", " on ")
         call = f"a quick call{day if is_near else ''}{thing and f' about {thing}'}"
         return Phrase("meeting", {**slots, "meeting": call})
-    if action.kind == "meeting":
-        return Phrase("meeting", {**slots, "meeting": thing})
     return Phrase("follow_up" if action.kind == "check_in" else action.kind, slots)
 
 

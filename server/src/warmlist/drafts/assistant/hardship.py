@@ -4,10 +4,9 @@ import re
 
 from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.generator import Fact, FactKind, Phrase
-from warmlist.drafts.records import DraftRecords
+from warmlist.drafts.records import MAX_RECENT_NOTE_AGE_DAYS, DraftRecords
 
 MAX_HARDSHIP_AGE_DAYS = 90
-MAX_ACKNOWLEDGED_AGE_DAYS = 30
 
 _DEATH = re.compile(
     rf"(?:(?<!my )(?<!our )(?:{vocabulary.RELATIVE.pattern}|\b(?:grand[mpfd]\w+|friend|dog|cat))"
@@ -26,14 +25,14 @@ _RECOVERY = re.compile(
 
 
 def has_recent_hardship(records: DraftRecords) -> bool:
-    texts = _list_note_texts(records, MAX_HARDSHIP_AGE_DAYS)
+    texts = records.list_note_texts(MAX_HARDSHIP_AGE_DAYS)
     texts += [follow_up.text for follow_up in records.follow_ups]
     return any(vocabulary.HARDSHIP.search(text) for text in texts)
 
 
 def list_sympathy_facts(records: DraftRecords) -> list[Fact]:
     """Return one fact if a recent note records bad news and none asks for secrecy."""
-    text = ". ".join(_list_note_texts(records, MAX_ACKNOWLEDGED_AGE_DAYS))
+    text = ". ".join(records.list_note_texts(MAX_RECENT_NOTE_AGE_DAYS))
     if vocabulary.SECRECY.search(text):
         return []
     if _DEATH.search(text):
@@ -44,10 +43,4 @@ def list_sympathy_facts(records: DraftRecords) -> list[Fact]:
         key, label, description = "setback", "Their news", "They have had bad news"
     else:
         return []
-    return [Fact("bereavement", FactKind.NOTE, label, description, (Phrase(key),))]
-
-
-def _list_note_texts(records: DraftRecords, max_age_days: int) -> list[str]:
-    return [
-        note.text for note in records.notes if (records.today - note.noted_on).days <= max_age_days
-    ]
+    return [Fact("hardship", FactKind.NOTE, label, description, (Phrase(key),))]

@@ -19,7 +19,7 @@ _RULES = [
 _MODIFIER = re.compile(
     r"the|your|our|my|for|new|first|second|third|\dnd|\drd|annual|monthly|[A-Z\d]{2,4}"
 )
-_CLAUSE_BREAK = re.compile(r",\s*(?:and )?|:\s+| and (?=\w+ \w)")
+_CLAUSE_BREAK = re.compile(r",\s+(?:and )?|:\s+| and (?=\w+ \w)")
 _HEDGE = re.compile(
     r"\b(?:but|though|not|never|maybe|might|if|unless|thinks?|too|nearly|almost)\b|n't\b|\(", re.I
 )

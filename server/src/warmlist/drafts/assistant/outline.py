@@ -11,7 +11,8 @@ MAX_SUBJECT_LENGTH = 50
 _NEW_JOB_KEYS = ("promotion", "new_company", "new_role")
 _BIRTHDAY_KEYS = ("birthday", "belated_birthday", "quiet_birthday")
 _SYMPATHY_KEYS = ("condolence", "recovery", "setback")
-_THANKS_KEYS = ("thanks_for", "favor")
+# In these, a promise may be the first sentence.
+_DIRECT_PURPOSES = (DraftPurpose.FOLLOW_UP, DraftPurpose.REFERRAL)
 # Said before any promise or request.
 _LEADING_KEYS = ("apology", "thanks_for", "congratulations", "news", "delivery", "reply")
 
@@ -22,6 +23,7 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
     """Every used fact is in the result. `is_brief` leaves out only pleasantries."""
     opening = _list_phrases(content, FactKind.SIGNAL, FactKind.LAST_TOUCH)
     topics = _list_phrases(content, FactKind.NOTE, FactKind.COMPANY)
+    topics = [replace(item, key="thanks_for") if item.key == "favor" else item for item in topics]
     business = _list_follow_up_phrases(content)
     pleasantry = [] if is_brief or content.is_subdued else [Phrase("well_wishes")]
     lead = [*(opening or pleasantry), *topics]
@@ -41,11 +43,8 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
         case DraftPurpose.SYMPATHY:
             condolence = [phrase for phrase in topics if phrase.key in _SYMPATHY_KEYS]
             others = [phrase for phrase in (*opening, *topics) if phrase not in condolence]
-            paragraphs = [
-                [*(condolence or [Phrase("sympathy")]), Phrase("open_door")],
-                others,
-                business,
-            ]
+            sympathy = condolence or [Phrase("sympathy")]
+            paragraphs = [[*sympathy, Phrase("open_door")], others, business]
         case _ if content.introduction_step is IntroductionStep.CONNECT:
             paragraphs = [[build_purpose_phrase(content), *business], [Phrase("hand_over")]]
         case _:
@@ -119,7 +118,7 @@ def _outline_follow_up(lead: list[Phrase], business: list[Phrase]) -> Paragraphs
 def _outline_thanks(
     content: DraftContent, opening: list[Phrase], others: list[Phrase]
 ) -> Paragraphs:
-    thanks = [replace(item, key="thanks_for") for item in others if item.key in _THANKS_KEYS]
+    thanks = [phrase for phrase in others if phrase.key == "thanks_for"]
     if content.other_contact:
         reason = f"referring {profile.format_name(content.other_contact)} to me"
     else:
@@ -128,12 +127,9 @@ def _outline_thanks(
     if reason or (has_conversation and not thanks):
         thanks = [Phrase("thanks_for", {"thing": reason or "your time"})]
     appreciation = [] if has_conversation else [Phrase("appreciation")]
-    remainder = [phrase for phrase in others if phrase.key not in _THANKS_KEYS]
-    first_paragraph = [*opening, *(thanks or [Phrase("thanks")]), *appreciation]
-    return [
-        first_paragraph,
-        remainder or ([] if thanks and not has_conversation else [Phrase("offer")]),
-    ]
+    remainder = [phrase for phrase in others if phrase.key != "thanks_for"]
+    closing = [] if thanks and not has_conversation else [Phrase("offer")]
+    return [[*opening, *(thanks or [Phrase("thanks")]), *appreciation], remainder or closing]
 
 
 def _list_phrases(content: DraftContent, *kinds: FactKind) -> list[Phrase]:
@@ -149,12 +145,11 @@ def _list_follow_up_phrases(content: DraftContent) -> list[Phrase]:
     if promises and any(phrase.key == "apology" for phrase in others):
         promises[0] = replace(promises[0], key="promise")
     further_promises = [replace(phrase, key="further_promise") for phrase in promises[1:]]
-    if promises and promises[0].key == "promise" and content.purpose is not DraftPurpose.FOLLOW_UP:
-        promises[0] = replace(promises[0], key="passing_promise")
-        if content.purpose is DraftPurpose.VISIT and promises[0].slots["action"].startswith(
-            "bring"
-        ):
-            promises[0] = Phrase("further_promise", {**promises[0].slots, "when": ""})
+    if promises and promises[0].key == "promise" and content.purpose not in _DIRECT_PURPOSES:
+        slots = promises[0].slots
+        promises[0] = Phrase("passing_promise", slots)
+        if content.purpose is DraftPurpose.VISIT and slots["action"].startswith("bring"):
+            promises[0] = Phrase("further_promise", {**slots, "when": ""})
     ordered = sorted(
         [*promises[:1], *further_promises, *others],
         key=lambda phrase: phrase.key not in _LEADING_KEYS,

@@ -7,6 +7,7 @@ from warmlist.drafts.assistant.plain_text import (
     DETERMINER,
     FUNCTION_WORD,
     MONTH,
+    WEEKDAY,
     convert_to_second_person,
     remove_time_expressions,
 )
@@ -27,12 +28,13 @@ FINITE_AUXILIARY = rf"(?!will (?:back|and|to|for)\b|will$){AUXILIARY}"
 _ASIDE = re.compile(
     r"(?:^|,?\s)(?:because|cos|since|as|so|but|though|although|before|after|until|till|while|when"
     r"|once|if|unless|even|only|which|who|that|whether|without|otherwise|then|or else|in case"
-    r"|s?he|they|we|i|not|no|never|nothing|maybe|probably|hopefully|apparently|frankly|tbh|lol|god|anyway"
-    r"|slowest|worst|anything|whatever|like(?= \w+ (?:point|hundred))"
+    r"|s?he|they|we|i|not|no|never|nothing|maybe|probably|hopefully|apparently|frankly"
+    r"|tbh|lol|god|anyway|slowest|worst|anything|whatever|like(?= \w+ (?:point|hundred))"
     rf"|pending|{FINITE_AUXILIARY})(?![\w-]).*"
     # An infinitive of purpose, as in "to keep her sweet".
-    rf"|\sto (?!{DETERMINER} |me\b|us\b|him\b|her\b|them\b|(?-i:[A-Z\d])|\w+ \d"
-    rf"|{vocabulary.AGENT.pattern}).*|, {THIRD_PERSON}\b.*| (?:on|about) (?:what|how|why) .*",
+    rf"|(?<!link)(?<!form)\sto (?!{WEEKDAY}\b|{DETERMINER} |me\b|us\b|him\b|her\b"
+    rf"|them\b|(?-i:[A-Z\d])|\w+ \d|{vocabulary.AGENT.pattern}).*"
+    rf"|, {THIRD_PERSON}\b.*| (?:on|about) (?:what|how|why) .*",
     re.I,
 )
 _LINK = re.compile(r"(?=,? (?:and|with|for|about|on|of|to|from|in|at|plus) |[,:] )", re.I)
@@ -63,7 +65,7 @@ _NEEDS_NO_ARTICLE = re.compile(
 # Where a dictated noun phrase runs on into another clause: "the plans | her taste is awful".
 _RUN_ON = re.compile(
     rf" (?!(?:{FUNCTION_WORD}|or|of|plus|into|near|under|via|per|all|both|half|between|during"
-    r"|against|through|across|off|up|out|behind|outside|inside|around|\w+ing) )(\S+)"
+    r"|against|through|across|off|up|out|behind|outside|inside|around|book|\w+ing) )(\S+)"
     rf" (?:{DETERMINER}|also) .*|,?(?: and)? (?:{ACTION}|let|brace)(?: (?:you|me|it|back to)\b.*)"
     rf"|,? (?:\w+ )?and {PLAIN_ACTION}$| things?$(?<!the thing)",
 )
@@ -111,11 +113,15 @@ def _restore_article(tail: str) -> str:
     match = re.fullmatch(r" (for|with|on|about|to|from|of) ((?:[a-z]|[A-Z]{2}).*)", tail)
     if (
         match is None
+        or re.match(rf"{FUNCTION_WORD}|{PLAIN_ACTION}|book |h(?:im|er)\b|them\b", match[2])
         or _NEEDS_NO_ARTICLE.match(match[2])
-        or re.search(r"(?:[^s]s|ing|\d)$| per ", match[2])
+        or re.search(r"(?:[^s]s|ing|\d|\b(?:one|two|three|end))$| per ", match[2])
     ):
         return tail
     is_known = vocabulary.WORK_SUBJECT.search(match[2]) or vocabulary.AGENT.search(match[2])
+    is_known = is_known or (
+        match[1] in ("for", "about") and re.fullmatch(r"[a-z]+(?: [a-z]+)+", match[2])
+    )
     is_idiom = match[2] in ("review", "lunch", "coffee", "dinner", "sale", "feedback", "address")
     return f" {match[1]} the {match[2]}" if is_known and not is_idiom else tail
 

@@ -17,7 +17,7 @@ FUNCTION_WORD = (
     r"(?:to|with|for|from|at|on|in|by|about|and|over|round|it|me|you|what|how|why|where|either"
     r"|something|anything|everything|sure|know|whether|when)\b(?!-)"
 )
-_WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
+WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
 MONTH = (
     r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?"
     r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
@@ -25,7 +25,7 @@ MONTH = (
 _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
 _DAY_OF_MONTH = r"\d\d?(?:st|nd|rd|th)"
 _TIME_FORMS = (
-    rf"(?:(?:this|next|last|every) )?(?:{_WEEKDAY}|tomorrow)(?: morning| afternoon| [ap]m)?",
+    rf"(?:(?:this|next|last|every) )?(?:{WEEKDAY}|tomorrow)(?: morning| afternoon| \d*[ap]m)?",
     rf"(?:this|next|last|every) (?:{_PERIOD}|{MONTH}|time|morning|afternoon)",
     rf"{MONTH} (?:{_DAY_OF_MONTH}|\d\d?)|(?:{_DAY_OF_MONTH}|\d\d?)(?: of)? {MONTH}",
     rf"(?<!of ){MONTH}|(?<=the ){_DAY_OF_MONTH}",
@@ -44,13 +44,20 @@ _TIME_EXPRESSION = re.compile(
     re.I,
 )
 # The date in "cancel the skip for the 21st" is no deadline, and it never goes stale.
-_NAMED_DATE = re.compile(rf" (?:for|to|from|ending) (?:the \d|\d\d? {MONTH}|{MONTH}\b)", re.I)
+_NAMED_DATE = re.compile(
+    rf" (?:for|to|from|ending) (?:the \d|\d\d? {MONTH}|{MONTH}\b)| to {WEEKDAY}", re.I
+)
 _ABBREVIATION = re.compile(
     rf"(?<![\w'/-])(?:{'|'.join(vocabulary.ABBREVIATIONS)})(?![\w'/-])(?:\.(?= for))?"
 )
 _SENTENCE_BREAK = re.compile(r"[.!?;]+(?:\s+|$)|\n|\s[-\u2013\u2014>]+\s|\u2014")
 _PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]?")
 _DICTATED_MARK = re.compile(r" (?:comma|full stop|question mark|new line)\b")
+# "at Mesa Palms, no wait, Tempe Palms"
+_RETRACTED_DETAIL = re.compile(
+    r" (at|for|on|to|in|by|with|of) (?:(?!(?:at|for|on|to|in|by|with|of) )[\w']+[ ,-]+){1,3}"
+    r"(?:no,? wait|sorry,? I mean|I mean|actually,? no|scratch that|make that),? "
+)
 _POSSESSIVE_MARK = "\u02bc"
 # "the slippery sod"
 _EPITHET = re.compile(
@@ -91,6 +98,7 @@ def split_sentences(text: str, contact: Person) -> list[str]:
     text = _ABBREVIATION.sub(lambda match: vocabulary.ABBREVIATIONS[match[0].rstrip(".")], text)
     text = re.sub(r"\binv\.? ?(?=#?\d)", "invoice ", text, flags=re.I)
     text = _DICTATED_MARK.sub(",", text[:MAX_TEXT_LENGTH].replace("\u2019", "'"))
+    text = _RETRACTED_DETAIL.sub(r" \1 ", text)
     # The normaliser would read "Kevin's SAT" as "Kevin is Saturday".
     lines = re.sub(r"'(?=s [A-Z])", _POSSESSIVE_MARK, text).splitlines()
     # The region affects only numeric dates, which no draft repeats.
@@ -111,6 +119,10 @@ def _list_name_spellings(text: str, contact: Person) -> list[str]:
     names = [contact.name, *given_name.split(" and "), contact.nickname or ""]
     names += re.findall(r"[\"(\u201c]([A-Z][a-z]+)[\")\u201d]", contact.name)
     names += [word for word in _NAME_CANDIDATE.findall(text) if _is_short_for(word, given_name)]
+    # No one else is the recipient in "Send Pip dates", if the contact is Philippa.
+    names += re.findall(
+        rf"^[Ss]end ({re.escape(given_name[:1])}[a-z]{{2,3}}) (?!{DETERMINER} )[a-z]", text
+    )
     return [name for name in dict.fromkeys(names) if name]
 
 

@@ -19,6 +19,7 @@ MAX_AGE_DAYS = {
     "inquiry": 90,
     "discussed": 90,
     "finished_work": 60,
+    "praise": 60,
 }
 
 # A clause that cannot undo the news before it: "all well", "so happy", or the names "Ivy and Max".
@@ -80,7 +81,7 @@ def _can_undo(later: Clause, clause: Clause, topic: Phrase) -> bool:
             return bool(vocabulary.REVERSAL.search(later.text)) or (
                 is_same_note and not later.topic
             )
-        case "discussed" | "finished_work" | "favor":
+        case "discussed" | "finished_work" | "favor" | "praise":
             return is_doubtful(later.text)
         case "thanks_for":
             return bool(vocabulary.REVERSAL.search(later.text))

@@ -4,6 +4,9 @@ import re
 import tomllib
 from importlib.resources import files
 from typing import Any
+from zoneinfo import available_timezones
+
+from babel import Locale
 
 
 def load_data_file(file_name: str) -> dict[str, Any]:
@@ -66,7 +69,12 @@ PROJECT = _compile_terms("projects")
 ROLE = _compile_terms("roles")
 
 # Each maps a term as it may be typed or transcribed to the term as it is written.
-PLACES = {place.lower().removeprefix("the "): place for place in _TERMS["places"]}
+_PLACE_NAMES = [
+    *(zone.rpartition("/")[2].replace("_", " ") for zone in available_timezones() if "/" in zone),
+    *Locale("en").territories.values(),
+    *_TERMS["places"],
+]
+PLACES = {place.lower().removeprefix("the "): place for place in _PLACE_NAMES}
 ABBREVIATIONS = dict(entry.split(" = ") for entry in _TERMS["abbreviations"])
 GERUNDS_BY_FAVOR_VERB = dict(entry.split(" = ") for entry in _TERMS["favor_verbs"])
 ACTIVITIES = {activity.lower(): activity for activity in _TERMS["activities"]}
