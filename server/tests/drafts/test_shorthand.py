@@ -59,6 +59,10 @@ def test_words_around_the_instruction_are_left_out(text):
         ("Send bid for Mesa Palms, no wait, Tempe Palms", "send you the bid for Tempe Palms"),
         ("Check whether her policy covers hail", "check whether your policy covers hail"),
         ("Let her know when the teapot is in", "let you know when the teapot is in"),
+        ("get back to him w/ lead time on the pump", "send you the lead time on the pump"),
+        ("test results to Maya", "send you the test results"),
+        ("Send the deck we discussed and also the link", "send you the deck and the link"),
+        ("pop round and look at the hedge", "take a look at the hedge"),
         ("price up loft conv", "send you the quote for the loft conversion"),
     ],
 )
@@ -83,6 +87,8 @@ def test_promise_keeps_the_words_that_matter(text, expected_action):
         ("get EICR off Maya", "request", "action", "let me have the EICR"),
         ("ask how Kevin's SAT went", "question", "clause", "how Kevin's SAT went"),
         ("chase the slippery sod for the March invoice", "status", "thing", "the March invoice"),
+        ("gas cert due, ring her to arrange access", "meeting", "thing", "the gas cert"),
+        ("she owes me £400, ask nicely", "status", "thing", "the £400"),
         ("Send her the VAT deadline reminder", "reminder", "thing", "the VAT deadline"),
     ],
 )
@@ -101,6 +107,7 @@ def test_message_does_what_the_reminder_asks(text, expected_key, slot, expected_
         "Run a conflict check on her brother",
         "Ask my solicitor whether I can get out of her contract",
         "Check with underwriter if her conviction is a problem",
+        "Update my rate card before she asks",
         "two faced, be careful",
     ],
 )
@@ -145,6 +152,8 @@ def test_operation_is_asked_about_only_when_due(due_in_days, expected_keys):
         ("Maya's sending the engineer's drawings", "thing", "the engineer's drawings"),
         ("She will revert with the financials", "thing", "the financials"),
         ("Pay invoice #1042", "thing", "payment of invoice #1042"),
+        ("chase Maya for the PO number", "thing", "the PO number"),
+        ("They need to pick 60 photos", "action", "pick 60 photos"),
         ("deposit £500", "thing", "the £500 deposit"),
         ("Dec bank statements", "thing", "the Dec bank statements"),
         ("Pompous twit still owes me the signed lease", "thing", "the signed lease"),

@@ -225,3 +225,14 @@ def test_company_in_capitals_is_written_as_a_name():
     body = generate_body(contact={"name": "Mike Donnelly", "company": "DONNELLY MOTORS"})
 
     assert "at Donnelly Motors" in body
+
+
+def test_work_for_the_former_employer_is_off_beside_a_new_job():
+    signal = {"kind": "new_company", "previous_company": "Northwind", "company": "Globex"}
+    follow_ups = [build_follow_up("Send Northwind renewal pricing")]
+
+    assert list_used_labels(signal=signal, follow_ups=follow_ups) == ["New job"]
+
+
+def test_name_that_may_start_with_the_family_name_is_greeted_in_full():
+    assert generate_body(contact={"name": "Nguyen Thi Lan"}).startswith("Hi Nguyen Thi Lan,")

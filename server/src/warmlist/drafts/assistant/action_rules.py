@@ -12,8 +12,8 @@ ABOUT = r"(?::| about| on| for| to (?:discuss|go over|go through|talk about|talk
 _TO_THEM = rf"(?: (?:with|to))?(?: {THEM})?(?: (?:back|up))?"
 # "to my accountant" and "to Sam" name a third party, and begin no remark.
 _REMARK = (
-    rf"(?:,| (?:to(?! {DETERMINER} | (?-i:[A-Z]))|and|if|when|after|before|once|because|so|in"
-    r"|either|with an?)) .*"
+    rf"(?:,| (?:to(?! {DETERMINER} | {THEM}| (?-i:[A-Z]))|and|if|when|after|before|once"
+    r"|because|so|in|either|with an?)) .*"
 )
 _SEND = (
     r"(?:(?:re-?)?send|e-?mail|forward|share|text|whatsapp|dm|post|mail|pass|provide|owes?"
@@ -65,7 +65,8 @@ _RULES = {
     "check_in": rf"(?:\d+[ -](?:day|week|month) )?{_CHECK_IN}{_TO_THEM}"
     rf"(?:{ABOUT} (?P<rest>.+)|{_REMARK}| \d+ (?:day|week|month)s?)?",
     # "chase the invoice", but not "chase the lender" or "chase Acme for the survey"
-    "status": rf"(?:chase(?: up)?|follow[ -]?up) (?!(?:[a-z]+ )?{vocabulary.AGENT.pattern})"
+    "status": r"(?:chase(?: up)?|follow[ -]?up|s?he (?:still )?owes me(?: for)?)"
+    rf" (?!(?:[a-z]+ )?{vocabulary.AGENT.pattern})"
     rf"(?!.* for {THEM}$|(?!{vocabulary.WORK_SUBJECT.pattern})(?-i:[A-Z][a-z]+ ){{1,2}}"
     r"(?:for|about|on) )(?P<rest>.+)",
     # "quote bathroom refit"
@@ -74,7 +75,8 @@ _RULES = {
     "send": rf"(?:{_SEND}|(?:get|come) back{_TO_THEM} with)"
     r"(?: (?:him|them|her(?! .* to (?-i:[A-Z]))))?(?: (?:over|out|on|along|across|through|back))?"
     rf" (?P<rest>.+?)(?: (?:over|across))?(?: (?:to|with|for) {THEM}(?:{_REMARK})?)?",
-    "review": r"(?:review|read|(?:have a )?look (?:over|at)) (?P<rest>(?!meeting|call).+)",
+    "look": r"(?:(?:have|take) a )?look (?:over|at) (?P<rest>.+)",
+    "review": r"(?:review|read) (?P<rest>(?!meeting|call).+)",
     # "arrange a day to redo the hallway"
     "scheduling": r"(?:arrange|book|agree|find|fix|set up) a (?:day|date|time) to (?P<rest>.+)",
     # "book in the annual service"
@@ -107,7 +109,7 @@ CONTACT_REQUEST = re.compile(
 )
 # A word of ACTION is a noun in "price list", "quote for the roof" and "contract draft".
 VERB = re.compile(
-    r"(?!(?-i:[A-Z]{2})|(?:price|cost|plan|service(?= (?:agreement|report|plan))"
+    r"(?!(?-i:[A-Z]{2})|(?:price|cost|plan|(?:service|test)(?= (?:agreement|report|plan|results))"
     r"|(?:invoice|order|quote)(?= #?\d+$)"
     r"|process|work|list|shoot|design|copy|brief|deposit|record|stage|credit|screen|interview"
     rf"|offer|survey|demo|contact|start|go) (?!{DETERMINER} |up |through ))"

@@ -38,7 +38,10 @@ def parse_user_actions(text: str, contact: Person) -> list[Action]:
     for clause in takewhile(lambda clause: not rules.PROHIBITION.match(clause), clauses):
         action = _parse_clause(clause)
         is_instruction = bool(rules.VERB.match(clause) or (action and action.kind == "apology"))
-        if action and action.kind == "to_do":
+        if action and action.kind == "call" and actions and not has_instruction:
+            # "gas cert due, ring him" names the topic first.
+            actions, action, is_kept = [], Action("call", actions[0].thing), True
+        elif action and action.kind == "to_do":
             # Beside another clause, words that no rule knows are often the remark: "Drama queen".
             is_kept = len(clauses) == 1
         elif has_instruction or actions:
@@ -46,7 +49,9 @@ def parse_user_actions(text: str, contact: Person) -> list[Action]:
         else:
             is_kept = clause is clauses[0] or is_instruction
         if action and is_kept:
-            is_timed = re.search(r" (?:when|next (?:delivery|visit))\b", action.wording)
+            is_timed = re.search(
+                r"^let you know (?:if|when) | next (?:delivery|visit)", action.wording
+            )
             actions.append(
                 replace(action, condition="" if is_timed else statements.word_condition(clause))
             )
@@ -89,7 +94,7 @@ def _parse_noun_clause(clause: str) -> Action | None:
         return None
     if rules.PREDICATE.search(plain) and re.search(r"unpaid|overdue|\bnot\b|owing", plain):
         return _build_action("status", plain, clause)
-    if vocabulary.DELIVERABLE.search(thing) or thing.startswith("the price "):
+    if vocabulary.DELIVERABLE.search(thing) or re.search(rf"^price | to {rules.THEM}$", clause):
         return _build_delivery(thing, f"send {plain}")
     if vocabulary.WORK_SUBJECT.fullmatch(thing.rpartition(" ")[2]):
         return Action("reply", thing)
@@ -139,6 +144,8 @@ def _build_action(kind: str, rest: str, clause: str) -> Action | None:
         case "status":
             thing = thing and build_noun_phrase(rules.PREDICATE.sub("", rest))
             thing = "" if own_words.is_name(thing) else thing
+        case "look" if thing:
+            return Action("task", wording=f"take a look at {thing}")
         case "reply" | "review":
             return Action("reply", thing)
         case "ask_for" if thing:

@@ -15,11 +15,11 @@ from warmlist.voice_notes.extraction.lexicon.verbs import ACTION
 
 # "still waiting for her to", "he said he would", "she owes me"
 _PREAMBLE = re.compile(
-    r"(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase|needs?)(?: (?:for|on))? )?"
+    r"(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase(?: him)?|needs?)(?: (?:for|on))? )?"
     rf"(?:(?:s?he|they|{rules.THEM})(?: is| are)? "
-    r"(?=to |will |owe|going |promised |said |sending |meant |supposed ))?"
+    r"(?=to |will |owe|going |promised |said |sending |meant |supposed |needs? to ))?"
     r"(?:owes? |sending (?:me |over )*"
-    r"|(?P<infinitive>(?:going |promised |meant |supposed )?to |will |said \w+ would ))?",
+    r"|(?P<infinitive>(?:going |promised |meant |supposed |needs? )?to |will |said \w+ would ))?",
     re.I,
 )
 # "send me the deck" and "her solicitor to send the deck" both wait for the deck.
@@ -39,7 +39,9 @@ _REPLY = re.compile(
 
 def parse_awaited_action(text: str, contact: Person) -> Action:
     sentence = next(iter(plain_text.split_sentences(text, contact)), "")
-    plain = re.sub(r"^.*\bowes? (?:me|us) ", "", plain_text.remove_time_expressions(sentence))
+    plain = re.sub(
+        r"^.*\bowes? (?:me|us) (?:for )?", "", plain_text.remove_time_expressions(sentence)
+    )
     preamble = _PREAMBLE.match(plain)
     rest = own_words.lowercase_first_word(plain[preamble.end() if preamble else 0 :])
     if re.match(r"pay(?: up\b|(?: me)?(?=$|,| on | by ))", rest):

@@ -82,6 +82,8 @@ def _word_action(
         # The contact is not chased before their date, nor just after a conversation.
         is_early = records.has_recent_conversation if days_left is None else days_left >= 0
         return Phrase(action.kind if is_early and not follow_up.is_requested else "status", slots)
+    if action.kind == "request" and follow_up.owner == "contact" and (days_left or 0) < 0:
+        return Phrase("overdue_request", slots)
     if action.kind == "event":
         # Only a due date that has come shows that the event is over.
         is_over = days_left is not None and days_left <= 0

@@ -33,7 +33,8 @@ def has_recent_hardship(records: DraftRecords) -> bool:
 def list_sympathy_facts(records: DraftRecords) -> list[Fact]:
     """Return one fact if a recent note records bad news and none asks for secrecy."""
     text = ". ".join(records.list_note_texts(MAX_RECENT_NOTE_AGE_DAYS))
-    if vocabulary.SECRECY.search(text):
+    # "Don't bring up the accounts" is about something else.
+    if re.search(rf"{vocabulary.SECRECY.pattern}(?! (?:up )?the )", text, re.I):
         return []
     if _DEATH.search(text):
         key, label, description = "condolence", "Their loss", "A recent bereavement"

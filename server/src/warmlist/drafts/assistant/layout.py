@@ -4,7 +4,9 @@ import re
 from collections.abc import Sequence
 
 from warmlist.contacts.form_of_address import get_form_of_address
+from warmlist.contacts.name_vocabulary import LEADING_FAMILY_NAMES
 from warmlist.contacts.names import NameRelation, compare_names
+from warmlist.core.text import fold_text
 from warmlist.drafts.assistant.profile import format_name
 from warmlist.drafts.assistant.salutations import DASHES
 from warmlist.drafts.assistant.style import Style
@@ -53,6 +55,8 @@ def _get_name(person: Person, *, is_formal: bool) -> str | None:
     nickname = None if is_formal else person.nickname
     if nickname and compare_names(nickname, person.name) is NameRelation.ALIKE:
         return get_form_of_address(nickname)
+    if fold_text(person.name.partition(" ")[0]) in LEADING_FAMILY_NAMES:
+        return format_name(person)
     # "DJ Kofi" with the title "DJ"
     name = person.name if is_formal else person.name.removeprefix(f"{person.title} ")
     return get_form_of_address(name, person.company, prefers_title=is_formal)

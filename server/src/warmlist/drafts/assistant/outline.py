@@ -69,7 +69,9 @@ def find_fixed_subject(content: DraftContent) -> str | None:
     if content.purpose is not DraftPurpose.FOLLOW_UP:
         return None
     phrases = _list_follow_up_phrases(content)
-    thing = phrases[0].slots.get("thing") if phrases and phrases[0].key != "apology" else None
+    if phrases and phrases[0].key == "apology":
+        return "My apologies"
+    thing = phrases[0].slots.get("thing") if phrases else None
     return thing if thing and len(thing) <= MAX_SUBJECT_LENGTH else None
 
 

@@ -42,7 +42,7 @@ _LINK = re.compile(r"(?=,? (?:and|with|for|about|on|of|to|from|in|at|plus) |[,:]
 _OPINION_MODIFIER = re.compile(
     rf"{vocabulary.JUDGEMENT_MODIFIER.pattern},? |(?<![\w'-])"
     rf"(?!{vocabulary.NEUTRAL_MODIFIER.pattern}|{vocabulary.WORK_SUBJECT.pattern})"
-    rf"(?!(?:pre|re|e|in|on|non|co|sub)-|(?:\w+-)?{ACTION}\w?e?d? |{ACTION}-\w+ "
+    rf"(?!(?:pre|re|e|in|on|non|co|sub|cross|multi)-|(?:\w+-)?{ACTION}\w?e?d? |{ACTION}-\w+ "
     r"|\w+-to-\w+ |\w+-(?:free|year|month|week|day|bed|page|party|term|time|end) )"
     r"(?-i:[a-z]{2,}(?:ous|ful|less|[a-df-z]ed|(?:[bdgklmpsz]|tt|ff|[cst]h)y)|[a-z]+(?:-[a-z]+)+)"
     rf",? (?=\w)(?!{FUNCTION_WORD}|{DETERMINER} )",
@@ -110,7 +110,7 @@ def _remove_comma_remark(text: str) -> str:
 
 def _restore_article(tail: str) -> str:
     """Turn " for bathroom refit" into " for the bathroom refit"."""
-    match = re.fullmatch(r" (for|with|on|about|to|from|of) ((?:[a-z]|[A-Z]{2}).*)", tail)
+    match = re.fullmatch(r" (for|with|on|about|to|from|of) ((?:[a-z]|(?<!to )[A-Z]{2}).*)", tail)
     if (
         match is None
         or re.match(rf"{FUNCTION_WORD}|{PLAIN_ACTION}|book |h(?:im|er)\b|them\b", match[2])
@@ -120,7 +120,7 @@ def _restore_article(tail: str) -> str:
         return tail
     is_known = vocabulary.WORK_SUBJECT.search(match[2]) or vocabulary.AGENT.search(match[2])
     is_known = is_known or (
-        match[1] in ("for", "about") and re.fullmatch(r"[a-z]+(?: [a-z]+)+", match[2])
+        match[1] in ("for", "about") and re.fullmatch(r"[a-z]+(?: [a-z]+)+(?<!al)", match[2])
     )
     is_idiom = match[2] in ("review", "lunch", "coffee", "dinner", "sale", "feedback", "address")
     return f" {match[1]} the {match[2]}" if is_known and not is_idiom else tail

@@ -15,7 +15,7 @@ DETERMINER = r"(?:an?|the|my|our|your|her|his|their|some|any|this|these|those|bo
 # A word that no article can precede.
 FUNCTION_WORD = (
     r"(?:to|with|for|from|at|on|in|by|about|and|over|round|it|me|you|what|how|why|where|either"
-    r"|something|anything|everything|sure|know|whether|when)\b(?!-)"
+    r"|someone|somebody|something|anything|everything|sure|know|whether|when)\b(?!-)"
 )
 WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
 MONTH = (
@@ -58,6 +58,7 @@ _RETRACTED_DETAIL = re.compile(
     r" (at|for|on|to|in|by|with|of) (?:(?!(?:at|for|on|to|in|by|with|of) )[\w']+[ ,-]+){1,3}"
     r"(?:no,? wait|sorry,? I mean|I mean|actually,? no|scratch that|make that),? "
 )
+_RECOLLECTION = re.compile(r" (?:that )?(?:we|I) (?:talked about|discussed|mentioned)(?= and )")
 _POSSESSIVE_MARK = "\u02bc"
 # "the slippery sod"
 _EPITHET = re.compile(
@@ -104,6 +105,7 @@ def split_sentences(text: str, contact: Person) -> list[str]:
     # The region affects only numeric dates, which no draft repeats.
     plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
     plain = re.sub(r"(?<= )(?:re:?|reg\.|regarding)(?= )", "about", plain)
+    plain = _RECOLLECTION.sub("", plain).replace(" and also ", " and ")
     plain = _EPITHET.sub("him", plain.replace(_POSSESSIVE_MARK, "'")).replace("him's", "his")
     for name in _list_name_spellings(plain, contact):
         plain = _replace_name(plain, name)

@@ -68,7 +68,9 @@ def format_company(company: str | None) -> str | None:
     name = re.sub(r",? P\.?C\.?$", "", clean_company(company))
     if name.isupper() and re.search(r"[A-Z]{6}|[A-Z]{4} [A-Z]{4}", name):
         # An export in capitals. A word of up to three letters may be initials.
-        name = re.sub(r"[A-Z']{4,}|\b(?:THE|AND|OF)\b", lambda match: match[0].capitalize(), name)
+        name = re.sub(
+            r"[A-Z']{4,}|\b(?:THE|AND|OF|CO)\b", lambda match: match[0].capitalize(), name
+        )
     return None if _is_slogan(name) else name
 
 

@@ -28,7 +28,14 @@ MAX_NOTE_FACT_COUNT = 6
 MAX_RECENT_TOUCH_AGE_DAYS = 14
 
 _BILLING = re.compile(r"\b(?:invoice|bill|payment|paid)s?\b", re.I)
-_CHASING_KEYS = ("status", "awaited_thing", "earlier_topic", "reminder", "request")
+_CHASING_KEYS = (
+    "status",
+    "awaited_thing",
+    "earlier_topic",
+    "reminder",
+    "request",
+    "overdue_request",
+)
 _CHASING_PURPOSES = (DraftPurpose.FOLLOW_UP, DraftPurpose.CATCH_UP)
 _NEWS_KEYS = ("congratulations", "progress", "inquiry")
 # The phrase keys of the note topics that each purpose raises by itself.
@@ -123,12 +130,21 @@ def _apply_purpose(
     is_requested = any(item.is_requested and str(item.id) == fact.id for item in records.follow_ups)
     can_chase = purpose in _CHASING_PURPOSES
     is_suitable = not is_personal and (can_chase or keys.isdisjoint(_CHASING_KEYS))
-    is_bill_beside_signal = bool(records.signal and _BILLING.search(fact.text))
-    is_commitment = not keys.isdisjoint(COMMITMENT_KEYS) and not is_bill_beside_signal
+    is_commitment = not keys.isdisjoint(COMMITMENT_KEYS) and not _clashes_with_signal(fact, records)
     is_kept = is_requested or is_suitable or is_commitment or "recovery_check" in keys
     return (
         fact if is_kept and purpose is not DraftPurpose.SYMPATHY else replace(fact, is_used=False)
     )
+
+
+def _clashes_with_signal(fact: Fact, records: DraftRecords) -> bool:
+    """Return True for a bill, and for work that is owed to the employer whom the contact left."""
+    if records.signal is None:
+        return False
+    event = records.signal.event
+    employer = (event.previous_company or records.contact.company or "").partition(" ")[0]
+    has_left = event.kind is SignalKind.NEW_COMPANY and employer not in (event.company or "")
+    return bool(_BILLING.search(fact.text) or (has_left and employer in fact.label))
 
 
 def _list_cancellation_facts(records: DraftRecords, purpose: DraftPurpose) -> list[Fact]:

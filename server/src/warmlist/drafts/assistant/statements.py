@@ -19,7 +19,7 @@ def word_clause(clause: str) -> str:
 
 def word_question(clause: str) -> str:
     wording = word_clause(re.sub(r"^if |^does |^(?=s?he |they )", "whether ", clause))
-    if re.search(r"\b(?:it|I|we|much|budget|pay|paid|passes|dies)\b", wording):
+    if re.search(r"\b(?:it|I|we|much|what.* budget|pay|paid|passes|dies)\b", wording):
         return ""
     wording = re.sub(r"^whether (?=ok|happy)", "whether you are ", wording)
     return re.sub(r"^how (?=[a-z]+ went)", "how the ", wording)

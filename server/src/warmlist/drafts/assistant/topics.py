@@ -25,7 +25,7 @@ MAX_AGE_DAYS = {
 # A clause that cannot undo the news before it: "all well", "so happy", or the names "Ivy and Max".
 _HARMLESS_DETAIL = re.compile(
     r"(?i:(?:all|both) (?:doing )?(?:well|healthy)|(?:very |so |v |really )?"
-    r"(?:excited|happy|thrilled|proud|chuffed|delighted)|moved in\b.*)"
+    r"(?:excited|happy|thrilled|proud|chuffed|delighted)|(?:moved in|got the keys)\b.*)"
     r"|(?:[Nn]amed|[A-Z][a-z]+ and) [A-Z][a-z]+"
 )
 

@@ -9,6 +9,7 @@ from warmlist.drafts.assistant.vocabulary import PHRASE_SETS
 from warmlist.drafts.generator import DraftRequest, GeneratedDraft, Phrase
 
 EMOJI_GAP_DRAFT_COUNT = 4
+BRIEF_TEMPLATE_COUNT = 5
 
 _EXPANSIONS = {
     "can't": "cannot",
@@ -50,6 +51,8 @@ class Writer:
 
     def write_phrase(self, phrase: Phrase) -> str:
         templates = list_templates(phrase.key, is_formal=self._style.is_formal)
+        if self._style.is_brief:
+            templates = sorted(templates, key=len)[:BRIEF_TEMPLATE_COUNT]
         templates = [item for item in templates if item not in self._used_templates] or templates
         if _HOPE.search(self._previous_template):
             templates = [item for item in templates if not _HOPE.search(item)] or templates
