@@ -1,7 +1,9 @@
 import os
+import signal
 import time
 from contextlib import contextmanager
 
+import psutil
 from sqlmodel import select
 
 from dev.server_process import wait_until
@@ -90,3 +92,54 @@ def test_shutdown_returns_a_running_task_without_counting_the_attempt(context, a
         wait_until(lambda: read_events(context))
 
     assert [task.attempt_count for task in list_tasks(context)] == [0]
+
+
+def allocate_memory(context, task):
+    record_process_id(context, task)
+    assert b"x" * 200_000_000
+
+
+def fail_first_attempt(context, task):
+    record_process_id(context, task)
+    assert task.attempt_count > 1
+
+
+def run_two_tasks(context, account, run):
+    with context.open_session() as session:
+        enqueue_task(session, "example", account.id)
+    return run_to_completion(context, account, run)
+
+
+def test_worker_takes_the_next_task(context, account):
+    first_process_id, second_process_id = run_two_tasks(context, account, record_process_id)
+
+    assert first_process_id == second_process_id
+
+
+def test_worker_that_has_grown_is_replaced(context, account):
+    first_process_id, second_process_id = run_two_tasks(context, account, allocate_memory)
+
+    assert first_process_id != second_process_id
+
+
+def test_worker_whose_task_raised_is_replaced(context, account):
+    first_process_id, second_process_id = run_to_completion(context, account, fail_first_attempt)
+
+    assert first_process_id != second_process_id
+
+
+def test_idle_worker_that_was_killed_is_replaced(context, account):
+    with dispatch_task(context, account, record_process_id):
+        wait_until(lambda: not list_tasks(context))
+        os.kill(int(read_events(context)[0]), signal.SIGKILL)
+        with context.open_session() as session:
+            enqueue_task(session, "example", account.id)
+        wait_until(lambda: not list_tasks(context))
+
+    assert len(set(read_events(context))) == 2
+
+
+def test_shutdown_stops_the_idle_worker(context, account):
+    [process_id] = run_to_completion(context, account, record_process_id)
+
+    assert not psutil.pid_exists(int(process_id))

@@ -10,7 +10,7 @@ from warmlist.jobs.models import Task
 
 @dataclass(frozen=True)
 class TaskDefinition:
-    """Queued work that runs in a process of its own.
+    """Queued work that runs in a worker process.
 
     `run` is repeated after a crash or an exception, so it must be idempotent. `on_failure` runs
     in the server process after a timeout or the last attempt.

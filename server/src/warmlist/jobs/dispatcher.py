@@ -7,8 +7,9 @@ import structlog
 from warmlist.core.context import AppContext
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.queue import claim_task
-from warmlist.jobs.supervisor import start_fork_server, supervise_task
+from warmlist.jobs.supervisor import supervise_task
 from warmlist.jobs.worker import ContextFactory
+from warmlist.jobs.worker_pool import WorkerPool, start_fork_server
 
 # Retries and expired leases send no notification.
 POLL_INTERVAL_SECONDS = 1
@@ -27,7 +28,7 @@ class TaskDispatcher:
         preload_module: str,
     ) -> None:
         self._context = context
-        self._create_worker_context = create_worker_context
+        self._workers = WorkerPool(create_worker_context)
         self._preload_module = preload_module
         self._definitions = {definition.name: definition for definition in definitions}
         self._running_tasks: dict[Future[None], str] = {}
@@ -46,6 +47,7 @@ class TaskDispatcher:
         self._stop_event.set()
         self.wake()
         self._thread.join()
+        self._workers.close()
 
     def _dispatch_until_stopped(self) -> None:
         start_fork_server(self._preload_module)
@@ -71,7 +73,7 @@ class TaskDispatcher:
             future = executor.submit(
                 supervise_task,
                 self._context,
-                self._create_worker_context,
+                self._workers,
                 self._definitions[task.name],
                 task,
                 self._stop_event,

@@ -1,11 +1,9 @@
 """Runs one claimed task in a worker process and records how it ended."""
 
-import multiprocessing
 import threading
 import time
 from contextlib import suppress
 from datetime import timedelta
-from multiprocessing.process import BaseProcess
 from typing import Literal
 
 import structlog
@@ -15,7 +13,7 @@ from warmlist.core.errors import AccountDeletedError
 from warmlist.jobs import queue
 from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.models import Task
-from warmlist.jobs.worker import ContextFactory, run_worker
+from warmlist.jobs.worker_pool import Worker, WorkerPool
 
 POLL_INTERVAL_SECONDS = 0.25
 LEASE_RENEWAL_SECONDS = 4
@@ -23,37 +21,21 @@ RETRY_BASE_DELAY = timedelta(seconds=1)
 
 Outcome = Literal["succeeded", "crashed", "timed_out", "interrupted", "lease_lost", "exhausted"]
 
-process_context = multiprocessing.get_context("forkserver")
-
 logger = structlog.get_logger(__name__)
-
-
-def start_fork_server(preload_module: str) -> None:
-    """Return once workers can start, so that no task spends its lease waiting for imports."""
-    process_context.set_forkserver_preload([preload_module])
-    process = process_context.Process()
-    process.start()
-    process.join()
 
 
 def supervise_task(
     context: AppContext,
-    create_worker_context: ContextFactory,
+    workers: WorkerPool,
     definition: TaskDefinition,
     task: Task,
     stop_event: threading.Event,
 ) -> None:
     outcome: Outcome = "exhausted"
     if task.attempt_count <= definition.max_attempts:
-        process = process_context.Process(
-            target=run_worker, args=(create_worker_context, definition, task)
-        )
-        process.start()
-        try:
-            outcome = _wait_for_outcome(context, definition, task, process, stop_event)
-        finally:
-            process.kill()
-            process.join()
+        with workers.use_worker() as worker:
+            worker.start_task(definition, task)
+            outcome = _wait_for_outcome(context, definition, task, worker, stop_event)
     logger.info("task_ended", task=task.name, task_id=task.id, outcome=outcome)
     _record_outcome(context, definition, task, outcome)
 
@@ -62,11 +44,11 @@ def _wait_for_outcome(
     context: AppContext,
     definition: TaskDefinition,
     task: Task,
-    process: BaseProcess,
+    worker: Worker,
     stop_event: threading.Event,
 ) -> Outcome:
     start_time = renewal_time = time.monotonic()
-    while process.is_alive():
+    while not worker.wait_for_task(POLL_INTERVAL_SECONDS):
         if stop_event.is_set():
             return "interrupted"
         if time.monotonic() - start_time > definition.timeout_seconds:
@@ -76,8 +58,7 @@ def _wait_for_outcome(
             with context.open_session() as session:
                 if not queue.postpone_task(session, task, queue.LEASE_DURATION):
                     return "lease_lost"
-        process.join(POLL_INTERVAL_SECONDS)
-    return "succeeded" if process.exitcode == 0 else "crashed"
+    return "succeeded" if worker.has_succeeded else "crashed"
 
 
 def _record_outcome(
