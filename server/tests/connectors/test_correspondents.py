@@ -166,6 +166,8 @@ def test_empty_group_in_to_header_keeps_bcc_recipient():
         ("李明", "李明"),
         ('"Chen, Maya"', "Maya Chen"),
         ('"Maya Chen, PhD"', "Maya Chen, PhD"),
+        ('"Priya Shah, Sommelier"', "Priya Shah, Sommelier"),
+        ('"van der Berg, Femke"', "Femke van der Berg"),
         ("\"'Maya Chen'\"", "Maya Chen"),
         ('"maya@example.com"', None),
         ("=?unknown-charset?q?Maya?=", None),

@@ -17,6 +17,7 @@ from warmlist.connectors.mail_addresses import (
     is_automated_address,
     parse_address_header,
 )
+from warmlist.contacts.comma_names import is_name_and_description
 from warmlist.contacts.names import is_full_name
 
 # A message with more recipients is a mass mailing.
@@ -114,4 +115,6 @@ def _decode_name(display_name: str) -> str | None:
     if not name or "@" in name:
         return None
     match = FAMILY_NAME_FIRST_PATTERN.fullmatch(name)
-    return f"{match['given']} {match['family']}" if match else name
+    if match is None or is_name_and_description(match["family"], match["given"]):
+        return name
+    return f"{match['given']} {match['family']}"
