@@ -154,6 +154,12 @@ def test_event_without_an_end_line_does_not_hide_the_next():
     assert len(list_start_times(unterminated_event, build_vevent())) == 2
 
 
+def test_file_with_carriage_returns_alone_is_read():
+    content = build_ics(build_vevent()).replace("\r\n", "\r").encode()
+
+    assert len(parse_content(content).events) == 1
+
+
 def test_alarm_adds_no_attendee():
     alarm = "BEGIN:VALARM\r\nATTENDEE:mailto:alarm@example.com\r\nEND:VALARM"
 

@@ -37,6 +37,8 @@ def compact_ics_file(content: bytes, region: str) -> str:
     """Return the unfolded lines that Warmlist reads. Descriptions and locations go no further."""
     if not _CALENDAR_START_PATTERN.search(content, endpos=1000):
         raise ImportInputError("not_a_calendar", "the content does not start with BEGIN:VCALENDAR")
+    if b"\n" not in content:
+        content = content.replace(b"\r", b"\n")
     chunks: list[bytes] = []
     line_count = event_count = 0
     for chunk in split_into_chunks(content):
