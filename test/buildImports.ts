@@ -14,6 +14,7 @@ export function buildImportSummary(overrides: Partial<ImportSummary> = {}): Impo
     processedCount: 2,
     totalCount: 2,
     createdCount: 2,
+    isAccount: false,
     mergedCount: 0,
     skippedRowCount: 0,
     overLimitContactCount: 0,

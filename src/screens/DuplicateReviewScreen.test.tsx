@@ -37,7 +37,7 @@ function serveBulkMerge(server: FakeServer) {
     const { pairIds } = body as { pairIds: string[] }
     const pairs = server.getRecords('duplicatePairs').filter(({ id }) => pairIds.includes(id))
     server.putRecords({ duplicatePairs: pairs.map((pair) => ({ ...pair, deletedAt: TEST_TIME })) })
-    return { mergedCount: pairs.length }
+    return { mergedCount: pairs.length, refusedCount: 0 }
   })
 }
 
@@ -76,6 +76,14 @@ describe('the list', () => {
     await pressButton('Yes, merge')
     expect(await screen.findByText('164 pairs merged')).toBeOnTheScreen()
     expect(server.getRequests(BULK_ROUTE)).toHaveLength(2)
+  })
+
+  it('says how many pairs were too large to merge', async () => {
+    const { server } = await renderReview()
+    server.on(BULK_ROUTE, () => ({ mergedCount: 0, refusedCount: 1 }))
+    await pressButton('Merge 1')
+    await pressButton('Yes, merge')
+    expect(await screen.findByText(/1 held too much to fit in one contact/)).toBeOnTheScreen()
   })
 
   it('checks a whole group', async () => {

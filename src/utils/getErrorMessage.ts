@@ -62,10 +62,11 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   empty_file: 'That file has no contacts in it. Export it again and choose the new one.',
   file_too_large: 'That file is over the 50 MB limit. Export it in smaller parts.',
   too_many_rows: 'One import takes up to 50,000 contacts. Split them into smaller parts.',
+  too_many_columns: "That file has over 2,000 columns. Delete those you don't need.",
   spreadsheet_file:
     "We can't open that spreadsheet. Save it as .xlsx without a password, or as CSV.",
   not_workbook: "That workbook won't open. Save it again, or as CSV.",
-  workbook_too_large: 'That workbook spans over 3 million cells. Save its contacts sheet as CSV.',
+  workbook_too_large: 'That workbook is too large to read. Save its contacts sheet as CSV.',
   connections_file_missing: 'That ZIP has no Connections.csv. Request an export with Connections.',
   unreadable_archive: "That ZIP won't open. Download it again.",
   not_text_file: "That isn't a contacts file. Choose a CSV, Excel or .vcf export.",
@@ -80,6 +81,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   import_not_older: 'Jobs already follow this export.',
   nothing_to_restore: "It's too late to add them from here. Import the same contacts again.",
   about_too_long: 'Their About texts are too long to join. Shorten one, then merge.',
+  too_many_values: 'Together they have over 51 emails or numbers. Remove some, then merge.',
   import_interrupted: 'The import was interrupted. Retrying adds nobody twice.',
   import_failed: 'The import stopped because of a fault on our side. Retrying adds nobody twice.',
 

@@ -7,6 +7,7 @@ from warmlist.briefcase import jobs as briefcase
 from warmlist.briefcase.collections import BRIEFCASE_FILES
 from warmlist.calendars import hooks as calendar_hooks
 from warmlist.calendars import jobs as calendars
+from warmlist.connectors import hooks as connector_hooks
 from warmlist.connectors import jobs as connectors
 from warmlist.contacts import jobs as contacts
 from warmlist.contacts.collections import CONTACTS, FOLLOW_UPS, TOUCHES
@@ -72,6 +73,7 @@ HOOKS = (
     *meeting_hooks.HOOKS,
     *signal_hooks.HOOKS,
     *import_hooks.HOOKS,
+    *connector_hooks.HOOKS,
     *calendar_hooks.HOOKS,
     *shortlist_hooks.HOOKS,
     *voice_note_hooks.HOOKS,

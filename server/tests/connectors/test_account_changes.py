@@ -9,8 +9,11 @@ from tests.connectors.builders import (
     list_stored_accounts,
     start_account_import,
 )
-from tests.support.imports import import_file
+from tests.support.imports import complete_import_action, import_file
 from tests.support.jobs import run_job, run_queued_tasks
+from warmlist.connectors import carddav
+from warmlist.connectors.account_import import READERS
+from warmlist.connectors.readers import read_address_book
 
 MAYA_CARD = build_vcard("Maya Chen", "maya@example.com", "NOTE:Sails.", "ADR:;;;Boston;MA;;")
 
@@ -63,6 +66,35 @@ def test_disconnect_erases_unverified_credentials(context, connected_account, cr
     assert list_stored_accounts(context) == []
 
 
+def test_undo_disconnects_the_account(context, account, credentials):
+    summary = import_account(context, account, "addressbook", credentials)
+
+    complete_import_action(account, summary, "undo")
+
+    assert (list_stored_accounts(context), get_source_states(account)) == ([], {})
+
+
+def test_undo_leaves_an_account_that_was_connected_later(
+    context, account, credentials, radicale_server
+):
+    summary = import_account(context, account, "addressbook", credentials)
+    new_account = radicale_server.create_account()
+    new_account.add_cards(MAYA_CARD)
+    import_account(context, account, "addressbook", new_account.build_credentials())
+
+    complete_import_action(account, summary, "undo")
+
+    assert len(list_stored_accounts(context)) == 1
+
+
+def test_undo_of_a_file_leaves_the_account(context, connected_account):
+    summary = import_file(connected_account, "addressbook", build_vcard("Bo Ek", "bo@example.com"))
+
+    complete_import_action(connected_account, summary, "undo")
+
+    assert len(list_stored_accounts(context)) == 1
+
+
 def test_account_details_omit_password(connected_account, credentials):
     assert connected_account.client.get("/sources/addressbook/account").json() == {
         "server": credentials["server"],
@@ -93,9 +125,35 @@ def test_notes_and_city_are_kept_with_consent(context, account, credentials):
     assert get_notes_and_city(account) == ("Sails.", "Boston, MA")
 
 
+def test_consent_during_a_read_is_applied_by_the_next_one(
+    context, account, credentials, monkeypatch
+):
+    def read_and_consent(policy, request):
+        monkeypatch.setitem(READERS, "addressbook", read_address_book)
+        account.client.put("/sources/addressbook/notes-consent")
+        return read_address_book(policy, request)
+
+    monkeypatch.setitem(READERS, "addressbook", read_and_consent)
+
+    import_account(context, account, "addressbook", credentials)
+
+    assert [stored.cursor for stored in list_stored_accounts(context)] == [{}]
+
+
 def test_later_consent_adds_notes_and_city_of_unchanged_cards(context, connected_account):
     connected_account.client.put("/sources/addressbook/notes-consent")
     run_job(context, "account-refresh")
     run_queued_tasks(context)
 
     assert get_notes_and_city(connected_account) == ("Sails.", "Boston, MA")
+
+
+def test_summary_counts_an_unreadable_card(context, account, credentials, monkeypatch):
+    download_cards = carddav.download_cards
+    monkeypatch.setattr(carddav, "download_cards", lambda *args: [None, *download_cards(*args)])
+
+    summary = import_account(context, account, "addressbook", credentials)
+
+    assert summary["issues"] == [
+        {"code": "unreadable_record", "count": 1, "isRowSkipped": True, "examples": []}
+    ]

@@ -174,3 +174,16 @@ def test_book_listed_among_its_members_is_not_a_card(client, server):
 )
 def test_is_related_host(host, account_host, expected_result):
     assert webdav.is_related_host(host, account_host) is expected_result
+
+
+@pytest.mark.parametrize(
+    ("status", "expected_cards"), [("500 Internal Server Error", [None]), ("404 Not Found", [])]
+)
+def test_card_that_fails_inside_a_response_is_unreadable_unless_deleted(
+    client, server, status, expected_cards
+):
+    response = f"<response><href>/a.vcf</href><status>HTTP/1.1 {status}</status></response>"
+    server.add_response(HOST, "/", 207, f'<multistatus xmlns="DAV:">{response}</multistatus>')
+    book = carddav.AddressBook(httpx.URL(server.build_url(HOST)), None)
+
+    assert list(carddav.download_cards(client, book, ["/a.vcf"])) == expected_cards

@@ -73,3 +73,14 @@ def test_pair_of_another_user_is_skipped(account, other_account):
     import_two_sources(account, 1)
 
     assert merge_pairs(other_account, list_pair_ids(account)) == 0
+
+
+def test_bulk_merge_counts_the_pairs_that_it_refuses(account):
+    for letter in "ab":
+        account.create_contact("Ann Lee", company="Acme", about=letter * 6000)
+    account.client.post("/duplicates/scan")
+    (pair,) = account.list_records("duplicatePairs")
+
+    response = account.client.post("/duplicates/merge", json={"pairIds": [pair["id"]]})
+
+    assert response.json() == {"mergedCount": 0, "refusedCount": 1}

@@ -38,6 +38,16 @@ def test_merge_that_would_cut_the_about_text_is_refused(account):
     assert len(list_contacts(account)) == 2
 
 
+def test_merge_that_would_drop_emails_is_refused(account):
+    source, target = (
+        account.create_contact(alternateEmails=[f"{name}{i}@example.com" for i in range(30)])
+        for name in ("ann", "lee")
+    )
+
+    assert request_merge(account, source, target).json()["code"] == "too_many_values"
+    assert len(list_contacts(account)) == 2
+
+
 def test_repeated_merge_succeeds(account):
     source, target = account.create_contact(), account.create_contact()
     request_merge(account, source, target)

@@ -21,7 +21,7 @@ def parse_row(cells_by_header, **options):
 
 def parse_cards(content, phone_region="US", encoding=None):
     content = content.encode() if isinstance(content, str) else content
-    return parse_vcard_file(compact_vcard_file(content), phone_region, TODAY, encoding)
+    return parse_vcard_file(list(compact_vcard_file(content)), phone_region, TODAY, encoding)
 
 
 def parse_card(*lines):

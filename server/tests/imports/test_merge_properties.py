@@ -43,8 +43,12 @@ def merge_file(contacts, source, rows):
     """Merge `rows` into the list `contacts`, with a new index as each import has."""
     index = ContactIndex(source, uuid4())
     for contact in contacts:
-        index.add_contact(contact)
-    plan = plan_merge(rows, index, MergeOptions(max_created_count=100))
+        index.add_stored_contact(contact)
+
+    def load_contacts(contact_ids):
+        return [contact for contact in contacts if contact.id in contact_ids]
+
+    plan = plan_merge(rows, index, load_contacts, MergeOptions(max_created_count=100))
     contacts += [contact for contact, _ in plan.created.values()]
     return plan
 

@@ -254,3 +254,10 @@ def test_decomposed_korean_name_is_joined_family_name_first():
 
 def test_system_label_with_a_no_break_space_is_left_out():
     assert parse_row({"Name": "Ann", "Labels": "Choir ::: *\u00a0family"}).tags == ("Choir",)
+
+
+def test_shortened_tag_is_reported():
+    parsed_import = parse_rows(["Name", "Tags"], ["Ann Lee", "Golf;" + "x" * 41])
+
+    assert parsed_import.rows[0].tags == ("Golf", "x" * 40)
+    assert parsed_import.report.counts == {"text_too_long": 1}

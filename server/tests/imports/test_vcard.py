@@ -57,7 +57,7 @@ def test_categories_become_tags():
 def test_group_card_is_skipped():
     parsed = parse_cards(build_vcard("KIND:group", "FN:Clients", version="4.0"))
 
-    assert (parsed.rows, parsed.report.counts) == ([], {"group_card": 1})
+    assert (list(parsed.rows), parsed.report.counts) == ([], {"group_card": 1})
 
 
 @given(st.text("aZé山=", min_size=1, max_size=100))
@@ -195,3 +195,12 @@ def test_left_out_properties_are_reported_once():
 
 def test_revision_time_does_not_change_the_id_of_a_card_without_keys():
     assert parse_card("REV:2026-01-01").external_id == parse_card("REV:2027-01-01").external_id
+
+
+def test_unescaped_note_keeps_lines_that_look_like_properties():
+    lines = ("NOTE:Met at Expo", "Call: Tuesday", "https://example.com", "Bring wine")
+
+    row = parse_card(*lines, "TITLE:Owner")
+
+    assert row.about == "Met at Expo\nCall: Tuesday\nhttps://example.com\nBring wine"
+    assert row.title == "Owner"

@@ -7,9 +7,16 @@ import { useConfirm } from '@/hooks/shared/useConfirm'
 import { useSnackbar } from '@/hooks/shared/useSnackbar'
 import { useSyncStatus } from '@/hooks/sync/useSyncStatus'
 import { mergePairs } from '@/services/duplicates/merges'
+import type { BulkMergeResult } from '@/types/generated'
 import { formatCount, formatNumber } from '@/utils/text'
 
 import { OfflineMergeNotice } from './OfflineMergeNotice'
+
+function formatResult({ mergedCount, refusedCount }: BulkMergeResult): string {
+  const mergedText = `${formatCount(mergedCount, 'pair')} merged`
+  if (refusedCount === 0) return mergedText
+  return `${mergedText}. ${formatNumber(refusedCount)} held too much to fit in one contact.`
+}
 
 export function BulkMergeButton({ pairIds }: { pairIds: string[] }) {
   const account = useAccount()
@@ -19,7 +26,7 @@ export function BulkMergeButton({ pairIds }: { pairIds: string[] }) {
   const [processedCount, setProcessedCount] = useState(0)
   const merge = useMutation({
     mutationFn: (ids: string[]) => mergePairs(account, ids, setProcessedCount),
-    onSuccess: (mergedCount) => showSnackbar(`${formatCount(mergedCount, 'pair')} merged`),
+    onSuccess: (result) => showSnackbar(formatResult(result)),
     onError: showError,
     onSettled: () => setProcessedCount(0),
   })

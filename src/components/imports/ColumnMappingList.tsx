@@ -15,6 +15,9 @@ import { hasIdentifyingColumn, hasNameColumn } from '@/services/sources/columnMa
 import type { ColumnPreview, ContactField } from '@/types/generated'
 import { formatCount } from '@/utils/text'
 
+// A table can have 2,000 columns, and the list is not virtualised.
+const COLUMN_PAGE_SIZE = 50
+
 const FIELD_OPTIONS = [null, ...(Object.keys(FIELD_LABELS) as ContactField[])].map((field) => ({
   value: field,
   label: getFieldLabel(field),
@@ -32,6 +35,11 @@ function formatSamples(column: ColumnPreview): string {
   return column.sampleValues.join(' · ') || 'Empty'
 }
 
+function formatShowLabel(hiddenCount: number): string {
+  const pageText = hiddenCount > COLUMN_PAGE_SIZE ? `${COLUMN_PAGE_SIZE} of ` : ''
+  return `Show ${pageText}${formatCount(hiddenCount, 'column')} left out`
+}
+
 type ColumnMappingListProps = {
   columns: ColumnPreview[]
   onAssign: (columnIndex: number, field: ContactField | null) => void
@@ -43,16 +51,18 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
     columns.filter(({ field }) => field).map(({ index }) => index),
   )
   const [isNameUnrecognized] = useState(!hasNameColumn(columns))
-  const [isExpanded, setIsExpanded] = useState(isNameUnrecognized)
+  const [shownOtherCount, setShownOtherCount] = useState(isNameUnrecognized ? COLUMN_PAGE_SIZE : 0)
   const [editedColumn, setEditedColumn] = useState<ColumnPreview>()
   const [isSheetVisible, setIsSheetVisible] = useState(false)
 
   const filledColumns = columns.filter((column) => column.sampleValues.length > 0)
   const suggestedColumns = filledColumns.filter(({ index }) => suggestedIndexes.includes(index))
   const otherColumns = filledColumns.filter(({ index }) => !suggestedIndexes.includes(index))
+  const shownOtherColumns = otherColumns.slice(0, shownOtherCount)
+  const hiddenCount = otherColumns.length - shownOtherColumns.length
   const visibleColumns = isNameUnrecognized
-    ? [...otherColumns, ...suggestedColumns]
-    : [...suggestedColumns, ...(isExpanded ? otherColumns : [])]
+    ? [...shownOtherColumns, ...suggestedColumns]
+    : [...suggestedColumns, ...shownOtherColumns]
 
   function openSheet(column: ColumnPreview) {
     setEditedColumn(column)
@@ -88,11 +98,11 @@ export function ColumnMappingList({ columns, onAssign }: ColumnMappingListProps)
           />
         ))}
       </RowGroup>
-      {!isExpanded && otherColumns.length > 0 && (
+      {hiddenCount > 0 && (
         <Button
-          label={`Show ${formatCount(otherColumns.length, 'column')} left out`}
+          label={formatShowLabel(hiddenCount)}
           variant="text"
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setShownOtherCount(shownOtherCount + COLUMN_PAGE_SIZE)}
         />
       )}
       {editedColumn && (

@@ -1,24 +1,27 @@
 /** Merging and scanning run on the server, so they need a connection. */
 import type { Account } from '@/services/session/openAccount'
 import { runBetweenSyncs } from '@/services/sync/runBetweenSyncs'
+import type { BulkMergeResult } from '@/types/generated'
 
 /** Below the server's limit of 1,000, so that each request stays within the timeout. */
 const MERGE_BATCH_SIZE = 100
 
-/** The server chooses which contact of each pair stays. Returns the number of merges. */
+/** The server chooses which contact of each pair stays. */
 export function mergePairs(
   account: Account,
   pairIds: readonly string[],
   onProgress: (processedCount: number) => void,
-): Promise<number> {
+): Promise<BulkMergeResult> {
   return runBetweenSyncs(account.sync, async () => {
-    let mergedCount = 0
+    const total = { mergedCount: 0, refusedCount: 0 }
     for (let index = 0; index < pairIds.length; index += MERGE_BATCH_SIZE) {
       onProgress(index)
       const body = { pairIds: pairIds.slice(index, index + MERGE_BATCH_SIZE) }
-      mergedCount += (await account.api.mergeDuplicatePairs({ body })).data.mergedCount
+      const { data } = await account.api.mergeDuplicatePairs({ body })
+      total.mergedCount += data.mergedCount
+      total.refusedCount += data.refusedCount
     }
-    return mergedCount
+    return total
   })
 }
 

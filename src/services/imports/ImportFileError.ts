@@ -2,6 +2,7 @@ export type ImportFileErrorCode =
   | 'empty_file'
   | 'file_too_large'
   | 'too_many_rows'
+  | 'too_many_columns'
   | 'spreadsheet_file'
   | 'connections_file_missing'
   | 'unreadable_archive'

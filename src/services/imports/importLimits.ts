@@ -3,6 +3,9 @@ import { ImportFileError } from './ImportFileError'
 // The server enforces the same limits. Checking here saves the upload.
 export const MAX_IMPORT_BYTE_COUNT = 50 * 1024 * 1024
 export const MAX_IMPORT_ROW_COUNT = 50_000
+/** Rows, with the empty ones. */
+export const MAX_LINE_COUNT = 200_000
+export const MAX_COLUMN_COUNT = 2000
 export const MAX_MESSAGE_COUNT = 200_000
 export const MESSAGE_HISTORY_DAY_COUNT = 730
 

@@ -28,8 +28,17 @@ it.each([
   ['unreadable_archive', () => zipSync({ 'Connections.csv': CONNECTIONS }).slice(0, 40)],
   ['file_too_large', () => new Uint8Array(MAX_IMPORT_BYTE_COUNT + 1)],
   ['too_many_rows', () => strToU8('Ann\n'.repeat(50_100))],
+  ['too_many_rows', () => strToU8(`Name${'\n'.repeat(200_000)}Ann`)],
+  ['too_many_columns', () => strToU8(`Name${',x'.repeat(2000)}`)],
 ])('refuses a file with the code %s (case %#)', async (code, buildBytes) => {
   await expect(readTableFile(buildBytes(), OPTIONS)).rejects.toMatchObject({ code })
+})
+
+it.each([
+  ['cells', `Name${','.repeat(16_383)}\nAnn${','.repeat(16_383)}`],
+  ['rows', `Name\nAnn${'\n'.repeat(300_000)}`],
+])('reads a file that is padded with empty %s past the limit', async (_, text) => {
+  expect((await readTableFile(strToU8(text), OPTIONS)).rows).toEqual([['Name'], ['Ann']])
 })
 
 it('refuses an archive whose entry is past the size limit', async () => {

@@ -1,7 +1,12 @@
 import { extractConnectionsFile, isZipArchive } from './archives'
 import { decodeText, detectEncoding } from './decodeText'
 import { ImportFileError } from './ImportFileError'
-import { MAX_IMPORT_ROW_COUNT, requireSizeWithinLimit } from './importLimits'
+import {
+  MAX_COLUMN_COUNT,
+  MAX_IMPORT_ROW_COUNT,
+  MAX_LINE_COUNT,
+  requireSizeWithinLimit,
+} from './importLimits'
 import { isEmptyRow, parseCsvChunks, removeTrailingEmptyRows } from './parseCsvTable'
 
 // The old Excel format, which a password-protected .xlsx has too.
@@ -46,8 +51,13 @@ async function parseWithoutBlocking(
   let filledRowCount = 0
   for (const chunk of parseCsvChunks(text)) {
     for (const row of chunk.rows) {
-      rows.push(row)
-      if (!isEmptyRow(row)) filledRowCount += 1
+      const isFilled = !isEmptyRow(row)
+      if (isFilled) filledRowCount += 1
+      // A spreadsheet can end its file with a million empty rows.
+      if (rows.length < MAX_LINE_COUNT) rows.push(removeExcessCells(row))
+      else if (isFilled) {
+        throw new ImportFileError('too_many_rows', `line count must be at most ${MAX_LINE_COUNT}`)
+      }
     }
     if (filledRowCount > MAX_IMPORT_ROW_COUNT + MAX_NON_DATA_ROW_COUNT) {
       const message = `row count must be at most ${MAX_IMPORT_ROW_COUNT}, got over ${filledRowCount}`
@@ -58,4 +68,15 @@ async function parseWithoutBlocking(
     if (chunk.progress < 1) await new Promise((resolve) => setTimeout(resolve))
   }
   return removeTrailingEmptyRows(rows)
+}
+
+/** Excel pads every row to 16,384 cells once a whole row has been formatted. */
+function removeExcessCells(row: string[]): string[] {
+  if (row.length <= MAX_COLUMN_COUNT) return row
+  const columnCount = row.findLastIndex((cell) => cell.trim() !== '') + 1
+  if (columnCount > MAX_COLUMN_COUNT) {
+    const message = `column count must be at most ${MAX_COLUMN_COUNT}, got ${columnCount}`
+    throw new ImportFileError('too_many_columns', message)
+  }
+  return row.slice(0, columnCount)
 }

@@ -13,7 +13,8 @@ export function formatCalendarOutcome({ meetingCount }: ImportSummary): string {
 }
 
 /** What an undo of the import will do. */
-export function describeUndo({ kind, createdCount, mergedCount }: ImportSummary): string {
+export function describeUndo(summary: ImportSummary): string {
+  const { kind, isAccount, createdCount, mergedCount } = summary
   if (kind === 'calendar') return CALENDAR_UNDO_TEXT
   return joinPresent(
     [
@@ -21,6 +22,7 @@ export function describeUndo({ kind, createdCount, mergedCount }: ImportSummary)
         ? `Removes the ${formatContactCount(createdCount)} it added, except anyone you or another import have added to since.`
         : null,
       mergedCount > 0 ? 'Details it changed go back to what they were.' : null,
+      isAccount ? 'If that account is still connected, we stop reading it.' : null,
       'You can import the same contacts again.',
     ],
     ' ',

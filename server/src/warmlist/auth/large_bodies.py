@@ -75,8 +75,10 @@ class ImportRoute(UploadRoute):
         with SpooledTemporaryFile(MAX_MEMORY_SPOOL_BYTES) as file:
             async for chunk in request.stream():
                 file.write(chunk)
+            # A small body takes little time and memory, so it waits for no other user's file.
+            is_small = file.tell() <= MAX_MEMORY_SPOOL_BYTES
             file.seek(0)
-            async with _hold_parser(user_id):
+            async with PARSER_SLOTS.hold_slot(user_id) if is_small else _hold_parser(user_id):
                 chunks = iter(partial(file.read, CHUNK_BYTES), b"")
                 body = await run_in_threadpool(self._get_schema().read_request, chunks)
                 return await handler(_ParsedRequest(request, body))

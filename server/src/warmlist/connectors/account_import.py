@@ -50,7 +50,8 @@ def run_account_import(context: AppContext[ConnectorServices], task: Task) -> No
         return
     account_id = UUID(task.payload["account_id"])
     try:
-        result = _read_account(context, account_id, is_incremental=queued_import.is_refresh)
+        access = load_account_access(context, account_id)
+        result = _read_account(access, is_incremental=queued_import.is_refresh)
         confirm_account(context, queued_import, account_id)
         if not result.parsed_import.rows and not queued_import.is_refresh:
             raise ConnectorError(ConnectorErrorCode.ACCOUNT_EMPTY, "the account has no contacts")
@@ -58,7 +59,7 @@ def run_account_import(context: AppContext[ConnectorServices], task: Task) -> No
         record_failure(context, queued_import, account_id, error)
         return
     run_import(context, queued_import.id, result.parsed_import)
-    _save_cursor(context, queued_import, account_id, result)
+    _save_cursor(context, queued_import, access.account, result)
 
 
 def load_queued_import(context: AppContext, task: Task) -> Import | None:
@@ -80,12 +81,9 @@ def load_account_access(context: AppContext[ConnectorServices], account_id: UUID
     return AccountAccess(account, user, credentials, NetworkPolicy(guard))
 
 
-def _read_account(
-    context: AppContext[ConnectorServices], account_id: UUID, *, is_incremental: bool
-) -> ReadResult:
-    access = load_account_access(context, account_id)
+def _read_account(access: AccountAccess, *, is_incremental: bool) -> ReadResult:
     if not isinstance(access.credentials, AccountCredentials):
-        raise TypeError(f"account {account_id} has no username and password")
+        raise TypeError(f"account {access.account.id} has no username and password")
     request = ReadRequest(
         credentials=access.credentials,
         cursor=access.account.cursor if is_incremental else {},
@@ -143,12 +141,14 @@ def _postpone_account(account: ConnectorAccount, now: datetime, retry_delay: tim
 
 
 def _save_cursor(
-    context: AppContext, merged_import: Import, account_id: UUID, result: ReadResult
+    context: AppContext, merged_import: Import, read_account: ConnectorAccount, result: ReadResult
 ) -> None:
     with context.open_session() as session:
-        account = session.get(ConnectorAccount, account_id, with_for_update=True)
+        account = session.get(ConnectorAccount, read_account.id, with_for_update=True)
         current_import = session.get(Import, merged_import.id)
-        if account is not None and current_import is not None and current_import.status == "done":
+        is_done = current_import is not None and current_import.status == "done"
+        # After a consent during the read, the next refresh must read every card for its notes.
+        if is_done and account and account.has_notes_consent == read_account.has_notes_consent:
             account.cursor = result.cursor
 
 

@@ -3,6 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import partial
+from http import HTTPStatus
 from xml.sax.saxutils import escape
 
 import httpx
@@ -80,9 +81,17 @@ def _download_batch(
         if error.code in BATCH_ERROR_CODES:
             return None
         raise
-    if resources is None:
+    if resources is None or any(map(_is_withheld_card, resources)):
         return None
     return [text for resource in resources if (text := resource.get_text("card:address-data"))]
+
+
+def _is_withheld_card(resource: Resource) -> bool:
+    """A response can fail for one card. Status 404 means that it was deleted after the listing."""
+    return not resource.get_text("card:address-data") and any(
+        code >= HTTPStatus.BAD_REQUEST and code != HTTPStatus.NOT_FOUND
+        for code in resource.list_status_codes()
+    )
 
 
 def _is_own_address_book(resource: Resource) -> bool:

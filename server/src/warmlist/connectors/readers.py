@@ -19,12 +19,12 @@ from warmlist.imports.account_credentials import AccountCredentials
 from warmlist.imports.parsing.normalize_rows import normalize_contacts
 from warmlist.imports.parsing.vcard import parse_vcard_file
 from warmlist.imports.parsing.vcard_lines import compact_vcard_file
+from warmlist.imports.row_list import ParsedImport
 from warmlist.imports.rows import (
     MAX_IMPORT_BYTE_COUNT,
     MAX_IMPORT_ROW_COUNT,
     ImportTouch,
     IssueCode,
-    ParsedImport,
     RawContact,
 )
 
@@ -71,14 +71,14 @@ def read_address_book(policy: NetworkPolicy, request: ReadRequest) -> ReadResult
                     # The next refresh reads the book again, in case the failure was temporary.
                     cursor[book.url.path] = None
                     continue
-                cards.append(compact_vcard_file(card.encode()))
+                cards.append(b"".join(compact_vcard_file(card.encode())))
                 text_length += len(cards[-1])
                 _require_within_limit("vCard text length", text_length, MAX_IMPORT_BYTE_COUNT)
     if unreadable_card_count > 0 and not cards:
         raise ConnectorError(ConnectorErrorCode.UNEXPECTED_RESPONSE, "no listed card is readable")
     today = request.now.astimezone(request.timezone).date()
     parsed_import = parse_vcard_file(
-        b"\n".join(cards),
+        cards,
         request.phone_region,
         today,
         ignored_properties=() if request.has_notes_consent else NOTE_AND_ADDRESS_PROPERTIES,

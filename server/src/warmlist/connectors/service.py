@@ -54,7 +54,7 @@ def connect_account(
     account = ConnectorAccount(
         user_id=user_id,
         kind=kind,
-        is_candidate=_find_account(session, user_id, kind) is not None,
+        is_candidate=find_account(session, user_id, kind) is not None,
         has_notes_consent=has_notes_consent,
         tier=tier,
         encrypted_credentials=encrypt_credentials(
@@ -140,13 +140,13 @@ def queue_due_refreshes(write: WriteContext) -> None:
             _queue_import(write, account, is_refresh=True)
 
 
-def _find_account(session: Session, user_id: UUID, kind: AccountKind) -> ConnectorAccount | None:
+def find_account(session: Session, user_id: UUID, kind: AccountKind) -> ConnectorAccount | None:
     statement = select(ConnectorAccount).filter_by(user_id=user_id, kind=kind, is_candidate=False)
     return session.exec(statement).first()
 
 
 def _get_account(session: Session, user_id: UUID, kind: AccountKind) -> ConnectorAccount:
-    account = _find_account(session, user_id, kind)
+    account = find_account(session, user_id, kind)
     if account is None:
         raise NotFoundError(f"no {kind} account is connected")
     return account

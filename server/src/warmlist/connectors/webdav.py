@@ -25,6 +25,7 @@ INVALID_CHARACTER_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]
 CONTROL_REFERENCE_PATTERN = re.compile(
     r"&#(?:0*(?:[0-8]|1[124-9]|2\d|3[01])|x0*(?:[0-8bcef]|1[\da-f]));", re.IGNORECASE
 )
+STATUS_CODE_PATTERN = re.compile(r" ([0-9]{3})\b")
 # Providers that move an account to a sibling host during discovery.
 PROVIDER_DOMAINS = ("icloud.com", "icloud.com.cn", "fastmail.com")
 
@@ -41,6 +42,11 @@ class Resource:
 
     def get_text(self, property_name: str) -> str | None:
         return self.element.findtext(f".//{property_name}", namespaces=NAMESPACES) or None
+
+    def list_status_codes(self) -> list[int]:
+        """Return the status of the resource, or those of its properties."""
+        lines = (status.text or "" for status in self.element.iterfind(".//d:status", NAMESPACES))
+        return [int(match[1]) for line in lines if (match := STATUS_CODE_PATTERN.search(line))]
 
     def list_hrefs(self, property_name: str) -> list[str]:
         hrefs = self.element.iterfind(f".//{property_name}/d:href", NAMESPACES)

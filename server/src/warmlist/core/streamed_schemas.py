@@ -1,5 +1,6 @@
 """Bodies with long arrays, which are never held as objects all at once."""
 
+import io
 import json
 import zlib
 from collections.abc import Callable, Iterable, Iterator, Mapping
@@ -65,7 +66,10 @@ class StreamedSchema(ApiSchema):
     def compress(self) -> bytes:
         """Return the fields as a JSON object, compressed with zlib."""
         compressor = zlib.compressobj(level=1)
-        return b"".join([*map(compressor.compress, self._serialize()), compressor.flush()])
+        content = io.BytesIO()
+        content.writelines(map(compressor.compress, self._serialize()))
+        content.write(compressor.flush())
+        return content.getvalue()
 
     @classmethod
     def _read(cls, chunks: Iterable[bytes], *, is_trusted: bool) -> Self:
@@ -87,7 +91,7 @@ class StreamedSchema(ApiSchema):
                 values[key] = value
         return cls.model_validate(values).model_copy(update=arrays)
 
-    def _serialize(self) -> Iterator[bytes | memoryview]:
+    def _serialize(self) -> Iterator[bytes]:
         arrays = {name: value for name, value in self if isinstance(value, PackedList)}
         values = self.model_dump(exclude=set(arrays), exclude_none=True)
         # The json module escapes unpaired surrogates, which Pydantic's serializer refuses.
@@ -95,7 +99,7 @@ class StreamedSchema(ApiSchema):
         yield from (b"{", members)
         for index, (name, items) in enumerate(arrays.items()):
             yield f'{"," if members or index else ""}"{name}":['.encode()
-            yield from _split(items.get_items_json())
+            yield from items.iterate_json(CHUNK_BYTES)
             yield b"]"
         yield b"}"
 
@@ -130,6 +134,6 @@ def _build_body_error(error: ValidationError, *path: str | int) -> ApiError:
     )
 
 
-def _split(content: bytes | memoryview) -> Iterator[memoryview]:
+def _split(content: bytes) -> Iterator[memoryview]:
     view = memoryview(content)
     return (view[index : index + CHUNK_BYTES] for index in range(0, len(view), CHUNK_BYTES))

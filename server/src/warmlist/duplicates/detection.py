@@ -3,6 +3,7 @@
 from collections import Counter, defaultdict
 from collections.abc import Callable, Hashable, Iterable, Iterator, Mapping, Sequence
 from itertools import combinations, pairwise
+from typing import get_args
 from uuid import UUID
 
 from warmlist.contacts.match_keys import KeyKind, list_match_keys
@@ -29,36 +30,38 @@ _REASON_BY_KEY_KIND: dict[KeyKind, DuplicateReason] = {
 }
 _CONFIDENCE_RANKS: dict[DuplicateConfidence, int] = {"low": 0, "medium": 1, "high": 2}
 
+_REASONS: tuple[DuplicateReason, ...] = get_args(DuplicateReason)
+
 PairFinding = tuple[ContactState, ContactState, Finding]
 
 
-def find_duplicate_pairs(
-    contacts: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
-) -> dict[Pair, Finding]:
-    """Return the strongest finding of each pair. `import_ids` holds who created each contact."""
+def select_findings(pair_findings: Iterable[PairFinding]) -> dict[Pair, Finding]:
+    """Return the strongest finding of each pair."""
     findings: dict[Pair, Finding] = {}
-    for first, second, finding in (*_pair_by_keys(contacts), *_pair_by_name(contacts, import_ids)):
-        earlier = findings.setdefault((first.id, second.id), finding)
-        if _CONFIDENCE_RANKS[finding.confidence] > _CONFIDENCE_RANKS[earlier.confidence]:
-            findings[first.id, second.id] = finding
+    for first, second, finding in pair_findings:
+        pair = (first.id, second.id)
+        findings[pair] = max(findings.get(pair, finding), finding, key=_rank_finding)
     return _demote_chains(findings)
 
 
-def _pair_by_keys(contacts: Sequence[ContactState]) -> Iterator[PairFinding]:
-    contacts_by_key = defaultdict(list)
-    for contact in contacts:
-        for kind, key in dict.fromkeys(list_match_keys(contact)):
-            if kind in _REASON_BY_KEY_KIND:
-                contacts_by_key[kind, key].append(contact)
-    for (kind, _), key_contacts in contacts_by_key.items():
-        pairs: Iterable[tuple[ContactState, ContactState]] = combinations(key_contacts, 2)
-        if kind is KeyKind.ROLE_EMAIL or len(key_contacts) > MAX_FULLY_PAIRED_COUNT:
-            pairs = [
-                pair for group in _group_by(key_contacts, _get_name_key) for pair in pairwise(group)
-            ]
-        reason = _REASON_BY_KEY_KIND[kind]
-        for first, second in pairs:
-            yield first, second, Finding(reason, _rate_shared_key(kind, first, second))
+def _rank_finding(finding: Finding) -> tuple[int, int]:
+    return _CONFIDENCE_RANKS[finding.confidence], -_REASONS.index(finding.reason)
+
+
+def pair_by_key(key: str, contacts: Sequence[ContactState]) -> Iterator[PairFinding]:
+    """Pair all the contacts that have `key`, oldest first, if its kind can identify a person."""
+    kinds = (kind for kind, other_key in list_match_keys(contacts[0]) if other_key == key)
+    kind = next(kinds, None)
+    if kind is None or kind not in _REASON_BY_KEY_KIND:
+        return
+    pairs: Iterable[tuple[ContactState, ContactState]]
+    if kind is KeyKind.ROLE_EMAIL or len(contacts) > MAX_FULLY_PAIRED_COUNT:
+        pairs = [pair for group in _group_by(contacts, _get_name_key) for pair in pairwise(group)]
+    else:
+        pairs = combinations(contacts, 2)
+    reason = _REASON_BY_KEY_KIND[kind]
+    for first, second in pairs:
+        yield first, second, Finding(reason, _rate_shared_key(kind, first, second))
 
 
 def _rate_shared_key(
@@ -73,18 +76,20 @@ def _rate_shared_key(
     return "medium" if is_shareable and has_email_and_company_conflict(first, second) else "high"
 
 
-def _pair_by_name(
+def pair_by_name(
     contacts: Sequence[ContactState], import_ids: Mapping[UUID, UUID | None]
 ) -> Iterator[PairFinding]:
-    """Pair each contact with the next one like it, so that n equal contacts give n - 1 pairs."""
-    for same_name_contacts in _group_by(contacts, _get_name_key):
-        contacts_with_company = [contact for contact in same_name_contacts if contact.company]
-        for company_contacts in _group_by(contacts_with_company, _get_company_key):
-            confidence = _rate_same_company(company_contacts, import_ids)
-            for first, second in pairwise(company_contacts):
-                yield first, second, Finding("same_name_and_company", confidence)
-        if len(same_name_contacts) == 2 and _are_indistinguishable(*same_name_contacts):
-            yield same_name_contacts[0], same_name_contacts[1], Finding("same_name", "medium")
+    """Pair each contact of one name with the next one like it, so that n give n - 1 pairs.
+
+    `import_ids` holds the import that created each contact.
+    """
+    contacts_with_company = [contact for contact in contacts if contact.company]
+    for company_contacts in _group_by(contacts_with_company, _get_company_key):
+        confidence = _rate_same_company(company_contacts, import_ids)
+        for first, second in pairwise(company_contacts):
+            yield first, second, Finding("same_name_and_company", confidence)
+    if len(contacts) == 2 and _are_indistinguishable(*contacts):
+        yield contacts[0], contacts[1], Finding("same_name", "medium")
 
 
 def _rate_same_company(

@@ -7,8 +7,14 @@ from warmlist.contact_slots.service import transfer_contact_slot
 from warmlist.contacts.due_dates import TIER_CADENCE_DAYS
 from warmlist.contacts.events import ContactsMerged
 from warmlist.contacts.merging.fields import append_new_lines, merge_fields
-from warmlist.contacts.merging.state import ContactState, dump_state, read_state
-from warmlist.contacts.models import MAX_ABOUT_LENGTH, Contact
+from warmlist.contacts.merging.state import (
+    ALTERNATE_FIELDS,
+    ContactState,
+    dump_state,
+    get_key_values,
+    read_state,
+)
+from warmlist.contacts.models import MAX_ABOUT_LENGTH, MAX_ALTERNATE_COUNT, Contact
 from warmlist.contacts.referrals import merge_referrals
 from warmlist.contacts.touch_effects import apply_touch_effects
 from warmlist.core.errors import ConflictError
@@ -17,15 +23,13 @@ from warmlist.sync.hooks import publish_event
 from warmlist.sync.writes import WriteContext
 
 
-class AboutTooLongError(ConflictError):
-    code = "about_too_long"
+class MergeTooLargeError(ConflictError):
+    """One contact has no room for the values of both."""
 
 
 def merge_contact_rows(write: WriteContext, source: Contact, target: Contact) -> None:
     """Give `target`, whose values win, those of `source`. Call `finish_merges` afterwards."""
-    about_length = len(append_new_lines(target.about or "", source.about or ""))
-    if about_length > MAX_ABOUT_LENGTH:
-        raise AboutTooLongError(f"about holds {MAX_ABOUT_LENGTH} characters, got {about_length}")
+    _require_room(source, target)
     transfer_contact_slot(write, source, target)
     values = dump_state(_merge_states(read_state(source), read_state(target)))
     values |= _merge_schedules(source, target)
@@ -47,6 +51,19 @@ def finish_merges(write: WriteContext, target_ids: Mapping[UUID, UUID]) -> None:
     merge_referrals(write)
     apply_touch_effects(write, set(target_ids.values()))
     publish_event(write, ContactsMerged(set(target_ids.values())))
+
+
+def _require_room(source: Contact, target: Contact) -> None:
+    about_length = len(append_new_lines(target.about or "", source.about or ""))
+    if about_length > MAX_ABOUT_LENGTH:
+        message = f"about holds {MAX_ABOUT_LENGTH} characters, got {about_length}"
+        raise MergeTooLargeError(message, code="about_too_long")
+    states = (read_state(source), read_state(target))
+    for name, list_name in ALTERNATE_FIELDS.items():
+        values = {value for state in states for value in get_key_values(state, name)}
+        if (alternate_count := len(values) - 1) > MAX_ALTERNATE_COUNT:
+            message = f"{list_name} holds {MAX_ALTERNATE_COUNT} values, got {alternate_count}"
+            raise MergeTooLargeError(message, code="too_many_values")
 
 
 def _merge_states(source: ContactState, target: ContactState) -> ContactState:

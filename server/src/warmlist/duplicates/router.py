@@ -41,8 +41,7 @@ def merge_duplicate_pairs(
     body: BulkMergeRequest, session: DatabaseSession, user: CurrentUser
 ) -> BulkMergeResult:
     """Merge each pair into its more valuable contact. A pair that is no longer open is skipped."""
-    merged_count = service.merge_pairs(begin_write(session, user.id), body.pair_ids)
-    return BulkMergeResult(merged_count=merged_count)
+    return service.merge_pairs(begin_write(session, user.id), body.pair_ids)
 
 
 @router.post("/contacts/{contact_id}/merge", status_code=HTTPStatus.NO_CONTENT)

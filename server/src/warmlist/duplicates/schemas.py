@@ -30,6 +30,7 @@ class BulkMergeRequest(ApiSchema):
 
 class BulkMergeResult(ApiSchema):
     merged_count: int
+    refused_count: int = Field(description="The pairs whose values one contact has no room for.")
 
 
 class DuplicateScanResult(ApiSchema):

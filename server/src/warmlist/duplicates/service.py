@@ -1,15 +1,15 @@
 """The three ways to ask for a merge: one pair, many pairs, and any two contacts."""
 
 from collections.abc import Sequence
-from contextlib import suppress
 from uuid import UUID
 
 from sqlmodel import col, select
 
 from warmlist.contacts.models import Contact
 from warmlist.core.errors import InvalidInputError
-from warmlist.duplicates.merge import AboutTooLongError, finish_merges, merge_contact_rows
+from warmlist.duplicates.merge import MergeTooLargeError, finish_merges, merge_contact_rows
 from warmlist.duplicates.models import DuplicatePair
+from warmlist.duplicates.schemas import BulkMergeResult
 from warmlist.sync.bulk import is_among
 from warmlist.sync.ownership import follow_merges, get_owned_row
 from warmlist.sync.writes import WriteContext
@@ -37,8 +37,8 @@ def merge_two_contacts(write: WriteContext, source_id: UUID, target_id: UUID) ->
         finish_merges(write, {source.id: target.id})
 
 
-def merge_pairs(write: WriteContext, pair_ids: Sequence[UUID]) -> int:
-    """Merge the open pairs among `pair_ids`, and return the number of contacts merged away."""
+def merge_pairs(write: WriteContext, pair_ids: Sequence[UUID]) -> BulkMergeResult:
+    """Merge the open pairs among `pair_ids`."""
     pairs = write.session.exec(
         select(DuplicatePair).where(
             DuplicatePair.user_id == write.user.id,
@@ -51,17 +51,21 @@ def merge_pairs(write: WriteContext, pair_ids: Sequence[UUID]) -> int:
     is_paired = is_among(col(Contact.id), [contact_id for ids in id_pairs for contact_id in ids])
     contacts = {row.id: row for row in write.session.exec(select(Contact).where(is_paired))}
     sources = []
+    refused_count = 0
     for contact_ids in id_pairs:
         live_contacts = (
             follow_merges(write.session, contacts[contact_id]) for contact_id in contact_ids
         )
         target, source = sorted(live_contacts, key=_rank_as_target)
         if source is not target:
-            with suppress(AboutTooLongError):
+            try:
                 merge_contact_rows(write, source, target)
+            except MergeTooLargeError:
+                refused_count += 1
+            else:
                 sources.append(source)
     finish_merges(write, {source.id: follow_merges(write.session, source).id for source in sources})
-    return len(sources)
+    return BulkMergeResult(merged_count=len(sources), refused_count=refused_count)
 
 
 def _rank_as_target(contact: Contact) -> tuple[object, ...]:

@@ -1,7 +1,6 @@
 """Checks and parses the body of an import request."""
 
-import io
-from collections.abc import Callable
+from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass
 from datetime import date
 from functools import partial
@@ -14,9 +13,9 @@ from warmlist.imports.parsing.table import TableOptions, parse_table
 from warmlist.imports.parsing.table_layout import find_table_layout
 from warmlist.imports.parsing.table_mapping import require_usable_mapping, suggest_table_mapping
 from warmlist.imports.parsing.vcard import count_cards, parse_vcard_file
-from warmlist.imports.parsing.vcard_lines import compact_vcard_file
+from warmlist.imports.parsing.vcard_lines import VcardChunks, compact_vcard_file
 from warmlist.imports.phone_contacts import parse_phone_contacts
-from warmlist.imports.rows import ParsedImport
+from warmlist.imports.row_list import ParsedImport
 
 _INPUT_NAMES_BY_KIND: dict[SourceKind, list[str]] = {
     "network": ["rows"],
@@ -59,9 +58,9 @@ def open_input(
         options = TableOptions(kind == "network", phone_region, today, request.date_order)
         import_input = _open_table(request, options)
     elif request.vcard_parts is not None or request.vcard_text is not None:
-        content = _join_vcard_parts(request)
-        parse_cards = partial(parse_vcard_file, content, phone_region, today, request.encoding)
-        import_input = ImportInput(count_cards(content), parse_cards)
+        chunks = _get_vcard_chunks(request)
+        parse_cards = partial(parse_vcard_file, chunks, phone_region, today, request.encoding)
+        import_input = ImportInput(count_cards(chunks), parse_cards)
     else:
         contacts = request.contacts or []
         parse = partial(parse_phone_contacts, contacts, phone_region, today)
@@ -77,12 +76,18 @@ def require_contacts(parsed_import: ParsedImport) -> None:
         )
 
 
-def _join_vcard_parts(request: StoredImportRequest) -> bytes:
+@dataclass(frozen=True)
+class _StoredVcardChunks:
+    parts: Sequence[str]
+
+    def __iter__(self) -> Iterator[bytes]:
+        return (part.encode(errors="surrogateescape") for part in self.parts)
+
+
+def _get_vcard_chunks(request: StoredImportRequest) -> VcardChunks:
     if request.vcard_text is not None:
-        return compact_vcard_file(request.vcard_text.encode(errors="surrogateescape"))
-    content = io.BytesIO()
-    content.writelines(part.encode(errors="surrogateescape") for part in request.vcard_parts or ())
-    return content.getvalue()
+        return list(compact_vcard_file(request.vcard_text.encode(errors="surrogateescape")))
+    return _StoredVcardChunks(request.vcard_parts or ())
 
 
 def _open_table(request: ImportRequest, options: TableOptions) -> ImportInput:

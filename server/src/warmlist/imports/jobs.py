@@ -18,7 +18,7 @@ from warmlist.imports.history.undo import UNDO_TASK, undo_import
 from warmlist.imports.inputs import open_input, require_contacts
 from warmlist.imports.models import Import
 from warmlist.imports.network_messages import add_message_history
-from warmlist.imports.rows import ParsedImport
+from warmlist.imports.row_list import ParsedImport
 from warmlist.imports.runner import run_import, run_restoration
 from warmlist.imports.service import IMPORT_TASK, fail_import, load_request
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
@@ -97,14 +97,10 @@ def _parse_stored_request(context: AppContext, import_id: UUID) -> ParsedImport 
         stored_import = session.get_one(Import, import_id)
         user = session.get_one(User, stored_import.user_id)
     today = get_local_date(get_current_time(), user.timezone)
-    import_input = open_input(stored_import.kind, request, user.phone_region, today)
-    messages = request.messages
-    # Frees the stored copy of a vCard file before the parse.
-    del request
-    parsed_import = import_input.parse()
+    parsed_import = open_input(stored_import.kind, request, user.phone_region, today).parse()
     require_contacts(parsed_import)
-    if messages:
-        add_message_history(parsed_import.rows, messages, get_current_time())
+    if request.messages:
+        add_message_history(parsed_import.rows, request.messages, get_current_time())
     return parsed_import
 
 

@@ -9,6 +9,7 @@ from functools import cache
 
 from warmlist.contacts.normalization import normalize_profile_url
 from warmlist.imports.input_schemas import NetworkMessage
+from warmlist.imports.row_list import RowList
 from warmlist.imports.rows import ImportRow, ImportTouch
 
 HISTORY_LENGTH = timedelta(days=730)
@@ -25,14 +26,15 @@ class _Thread:
     received_times: set[datetime] = field(default_factory=set)
 
 
-def add_message_history(
-    rows: Iterable[ImportRow], messages: Iterable[NetworkMessage], now: datetime
-) -> None:
+def add_message_history(rows: RowList, messages: Iterable[NetworkMessage], now: datetime) -> None:
     """Give each row the history of its profile URL. Messages with anyone else are dropped."""
     threads = _group_recent_messages(messages, now)
-    for row in rows:
+
+    def update_row(row: ImportRow) -> None:
         if row.profile_url in threads:
             _add_thread(row, threads[row.profile_url])
+
+    rows.update_rows(update_row)
 
 
 def _group_recent_messages(messages: Iterable[NetworkMessage], now: datetime) -> dict[str, _Thread]:

@@ -9,7 +9,8 @@ from warmlist.imports.parsing.emails_and_phones import is_fax_label, is_mobile_l
 from warmlist.imports.parsing.locations import Address, choose_location
 from warmlist.imports.parsing.names import NameParts, choose_name
 from warmlist.imports.parsing.normalize_rows import RowCollector
-from warmlist.imports.rows import ParsedImport, RawContact
+from warmlist.imports.row_list import ParsedImport
+from warmlist.imports.rows import RawContact
 
 
 def parse_phone_contacts(

@@ -152,9 +152,3 @@ class IssueReport:
 
 def _shorten_value(value: str) -> str:
     return "".join(filter(str.isprintable, value[:MAX_ISSUE_VALUE_LENGTH]))
-
-
-@dataclass
-class ParsedImport:
-    rows: list[ImportRow] = field(default_factory=list)
-    report: IssueReport = field(default_factory=IssueReport)

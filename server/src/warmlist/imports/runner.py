@@ -22,7 +22,8 @@ from warmlist.imports.history.older_exports import record_export_date
 from warmlist.imports.merging.batch import BatchMerger
 from warmlist.imports.models import Import
 from warmlist.imports.reports import store_report
-from warmlist.imports.rows import ImportRow, ParsedImport
+from warmlist.imports.row_list import ParsedImport, RowList
+from warmlist.imports.rows import ImportRow
 from warmlist.imports.service import (
     activate_imported_contacts,
     end_import,
@@ -103,8 +104,11 @@ def _run_batches(
             update_source_connection(write, current_import)
 
 
-def _compute_digest(rows: Sequence[ImportRow]) -> str:
-    return hashlib.sha256("\n".join([row.external_id for row in rows]).encode()).hexdigest()
+def _compute_digest(rows: RowList) -> str:
+    digest = hashlib.sha256()
+    for index, row in enumerate(rows):
+        digest.update((f"\n{row.external_id}" if index else row.external_id).encode())
+    return digest.hexdigest()
 
 
 def _restart_import(
@@ -121,8 +125,8 @@ def _restart_import(
     record_export_date(write, current_import, parsed_import.rows)
 
 
-def _slice_batch(rows: Sequence[ImportRow], start_index: int) -> Sequence[ImportRow]:
-    batch = rows[start_index : start_index + BATCH_SIZE]
+def _slice_batch(rows: RowList, start_index: int) -> Sequence[ImportRow]:
+    batch = rows.read_page_from(start_index)[:BATCH_SIZE]
     touch_count = 0
     for index, row in enumerate(batch):
         touch_count += len(row.touches)

@@ -25,6 +25,7 @@ class ImportIssue(ApiSchema):
 class ImportSummary(ApiSchema):
     id: UUID
     kind: SourceKind
+    is_account: bool = Field(description="It read a connected account, which Undo disconnects.")
     label: str | None = Field(description="The name of the file or account.")
     started_at: Instant
     status: ImportStatus

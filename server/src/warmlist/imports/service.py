@@ -158,7 +158,7 @@ def _is_refresh_result(current_import: Import, connection: SourceConnection) -> 
 
 
 def rewind_source_connection(write: WriteContext, undone_import: Import) -> None:
-    """Show the source's previous import instead of `undone_import`. An account stays connected."""
+    """Show the source's previous import instead of `undone_import`."""
     connection = find_source_connection(write, undone_import.kind)
     if connection is None or connection.last_import_id != undone_import.id:
         return

@@ -17,7 +17,9 @@ def build_summary(current_import: Import) -> ImportSummary:
             code=code,
             count=count,
             is_row_skipped=code in SKIPPED_ROW_CODES,
-            examples=[ImportIssueExample.model_validate(entry) for entry in report.examples[code]],
+            examples=[
+                ImportIssueExample.model_validate(entry) for entry in report.examples.get(code, ())
+            ],
         )
         for code, count in report.counts.items()
     ]

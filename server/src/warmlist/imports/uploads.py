@@ -13,7 +13,6 @@ from warmlist.imports.input_schemas import (
     ImportPreview,
     StoredImportRequest,
 )
-from warmlist.imports.parsing.folded_lines import split_into_chunks
 from warmlist.imports.parsing.vcard_lines import compact_vcard_file
 from warmlist.imports.parsing.workbook import read_sheet
 from warmlist.imports.preview import build_table_preview, build_vcard_preview
@@ -25,7 +24,8 @@ MAX_VCARD_LINE_COUNT = 2_500_000
 def preview_upload(kind: FileKind, upload: FilePreviewUpload, phone_region: str) -> ImportPreview:
     require_size_within_limit(upload.file)
     if kind == "addressbook":
-        return build_vcard_preview(_read_vcards(upload), phone_region, upload.encoding)
+        chunks = list(compact_vcard_file(_read_vcards(upload)))
+        return build_vcard_preview(chunks, phone_region, upload.encoding)
     sheet = read_sheet(upload.file.file, upload.sheet_name)
     preview = build_table_preview(kind, sheet.rows)
     return preview.model_copy(update={"sheet_name": sheet.name, "sheet_names": sheet.sheet_names})
@@ -41,7 +41,7 @@ def read_upload(kind: FileKind, upload: FileUpload) -> StoredImportRequest:
         encoding=upload.encoding,
     )
     if kind == "addressbook":
-        chunks = split_into_chunks(_read_vcards(upload))
+        chunks = compact_vcard_file(_read_vcards(upload))
         request.vcard_parts = pack_text(chunk.decode(errors="surrogateescape") for chunk in chunks)
     else:
         request.rows = read_sheet(upload.file.file, upload.sheet_name).rows
@@ -53,7 +53,7 @@ def _read_vcards(upload: FilePreviewUpload) -> bytes:
     if max(content.count(b"\n"), content.count(b"\r")) > MAX_VCARD_LINE_COUNT:
         message = f"file must have at most {MAX_VCARD_LINE_COUNT} lines"
         raise ImportInputError("too_many_rows", message, MAX_VCARD_LINE_COUNT)
-    return compact_vcard_file(content)
+    return content
 
 
 def require_size_within_limit(file: UploadFile) -> None:

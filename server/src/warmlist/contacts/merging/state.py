@@ -22,7 +22,7 @@ class MergeRule(Enum):
     APPEND_LINES = auto()
 
 
-# One list for every empty field: an import holds a state for each of the user's contacts.
+# One list for every empty field: a duplicate scan can hold a state for each contact.
 NO_VALUES: list[str] = []
 
 
@@ -88,6 +88,12 @@ STATE_FIELDS = tuple(item.name for item in fields(ContactState))
 DETAIL_RULES: dict[str, MergeRule] = {
     item.name: item.metadata["rule"] for item in fields(ContactState) if item.metadata
 }
+# What match keys and the duplicate detection read.
+KEY_FIELDS = (
+    *("id", "name", "email", "phone", "company", "profile_url", "connected_on", "sources"),
+    *("alternate_names", "alternate_emails", "alternate_phones", "alternate_profile_urls"),
+    *("external_ids", "removed_key_hashes"),
+)
 # Each primary value with the list of further ones.
 ALTERNATE_FIELDS = {"email": "alternate_emails", "phone": "alternate_phones"}
 

@@ -1,6 +1,6 @@
 """A network export that predates one already imported changes no job, unless the user insists."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 
 from sqlmodel import col, exists, select, update
 
@@ -15,11 +15,13 @@ from warmlist.sync.writes import WriteContext
 
 
 def record_export_date(
-    write: WriteContext, current_import: Import, rows: Sequence[ImportRow]
+    write: WriteContext, current_import: Import, rows: Iterable[ImportRow]
 ) -> None:
     """Date a network export by its latest connection, since the file carries no date."""
-    dates = [row.connected_on for row in rows if row.connected_on]
-    if current_import.kind != "network" or not dates:
+    if current_import.kind != "network":
+        return
+    dates = {row.connected_on for row in rows if row.connected_on}
+    if not dates:
         return
     current_import.latest_connected_on = max(dates)
     has_newer_export = exists().where(

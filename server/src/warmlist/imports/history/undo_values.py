@@ -1,6 +1,6 @@
 """Returns the values that an import wrote to what they were, unless they have changed since."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -21,27 +21,44 @@ from warmlist.imports.models import ImportMerge
 from warmlist.sync.bulk import is_among
 from warmlist.sync.writes import WriteContext
 
+# Bounds the memory: a merge holds a contact's notes before and after.
+CONTACTS_PER_QUERY = 500
+
 
 def revert_merges(write: WriteContext, import_id: UUID) -> list[UUID]:
     """Revert the contacts that the import changed but did not create, and return their ids."""
-    statement = (
+    contact_ids = write.session.exec(
+        select(ImportMerge.contact_id).where(ImportMerge.import_id == import_id).distinct()
+    ).all()
+    changed_ids = []
+    for start_index in range(0, len(contact_ids), CONTACTS_PER_QUERY):
+        batch_ids = contact_ids[start_index : start_index + CONTACTS_PER_QUERY]
+        changed_ids += _revert_contacts(write, import_id, batch_ids)
+    return changed_ids
+
+
+def _revert_contacts(
+    write: WriteContext, import_id: UUID, contact_ids: Sequence[UUID]
+) -> list[UUID]:
+    is_of_contacts = is_among(col(ImportMerge.contact_id), contact_ids)
+    merges = write.session.exec(
         select(ImportMerge.contact_id, ImportMerge.previous_values, ImportMerge.written_values)
-        .where(ImportMerge.import_id == import_id)
+        .where(ImportMerge.import_id == import_id, is_of_contacts)
         .order_by(col(ImportMerge.id).desc())
-    )
-    merges = write.session.exec(statement).all()
+    ).all()
     changed_contacts = load_states(
         write.session,
         write.user.id,
-        is_among(col(Contact.id), {contact_id for contact_id, _, _ in merges}),
+        is_among(col(Contact.id), contact_ids),
         col(Contact.import_id).is_distinct_from(import_id),
     )
     contacts = {contact.id: contact for contact in changed_contacts}
     for contact_id, previous_values, written_values in merges:
         if contact := contacts.get(contact_id):
             _revert_values(contact, previous_values, written_values)
+    secret = read_match_key_secret(write.session, write.user)
     for contact in changed_contacts:
-        _repair_contact(contact, read_match_key_secret(write.session, write.user))
+        _repair_contact(contact, secret)
     update_states(write, changed_contacts)
     return list(contacts)
 

@@ -1,10 +1,13 @@
 """Merges one batch of rows in one transaction."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from functools import partial
+from uuid import UUID
 
 from sqlmodel import Session, col
 
-from warmlist.contacts.merging.store import load_states, update_states
+from warmlist.contacts.merging.state import ContactState
+from warmlist.contacts.merging.store import iterate_key_states, load_states, update_states
 from warmlist.contacts.models import Contact
 from warmlist.contacts.service import MAX_CONTACTS_PER_USER
 from warmlist.contacts.touch_effects import apply_touch_effects
@@ -20,11 +23,12 @@ from warmlist.imports.models import Import
 from warmlist.imports.reports import erase_cell_values, load_report, store_report
 from warmlist.imports.rows import ImportRow, IssueCode
 from warmlist.signals.observations import record_imported_profiles
+from warmlist.sync.bulk import is_among
 from warmlist.sync.writes import WriteContext
 
 
 class BatchMerger:
-    """Keeps the user's contacts in memory across batches, so that an import stays linear.
+    """Keeps the user's match keys in memory across batches, so that an import stays linear.
 
     After a failed batch the index is ahead of the database, and the merger must be discarded.
     """
@@ -44,8 +48,9 @@ class BatchMerger:
             # An Undo removes contacts without leaving tombstones.
             self._index = ContactIndex(self._index.source, self._index.match_key_secret)
             self._indexed_epoch, self._indexed_version = user.sync_epoch, -1
-        for contact in load_states(session, user.id, col(Contact.version) > self._indexed_version):
-            self._index.add_contact(contact)
+        is_changed = col(Contact.version) > self._indexed_version
+        for contact in iterate_key_states(session, user.id, is_changed):
+            self._index.add_stored_contact(contact)
         for tombstone in contact_store.load_tombstones(session, user.id, self._indexed_version):
             self._index.add_tombstone(tombstone)
         self._indexed_version = user.sync_version
@@ -64,12 +69,16 @@ class BatchMerger:
             is_older_export=current_import.is_older_export,
             should_skip_deleted=self._should_skip_deleted,
         )
-        plan = plan_merge(rows, self._index, options)
+        plan = plan_merge(rows, self._index, partial(_load_contacts, write), options)
         self.has_updated_contacts |= bool(plan.updated)
         _count_plan(write, current_import, plan)
         _store_plan(write, current_import, plan)
         _store_tags_and_issues(write, current_import, plan)
         return plan
+
+
+def _load_contacts(write: WriteContext, contact_ids: Collection[UUID]) -> list[ContactState]:
+    return load_states(write.session, write.user.id, is_among(col(Contact.id), contact_ids))
 
 
 def _count_plan(write: WriteContext, current_import: Import, plan: MergePlan) -> None:

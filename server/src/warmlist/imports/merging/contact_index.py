@@ -1,7 +1,7 @@
 """Finds the contacts that an import row matches."""
 
 import re
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Collection, Iterable, Iterator
 from typing import NamedTuple
 from uuid import UUID
 
@@ -15,12 +15,13 @@ from warmlist.contacts.match_keys import (
 )
 from warmlist.contacts.merging.state import ContactState
 from warmlist.contacts.names import build_name_key
+from warmlist.imports.merging.key_directory import MAX_CONTACTS_PER_KEY, KeyDirectory
 from warmlist.imports.merging.matching import MatchStrength, choose_contact, compare_with_names
 from warmlist.imports.parsing.columns import WARMLIST_ID_HEADER_KEY
 from warmlist.imports.rows import ImportRow
 
-# A key that this many contacts share, such as an office number, matches only an equal name.
-MAX_CONTACTS_PER_KEY = 10
+# Returns the whole states of the live contacts with the given ids.
+ContactLoader = Callable[[Collection[UUID]], Iterable[ContactState]]
 
 _OWN_ID_PATTERN = re.compile(
     rf"(?:urn:uuid|{WARMLIST_ID_HEADER_KEY}):([0-9a-f]{{8}}(?:-[0-9a-f]{{4}}){{3}}-[0-9a-f]{{12}})"
@@ -39,58 +40,71 @@ class Tombstone(NamedTuple):
 
 
 class ContactIndex:
-    """One user's contacts by match key, for one import from `source`."""
+    """One user's contacts by match key, for one import from `source`.
+
+    It holds the keys of every contact, and the states only of those that the current batch finds.
+    """
 
     def __init__(self, source: str, match_key_secret: UUID) -> None:
         self.source = source
         self.match_key_secret = match_key_secret
         # The contacts that earlier rows of this import created or joined.
         self.imported_ids: set[UUID] = set()
-        self._contacts: dict[UUID, ContactState] = {}
-        self._contacts_by_key: dict[str, tuple[ContactState, ...]] = {}
+        self._directory = KeyDirectory()
+        self._batch_contacts: dict[UUID, ContactState] = {}
+        self._load_contacts: ContactLoader = lambda _ids: ()
         self._merge_target_ids: dict[UUID, UUID | None] = {}
         self._deletion_hashes: set[str] = set()
         self._ids_by_removed_hash: dict[str, UUID] = {}
 
     def __len__(self) -> int:
-        return len(self._contacts)
+        return len(self._directory)
 
-    def add_contact(self, contact: ContactState, keys: list[MatchKey] | None = None) -> None:
-        """Index a new contact, a known one's new keys, or a state that replaces an earlier one."""
-        self._contacts[contact.id] = contact
-        for removed_hash in contact.removed_key_hashes:
-            self._ids_by_removed_hash[removed_hash] = contact.id
-        for _, key in list_match_keys(contact) if keys is None else keys:
-            if not self._add_key(key, contact):
-                for name in contact.names:
-                    self._add_key(f"{key} {build_name_key(name)}", contact)
+    def add_stored_contact(self, contact: ContactState) -> None:
+        """Replace the keys of a contact that was just read. Its `KEY_FIELDS` are enough."""
+        self._directory.remove_contact(contact.id)
+        self._add_keys(contact, list_match_keys(contact))
+
+    def add_batch_contact(self, contact: ContactState, keys: list[MatchKey]) -> None:
+        """Index a contact that the current batch has created or changed."""
+        self._batch_contacts[contact.id] = contact
+        self._add_keys(contact, keys)
 
     def add_tombstone(self, tombstone: Tombstone) -> None:
-        self._contacts.pop(tombstone.id, None)
+        self._directory.remove_contact(tombstone.id)
         self._merge_target_ids[tombstone.id] = tombstone.merged_into_id
         self._deletion_hashes.update(tombstone.key_hashes)
+
+    def start_batch(
+        self, keyed_rows: Iterable[tuple[ImportRow, list[MatchKey]]], load_contacts: ContactLoader
+    ) -> None:
+        """Drop the previous batch's states, and load in one call those that the rows can find."""
+        self._batch_contacts, self._load_contacts = {}, load_contacts
+        contact_ids: set[UUID] = set()
+        for row, keys in keyed_rows if self._directory else ():
+            contact_ids.update(self._list_exported_ids(row), self._list_previous_ids(row))
+            for _, key in keys:
+                contact_ids.update(self._list_candidate_ids(key, row.name))
+        self._get_contacts(contact_ids)
 
     def find_matches(
         self, row: ImportRow, incoming: ContactState, keys: list[MatchKey]
     ) -> Iterator[Match]:
         """Yield the contact of each of the row's `keys`, highest priority first."""
-        exported_id = self._follow_merges(_parse_own_id(row))
-        exported_contact = self._contacts.get(exported_id) if exported_id else None
-        if exported_contact and compare_with_names(row.name, exported_contact.names):
-            yield Match(exported_contact, KeyKind.RECORD_ID)
+        for contact in self._get_contacts(self._list_exported_ids(row)):
+            if compare_with_names(row.name, contact.names):
+                yield Match(contact, KeyKind.RECORD_ID)
         for kind, key in keys:
-            if key in self._contacts_by_key:
-                candidates = self._list_candidates(kind, key, row.name)
+            if candidate_ids := self._list_candidate_ids(key, row.name):
+                candidates = self._filter_candidates(kind, candidate_ids, row.name)
                 is_deleted_key = self._is_deleted_address(kind, key)
-                if contact := choose_contact(
+                if chosen_contact := choose_contact(
                     kind, incoming, candidates, is_key_of_deleted_contact=is_deleted_key
                 ):
-                    yield Match(contact, kind)
-        if row.previous_external_id:
-            _, key = build_id_key(self.source, row.previous_external_id)
-            for candidate in self._list_contacts(key):
-                if candidate.id not in self.imported_ids:
-                    yield Match(candidate, KeyKind.ROW_ID)
+                    yield Match(chosen_contact, kind)
+        for contact in self._get_contacts(self._list_previous_ids(row)):
+            if contact.id not in self.imported_ids:
+                yield Match(contact, KeyKind.ROW_ID)
 
     def is_deleted(self, row: ImportRow, keys: list[MatchKey]) -> bool:
         """Return True if the user has deleted the row's person."""
@@ -108,12 +122,9 @@ class ContactIndex:
             return None
         for value in (*incoming.emails, *incoming.phones):
             contact_id = self._ids_by_removed_hash.get(hash_key(self.match_key_secret, value))
-            contact = self._contacts.get(contact_id) if contact_id else None
-            if (
-                contact
-                and compare_with_names(incoming.name, contact.names) >= MatchStrength.ALIKE_NAME
-            ):
-                return contact
+            for contact in self._get_contacts(self._list_live_ids(contact_id)):
+                if compare_with_names(incoming.name, contact.names) >= MatchStrength.ALIKE_NAME:
+                    return contact
         return None
 
     def _is_deleted_address(self, kind: KeyKind, key: str) -> bool:
@@ -122,36 +133,48 @@ class ContactIndex:
             and hash_key(self.match_key_secret, key) in self._deletion_hashes
         )
 
-    def _add_key(self, key: str, contact: ContactState) -> bool:
-        """Return False if `key` is full."""
-        if key not in self._contacts_by_key:
-            self._contacts_by_key[key] = (contact,)
-            return True
-        candidates = [
-            candidate for candidate in self._list_contacts(key) if candidate is not contact
-        ]
-        if len(candidates) >= MAX_CONTACTS_PER_KEY:
-            return False
-        self._contacts_by_key[key] = (*candidates, contact)
-        return True
+    def _add_keys(self, contact: ContactState, keys: list[MatchKey]) -> None:
+        self._directory.add_keys(contact, keys)
+        for removed_hash in contact.removed_key_hashes:
+            self._ids_by_removed_hash[removed_hash] = contact.id
 
-    def _list_contacts(self, key: str) -> list[ContactState]:
-        """Leave out the states that an edit, a merge or a deletion has replaced."""
-        candidates: Iterable[ContactState] = self._contacts_by_key.get(key, ())
-        return [
-            candidate for candidate in candidates if self._contacts.get(candidate.id) is candidate
-        ]
+    def _get_contacts(self, contact_ids: Collection[UUID]) -> list[ContactState]:
+        if not contact_ids:
+            return []
+        contacts = self._batch_contacts
+        if missing_ids := [contact_id for contact_id in contact_ids if contact_id not in contacts]:
+            contacts.update((contact.id, contact) for contact in self._load_contacts(missing_ids))
+        return [contacts[contact_id] for contact_id in contact_ids]
 
-    def _list_candidates(self, kind: KeyKind, key: str, name: str) -> list[ContactState]:
-        candidates = self._list_contacts(key)
+    def _list_live_ids(self, contact_id: UUID | None) -> list[UUID]:
+        return [contact_id] if contact_id and contact_id in self._directory else []
+
+    def _list_exported_ids(self, row: ImportRow) -> list[UUID]:
+        return self._list_live_ids(self._follow_merges(_parse_own_id(row)))
+
+    def _list_previous_ids(self, row: ImportRow) -> list[UUID]:
+        if not row.previous_external_id:
+            return []
+        _, key = build_id_key(self.source, row.previous_external_id)
+        return self._directory.list_ids(key)
+
+    def _list_candidate_ids(self, key: str, name: str) -> list[UUID]:
+        contact_ids = self._directory.list_ids(key)
+        if len(contact_ids) < MAX_CONTACTS_PER_KEY:
+            return contact_ids
+        return contact_ids + self._directory.list_overflow_ids(key, name)
+
+    def _filter_candidates(
+        self, kind: KeyKind, candidate_ids: list[UUID], name: str
+    ) -> list[ContactState]:
+        candidates = self._get_contacts(candidate_ids)
         if len(candidates) >= MAX_CONTACTS_PER_KEY:
             name_key = build_name_key(name)
-            candidates = [
+            return [
                 candidate
                 for candidate in candidates
                 if name_key in map(build_name_key, candidate.names)
             ]
-            return candidates + self._list_contacts(f"{key} {name_key}")
         if kind in (KeyKind.ROW_ID, KeyKind.PROFILE_URL):
             # A profile can have any other name in another import, but not within one.
             return [

@@ -1,4 +1,4 @@
-"""Decides what a batch of rows does, without touching the database."""
+"""Decides what a batch of rows does, without writing to the database."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
@@ -7,7 +7,7 @@ from uuid import UUID
 
 from warmlist.contacts.match_keys import KeyKind, MatchKey, list_match_keys
 from warmlist.contacts.merging.state import ContactState, find_changed_values, get_state_values
-from warmlist.imports.merging.contact_index import ContactIndex, Match
+from warmlist.imports.merging.contact_index import ContactIndex, ContactLoader, Match
 from warmlist.imports.merging.row_merge import (
     build_contact,
     drop_corrected_values,
@@ -53,12 +53,18 @@ class MergePlan:
     truncated_rows: list[tuple[IssueCode, ImportRow]] = field(default_factory=list)
 
 
-def plan_merge(rows: Sequence[ImportRow], index: ContactIndex, options: MergeOptions) -> MergePlan:
-    """Apply `rows` to `index` in order, and return the changes to store."""
+def plan_merge(
+    rows: Sequence[ImportRow],
+    index: ContactIndex,
+    load_contacts: ContactLoader,
+    options: MergeOptions,
+) -> MergePlan:
+    """Apply `rows` to `index` in order, and return the changes to store before the next batch."""
     plan = MergePlan()
-    for row in rows:
-        incoming = build_contact(row, index.source)
-        keys = list_match_keys(incoming)
+    states = [build_contact(row, index.source) for row in rows]
+    key_lists = list(map(list_match_keys, states))
+    index.start_batch(zip(rows, key_lists, strict=True), load_contacts)
+    for row, incoming, keys in zip(rows, states, key_lists, strict=True):
         matches = index.find_matches(row, incoming, keys)
         if match := next(matches, None):
             if _join_contact(plan, index, options, row, incoming, match):
@@ -83,7 +89,7 @@ def _create_contact(
         drop_corrected_values(contact, corrected_contact, index.match_key_secret)
         keys = list_match_keys(contact)
         plan.duplicate_pairs.append((contact.id, corrected_contact.id))
-    index.add_contact(contact, keys)
+    index.add_batch_contact(contact, keys)
     index.imported_ids.add(contact.id)
     plan.created[contact.id] = (contact, row)
     plan.applied_rows.append((contact.id, row))
@@ -126,7 +132,7 @@ def _record_update(
 ) -> None:
     other_ids = [other.contact.id for other in other_matches if other.contact is not contact]
     plan.duplicate_pairs += [(contact.id, other_id) for other_id in other_ids]
-    index.add_contact(contact)
+    index.add_batch_contact(contact, list_match_keys(contact))
     if contact.id not in plan.created:
         plan.updated[contact.id] = contact
 

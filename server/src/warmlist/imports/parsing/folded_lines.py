@@ -1,7 +1,8 @@
 """vCard and iCalendar files continue a line on the next one by indenting it."""
 
+import io
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 
 CHUNK_BYTES = 256 * 1024
 
@@ -18,3 +19,10 @@ def split_into_chunks(content: bytes) -> Iterator[bytes]:
         yield content[start_index : line_start.start()]
         start_index = line_start.start()
     yield content[start_index:]
+
+
+def join_chunks(chunks: Iterable[bytes]) -> bytes:
+    """Unlike `bytes.join`, hold one chunk at a time."""
+    content = io.BytesIO()
+    content.writelines(chunks)
+    return content.getvalue()

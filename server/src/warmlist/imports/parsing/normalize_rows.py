@@ -14,7 +14,8 @@ from warmlist.contacts.shared_addresses import is_placeholder_address
 from warmlist.core.text import clean_multiline_text, clean_text, fold_text
 from warmlist.imports.parsing.dates import DateError, DateOrder
 from warmlist.imports.parsing.emails_and_phones import extract_email, extract_phone, split_extension
-from warmlist.imports.rows import ImportRow, IssueCode, ParsedImport, RawContact
+from warmlist.imports.row_list import ParsedImport
+from warmlist.imports.rows import ImportRow, IssueCode, RawContact
 
 MAX_NAME_LENGTH = 120
 MAX_ORGANIZATION_LENGTH = 255
@@ -89,7 +90,7 @@ class RowCollector:
             profile_url=self._choose_profile_url(contact),
             birthday=contact.birthday,
             connected_on=contact.connected_on,
-            tags=_choose_tags(contact) if contact.tags else (),
+            tags=self._choose_tags(contact) if contact.tags else (),
             tier=contact.tier,
             cadence_days=contact.cadence_days,
             is_archived=contact.is_archived,
@@ -154,6 +155,16 @@ class RowCollector:
                 lines.append(f"{phone} ext. {extension}")
         return self._limit_length("\n".join(lines).lstrip(), MAX_ABOUT_LENGTH) if lines else None
 
+    def _choose_tags(self, contact: RawContact) -> tuple[str, ...]:
+        tags = list(filter(None, map(clean_text, contact.tags)))
+        if not contact.is_own_export:
+            tags = [tag for tag in tags if not _SYSTEM_TAG_PATTERN.fullmatch(tag)]
+        if len(tags) > MAX_TAG_COUNT:
+            self.add_issue(IssueCode.TOO_MANY_TAGS, tags[MAX_TAG_COUNT])
+        if long_tag := next((tag for tag in tags if len(tag) > MAX_TAG_NAME_LENGTH), None):
+            self.add_issue(IssueCode.TEXT_TOO_LONG, long_tag)
+        return normalize_tags(tags)
+
     def _choose_profile_url(self, contact: RawContact) -> str | None:
         profile_url = None
         if text := clean_text(contact.profile_url):
@@ -179,14 +190,6 @@ def normalize_contacts(contacts: Iterable[RawContact], phone_region: str) -> Par
 def normalize_tags(tags: Sequence[str]) -> tuple[str, ...]:
     names = (clean_text(tag)[:MAX_TAG_NAME_LENGTH].rstrip() for tag in tags[:MAX_TAG_COUNT])
     return tuple(dict.fromkeys(filter(None, names)))
-
-
-def _choose_tags(contact: RawContact) -> tuple[str, ...]:
-    if contact.is_own_export:
-        return normalize_tags(contact.tags)
-    return normalize_tags(
-        [tag for tag in contact.tags if not _SYSTEM_TAG_PATTERN.fullmatch(clean_text(tag))]
-    )
 
 
 def _hash_keys(name: str, keys: Sequence[str]) -> str:

@@ -39,7 +39,8 @@ from warmlist.imports.parsing.table_fields import (
     group_address_columns,
 )
 from warmlist.imports.parsing.table_layout import TableLayout
-from warmlist.imports.rows import ImportRow, ImportTouch, IssueCode, ParsedImport, RawContact
+from warmlist.imports.row_list import ParsedImport
+from warmlist.imports.rows import ImportRow, ImportTouch, IssueCode, RawContact
 
 # An id with no digit is a placeholder, and one in scientific notation has lost digits.
 _USABLE_ID_PATTERN = re.compile(r"(?=.*[1-9])[\w:-]+")

@@ -2,7 +2,7 @@
 
 import re
 import string
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from itertools import chain, islice
 
@@ -14,6 +14,8 @@ from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 MAX_COLUMN_COUNT = 2000
 MAX_LINE_COUNT = 200_000
 MAX_HEADER_SEARCH_ROW_COUNT = 30
+# Titles have few cells, so the header of a wide table is among its first full rows.
+MAX_HEADER_SEARCH_CELL_COUNT = 6000
 # More than 50 MB can hold. Only short rows under a wide header reach it, and they cost as much.
 MAX_CELL_COUNT = 20_000_000
 
@@ -68,7 +70,7 @@ def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
         raise ImportInputError("empty_file", "rows contains no text")
     if first_rows[0][1][0].strip().upper().startswith("BEGIN:VCARD"):
         raise ImportInputError("unexpected_vcard", "rows holds a vCard file, not a table")
-    header_index = _find_header_index([cells for _, cells in first_rows])
+    header_index = _find_header_index(list_header_candidates(cells for _, cells in first_rows))
     if header_index is None:
         widths = {row: len(cells) for row, cells in chain(first_rows, filled_rows)}
         layout = TableLayout(None, [""] * max(widths.values()), list(widths))
@@ -84,6 +86,17 @@ def find_table_layout(rows: Sequence[Sequence[str]]) -> TableLayout:
             details={"limit": MAX_CELL_COUNT},
         )
     return layout
+
+
+def list_header_candidates(rows: Iterable[Sequence[str]]) -> list[Sequence[str]]:
+    candidates = []
+    cell_count = 0
+    for cells in islice(rows, MAX_HEADER_SEARCH_ROW_COUNT):
+        candidates.append(cells)
+        cell_count += len(cells) - cells.count("")
+        if cell_count >= MAX_HEADER_SEARCH_CELL_COUNT:
+            break
+    return candidates
 
 
 def _has_content(cells: Sequence[str]) -> bool:

@@ -2,9 +2,9 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
-from itertools import pairwise
+from functools import partial
 
 from warmlist.core.text import clean_text
 from warmlist.imports.errors import ImportInputError, require_row_count_within_limit
@@ -15,9 +15,16 @@ from warmlist.imports.parsing.names import NameParts, choose_name
 from warmlist.imports.parsing.normalize_rows import RowCollector, normalize_tags
 from warmlist.imports.parsing.schedule import parse_cadence_days, parse_is_archived, parse_tier
 from warmlist.imports.parsing.stages import is_customer_stage
-from warmlist.imports.parsing.vcard_lines import decode_vcard_lines
+from warmlist.imports.parsing.vcard_lines import VcardChunks, decode_vcard_lines
 from warmlist.imports.parsing.vcard_properties import Card, Property, read_cards
-from warmlist.imports.rows import ImportRow, ImportTouch, IssueCode, ParsedImport, RawContact
+from warmlist.imports.row_list import ParsedImport
+from warmlist.imports.rows import (
+    MAX_IMPORT_ROW_COUNT,
+    ImportRow,
+    ImportTouch,
+    IssueCode,
+    RawContact,
+)
 
 # A group card has a line for each member.
 MAX_CARD_LINE_COUNT = 100_000
@@ -49,33 +56,36 @@ _PROPERTY_LABELS = {
 }
 
 
-def count_cards(content: bytes) -> int:
+def count_cards(chunks: VcardChunks) -> int:
     """Raise `ImportInputError` if the file has no card, too many, or one with too many lines."""
-    start_indexes: list[int] = []
-    for card_start in _CARD_START_PATTERN.finditer(content):
-        start_indexes.append(card_start.start())
-        require_row_count_within_limit(len(start_indexes))
-    if not start_indexes:
-        code = "not_vcard" if content.strip() else "empty_file"
-        raise ImportInputError(code, "file has no BEGIN:VCARD line")
-    for start_index, end_index in pairwise([0, *start_indexes, len(content)]):
-        if content.count(b"\n", start_index, end_index) > MAX_CARD_LINE_COUNT:
+    card_count = card_line_count = 0
+    for chunk in chunks:
+        card_end, *cards = _CARD_START_PATTERN.split(chunk, maxsplit=MAX_IMPORT_ROW_COUNT + 1)
+        card_count += len(cards)
+        require_row_count_within_limit(card_count)
+        line_counts = [card_line_count + card_end.count(b"\n")]
+        line_counts += [card.count(b"\n") for card in cards]
+        if max(line_counts) > MAX_CARD_LINE_COUNT:
             message = f"a card must have at most {MAX_CARD_LINE_COUNT} lines"
             raise ImportInputError("not_vcard", message, MAX_CARD_LINE_COUNT)
-    return len(start_indexes)
+        card_line_count = line_counts[-1]
+    if card_count == 0:
+        code = "not_vcard" if any(map(bytes.strip, chunks)) else "empty_file"
+        raise ImportInputError(code, "file has no BEGIN:VCARD line")
+    return card_count
 
 
 def parse_vcard_file(
-    content: bytes,
+    chunks: VcardChunks,
     phone_region: str,
     today: date,
     encoding: str | None = None,
     ignored_properties: Sequence[str] = (),
 ) -> ParsedImport:
-    """Parse a file from `compact_vcard_file`. An issue's row number is its card's position."""
+    """An issue's row number is its card's position."""
     collector = RowCollector(phone_region)
     group_names_by_member: defaultdict[str, list[str]] = defaultdict(list)
-    cards = read_cards(decode_vcard_lines(content, phone_region, encoding).lines)
+    cards = read_cards(decode_vcard_lines(chunks, phone_region, encoding).lines)
     for card_number, card in enumerate(cards, start=1):
         collector.start_row(card_number)
         for name in ignored_properties:
@@ -89,7 +99,7 @@ def parse_vcard_file(
             collector.add_contact(_read_contact(card, collector, today))
             _report_unused_properties(card, collector)
     if group_names_by_member:
-        _add_group_tags(collector.parsed_import.rows, group_names_by_member)
+        collector.parsed_import.rows.update_rows(partial(_add_group_tags, group_names_by_member))
     return collector.parsed_import
 
 
@@ -214,8 +224,7 @@ def _build_member_key(uri: str) -> str:
     return _MEMBER_SCHEME_PATTERN.sub("", uri.strip().lower())
 
 
-def _add_group_tags(rows: Iterable[ImportRow], group_names_by_member: dict[str, list[str]]) -> None:
-    for row in rows:
-        for key in (_build_member_key(row.external_id), *row.emails):
-            if group_names := group_names_by_member.get(key):
-                row.tags = normalize_tags([*row.tags, *group_names])
+def _add_group_tags(group_names_by_member: dict[str, list[str]], row: ImportRow) -> None:
+    for key in (_build_member_key(row.external_id), *row.emails):
+        if group_names := group_names_by_member.get(key):
+            row.tags = normalize_tags([*row.tags, *group_names])

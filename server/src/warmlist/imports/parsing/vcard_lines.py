@@ -15,7 +15,7 @@ from functools import partial
 from itertools import filterfalse, islice
 
 from warmlist.imports.parsing.encodings import detect_encoding, get_codec_name
-from warmlist.imports.parsing.folded_lines import split_into_chunks
+from warmlist.imports.parsing.folded_lines import CHUNK_BYTES, join_chunks, split_into_chunks
 
 # Files that are joined without a line break give "END:VCARDBEGIN:VCARD".
 MARKER_PATTERN = re.compile(
@@ -41,6 +41,10 @@ _UNDECODED_BYTE_PATTERN = re.compile("[\udc80-\udcff]")
 _MAX_SAMPLE_LINE_COUNT = 2000
 
 
+# A compacted file, cut before line feeds that are no folds. It is iterated several times.
+VcardChunks = Iterable[bytes]
+
+
 @dataclass(frozen=True)
 class DecodedLines:
     """Both iterators decode the file as they advance."""
@@ -52,13 +56,25 @@ class DecodedLines:
     accented_lines: Iterator[str]
 
 
-def compact_vcard_file(content: bytes) -> bytes:
-    """Return `content` with LF line ends, without indents and the data of pictures and sounds."""
+def compact_vcard_file(content: bytes) -> Iterator[bytes]:
+    """Yield `content` with LF line ends, without indents and the data of pictures and sounds."""
     if utf16_codec := _UTF16_CODECS_BY_PREFIX.get(content[:2]):
-        content = content.decode(utf16_codec, errors="replace").encode()
-    for line_end in (b"\r\r\n", b"\r\n", b"\r"):
-        content = content.replace(line_end, b"\n")
-    return b"".join(map(_compact_chunk, split_into_chunks(content)))
+        texts = codecs.iterdecode(_split_bytes(content), utf16_codec, errors="replace")
+        content = join_chunks(map(str.encode, texts))
+    # Chunks are cut at line feeds, which the files of classic Mac OS lack.
+    if content.count(b"\r") > 2 * content.count(b"\n"):
+        content = _normalize_line_ends(content)
+    # A chunk ends before a line feed, so the carriage returns of its last line are left over.
+    chunks = (chunk.rstrip(b"\r") for chunk in split_into_chunks(content))
+    return map(_compact_chunk, map(_normalize_line_ends, chunks))
+
+
+def _split_bytes(content: bytes) -> Iterator[bytes]:
+    return iter(partial(io.BytesIO(content).read, CHUNK_BYTES), b"")
+
+
+def _normalize_line_ends(content: bytes) -> bytes:
+    return content.replace(b"\r\r\n", b"\n").replace(b"\r\n", b"\n").replace(b"\r", b"\n")
 
 
 def _compact_chunk(content: bytes) -> bytes:
@@ -67,14 +83,18 @@ def _compact_chunk(content: bytes) -> bytes:
     return _MEDIA_PATTERN.sub(rb"\n\1:omitted", content)
 
 
-def decode_vcard_lines(content: bytes, region: str, encoding: str | None = None) -> DecodedLines:
+def decode_vcard_lines(
+    chunks: VcardChunks, region: str, encoding: str | None = None
+) -> DecodedLines:
     """Decode a compacted file. `encoding` replaces the detection, not a line's own CHARSET."""
     # An editor that saves the file as UTF-8 leaves its CHARSET parameters as they were.
-    is_utf8 = content.isascii() or _detect_line_encoding(_unfold_lines(content), region) == "utf-8"
-    has_parameters = any(map(_ENCODING_PARAMETER_PATTERN.search, split_into_chunks(content)))
+    is_utf8 = (
+        _is_valid_utf8(chunks) or _detect_line_encoding(_unfold_lines(chunks), region) == "utf-8"
+    )
+    has_parameters = any(map(_ENCODING_PARAMETER_PATTERN.search, chunks))
 
     def read_lines() -> Iterator[str]:
-        lines = _unfold_lines(content)
+        lines = _unfold_lines(chunks)
         if is_utf8:
             lines = (_restore_bytes(line).decode(errors="replace") for line in lines)
         return map(_apply_declared_encoding, lines) if has_parameters else lines
@@ -89,15 +109,25 @@ def decode_vcard_lines(content: bytes, region: str, encoding: str | None = None)
     return DecodedLines(map(decode_line, read_lines()), encoding, map(decode_line, undecoded_lines))
 
 
-def _split_lines(content: bytes) -> Iterator[str]:
-    for line in io.TextIOWrapper(io.BytesIO(content), "ascii", "surrogateescape", newline="\n"):
-        yield line.removesuffix("\n")
+def _is_valid_utf8(chunks: VcardChunks) -> bool:
+    """False also for a UTF-8 file with a line that is folded inside a character."""
+    try:
+        for chunk in chunks:
+            chunk.decode()
+    except UnicodeDecodeError:
+        return False
+    return True
 
 
-def _unfold_lines(content: bytes) -> Iterator[str]:
+def _split_lines(chunks: VcardChunks) -> Iterator[str]:
+    for chunk in chunks:
+        yield from _escape_bytes(chunk).removeprefix("\n").split("\n")
+
+
+def _unfold_lines(chunks: VcardChunks) -> Iterator[str]:
     parts: list[str] = []
     is_quoted_printable = False
-    for line in _split_lines(content):
+    for line in _split_lines(chunks):
         has_soft_break = is_quoted_printable and parts[-1].rstrip().endswith("=")
         if has_soft_break and not MARKER_PATTERN.fullmatch(line):
             parts[-1] = parts[-1].rstrip().removesuffix("=")

@@ -8,6 +8,8 @@ from functools import lru_cache
 from warmlist.imports.parsing.vcard_lines import MARKER_PATTERN
 
 _PROPERTY_PATTERN = re.compile(r'[\w-]++(?:\.[\w-]+)?(?:;(?:[^":]++|"[^"]*")*+)?:')
+# "Call: Tuesday" and "https://…" fit the syntax of a property too.
+_PROSE_PATTERN = re.compile(r"[A-Z][a-z]+:(?: |$)|https?://")
 _PARAMETER_PATTERN = re.compile(r';(?:([\w-]+)=)?((?:[^";]|"[^"]*")*)')
 _LABEL_PARAMETER_PATTERN = re.compile(r';LABEL="([^"]*)"', re.IGNORECASE)
 _ESCAPE_PATTERN = re.compile(r'\\([\\,;:"nN])')
@@ -88,12 +90,13 @@ def _join_note_lines(lines: Iterable[str]) -> Iterator[str]:
     note_lines: list[str] = []
     for line in lines:
         if note_lines:
-            if not (MARKER_PATTERN.fullmatch(line) or _PROPERTY_PATTERN.match(line)):
+            is_property = _PROPERTY_PATTERN.match(line) and not _PROSE_PATTERN.match(line)
+            if not (is_property or MARKER_PATTERN.fullmatch(line)):
                 note_lines.append(line)
                 continue
             yield "\n".join(note_lines)
             note_lines = []
-        if line.startswith(("NOTE:", "NOTE;")):
+        if line.startswith(("NOTE:", "NOTE;", "note:", "note;")):
             note_lines = [line]
         else:
             yield line

@@ -20,7 +20,7 @@ from warmlist.imports.parsing import workbook_process
 from warmlist.imports.parsing.columns import IDENTITY_FIELDS, map_headers
 from warmlist.imports.parsing.table_layout import (
     MAX_COLUMN_COUNT,
-    MAX_HEADER_SEARCH_ROW_COUNT,
+    list_header_candidates,
     require_line_count_within_limit,
 )
 
@@ -29,7 +29,9 @@ MAX_WORKBOOK_CELL_COUNT = 3_000_000
 MAX_TEXT_BYTE_COUNT = 100 * 1024 * 1024
 # Reserved memory counts too. The largest workbook uses less than half.
 MAX_MEMORY_BYTE_COUNT = 700 * 1024 * 1024
-TIMEOUT_SECONDS = 120
+# Bounds how long other users wait for a parser. The largest workbook takes a tenth of it.
+TIMEOUT_SECONDS = 45
+MAX_COMPARED_SHEET_COUNT = 30
 
 _SCAN_CHUNK_BYTE_COUNT = 1024 * 1024
 # The start tag of a cell that has content. A cell with only a style closes its own tag.
@@ -57,7 +59,8 @@ def read_sheet(file: IO[bytes], sheet_name: str | None) -> Sheet:
         sheets = _read_sheets(output)
     if not sheets:
         raise ImportInputError("empty_file", "file has no visible sheet with cells")
-    name = sheet_name or max(sheets, key=lambda name: _count_contact_fields(sheets[name]))
+    first_names = list(sheets)[:MAX_COMPARED_SHEET_COUNT]
+    name = sheet_name or max(first_names, key=lambda name: _count_contact_fields(sheets[name]))
     if name not in sheets:
         raise ImportInputError("unknown_sheet", f"sheetName must be one of {list(sheets)}")
     require_line_count_within_limit(len(sheets[name]))
@@ -99,7 +102,7 @@ def _read_sheets(lines: Iterable[bytes]) -> dict[str, PackedList[list[str]]]:
 
 
 def _count_contact_fields(rows: Sequence[list[str]]) -> int:
-    field_sets = (set(map_headers(row).values()) for row in rows[:MAX_HEADER_SEARCH_ROW_COUNT])
+    field_sets = (set(map_headers(row).values()) for row in list_header_candidates(rows))
     return max((len(fields) for fields in field_sets if fields & IDENTITY_FIELDS), default=0)
 
 
