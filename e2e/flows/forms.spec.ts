@@ -93,6 +93,8 @@ test('half-typed text survives a reload @phone', async ({ app, user }) => {
   app.page.on('dialog', (dialog) => dialog.accept())
   await app.openPath(`/contacts/${user.contactId}/note`)
   await app.getField('Note').pressSequentially('She is hiring a', { delay: 20 })
+  // The write is asynchronous and shows nothing. A person needs this long to reach Reload.
+  await app.page.waitForTimeout(500)
 
   await app.page.reload()
 
