@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users'
 import { type ReactElement, useState } from 'react'
 
 import { FollowUpRow } from '@/components/contacts/FollowUpRow'
-import { Chip } from '@/components/shared/buttons/Chip'
+import { Button } from '@/components/shared/buttons/Button'
 import { Avatar } from '@/components/shared/content/Avatar'
 import { Card } from '@/components/shared/content/Card'
 import { IconTile } from '@/components/shared/content/IconTile'
@@ -83,9 +83,10 @@ export function ReturnSummarySections({ summary, dueFollowUps }: ReturnSummarySe
       numberOfLines={2}
       leading={<Avatar name={contact.name} tier={contact.tier} size={38} />}
       actions={
-        <Chip
+        <Button
           label="Draft"
           accessibilityLabel={`Draft to ${contact.name}`}
+          variant="secondary"
           onPress={() =>
             navigation.navigate('Draft', { contactId: contact.id, signalId: signal?.id })
           }

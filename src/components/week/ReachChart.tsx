@@ -27,11 +27,12 @@ function formatBarCount(count: number): string {
   return count < 1000 ? String(count) : `${Math.round(count / 1000)}k`
 }
 
-/** The month stands under its first week. Where there is room, each bar also has its day. */
-function formatAxisLabel(startDate: string, isWide: boolean): string {
+/** The month stands under its first week. A wide chart adds each day, and the first bar's month. */
+function formatAxisLabel(startDate: string, isFirst: boolean, isWide: boolean): string {
   const date = parseISO(startDate)
-  if (date.getDate() <= DAYS_PER_WEEK) return format(date, isWide ? 'd MMM' : 'MMM')
-  return isWide ? format(date, 'd') : ' '
+  const isMonthStart = date.getDate() <= DAYS_PER_WEEK
+  if (isWide) return format(date, isMonthStart || isFirst ? 'd MMM' : 'd')
+  return isMonthStart ? format(date, 'MMM') : ' '
 }
 
 /** One bar for each week. Each is a button that names its week and count. */
@@ -42,7 +43,7 @@ export function ReachChart({ weeks, context, onSelect }: ReachChartProps) {
 
   return (
     <View role="group" aria-label="People reached each week" style={styles.chart}>
-      {weeks.map(({ startDate, personCount }) => {
+      {weeks.map(({ startDate, personCount }, index) => {
         const isCurrent = startDate === context.weekStartDate
         const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * personCount) / scaleCount)
         const backgroundColor = isCurrent ? colors.primary : colors.chartBar
@@ -62,7 +63,7 @@ export function ReachChart({ weeks, context, onSelect }: ReachChartProps) {
             </AppText>
             <View style={[styles.bar, { height, backgroundColor }]} />
             <AppText variant="mono" color="textSecondary" allowFontScaling={false}>
-              {formatAxisLabel(startDate, isSplit)}
+              {formatAxisLabel(startDate, index === 0, isSplit)}
             </AppText>
           </Touchable>
         )

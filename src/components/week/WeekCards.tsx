@@ -54,5 +54,5 @@ export function WeekCards({ summary, isWide }: { summary: WeekSummary; isWide: b
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flexGrow: 1, minHeight: 240 },
+  placeholder: { flexGrow: 1, minHeight: 160 },
 })

@@ -23,13 +23,17 @@ function CardSkeleton() {
 export function WeekSkeleton({ isWide }: { isWide: boolean }) {
   const isShown = useHasElapsed(SKELETON_DELAY_MS)
   return (
-    <View accessible role="progressbar" aria-label="Loading" style={styles.cards}>
-      {isShown && <WeekLayout isWide={isWide} placeholder={<CardSkeleton />} />}
+    <View accessible role="progressbar" aria-label="Loading" style={styles.frame}>
+      <View style={styles.cards}>
+        {isShown && <WeekLayout isWide={isWide} placeholder={<CardSkeleton />} />}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.md },
+  // Clipped, because a keyboard cannot scroll a region that has no control.
+  frame: { flex: 1, overflow: 'hidden' },
+  cards: { position: 'absolute', top: 0, left: 0, right: 0, gap: spacing.md },
   card: { gap: spacing.lg },
 })

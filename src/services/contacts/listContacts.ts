@@ -61,7 +61,7 @@ export type ContactSummary = Pick<typeof contacts.$inferSelect, keyof typeof SUM
   tagIds: string[]
   /** The search text occurs in a note, and not in the contact's own fields. */
   isNoteMatch: boolean
-  /** The search text or the location filter selected the contact by its location. */
+  /** A location filter is on, or the search text occurs in the location and not the name. */
   isLocationMatch: boolean
 }
 
@@ -121,7 +121,10 @@ export async function listContacts(
 ): Promise<ContactSummary[]> {
   const search = await buildSearchConditions(database, criteria.searchText)
   const isNoteMatch = (search ? not(search.matchesFields) : sql`0`).mapWith(Boolean)
-  const matchesLocation = criteria.locationKeys.length > 0 ? sql`1` : search?.matchesLocation
+  const matchesLocation =
+    criteria.locationKeys.length > 0
+      ? sql`1`
+      : search && and(search.matchesLocation, not(search.matchesName))
   const isLocationMatch = sql`coalesce(${matchesLocation ?? 0}, 0)`.mapWith(Boolean)
   const filterCondition = buildFilterCondition(criteria)
   const orderTerms = buildOrderTerms(criteria)

@@ -105,6 +105,20 @@ describe('locations', () => {
     { name: 'Eve' },
   ]
 
+  it('gives the location as the reason for a match only if the name does not match', async () => {
+    const records = {
+      contacts: ['Bo Lind', 'Cleo'].map((name) => buildContact({ name, location: 'Boston' })),
+    }
+    const { account } = await createTestDevice({ records })
+
+    const rows = await listContacts(account.database, { ...DEFAULT_CRITERIA, searchText: 'bo' }, 50)
+
+    expect(rows).toMatchObject([
+      { name: 'Bo Lind', isLocationMatch: false },
+      { name: 'Cleo', isLocationMatch: true },
+    ])
+  })
+
   it('lists each part once, with the most contacts first', async () => {
     const records = { contacts: contacts.map((fields) => buildContact(fields)) }
     const { account } = await createTestDevice({ records })
