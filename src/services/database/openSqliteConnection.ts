@@ -4,8 +4,8 @@ import type { SqlConnection } from './createDatabase'
 import { openDatabaseFile } from './openDatabaseFile'
 import { createStatementCache } from './statementCache'
 
-/** Holds the search indexes of a large network in memory. */
-const PAGE_CACHE_KIB = 32_000
+/** A search reads about 35 MB of 100,000 contacts. A smaller cache would keep none of it for the next. */
+const PAGE_CACHE_KIB = 64_000
 /** Each page is a write call, which costs more than its bytes. An existing file keeps its size. */
 const PAGE_SIZE_BYTES = 16_384
 
