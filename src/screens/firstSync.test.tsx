@@ -47,7 +47,7 @@ it("shows today's cards, and no section whose records may be incomplete", async 
 it('says that the rest needs a connection', async () => {
   await renderOnDevice(await interruptSync())
 
-  expect(await screen.findByText(/The rest of your contacts will load/)).toBeVisible()
+  expect(await screen.findByText(/The rest of your contacts and notes will load/)).toBeVisible()
 })
 
 it('shows the progress while it is online', async () => {
@@ -75,7 +75,7 @@ describe('when the connection is lost', () => {
     await act(async () => finishDownload())
 
     expect(await screen.findByText('Ben Carter')).toBeVisible()
-    expect(screen.getByText(/The rest of your contacts will load/)).toBeVisible()
+    expect(screen.getByText(/The rest of your contacts and notes will load/)).toBeVisible()
   })
 
   it("says that a contact's page may be incomplete", async () => {
@@ -85,6 +85,6 @@ describe('when the connection is lost', () => {
     await pressByRole('button', /Ben Carter/)
 
     expect(await screen.findByText('Send the quote')).toBeVisible()
-    expect(screen.getByText(/The rest of your contacts will load/)).toBeVisible()
+    expect(screen.getByText(/The rest of your contacts and notes will load/)).toBeVisible()
   })
 })

@@ -23,7 +23,7 @@ export function SyncBanner() {
   if (isOffline) {
     const changes = pendingCount > 0 ? formatCount(pendingCount, 'change') : 'Changes'
     const detail = progress
-      ? "The rest of your contacts will load when you're back online."
+      ? "The rest of your contacts and notes will load when you're back online."
       : `${changes} will sync later.`
     return <Notice icon={CloudOff} color="tierWarm" text={`You're offline. ${detail}`} />
   }
@@ -34,7 +34,7 @@ export function SyncBanner() {
         color="error"
         text={
           progress
-            ? "Can't load the rest of your contacts."
+            ? "Can't load the rest of your contacts and notes."
             : "Can't sync, so this may be out of date."
         }
         action={<Button label="Sync now" variant="text" onPress={sync.requestSync} />}
