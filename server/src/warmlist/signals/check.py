@@ -29,7 +29,7 @@ INSERT_SIGNALS = text("""
 """)
 
 SELECT_RECENT_NOTES = text("""
-    SELECT contact_id, string_agg(text, '. ') FROM (
+    SELECT contact_id, string_agg(text, '. ') AS notes FROM (
         SELECT contact_id, note AS text FROM touches
         WHERE contact_id = ANY(:contact_ids) AND deleted_at IS NULL AND note <> '' AND at > :cutoff
         UNION ALL
@@ -79,4 +79,5 @@ def _load_recent_notes(write: WriteContext, contact_ids: list[UUID]) -> dict[UUI
     if not contact_ids:
         return {}
     parameters = {"contact_ids": contact_ids, "cutoff": write.now - MAX_NOTE_AGE}
-    return dict(write.session.connection().execute(SELECT_RECENT_NOTES, parameters).tuples().all())
+    rows = write.session.connection().execute(SELECT_RECENT_NOTES, parameters)
+    return {row.contact_id: row.notes for row in rows}
