@@ -1,4 +1,5 @@
 import json
+import re
 import threading
 from dataclasses import replace
 from http.server import BaseHTTPRequestHandler, HTTPServer
@@ -98,7 +99,8 @@ def test_purpose_and_used_facts_are_passed_as_json_data(generator, model_server)
     document = read_document(model_server)
     assert model_server.request_body["messages"][0] == {"role": "system", "content": SYSTEM_PROMPT}
     assert (document["purpose"], document["topic"]) == ("thanks", text)
-    assert document["facts"] == [{"kind": "owed", "text": "send: the deck", "date": None}]
+    expected_text = "A quick note to say I'll send you the deck shortly."
+    assert document["facts"] == [{"kind": "owed", "text": expected_text, "date": None}]
 
 
 def test_request_is_repeated_without_a_refused_response_format(generator, model_server):
@@ -144,7 +146,27 @@ def test_private_remarks_are_not_sent(generator, model_server):
 
     generator.generate_draft(request)
 
-    assert [fact["text"] for fact in read_document(model_server)["facts"]] == ["send: the quote"]
+    (fact,) = read_document(model_server)["facts"]
+    assert fact["text"] == "A quick note to say I'll send you the quote shortly."
+
+
+@pytest.mark.parametrize("kind", ["promotion", "role_change"])
+def test_slogan_or_former_title_in_a_signal_is_not_sent(generator, model_server, kind):
+    signal = {"kind": kind, "title": "I help coaches 10x", "previous_title": "Chairman"}
+
+    generator.generate_draft(build_request(signal=signal))
+
+    assert re.findall("10x|Chairman", json.dumps(model_server.request_body)) == []
+
+
+def test_requested_follow_up_with_no_wording_is_off_for_a_model():
+    situation = build_situation(follow_ups=[build_follow_up("Offer 10% discount if she hesitates")])
+    records = build_records(situation, NOW)
+    records = replace(records, follow_ups=(replace(records.follow_ups[0], is_requested=True),))
+
+    content = selection.select_content(records, "email", situation, can_word_any_fact=True)
+
+    assert content.list_used_facts(FactKind.OWED) == []
 
 
 @pytest.mark.parametrize(

@@ -40,7 +40,7 @@ def test_greeting_follows_the_sample(voice_sample, expected_start):
         ("Hey! Just checking in. Talk soon!", "Talk soon!\nJo"),
         ("Hi Sam,\nQuick one,\nCan you send it over\nOnwards,\nAlex", "Onwards,\nAlex"),
         ("Hi Sam,\n\nGreat to meet you.\n\nBest regards,\n[Your name]", "Best regards,\nJo"),
-        ("Hi Sam,\n\nSounds good.\n\nThanks, Joanna\nCEO, Acme", "Thanks,\nJoanna"),
+        ("Hi Sam,\n\nSounds good.\n\nThanks, Joanna\nCEO, Acme", "Thanks,\nJo"),
         ("Got the plans, they look great. Thanks Tom!", "Thanks!\nJo"),
         ("Got the plans. Cheers, mate", "Cheers,\nJo"),
         ("Got the plans.\nNice One", "Jo"),

@@ -1,7 +1,6 @@
 """The interface between the drafts service and whatever writes the text."""
 
-from collections.abc import Mapping
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Protocol
@@ -56,7 +55,12 @@ class Phrase:
     """One of the built-in assistant's phrase sets, and the values of its slots."""
 
     key: str
-    slots: Mapping[str, str] = field(default_factory=dict)
+    thing: str = ""
+    """A noun phrase."""
+    wording: str = ""
+    """A verb phrase, or the clause of a question or of news."""
+    when: str = ""
+    """The time of a promise or a conversation, with a leading space."""
 
 
 @dataclass(frozen=True)
@@ -67,8 +71,6 @@ class Fact:
     kind: FactKind
     label: str
     """Shown only to the user."""
-    text: str
-    """What a language model is told, less any private remark."""
     phrases: tuple[Phrase, ...]
     """How the built-in assistant says it. Empty if it cannot."""
     is_used: bool = True
@@ -76,6 +78,8 @@ class Fact:
     """When it is due, or when it was noted."""
     is_promise: bool = False
     """The draft only promises this follow-up's action, so sending it does not complete it."""
+    text: str = ""
+    """The record's own words, for a language model. Empty if private, or if there are `phrases`."""
 
 
 @dataclass(frozen=True)

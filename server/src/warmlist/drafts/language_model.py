@@ -11,10 +11,12 @@ from pydantic import BaseModel, Field
 from warmlist.core.schemas import WITHOUT_NUL, ShortText
 from warmlist.drafts.assistant.built_in import BuiltInDraftGenerator
 from warmlist.drafts.assistant.profile import format_employer, format_name, format_title
+from warmlist.drafts.assistant.writer import list_templates
 from warmlist.drafts.generator import (
     DraftChannel,
     DraftGenerationError,
     DraftRequest,
+    Fact,
     GeneratedDraft,
     Person,
 )
@@ -36,8 +38,8 @@ otherContact), referral (ask for one), visit (the sender will be in the contact'
 (the sender is thinking of them; name no cause), or introduction (with introductionStep "ask", ask \
 whether the contact wants to meet otherContact; with "connect", write to both).
 Mention every entry of facts. "owed" is what the sender has to do, and "awaited" is what the \
-sender waits for. Facts are the sender's private reminders: reword them for the contact, and leave \
-out any opinion of the contact.
+sender waits for. A fact is a sentence to the contact or a private reminder: reword it in the \
+sender's voice, and leave out any opinion of the contact.
 State nothing that the data does not. Use no placeholders. If isSubdued, do not be cheerful.
 Do not repeat the wording of recentDrafts. For sms and whatsapp, write at most 300 characters.
 Reply with only a JSON object: {"subject": string, "body": string}."""
@@ -133,12 +135,22 @@ def _serialize_request(request: DraftRequest) -> str:
         "contact": _serialize_person(content.contact, has_role=is_introduction),
         "otherContact": _serialize_person(content.other_contact, has_role=is_introduction),
         "facts": [
-            {"kind": fact.kind, "text": fact.text, "date": fact.day}
+            {"kind": fact.kind, "text": text, "date": fact.day}
             for fact in content.list_used_facts()
+            if (text := _word_fact(fact))
         ],
         "recentDrafts": [draft.body for draft in request.contact_drafts[:RECENT_DRAFT_COUNT]],
     }
     return json.dumps(document, default=str, ensure_ascii=False)
+
+
+def _word_fact(fact: Fact) -> str:
+    """Return the built-in assistant's sentences, which hold no private remark, or else `text`."""
+    sentences = [
+        list_templates(phrase.key, is_formal=True)[-1].format_map(vars(phrase))
+        for phrase in fact.phrases
+    ]
+    return " ".join(sentences) or fact.text
 
 
 def _serialize_person(person: Person | None, *, has_role: bool) -> dict[str, str | None] | None:

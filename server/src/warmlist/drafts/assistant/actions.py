@@ -1,62 +1,48 @@
 """Reads what a follow-up of the user's asks for. Text that fits no rule keeps a neutral frame."""
 
 import re
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from itertools import takewhile
 
 from warmlist.drafts.assistant import action_rules as rules
-from warmlist.drafts.assistant import own_words, plain_text, statements, vocabulary
-from warmlist.drafts.assistant.own_words import build_noun_phrase, trim_phrase
-from warmlist.drafts.assistant.plain_text import DETERMINER
-from warmlist.drafts.generator import Person
+from warmlist.drafts.assistant import own_words, plain_text, vocabulary
+from warmlist.drafts.assistant.own_words import build_noun_phrase, trim_phrase, word_instruction
+from warmlist.drafts.generator import Person, Phrase
+from warmlist.voice_notes.extraction.lexicon.cues import REQUEST_FOR_OBJECT
 
 # Only these count after the first clause, since a later clause is often a tactic.
-_PLAIN_BUSINESS_KINDS = ("send", "meeting", "appointment", "apology", "question")
+_PLAIN_BUSINESS_KEYS = ("delivery", "meeting", "apology", "question")
+_OWN_TIME = re.compile(r"^let you know (?:if|when) | next (?:delivery|visit)")
 
 
-@dataclass(frozen=True)
-class Action:
-    kind: str
-    """`send`, `reply`, `task`, `check_in`, `call`, `event`, or else the key of a phrase set."""
-    thing: str = ""
-    """A noun phrase."""
-    wording: str = ""
-    """A verb phrase, the clause of a question or of news, or the text of a `to_do`."""
-    condition: str | None = None
-    """For an undated promise: " once the deposit is in". "" omits the deadline of any promise."""
-
-
-def parse_user_actions(text: str, contact: Person) -> list[Action]:
+def parse_user_actions(text: str, contact: Person) -> list[Phrase]:
     """Return the first action, and any later one that is plain business."""
     clauses = [
         own_words.lowercase_first_word(clause)
         for sentence in plain_text.split_sentences(text, contact)
         for clause in rules.NEXT_ACTION.split(_remove_preamble(sentence))
     ]
-    actions: list[Action] = []
+    phrases: list[Phrase] = []
     has_instruction = False
     for clause in takewhile(lambda clause: not rules.PROHIBITION.match(clause), clauses):
-        action = _parse_clause(clause)
-        is_instruction = bool(rules.VERB.match(clause) or (action and action.kind == "apology"))
-        if action and action.kind == "call" and actions and not has_instruction:
+        phrase, is_instruction = _parse_clause(clause), bool(rules.VERB.match(clause))
+        key = phrase and phrase.key
+        if key == "call" and phrases and not has_instruction:
             # "gas cert due, ring him" names the topic first.
-            actions, action, is_kept = [], Action("call", actions[0].thing), True
-        elif action and action.kind == "to_do":
+            phrases, phrase, is_kept = [], Phrase("call", phrases[0].thing), True
+        elif key == "to_do":
             # Beside another clause, words that no rule knows are often the remark: "Drama queen".
             is_kept = len(clauses) == 1
-        elif has_instruction or actions:
-            is_kept = bool(action and is_instruction and action.kind in _PLAIN_BUSINESS_KINDS)
+        elif has_instruction or phrases:
+            is_kept = is_instruction and key in _PLAIN_BUSINESS_KEYS
         else:
             is_kept = clause is clauses[0] or is_instruction
-        if action and is_kept:
-            is_timed = re.search(
-                r"^let you know (?:if|when) | next (?:delivery|visit)", action.wording
-            )
-            actions.append(
-                replace(action, condition="" if is_timed else statements.word_condition(clause))
-            )
+        if phrase and is_kept:
+            # The promises of one follow-up share its deadline, which is said once.
+            is_timed = phrases or _OWN_TIME.search(phrase.wording)
+            phrases.append(replace(phrase, when="" if is_timed else own_words.word_when(clause)))
         has_instruction = has_instruction or is_instruction
-    return actions
+    return phrases
 
 
 def _remove_preamble(sentence: str) -> str:
@@ -66,172 +52,124 @@ def _remove_preamble(sentence: str) -> str:
     return rules.PREAMBLE.sub("", sentence) if is_news else plain
 
 
-def _parse_clause(clause: str) -> Action | None:
-    if favor := re.fullmatch(rf"(?:research|look up|find out about) (.+) for {rules.THEM}", clause):
-        return _build_action("reply", favor[1], clause)
-    phrase = trim_phrase(clause)
-    if vocabulary.INTERNAL_VERB.match(clause) or vocabulary.INTERNAL_WORK.search(phrase):
+def _parse_clause(clause: str) -> Phrase | None:
+    words = trim_phrase(clause)
+    if vocabulary.INTERNAL_VERB.match(clause) or vocabulary.INTERNAL_WORK.search(words):
         return None
     for kind, rule in rules.RULES.items():
         if match := rule.fullmatch(clause):
-            return _build_action(kind, match["rest"] or "", clause)
+            return _build_phrase(kind, match["rest"] or "", clause)
     is_tactic = re.search(r" (?:if|unless|whether) (?:s?he|his|her|they|no|nothing) ", clause)
-    if is_tactic or vocabulary.SENSITIVE.search(phrase) or vocabulary.GESTURE.search(phrase):
+    if is_tactic or vocabulary.SENSITIVE.search(words) or vocabulary.GESTURE.search(words):
         return None
-    if request := rules.CONTACT_REQUEST.fullmatch(clause):
-        thing = build_noun_phrase(request["rest"])
-        return Action("send", thing) if vocabulary.DELIVERABLE.search(thing) else None
+    if request := re.fullmatch(rf"(?:s?he |they )?{REQUEST_FOR_OBJECT} ((?!to ).+)", clause):
+        thing = build_noun_phrase(request[1])
+        return _build_delivery(thing, clause) if vocabulary.DELIVERABLE.search(thing) else None
     if not rules.VERB.match(clause):
         return _parse_noun_clause(clause)
-    return _build_task(clause) if vocabulary.SERVICE_VERB.match(clause) else None
+    is_service = vocabulary.SERVICE_VERB.match(clause)
+    return _build_promise(word_instruction(clause, "you")) if is_service else None
 
 
-def _parse_noun_clause(clause: str) -> Action | None:
+def _parse_noun_clause(clause: str) -> Phrase | None:
     """Read a follow-up with no verb, such as "NDA + SOW"."""
-    plain = re.sub(rf" (?:to|for) {rules.THEM}$| to be \w+.*", "", clause)
-    thing, phrase = build_noun_phrase(plain), trim_phrase(plain)
-    if not re.search(r"\w{3}", thing) or rules.STATEMENT.match(plain.partition(" pending")[0]):
+    plain = re.sub(r" (?:to|for) (?:him|her|them)$| to be \w+.*", "", clause)
+    thing, words = build_noun_phrase(plain), trim_phrase(plain)
+    if not re.search(r"\w{3}", thing) or own_words.STATEMENT.match(plain.partition(" pending")[0]):
         return None
     if rules.PREDICATE.search(plain) and re.search(r"unpaid|overdue|\bnot\b|owing", plain):
-        return _build_action("status", plain, clause)
-    if vocabulary.DELIVERABLE.search(thing) or re.search(rf"^price | to {rules.THEM}$", clause):
+        return _build_phrase("status", plain, clause)
+    if vocabulary.DELIVERABLE.search(thing) or re.search(r" to (?:him|her|them)$", clause):
         return _build_delivery(thing, f"send {plain}")
     if vocabulary.WORK_SUBJECT.fullmatch(thing.rpartition(" ")[2]):
-        return Action("reply", thing)
-    has_pronoun = re.search(r"\b(?:it|you|your|me)\b|\d\w\w$|^left ", phrase)
-    is_vague = has_pronoun or " " not in phrase
-    return None if is_vague else Action("to_do", wording=phrase)
+        return _build_phrase("reply", plain, clause)
+    is_vague = " " not in words or re.search(r"\b(?:it|you|your|me)\b|\d\w\w$|^left ", words)
+    return None if is_vague else Phrase("to_do", wording=words)
 
 
-def _build_action(kind: str, rest: str, clause: str) -> Action | None:
+def _build_phrase(kind: str, rest: str, clause: str) -> Phrase | None:
+    """`rest` is the group of that name in the rule for `kind`."""
     thing = "" if re.match(r"(?:how|what|why)\b", rest) else build_noun_phrase(rest)
-    if kind != "send" and vocabulary.SENSITIVE.search(thing):
+    if kind not in ("delivery", "apology") and vocabulary.SENSITIVE.search(thing):
         thing = ""
     match kind:
-        case "question":
-            return build_question(rest)
-        case "verification":
-            is_about_work = vocabulary.WORK_SUBJECT.search(rest) or "qualif" in rest
-            wording = statements.word_clause(rest) if is_about_work else ""
-            return Action("task", wording=f"check {wording}") if wording else None
-        case "answer":
-            wording = statements.word_clause(rest)
-            return Action("task", wording=f"let you know {wording}") if wording else Action("reply")
-        case "news" if not vocabulary.GESTURE.search(rest):
-            wording = statements.word_news(rest)
-            return Action(kind if wording else "talk_request", wording=wording)
-        case "news":
-            return None
-        case "apology":
-            cause = trim_phrase(rest) if re.match(r"\w+ing ", rest) else build_noun_phrase(rest)
-            return Action(kind, cause or "what happened")
-        case "request":
-            wording = word_instruction(rest, "me")
-            return Action(kind, wording=wording) if wording else Action("check_in")
-        case "send":
+        case "delivery":
             return _build_delivery(thing, clause)
         case "price":
             document = clause.split()[0].lower().replace("price", "quote")
             thing = "" if re.match(r"the (?:high|low|up)\b", thing) else thing
-            return Action("send", f"the {document}{thing and f' for {thing}'}")
-        case "meeting" | "appointment":
-            return _build_meeting(kind, rest)
-        case "scheduling":
-            wording = word_instruction(rest, "you")
-            return Action("meeting", f"a time to {wording}") if wording else None
+            return _build_delivery(f"the {document}{thing and f' for {thing}'}", clause)
+        case "answer" if wording := own_words.word_clause(rest):
+            return _build_promise(f"let you know {wording}")
+        case "reply" | "review" | "answer":
+            return Phrase("reply", thing, f"get back to you{thing and f' on {thing}'}")
+        case "verification":
+            is_about_work = vocabulary.WORK_SUBJECT.search(rest) or "qualif" in rest
+            wording = own_words.word_clause(rest) if is_about_work else ""
+            return _build_promise(wording and f"check {wording}")
+        case "question":
+            return own_words.build_question(rest)
+        case "news":
+            return None if vocabulary.GESTURE.search(rest) else own_words.build_news(rest)
+        case "apology":
+            cause = trim_phrase(rest) if thing and re.match(r"\w+ing ", rest) else thing
+            return Phrase(kind, cause or "what happened")
+        case "request":
+            return build_request(word_instruction(rest, "me"))
+        case "ask_for" if thing:
+            return _build_request_for(re.sub(r" (?:from|off) (?:him|her|them)\b", "", rest))
+        case "meeting":
+            return _build_meeting(rest)
         case "call":
-            return Action("call", thing)
+            return Phrase(kind, thing)
         case "status":
             thing = thing and build_noun_phrase(rules.PREDICATE.sub("", rest))
             thing = "" if own_words.is_name(thing) else thing
-        case "look" if thing:
-            return Action("task", wording=f"take a look at {thing}")
-        case "reply" | "review":
-            return Action("reply", thing)
-        case "ask_for" if thing:
-            return _build_request(re.sub(rf" (?:from|off) {rules.THEM}\b", "", rest))
-    return Action("status" if kind == "check_in" else kind, thing) if thing else Action("check_in")
+    return Phrase("status" if kind == "check_in" else kind, thing) if thing else Phrase("follow_up")
 
 
-def build_question(clause: str) -> Action:
-    if re.match(rf"how .*{vocabulary.MEDICAL_PROCEDURE.pattern} went", clause):
-        return Action("recovery_check")
-    wording = statements.word_question(clause)
-    return Action("question" if wording else "check_in", wording=wording)
+def build_request(wording: str) -> Phrase:
+    return Phrase("request", wording=wording) if wording else Phrase("follow_up")
 
 
-def _build_request(text: str) -> Action | None:
-    thing = word_expected_thing(text)
+def _build_request_for(text: str) -> Phrase | None:
+    thing = own_words.word_expected_thing(text)
     if re.search(r"\b(?:referrals?|intros?|introductions?)$", thing):
-        return Action("referral")
+        return Phrase("referral")
     if praise := re.search(r"\b(?:Google )?(?:review|testimonial|recommendation)\b", thing, re.I):
-        return Action("request", wording=f"write me a short {praise[0]}")
-    if introduction := re.search(r"\bintro\w* to (.+)", thing):
-        return Action("request", wording=f"introduce me to {introduction[1]}")
-    if re.search(r"\b(?:better|more|lower|discount|raise)\b", thing):
-        return None
-    return Action("request", wording=f"let me have {thing}")
+        return build_request(f"write me a short {praise[0]}")
+    is_tactic = re.search(r"\b(?:better|more|lower|discount|raise)\b", thing)
+    return None if is_tactic else build_request(thing and f"let me have {thing}")
 
 
-def word_expected_thing(text: str) -> str:
-    thing = re.sub(r"^(?:the|an) (?:news|update|word) on ", "", build_noun_phrase(text))
-    thing = re.sub(r"^the yes/no ", "the decision ", thing)
-    return re.sub(
-        r"^(?:the|an?) (?=feedback|thoughts|input|decision|comments|answer)", "your ", thing
-    )
-
-
-def _build_delivery(thing: str, clause: str) -> Action | None:
+def _build_delivery(thing: str, clause: str) -> Phrase | None:
     is_work = re.search(r" (?:quote|invoice|estimate|proposal|menu|album|photos|gallery)\b", thing)
     is_gesture = vocabulary.GESTURE.search(thing) and not is_work
     if not thing or is_gesture or re.fullmatch(r"\w+ (?:card|note)", thing):
         return None
-    is_shared = clause.startswith("share") and re.search(r" with (?:[A-Z]|your )", thing)
+    # The recipient is someone else in "send Bob the deck" and "share it with her team".
     is_link = re.search(r"\b(?:links?|access|changes|answers|keys?|guide|intro\w*) to ", thing)
+    is_shared = clause.startswith("share") and re.search(r" with (?:[A-Z]|your )", thing)
     is_returned = clause.startswith("give") and thing.endswith(" back")
     if own_words.is_name(thing) or is_shared or is_returned or (" to " in thing and not is_link):
-        return _build_task(clause)
+        return _build_promise(word_instruction(clause, "you"))
     if treat := re.match(r"(?:an? |the )(coffee|lunch|dinner|drink|beer|pint)(?=$| for)", thing):
-        return _build_meeting("meeting", treat[1])
+        return _build_meeting(treat[1])
     if reply := re.fullmatch(r"an? (?:answer|reply|response|update)(?: (?:on|about) (.+))?", thing):
-        return Action("reply", build_noun_phrase(reply[1] or ""))
-    return Action("send", thing)
+        return _build_phrase("reply", reply[1] or "", clause)
+    return Phrase("delivery", thing, f"send you {thing}")
 
 
-def _build_meeting(kind: str, rest: str) -> Action | None:
+def _build_meeting(rest: str) -> Phrase | None:
     thing = re.sub(r"^next ", "our next ", re.sub(r" with you\b(?! and)", "", trim_phrase(rest)))
-    if not thing or vocabulary.SENSITIVE.search(thing):
+    if work := re.match(r"a (?:day|date|time) to (.+)", rest):
+        thing = f"a time to {word_instruction(work[1], 'you') or 'talk'}"
+    if not thing or vocabulary.SENSITIVE.search(thing) or thing.startswith(("your ", "board ")):
         return None
-    if kind == "appointment":
-        return Action(kind, thing if re.match(rf"{DETERMINER} |\w+'s ", thing) else f"the {thing}")
-    if thing.startswith(("your ", "board ")):
-        return None
-    if not re.match(rf"{DETERMINER} |(?:coffee|lunch|dinner|breakfast|\w+[^s]s)\b", thing):
+    if not re.match(rf"(?:{plain_text.DETERMINER}|coffee|lunch|dinner|\w+[^s]s)\b", thing):
         thing = f"an {thing}" if thing[0] in "aeio" else f"a {thing}"
-    return Action(kind, thing)
+    return Phrase("meeting", thing, thing)
 
 
-def _build_task(clause: str) -> Action | None:
-    wording = word_instruction(clause, "you")
-    return Action("task", wording=wording) if wording else None
-
-
-def word_instruction(clause: str, beneficiary: str) -> str:
-    """Return `clause` as a verb phrase whose object has an article, or "" if it has no object."""
-    verb, _, rest = trim_phrase(clause).partition(" ")
-    verb = "introduce" if verb == "intro" else verb
-    noun = re.sub(r"^(?:(?:you|me|up|off|out|over|into|through|together|back)(?: |$))+", "", rest)
-    particles = rest.removesuffix(noun)
-    is_vague = not noun or re.match(r"\w+ (?:it|that|one|them(?! (?:the|an?|to)\b))\b", clause)
-    # Whoever is asked or chased must be a known third party, or else it may be an epithet.
-    has_unknown_person = verb in ("ask", "chase") and not (
-        own_words.is_name(noun) or vocabulary.PERSON.search(noun) or noun.endswith(" for you")
-    )
-    is_cut_short = verb == "ask" and own_words.is_name(noun) and " " not in noun
-    if is_vague or has_unknown_person or is_cut_short or vocabulary.SENSITIVE.search(noun):
-        return ""
-    if re.match(r"(?:introduce to|connect with|book in for) ", f"{verb} {noun}"):
-        particles = f"{beneficiary} "
-    if verb == "help":
-        return f"{verb} {rest}"
-    return f"{verb} {particles}{build_noun_phrase(noun) or noun}"
+def _build_promise(wording: str) -> Phrase | None:
+    return Phrase("promise", wording=wording) if wording else None

@@ -1,11 +1,11 @@
 """The built-in assistant: phrase sets for each purpose, with no language model."""
 
+import re
 from dataclasses import replace
 
 from warmlist.drafts.assistant import outline
 from warmlist.drafts.assistant.layout import CHAT_CHANNELS, format_body
-from warmlist.drafts.assistant.profile import build_signal_phrase, subdue_signal_phrase
-from warmlist.drafts.assistant.salutations import Greeting
+from warmlist.drafts.assistant.profile import build_signal_phrase
 from warmlist.drafts.assistant.style import Style, infer_style
 from warmlist.drafts.assistant.vocabulary import HARDSHIP
 from warmlist.drafts.assistant.writer import Writer
@@ -30,25 +30,24 @@ class BuiltInDraftGenerator:
         body = style.apply_case(format_body(paragraphs, style, request))
         if content.channel is not DraftChannel.EMAIL:
             return GeneratedDraft(None, body)
-        subject = outline.find_fixed_subject(content)
-        subject = subject or writer.write_subject(outline.choose_subject_phrase(content))
+        subject = outline.choose_subject(content)
+        subject = subject if isinstance(subject, str) else writer.write_subject(subject)
         return GeneratedDraft(style.apply_case(subject[0].upper() + subject[1:]), body)
 
     def write_opener(self, request: OpenerRequest) -> str:
+        is_subdued = bool(HARDSHIP.search(request.recent_notes))
+        phrase = build_signal_phrase(request.event, request.today, is_subdued=is_subdued)
         style = infer_style(request.voice_sample)
-        phrase = build_signal_phrase(request.event, request.today)
-        if HARDSHIP.search(request.recent_notes):
-            style, phrase = _subdue_style(style), subdue_signal_phrase(phrase)
-        return Writer(style, request.seed).write_phrase(phrase)
+        writer = Writer(_subdue_style(style) if is_subdued else style, request.seed)
+        return writer.write_phrase(phrase)
 
 
 def _subdue_style(style: Style) -> Style:
-    word = (
-        "Hi"
-        if style.greeting.word.lower().startswith(("hiy", "hey", "yo", "howdy"))
-        else style.greeting.word
+    return replace(
+        style,
+        greeting=re.sub(r"(?i)^(?:hiy|hey|yo|howdy)\w*", "Hi", style.greeting),
+        punctuation=style.punctuation.replace("!", ","),
+        closing=style.closing and ("With best wishes," if style.is_formal else "Take care,"),
+        max_exclamation_count=0,
+        emoji=(),
     )
-    greeting = Greeting(word, style.greeting.punctuation.replace("!", ","))
-    closing = style.sign_off.closing and ("With best wishes," if style.is_formal else "Take care,")
-    sign_off = replace(style.sign_off, closing=closing)
-    return replace(style, greeting=greeting, sign_off=sign_off, max_exclamation_count=0, emoji=())

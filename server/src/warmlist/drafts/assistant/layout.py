@@ -8,8 +8,7 @@ from warmlist.contacts.name_vocabulary import LEADING_FAMILY_NAMES
 from warmlist.contacts.names import NameRelation, compare_names
 from warmlist.core.text import fold_text
 from warmlist.drafts.assistant.profile import format_name
-from warmlist.drafts.assistant.salutations import DASHES
-from warmlist.drafts.assistant.style import Style
+from warmlist.drafts.assistant.style import DASHES, Style
 from warmlist.drafts.assistant.vocabulary import PRIVATE
 from warmlist.drafts.generator import DraftChannel, DraftRequest, IntroductionStep, Person
 
@@ -38,23 +37,21 @@ def _format_greeting(style: Style, request: DraftRequest) -> str:
     names = [_get_name(person, is_formal=style.is_formal) for person in people]
     if len(people) > 1 and (len(set(names)) == 1 or None in names):
         names = [format_name(person) for person in people]
-    name = " and ".join(filter(None, names)) or None
-    word = adjust_time_of_day(style.greeting.word, request.local_time.hour)
+    name = " and ".join(filter(None, names))
+    word = adjust_time_of_day(style.greeting, request.local_time.hour)
     is_letter_only = word.lower() == "dear" and content.channel in CHAT_CHANNELS
-    needs_name = word.lower() in ("", "dear")
-    if is_letter_only or (needs_name and name is None):
+    if is_letter_only or (word.lower() in ("", "dear") and not name):
         word = "Hello"
-    return " ".join(part for part in (word, name) if part) + style.greeting.punctuation
+    return " ".join(part for part in (word, name) if part) + style.punctuation
 
 
 def _get_name(person: Person, *, is_formal: bool) -> str | None:
     """A nickname may be a private label, unless it is a form of the name or stands inside it."""
     inner_nickname = _INNER_NICKNAME.match(person.name)
-    if inner_nickname and not is_formal and not PRIVATE.search(inner_nickname[1]):
-        return get_form_of_address(inner_nickname[1]) or get_form_of_address(person.name)
-    nickname = None if is_formal else person.nickname
-    if nickname and compare_names(nickname, person.name) is NameRelation.ALIKE:
-        return get_form_of_address(nickname)
+    nickname = inner_nickname[1] if inner_nickname else person.nickname or ""
+    is_name = inner_nickname or compare_names(nickname, person.name) is NameRelation.ALIKE
+    if is_name and not is_formal and not PRIVATE.search(nickname):
+        return get_form_of_address(nickname) or get_form_of_address(person.name)
     if fold_text(person.name.partition(" ")[0]) in LEADING_FAMILY_NAMES:
         return format_name(person)
     # "DJ Kofi" with the title "DJ"
@@ -68,17 +65,9 @@ def adjust_time_of_day(text: str, hour: int) -> str:
 
 
 def _format_sign_off(style: Style, sender_name: str) -> str:
-    closing, signature = style.sign_off.closing, style.sign_off.signature
-    first_name = get_form_of_address(sender_name)
-    is_sender = signature and (
-        compare_names(signature, sender_name) is NameRelation.ALIKE
-        or (first_name and signature.startswith(first_name))
-    )
-    if signature is None or (style.sign_off.may_name_recipient and not is_sender):
-        signature = sender_name if style.is_formal and first_name else first_name
-    if closing and signature:
-        return f"{closing}\n{signature}"
-    return signature or (closing or "").removesuffix(",")
+    first_name = get_form_of_address(sender_name) or ""
+    signature = style.signature or (sender_name if style.is_formal and first_name else first_name)
+    return f"{style.closing}\n{signature}".strip().removesuffix(",")
 
 
 def _join_inline(greeting: str, text: str) -> str:

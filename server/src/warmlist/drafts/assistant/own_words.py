@@ -2,35 +2,30 @@
 
 import re
 
-from warmlist.drafts.assistant import vocabulary
-from warmlist.drafts.assistant.plain_text import (
-    DETERMINER,
-    FUNCTION_WORD,
-    MONTH,
-    WEEKDAY,
-    convert_to_second_person,
-    remove_time_expressions,
-)
+from warmlist.drafts.assistant import plain_text, vocabulary
+from warmlist.drafts.assistant.plain_text import DETERMINER, FUNCTION_WORD, remove_time_expressions
+from warmlist.drafts.generator import Phrase
 from warmlist.voice_notes.extraction.lexicon.verbs import (
     ACTION,
     AUXILIARY,
     PLAIN_ACTION,
     THIRD_PERSON,
 )
+from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 MAX_WORD_COUNT = 18
+MAX_CLAUSE_WORD_COUNT = 14
 MAX_ITEM_WORD_COUNT = 4
 
-_AMOUNT = r"[£$€₹][\d,.]+k?"
 # "The will" is a document.
-FINITE_AUXILIARY = rf"(?!will (?:back|and|to|for)\b|will$){AUXILIARY}"
+_FINITE_AUXILIARY = rf"(?!will (?:back|and|to|for)\b|will$){AUXILIARY}"
 # Begins a reason, a condition or a remark, which is for the user alone.
 _ASIDE = re.compile(
     r"(?:^|,?\s)(?:because|cos|since|as|so|but|though|although|before|after|until|till|while|when"
     r"|once|if|unless|even|only|which|who|that|whether|without|otherwise|then|or else|in case"
     r"|s?he|they|we|i|not|no|never|nothing|maybe|probably|hopefully|apparently|frankly"
     r"|tbh|lol|god|anyway|slowest|worst|anything|whatever|like(?= \w+ (?:point|hundred))"
-    rf"|pending|{FINITE_AUXILIARY})(?![\w-]).*"
+    rf"|pending|{_FINITE_AUXILIARY})(?![\w-]).*"
     # An infinitive of purpose, as in "to keep her sweet".
     rf"|(?<!link)(?<!form)\sto (?!{WEEKDAY}\b|{DETERMINER} |me\b|us\b|him\b|her\b"
     rf"|them\b|(?-i:[A-Z\d])|\w+ \d|{vocabulary.AGENT.pattern}).*"
@@ -62,12 +57,23 @@ _NEEDS_NO_ARTICLE = re.compile(
     r"|https?:|www\.|v\d|(?:mrs?|ms|dr) |\w+ing (?:me|us|you|partner)\b",
     re.I,
 )
+# The object of a preposition that is a verb, a pronoun, a plural, a number or an idiom.
+_COMPLETE_OBJECT = re.compile(
+    rf"^(?:{FUNCTION_WORD}|{PLAIN_ACTION}|book |h(?:im|er)\b|them\b)|(?:[^s]s|ing|\d|\b(?:one|two"
+    r"|three|end)|^(?:review|lunch|coffee|dinner|sale|feedback|address|approval|payment))$| per "
+)
 # Where a dictated noun phrase runs on into another clause: "the plans | her taste is awful".
 _RUN_ON = re.compile(
     rf" (?!(?:{FUNCTION_WORD}|or|of|plus|into|near|under|via|per|all|both|half|between|during"
     r"|against|through|across|off|up|out|behind|outside|inside|around|book|\w+ing) )(\S+)"
     rf" (?:{DETERMINER}|also) .*|,?(?: and)? (?:{ACTION}|let|brace)(?: (?:you|me|it|back to)\b.*)"
     rf"|,? (?:\w+ )?and {PLAIN_ACTION}$| things?$(?<!the thing)",
+)
+_CLAUSE_END = re.compile(r", | (?:but|because|cos|so|before|and(?! ready)|or not|or else)\b")
+STATEMENT = re.compile(
+    rf"(?:s?he|they|it|no|not|never|don't|maybe|tell)\b|\w+ed (?:{DETERMINER}|him|them|to|about)\b"
+    rf"|[^,]*\b(?:{_FINITE_AUXILIARY}|(?!costs|works|covers){THIRD_PERSON}|\w+'s (?:at|too))\b",
+    re.I,
 )
 _COMMON_WORD = rf"{ACTION}|{DETERMINER}|new|\w+ed"
 
@@ -86,11 +92,8 @@ def trim_phrase(text: str) -> str:
         if _REMARK.search(tail) or len((kept + tail).split()) > MAX_WORD_COUNT:
             break
         kept += _restore_article(tail)
-    kept = re.sub(
-        rf"(?:\s+(?:{DETERMINER}(?<!her)|and|or|with|for|about|on|of|to|what|incl))+$", "", kept
-    )
-    kept = re.sub(r"^(?:the )?version of ", "", kept)
-    return convert_to_second_person(kept).strip(" ,:")
+    kept = re.sub(rf"(?: (?:{DETERMINER}(?<!her)|and|or|with|for|about|on|of|to|what))+$", "", kept)
+    return plain_text.convert_to_second_person(kept.removeprefix("the version of ")).strip(" ,:")
 
 
 def _remove_comma_remark(text: str) -> str:
@@ -98,9 +101,8 @@ def _remove_comma_remark(text: str) -> str:
     # The comma of "the bloated, shameless quote" only separates modifiers.
     text = re.sub(rf"\b({DETERMINER} (?={_OPINION_MODIFIER.pattern})[\w-]+),", r"\1", text)
     head, *items = text.split(", ")
-    if not items or any(
-        len(item.partition(" and ")[0].split()) > MAX_ITEM_WORD_COUNT for item in items
-    ):
+    word_counts = [len(item.partition(" and ")[0].split()) for item in items]
+    if not items or max(word_counts) > MAX_ITEM_WORD_COUNT:
         return head
     if re.search(r"\band (?!one\b)", items[-1]):
         return text
@@ -111,19 +113,11 @@ def _remove_comma_remark(text: str) -> str:
 def _restore_article(tail: str) -> str:
     """Turn " for bathroom refit" into " for the bathroom refit"."""
     match = re.fullmatch(r" (for|with|on|about|to|from|of) ((?:[a-z]|(?<!to )[A-Z]{2}).*)", tail)
-    if (
-        match is None
-        or re.match(rf"{FUNCTION_WORD}|{PLAIN_ACTION}|book |h(?:im|er)\b|them\b", match[2])
-        or _NEEDS_NO_ARTICLE.match(match[2])
-        or re.search(r"(?:[^s]s|ing|\d|\b(?:one|two|three|end))$| per ", match[2])
-    ):
+    if not match or _COMPLETE_OBJECT.search(match[2]) or _NEEDS_NO_ARTICLE.match(match[2]):
         return tail
     is_known = vocabulary.WORK_SUBJECT.search(match[2]) or vocabulary.AGENT.search(match[2])
-    is_known = is_known or (
-        match[1] in ("for", "about") and re.fullmatch(r"[a-z]+(?: [a-z]+)+(?<!al)", match[2])
-    )
-    is_idiom = match[2] in ("review", "lunch", "coffee", "dinner", "sale", "feedback", "address")
-    return f" {match[1]} the {match[2]}" if is_known and not is_idiom else tail
+    is_compound = re.fullmatch(r" (?:for|about)(?: [a-z]+){2,}(?<!al)", tail)
+    return f" {match[1]} the {match[2]}" if is_known or is_compound else tail
 
 
 def build_noun_phrase(text: str) -> str:
@@ -131,9 +125,7 @@ def build_noun_phrase(text: str) -> str:
     phrase = trim_phrase(re.sub(r"^that ", "the ", text, flags=re.I))
     if not is_name(phrase):
         phrase = _RUN_ON.sub(lambda match: f" {match[1]}" if match[1] else "", f" {phrase}").strip()
-    phrase = re.sub(
-        rf"^(?!{DETERMINER} )([a-z ]*[a-z])(?<! of)(?<! for)(?<!the) ({_AMOUNT})$", r"\2 \1", phrase
-    )
+    phrase = re.sub(rf"^(?!{DETERMINER} )([a-z]+) ([£$€₹][\d,.]+k?)$", r"\2 \1", phrase)
     if re.match(rf"(?:{DETERMINER}|stuff|one|both of you)?\W*$|{FUNCTION_WORD}", phrase, re.I):
         return ""
     if _NEEDS_NO_ARTICLE.match(phrase):
@@ -141,13 +133,33 @@ def build_noun_phrase(text: str) -> str:
     return phrase if is_name(phrase) else f"the {phrase}"
 
 
+def word_expected_thing(text: str) -> str:
+    thing = re.sub(r"^(?:the|an) (?:news|update|word|yes/no) on ", "", build_noun_phrase(text))
+    return re.sub(r"^(?:the|an?) (?=feedback|thoughts|input|decision|answer)", "your ", thing)
+
+
+def word_instruction(clause: str, beneficiary: str) -> str:
+    """Return `clause` as a verb phrase whose object has an article, or "" if it has no object."""
+    verb, _, rest = trim_phrase(clause).partition(" ")
+    verb = "introduce" if verb == "intro" else verb
+    noun = re.sub(r"^(?:(?:you|me|up|off|out|over|into|through|together|back)(?: |$))+", "", rest)
+    particles = rest.removesuffix(noun)
+    is_vague = not noun or re.match(r"\w+ (?:it|that|one|them(?! (?:the|an?|to)\b))\b", clause)
+    # Whoever is asked or chased must be a known third party, or else it may be an epithet.
+    is_known = is_name(noun) or vocabulary.PERSON.search(noun) or noun.endswith(" for you")
+    is_unclear = (verb in ("ask", "chase") and not is_known) or (verb == "ask" and " " not in noun)
+    if is_vague or is_unclear or vocabulary.SENSITIVE.search(noun):
+        return ""
+    if re.match(r"(?:introduce to|connect with|book in for) ", f"{verb} {noun}"):
+        particles = f"{beneficiary} "
+    noun = noun if verb == "help" else build_noun_phrase(noun) or noun
+    return f"{verb} {particles}{noun}"
+
+
 def is_name(phrase: str) -> bool:
     """Return True for "Sam", "HMRC" and "Sam the quote", and False for "Ferris case study"."""
-    pattern = (
-        rf"(?:[A-Z][a-z]*(?: [A-Z][a-z]+)?|HMRC)"
-        rf"(?=$| (?:{DETERMINER} |{FUNCTION_WORD}|two|three))"
-    )
-    match = re.match(pattern, phrase)
+    ending = rf"(?=$| (?:{DETERMINER} |{FUNCTION_WORD}|two|three))"
+    match = re.match(rf"(?:[A-Z][a-z]*(?: [A-Z][a-z]+)?|HMRC){ending}", phrase)
     return bool(match and not vocabulary.WORK_SUBJECT.search(match[0]))
 
 
@@ -158,5 +170,46 @@ def lowercase_first_word(text: str) -> str:
     may_be_name = first_word.endswith("'s") or re.match(r"[A-Z][a-z]|case stud|account", remainder)
     may_be_name = may_be_name or re.fullmatch(MONTH, first_word, re.I)
     is_common = re.fullmatch(r"\w[a-z'-]+,?", first_word) and (is_known or not may_be_name)
-    is_brand = first_word in vocabulary.ABBREVIATIONS.values() and first_word.istitle()
+    is_brand = first_word in ("Google", "Zoom", "Instagram", "Christmas")
     return text[0].lower() + text[1:] if is_common and not is_brand else text
+
+
+def word_clause(clause: str) -> str:
+    """Return the start of `clause` in the second person, or "" if it may be private."""
+    text = _CLAUSE_END.split(clause)[0]
+    is_private = vocabulary.JUDGEMENT.search(text) or vocabulary.SENSITIVE.search(text)
+    is_too_long = len(text.split()) > MAX_CLAUSE_WORD_COUNT
+    return "" if is_private or is_too_long else plain_text.convert_to_second_person(text)
+
+
+def build_question(clause: str) -> Phrase:
+    wording = word_clause(re.sub(r"^if |^does |^(?=s?he |they )", "whether ", clause))
+    if re.search(r"^$|\b(?:it|I|we|much|what.* budget|pay|paid|passes|dies)\b", wording):
+        return Phrase("follow_up")
+    wording = re.sub(r"^whether (?=ok|happy)", "whether you are ", wording)
+    return Phrase("question", wording=re.sub(r"^how (?=[a-z]+ went)", "how the ", wording))
+
+
+def build_news(clause: str) -> Phrase:
+    """News that may be unwelcome, or out of date, becomes a request to talk."""
+    wording = word_clause(clause)
+    is_unwelcome = re.search(r"n't\b|\b(?:no|not|never|up|pushed|delayed)\b|^you\b", wording)
+    may_be_stale = re.search(r"\b(?:today|tonight|tomorrow|yesterday|next|this|last)\b", wording)
+    if is_unwelcome or may_be_stale or not (STATEMENT.match(wording) or "ed " in f"{wording} "):
+        return Phrase("talk_request")
+    return Phrase("news", wording=_add_article(wording))
+
+
+def word_when(clause: str) -> str:
+    """Return the words that follow a promise with no due date: " once the deposit is in"."""
+    match = re.search(r" (?:once|when|as soon as) (.+)", clause)
+    if match is None:
+        return " shortly"
+    wording = word_clause(match[1])
+    is_work = vocabulary.WORK_SUBJECT.search(wording) and not re.search(r"\b(?:I|we)\b", wording)
+    return f" once {_add_article(wording)}" if is_work else " as soon as I can"
+
+
+def _add_article(clause: str) -> str:
+    has_subject = re.match(rf"{DETERMINER} |(?:I|we|it|you|there)\b|[A-Z][a-z]", clause)
+    return clause if has_subject else f"the {clause}"

@@ -8,6 +8,7 @@ from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.generator import Person
 from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, PAST
 from warmlist.voice_notes.extraction.normalization.normalizer import normalize_note
+from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
 MAX_TEXT_LENGTH = 1000
 
@@ -16,11 +17,6 @@ DETERMINER = r"(?:an?|the|my|our|your|her|his|their|some|any|this|these|those|bo
 FUNCTION_WORD = (
     r"(?:to|with|for|from|at|on|in|by|about|and|over|round|it|me|you|what|how|why|where|either"
     r"|someone|somebody|something|anything|everything|sure|know|whether|when)\b(?!-)"
-)
-WEEKDAY = r"(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat)"
-MONTH = (
-    r"(?:jan(?:uary)?|feb(?:ruary)?|march|april|may|june|july|aug(?:ust)?|sept?(?:ember)?"
-    r"|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)"
 )
 _PERIOD = r"(?:day|week|weekend|month|quarter|year|spring|summer|autumn|fall|winter)"
 _DAY_OF_MONTH = r"\d\d?(?:st|nd|rd|th)"
@@ -47,9 +43,7 @@ _TIME_EXPRESSION = re.compile(
 _NAMED_DATE = re.compile(
     rf" (?:for|to|from|ending) (?:the \d|\d\d? {MONTH}|{MONTH}\b)| to {WEEKDAY}", re.I
 )
-_ABBREVIATION = re.compile(
-    rf"(?<![\w'/-])(?:{'|'.join(vocabulary.ABBREVIATIONS)})(?![\w'/-])(?:\.(?= for))?"
-)
+_WORD = re.compile(r"(?<![\w'/-])([a-z]+)(?![\w'/-])(?:(?<=inv|est)\.(?= for| #?\d))?")
 _SENTENCE_BREAK = re.compile(r"[.!?;]+(?:\s+|$)|\n|\s[-\u2013\u2014>]+\s|\u2014")
 _PARENTHETICAL = re.compile(r"\s*[(\[][^)\]]*[)\]]?")
 _DICTATED_MARK = re.compile(r" (?:comma|full stop|question mark|new line)\b")
@@ -58,7 +52,6 @@ _RETRACTED_DETAIL = re.compile(
     r" (at|for|on|to|in|by|with|of) (?:(?!(?:at|for|on|to|in|by|with|of) )[\w']+[ ,-]+){1,3}"
     r"(?:no,? wait|sorry,? I mean|I mean|actually,? no|scratch that|make that),? "
 )
-_RECOLLECTION = re.compile(r" (?:that )?(?:we|I) (?:talked about|discussed|mentioned)(?= and )")
 _POSSESSIVE_MARK = "\u02bc"
 # "the slippery sod"
 _EPITHET = re.compile(
@@ -66,10 +59,7 @@ _EPITHET = re.compile(
     rf"{vocabulary.EPITHET.pattern}",
     re.I,
 )
-_FILLER = re.compile(
-    r"^(?:(?:oh|ok|okay|so|yeah|yep|right|hey|and|basically|also|note to self|please)(?:,? |$))+",
-    re.I,
-)
+_FILLER = re.compile(r"(?i)^(?:(?:oh|ok|okay|so|yeah|yep|right|hey|and|basically|also)(?:,? |$))+")
 _ORDINARY_WORD = re.compile(
     rf"{ACTION}|{AUXILIARY}|{DETERMINER}|{FUNCTION_WORD}|s?he|we|no|re|may|art|rose|grant|max", re.I
 )
@@ -77,11 +67,10 @@ _ORDINARY_WORD = re.compile(
 _NAME_CANDIDATE = re.compile(rf"\b[A-Z][a-z]+|(?<= )[a-z]{{3,}}(?= {DETERMINER} )")
 _PRONOUN_RULES = (
     (rf"\bher(?=$|,| (?:{DETERMINER}|to|with|about|on|for|and|in|at|by|up|back|know)\b)", "you"),
-    (r"\b(help|let) her\b", r"\1 you"),
+    (r"(?<=help )her\b|(?<=let )her\b|\b(?:him|them|s?he|they)\b", "you"),
     (r"\b(?:her|his|their)\b", "your"),
     (r"\b((?:from|with) your (?:legal|finance|procurement|HR|IT))$", r"\1 team"),
     (r"\b(?:hers|theirs)\b", "yours"),
-    (r"\b(?:him|them|s?he|they)\b", "you"),
     (r"\b(?:him|her)self\b", "yourself"),
     (r"\byou is\b", "you are"),
     (r"\byou was\b", "you were"),
@@ -93,19 +82,19 @@ _PRONOUN_RULES = (
 
 def split_sentences(text: str, contact: Person) -> list[str]:
     """Spell out shorthand, and replace the name of `contact` with a pronoun."""
+    text = text[:MAX_TEXT_LENGTH].replace("\u2019", "'")
     is_all_caps = text.isupper() and re.search(rf"[a-z]{{5}}|^{ACTION} ", text.lower())
     text = text.lower() if is_all_caps else text
     text = vocabulary.ACRONYM.sub(lambda match: match[0].upper().replace("CVS", "CVs"), text)
-    text = _ABBREVIATION.sub(lambda match: vocabulary.ABBREVIATIONS[match[0].rstrip(".")], text)
-    text = re.sub(r"\binv\.? ?(?=#?\d)", "invoice ", text, flags=re.I)
-    text = _DICTATED_MARK.sub(",", text[:MAX_TEXT_LENGTH].replace("\u2019", "'"))
-    text = _RETRACTED_DETAIL.sub(r" \1 ", text)
+    text = _WORD.sub(lambda match: vocabulary.ABBREVIATIONS.get(match[1], match[0]), text)
+    text = re.sub(r"\bInv\.? (?=#?\d)", "invoice ", text, flags=re.I)
+    text = _RETRACTED_DETAIL.sub(r" \1 ", _DICTATED_MARK.sub(",", text))
     # The normaliser would read "Kevin's SAT" as "Kevin is Saturday".
-    lines = re.sub(r"'(?=s [A-Z])", _POSSESSIVE_MARK, text).splitlines()
+    text = re.sub(r"'(?=s [A-Z])", _POSSESSIVE_MARK, text)
     # The region affects only numeric dates, which no draft repeats.
-    plain = "\n".join(normalize_note(line, "US").text for line in lines).replace(" • ", ", ")
+    plain = normalize_note(re.sub(r"\s*\n", ";\n", text), "US").text.replace(" • ", ", ")
     plain = re.sub(r"(?<= )(?:re:?|reg\.|regarding)(?= )", "about", plain)
-    plain = _RECOLLECTION.sub("", plain).replace(" and also ", " and ")
+    plain = re.sub(r"(?: we (?:discussed|talked about))? and(?: also)? ", " and ", plain)
     plain = _EPITHET.sub("him", plain.replace(_POSSESSIVE_MARK, "'")).replace("him's", "his")
     for name in _list_name_spellings(plain, contact):
         plain = _replace_name(plain, name)
@@ -122,9 +111,8 @@ def _list_name_spellings(text: str, contact: Person) -> list[str]:
     names += re.findall(r"[\"(\u201c]([A-Z][a-z]+)[\")\u201d]", contact.name)
     names += [word for word in _NAME_CANDIDATE.findall(text) if _is_short_for(word, given_name)]
     # No one else is the recipient in "Send Pip dates", if the contact is Philippa.
-    names += re.findall(
-        rf"^[Ss]end ({re.escape(given_name[:1])}[a-z]{{2,3}}) (?!{DETERMINER} )[a-z]", text
-    )
+    initial = re.escape(given_name[:1])
+    names += re.findall(rf"^[Ss]end ({initial}[a-z]{{2,3}}) (?!{DETERMINER} )[a-z]", text)
     return [name for name in dict.fromkeys(names) if name]
 
 
@@ -143,11 +131,8 @@ def _replace_name(text: str, name: str) -> str:
     pattern = rf"(?<![\w-]){spelling}(?: (?:ji|garu|sir|bhai)\b)?"
     text = re.sub(rf"{pattern}'s\b", "their", text)
     is_subject = rf"(?:^|(?<=[.,] )|(?<=if )|(?<=so )){pattern}(?= [a-z])(?! him| her)"
-    text = re.sub(
-        rf"{is_subject}|(?<!ask ){pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)",
-        "she",
-        text,
-    )
+    has_verb = rf"(?<!ask ){pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)"
+    text = re.sub(f"{is_subject}|{has_verb}", "she", text)
     return re.sub(rf"{pattern}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "him", text)
 
 

@@ -24,35 +24,24 @@ _OCCUPATION = re.compile(r"(?:\w+ )?(?![SJ][eu]nior|Former|Other)\w{3,}(?:er|or|
 _NOT_A_TOWN = re.compile(r"\d|^(?:united|remote|online|worldwide|global|uk$|usa?$)", re.I)
 
 
-def build_signal_phrase(event: SignalEvent, today: date) -> Phrase:
+def build_signal_phrase(event: SignalEvent, today: date, *, is_subdued: bool) -> Phrase:
     title, company = format_title(event.title), format_company(event.company)
-    key: str = find_employment_status(Profile(event.title, event.company)) or event.kind
-    if key == SignalKind.NEW_COMPANY and company is None:
-        key = SignalKind.NEW_ROLE
-    elif event.kind is SignalKind.BIRTHDAY and today > event.occurred_on:
-        key = "belated_birthday"
-    slots = {
-        "role": f"your new role as {title}" if title else "your new role",
-        "promotion": f"your promotion to {title}" if title else "your promotion",
-        "company": company or "",
-        "years": "a year" if event.year_count == 1 else f"{event.year_count} years",
-    }
-    return Phrase(key, slots)
-
-
-def subdue_signal_phrase(phrase: Phrase) -> Phrase:
-    """Return the quiet equivalent of a cheerful `phrase`, or else `phrase` itself."""
-    news_by_key = {
-        "promotion": phrase.slots["promotion"],
-        "new_company": f"your move to {phrase.slots['company']}",
-        "new_role": phrase.slots["role"],
-        "retirement": "your retirement",
-    }
-    if phrase.key in news_by_key:
-        return Phrase("quiet_work_news", {"news": news_by_key[phrase.key]})
-    if phrase.key in ("birthday", "belated_birthday"):
-        return Phrase("quiet_birthday")
-    return Phrase("quiet_hello") if phrase.key == "anniversary" else phrase
+    kind = find_employment_status(Profile(event.title, event.company)) or event.kind
+    if kind == SignalKind.BIRTHDAY:
+        key = "belated_birthday" if today > event.occurred_on else "birthday"
+        return Phrase("quiet_birthday" if is_subdued else key)
+    if kind == SignalKind.ANNIVERSARY:
+        years = "a year" if event.year_count == 1 else f"{event.year_count} years"
+        return Phrase("quiet_hello" if is_subdued else "anniversary", years)
+    if is_subdued or kind in (SignalKind.ROLE_CHANGE, SignalKind.BETWEEN_ROLES):
+        return Phrase("quiet_work_news")
+    if kind == SignalKind.RETIREMENT:
+        return Phrase("retirement")
+    if kind == SignalKind.PROMOTION:
+        return Phrase("new_job", f"your promotion to {title}" if title else "your promotion")
+    if kind == SignalKind.NEW_COMPANY and company:
+        return Phrase("new_job", f"your move to {company}")
+    return Phrase("new_job", f"your new role as {title}" if title else "your new role")
 
 
 def format_title(title: str | None) -> str | None:
@@ -65,12 +54,10 @@ def format_title(title: str | None) -> str | None:
 def format_company(company: str | None) -> str | None:
     if not company or not has_value(company) or not is_named_employer(company):
         return None
-    name = re.sub(r",? P\.?C\.?$", "", clean_company(company))
+    name = clean_company(company)
     if name.isupper() and re.search(r"[A-Z]{6}|[A-Z]{4} [A-Z]{4}", name):
         # An export in capitals. A word of up to three letters may be initials.
-        name = re.sub(
-            r"[A-Z']{4,}|\b(?:THE|AND|OF|CO)\b", lambda match: match[0].capitalize(), name
-        )
+        name = re.sub(r"[A-Z']{4,}|\b(?:THE|AND|OF|CO)\b", lambda word: word[0].capitalize(), name)
     return None if _is_slogan(name) else name
 
 

@@ -4,11 +4,45 @@ import re
 from dataclasses import dataclass
 from functools import lru_cache
 
-from warmlist.drafts.assistant.salutations import Greeting, SignOff, split_greeting, split_sign_off
-
 MAX_BRIEF_WORD_COUNT = 20
 MAX_BRIEF_SENTENCE_WORD_COUNT = 8
+DASHES = ("-", "\u2013", "\u2014")
 
+_GREETING = re.compile(
+    r"(?P<word>(?:good )?(?:morning|afternoon|evening)|good day|he+y+a?|hi+(?:ya)?|hello|dear|yo"
+    r"|howdy|greetings|g'day|hola|ciao|aloha|ahoy|kia ora|namaste|salaam|shalom|bonjour|hallo)\b"
+    r"(?:,? ?[^\s,!:\u2013\u2014-]*(?: [^\s,!:\u2013\u2014-]+){0,2}?"
+    r"(?P<punctuation>[,!:]| ?[\u2013\u2014]| -|\.(?=\n)))?",
+    re.I,
+)
+_NAME_ALONE = re.compile(r"(?P<word>)[A-Z][a-z]+(?P<punctuation>[,:](?=\n)| ?[\u2013\u2014]| -)")
+_CLOSING = (
+    r"(?:with )?(?:(?:best|kind|kindest|warm|warmest) )?(?:regards|wishes)|all (?:the|my) best"
+    r"|(?:very )?best|(?:yours )?(?:sincerely|faithfully|truly)|(?:sincerely |respectfully )?yours"
+    r"|respectfully|cordially|warmly|cheers|(?:many )?thanks(?: again| so much)?|thank you|thx"
+    r"|(?:talk|speak|chat|see you) soon|take care|later|ciao|xo(?:xo)?|(?:much |lots of )?love|br"
+)
+_LETTER_CLOSING = re.compile("regards|wishes|best|sincerely|yours|warmly", re.I)
+_KNOWN_CLOSING = rf"(?:^|[^\w\s,] +)(?P<closing>(?i:{_CLOSING})[.!,]*)"
+_CAPITALIZED = r"[A-ZÀ-Þ][\w'-]*\.?"
+_SIGNATURE = (
+    rf"(?P<signature>(?:[-\u2013\u2014~] ?)?(?:{_CAPITALIZED}(?: {_CAPITALIZED}){{0,2}}|[a-z]+)"
+    r"(?: x+)?)"
+)
+_END_OF_LINE = r"[^\w\n?]*$"
+_SIGN_OFF_PATTERNS = [
+    re.compile(pattern, re.M)
+    for pattern in (
+        # A known closing, followed by a name on the same line or the next.
+        rf"{_KNOWN_CLOSING}(?:[^\w\n]*\n+| (?![a-z])|(?<=,) ){_SIGNATURE}{_END_OF_LINE}",
+        # The user's own closing, on a line of its own.
+        rf"^(?P<closing>[^\W\d_]+(?: [^\W\d_]+){{0,3}},)\n+{_SIGNATURE}{_END_OF_LINE}",
+        # A known closing with no name, or with a placeholder for one.
+        rf"{_KNOWN_CLOSING}(?:\s*\[.*\])?(?P<signature>)\W*\Z",
+        # A name alone.
+        rf"(?:\n|[.!?] (?=[-\u2013\u2014~]))(?P<closing>)(?![a-z]){_SIGNATURE}\Z",
+    )
+]
 _FORMAL_MARKER = re.compile(
     r"\b(dear|sincerely|faithfully|respectfully|cordially|(?:kind|kindest|best|warm) regards"
     r"|i trust|finds you well|i am writing|convenien\w+|please (?:do not|find|advise)|further to"
@@ -36,8 +70,11 @@ _SUBJECT_LINE_OR_QUOTES = re.compile(r"^subject:.*\n+|^[\"\u201c]|[\"\u201d]$", 
 
 @dataclass(frozen=True)
 class Style:
-    greeting: Greeting
-    sign_off: SignOff
+    greeting: str
+    punctuation: str
+    closing: str
+    signature: str
+    """Empty if the sample has none, or if it may name the recipient, as in "Thanks Tom!"."""
     is_formal: bool
     is_brief: bool
     uses_contractions: bool
@@ -55,14 +92,18 @@ def infer_style(voice_sample: str) -> Style:
     lines = (line.strip() for line in voice_sample.replace("\u2019", "'").strip().splitlines())
     sample = _SUBJECT_LINE_OR_QUOTES.sub("", "\n".join(lines))
     sample = sample.title() if sample.isupper() else sample
-    greeting, remainder = split_greeting(sample)
-    body, sign_off = split_sign_off(remainder)
     is_formal = _is_formal(sample)
+    greeting = _GREETING.match(sample) or _NAME_ALONE.match(sample)
+    body = sample[greeting.end() :].strip() if greeting else sample
+    sign_off = next(filter(None, (pattern.search(body) for pattern in _SIGN_OFF_PATTERNS)), None)
+    body = body[: sign_off.start("closing")] if sign_off else body
     # A sample with no sign-off gets no default closing, unless it is formal.
-    default_closing = "Kind regards," if is_formal else None if sample else "Best,"
+    default_closing = "Kind regards," if is_formal else "" if sample else "Best,"
     return Style(
-        greeting=greeting or Greeting("Dear" if is_formal else "Hi", ","),
-        sign_off=sign_off or SignOff(default_closing, None),
+        greeting=greeting["word"] if greeting else "Dear" if is_formal else "Hi",
+        punctuation=(greeting and greeting["punctuation"]) or ",",
+        closing=_read_closing(sign_off) if sign_off else default_closing,
+        signature=_read_signature(sign_off) if sign_off else "",
         is_formal=is_formal,
         is_brief=bool(sample) and not is_formal and _is_brief(body),
         uses_contractions=not is_formal or bool(_CONTRACTION.search(sample)),
@@ -70,6 +111,18 @@ def infer_style(voice_sample: str) -> Style:
         emoji=tuple(dict.fromkeys(_EMOJI.findall(sample))),
         is_lowercase=_is_lowercase(sample),
     )
+
+
+def _read_closing(sign_off: re.Match[str]) -> str:
+    mark = "!" if "!" in sign_off[0] and "\n" not in sign_off[0].strip() else ","
+    return re.sub(r"(?<=\w)$|,$", mark, sign_off["closing"], count=1)
+
+
+def _read_signature(sign_off: re.Match[str]) -> str:
+    closing, signature = sign_off["closing"], sign_off["signature"].removesuffix(".")
+    is_own_line = "\n" in sign_off.string[sign_off.end("closing") : sign_off.start("signature")]
+    is_sender = is_own_line or signature.startswith(DASHES) or _LETTER_CLOSING.search(closing)
+    return signature if is_sender or (not closing and " " not in signature) else ""
 
 
 def _is_brief(body: str) -> bool:

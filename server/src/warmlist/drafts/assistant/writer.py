@@ -11,17 +11,8 @@ from warmlist.drafts.generator import DraftRequest, GeneratedDraft, Phrase
 EMOJI_GAP_DRAFT_COUNT = 4
 BRIEF_TEMPLATE_COUNT = 5
 
-_EXPANSIONS = {
-    "can't": "cannot",
-    "n't": " not",
-    "'s been": " has been",
-    "'s": " is",
-    "'m": " am",
-    "'re": " are",
-    "'ve": " have",
-    "'ll": " will",
-    "'d": " would",
-}
+_EXPANSIONS = {"n't": "not", "'s been": "has been", "'s": "is", "'m": "am", "'re": "are"}
+_EXPANSIONS |= {"'ve": "have", "'ll": "will", "'d": "would"}
 _CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
 _HOPE = re.compile(r"\b(?:hope|trust)\b", re.I)
 
@@ -70,7 +61,7 @@ class Writer:
         templates = PHRASE_SETS[phrase.key]["subjects"]
         if not self._style.max_exclamation_count:
             templates = [template.replace("!", "") for template in templates]
-        subjects = [f"<{template.format_map(phrase.slots)}>" for template in templates]
+        subjects = [f"<{template.format_map(vars(phrase))}>" for template in templates]
         return self._choose_text(subjects)[1:-1]
 
     def _choose_text(self, texts: list[str]) -> str:
@@ -89,20 +80,14 @@ class Writer:
 
     def _render_template(self, template: str, phrase: Phrase, mood: str | None) -> str:
         if not self._style.uses_contractions:
-            template = _CONTRACTION.sub(lambda match: _EXPANSIONS[match.group()], template)
+            template = _CONTRACTION.sub(lambda match: f" {_EXPANSIONS[match[0]]}", template)
         excess_count = template.count("!") - self._remaining_exclamation_count
         template = template[::-1].replace("!", ".", max(excess_count, 0))[::-1]
         if mood in self._emoji_moods and self._style.emoji:
-            template = f"{template.removesuffix('.')} {self._choose_emoji(mood)}".replace(
-                "! :", " :"
-            )
-        return self._style.apply_case(template.format_map(phrase.slots))
-
-    def _choose_emoji(self, mood: str | None) -> str:
-        allowed_emoji = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
-        return next(
-            (emoji for emoji in allowed_emoji if emoji in self._style.emoji), allowed_emoji[0]
-        )
+            allowed_emoji = _CELEBRATORY_EMOJI if mood == "celebratory" else _FRIENDLY_EMOJI
+            emoji = next((e for e in allowed_emoji if e in self._style.emoji), allowed_emoji[0])
+            template = f"{template.removesuffix('.')} {emoji}".replace("! :", " :")
+        return self._style.apply_case(template.format_map(vars(phrase)))
 
 
 def list_templates(key: str, *, is_formal: bool) -> list[str]:
