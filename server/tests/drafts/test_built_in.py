@@ -104,6 +104,14 @@ def test_introduction_describes_the_second_contact():
     assert "Sam Lee (CFO at Globex)" in generate_body(purpose="introduction", other_contact=SAM)
 
 
+def test_reason_for_an_introduction_comes_before_other_business():
+    follow_ups = [build_follow_up("Send the deck"), build_follow_up("Intro to Sam re the audit")]
+
+    body = generate_body(purpose="introduction", other_contact=SAM, follow_ups=follow_ups)
+
+    assert re.search(r"Sam Lee.* the audit\.\n\n.*the deck", body)
+
+
 def test_message_to_both_gives_each_role_once():
     draft = generate_draft(purpose="introduction", introduction_step="connect", other_contact=SAM)
 

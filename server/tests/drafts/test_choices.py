@@ -14,6 +14,7 @@ from tests.drafts.helpers import (
 )
 from tests.drafts.samples import FORMAL_SAMPLE
 from tests.signals.helpers import promote_maya
+from tests.support.accounts import format_days_ago
 from tests.support.database_dump import find_in_dump
 
 
@@ -60,6 +61,16 @@ def test_switching_a_fact_keeps_the_other_sentences(account, contact_id):
 
     paragraphs = [text for text in draft["body"].split("\n\n") if "deck" not in text]
     assert (adjusted["subject"], adjusted["body"].split("\n\n")) == (draft["subject"], paragraphs)
+
+
+@pytest.mark.parametrize(("age_days", "expected_is_used"), [(3, False), (1, True)])
+def test_cancellation_is_compared_with_the_offline_creation_time(
+    account, contact_id, age_days, expected_is_used
+):
+    account.log_touch(contact_id, days_ago=2, note="Project cancelled")
+    add_follow_up(account, contact_id, "Send the deck", createdAt=format_days_ago(age_days))
+
+    assert create_draft(account, contact_id)["facts"][0]["isUsed"] is expected_is_used
 
 
 def test_regeneration_keeps_the_purpose(account, contact_id):

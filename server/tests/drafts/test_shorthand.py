@@ -42,6 +42,8 @@ def test_short_form_of_the_name_is_the_contact(name, text):
         "deck to Maya by weds latest",
         "send the deck her taste is awful",
         "Drama queen. Send the deck",
+        "- Send the deck\n- Drama queen",
+        "Reminder: send the deck",
         "Send the smug prat the deck",
     ],
 )
@@ -53,6 +55,8 @@ def test_words_around_the_instruction_are_left_out(text):
     ("text", "expected_action"),
     [
         ("Send the SIP top-up illustration", "send you the SIP top-up illustration"),
+        ("Action plan", "send you the action plan"),
+        ("Send the deck,\nquote and NDA", "send you the deck, quote and NDA"),
         ("Refund the $150", "refund the $150"),
         ("Collect the cancelled cheque", "collect the cancelled cheque"),
         ("Cancel the skip for the 21st", "cancel the skip for the 21st"),

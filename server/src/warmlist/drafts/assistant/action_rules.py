@@ -5,7 +5,7 @@ import re
 from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.assistant.plain_text import DETERMINER, FUNCTION_WORD
 from warmlist.voice_notes.extraction.lexicon.cues import OBLIGATION, PROMISE, REMINDER
-from warmlist.voice_notes.extraction.lexicon.verbs import ACTION
+from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, PLAIN_ACTION
 from warmlist.voice_notes.extraction.lexicon.vocabulary import OBJECT_PRONOUN as THEM
 
 ABOUT = r"(?::| about| on| for| to (?:discuss|go over|go through|talk about|talk through))"
@@ -28,7 +28,6 @@ _TELL = rf"(?:(?:tell|inform) {THEM}|let {THEM} know)"
 _RULES = {
     "thanks": r"(?:send |say )?(?:a )?thanks?(?:[ -]you)?(?: \w+){0,2}? for (?P<rest>.+)",
     "congratulations": r"(?:congratulate \w+|(?:send |say )?congrat\w+) (?:on|for) (?P<rest>.+)",
-    "good_luck": r"wish \w+ (?:good )?luck (?:for|with|on|in|at) (?P<rest>.+)",
     "apology": rf"(?:apologi[sz]e|say sorry|send (?:an )?apology){_TO_THEM}{_TOPIC}",
     "invitation": rf"invite(?: {THEM})? to (?P<rest>.+)",
     # "get him to sign the lease"
@@ -85,7 +84,8 @@ RULES = {kind: re.compile(pattern, re.I) for kind, pattern in _RULES.items()}
 PREAMBLE = re.compile(
     r"^(?:(?:(?!\b(?:if|unless|don't|not|never|because|s?he|they)\b).)*\b"
     rf"(?:{PROMISE} i would|i (?:still )?(?:need|have|promised) to|{REMINDER} to) "
-    rf"|(?:{REMINDER}|urgent|note|please|him|still|double(?= check)|raise(?= \w* ?invoice))[:,]? "
+    rf"|(?:{REMINDER}|note)(?:[:,]|(?= {PLAIN_ACTION} | call )) "
+    r"|(?:todo|note to self|urgent|please|him|still|double(?= check)|raise(?= \w* ?invoice))[:,]? "
     rf"|(?:i |we )?{OBLIGATION} |(?:i|we) (?=owe|promised|still)"
     rf"|(?:come|go|pop|swing|get) (?:back|round|over|by)(?: to \w+)? (?:to(?! {THEM})|and) )+",
     re.I,

@@ -8,14 +8,11 @@ from warmlist.drafts.generator import Person, Phrase
 from warmlist.voice_notes.extraction.lexicon.cues import FUTURE
 from warmlist.voice_notes.extraction.lexicon.verbs import ACTION
 
-# "still waiting for her to", "he said he would", "she owes me"
+# "still waiting for her to", "he said he would"
 _PREAMBLE = re.compile(
-    r"^.*\bowes? (?:(?:me|us) )?(?:for )?"
-    r"|^(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase(?: him)?|needs?)(?: for| on)? )?"
-    r"(?:(?:s?he|they|him|her|them)(?: is| are)? )??"
-    rf"(?:sending (?:me |over )*|(?P<infinitive>(?:(?:needs? )?to|(?:said \w+ )?{FUTURE}) )"
-    r"|(?!(?:s?he|they|him|her|them)(?: is| are)? (?:to|will|going|promised|said|sending|meant"
-    r"|supposed|needs? to) ))",
+    r"(?:(?:still )?(?:waiting|wait|awaiting|expecting|chase(?: him)?|needs?)(?: for| on)? )?"
+    rf"(?:(?:s?he|they|him|her|them)(?: is| are)? (?=to |said |sending |needs? to |{FUTURE} ))?"
+    rf"(?:sending (?:me |over )*|(?P<infinitive>(?:(?:needs? )?to|(?:said \w+ )?{FUTURE}) ))?",
     re.I,
 )
 # "send me the deck" and "her solicitor to approve the deck" both wait for the deck.
@@ -33,9 +30,10 @@ _REPLY = re.compile(
 )
 
 
-def parse_awaited_action(text: str, contact: Person) -> Phrase:
+def parse_awaited(text: str, contact: Person) -> Phrase:
     sentence = next(iter(plain_text.split_sentences(text, contact)), "")
-    plain = plain_text.remove_time_expressions(sentence)
+    plain = re.sub(r"^.*\bowes? (?:me |us )?(?:for )?", "", sentence, flags=re.I)
+    plain = plain_text.remove_time_expressions(plain)
     preamble = _PREAMBLE.match(plain)
     rest = own_words.lowercase_first_word(plain[preamble.end() if preamble else 0 :])
     if payment := re.match(r"(?:pay|settle)\b(?: up\b| me\b)?(.*)", rest):

@@ -6,7 +6,7 @@ from datetime import date
 
 from warmlist.drafts.assistant import own_words, profile, vocabulary
 from warmlist.drafts.assistant.actions import parse_user_actions
-from warmlist.drafts.assistant.awaited import parse_awaited_action
+from warmlist.drafts.assistant.awaited import parse_awaited
 from warmlist.drafts.generator import Fact, FactKind, IntroductionStep, Person, Phrase
 from warmlist.drafts.records import DraftRecords, FollowUpRecord
 
@@ -27,27 +27,23 @@ _OTHER_CHANGE = re.compile(
 
 
 def build_follow_up_fact(follow_up: FollowUpRecord, records: DraftRecords) -> Fact:
-    is_awaited = follow_up.owner == "contact"
-    if is_awaited:
-        phrases = [parse_awaited_action(follow_up.text, records.contact)]
-    else:
-        phrases = parse_user_actions(follow_up.text, records.contact)
+    text, contact, is_owed = follow_up.text, records.contact, follow_up.owner == "user"
+    phrases = parse_user_actions(text, contact) if is_owed else [parse_awaited(text, contact)]
     days_left = (follow_up.due_date - records.today).days if follow_up.due_date else None
     phrases = [_apply_due_date(phrase, follow_up, records, days_left) for phrase in phrases]
     keys = {phrase.key for phrase in phrases}
-    is_expired = "good_luck" in keys and (days_left or 0) < 0
-    is_current = (days_left or 0) <= MAX_REMINDER_DISTANCE_DAYS and not is_expired
+    is_current = (days_left or 0) <= MAX_REMINDER_DISTANCE_DAYS
     is_due = is_current or not keys.isdisjoint(COMMITMENT_KEYS)
     is_used = follow_up.is_requested or (is_due and not is_cancelled(follow_up, records))
     return Fact(
         id=str(follow_up.id),
-        kind=FactKind.AWAITED if is_awaited else FactKind.OWED,
-        label=follow_up.text,
+        kind=FactKind.OWED if is_owed else FactKind.AWAITED,
+        label=text,
         phrases=tuple(phrases),
         is_used=is_used and bool(phrases),
         day=follow_up.due_date,
         is_promise=not keys.isdisjoint(("promise", "late_promise", "to_do", "talk_request")),
-        text="" if phrases or vocabulary.PRIVATE.search(follow_up.text) else follow_up.text,
+        text="" if phrases or vocabulary.PRIVATE.search(text) else text,
     )
 
 

@@ -25,11 +25,10 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
         case DraftPurpose.CATCH_UP:
             paragraphs = _outline_catch_up(content, opening, topics, business, is_brief=is_brief)
         case DraftPurpose.FOLLOW_UP:
-            # With no follow-up to name, the message is about the last work or conversation.
-            work, lead = _partition_phrases(lead, "discussed", "finished_work")
+            # With no follow-up to name, the message is about what was last discussed or sent.
+            work, lead = _partition_phrases(lead, "discussed")
             if work and all(phrase.key == "follow_up" for phrase in business):
-                keys, business = {"discussed": "earlier_topic"}, []
-                work = [replace(item, key=keys.get(item.key, item.key)) for item in work]
+                business, work = [], [replace(phrase, key="earlier_topic") for phrase in work]
             paragraphs = [lead, [*business, *work] or [Phrase("follow_up")]]
         case DraftPurpose.THANKS:
             paragraphs = _outline_thanks(content, opening, [*topics, *business])
@@ -45,7 +44,8 @@ def build_paragraphs(content: DraftContent, *, is_brief: bool) -> Paragraphs:
         case _ if content.introduction_step is IntroductionStep.CONNECT:
             paragraphs = [[_build_purpose_phrase(content), *business], [Phrase("hand_over")]]
         case _:
-            paragraphs = [lead, [_build_purpose_phrase(content)], business]
+            reasons, business = _partition_phrases(business, "introduction_reason")
+            paragraphs = [lead, [_build_purpose_phrase(content), *reasons], business]
     return [paragraph for paragraph in paragraphs if paragraph]
 
 

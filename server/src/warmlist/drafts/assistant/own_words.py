@@ -65,9 +65,10 @@ _COMPLETE_OBJECT = re.compile(
 # Where a dictated noun phrase runs on into another clause: "the plans | her taste is awful".
 _RUN_ON = re.compile(
     rf" (?!(?:{FUNCTION_WORD}|or|of|plus|into|near|under|via|per|all|both|half|between|during"
-    r"|against|through|across|off|up|out|behind|outside|inside|around|book|\w+ing) )(\S+)"
-    rf" (?:{DETERMINER}|also) .*|,?(?: and)? (?:{ACTION}|let|brace)(?: (?:you|me|it|back to)\b.*)"
-    rf"|,? (?:\w+ )?and {PLAIN_ACTION}$| things?$(?<!the thing)",
+    r"|against|through|across|off|up|out|behind|outside|inside|around|book|\w+ing) )(\S*[^\s,])"
+    rf"(?: |, (?!the |an? ))(?:{DETERMINER}|also) .*| things?$(?<!the thing)"
+    rf"|,? (?:\w+ )?and {PLAIN_ACTION}$"
+    rf"|,?(?: and)? (?:{ACTION}|let|brace) (?:you|me|it|back to)\b.*",
 )
 _CLAUSE_END = re.compile(r", | (?:but|because|cos|so|before|and(?! ready)|or not|or else)\b")
 STATEMENT = re.compile(
@@ -135,7 +136,7 @@ def build_noun_phrase(text: str) -> str:
 
 def word_expected_thing(text: str) -> str:
     thing = re.sub(r"^(?:the|an) (?:news|update|word|yes/no) on ", "", build_noun_phrase(text))
-    return re.sub(r"^(?:the|an?) (?=feedback|thoughts|input|decision|answer)", "your ", thing)
+    return re.sub(r"^(the|an?) (?=feedback|thought|input|decision|answer|comment)", "your ", thing)
 
 
 def word_instruction(clause: str, beneficiary: str) -> str:
@@ -193,11 +194,12 @@ def build_question(clause: str) -> Phrase:
 def build_news(clause: str) -> Phrase:
     """News that may be unwelcome, or out of date, becomes a request to talk."""
     wording = word_clause(clause)
-    is_unwelcome = re.search(r"n't\b|\b(?:no|not|never|up|pushed|delayed)\b|^you\b", wording)
+    is_bad = re.search(r"n't|\b(?:no|not|never|up|pushed|delayed|postponed)\b|^you\b", wording)
     may_be_stale = re.search(r"\b(?:today|tonight|tomorrow|yesterday|next|this|last)\b", wording)
-    if is_unwelcome or may_be_stale or not (STATEMENT.match(wording) or "ed " in f"{wording} "):
+    if is_bad or may_be_stale or not (STATEMENT.match(wording) or "ed " in f"{wording} "):
         return Phrase("talk_request")
-    return Phrase("news", wording=_add_article(wording))
+    # The normaliser reads "the slab's booked" as "has booked".
+    return Phrase("news", wording=_add_article(wording.replace(" has booked", " is booked")))
 
 
 def word_when(clause: str) -> str:

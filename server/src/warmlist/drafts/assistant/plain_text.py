@@ -7,6 +7,7 @@ from warmlist.contacts.names import list_given_name_forms
 from warmlist.drafts.assistant import vocabulary
 from warmlist.drafts.generator import Person
 from warmlist.voice_notes.extraction.lexicon.verbs import ACTION, AUXILIARY, PAST
+from warmlist.voice_notes.extraction.normalization.marks import BULLET
 from warmlist.voice_notes.extraction.normalization.normalizer import normalize_note
 from warmlist.voice_notes.spoken_dates.vocabulary import MONTH, WEEKDAY
 
@@ -92,7 +93,7 @@ def split_sentences(text: str, contact: Person) -> list[str]:
     # The normaliser would read "Kevin's SAT" as "Kevin is Saturday".
     text = re.sub(r"'(?=s [A-Z])", _POSSESSIVE_MARK, text)
     # The region affects only numeric dates, which no draft repeats.
-    plain = normalize_note(re.sub(r"\s*\n", ";\n", text), "US").text.replace(" • ", ", ")
+    plain = normalize_note(re.sub(r" • |,\s*\n", ", ", text), "US").text.replace(BULLET, "\n")
     plain = re.sub(r"(?<= )(?:re:?|reg\.|regarding)(?= )", "about", plain)
     plain = re.sub(r"(?: we (?:discussed|talked about))? and(?: also)? ", " and ", plain)
     plain = _EPITHET.sub("him", plain.replace(_POSSESSIVE_MARK, "'")).replace("him's", "his")
@@ -130,7 +131,7 @@ def _replace_name(text: str, name: str) -> str:
     spelling = re.escape(name.title()) if is_word else f"(?i:{re.escape(name)})"
     pattern = rf"(?<![\w-]){spelling}(?: (?:ji|garu|sir|bhai)\b)?"
     text = re.sub(rf"{pattern}'s\b", "their", text)
-    is_subject = rf"(?:^|(?<=[.,] )|(?<=if )|(?<=so )){pattern}(?= [a-z])(?! him| her)"
+    is_subject = rf"(?:^|(?<=[.,\n] )|(?<=if )|(?<=so )){pattern}(?= [a-z])(?! him| her)"
     has_verb = rf"(?<!ask ){pattern}(?= (?:wants|needs|said|{AUXILIARY}|{PAST} me)\b)"
     text = re.sub(f"{is_subject}|{has_verb}", "she", text)
     return re.sub(rf"{pattern}(?![\w-]| [A-Z][a-z]+(?<!day)\b)", "him", text)

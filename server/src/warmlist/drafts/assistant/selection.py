@@ -15,12 +15,11 @@ MAX_RECENT_TOUCH_AGE_DAYS = 14
 
 _CHASING_KEYS = ("status", "awaited_thing", "earlier_topic", "reminder", "request")
 _NEWS_KEYS = ("congratulations", "progress", "inquiry")
-_WORK_KEYS = ("finished_work", "discussed")
 # The phrase keys of the note topics that each purpose raises by itself, by priority.
 _TOPIC_KEYS = {
-    DraftPurpose.CATCH_UP: (*_NEWS_KEYS, "interest", "just_heard", *_WORK_KEYS),
-    DraftPurpose.FOLLOW_UP: ("congratulations", *_WORK_KEYS),
-    DraftPurpose.REFERRAL: ("thanks", "praise", "finished_work"),
+    DraftPurpose.CATCH_UP: (*_NEWS_KEYS, "interest", "just_heard", "discussed"),
+    DraftPurpose.FOLLOW_UP: ("congratulations", "discussed"),
+    DraftPurpose.REFERRAL: ("thanks", "praise"),
     DraftPurpose.THANKS: ("thanks", "congratulations", "just_heard", "discussed"),
     DraftPurpose.VISIT: _NEWS_KEYS,
 }
@@ -82,7 +81,7 @@ def _choose_purpose(
         is_due = any(not f.phrases and f.day and f.day <= records.today for f in business)
         return DraftPurpose.FOLLOW_UP if is_due else DraftPurpose.THANKS
     is_long_gap = (records.last_touch_age_days or 0) >= background.MIN_LONG_GAP_DAYS
-    keys -= {"congratulations", "good_luck", *(["follow_up"] if is_long_gap else [])}
+    keys -= {"congratulations", *(["follow_up"] if is_long_gap else [])}
     return DraftPurpose.FOLLOW_UP if keys else DraftPurpose.CATCH_UP
 
 
@@ -122,7 +121,7 @@ def _list_topic_keys(
         # News in a note may repeat the signal, or be outdated by it.
         return [key for key in keys if key == "thanks" or (key == "interest" and not is_subdued)]
     has_business = _list_used_keys(business) - {"follow_up"}
-    return [key for key in keys if not (has_business and key in _WORK_KEYS)]
+    return [key for key in keys if not (has_business and key == "discussed")]
 
 
 def _choose_topic(notes: list[Fact], records: DraftRecords, keys: list[str]) -> list[Fact]:

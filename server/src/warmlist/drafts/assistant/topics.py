@@ -18,8 +18,8 @@ _RULES = [
     for pattern, topic in rules.items()
 ]
 # By topic key. An interest does not expire.
-_MAX_AGE_DAYS = {"congratulations": 45, "achievement": 45, "praise": 60, "finished_work": 60}
-_MAX_AGE_DAYS |= {"thanks": 90, "inquiry": 90, "discussed": 90, "progress": 120}
+_MAX_AGE_DAYS = {"congratulations": 45, "achievement": 45, "praise": 60, "progress": 120}
+_MAX_AGE_DAYS |= dict.fromkeys(("thanks", "inquiry", "discussed"), 90)
 _MODIFIER = re.compile(r"the|y?our|my|for|new|first|second|\d[nr]d|annual|monthly|[A-Z\d]{2,4}")
 _CLAUSE_BREAK = re.compile(r",\s+(?:and )?|:\s+| and (?=\w+ \w)")
 _DOUBT = re.compile(
@@ -91,7 +91,7 @@ def _can_undo(later: _Clause, note: NoteRecord, key: str) -> bool:
         case "interest" | "thanks":
             is_reversed = later.is_doubtful and vocabulary.REVERSAL.search(later.text)
             return bool(is_reversed) or (key == "interest" and is_same_note and not later.topic)
-        case "discussed" | "finished_work" | "praise" | "achievement":
+        case "discussed" | "praise" | "achievement":
             return later.is_doubtful or (key == "achievement" and not is_same_note)
     return not is_same_note or not (later.topic or _HARMLESS_DETAIL.fullmatch(later.text))
 
@@ -132,8 +132,6 @@ def _name_topic(check: str, text: str) -> str | None:
         return place and f"your trip to {place}"
     definite_text = re.sub(r"^an? ", "the ", own_words.lowercase_first_word(text))
     thing = own_words.build_noun_phrase(definite_text)
-    if check == "work":
-        return None if own_words.is_name(thing) else thing
     if check == "document":
         return thing if vocabulary.DELIVERABLE.search(thing) else None
     # A project, or anything that is someone's own, may be private unless every word is listed.

@@ -14,7 +14,6 @@ BRIEF_TEMPLATE_COUNT = 5
 _EXPANSIONS = {"n't": "not", "'s been": "has been", "'s": "is", "'m": "am", "'re": "are"}
 _EXPANSIONS |= {"'ve": "have", "'ll": "will", "'d": "would"}
 _CONTRACTION = re.compile("|".join(rf"{contraction}\b" for contraction in _EXPANSIONS))
-_HOPE = re.compile(r"\b(?:hope|trust)\b", re.I)
 
 # The allowlists of emoji that may be copied from the voice sample, by phrase mood.
 _FRIENDLY_EMOJI = ("😊", "🙂", "😀", "😃", "😄", "😁", "☺", "✨", "🙌", "👋", ":)", ":-)")
@@ -33,7 +32,6 @@ class Writer:
         self._account_texts = _fold_drafts(request.account_drafts if request else ())
         self._signal_opener = _fold_text(request.signal_opener if request else "")
         self._used_templates: set[str] = set()
-        self._previous_template = ""
         self._remaining_exclamation_count = style.max_exclamation_count
         # A friendly phrase gets an emoji only if the latest drafts have none.
         recent_drafts = request.account_drafts[:EMOJI_GAP_DRAFT_COUNT] if request else ()
@@ -45,13 +43,10 @@ class Writer:
         if self._style.is_brief:
             templates = sorted(templates, key=len)[:BRIEF_TEMPLATE_COUNT]
         templates = [item for item in templates if item not in self._used_templates] or templates
-        if _HOPE.search(self._previous_template):
-            templates = [item for item in templates if not _HOPE.search(item)] or templates
         mood = PHRASE_SETS[phrase.key].get("mood")
         renderings = {self._render_template(item, phrase, mood): item for item in templates}
         text = self._choose_text(list(renderings))
         self._used_templates.add(renderings[text])
-        self._previous_template = renderings[text]
         self._remaining_exclamation_count -= renderings[text].count("!")
         if mood in self._emoji_moods:
             self._emoji_moods = set()
@@ -112,7 +107,5 @@ def _fold_text(text: str) -> str:
 
 def _get_recency(folded_text: str, recent_texts: Sequence[str]) -> int:
     """Return 0 for unused wording, otherwise a number that is highest for the latest use."""
-    for index, recent_text in enumerate(recent_texts):
-        if folded_text in recent_text:
-            return len(recent_texts) - index
-    return 0
+    uses = (len(recent_texts) - i for i, text in enumerate(recent_texts) if folded_text in text)
+    return next(uses, 0)
