@@ -79,3 +79,13 @@ def test_reset_match_secrets_replaces_only_unreadable_secrets(run_cli):
     outputs = [run_cli("reset-match-secrets", SECRET_KEY="n" * 32).stdout for _ in range(2)]
 
     assert outputs == ["Reset the secret of 1 accounts.\n", "Reset the secret of 0 accounts.\n"]
+
+
+@pytest.mark.usefixtures("account")
+def test_encryption_job_fails_with_a_wrong_previous_key(run_cli):
+    keys = {"SECRET_KEY": "n" * 32, "PREVIOUS_SECRET_KEY": "mistyped"}
+
+    result = run_cli("run-job", "encrypt-match-secrets", **keys)
+
+    [line] = result.stderr.splitlines()
+    assert (result.returncode, "PREVIOUS_SECRET_KEY" in line) == (1, True)

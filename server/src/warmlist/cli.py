@@ -21,6 +21,7 @@ from warmlist.core.database import (
     describe_connection_error,
     open_session,
 )
+from warmlist.core.errors import UnavailableError
 from warmlist.core.logging import configure_logging
 from warmlist.core.match_key_secrets import list_users_with_lost_secret
 from warmlist.core.settings import DatabaseSettings, Settings
@@ -117,3 +118,5 @@ def main() -> None:
         sys.exit(f"Invalid settings. {'; '.join(problems)}")
     except OperationalError as error:
         sys.exit(describe_connection_error(error.orig))
+    except UnavailableError as error:
+        sys.exit(error.message)

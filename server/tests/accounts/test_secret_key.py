@@ -6,15 +6,19 @@ import psycopg
 import pytest
 from pydantic import SecretStr
 
+from dev.accounts import create_signed_in_user
 from tests.accounts.conftest import EMAIL, WRONG_CODE
 from tests.support.accounts import Account, build_edit, format_days_ago
 from tests.support.database_dump import find_in_dump
-from tests.support.imports import import_crm
+from tests.support.imports import get_summary, import_crm, request_import_action
 from tests.support.jobs import run_job
 from warmlist.app import create_app
 from warmlist.auth.sessions import issue_token
-from warmlist.core.match_key_secrets import read_match_key_secret
+from warmlist.core.database import DatabaseTimeouts, set_transaction_timeouts
+from warmlist.core.errors import UnavailableError
+from warmlist.core.match_key_secrets import SecretKeyMismatchError, read_match_key_secret
 from warmlist.core.users import User
+from warmlist.sync.writes import begin_write
 
 NEW_SECRET_KEY = "n" * 32
 
@@ -99,3 +103,38 @@ def test_deletion_without_the_previous_key_is_postponed_and_not_rejected(
     response = restart_with_new_key().client.post("/sync", json={"edits": [edit]})
 
     assert response.status_code == 503
+
+
+def test_server_without_the_previous_key_creates_no_account(restart_with_new_key):
+    context = restart_with_new_key().client.app.state.context
+
+    with pytest.raises(SecretKeyMismatchError):
+        create_signed_in_user(context)
+
+
+def test_job_fails_when_it_skips_a_locked_account(
+    account, context, settings, restart_with_new_key, monkeypatch
+):
+    def begin_write_with_short_timeout(session, user_id):
+        set_transaction_timeouts(session, DatabaseTimeouts("1ms", "0", "0"))
+        return begin_write(session, user_id)
+
+    monkeypatch.setattr("warmlist.jobs.scheduler.begin_write", begin_write_with_short_timeout)
+    new_context = restart_with_new_key(settings.secret_key).client.app.state.context
+
+    with context.open_session() as session:
+        begin_write(session, account.id)
+        with pytest.raises(UnavailableError, match="1 accounts are not encrypted"):
+            run_job(new_context, "encrypt-match-secrets")
+
+
+def test_new_key_ends_the_offer_to_add_back_and_leaves_the_import_done(
+    account, settings, restart_with_new_key
+):
+    import_id = import_crm(account, "Name,Phone", "Ann Lee,+12025550101")["id"]
+    account = restart_with_new_key(settings.secret_key)
+
+    response = request_import_action(account, import_id, "restore-deleted")
+
+    assert response.json()["code"] == "nothing_to_restore"
+    assert get_summary(account, import_id)["status"] == "done"

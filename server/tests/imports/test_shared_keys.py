@@ -9,6 +9,7 @@ from tests.support.imports import (
     import_network,
     list_contacts,
 )
+from warmlist.imports.merging.batch import BatchMerger
 
 HEADER = "Name,Email,Phone,Company"
 ID_HEADER = "Contact ID,Name,Email,Company"
@@ -81,6 +82,23 @@ def test_switchboard_number_matches_each_colleague_by_name(account):
     summary = complete_import(account, "phone", contacts=contacts)
 
     assert (summary["mergedCount"], summary["duplicatePairCount"]) == (30, 0)
+
+
+def test_deletion_during_an_import_hides_no_colleague_on_a_switchboard(account, monkeypatch):
+    names = [f"Ann Lee{index}" for index in range(15)]
+    contacts = [account.create_contact(name, phone="+12025550101") for name in names]
+    refresh_index = BatchMerger.refresh_index
+
+    def delete_after_first_refresh(*arguments):
+        monkeypatch.setattr(BatchMerger, "refresh_index", refresh_index)
+        refresh_index(*arguments)
+        account.delete("contacts", contacts[0]["id"])
+
+    monkeypatch.setattr(BatchMerger, "refresh_index", delete_after_first_refresh)
+
+    summary = import_crm(account, HEADER, *(f"{name},,202-555-0101," for name in names))
+
+    assert (summary["createdCount"], summary["mergedCount"]) == (0, 14)
 
 
 @pytest.mark.parametrize(

@@ -6,7 +6,8 @@ from warmlist.accounts.sign_in_codes import delete_expired_codes
 from warmlist.auth.sessions import delete_expired_auth_sessions
 from warmlist.core.context import AppContext
 from warmlist.core.database import JOB_TIMEOUTS, set_transaction_timeouts
-from warmlist.core.match_key_secrets import list_users_to_encrypt
+from warmlist.core.errors import UnavailableError
+from warmlist.core.match_key_secrets import list_users_to_encrypt, require_matching_secret_key
 from warmlist.core.rate_limits import delete_expired_counters
 from warmlist.core.users import User
 from warmlist.jobs.definitions import ScheduledJob, TaskDefinition
@@ -40,9 +41,18 @@ def delete_expired_data(context: AppContext) -> None:
 
 
 def encrypt_match_key_secrets(context: AppContext) -> None:
+    """Raise if an account is left, because success lets an operator remove PREVIOUS_SECRET_KEY."""
     with context.open_session() as session:
+        require_matching_secret_key(session)
         user_ids = list_users_to_encrypt(session)
     write_for_each_user(context, user_ids, encrypt_match_key_secret)
+    with context.open_session() as session:
+        remaining_count = len(list_users_to_encrypt(session))
+    if remaining_count > 0:
+        raise UnavailableError(
+            f"{remaining_count} accounts are not encrypted under SECRET_KEY yet:"
+            " keep PREVIOUS_SECRET_KEY, and run the job again"
+        )
 
 
 TASKS = [TaskDefinition(PURGE_ACCOUNT_TASK, run_account_purge, timeout_seconds=600)]

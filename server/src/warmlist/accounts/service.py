@@ -6,7 +6,11 @@ from warmlist.accounts.events import UserScheduleChanged
 from warmlist.accounts.models import SignInCode
 from warmlist.auth.deleted_accounts import record_account_deletion
 from warmlist.contacts.models import Contact
-from warmlist.core.match_key_secrets import read_match_key_secret, store_match_key_secret
+from warmlist.core.match_key_secrets import (
+    read_match_key_secret,
+    require_matching_secret_key,
+    store_match_key_secret,
+)
 from warmlist.core.storage import FileStorage
 from warmlist.core.users import User
 from warmlist.jobs.queue import enqueue_task
@@ -21,6 +25,8 @@ def find_user(session: Session, email: str) -> User | None:
 
 
 def create_user(session: Session, email: str, timezone: str, phone_region: str) -> User:
+    # An account under a wrong SECRET_KEY would be unreadable once the key is corrected.
+    require_matching_secret_key(session)
     user = User(email=email, timezone=timezone, phone_region=phone_region)
     store_match_key_secret(session, user, uuid4())
     session.add(user)

@@ -16,6 +16,9 @@ from warmlist.core.users import User
 _SELECT_ENCRYPTED_SECRETS = select(User.id, User.encrypted_match_key_secret).where(
     col(User.encrypted_match_key_secret).is_not(None), col(User.deleted_at).is_(None)
 )
+_SELECT_IDS_WITH_PLAIN_SECRET = select(User.id).where(
+    col(User.match_key_secret).is_not(None), col(User.deleted_at).is_(None)
+)
 
 
 class SecretKeyMismatchError(UnavailableError):
@@ -53,7 +56,7 @@ def require_matching_secret_key(session: Session) -> None:
 def list_users_to_encrypt(session: Session) -> list[UUID]:
     """Return the users whose secret is in plain text, or under PREVIOUS_SECRET_KEY."""
     current_cipher, *previous_ciphers = get_server_keys(session).match_key_ciphers
-    plain_ids = session.exec(select(User.id).where(col(User.match_key_secret).is_not(None))).all()
+    plain_ids = session.exec(_SELECT_IDS_WITH_PLAIN_SECRET).all()
     previous_ids = _list_unreadable_users(session, (current_cipher,)) if previous_ciphers else []
     return [*plain_ids, *previous_ids]
 

@@ -6,7 +6,7 @@ They are encrypted and last a day, so that an import does not undo an erasure.
 from collections.abc import Sequence
 from datetime import timedelta
 
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, InvalidToken
 from pydantic import TypeAdapter
 from sqlmodel import Session, col, delete, select
 
@@ -38,10 +38,10 @@ def store_deleted_rows(
             current_import.label = None
 
 
-def start_restoration(write: WriteContext, ended_import: Import) -> None:
+def start_restoration(write: WriteContext, settings: Settings, ended_import: Import) -> None:
     """Reopen the import, and queue the merge of its stored rows."""
     is_idle = ended_import.status == "done" and ended_import.undo_status is None
-    if not is_idle or ended_import.restorable_contact_count == 0:
+    if not (is_idle and _has_readable_rows(write.session, settings, ended_import)):
         raise ConflictError(
             f"import {ended_import.id} holds no rows of deleted contacts", code="nothing_to_restore"
         )
@@ -57,12 +57,7 @@ def take_deleted_rows(
     session: Session, settings: Settings, current_import: Import
 ) -> list[ImportRow]:
     """Remove and return the import's first stored batch. It is empty when none remains."""
-    batch = session.exec(
-        select(SkippedRowBatch)
-        .where(SkippedRowBatch.import_id == current_import.id)
-        .order_by(col(SkippedRowBatch.id))
-        .limit(1)
-    ).first()
+    batch = _find_first_batch(session, current_import)
     if batch is None:
         return []
     session.delete(batch)
@@ -74,6 +69,27 @@ def take_deleted_rows(
 def discard_deleted_rows(session: Session, owning_import: Import) -> None:
     session.exec(delete(SkippedRowBatch).where(col(SkippedRowBatch.import_id) == owning_import.id))
     owning_import.restorable_contact_count = 0
+
+
+def _find_first_batch(session: Session, owning_import: Import) -> SkippedRowBatch | None:
+    return session.exec(
+        select(SkippedRowBatch)
+        .where(SkippedRowBatch.import_id == owning_import.id)
+        .order_by(col(SkippedRowBatch.id))
+        .limit(1)
+    ).first()
+
+
+def _has_readable_rows(session: Session, settings: Settings, owning_import: Import) -> bool:
+    """Rows that were stored under an earlier SECRET_KEY count as expired."""
+    batch = _find_first_batch(session, owning_import)
+    if batch is None:
+        return False
+    try:
+        _create_cipher(settings).decrypt(batch.content)
+    except InvalidToken:
+        return False
+    return True
 
 
 def _create_cipher(settings: Settings) -> Fernet:

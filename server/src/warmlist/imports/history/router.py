@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from warmlist.auth.dependencies import CurrentUser
-from warmlist.core.dependencies import DatabaseSession
+from warmlist.core.dependencies import Context, DatabaseSession
 from warmlist.imports import service
 from warmlist.imports.dependencies import ImportContext
 from warmlist.imports.history.deleted_rows import start_restoration
@@ -60,10 +60,10 @@ def use_older_export(
 
 @router.post("/{import_id}/restore-deleted")
 def restore_deleted_contacts(
-    import_id: UUID, session: DatabaseSession, user: CurrentUser
+    import_id: UUID, context: Context, session: DatabaseSession, user: CurrentUser
 ) -> ImportSummary:
     """Import the rows that were skipped as deleted. `status` is `importing` until they are in."""
     write = begin_write(session, user.id)
     owned_import = service.get_owned_import(session, import_id, user.id)
-    start_restoration(write, owned_import)
+    start_restoration(write, context.settings, owned_import)
     return build_summary(owned_import)

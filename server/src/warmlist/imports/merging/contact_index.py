@@ -96,7 +96,7 @@ class ContactIndex:
                 yield Match(contact, KeyKind.RECORD_ID)
         for kind, key in keys:
             if candidate_ids := self._list_candidate_ids(key, row.name):
-                candidates = self._filter_candidates(kind, candidate_ids, row.name)
+                candidates = self._filter_candidates(kind, key, candidate_ids, row.name)
                 is_deleted_key = self._is_deleted_address(kind, key)
                 if chosen_contact := choose_contact(
                     kind, incoming, candidates, is_key_of_deleted_contact=is_deleted_key
@@ -160,15 +160,15 @@ class ContactIndex:
 
     def _list_candidate_ids(self, key: str, name: str) -> list[UUID]:
         contact_ids = self._directory.list_ids(key)
-        if len(contact_ids) < MAX_CONTACTS_PER_KEY:
+        if not self._directory.has_overflowed(key):
             return contact_ids
-        return contact_ids + self._directory.list_overflow_ids(key, name)
+        return list(dict.fromkeys(contact_ids + self._directory.list_overflow_ids(key, name)))
 
     def _filter_candidates(
-        self, kind: KeyKind, candidate_ids: list[UUID], name: str
+        self, kind: KeyKind, key: str, candidate_ids: list[UUID], name: str
     ) -> list[ContactState]:
         candidates = self._get_contacts(candidate_ids)
-        if len(candidates) >= MAX_CONTACTS_PER_KEY:
+        if len(candidates) >= MAX_CONTACTS_PER_KEY or self._directory.has_overflowed(key):
             name_key = build_name_key(name)
             return [
                 candidate

@@ -21,6 +21,7 @@ class KeyDirectory:
     def __init__(self) -> None:
         self._entries: dict[UUID, UUID] = {}
         self._entries_by_key_hash: dict[int, UUID | tuple[UUID, ...]] = {}
+        self._overflowed_key_hashes: set[int] = set()
 
     def __len__(self) -> int:
         return len(self._entries)
@@ -33,6 +34,7 @@ class KeyDirectory:
         entry = self._entries.setdefault(contact.id, contact.id)
         for _, key in keys:
             if not self._add_key(key, entry):
+                self._overflowed_key_hashes.add(hash(key))
                 for name in contact.names:
                     self._add_key(_add_name(key, name), entry)
 
@@ -48,6 +50,10 @@ class KeyDirectory:
             for entry in (entries if isinstance(entries, tuple) else (entries,))
             if self._entries.get(entry) is entry
         ]
+
+    def has_overflowed(self, key: str) -> bool:
+        """It stays True when a removed contact makes room, because the overflow does not move."""
+        return hash(key) in self._overflowed_key_hashes
 
     def list_overflow_ids(self, key: str, name: str) -> list[UUID]:
         """Return the contacts named `name` for which the full `key` had no room."""
