@@ -73,3 +73,21 @@ it('cancels the notifications and the task when the session has expired', async 
   expect(reminders.meetingPrompts).toEqual([])
   expect(services.backgroundTask.isEnabled).toBe(false)
 })
+
+it('schedules nothing for an account that signs out while its records are read', async () => {
+  const { session, account } = await createTestDevice()
+  const services = createFakeServices(session)
+  services.reminders.permission = 'granted'
+  const signedOut = new Promise((resolve) => session.store.subscribe(resolve))
+  services.preferences.getItem = async (key) => {
+    if (key !== `reminder.${account.userId}`) return 'off'
+    // The transaction delays the next read until the sign-out, which closes the database after it.
+    void account.database.runTransaction(() => signedOut)
+    void session.signOut()
+    return 'on'
+  }
+
+  await refreshNotifications(services)
+
+  expect(services.reminders.weeklyReminders).toEqual([])
+})

@@ -12,7 +12,7 @@ import { getChoiceKey, isNotificationEnabled, type NotificationKind } from './no
 import { scheduleMorningReminders } from './scheduleMorningReminders'
 
 async function scheduleNotifications(services: Services, account: Account): Promise<void> {
-  const { reminders, preferences } = services
+  const { reminders, preferences, session } = services
   const { database, userId } = account
   const user = await readRecord(database, 'users', userId)
   if (!user) return
@@ -22,22 +22,26 @@ async function scheduleNotifications(services: Services, account: Account): Prom
   const permission = await reminders.getPermission()
   const readIsEnabled = async (kind: NotificationKind) =>
     isNotificationEnabled(kind, await preferences.getItem(getChoiceKey(kind, userId)), permission)
-
-  await scheduleMorningReminders(reminders, {
-    isEnabled: await readIsEnabled('reminder'),
-    returnDate,
-    openFollowUps: await readOpenFollowUps(database),
-    shortlistHour: user.shortlistHour,
-    userTimezone: user.timezone,
-    deviceTimezone: services.getDeviceLocale().timezone,
-    now,
-  })
+  const isReminderEnabled = await readIsEnabled('reminder')
   const meetings = (await readIsEnabled('meetingPrompts'))
     ? await buildRecentMeetingsQuery(today).read(database)
     : []
-  await reminders.scheduleMeetingPrompts(
-    listMeetingPrompts(meetings, now, user.timezone, returnDate),
-  )
+  const openFollowUps = await readOpenFollowUps(database)
+
+  // A sign-out during the reads has cancelled the notifications. A later one queues after both calls.
+  if (session.store.getState().account !== account) return
+  await Promise.all([
+    scheduleMorningReminders(reminders, {
+      isEnabled: isReminderEnabled,
+      returnDate,
+      openFollowUps,
+      shortlistHour: user.shortlistHour,
+      userTimezone: user.timezone,
+      deviceTimezone: services.getDeviceLocale().timezone,
+      now,
+    }),
+    reminders.scheduleMeetingPrompts(listMeetingPrompts(meetings, now, user.timezone, returnDate)),
+  ])
 }
 
 export async function cancelNotifications({ reminders, backgroundTask }: Services): Promise<void> {
