@@ -39,6 +39,20 @@ it("leaves the contact's address out of a new template", async () => {
   expect(await screen.findByDisplayValue('Hi {first name}! Lunch?')).toBeOnTheScreen()
 })
 
+it.each([
+  ['Hi Maya! Is maya@example.com right?', true],
+  ['Hi Maya!\n\n\nLunch? ', false],
+])('says whether a new template omits part of %j', async (text, isHintExpected) => {
+  await renderDraftScreen({ contact: { email: 'maya@example.com' } })
+  fireEvent.changeText(await screen.findByDisplayValue('email draft 1'), text)
+
+  await pressButton('Templates')
+  fireEvent.press(await screen.findByText('Save this draft as a template'))
+
+  await screen.findByLabelText('Template name')
+  expect(screen.queryByText(/^We left out/) !== null).toBe(isHintExpected)
+})
+
 it('fills a template without a request', async () => {
   const { server } = await renderDraftScreen({ contact, records })
   await screen.findByDisplayValue('email draft 1')

@@ -15,9 +15,12 @@ import { insertFields } from '@/services/templates/insertFields'
 import { omitPersonalSentences } from '@/services/templates/omitPersonalSentences'
 import { fillTemplate, TEMPLATES_QUERY } from '@/services/templates/templates'
 import type { Contact } from '@/types/contacts'
-import type { DraftText } from '@/types/drafts'
 
-import { TemplateFormSheet } from './TemplateFormSheet'
+import { TemplateFormSheet, type TemplateFormSheetProps } from './TemplateFormSheet'
+
+const OMISSION_HINT = 'We left out what was personal to this message.'
+
+const countWords = (...texts: string[]): number => texts.join(' ').match(/\S+/g)?.length ?? 0
 
 /** Offers the user's templates as they read for `contact`, and saves the draft as a new one. */
 export function TemplateButton({ contact, editor }: { contact: Contact; editor: DraftEditor }) {
@@ -27,16 +30,20 @@ export function TemplateButton({ contact, editor }: { contact: Contact; editor: 
   const templates = useLocalQuery(TEMPLATES_QUERY).data ?? []
   const otherContact = useRecord('contacts', draft.otherContactId).data
   const [isListVisible, setIsListVisible] = useState(false)
-  const [form, setForm] = useState<{ isVisible: boolean; initialText?: DraftText }>({
-    isVisible: false,
-  })
+  const [form, setForm] = useState<Omit<TemplateFormSheetProps, 'onClose'>>({ isVisible: false })
 
   function openForm() {
     const details = { contact, otherContact, facts: draft.facts }
-    const toTemplateText = (text: string) =>
-      omitPersonalSentences(insertFields(text, contact, otherContact), details)
-    const subject = draft.channel === 'email' ? toTemplateText(draft.subject) : ''
-    setForm({ isVisible: true, initialText: { subject, body: toTemplateText(draft.body) } })
+    const subject =
+      draft.channel === 'email' ? insertFields(draft.subject, contact, otherContact) : ''
+    const body = insertFields(draft.body, contact, otherContact)
+    const initialText = {
+      subject: omitPersonalSentences(subject, details),
+      body: omitPersonalSentences(body, details),
+    }
+    const isShortened =
+      countWords(initialText.subject, initialText.body) < countWords(subject, body)
+    setForm({ isVisible: true, initialText, textHint: isShortened ? OMISSION_HINT : undefined })
   }
 
   function listActions(): MenuAction[] {

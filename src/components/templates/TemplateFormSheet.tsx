@@ -20,10 +20,13 @@ export type TemplateFormSheetProps = {
   template?: DraftTemplate
   /** What a new template starts with. */
   initialText?: DraftText
+  /** Says how `initialText` differs from the draft that it came from. */
+  textHint?: string
   onClose: () => void
 }
 
-function TemplateForm({ isVisible, template, initialText, onClose }: TemplateFormSheetProps) {
+function TemplateForm(props: TemplateFormSheetProps) {
+  const { isVisible, template, initialText, textHint, onClose } = props
   const account = useAccount()
   const { showSnackbar } = useSnackbar()
   const text = template ?? initialText
@@ -74,6 +77,7 @@ function TemplateForm({ isVisible, template, initialText, onClose }: TemplateFor
         control={control}
         name="body"
         label="Template text"
+        hint={textHint}
         placeholder="Hi {first name},"
         multiline
         numberOfLines={8}
