@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures'
-import { importRows } from '../support/networks'
+import { importRows, pushRecord } from '../support/networks'
 
 const NETWORK_HEADER = ['First Name', 'Last Name', 'URL', 'Email Address', 'Company', 'Position']
 
@@ -66,4 +66,15 @@ test('a location that is added to a contact becomes a filter', async ({ app, use
   await app.pressButton('Show contacts')
 
   await expect(app.getText('1 person')).toBeVisible()
+})
+
+test("a phone's list shows the whole name of a long overdue contact", async ({ app, user }) => {
+  const contact = { name: 'Alexandra Whitfield', tier: 'top', createdAt: '2020-01-01T12:00:00Z' }
+  await pushRecord(user.api, 'contacts', contact)
+  await app.page.setViewportSize({ width: 390, height: 844 })
+
+  await app.openPath('/contacts')
+
+  const name = app.getText(contact.name)
+  expect(await name.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0)
 })

@@ -33,11 +33,19 @@ it('leads from a search with no match to the archived matches', async () => {
   expect(await screen.findByText('Pizza Place')).toBeOnTheScreen()
 })
 
+it('leads to the archive when everyone is archived', async () => {
+  await renderContacts([PIZZA])
+
+  await pressButton('Show archived')
+
+  expect(await screen.findByText('Pizza Place')).toBeOnTheScreen()
+})
+
 it('archives a selection offline, and restores it on Undo', async () => {
   await renderContacts()
   fireEvent(await screen.findByText('Maya Chen'), 'longPress')
   await pressButton('Archive')
-  await screen.findByText('Nobody matches')
+  await screen.findByText('Everyone is archived')
 
   await pressButton('Undo')
 

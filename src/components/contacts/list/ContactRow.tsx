@@ -13,7 +13,12 @@ import type { ContactSummary } from '@/services/contacts/listContacts'
 import { resolveTone } from '@/utils/colors'
 import { TIER_LABELS } from '@/utils/contacts/cadence'
 import { formatNameWithNickname, formatPosition } from '@/utils/contacts/contactLabels'
-import { formatDueLabel, formatShortDueLabel, isContactDue } from '@/utils/contacts/dueLabels'
+import {
+  formatDueLabel,
+  formatShortDueLabel,
+  isContactDue,
+  isLongOverdue,
+} from '@/utils/contacts/dueLabels'
 import { joinPresent } from '@/utils/text'
 
 type ContactRowProps = {
@@ -42,12 +47,14 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
   const tierText = `${TIER_LABELS[contact.tier]} tier`
   const dueLabel = formatShortDueLabel(contact, today)
   const isDue = isContactDue(contact, today)
+  // Beside the name, a long label would leave room for about eight of its letters.
+  const isPillStacked = isCompact || isLongOverdue(contact, today)
   const duePill = <Pill label={dueLabel} color={tierColors[contact.tier]} />
   // After a large import nearly every contact is deferred, and the label would fill the list.
   const dueText = (contact.isArchived || !contact.isCadenceDeferred) && (
     <AppText variant="secondary">{dueLabel}</AppText>
   )
-  const trailing = isDue ? !isCompact && duePill : dueText
+  const trailing = isDue ? !isPillStacked && duePill : dueText
 
   return (
     <Touchable
@@ -79,7 +86,7 @@ export const ContactRow = memo(function ContactRow(props: ContactRowProps) {
             {matchText}
           </AppText>
         ) : null}
-        {isDue && isCompact && <View style={styles.stackedPill}>{duePill}</View>}
+        {isDue && isPillStacked && <View style={styles.stackedPill}>{duePill}</View>}
       </View>
       <View>{isSelecting ? <CheckMark isChecked={isSelected} /> : trailing}</View>
     </Touchable>

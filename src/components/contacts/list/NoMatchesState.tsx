@@ -9,8 +9,10 @@ import { useOverPlanLimitCount } from '@/hooks/billing/useOverPlanLimitCount'
 import type { ContactCriteriaState } from '@/hooks/contacts/useContactCriteria'
 import { useContactSearch } from '@/hooks/contacts/useContactSearch'
 import { useTags } from '@/hooks/contacts/useTags'
-import { NO_FILTERS } from '@/services/contacts/listContacts'
+import { hasFilters, NO_FILTERS } from '@/services/contacts/listContacts'
 import { formatCount } from '@/utils/text'
+
+const ARCHIVE_MESSAGE = 'Archived contacts keep everything, and are never suggested.'
 
 /** Contacts that the free plan holds are not on the device, so the search can continue there. */
 export function NoMatchesState({ state }: { state: ContactCriteriaState }) {
@@ -20,6 +22,8 @@ export function NoMatchesState({ state }: { state: ContactCriteriaState }) {
   const areTagsDeleted = tagIds.length > 0 && tags?.every(({ id }) => !tagIds.includes(id))
   const hasArchivedMatch = useContactSearch({ ...criteria, isArchived: true }, 1).data?.length === 1
   const hasArchivedContact = useContactSearch({ isArchived: true }, 1).data?.length !== 0
+  const isEveryoneArchived =
+    useContactSearch({ isArchived: false }, 1).data?.length === 0 && hasArchivedContact
   const navigation = useNavigation()
   const overPlanLimitCount = useOverPlanLimitCount()
   const canSearchOverPlanLimit = overPlanLimitCount > 0 && searchText.trim() !== ''
@@ -46,12 +50,20 @@ export function NoMatchesState({ state }: { state: ContactCriteriaState }) {
 
   if (criteria.isArchived && !hasArchivedContact) {
     return (
-      <EmptyState
-        icon={Archive}
-        title="Nobody is archived"
-        message="Archived contacts keep everything, and are never suggested."
-      >
+      <EmptyState icon={Archive} title="Nobody is archived" message={ARCHIVE_MESSAGE}>
         <Button label="Show everyone" variant="secondary" onPress={clearCriteria} />
+      </EmptyState>
+    )
+  }
+
+  if (isEveryoneArchived && !hasFilters(criteria) && searchText.trim() === '') {
+    return (
+      <EmptyState icon={Archive} title="Everyone is archived" message={ARCHIVE_MESSAGE}>
+        <Button
+          label="Show archived"
+          variant="secondary"
+          onPress={() => updateCriteria({ isArchived: true })}
+        />
       </EmptyState>
     )
   }
