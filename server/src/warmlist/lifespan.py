@@ -13,16 +13,19 @@ from warmlist.jobs.definitions import TaskDefinition
 from warmlist.jobs.dispatcher import TaskDispatcher
 from warmlist.jobs.queue import TASK_TOPIC
 from warmlist.jobs.scheduler import create_scheduler
+from warmlist.jobs.worker import ContextFactory
 from warmlist.registry import SCHEDULED_JOBS, TASKS, create_context
 from warmlist.services import Services
+
+
+def build_worker_context_factory(context: AppContext[Services]) -> ContextFactory:
+    return partial(create_context, context.settings, context.services, JOB_TIMEOUTS)
 
 
 def create_dispatcher(
     context: AppContext[Services], definitions: Iterable[TaskDefinition]
 ) -> TaskDispatcher:
-    create_worker_context = partial(
-        create_context, context.settings, context.services, JOB_TIMEOUTS
-    )
+    create_worker_context = build_worker_context_factory(context)
     return TaskDispatcher(context, definitions, create_worker_context, "warmlist.worker_preload")
 
 

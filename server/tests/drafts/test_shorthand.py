@@ -113,6 +113,7 @@ def test_message_does_what_the_reminder_asks(text, expected_key, slot, expected_
         "Ask my solicitor whether I can get out of her contract",
         "Check with underwriter if her conviction is a problem",
         "Update my rate card before she asks",
+        "Update Salesforce with her new address",
         "two faced, be careful",
     ],
 )

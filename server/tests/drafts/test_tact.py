@@ -213,6 +213,7 @@ def test_referral_request_beside_a_late_promise_is_for_later():
         ("CA Ramesh Iyer", "Dear Ramesh,"),
         ("Rev. Thomas Greer", "Dear Rev. Greer,"),
         ("Her Honour Judge Ruth Ellery", "Dear Judge Ellery,"),
+        ("Revd Peter Ainsworth", "Dear Peter,"),
         ("Sir Nigel Fanshawe", "Dear Sir Nigel,"),
     ],
 )

@@ -21,7 +21,7 @@ from warmlist.core.database import (
 from warmlist.core.errors import AccountBusyError
 from warmlist.core.user_slots import UserSlots
 from warmlist.jobs.scheduler import write_for_each_user
-from warmlist.lifespan import create_dispatcher
+from warmlist.lifespan import build_worker_context_factory
 from warmlist.sync.writes import begin_write
 
 SHOW_TIMEOUTS = text(
@@ -131,7 +131,7 @@ def test_write_runs_under_the_request_timeouts(context, account):
 
 
 def test_worker_has_longer_timeouts(context):
-    engine = create_dispatcher(context, [])._create_worker_context().engine
+    engine = build_worker_context_factory(context)().engine
 
     with engine.connect() as connection:
         assert connection.execute(SHOW_TIMEOUTS).one() == ("2min", "15min", "5min")

@@ -26,7 +26,7 @@ const NOT_A_PERSON =
 const ANNOTATION = /\s[-–—|]\s.*|\(.*?\)|".*?"|[^\p{L}\p{M}\p{N}\s,.'’&-]|\uFE0F/gu
 const COUPLE = /^(\p{L}+)(?: \p{L}+)? (?:&|and) (\p{L}+)(?: \p{L}+)?$/u
 const UNPARSED_TITLE =
-  /^(?:CA|CS|H(?:er|is) Honou?r|[Ii]mam|[Mm]ajor|[Mm]ohd|[Ss]hri|[Zz]z+) (?=\S+ \S)/
+  /^(?:CA|CS|H(?:er|is) Honou?r|[Ii]mam|[Mm]ajor|[Mm]ohd|[Rr]evd|[Ss]hri|[Zz]z+) (?=\S+ \S)/
 const TITLE = /^(?:dr|prof|professor|mr|mrs|ms|miss|mx)\.?$/i
 
 /** "MAYA" and "maya" give "Maya". "JJ" and "McKay" stay. */

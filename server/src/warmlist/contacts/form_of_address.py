@@ -42,7 +42,7 @@ _FORMAL_TITLES = {
 _FORMAL_TITLES |= {"pastor", "rabbi", "rev", "reverend"}
 # Titles that the name parser takes for a given name.
 _UNPARSED_TITLE = re.compile(
-    r"^(?:CA|CS|(?i:(?:her|his) honou?r|imam|major|md\.|mohd\.?|shri|zz+)) (?=\S+ \S)"
+    r"^(?:CA|CS|(?i:(?:her|his) honou?r|imam|major|md\.|mohd\.?|revd\.?|shri|zz+)) (?=\S+ \S)"
 )
 # Words that people put before a name in a phone's address book, as in "Plumber Mike".
 LEADING_LABELS = LABEL_WORDS.union(
