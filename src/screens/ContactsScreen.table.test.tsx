@@ -193,7 +193,7 @@ describe('selecting', () => {
     scrollToRow(200)
     await pressByRole('checkbox', 'Select all contacts')
     await pressButton('Archive')
-    await screen.findByText('Nobody matches')
+    await screen.findByText('Everyone is archived')
     await pressButton('Undo')
     expect(await screen.findByText('Person 000')).toBeOnTheScreen()
   })
