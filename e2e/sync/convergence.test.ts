@@ -1,5 +1,6 @@
 /** CONVERGENCE_SEEDS sets the number of seeds, and CONVERGENCE_FIRST_SEED the first one. */
 import assert from 'node:assert/strict'
+import http from 'node:http'
 import { after, before, describe, it } from 'node:test'
 
 import { renameBriefcaseFile } from '@/services/briefcase/briefcaseFiles'
@@ -27,6 +28,9 @@ import { startSimulatedDevice } from './simulatedDevice'
 const SEED_COUNT = Number(process.env.CONVERGENCE_SEEDS ?? 20)
 const FIRST_SEED = Number(process.env.CONVERGENCE_FIRST_SEED ?? 1)
 const MINUTE_MS = 60_000
+
+// The server closes an idle connection after 5 s, which races with Node's reuse of it.
+http.globalAgent = new http.Agent({ keepAlive: false })
 
 let backend: Backend
 let serverUrl: string
